@@ -1,0 +1,123 @@
+import {AppError} from 'dryfit-functions/shared/AppError';
+import {z} from 'zod';
+
+const SCHEMA_VERSION = 1;
+
+const linkRecordSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  expiresAt: z.number(),
+  status: z.enum(['linked', 'expired', 'revoked']),
+  accountName: z.string().nullable(),
+});
+
+/**
+ * Keeps the CAD tokens in the secure store. Refresh tokens rotate, so one
+ * refresh runs at a time and its result is saved before anything uses it.
+ */
+export function createCadTokenStore({
+  storageKey,
+  secureStorage,
+  requestRefresh,
+}) {
+  const listeners = new Set();
+  let record = null;
+  let link = null;
+  let isAccessTokenExpired = false;
+  let pendingRefresh = null;
+  // After a failed write this is the only valid token pair.
+  let unsavedChanges = null;
+
+  function setRecord(nextRecord) {
+    record = nextRecord;
+    link = record && {status: record.status, accountName: record.accountName};
+    isAccessTokenExpired = false;
+    unsavedChanges = null;
+    listeners.forEach(listener => listener(link));
+  }
+
+  async function saveRecord(nextRecord) {
+    await secureStorage.setItem(storageKey, JSON.stringify(nextRecord));
+    setRecord(nextRecord);
+  }
+
+  async function readRecord() {
+    const json = await secureStorage.getItem(storageKey);
+    try {
+      return linkRecordSchema.parse(JSON.parse(json));
+    } catch {
+      // Missing or damaged: linking again replaces it.
+      return null;
+    }
+  }
+
+  async function fetchRecordChanges({refreshToken}) {
+    try {
+      return await requestRefresh(refreshToken);
+    } catch (error) {
+      if (error.code === 'cad/link-expired') {
+        return {status: 'expired', accessToken: '', refreshToken: ''};
+      }
+      throw error;
+    }
+  }
+
+  async function refreshRecord() {
+    const previousRecord = record;
+    const changes = unsavedChanges ?? (await fetchRecordChanges(record));
+    // The user may have unlinked, or linked again, during the request.
+    if (record === previousRecord) {
+      unsavedChanges = changes;
+      await saveRecord({...record, ...changes});
+    }
+  }
+
+  return {
+    getLink: () => link,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    async restoreLink() {
+      setRecord(await readRecord());
+      // Compared only here: on a phone whose clock is ahead, comparing at each
+      // call would refresh at each call. Later expiry is detected by a 401.
+      isAccessTokenExpired =
+        record?.status === 'linked' && record.expiresAt <= Date.now();
+    },
+
+    saveLink: tokens =>
+      saveRecord({schemaVersion: SCHEMA_VERSION, ...tokens, status: 'linked'}),
+
+    async removeLink() {
+      await secureStorage.removeItem(storageKey);
+      setRecord(null);
+    },
+
+    /** Does nothing if `accessToken` has already been replaced. */
+    invalidateAccessToken(accessToken) {
+      if (accessToken === record?.accessToken) {
+        isAccessTokenExpired = true;
+      }
+    },
+
+    async getAccessToken() {
+      if (isAccessTokenExpired) {
+        pendingRefresh ??= refreshRecord().finally(() => {
+          pendingRefresh = null;
+        });
+        await pendingRefresh;
+      }
+      if (record?.status !== 'linked') {
+        throw new AppError(
+          'cad/link-expired',
+          `CAD link status is ${record?.status ?? 'unlinked'}, expected linked`,
+        );
+      }
+      return record.accessToken;
+    },
+  };
+}
