@@ -1,0 +1,47 @@
+import {View} from 'react-native';
+
+import {createThemedStyles, radii, spacing, TOUCH_TARGET_SIZE} from '../theme';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {Icon} from './Icon';
+
+const TONES = {
+  info: {icon: 'information-outline', color: 'secondaryLabel'},
+  positive: {icon: 'check-circle-outline', color: 'positive'},
+  warning: {icon: 'alert-outline', color: 'warning'},
+  error: {icon: 'alert-circle-outline', color: 'error'},
+};
+
+/** An inline message. `action` is `{title, onPress}`. */
+export function Banner({message, tone = 'info', icon, action, style}) {
+  const styles = useStyles();
+  return (
+    <View role="alert" aria-live="polite" style={[styles.banner, style]}>
+      <Icon
+        name={icon ?? TONES[tone].icon}
+        size={18}
+        color={TONES[tone].color}
+      />
+      <AppText variant="secondary" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button variant="plain" isCompact style={styles.action} {...action} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.inset,
+  },
+  message: {flex: 1, paddingVertical: 10},
+  action: {marginRight: -spacing.md},
+}));

@@ -1,0 +1,42 @@
+import {createThemedStyles, radii, spacing, TOUCH_TARGET_SIZE} from '../theme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
+
+export function Chip({title, icon, isSelected = false, style, ...props}) {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'label';
+  return (
+    <Touchable
+      aria-label={title}
+      aria-selected={isSelected}
+      style={[styles.chip, isSelected && styles.selected, style]}
+      {...props}>
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <AppText
+        variant="bodyStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.fill,
+  },
+  selected: {backgroundColor: colors.primary},
+  title: {flexShrink: 1, fontSize: 14},
+}));

@@ -1,0 +1,74 @@
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+
+import {createThemedStyles, radii, spacing} from '../theme';
+import {AppText} from './AppText';
+import {SheetContext} from './SheetContext';
+
+/** A modal card that is open while mounted. `children` end with its buttons. */
+export function Dialog({title, message, onClose, children}) {
+  const styles = useStyles();
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.card}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {Boolean(message) && (
+              <AppText color="secondaryLabel">{message}</AppText>
+            )}
+            <SheetContext value={false}>
+              <View style={styles.body}>{children}</View>
+            </SheetContext>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.scrim,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 380,
+    maxHeight: '85%',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radii.panel,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  content: {gap: spacing.xs, padding: 20},
+  body: {gap: 10, marginTop: spacing.md},
+}));

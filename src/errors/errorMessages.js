@@ -1,0 +1,75 @@
+const UNREACHABLE = 'Can’t reach Dryfit. Check your connection and try again.';
+const WRONG_CREDENTIALS = 'That email and password don’t match an account.';
+const SIGN_IN_AGAIN = 'Your sign-in has expired. Sign out, then sign in again.';
+const UNEXPECTED = 'Something went wrong. Try again.';
+
+const MESSAGES_BY_CODE = new Map(
+  Object.entries({
+    'network/unreachable': UNREACHABLE,
+    'request/invalid': 'Dryfit couldn’t accept that. Check it and try again.',
+
+    'auth/account-exists-with-different-credential':
+      'This email already has an account. Sign in the way you did before.',
+    'auth/email-already-in-use':
+      'This email already has an account. Sign in instead.',
+    'auth/invalid-credential': WRONG_CREDENTIALS,
+    'auth/invalid-email': 'Enter a valid email address.',
+    'auth/network-request-failed': UNREACHABLE,
+    'auth/operation-not-allowed': 'This way of signing in isn’t available.',
+    'auth/password-does-not-meet-requirements': 'Choose a stronger password.',
+    'auth/required': SIGN_IN_AGAIN,
+    'auth/timeout': 'This is taking too long. Check your connection.',
+    'auth/too-many-requests': 'Too many attempts. Wait a moment and try again.',
+    'auth/user-disabled': 'This account has been disabled.',
+    'auth/user-not-found': WRONG_CREDENTIALS,
+    'auth/user-token-expired': SIGN_IN_AGAIN,
+    'auth/weak-password': 'Choose a stronger password.',
+    'auth/wrong-password': WRONG_CREDENTIALS,
+
+    'cad/bad-request': 'Onshape didn’t accept the request.',
+    'cad/link-expired':
+      'Your Onshape link has expired. Link your account again.',
+    'cad/link-failed': 'Onshape didn’t link your account.',
+    'cad/no-access':
+      'This was deleted in Onshape, or is no longer shared with you.',
+    'cad/quota-exceeded':
+      'Dryfit’s Onshape API quota is spent. Downloaded models still open.',
+    'cad/rate-limited': 'Onshape has asked Dryfit to wait. Try again later.',
+    'cad/token-expired': 'Onshape didn’t accept your link. Try again.',
+    'cad/unavailable': 'Onshape isn’t responding. Try again in a moment.',
+
+    'model/corrupt-export':
+      'Onshape sent a damaged copy of this model. Try again.',
+    'model/empty': 'This tab has no parts to show.',
+    'model/not-downloaded':
+      'This model isn’t on your phone yet. Connect to download it.',
+    'model/too-large':
+      'This model is too large for Dryfit. Open one of its subassemblies.',
+
+    'storage/damaged':
+      'The saved copy is damaged. Connect to download it again.',
+    'storage/full':
+      'Your phone is out of space. Free some up, or remove downloaded models in Settings.',
+
+    'space/full': 'Remove a model first.',
+
+    'comment/not-permitted':
+      'You don’t have permission to comment on this document in Onshape.',
+
+    'session/full': 'This session is full.',
+    'session/no-cad-access':
+      'You lack access to this document in the CAD system.',
+    'session/not-found': 'Session not found.',
+    'session/not-host': 'Only the host can do that.',
+    'session/too-many-attempts':
+      'Too many wrong codes. Wait a few minutes and try again.',
+
+    'pin/camera-moved': 'The phone moved. Hold it still and try again.',
+    'pin/no-surface': 'Point at the surface next to the model and try again.',
+  }),
+);
+
+/** Returns the user's words for anything that has a `code`. */
+export function getErrorMessage(error) {
+  return MESSAGES_BY_CODE.get(error?.code) ?? UNEXPECTED;
+}

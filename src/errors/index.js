@@ -1,0 +1,3 @@
+export {AppError} from 'dryfit-functions/shared/AppError';
+
+export {getErrorMessage} from './errorMessages';

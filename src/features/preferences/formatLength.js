@@ -1,0 +1,17 @@
+const METERS_PER_UNIT = {mm: 0.001, in: 0.0254};
+const LENGTH_DECIMAL_COUNTS = {mm: 1, in: 3};
+
+/** Formats a measurement: "30.0 mm" or "1.181 in". */
+export function formatLength(meters, units) {
+  const length = meters / METERS_PER_UNIT[units];
+  return `${length.toFixed(LENGTH_DECIMAL_COUNTS[units])} ${units}`;
+}
+
+/** Formats overall dimensions to about three digits: "260 × 180 × 12.5 mm". */
+export function formatSize(sizeMeters, units) {
+  const sides = sizeMeters.map(meters => {
+    const length = meters / METERS_PER_UNIT[units];
+    return length >= 100 ? Math.round(length) : Number(length.toPrecision(3));
+  });
+  return `${sides.join(' × ')} ${units}`;
+}

@@ -1,0 +1,7 @@
+export {formatLength, formatSize} from './formatLength';
+export {
+  preferencesCollections,
+  preferencesReducer,
+  selectUnits,
+  unitsChanged,
+} from './preferencesSlice';
