@@ -1,0 +1,23 @@
+export {getFootprint, getPivotPoint} from './footprint';
+export {
+  composePivotMatrix,
+  getAxisVector,
+  getHeadingQuaternion,
+  getModelToSpaceMatrix,
+  getModelToSpaceQuaternion,
+  getSpaceToWorldMatrix,
+  getSurfaceQuaternion,
+  getSurfaceToModelQuaternion,
+  isWallNormal,
+  serializeVector,
+} from './layoutMatrix';
+export {createMarkedWall, raycastFloor, raycastPlanes} from './planes';
+export {
+  getViewerHeadingDegrees,
+  normalizeDegrees,
+  planAdjacentPlacement,
+  planModelPlacement,
+  planNextUpAxis,
+  planOriginPlacement,
+} from './planPlacement';
+export {clampScale, FULL_SCALE, MIN_SCALE} from './scaleLimits';

@@ -1,0 +1,96 @@
+import {MathUtils, Matrix4, Quaternion, Vector3} from 'three';
+
+// The surface frame has +Y along the surface normal. Its +Z points at the user
+// on a floor and down on a wall.
+const UP = new Vector3(0, 1, 0);
+const DOWN = new Vector3(0, -1, 0);
+
+const AXIS_VECTORS = {
+  '+x': [1, 0, 0],
+  '-x': [-1, 0, 0],
+  '+y': [0, 1, 0],
+  '-y': [0, -1, 0],
+  '+z': [0, 0, 1],
+  '-z': [0, 0, -1],
+};
+
+function createBasisQuaternion(yAxis, zAxis) {
+  const xAxis = new Vector3().crossVectors(yAxis, zAxis);
+  const basis = new Matrix4().makeBasis(xAxis, yAxis, zAxis);
+  return new Quaternion().setFromRotationMatrix(basis);
+}
+
+/** Converts a Vector3 to the plain `{x, y, z}` form that layouts store. */
+export function serializeVector({x, y, z}) {
+  return {x, y, z};
+}
+
+/** Returns the model-frame unit vector of an axis name such as `'+z'`. */
+export function getAxisVector(axisName) {
+  return new Vector3().fromArray(AXIS_VECTORS[axisName]);
+}
+
+export function isWallNormal(normal) {
+  return Math.abs(normal.y) < 0.5;
+}
+
+export function getHeadingQuaternion(headingDegrees) {
+  const angleRadians = MathUtils.degToRad(headingDegrees);
+  return new Quaternion().setFromAxisAngle(UP, angleRadians);
+}
+
+/** Returns the rotation about +Y that takes +Z to `direction`. */
+export function getHeadingDegrees(direction) {
+  return MathUtils.radToDeg(Math.atan2(direction.x, direction.z));
+}
+
+/**
+ * `upAxis` is the CAD axis along the surface normal. The remaining freedom
+ * shows the CAD front (-Y) to the user, or keeps the CAD top (+Z) up on a wall.
+ */
+export function getSurfaceToModelQuaternion(upAxis) {
+  const frontAxis = upAxis.endsWith('z') ? '-y' : '-z';
+  return createBasisQuaternion(getAxisVector(upAxis), getAxisVector(frontAxis));
+}
+
+/** Returns the orientation of a surface, levelled against gravity. */
+export function getSurfaceQuaternion(normal) {
+  if (!isWallNormal(normal)) return new Quaternion();
+  const levelNormal = new Vector3(normal.x, 0, normal.z).normalize();
+  return createBasisQuaternion(levelNormal, DOWN);
+}
+
+export function getModelToSpaceQuaternion({surfaceNormal, rotationY, upAxis}) {
+  return getSurfaceQuaternion(surfaceNormal)
+    .multiply(getHeadingQuaternion(rotationY))
+    .multiply(getSurfaceToModelQuaternion(upAxis).invert());
+}
+
+/** Composes the matrix that rotates and scales about `pivotPoint` and moves it to `position`. */
+export function composePivotMatrix(
+  {position, quaternion, scale, pivotPoint},
+  target = new Matrix4(),
+) {
+  const translation = new Vector3()
+    .copy(pivotPoint)
+    .multiplyScalar(-scale)
+    .applyQuaternion(quaternion)
+    .add(position);
+  const scaleVector = new Vector3().setScalar(scale);
+  return target.compose(translation, quaternion, scaleVector);
+}
+
+/** Returns the matrix of a placed, unexploded model. `layout` is a LoadedModel. */
+export function getModelToSpaceMatrix(layout, target = new Matrix4()) {
+  const {offset: position, scale, pivotPoint} = layout;
+  const quaternion = getModelToSpaceQuaternion(layout);
+  return composePivotMatrix({position, quaternion, scale, pivotPoint}, target);
+}
+
+/** A null `origin` gives the identity. */
+export function getSpaceToWorldMatrix(origin, target = new Matrix4()) {
+  if (!origin) return target.identity();
+  return target
+    .makeRotationY(MathUtils.degToRad(origin.headingDegrees))
+    .setPosition(...origin.position);
+}

@@ -1,0 +1,118 @@
+import {Box3, Vector3} from 'three';
+import {getFootprint, getPivotPoint} from './footprint';
+import {
+  getHeadingDegrees,
+  getHeadingQuaternion,
+  getModelToSpaceMatrix,
+  getSpaceToWorldMatrix,
+  isWallNormal,
+  serializeVector,
+} from './layoutMatrix';
+
+const UP_AXIS_CYCLE = ['+z', '-y', '-z', '+y', '+x', '-x'];
+const GAP_TO_WIDTH_RATIO = 0.2;
+
+// The bottom of a model touches a floor, and its back touches a wall.
+const getDefaultUpAxis = normal => (isWallNormal(normal) ? '-y' : '+z');
+
+function chooseUpAxis({upAxis, surfaceNormal}, nextNormal) {
+  const isDefault = upAxis === getDefaultUpAxis(surfaceNormal);
+  return isDefault ? getDefaultUpAxis(nextNormal) : upAxis;
+}
+
+/** Wraps an angle into [-180, 180). */
+export function normalizeDegrees(angleDegrees) {
+  return angleDegrees - 360 * Math.round(angleDegrees / 360);
+}
+
+/** Returns the heading that faces a camera. It is stable when the camera looks straight down. */
+export function getViewerHeadingDegrees(cameraQuaternion) {
+  return getHeadingDegrees(
+    new Vector3(0, -1, 1).applyQuaternion(cameraQuaternion),
+  );
+}
+
+/**
+ * Rests one model on the surface at `hit`, facing the viewer. Returns the
+ * layout `changes`, and the `origin`, which is created at `hit` when null.
+ */
+export function planModelPlacement({
+  layout,
+  restBounds,
+  origin,
+  hit,
+  viewerHeadingDegrees,
+}) {
+  const isWall = isWallNormal(hit.normal);
+  const nextOrigin = origin ?? {
+    position: hit.point.toArray(),
+    headingDegrees: isWall
+      ? getHeadingDegrees(hit.normal)
+      : viewerHeadingDegrees,
+    source: 'tap',
+  };
+  const worldToSpaceMatrix = getSpaceToWorldMatrix(nextOrigin).invert();
+  const surfaceNormal = isWall
+    ? hit.normal.clone().setY(0).transformDirection(worldToSpaceMatrix)
+    : new Vector3(0, 1, 0);
+  const upAxis = chooseUpAxis(layout, surfaceNormal);
+  const changes = {
+    offset: serializeVector(hit.point.clone().applyMatrix4(worldToSpaceMatrix)),
+    rotationY: isWall
+      ? 0
+      : normalizeDegrees(viewerHeadingDegrees - nextOrigin.headingDegrees),
+    surfaceNormal: serializeVector(surfaceNormal),
+    upAxis,
+    pivotPoint: getPivotPoint(restBounds, upAxis),
+  };
+  return {origin: nextOrigin, changes};
+}
+
+/** Returns the origin that puts the placed model `layout` at `hit` and changes no offset. */
+export function planOriginPlacement({layout, hit, viewerHeadingDegrees}) {
+  const headingDegrees = isWallNormal(hit.normal)
+    ? getHeadingDegrees(hit.normal) - getHeadingDegrees(layout.surfaceNormal)
+    : viewerHeadingDegrees;
+  const worldOffset = new Vector3()
+    .copy(layout.offset)
+    .applyQuaternion(getHeadingQuaternion(headingDegrees));
+  return {
+    position: hit.point.clone().sub(worldOffset).toArray(),
+    headingDegrees: normalizeDegrees(headingDegrees),
+    source: 'tap',
+  };
+}
+
+/**
+ * Returns the layout changes that stand a model to the right of
+ * `placedModels` (`{layout, restBounds}` each), for the 3D view.
+ */
+export function planAdjacentPlacement({layout, restBounds, placedModels}) {
+  const occupiedBounds = new Box3();
+  for (const placed of placedModels) {
+    const modelToSpaceMatrix = getModelToSpaceMatrix(placed.layout);
+    occupiedBounds.union(
+      placed.restBounds.clone().applyMatrix4(modelToSpaceMatrix),
+    );
+  }
+  const surfaceNormal = {x: 0, y: 1, z: 0};
+  const upAxis = chooseUpAxis(layout, surfaceNormal);
+  const offset = {x: 0, y: 0, z: 0};
+  if (!occupiedBounds.isEmpty()) {
+    const {min, max} = occupiedBounds;
+    const widthMeters =
+      getFootprint(restBounds, upAxis).widthMeters * layout.scale;
+    offset.x = max.x + widthMeters * (GAP_TO_WIDTH_RATIO + 0.5);
+    offset.y = min.y;
+    offset.z = (min.z + max.z) / 2;
+  }
+  const pivotPoint = getPivotPoint(restBounds, upAxis);
+  return {offset, rotationY: 0, surfaceNormal, upAxis, pivotPoint};
+}
+
+/** Returns the layout changes that put the next of the six sides on the surface. */
+export function planNextUpAxis({layout, restBounds}) {
+  const nextIndex = UP_AXIS_CYCLE.indexOf(layout.upAxis) + 1;
+  const upAxis = UP_AXIS_CYCLE[nextIndex % UP_AXIS_CYCLE.length];
+  return {upAxis, pivotPoint: getPivotPoint(restBounds, upAxis)};
+}

@@ -1,0 +1,6 @@
+export const MIN_SCALE = 0.01;
+export const FULL_SCALE = 1;
+
+export function clampScale(scale) {
+  return Math.min(FULL_SCALE, Math.max(MIN_SCALE, scale));
+}
