@@ -1,0 +1,64 @@
+import {z} from 'zod';
+import {cadClientId, cadClientSecret, cadOauthUrl} from '../../params.js';
+import {AppError} from '../../shared/AppError.js';
+import {tokenSchema} from '../../shared/cadSchemas.js';
+import {createStatusError} from '../onshape/createStatusError.js';
+import {parseJsonBody, parseResponse} from '../onshape/parseResponse.js';
+import {sendRequest} from '../onshape/sendRequest.js';
+
+const TIMEOUT_MS = 20_000;
+const MAX_BODY_BYTES = 1024 * 1024;
+const REFUSAL_STATUSES = [400, 401];
+
+const tokensSchema = z.object({
+  access_token: tokenSchema,
+  refresh_token: tokenSchema,
+  expires_in: z.number(),
+});
+
+const refusalSchema = z.object({
+  error: z.string(),
+  error_description: z.string().nullish(),
+});
+
+/**
+ * Calls the OAuth token endpoint with the form fields of `grant`. Only an
+ * OAuth error response throws `refusalCode`, so an outage never ends a link.
+ */
+export async function requestTokens(grant, refusalCode) {
+  const url = new URL(`${cadOauthUrl.value()}/token`);
+  const {response, bytes} = await sendRequest(url, {
+    method: 'POST',
+    headers: {Accept: 'application/json'},
+    body: new URLSearchParams({
+      ...grant,
+      client_id: cadClientId.value(),
+      client_secret: cadClientSecret.value(),
+    }),
+    timeoutMs: TIMEOUT_MS,
+    maxBytes: MAX_BODY_BYTES,
+  });
+  if (REFUSAL_STATUSES.includes(response.status)) {
+    const refusal = parseResponse(refusalSchema, parseJsonBody(bytes));
+    throw new AppError(
+      refusalCode,
+      `The ${grant.grant_type} grant was refused with ${refusal.error}.`,
+      {providerMessage: getProviderMessage(refusal, grant)},
+    );
+  }
+  if (!response.ok) {
+    throw createStatusError(response);
+  }
+  const tokens = parseResponse(tokensSchema, parseJsonBody(bytes));
+  return {
+    accessToken: tokens.access_token,
+    refreshToken: tokens.refresh_token,
+    expiresAt: Date.now() + tokens.expires_in * 1000,
+  };
+}
+
+// An OAuth server can quote the refused credential in its description.
+function getProviderMessage(refusal, grant) {
+  const message = refusal.error_description ?? refusal.error;
+  return message.replaceAll(grant.code ?? grant.refresh_token, '…');
+}

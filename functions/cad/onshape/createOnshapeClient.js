@@ -1,0 +1,93 @@
+import {AppError} from '../../shared/AppError.js';
+import {createStatusError} from './createStatusError.js';
+import {isTrustedUrl} from './isTrustedUrl.js';
+import {parseJsonBody} from './parseResponse.js';
+import {sendRequest} from './sendRequest.js';
+
+const JSON_TYPE = 'application/json';
+const JSON_TIMEOUT_MS = 60_000;
+const DOWNLOAD_TIMEOUT_MS = 240_000;
+const DEFAULT_MAX_BYTES = 128 * 1024 * 1024;
+const MAX_REDIRECT_COUNT = 3;
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+
+function createUrl(apiUrl, path, query = {}) {
+  const url = new URL(`${apiUrl}${path}`);
+  for (const [name, values] of Object.entries(query)) {
+    for (const value of [values].flat()) {
+      if (value !== undefined && value !== null && value !== '') {
+        url.searchParams.append(name, value);
+      }
+    }
+  }
+  return url;
+}
+
+/**
+ * Returns an Onshape API client that acts with `accessToken`. Paths are
+ * relative to `apiUrl`. In a query, an array repeats its parameter, and null,
+ * undefined and '' are left out. Every failure is an AppError.
+ */
+export function createOnshapeClient({apiUrl, trustedOrigins, accessToken}) {
+  const allowedOrigins = [new URL(apiUrl).origin, ...trustedOrigins];
+
+  // Exports redirect to another origin, where fetch would drop the
+  // Authorization header, so redirects are followed here.
+  async function fetchBytes(url, options, redirectCount = 0) {
+    if (!isTrustedUrl(url, allowedOrigins)) {
+      throw new AppError(
+        'cad/unavailable',
+        `${url.origin} is not in CAD_TRUSTED_ORIGINS.`,
+      );
+    }
+    const {response, bytes} = await sendRequest(url, {
+      ...options,
+      headers: {...options.headers, Authorization: `Bearer ${accessToken}`},
+    });
+    if (response.ok) {
+      return bytes;
+    }
+    const location = response.headers.get('location');
+    const canFollow =
+      options.method === 'GET' &&
+      REDIRECT_STATUSES.includes(response.status) &&
+      redirectCount < MAX_REDIRECT_COUNT &&
+      location !== null &&
+      URL.canParse(location, url);
+    if (!canFollow) {
+      throw createStatusError(response);
+    }
+    return fetchBytes(new URL(location, url), options, redirectCount + 1);
+  }
+
+  async function fetchJson(method, url, body) {
+    const bytes = await fetchBytes(url, {
+      method,
+      headers: {Accept: JSON_TYPE, ...(body && {'Content-Type': JSON_TYPE})},
+      body: JSON.stringify(body),
+      timeoutMs: JSON_TIMEOUT_MS,
+      maxBytes: DEFAULT_MAX_BYTES,
+    });
+    return parseJsonBody(bytes);
+  }
+
+  return {
+    getJson: (path, query) => fetchJson('GET', createUrl(apiUrl, path, query)),
+    postJson: (path, body, query) =>
+      fetchJson('POST', createUrl(apiUrl, path, query), body),
+    deleteResource: path => fetchJson('DELETE', createUrl(apiUrl, path)),
+
+    /** Returns a Buffer, or throws `model/too-large` past `maxBytes`. */
+    getBytes: (
+      path,
+      query,
+      {accept = '*/*', maxBytes = DEFAULT_MAX_BYTES} = {},
+    ) =>
+      fetchBytes(createUrl(apiUrl, path, query), {
+        method: 'GET',
+        headers: {Accept: accept},
+        timeoutMs: DOWNLOAD_TIMEOUT_MS,
+        maxBytes,
+      }),
+  };
+}

@@ -1,0 +1,20 @@
+import {z} from 'zod';
+import {timestampSchema} from './parseResponse.js';
+
+/** Converts one of Onshape's document objects to a DocumentRef. */
+export const documentRefSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    modifiedAt: timestampSchema,
+    defaultWorkspace: z.object({id: z.string()}),
+    thumbnail: z.object({href: z.string().nullish()}).nullish(),
+  })
+  .transform(document => ({
+    documentId: document.id,
+    workspaceId: document.defaultWorkspace.id,
+    name: document.name,
+    modifiedAt: document.modifiedAt,
+    // It needs a token, so the app uses it only as a cache key.
+    thumbnailUrl: document.thumbnail?.href ?? null,
+  }));

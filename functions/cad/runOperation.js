@@ -1,0 +1,51 @@
+import {promisify} from 'node:util';
+import compression from 'compression';
+import {z} from 'zod';
+import {parseRequest} from '../parseRequest.js';
+import {tokenSchema} from '../shared/cadSchemas.js';
+import {assertResponseSize} from './assertResponseSize.js';
+import {connectOnshape} from './onshape/connectOnshape.js';
+
+// Each is a module in ./operations that exports `parametersSchema` and a
+// function of the same name. It is imported on first use.
+const OPERATION_NAMES = [
+  'encodeConfiguration',
+  'getConfiguration',
+  'getDecals',
+  'getDocument',
+  'getGeometry',
+  'getMicroversion',
+  'getModelManifest',
+  'getPartDetails',
+  'getThumbnails',
+  'listComments',
+  'listDocuments',
+  'listElements',
+  'listVersions',
+  'postComment',
+];
+
+const requestSchema = z.object({
+  operation: z.enum(OPERATION_NAMES),
+  accessToken: tokenSchema,
+  parameters: z.looseObject({}),
+});
+
+const enableCompression = promisify(compression());
+
+/** Handles `cadProxy`: runs one named operation with the caller's CAD token. */
+export async function runOperation({userId, data, rawRequest}) {
+  const {operation, accessToken, parameters} = parseRequest(
+    requestSchema,
+    data,
+  );
+  const module = await import(`./operations/${operation}.js`);
+  const result = await module[operation]({
+    onshape: connectOnshape(accessToken),
+    userId,
+    parameters: parseRequest(module.parametersSchema, parameters),
+  });
+  assertResponseSize(result);
+  await enableCompression(rawRequest, rawRequest.res);
+  return result;
+}

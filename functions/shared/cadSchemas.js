@@ -1,0 +1,45 @@
+import {z} from 'zod';
+
+/** A document, workspace, version, microversion or element id. */
+export const cadIdSchema = z.string().regex(/^[0-9a-f]{24}$/);
+
+/** A part id within a Part Studio. It can contain `/` and `+`. */
+export const cadPartIdSchema = z.string().min(1).max(256);
+
+/** An encoded configuration. The empty string is the default configuration. */
+export const configurationSchema = z.string().max(8192);
+
+/** An OAuth token. Only characters that are valid in an HTTP header pass. */
+export const tokenSchema = z.string().regex(/^[\x21-\x7e]{1,4096}$/);
+
+const nameSchema = z.string().max(1024);
+
+export const elementKindSchema = z.enum(['partStudio', 'assembly']);
+
+/** A workspace of a document, or a version when `versionId` is not null. */
+export const revisionSchema = z.object({
+  documentId: cadIdSchema,
+  workspaceId: cadIdSchema,
+  versionId: cadIdSchema.nullable().default(null),
+});
+
+export const elementRefSchema = revisionSchema.extend({
+  documentName: nameSchema,
+  versionName: nameSchema.nullable().default(null),
+  elementId: cadIdSchema,
+  kind: elementKindSchema,
+  name: nameSchema,
+  configuration: configurationSchema.default(''),
+  configurationName: nameSchema.nullable().default(null),
+  microversionId: cadIdSchema.nullable().default(null),
+});
+
+/** An immutable state of a Part Studio, as a manifest lists it. */
+export const studioSchema = z.object({
+  documentId: cadIdSchema,
+  versionId: cadIdSchema.nullable(),
+  microversionId: cadIdSchema,
+  elementId: cadIdSchema,
+  configuration: configurationSchema,
+  linkDocumentId: cadIdSchema.nullable(),
+});
