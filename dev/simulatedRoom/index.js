@@ -1,0 +1,1 @@
+export {createSimulatedRoom} from './createSimulatedRoom';

@@ -1,0 +1,49 @@
+const INITIAL_VALUES = {
+  status: 'initializing',
+  pose: null,
+  projection: null,
+  planes: [],
+};
+
+/**
+ * Holds the observable half of the tracking interface, outside React because
+ * the pose changes on every frame. The world frame is in metres with Y up.
+ *
+ * - status: initializing | normal | tooDark | tooFast | lowDetail | lost
+ * - pose: `{position, quaternion}` of the camera, the last reliable one
+ * - projection: `{left, right, top, bottom}` of the frustum at unit distance
+ * - planes: `{id, orientation, center, normal, outline}[]`
+ */
+export function createTrackingState() {
+  const values = {...INITIAL_VALUES};
+  const listenersByTopic = Object.fromEntries(
+    Object.keys(INITIAL_VALUES).map(topic => [topic, new Set()]),
+  );
+
+  function publishValue(topic, value) {
+    if (values[topic] === value) return;
+    values[topic] = value;
+    listenersByTopic[topic].forEach(listener => listener(value));
+  }
+
+  function resetValues() {
+    for (const [topic, value] of Object.entries(INITIAL_VALUES)) {
+      publishValue(topic, value);
+    }
+  }
+
+  const reader = {
+    getStatus: () => values.status,
+    getPose: () => values.pose,
+    getProjection: () => values.projection,
+    getPlanes: () => values.planes,
+    subscribe(topic, listener) {
+      listenersByTopic[topic].add(listener);
+      return () => {
+        listenersByTopic[topic].delete(listener);
+      };
+    },
+  };
+
+  return {reader, publishValue, resetValues};
+}
