@@ -1,0 +1,115 @@
+import {AppError} from './AppError.js';
+
+// docs/formats.md describes the layout.
+const PREAMBLE_BYTES = 16;
+const MAGIC_BYTES = 4;
+const ALIGNMENT_BYTES = 8;
+const DECODE_CHUNK_BYTES = 8192;
+const ARRAY_TYPES = {
+  Int8Array,
+  Uint8Array,
+  Int16Array,
+  Uint16Array,
+  Int32Array,
+  Uint32Array,
+  Float32Array,
+  Float64Array,
+};
+
+function alignOffset(byteOffset) {
+  return Math.ceil(byteOffset / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;
+}
+
+function encodeAscii(text) {
+  return Uint8Array.from(text, character => character.charCodeAt(0));
+}
+
+function decodeAscii(bytes) {
+  let text = '';
+  for (let start = 0; start < bytes.length; start += DECODE_CHUNK_BYTES) {
+    const chunk = bytes.subarray(start, start + DECODE_CHUNK_BYTES);
+    text += String.fromCharCode.apply(null, chunk);
+  }
+  return text;
+}
+
+// Escaped text is decoded by the native JSON parser, not by a UTF-8 polyfill.
+function stringifyAsAscii(value) {
+  return JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+/**
+ * Serializes a JSON `header` and named typed `arrays`. `magic` is four ASCII
+ * characters that name the format.
+ */
+export function writeContainer({magic, version, header, arrays}) {
+  if (magic.length !== MAGIC_BYTES) {
+    throw new RangeError(`magic "${magic}" must have 4 characters`);
+  }
+  let dataBytes = 0;
+  const layout = Object.entries(arrays).map(([name, array]) => {
+    const byteOffset = dataBytes;
+    dataBytes = alignOffset(byteOffset + array.byteLength);
+    return [name, array[Symbol.toStringTag], byteOffset, array.length];
+  });
+  const json = encodeAscii(stringifyAsAscii({header, layout}));
+  const dataStart = alignOffset(PREAMBLE_BYTES + json.length);
+
+  const bytes = new Uint8Array(dataStart + dataBytes);
+  bytes.set(encodeAscii(magic));
+  new Uint32Array(bytes.buffer).set([version, bytes.length, json.length], 1);
+  bytes.set(json, PREAMBLE_BYTES);
+  for (const [name, typeName, byteOffset, length] of layout) {
+    const ArrayType = ARRAY_TYPES[typeName];
+    new ArrayType(bytes.buffer, dataStart + byteOffset, length).set(
+      arrays[name],
+    );
+  }
+  return bytes;
+}
+
+function parseContainer(bytes, expected) {
+  const magic = decodeAscii(bytes.subarray(0, MAGIC_BYTES));
+  const preamble = new Uint32Array(bytes.buffer, bytes.byteOffset, 4);
+  const [, version, totalBytes, jsonBytes] = preamble;
+  if (magic !== expected.magic || version !== expected.version) {
+    throw new Error(`magic is "${magic}" and version is ${version}`);
+  }
+  if (totalBytes !== bytes.length) {
+    throw new Error(`length is ${bytes.length}, expected ${totalBytes}`);
+  }
+
+  const jsonEnd = PREAMBLE_BYTES + jsonBytes;
+  const {header, layout} = JSON.parse(
+    decodeAscii(bytes.subarray(PREAMBLE_BYTES, jsonEnd)),
+  );
+  const dataStart = bytes.byteOffset + alignOffset(jsonEnd);
+  const arrays = {};
+  for (const [name, typeName, byteOffset, length] of layout) {
+    const ArrayType = ARRAY_TYPES[typeName];
+    arrays[name] = new ArrayType(bytes.buffer, dataStart + byteOffset, length);
+  }
+  return {header, arrays};
+}
+
+/**
+ * Returns `{header, arrays}`, with the arrays as views of `bytes`. Throws
+ * `storage/damaged` for another format, another version or a wrong length.
+ */
+export function readContainer(bytes, {magic, version}) {
+  const isAligned = bytes.byteOffset % ALIGNMENT_BYTES === 0;
+  try {
+    return parseContainer(isAligned ? bytes : new Uint8Array(bytes), {
+      magic,
+      version,
+    });
+  } catch (error) {
+    throw new AppError(
+      'storage/damaged',
+      `Not a complete ${magic} container of version ${version}: ${error.message}`,
+    );
+  }
+}

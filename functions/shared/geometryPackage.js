@@ -1,0 +1,129 @@
+import {readContainer, writeContainer} from './binaryContainer.js';
+
+// docs/formats.md describes the package and the fields of a PartGeometry.
+const FORMAT = {magic: 'DFGP', version: 1};
+const FRAME_STRIDE = 7;
+const COUNT_STRIDE = 7;
+const TRANSLUCENT_FLAG = 1;
+const CLOSED_FLAG = 2;
+const ARRAY_FIELDS = [
+  'vertices',
+  'indices',
+  'edgeIndices',
+  'faceVertexEnds',
+  'colorRuns',
+  'bvhNodes',
+];
+
+/** Uint16 values in one vertex: x, y, z and the octahedral normal. */
+export const VERTEX_STRIDE = 4;
+
+/** Names one part of one state of a Part Studio. */
+export function getGeometryKey(studioKey, partId) {
+  return `${studioKey}:${partId}`;
+}
+
+/** WebGL 2 reserves the 16-bit index 65,535 for primitive restart. */
+export function getIndexArrayType(vertexCount) {
+  return vertexCount <= 0xffff ? Uint16Array : Uint32Array;
+}
+
+export function getGeometryByteLength(geometry) {
+  return ARRAY_FIELDS.reduce(
+    (total, field) => total + geometry[field].byteLength,
+    0,
+  );
+}
+
+function getPaddedByteLength(array) {
+  return (array.byteLength + 3) & ~3;
+}
+
+function concatenatePadded(arrays) {
+  const bytes = new Uint8Array(
+    arrays.reduce((total, array) => total + getPaddedByteLength(array), 0),
+  );
+  let byteOffset = 0;
+  for (const array of arrays) {
+    bytes.set(
+      new Uint8Array(array.buffer, array.byteOffset, array.byteLength),
+      byteOffset,
+    );
+    byteOffset += getPaddedByteLength(array);
+  }
+  return bytes;
+}
+
+/** Serializes `parts`: `[{key, detailLevel, geometry: PartGeometry}]`. */
+export function writeGeometryPackage(parts) {
+  const geometries = parts.map(part => part.geometry);
+  const arrays = {
+    frames: new Float64Array(
+      geometries.flatMap(({boundsMin, boundsMax, quantizationStep}) => [
+        ...boundsMin,
+        ...boundsMax,
+        quantizationStep,
+      ]),
+    ),
+    counts: new Uint32Array(
+      geometries.flatMap(geometry => [
+        ...ARRAY_FIELDS.map(field => geometry[field].length),
+        geometry.sourceTriangleCount,
+      ]),
+    ),
+    flags: Uint8Array.from(
+      geometries,
+      ({isTranslucent, isClosed}) =>
+        (isTranslucent ? TRANSLUCENT_FLAG : 0) | (isClosed ? CLOSED_FLAG : 0),
+    ),
+    detailLevels: Uint8Array.from(parts, part => part.detailLevel),
+  };
+  for (const field of ARRAY_FIELDS) {
+    arrays[field] = concatenatePadded(
+      geometries.map(geometry => geometry[field]),
+    );
+  }
+  const header = {keys: parts.map(part => part.key)};
+  return writeContainer({...FORMAT, header, arrays});
+}
+
+function createViewReader({buffer, byteOffset}) {
+  let nextByteOffset = byteOffset;
+  return function readView(ArrayType, length) {
+    const view = new ArrayType(buffer, nextByteOffset, length);
+    nextByteOffset += getPaddedByteLength(view);
+    return view;
+  };
+}
+
+/** Returns the parts of a package. Their arrays are views of `bytes`. */
+export function readGeometryPackage(bytes) {
+  const {header, arrays} = readContainer(bytes, FORMAT);
+  const {frames, counts, flags, detailLevels} = arrays;
+  const [readVertices, readIndices, readEdges, readFaces, readColors, readBvh] =
+    ARRAY_FIELDS.map(field => createViewReader(arrays[field]));
+
+  return header.keys.map((key, index) => {
+    const frame = index * FRAME_STRIDE;
+    const count = index * COUNT_STRIDE;
+    const vertexCount = counts[count] / VERTEX_STRIDE;
+    const IndexArray = getIndexArrayType(vertexCount);
+    const geometry = {
+      vertexCount,
+      triangleCount: counts[count + 1] / 3,
+      sourceTriangleCount: counts[count + 6],
+      boundsMin: [frames[frame], frames[frame + 1], frames[frame + 2]],
+      boundsMax: [frames[frame + 3], frames[frame + 4], frames[frame + 5]],
+      quantizationStep: frames[frame + 6],
+      vertices: readVertices(Uint16Array, counts[count]),
+      indices: readIndices(IndexArray, counts[count + 1]),
+      edgeIndices: readEdges(IndexArray, counts[count + 2]),
+      faceVertexEnds: readFaces(Uint32Array, counts[count + 3]),
+      colorRuns: readColors(Uint32Array, counts[count + 4]),
+      bvhNodes: readBvh(Uint32Array, counts[count + 5]),
+      isTranslucent: (flags[index] & TRANSLUCENT_FLAG) !== 0,
+      isClosed: (flags[index] & CLOSED_FLAG) !== 0,
+    };
+    return {key, detailLevel: detailLevels[index], geometry};
+  });
+}
