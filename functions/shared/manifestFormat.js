@@ -1,0 +1,96 @@
+import {readContainer, writeContainer} from './binaryContainer.js';
+import {decodeTextColumn, encodeTextColumn} from './textColumn.js';
+
+export {ROOT_NODE_ID, createPartTree} from './partTree.js';
+
+const FORMAT = {magic: 'DFMF', version: 1};
+
+/** Values per part in `partToModelMatrices`: a row-major 3x4 matrix. */
+export const MATRIX_LENGTH = 12;
+
+/**
+ * Flattens a tree in preorder. Parts are numbered in the same order, so the
+ * parts below any node are one range of part indices.
+ */
+function createTreeColumns(rootNode) {
+  const nodes = [];
+  const parentIndices = [];
+  const partStarts = [];
+  const partEnds = [];
+  const partNodeIndices = [];
+  const hiddenNodeIndices = [];
+
+  function visitNode(node, parentIndex) {
+    const nodeIndex = nodes.push(node) - 1;
+    parentIndices[nodeIndex] = parentIndex;
+    partStarts[nodeIndex] = partNodeIndices.length;
+    if (node.isHidden) {
+      hiddenNodeIndices.push(nodeIndex);
+    }
+    if (node.children) {
+      node.children.forEach(child => visitNode(child, nodeIndex));
+    } else {
+      partNodeIndices.push(nodeIndex);
+    }
+    partEnds[nodeIndex] = partNodeIndices.length;
+  }
+  visitNode(rootNode, -1);
+
+  const parts = partNodeIndices.map(nodeIndex => nodes[nodeIndex]);
+  return {
+    geometryIndices: Uint32Array.from(parts, part => part.geometryIndex),
+    partToModelMatrices: Float32Array.from(
+      parts.flatMap(part => part.transform.slice(0, MATRIX_LENGTH)),
+    ),
+    partNodeIndices: Uint32Array.from(partNodeIndices),
+    hiddenNodeIndices: Uint32Array.from(hiddenNodeIndices),
+    nodeParentIndices: Int32Array.from(parentIndices),
+    nodePartStarts: Uint32Array.from(partStarts),
+    nodePartEnds: Uint32Array.from(partEnds),
+    nodeInstanceNumbers: Uint32Array.from(
+      nodes,
+      node => node.instanceNumber ?? 0,
+    ),
+    nodeInstanceIds: encodeTextColumn(nodes.map(node => node.instanceId ?? '')),
+    nodeNames: encodeTextColumn(nodes.map(node => node.name)),
+  };
+}
+
+/**
+ * Serializes a model's structure. Whatever grows with the part count is a
+ * typed-array column, so the phone opens it without parsing.
+ *
+ * A node is `{instanceId, name, instanceNumber, isHidden}` plus `children` (an
+ * assembly) or `geometryIndex` and a row-major `transform` (a part).
+ */
+export function writeManifest({
+  microversionId,
+  studios,
+  sources,
+  rootNode,
+  deletedPartNames,
+}) {
+  return writeContainer({
+    ...FORMAT,
+    header: {microversionId, name: rootNode.name, studios, deletedPartNames},
+    arrays: {
+      ...createTreeColumns(rootNode),
+      sourceStudioIndices: Uint32Array.from(
+        sources,
+        source => source.studioIndex,
+      ),
+      sourcePartIds: encodeTextColumn(sources.map(source => source.partId)),
+    },
+  });
+}
+
+/** Opens the bytes of `writeManifest`. The columns are views of `bytes`. */
+export function readManifest(bytes) {
+  const {header, arrays} = readContainer(bytes, FORMAT);
+  const {sourceStudioIndices, sourcePartIds, ...columns} = arrays;
+  const sources = decodeTextColumn(sourcePartIds).map((partId, index) => ({
+    studioIndex: sourceStudioIndices[index],
+    partId,
+  }));
+  return {...header, ...columns, sources};
+}

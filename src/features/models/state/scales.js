@@ -1,0 +1,16 @@
+export const MIN_SCALE = 0.01;
+export const SCALE_PRESETS = [0.1, 0.25, 1];
+
+const INITIAL_FIT_METERS = 0.6;
+// Bounds are single precision, so a 0.6 m model can measure slightly more.
+const FIT_TOLERANCE_METERS = 1e-4;
+
+/** The largest preset at which the model fits 0.6 m, or else the smallest. */
+export function getInitialScale(sizeMeters) {
+  const maxScale =
+    (INITIAL_FIT_METERS + FIT_TOLERANCE_METERS) / Math.max(...sizeMeters);
+  return Math.max(
+    SCALE_PRESETS[0],
+    ...SCALE_PRESETS.filter(scale => scale <= maxScale),
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  Timestamp,
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  setDoc,
+  where,
+} from 'firebase/firestore';
+
+const SCHEMA_VERSION = 1;
+
+/** The user's `spaces` documents. Times are epoch milliseconds on this side. */
+export function createSpaceRepository({firestore, userId}) {
+  const spaces = collection(firestore, 'spaces');
+
+  return {
+    /** Does not settle while Firestore is unreachable. */
+    async saveSpace(space) {
+      const {documentKey, anchorId, pinned, isListed, models} = space;
+      await setDoc(doc(spaces, space.id), {
+        schemaVersion: SCHEMA_VERSION,
+        ownerId: userId,
+        documentKey,
+        anchorId,
+        pinned,
+        isListed,
+        models,
+        updatedAt: Timestamp.fromMillis(space.updatedAt),
+      });
+    },
+
+    async listSpaces() {
+      const snapshot = await getDocsFromServer(
+        query(spaces, where('ownerId', '==', userId)),
+      );
+      return snapshot.docs.map(document => ({
+        ...document.data(),
+        id: document.id,
+        updatedAt: Math.round(document.get('updatedAt').toMillis()),
+      }));
+    },
+
+    /** Makes one round trip to Firestore. */
+    async probeConnection() {
+      await getDocFromServer(doc(firestore, 'users', userId));
+    },
+
+    /** Skips the SDK's reconnect backoff, which grows to 60 s. */
+    async resetConnection() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    },
+  };
+}
