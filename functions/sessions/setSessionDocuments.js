@@ -1,0 +1,35 @@
+import {z} from 'zod';
+import {parseRequest} from '../parseRequest.js';
+import {tokenSchema} from '../shared/cadSchemas.js';
+import {
+  sessionDocumentIdsSchema,
+  sessionIdSchema,
+} from '../shared/sessionSchemas.js';
+import {assertCadAccess} from './assertCadAccess.js';
+import {assertHost, assertSessionActive, sessions} from './sessionRecords.js';
+
+const requestSchema = z.object({
+  accessToken: tokenSchema,
+  sessionId: sessionIdSchema,
+  documentIds: sessionDocumentIdsSchema,
+});
+
+/**
+ * Records which documents the host now shows. They decide who can join and
+ * which comments the participants are notified of.
+ */
+export async function setSessionDocuments({userId, data}) {
+  const {accessToken, sessionId, documentIds} = parseRequest(
+    requestSchema,
+    data,
+  );
+  const reference = sessions.doc(sessionId);
+  const session = (await reference.get()).data();
+  assertSessionActive(session);
+  assertHost(session, userId);
+  await assertCadAccess(
+    accessToken,
+    documentIds.filter(documentId => !session.documentIds.includes(documentId)),
+  );
+  await reference.update({documentIds});
+}

@@ -1,0 +1,23 @@
+import {z} from 'zod';
+import {cadIdSchema} from './cadSchemas.js';
+
+export const SESSION_CODE_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
+export const SESSION_CODE_LENGTH = 6;
+
+/** Upper-cases a typed code and removes its spaces and dashes. */
+export function normalizeSessionCode(text) {
+  return text.toUpperCase().replace(/[\s\-\u2010-\u2015]/g, '');
+}
+
+// The join form shows this message beside its field.
+export const sessionCodeSchema = z
+  .string()
+  .overwrite(normalizeSessionCode)
+  .regex(
+    new RegExp(`^[A-Z0-9]{${SESSION_CODE_LENGTH}}$`),
+    `Enter the ${SESSION_CODE_LENGTH} letters and digits of the code.`,
+  );
+
+export const sessionIdSchema = z.string().regex(/^[A-Za-z0-9]{20}$/);
+
+export const sessionDocumentIdsSchema = z.array(cadIdSchema).min(1).max(4);
