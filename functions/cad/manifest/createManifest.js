@@ -1,0 +1,73 @@
+import {AppError} from '../../shared/AppError.js';
+import {writeManifest} from '../../shared/manifestFormat.js';
+import {computeKey} from './computeKey.js';
+
+/** A list without duplicates. `addValue` returns the value's index. */
+function createUniqueList() {
+  const values = [];
+  const indicesByJson = new Map();
+  return {
+    values,
+    addValue(value) {
+      const json = JSON.stringify(value);
+      if (!indicesByJson.has(json)) {
+        indicesByJson.set(json, values.push(value) - 1);
+      }
+      return indicesByJson.get(json);
+    },
+  };
+}
+
+/**
+ * A document's microversion changes with an edit in any tab, whereas an
+ * element's own changes only with its content, so the key uses the latter. A
+ * studio that is referenced by version never changes.
+ */
+function computeStudioKey(studio, elements) {
+  const {documentId, versionId, microversionId, elementId} = studio;
+  const revisionId =
+    versionId ??
+    elements.find(({id}) => id === elementId)?.microversionId ??
+    microversionId;
+  return computeKey([documentId, elementId, revisionId, studio.configuration]);
+}
+
+/**
+ * Serializes a parsed element of the document `documentId`, whose tabs at the
+ * same microversion are `elements`. Returns `{bytes, contentKey}`; the key is
+ * equal for two manifests that show the same thing.
+ */
+export function createManifest({documentId, name, elements, structure}) {
+  const {microversionId, children, deletedPartNames} = structure;
+  if (children.length === 0) {
+    throw new AppError('model/empty', 'The element has no parts.');
+  }
+  const studios = createUniqueList();
+  const sources = createUniqueList();
+
+  function indexSources({studio, partId, ...node}) {
+    if (node.children) {
+      return {...node, children: node.children.map(indexSources)};
+    }
+    const studioIndex = studios.addValue(studio);
+    return {...node, geometryIndex: sources.addValue({studioIndex, partId})};
+  }
+
+  const rootNode = indexSources({name, children});
+  const content = {rootNode, sources: sources.values, deletedPartNames};
+  const studioKeys = studios.values.map(studio =>
+    computeStudioKey(studio, elements),
+  );
+  return {
+    contentKey: computeKey([content, studioKeys]),
+    bytes: writeManifest({
+      ...content,
+      microversionId,
+      studios: studios.values.map((studio, index) => ({
+        ...studio,
+        linkDocumentId: studio.documentId === documentId ? null : documentId,
+        studioKey: studioKeys[index],
+      })),
+    }),
+  };
+}

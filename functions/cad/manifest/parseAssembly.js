@@ -1,0 +1,133 @@
+import {z} from 'zod';
+import {parseResponse} from '../onshape/parseResponse.js';
+import {assertAssemblyDepth, assertPartCount} from './assertLimits.js';
+
+const INSTANCE_NUMBER_PATTERN = / <(\d{1,9})>$/;
+
+// An instance of a deleted element can lack any of these.
+const referenceSchema = z.object({
+  documentId: z.string().nullish(),
+  documentVersion: z.string().nullish(),
+  documentMicroversion: z.string().nullish(),
+  elementId: z.string().nullish(),
+  fullConfiguration: z.string().nullish(),
+});
+
+const assemblySchema = referenceSchema.extend({
+  instances: z.array(
+    referenceSchema.extend({
+      id: z.string(),
+      name: z.string().nullish(),
+      type: z.string(),
+      partId: z.string().nullish(),
+      suppressed: z.boolean().nullish(),
+      status: z.string().nullish(),
+    }),
+  ),
+});
+
+const definitionSchema = z.object({
+  rootAssembly: assemblySchema.extend({
+    documentMicroversion: z.string(),
+    occurrences: z.array(
+      z.object({
+        path: z.array(z.string()),
+        transform: z.array(z.number()).length(16),
+        hidden: z.boolean().nullish(),
+      }),
+    ),
+  }),
+  subAssemblies: z.array(assemblySchema),
+});
+
+function getAssemblyKey(reference) {
+  return JSON.stringify([
+    reference.documentId,
+    reference.documentMicroversion,
+    reference.elementId,
+    reference.fullConfiguration,
+  ]);
+}
+
+/** Splits "Bracket L <2>" into the name and Onshape's instance counter. */
+function parseInstanceName(instanceName) {
+  const [name, number] = (instanceName ?? '').split(INSTANCE_NUMBER_PATTERN);
+  return {name, instanceNumber: number ? Number(number) : null};
+}
+
+function isDeleted({type, partId, status}) {
+  return status === 'DeletedElement' || (type === 'Part' && !partId);
+}
+
+function getStudio(instance) {
+  const configuration = instance.fullConfiguration ?? 'default';
+  return {
+    documentId: instance.documentId,
+    versionId: instance.documentVersion || null,
+    microversionId: instance.documentMicroversion,
+    elementId: instance.elementId,
+    configuration: configuration === 'default' ? '' : configuration,
+  };
+}
+
+/**
+ * Converts an assembly definition to `{microversionId, children,
+ * deletedPartNames}`. A part node has its `studio`, `partId` and a `transform`
+ * relative to the root. Suppressed instances, sketches and assemblies without
+ * parts are left out. Onshape lists pattern copies as ordinary instances.
+ */
+export function parseAssembly(body) {
+  const {rootAssembly, subAssemblies} = parseResponse(definitionSchema, body);
+  const assembliesByKey = new Map(
+    subAssemblies.map(assembly => [getAssemblyKey(assembly), assembly]),
+  );
+  const occurrencesByPath = new Map(
+    rootAssembly.occurrences.map(occurrence => [
+      JSON.stringify(occurrence.path),
+      occurrence,
+    ]),
+  );
+  const deletedPartNames = [];
+  let partCount = 0;
+
+  function createNode(instance, path) {
+    const occurrence = occurrencesByPath.get(JSON.stringify(path));
+    if (instance.suppressed || !occurrence) {
+      return null;
+    }
+    const node = {
+      instanceId: instance.id,
+      isHidden: Boolean(occurrence.hidden),
+      ...parseInstanceName(instance.name),
+    };
+    if (isDeleted(instance)) {
+      deletedPartNames.push(node.name);
+      return null;
+    }
+    if (instance.type === 'Part') {
+      assertPartCount(++partCount);
+      return {
+        ...node,
+        studio: getStudio(instance),
+        partId: instance.partId,
+        transform: occurrence.transform,
+      };
+    }
+    assertAssemblyDepth(path.length);
+    const assembly = assembliesByKey.get(getAssemblyKey(instance));
+    const children = assembly ? createChildren(assembly, path) : [];
+    return children.length > 0 ? {...node, children} : null;
+  }
+
+  function createChildren(assembly, parentPath) {
+    return assembly.instances
+      .map(instance => createNode(instance, [...parentPath, instance.id]))
+      .filter(Boolean);
+  }
+
+  return {
+    microversionId: rootAssembly.documentMicroversion,
+    children: createChildren(rootAssembly, []),
+    deletedPartNames,
+  };
+}
