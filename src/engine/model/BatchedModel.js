@@ -1,0 +1,283 @@
+import {Box3, Group, Matrix4, Quaternion, Vector3} from 'three';
+import {createDecalMeshes} from './createDecalMeshes';
+import {disposeDrawObject} from './drawObject';
+import {createExplodedBoundsQuery} from './modelBounds';
+import {getDequantizationMatrix} from './partGeometry';
+import {PartMaterials} from './PartMaterials';
+import {PartFlag} from './PartTable';
+import {pickPart} from './pickPart';
+import {RenderPasses} from './RenderPasses';
+
+const offset = new Vector3();
+const partBox = new Box3();
+
+/**
+ * A CAD model in a few draw calls; see createBatchedModel. Its local frame is
+ * the model frame: CAD axes, metres. "Rest" is the pose in CAD, without explode
+ * and manual moves. Every setter dispatches the event 'change'.
+ */
+export class BatchedModel extends Group {
+  constructor({partTable, batches, restBounds}) {
+    super();
+    this.partTable = partTable;
+    this.restBounds = restBounds;
+    this.partCount = partTable.partCount;
+    this.triangleCount = batches.reduce(
+      (sum, batch) =>
+        sum + (batch.triangleIndex.count / 3) * batch.instanceCount,
+      0,
+    );
+    this.explode = 0;
+    this.sectionPlane = null;
+    // As partTable.restBoxes, but after manual moves.
+    this.partBoxes = partTable.restBoxes.slice();
+    this.movedPartMatrices = new Map();
+    this.hasSelection = false;
+    this.xrayReasons = new Set();
+    this.tintLayers = new Map();
+    this.decalMeshes = [];
+    this.decalTextures = new Set();
+    this.queryExplodedBounds = null;
+    this.materials = new PartMaterials(partTable.texture);
+    this.renderPasses = new RenderPasses({
+      parent: this,
+      batches,
+      partTable,
+      materials: this.materials,
+    });
+    this.updatePasses();
+  }
+
+  /** The part's PartGeometry, or null if it failed to load. */
+  getPartGeometry(partIndex) {
+    return this.partTable.getGeometry(partIndex);
+  }
+
+  getPartRestMatrix(partIndex, target = new Matrix4()) {
+    const {restMatrices} = this.partTable;
+    const {elements} = target.identity();
+    for (let i = 0; i < 12; i++) {
+      elements[i] = restMatrices[partIndex * 12 + i];
+    }
+    return target.transpose();
+  }
+
+  /** The part-to-model matrix as drawn: moved and exploded. */
+  getPartMatrix(partIndex, target = new Matrix4()) {
+    const {elements} = this.movedPartMatrices.has(partIndex)
+      ? target.copy(this.movedPartMatrices.get(partIndex))
+      : this.getPartRestMatrix(partIndex, target);
+    this.getExplodeOffset(partIndex, offset);
+    elements[12] += offset.x;
+    elements[13] += offset.y;
+    elements[14] += offset.z;
+    return target;
+  }
+
+  getExplodeOffset(partIndex, target) {
+    return target
+      .fromArray(this.partTable.explodeOffsets, partIndex * 3)
+      .multiplyScalar(this.explode);
+  }
+
+  getPartRestBounds(partIndex, target = new Box3()) {
+    return readBox(this.partTable.restBoxes, partIndex, target);
+  }
+
+  /** The part's box in the model frame as drawn: moved and exploded. */
+  getPartBounds(partIndex, target = new Box3()) {
+    return readBox(this.partBoxes, partIndex, target).translate(
+      this.getExplodeOffset(partIndex, offset),
+    );
+  }
+
+  /** The model's box at the current explode value, without manual moves. */
+  getExplodedBounds(target = new Box3()) {
+    if (this.explode === 0) {
+      return target.copy(this.restBounds);
+    }
+    this.queryExplodedBounds ??= createExplodedBoundsQuery(
+      this.partTable,
+      this.restBounds,
+    );
+    return this.queryExplodedBounds(this.explode, target);
+  }
+
+  /** A box around everything drawn, moved parts included. */
+  getDrawnBounds(target = new Box3()) {
+    this.getExplodedBounds(target);
+    this.movedPartMatrices.forEach((matrix, partIndex) =>
+      target.union(this.getPartBounds(partIndex, partBox)),
+    );
+    return target;
+  }
+
+  setExplode(explode) {
+    this.explode = explode;
+    this.materials.uniforms.explode.value = explode;
+    this.dispatchChange();
+  }
+
+  /**
+   * Moves a part by `{translation, rotation}` (arrays; model frame; about the
+   * part's centre), or back to rest for null.
+   */
+  setPartTransform(partIndex, transform) {
+    const geometry = this.getPartGeometry(partIndex);
+    if (!geometry) {
+      return;
+    }
+    const matrix = this.getPartRestMatrix(partIndex);
+    this.getPartRestBounds(partIndex, partBox);
+    this.movedPartMatrices.delete(partIndex);
+    if (transform) {
+      const moveMatrix = createMoveMatrix(transform, partBox.getCenter(offset));
+      partBox.applyMatrix4(moveMatrix);
+      this.movedPartMatrices.set(
+        partIndex,
+        matrix.premultiply(moveMatrix).clone(),
+      );
+    }
+    partBox.min.toArray(this.partBoxes, partIndex * 6);
+    partBox.max.toArray(this.partBoxes, partIndex * 6 + 3);
+    this.partTable.setMatrix(
+      partIndex,
+      matrix.multiply(getDequantizationMatrix(geometry)),
+    );
+    this.dispatchChange();
+  }
+
+  setHiddenParts(partIndices) {
+    this.partTable.setFlag(PartFlag.HIDDEN, partIndices);
+    this.dispatchChange();
+  }
+
+  isPartHidden(partIndex) {
+    const {partTable} = this;
+    return partTable.hasFlag(
+      PartFlag.HIDDEN,
+      partTable.recordIndices[partIndex],
+    );
+  }
+
+  setSelectedParts(partIndices) {
+    this.hasSelection = partIndices.length > 0;
+    this.partTable.setFlag(PartFlag.SELECTED, partIndices);
+    this.updatePasses();
+  }
+
+  /** All but the selection is translucent while any `reason` is enabled. */
+  setXray(reason, isEnabled) {
+    if (isEnabled) {
+      this.xrayReasons.add(reason);
+    } else {
+      this.xrayReasons.delete(reason);
+    }
+    this.updatePasses();
+  }
+
+  /**
+   * Colours parts by a Map of part index to '#rrggbb'; null removes the layer.
+   * Where layers overlap, the one set last wins.
+   */
+  setPartTints(layerName, tints) {
+    this.tintLayers.delete(layerName);
+    if (tints) {
+      this.tintLayers.set(layerName, tints);
+    }
+    const tintedIndices = [];
+    this.tintLayers.forEach(layer =>
+      layer.forEach((hexColor, partIndex) => {
+        this.partTable.setTint(partIndex, hexColor);
+        tintedIndices.push(partIndex);
+      }),
+    );
+    this.partTable.setFlag(PartFlag.TINTED, tintedIndices);
+    this.dispatchChange();
+  }
+
+  /** Fades the model as one layer against what is behind the canvas. */
+  setOpacity(opacity) {
+    this.materials.uniforms.opacity.value = opacity;
+    this.dispatchChange();
+  }
+
+  /** Removes the negative side of `plane` (model frame) and fills the cut. */
+  setSectionPlane(plane) {
+    this.sectionPlane = plane?.clone() ?? null;
+    this.materials.setSectionPlane(
+      plane,
+      this.restBounds.getSize(offset).length(),
+    );
+    this.dispatchChange();
+  }
+
+  /** Tints what is on the negative side of any of the first four planes. */
+  setWallPlanes(worldPlanes) {
+    this.materials.setWallPlanes(worldPlanes);
+    this.dispatchChange();
+  }
+
+  /** Replaces the decals. The model disposes each `texture` when done with it. */
+  setDecals(decals) {
+    const textures = new Set(decals.map(decal => decal.texture));
+    this.decalMeshes.forEach(disposeDrawObject);
+    this.decalTextures.forEach(texture => {
+      if (!textures.has(texture)) {
+        texture.dispose();
+      }
+    });
+    this.decalTextures = textures;
+    this.decalMeshes = createDecalMeshes(
+      decals,
+      this.partTable,
+      this.materials,
+    );
+    this.decalMeshes.forEach(mesh => this.add(mesh));
+    this.dispatchChange();
+  }
+
+  /**
+   * The nearest visible surface on `worldRay` as `{partIndex, distanceMeters,
+   * worldPoint, partPoint, partNormal, triangleIndex}`, or null. Points are
+   * Vector3. `triangleIndex` is null on the cut face of a section.
+   */
+  pickPart(worldRay) {
+    return pickPart(this, worldRay);
+  }
+
+  dispose() {
+    this.setDecals([]);
+    this.renderPasses.dispose();
+    this.partTable.texture.dispose();
+    super.dispose();
+  }
+
+  updatePasses() {
+    const isXray = this.xrayReasons.size > 0;
+    this.materials.uniforms.xray.value = Number(isXray);
+    this.renderPasses.updatePasses({isXray, hasSelection: this.hasSelection});
+    this.dispatchChange();
+  }
+
+  dispatchChange() {
+    this.dispatchEvent({type: 'change'});
+  }
+}
+
+function readBox(boxes, partIndex, target) {
+  target.min.fromArray(boxes, partIndex * 6);
+  target.max.fromArray(boxes, partIndex * 6 + 3);
+  return target;
+}
+
+function createMoveMatrix({translation, rotation}, center) {
+  const quaternion = new Quaternion().fromArray(rotation);
+  const position = new Vector3()
+    .fromArray(translation)
+    .add(center)
+    .sub(center.clone().applyQuaternion(quaternion));
+  return new Matrix4()
+    .makeRotationFromQuaternion(quaternion)
+    .setPosition(position);
+}

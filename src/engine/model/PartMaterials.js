@@ -1,0 +1,117 @@
+import {
+  DoubleSide,
+  GLSL3,
+  Matrix4,
+  Quaternion,
+  RawShaderMaterial,
+  Vector3,
+  Vector4,
+} from 'three';
+import {ShaderPass} from './shaders/declarations';
+import {fragmentShader} from './shaders/fragmentShader';
+import {vertexShader} from './shaders/vertexShader';
+
+const EDGE_WIDTH_POINTS = 0.6;
+const MAX_WALL_COUNT = 4;
+const HATCH_STRIPES_PER_DIAGONAL = 90;
+const Z_AXIS = new Vector3(0, 0, 1);
+
+const viewToModelMatrix = new Matrix4();
+
+/** The materials of one model and the uniforms that they share. */
+export class PartMaterials {
+  constructor(partTexture) {
+    this.materials = new Set();
+    this.modelToHatchMatrix = null;
+    this.uniforms = {
+      partRecords: {value: partTexture},
+      explode: {value: 0},
+      opacity: {value: 1},
+      // A number, because expo-gl's uniform calls take no booleans.
+      xray: {value: 0},
+      wallPlanes: {value: new Matrix4().multiplyScalar(0)},
+      sectionPlane: {value: new Vector4()},
+      modelCameraPoint: {value: new Vector3()},
+      viewToHatchMatrix: {value: new Matrix4()},
+    };
+  }
+
+  createMaterial(pass, extraUniforms) {
+    const isOpaque = pass === ShaderPass.OPAQUE;
+    const material = new RawShaderMaterial({
+      glslVersion: GLSL3,
+      vertexShader,
+      fragmentShader,
+      uniforms: {...this.uniforms, ...extraUniforms, pass: {value: pass}},
+      // Sheets and mirrored parts share a draw call with ordinary solids.
+      side: DoubleSide,
+      forceSinglePass: true,
+      transparent: !isOpaque,
+      premultipliedAlpha: true,
+      depthWrite: isOpaque,
+      polygonOffsetFactor: 1,
+      polygonOffsetUnits: 2,
+      linewidth: EDGE_WIDTH_POINTS,
+    });
+    material.onBeforeRender = (renderer, scene, camera, geometry, object) =>
+      this.updateSectionView(object.modelViewMatrix);
+    material.addEventListener('dispose', () => this.materials.delete(material));
+    this.materials.add(material);
+    this.selectVariant(material);
+    return material;
+  }
+
+  selectVariant(material) {
+    const pass = material.uniforms.pass.value;
+    const hasSection = this.modelToHatchMatrix !== null;
+    material.defines = {SECTION: hasSection, DECAL: pass === ShaderPass.DECALS};
+    material.polygonOffset = !hasSection && pass < ShaderPass.DECALS;
+    material.needsUpdate = true;
+  }
+
+  setSectionPlane(plane, modelDiagonalMeters) {
+    const hadSection = this.modelToHatchMatrix !== null;
+    this.modelToHatchMatrix = null;
+    if (plane) {
+      const {normal, constant} = plane;
+      this.uniforms.sectionPlane.value.set(
+        normal.x,
+        normal.y,
+        normal.z,
+        constant,
+      );
+      this.modelToHatchMatrix = new Matrix4().compose(
+        new Vector3(),
+        new Quaternion().setFromUnitVectors(normal, Z_AXIS),
+        new Vector3().setScalar(
+          HATCH_STRIPES_PER_DIAGONAL / modelDiagonalMeters,
+        ),
+      );
+    }
+    if (hadSection !== Boolean(plane)) {
+      this.materials.forEach(material => this.selectVariant(material));
+    }
+  }
+
+  updateSectionView(modelViewMatrix) {
+    if (this.modelToHatchMatrix) {
+      const {modelCameraPoint, viewToHatchMatrix} = this.uniforms;
+      viewToModelMatrix.copy(modelViewMatrix).invert();
+      modelCameraPoint.value.setFromMatrixPosition(viewToModelMatrix);
+      viewToHatchMatrix.value.multiplyMatrices(
+        this.modelToHatchMatrix,
+        viewToModelMatrix,
+      );
+    }
+  }
+
+  /** Each plane is one column of the uniform; a column of zeros tints nothing. */
+  setWallPlanes(worldPlanes) {
+    const {elements} = this.uniforms.wallPlanes.value;
+    elements.fill(0);
+    worldPlanes.slice(0, MAX_WALL_COUNT).forEach((plane, column) => {
+      plane.normal.toArray(elements, column * 4);
+      elements[column * 4 + 3] = plane.constant;
+    });
+  }
+}

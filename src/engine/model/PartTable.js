@@ -1,0 +1,182 @@
+import {DataTexture, FloatType, RGBAFormat} from 'three';
+
+/*
+ * Each part has one record of five texels in a float texture:
+ *   0-2  rows of the matrix from quantized coordinates to the model frame
+ *   3    offset at full explode (xyz), PartFlag bits (w)
+ *   4    size of the geometry in quantized units (xyz), tint as 0xRRGGBB (w)
+ * Records are ordered by geometry, so the instances of a draw call read
+ * consecutive records.
+ */
+export const TEXELS_PER_RECORD = 5;
+export const RECORDS_PER_ROW = 128;
+export const PartFlag = {HIDDEN: 1, SELECTED: 2, TINTED: 4, CLOSED: 8};
+
+const RECORD_STRIDE = TEXELS_PER_RECORD * 4;
+const EXPLODE_OFFSET = 12;
+const FLAGS_OFFSET = 15;
+const SIZE_OFFSET = 16;
+const TINT_OFFSET = 19;
+
+const EXPLODE_DIAGONALS = 1.5;
+// A part this near the model's centre, relative to its own diagonal, stays:
+// its direction from the centre would be rounding noise.
+const CENTERED_RATIO = 1e-4;
+
+/** Per-part data in flat arrays, and its copy for the vertex shader. */
+export class PartTable {
+  constructor({geometries, geometryIndices, partToModelMatrices}) {
+    const partCount = geometryIndices.length;
+    this.partCount = partCount;
+    this.geometries = geometries;
+    this.geometryIndices = geometryIndices;
+    this.restMatrices = partToModelMatrices;
+    // Six numbers a part: minimum and maximum corner in the model frame.
+    this.restBoxes = new Float64Array(partCount * 6);
+    this.explodeOffsets = new Float64Array(partCount * 3);
+    Object.assign(this, assignRecords(geometryIndices, geometries.length));
+
+    const rowCount = Math.max(1, Math.ceil(partCount / RECORDS_PER_ROW));
+    this.records = new Float32Array(rowCount * RECORDS_PER_ROW * RECORD_STRIDE);
+    // Always uploaded whole: expo-gl ignores the unpack state of update ranges.
+    this.texture = new DataTexture(
+      this.records,
+      RECORDS_PER_ROW * TEXELS_PER_RECORD,
+      rowCount,
+      RGBAFormat,
+      FloatType,
+    );
+    this.texture.needsUpdate = true;
+  }
+
+  getGeometry(partIndex) {
+    return this.geometries[this.geometryIndices[partIndex]];
+  }
+
+  /** Fills the records and rest boxes of the parts from `start` to `end`. */
+  writeRestPoses(start, end) {
+    const {records, restBoxes, restMatrices, recordIndices} = this;
+    for (let partIndex = start; partIndex < end; partIndex++) {
+      const geometry = this.getGeometry(partIndex);
+      const box = partIndex * 6;
+      if (!geometry?.vertexCount) {
+        restBoxes
+          .fill(Infinity, box, box + 3)
+          .fill(-Infinity, box + 3, box + 6);
+        continue;
+      }
+      const {boundsMin: min, boundsMax: max, quantizationStep: step} = geometry;
+      const sizeX = max[0] - min[0];
+      const sizeY = max[1] - min[1];
+      const sizeZ = max[2] - min[2];
+      const record = recordIndices[partIndex] * RECORD_STRIDE;
+      for (let axis = 0; axis < 3; axis++) {
+        const source = partIndex * 12 + axis * 4;
+        const x = restMatrices[source];
+        const y = restMatrices[source + 1];
+        const z = restMatrices[source + 2];
+        const corner =
+          x * min[0] + y * min[1] + z * min[2] + restMatrices[source + 3];
+        const target = record + axis * 4;
+        records[target] = x * step;
+        records[target + 1] = y * step;
+        records[target + 2] = z * step;
+        records[target + 3] = corner;
+        restBoxes[box + axis] =
+          corner +
+          (x < 0 ? x * sizeX : 0) +
+          (y < 0 ? y * sizeY : 0) +
+          (z < 0 ? z * sizeZ : 0);
+        restBoxes[box + axis + 3] =
+          corner +
+          (x > 0 ? x * sizeX : 0) +
+          (y > 0 ? y * sizeY : 0) +
+          (z > 0 ? z * sizeZ : 0);
+      }
+      records[record + FLAGS_OFFSET] = geometry.isClosed ? PartFlag.CLOSED : 0;
+      records[record + SIZE_OFFSET] = sizeX / step;
+      records[record + SIZE_OFFSET + 1] = sizeY / step;
+      records[record + SIZE_OFFSET + 2] = sizeZ / step;
+    }
+  }
+
+  /** offset = normalize(partCenter - modelCenter) * 1.5 * partDiagonal */
+  writeExplodeOffsets(start, end, modelCenter) {
+    const {records, restBoxes, explodeOffsets, recordIndices} = this;
+    for (let partIndex = start; partIndex < end; partIndex++) {
+      const box = partIndex * 6;
+      const sizeX = restBoxes[box + 3] - restBoxes[box];
+      const sizeY = restBoxes[box + 4] - restBoxes[box + 1];
+      const sizeZ = restBoxes[box + 5] - restBoxes[box + 2];
+      const x = restBoxes[box] + sizeX / 2 - modelCenter.x;
+      const y = restBoxes[box + 1] + sizeY / 2 - modelCenter.y;
+      const z = restBoxes[box + 2] + sizeZ / 2 - modelCenter.z;
+      const diagonal = Math.hypot(sizeX, sizeY, sizeZ);
+      const distance = Math.hypot(x, y, z);
+      if (distance > diagonal * CENTERED_RATIO) {
+        const factor = (EXPLODE_DIAGONALS * diagonal) / distance;
+        const target =
+          recordIndices[partIndex] * RECORD_STRIDE + EXPLODE_OFFSET;
+        records[target] = explodeOffsets[partIndex * 3] = x * factor;
+        records[target + 1] = explodeOffsets[partIndex * 3 + 1] = y * factor;
+        records[target + 2] = explodeOffsets[partIndex * 3 + 2] = z * factor;
+      }
+    }
+  }
+
+  setMatrix(partIndex, quantizedToModelMatrix) {
+    const rows = quantizedToModelMatrix.clone().transpose().elements;
+    this.writeValues(partIndex, 0, rows.slice(0, 12));
+  }
+
+  setTint(partIndex, hexColor) {
+    this.writeValues(partIndex, TINT_OFFSET, [parseInt(hexColor.slice(1), 16)]);
+  }
+
+  writeValues(partIndex, offset, values) {
+    const record = this.recordIndices[partIndex] * RECORD_STRIDE;
+    this.records.set(values, record + offset);
+    this.texture.needsUpdate = true;
+  }
+
+  /** Sets `flag` on the parts in `partIndices` and clears it on all others. */
+  setFlag(flag, partIndices) {
+    const {records, recordIndices} = this;
+    const end = this.partCount * RECORD_STRIDE;
+    for (let offset = FLAGS_OFFSET; offset < end; offset += RECORD_STRIDE) {
+      records[offset] &= ~flag;
+    }
+    partIndices.forEach(partIndex => {
+      records[recordIndices[partIndex] * RECORD_STRIDE + FLAGS_OFFSET] |= flag;
+    });
+    this.texture.needsUpdate = true;
+  }
+
+  /** Whether any of `recordCount` records from `firstRecord` has `flag`. */
+  hasFlag(flag, firstRecord, recordCount = 1) {
+    for (let i = firstRecord; i < firstRecord + recordCount; i++) {
+      if (this.records[i * RECORD_STRIDE + FLAGS_OFFSET] & flag) {
+        return true;
+      }
+    }
+    return false;
+  }
+}
+
+/** Counting sort of the parts by geometry. */
+function assignRecords(geometryIndices, geometryCount) {
+  const partCount = geometryIndices.length;
+  const partCounts = new Uint32Array(geometryCount);
+  const firstRecords = new Uint32Array(geometryCount);
+  const recordIndices = new Uint32Array(partCount);
+  for (let partIndex = 0; partIndex < partCount; partIndex++) {
+    recordIndices[partIndex] = partCounts[geometryIndices[partIndex]]++;
+  }
+  for (let i = 1; i < geometryCount; i++) {
+    firstRecords[i] = firstRecords[i - 1] + partCounts[i - 1];
+  }
+  for (let partIndex = 0; partIndex < partCount; partIndex++) {
+    recordIndices[partIndex] += firstRecords[geometryIndices[partIndex]];
+  }
+  return {partCounts, firstRecords, recordIndices};
+}

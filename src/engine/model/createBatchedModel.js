@@ -1,0 +1,38 @@
+import {Vector3} from 'three';
+import {BatchedModel} from './BatchedModel';
+import {mergeBatch} from './mergeBatch';
+import {computeRestBounds} from './modelBounds';
+import {PartTable} from './PartTable';
+import {planBatches} from './planBatches';
+import {processInChunks, runInSlices} from './runInSlices';
+
+const PARTS_PER_STEP = 500;
+
+/**
+ * Builds a BatchedModel in short slices of work. `source` holds:
+ * - `geometries`: the distinct PartGeometry objects; null for a failed part
+ * - `geometryIndices`: for each part, its index in `geometries`
+ * - `partToModelMatrices`: for each part, a row-major 3x4 matrix
+ */
+export function createBatchedModel(source, {signal} = {}) {
+  return runInSlices(buildModel(source), signal);
+}
+
+function* buildModel(source) {
+  const partTable = new PartTable(source);
+  const {partCount, geometries, partCounts} = partTable;
+  yield* processInChunks(partCount, PARTS_PER_STEP, (start, end) =>
+    partTable.writeRestPoses(start, end),
+  );
+  const restBounds = yield* computeRestBounds(partTable);
+  const center = restBounds.getCenter(new Vector3());
+  yield* processInChunks(partCount, PARTS_PER_STEP, (start, end) =>
+    partTable.writeExplodeOffsets(start, end, center),
+  );
+  const batches = [];
+  for (const plan of planBatches(geometries, partCounts)) {
+    yield;
+    batches.push(yield* mergeBatch(plan, partTable));
+  }
+  return new BatchedModel({partTable, batches, restBounds});
+}

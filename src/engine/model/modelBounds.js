@@ -1,0 +1,160 @@
+import {Box3, Vector3} from 'three';
+import {getPartBvh} from './partGeometry';
+
+// The six sides of a box, in the order of PartTable.restBoxes. An extent is a
+// coordinate times `sign`, so that larger is farther out on every side.
+const SIDES = [0, 1, 2, 3, 4, 5].map(boxOffset => ({
+  boxOffset,
+  axis: boxOffset % 3,
+  sign: boxOffset < 3 ? -1 : 1,
+}));
+const ALIGNMENT_TOLERANCE = 1e-6;
+// The search skips geometry that could move a side by less than this.
+const EXTENT_TOLERANCE_METERS = 1e-5;
+
+/**
+ * The tight box around all parts at rest. The box of a rotated part is larger
+ * than the part, so where one could decide a side, its triangles are searched.
+ */
+export function* computeRestBounds(partTable) {
+  const extents = [];
+  for (const side of SIDES) {
+    const {alignedExtent, rotatedParts} = listOutermostParts(partTable, side);
+    let extent = alignedExtent;
+    for (const {partIndex, boxExtent} of rotatedParts) {
+      if (boxExtent <= extent + EXTENT_TOLERANCE_METERS) {
+        break;
+      }
+      extent = searchPartExtent(partTable, partIndex, side, extent);
+      yield;
+    }
+    extents.push(extent);
+    yield;
+  }
+  return setBoxFromExtents(new Box3(), extents);
+}
+
+function listOutermostParts(partTable, {boxOffset, axis, sign}) {
+  const {partCount, restBoxes, restMatrices} = partTable;
+  const rotatedParts = [];
+  let alignedExtent = -Infinity;
+  for (let partIndex = 0; partIndex < partCount; partIndex++) {
+    const boxExtent = sign * restBoxes[partIndex * 6 + boxOffset];
+    if (boxExtent <= alignedExtent) {
+      continue;
+    }
+    if (
+      isAxisAligned(restMatrices, partIndex * 12 + axis * 4) ||
+      partTable.getGeometry(partIndex).triangleCount === 0
+    ) {
+      alignedExtent = boxExtent;
+    } else {
+      rotatedParts.push({partIndex, boxExtent});
+    }
+  }
+  return {
+    alignedExtent,
+    rotatedParts: rotatedParts
+      .filter(part => part.boxExtent > alignedExtent)
+      .sort((a, b) => b.boxExtent - a.boxExtent),
+  };
+}
+
+function isAxisAligned(matrices, rowOffset) {
+  const x = Math.abs(matrices[rowOffset]);
+  const y = Math.abs(matrices[rowOffset + 1]);
+  const z = Math.abs(matrices[rowOffset + 2]);
+  return x + y + z <= Math.max(x, y, z) * (1 + ALIGNMENT_TOLERANCE);
+}
+
+/** The larger of `minExtent` and the part's extent, by branch and bound. */
+function searchPartExtent(partTable, partIndex, {axis, sign}, minExtent) {
+  const {restMatrices} = partTable;
+  const geometry = partTable.getGeometry(partIndex);
+  const rowOffset = partIndex * 12 + axis * 4;
+  const direction = new Vector3()
+    .fromArray(restMatrices, rowOffset)
+    .multiplyScalar(sign);
+  const cornerExtent =
+    direction.dot(new Vector3().fromArray(geometry.boundsMin)) +
+    sign * restMatrices[rowOffset + 3];
+  const {x, y, z} = direction.multiplyScalar(geometry.quantizationStep);
+  let extent = minExtent - cornerExtent;
+  getPartBvh(geometry).shapecast({
+    // The node with the lower score is visited first.
+    boundsTraverseOrder: ({min, max}) =>
+      -(
+        x * (x > 0 ? max.x : min.x) +
+        y * (y > 0 ? max.y : min.y) +
+        z * (z > 0 ? max.z : min.z)
+      ),
+    intersectsBounds: (box, isLeaf, score) =>
+      -score > extent + EXTENT_TOLERANCE_METERS,
+    intersectsRange: (firstTriangle, triangleCount) => {
+      const {vertices, indices} = geometry;
+      const end = (firstTriangle + triangleCount) * 3;
+      for (let i = firstTriangle * 3; i < end; i++) {
+        const vertex = indices[i] * 4;
+        const vertexExtent =
+          x * vertices[vertex] +
+          y * vertices[vertex + 1] +
+          z * vertices[vertex + 2];
+        extent = vertexExtent > extent ? vertexExtent : extent;
+      }
+      return false;
+    },
+  });
+  return extent + cornerExtent;
+}
+
+/**
+ * Returns `getBounds(explode, target)`. Each part's extent is linear in
+ * `explode`, so only the few parts that can be outermost are kept, and moving
+ * the slider does not visit the others.
+ */
+export function createExplodedBoundsQuery(partTable, restBounds) {
+  const linesBySide = SIDES.map(side =>
+    listOutermostLines(partTable, restBounds, side),
+  );
+  return (explode, target) =>
+    setBoxFromExtents(
+      target,
+      linesBySide.map(lines =>
+        lines.reduce(
+          (extent, line) =>
+            Math.max(extent, line.extent + line.slope * explode),
+          -Infinity,
+        ),
+      ),
+    );
+}
+
+function listOutermostLines(partTable, restBounds, {boxOffset, axis, sign}) {
+  const {partCount, restBoxes, explodeOffsets} = partTable;
+  const corner = sign < 0 ? restBounds.min : restBounds.max;
+  const restExtent = sign * corner.getComponent(axis);
+  // A line matters only if no other is as far out both at rest and exploded.
+  const lines = [];
+  let outermost = {extent: -Infinity, slope: 0, explodedExtent: -Infinity};
+  for (let partIndex = 0; partIndex < partCount; partIndex++) {
+    const boxExtent = sign * restBoxes[partIndex * 6 + boxOffset];
+    const extent = boxExtent < restExtent ? boxExtent : restExtent;
+    const slope = sign * explodeOffsets[partIndex * 3 + axis];
+    const explodedExtent = extent + slope;
+    if (explodedExtent > outermost.explodedExtent) {
+      outermost = {extent, slope, explodedExtent};
+      lines.push(outermost);
+    } else if (extent > outermost.extent) {
+      lines.push({extent, slope, explodedExtent});
+    }
+  }
+  return lines.filter(
+    line => line === outermost || line.extent > outermost.extent,
+  );
+}
+
+function setBoxFromExtents(box, extents) {
+  box.min.fromArray(extents).negate();
+  box.max.fromArray(extents, 3);
+  return box;
+}
