@@ -1,0 +1,216 @@
+import {getModelsWorldSphere} from '../scene';
+import {CameraAttachment} from './CameraAttachment';
+import {createModelDrag, createPartDrag} from './drags';
+import {getScaleFactor, getTransformChanges} from './twoFingerTransform';
+
+const ORBIT_RADIANS_PER_POINT = 0.008;
+
+/**
+ * Turns recognised touches into changes of a SpaceScene. A gesture writes
+ * drafts while it runs and calls `delegate` once when it ends. Points are
+ * `{x, y}` in the viewport.
+ *
+ * `delegate` answers `canEditLayout()`, `canAttachModel()`,
+ * `getActiveModelId()` and `isScaleLocked(modelId)`, and receives
+ * `onPlace(plan|null)`, `onSelect(hit|null)`, `onCommit(modelId, changes)`,
+ * `onLockedPinch()` and `onAttachmentChange({modelId, partId}|null)`.
+ */
+export class GestureController {
+  constructor(scene, delegate) {
+    this.scene = scene;
+    this.delegate = delegate;
+    this.drag = null;
+    this.transform = null;
+    this.cameraAttachment = null;
+    scene.addEventListener('cameraUpdate', ({deltaMs}) => {
+      this.updateAttachment(deltaMs);
+      this.applyDrag();
+    });
+  }
+
+  get canManipulate() {
+    const isPlacing = this.scene.placementPreview.request !== null;
+    return this.delegate.canEditLayout() && !isPlacing;
+  }
+
+  setTouchPoint(point) {
+    this.scene.touchPoint = point;
+    this.scene.requestFrame();
+  }
+
+  handleTap({x, y}) {
+    const {delegate, scene} = this;
+    const {placementPreview} = scene;
+    const placementKind = placementPreview.request?.kind;
+    if (placementKind === 'model' || placementKind === 'origin') {
+      delegate.onPlace(placementPreview.planPlacement(x, y));
+    } else if (scene.tapHandler) {
+      scene.tapHandler({x, y});
+    } else if (!this.cameraAttachment) {
+      delegate.onSelect(scene.pickPart(x, y));
+    }
+  }
+
+  handleLongPress({x, y}) {
+    const {delegate, scene} = this;
+    const isBusy = this.cameraAttachment || this.drag || this.transform;
+    const hit = !isBusy && this.canManipulate && scene.pickPart(x, y);
+    const hasSelection = scene.sceneSelection.selection !== null;
+    if (!hit || !(hasSelection || delegate.canAttachModel())) return;
+
+    if (hasSelection) delegate.onSelect(hit);
+    const {modelId} = hit;
+    const partId = hasSelection ? hit.partId : null;
+    const node = scene.getModelNode(modelId);
+    this.cameraAttachment = new CameraAttachment({scene, node, partId});
+    this.updateScene();
+    delegate.onAttachmentChange({modelId, partId});
+  }
+
+  updateAttachment(deltaMs) {
+    const attachment = this.cameraAttachment;
+    if (!attachment) return;
+    if (!attachment.isValid) {
+      this.releaseAttachment();
+      return;
+    }
+    attachment.viewPosition.advanceTime(deltaMs);
+    attachment.node.setDraft('attachment', attachment.getChanges(), 0);
+    if (attachment.viewPosition.isRunning) this.scene.requestFrame();
+  }
+
+  /** Ends the attachment. With `keepsTransform`, an attached part stays where it is. */
+  releaseAttachment({keepsTransform = false} = {}) {
+    const attachment = this.cameraAttachment;
+    if (!attachment) return;
+    this.cameraAttachment = null;
+    const isCommitted = keepsTransform && attachment.partId !== null;
+    this.closeDraft(attachment.node, 'attachment', isCommitted);
+    this.delegate.onAttachmentChange(null);
+  }
+
+  /** `touchPoint` chooses what is dragged. Movement counts from `point`, so nothing jumps. */
+  beginDrag(touchPoint, point) {
+    this.endDrag(false);
+    if (this.transform) return;
+    const {scene} = this;
+    const canGrab = this.canManipulate && !this.cameraAttachment;
+    const hit = canGrab ? scene.pickPart(touchPoint.x, touchPoint.y) : null;
+    const createDrag = hit && this.chooseDrag(hit);
+    this.drag = {point, node: null};
+    if (createDrag) {
+      const node = scene.getModelNode(hit.modelId);
+      const getChanges = createDrag({scene, hit, startPoint: point}, node);
+      this.drag = {point, node, getChanges};
+    }
+    this.updateScene();
+  }
+
+  chooseDrag({modelId, partId}) {
+    const {scene} = this;
+    const {selection} = scene.sceneSelection;
+    if (selection?.modelId === modelId && selection.partId === partId) {
+      return createPartDrag;
+    }
+    // The 3D view centres a lone model, so a drag on it orbits instead.
+    const canSlide = scene.viewMode === 'ar' || scene.modelNodes.length > 1;
+    return canSlide ? createModelDrag : null;
+  }
+
+  updateDrag(point) {
+    const {drag, scene} = this;
+    if (!drag) return;
+    const deltaX = point.x - drag.point.x;
+    const deltaY = point.y - drag.point.y;
+    drag.point = point;
+    if (this.cameraAttachment) {
+      this.cameraAttachment.rotateByPoints(deltaX, deltaY);
+    } else if (!drag.node && scene.viewMode === '3d') {
+      scene.cameraRig.orbit.rotateView(
+        -deltaX * ORBIT_RADIANS_PER_POINT,
+        deltaY * ORBIT_RADIANS_PER_POINT,
+      );
+    }
+    scene.requestFrame();
+  }
+
+  applyDrag() {
+    const {drag} = this;
+    drag?.node?.setDraft('drag', drag.getChanges(drag.point), 0);
+  }
+
+  /** A drag that is not `isCompleted` was cancelled, and changes nothing. */
+  endDrag(isCompleted) {
+    this.applyDrag();
+    const node = this.drag?.node;
+    this.drag = null;
+    this.closeDraft(node, 'drag', isCompleted);
+  }
+
+  /** Starts a two-finger gesture: on the active model in AR, on the camera in the 3D view. */
+  beginTransform() {
+    if (this.transform) return;
+    this.endDrag(false);
+    const {delegate, scene} = this;
+    const actsOnModel =
+      scene.viewMode === 'ar' && this.canManipulate && !this.cameraAttachment;
+    const node = actsOnModel
+      ? scene.getModelNode(delegate.getActiveModelId())
+      : null;
+    const isScaleLocked = node !== null && delegate.isScaleLocked(node.modelId);
+    this.transform = {node, isScaleLocked, pinchRatio: 1, twistRadians: 0};
+    this.updateScene();
+  }
+
+  /** Each value is the change since the previous call. The twist is clockwise. */
+  updateTransform({pinchRatio = 1, twistRadians = 0, deltaX = 0, deltaY = 0}) {
+    const {scene, transform} = this;
+    // Two fingers on the same point give a ratio of zero, infinity or NaN.
+    const sum = Math.log(pinchRatio) + twistRadians + deltaX + deltaY;
+    if (!transform || !Number.isFinite(sum)) return;
+    transform.pinchRatio *= pinchRatio;
+    transform.twistRadians += twistRadians;
+
+    if (transform.node) {
+      const changes = getTransformChanges(transform.node.storedLayout, {
+        pinchRatio: transform.isScaleLocked ? 1 : transform.pinchRatio,
+        twistRadians: transform.twistRadians,
+      });
+      transform.node.setDraft('transform', changes, 0);
+    } else if (scene.viewMode === '3d' && scene.getVisibleNodes().length > 0) {
+      const {orbit, viewport} = scene.cameraRig;
+      const {radius} = getModelsWorldSphere(scene.getVisibleNodes());
+      const halfSide = Math.min(viewport.width, viewport.height) / 2;
+      orbit.zoomView(pinchRatio, radius);
+      orbit.panView(-deltaX / halfSide, deltaY / halfSide);
+      orbit.rotateView(twistRadians, 0);
+      scene.requestFrame();
+    }
+  }
+
+  endTransform(isCompleted) {
+    const {transform} = this;
+    if (!transform) return;
+    this.transform = null;
+    this.closeDraft(transform.node, 'transform', isCompleted);
+    if (transform.isScaleLocked && getScaleFactor(transform.pinchRatio) !== 1) {
+      this.delegate.onLockedPinch();
+    }
+  }
+
+  closeDraft(node, draftName, isCommitted) {
+    const changes = node?.drafts[draftName];
+    if (changes && this.scene.modelNodes.includes(node)) {
+      if (isCommitted) this.delegate.onCommit(node.modelId, changes);
+      node.setDraft(draftName, null);
+    }
+    this.updateScene();
+  }
+
+  updateScene() {
+    this.scene.isManipulating = Boolean(
+      this.cameraAttachment || this.drag?.node,
+    );
+    this.scene.requestFrame();
+  }
+}

@@ -1,0 +1,53 @@
+import {Vector3} from 'three';
+
+import {serializeVector} from '../placement';
+import {IDENTITY_PART_TRANSFORM} from '../scene';
+import {createDragPlane} from './createDragPlane';
+
+// Each function returns `getChanges(point)`: the layout changes for a finger
+// that started at `startPoint`, on `hit`, and is now at the viewport `point`.
+
+function createLocalDrag({scene, hit, startPoint}, worldNormal, object) {
+  const getWorldTranslation = createDragPlane({
+    startRay: scene.getRay(startPoint.x, startPoint.y),
+    distanceMeters: hit.distanceMeters,
+    normal: worldNormal,
+  });
+  const worldToLocalMatrix = object.matrixWorld.clone().invert();
+  worldToLocalMatrix.setPosition(0, 0, 0);
+  return ({x, y}) =>
+    getWorldTranslation(scene.getRay(x, y)).applyMatrix4(worldToLocalMatrix);
+}
+
+/** Slides a model along its surface. */
+export function createModelDrag(grab, node) {
+  const {spaceRoot} = grab.scene;
+  const {offset, surfaceNormal} = node.storedLayout;
+  const worldNormal = new Vector3()
+    .copy(surfaceNormal)
+    .transformDirection(spaceRoot.matrixWorld);
+  const getTranslation = createLocalDrag(grab, worldNormal, spaceRoot);
+  return point => ({
+    offset: serializeVector(getTranslation(point).add(offset)),
+  });
+}
+
+/** Moves a part parallel to the screen. */
+export function createPartDrag(grab, node) {
+  const {partId} = grab.hit;
+  const {translation, rotation} =
+    node.storedLayout.partTransforms[partId] ?? IDENTITY_PART_TRANSFORM;
+  const worldNormal = new Vector3(0, 0, 1).applyQuaternion(
+    grab.scene.camera.quaternion,
+  );
+  const getTranslation = createLocalDrag(grab, worldNormal, node.batchedModel);
+  return point => {
+    const total = getTranslation(point).add(new Vector3(...translation));
+    return {
+      partTransforms: {
+        ...node.storedLayout.partTransforms,
+        [partId]: {translation: total.toArray(), rotation},
+      },
+    };
+  };
+}

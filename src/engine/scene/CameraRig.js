@@ -1,0 +1,50 @@
+import {PerspectiveCamera} from 'three';
+
+import {Orbit} from './Orbit';
+import {getDepthRange, getOrbitFrustum, setProjection} from './projection';
+import {getContentBounds} from './sceneBounds';
+
+/** Drives one camera from tracking, from the orbit, or from a followed viewpoint. */
+export class CameraRig {
+  constructor() {
+    this.camera = new PerspectiveCamera();
+    // React Three Fiber leaves the projection of a manual camera alone.
+    this.camera.manual = true;
+    this.viewport = {width: 1, height: 1};
+    this.frustum = getOrbitFrustum(this.viewport);
+    this.orbit = new Orbit();
+    this.trackedCamera = null;
+    this.viewpoint = null;
+  }
+
+  applyTrackedPose() {
+    if (!this.trackedCamera) return;
+    const {pose, projection} = this.trackedCamera;
+    this.frustum = projection;
+    this.camera.position.fromArray(pose.position);
+    this.camera.quaternion.fromArray(pose.quaternion);
+    this.camera.updateMatrixWorld();
+  }
+
+  applyOrbitPose(spaceRoot) {
+    const {camera, viewpoint} = this;
+    this.frustum = getOrbitFrustum(this.viewport);
+    if (viewpoint) {
+      spaceRoot.localToWorld(camera.position.fromArray(viewpoint.position));
+      camera.quaternion
+        .fromArray(viewpoint.quaternion)
+        .premultiply(spaceRoot.quaternion);
+    } else {
+      const {position, quaternion} = this.orbit.getPose();
+      camera.position.copy(position);
+      camera.quaternion.copy(quaternion);
+    }
+    camera.updateMatrixWorld();
+  }
+
+  fitDepthRange(modelNodes) {
+    const {camera, frustum} = this;
+    const viewBounds = getContentBounds(modelNodes, camera.matrixWorldInverse);
+    setProjection(camera, frustum, getDepthRange(viewBounds));
+  }
+}

@@ -1,0 +1,68 @@
+import {Scene} from 'three';
+
+const FIRST_FRAME_DELTA_MS = 1000 / 60;
+
+/**
+ * A scene that is drawn only when it asks. A subclass implements
+ * `updateContent(deltaMs)`, which returns whether it needs another frame.
+ */
+export class OnDemandScene extends Scene {
+  constructor() {
+    super();
+    this.canvas = null;
+    this.frameListeners = new Set();
+    this.isFrameRequested = true;
+    this.isUpdating = false;
+    this.isMotionReduced = false;
+    this.previousFrameMs = null;
+  }
+
+  /** `canvas` is `{requestFrame, captureImage}`, or null once it is gone. */
+  setCanvas(canvas) {
+    this.canvas = canvas;
+    this.requestFrame();
+  }
+
+  setReducedMotion(isMotionReduced) {
+    this.isMotionReduced = isMotionReduced;
+  }
+
+  requestFrame() {
+    this.isFrameRequested = true;
+    this.canvas?.requestFrame();
+  }
+
+  /** Requests a frame, unless the one being prepared will show the change. */
+  invalidateContent() {
+    if (!this.isUpdating) this.requestFrame();
+  }
+
+  /** `listener` runs before each draw, when the camera and all matrices are final. */
+  subscribeToFrames(listener) {
+    this.frameListeners.add(listener);
+    return () => {
+      this.frameListeners.delete(listener);
+    };
+  }
+
+  /** Resolves to the URI of a transparent PNG of the canvas. */
+  captureImage() {
+    return this.canvas.captureImage();
+  }
+
+  prepareFrame(nowMs) {
+    const deltaMs =
+      this.previousFrameMs === null
+        ? FIRST_FRAME_DELTA_MS
+        : nowMs - this.previousFrameMs;
+    this.isFrameRequested = false;
+    this.isUpdating = true;
+    if (this.updateContent(this.isMotionReduced ? Infinity : deltaMs)) {
+      this.requestFrame();
+    }
+    this.frameListeners.forEach(listener => listener());
+    this.isUpdating = false;
+    // Idle time does not count towards the next animation.
+    this.previousFrameMs = this.isFrameRequested ? nowMs : null;
+  }
+}

@@ -1,0 +1,61 @@
+import {
+  CustomBlending,
+  DoubleSide,
+  Mesh,
+  OneFactor,
+  PlaneGeometry,
+  ShaderMaterial,
+} from 'three';
+
+// The camera's near and far planes enclose only the models. This depth is that
+// of a projection from 1 cm to infinity, so neither plane clips an underlay.
+const VERTEX_SHADER = `
+  varying vec3 localPoint;
+  varying vec3 localNormal;
+
+  void main() {
+    localPoint = position;
+    localNormal = normal;
+    gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
+    gl_Position.z = gl_Position.w - 0.02;
+  }
+`;
+
+/**
+ * A white pattern on a surface, drawn before every model. `alphaShader` defines
+ * `float getAlpha()`. The default geometry spans -1 to 1 in the XZ plane.
+ */
+export class UnderlayMesh extends Mesh {
+  constructor({
+    alphaShader,
+    uniforms,
+    geometry = new PlaneGeometry(2, 2).rotateX(-Math.PI / 2),
+  }) {
+    const material = new ShaderMaterial({
+      uniforms,
+      vertexShader: VERTEX_SHADER,
+      fragmentShader: `
+        varying vec3 localPoint;
+        varying vec3 localNormal;
+        ${alphaShader}
+        void main() {
+          gl_FragColor = vec4(getAlpha());
+        }
+      `,
+      // Blending without `transparent` keeps the mesh in the opaque pass.
+      blending: CustomBlending,
+      blendSrc: OneFactor,
+      depthTest: false,
+      depthWrite: false,
+      side: DoubleSide,
+    });
+    super(geometry, material);
+    this.renderOrder = -100;
+    this.frustumCulled = false;
+  }
+
+  dispose() {
+    this.geometry.dispose();
+    this.material.dispose();
+  }
+}

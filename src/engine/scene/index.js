@@ -1,0 +1,5 @@
+export {IDENTITY_PART_TRANSFORM} from './modelPose';
+export {getEdgeArrow} from './projection';
+export {getModelsWorldSphere} from './sceneBounds';
+export {SpaceScene} from './SpaceScene';
+export {EASE_DURATION_MS, SMOOTHING_DURATION_MS, Tween} from './Tween';

@@ -1,0 +1,72 @@
+import {MathUtils, Quaternion, Vector3} from 'three';
+
+import {getModelToSpaceQuaternion} from '../placement';
+
+export const IDENTITY_PART_TRANSFORM = {
+  translation: [0, 0, 0],
+  rotation: [0, 0, 0, 1],
+};
+
+/** Returns the part of a placed model's layout that eases, in the space frame. */
+export function createModelPose(layout) {
+  return {
+    position: new Vector3().copy(layout.offset),
+    quaternion: layout.quaternion ?? getModelToSpaceQuaternion(layout),
+    pivotPoint: new Vector3().copy(layout.pivotPoint),
+    scale: layout.scale,
+    explode: layout.explode,
+    partTransforms: layout.partTransforms,
+  };
+}
+
+export function isSamePose(first, second) {
+  return (
+    first.position.equals(second.position) &&
+    first.quaternion.equals(second.quaternion) &&
+    first.pivotPoint.equals(second.pivotPoint) &&
+    first.scale === second.scale &&
+    first.explode === second.explode &&
+    first.partTransforms === second.partTransforms
+  );
+}
+
+function interpolatePartTransform(start, end, fraction) {
+  if (start === end) return end;
+  return {
+    translation: start.translation.map((value, axis) =>
+      MathUtils.lerp(value, end.translation[axis], fraction),
+    ),
+    rotation: new Quaternion(...start.rotation)
+      .slerp(new Quaternion(...end.rotation), fraction)
+      .toArray(),
+  };
+}
+
+function interpolatePartTransforms(start, end, fraction) {
+  if (start === end) return end;
+  return Object.fromEntries(
+    Object.keys({...start, ...end}).map(partId => [
+      partId,
+      interpolatePartTransform(
+        start[partId] ?? IDENTITY_PART_TRANSFORM,
+        end[partId] ?? IDENTITY_PART_TRANSFORM,
+        fraction,
+      ),
+    ]),
+  );
+}
+
+export function interpolatePoses(start, end, fraction) {
+  return {
+    position: start.position.clone().lerp(end.position, fraction),
+    quaternion: start.quaternion.clone().slerp(end.quaternion, fraction),
+    pivotPoint: start.pivotPoint.clone().lerp(end.pivotPoint, fraction),
+    scale: start.scale * (end.scale / start.scale) ** fraction,
+    explode: start.explode + (end.explode - start.explode) * fraction,
+    partTransforms: interpolatePartTransforms(
+      start.partTransforms,
+      end.partTransforms,
+      fraction,
+    ),
+  };
+}

@@ -1,0 +1,44 @@
+import {Box3, Matrix4, Sphere} from 'three';
+
+/**
+ * Returns a box around models, their moved parts and their shadows, in the
+ * frame that `worldToTargetMatrix` leads to.
+ */
+export function getContentBounds(modelNodes, worldToTargetMatrix) {
+  const bounds = new Box3();
+  const addBox = (box, {matrixWorld}) => {
+    const matrix = new Matrix4().multiplyMatrices(
+      worldToTargetMatrix,
+      matrixWorld,
+    );
+    bounds.union(box.clone().applyMatrix4(matrix));
+  };
+  for (const node of modelNodes) {
+    addBox(node.contentBounds, node.batchedModel);
+    if (node.appliedPose.explode > 0) addBox(node.restBounds, node);
+  }
+  return bounds;
+}
+
+/** Returns a box around unexploded models, in the space frame. */
+export function getRestBounds(modelNodes) {
+  return modelNodes.reduce(
+    (bounds, node) =>
+      bounds.union(node.restBounds.clone().applyMatrix4(node.matrix)),
+    new Box3(),
+  );
+}
+
+/** Returns the world sphere around a box in the model frame of `node`. */
+export function getWorldSphere(node, modelBounds) {
+  return modelBounds
+    .getBoundingSphere(new Sphere())
+    .applyMatrix4(node.batchedModel.matrixWorld);
+}
+
+export function getModelsWorldSphere(modelNodes) {
+  return modelNodes.reduce(
+    (sphere, node) => sphere.union(getWorldSphere(node, node.explodedBounds)),
+    new Sphere(),
+  );
+}
