@@ -1,4 +1,4 @@
-import {drawRectifiedPatch} from '../../src/engine/pins/drawRectifiedPatch';
+import {drawRectifiedPatch} from '../../src/engine/pins';
 import {createGrayImage} from './grayImage';
 
 function createContext2d(width, height) {

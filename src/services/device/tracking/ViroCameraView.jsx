@@ -1,0 +1,80 @@
+import {
+  ViroARImageMarker,
+  ViroARScene,
+  ViroARSceneNavigator,
+} from '@reactvision/react-viro';
+import {useKeepAwake} from 'expo-keep-awake';
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import {PixelRatio, StyleSheet, View} from 'react-native';
+
+/** Shows the camera image and draws nothing else. */
+export function ViroCameraView({session, imageTargets, cameraLock, onUnmount}) {
+  const [hasLock, setHasLock] = useState(false);
+  useEffect(() => cameraLock.acquireLock(() => setHasLock(true)), [cameraLock]);
+  useEffect(() => onUnmount, [onUnmount]);
+  // Viro turns iOS auto-lock off and leaves it so. This hook's cleanup restores it.
+  useKeepAwake();
+
+  function handleLayout({nativeEvent: {layout}}) {
+    session.setViewSize({
+      widthPixels: PixelRatio.getPixelSizeForLayoutSize(layout.width),
+      heightPixels: PixelRatio.getPixelSizeForLayoutSize(layout.height),
+    });
+  }
+
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      {hasLock && (
+        <ViroARSceneNavigator
+          initialScene={{
+            scene: TrackingScene,
+            passProps: {session, imageTargets},
+          }}
+          // The default is ReactVision's cloud, whatever the config plugin says.
+          provider="none"
+          autofocus
+          numberOfTrackedImages={1}
+          hdrEnabled={false}
+          pbrEnabled={false}
+          bloomEnabled={false}
+          shadowsEnabled={false}
+        />
+      )}
+    </View>
+  );
+}
+
+// The session follows the scene, not the navigator: after another screen has
+// covered it on Android, Viro remounts the scene with a new world origin.
+function TrackingScene({arSceneNavigator, session, imageTargets}) {
+  const targets = useSyncExternalStore(
+    imageTargets.subscribe,
+    imageTargets.getTargets,
+  );
+  useLayoutEffect(() => {
+    session.startSession(arSceneNavigator);
+    return session.stopSession;
+  }, [session, arSceneNavigator]);
+
+  return (
+    <ViroARScene {...session.sceneProps}>
+      {targets.map(({name, handleAnchor}) => (
+        <ViroARImageMarker
+          key={name}
+          target={name}
+          onAnchorFound={handleAnchor}
+          onAnchorUpdated={handleAnchor}
+        />
+      ))}
+    </ViroARScene>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+});

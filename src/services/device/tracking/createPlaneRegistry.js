@@ -1,0 +1,52 @@
+import {convertPlaneAnchor} from './viroPayloads';
+
+// Anchors can update on every frame, and each publication rebuilds geometry.
+const PUBLISH_DELAY_MS = 200;
+// Some Android phones drop their planes for a moment when tracking flickers.
+const REMOVAL_DELAY_MS = 2000;
+
+/** Collects Viro's anchor events and calls `onChange(planes)` at a bounded rate. */
+export function createPlaneRegistry(onChange) {
+  const anchorsById = new Map();
+  const removalTimersById = new Map();
+  let publishTimer = null;
+
+  function schedulePublication() {
+    publishTimer ??= setTimeout(() => {
+      publishTimer = null;
+      onChange(
+        Array.from(anchorsById.values(), convertPlaneAnchor).filter(Boolean),
+      );
+    }, PUBLISH_DELAY_MS);
+  }
+
+  function cancelRemoval(anchorId) {
+    clearTimeout(removalTimersById.get(anchorId));
+    removalTimersById.delete(anchorId);
+  }
+
+  return {
+    /** Serves found and updated events alike, because Android can drop the first. */
+    setAnchor(anchor) {
+      if (anchor.type !== 'plane') return;
+      cancelRemoval(anchor.anchorId);
+      anchorsById.set(anchor.anchorId, anchor);
+      schedulePublication();
+    },
+    removeAnchor({anchorId}) {
+      if (!anchorsById.has(anchorId) || removalTimersById.has(anchorId)) return;
+      const timer = setTimeout(() => {
+        removalTimersById.delete(anchorId);
+        anchorsById.delete(anchorId);
+        schedulePublication();
+      }, REMOVAL_DELAY_MS);
+      removalTimersById.set(anchorId, timer);
+    },
+    clearAnchors() {
+      [...anchorsById.keys()].forEach(cancelRemoval);
+      anchorsById.clear();
+      clearTimeout(publishTimer);
+      publishTimer = null;
+    },
+  };
+}

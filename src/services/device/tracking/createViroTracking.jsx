@@ -1,0 +1,47 @@
+import {isARSupportedOnDevice} from '@reactvision/react-viro';
+import {createCameraLock} from './createCameraLock';
+import {createImageTargetRegistry} from './createImageTargetRegistry';
+import {createPhotoCapture} from './createPhotoCapture';
+import {createViroSession} from './createViroSession';
+import {ViroCameraView} from './ViroCameraView';
+
+const SUPPORT_ATTEMPT_COUNT = 15;
+const SUPPORT_RETRY_DELAY_MS = 200;
+
+// Android rejects with ARCore's verdict, which is TRANSIENT while it checks.
+async function checkSupport() {
+  for (let attempt = 0; attempt < SUPPORT_ATTEMPT_COUNT; attempt++) {
+    try {
+      return (await isARSupportedOnDevice()).isARSupported;
+    } catch (error) {
+      if (error.message !== 'TRANSIENT') return false;
+    }
+    await new Promise(resolve => setTimeout(resolve, SUPPORT_RETRY_DELAY_MS));
+  }
+  return false;
+}
+
+/** The phone's `tracking` service: ARKit or ARCore, through Viro. */
+export function createViroTracking() {
+  const session = createViroSession();
+  const imageTargets = createImageTargetRegistry();
+  const cameraLock = createCameraLock();
+  const {capturePhoto, rectifyPhoto, deletePhotos} =
+    createPhotoCapture(session);
+
+  return {
+    ...session.reader,
+    checkSupport,
+    CameraView: () => (
+      <ViroCameraView
+        session={session}
+        imageTargets={imageTargets}
+        cameraLock={cameraLock}
+        onUnmount={deletePhotos}
+      />
+    ),
+    capturePhoto,
+    rectifyPhoto,
+    watchImageTarget: imageTargets.watchImageTarget,
+  };
+}
