@@ -108,7 +108,8 @@ void main() {
   outlineStrength = float(isSelected);
 
   if (pass >= PASS_EDGES) {
-    float worldSize = 65535.0 * quantizationStep * length(modelMatrix[0].xyz);
+    float worldSize =
+      length(readTexel(record, 4).xyz) * quantizationStep * length(modelMatrix[0].xyz);
     color = isSelected
       ? vec4(OUTLINE_COLOR, pass == PASS_EDGES ? 1.0 : 0.3)
       : getEdgeColor(color, worldSize / length(viewPoint));
