@@ -30,8 +30,7 @@ service cloud.firestore {
 
     function isLayoutEntry(entry) {
       return entry.keys().hasOnly(
-          'id elementRef scale explode offset rotationY upAxis surfaceNormal pivotPoint partTransforms hiddenPartIds section'.split(' '))
-        && entry.id is string
+          'id elementRef scale explode offset rotationY upAxis surfaceNormal pivotPoint partTransforms hiddenPartIds cadHiddenPartIds section'.split(' '))
         && entry.elementRef is map
         && (entry.scale == null || (entry.scale >= 0.01 && entry.scale <= 1))
         && entry.explode >= 0 && entry.explode <= 1
@@ -66,13 +65,14 @@ service cloud.firestore {
       function isSpace(data) {
         return data.keys().hasOnly([
             'schemaVersion', 'ownerId', 'documentKey', 'anchorId', 'pinned',
-            'updatedAt', 'models'
+            'isListed', 'updatedAt', 'models'
           ])
           && data.schemaVersion is int
           && isUser(data.ownerId)
           && isText(data.documentKey, 200)
           && isOptionalText(data.anchorId, 64)
           && data.pinned is bool
+          && data.isListed is bool
           && data.updatedAt is timestamp
           && isModelList(data.models);
       }

@@ -1,0 +1,52 @@
+import {View} from 'react-native';
+
+import {AppText, IconButton} from '../../../components';
+import {useServices} from '../../../services';
+import {createThemedStyles, radii, spacing} from '../../../theme';
+
+/** The code as one tile a character, with the button that shares it. */
+export function SessionCode({code}) {
+  const styles = useStyles();
+  const {links, sharing} = useServices();
+  const characters = [...code];
+
+  function shareInvitation() {
+    const url = `${links.createUrl('join')}?code=${code}`;
+    sharing.shareText(`Join my Dryfit session with the code ${code}: ${url}`);
+  }
+
+  return (
+    <View style={styles.row}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Code ${characters.join(' ')}`}
+        style={styles.tiles}>
+        {characters.map((character, index) => (
+          <View key={index} style={styles.tile}>
+            <AppText variant="title">{character}</AppText>
+          </View>
+        ))}
+      </View>
+      <IconButton
+        icon="share-variant-outline"
+        label="Share invitation"
+        variant="inset"
+        onPress={shareInvitation}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  tiles: {flex: 1, flexDirection: 'row', gap: 6},
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 56,
+    borderRadius: radii.field,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,45 @@
+import {useEffect, useState} from 'react';
+import {useSelector} from 'react-redux';
+
+import {Sheet} from '../../../components';
+import {formatRemainingTime} from '../formatRemainingTime';
+import {selectMembership} from '../state/sessionSlice';
+import {SessionDetails} from './SessionDetails';
+import {SessionStart} from './SessionStart';
+
+const COUNTDOWN_INTERVAL_MS = 15_000;
+
+/** `onFollow` must switch to the 3D view, where the camera can be moved. */
+export function SessionSheet({onClose, onFollow}) {
+  const membership = useSelector(selectMembership);
+
+  function handleFollow() {
+    onFollow();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Session"
+      detail={membership && <Countdown expiresAt={membership.expiresAt} />}
+      onClose={onClose}>
+      {membership ? (
+        <SessionDetails membership={membership} onFollow={handleFollow} />
+      ) : (
+        <SessionStart onJoined={onClose} />
+      )}
+    </Sheet>
+  );
+}
+
+function Countdown({expiresAt}) {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const intervalId = setInterval(
+      () => setNowMs(Date.now()),
+      COUNTDOWN_INTERVAL_MS,
+    );
+    return () => clearInterval(intervalId);
+  }, []);
+  return formatRemainingTime(expiresAt - nowMs);
+}

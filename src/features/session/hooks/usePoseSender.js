@@ -1,0 +1,41 @@
+import {useEffect} from 'react';
+import {useStore} from 'react-redux';
+
+import {useIsForeground, useServices} from '../../../services';
+import {selectOrigin} from '../../models';
+import {createPoseSender} from '../poses/createPoseSender';
+import {readScenePose} from '../poses/readScenePose';
+import {selectFollowedUserId, stallChanged} from '../state/sessionSlice';
+import {useSessionErrorHandler} from './useSessionErrorHandler';
+
+/**
+ * Sends this user's pointer and viewpoint while the app is in the foreground.
+ * Offline, the one write in flight holds back all later ones.
+ */
+export function usePoseSender(scene, sessionId) {
+  const store = useStore();
+  const {sessionRepository} = useServices();
+  const isForeground = useIsForeground();
+  const handleError = useSessionErrorHandler();
+
+  useEffect(() => {
+    if (!isForeground) {
+      return;
+    }
+    const sender = createPoseSender({
+      readPose: () =>
+        readScenePose(scene, {
+          hasOrigin: selectOrigin(store.getState()) !== null,
+          isFollowing: selectFollowedUserId(store.getState()) !== null,
+        }),
+      savePose: pose => sessionRepository.savePose(sessionId, pose),
+      onStallChange: isStalled => store.dispatch(stallChanged(isStalled)),
+      onError: handleError,
+    });
+    const unsubscribe = scene.subscribeToFrames(sender.requestSend);
+    return () => {
+      unsubscribe();
+      sender.stop();
+    };
+  }, [handleError, isForeground, scene, sessionId, sessionRepository, store]);
+}

@@ -1,0 +1,52 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {useIsOnline} from '../../../services';
+import {
+  selectCommentRevision,
+  selectMembership,
+  selectPendingExits,
+} from '../state/sessionSlice';
+import {sendPendingExits} from '../state/sessionThunks';
+import {useLayoutPublisher} from './useLayoutPublisher';
+import {useLayoutSubscriber} from './useLayoutSubscriber';
+import {useSessionLifecycle} from './useSessionLifecycle';
+
+const EXIT_RETRY_INTERVAL_MS = 30_000;
+
+function useExitRetries() {
+  const dispatch = useDispatch();
+  const isOnline = useIsOnline();
+  const hasPendingExit = useSelector(selectPendingExits).length > 0;
+
+  useEffect(() => {
+    if (isOnline) {
+      dispatch(sendPendingExits());
+    }
+  }, [dispatch, isOnline]);
+
+  useEffect(() => {
+    if (isOnline && hasPendingExit) {
+      const intervalId = setInterval(
+        () => dispatch(sendPendingExits()),
+        EXIT_RETRY_INTERVAL_MS,
+      );
+      return () => clearInterval(intervalId);
+    }
+  }, [dispatch, hasPendingExit, isOnline]);
+}
+
+/** Keeps the user's session running on every screen. Mount it once. */
+export function useSessionConnection() {
+  const {
+    sessionId = null,
+    sharedSpaceId,
+    expiresAt,
+  } = useSelector(selectMembership) ?? {};
+
+  useSessionLifecycle({sessionId, expiresAt});
+  useLayoutPublisher(sharedSpaceId ? sessionId : null);
+  useLayoutSubscriber(sharedSpaceId ? null : sessionId);
+  useExitRetries();
+}

@@ -1,0 +1,11 @@
+export {JoinSessionButton} from './components/JoinSessionButton';
+export {SessionSheet} from './components/SessionSheet';
+export {useSessionConnection} from './hooks/useSessionConnection';
+export {SessionLayer} from './scene/SessionLayer';
+export {
+  selectMembership,
+  selectParticipants,
+  sessionCollections,
+  sessionReducer,
+} from './state/sessionSlice';
+export {exitSession} from './state/sessionThunks';

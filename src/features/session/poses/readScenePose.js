@@ -1,0 +1,43 @@
+import {Matrix4, Quaternion, Vector3} from 'three';
+
+const NO_POINTER = {modelId: null, partId: null, pointer: null};
+
+function readPointer(scene, screenPoint) {
+  const hit = screenPoint && scene.pickPart(screenPoint.x, screenPoint.y);
+  if (!hit) {
+    return NO_POINTER;
+  }
+  const {x, y, z} = hit.partPoint;
+  return {modelId: hit.modelId, partId: hit.partId, pointer: {x, y, z}};
+}
+
+function readViewpoint({camera, spaceRoot}) {
+  const position = new Vector3();
+  const quaternion = new Quaternion();
+  const cameraToSpaceMatrix = new Matrix4()
+    .copy(spaceRoot.matrixWorld)
+    .invert()
+    .multiply(camera.matrixWorld);
+  cameraToSpaceMatrix.decompose(position, quaternion, new Vector3());
+  return {position: position.toArray(), quaternion: quaternion.toArray()};
+}
+
+/**
+ * Returns this user's pose in frames that every room shares: `pointer` in the
+ * part's frame and `viewpoint` in the space frame.
+ */
+export function readScenePose(scene, {hasOrigin, isFollowing}) {
+  if (scene.viewMode === 'ar' && !hasOrigin) {
+    return {...NO_POINTER, viewpoint: null};
+  }
+  const touchPoint = scene.getTouchPoint();
+  // A follower's viewpoint and screen centre are those of the followed user.
+  if (isFollowing) {
+    return {...readPointer(scene, touchPoint), viewpoint: null};
+  }
+  const {width, height} = scene.viewport;
+  return {
+    ...readPointer(scene, touchPoint ?? {x: width / 2, y: height / 2}),
+    viewpoint: readViewpoint(scene),
+  };
+}

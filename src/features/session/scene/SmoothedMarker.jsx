@@ -1,0 +1,28 @@
+import {useCallback, useState} from 'react';
+
+import {SceneMarker} from '../../../components';
+import {SmoothedTransform} from '../poses/SmoothedTransform';
+
+/** A SceneMarker that eases towards `getTargetPoint()` instead of jumping. */
+export function SmoothedMarker({scene, getTargetPoint, children}) {
+  const [smoothed] = useState(() => new SmoothedTransform());
+
+  const getWorldPoint = useCallback(() => {
+    const position = getTargetPoint();
+    if (!position) {
+      smoothed.reset();
+      return null;
+    }
+    smoothed.moveTowards({position}, performance.now());
+    if (smoothed.isMoving) {
+      scene.requestFrame();
+    }
+    return smoothed.position;
+  }, [getTargetPoint, scene, smoothed]);
+
+  return (
+    <SceneMarker scene={scene} getWorldPoint={getWorldPoint}>
+      {children}
+    </SceneMarker>
+  );
+}

@@ -1,0 +1,114 @@
+import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {z} from 'zod';
+
+const membershipSchema = z.object({
+  sessionId: z.string(),
+  code: z.string(),
+  role: z.enum(['host', 'guest']),
+  // On this phone's clock.
+  expiresAt: z.number(),
+  // The space that this phone shares; null on a phone that joined by code.
+  sharedSpaceId: z.string().nullable(),
+  // True from the user's exit until the server has acknowledged it.
+  hasExited: z.boolean(),
+});
+
+const DISCONNECTED_FIELDS = {
+  documentIds: null,
+  commentRevision: 0,
+  participants: [],
+  presenceByUserId: {},
+  followedUserId: null,
+  isStalled: false,
+};
+
+function findActiveMembership(state) {
+  return Object.values(state.memberships).find(({hasExited}) => !hasExited);
+}
+
+const sessionSlice = createSlice({
+  name: 'session',
+  initialState: {memberships: {}, ...DISCONNECTED_FIELDS},
+  reducers: {
+    sessionEntered(state, {payload: membership}) {
+      state.memberships[membership.sessionId] = {
+        ...membership,
+        hasExited: false,
+      };
+    },
+
+    sessionExited(state, {payload: sessionId}) {
+      state.memberships[sessionId].hasExited = true;
+      Object.assign(state, DISCONNECTED_FIELDS);
+    },
+
+    exitAcknowledged(state, {payload: sessionId}) {
+      if (state.memberships[sessionId]?.hasExited) {
+        delete state.memberships[sessionId];
+      }
+    },
+
+    sharedSpaceChanged(state, {payload: {sessionId, spaceId}}) {
+      state.memberships[sessionId].sharedSpaceId = spaceId;
+    },
+
+    sessionReceived(state, {payload: {documentIds, commentRevision}}) {
+      Object.assign(state, {documentIds, commentRevision});
+    },
+
+    participantsReceived(state, {payload: participants}) {
+      state.participants = participants;
+      if (!participants.some(({userId}) => userId === state.followedUserId)) {
+        state.followedUserId = null;
+      }
+    },
+
+    presenceChanged(state, {payload: presenceByUserId}) {
+      state.presenceByUserId = presenceByUserId;
+    },
+
+    followedUserChanged(state, {payload: userId}) {
+      state.followedUserId = userId;
+    },
+
+    stallChanged(state, {payload: isStalled}) {
+      state.isStalled = isStalled;
+    },
+  },
+});
+
+export const sessionReducer = sessionSlice.reducer;
+export const sessionCollections = [
+  {field: 'memberships', schema: membershipSchema},
+];
+
+export const {
+  exitAcknowledged,
+  followedUserChanged,
+  participantsReceived,
+  presenceChanged,
+  sessionEntered,
+  sessionExited,
+  sessionReceived,
+  sharedSpaceChanged,
+  stallChanged,
+} = sessionSlice.actions;
+
+/** The session that the user is in, or null. */
+export const selectMembership = state =>
+  findActiveMembership(state.session) ?? null;
+
+export const selectPendingExits = createSelector(
+  [state => state.session.memberships],
+  memberships => Object.values(memberships).filter(({hasExited}) => hasExited),
+);
+
+export const selectCommentRevision = state => state.session.commentRevision;
+export const selectFollowedUserId = state => state.session.followedUserId;
+export const selectIsStalled = state => state.session.isStalled;
+export const selectParticipants = state => state.session.participants;
+export const selectSessionDocumentIds = state => state.session.documentIds;
+
+/** `{isAway, modelId, partId}` of another participant, or undefined. */
+export const selectPresence = (state, userId) =>
+  state.session.presenceByUserId[userId];

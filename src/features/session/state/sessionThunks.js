@@ -1,0 +1,96 @@
+import {
+  applySharedLayout,
+  leaveSharedLayout,
+  openSavedSpace,
+  selectCurrentSpaceId,
+} from '../../models';
+import {selectIsShowingSession, selectOpenDocumentIds} from './layoutSelectors';
+import {
+  exitAcknowledged,
+  selectMembership,
+  selectPendingExits,
+  sessionEntered,
+  sessionExited,
+} from './sessionSlice';
+
+const EXIT_TIMEOUT_MS = 10_000;
+
+function enterSession({remainingMs, ...membership}, sharedSpaceId) {
+  const expiresAt = Date.now() + remainingMs;
+  return sessionEntered({...membership, expiresAt, sharedSpaceId});
+}
+
+/** Starts a session that shares the open models. */
+export function startSession() {
+  return async (dispatch, getState, {cad}) => {
+    const spaceId = selectCurrentSpaceId(getState());
+    const documentIds = selectOpenDocumentIds(getState());
+    const response = await cad.callWithToken('createSession', {documentIds});
+    dispatch(exitSession());
+    dispatch(enterSession(response, spaceId));
+  };
+}
+
+/** Opens the models of the current session, if they are not open. */
+export function resumeSession() {
+  return async (dispatch, getState, {sessionRepository}) => {
+    const {sessionId, sharedSpaceId} = selectMembership(getState());
+    if (selectIsShowingSession(getState())) {
+      return;
+    }
+    dispatch(
+      sharedSpaceId === null
+        ? applySharedLayout(await sessionRepository.fetchLayout(sessionId))
+        : openSavedSpace(sharedSpaceId),
+    );
+  };
+}
+
+/**
+ * Joins the session with `code` and opens its models. The current session, if
+ * any, is left only once the new one has admitted the user.
+ */
+export function joinSession(code) {
+  return async (dispatch, getState, {cad, sessionRepository}) => {
+    if (selectMembership(getState())?.code === code) {
+      return dispatch(resumeSession());
+    }
+    // An exit from this same session must not arrive after the join.
+    await dispatch(sendPendingExits());
+    const response = await cad.callWithToken('joinSession', {code});
+    const layout = await sessionRepository.fetchLayout(response.sessionId);
+    dispatch(exitSession());
+    dispatch(applySharedLayout(layout));
+    dispatch(enterSession(response, null));
+  };
+}
+
+/** Reports exits to the server. One that fails stays pending; never rejects. */
+export function sendPendingExits() {
+  return (dispatch, getState, {callFunction}) =>
+    Promise.allSettled(
+      selectPendingExits(getState()).map(async ({sessionId, role}) => {
+        await callFunction(
+          role === 'host' ? 'endSession' : 'leaveSession',
+          {sessionId},
+          {timeoutMs: EXIT_TIMEOUT_MS},
+        );
+        dispatch(exitAcknowledged(sessionId));
+      }),
+    );
+}
+
+/**
+ * Leaves the current session at once, also offline; a host's exit ends it. The
+ * promise resolves when the server has answered or timed out, and never rejects.
+ */
+export function exitSession() {
+  return async (dispatch, getState) => {
+    const membership = selectMembership(getState());
+    if (membership) {
+      dispatch(sessionExited(membership.sessionId));
+      dispatch(leaveSharedLayout());
+      await dispatch(sendPendingExits());
+    }
+  };
+}
