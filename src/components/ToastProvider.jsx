@@ -2,7 +2,7 @@ import {createContext, use, useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {darkColors, radii, spacing, ThemeProvider} from '../theme';
+import {radii, spacing, ThemeProvider} from '../theme';
 import {Banner} from './Banner';
 
 const TOAST_DURATION_MS = 4000;

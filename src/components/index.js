@@ -8,6 +8,7 @@ export {ConfirmProvider, useConfirm} from './ConfirmProvider';
 export {Dialog} from './Dialog';
 export {EmptyState} from './EmptyState';
 export {FloatingPanel} from './FloatingPanel';
+export {FormTextField} from './FormTextField';
 export {Icon} from './Icon';
 export {IconButton} from './IconButton';
 export {IconTile} from './IconTile';

@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {indexedDBLocalPersistence} from 'firebase/auth';
+
+import {initializeFirebase} from '../../src/services/backend/initializeFirebase';
+import {createServices} from '../../src/services/createServices';
+import {appState} from '../../src/services/device/appState';
+import {computeChecksum, createUuid} from '../../src/services/device/crypto';
+import {graphics} from '../../src/services/device/graphics';
+import {connectEmulators, createEmulatorSignIn} from '../emulatorClient';
+import {createSimulatedRoom} from '../simulatedRoom';
+import {FIREBASE_OPTIONS, LOOPBACK_HOST} from '../stack/addresses';
+import {createBrowserFileStore} from './browserFileStore';
+import {createBrowserLinks} from './browserLinks';
+import {observeSpaceScenes} from './observeSpaceScenes';
+import {getSetting, setSetting} from './previewSettings';
+import {restrictToExpoGl} from './restrictToExpoGl';
+import {createSystemStandIns} from './systemStandIns';
+
+/** Creates App's services from browser stand-ins, and the controls for them. */
+export function createPreview() {
+  restrictToExpoGl();
+  const getScene = observeSpaceScenes();
+  const room = createSimulatedRoom();
+  const links = createBrowserLinks();
+  const events = [];
+
+  const firebase = initializeFirebase({
+    options: FIREBASE_OPTIONS,
+    authPersistence: indexedDBLocalPersistence,
+  });
+  connectEmulators(firebase, LOOPBACK_HOST);
+
+  const device = {
+    ...createSystemStandIns(events),
+    appState,
+    computeChecksum,
+    createFileStore: createBrowserFileStore,
+    createUuid,
+    graphics: {
+      ...graphics,
+      // In a browser, expo-gl returns a Blob in place of a URI.
+      saveSnapshot: async (gl, options) =>
+        URL.createObjectURL(await graphics.saveSnapshot(gl, options)),
+    },
+    keyValueStorage: AsyncStorage,
+    links,
+    platformSignIn: createEmulatorSignIn(getSetting('signInProvider')),
+    tracking: room.tracking,
+  };
+
+  return {
+    services: createServices({device, firebase}),
+    room: room.controls,
+    receiveLink: links.receiveLink,
+    events,
+    getScene,
+    setSetting,
+  };
+}

@@ -1,0 +1,23 @@
+const DEFAULT_SETTINGS = {
+  isOffline: false,
+  isDiskFull: false,
+  cameraPermission: 'granted',
+  signInProvider: 'apple',
+};
+
+const changeEvents = new EventTarget();
+
+/** Reads a setting of the simulated phone. Settings survive a page reload. */
+export function getSetting(name) {
+  return JSON.parse(sessionStorage.getItem(name)) ?? DEFAULT_SETTINGS[name];
+}
+
+export function setSetting(name, value) {
+  sessionStorage.setItem(name, JSON.stringify(value));
+  changeEvents.dispatchEvent(new Event(name));
+}
+
+export function subscribeToSetting(name, listener) {
+  changeEvents.addEventListener(name, listener);
+  return () => changeEvents.removeEventListener(name, listener);
+}

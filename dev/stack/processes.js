@@ -1,0 +1,64 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {fileURLToPath} from 'node:url';
+
+export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+const READY_TIMEOUT_MS = 300_000;
+const POLL_INTERVAL_MS = 500;
+
+const runningChildren = new Set();
+let isStopping = false;
+
+/** Stops every child process, waits for each to exit, then exits. */
+export async function stopAndExit(exitCode) {
+  if (isStopping) {
+    return;
+  }
+  isStopping = true;
+  await Promise.all(
+    [...runningChildren].map(child => {
+      child.kill('SIGINT');
+      return once(child, 'exit');
+    }),
+  );
+  process.exit(exitCode);
+}
+
+/** Starts a child process whose exit stops all the others. */
+export function startProcess(command, args, options) {
+  const child = spawn(command, args, {
+    cwd: ROOT_DIRECTORY,
+    stdio: 'inherit',
+    ...options,
+  });
+  runningChildren.add(child);
+  child.on('error', error => {
+    runningChildren.delete(child);
+    console.error(`Cannot start "${command}" (${error.code}). See README.md.`);
+    stopAndExit(1);
+  });
+  child.on('exit', exitCode => {
+    runningChildren.delete(child);
+    stopAndExit(exitCode ?? 1);
+  });
+}
+
+export async function waitUntil(description, checkCondition) {
+  const deadlineMs = Date.now() + READY_TIMEOUT_MS;
+  while (!(await checkCondition())) {
+    if (Date.now() > deadlineMs) {
+      throw new Error(`Timed out after ${READY_TIMEOUT_MS} ms: ${description}`);
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
+
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => stopAndExit(130));
+}
+process.on('uncaughtException', error => {
+  console.error(error);
+  stopAndExit(1);
+});

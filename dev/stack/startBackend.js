@@ -1,0 +1,40 @@
+import {getUrls} from './addresses.js';
+import {createLogin} from './createLogin.js';
+import {TEST_LOGINS, TEST_PASSWORD} from './credentials.js';
+import {startProcess, waitUntil} from './processes.js';
+import {startEmulators} from './startEmulators.js';
+
+export async function checkBackendReady(host) {
+  const urls = getUrls(host);
+  try {
+    await Promise.all([fetch(urls.cad), fetch(urls.auth)]);
+    // The emulator answers 404 until it has loaded the functions.
+    return (await fetch(`${urls.functions}/cadProxy`, {method: 'OPTIONS'})).ok;
+  } catch {
+    return false;
+  }
+}
+
+/** Starts the emulators and the stand-in CAD server, and seeds the test logins. */
+export async function startBackend({host, appRedirectUrl}) {
+  startProcess(process.execPath, ['dev/stack/runCadServer.js', host]);
+  await startEmulators({host, appRedirectUrl});
+  await waitUntil('backend start', () => checkBackendReady(host));
+  await Promise.all(TEST_LOGINS.map(login => createLogin(login, host)));
+}
+
+export function printAddresses({host, appAddress}) {
+  const urls = getUrls(host);
+  console.log(`
+  Dryfit        ${appAddress}
+  CAD stand-in  ${urls.cad}  (change a dimension, read comments)
+  Auth          ${urls.auth}
+  Firestore     ${urls.firestore}
+  Functions     ${urls.functions}
+
+  Sign in as    ${TEST_LOGINS.map(login => login.email).join(', ')}
+  Password      ${TEST_PASSWORD}
+
+  Ctrl-C stops everything.
+`);
+}

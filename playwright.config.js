@@ -1,0 +1,51 @@
+const {defineConfig} = require('@playwright/test');
+const {execFileSync} = require('node:child_process');
+const {availableParallelism} = require('node:os');
+
+const PREVIEW_URL = 'http://127.0.0.1:8081';
+
+function findChromium() {
+  return (
+    process.env.CHROMIUM_PATH ??
+    execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim()
+  );
+}
+
+module.exports = defineConfig({
+  projects: [
+    {name: 'bundle', testDir: 'tests/e2e/support', testMatch: '*.setup.js'},
+    {name: 'e2e', testDir: 'tests/e2e', dependencies: ['bundle']},
+    {
+      name: 'screenshots',
+      testDir: 'tests/screenshots',
+      dependencies: ['bundle'],
+      timeout: 600_000,
+      use: {deviceScaleFactor: 2},
+    },
+  ],
+  outputDir: `test-results/${process.env.TEST_RUN_NAME ?? 'latest'}`,
+  forbidOnly: true,
+  fullyParallel: true,
+  // Software GL and the emulators need about two cores for each browser.
+  workers: Math.min(4, Math.ceil(availableParallelism() / 2)),
+  timeout: 240_000,
+  expect: {timeout: 40_000},
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: {width: 390, height: 844},
+    hasTouch: true,
+    isMobile: true,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    actionTimeout: 40_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium(), args: ['--disable-quic']},
+  },
+  webServer: {
+    command: 'node dev/stack/startPreview.js',
+    url: `${PREVIEW_URL}/status`,
+    reuseExistingServer: true,
+    timeout: 400_000,
+    gracefulShutdown: {signal: 'SIGINT', timeout: 60_000},
+  },
+});

@@ -1,0 +1,31 @@
+import {
+  CreateAccountScreen,
+  ResetPasswordScreen,
+  SignInScreen,
+  useAuthUser,
+} from '../features/account';
+import {UserScopeProvider} from '../store';
+import {AppStack, Stack} from './AppStack';
+import {SignedInNavigator} from './SignedInNavigator';
+
+export function RootNavigator() {
+  const {user, isRestoring} = useAuthUser();
+
+  if (isRestoring) {
+    return null;
+  }
+  if (user) {
+    return (
+      <UserScopeProvider key={user.id} user={user}>
+        <SignedInNavigator />
+      </UserScopeProvider>
+    );
+  }
+  return (
+    <AppStack>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    </AppStack>
+  );
+}

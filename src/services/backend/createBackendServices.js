@@ -1,0 +1,23 @@
+import {disableNetwork, enableNetwork} from 'firebase/firestore';
+
+import {createAuthService} from './authService';
+import {createCadClient} from './cadClient';
+import {createFunctionCaller} from './callFunction';
+
+export function createBackendServices({firebase, network}) {
+  const {firebaseAuth, firestore, functions} = firebase;
+  const callFunction = createFunctionCaller(functions);
+
+  // Left alone, Firestore waits up to 60 s before it reconnects.
+  network.subscribe(isOnline =>
+    isOnline ? enableNetwork(firestore) : disableNetwork(firestore),
+  );
+
+  return {
+    auth: createAuthService({firebaseAuth, firestore}),
+    callFunction,
+    createUserBackend: ({userId, secureStorage}) => ({
+      cad: createCadClient({userId, callFunction, secureStorage}),
+    }),
+  };
+}

@@ -1,0 +1,7 @@
+export {
+  useBackButton,
+  useIncomingLink,
+  useIsForeground,
+  useIsOnline,
+} from './deviceHooks';
+export {ServicesContext, useServices} from './ServicesContext';

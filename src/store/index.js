@@ -1,0 +1,1 @@
+export {UserScopeProvider} from './UserScopeProvider';

@@ -1,0 +1,78 @@
+import {configureStore} from '@reduxjs/toolkit';
+
+import {createModelCache, createModelRegistry} from '../features/models';
+import {createQueryClient} from './createQueryClient';
+import {persistQueries} from './queryPersistence';
+import {createRecordStorage} from './recordStorage';
+import {persistedCollections, rootReducer} from './slices';
+import {createStatePersistence} from './statePersistence';
+
+function createStore({preloadedState, services}) {
+  return configureStore({
+    reducer: rootReducer,
+    preloadedState,
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({thunk: {extraArgument: services}}),
+  });
+}
+
+/**
+ * Restores one user's store, query cache and services. Users share none of
+ * them, and every key and file is under the user's id.
+ */
+export async function openUserScope({
+  services: appServices,
+  user,
+  onSaveError,
+}) {
+  const {keyValueStorage, secureStorage, computeChecksum} = appServices;
+  const keyPrefix = `dryfit/${user.id}/`;
+  const files = appServices.createFileStore(`users/${user.id}`);
+  const backend = appServices.createUserBackend({
+    userId: user.id,
+    secureStorage,
+  });
+  const queryClient = createQueryClient(appServices);
+  const persistence = createStatePersistence({
+    keyValueStorage,
+    keyPrefix,
+    collections: persistedCollections,
+  });
+
+  const [preloadedState, stopSavingQueries] = await Promise.all([
+    persistence.restoreState(rootReducer(undefined, {type: 'store/opened'})),
+    persistQueries({
+      queryClient,
+      storage: createRecordStorage(keyValueStorage, `${keyPrefix}queries/`),
+      onError: appServices.crashLog.recordError,
+    }),
+    backend.cad.restoreLink(),
+  ]);
+
+  const services = {
+    ...appServices,
+    ...backend,
+    user,
+    files,
+    queryClient,
+    modelCache: createModelCache({files, computeChecksum}),
+    modelRegistry: createModelRegistry(),
+    flushState: persistence.flushState,
+    clearQueries: () => queryClient.clear(),
+    async eraseUserData() {
+      await closeScope();
+      await createRecordStorage(keyValueStorage, keyPrefix).removeAllRecords();
+      await files.removePath('');
+    },
+  };
+  const store = createStore({preloadedState, services});
+  const stopSavingState = persistence.watchStore(store, onSaveError);
+
+  async function closeScope() {
+    stopSavingQueries();
+    await stopSavingState();
+  }
+
+  return {store, services, closeScope};
+}

@@ -1,0 +1,63 @@
+const MOVE_STEP_COUNT = 10;
+
+const sessionsByPage = new WeakMap();
+
+/** Returns the page's DevTools session, through which multi-touch is sent. */
+export function getDevToolsSession(page) {
+  if (!sessionsByPage.has(page)) {
+    sessionsByPage.set(page, page.context().newCDPSession(page));
+  }
+  return sessionsByPage.get(page);
+}
+
+/** `type` is touchStart, touchMove, touchEnd or touchCancel. Points are `{x, y}`. */
+export async function sendTouch(page, type, points = []) {
+  const session = await getDevToolsSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type,
+    touchPoints: points.map(({x, y}, id) => ({x, y, id})),
+  });
+}
+
+export async function moveFingers(page, startPoints, endPoints) {
+  for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
+    const fraction = step / MOVE_STEP_COUNT;
+    const points = startPoints.map(({x, y}, index) => ({
+      x: x + (endPoints[index].x - x) * fraction,
+      y: y + (endPoints[index].y - y) * fraction,
+    }));
+    await sendTouch(page, 'touchMove', points);
+  }
+}
+
+export function tapAt(page, {x, y}) {
+  return page.touchscreen.tap(x, y);
+}
+
+/** Moves two fingers at once, which pinches, rotates or both. */
+export async function pinchFingers(page, startPoints, endPoints) {
+  await sendTouch(page, 'touchStart', startPoints);
+  await moveFingers(page, startPoints, endPoints);
+  await sendTouch(page, 'touchEnd');
+}
+
+export function dragFinger(page, startPoint, endPoint) {
+  return pinchFingers(page, [startPoint], [endPoint]);
+}
+
+/** Puts a finger down, and returns the function that lifts it. */
+export async function holdFinger(page, point) {
+  await sendTouch(page, 'touchStart', [point]);
+  return () => sendTouch(page, 'touchEnd');
+}
+
+/** Drags the slider named `label` to `fraction` of its range. */
+export async function dragSlider(page, label, fraction) {
+  const thumbSize = 24;
+  const slider = page.getByRole('slider', {name: label});
+  await slider.tap({trial: true});
+  const {x, y, width, height} = await slider.boundingBox();
+  const centerY = y + height / 2;
+  const endX = x + thumbSize / 2 + fraction * (width - thumbSize);
+  await dragFinger(page, {x: x + width / 2, y: centerY}, {x: endX, y: centerY});
+}
