@@ -29,13 +29,16 @@ export function buildPartMesh(faces, curves = []) {
       ? {...surface, normals: face.normals}
       : generateNormals(surface);
   });
-  const lines = curves.map(curve => ({
-    ...quantizePrimitive(curve, grid),
-    normals: new Float32Array(curve.positions.length),
-  }));
-  const merged = mergePrimitives(surfaces, lines);
-  const mesh = encodeMesh(merged, findCadFaces(merged));
-  return {...grid, ...mesh, sourceTriangleCount: mesh.triangleCount};
+  const mesh = encodeMesh(
+    surfaces,
+    curves.map(curve => quantizePrimitive(curve, grid)),
+  );
+  return {
+    ...grid,
+    ...mesh,
+    sourceTriangleCount: mesh.triangleCount,
+    isTextured: faces.some(face => face.texture),
+  };
 }
 
 function quantizePrimitive({positions, indices, color, vertexColors}, grid) {
@@ -50,8 +53,10 @@ function quantizePrimitive({positions, indices, color, vertexColors}, grid) {
   return {gridPositions: quantizePositions(positions, grid), colors, indices};
 }
 
-/** Encodes a merged mesh and its CAD faces as the arrays of a PartGeometry. */
-export function encodeMesh(merged, cadFaces) {
+/** Encodes quantized primitives as the arrays of a PartGeometry. */
+export function encodeMesh(surfaces, curves) {
+  const merged = mergePrimitives(surfaces, curves);
+  const cadFaces = findCadFaces(merged);
   const encodedVertices = encodeVertices(merged);
   const {sourceVertices, indices, curveIndices, faceVertexEnds} =
     groupVerticesByFace(merged, cadFaces, encodedVertices);

@@ -40,13 +40,27 @@ function computeAreaVectors(indices, positions) {
   return areaVectors;
 }
 
+/** Sums the area vectors of the triangles around each vertex. */
+export function computeVertexNormals(indices, positions) {
+  const areaVectors = computeAreaVectors(indices, positions);
+  const normals = new Float32Array(positions.length);
+  for (let corner = 0; corner < indices.length; corner++) {
+    for (let axis = 0; axis < 3; axis++) {
+      normals[indices[corner] * 3 + axis] +=
+        areaVectors[corner - (corner % 3) + axis];
+    }
+  }
+  return normals;
+}
+
 /**
  * Gives area-weighted normals to a primitive that has none, splitting its
  * vertices along creases.
  */
 export function generateNormals({gridPositions, colors, indices}) {
-  const areaVectors = computeAreaVectors(indices, gridPositions);
-  const triangleNormals = normalizeVectors(areaVectors.slice());
+  const triangleNormals = normalizeVectors(
+    computeAreaVectors(indices, gridPositions),
+  );
   const twins = pairHalfEdges(indices, gridPositions);
 
   const cornerSets = new DisjointSets(indices.length);
@@ -70,7 +84,6 @@ export function generateNormals({gridPositions, colors, indices}) {
   const {labels, setCount} = cornerSets.labelSets();
   const primitive = {
     gridPositions: new Uint16Array(setCount * 3),
-    normals: new Float32Array(setCount * 3),
     colors: new Uint32Array(setCount),
     indices: labels,
   };
@@ -81,9 +94,10 @@ export function generateNormals({gridPositions, colors, indices}) {
     for (let axis = 0; axis < 3; axis++) {
       primitive.gridPositions[target * 3 + axis] =
         gridPositions[source * 3 + axis];
-      primitive.normals[target * 3 + axis] +=
-        areaVectors[corner - (corner % 3) + axis];
     }
   }
-  return primitive;
+  return {
+    ...primitive,
+    normals: computeVertexNormals(labels, primitive.gridPositions),
+  };
 }

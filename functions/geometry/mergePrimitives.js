@@ -1,7 +1,6 @@
 import {normalizeVectors} from './generateNormals.js';
 
-/** Joins `arrays` end to end into a new array of `ArrayType`. */
-export function concatenateArrays(ArrayType, arrays) {
+function concatenateArrays(ArrayType, arrays) {
   const result = new ArrayType(
     arrays.reduce((total, array) => total + array.length, 0),
   );
@@ -18,7 +17,13 @@ export function concatenateArrays(ArrayType, arrays) {
  * `primitiveIndices` records the primitive that each vertex came from.
  */
 export function mergePrimitives(surfaces, curves) {
-  const primitives = [...surfaces, ...curves];
+  const primitives = [
+    ...surfaces,
+    ...curves.map(curve => ({
+      ...curve,
+      normals: new Float32Array(curve.gridPositions.length),
+    })),
+  ];
   const concatenateField = (ArrayType, field) =>
     concatenateArrays(
       ArrayType,

@@ -6,6 +6,7 @@ const FRAME_STRIDE = 7;
 const COUNT_STRIDE = 7;
 const TRANSLUCENT_FLAG = 1;
 const CLOSED_FLAG = 2;
+const TEXTURED_FLAG = 4;
 const ARRAY_FIELDS = [
   'vertices',
   'indices',
@@ -54,8 +55,12 @@ function concatenatePadded(arrays) {
   return bytes;
 }
 
-/** Serializes `parts`: `[{key, detailLevel, geometry: PartGeometry}]`. */
-export function writeGeometryPackage(parts) {
+/**
+ * Serializes `[{key, detailLevel, geometry}]`. `geometry` is a PartGeometry, or
+ * null for a part that the CAD system could not export.
+ */
+export function writeGeometryPackage(entries) {
+  const parts = entries.filter(entry => entry.geometry);
   const geometries = parts.map(part => part.geometry);
   const arrays = {
     frames: new Float64Array(
@@ -73,8 +78,10 @@ export function writeGeometryPackage(parts) {
     ),
     flags: Uint8Array.from(
       geometries,
-      ({isTranslucent, isClosed}) =>
-        (isTranslucent ? TRANSLUCENT_FLAG : 0) | (isClosed ? CLOSED_FLAG : 0),
+      ({isTranslucent, isClosed, isTextured}) =>
+        (isTranslucent ? TRANSLUCENT_FLAG : 0) |
+        (isClosed ? CLOSED_FLAG : 0) |
+        (isTextured ? TEXTURED_FLAG : 0),
     ),
     detailLevels: Uint8Array.from(parts, part => part.detailLevel),
   };
@@ -83,7 +90,12 @@ export function writeGeometryPackage(parts) {
       geometries.map(geometry => geometry[field]),
     );
   }
-  const header = {keys: parts.map(part => part.key)};
+  const header = {
+    keys: parts.map(part => part.key),
+    failedKeys: entries
+      .filter(entry => !entry.geometry)
+      .map(entry => entry.key),
+  };
   return writeContainer({...FORMAT, header, arrays});
 }
 
@@ -96,14 +108,14 @@ function createViewReader({buffer, byteOffset}) {
   };
 }
 
-/** Returns the parts of a package. Their arrays are views of `bytes`. */
+/** Returns the entries of a package. Their arrays are views of `bytes`. */
 export function readGeometryPackage(bytes) {
   const {header, arrays} = readContainer(bytes, FORMAT);
   const {frames, counts, flags, detailLevels} = arrays;
   const [readVertices, readIndices, readEdges, readFaces, readColors, readBvh] =
     ARRAY_FIELDS.map(field => createViewReader(arrays[field]));
 
-  return header.keys.map((key, index) => {
+  const parts = header.keys.map((key, index) => {
     const frame = index * FRAME_STRIDE;
     const count = index * COUNT_STRIDE;
     const vertexCount = counts[count] / VERTEX_STRIDE;
@@ -123,7 +135,11 @@ export function readGeometryPackage(bytes) {
       bvhNodes: readBvh(Uint32Array, counts[count + 5]),
       isTranslucent: (flags[index] & TRANSLUCENT_FLAG) !== 0,
       isClosed: (flags[index] & CLOSED_FLAG) !== 0,
+      isTextured: (flags[index] & TEXTURED_FLAG) !== 0,
     };
     return {key, detailLevel: detailLevels[index], geometry};
   });
+  return parts.concat(
+    header.failedKeys.map(key => ({key, detailLevel: 0, geometry: null})),
+  );
 }

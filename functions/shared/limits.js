@@ -15,8 +15,8 @@ export const MAX_SOURCE_TRIANGLE_COUNT = 20_000_000;
 /** The coarsest simplification. Level 0 is the export's own detail. */
 export const MAX_DETAIL_LEVEL = 16;
 
-/** One response from the CAD system: a mesh export or body details. */
-export const MAX_EXPORT_BYTES = 160 * MEGABYTE;
+/** One mesh export. A larger batch is split; a larger part is refused. */
+export const MAX_EXPORT_BYTES = 96 * MEGABYTE;
 
 /** Base64 size at which a response stops. Hermes parses 1 MB in about 7 ms. */
 export const RESPONSE_TARGET_BYTES = 3 * MEGABYTE;

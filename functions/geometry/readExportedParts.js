@@ -1,0 +1,79 @@
+import {Matrix4} from 'three';
+import {buildPartMesh} from './buildPartMesh.js';
+import {createDecalImage} from './decals/createDecalImage.js';
+import {computeVertexNormals, normalizeVectors} from './generateNormals.js';
+import {readGltf} from './readGltf.js';
+import {readPrimitive} from './readPrimitive.js';
+
+/** A part that the CAD system did not export as usable geometry. */
+export const FAILED_PART = Object.freeze({mesh: null, decals: []});
+
+/**
+ * Reads an export of `partIds` into a Map of part id to `{mesh, decals}`. An
+ * export of one part needs no ids. In a larger one, a part that no node
+ * identifies by id is left out, because names can repeat.
+ */
+export async function readExportedParts(bytes, partIds) {
+  const root = (await readGltf(bytes)).getRoot();
+  const scene = root.getDefaultScene() ?? root.listScenes()[0];
+  const rootNodes = scene?.listChildren() ?? [];
+  const nodesByPartId =
+    partIds.length === 1
+      ? new Map([[partIds[0], rootNodes]])
+      : findPartNodes(rootNodes, new Set(partIds));
+  return new Map(
+    [...nodesByPartId].map(([partId, nodes]) => [partId, readPart(nodes)]),
+  );
+}
+
+function findPartNodes(nodes, partIds, nodesByPartId = new Map()) {
+  for (const node of nodes) {
+    const metadata = node.getExtras().onshape;
+    const partId = metadata?.entity_type === 'Body' ? metadata.id?.[0] : null;
+    if (partIds.has(partId)) {
+      nodesByPartId.set(partId, [...(nodesByPartId.get(partId) ?? []), node]);
+    } else {
+      findPartNodes(node.listChildren(), partIds, nodesByPartId);
+    }
+  }
+  return nodesByPartId;
+}
+
+function readNodePrimitives(node) {
+  const matrix = new Matrix4().fromArray(node.getWorldMatrix());
+  const ownPrimitives = (node.getMesh()?.listPrimitives() ?? [])
+    .map(primitive => readPrimitive(primitive, matrix))
+    .filter(primitive => primitive.indices.length > 0);
+  return ownPrimitives.concat(node.listChildren().flatMap(readNodePrimitives));
+}
+
+function readPart(nodes) {
+  try {
+    const primitives = nodes.flatMap(readNodePrimitives);
+    const faces = primitives.filter(primitive => primitive.isFace);
+    const curves = primitives.filter(primitive => !primitive.isFace);
+    return {
+      mesh: buildPartMesh(faces, curves),
+      decals: faces.filter(face => face.texture).map(createTextureDecal),
+    };
+  } catch {
+    // Empty or invalid vertex data fails this part and none of the others.
+    return FAILED_PART;
+  }
+}
+
+function createTextureDecal({positions, normals, indices, color, texture}) {
+  const {imageBytes, ...mapping} = texture;
+  return {
+    ...mapping,
+    image: createDecalImage(imageBytes),
+    positions: new Float32Array(positions),
+    normals: normalizeVectors(
+      normals
+        ? new Float32Array(normals)
+        : computeVertexNormals(indices, positions),
+    ),
+    indices,
+    color,
+  };
+}

@@ -1,0 +1,222 @@
+import {MAX_CACHE_BYTES} from 'dryfit-functions/shared/limits';
+import {FILE_DIRECTORY} from './cachePaths';
+import {
+  readModelRecords,
+  removeModelRecord,
+  writeModelRecord,
+} from './modelRecords';
+
+// A file that no model lists may belong to a download that is still running.
+const UNLISTED_FILE_RETENTION_MS = 10 * 60_000;
+
+function sumSizeBytes(entries) {
+  return entries.reduce((total, entry) => total + entry.sizeBytes, 0);
+}
+
+function sortOldestFirst(items) {
+  return [...items].sort((a, b) => a.lastUsedAt - b.lastUsedAt);
+}
+
+function describeModel({modelKey, elementRef, lastUsedAt, entries}) {
+  const filePaths = entries.map(entry => entry.path);
+  const sizeBytes = sumSizeBytes(entries);
+  return {modelKey, elementRef, lastUsedAt, filePaths, sizeBytes};
+}
+
+/**
+ * Returns the disk cache of one user's manifests, geometry and decals. Models
+ * share files. A file outlives the app's process once `recordModel` lists it.
+ */
+export function createModelCache({
+  files,
+  computeChecksum,
+  maxSizeBytes = MAX_CACHE_BYTES,
+}) {
+  const recordsByKey = new Map();
+  const entriesByPath = new Map();
+  let nextRecordId = 0;
+  let isIndexLoaded = false;
+  let queueTail = Promise.resolve();
+
+  async function loadIndex() {
+    const [records, listing] = await Promise.all([
+      readModelRecords(files),
+      files.listFiles(FILE_DIRECTORY),
+    ]);
+    for (const {path, sizeBytes} of listing) {
+      entriesByPath.set(path, {
+        path,
+        sizeBytes,
+        checksum: '',
+        tags: [],
+        lastUsedAt: 0,
+      });
+    }
+    for (const record of sortOldestFirst(records)) {
+      recordsByKey.set(record.modelKey, record);
+      nextRecordId = Math.max(nextRecordId, record.recordId + 1);
+      for (const entry of record.entries) {
+        if (!entriesByPath.has(entry.path)) continue;
+        entriesByPath.set(entry.path, {
+          ...entry,
+          lastUsedAt: record.lastUsedAt,
+        });
+      }
+    }
+    isIndexLoaded = true;
+  }
+
+  // Operations run one at a time, so an eviction never interleaves with a read.
+  function serializeOperation(runOperation) {
+    return (...parameters) => {
+      const result = queueTail.then(async () => {
+        if (!isIndexLoaded) await loadIndex();
+        return runOperation(...parameters);
+      });
+      queueTail = result.then(
+        () => {},
+        () => {},
+      );
+      return result;
+    };
+  }
+
+  async function removeFiles(entries) {
+    for (const {path} of entries) {
+      await files.removePath(path);
+      entriesByPath.delete(path);
+    }
+  }
+
+  function filterUnlisted(entries) {
+    const listedPaths = new Set(
+      [...recordsByKey.values()].flatMap(record =>
+        record.entries.map(entry => entry.path),
+      ),
+    );
+    return [...entries].filter(entry => !listedPaths.has(entry.path));
+  }
+
+  function isOverCapacity() {
+    return sumSizeBytes([...entriesByPath.values()]) > maxSizeBytes;
+  }
+
+  /** Returns the bytes read back, which native code has decoded. */
+  async function writeFile(path, base64) {
+    await files.writeBase64(path, base64);
+    const bytes = await files.readBytes(path);
+    entriesByPath.set(path, {
+      path,
+      sizeBytes: bytes.length,
+      checksum: await computeChecksum(bytes),
+      tags: [],
+      lastUsedAt: Date.now(),
+    });
+    return bytes;
+  }
+
+  /** Returns null for an absent file, and for a damaged one after removing it. */
+  async function readFile(path) {
+    const entry = entriesByPath.get(path);
+    if (!entry) return null;
+    const bytes = await files.readBytes(path).catch(() => null);
+    if (!bytes || (await computeChecksum(bytes)) !== entry.checksum) {
+      await removeFiles([entry]);
+      return null;
+    }
+    entry.lastUsedAt = Date.now();
+    return bytes;
+  }
+
+  function tagFile(path, tags) {
+    const entry = entriesByPath.get(path);
+    if (entry) entry.tags = tags;
+  }
+
+  /** Returns the paths of the files with any of `tags`, last used first. */
+  function findFiles(tags) {
+    const tagSet = new Set(tags);
+    const entries = [...entriesByPath.values()].filter(entry =>
+      entry.tags.some(tag => tagSet.has(tag)),
+    );
+    return sortOldestFirst(entries)
+      .reverse()
+      .map(entry => entry.path);
+  }
+
+  async function recordModel(modelKey, {elementRef, filePaths}) {
+    const entries = [...new Set(filePaths)]
+      .filter(path => entriesByPath.has(path))
+      .map(path => {
+        const {sizeBytes, checksum, tags} = entriesByPath.get(path);
+        return {path, sizeBytes, checksum, tags};
+      });
+    const recordId = recordsByKey.get(modelKey)?.recordId ?? nextRecordId++;
+    const record = {
+      recordId,
+      modelKey,
+      elementRef,
+      lastUsedAt: Date.now(),
+      entries,
+    };
+    await writeModelRecord(files, record);
+    recordsByKey.set(modelKey, record);
+  }
+
+  function findModel(modelKey) {
+    const record = recordsByKey.get(modelKey);
+    return record ? describeModel(record) : null;
+  }
+
+  function listModels() {
+    return sortOldestFirst(recordsByKey.values()).reverse().map(describeModel);
+  }
+
+  async function removeModel(modelKey) {
+    const record = recordsByKey.get(modelKey);
+    if (!record) return;
+    await removeModelRecord(files, record);
+    recordsByKey.delete(modelKey);
+    await removeFiles(filterUnlisted(record.entries));
+  }
+
+  /** Removes unlisted files, then the least recently used models, to the cap. */
+  async function evictModels(protectedModelKeys) {
+    const expiryTime = Date.now() - UNLISTED_FILE_RETENTION_MS;
+    for (const entry of sortOldestFirst(
+      filterUnlisted(entriesByPath.values()),
+    )) {
+      if (entry.lastUsedAt > expiryTime && !isOverCapacity()) break;
+      await removeFiles([entry]);
+    }
+    const protectedKeys = new Set(protectedModelKeys);
+    for (const {modelKey} of sortOldestFirst(recordsByKey.values())) {
+      if (!isOverCapacity()) break;
+      if (!protectedKeys.has(modelKey)) await removeModel(modelKey);
+    }
+  }
+
+  // Unlisted files go too, because they can hold earlier states of the models.
+  async function purgeModels(isPurged) {
+    for (const {modelKey} of [...recordsByKey.values()].filter(isPurged)) {
+      await removeModel(modelKey);
+    }
+    await removeFiles(filterUnlisted(entriesByPath.values()));
+  }
+
+  return {
+    writeFile: serializeOperation(writeFile),
+    readFile: serializeOperation(readFile),
+    tagFile: serializeOperation(tagFile),
+    findFiles: serializeOperation(findFiles),
+    recordModel: serializeOperation(recordModel),
+    findModel: serializeOperation(findModel),
+    listModels: serializeOperation(listModels),
+    evictModels: serializeOperation(evictModels),
+    removeModel: serializeOperation(removeModel),
+    removeDocument: serializeOperation(documentId =>
+      purgeModels(record => record.elementRef.documentId === documentId),
+    ),
+    clearCache: serializeOperation(() => purgeModels(() => true)),
+  };
+}

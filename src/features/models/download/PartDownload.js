@@ -1,0 +1,158 @@
+import {AppError} from 'dryfit-functions/shared/AppError';
+import {getGeometryKey} from 'dryfit-functions/shared/geometryPackage';
+import {processInChunks, runInSlices} from '../../../engine/model';
+import {getCachePath} from '../cache/cachePaths';
+
+// cadProxy's own timeout. A first call exports every part of the model.
+const DOWNLOAD_TIMEOUT_MS = 300_000;
+const PARTS_PER_STEP = 1000;
+
+/**
+ * Collects one package entry for each of a manifest's sources, from cached
+ * files and from the server. A response is stored as one file, tagged with the
+ * studios in it, so opening a model reads a few files whatever its part count.
+ *
+ * `format` is `{name, operation, readPackage}`.
+ */
+export class PartDownload {
+  constructor({services, manifest, signal, format}) {
+    this.services = services;
+    this.manifest = manifest;
+    this.signal = signal;
+    this.format = format;
+    /** `{key, sourceIndex, entry, path}`, parallel to `manifest.sources`. */
+    this.parts = [];
+    this.partsByKey = new Map();
+    this.paths = [];
+  }
+
+  /** Visits `items` in short tasks, and rejects once the signal is aborted. */
+  visitItems(items, visitItem) {
+    const steps = processInChunks(
+      items.length,
+      PARTS_PER_STEP,
+      (start, end) => {
+        for (let index = start; index < end; index++)
+          visitItem(items[index], index);
+      },
+    );
+    return runInSlices(steps, this.signal);
+  }
+
+  // Files are shared only within the opened document, so that removing a
+  // document leaves none of its parts in another's files.
+  getStudioTag({documentId, linkDocumentId, studioKey}) {
+    return `${this.format.name}/${linkDocumentId ?? documentId}/${studioKey}`;
+  }
+
+  getMissingParts() {
+    return this.parts.filter(part => !part.entry);
+  }
+
+  /** Returns the files in use, in the order in which the next open reads them. */
+  getFilePaths() {
+    const usedPaths = new Set(this.parts.map(part => part.path));
+    return this.paths.filter(path => usedPaths.has(path));
+  }
+
+  /**
+   * Takes entries from the cache: any from `ownPaths`, the files that this model
+   * used last, and from other files those for which `isReusable(entry)` holds.
+   */
+  async readCachedEntries({ownPaths = [], isReusable = () => true} = {}) {
+    const {modelCache} = this.services;
+    const {sources, studios} = this.manifest;
+    await this.visitItems(sources, ({studioIndex, partId}, sourceIndex) => {
+      const key = getGeometryKey(studios[studioIndex].studioKey, partId);
+      this.parts.push({key, sourceIndex, entry: null, path: null});
+      this.partsByKey.set(key, this.parts[sourceIndex]);
+    });
+
+    const taggedPaths = await modelCache.findFiles(
+      studios.map(studio => this.getStudioTag(studio)),
+    );
+    this.paths = [
+      ...new Set([
+        ...ownPaths.filter(path => taggedPaths.includes(path)),
+        ...taggedPaths,
+      ]),
+    ];
+    let missingCount = sources.length;
+    for (const path of this.paths) {
+      if (missingCount === 0) break;
+      const isOwnFile = ownPaths.includes(path);
+      const entries = this.parseCachedFile(await modelCache.readFile(path));
+      await this.visitItems(entries, entry => {
+        const part = this.partsByKey.get(entry.key);
+        if (!part || part.entry || !(isOwnFile || isReusable(entry))) return;
+        part.entry = entry;
+        part.path = path;
+        missingCount--;
+      });
+    }
+  }
+
+  // A file of another format version has no entries, so it is downloaded again.
+  parseCachedFile(bytes) {
+    try {
+      return bytes ? this.format.readPackage(bytes) : [];
+    } catch (error) {
+      if (error.code === 'storage/damaged') return [];
+      throw error;
+    }
+  }
+
+  /**
+   * Asks the server for `parts`. `column` is `{name, getValue(part, index)}`,
+   * and adds one value for each part id to the request's studios.
+   */
+  async requestParts(parts, column, parameters) {
+    const {sources, studios} = this.manifest;
+    const requests = new Map();
+    await this.visitItems(parts, (part, index) => {
+      const {studioIndex, partId} = sources[part.sourceIndex];
+      if (!requests.has(studioIndex)) {
+        requests.set(studioIndex, {
+          ...studios[studioIndex],
+          partIds: [],
+          [column.name]: [],
+        });
+      }
+      const request = requests.get(studioIndex);
+      request.partIds.push(partId);
+      request[column.name].push(column.getValue(part, index));
+    });
+    return this.services.cad.callOperation(
+      this.format.operation,
+      {...parameters, studios: [...requests.values()]},
+      {timeoutMs: DOWNLOAD_TIMEOUT_MS},
+    );
+  }
+
+  /** Stores a response to a request for `parts`, and returns those it omits. */
+  async storeResponse(parts, {packageBase64, remainingKeys}) {
+    const {modelCache, createUuid} = this.services;
+    const {sources, studios} = this.manifest;
+    if (remainingKeys.length >= parts.length) {
+      throw new AppError(
+        'cad/unavailable',
+        `${this.format.operation} returned none of the requested parts.`,
+      );
+    }
+    const path = getCachePath(`${createUuid()}.${this.format.name}`);
+    const entries = this.format.readPackage(
+      await modelCache.writeFile(path, packageBase64),
+    );
+    const packagedStudios = new Set();
+    await this.visitItems(entries, entry => {
+      const part = Object.assign(this.partsByKey.get(entry.key), {entry, path});
+      packagedStudios.add(studios[sources[part.sourceIndex].studioIndex]);
+    });
+    await modelCache.tagFile(
+      path,
+      [...packagedStudios].map(studio => this.getStudioTag(studio)),
+    );
+    this.paths.unshift(path);
+    return remainingKeys.map(key => this.partsByKey.get(key));
+  }
+}

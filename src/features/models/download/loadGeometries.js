@@ -1,0 +1,182 @@
+import {AppError} from 'dryfit-functions/shared/AppError';
+import {
+  getGeometryByteLength,
+  readGeometryPackage,
+} from 'dryfit-functions/shared/geometryPackage';
+import {
+  MAX_DETAIL_LEVEL,
+  MAX_MODEL_GEOMETRY_BYTES,
+  TRIANGLE_BUDGET,
+} from 'dryfit-functions/shared/limits';
+import {PartDownload} from './PartDownload';
+
+const FORMAT = {
+  name: 'geometry',
+  operation: 'getGeometry',
+  readPackage: readGeometryPackage,
+};
+
+// New parts may be this many levels coarser than the cached ones. Beyond that,
+// the detail of the whole model is planned again.
+const MAX_DETAIL_LEVEL_GAP = 3;
+
+// Another model's budget and another download's failures do not apply here.
+function isFullDetail({geometry, detailLevel}) {
+  return geometry !== null && detailLevel === 0;
+}
+
+function countInstances({sources, geometryIndices}) {
+  const instanceCounts = new Uint32Array(sources.length);
+  for (let partIndex = 0; partIndex < geometryIndices.length; partIndex++) {
+    instanceCounts[geometryIndices[partIndex]]++;
+  }
+  return instanceCounts;
+}
+
+/** Sums the entries found so far. Triangle counts include every instance. */
+async function computeTotals({download, instanceCounts}) {
+  const totals = {
+    triangleCount: 0,
+    sourceTriangleCount: 0,
+    byteLength: 0,
+    detailLevel: 0,
+  };
+  await download.visitItems(download.parts, ({entry}, index) => {
+    if (!entry?.geometry) return;
+    const {geometry, detailLevel} = entry;
+    totals.triangleCount += geometry.triangleCount * instanceCounts[index];
+    totals.sourceTriangleCount +=
+      geometry.sourceTriangleCount * instanceCounts[index];
+    totals.byteLength += getGeometryByteLength(geometry);
+    totals.detailLevel = Math.max(totals.detailLevel, detailLevel);
+  });
+  return totals;
+}
+
+/** Downloads `parts`, or returns false if they cannot meet `budget`. */
+async function downloadParts(
+  {download, instanceCounts, onProgress},
+  parts,
+  budget,
+) {
+  let response = await download.requestParts(
+    parts,
+    {
+      name: 'instanceCounts',
+      getValue: part => instanceCounts[part.sourceIndex],
+    },
+    {budget},
+  );
+  if (response.isOverBudget) return false;
+
+  let remainingParts = await download.storeResponse(parts, response);
+  while (remainingParts.length > 0) {
+    onProgress?.(1 - remainingParts.length / parts.length);
+    const {remainingDetailLevels} = response;
+    response = await download.requestParts(remainingParts, {
+      name: 'detailLevels',
+      getValue: (part, index) => remainingDetailLevels[index],
+    });
+    remainingParts = await download.storeResponse(remainingParts, response);
+  }
+  return true;
+}
+
+/** Fits the missing parts into the budget that the cached parts leave. */
+async function downloadMissingParts(context, cached) {
+  const {download} = context;
+  const isCacheDominant = cached.triangleCount > TRIANGLE_BUDGET / 2;
+  const remainingBudget = {
+    triangleBudget: TRIANGLE_BUDGET - cached.triangleCount,
+    maxDetailLevel: isCacheDominant
+      ? Math.min(cached.detailLevel + MAX_DETAIL_LEVEL_GAP, MAX_DETAIL_LEVEL)
+      : MAX_DETAIL_LEVEL,
+  };
+  const fullBudget = {
+    triangleBudget: TRIANGLE_BUDGET,
+    maxDetailLevel: MAX_DETAIL_LEVEL,
+  };
+  const isDownloaded =
+    (remainingBudget.triangleBudget >= 0 &&
+      (await downloadParts(
+        context,
+        download.getMissingParts(),
+        remainingBudget,
+      ))) ||
+    (await downloadParts(context, download.parts, fullBudget));
+  if (!isDownloaded) {
+    throw new AppError(
+      'model/too-large',
+      `The model exceeds ${TRIANGLE_BUDGET} triangles at every detail level.`,
+    );
+  }
+}
+
+/**
+ * Returns the geometry of each of `manifest.sources` (null for a part that
+ * failed) within the triangle budget, downloading only what is not cached.
+ */
+export async function loadGeometries({
+  services,
+  manifest,
+  modelKey,
+  onProgress,
+  signal,
+}) {
+  const download = new PartDownload({
+    services,
+    manifest,
+    signal,
+    format: FORMAT,
+  });
+  const context = {
+    download,
+    instanceCounts: countInstances(manifest),
+    onProgress,
+  };
+  const cachedModel = await services.modelCache.findModel(modelKey);
+  await download.readCachedEntries({
+    ownPaths: cachedModel?.filePaths,
+    isReusable: isFullDetail,
+  });
+
+  let totals = await computeTotals(context);
+  if (
+    download.getMissingParts().length > 0 ||
+    totals.triangleCount > TRIANGLE_BUDGET
+  ) {
+    await downloadMissingParts(context, totals);
+    totals = await computeTotals(context);
+  }
+
+  // An edit has brought a reduced model back within the budget.
+  if (totals.detailLevel > 0 && totals.sourceTriangleCount <= TRIANGLE_BUDGET) {
+    const reducedParts = download.parts.filter(
+      part => part.entry.detailLevel > 0,
+    );
+    await downloadParts(context, reducedParts, {
+      triangleBudget: TRIANGLE_BUDGET,
+      maxDetailLevel: 0,
+    });
+    totals = await computeTotals(context);
+  }
+
+  if (totals.byteLength === 0 && manifest.sources.length > 0) {
+    throw new AppError(
+      'model/corrupt-export',
+      'No part of the model has usable geometry.',
+    );
+  }
+  if (totals.byteLength > MAX_MODEL_GEOMETRY_BYTES) {
+    throw new AppError(
+      'model/too-large',
+      `The geometry has ${totals.byteLength} bytes; the limit is ${MAX_MODEL_GEOMETRY_BYTES}.`,
+    );
+  }
+  onProgress?.(1);
+  return {
+    geometries: download.parts.map(part => part.entry.geometry),
+    isDetailReduced: totals.triangleCount < totals.sourceTriangleCount,
+    filePaths: download.getFilePaths(),
+  };
+}
