@@ -1,0 +1,91 @@
+import {expandAssembly} from '../model/expandAssembly.js';
+import {resolveTarget} from './resolveTarget.js';
+
+function formatReference(target) {
+  return {
+    documentId: target.document.id,
+    documentMicroversion: target.microversion.id,
+    documentVersion: target.version?.id,
+    elementId: target.elementId,
+    configuration: target.configuration,
+    fullConfiguration: target.configuration,
+  };
+}
+
+function formatPartReference({source, part}) {
+  return {
+    ...formatReference(source),
+    partId: part?.partId ?? '',
+    isStandardContent: false,
+  };
+}
+
+function formatInstance(instance) {
+  const {id, name, source, isAssembly, isSuppressed} = instance;
+  return {
+    id,
+    name,
+    type: isAssembly ? 'Assembly' : 'Part',
+    suppressed: isSuppressed,
+    ...(isAssembly ? formatReference(source) : formatPartReference(instance)),
+  };
+}
+
+function formatOccurrence({instance, path, transform}) {
+  return {
+    path,
+    // Onshape's matrices are row-major and three's are column-major.
+    transform: transform.clone().transpose().toArray(),
+    hidden: instance.isHidden,
+    fixed: false,
+  };
+}
+
+function formatDistinctParts(instances) {
+  const instancesByPart = new Map(
+    instances
+      .filter(({part, isSuppressed}) => part && !isSuppressed)
+      .map(instance => [instance.part, instance]),
+  );
+  return [...instancesByPart.values()].map(instance => ({
+    ...formatPartReference(instance),
+    bodyType: instance.part.bodyType,
+  }));
+}
+
+export function getAssemblyDefinition(call) {
+  const {includeNonSolids, excludeSuppressed} = call.query;
+  const {assemblies, occurrences} = expandAssembly(
+    call.state,
+    resolveTarget(call, {type: 'ASSEMBLY'}),
+  );
+
+  function isListed({part, isSuppressed}) {
+    const isNonSolid = part !== undefined && part.bodyType !== 'solid';
+    return (
+      (!isNonSolid || includeNonSolids === 'true') &&
+      (!isSuppressed || excludeSuppressed !== 'true')
+    );
+  }
+
+  const [rootAssembly, ...subAssemblies] = assemblies.map(assembly => ({
+    ...formatReference(assembly.target),
+    instances: assembly.instances.filter(isListed).map(formatInstance),
+    patterns: [],
+  }));
+  return {
+    rootAssembly: {
+      ...rootAssembly,
+      // Onshape does not list occurrences in tree order.
+      occurrences: occurrences
+        .filter(({instance}) => isListed(instance))
+        .map(formatOccurrence)
+        .reverse(),
+    },
+    subAssemblies,
+    parts: formatDistinctParts(
+      assemblies.flatMap(({instances}) => instances.filter(isListed)),
+    ),
+    partStudioFeatures: [],
+  };
+}

@@ -1,0 +1,13 @@
+import {conveyor} from './conveyor.js';
+import {gearDrive} from './gearDrive.js';
+import {testShapes} from './testShapes.js';
+import {wallBracket} from './wallBracket.js';
+import {workbench} from './workbench.js';
+
+export const SAMPLES = {
+  gearDrive,
+  workbench,
+  wallBracket,
+  conveyor,
+  testShapes,
+};
