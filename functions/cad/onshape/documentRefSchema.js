@@ -7,12 +7,13 @@ export const documentRefSchema = z
     id: z.string(),
     name: z.string(),
     modifiedAt: timestampSchema,
-    defaultWorkspace: z.object({id: z.string()}),
+    defaultWorkspace: z.object({id: z.string(), name: z.string().nullish()}),
     thumbnail: z.object({href: z.string().nullish()}).nullish(),
   })
   .transform(document => ({
     documentId: document.id,
     workspaceId: document.defaultWorkspace.id,
+    workspaceName: document.defaultWorkspace.name ?? null,
     name: document.name,
     modifiedAt: document.modifiedAt,
     // It needs a token, so the app uses it only as a cache key.

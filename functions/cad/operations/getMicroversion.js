@@ -1,7 +1,6 @@
 import {z} from 'zod';
 import {cadIdSchema} from '../../shared/cadSchemas.js';
-import {encodeRevisionPath} from '../encodePath.js';
-import {parseResponse} from '../onshape/parseResponse.js';
+import {fetchMicroversionId} from '../onshape/fetchMicroversionId.js';
 import {registerWebhook} from '../webhooks/registerWebhook.js';
 import {
   getSubscriptionReference,
@@ -10,21 +9,14 @@ import {
 
 const MAX_RECORD_AGE_MS = 60_000;
 const REGISTRATION_INTERVAL_MS = 10 * 60_000;
+// Onshape removes an idle hook after an unstated time.
+const HOOK_IDLE_TIMEOUT_MS = 30 * 60_000;
 const RECORD_LIFETIME_MS = 24 * 60 * 60_000;
 
 export const parametersSchema = z.object({
   documentId: cadIdSchema,
   workspaceId: cadIdSchema,
 });
-
-const microversionSchema = z.object({microversion: z.string()});
-
-async function fetchMicroversionId(onshape, workspace) {
-  const body = await onshape.getJson(
-    `/documents${encodeRevisionPath(workspace)}/currentmicroversion`,
-  );
-  return parseResponse(microversionSchema, body).microversion;
-}
 
 /**
  * Returns a workspace's current microversion. While a trusted webhook has
@@ -39,7 +31,11 @@ export async function getMicroversion({
   const nowMs = Date.now();
   const reference = getSubscriptionReference({userId, ...workspace});
   const record = await readSubscription(reference);
-  const isTrusted = record.hookState === 'trusted';
+  const hookState =
+    nowMs - record.checkedAtMs < HOOK_IDLE_TIMEOUT_MS
+      ? record.hookState
+      : 'unconfirmed';
+  const isTrusted = hookState === 'trusted';
   const isExpectedUnchanged =
     isTrusted && record.changeCount === record.checkedChangeCount;
   if (isExpectedUnchanged && nowMs - record.checkedAtMs < MAX_RECORD_AGE_MS) {
@@ -68,7 +64,7 @@ export async function getMicroversion({
       onshape,
       workspace,
       reference,
-      hookState: hasMissedChange ? 'unproven' : record.hookState,
+      hookState: hasMissedChange ? 'unproven' : hookState,
       previousWebhookId: record.webhookId,
     });
   }
