@@ -65,6 +65,7 @@ function createTreeColumns(rootNode) {
  */
 export function writeManifest({
   microversionId,
+  contentKey,
   studios,
   sources,
   rootNode,
@@ -72,7 +73,13 @@ export function writeManifest({
 }) {
   return writeContainer({
     ...FORMAT,
-    header: {microversionId, name: rootNode.name, studios, deletedPartNames},
+    header: {
+      microversionId,
+      contentKey,
+      name: rootNode.name,
+      studios,
+      deletedPartNames,
+    },
     arrays: {
       ...createTreeColumns(rootNode),
       sourceStudioIndices: Uint32Array.from(

@@ -58,11 +58,13 @@ export function createManifest({documentId, name, elements, structure}) {
   const studioKeys = studios.values.map(studio =>
     computeStudioKey(studio, elements),
   );
+  const contentKey = computeKey([content, studioKeys]);
   return {
-    contentKey: computeKey([content, studioKeys]),
+    contentKey,
     bytes: writeManifest({
       ...content,
       microversionId,
+      contentKey,
       studios: studios.values.map((studio, index) => ({
         ...studio,
         linkDocumentId: studio.documentId === documentId ? null : documentId,

@@ -1,6 +1,11 @@
+export {createModelCache} from './cache/createModelCache';
+export {LiveBadge} from './components/LiveBadge';
 export {getModelKey, getModelLabel} from './elementRefs';
+export {useModelLoading, useSpaceSync} from './hooks/backgroundHooks';
+export {useDownloadedModels} from './hooks/useDownloadedModels';
 export {useModelAssets} from './hooks/useModelAssets';
 export {createModelRegistry} from './loading/createModelRegistry';
+export {invalidateDownloads} from './loading/downloadsQuery';
 export {MAX_MODEL_COUNT} from './state/layoutSchema';
 export {
   modelActivated,
@@ -8,6 +13,7 @@ export {
   modelsCollections,
   modelsReducer,
   originChanged,
+  retryRequested as retryModel,
   selectionChanged,
   sharedLayoutLeft as leaveSharedLayout,
   spacePinChanged,
@@ -32,5 +38,4 @@ export {
   openSavedSpace,
   purgeCadData,
   removeModel,
-  retryModel,
 } from './state/spaceThunks';

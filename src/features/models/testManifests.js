@@ -11,7 +11,11 @@ import {
  */
 export function createTestManifestBytes(
   children,
-  {name = 'Test model', microversionId = 'a'.repeat(24)} = {},
+  {
+    name = 'Test model',
+    microversionId = 'a'.repeat(24),
+    contentKey = 'c0',
+  } = {},
 ) {
   const studioKeys = [];
   const sources = [];
@@ -39,6 +43,7 @@ export function createTestManifestBytes(
   const rootNode = {name, children: children.map(createNode)};
   return writeManifest({
     microversionId,
+    contentKey,
     studios: studioKeys.map(studioKey => ({
       documentId: 'd'.repeat(24),
       versionId: null,

@@ -8,6 +8,7 @@ import {markUpdated, redactSpace, saveCurrentSpace} from './spaceMutations';
 const UNLOADED_FIELDS = {
   state: 'loading',
   errorCode: null,
+  retryAt: null,
   progress: 0,
   section: null,
 };
@@ -19,6 +20,7 @@ const NEW_MODEL_FIELDS = {
   partCount: 0,
   isDetailReduced: false,
   revision: 0,
+  retryCount: 0,
 };
 
 const EMPTY_SPACE = {
@@ -34,7 +36,7 @@ const EMPTY_SPACE = {
 const initialState = {
   ...EMPTY_SPACE,
   spaces: {},
-  liveStatus: {connection: 'responsive', checkedAt: null, retryAt: null},
+  liveStatus: {connection: 'responsive', checkedAt: null, requestCount: 0},
 };
 
 function findModel(state, modelId) {
@@ -180,6 +182,17 @@ const loadingReducers = {
   liveStatusChanged(state, {payload: changes}) {
     Object.assign(state.liveStatus, changes);
   },
+
+  retryRequested(state, {payload: modelId}) {
+    const model = findModel(state, modelId);
+    if (model?.state === 'failed') {
+      Object.assign(model, UNLOADED_FIELDS, {retryCount: model.retryCount + 1});
+    }
+  },
+
+  checkRequested(state) {
+    state.liveStatus.requestCount++;
+  },
 };
 
 const savedSpaceReducers = {
@@ -234,6 +247,7 @@ export const modelsCollections = [{field: 'spaces', schema: savedSpaceSchema}];
 
 export const {
   cadDataPurged,
+  checkRequested,
   documentAccessLost,
   liveStatusChanged,
   modelActivated,
@@ -243,6 +257,7 @@ export const {
   modelRemoved,
   modelStatusChanged,
   originChanged,
+  retryRequested,
   selectionChanged,
   sharedLayoutLeft,
   sharedLayoutReceived,

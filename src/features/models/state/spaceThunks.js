@@ -12,7 +12,6 @@ import {
   modelActivated,
   modelAdded,
   modelRemoved,
-  modelStatusChanged,
   sharedLayoutReceived,
   spaceOpened,
 } from './modelsSlice';
@@ -20,7 +19,6 @@ import {findSingleEntry, findSpace, getElementRefs} from './savedSpaces';
 import {
   selectActiveModel,
   selectCanEditLayout,
-  selectModel,
   selectModels,
   selectSavedSpaces,
   selectSharedLayout,
@@ -111,22 +109,6 @@ export function removeModel(modelId) {
     const models = selectModels(state).filter(model => model.id !== modelId);
     const space = findSpace(selectSavedSpaces(state), getElementRefs(models));
     dispatch(modelRemoved({spaceId: space?.id ?? createUuid(), models}));
-  };
-}
-
-/** Returns a failed model to `loading`, which makes the loader start again. */
-export function retryModel(modelId) {
-  return (dispatch, getState) => {
-    if (selectModel(getState(), modelId)?.state === 'failed') {
-      dispatch(
-        modelStatusChanged({
-          modelId,
-          state: 'loading',
-          errorCode: null,
-          progress: 0,
-        }),
-      );
-    }
   };
 }
 

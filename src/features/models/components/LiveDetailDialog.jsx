@@ -1,0 +1,110 @@
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {AppText, Button, Dialog, Icon} from '../../../components';
+import {createThemedStyles, radii, spacing} from '../../../theme';
+import {getModelLabel} from '../elementRefs';
+import {getModelLiveState, selectLiveState} from '../live/liveState';
+import {checkRequested, retryRequested} from '../state/modelsSlice';
+import {
+  selectCanEditLayout,
+  selectLiveStatus,
+  selectModels,
+} from '../state/selectors';
+import {removeModel} from '../state/spaceThunks';
+import {
+  LIVE_STATE_STYLES,
+  getLastCheckText,
+  getModelStatusText,
+  getSummaryText,
+} from './liveTexts';
+
+export function LiveDetailDialog({onClose}) {
+  const dispatch = useDispatch();
+  const liveState = useSelector(selectLiveState);
+  const models = useSelector(selectModels);
+  const {connection, checkedAt} = useSelector(selectLiveStatus);
+  const hasWorkspace = models.some(model => !model.elementRef.versionId);
+  const canCheck =
+    connection === 'unreachable' ||
+    (connection !== 'offline' && models.some(({state}) => state === 'stale'));
+
+  return (
+    <Dialog
+      title={LIVE_STATE_STYLES[liveState].label}
+      message={getSummaryText(liveState, connection)}
+      onClose={onClose}>
+      {models.map(model => (
+        <ModelStatus key={model.id} model={model} />
+      ))}
+      {hasWorkspace && (
+        <AppText variant="secondary" color="secondaryLabel">
+          {getLastCheckText(checkedAt)}
+        </AppText>
+      )}
+      {canCheck && (
+        <Button title="Check now" onPress={() => dispatch(checkRequested())} />
+      )}
+      <Button title="Close" variant="secondary" onPress={onClose} />
+    </Dialog>
+  );
+}
+
+function ModelStatus({model}) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const canEditLayout = useSelector(selectCanEditLayout);
+  const {color, icon} = LIVE_STATE_STYLES[getModelLiveState(model)];
+  const label = getModelLabel(model.elementRef);
+
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} color={color} />
+      <View style={styles.rowBody}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {label}
+        </AppText>
+        <AppText variant="secondary" color="secondaryLabel">
+          {getModelStatusText(model)}
+        </AppText>
+        {model.state === 'failed' && (
+          <View style={styles.actions}>
+            <Button
+              title="Retry"
+              aria-label={`Retry ${label}`}
+              variant="tinted"
+              isCompact
+              onPress={() => dispatch(retryRequested(model.id))}
+            />
+            {canEditLayout && (
+              <Button
+                title="Remove"
+                aria-label={`Remove ${label}`}
+                variant="destructive"
+                isCompact
+                onPress={() => dispatch(removeModel(model.id))}
+              />
+            )}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.background,
+  },
+  rowBody: {flex: 1},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+}));

@@ -1,0 +1,47 @@
+import {format} from 'date-fns/format';
+
+import {getErrorMessage} from '../../../errors';
+
+export const LIVE_STATE_STYLES = {
+  live: {label: 'Live', color: 'positive', icon: 'check-circle-outline'},
+  updating: {label: 'Updating', color: 'warning', icon: 'sync'},
+  stale: {label: 'Stale', color: 'error', icon: 'alert-circle-outline'},
+};
+
+const CONNECTION_SUMMARIES = {
+  offline: 'You’re offline. Live updates resume when you reconnect.',
+  unreachable: 'Can’t reach Dryfit. Live updates resume when it answers.',
+  slow: 'The connection is slow, so edits take longer to appear.',
+};
+
+const STATE_SUMMARIES = {
+  live: 'Edits in Onshape appear here within seconds.',
+  updating: 'Getting the latest design from Onshape.',
+  stale: 'What you see may not be the latest design.',
+};
+
+export function getSummaryText(liveState, connection) {
+  return CONNECTION_SUMMARIES[connection] ?? STATE_SUMMARIES[liveState];
+}
+
+export function getModelStatusText({state, errorCode, retryAt, elementRef}) {
+  if (retryAt) {
+    return `Onshape has asked Dryfit to wait until ${format(retryAt, 'p')}.`;
+  }
+  if (state === 'stale' && errorCode === 'network/unreachable') {
+    return 'Showing the copy saved on this phone.';
+  }
+  if (errorCode) {
+    return getErrorMessage({code: errorCode});
+  }
+  if (state === 'ready') {
+    return elementRef.versionId ? 'A version never changes.' : 'Up to date.';
+  }
+  return state === 'loading' ? 'Downloading…' : 'Getting the latest edits…';
+}
+
+export function getLastCheckText(checkedAt) {
+  return checkedAt === null
+    ? 'Not checked yet'
+    : `Last checked at ${format(checkedAt, 'pp')}`;
+}

@@ -1,0 +1,41 @@
+export const CHECK_INTERVAL_MS = 5000;
+export const STALE_FAILURE_COUNT = 3;
+
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
+
+/** True when a third attempt could not succeed, so there is no use in waiting. */
+function isConclusive({code, details}) {
+  return code === 'cad/rate-limited'
+    ? details.retryAfterMs > CHECK_INTERVAL_MS * (STALE_FAILURE_COUNT - 1)
+    : ['cad/quota-exceeded', 'cad/no-access', 'storage/full'].includes(code);
+}
+
+/** Returns the `{error, count}` of a run of failures that `error` continues. */
+export function addFailure(previousFailure, error) {
+  const count = (previousFailure?.count ?? 0) + 1;
+  return {
+    error,
+    count: isConclusive(error) ? Math.max(count, STALE_FAILURE_COUNT) : count,
+    rateLimitEndsAt:
+      error.code === 'cad/rate-limited'
+        ? Date.now() + error.details.retryAfterMs
+        : null,
+  };
+}
+
+/**
+ * When a failed download of the same revision is next attempted. An attempt can
+ * spend CAD API quota, so a stale model backs off, and a model that never
+ * appeared waits for the user's Retry.
+ */
+export function getRetryTime({error, count, rateLimitEndsAt}, isOnScreen) {
+  if (rateLimitEndsAt) {
+    return rateLimitEndsAt;
+  }
+  if (!isOnScreen) {
+    return error.code === 'model/not-downloaded' ? Date.now() : Infinity;
+  }
+  const staleCount = Math.max(count - STALE_FAILURE_COUNT, 0);
+  const delayMs = (2 ** staleCount - 1) * CHECK_INTERVAL_MS;
+  return Date.now() + Math.min(delayMs, MAX_RETRY_DELAY_MS);
+}

@@ -1,0 +1,44 @@
+import {readManifest} from 'dryfit-functions/shared/manifestFormat';
+
+import {getCachePath} from '../cache/cachePaths';
+import {getModelKey} from '../elementRefs';
+
+const MANIFEST_TIMEOUT_MS = 90_000;
+
+export function getManifestPath({contentKey, microversionId}) {
+  return getCachePath(`${contentKey}-${microversionId}.manifest`);
+}
+
+/** Returns the manifest that was last shown, or null if none is readable. */
+export async function readCachedManifest({modelCache}, elementRef) {
+  const record = await modelCache.findModel(getModelKey(elementRef));
+  const bytes = record && (await modelCache.readFile(record.filePaths[0]));
+  try {
+    return bytes && readManifest(bytes);
+  } catch {
+    // Written in another format version.
+    return null;
+  }
+}
+
+/**
+ * Returns the element's latest `{microversionId, manifest}`. `manifest` is null
+ * when it shows the same as `knownManifest`.
+ */
+export async function downloadManifest(services, elementRef, knownManifest) {
+  const response = await services.cad.callOperation(
+    'getModelManifest',
+    {elementRef, knownContentKey: knownManifest?.contentKey ?? null},
+    {timeoutMs: MANIFEST_TIMEOUT_MS},
+  );
+  const bytes =
+    response.manifest &&
+    (await services.modelCache.writeFile(
+      getManifestPath(response),
+      response.manifest,
+    ));
+  return {
+    microversionId: response.microversionId,
+    manifest: bytes && readManifest(bytes),
+  };
+}

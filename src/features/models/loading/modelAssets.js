@@ -1,0 +1,99 @@
+import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
+
+import {createBatchedModel} from '../../../engine/model';
+import {loadDecals} from '../download/loadDecals';
+import {loadGeometries} from '../download/loadGeometries';
+
+function createNote({manifest, partTree}, kind, geometryIndex, count) {
+  const partIndex = manifest.geometryIndices.indexOf(geometryIndex);
+  const partId = partTree.getPartId(partIndex);
+  return {kind, partId, partName: partTree.getNode(partId).name, count};
+}
+
+function sumCounts(entries) {
+  const totals = new Map();
+  for (const [key, count] of entries) {
+    totals.set(key, (totals.get(key) ?? 0) + count);
+  }
+  return totals;
+}
+
+function countDecals(decals) {
+  return sumCounts(
+    decals.map(decal => [decal.geometryIndex, decal.count ?? 1]),
+  );
+}
+
+/**
+ * Loads a manifest's geometry and builds the model, without decals. `options`
+ * are those of `loadGeometries`.
+ */
+export async function buildAssets(options) {
+  const {manifest, signal} = options;
+  const {geometries, isDetailReduced, filePaths} =
+    await loadGeometries(options);
+  const {geometryIndices, partToModelMatrices, deletedPartNames} = manifest;
+  const assets = {
+    manifest,
+    partTree: createPartTree(manifest),
+    batchedModel: await createBatchedModel(
+      {geometries, geometryIndices, partToModelMatrices},
+      {signal},
+    ),
+    notes: [],
+  };
+  geometries.forEach((geometry, geometryIndex) => {
+    if (!geometry) {
+      assets.notes.push(createNote(assets, 'failedPart', geometryIndex, 1));
+    }
+  });
+  sumCounts(deletedPartNames.map(name => [name, 1])).forEach(
+    (count, partName) =>
+      assets.notes.push({kind: 'deletedPart', partId: null, partName, count}),
+  );
+  return {assets, geometries, isDetailReduced, filePaths};
+}
+
+/** As `loadDecals`, with a `texture` on each. An undecodable image is missing. */
+export async function loadTexturedDecals(options) {
+  const {files, graphics} = options.services;
+  const {decals, missingDecals, ...download} = await loadDecals(options);
+  const texturesByPath = new Map();
+  for (const path of new Set(decals.map(decal => decal.imagePath))) {
+    const texture = await graphics
+      .loadTexture(await files.getUri(path))
+      .catch(() => null);
+    texturesByPath.set(path, texture);
+  }
+  const allDecals = decals.map(decal => ({
+    ...decal,
+    texture: texturesByPath.get(decal.imagePath),
+  }));
+  return {
+    ...download,
+    decals: allDecals.filter(decal => decal.texture),
+    missingDecals: [
+      ...missingDecals,
+      ...allDecals.filter(decal => !decal.texture),
+    ],
+  };
+}
+
+/** Shows the decals, and returns `assets` with their counts and notes. */
+export function applyDecals(assets, {decals, missingDecals}) {
+  if (decals.length === 0 && missingDecals.length === 0) {
+    return assets;
+  }
+  assets.batchedModel.setDecals(decals);
+  const decalNotes = Array.from(
+    countDecals(missingDecals),
+    ([geometryIndex, count]) =>
+      createNote(assets, 'missingDecal', geometryIndex, count),
+  );
+  const decalCounts = countDecals([...decals, ...missingDecals]);
+  return {
+    ...assets,
+    partTree: createPartTree(assets.manifest, decalCounts),
+    notes: [...assets.notes, ...decalNotes],
+  };
+}
