@@ -3,13 +3,15 @@ import {buildPyramid, sampleImage} from './grayImage';
 const LEVEL_COUNT = 3;
 const COARSE_ANGLE_COUNT = 36;
 const CANDIDATE_COUNTS_BY_LEVEL = [2, 8, 48];
+const MIN_VISIBLE_RATIO = 0.85;
 const MIN_STEP_PIXELS = 0.05;
 
-/** Normalized cross-correlation, or -1 where either image is blank or has no data. */
+/** Normalized cross-correlation, or -1 where either image is blank or too much lacks data. */
 function computeCorrelation(image, template, {x, y, angle}) {
   const cosine = Math.cos(angle);
   const sine = Math.sin(angle);
   const size = template.width;
+  let count = size * size;
   let imageSum = 0;
   let imageSquareSum = 0;
   let templateSum = 0;
@@ -24,7 +26,10 @@ function computeCorrelation(image, template, {x, y, angle}) {
         x + offsetX * cosine - offsetY * sine,
         y + offsetX * sine + offsetY * cosine,
       );
-      if (Number.isNaN(imageValue)) return -1;
+      if (Number.isNaN(imageValue)) {
+        if (--count < MIN_VISIBLE_RATIO * size * size) return -1;
+        continue;
+      }
       const templateValue = template.values[row * size + column];
       imageSum += imageValue;
       imageSquareSum += imageValue * imageValue;
@@ -33,7 +38,6 @@ function computeCorrelation(image, template, {x, y, angle}) {
       productSum += imageValue * templateValue;
     }
   }
-  const count = size * size;
   const imageVariance = imageSquareSum / count - (imageSum / count) ** 2;
   const templateVariance =
     templateSquareSum / count - (templateSum / count) ** 2;

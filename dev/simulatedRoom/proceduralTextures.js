@@ -45,14 +45,27 @@ function createTexture(width, height, writePixel) {
   });
 }
 
+/** 1 at the centre of a knot and 0 away from it. Two cells in five have one. */
+function sampleKnot(x, y) {
+  const [cellX, cellY] = [x / 0.3, y / 0.11];
+  if (hashCell(Math.floor(cellX), Math.floor(cellY)) > 0.4) return 0;
+  const squaredDistance = ((cellX % 1) - 0.5) ** 2 + ((cellY % 1) - 0.5) ** 2;
+  return Math.max(0, 1 - 2 * Math.sqrt(squaredDistance)) ** 3;
+}
+
 /** Darkness in [0, 1] of wood whose grain runs along x. Inputs are in metres. */
 function sampleGrain(x, y) {
+  const knot = sampleKnot(x, y);
   const figure = sampleNoise(x * 2.2, y * 11);
-  const ringPhase = (y * 42 + figure * 4.5) % 1;
+  const ringPhase = (y * 42 + figure * 4.5 + knot * 3) % 1;
   const ring = ringPhase ** 2 * smoothstep(1 - ringPhase, 0, 0.15);
   const fiber = sampleNoise(x * 22, y * 420);
   const mottle = sampleNoise(x * 16, y * 34);
-  return 0.34 * ring + 0.26 * fiber + 0.22 * mottle + 0.18 * figure;
+  return lerp(
+    0.34 * ring + 0.26 * fiber + 0.22 * mottle + 0.18 * figure,
+    1,
+    smoothstep(knot, 0.3, 0.8),
+  );
 }
 
 /** Staggered boards of `boardMeters` that cover a rectangle of `sizeMeters`. */

@@ -5,7 +5,8 @@ const MIN_CORNER_GRADIENT = 2;
 const MIN_CORNER_CELL_RATIO = 0.2;
 const MAX_REPETITION = 0.8;
 const REPETITION_SAMPLE_STRIDE = 3;
-const MIN_REPETITION_SHIFT = 4;
+// Any texture resembles itself under a shorter shift.
+const MIN_REPETITION_SHIFT = 8;
 
 /** Averages 3 × 3 green samples per grid point, which suppresses sensor noise. */
 function downsamplePixels(pixels, sizePixels) {

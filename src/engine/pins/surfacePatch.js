@@ -6,6 +6,7 @@ import {raycastPlanes} from '../placement';
 const MAX_WIDTH_METERS = 1.2;
 const MIN_WIDTH_METERS = 0.15;
 const WIDTH_STEP_RATIO = 0.9;
+const PHOTO_MARGIN_RATIO = 0.02;
 const MIN_WIDTH_TO_DISTANCE_RATIO = 0.2;
 // At a shallower angle the photo has too few rows to rectify.
 const MIN_ELEVATION_SINE = Math.sin(MathUtils.degToRad(18));
@@ -60,7 +61,8 @@ function isSurfaceVisible(camera, planes, hit, offset) {
     y,
     z: depth,
   } = offset.clone().applyMatrix3(camera.worldToPhotoMatrix);
-  if (Math.min(x, y) < 0 || Math.max(x, y) > depth) return false;
+  const margin = PHOTO_MARGIN_RATIO * depth;
+  if (Math.min(x, y) < margin || Math.max(x, y) > depth - margin) return false;
   const cornerHit = raycastPlanes(
     new Ray(camera.position, offset.clone().normalize()),
     planes,

@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {IconButton, useToast} from '../../../components';
+import {getErrorMessage} from '../../../errors';
+import {useServices} from '../../../services';
+import {selectCanEditLayout, selectOrigin} from '../../models';
+import {selectIsSpacePinned, selectSpaceAnchor} from '../pinsSlice';
+import {pinSpace, unpinSpace} from '../pinThunks';
+import {ExistingPinDialog, LowDetailDialog} from './PinDialogs';
+
+/** Pins, replaces and unpins. A guest has no space of their own to pin. */
+export function PinButton({scene}) {
+  const {haptics} = useServices();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const canEditLayout = useSelector(selectCanEditLayout);
+  const hasOrigin = useSelector(selectOrigin) !== null;
+  const hasPin = useSelector(selectSpaceAnchor) !== null;
+  const isSpacePinned = useSelector(selectIsSpacePinned);
+  const [isBusy, setIsBusy] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [lowDetailRating, setLowDetailRating] = useState(null);
+
+  async function runAction(action) {
+    setIsConfirming(false);
+    setIsBusy(true);
+    try {
+      await action();
+    } catch (error) {
+      showToast({message: getErrorMessage(error), tone: 'error'});
+    }
+    setIsBusy(false);
+  }
+
+  async function createPin() {
+    if (!hasOrigin || scene.viewMode !== 'ar') {
+      showToast({message: 'Place the model in the room, then pin it.'});
+      return;
+    }
+    showToast({message: 'Hold still…', icon: 'camera-outline'});
+    const detailRating = await dispatch(pinSpace(scene.getPlanes()));
+    if (detailRating === 'good') {
+      haptics.playSuccess();
+      showToast({
+        message: 'Pinned. It will reappear here next time.',
+        tone: 'positive',
+        icon: 'pin',
+      });
+    } else {
+      showToast(null);
+      setLowDetailRating(detailRating);
+    }
+  }
+
+  async function removePin() {
+    await dispatch(unpinSpace());
+    showToast({message: 'Pin removed.', icon: 'pin-off-outline'});
+  }
+
+  if (!canEditLayout) return null;
+  return (
+    <>
+      <IconButton
+        icon={hasPin ? 'pin' : 'pin-outline'}
+        label="Pin"
+        isActive={isSpacePinned}
+        aria-busy={isBusy}
+        disabled={isBusy}
+        onPress={() => (hasPin ? setIsConfirming(true) : runAction(createPin))}
+      />
+      {isConfirming && (
+        <ExistingPinDialog
+          onReplace={() => runAction(createPin)}
+          onUnpin={() => runAction(removePin)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+      {lowDetailRating && (
+        <LowDetailDialog
+          detailRating={lowDetailRating}
+          onClose={() => setLowDetailRating(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {AppText, Button, FloatingPanel} from '../../../components';
+import {spacing, useTheme} from '../../../theme';
+import {PinPhoto} from './PinPhoto';
+
+function getGuidance({photoUri, hasTimedOut}) {
+  if (photoUri === null) {
+    return {
+      title: 'This pin has lost its photo',
+      message: 'Place the model yourself, then pin it again.',
+    };
+  }
+  if (hasTimedOut) {
+    return {
+      title: 'Still looking',
+      message: 'Stand where you pinned it and fill the screen with this spot.',
+    };
+  }
+  return {
+    title: 'Looking for your pin',
+    message: 'Point the camera at the spot in this photo.',
+  };
+}
+
+/** Shows the result of `usePinSearch`. `children` are further buttons. */
+export function PinSearchPanel({search, style, children}) {
+  const {colors} = useTheme();
+  if (!search.isSearching) return null;
+  const {title, message} = getGuidance(search);
+  const isPhotoMissing = search.photoUri === null;
+
+  return (
+    <FloatingPanel style={[styles.panel, style]}>
+      <View style={styles.row}>
+        <PinPhoto uri={search.photoUri} size={96} />
+        <View aria-live="polite" style={styles.guidance}>
+          <View style={styles.titleRow}>
+            <AppText variant="bodyStrong" style={styles.title}>
+              {title}
+            </AppText>
+            {!isPhotoMissing && (
+              <ActivityIndicator aria-hidden color={colors.link} />
+            )}
+          </View>
+          <AppText variant="secondary" color="secondaryLabel">
+            {message}
+          </AppText>
+        </View>
+      </View>
+      {(search.hasTimedOut || isPhotoMissing) && (
+        <Button
+          title="Place manually"
+          icon="gesture-tap"
+          onPress={search.chooseManualPlacement}
+        />
+      )}
+      {children}
+    </FloatingPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {gap: spacing.md, padding: spacing.md},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  guidance: {flex: 1, gap: spacing.xs},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  title: {flexShrink: 1},
+});
