@@ -1,0 +1,55 @@
+import {useMemo, useState} from 'react';
+import {createStructureIndex, searchStructure} from '../searchStructure';
+import {foldSearchText} from '../textMatching';
+
+function expandAncestors(expansionById, partTree, nodeId) {
+  const expansion = new Map(expansionById);
+  let ancestorId = partTree.getNode(nodeId)?.parentId;
+  while (ancestorId) {
+    expansion.set(ancestorId, true);
+    ancestorId = partTree.getNode(ancestorId).parentId;
+  }
+  return expansion;
+}
+
+/**
+ * The search text, expansion and resulting rows of a tree. A search has its own
+ * expansion, so clearing it restores the tree as it was.
+ */
+export function useStructureRows(partTree, selectedNodeId) {
+  const [searchText, setSearchText] = useState('');
+  const [browseExpansion, setBrowseExpansion] = useState(() => new Map());
+  const [searchExpansion, setSearchExpansion] = useState(() => new Map());
+  const [revealedNodeId, setRevealedNodeId] = useState(null);
+  if (selectedNodeId !== revealedNodeId) {
+    setRevealedNodeId(selectedNodeId);
+    setBrowseExpansion(
+      expandAncestors(browseExpansion, partTree, selectedNodeId),
+    );
+  }
+
+  const [expansion, setExpansion] =
+    foldSearchText(searchText) === ''
+      ? [browseExpansion, setBrowseExpansion]
+      : [searchExpansion, setSearchExpansion];
+  const structureIndex = useMemo(
+    () => createStructureIndex(partTree.getNodes()),
+    [partTree],
+  );
+  const result = useMemo(
+    () => searchStructure(structureIndex, searchText, expansion),
+    [structureIndex, searchText, expansion],
+  );
+
+  return {
+    ...result,
+    labels: structureIndex.labels,
+    searchText,
+    changeSearchText(text) {
+      setSearchText(text);
+      setSearchExpansion(new Map());
+    },
+    setExpanded: (nodeId, isExpanded) =>
+      setExpansion(new Map(expansion).set(nodeId, isExpanded)),
+  };
+}

@@ -1,0 +1,83 @@
+import {foldSearchText, foldText} from './textMatching';
+
+/**
+ * Prepares a part tree's preorder `nodes` for `searchStructure`, once per model.
+ * A repeated name is labelled with its instance number, as in Onshape.
+ */
+export function createStructureIndex(nodes) {
+  const countsByName = new Map();
+  nodes.forEach(({name}) =>
+    countsByName.set(name, (countsByName.get(name) ?? 0) + 1),
+  );
+  const labels = nodes.map(({name, instanceNumber}) =>
+    instanceNumber && countsByName.get(name) > 1
+      ? `${name} <${instanceNumber}>`
+      : name,
+  );
+  return {nodes, labels, foldedLabels: labels.map(foldText)};
+}
+
+function findMatches({nodes, foldedLabels}, query) {
+  const matchFlags = new Uint8Array(nodes.length);
+  const ancestorFlags = new Uint8Array(nodes.length);
+  let matchedPartCount = 0;
+  let countedPartEnd = 0;
+  for (let index = 0; index < nodes.length; index++) {
+    if (query === '' || !foldedLabels[index].includes(query)) continue;
+    const {parentIndex, partStart, partEnd} = nodes[index];
+    matchFlags[index] = 1;
+    if (partStart >= countedPartEnd) {
+      matchedPartCount += partEnd - partStart;
+      countedPartEnd = partEnd;
+    }
+    let ancestorIndex = parentIndex;
+    while (ancestorIndex >= 0 && ancestorFlags[ancestorIndex] === 0) {
+      ancestorFlags[ancestorIndex] = 1;
+      ancestorIndex = nodes[ancestorIndex].parentIndex;
+    }
+  }
+  return {matchFlags, ancestorFlags, matchedPartCount};
+}
+
+/**
+ * Lists the nodes that the tree shows. Without `searchText` the root is expanded.
+ * With it, only matches and their expanded ancestors remain, and a match can be
+ * opened to show all that it holds. `expansionById` holds the user's overrides.
+ * `matchedPartCount` includes the parts of matching assemblies.
+ */
+export function searchStructure(
+  structureIndex,
+  searchText,
+  expansionById = new Map(),
+) {
+  const {nodes} = structureIndex;
+  const query = foldSearchText(searchText);
+  const isFiltered = query !== '';
+  const {matchFlags, ancestorFlags, matchedPartCount} = findMatches(
+    structureIndex,
+    query,
+  );
+  const expandedFlags = new Uint8Array(nodes.length);
+  const visibleNodes = [];
+  for (let index = 0; index < nodes.length; index++) {
+    const node = nodes[index];
+    const isRoot = index === 0;
+    if (!isRoot && expandedFlags[node.parentIndex] === 0) continue;
+    const needsMatch = isRoot
+      ? isFiltered
+      : ancestorFlags[node.parentIndex] === 1;
+    if (needsMatch && matchFlags[index] === 0 && ancestorFlags[index] === 0)
+      continue;
+
+    visibleNodes.push(node);
+    if (node.kind === 'assembly') {
+      const isExpandedByDefault = isFiltered
+        ? ancestorFlags[index] === 1
+        : isRoot;
+      expandedFlags[index] = Number(
+        expansionById.get(node.id) ?? isExpandedByDefault,
+      );
+    }
+  }
+  return {visibleNodes, expandedFlags, isFiltered, matchedPartCount};
+}

@@ -1,0 +1,30 @@
+export function formatCount(count, noun) {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function formatPartNames(notes) {
+  const [{partName}] = notes;
+  return notes.length === 1
+    ? partName
+    : `${partName} and ${formatCount(notes.length - 1, 'other part')}`;
+}
+
+const NOTE_FORMATTERS = {
+  failedPart: notes => `${formatPartNames(notes)} could not be loaded.`,
+  deletedPart: notes =>
+    `${formatPartNames(notes)} ${notes.length === 1 ? 'was' : 'were'} deleted in Onshape.`,
+  missingDecal(notes) {
+    const decalCount = notes.reduce((sum, note) => sum + note.count, 0);
+    return `${formatCount(decalCount, 'decal')} on ${formatPartNames(notes)} could not be loaded.`;
+  },
+};
+
+/** One sentence for each kind of load note, so that many notes stay short. */
+export function formatNotes(notes) {
+  return Object.entries(NOTE_FORMATTERS)
+    .flatMap(([kind, formatKind]) => {
+      const notesOfKind = notes.filter(note => note.kind === kind);
+      return notesOfKind.length > 0 ? [formatKind(notesOfKind)] : [];
+    })
+    .join(' ');
+}
