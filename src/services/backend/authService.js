@@ -9,7 +9,7 @@ import {
   signOut,
   updateProfile,
 } from 'firebase/auth';
-import {doc, setDoc} from 'firebase/firestore';
+import {doc, setDoc, waitForPendingWrites} from 'firebase/firestore';
 
 const AUTH_TIMEOUT_MS = 15_000;
 const DEFAULT_DISPLAY_NAME = 'Designer';
@@ -17,7 +17,7 @@ const DEFAULT_DISPLAY_NAME = 'Designer';
 function applyTimeout(request) {
   let timerId;
   const timeout = new Promise((resolve, reject) => {
-    const message = `Firebase Auth did not respond in ${AUTH_TIMEOUT_MS} ms`;
+    const message = `Firebase did not respond in ${AUTH_TIMEOUT_MS} ms`;
     timerId = setTimeout(
       () => reject(new AppError('auth/timeout', message)),
       AUTH_TIMEOUT_MS,
@@ -45,7 +45,7 @@ export function createAuthService({firebaseAuth, firestore}) {
   let pendingProfileCount = 0;
 
   function saveUserDocument({id, displayName}, {creationTime}) {
-    const fields = {id, displayName, createdAt: new Date(creationTime)};
+    const fields = {displayName, createdAt: new Date(creationTime)};
     // Not awaited, because an offline write never settles. A failed write is
     // repeated at the next start.
     setDoc(doc(firestore, 'users', id), fields).catch(() => {});
@@ -120,8 +120,19 @@ export function createAuthService({firebaseAuth, firestore}) {
         ),
       ),
 
-    sendPasswordReset: ({email}) =>
-      applyTimeout(sendPasswordResetEmail(firebaseAuth, email)),
+    /** Also resolves for an unknown `email`, so it reveals no accounts. */
+    async sendPasswordReset({email}) {
+      try {
+        await applyTimeout(sendPasswordResetEmail(firebaseAuth, email));
+      } catch (error) {
+        if (error.code !== 'auth/user-not-found') {
+          throw error;
+        }
+      }
+    },
+
+    /** A deleted user's token can still write, so deletion waits for this. */
+    flushPendingWrites: () => applyTimeout(waitForPendingWrites(firestore)),
 
     signOut: () => signOut(firebaseAuth),
   };

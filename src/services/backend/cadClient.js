@@ -14,8 +14,21 @@ export function createCadClient({userId, callFunction, secureStorage}) {
 
   /** Calls a function with `accessToken` added to `data`. */
   async function callWithToken(functionName, data, options) {
-    const sendRequest = accessToken =>
-      callFunction(functionName, {...data, accessToken}, options);
+    async function sendRequest(accessToken) {
+      const result = await callFunction(
+        functionName,
+        {...data, accessToken},
+        options,
+      );
+      // The caller would otherwise cache CAD data after the purge.
+      if (!tokenStore.getLink()) {
+        throw new AppError(
+          'cad/link-expired',
+          `CAD account was unlinked during ${functionName}`,
+        );
+      }
+      return result;
+    }
 
     const accessToken = await tokenStore.getAccessToken();
     try {

@@ -1,0 +1,43 @@
+import {useState} from 'react';
+
+import {FormTextField, IconButton} from '../../../components';
+
+export function EmailField(props) {
+  return (
+    <FormTextField
+      name="email"
+      label="Email"
+      icon="email-outline"
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function PasswordField(props) {
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <FormTextField
+      name="password"
+      label="Password"
+      icon="lock-outline"
+      secureTextEntry={!isVisible}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="go"
+      trailing={
+        <IconButton
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          label={isVisible ? 'Hide password' : 'Show password'}
+          color="secondaryLabel"
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export {useCadLink} from './hooks/useCadLink';
+export {LinkCadScreen} from './screens/LinkCadScreen';
