@@ -1,0 +1,97 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+// React Native's own ScrollView does not scroll inside a sheet on Android.
+import {ScrollView} from 'react-native-gesture-handler';
+
+import {
+  Chip,
+  EmptyState,
+  ScrollArea,
+  SectionLabel,
+} from '../../../../components';
+import {spacing} from '../../../../theme';
+import {useConfigurationParameters} from '../../queries/elementQueries';
+import {MissingDataState, RowsSkeleton} from '../QueryStates';
+import {ConfigurationForm} from './ConfigurationForm';
+
+/** Reads one element's inputs at a time, because each read spends CAD quota. */
+export function ConfigurationPanel({elementRefs, onOpen, onAdd}) {
+  const [selectedId, setSelectedId] = useState(null);
+  const elementRef =
+    elementRefs.find(({elementId}) => elementId === selectedId) ??
+    elementRefs[0];
+
+  return (
+    <ScrollArea contentContainerStyle={styles.content}>
+      <SectionLabel>Model</SectionLabel>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipScroller}
+        contentContainerStyle={styles.chips}>
+        {elementRefs.map(({elementId, kind, name}) => (
+          <Chip
+            key={elementId}
+            title={name}
+            aria-label={`Configure ${name}`}
+            icon={
+              kind === 'assembly' ? 'package-variant-closed' : 'cube-outline'
+            }
+            isSelected={elementId === elementRef.elementId}
+            onPress={() => setSelectedId(elementId)}
+            style={styles.chip}
+          />
+        ))}
+      </ScrollView>
+      <ElementConfiguration
+        elementRef={elementRef}
+        onOpen={onOpen}
+        onAdd={onAdd}
+      />
+    </ScrollArea>
+  );
+}
+
+function ElementConfiguration({elementRef, onOpen, onAdd}) {
+  const {data, error, refetch} = useConfigurationParameters(elementRef);
+
+  if (!data) {
+    return (
+      <MissingDataState
+        subject="the configurations"
+        error={error}
+        onRetry={refetch}>
+        <RowsSkeleton label="Loading configurations" />
+      </MissingDataState>
+    );
+  }
+  if (data.parameters.length === 0) {
+    return (
+      <EmptyState
+        isCompact
+        icon="tune-variant"
+        title="No configurations"
+        message={`${elementRef.name} has nothing to configure. Choose another model above.`}
+        style={styles.empty}
+      />
+    );
+  }
+  return (
+    <ConfigurationForm
+      // The form's values are positional, so other inputs need a new form.
+      key={JSON.stringify([elementRef.elementId, data.parameters])}
+      elementRef={elementRef}
+      parameters={data.parameters}
+      onOpen={onOpen}
+      onAdd={onAdd}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  chipScroller: {flexGrow: 0, marginHorizontal: -spacing.lg},
+  chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+  chip: {maxWidth: 240},
+  empty: {marginTop: spacing.xxl},
+});

@@ -1,0 +1,77 @@
+import {useState} from 'react';
+
+import {useBackButton} from '../../../../services';
+import {useElementRefs} from '../../hooks/useElementRefs';
+import {getDefaultRevision} from '../../revisions';
+import {ConfigurationPanel} from './ConfigurationPanel';
+import {ElementList} from './ElementList';
+import {ElementToolbar} from './ElementToolbar';
+import {RevisionList} from './RevisionList';
+
+/**
+ * A document's Part Studios and Assemblies, for a screen or a sheet. Without
+ * `onOpen`, tapping an element adds it. `isActive` is false under another screen.
+ */
+export function ElementBrowser({
+  document,
+  isActive = true,
+  canPullToRefresh = false,
+  onOpen,
+  onAdd,
+}) {
+  const [revision, setRevision] = useState(getDefaultRevision(document));
+  const [openPanel, setOpenPanel] = useState(null);
+  const {elementRefs, error, refetch} = useElementRefs(document, revision);
+
+  useBackButton(isActive && openPanel ? () => setOpenPanel(null) : null);
+
+  function selectRevision(selectedRevision) {
+    setRevision(selectedRevision);
+    setOpenPanel(null);
+  }
+
+  function renderContent() {
+    if (openPanel === 'revisions') {
+      return (
+        <RevisionList
+          document={document}
+          selectedRevision={revision}
+          onSelect={selectRevision}
+        />
+      );
+    }
+    if (openPanel === 'configuration' && elementRefs?.length > 0) {
+      return (
+        <ConfigurationPanel
+          elementRefs={elementRefs}
+          onOpen={onOpen}
+          onAdd={onAdd}
+        />
+      );
+    }
+    return (
+      <ElementList
+        elementRefs={elementRefs}
+        error={error}
+        canPullToRefresh={canPullToRefresh}
+        onRefresh={refetch}
+        onOpen={onOpen ?? onAdd}
+        onAdd={onAdd}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ElementToolbar
+        document={document}
+        revision={revision}
+        openPanel={openPanel}
+        onTogglePanel={panel =>
+          setOpenPanel(panel === openPanel ? null : panel)
+        }
+      />
+      {renderContent()}
+    </>
+  );
+}

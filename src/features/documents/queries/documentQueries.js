@@ -1,0 +1,115 @@
+import {
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useEffect, useMemo} from 'react';
+
+import {useIsOnline, useServices} from '../../../services';
+import {
+  filterDocuments,
+  mergeListing,
+  mergeSearchResults,
+  normalizeSearchText,
+  removeDuplicateDocuments,
+} from '../documentIndex';
+import {useDebouncedValue} from '../hooks/useDebouncedValue';
+
+const INDEX_QUERY_KEY = ['documentIndex'];
+const NO_DOCUMENTS = [];
+const PAGE_SIZE = 20;
+const SEARCH_DELAY_MS = 350;
+const SEARCH_LIFETIME_MS = 5 * 60_000;
+
+function flattenPages({pages}) {
+  return removeDuplicateDocuments(pages.flatMap(page => page.documents));
+}
+
+// A refetch repeats every loaded page, and each page costs a CAD API call.
+function hasSinglePage(query) {
+  return (query.state.data?.pages.length ?? 0) <= 1;
+}
+
+function useDocumentPages(searchText, {isEnabled}) {
+  const {cad} = useServices();
+  const queryClient = useQueryClient();
+  const queryKey = ['documents', searchText];
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({pageParam: offset}) =>
+      cad.callOperation('listDocuments', {searchText, offset}),
+    initialPageParam: 0,
+    getNextPageParam: page => page.nextOffset,
+    select: flattenPages,
+    enabled: isEnabled,
+    gcTime: searchText ? SEARCH_LIFETIME_MS : Infinity,
+    refetchOnMount: hasSinglePage,
+    refetchOnReconnect: hasSinglePage,
+    refetchOnWindowFocus: hasSinglePage,
+  });
+
+  const {data: documents, hasNextPage} = query;
+  useEffect(() => {
+    if (documents) {
+      queryClient.setQueryData(INDEX_QUERY_KEY, (index = NO_DOCUMENTS) =>
+        searchText
+          ? mergeSearchResults(index, documents)
+          : mergeListing(index, documents, {hasNextPage}),
+      );
+    }
+  }, [documents, hasNextPage, queryClient, searchText]);
+
+  function refetchFirstPage() {
+    queryClient.setQueryData(
+      queryKey,
+      data => data && {pages: data.pages.slice(0, 1), pageParams: [0]},
+    );
+    return query.refetch();
+  }
+
+  return {query, refetchFirstPage};
+}
+
+/**
+ * The user's documents that match `typedText`. Until the CAD system answers,
+ * and whenever it cannot, they come from the index saved on the phone.
+ */
+export function useDocuments(typedText) {
+  const isOnline = useIsOnline();
+  const searchText = normalizeSearchText(typedText);
+  const isTyping =
+    useDebouncedValue(searchText, SEARCH_DELAY_MS) !== searchText;
+  const {data: index = NO_DOCUMENTS} = useQuery({
+    queryKey: INDEX_QUERY_KEY,
+    queryFn: skipToken,
+    meta: {isPersisted: true},
+  });
+  const {query, refetchFirstPage} = useDocumentPages(searchText, {
+    isEnabled: !isTyping,
+  });
+
+  const {data, error, hasNextPage, isFetchingNextPage} = query;
+  const isReachable = isOnline && !error;
+  const documents = useMemo(() => {
+    if (!isReachable) {
+      return filterDocuments(index, searchText);
+    }
+    return data ?? filterDocuments(index, searchText).slice(0, PAGE_SIZE);
+  }, [data, index, isReachable, searchText]);
+
+  return {
+    documents,
+    error: isOnline ? error : null,
+    hasMore: isReachable && (!data || hasNextPage),
+    isOnline,
+    refreshDocuments: refetchFirstPage,
+    retryRequest: () =>
+      query.isFetchNextPageError ? query.fetchNextPage() : refetchFirstPage(),
+    loadNextPage() {
+      if (isReachable && hasNextPage && !isFetchingNextPage) {
+        query.fetchNextPage();
+      }
+    },
+  };
+}
