@@ -1,0 +1,64 @@
+import {useDispatch, useSelector} from 'react-redux';
+
+import {formatCount} from '../../documents';
+import {deleteAccount, signOutUser, unlinkCadAccount} from '../accountThunks';
+import {useConfirmedAction} from './useConfirmedAction';
+
+/** `commentOutcome` says what the action does to comments in the outbox. */
+function useAccountAction({
+  createThunk,
+  commentOutcome,
+  successMessage,
+  ...confirmation
+}) {
+  const dispatch = useDispatch();
+  const unsentCount = 0;
+  const warning =
+    unsentCount > 0
+      ? `You have ${formatCount(unsentCount, 'unsent comment')}, which ${commentOutcome}.\n\n`
+      : '';
+
+  return useConfirmedAction({
+    confirmation: {...confirmation, message: warning + confirmation.message},
+    performAction: () => dispatch(createThunk()),
+    successMessage,
+  });
+}
+
+export function useSignOutAction() {
+  return useAccountAction({
+    createThunk: signOutUser,
+    title: 'Sign out?',
+    message: 'Your pins and downloads will be here when you sign in again.',
+    confirmTitle: 'Sign out',
+    commentOutcome: 'won’t reach Onshape until you sign in again on this phone',
+  });
+}
+
+export function useSignOut() {
+  return useSignOutAction().requestAction;
+}
+
+export function useUnlinkAction() {
+  return useAccountAction({
+    createThunk: unlinkCadAccount,
+    title: 'Unlink Onshape?',
+    message:
+      'Your documents and downloaded models are removed from this phone. Nothing changes in Onshape.',
+    confirmTitle: 'Unlink',
+    commentOutcome: 'won’t reach Onshape until you link it again',
+    successMessage: 'Onshape is unlinked.',
+  });
+}
+
+export function useDeleteAccountAction() {
+  return useAccountAction({
+    createThunk: deleteAccount,
+    title: 'Delete your account?',
+    message:
+      'This removes your spaces, pins, sessions and everything on this phone, and can’t be undone. Your designs and the comments already in Onshape stay there.',
+    confirmTitle: 'Delete account',
+    commentOutcome: 'will be lost',
+    successMessage: 'Your account was deleted.',
+  });
+}

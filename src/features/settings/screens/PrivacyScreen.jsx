@@ -1,0 +1,85 @@
+import {Fragment} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {Card, IconTile, ListRow, SectionLabel} from '../../../components';
+import {formatCount} from '../../documents';
+import {SettingsPage} from '../components/SettingsPage';
+import {useCrashEntries} from '../hooks/useCrashEntries';
+
+const ROWS_BY_SECTION = {
+  'What is stored where': [
+    {
+      icon: 'cellphone-lock',
+      title: 'On this phone',
+      subtitle:
+        'Your Onshape link, in the phone’s secure storage. Also your document list, downloaded models, comments and the photos that find your pins.',
+    },
+    {
+      icon: 'cloud-outline',
+      title: 'In your Dryfit account',
+      subtitle:
+        'Your name and email, the names and layout of the models in your spaces, which documents you pinned, your sessions and a record of the comments you sent.',
+    },
+    {
+      icon: 'cube-outline',
+      title: 'In Onshape',
+      subtitle:
+        'Your designs and comments. Models pass through Dryfit’s server on their way to you, and are not stored there.',
+    },
+  ],
+  Camera: [
+    {
+      icon: 'camera-outline',
+      title: 'The picture stays on this phone',
+      subtitle:
+        'People in a session see where you point and stand, never your room. A snapshot leaves only when you share it.',
+    },
+    {
+      icon: 'android',
+      title: 'ARCore on Android',
+      subtitle:
+        'Android finds surfaces with Google’s ARCore, which sends Google its own diagnostics under the Google Privacy Policy.',
+    },
+  ],
+};
+
+export function PrivacyScreen({navigation}) {
+  const {data: crashEntries = []} = useCrashEntries();
+  return (
+    <SettingsPage title="Privacy" onBack={navigation.goBack}>
+      <Card hasDividers>
+        <ListRow
+          leading={<IconTile name="shield-check-outline" />}
+          title="No analytics, no tracking"
+          subtitle="Dryfit keeps only what it needs to work for you."
+        />
+        <ListRow
+          leading={<IconTile name="text-box-outline" />}
+          title="Crash logs"
+          subtitle="Kept on this phone"
+          value={
+            crashEntries.length > 0
+              ? formatCount(crashEntries.length, 'log')
+              : 'None'
+          }
+          hasChevron
+          onPress={() => navigation.navigate('CrashLog')}
+        />
+      </Card>
+      {Object.entries(ROWS_BY_SECTION).map(([title, rows]) => (
+        <Fragment key={title}>
+          <SectionLabel>{title}</SectionLabel>
+          <Card hasDividers>
+            {rows.map(row => (
+              <ListRow key={row.title} {...row} style={styles.paragraphRow} />
+            ))}
+          </Card>
+        </Fragment>
+      ))}
+    </SettingsPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  paragraphRow: {alignItems: 'flex-start'},
+});

@@ -1,0 +1,3 @@
+export async function shareCrashLog({crashLog, sharing}) {
+  await sharing.shareFile(await crashLog.getFileUri(), 'application/json');
+}
