@@ -12,13 +12,13 @@ const ORBIT_RADIANS_PER_POINT = 0.008;
  *
  * `delegate` answers `canEditLayout()`, `canAttachModel()`,
  * `getActiveModelId()` and `isScaleLocked(modelId)`, and receives
- * `onPlace(plan|null)`, `onSelect(hit|null)`, `onCommit(modelId, changes)`,
+ * `onSurfaceTap(point)`, `onSelect(hit|null)`, `onCommit(modelId, changes)`,
  * `onLockedPinch()` and `onAttachmentChange({modelId, partId}|null)`.
  */
 export class GestureController {
-  constructor(scene, delegate) {
+  constructor(scene) {
     this.scene = scene;
-    this.delegate = delegate;
+    this.delegate = null;
     this.drag = null;
     this.transform = null;
     this.cameraAttachment = null;
@@ -33,6 +33,10 @@ export class GestureController {
     return this.delegate.canEditLayout() && !isPlacing;
   }
 
+  setDelegate(delegate) {
+    this.delegate = delegate;
+  }
+
   setTouchPoint(point) {
     this.scene.touchPoint = point;
     this.scene.requestFrame();
@@ -40,10 +44,8 @@ export class GestureController {
 
   handleTap({x, y}) {
     const {delegate, scene} = this;
-    const {placementPreview} = scene;
-    const placementKind = placementPreview.request?.kind;
-    if (placementKind === 'model' || placementKind === 'origin') {
-      delegate.onPlace(placementPreview.planPlacement(x, y));
+    if (scene.placementPreview.request) {
+      delegate.onSurfaceTap({x, y});
     } else if (scene.tapHandler) {
       scene.tapHandler({x, y});
     } else if (!this.cameraAttachment) {

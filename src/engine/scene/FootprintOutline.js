@@ -1,4 +1,4 @@
-import {Vector2} from 'three';
+import {Vector2, Vector3} from 'three';
 
 import {UnderlayMesh} from './UnderlayMesh';
 
@@ -34,5 +34,10 @@ export class FootprintOutline extends UnderlayMesh {
     margin.value = Math.max(widthMeters, depthMeters) * MARGIN_TO_SIZE_RATIO;
     const padding = 2 * margin.value;
     this.scale.set(widthMeters / 2 + padding, 1, depthMeters / 2 + padding);
+  }
+
+  /** The middle of the edge that faces the user, or faces down on a wall. */
+  getFrontWorldPoint() {
+    return this.localToWorld(new Vector3(0, 0, 1));
   }
 }

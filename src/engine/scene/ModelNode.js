@@ -1,4 +1,4 @@
-import {Box3, Group, Matrix4, Vector3} from 'three';
+import {Box3, Group, Vector3} from 'three';
 
 import {ContactShadow} from '../model';
 import {
@@ -28,7 +28,6 @@ export class ModelNode extends Group {
     this.pose = new Tween(null, interpolatePoses);
     this.appliedPose = null;
     this.explodedBounds = new Box3();
-    this.contentBounds = new Box3();
 
     this.contactShadow = new ContactShadow();
     this.footprintOutline = new FootprintOutline();
@@ -53,7 +52,9 @@ export class ModelNode extends Group {
       batchedModel.addEventListener('change', this.dispatchChange);
     }
     if (isSwapped || layout.hiddenPartIds !== this.storedLayout.hiddenPartIds) {
-      batchedModel.setHiddenParts(this.getPartIndices(layout.hiddenPartIds));
+      batchedModel.setHiddenParts(
+        partTree.collectPartIndices(layout.hiddenPartIds),
+      );
     }
     this.storedLayout = layout;
     this.updateLayout(EASE_DURATION_MS);
@@ -102,41 +103,26 @@ export class ModelNode extends Group {
     this.appliedPose = pose;
 
     composePivotMatrix(pose, this.matrix);
-    const isExplodeChanged = pose.explode !== previousPose?.explode;
-    if (isExplodeChanged) this.applyExplode(pose.explode);
-    if (
-      isExplodeChanged ||
-      pose.partTransforms !== previousPose.partTransforms
-    ) {
-      this.applyPartTransforms(
-        pose.partTransforms,
-        previousPose?.partTransforms ?? {},
-      );
+    if (pose.explode !== previousPose?.explode) {
+      this.batchedModel.setExplode(pose.explode);
+      this.batchedModel.getExplodedBounds(this.explodedBounds);
     }
+    this.applyPartTransforms(
+      pose.partTransforms,
+      previousPose?.partTransforms ?? {},
+    );
     this.updateFootprint();
-    this.updateLift(pose.explode);
+    this.updateLift();
     this.updateMatrixWorld(true);
   }
 
-  applyExplode(explode) {
-    const {batchedModel, explodedBounds, restBounds} = this;
-    batchedModel.setExplode(explode);
-    batchedModel.getExplodedBounds(explodedBounds);
-    if (explodedBounds.isEmpty()) explodedBounds.copy(restBounds);
-  }
-
   applyPartTransforms(partTransforms, previousTransforms) {
-    const partBounds = new Box3();
-    this.contentBounds.copy(this.explodedBounds);
     for (const partId in {...previousTransforms, ...partTransforms}) {
       const partIndex = this.partTree.getPartIndex(partId);
-      if (partIndex < 0) continue;
       const transform = partTransforms[partId];
-      if (transform !== previousTransforms[partId]) {
+      if (partIndex >= 0 && transform !== previousTransforms[partId]) {
         this.batchedModel.setPartTransform(partIndex, transform ?? null);
       }
-      this.batchedModel.getPartBounds(partIndex, partBounds);
-      this.contentBounds.union(partBounds);
     }
   }
 
@@ -150,32 +136,20 @@ export class ModelNode extends Group {
     footprint.quaternion.copy(getSurfaceToModelQuaternion(upAxis));
   }
 
-  updateLift(explode) {
+  updateLift() {
     const {upAxis} = this.layout;
     const upVector = getAxisVector(upAxis);
     const penetrationMeters = this.footprint.position
       .clone()
       .sub(getPivotPoint(this.explodedBounds, upAxis))
       .dot(upVector);
-    const liftMeters = explode > 0 ? Math.max(0, penetrationMeters) : 0;
+    const liftMeters = Math.max(0, penetrationMeters);
     this.batchedModel.position.copy(upVector).multiplyScalar(liftMeters);
-  }
-
-  getPartIndices(partIds) {
-    return partIds
-      .map(partId => this.partTree.getPartIndex(partId))
-      .filter(partIndex => partIndex >= 0);
   }
 
   /** Returns the present centre of a part, about which it rotates, in the model frame. */
   getPartCenter(partIndex, target = new Vector3()) {
-    const {batchedModel} = this;
-    const matrix = new Matrix4();
-    return batchedModel
-      .getPartRestBounds(partIndex, new Box3())
-      .getCenter(target)
-      .applyMatrix4(batchedModel.getPartRestMatrix(partIndex, matrix).invert())
-      .applyMatrix4(batchedModel.getPartMatrix(partIndex, matrix));
+    return this.batchedModel.getPartBounds(partIndex).getCenter(target);
   }
 
   detachBatchedModel() {

@@ -29,7 +29,8 @@ export class PlacementPreview {
   /** Returns `{origin, modelId, changes|null}` for a tap at a viewport point, or null. */
   planPlacement(x, y) {
     const {request, scene} = this;
-    if (!request || !scene.cameraRig.trackedCamera) return null;
+    const isTracking = scene.cameraRig.trackedCamera && !scene.isTrackingLost;
+    if (!request || !isTracking) return null;
     const hit = raycastPlanes(scene.getRay(x, y), scene.getPlanes());
     if (!hit) return null;
     const target = {

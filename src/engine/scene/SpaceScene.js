@@ -26,6 +26,8 @@ export class SpaceScene extends OnDemandScene {
     this.placementPreview = new PlacementPreview(this);
     this.sceneSelection = new SceneSelection();
     this.modelNodes = [];
+    this.detectedPlanes = [];
+    this.markedWalls = [];
     this.planes = [];
     this.isTrackingLost = false;
     this.isManipulating = false;
@@ -57,9 +59,15 @@ export class SpaceScene extends OnDemandScene {
     if (this.viewMode === 'ar') this.requestFrame();
   }
 
-  setPlanes(planes) {
-    this.planes = planes;
+  setPlanes(detectedPlanes) {
+    this.detectedPlanes = detectedPlanes;
+    this.planes = [...detectedPlanes, ...this.markedWalls];
     if (this.viewMode === 'ar') this.requestFrame();
+  }
+
+  setMarkedWalls(markedWalls) {
+    this.markedWalls = markedWalls;
+    this.setPlanes(this.detectedPlanes);
   }
 
   /** Replaces the orbit with `{position, quaternion}` arrays in the space frame, until null. */

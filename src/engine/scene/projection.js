@@ -4,7 +4,7 @@ import {ORBIT_HALF_EXTENT} from './Orbit';
 
 // Android gives expo-gl 16 depth bits, so the ratio of far to near is bounded.
 const MAX_FAR_TO_NEAR_RATIO = 200;
-const DEPTH_MARGIN_RATIO = 0.15;
+const DEPTH_MARGIN_RATIO = 0.05;
 const DEFAULT_DEPTH_RANGE = {near: 0.05, far: 10};
 
 export function getOrbitFrustum({width, height}) {

@@ -1,5 +1,7 @@
 import {Box3, Matrix4, Sphere} from 'three';
 
+const SHADOW_MARGIN_RATIO = 0.12;
+
 /**
  * Returns a box around models, their moved parts and their shadows, in the
  * frame that `worldToTargetMatrix` leads to.
@@ -11,11 +13,14 @@ export function getContentBounds(modelNodes, worldToTargetMatrix) {
       worldToTargetMatrix,
       matrixWorld,
     );
-    bounds.union(box.clone().applyMatrix4(matrix));
+    bounds.union(box.applyMatrix4(matrix));
   };
   for (const node of modelNodes) {
-    addBox(node.contentBounds, node.batchedModel);
-    if (node.appliedPose.explode > 0) addBox(node.restBounds, node);
+    const {batchedModel, restBounds} = node;
+    const shadowMarginMeters =
+      restBounds.min.distanceTo(restBounds.max) * SHADOW_MARGIN_RATIO;
+    addBox(batchedModel.getDrawnBounds(), batchedModel);
+    addBox(restBounds.clone().expandByScalar(shadowMarginMeters), node);
   }
   return bounds;
 }

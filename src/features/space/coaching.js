@@ -1,0 +1,75 @@
+/** What to tell the user for each tracking status that is a fault. */
+export const TRACKING_HINTS = {
+  tooDark: {
+    icon: 'lightbulb-on-outline',
+    title: 'Too dark',
+    detail: 'Turn on a light',
+  },
+  tooFast: {
+    icon: 'speedometer',
+    title: 'Too fast',
+    detail: 'Move your phone more slowly',
+  },
+  lowDetail: {
+    icon: 'texture-box',
+    title: 'No surface in view',
+    detail: 'Aim at something with more texture',
+  },
+  lost: {
+    icon: 'crosshairs-question',
+    title: 'Tracking lost',
+    detail: 'Aim back at where you were',
+  },
+};
+
+const HINTS = {
+  scan: {
+    icon: 'cellphone',
+    title: 'Move your phone slowly',
+    detail: 'Looking for a surface',
+  },
+  download: {
+    icon: 'cloud-download-outline',
+    title: 'Getting your model',
+    detail: 'Surface found',
+  },
+  tap: {icon: 'gesture-tap', title: 'Tap to place', detail: 'Surface found'},
+  wallStart: {
+    icon: 'wall',
+    title: 'Tap the foot of the wall',
+    detail: 'Where it meets the floor',
+  },
+  wallEnd: {
+    icon: 'wall',
+    title: 'Tap a second point',
+    detail: 'Further along the same wall',
+  },
+};
+
+const AIM_HINTS = {
+  any: {title: 'Aim at a surface', detail: 'A floor, a desk or a wall'},
+  horizontal: {
+    title: 'Aim at a floor or desk',
+    detail: 'This layout needs one',
+  },
+  vertical: {title: 'Aim at a wall', detail: 'This layout needs one'},
+};
+
+/** Returns the `{icon, title, detail}` that leads the user to the next step of placing. */
+export function getCoachingHint({
+  trackingStatus,
+  hasSurface,
+  hasPreview,
+  isLoading,
+  surfaceOrientation,
+  wallMarking,
+}) {
+  if (trackingStatus in TRACKING_HINTS) return TRACKING_HINTS[trackingStatus];
+  if (!hasSurface) return HINTS.scan;
+  if (wallMarking) {
+    return wallMarking.startPoint ? HINTS.wallEnd : HINTS.wallStart;
+  }
+  if (hasPreview) return HINTS.tap;
+  if (isLoading) return HINTS.download;
+  return {icon: 'crosshairs', ...AIM_HINTS[surfaceOrientation]};
+}

@@ -1,0 +1,161 @@
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {
+  Button,
+  Card,
+  Icon,
+  IconButton,
+  ListRow,
+  ScrollArea,
+  Sheet,
+} from '../../../components';
+import {planNextUpAxis} from '../../../engine/placement';
+import {spacing} from '../../../theme';
+import {
+  getModelLabel,
+  MAX_MODEL_COUNT,
+  modelActivated,
+  modelChanged,
+  removeModel,
+  selectActiveModel,
+  selectCanEditLayout,
+  selectModels,
+  useModelAssets,
+} from '../../models';
+import {selectUnits} from '../../preferences';
+import {getModelSummary} from '../getModelSummary';
+
+const TOUCHING_SIDES_BY_UP_AXIS = {
+  '+z': 'bottom',
+  '-z': 'top',
+  '+y': 'front',
+  '-y': 'back',
+  '+x': 'left side',
+  '-x': 'right side',
+};
+
+function ModelRow({model, isActive, canRemove}) {
+  const dispatch = useDispatch();
+  const units = useSelector(selectUnits);
+  const name = getModelLabel(model.elementRef);
+  return (
+    <View style={styles.modelRow}>
+      <ListRow
+        role="radio"
+        aria-label={name}
+        aria-checked={isActive}
+        title={name}
+        subtitle={getModelSummary(model, units)}
+        leading={
+          <Icon
+            name={isActive ? 'radiobox-marked' : 'radiobox-blank'}
+            color={isActive ? 'primary' : 'secondaryLabel'}
+          />
+        }
+        onPress={() => dispatch(modelActivated(model.id))}
+        style={styles.modelChoice}
+      />
+      {canRemove && (
+        <IconButton
+          icon="minus-circle-outline"
+          label={`Remove ${name}`}
+          color="secondaryLabel"
+          onPress={() => dispatch(removeModel(model.id))}
+        />
+      )}
+    </View>
+  );
+}
+
+/** `onRelocate` and `onMarkWall` are null when they are not available. */
+export function ModelListSheet({onAddModel, onRelocate, onMarkWall, onClose}) {
+  const dispatch = useDispatch();
+  const models = useSelector(selectModels);
+  const activeModel = useSelector(selectActiveModel);
+  const canEditLayout = useSelector(selectCanEditLayout);
+  const restBounds = useModelAssets(activeModel?.id)?.batchedModel.restBounds;
+  const isPlaced = Boolean(restBounds && activeModel.offset);
+
+  function changeUpAxis() {
+    const changes = planNextUpAxis({layout: activeModel, restBounds});
+    dispatch(modelChanged({modelId: activeModel.id, changes}));
+  }
+
+  const actions = [
+    isPlaced &&
+      canEditLayout && {
+        title: 'Turn',
+        icon: 'rotate-3d-variant',
+        value: `Rests on its ${TOUCHING_SIDES_BY_UP_AXIS[activeModel.upAxis]}`,
+        onPress: changeUpAxis,
+      },
+    isPlaced &&
+      onRelocate && {
+        title: 'Place again',
+        icon: 'gesture-tap',
+        onPress: () => onRelocate(activeModel.id),
+      },
+    onMarkWall && {
+      title: 'Mark a wall',
+      icon: 'wall',
+      value: 'If it isn’t detected',
+      onPress: onMarkWall,
+    },
+  ].filter(Boolean);
+
+  return (
+    <Sheet
+      title="Models"
+      detail={`${models.length} of ${MAX_MODEL_COUNT}`}
+      onClose={onClose}>
+      <ScrollArea contentContainerStyle={styles.content}>
+        {models.length > 0 && (
+          <Card hasDividers role="radiogroup" aria-label="Active model">
+            {models.map(model => (
+              <ModelRow
+                key={model.id}
+                model={model}
+                isActive={model === activeModel}
+                canRemove={canEditLayout}
+              />
+            ))}
+          </Card>
+        )}
+        {canEditLayout && (
+          <Button
+            title="Add a model"
+            icon="plus"
+            variant="tinted"
+            onPress={onAddModel}
+          />
+        )}
+        {actions.length > 0 && (
+          <Card hasDividers>
+            {actions.map(action => (
+              <ListRow
+                key={action.title}
+                aria-label={action.title}
+                {...action}
+              />
+            ))}
+          </Card>
+        )}
+      </ScrollArea>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  modelRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+  },
+  modelChoice: {flex: 1, paddingRight: 0},
+});

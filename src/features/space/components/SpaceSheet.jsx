@@ -1,0 +1,47 @@
+import {ModelPickerSheet} from '../../documents';
+import {SessionSheet} from '../../session';
+import {StructureSheet} from '../../structure';
+import {ModelListSheet} from './ModelListSheet';
+
+/** The one sheet that is open over the scene. */
+export function SpaceSheet({space}) {
+  const {hasCamera, layers, placement, setViewMode} = space;
+  const onClose = layers.closeSheet;
+
+  function returnToRoom() {
+    setViewMode('ar');
+    onClose();
+  }
+
+  function relocateModel(modelId) {
+    placement.startRelocation(modelId);
+    returnToRoom();
+  }
+
+  function markWall() {
+    placement.startWallMarking();
+    returnToRoom();
+  }
+
+  switch (layers.sheetName) {
+    case 'models':
+      return (
+        <ModelListSheet
+          onAddModel={layers.openModelPicker}
+          onRelocate={hasCamera ? relocateModel : null}
+          onMarkWall={hasCamera ? markWall : null}
+          onClose={onClose}
+        />
+      );
+    case 'modelPicker':
+      return <ModelPickerSheet onClose={onClose} />;
+    case 'structure':
+      return <StructureSheet onClose={onClose} />;
+    case 'session':
+      return (
+        <SessionSheet onClose={onClose} onFollow={() => setViewMode('3d')} />
+      );
+    default:
+      return null;
+  }
+}

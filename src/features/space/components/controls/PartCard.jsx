@@ -1,0 +1,164 @@
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {
+  AppText,
+  FloatingPanel,
+  Icon,
+  IconButton,
+  Touchable,
+  useToast,
+} from '../../../../components';
+import {spacing} from '../../../../theme';
+import {
+  isolatePart,
+  modelChanged,
+  selectCanEditLayout,
+  selectionChanged,
+  setPartVisibility,
+  useModelAssets,
+} from '../../../models';
+import {formatSize, selectUnits} from '../../../preferences';
+import {resetPartTransform} from '../../partThunks';
+import {FloatingButton} from '../FloatingButton';
+
+function describeNode({kind, partStart, partEnd}, batchedModel, units) {
+  const partCount = partEnd - partStart;
+  if (kind === 'assembly') {
+    return `Assembly · ${partCount} ${partCount === 1 ? 'part' : 'parts'}`;
+  }
+  const geometry = batchedModel.getPartGeometry(partStart);
+  if (!geometry) return 'Could not be loaded';
+  const {boundsMin, boundsMax} = geometry;
+  return formatSize(
+    [0, 1, 2].map(axis => boundsMax[axis] - boundsMin[axis]),
+    units,
+  );
+}
+
+function VisibilityButtons({model, node, partTree}) {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const target = {modelId: model.id, partId: node.id};
+  const {partStart, partEnd} = node;
+  const otherPartCount = partTree.partCount - (partEnd - partStart);
+  const isIsolated = useMemo(
+    () =>
+      partTree
+        .collectPartIndices(model.hiddenPartIds)
+        .filter(partIndex => partIndex < partStart || partIndex >= partEnd)
+        .length >= otherPartCount,
+    [model.hiddenPartIds, otherPartCount, partEnd, partStart, partTree],
+  );
+  if (otherPartCount === 0) return null;
+
+  function setHiddenPartIds(hiddenPartIds) {
+    dispatch(modelChanged({modelId: model.id, changes: {hiddenPartIds}}));
+  }
+
+  function hidePart() {
+    dispatch(setPartVisibility({...target, isVisible: false}));
+    dispatch(selectionChanged(null));
+    showToast({
+      icon: 'eye-off-outline',
+      message: `${node.name} is hidden.`,
+      action: {
+        title: 'Undo',
+        onPress: () => setHiddenPartIds(model.hiddenPartIds),
+      },
+    });
+  }
+
+  function toggleIsolation() {
+    if (isIsolated) setHiddenPartIds(model.cadHiddenPartIds);
+    else dispatch(isolatePart(target));
+  }
+
+  return (
+    <>
+      <IconButton icon="eye-off-outline" label="Hide" onPress={hidePart} />
+      <IconButton
+        icon="select-search"
+        label={isIsolated ? 'Show all parts' : 'Isolate'}
+        isActive={isIsolated}
+        onPress={toggleIsolation}
+      />
+    </>
+  );
+}
+
+/** Names the selected part or assembly, and holds its actions. */
+export function PartCard({model, partId, onOpenSheet}) {
+  const dispatch = useDispatch();
+  const units = useSelector(selectUnits);
+  const canEditLayout = useSelector(selectCanEditLayout);
+  const assets = useModelAssets(model.id);
+  const node = assets?.partTree.getNode(partId);
+  if (!node) return null;
+  const isPart = node.kind === 'part';
+
+  return (
+    <>
+      {canEditLayout && partId in model.partTransforms && (
+        <FloatingButton
+          icon="arrow-u-left-top"
+          title="Put back"
+          onPress={() =>
+            dispatch(resetPartTransform({modelId: model.id, partId}))
+          }
+        />
+      )}
+      <FloatingPanel
+        role="group"
+        aria-label="Selected part"
+        style={styles.card}>
+        <Touchable
+          aria-label={`Details of ${node.name}`}
+          disabled={!isPart}
+          onPress={() => onOpenSheet('partDetails')}
+          style={styles.summary}>
+          <View style={styles.nameRow}>
+            <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              {node.name}
+            </AppText>
+            {isPart && (
+              <Icon
+                name="information-outline"
+                size={16}
+                color="secondaryLabel"
+              />
+            )}
+          </View>
+          <AppText variant="secondary" color="secondaryLabel" numberOfLines={1}>
+            {describeNode(node, assets.batchedModel, units)}
+          </AppText>
+        </Touchable>
+        {canEditLayout && (
+          <VisibilityButtons
+            model={model}
+            node={node}
+            partTree={assets.partTree}
+          />
+        )}
+        <IconButton
+          icon="comment-plus-outline"
+          label="Comment on this part"
+          onPress={() => onOpenSheet('comments')}
+        />
+      </FloatingPanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm},
+  summary: {
+    flex: 1,
+    paddingLeft: spacing.lg,
+    paddingVertical: 10,
+    opacity: 1,
+  },
+  nameRow: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  name: {flexShrink: 1},
+});

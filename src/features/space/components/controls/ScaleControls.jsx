@@ -1,0 +1,97 @@
+import {StyleSheet, View} from 'react-native';
+
+import {Chip, Icon, Slider, Touchable} from '../../../../components';
+import {FULL_SCALE} from '../../../../engine/placement';
+import {spacing} from '../../../../theme';
+import {useSliderDraft} from '../../hooks/useSliderDraft';
+import {
+  convertFractionToScale,
+  convertScaleToFraction,
+  formatScale,
+  SCALE_CHIPS,
+} from '../../scales';
+
+const LOCK_HIT_SLOP = {left: spacing.sm};
+
+const formatFraction = fraction =>
+  formatScale(convertFractionToScale(fraction));
+
+export function ScaleControls({scene, model, scaleControl}) {
+  const {changeScale, isScaleLocked, setScaleLock} = scaleControl;
+  const setSliderDraft = useSliderDraft(scene, model.id);
+  const isLocked = isScaleLocked(model);
+
+  function commitFraction(fraction) {
+    const result = changeScale(model.id, convertFractionToScale(fraction));
+    setSliderDraft(null);
+    return result;
+  }
+
+  function renderChip({title, scale}) {
+    const isSelected = scale === model.scale;
+    const hasLock = isSelected && scale === FULL_SCALE;
+    return (
+      <View key={title} style={styles.chipCell}>
+        <Chip
+          title={title}
+          isSelected={isSelected}
+          onPress={() => changeScale(model.id, scale, {isLocked: true})}
+          style={[styles.chip, hasLock && styles.chipWithLock]}
+        />
+        {hasLock && (
+          <Touchable
+            aria-label={isLocked ? 'Unlock scale' : 'Lock scale'}
+            hitSlop={LOCK_HIT_SLOP}
+            onPress={() => setScaleLock(model.id, !isLocked)}
+            style={styles.lock}>
+            <Icon
+              name={isLocked ? 'lock' : 'lock-open-variant-outline'}
+              size={16}
+              color="onPrimary"
+            />
+          </Touchable>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.chips}>{SCALE_CHIPS.map(renderChip)}</View>
+      <Slider
+        label="Scale"
+        value={convertScaleToFraction(model.scale)}
+        formatValue={formatFraction}
+        onChange={fraction =>
+          setSliderDraft({scale: convertFractionToScale(fraction)})
+        }
+        onCommit={commitFraction}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  chips: {flexDirection: 'row', flexGrow: 1, flexBasis: 264, gap: 6},
+  chipCell: {flex: 1},
+  chip: {paddingHorizontal: spacing.xs},
+  chipWithLock: {paddingLeft: spacing.xl},
+  lock: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: '50%',
+    marginRight: 18,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  slider: {flexGrow: 1, flexBasis: 150, paddingRight: spacing.xs},
+});

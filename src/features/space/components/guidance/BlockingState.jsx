@@ -1,0 +1,110 @@
+import {ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {Button, EmptyState} from '../../../../components';
+import {getErrorMessage} from '../../../../errors';
+import {useServices} from '../../../../services';
+import {createThemedStyles, TOUCH_TARGET_SIZE} from '../../../../theme';
+import {removeModel, retryModel, selectCanEditLayout} from '../../../models';
+
+const DEFAULT_FAILURE = {
+  icon: 'alert-circle-outline',
+  title: 'This model didn’t load',
+};
+
+const FAILURES_BY_CODE = {
+  'model/empty': {icon: 'cube-off-outline', title: 'Nothing here yet'},
+  'model/not-downloaded': {icon: 'cloud-off-outline', title: 'Not downloaded'},
+  'cad/no-access': {icon: 'lock-outline', title: 'No access'},
+};
+
+function CameraDenied({onViewIn3d}) {
+  const {permissions} = useServices();
+  return (
+    <EmptyState
+      icon="camera-off-outline"
+      title="Dryfit needs the camera"
+      message="It uses the camera to find surfaces and show your model in the room. The picture stays on this phone.">
+      <Button
+        title="Open settings"
+        onPress={() => permissions.openSettings()}
+      />
+      <Button
+        title="View in 3D instead"
+        variant="secondary"
+        onPress={onViewIn3d}
+      />
+    </EmptyState>
+  );
+}
+
+function FailedModel({model: {id, errorCode}}) {
+  const dispatch = useDispatch();
+  const canEditLayout = useSelector(selectCanEditLayout);
+  const isGuestWithoutAccess = !canEditLayout && errorCode === 'cad/no-access';
+  const code = isGuestWithoutAccess ? 'session/no-cad-access' : errorCode;
+  return (
+    <EmptyState
+      {...(FAILURES_BY_CODE[errorCode] ?? DEFAULT_FAILURE)}
+      message={getErrorMessage({code})}>
+      <Button title="Retry" onPress={() => dispatch(retryModel(id))} />
+      {canEditLayout && (
+        <Button
+          title="Remove"
+          variant="secondary"
+          onPress={() => dispatch(removeModel(id))}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+function NoModels({onAddModel}) {
+  const canEditLayout = useSelector(selectCanEditLayout);
+  return (
+    <EmptyState
+      icon="cube-outline"
+      title="This space is empty"
+      message={
+        canEditLayout
+          ? 'Add a Part Studio or an Assembly to see it in the room.'
+          : 'Models appear here when the host adds them.'
+      }>
+      {canEditLayout && (
+        <Button title="Add a model" icon="plus" onPress={onAddModel} />
+      )}
+    </EmptyState>
+  );
+}
+
+const COMPONENTS_BY_PHASE = {
+  cameraDenied: CameraDenied,
+  failed: FailedModel,
+  noModels: NoModels,
+};
+
+/** Covers the scene in a phase that has nothing to show in it. */
+export function BlockingState({phase, ...props}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const Content = COMPONENTS_BY_PHASE[phase];
+  const padding = {
+    paddingTop: insets.top + TOUCH_TARGET_SIZE,
+    paddingBottom: insets.bottom,
+  };
+  return (
+    Content && (
+      <ScrollView
+        style={styles.cover}
+        contentContainerStyle={[styles.content, padding]}>
+        <Content {...props} />
+      </ScrollView>
+    )
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  cover: {position: 'absolute', inset: 0, backgroundColor: colors.background},
+  content: {flexGrow: 1},
+}));

@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native';
+
+import {AppText, FloatingPanel, IconTile} from '../../../../components';
+import {spacing} from '../../../../theme';
+
+/** One line of guidance, with `trailing` beside it and `children` below it. */
+export function HintPanel({icon, title, detail, trailing, children}) {
+  return (
+    <FloatingPanel style={styles.panel}>
+      <View style={styles.row}>
+        <IconTile name={icon} />
+        <View role="status" aria-live="polite" style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="secondaryLabel">
+            {detail}
+          </AppText>
+        </View>
+        {trailing}
+      </View>
+      {children}
+    </FloatingPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {gap: spacing.md, padding: 14},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  text: {flex: 1},
+});

@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {Banner} from '../../../../components';
+import {createThemedStyles, radii, spacing} from '../../../../theme';
+import {TRACKING_HINTS} from '../../coaching';
+import {useTrackingStatus} from '../../hooks/useTracking';
+
+/** Conditions that last: lost tracking, a phone without AR, and reduced detail. */
+export function Notices({model, isArSupported, isTrackingNeeded}) {
+  const styles = useStyles();
+  const trackingStatus = useTrackingStatus();
+  const [dismissedKeys, setDismissedKeys] = useState([]);
+  const trackingHint = TRACKING_HINTS[trackingStatus] ?? TRACKING_HINTS.lost;
+
+  const notices = [
+    !isArSupported && {
+      key: 'noAr',
+      icon: 'cube-off-outline',
+      message: 'This phone doesn’t support AR, so models open in 3D.',
+    },
+    model?.isDetailReduced && {
+      key: `reducedDetail:${model.id}`,
+      icon: 'triangle-outline',
+      message:
+        'Detail is reduced to keep this large model smooth. Every part is here.',
+    },
+  ].filter(notice => notice && !dismissedKeys.includes(notice.key));
+
+  return (
+    <View style={styles.column}>
+      {isTrackingNeeded && trackingStatus !== 'normal' && (
+        <Banner
+          tone="warning"
+          icon={trackingHint.icon}
+          message={`Tracking lost. ${trackingHint.detail}.`}
+          style={styles.notice}
+        />
+      )}
+      {notices.map(({key, ...notice}) => (
+        <Banner
+          key={key}
+          {...notice}
+          action={{
+            title: 'OK',
+            onPress: () => setDismissedKeys([...dismissedKeys, key]),
+          }}
+          style={styles.notice}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  column: {flex: 1, gap: spacing.sm, pointerEvents: 'box-none'},
+  notice: {
+    maxWidth: 372,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    borderColor: colors.floatingBorder,
+    backgroundColor: colors.floatingPanel,
+  },
+}));

@@ -1,0 +1,70 @@
+import {useCallback} from 'react';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {AppText, FloatingPanel, SceneMarker} from '../../../../components';
+import {FULL_SCALE} from '../../../../engine/placement';
+import {createThemedStyles, radii, spacing} from '../../../../theme';
+import {selectModel} from '../../../models';
+import {formatSize, selectUnits} from '../../../preferences';
+import {usePreviewModelId} from '../../hooks/usePreviewModelId';
+import {formatScale} from '../../scales';
+
+/** The size of the previewed model, at the front of its footprint. */
+export function PreviewSizeMarker({scene}) {
+  const styles = useStyles();
+  const units = useSelector(selectUnits);
+  const modelId = usePreviewModelId(scene);
+  const model = useSelector(state => selectModel(state, modelId));
+  const getWorldPoint = useCallback(
+    () => scene.getModelNode(modelId)?.footprintOutline.getFrontWorldPoint(),
+    [modelId, scene],
+  );
+  if (!model?.sizeMeters) return null;
+
+  const size = formatSize(model.sizeMeters, units);
+  return (
+    <SceneMarker scene={scene} getWorldPoint={getWorldPoint}>
+      <FloatingPanel style={styles.size}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={1.2}
+          style={styles.sizeText}>
+          {model.scale === FULL_SCALE
+            ? size
+            : `${size} at ${formatScale(model.scale)}`}
+        </AppText>
+      </FloatingPanel>
+    </SceneMarker>
+  );
+}
+
+/** The first of the two points that mark a wall. */
+export function WallPointMarker({scene, worldPoint}) {
+  const styles = useStyles();
+  const getWorldPoint = useCallback(() => worldPoint, [worldPoint]);
+  return (
+    <SceneMarker scene={scene} getWorldPoint={getWorldPoint}>
+      <View style={styles.wallPoint} />
+    </SceneMarker>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  size: {
+    marginTop: 48,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    pointerEvents: 'none',
+  },
+  sizeText: {fontSize: 13},
+  wallPoint: {
+    width: 20,
+    height: 20,
+    borderWidth: 3,
+    borderRadius: radii.pill,
+    borderColor: colors.thumb,
+    backgroundColor: colors.primary,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,74 @@
+import {Canvas, useFrame, useThree} from '@react-three/fiber/native';
+import {memo, useEffect, useLayoutEffect, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import {WebGLRenderer} from 'three';
+
+import {useServices} from '../../../../services';
+
+// React Three Fiber replaces `render` with one that also presents the frame.
+// Android's snapshot reads the back buffer, which presenting leaves undefined.
+class SnapshotRenderer extends WebGLRenderer {
+  constructor(parameters) {
+    super(parameters);
+    this.renderToBackBuffer = this.render.bind(this);
+  }
+}
+
+const createRenderer = parameters => new SnapshotRenderer(parameters);
+
+function FrameLoop({scene}) {
+  const {graphics} = useServices();
+  const renderer = useThree(state => state.gl);
+  const size = useThree(state => state.size);
+  const invalidate = useThree(state => state.invalidate);
+  const isCapturing = useRef(false);
+
+  useLayoutEffect(() => {
+    scene.setViewport(size);
+  }, [scene, size]);
+
+  useEffect(() => {
+    async function captureImage() {
+      isCapturing.current = true;
+      try {
+        renderer.renderToBackBuffer(scene, scene.camera);
+        return await graphics.saveSnapshot(renderer.getContext(), {
+          format: 'png',
+        });
+      } finally {
+        isCapturing.current = false;
+        invalidate();
+      }
+    }
+    scene.setCanvas({requestFrame: () => invalidate(), captureImage});
+    return () => scene.setCanvas(null);
+  }, [graphics, invalidate, renderer, scene]);
+
+  useFrame(() => {
+    if (isCapturing.current) return;
+    scene.prepareFrame(performance.now());
+    renderer.render(scene, scene.camera);
+  }, 1);
+
+  return null;
+}
+
+/** Draws `scene` on a transparent canvas, only when the scene asks. */
+export const SceneCanvas = memo(function SceneCanvas({scene}) {
+  return (
+    <Canvas
+      flat
+      frameloop="demand"
+      gl={createRenderer}
+      scene={scene}
+      camera={scene.camera}
+      pointerEvents="none"
+      style={styles.canvas}>
+      <FrameLoop scene={scene} />
+    </Canvas>
+  );
+});
+
+const styles = StyleSheet.create({
+  canvas: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+});

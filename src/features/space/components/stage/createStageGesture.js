@@ -1,0 +1,77 @@
+import {Gesture} from 'react-native-gesture-handler';
+
+const TOUCH_SLOP_POINTS = 10;
+const LONG_PRESS_DURATION_MS = 500;
+
+const getPoint = ({x, y}) => ({x, y});
+
+function createDragGesture(controller) {
+  let touchPoint = null;
+  return Gesture.Pan()
+    .maxPointers(1)
+    .minDistance(TOUCH_SLOP_POINTS)
+    .onBegin(event => {
+      touchPoint = getPoint(event);
+      controller.setTouchPoint(touchPoint);
+    })
+    .onStart(event => controller.beginDrag(touchPoint, getPoint(event)))
+    .onUpdate(event => {
+      controller.setTouchPoint(getPoint(event));
+      controller.updateDrag(getPoint(event));
+    })
+    .onEnd((_event, isCompleted) => controller.endDrag(isCompleted))
+    .onFinalize(() => controller.setTouchPoint(null));
+}
+
+// The three recognisers start and end separately. Together they are one transform.
+function createTransformGestures(controller) {
+  let activeCount = 0;
+  let isAnyCompleted = false;
+
+  function handleStart() {
+    if (activeCount === 0) {
+      isAnyCompleted = false;
+      controller.beginTransform();
+    }
+    activeCount += 1;
+  }
+
+  // Android reports the pan as failed when the first of two fingers lifts.
+  function handleEnd(_event, isCompleted) {
+    isAnyCompleted ||= isCompleted;
+    activeCount -= 1;
+    if (activeCount === 0) controller.endTransform(isAnyCompleted);
+  }
+
+  return [
+    Gesture.Pinch().onChange(event =>
+      controller.updateTransform({pinchRatio: event.scaleChange}),
+    ),
+    Gesture.Rotation().onChange(event =>
+      controller.updateTransform({twistRadians: event.rotationChange}),
+    ),
+    Gesture.Pan()
+      .minPointers(2)
+      .averageTouches(true)
+      .onChange(({changeX, changeY}) =>
+        controller.updateTransform({deltaX: changeX, deltaY: changeY}),
+      ),
+  ].map(gesture => gesture.onStart(handleStart).onEnd(handleEnd));
+}
+
+/** Every handler runs on the JavaScript thread, where the scene lives. */
+export function createStageGesture(controller) {
+  const [tap, ...otherGestures] = [
+    Gesture.Tap()
+      .maxDistance(TOUCH_SLOP_POINTS)
+      .maxDuration(LONG_PRESS_DURATION_MS)
+      .onStart(event => controller.handleTap(getPoint(event))),
+    Gesture.LongPress()
+      .maxDistance(TOUCH_SLOP_POINTS)
+      .minDuration(LONG_PRESS_DURATION_MS)
+      .onStart(event => controller.handleLongPress(getPoint(event))),
+    createDragGesture(controller),
+    ...createTransformGestures(controller),
+  ].map(gesture => gesture.runOnJS(true));
+  return Gesture.Race(tap, Gesture.Simultaneous(...otherGestures));
+}

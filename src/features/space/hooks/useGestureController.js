@@ -1,0 +1,79 @@
+import {useLayoutEffect, useState} from 'react';
+import {useStore} from 'react-redux';
+
+import {useToast} from '../../../components';
+import {GestureController} from '../../../engine/gestures';
+import {useServices} from '../../../services';
+import {
+  modelActivated,
+  modelChanged,
+  selectActiveModel,
+  selectCanEditLayout,
+  selectionChanged,
+  selectModel,
+} from '../../models';
+import {snapScale} from '../scales';
+
+/**
+ * Commits finished gestures to the store. `cameraAttachment` is the
+ * `{modelId, partId}` that follows the camera, or null.
+ */
+export function useGestureController({scene, placement, scaleControl}) {
+  const {dispatch, getState} = useStore();
+  const {haptics} = useServices();
+  const showToast = useToast();
+  const [controller] = useState(() => new GestureController(scene));
+  const [cameraAttachment, setCameraAttachment] = useState(null);
+
+  function selectHit(hit) {
+    if (hit) haptics.playSelection();
+    const selection = hit && {
+      modelId: hit.modelId,
+      partId: hit.partId,
+      partPoint: hit.partPoint.toArray(),
+    };
+    dispatch(selectionChanged(selection));
+  }
+
+  function commitChanges(modelId, {scale, ...changes}) {
+    dispatch(modelActivated(modelId));
+    dispatch(modelChanged({modelId, changes}));
+    if (scale && scale !== selectModel(getState(), modelId).scale) {
+      scaleControl.changeScale(modelId, snapScale(scale));
+    }
+  }
+
+  function explainScaleLock() {
+    const {id} = selectActiveModel(getState());
+    showToast({
+      icon: 'lock',
+      message: 'The scale is locked at 1:1.',
+      action: {
+        title: 'Unlock',
+        onPress: () => scaleControl.setScaleLock(id, false),
+      },
+    });
+  }
+
+  function handleAttachmentChange(attachment) {
+    if (attachment) haptics.playImpact();
+    setCameraAttachment(attachment);
+  }
+
+  useLayoutEffect(() => {
+    controller.setDelegate({
+      canEditLayout: () => selectCanEditLayout(getState()),
+      canAttachModel: () => true,
+      getActiveModelId: () => selectActiveModel(getState())?.id,
+      isScaleLocked: modelId =>
+        scaleControl.isScaleLocked(selectModel(getState(), modelId)),
+      onSurfaceTap: placement.handleSurfaceTap,
+      onSelect: selectHit,
+      onCommit: commitChanges,
+      onLockedPinch: explainScaleLock,
+      onAttachmentChange: handleAttachmentChange,
+    });
+  });
+
+  return {controller, cameraAttachment};
+}

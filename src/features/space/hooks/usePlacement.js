@@ -1,0 +1,85 @@
+import {useLayoutEffect, useState} from 'react';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+
+import {useServices} from '../../../services';
+import {
+  modelChanged,
+  originChanged,
+  selectCanEditLayout,
+  selectionChanged,
+  selectModels,
+  selectOrigin,
+} from '../../models';
+import {usePinSearch} from '../../pins';
+import {getPlacementRequest} from '../placementRequest';
+import {useAutoPlacement} from './useAutoPlacement';
+import {useWallMarking} from './useWallMarking';
+
+const SURFACES_REQUEST = {kind: 'surfaces', surfaceOrientation: 'any'};
+
+/**
+ * Decides what a tap on a surface does. `request` is null once everything is
+ * placed. Nothing is placed while `isPaused`.
+ */
+export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
+  const dispatch = useDispatch();
+  const {haptics} = useServices();
+  const origin = useSelector(selectOrigin);
+  const canEditLayout = useSelector(selectCanEditLayout);
+  const [relocatedModelId, setRelocatedModelId] = useState(null);
+  const pendingRequest = useSelector(
+    state =>
+      getPlacementRequest({
+        models: selectModels(state),
+        origin: selectOrigin(state),
+        canEditLayout,
+        relocatedModelId,
+      }),
+    shallowEqual,
+  );
+  const isInRoom = viewMode === 'ar' && hasCamera;
+  const pinSearch = usePinSearch({isEnabled: isInRoom});
+  const {wallMarking, markWallPoint, startWallMarking, cancelWallMarking} =
+    useWallMarking(scene);
+  useAutoPlacement({scene, isEnabled: viewMode === '3d' && !isPaused});
+
+  const isWaiting = pendingRequest && (isPaused || pinSearch.isSearching);
+  const roomRequest =
+    wallMarking || isWaiting ? SURFACES_REQUEST : pendingRequest;
+  const request = viewMode === 'ar' ? roomRequest : null;
+
+  useLayoutEffect(() => {
+    scene.setPlacementRequest(request);
+  }, [request, scene]);
+
+  function placeAtPoint({x, y}) {
+    const plan = scene.placementPreview.planPlacement(x, y);
+    if (!plan) return;
+    const {modelId, changes} = plan;
+    if (changes) dispatch(modelChanged({modelId, changes}));
+    if (plan.origin !== origin) dispatch(originChanged(plan.origin));
+    setRelocatedModelId(null);
+    haptics.playImpact();
+  }
+
+  // A guest cannot move a model, but moves the whole layout in their own room.
+  function startRelocation(modelId) {
+    dispatch(selectionChanged(null));
+    if (!canEditLayout) dispatch(originChanged(null));
+    else if (origin) setRelocatedModelId(modelId);
+  }
+
+  const isRelocating = request?.modelId === relocatedModelId;
+  const cancelRelocation = () => setRelocatedModelId(null);
+  const isMarkingWall = request !== null && wallMarking !== null;
+  return {
+    request,
+    pinSearch,
+    wallMarking: isMarkingWall ? wallMarking : null,
+    canCancel: isMarkingWall || isRelocating,
+    cancelPlacement: isMarkingWall ? cancelWallMarking : cancelRelocation,
+    handleSurfaceTap: isMarkingWall ? markWallPoint : placeAtPoint,
+    startRelocation,
+    startWallMarking,
+  };
+}

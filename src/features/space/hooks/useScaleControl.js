@@ -1,0 +1,87 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useSelector, useStore} from 'react-redux';
+
+import {useConfirm} from '../../../components';
+import {FULL_SCALE} from '../../../engine/placement';
+import {
+  getModelLabel,
+  modelChanged,
+  selectCanEditLayout,
+  selectModel,
+  selectModels,
+} from '../../models';
+import {formatSize, selectUnits} from '../../preferences';
+import {DESK_SCALE, isOversize} from '../scales';
+
+/** Owns the 1:1 lock, and the question before a model over 5 m is shown at 1:1. */
+export function useScaleControl() {
+  const store = useStore();
+  const requestConfirmation = useConfirm();
+  const [isLockedByModelId, setIsLockedByModelId] = useState({});
+  const [answeredModelIds, setAnsweredModelIds] = useState([]);
+
+  // An added model takes the active model's scale, which can be 1:1.
+  const unconfirmedModelId = useSelector(state =>
+    selectCanEditLayout(state)
+      ? selectModels(state).find(
+          ({id, offset, scale, sizeMeters}) =>
+            !offset &&
+            scale === FULL_SCALE &&
+            isOversize(sizeMeters) &&
+            !answeredModelIds.includes(id),
+        )?.id
+      : undefined,
+  );
+
+  function confirmFullScale(modelId) {
+    const state = store.getState();
+    const {elementRef, sizeMeters} = selectModel(state, modelId);
+    const size = formatSize(sizeMeters, selectUnits(state));
+    return requestConfirmation({
+      title: 'Place at full size?',
+      message: `${getModelLabel(elementRef)} measures ${size}, more than 5 m on a side. It may not fit the room, and you may be standing inside it.`,
+      confirmTitle: 'Place at full size',
+      cancelTitle: 'Keep it smaller',
+    });
+  }
+
+  function setScaleLock(modelId, isLocked) {
+    setIsLockedByModelId(previous => ({...previous, [modelId]: isLocked}));
+  }
+
+  function commitScale(modelId, scale) {
+    store.dispatch(modelChanged({modelId, changes: {scale}}));
+  }
+
+  /** Resolves to false when the user declines. */
+  async function changeScale(modelId, scale, {isLocked = false} = {}) {
+    const model = selectModel(store.getState(), modelId);
+    const needsConfirmation =
+      scale === FULL_SCALE &&
+      model.scale !== FULL_SCALE &&
+      isOversize(model.sizeMeters);
+    if (needsConfirmation && !(await confirmFullScale(modelId))) return false;
+    commitScale(modelId, scale);
+    setScaleLock(modelId, isLocked);
+    return true;
+  }
+
+  const confirmAddedModel = useEffectEvent(modelId => {
+    confirmFullScale(modelId).then(isConfirmed => {
+      if (!isConfirmed) commitScale(modelId, DESK_SCALE);
+      setAnsweredModelIds(modelIds => [...modelIds, modelId]);
+    });
+  });
+
+  useEffect(() => {
+    if (unconfirmedModelId) confirmAddedModel(unconfirmedModelId);
+  }, [unconfirmedModelId]);
+
+  return {
+    changeScale,
+    setScaleLock,
+    isConfirmingAddedModel: Boolean(unconfirmedModelId),
+    isScaleLocked: ({id, scale}) =>
+      scale === FULL_SCALE && (isLockedByModelId[id] ?? true),
+  };
+}

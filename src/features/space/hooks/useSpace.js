@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {useBackButton} from '../../../services';
+import {
+  selectActiveModel,
+  selectionChanged,
+  selectSelection,
+  useModelLoading,
+} from '../../models';
+import {getSpacePhase} from '../getSpacePhase';
+import {useCameraAccess} from './useCameraAccess';
+import {useGestureController} from './useGestureController';
+import {useLayers} from './useLayers';
+import {usePlacement} from './usePlacement';
+import {useScaleControl} from './useScaleControl';
+import {useSpaceScene} from './useSpaceScene';
+
+/** The state and the actions that the parts of the Space screen share. */
+export function useSpace() {
+  useModelLoading();
+  const dispatch = useDispatch();
+  const model = useSelector(selectActiveModel);
+  const selection = useSelector(selectSelection);
+
+  const cameraAccess = useCameraAccess();
+  const hasCamera = cameraAccess === 'granted';
+  const isArSupported = cameraAccess !== 'unsupported';
+  const [preferredViewMode, setViewMode] = useState('ar');
+  const viewMode = isArSupported ? preferredViewMode : '3d';
+
+  const scene = useSpaceScene(viewMode);
+  const layers = useLayers();
+  const scaleControl = useScaleControl();
+  const placement = usePlacement({
+    scene,
+    viewMode,
+    hasCamera,
+    isPaused: scaleControl.isConfirmingAddedModel,
+  });
+  const {controller, cameraAttachment} = useGestureController({
+    scene,
+    placement,
+    scaleControl,
+  });
+
+  function getTopLayerDismissal() {
+    if (layers.sheetName) return layers.closeSheet;
+    if (placement.request) {
+      return placement.canCancel ? placement.cancelPlacement : null;
+    }
+    if (cameraAttachment) return () => controller.releaseAttachment();
+    if (layers.isInspecting) return () => layers.setIsInspecting(false);
+    return selection && (() => dispatch(selectionChanged(null)));
+  }
+  useBackButton(getTopLayerDismissal());
+
+  return {
+    phase: getSpacePhase({
+      model,
+      viewMode,
+      cameraAccess,
+      placementRequest: placement.request,
+    }),
+    model,
+    selection,
+    scene,
+    controller,
+    cameraAttachment,
+    viewMode,
+    setViewMode,
+    hasCamera,
+    isArSupported,
+    layers,
+    placement,
+    scaleControl,
+  };
+}

@@ -1,0 +1,42 @@
+import {useEffect, useState} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useStore} from 'react-redux';
+
+import {SpaceScene} from '../../../engine/scene';
+import {useServices} from '../../../services';
+import {originChanged} from '../../models';
+import {connectStore} from '../scene/connectStore';
+import {connectTracking} from '../scene/connectTracking';
+
+/** Creates the screen's scene, and connects it to the store and to tracking. */
+export function useSpaceScene(viewMode) {
+  const {modelRegistry, screenLock, tracking} = useServices();
+  const store = useStore();
+  const isMotionReduced = useReducedMotion();
+  const [scene] = useState(() => new SpaceScene());
+
+  useEffect(() => {
+    const disconnectStore = connectStore({scene, store, modelRegistry});
+    const disconnectTracking = connectTracking({
+      scene,
+      tracking,
+      onWorldReset: () => store.dispatch(originChanged(null)),
+    });
+    return () => {
+      disconnectStore();
+      disconnectTracking();
+      scene.dispose();
+    };
+  }, [modelRegistry, scene, store, tracking]);
+
+  useEffect(() => {
+    scene.setReducedMotion(isMotionReduced);
+  }, [isMotionReduced, scene]);
+
+  useEffect(() => {
+    scene.setViewMode(viewMode);
+    if (viewMode === '3d') return screenLock.preventSleep();
+  }, [scene, screenLock, viewMode]);
+
+  return scene;
+}

@@ -1,0 +1,36 @@
+import {isWallNormal} from '../../engine/placement';
+
+function getSharedOrientation(models) {
+  const wallCount = models.filter(model =>
+    isWallNormal(model.surfaceNormal),
+  ).length;
+  if (wallCount === 0) return 'horizontal';
+  return wallCount === models.length ? 'vertical' : 'any';
+}
+
+/**
+ * Returns what awaits a tap, in the form that PlacementPreview takes, with the
+ * `surfaceOrientation` that it needs. Returns null when nothing does.
+ */
+export function getPlacementRequest({
+  models,
+  origin,
+  canEditLayout,
+  relocatedModelId,
+}) {
+  const usableModels = models.filter(model => model.state !== 'failed');
+  const placedModels = usableModels.filter(model => model.offset);
+  if (!origin && placedModels.length > 0) {
+    const canChangeSurface = canEditLayout && models.length === 1;
+    const surfaceOrientation = canChangeSurface
+      ? 'any'
+      : getSharedOrientation(placedModels);
+    return {kind: 'origin', canChangeSurface, surfaceOrientation};
+  }
+  const model =
+    usableModels.find(({id}) => id === relocatedModelId) ??
+    usableModels.find(({offset}) => !offset);
+  return canEditLayout && model
+    ? {kind: 'model', modelId: model.id, surfaceOrientation: 'any'}
+    : null;
+}

@@ -1,0 +1,48 @@
+import {FULL_SCALE, MIN_SCALE} from '../../engine/placement';
+
+export const DESK_SCALE = 0.1;
+
+export const SCALE_CHIPS = [
+  {title: 'Desk 1:10', scale: DESK_SCALE},
+  {title: '1:4', scale: 0.25},
+  {title: '1:1 Full', scale: FULL_SCALE},
+];
+
+const MAX_UNCONFIRMED_SIZE_METERS = 5;
+// Bounds are single precision, so a 5 m model can measure slightly more.
+const SIZE_TOLERANCE_METERS = 1e-4;
+const CHIP_SNAP_RATIO = 0.04;
+
+const getRoundedRatio = scale => Number((1 / scale).toPrecision(3));
+
+/** Returns the nearby chip's scale, or else the scale that `formatScale` shows. */
+export function snapScale(scale) {
+  const chip = SCALE_CHIPS.find(
+    candidate => Math.abs(scale / candidate.scale - 1) < CHIP_SNAP_RATIO,
+  );
+  return chip?.scale ?? 1 / getRoundedRatio(scale);
+}
+
+export function formatScale(scale) {
+  return `1:${getRoundedRatio(scale)}`;
+}
+
+export function getScaleTitle(scale) {
+  const chip = SCALE_CHIPS.find(candidate => candidate.scale === scale);
+  return chip?.title ?? formatScale(scale);
+}
+
+/** The slider is logarithmic, which puts 1:10 at its middle. */
+export function convertFractionToScale(fraction) {
+  return snapScale(MIN_SCALE ** (1 - fraction));
+}
+
+export function convertScaleToFraction(scale) {
+  return 1 - Math.log(scale) / Math.log(MIN_SCALE);
+}
+
+/** Whether showing a model of `sizeMeters` at 1:1 needs a confirmation. */
+export function isOversize(sizeMeters) {
+  const limitMeters = MAX_UNCONFIRMED_SIZE_METERS + SIZE_TOLERANCE_METERS;
+  return sizeMeters !== null && Math.max(...sizeMeters) > limitMeters;
+}

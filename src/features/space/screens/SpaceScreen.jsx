@@ -1,0 +1,85 @@
+import {StatusBar} from 'expo-status-bar';
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {darkColors, ThemeProvider} from '../../../theme';
+import {selectCanEditLayout} from '../../models';
+import {SessionLayer} from '../../session';
+import {BlockingState} from '../components/guidance/BlockingState';
+import {ScanIllustration} from '../components/guidance/ScanIllustration';
+import {SpaceControls} from '../components/SpaceControls';
+import {SpaceSheet} from '../components/SpaceSheet';
+import {
+  PreviewSizeMarker,
+  WallPointMarker,
+} from '../components/stage/PlacementMarkers';
+import {SpaceStage} from '../components/stage/SpaceStage';
+import {useSpace} from '../hooks/useSpace';
+import {useHasSurface} from '../hooks/useTracking';
+
+/** A guest returns to Documents when they leave the session or it ends. */
+function useGuestExit(navigation) {
+  const isGuest = !useSelector(selectCanEditLayout);
+  const wasGuest = useRef(isGuest);
+  useEffect(() => {
+    if (wasGuest.current && !isGuest) navigation.popToTop();
+    wasGuest.current = isGuest;
+  }, [isGuest, navigation]);
+}
+
+function SpaceContent({onBack}) {
+  const space = useSpace();
+  const {layers, placement, scene} = space;
+  const hasSurface = useHasSurface();
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const wallStartPoint = placement.wallMarking?.startPoint;
+
+  return (
+    <View style={styles.screen}>
+      <SpaceStage
+        scene={scene}
+        controller={space.controller}
+        viewMode={space.viewMode}
+        hasCamera={space.hasCamera}
+        isSheetOpen={layers.sheetName !== null}
+        controlsHeight={controlsHeight}>
+        <SessionLayer scene={scene} />
+        <PreviewSizeMarker scene={scene} />
+        {wallStartPoint && (
+          <WallPointMarker scene={scene} worldPoint={wallStartPoint} />
+        )}
+      </SpaceStage>
+      {space.phase === 'placing' && !hasSurface && <ScanIllustration />}
+      <BlockingState
+        phase={space.phase}
+        model={space.model}
+        onAddModel={layers.openModelPicker}
+        onViewIn3d={() => space.setViewMode('3d')}
+      />
+      <SpaceControls
+        space={space}
+        onBack={onBack}
+        onBottomLayout={event =>
+          setControlsHeight(event.nativeEvent.layout.height)
+        }
+      />
+      <SpaceSheet space={space} />
+    </View>
+  );
+}
+
+/** Shows the store's current space. It is dark in both colour schemes. */
+export function SpaceScreen({navigation}) {
+  useGuestExit(navigation);
+  return (
+    <ThemeProvider scheme="dark">
+      <StatusBar style="light" />
+      <SpaceContent onBack={() => navigation.goBack()} />
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, overflow: 'hidden', backgroundColor: darkColors.background},
+});
