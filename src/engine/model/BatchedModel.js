@@ -32,6 +32,9 @@ export class BatchedModel extends Group {
     // As partTable.restBoxes, but after manual moves.
     this.partBoxes = partTable.restBoxes.slice();
     this.movedPartMatrices = new Map();
+    // Increments whenever a part moves, hides or shows.
+    this.poseRevision = 0;
+    this.hiddenLayers = new Map();
     this.hasSelection = false;
     this.xrayReasons = new Set();
     this.tintLayers = new Map();
@@ -115,6 +118,7 @@ export class BatchedModel extends Group {
   setExplode(explode) {
     this.explode = explode;
     this.materials.uniforms.explode.value = explode;
+    this.poseRevision++;
     this.dispatchChange();
   }
 
@@ -138,6 +142,7 @@ export class BatchedModel extends Group {
         matrix.premultiply(moveMatrix).clone(),
       );
     }
+    this.poseRevision++;
     partBox.min.toArray(this.partBoxes, partIndex * 6);
     partBox.max.toArray(this.partBoxes, partIndex * 6 + 3);
     this.partTable.setMatrix(
@@ -147,8 +152,14 @@ export class BatchedModel extends Group {
     this.dispatchChange();
   }
 
-  setHiddenParts(partIndices) {
-    this.partTable.setFlag(PartFlag.HIDDEN, partIndices);
+  /** A part is hidden while the `partIndices` of any layer hold it. */
+  setHiddenParts(partIndices, layerName = 'layout') {
+    this.hiddenLayers.set(layerName, Array.from(partIndices));
+    this.partTable.setFlag(
+      PartFlag.HIDDEN,
+      Array.from(this.hiddenLayers.values()).flat(),
+    );
+    this.poseRevision++;
     this.dispatchChange();
   }
 

@@ -1,6 +1,7 @@
 export {ContactShadow} from './ContactShadow';
 export {createBatchedModel} from './createBatchedModel';
 export {
+  findOutermostVertex,
   getDequantizationMatrix,
   getPartBvh,
   getVertexPoint,

@@ -1,5 +1,5 @@
 import {Box3, Vector3} from 'three';
-import {getPartBvh} from './partGeometry';
+import {EXTENT_TOLERANCE_METERS, findOutermostVertex} from './partGeometry';
 
 // The six sides of a box, in the order of PartTable.restBoxes. An extent is a
 // coordinate times `sign`, so that larger is farther out on every side.
@@ -9,8 +9,6 @@ const SIDES = [0, 1, 2, 3, 4, 5].map(boxOffset => ({
   sign: boxOffset < 3 ? -1 : 1,
 }));
 const ALIGNMENT_TOLERANCE = 1e-6;
-// The search skips geometry that could move a side by less than this.
-const EXTENT_TOLERANCE_METERS = 1e-5;
 
 /**
  * The tight box around all parts at rest. The box of a rotated part is larger
@@ -67,44 +65,18 @@ function isAxisAligned(matrices, rowOffset) {
   return x + y + z <= Math.max(x, y, z) * (1 + ALIGNMENT_TOLERANCE);
 }
 
-/** The larger of `minExtent` and the part's extent, by branch and bound. */
+/** The larger of `minExtent` and the extent of the part's triangles. */
 function searchPartExtent(partTable, partIndex, {axis, sign}, minExtent) {
-  const {restMatrices} = partTable;
-  const geometry = partTable.getGeometry(partIndex);
   const rowOffset = partIndex * 12 + axis * 4;
-  const direction = new Vector3()
-    .fromArray(restMatrices, rowOffset)
-    .multiplyScalar(sign);
-  const cornerExtent =
-    direction.dot(new Vector3().fromArray(geometry.boundsMin)) +
-    sign * restMatrices[rowOffset + 3];
-  const {x, y, z} = direction.multiplyScalar(geometry.quantizationStep);
-  let extent = minExtent - cornerExtent;
-  getPartBvh(geometry).shapecast({
-    // The node with the lower score is visited first.
-    boundsTraverseOrder: ({min, max}) =>
-      -(
-        x * (x > 0 ? max.x : min.x) +
-        y * (y > 0 ? max.y : min.y) +
-        z * (z > 0 ? max.z : min.z)
-      ),
-    intersectsBounds: (box, isLeaf, score) =>
-      -score > extent + EXTENT_TOLERANCE_METERS,
-    intersectsRange: (firstTriangle, triangleCount) => {
-      const {vertices, indices} = geometry;
-      const end = (firstTriangle + triangleCount) * 3;
-      for (let i = firstTriangle * 3; i < end; i++) {
-        const vertex = indices[i] * 4;
-        const vertexExtent =
-          x * vertices[vertex] +
-          y * vertices[vertex + 1] +
-          z * vertices[vertex + 2];
-        extent = vertexExtent > extent ? vertexExtent : extent;
-      }
-      return false;
-    },
-  });
-  return extent + cornerExtent;
+  const originExtent = sign * partTable.restMatrices[rowOffset + 3];
+  const vertex = findOutermostVertex(
+    partTable.getGeometry(partIndex),
+    new Vector3()
+      .fromArray(partTable.restMatrices, rowOffset)
+      .multiplyScalar(sign),
+    minExtent - originExtent,
+  );
+  return vertex ? vertex.extent + originExtent : minExtent;
 }
 
 /**

@@ -1,6 +1,8 @@
 import {BufferAttribute, BufferGeometry, Matrix4, Vector3} from 'three';
 import {MeshBVH} from 'three-mesh-bvh';
 
+// findOutermostVertex skips geometry that could gain less than this.
+export const EXTENT_TOLERANCE_METERS = 1e-5;
 const BVH_FORMAT_VERSION = 1;
 const bvhByGeometry = new WeakMap();
 
@@ -40,4 +42,43 @@ export function getVertexPoint(geometry, vertexIndex, target = new Vector3()) {
     boundsMin[1] + vertices[vertexIndex * 4 + 1] * step,
     boundsMin[2] + vertices[vertexIndex * 4 + 2] * step,
   );
+}
+
+/**
+ * The vertex of `geometry` with the largest dot product with `partDirection`,
+ * as `{vertexIndex, extent}`, or null if none exceeds `minExtent`.
+ */
+export function findOutermostVertex(geometry, partDirection, minExtent) {
+  const {vertices, indices, boundsMin, quantizationStep} = geometry;
+  const cornerExtent = partDirection.dot(new Vector3().fromArray(boundsMin));
+  const {x, y, z} = partDirection.clone().multiplyScalar(quantizationStep);
+  let extent = minExtent - cornerExtent;
+  let vertexIndex = -1;
+  getPartBvh(geometry).shapecast({
+    // The node with the lower score is visited first.
+    boundsTraverseOrder: ({min, max}) =>
+      -(
+        x * (x > 0 ? max.x : min.x) +
+        y * (y > 0 ? max.y : min.y) +
+        z * (z > 0 ? max.z : min.z)
+      ),
+    intersectsBounds: (box, isLeaf, score) =>
+      score === undefined || -score > extent + EXTENT_TOLERANCE_METERS,
+    intersectsRange: (firstTriangle, triangleCount) => {
+      const end = (firstTriangle + triangleCount) * 3;
+      for (let i = firstTriangle * 3; i < end; i++) {
+        const offset = indices[i] * 4;
+        const vertexExtent =
+          x * vertices[offset] +
+          y * vertices[offset + 1] +
+          z * vertices[offset + 2];
+        if (vertexExtent > extent) {
+          extent = vertexExtent;
+          vertexIndex = indices[i];
+        }
+      }
+      return false;
+    },
+  });
+  return vertexIndex < 0 ? null : {vertexIndex, extent: extent + cornerExtent};
 }
