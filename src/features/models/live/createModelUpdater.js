@@ -4,6 +4,7 @@ import {createModelLoader} from '../loading/createModelLoader';
 import {
   STALE_FAILURE_COUNT,
   addFailure,
+  canRetry,
   getRetryTime,
 } from '../loading/failurePolicy';
 import {downloadManifest, readCachedManifest} from '../loading/manifestFiles';
@@ -179,10 +180,9 @@ export function createModelUpdater({store, services, model, requestCheck}) {
   }
 
   function downloadIfDue() {
-    const isWaiting =
-      downloadFailure?.triggerId === checkedMicroversionId &&
-      Date.now() < downloadFailure.retryAt;
-    if (isDownloadDue() && !isWaiting && !isBusy && !isStopped) {
+    const canStart =
+      !isBusy && !isStopped && canRetry(downloadFailure, checkedMicroversionId);
+    if (canStart && isDownloadDue()) {
       runLoad(downloadLatest);
     }
   }
@@ -204,7 +204,9 @@ export function createModelUpdater({store, services, model, requestCheck}) {
     handleCheckResult(microversionId) {
       checkFailure = null;
       checkedMicroversionId = microversionId;
-      if (downloadFailure) {
+      // A first load precedes any check, so its failure is attributed to this
+      // microversion. An empty tab is read again: it may have just been filled.
+      if (downloadFailure && downloadFailure.error.code !== 'model/empty') {
         downloadFailure.triggerId ??= microversionId;
       }
       isOutdated &&= isDownloadDue();

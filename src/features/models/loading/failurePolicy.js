@@ -39,3 +39,13 @@ export function getRetryTime({error, count, rateLimitEndsAt}, isOnScreen) {
   const delayMs = (2 ** staleCount - 1) * CHECK_INTERVAL_MS;
   return Date.now() + Math.min(delayMs, MAX_RETRY_DELAY_MS);
 }
+
+/** A new microversion ends the backoff after `failure`, but not a rate limit. */
+export function canRetry(failure, microversionId) {
+  if (!failure) {
+    return true;
+  }
+  const {triggerId, retryAt, rateLimitEndsAt} = failure;
+  const backoffEndsAt = microversionId === triggerId ? retryAt : 0;
+  return Date.now() >= (rateLimitEndsAt ?? backoffEndsAt);
+}

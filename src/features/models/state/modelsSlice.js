@@ -93,6 +93,11 @@ const layoutReducers = {
   // The remaining models stay where they are. If they have a saved layout as
   // a set, only the user's next change replaces it.
   modelRemoved: createTimedReducer((state, space, timestamp) => {
+    const previousSpace = state.spaces[state.currentSpaceId];
+    // A set that was abandoned before it was arranged is not worth listing.
+    if (previousSpace?.models.some(entry => entry.offset === null)) {
+      redactSpace(previousSpace, timestamp);
+    }
     setModels(state, space);
     if (state.models.length === 0) {
       Object.assign(state, EMPTY_SPACE);

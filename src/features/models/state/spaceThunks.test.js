@@ -205,6 +205,12 @@ describe('recent spaces', () => {
     expect(getRecentNames()).toEqual(['Lamp', 'Gear + Bench + Shelf']);
   });
 
+  test('omits a set whose last model was removed before it was placed', () => {
+    arrangeSet([GEAR, 1]);
+    store.dispatch(removeModel(store.dispatch(addElement(BENCH))));
+    expect(getRecentNames()).toEqual(['Gear']);
+  });
+
   test('omits a model that never loaded', () => {
     openSet(GEAR);
     expect(getRecentNames()).toEqual([]);

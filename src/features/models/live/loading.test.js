@@ -1,0 +1,178 @@
+import {AppError} from 'dryfit-functions/shared/AppError';
+
+import {getModelKey} from '../elementRefs';
+import {retryRequested, spacePinChanged} from '../state/modelsSlice';
+import {removeModel} from '../state/spaceThunks';
+import {createElementRef} from '../testStore';
+import {GEAR_DRIVE, advanceSeconds, createTestApp} from './testApp';
+
+let app;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  app = createTestApp();
+});
+
+afterEach(() => app.closeSpace());
+
+const getOperations = () => app.cad.calls.map(call => call.operation);
+
+describe('a first open', () => {
+  test('ends ready, with its size and first scale', async () => {
+    app.cad.applyEdit({base: {widthMeters: 2}});
+    await app.openSpace();
+    expect(app.getModel()).toMatchObject({
+      state: 'ready',
+      partCount: 3,
+      scale: 0.25,
+      sizeMeters: [2, 0.1, 0.1].map(size => expect.closeTo(size, 4)),
+    });
+  });
+
+  test('does not wait for decals', async () => {
+    app.cad.delaysMs.getDecals = [3000];
+    await app.openSpace();
+    expect([app.getModel().state, app.liveTextures.size]).toEqual(['ready', 0]);
+    await advanceSeconds(3);
+    expect(app.getAssets().partTree.getNode('gear').decalCount).toBe(1);
+  });
+
+  test('hides what is hidden in CAD', async () => {
+    app.cad.applyEdit({rib: {isHidden: true}});
+    await app.openSpace();
+    expect(app.getModel().hiddenPartIds).toEqual(['rib']);
+  });
+
+  test('turns a failed part into a note', async () => {
+    app.cad.applyEdit({rib: {widthMeters: null}});
+    await app.openSpace();
+    expect(app.getModel().state).toBe('ready');
+    expect(app.getAssets().notes).toMatchObject([
+      {kind: 'failedPart', partName: 'rib'},
+    ]);
+  });
+
+  test('turns an undecodable decal image into a note', async () => {
+    app.services.graphics.loadTexture = () => Promise.reject(new Error('PNG'));
+    await app.openSpace();
+    expect(app.getAssets().notes).toMatchObject([
+      {kind: 'missingDecal', partName: 'gear', count: 1},
+    ]);
+  });
+
+  test('repeats a failed decal download after the next check', async () => {
+    app.cad.failures.getDecals = {code: 'cad/unavailable'};
+    await app.openSpace();
+    app.cad.failures = {};
+    await advanceSeconds(5);
+    expect(app.liveTextures.size).toBe(1);
+  });
+
+  test('is discarded if the model is removed meanwhile', async () => {
+    app.cad.delaysMs.getGeometry = [3000];
+    await app.openSpace();
+    const modelId = app.getModel().id;
+    app.store.dispatch(removeModel(modelId));
+    await advanceSeconds(3);
+    expect(app.services.modelRegistry.getAssets(modelId)).toBeNull();
+    expect(app.services.crashLog.recordError).not.toHaveBeenCalled();
+  });
+});
+
+describe('a failed open', () => {
+  test('waits for Retry, and then loads', async () => {
+    app.cad.failures.getGeometry = {code: 'model/corrupt-export'};
+    await app.openSpace();
+    app.cad.failures = {};
+    await advanceSeconds(60);
+    expect(app.getModel()).toMatchObject({
+      state: 'failed',
+      errorCode: 'model/corrupt-export',
+    });
+    app.store.dispatch(retryRequested(app.getModel().id));
+    await advanceSeconds(0);
+    expect(app.getModel()).toMatchObject({state: 'ready', errorCode: null});
+  });
+
+  test('reports a full disk', async () => {
+    app.services.files.writeBase64 = () =>
+      Promise.reject(new AppError('storage/full', 'ENOSPC'));
+    await app.openSpace();
+    expect(app.getModel().errorCode).toBe('storage/full');
+  });
+
+  test('of an empty tab loads once the tab has a part', async () => {
+    const deletion = {isDeleted: true};
+    app.cad.applyEdit({base: deletion, rib: deletion, gear: deletion});
+    await app.openSpace();
+    expect(app.getModel().errorCode).toBe('model/empty');
+    app.cad.applyEdit({base: {isDeleted: false}});
+    await advanceSeconds(5);
+    expect(app.getModel()).toMatchObject({state: 'ready', partCount: 1});
+  });
+});
+
+describe('the cache', () => {
+  test('opens an unchanged model with one check and no download', async () => {
+    await app.openSpace();
+    await app.openSpace();
+    expect(getOperations()).toEqual(['getMicroversion']);
+    expect(app.getLiveState()).toBe('live');
+  });
+
+  test('shows an outdated model at once, as Updating', async () => {
+    await app.openSpace();
+    app.cad.applyEdit({base: {widthMeters: 0.3}});
+    app.cad.delaysMs.getMicroversion = [1000];
+    await app.openSpace();
+    expect(app.getWidthMeters()).toBeCloseTo(0.2);
+    expect(app.getLiveState()).toBe('updating');
+  });
+
+  test.each(['.manifest', '.geometry'])(
+    'downloads a damaged %s file again',
+    async extension => {
+      await app.openSpace();
+      app.services.files.buffersByPath.forEach(
+        (buffer, path) => path.endsWith(extension) && buffer.fill(7, 40),
+      );
+      await app.openSpace();
+      expect(app.getWidthMeters()).toBeCloseTo(0.2);
+    },
+  );
+
+  test('evicts neither a pinned nor an open model', async () => {
+    app = createTestApp({maxSizeBytes: 1});
+    const lamp = createElementRef('Lamp');
+    await app.openSpace();
+    const {spaceId} = app.getModel();
+    app.store.dispatch(spacePinChanged({spaceId, anchorId: 'anchor'}));
+    await app.openSpace(createElementRef('Bench'));
+    await app.openSpace(lamp);
+    const records = await app.services.modelCache.listModels();
+    expect(new Set(records.map(record => record.modelKey))).toEqual(
+      new Set([GEAR_DRIVE, lamp].map(getModelKey)),
+    );
+  });
+});
+
+describe('offline', () => {
+  test('a downloaded model opens with its decals, as Stale', async () => {
+    await app.openSpace();
+    app.online.setValue(false);
+    await app.openSpace();
+    expect(app.getWidthMeters()).toBeCloseTo(0.2);
+    expect(app.liveTextures.size).toBe(1);
+    expect(app.getModel().state).toBe('stale');
+    expect(getOperations()).toEqual([]);
+  });
+
+  test('another model is not downloaded, and loads on reconnecting', async () => {
+    app.online.setValue(false);
+    await app.openSpace();
+    expect(app.getModel().errorCode).toBe('model/not-downloaded');
+    app.online.setValue(true);
+    await advanceSeconds(0);
+    expect(app.getModel().state).toBe('ready');
+  });
+});
