@@ -19,6 +19,12 @@ export {
   spacePinChanged,
 } from './state/modelsSlice';
 export {isolatePart, resetModel, setPartVisibility} from './state/partThunks';
+export {
+  THUMBNAIL_DIRECTORY,
+  confirmAccessLoss,
+  purgeCadData,
+  purgeDocument,
+} from './state/purgeThunks';
 export {MIN_SCALE, SCALE_PRESETS} from './state/scales';
 export {
   selectActiveModel,
@@ -36,6 +42,5 @@ export {
   applySharedLayout,
   openElement,
   openSavedSpace,
-  purgeCadData,
   removeModel,
 } from './state/spaceThunks';

@@ -9,8 +9,8 @@ import {
 } from '../loading/failurePolicy';
 import {downloadManifest, readCachedManifest} from '../loading/manifestFiles';
 import {modelStatusChanged} from '../state/modelsSlice';
+import {confirmAccessLoss, purgeDocument} from '../state/purgeThunks';
 import {selectCanEditLayout} from '../state/selectors';
-import {confirmAccessLoss, purgeDocument} from './documentAccess';
 
 /**
  * Decides when one model downloads, and derives its `state`.

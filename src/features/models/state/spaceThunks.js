@@ -8,7 +8,6 @@ import {
   sharedLayoutSchema,
 } from './layoutSchema';
 import {
-  cadDataPurged,
   modelActivated,
   modelAdded,
   modelRemoved,
@@ -128,16 +127,5 @@ export function applySharedLayout(layout) {
       result.data,
     );
     dispatch(sharedLayoutReceived(models));
-  };
-}
-
-/** Removes everything that came from the CAD account from this phone. */
-export function purgeCadData() {
-  return async (dispatch, _getState, services) => {
-    dispatch(cadDataPurged());
-    await Promise.all([
-      services.modelCache.clearCache(),
-      services.clearQueries(),
-    ]);
   };
 }

@@ -1,4 +1,5 @@
 import {getModelKey} from '../elementRefs';
+import {createMemoryFiles} from '../testFiles';
 import {
   changeActiveModel,
   createCadId,
@@ -8,6 +9,7 @@ import {
 } from '../testStore';
 import {savedSpaceSchema} from './layoutSchema';
 import {originChanged, spacePinChanged} from './modelsSlice';
+import {purgeCadData} from './purgeThunks';
 import {
   selectActiveModel,
   selectCurrentSpaceId,
@@ -21,7 +23,6 @@ import {
   addElement,
   openElement,
   openSavedSpace,
-  purgeCadData,
   removeModel,
 } from './spaceThunks';
 
@@ -39,7 +40,11 @@ let store;
 beforeEach(() => {
   let nowMs = 0;
   jest.spyOn(Date, 'now').mockImplementation(() => ++nowMs);
-  const services = {modelCache: {clearCache: jest.fn()}, clearQueries() {}};
+  const services = {
+    files: createMemoryFiles(),
+    modelCache: {clearCache: jest.fn()},
+    clearQueries() {},
+  };
   ({store} = createModelsStore({services}));
 });
 

@@ -1,5 +1,8 @@
 import {invalidateDownloads} from '../loading/downloadsQuery';
-import {documentAccessLost} from '../state/modelsSlice';
+import {cadDataPurged, documentAccessLost} from './modelsSlice';
+
+/** Holds a directory of thumbnails for each document id. */
+export const THUMBNAIL_DIRECTORY = 'thumbnails';
 
 /** A 403 or 404 can concern one tab or workspace, so the document is asked. */
 export function confirmAccessLoss({cad}, documentId) {
@@ -11,12 +14,23 @@ export function confirmAccessLoss({cad}, documentId) {
 
 /** Removes a document's downloads, cached reads and names from this phone. */
 export function purgeDocument(documentId) {
-  return async (dispatch, _getState, {modelCache, queryClient}) => {
+  return async (dispatch, _getState, {files, modelCache, queryClient}) => {
     dispatch(documentAccessLost(documentId));
     queryClient.removeQueries({
       predicate: ({queryHash}) => queryHash.includes(documentId),
     });
     await modelCache.removeDocument(documentId);
+    await files.removePath(`${THUMBNAIL_DIRECTORY}/${documentId}`);
     await invalidateDownloads(queryClient);
+  };
+}
+
+/** Removes everything that came from the CAD account from this phone. */
+export function purgeCadData() {
+  return async (dispatch, _getState, {clearQueries, files, modelCache}) => {
+    dispatch(cadDataPurged());
+    clearQueries();
+    await modelCache.clearCache();
+    await files.removePath(THUMBNAIL_DIRECTORY);
   };
 }
