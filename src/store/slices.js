@@ -1,16 +1,28 @@
 import {combineReducers} from '@reduxjs/toolkit';
 
+import {commentsCollections, commentsReducer} from '../features/comments';
+import {modelsCollections, modelsReducer} from '../features/models';
+import {pinsCollections, pinsReducer} from '../features/pins';
 import {
   preferencesCollections,
   preferencesReducer,
 } from '../features/preferences';
+import {sessionCollections, sessionReducer} from '../features/session';
 
 export const rootReducer = combineReducers({
+  comments: commentsReducer,
+  models: modelsReducer,
+  pins: pinsReducer,
   preferences: preferencesReducer,
+  session: sessionReducer,
 });
 
 export const persistedCollections = Object.entries({
+  comments: commentsCollections,
+  models: modelsCollections,
+  pins: pinsCollections,
   preferences: preferencesCollections,
+  session: sessionCollections,
 }).flatMap(([sliceName, collections]) =>
   collections.map(collection => ({sliceName, ...collection})),
 );

@@ -3,6 +3,9 @@ import {disableNetwork, enableNetwork} from 'firebase/firestore';
 import {createAuthService} from './authService';
 import {createCadClient} from './cadClient';
 import {createFunctionCaller} from './callFunction';
+import {createPinRepository} from './pinRepository';
+import {createSessionRepository} from './sessionRepository';
+import {createSpaceRepository} from './spaceRepository';
 
 export function createBackendServices({firebase, network}) {
   const {firebaseAuth, firestore, functions} = firebase;
@@ -18,6 +21,9 @@ export function createBackendServices({firebase, network}) {
     callFunction,
     createUserBackend: ({userId, secureStorage}) => ({
       cad: createCadClient({userId, callFunction, secureStorage}),
+      pinRepository: createPinRepository({firestore, userId}),
+      sessionRepository: createSessionRepository({firestore, userId}),
+      spaceRepository: createSpaceRepository({firestore, userId}),
     }),
   };
 }

@@ -1,0 +1,59 @@
+import {LinkCadScreen, useCadLink} from '../features/cadLink';
+import {useCommentOutbox} from '../features/comments';
+import {DocumentsScreen, ElementsScreen} from '../features/documents';
+import {useSpaceSync} from '../features/models';
+import {usePinSync} from '../features/pins';
+import {useSessionConnection} from '../features/session';
+import {
+  CrashLogScreen,
+  DownloadsScreen,
+  PrivacyScreen,
+  SettingsScreen,
+  useSignOut,
+} from '../features/settings';
+import {SpaceScreen} from '../features/space';
+import {AppStack, Stack} from './AppStack';
+
+export function SignedInNavigator() {
+  const isLinked = useCadLink()?.status === 'linked';
+  return (
+    <>
+      <BackgroundTasks />
+      <AppStack>
+        {isLinked ? (
+          <>
+            <Stack.Screen name="Documents" component={DocumentsScreen} />
+            <Stack.Screen name="Elements" component={ElementsScreen} />
+            <Stack.Screen
+              name="Space"
+              component={SpaceScreen}
+              // A swipe in Space drags the model, so it must not navigate back.
+              options={{gestureEnabled: false}}
+            />
+          </>
+        ) : (
+          <Stack.Screen name="LinkCad" component={LinkCadRoute} />
+        )}
+        <Stack.Group navigationKey={isLinked ? 'linked' : 'unlinked'}>
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Downloads" component={DownloadsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="CrashLog" component={CrashLogScreen} />
+        </Stack.Group>
+      </AppStack>
+    </>
+  );
+}
+
+/** Work that continues whichever screen is open. */
+function BackgroundTasks() {
+  useSpaceSync();
+  usePinSync();
+  useCommentOutbox();
+  useSessionConnection();
+  return null;
+}
+
+function LinkCadRoute(props) {
+  return <LinkCadScreen {...props} onSignOut={useSignOut()} />;
+}
