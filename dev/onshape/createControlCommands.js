@@ -12,7 +12,12 @@ import {
 } from './state/documents.js';
 import {injectFault} from './state/faults.js';
 import {createGrant, listGrants} from './state/grants.js';
-import {announceChange, listWebhooks} from './state/webhooks.js';
+import {
+  announceEvent,
+  CHANGE_EVENT,
+  COMMENT_EVENT,
+  listWebhooks,
+} from './state/webhooks.js';
 
 const ELEMENT_KINDS = {ASSEMBLY: 'assembly', PARTSTUDIO: 'partStudio'};
 
@@ -93,7 +98,7 @@ export function createControlCommands(state) {
     async setParameter(documentId, name, value) {
       const document = getDocument(state, documentId);
       const microversion = setParameter(document, name, value);
-      await announceChange(state, document);
+      await announceEvent(state, document, CHANGE_EVENT);
       return {microversionId: microversion.id};
     },
 
@@ -127,10 +132,12 @@ export function createControlCommands(state) {
 
     listComments: documentId => getDocument(state, documentId).comments,
 
-    addComment(documentId, {accountId, ...fields}) {
+    async addComment(documentId, {accountId, ...fields}) {
       const document = getDocument(state, documentId);
       const author = accountId ? getAccount(state, accountId) : document.owner;
-      return addComment(document, author, fields);
+      const comment = addComment(document, author, fields);
+      await announceEvent(state, document, COMMENT_EVENT);
+      return comment;
     },
   };
 }

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {HttpError, parseInput} from '../HttpError.js';
 import {addComment} from '../state/comments.js';
 import {getPermittedDocument} from '../state/documents.js';
+import {announceEvent, COMMENT_EVENT} from '../state/webhooks.js';
 import {
   createPagingFields,
   formatPage,
@@ -88,5 +89,7 @@ export function createComment({state, account, body}) {
   if (elementId) {
     getElement(document, elementId);
   }
-  return formatComment(document, addComment(document, account, fields));
+  const comment = addComment(document, account, fields);
+  announceEvent(state, document, COMMENT_EVENT);
+  return formatComment(document, comment);
 }

@@ -1,6 +1,7 @@
 import {createRandomId} from '../ids.js';
 
-const CHANGE_EVENT = 'onshape.model.lifecycle.changed';
+export const CHANGE_EVENT = 'onshape.model.lifecycle.changed';
+export const COMMENT_EVENT = 'onshape.comment.create';
 const DELIVERY_TIMEOUT_MS = 60_000;
 
 /** Posts one event. As in Onshape, any reply but 200 cancels the webhook. */
@@ -40,13 +41,12 @@ export function listWebhooks(state, account) {
   );
 }
 
-/** Resolves once every webhook on `document` has answered the change event. */
-export async function announceChange(state, document) {
+/** Resolves once every webhook for `event` on `document` has answered. */
+export async function announceEvent(state, document, event) {
   const webhooks = [...state.webhooks.values()].filter(
-    webhook =>
-      webhook.document === document && webhook.events.includes(CHANGE_EVENT),
+    webhook => webhook.document === document && webhook.events.includes(event),
   );
   await Promise.all(
-    webhooks.map(webhook => deliverEvent(state, webhook, CHANGE_EVENT)),
+    webhooks.map(webhook => deliverEvent(state, webhook, event)),
   );
 }
