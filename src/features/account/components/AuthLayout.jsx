@@ -4,7 +4,7 @@ import {StatusBar} from 'expo-status-bar';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import gearDriveImage from '../../../assets/gearDrive.png';
+import gearDriveImage from '../../../assets/gear-drive.png';
 import {AppText, IconButton, ScrollArea} from '../../../components';
 import {
   createThemedStyles,

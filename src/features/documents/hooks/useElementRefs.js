@@ -1,16 +1,49 @@
+import {useEffect, useState} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {useServices} from '../../../services';
+import {confirmAccessLoss, purgeDocument} from '../../models';
 import {sortElementRefs} from '../listItems';
+import {removeListedDocument} from '../queries/documentQueries';
 import {useElements} from '../queries/elementQueries';
 import {createElementRef} from '../revisions';
 
-/** `elementRefs` is in display order, and undefined until the listing is known. */
+/**
+ * `elementRefs` is in display order, and undefined until the listing is known.
+ * A document that turns out to be deleted or unshared is purged from the phone.
+ */
 export function useElementRefs(document, revision) {
-  const {data, error, refetch} = useElements({...document, ...revision});
+  const {documentId} = document;
+  const dispatch = useDispatch();
+  const services = useServices();
+  const [isAccessLost, setIsAccessLost] = useState(false);
+  const {data, error, refetch} = useElements(
+    {documentId, ...revision},
+    {enabled: !isAccessLost},
+  );
+
+  const isRefused = error?.code === 'cad/no-access';
+  useEffect(() => {
+    if (isRefused) {
+      confirmAccessLoss(services, documentId).then(setIsAccessLost);
+    }
+  }, [documentId, isRefused, services]);
+
+  // Runs after the query is disabled, which would otherwise fetch again.
+  useEffect(() => {
+    if (isAccessLost) {
+      removeListedDocument(services.queryClient, documentId);
+      dispatch(purgeDocument(documentId)).catch(services.crashLog.recordError);
+    }
+  }, [dispatch, documentId, isAccessLost, services]);
+
   const elementRefs = data?.elements.map(element =>
     createElementRef(document, revision, element),
   );
   return {
     elementRefs: elementRefs && sortElementRefs(elementRefs),
     error,
+    isAccessLost,
     refetch,
   };
 }

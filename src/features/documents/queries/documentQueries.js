@@ -17,6 +17,7 @@ import {
 import {useDebouncedValue} from '../hooks/useDebouncedValue';
 
 const INDEX_QUERY_KEY = ['documentIndex'];
+const PAGES_QUERY_KEY = ['documents'];
 const NO_DOCUMENTS = [];
 const PAGE_SIZE = 20;
 const SEARCH_DELAY_MS = 350;
@@ -31,10 +32,25 @@ function hasSinglePage(query) {
   return (query.state.data?.pages.length ?? 0) <= 1;
 }
 
+export function removeListedDocument(queryClient, documentId) {
+  const omitDocument = documents =>
+    documents?.filter(document => document.documentId !== documentId);
+  const omitFromPage = page => ({
+    ...page,
+    documents: omitDocument(page.documents),
+  });
+
+  queryClient.setQueryData(INDEX_QUERY_KEY, omitDocument);
+  queryClient.setQueriesData(
+    {queryKey: PAGES_QUERY_KEY},
+    data => data && {...data, pages: data.pages.map(omitFromPage)},
+  );
+}
+
 function useDocumentPages(searchText, {isEnabled}) {
   const {cad} = useServices();
   const queryClient = useQueryClient();
-  const queryKey = ['documents', searchText];
+  const queryKey = [...PAGES_QUERY_KEY, searchText];
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({pageParam: offset}) =>

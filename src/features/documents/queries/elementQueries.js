@@ -5,18 +5,23 @@ import {useServices} from '../../../services';
 // A version never changes, so its reads are never repeated.
 const VERSION_OPTIONS = {staleTime: Infinity};
 
-function useDocumentQuery(operation, parameters) {
+function useDocumentQuery(operation, parameters, options) {
   const {cad} = useServices();
   return useQuery({
     queryKey: [operation, parameters.documentId, parameters],
     queryFn: () => cad.callOperation(operation, parameters),
     meta: {isPersisted: true},
     ...(parameters.versionId && VERSION_OPTIONS),
+    ...options,
   });
 }
 
-export function useElements({documentId, workspaceId, versionId}) {
-  return useDocumentQuery('listElements', {documentId, workspaceId, versionId});
+export function useElements({documentId, workspaceId, versionId}, options) {
+  return useDocumentQuery(
+    'listElements',
+    {documentId, workspaceId, versionId},
+    options,
+  );
 }
 
 export function useVersions(documentId) {

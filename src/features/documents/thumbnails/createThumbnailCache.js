@@ -1,122 +1,74 @@
-import {AppError} from 'dryfit-functions/shared/AppError';
+import {createBatchQueue} from './createBatchQueue';
 
-export const THUMBNAIL_DIRECTORY = 'thumbnails';
 const BATCH_SIZE = 8;
 // Lets the cards of one screen join a batch, and cards that scroll past leave it.
-const BATCH_DELAY_MS = 40;
-
-function getDirectory({documentId, workspaceId, versionId, elementId}) {
-  const subjectName = `${versionId ?? workspaceId}-${elementId ?? 'document'}`;
-  return `${THUMBNAIL_DIRECTORY}/${documentId}/${subjectName}`;
-}
-
-export function getThumbnailPath(subject) {
-  return `${getDirectory(subject)}/${subject.revision ?? 'any'}.png`;
-}
+const BATCH_DELAY_MS = 60;
 
 /**
  * Keeps thumbnails as files, because each download spends CAD API quota. A
- * subject is `{documentId, workspaceId, versionId, elementId, revision}`; a
- * null `revision` accepts whichever image is already saved.
+ * subject is `{documentId, workspaceId, versionId, elementId, changeKey}`. A new
+ * `changeKey` replaces the saved image, and null accepts whichever is saved.
  */
-export function createThumbnailCache({cad, files}) {
-  // Queued and in-flight downloads, oldest first.
-  const downloadsByPath = new Map();
+export function createThumbnailCache({cad, files, rootDirectory}) {
+  function getDirectory({documentId, workspaceId, versionId, elementId}) {
+    const subjectName = `${versionId ?? workspaceId}-${elementId ?? 'document'}`;
+    return `${rootDirectory}/${documentId}/${subjectName}`;
+  }
+
+  function getPath(subject) {
+    return `${getDirectory(subject)}/${subject.changeKey ?? 'any'}.png`;
+  }
+
+  async function listSavedPaths(subject) {
+    return (await files.listFiles(getDirectory(subject))).map(({path}) => path);
+  }
 
   async function saveImage(subject, base64) {
-    await files.removePath(getDirectory(subject));
-    await files.writeBase64(getThumbnailPath(subject), base64);
-    return getThumbnailPath(subject);
-  }
-
-  async function downloadImages(subjects) {
-    const {images} = await cad.callOperation('getThumbnails', {
-      thumbnails: subjects.map(({revision, ...ids}) => ids),
-    });
-    return Promise.all(
-      images.map(
-        (base64, index) => base64 && saveImage(subjects[index], base64),
-      ),
-    );
-  }
-
-  function settleDownload({subject, callers}, settleCaller) {
-    downloadsByPath.delete(getThumbnailPath(subject));
-    callers.forEach(settleCaller);
-  }
-
-  function dropAbortedDownloads() {
-    const error = new AppError(
-      'request/aborted',
-      'No caller needs the thumbnail',
-    );
-    for (const download of [...downloadsByPath.values()]) {
-      if (download.callers.every(({signal}) => signal.aborted)) {
-        settleDownload(download, ({reject}) => reject(error));
+    const path = getPath(subject);
+    await files.writeBase64(path, base64);
+    for (const savedPath of await listSavedPaths(subject)) {
+      if (savedPath !== path) {
+        await files.removePath(savedPath);
       }
     }
+    return path;
   }
 
-  async function runBatch(downloads) {
-    try {
-      const paths = await downloadImages(downloads.map(({subject}) => subject));
-      downloads.forEach((download, index) =>
-        settleDownload(download, ({resolve}) => resolve(paths[index])),
+  const enqueueDownload = createBatchQueue({
+    batchSize: BATCH_SIZE,
+    delayMs: BATCH_DELAY_MS,
+    async processItems(subjects) {
+      const {images} = await cad.callOperation('getThumbnails', {
+        thumbnails: subjects.map(({changeKey, ...ids}) => ids),
+      });
+      return Promise.all(
+        images.map(
+          (base64, index) => base64 && saveImage(subjects[index], base64),
+        ),
       );
-    } catch (error) {
-      downloads.forEach(download =>
-        settleDownload(download, ({reject}) => reject(error)),
-      );
-    }
-  }
+    },
+  });
 
-  let isProcessingQueue = false;
-
-  async function processQueue() {
-    isProcessingQueue = true;
-    while (downloadsByPath.size > 0) {
-      await new Promise(resolve => setTimeout(resolve, BATCH_DELAY_MS));
-      dropAbortedDownloads();
-      if (downloadsByPath.size > 0) {
-        await runBatch([...downloadsByPath.values()].slice(0, BATCH_SIZE));
-      }
-    }
-    isProcessingQueue = false;
-  }
-
-  function enqueueDownload(subject, signal) {
-    return new Promise((resolve, reject) => {
-      const path = getThumbnailPath(subject);
-      const download = downloadsByPath.get(path) ?? {subject, callers: []};
-      download.callers.push({resolve, reject, signal});
-      downloadsByPath.set(path, download);
-      if (!isProcessingQueue) {
-        processQueue();
-      }
-    });
-  }
-
-  async function findSavedPath(subject) {
-    const [file] = await files.listFiles(getDirectory(subject));
-    return file?.path ?? null;
+  async function describeImage(path, isCurrent) {
+    return {uri: path ? await files.getUri(path) : null, isCurrent};
   }
 
   return {
-    /** Resolves to the URI of the subject's image at any revision, or null. */
-    async findSavedUri(subject) {
-      const path = await findSavedPath(subject);
-      return path && files.getUri(path);
-    },
-
-    /** Resolves to the image's URI, or null if the CAD system has no image. */
-    async loadUri(subject, signal) {
-      const savedPath = await findSavedPath(subject);
-      const isSaved =
-        subject.revision === null
-          ? savedPath !== null
-          : savedPath === getThumbnailPath(subject);
-      const path = isSaved ? savedPath : await enqueueDownload(subject, signal);
-      return path && files.getUri(path);
+    /**
+     * Resolves to `{uri, isCurrent}`; `uri` is null without an image. After a
+     * failed download `isCurrent` is false, and `uri` is an earlier image's.
+     */
+    async loadImage(subject, signal) {
+      const savedPaths = await listSavedPaths(subject);
+      const path =
+        subject.changeKey === null ? savedPaths[0] : getPath(subject);
+      if (savedPaths.includes(path)) {
+        return describeImage(path, true);
+      }
+      return enqueueDownload(getPath(subject), subject, signal).then(
+        downloadedPath => describeImage(downloadedPath, true),
+        () => describeImage(savedPaths[0], false),
+      );
     },
   };
 }

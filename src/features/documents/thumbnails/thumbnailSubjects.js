@@ -4,17 +4,17 @@ export function getDocumentSubject({documentId, workspaceId, modifiedAt}) {
     workspaceId,
     versionId: null,
     elementId: null,
-    revision: modifiedAt,
+    changeKey: modifiedAt,
   };
 }
 
 export function getElementSubject(elementRef) {
   const {documentId, workspaceId, versionId, elementId} = elementRef;
-  const revision = elementRef.microversionId;
-  return {documentId, workspaceId, versionId, elementId, revision};
+  const changeKey = elementRef.microversionId;
+  return {documentId, workspaceId, versionId, elementId, changeKey};
 }
 
 /** A stored ElementRef may be out of date, so any saved image will do. */
 export function getSavedElementSubject(elementRef) {
-  return {...getElementSubject(elementRef), revision: null};
+  return {...getElementSubject(elementRef), changeKey: null};
 }

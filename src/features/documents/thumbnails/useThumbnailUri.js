@@ -1,7 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {useServices} from '../../../services';
-import {createThumbnailCache, getThumbnailPath} from './createThumbnailCache';
+import {THUMBNAIL_DIRECTORY} from '../../models';
+import {createThumbnailCache} from './createThumbnailCache';
 
 const UNUSED_QUERY_LIFETIME_MS = 5 * 60_000;
 
@@ -10,28 +11,25 @@ const cachesByServices = new WeakMap();
 
 function getThumbnailCache(services) {
   if (!cachesByServices.has(services)) {
-    cachesByServices.set(services, createThumbnailCache(services));
+    cachesByServices.set(
+      services,
+      createThumbnailCache({...services, rootDirectory: THUMBNAIL_DIRECTORY}),
+    );
   }
   return cachesByServices.get(services);
-}
-
-async function loadThumbnail(cache, subject, signal) {
-  try {
-    return {uri: await cache.loadUri(subject, signal), isCurrent: true};
-  } catch {
-    return {uri: await cache.findSavedUri(subject), isCurrent: false};
-  }
 }
 
 /** Returns the image's URI, null if there is none, or undefined while loading. */
 export function useThumbnailUri(subject) {
   const cache = getThumbnailCache(useServices());
   const {data} = useQuery({
-    queryKey: ['thumbnail', subject.documentId, getThumbnailPath(subject)],
-    queryFn: ({signal}) => loadThumbnail(cache, subject, signal),
+    queryKey: ['thumbnail', subject],
+    queryFn: ({signal}) => cache.loadImage(subject, signal),
     networkMode: 'always',
     refetchOnReconnect: true,
-    staleTime: query => (query.state.data?.isCurrent ? Infinity : 0),
+    // Without a changeKey, a newer image may have replaced the file.
+    staleTime: ({state}) =>
+      state.data?.isCurrent && subject.changeKey !== null ? Infinity : 0,
     gcTime: UNUSED_QUERY_LIFETIME_MS,
   });
   return data?.uri;

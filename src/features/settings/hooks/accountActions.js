@@ -1,5 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
 
+import {selectUnsentCommentCount} from '../../comments';
 import {formatCount} from '../../documents';
 import {deleteAccount, signOutUser, unlinkCadAccount} from '../accountThunks';
 import {useConfirmedAction} from './useConfirmedAction';
@@ -12,7 +13,7 @@ function useAccountAction({
   ...confirmation
 }) {
   const dispatch = useDispatch();
-  const unsentCount = 0;
+  const unsentCount = useSelector(selectUnsentCommentCount);
   const warning =
     unsentCount > 0
       ? `You have ${formatCount(unsentCount, 'unsent comment')}, which ${commentOutcome}.\n\n`

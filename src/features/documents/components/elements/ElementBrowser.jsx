@@ -1,5 +1,7 @@
 import {useState} from 'react';
 
+import {EmptyState} from '../../../../components';
+import {getErrorMessage} from '../../../../errors';
 import {useBackButton} from '../../../../services';
 import {useElementRefs} from '../../hooks/useElementRefs';
 import {getDefaultRevision} from '../../revisions';
@@ -21,9 +23,22 @@ export function ElementBrowser({
 }) {
   const [revision, setRevision] = useState(getDefaultRevision(document));
   const [openPanel, setOpenPanel] = useState(null);
-  const {elementRefs, error, refetch} = useElementRefs(document, revision);
+  const {elementRefs, error, isAccessLost, refetch} = useElementRefs(
+    document,
+    revision,
+  );
 
   useBackButton(isActive && openPanel ? () => setOpenPanel(null) : null);
+
+  if (isAccessLost) {
+    return (
+      <EmptyState
+        icon="file-cancel-outline"
+        title="No longer available"
+        message={getErrorMessage({code: 'cad/no-access'})}
+      />
+    );
+  }
 
   function selectRevision(selectedRevision) {
     setRevision(selectedRevision);
