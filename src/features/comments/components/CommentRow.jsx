@@ -1,0 +1,145 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+
+import {AppText, Avatar, Icon, Touchable} from '../../../components';
+import {createThemedStyles, radii, spacing} from '../../../theme';
+import {formatCommentTime} from '../formatCommentTime';
+import {FailureActions} from './FailureActions';
+
+const AVATAR_SIZE = 32;
+const REPLY_AVATAR_SIZE = 24;
+const TEXT_INDENT = AVATAR_SIZE + spacing.md;
+const AUTHOR_COLORS = ['#6FB1FF', '#5BD6A0', '#C9A2FF', '#FF8FBE', '#5EDCE6'];
+
+const SYNC_BADGES = {
+  saved: {title: 'Saved', icon: 'check', color: 'positive'},
+  pending: {title: 'Pending', icon: 'clock-outline', color: 'warning'},
+  failed: {title: 'Failed', icon: 'alert-circle-outline', color: 'error'},
+};
+
+function getAuthorColor(authorName) {
+  const codeSum = [...authorName].reduce(
+    (sum, character) => sum + character.codePointAt(0),
+    0,
+  );
+  return AUTHOR_COLORS[codeSum % AUTHOR_COLORS.length];
+}
+
+export const CommentRow = memo(function CommentRow({
+  comment,
+  isOwn,
+  isFocused,
+  actions,
+}) {
+  const styles = useStyles();
+  const authorName = comment.authorName ?? 'Onshape user';
+  const hasPart = comment.partId !== null;
+  const content = (
+    <>
+      <Avatar
+        name={authorName}
+        color={isOwn ? undefined : getAuthorColor(authorName)}
+        size={comment.isReply ? REPLY_AVATAR_SIZE : AVATAR_SIZE}
+      />
+      <View style={styles.body}>
+        <CommentHeader comment={comment} authorName={authorName} />
+        <AppText>{comment.text}</AppText>
+        {hasPart && <PartTag comment={comment} />}
+      </View>
+    </>
+  );
+
+  return (
+    <View
+      role="listitem"
+      style={[
+        styles.row,
+        comment.isReply && styles.reply,
+        isFocused && styles.focused,
+      ]}>
+      {hasPart ? (
+        <Touchable
+          accessibilityHint={`Selects ${comment.partName}`}
+          onPress={() => actions.showPart(comment)}
+          style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {comment.syncState === 'failed' && (
+        <FailureActions
+          comment={comment}
+          actions={actions}
+          style={styles.failure}
+        />
+      )}
+    </View>
+  );
+});
+
+function CommentHeader({comment, authorName}) {
+  const styles = useStyles();
+  const {title, icon, color} = SYNC_BADGES[comment.syncState];
+  return (
+    <View style={styles.header}>
+      <AppText variant="bodyStrong" numberOfLines={1} style={styles.truncated}>
+        {authorName}
+      </AppText>
+      <AppText variant="secondary" color="secondaryLabel" style={styles.time}>
+        {formatCommentTime(comment.createdAt)}
+      </AppText>
+      <Icon name={icon} size={14} color={color} />
+      <AppText variant="secondary" color={color}>
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+function PartTag({comment}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.partTag}>
+      <Icon name="cube-outline" size={16} color="link" />
+      <AppText
+        variant="secondary"
+        color="link"
+        numberOfLines={1}
+        style={[styles.truncated, styles.partName]}>
+        {comment.markerNumber} · {comment.partName}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    marginHorizontal: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.field,
+  },
+  reply: {marginLeft: spacing.sm + TEXT_INDENT},
+  focused: {backgroundColor: colors.inset},
+  content: {flexDirection: 'row', gap: spacing.md},
+  body: {flex: 1},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  truncated: {flexShrink: 1},
+  time: {flexGrow: 1, flexShrink: 0, marginHorizontal: spacing.xs},
+  partTag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 6,
+    maxWidth: '100%',
+    marginTop: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryTint,
+  },
+  partName: {fontWeight: '600'},
+  failure: {marginLeft: TEXT_INDENT},
+}));

@@ -1,0 +1,55 @@
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {Banner, Sheet} from '../../../components';
+import {getErrorMessage} from '../../../errors';
+import {spacing} from '../../../theme';
+import {selectActiveModel} from '../../models';
+import {useCanComment} from '../hooks/useCanComment';
+import {useComments} from '../hooks/useComments';
+import {CommentComposer} from './CommentComposer';
+import {CommentList} from './CommentList';
+import {CommentListBanner, EmptyCommentList} from './CommentListStates';
+
+/** The comments of the active model's document. */
+export function CommentsSheet({onClose}) {
+  const elementRef = useSelector(state => selectActiveModel(state)?.elementRef);
+  return (
+    <Sheet title="Comments" detail={elementRef?.documentName} onClose={onClose}>
+      {elementRef && (
+        <DocumentComments key={elementRef.documentId} elementRef={elementRef} />
+      )}
+    </Sheet>
+  );
+}
+
+function DocumentComments({elementRef}) {
+  const {documentId} = elementRef;
+  const {comments, query} = useComments(documentId, {staleTimeMs: 0});
+  const canComment = useCanComment(documentId);
+  return (
+    <>
+      {comments.length > 0 ? (
+        <>
+          <CommentListBanner query={query} />
+          <CommentList comments={comments} />
+        </>
+      ) : (
+        <EmptyCommentList query={query} />
+      )}
+      {canComment ? (
+        <CommentComposer elementRef={elementRef} />
+      ) : (
+        <Banner
+          icon="lock-outline"
+          message={getErrorMessage({code: 'comment/not-permitted'})}
+          style={styles.permissionBanner}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  permissionBanner: {marginHorizontal: spacing.lg, marginVertical: spacing.sm},
+});

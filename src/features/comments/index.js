@@ -1,0 +1,9 @@
+export {invalidateComments} from './commentQueries';
+export {
+  commentsCollections,
+  commentsReducer,
+  selectUnsentCommentCount,
+} from './commentsSlice';
+export {CommentsSheet} from './components/CommentsSheet';
+export {useCommentOutbox} from './hooks/useCommentOutbox';
+export {CommentMarkers} from './scene/CommentMarkers';
