@@ -1,12 +1,12 @@
 /**
  * Calls `listener` before each frame of `scene` in which a model or one of its
- * parts has moved, appeared or gone, or the tracked planes have changed; and
- * before the first. Returns the function that unsubscribes.
+ * parts has moved, appeared or gone, and before the first frame.
+ * Returns the function that unsubscribes.
  */
 export function subscribeToPoses(scene, listener) {
   let previousState = [];
   const unsubscribe = scene.subscribeToFrames(() => {
-    const state = [scene.viewMode, scene.getPlanes()];
+    const state = [scene.viewMode];
     scene.getModelIds().forEach(modelId => {
       const model = scene.getBatchedModel(modelId);
       state.push(model, model.poseRevision, ...model.matrixWorld.elements);

@@ -1,0 +1,47 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {measureFeatures} from '../../engine/inspection';
+import {darkColors} from '../../theme';
+import {formatLength, selectUnits} from '../preferences';
+import {selectFitAnnotations, selectMeasurements} from './inspectionSlice';
+import {formatMeasurement, roundToCentimeters} from './measurementText';
+
+/** All that is drawn over the models, as AnnotationLines takes it, each with a `label`. */
+export const selectAnnotations = createSelector(
+  [selectMeasurements, selectFitAnnotations, selectUnits],
+  (measurements, fitAnnotations, units) =>
+    measurements
+      .map(({features}) => createMeasurementAnnotation(features, units))
+      .concat(fitAnnotations),
+);
+
+function createMeasurementAnnotation(features, units) {
+  const result = measureFeatures(features);
+  return {
+    label: result && formatMeasurement(result, units),
+    color: darkColors.primary,
+    anchors: result?.anchors ?? features,
+    outlines: features,
+  };
+}
+
+export function createWallAnnotation({plane, gapMeters, worldPoint}) {
+  const centimeters = roundToCentimeters(gapMeters);
+  const wallPoint = worldPoint
+    .clone()
+    .addScaledVector(plane.normal, -gapMeters);
+  return {
+    label: `≈ ${Math.abs(centimeters)} cm${centimeters < 0 ? ' too far' : ''}`,
+    color: centimeters < 0 ? darkColors.error : darkColors.positive,
+    anchors: [worldPoint, wallPoint].map(point => ({point: point.toArray()})),
+    outlines: [],
+  };
+}
+
+export function createClearanceAnnotation({gapMeters, points}, modelId, units) {
+  return {
+    label: formatLength(gapMeters, units),
+    color: darkColors.positive,
+    anchors: points.map(point => ({modelId, point: point.toArray()})),
+    outlines: [],
+  };
+}

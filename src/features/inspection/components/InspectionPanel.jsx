@@ -1,0 +1,103 @@
+import {View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useDispatch, useSelector} from 'react-redux';
+import {FloatingPanel, IconButton} from '../../../components';
+import {createThemedStyles, spacing} from '../../../theme';
+import {selectActiveModel} from '../../models';
+import {
+  selectComparison,
+  selectIsXray,
+  selectMeasurements,
+  selectToolName,
+  toolSelected,
+} from '../inspectionSlice';
+import {PanelTab} from './PanelTab';
+import {SnapshotButton} from './SnapshotButton';
+import {CompareTool} from './tools/CompareTool';
+import {FitTool} from './tools/FitTool';
+import {MeasureTool} from './tools/MeasureTool';
+import {SectionTool} from './tools/SectionTool';
+import {XrayTool} from './tools/XrayTool';
+
+const TOOLS = {
+  measure: {title: 'Measure', icon: 'tape-measure', Tool: MeasureTool},
+  section: {title: 'Section', icon: 'box-cutter', Tool: SectionTool},
+  xray: {title: 'X-ray', icon: 'cube-scan', Tool: XrayTool},
+  compare: {title: 'Compare', icon: 'compare', Tool: CompareTool},
+  fit: {title: 'Fit check', icon: 'arrow-collapse-horizontal', Tool: FitTool},
+};
+
+/** The inspection tools, in the dock's place. They act on the active model. */
+export function InspectionPanel({
+  scene,
+  onClose,
+  onAddModel,
+  onRequestFullScale,
+}) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const frame = useSafeAreaFrame();
+  const model = useSelector(selectActiveModel);
+  const toolName = useSelector(selectToolName);
+  const isInUse = {
+    measure: useSelector(selectMeasurements).length > 0,
+    section: Boolean(model?.section),
+    xray: useSelector(selectIsXray),
+    compare: useSelector(selectComparison) !== null,
+  };
+  if (!model) {
+    return null;
+  }
+  const {Tool} = TOOLS[toolName];
+
+  return (
+    <FloatingPanel
+      role="group"
+      aria-label="Inspection tools"
+      style={frame.width > frame.height && styles.landscapePanel}>
+      <Tool
+        scene={scene}
+        model={model}
+        onAddModel={onAddModel}
+        onRequestFullScale={onRequestFullScale}
+      />
+      <View style={styles.actions}>
+        <SnapshotButton scene={scene} />
+        <IconButton
+          icon="close"
+          label="Close tools"
+          color="secondaryLabel"
+          onPress={onClose}
+        />
+      </View>
+      <View style={styles.tabs}>
+        {Object.entries(TOOLS).map(([name, {title, icon}]) => (
+          <PanelTab
+            key={name}
+            title={title}
+            icon={icon}
+            isSelected={name === toolName}
+            hasBadge={name !== toolName && isInUse[name]}
+            onPress={() => dispatch(toolSelected(name))}
+          />
+        ))}
+      </View>
+    </FloatingPanel>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  landscapePanel: {maxWidth: 360},
+  actions: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+  },
+  tabs: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.floatingBorder,
+  },
+}));

@@ -1,0 +1,143 @@
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {
+  AppText,
+  Banner,
+  Card,
+  EmptyState,
+  ListRow,
+  ScrollArea,
+  Sheet,
+  Skeleton,
+} from '../../../components';
+import {getErrorMessage} from '../../../errors';
+import {spacing} from '../../../theme';
+import {selectSelection, useModelAssets} from '../../models';
+import {formatSize, selectUnits} from '../../preferences';
+import {formatMass} from '../formatMass';
+import {usePartDetails} from '../hooks/usePartDetails';
+
+/** The selected part's size, and what CAD knows about it. It follows the selection. */
+export function PartDetailsSheet({onClose}) {
+  const selection = useSelector(selectSelection);
+  const assets = useModelAssets(selection?.modelId);
+  const node = assets?.partTree.getNode(selection.partId);
+  const isPart = node?.kind === 'part';
+  return (
+    <Sheet
+      title="Part details"
+      detail={isPart ? node.name : null}
+      onClose={onClose}>
+      <ScrollArea contentContainerStyle={styles.content}>
+        {isPart ? (
+          <PartDetails assets={assets} partIndex={node.partStart} />
+        ) : (
+          <EmptyState
+            isCompact
+            icon="gesture-tap"
+            title="No part selected"
+            message="Tap a part to see its size, material and mass."
+          />
+        )}
+      </ScrollArea>
+    </Sheet>
+  );
+}
+
+function PartDetails({assets: {manifest, batchedModel}, partIndex}) {
+  const units = useSelector(selectUnits);
+  const {data, error, isFetching, isPaused, refetch} = usePartDetails(
+    manifest,
+    partIndex,
+  );
+  const geometry = batchedModel.getPartGeometry(partIndex);
+  const sizeMeters =
+    geometry &&
+    [0, 1, 2].map(axis => geometry.boundsMax[axis] - geometry.boundsMin[axis]);
+  const cadRowProps = {
+    isLoading: isFetching,
+    missingText: data ? 'Not set in CAD' : 'Not available',
+  };
+
+  return (
+    <>
+      {isPaused && (
+        <Banner
+          icon="cloud-off-outline"
+          message="You are offline. The rest loads when you reconnect."
+        />
+      )}
+      {error && !isFetching && (
+        <Banner
+          tone="error"
+          message={getErrorMessage(error)}
+          action={{title: 'Retry', onPress: () => refetch()}}
+        />
+      )}
+      <Card hasDividers role="list">
+        <DetailRow
+          icon="ruler-square"
+          title="Size"
+          value={sizeMeters && formatSize(sizeMeters, units)}
+          missingText="Not available"
+        />
+        <DetailRow
+          {...cadRowProps}
+          icon="pound"
+          title="Part number"
+          value={data?.partNumber}
+        />
+        <DetailRow
+          {...cadRowProps}
+          icon="texture-box"
+          title="Material"
+          value={data?.materialName}
+        />
+        <DetailRow
+          {...cadRowProps}
+          icon="weight"
+          title="Mass"
+          value={
+            data?.massKilograms ? formatMass(data.massKilograms, units) : null
+          }
+        />
+      </Card>
+    </>
+  );
+}
+
+function DetailRow({icon, title, value, missingText, isLoading = false}) {
+  const text = value || missingText;
+  return (
+    <ListRow
+      accessible
+      role="listitem"
+      aria-label={`${title}: ${isLoading ? 'Loading' : text}`}
+      icon={icon}
+      title={title}
+      trailing={
+        isLoading ? (
+          <Skeleton style={styles.skeleton} />
+        ) : (
+          <AppText
+            selectable
+            color={value ? 'label' : 'secondaryLabel'}
+            style={styles.value}>
+            {text}
+          </AppText>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  skeleton: {width: 96, height: 16},
+  value: {maxWidth: '58%', textAlign: 'right'},
+});

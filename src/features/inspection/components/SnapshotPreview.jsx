@@ -1,0 +1,139 @@
+import {useMutation} from '@tanstack/react-query';
+import {useRef} from 'react';
+import {Modal, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {G, Image, Rect, Svg, Text} from 'react-native-svg';
+import {AppText, Banner, Button, FloatingPanel} from '../../../components';
+import {getErrorMessage} from '../../../errors';
+import {useServices} from '../../../services';
+import {darkColors, spacing} from '../../../theme';
+import {shareSnapshot} from '../captureSnapshot';
+import {LABEL_LAYOUT} from './AnnotationLabel';
+
+// SVG cannot size a shape to its text. This is a bold digit's width.
+const CHARACTER_WIDTH_EMS = 0.58;
+
+/** Shows the layers of captureSnapshot as one picture, and shares that picture. */
+export function SnapshotPreview({
+  snapshot: {width, height, imageUris, labels},
+  onClose,
+}) {
+  const services = useServices();
+  const insets = useSafeAreaInsets();
+  const svgRef = useRef(null);
+  const share = useMutation({
+    mutationFn: () => shareSnapshot(svgRef.current, services),
+    networkMode: 'always',
+  });
+
+  return (
+    <Modal
+      aria-label="Snapshot preview"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={[width > height ? 'landscape' : 'portrait']}
+      onRequestClose={onClose}>
+      <View style={styles.picture}>
+        <Svg ref={svgRef} width={width} height={height} style={styles.svg}>
+          <Rect width={width} height={height} fill={darkColors.card} />
+          {imageUris.map((uri, index) => (
+            <Image
+              key={index}
+              href={uri}
+              width={width}
+              height={height}
+              preserveAspectRatio="none"
+            />
+          ))}
+          {labels.map((label, index) => (
+            <SnapshotLabel key={index} {...label} />
+          ))}
+        </Svg>
+      </View>
+      <View style={[styles.footer, {bottom: insets.bottom + spacing.md}]}>
+        <FloatingPanel style={styles.panel}>
+          <View>
+            <AppText role="heading" variant="heading">
+              Snapshot
+            </AppText>
+            <AppText variant="secondary" color="secondaryLabel">
+              The picture stays on this phone until you share it.
+            </AppText>
+          </View>
+          {share.isError && (
+            <Banner tone="error" message={getErrorMessage(share.error)} />
+          )}
+          <View style={styles.buttons}>
+            <Button
+              title="Done"
+              variant="secondary"
+              onPress={onClose}
+              style={styles.button}
+            />
+            <Button
+              title="Share"
+              icon="share-variant-outline"
+              isLoading={share.isPending}
+              onPress={() => share.mutate()}
+              style={styles.button}
+            />
+          </View>
+        </FloatingPanel>
+      </View>
+    </Modal>
+  );
+}
+
+function SnapshotLabel({label, color, x, y}) {
+  const {height, paddingX, offsetY, fontSize} = LABEL_LAYOUT;
+  const width = label.length * fontSize * CHARACTER_WIDTH_EMS + 2 * paddingX;
+  return (
+    <G transform={`translate(${x} ${y + offsetY})`}>
+      <Rect
+        x={-width / 2}
+        y={-height / 2}
+        width={width}
+        height={height}
+        rx={height / 2}
+        fill={color}
+      />
+      <Text
+        y={fontSize * 0.35}
+        textAnchor="middle"
+        fontFamily="sans-serif"
+        fontSize={fontSize}
+        fontWeight="bold"
+        fill={darkColors.onPrimary}>
+        {label}
+      </Text>
+    </G>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: darkColors.background,
+  },
+  svg: {flexShrink: 0},
+  footer: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    alignItems: 'center',
+  },
+  panel: {
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: 480,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  buttons: {flexDirection: 'row', gap: spacing.sm},
+  button: {flex: 1},
+});

@@ -1,0 +1,106 @@
+import {StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {Chip, Slider} from '../../../../components';
+import {createSection, getSectionPlane} from '../../../../engine/inspection';
+import {spacing} from '../../../../theme';
+import {modelChanged, selectCanEditLayout} from '../../../models';
+import {ControlRow, ToolLayout} from './ToolLayout';
+
+const AXES = ['x', 'y', 'z'];
+
+const formatPosition = position => `${Math.round(position * 100)}%`;
+
+export function SectionTool({scene, model: {id: modelId, section}}) {
+  const dispatch = useDispatch();
+  const canEditLayout = useSelector(selectCanEditLayout);
+  const axisName = section?.axis.toUpperCase();
+
+  if (!canEditLayout) {
+    return (
+      <ToolLayout
+        title={section ? `Section on ${axisName}` : 'No section'}
+        detail="The host sets the section for everyone"
+      />
+    );
+  }
+
+  function setSection(nextSection) {
+    dispatch(modelChanged({modelId, changes: {section: nextSection}}));
+  }
+
+  function selectAxis(axis) {
+    setSection(
+      createSection(
+        axis,
+        scene.getBatchedModel(modelId),
+        scene.camera.position,
+      ),
+    );
+  }
+
+  function previewPosition(position) {
+    const batchedModel = scene.getBatchedModel(modelId);
+    batchedModel.setSectionPlane(
+      getSectionPlane({...section, position}, batchedModel.restBounds),
+    );
+  }
+
+  return (
+    <ToolLayout
+      title={section ? `Section on ${axisName}` : 'Cut it open'}
+      detail={
+        section
+          ? 'Slide the plane through the model'
+          : 'Choose an axis to cut across'
+      }>
+      <ControlRow>
+        <Chip
+          title="Off"
+          aria-label="Section off"
+          isSelected={!section}
+          onPress={() => setSection(null)}
+          style={styles.chip}
+        />
+        {AXES.map(axis => (
+          <Chip
+            key={axis}
+            title={axis.toUpperCase()}
+            aria-label={`Section on ${axis.toUpperCase()}`}
+            isSelected={section?.axis === axis}
+            onPress={() => selectAxis(axis)}
+            style={styles.chip}
+          />
+        ))}
+        <Chip
+          title="Flip"
+          icon="flip-horizontal"
+          disabled={!section}
+          onPress={() =>
+            setSection({...section, isFlipped: !section.isFlipped})
+          }
+          style={styles.flipChip}
+        />
+      </ControlRow>
+      {section && (
+        <Slider
+          label="Section position"
+          value={section.position}
+          formatValue={formatPosition}
+          onChange={previewPosition}
+          onCommit={position => setSection({...section, position})}
+          style={styles.slider}
+        />
+      )}
+    </ToolLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {flex: 1, paddingHorizontal: 0},
+  flipChip: {flex: 1.4, paddingHorizontal: 0},
+  slider: {
+    marginLeft: spacing.md,
+    marginRight: spacing.lg,
+    marginVertical: -spacing.xs,
+  },
+});
