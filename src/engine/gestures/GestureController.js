@@ -180,11 +180,11 @@ export class GestureController {
       });
       transform.node.setDraft('transform', changes, 0);
     } else if (scene.viewMode === '3d' && scene.getVisibleNodes().length > 0) {
-      const {orbit, viewport} = scene.cameraRig;
+      const {frustum, orbit, viewport} = scene.cameraRig;
       const {radius} = getModelsWorldSphere(scene.getVisibleNodes());
-      const halfSide = Math.min(viewport.width, viewport.height) / 2;
+      const extentPerPoint = (frustum.right - frustum.left) / viewport.width;
       orbit.zoomView(pinchRatio, radius);
-      orbit.panView(-deltaX / halfSide, deltaY / halfSide);
+      orbit.panView(-deltaX * extentPerPoint, deltaY * extentPerPoint);
       orbit.rotateView(twistRadians, 0);
       scene.requestFrame();
     }

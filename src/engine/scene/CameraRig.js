@@ -1,8 +1,18 @@
-import {PerspectiveCamera} from 'three';
+import {MathUtils, PerspectiveCamera} from 'three';
 
 import {Orbit} from './Orbit';
 import {getDepthRange, getOrbitFrustum, setProjection} from './projection';
 import {getContentBounds} from './sceneBounds';
+import {EASE_DURATION_MS, Tween} from './Tween';
+
+function interpolateAreas(start, end, fraction) {
+  return Object.fromEntries(
+    Object.keys(end).map(side => [
+      side,
+      MathUtils.lerp(start[side], end[side], fraction),
+    ]),
+  );
+}
 
 /** Drives one camera from tracking, from the orbit, or from a followed viewpoint. */
 export class CameraRig {
@@ -11,10 +21,30 @@ export class CameraRig {
     // React Three Fiber leaves the projection of a manual camera alone.
     this.camera.manual = true;
     this.viewport = {width: 1, height: 1};
-    this.frustum = getOrbitFrustum(this.viewport);
+    this.uncoveredArea = new Tween(null, interpolateAreas);
+    this.frustum = getOrbitFrustum(this.viewport, this.getUncoveredArea());
     this.orbit = new Orbit();
     this.trackedCamera = null;
     this.viewpoint = null;
+  }
+
+  setUncoveredArea(area) {
+    const durationMs = this.uncoveredArea.value ? EASE_DURATION_MS : 0;
+    this.uncoveredArea.setTarget(area, durationMs);
+  }
+
+  getUncoveredArea() {
+    const {width: right, height: bottom} = this.viewport;
+    return this.uncoveredArea.value ?? {left: 0, top: 0, right, bottom};
+  }
+
+  get isEasing() {
+    return this.uncoveredArea.isRunning || this.orbit.focus.isRunning;
+  }
+
+  advanceTime(deltaMs) {
+    this.uncoveredArea.advanceTime(deltaMs);
+    this.orbit.focus.advanceTime(deltaMs);
   }
 
   applyTrackedPose() {
@@ -28,7 +58,7 @@ export class CameraRig {
 
   applyOrbitPose(spaceRoot) {
     const {camera, viewpoint} = this;
-    this.frustum = getOrbitFrustum(this.viewport);
+    this.frustum = getOrbitFrustum(this.viewport, this.getUncoveredArea());
     if (viewpoint) {
       spaceRoot.localToWorld(camera.position.fromArray(viewpoint.position));
       camera.quaternion

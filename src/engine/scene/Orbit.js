@@ -2,7 +2,7 @@ import {Euler, MathUtils, Quaternion, Vector3} from 'three';
 
 import {EASE_DURATION_MS, Tween} from './Tween';
 
-/** Half the 3D view's frustum at unit distance, across the shorter side of the viewport. */
+/** Half the 3D view's frustum at unit distance, across the shorter side of the uncovered area. */
 export const ORBIT_HALF_EXTENT = Math.tan(MathUtils.degToRad(16));
 
 const FIT_DISTANCE_TO_RADIUS_RATIO = 1.04 / ORBIT_HALF_EXTENT;
@@ -81,11 +81,11 @@ export class Orbit {
     });
   }
 
-  /** Moves the focus right and up, in halves of the viewport's shorter side. */
+  /** Moves the focus right and up, by distances measured at unit depth. */
   panView(right, up) {
     const {point, distanceMeters} = this.focus.value;
     const translation = new Vector3(right, up, 0)
-      .multiplyScalar(distanceMeters * ORBIT_HALF_EXTENT)
+      .multiplyScalar(distanceMeters)
       .applyQuaternion(this.getPose().quaternion);
     this.setManualFocus({point: translation.add(point), distanceMeters});
   }

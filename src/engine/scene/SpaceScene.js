@@ -47,6 +47,12 @@ export class SpaceScene extends OnDemandScene {
     this.requestFrame();
   }
 
+  /** `area` is `{left, top, right, bottom}` in points. The 3D view fits the models into it. */
+  setUncoveredArea(area) {
+    this.cameraRig.setUncoveredArea(area);
+    this.requestFrame();
+  }
+
   setViewMode(viewMode) {
     this.viewMode = viewMode;
     this.resetOrbit();
@@ -212,6 +218,7 @@ export class SpaceScene extends OnDemandScene {
   updateContent(deltaMs) {
     const {cameraRig, modelNodes, placementPreview, spaceRoot} = this;
     const isAr = this.viewMode === 'ar';
+    cameraRig.advanceTime(deltaMs);
     if (isAr) cameraRig.applyTrackedPose();
     placementPreview.updatePlan();
     spaceRoot.advanceTime(deltaMs);
@@ -224,14 +231,14 @@ export class SpaceScene extends OnDemandScene {
     const visibleNodes = this.getVisibleNodes();
     spaceRoot.visible = visibleNodes.length > 0;
     this.groundGrid.visible = !isAr;
-    if (!isAr) this.updateOrbit(visibleNodes, deltaMs);
+    if (!isAr) this.updateOrbit(visibleNodes);
     this.dispatchEvent({type: 'cameraUpdate', deltaMs});
     cameraRig.fitDepthRange(visibleNodes);
 
     return (
       spaceRoot.pose.isRunning ||
       modelNodes.some(node => node.pose.isRunning) ||
-      (!isAr && cameraRig.orbit.focus.isRunning)
+      cameraRig.isEasing
     );
   }
 
@@ -243,7 +250,7 @@ export class SpaceScene extends OnDemandScene {
     return {isPreview, opacity: isPreview ? PREVIEW_OPACITY : 1};
   }
 
-  updateOrbit(visibleNodes, deltaMs) {
+  updateOrbit(visibleNodes) {
     const {orbit} = this.cameraRig;
     if (visibleNodes.length > 0 && !this.isManipulating) {
       const framedSphere = this.sceneSelection.getFramedSphere();
@@ -251,7 +258,6 @@ export class SpaceScene extends OnDemandScene {
       orbit.fitSphere(framedSphere ?? getModelsWorldSphere(visibleNodes));
       this.groundGrid.fitBounds(getRestBounds(visibleNodes));
     }
-    orbit.focus.advanceTime(deltaMs);
     this.cameraRig.applyOrbitPose(this.spaceRoot);
   }
 

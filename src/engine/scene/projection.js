@@ -5,13 +5,22 @@ import {ORBIT_HALF_EXTENT} from './Orbit';
 // Android gives expo-gl 16 depth bits, so the ratio of far to near is bounded.
 const MAX_FAR_TO_NEAR_RATIO = 200;
 const DEPTH_MARGIN_RATIO = 0.05;
+const MIN_FIT_SIDE_POINTS = 160;
 const DEFAULT_DEPTH_RANGE = {near: 0.05, far: 10};
 
-export function getOrbitFrustum({width, height}) {
-  const extentPerPoint = ORBIT_HALF_EXTENT / Math.min(width, height);
-  const right = width * extentPerPoint;
-  const top = height * extentPerPoint;
-  return {left: -right, right, top, bottom: -top};
+/** Returns the frustum that centres and fits the orbit's focus in `area` of the viewport. */
+export function getOrbitFrustum({width, height}, area) {
+  const sidePoints = Math.min(area.right - area.left, area.bottom - area.top);
+  const extentPerPoint =
+    (2 * ORBIT_HALF_EXTENT) / Math.max(sidePoints, MIN_FIT_SIDE_POINTS);
+  const left = (-(area.left + area.right) / 2) * extentPerPoint;
+  const top = ((area.top + area.bottom) / 2) * extentPerPoint;
+  return {
+    left,
+    top,
+    right: left + width * extentPerPoint,
+    bottom: top - height * extentPerPoint,
+  };
 }
 
 /** Returns near and far distances that enclose `viewBounds`, a Box3 in the camera frame. */

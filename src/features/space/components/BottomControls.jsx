@@ -2,7 +2,9 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
+import {FULL_SCALE} from '../../../engine/placement';
 import {spacing} from '../../../theme';
+import {InspectionPanel} from '../../inspection';
 import {getModelLabel} from '../../models';
 import {PinSearchPanel} from '../../pins';
 import {Dock} from './controls/Dock';
@@ -20,13 +22,14 @@ function ContextPanel({space}) {
     space;
 
   if (phase === 'placing') {
+    const showIn3d = () => space.setViewMode('3d');
     return placement.pinSearch.isSearching && !placement.wallMarking ? (
-      <PinSearchPanel search={placement.pinSearch} />
+      <PinSearchPanel search={placement.pinSearch} onViewIn3d={showIn3d} />
     ) : (
       <CoachingPanel
         scene={scene}
         placement={placement}
-        onViewIn3d={() => space.setViewMode('3d')}
+        onViewIn3d={showIn3d}
       />
     );
   }
@@ -51,7 +54,8 @@ function ContextPanel({space}) {
     );
   }
   return (
-    selection && (
+    selection &&
+    !layers.isInspecting && (
       <PartCard
         model={model}
         partId={selection.partId}
@@ -61,42 +65,68 @@ function ContextPanel({space}) {
   );
 }
 
-/** The panel for what the user is doing, above the dock or in its place. */
-export function BottomControls({space, onLayout}) {
-  const {cameraAttachment, layers, phase} = space;
+/**
+ * The panel for what the user is doing, above the tools: the dock, or the
+ * inspection panel in its place.
+ */
+export function BottomControls({space, onToolsLayout}) {
+  const {cameraAttachment, layers, phase, scaleControl, scene} = space;
   const isCompact = useSafeAreaFrame().height < COMPACT_HEIGHT;
   const [controlName, setControlName] = useState('scale');
-  const hasDock =
-    phase === 'ready' && !cameraAttachment && !layers.isInspecting;
+  const hasTools = phase === 'ready' && !cameraAttachment;
 
   return (
     <View
-      onLayout={onLayout}
       style={[
         styles.stack,
         !isCompact && styles.centered,
         layers.sheetName && styles.hidden,
       ]}>
-      <View style={[styles.stack, isCompact && styles.compactPanel]}>
+      <View
+        style={[
+          styles.stack,
+          styles.context,
+          hasTools && styles.contextAboveTools,
+          isCompact && styles.compactPanel,
+        ]}>
         <ContextPanel space={space} />
       </View>
-      {hasDock && (
-        <Dock
-          scene={space.scene}
-          model={space.model}
-          scaleControl={space.scaleControl}
-          isCompact={isCompact}
-          controlName={controlName}
-          onChangeControl={setControlName}
-          onOpenSheet={layers.openSheet}
-        />
-      )}
+      <View
+        onLayout={onToolsLayout}
+        style={[
+          styles.stack,
+          isCompact && layers.isInspecting && styles.compactPanel,
+        ]}>
+        {hasTools && layers.isInspecting && (
+          <InspectionPanel
+            scene={scene}
+            onAddModel={layers.openModelPicker}
+            onRequestFullScale={modelId =>
+              scaleControl.changeScale(modelId, FULL_SCALE, {isLocked: true})
+            }
+            onClose={() => layers.setIsInspecting(false)}
+          />
+        )}
+        {hasTools && !layers.isInspecting && (
+          <Dock
+            scene={scene}
+            model={space.model}
+            scaleControl={scaleControl}
+            isCompact={isCompact}
+            controlName={controlName}
+            onChangeControl={setControlName}
+            onOpenSheet={layers.openSheet}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: {gap: spacing.sm, pointerEvents: 'box-none'},
+  stack: {pointerEvents: 'box-none'},
+  context: {gap: spacing.sm},
+  contextAboveTools: {marginBottom: spacing.sm},
   centered: {alignSelf: 'center', width: '100%', maxWidth: 480},
   compactPanel: {maxWidth: 360},
   hidden: {display: 'none'},

@@ -11,7 +11,7 @@ import {TopBar} from './controls/TopBar';
 import {Notices} from './guidance/Notices';
 
 /** Everything that floats over the scene, inside the safe area. */
-export function SpaceControls({space, onBack, onBottomLayout}) {
+export function SpaceControls({space, onBack, onToolsLayout}) {
   const {isArSupported, layers, model, phase, viewMode} = space;
   const insets = useSafeAreaInsets();
   const isInSession = useSelector(selectMembership) !== null;
@@ -58,7 +58,7 @@ export function SpaceControls({space, onBack, onBottomLayout}) {
           />
         )}
       </View>
-      <BottomControls space={space} onLayout={onBottomLayout} />
+      <BottomControls space={space} onToolsLayout={onToolsLayout} />
     </View>
   );
 }

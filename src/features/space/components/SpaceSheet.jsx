@@ -1,4 +1,6 @@
+import {CommentsSheet} from '../../comments';
 import {ModelPickerSheet} from '../../documents';
+import {PartDetailsSheet} from '../../inspection';
 import {SessionSheet} from '../../session';
 import {StructureSheet} from '../../structure';
 import {ModelListSheet} from './ModelListSheet';
@@ -37,10 +39,14 @@ export function SpaceSheet({space}) {
       return <ModelPickerSheet onClose={onClose} />;
     case 'structure':
       return <StructureSheet onClose={onClose} />;
+    case 'comments':
+      return <CommentsSheet onClose={onClose} />;
     case 'session':
       return (
         <SessionSheet onClose={onClose} onFollow={() => setViewMode('3d')} />
       );
+    case 'partDetails':
+      return <PartDetailsSheet onClose={onClose} />;
     default:
       return null;
   }

@@ -12,6 +12,7 @@ import {
   selectionChanged,
   selectModel,
 } from '../../models';
+import {selectMembership} from '../../session';
 import {snapScale} from '../scales';
 
 /**
@@ -63,7 +64,8 @@ export function useGestureController({scene, placement, scaleControl}) {
   useLayoutEffect(() => {
     controller.setDelegate({
       canEditLayout: () => selectCanEditLayout(getState()),
-      canAttachModel: () => true,
+      // In a session, a finger that rests on the model points at it.
+      canAttachModel: () => selectMembership(getState()) === null,
       getActiveModelId: () => selectActiveModel(getState())?.id,
       isScaleLocked: modelId =>
         scaleControl.isScaleLocked(selectModel(getState(), modelId)),

@@ -4,6 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {darkColors, ThemeProvider} from '../../../theme';
+import {CommentMarkers} from '../../comments';
+import {InspectionLayer} from '../../inspection';
 import {selectCanEditLayout} from '../../models';
 import {SessionLayer} from '../../session';
 import {BlockingState} from '../components/guidance/BlockingState';
@@ -32,7 +34,7 @@ function SpaceContent({onBack}) {
   const space = useSpace();
   const {layers, placement, scene} = space;
   const hasSurface = useHasSurface();
-  const [controlsHeight, setControlsHeight] = useState(0);
+  const [toolsSize, setToolsSize] = useState({width: 0, height: 0});
   const wallStartPoint = placement.wallMarking?.startPoint;
 
   return (
@@ -43,7 +45,12 @@ function SpaceContent({onBack}) {
         viewMode={space.viewMode}
         hasCamera={space.hasCamera}
         isSheetOpen={layers.sheetName !== null}
-        controlsHeight={controlsHeight}>
+        toolsSize={toolsSize}>
+        <InspectionLayer scene={scene} />
+        <CommentMarkers
+          scene={scene}
+          onPress={() => layers.openSheet('comments')}
+        />
         <SessionLayer scene={scene} />
         <PreviewSizeMarker scene={scene} />
         {wallStartPoint && (
@@ -60,9 +67,7 @@ function SpaceContent({onBack}) {
       <SpaceControls
         space={space}
         onBack={onBack}
-        onBottomLayout={event =>
-          setControlsHeight(event.nativeEvent.layout.height)
-        }
+        onToolsLayout={event => setToolsSize(event.nativeEvent.layout)}
       />
       <SpaceSheet space={space} />
     </View>
@@ -81,5 +86,5 @@ export function SpaceScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  screen: {flex: 1, overflow: 'hidden', backgroundColor: darkColors.background},
+  screen: {flex: 1, overflow: 'hidden', backgroundColor: darkColors.card},
 });

@@ -11,6 +11,7 @@ import {
   useToast,
 } from '../../../../components';
 import {spacing} from '../../../../theme';
+import {formatCount} from '../../../documents';
 import {
   isolatePart,
   modelChanged,
@@ -24,9 +25,8 @@ import {resetPartTransform} from '../../partThunks';
 import {FloatingButton} from '../FloatingButton';
 
 function describeNode({kind, partStart, partEnd}, batchedModel, units) {
-  const partCount = partEnd - partStart;
   if (kind === 'assembly') {
-    return `Assembly · ${partCount} ${partCount === 1 ? 'part' : 'parts'}`;
+    return `Assembly · ${formatCount(partEnd - partStart, 'part')}`;
   }
   const geometry = batchedModel.getPartGeometry(partStart);
   if (!geometry) return 'Could not be loaded';

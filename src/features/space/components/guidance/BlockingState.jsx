@@ -13,10 +13,13 @@ const DEFAULT_FAILURE = {
   title: 'This model didn’t load',
 };
 
+const NO_ACCESS_FAILURE = {icon: 'lock-outline', title: 'No access'};
+
 const FAILURES_BY_CODE = {
   'model/empty': {icon: 'cube-off-outline', title: 'Nothing here yet'},
   'model/not-downloaded': {icon: 'cloud-off-outline', title: 'Not downloaded'},
-  'cad/no-access': {icon: 'lock-outline', title: 'No access'},
+  'cad/no-access': NO_ACCESS_FAILURE,
+  'session/no-cad-access': NO_ACCESS_FAILURE,
 };
 
 function CameraDenied({onViewIn3d}) {
@@ -42,12 +45,10 @@ function CameraDenied({onViewIn3d}) {
 function FailedModel({model: {id, errorCode}}) {
   const dispatch = useDispatch();
   const canEditLayout = useSelector(selectCanEditLayout);
-  const isGuestWithoutAccess = !canEditLayout && errorCode === 'cad/no-access';
-  const code = isGuestWithoutAccess ? 'session/no-cad-access' : errorCode;
   return (
     <EmptyState
       {...(FAILURES_BY_CODE[errorCode] ?? DEFAULT_FAILURE)}
-      message={getErrorMessage({code})}>
+      message={getErrorMessage({code: errorCode})}>
       <Button title="Retry" onPress={() => dispatch(retryModel(id))} />
       {canEditLayout && (
         <Button

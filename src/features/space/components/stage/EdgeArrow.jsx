@@ -10,29 +10,38 @@ import {createThemedStyles, radii} from '../../../../theme';
 
 const ARROW_SIZE = 44;
 const EDGE_MARGIN = 34;
+const TOOL_RAIL_WIDTH = 54;
+const PART_CARD_HEIGHT = 70;
 
-/** Points at the framed part while it is outside the uncovered area, given in viewport points. */
-export function EdgeArrow({scene, left, top, right, bottom}) {
+function getArrowArea({left, top, right, bottom}, isSheetOpen) {
+  return {
+    left: left + EDGE_MARGIN,
+    top: top + EDGE_MARGIN,
+    right: right - EDGE_MARGIN - (isSheetOpen ? 0 : TOOL_RAIL_WIDTH),
+    bottom: bottom - EDGE_MARGIN - (isSheetOpen ? 0 : PART_CARD_HEIGHT),
+  };
+}
+
+/** Points at the framed part while it is off screen or under the controls. */
+export function EdgeArrow({scene, isSheetOpen}) {
   const styles = useStyles();
   const [isVisible, setIsVisible] = useState(false);
   const arrow = useSharedValue({x: 0, y: 0, angleRadians: 0});
 
   useEffect(() => {
-    const area = {
-      left: left + EDGE_MARGIN,
-      top: top + EDGE_MARGIN,
-      right: right - EDGE_MARGIN,
-      bottom: bottom - EDGE_MARGIN,
-    };
     scene.requestFrame();
     return scene.subscribeToFrames(() => {
       const sphere = scene.sceneSelection.getFramedSphere();
+      const area = getArrowArea(
+        scene.cameraRig.getUncoveredArea(),
+        isSheetOpen,
+      );
       const nextArrow =
         sphere && getEdgeArrow(scene.projectPoint(sphere.center), area);
       if (nextArrow) arrow.set(nextArrow);
       setIsVisible(Boolean(nextArrow));
     });
-  }, [arrow, bottom, left, right, scene, top]);
+  }, [arrow, isSheetOpen, scene]);
 
   const positionStyle = useAnimatedStyle(() => {
     const {x, y, angleRadians} = arrow.get();
