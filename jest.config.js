@@ -6,6 +6,7 @@ const ESM_PACKAGE_PREFIXES = [
   '@gorhom',
   '@react-native',
   '@react-navigation',
+  '@reactvision',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   'expo',

@@ -14,6 +14,7 @@ export {IconButton} from './IconButton';
 export {IconTile} from './IconTile';
 export {List} from './List';
 export {ListRow} from './ListRow';
+export {PanelTab} from './PanelTab';
 export {ProgressBar} from './ProgressBar';
 export {SceneMarker} from './SceneMarker';
 export {Screen} from './Screen';

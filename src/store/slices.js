@@ -1,6 +1,7 @@
 import {combineReducers} from '@reduxjs/toolkit';
 
 import {commentsCollections, commentsReducer} from '../features/comments';
+import {inspectionReducer} from '../features/inspection';
 import {modelsCollections, modelsReducer} from '../features/models';
 import {pinsCollections, pinsReducer} from '../features/pins';
 import {
@@ -11,6 +12,7 @@ import {sessionCollections, sessionReducer} from '../features/session';
 
 export const rootReducer = combineReducers({
   comments: commentsReducer,
+  inspection: inspectionReducer,
   models: modelsReducer,
   pins: pinsReducer,
   preferences: preferencesReducer,
