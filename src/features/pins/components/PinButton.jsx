@@ -3,18 +3,15 @@ import {useDispatch, useSelector} from 'react-redux';
 import {IconButton, useToast} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
-import {selectCanEditLayout, selectOrigin} from '../../models';
 import {selectIsSpacePinned, selectSpaceAnchor} from '../pinsSlice';
 import {pinSpace, unpinSpace} from '../pinThunks';
 import {ExistingPinDialog, LowDetailDialog} from './PinDialogs';
 
-/** Pins, replaces and unpins. A guest has no space of their own to pin. */
+/** Pins, replaces and unpins. Mount it only for the user's own space, once placed. */
 export function PinButton({scene}) {
   const {haptics} = useServices();
   const dispatch = useDispatch();
   const showToast = useToast();
-  const canEditLayout = useSelector(selectCanEditLayout);
-  const hasOrigin = useSelector(selectOrigin) !== null;
   const hasPin = useSelector(selectSpaceAnchor) !== null;
   const isSpacePinned = useSelector(selectIsSpacePinned);
   const [isBusy, setIsBusy] = useState(false);
@@ -33,10 +30,6 @@ export function PinButton({scene}) {
   }
 
   async function createPin() {
-    if (!hasOrigin || scene.viewMode !== 'ar') {
-      showToast({message: 'Place the model in the room, then pin it.'});
-      return;
-    }
     showToast({message: 'Hold still…', icon: 'camera-outline'});
     const detailRating = await dispatch(pinSpace(scene.getPlanes()));
     if (detailRating === 'good') {
@@ -57,7 +50,6 @@ export function PinButton({scene}) {
     showToast({message: 'Pin removed.', icon: 'pin-off-outline'});
   }
 
-  if (!canEditLayout) return null;
   return (
     <>
       <IconButton

@@ -22,17 +22,17 @@ function getGuidance({photoUri, hasTimedOut}) {
   };
 }
 
-/** Shows the result of `usePinSearch`. `children` are further buttons. */
-export function PinSearchPanel({search, style, children}) {
+/** Shows the result of `usePinSearch`. */
+export function PinSearchPanel({search, onViewIn3d}) {
   const {colors} = useTheme();
   if (!search.isSearching) return null;
   const {title, message} = getGuidance(search);
   const isPhotoMissing = search.photoUri === null;
 
   return (
-    <FloatingPanel style={[styles.panel, style]}>
+    <FloatingPanel style={styles.panel}>
       <View style={styles.row}>
-        <PinPhoto uri={search.photoUri} size={96} />
+        <PinPhoto uri={search.photoUri} size={112} />
         <View aria-live="polite" style={styles.guidance}>
           <View style={styles.titleRow}>
             <AppText variant="bodyStrong" style={styles.title}>
@@ -45,6 +45,14 @@ export function PinSearchPanel({search, style, children}) {
           <AppText variant="secondary" color="secondaryLabel">
             {message}
           </AppText>
+          <Button
+            title="View in 3D"
+            icon="cube-outline"
+            variant="secondary"
+            isCompact
+            onPress={onViewIn3d}
+            style={styles.viewButton}
+          />
         </View>
       </View>
       {(search.hasTimedOut || isPhotoMissing) && (
@@ -54,7 +62,6 @@ export function PinSearchPanel({search, style, children}) {
           onPress={search.chooseManualPlacement}
         />
       )}
-      {children}
     </FloatingPanel>
   );
 }
@@ -65,4 +72,5 @@ const styles = StyleSheet.create({
   guidance: {flex: 1, gap: spacing.xs},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   title: {flexShrink: 1},
+  viewButton: {alignSelf: 'flex-start', marginTop: spacing.xs},
 });

@@ -1,0 +1,67 @@
+import {screen, userEvent} from '@testing-library/react-native';
+import {selectPinCount, selectSpaceAnchor} from '../pinsSlice';
+import {renderWithPins, TEST_PLANES} from '../testPins';
+import {PinButton} from './PinButton';
+
+async function renderPlacedSpace({planes = TEST_PLANES, getGray} = {}) {
+  const app = renderWithPins(<PinButton scene={{getPlanes: () => planes}} />, {
+    getGray,
+  });
+  await app.placeSpace('Gear');
+  return app;
+}
+
+async function pressButtons(...names) {
+  for (const name of names) {
+    await userEvent.press(
+      await screen.findByRole('button', {name, disabled: false}),
+    );
+  }
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('pins with one tap', async () => {
+  await renderPlacedSpace();
+  await pressButtons('Pin');
+  expect(
+    await screen.findByRole('button', {name: 'Pin', selected: true}),
+  ).toBeOnTheScreen();
+});
+
+test('says what to do when no surface is in view', async () => {
+  await renderPlacedSpace({planes: []});
+  await pressButtons('Pin');
+  expect(await screen.findByText(/Point at the surface/)).toBeOnTheScreen();
+});
+
+test('pins a plain surface and says how to make it findable', async () => {
+  const {store} = await renderPlacedSpace({getGray: () => 200});
+  await pressButtons('Pin');
+  expect(await screen.findByText(/too plain.*Put a book/)).toBeOnTheScreen();
+  expect(selectPinCount(store.getState())).toBe(1);
+});
+
+test('keeps the old pin when replacing is cancelled', async () => {
+  const {store, pinDocuments} = await renderPlacedSpace();
+  await pinDocuments('Gear');
+  const oldAnchor = selectSpaceAnchor(store.getState());
+  await pressButtons('Pin', 'Cancel');
+  expect(selectSpaceAnchor(store.getState())).toEqual(oldAnchor);
+});
+
+test('replaces the pin once confirmed', async () => {
+  const {store, pinDocuments} = await renderPlacedSpace();
+  await pinDocuments('Gear');
+  const oldAnchor = selectSpaceAnchor(store.getState());
+  await pressButtons('Pin', 'Replace pin');
+  await screen.findByText(/^Pinned/);
+  expect(selectSpaceAnchor(store.getState()).id).not.toBe(oldAnchor.id);
+});
+
+test('unpins', async () => {
+  const {store} = await renderPlacedSpace();
+  await pressButtons('Pin', 'Pin', 'Unpin');
+  await screen.findByText('Pin removed.');
+  expect(selectPinCount(store.getState())).toBe(0);
+});

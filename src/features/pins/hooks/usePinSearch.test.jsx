@@ -1,0 +1,110 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {originChanged, selectOrigin} from '../../models';
+import {PinSearchPanel} from '../components/PinSearchPanel';
+import {renderWithPins} from '../testPins';
+import {usePinSearch} from './usePinSearch';
+
+// The pinned patch, in a world that is shifted and turned by 90 degrees.
+const SIGHTING = {
+  position: [5, -1, 2],
+  quaternion: [0, Math.SQRT1_2, 0, Math.SQRT1_2],
+};
+const MANUAL_ORIGIN = {position: [9, 9, 9], headingDegrees: 0, source: 'tap'};
+
+function PinSearch({isEnabled = true}) {
+  return <PinSearchPanel search={usePinSearch({isEnabled})} />;
+}
+
+const advanceTime = durationMs =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+const queryManualButton = () =>
+  screen.queryByRole('button', {name: 'Place manually'});
+
+async function reopenPinnedDocument({isEnabled, isPhotoMissing} = {}) {
+  const app = renderWithPins();
+  await app.pinDocuments('Gear');
+  if (isPhotoMissing) app.services.files.buffersByPath.clear();
+  await app.openSpace('Gear');
+  app.rerender(<PinSearch isEnabled={isEnabled} />);
+  await advanceTime(0);
+  const {targetListeners} = app.services.tracking;
+  return {
+    ...app,
+    targetListeners,
+    getOrigin: () => selectOrigin(app.store.getState()),
+    reportSighting: () =>
+      targetListeners.forEach(listener => listener(SIGHTING)),
+  };
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('shows the photo as a hint', async () => {
+  await reopenPinnedDocument();
+  expect(
+    screen.getByRole('img', {name: 'Photo of the pinned spot'}),
+  ).toBeOnTheScreen();
+});
+
+test('sets the origin from a sighting', async () => {
+  const {reportSighting, getOrigin} = await reopenPinnedDocument();
+  reportSighting();
+  await advanceTime(1000);
+  expect(getOrigin()).toEqual({
+    position: [5, -1, 1].map(value => expect.closeTo(value, 6)),
+    headingDegrees: expect.closeTo(120, 6),
+    source: 'pin',
+  });
+});
+
+test('offers manual placement after exactly 10 s', async () => {
+  await reopenPinnedDocument();
+  await advanceTime(9999);
+  expect(queryManualButton()).toBeNull();
+  await advanceTime(1);
+  expect(queryManualButton()).toBeOnTheScreen();
+});
+
+test('keeps looking after the timeout', async () => {
+  const {reportSighting, getOrigin} = await reopenPinnedDocument();
+  await advanceTime(30_000);
+  reportSighting();
+  await advanceTime(1000);
+  expect(getOrigin().source).toBe('pin');
+});
+
+test('"Place manually" ends the search', async () => {
+  const {targetListeners} = await reopenPinnedDocument();
+  await advanceTime(10_000);
+  fireEvent.press(queryManualButton());
+  expect(screen.queryByText('Still looking')).toBeNull();
+  expect(targetListeners.size).toBe(0);
+});
+
+test('a late match never moves a manual placement', async () => {
+  const {reportSighting, dispatchAction, getOrigin} =
+    await reopenPinnedDocument();
+  reportSighting();
+  await dispatchAction(originChanged(MANUAL_ORIGIN));
+  await advanceTime(1000);
+  expect(getOrigin()).toEqual(MANUAL_ORIGIN);
+});
+
+test('searches again when the world resets', async () => {
+  const {reportSighting, dispatchAction} = await reopenPinnedDocument();
+  await advanceTime(20_000);
+  reportSighting();
+  await advanceTime(1000);
+  await dispatchAction(originChanged(null));
+  expect(screen.getByText('Looking for your pin')).toBeOnTheScreen();
+});
+
+test('offers manual placement at once when the photo is gone', async () => {
+  await reopenPinnedDocument({isPhotoMissing: true});
+  expect(queryManualButton()).toBeOnTheScreen();
+});
+
+test('registers no image target while disabled', async () => {
+  const {targetListeners} = await reopenPinnedDocument({isEnabled: false});
+  expect(targetListeners.size).toBe(0);
+});

@@ -1,0 +1,156 @@
+import {createTestPose} from '../../engine/pins/testSurfaces';
+import {AppError} from '../../errors';
+import {selectRecentSpaces} from '../models';
+import {createCadId} from '../models/testStore';
+import {
+  pinsCollections,
+  selectPinCount,
+  selectPinnedDocumentIds,
+  selectPinsByDocumentId,
+  selectSpaceAnchor,
+} from './pinsSlice';
+import {clearPins, pinSpace, unpinSpace} from './pinThunks';
+import {renderWithPins, TEST_PLANES} from './testPins';
+
+const SHAKEN_POSE = createTestPose([0.05, 1, 1], [0, 0, 0]);
+
+describe('pinning', () => {
+  test('covers every document in the space with one photo', async () => {
+    const {store, pinDocuments, listPhotoPaths} = renderWithPins();
+    await pinDocuments('Gear', 'Bench');
+    expect(selectPinnedDocumentIds(store.getState())).toEqual(
+      ['Gear', 'Bench'].map(createCadId),
+    );
+    expect(listPhotoPaths()).toHaveLength(1);
+  });
+
+  test('marks the saved space as pinned', async () => {
+    const {store, pinDocuments} = renderWithPins();
+    await pinDocuments('Gear');
+    expect(selectRecentSpaces(store.getState())[0]).toMatchObject({
+      pinned: true,
+      anchorId: selectSpaceAnchor(store.getState()).id,
+    });
+  });
+
+  test('needs a detected surface', async () => {
+    const {store, placeSpace} = renderWithPins();
+    await placeSpace('Gear');
+    await expect(store.dispatch(pinSpace([]))).rejects.toMatchObject({
+      code: 'pin/no-surface',
+    });
+  });
+
+  test('needs normal tracking', async () => {
+    const {store, services, placeSpace} = renderWithPins();
+    await placeSpace('Gear');
+    services.tracking.getStatus.mockReturnValue('lost');
+    await expect(store.dispatch(pinSpace(TEST_PLANES))).rejects.toMatchObject({
+      code: 'pin/no-surface',
+    });
+  });
+
+  test('retakes a shaken photo', async () => {
+    const {store, services, pinDocuments} = renderWithPins();
+    services.tracking.getPose.mockReturnValueOnce(SHAKEN_POSE);
+    await pinDocuments('Gear');
+    expect(selectPinCount(store.getState())).toBe(1);
+  });
+
+  test('fails while the phone keeps moving', async () => {
+    const {store, services, placeSpace} = renderWithPins();
+    await placeSpace('Gear');
+    services.tracking.getPose.mockReturnValue(SHAKEN_POSE);
+    await expect(store.dispatch(pinSpace(TEST_PLANES))).rejects.toMatchObject({
+      code: 'pin/camera-moved',
+    });
+  });
+});
+
+describe('replacing', () => {
+  test('deletes the old photo', async () => {
+    const {store, pinDocuments, listPhotoPaths} = renderWithPins();
+    await pinDocuments('Gear');
+    await pinDocuments('Gear');
+    expect(listPhotoPaths()).toEqual([
+      selectSpaceAnchor(store.getState()).photoPath,
+    ]);
+  });
+
+  test("keeps a photo that another document's pin uses", async () => {
+    const {pinDocuments, listPhotoPaths} = renderWithPins();
+    await pinDocuments('Gear', 'Bench');
+    await pinDocuments('Gear');
+    expect(listPhotoPaths()).toHaveLength(2);
+  });
+
+  test('keeps the old pin and its photo when the disk is full', async () => {
+    const {store, services, pinDocuments, listPhotoPaths} = renderWithPins();
+    await pinDocuments('Gear');
+    const oldAnchor = selectSpaceAnchor(store.getState());
+    services.flushState.mockRejectedValueOnce(
+      new AppError('storage/full', 'No space left'),
+    );
+    await expect(store.dispatch(pinSpace(TEST_PLANES))).rejects.toMatchObject({
+      code: 'storage/full',
+    });
+    expect(selectSpaceAnchor(store.getState())).toEqual(oldAnchor);
+    expect(listPhotoPaths()).toEqual([oldAnchor.photoPath]);
+  });
+});
+
+describe('removing', () => {
+  test('unpins only the open documents', async () => {
+    const {store, pinDocuments} = renderWithPins();
+    await pinDocuments('Gear');
+    await pinDocuments('Bench');
+    await store.dispatch(unpinSpace());
+    expect(selectPinnedDocumentIds(store.getState())).toEqual([
+      createCadId('Gear'),
+    ]);
+  });
+
+  test('clearing leaves no pin, photo or pinned space', async () => {
+    const {store, pinDocuments, listPhotoPaths} = renderWithPins();
+    await pinDocuments('Gear');
+    await pinDocuments('Bench');
+    await store.dispatch(clearPins());
+    expect(selectPinCount(store.getState())).toBe(0);
+    expect(listPhotoPaths()).toEqual([]);
+    expect(
+      selectRecentSpaces(store.getState()).map(space => space.pinned),
+    ).toEqual([false, false]);
+  });
+});
+
+test('the first opened of two pinned documents gives the anchor', async () => {
+  const {store, pinDocuments, openSpace} = renderWithPins();
+  await pinDocuments('Bench');
+  const benchAnchor = selectSpaceAnchor(store.getState());
+  await pinDocuments('Gear');
+  await openSpace('Bracket', 'Bench', 'Gear');
+  expect(selectSpaceAnchor(store.getState())).toEqual(benchAnchor);
+});
+
+describe('stored pins', () => {
+  const [{schema}] = pinsCollections;
+
+  async function createPin() {
+    const {store, pinDocuments} = renderWithPins();
+    await pinDocuments('Gear');
+    return selectPinsByDocumentId(store.getState())[createCadId('Gear')];
+  }
+
+  test('a new pin survives a round trip', async () => {
+    const pin = await createPin();
+    expect(schema.parse(JSON.parse(JSON.stringify(pin)))).toEqual(pin);
+  });
+
+  test('truncated anchorData is rejected', async () => {
+    const pin = await createPin();
+    expect(
+      schema.safeParse({...pin, anchorData: pin.anchorData.slice(0, 20)})
+        .success,
+    ).toBe(false);
+  });
+});

@@ -1,0 +1,169 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {renderWithProviders} from '../../../testProviders';
+import {
+  applySharedLayout,
+  createModelRegistry,
+  modelsReducer,
+  openElement,
+  selectActiveModel,
+  selectionChanged,
+  selectSelection,
+  selectSharedLayout,
+} from '../../models';
+import {
+  changeActiveModel,
+  createElementRef,
+  placeActiveModel,
+} from '../../models/testStore';
+import {createTestPartTree, GEAR_DRIVE_CHILDREN} from '../testPartTree';
+import {StructureSheet} from './StructureSheet';
+
+function renderSheet({children, notes = [], isLoaded = true} = {}) {
+  const modelRegistry = createModelRegistry();
+  const {store} = renderWithProviders(<StructureSheet onClose={jest.fn()} />, {
+    reducers: {models: modelsReducer},
+    services: {modelRegistry},
+  });
+  act(() => store.dispatch(openElement(createElementRef('Gear drive'))));
+  const modelId = selectActiveModel(store.getState()).id;
+  const loadTree = treeChildren =>
+    act(() =>
+      modelRegistry.setAssets(modelId, {
+        partTree: createTestPartTree(treeChildren),
+        notes,
+      }),
+    );
+  if (isLoaded) loadTree(children);
+  return {store, modelId, loadTree};
+}
+
+const queryButton = name => screen.queryByRole('button', {name});
+const pressButtons = (...names) =>
+  names.forEach(name => fireEvent.press(screen.getByRole('button', {name})));
+const enterSearchText = text =>
+  fireEvent.changeText(screen.getByLabelText('Search parts'), text);
+
+beforeEach(() => jest.useFakeTimers());
+
+test('counts the matching parts', () => {
+  renderSheet();
+  enterSearchText('brack');
+  expect(screen.getByText('2 of 6 parts')).toBeOnTheScreen();
+});
+
+test('says when nothing matches', () => {
+  renderSheet();
+  enterSearchText('flux');
+  expect(screen.getByText('Nothing named “flux”')).toBeOnTheScreen();
+});
+
+test('clearing the search restores the earlier expansion', () => {
+  renderSheet();
+  pressButtons('Expand Input stage');
+  enterSearchText('brack');
+  pressButtons('Clear search');
+  expect(queryButton('Select Motor unit')).toBeOnTheScreen();
+  expect(queryButton('Select Bracket L')).toBeNull();
+});
+
+test('a row selects and frames its part', () => {
+  const {store, modelId} = renderSheet();
+  pressButtons('Select Base plate');
+  expect(selectSelection(store.getState())).toMatchObject({
+    modelId,
+    partId: 'Base plate',
+    isFramed: true,
+  });
+});
+
+test('a selection in the scene expands its ancestors', () => {
+  const {store, modelId} = renderSheet();
+  act(() =>
+    store.dispatch(
+      selectionChanged({modelId, partId: 'Input stage.Motor unit.Pinion'}),
+    ),
+  );
+  expect(queryButton('Select Pinion')).toBeSelected();
+});
+
+test('hiding an assembly hides its parts', () => {
+  renderSheet();
+  pressButtons('Hide Output stage', 'Expand Output stage');
+  expect(queryButton('Show Bracket R')).toBeOnTheScreen();
+});
+
+test('one part of a hidden assembly can be shown', () => {
+  renderSheet();
+  pressButtons('Hide Output stage', 'Expand Output stage', 'Show Shaft');
+  expect(screen.getByText('2 parts hidden')).toBeOnTheScreen();
+});
+
+test('isolating hides everything else', () => {
+  const {store} = renderSheet();
+  pressButtons('Select Base plate', 'Isolate Base plate');
+  expect(selectActiveModel(store.getState()).hiddenPartIds).toEqual([
+    'Output stage',
+    'Input stage',
+  ]);
+});
+
+test('"Show all" shows every part', () => {
+  const {store} = renderSheet();
+  pressButtons('Hide Base plate', 'Hide Input stage', 'Show all');
+  expect(selectActiveModel(store.getState()).hiddenPartIds).toEqual([]);
+});
+
+test('a guest cannot hide parts', () => {
+  const {store} = renderSheet();
+  act(() => placeActiveModel(store, 0));
+  act(() =>
+    store.dispatch(applySharedLayout(selectSharedLayout(store.getState()))),
+  );
+  expect(queryButton('Hide Base plate')).toBeDisabled();
+});
+
+test('a live update keeps the search', () => {
+  const {loadTree} = renderSheet();
+  enterSearchText('brack');
+  loadTree([{name: 'Bracket M'}, ...GEAR_DRIVE_CHILDREN]);
+  expect(screen.getByText('3 of 7 parts')).toBeOnTheScreen();
+});
+
+test('mounts only a window of 1,500 rows', () => {
+  renderSheet({
+    children: Array.from({length: 1500}, (_value, index) => ({
+      name: `Roller ${index}`,
+    })),
+  });
+  expect(screen.getAllByLabelText(/^Select Roller/).length).toBeLessThan(60);
+});
+
+test('notes a part that failed to load', () => {
+  renderSheet({
+    notes: [
+      {
+        kind: 'failedPart',
+        partName: 'Base plate',
+        partId: 'Base plate',
+        count: 1,
+      },
+    ],
+  });
+  expect(screen.getByText('Base plate could not be loaded.')).toBeOnTheScreen();
+});
+
+test('shows progress until the model loads', () => {
+  renderSheet({isLoaded: false});
+  expect(
+    screen.getByRole('progressbar', {name: 'Loading the structure'}),
+  ).toBeOnTheScreen();
+});
+
+test('offers Retry for a failed model', () => {
+  const {store} = renderSheet({isLoaded: false});
+  act(() =>
+    changeActiveModel(store, {state: 'failed', errorCode: 'cad/unavailable'}),
+  );
+  pressButtons('Retry');
+  expect(selectActiveModel(store.getState()).state).toBe('loading');
+});

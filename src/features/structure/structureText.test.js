@@ -1,0 +1,23 @@
+import {formatNotes} from './structureText';
+
+const createNote = (kind, partName, count = 1) => ({kind, partName, count});
+
+test.each([
+  [
+    '1 decal on Motor could not be loaded.',
+    [createNote('missingDecal', 'Motor')],
+  ],
+  [
+    '3 decals on Motor and 1 other part could not be loaded.',
+    [
+      createNote('missingDecal', 'Motor'),
+      createNote('missingDecal', 'Cover', 2),
+    ],
+  ],
+  [
+    'Shaft could not be loaded. Key was deleted in Onshape.',
+    [createNote('deletedPart', 'Key'), createNote('failedPart', 'Shaft')],
+  ],
+])('writes %j', (expected, notes) => {
+  expect(formatNotes(notes)).toBe(expected);
+});
