@@ -27,8 +27,8 @@ export async function getMicroversion({
   onshape,
   userId,
   parameters: workspace,
+  nowMs = Date.now(),
 }) {
-  const nowMs = Date.now();
   const reference = getSubscriptionReference({userId, ...workspace});
   const record = await readSubscription(reference);
   const hookState =
@@ -46,6 +46,7 @@ export async function getMicroversion({
   await reference.set(
     {
       userId,
+      documentId: workspace.documentId,
       microversionId,
       // The count from before the fetch: a later delivery forces another one.
       checkedChangeCount: record.changeCount,
@@ -66,6 +67,7 @@ export async function getMicroversion({
       reference,
       hookState: hasMissedChange ? 'unproven' : hookState,
       previousWebhookId: record.webhookId,
+      nowMs,
     });
   }
   return {microversionId};

@@ -1,6 +1,8 @@
 import {FieldValue} from 'firebase-admin/firestore';
+import {notifyCommentPosted} from '../../sessions/notifyCommentPosted.js';
 import {
   CHANGE_EVENT,
+  COMMENT_EVENT,
   computeHash,
   readSubscription,
   subscriptions,
@@ -16,7 +18,7 @@ async function applyDelivery({event, data}) {
     return 400;
   }
   const reference = subscriptions.doc(match.groups.recordId);
-  const {secretHash, hookState} = await readSubscription(reference);
+  const {secretHash, hookState, documentId} = await readSubscription(reference);
   if (secretHash !== computeHash(match.groups.secret)) {
     // An error status makes Onshape cancel a replaced or orphaned hook.
     return 410;
@@ -29,11 +31,13 @@ async function applyDelivery({event, data}) {
       hookState: 'trusted',
       changeCount: FieldValue.increment(1),
     });
+  } else if (event === COMMENT_EVENT) {
+    await notifyCommentPosted(documentId);
   }
   return 200;
 }
 
-/** Handles a webhook delivery. It only prompts the next check to ask Onshape. */
+/** Handles a webhook delivery, which is only ever a cue to ask Onshape. */
 export async function receiveCadWebhook(request, response) {
   response.sendStatus(await applyDelivery(request.body ?? {}));
 }

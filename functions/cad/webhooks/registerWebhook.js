@@ -5,7 +5,7 @@ import {functionsUrl} from '../../params.js';
 import {AppError} from '../../shared/AppError.js';
 import {encodePath} from '../encodePath.js';
 import {parseResponse} from '../onshape/parseResponse.js';
-import {CHANGE_EVENT, computeHash} from './subscriptions.js';
+import {CHANGE_EVENT, COMMENT_EVENT, computeHash} from './subscriptions.js';
 
 const webhookSchema = z.object({id: z.string()});
 
@@ -17,10 +17,21 @@ function logCadFailure(error) {
   logger.warn(`A webhook request failed with ${error.code}.`);
 }
 
+async function deleteWebhook(onshape, webhookId) {
+  try {
+    await onshape.deleteResource(encodePath`/webhooks/${webhookId}`);
+  } catch (error) {
+    // A hook that Onshape has dropped is already gone.
+    if (error.code !== 'cad/no-access') {
+      throw error;
+    }
+  }
+}
+
 async function createWebhook({onshape, workspace, reference, secret}) {
   const body = await onshape.postJson('/webhooks', {
     ...workspace,
-    events: [CHANGE_EVENT],
+    events: [CHANGE_EVENT, COMMENT_EVENT],
     url: `${functionsUrl.value()}/receiveCadWebhook`,
     // In `data` rather than in the URL, which request logs record.
     data: `${reference.id}.${secret}`,
@@ -40,6 +51,7 @@ export async function registerWebhook({
   reference,
   hookState,
   previousWebhookId,
+  nowMs,
 }) {
   const secret = randomBytes(32).toString('hex');
   // Saved first: Onshape can deliver `webhook.register` before it responds.
@@ -47,12 +59,10 @@ export async function registerWebhook({
     hookState,
     webhookId: null,
     secretHash: computeHash(secret),
-    registeredAtMs: Date.now(),
+    registeredAtMs: nowMs,
   });
   if (previousWebhookId) {
-    await onshape
-      .deleteResource(encodePath`/webhooks/${previousWebhookId}`)
-      .catch(logCadFailure);
+    await deleteWebhook(onshape, previousWebhookId).catch(logCadFailure);
   }
   await createWebhook({onshape, workspace, reference, secret}).catch(
     logCadFailure,

@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import {firestore} from '../../admin.js';
 
 export const CHANGE_EVENT = 'onshape.model.lifecycle.changed';
+export const COMMENT_EVENT = 'onshape.comment.create';
 
 export const subscriptions = firestore.collection('webhookSubscriptions');
 

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {createCadControl} from '../../../dev/onshape/controlClient.js';
 import {FIREBASE_OPTIONS, getUrls} from '../../../dev/stack/addresses.js';
 import {createLogin} from '../../../dev/stack/createLogin.js';
+import {createOnshapeClient} from '../../../functions/cad/onshape/createOnshapeClient.js';
 import {AppError} from '../../../functions/shared/AppError.js';
 
 export const urls = getUrls();
@@ -63,6 +64,15 @@ export async function createTestUser({name = 'Designer', ...cadOptions} = {}) {
     callOperation: (operation, parameters = {}) =>
       callWithToken('cadProxy', {operation, parameters}),
   };
+}
+
+/** Returns the production CAD client, in this process, acting as `user`. */
+export function connectOnshape(user) {
+  return createOnshapeClient({
+    apiUrl: `${urls.cad}/api/v17`,
+    trustedOrigins: [urls.cadExport],
+    accessToken: user.tokens.accessToken,
+  });
 }
 
 /** Returns how many CAD calls `user` makes during `runAction`. */

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {useIsOnline} from '../../../services';
+import {invalidateComments} from '../../comments';
 import {
   selectCommentRevision,
   selectMembership,
@@ -37,6 +38,17 @@ function useExitRetries() {
   }, [dispatch, hasPendingExit, isOnline]);
 }
 
+function useCommentRefresh() {
+  const queryClient = useQueryClient();
+  const commentRevision = useSelector(selectCommentRevision);
+
+  useEffect(() => {
+    if (commentRevision > 0) {
+      invalidateComments(queryClient);
+    }
+  }, [commentRevision, queryClient]);
+}
+
 /** Keeps the user's session running on every screen. Mount it once. */
 export function useSessionConnection() {
   const {
@@ -48,5 +60,6 @@ export function useSessionConnection() {
   useSessionLifecycle({sessionId, expiresAt});
   useLayoutPublisher(sharedSpaceId ? sessionId : null);
   useLayoutSubscriber(sharedSpaceId ? null : sessionId);
+  useCommentRefresh();
   useExitRetries();
 }

@@ -1,0 +1,100 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {selectModels} from '../../models';
+import {selectMembership} from '../state/sessionSlice';
+import {startSession} from '../state/sessionThunks';
+import {advanceTime, pressButton, renderSession} from '../testSession';
+import {JoinSessionButton} from './JoinSessionButton';
+
+jest.useFakeTimers();
+
+async function renderButton(options) {
+  const onJoined = jest.fn();
+  const view = await renderSession(
+    <JoinSessionButton onJoined={onJoined} />,
+    options,
+  );
+  return {...view, onJoined, callWithToken: view.services.cad.callWithToken};
+}
+
+async function renderHostWithLink() {
+  const view = await renderButton();
+  await view.openModel();
+  await view.dispatchAction(startSession());
+  view.callWithToken.mockClear();
+  await view.emitLink({code: 'ZZZZZZ'});
+  return view;
+}
+
+async function submitCode(code) {
+  await pressButton('Join a session');
+  fireEvent.changeText(screen.getByLabelText('Session code'), code);
+  await pressButton('Join with this code');
+}
+
+test('accepts lower case, spaces and dashes', async () => {
+  const {callWithToken} = await renderButton();
+
+  await submitCode(' k7m-2 qx');
+
+  expect(callWithToken).toHaveBeenCalledWith('joinSession', {code: 'K7M2QX'});
+});
+
+test('rejects a short code without using an attempt', async () => {
+  const {callWithToken} = await renderButton();
+
+  await submitCode('K7M');
+
+  expect(screen.getByText(/Enter the 6 letters/)).toBeOnTheScreen();
+  expect(callWithToken).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['session/not-found', 'Session not found.'],
+  [
+    'session/no-cad-access',
+    'You lack access to this document in the CAD system.',
+  ],
+])('shows %s beside the typed code', async (code, expectedText) => {
+  const {callWithToken} = await renderButton();
+  callWithToken.mockRejectedValue({code});
+
+  await submitCode('K7M2QX');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Session code')).toHaveDisplayValue('K7M2QX');
+});
+
+test('joins from a link without a tap', async () => {
+  const {emitLink, onJoined} = await renderButton();
+
+  await emitLink({code: 'K7M2QX'});
+  await advanceTime(10);
+
+  expect(onJoined).toHaveBeenCalledTimes(1);
+});
+
+test('asks before a link ends the current session', async () => {
+  const {callWithToken} = await renderHostWithLink();
+
+  expect(
+    screen.getByText(/ends the session that you are hosting/),
+  ).toBeOnTheScreen();
+  expect(callWithToken).not.toHaveBeenCalled();
+});
+
+test('keeps the current session when the new one refuses the user', async () => {
+  const {callWithToken, store} = await renderHostWithLink();
+  callWithToken.mockRejectedValue({code: 'session/not-found'});
+
+  await pressButton('Join with this code');
+
+  expect(selectMembership(store.getState())).toMatchObject({code: 'K7M2QX'});
+});
+
+test('rejoins a saved session at start', async () => {
+  const {onJoined, store} = await renderButton({membership: {role: 'guest'}});
+
+  expect(selectModels(store.getState())).toMatchObject([{id: 'host-model'}]);
+  expect(onJoined).toHaveBeenCalledTimes(1);
+});

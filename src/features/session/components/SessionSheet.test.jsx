@@ -1,0 +1,110 @@
+import {screen} from '@testing-library/react-native';
+
+import {presenceChanged, selectFollowedUserId} from '../state/sessionSlice';
+import {pressButton, renderSession} from '../testSession';
+import {SessionSheet} from './SessionSheet';
+
+jest.useFakeTimers();
+
+const HOST = {userId: 'user-1', displayName: 'Designer', role: 'host'};
+const GUEST = {userId: 'user-2', displayName: 'Supplier', role: 'guest'};
+
+async function renderSheet() {
+  const onFollow = jest.fn();
+  const view = await renderSession(
+    <SessionSheet onClose={jest.fn()} onFollow={onFollow} />,
+  );
+  await view.openModel();
+  return {...view, onFollow};
+}
+
+async function renderHostedSession() {
+  const view = await renderSheet();
+  await pressButton('Start session');
+  await view.emitParticipants([HOST, GUEST]);
+  return view;
+}
+
+test('shows the code of a started session', async () => {
+  await renderHostedSession();
+
+  expect(screen.getByLabelText('Code K 7 M 2 Q X')).toBeOnTheScreen();
+});
+
+test('says why a session did not start', async () => {
+  const {services} = await renderSheet();
+  services.cad.callWithToken.mockRejectedValue({code: 'cad/unavailable'});
+
+  await pressButton('Start session');
+
+  expect(screen.getByText(/Onshape isn’t responding/)).toBeOnTheScreen();
+});
+
+test('cannot start a session offline', async () => {
+  const {setOnline} = await renderSheet();
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', {name: 'Start session'})).toBeDisabled();
+});
+
+test('copies the code', async () => {
+  const {services} = await renderHostedSession();
+
+  await pressButton('Copy code');
+
+  expect(services.sharing.copyText).toHaveBeenCalledWith('K7M2QX');
+});
+
+test('shares a link that carries the code', async () => {
+  const {services} = await renderHostedSession();
+
+  await pressButton('Share invitation');
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('dryfit://join?code=K7M2QX'),
+  );
+});
+
+test('marks a silent participant as away', async () => {
+  const {dispatchAction} = await renderHostedSession();
+
+  await dispatchAction(presenceChanged({[GUEST.userId]: {isAway: true}}));
+
+  expect(screen.getByText('Away')).toBeOnTheScreen();
+});
+
+test('Follow asks for the 3D view', async () => {
+  const {onFollow} = await renderHostedSession();
+
+  await pressButton('Follow Supplier');
+
+  expect(onFollow).toHaveBeenCalledTimes(1);
+});
+
+test('following stops when the followed participant leaves', async () => {
+  const {emitParticipants, store} = await renderHostedSession();
+  await pressButton('Follow Supplier');
+  expect(selectFollowedUserId(store.getState())).toBe(GUEST.userId);
+
+  await emitParticipants([HOST]);
+
+  expect(selectFollowedUserId(store.getState())).toBeNull();
+});
+
+test('ends the session only after a confirmation', async () => {
+  const {services} = await renderHostedSession();
+  await pressButton('End session');
+  expect(services.callFunction).not.toHaveBeenCalled();
+
+  await pressButton('End for everyone');
+
+  expect(services.callFunction.mock.calls[0][0]).toBe('endSession');
+});
+
+test('offers a guest Leave instead of End', async () => {
+  await renderSession(<SessionSheet />, {membership: {role: 'guest'}});
+
+  expect(screen.getByRole('button', {name: 'Leave session'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'End session'})).toBeNull();
+});

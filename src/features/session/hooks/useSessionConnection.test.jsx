@@ -1,0 +1,152 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  addElement,
+  selectCanEditLayout,
+  selectModels,
+  selectRecentSpaces,
+} from '../../models';
+import {selectMembership, selectPendingExits} from '../state/sessionSlice';
+import {exitSession, joinSession, startSession} from '../state/sessionThunks';
+import {
+  advanceTime,
+  createElementRef,
+  createHostLayout,
+  renderSession,
+  SESSION_ID,
+  SESSION_LIFETIME_MS,
+} from '../testSession';
+
+jest.useFakeTimers();
+
+async function renderInSession(enterAction) {
+  const view = await renderSession(null);
+  await view.openModel();
+  await view.dispatchAction(enterAction);
+  return view;
+}
+
+const renderHost = () => renderInSession(startSession());
+const renderGuest = () => renderInSession(joinSession('K7M2QX'));
+
+describe('a host', () => {
+  test('shares the first layout, then only the latest of quick changes', async () => {
+    const {changeModel, services} = await renderHost();
+
+    await changeModel({explode: 0.3});
+    await changeModel({explode: 0.6});
+    await advanceTime(1000);
+
+    const {calls} = services.sessionRepository.saveLayout.mock;
+    expect(calls.map(([, {models}]) => models[0].explode)).toEqual([0, 0.6]);
+  });
+
+  test('is told when a change cannot be shared', async () => {
+    const {changeModel, services} = await renderHost();
+    services.sessionRepository.saveLayout.mockRejectedValue(new Error());
+
+    await changeModel({explode: 1});
+    await advanceTime(1000);
+
+    expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
+  });
+
+  test('reports an added document to the server', async () => {
+    const {dispatchAction, emitSession, services} = await renderHost();
+    await emitSession({documentIds: ['a'.repeat(24)], commentRevision: 0});
+
+    await dispatchAction(addElement(createElementRef('c')));
+    await advanceTime(0);
+
+    expect(services.cad.callWithToken).toHaveBeenLastCalledWith(
+      'setSessionDocuments',
+      {
+        sessionId: SESSION_ID,
+        documentIds: ['a'.repeat(24), 'c'.repeat(24)],
+      },
+    );
+  });
+});
+
+describe('a guest', () => {
+  test('receives the host’s changes', async () => {
+    const {emitLayout, store} = await renderGuest();
+
+    await emitLayout(createHostLayout({explode: 0.5}));
+
+    expect(selectModels(store.getState())).toMatchObject([
+      {id: 'host-model', explode: 0.5},
+    ]);
+  });
+
+  test('keeps the last valid layout when an invalid one arrives', async () => {
+    const {emitLayout, store} = await renderGuest();
+
+    await emitLayout(createHostLayout({upAxis: 'sideways'}));
+
+    expect(selectModels(store.getState())).toMatchObject([{upAxis: '+z'}]);
+  });
+
+  test('keeps their own saved spaces unchanged', async () => {
+    const {emitLayout, store} = await renderGuest();
+
+    await emitLayout(createHostLayout({explode: 0.5}));
+
+    expect(selectRecentSpaces(store.getState())).toMatchObject([
+      {documentKey: 'a'.repeat(24), models: [{explode: 0}]},
+    ]);
+  });
+
+  test('who opens a model of their own is not pulled back', async () => {
+    const {emitLayout, openModel, store} = await renderGuest();
+    await openModel();
+
+    await emitLayout(createHostLayout({explode: 0.5}));
+
+    expect(selectCanEditLayout(store.getState())).toBe(true);
+  });
+
+  test('is told when the session ends', async () => {
+    const {emitSessionEnd, store} = await renderGuest();
+
+    await emitSessionEnd();
+
+    expect(screen.getByText('The session has ended.')).toBeOnTheScreen();
+    expect(selectMembership(store.getState())).toBeNull();
+  });
+
+  test('is told when the session expires', async () => {
+    const {store} = await renderGuest();
+
+    await advanceTime(SESSION_LIFETIME_MS);
+
+    expect(screen.getByText(/has expired/)).toBeOnTheScreen();
+    expect(selectMembership(store.getState())).toBeNull();
+  });
+});
+
+describe('an exit', () => {
+  test('made offline reaches the server on reconnecting', async () => {
+    const {dispatchAction, services, setOnline, store} = await renderHost();
+    await setOnline(false);
+    services.callFunction.mockRejectedValueOnce({code: 'network/unreachable'});
+    await dispatchAction(exitSession());
+    expect(selectPendingExits(store.getState())).toHaveLength(1);
+
+    await setOnline(true);
+
+    expect(selectPendingExits(store.getState())).toEqual([]);
+  });
+
+  test('left pending by an earlier run is sent at start', async () => {
+    const {services} = await renderSession(null, {
+      membership: {role: 'guest', hasExited: true},
+    });
+
+    expect(services.callFunction).toHaveBeenCalledWith(
+      'leaveSession',
+      {sessionId: SESSION_ID},
+      expect.anything(),
+    );
+  });
+});

@@ -1,0 +1,131 @@
+import {createPoseSender} from './createPoseSender';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function startSender() {
+  let pointerX = 0;
+  const callbacks = {
+    savePose: jest.fn(async () => {}),
+    onStallChange: jest.fn(),
+    onError: jest.fn(),
+  };
+  const sender = createPoseSender({
+    ...callbacks,
+    readPose: () => ({
+      modelId: 'model',
+      partId: 'part',
+      pointer: {x: pointerX, y: 0, z: 0},
+      viewpoint: null,
+    }),
+  });
+
+  return {
+    ...callbacks,
+    stopSender: sender.stop,
+    getSentXs: () =>
+      callbacks.savePose.mock.calls.map(([pose]) => pose.pointer.x),
+
+    /** Moves the pointer by `stepMeters` in each of `frameCount` 10 ms frames. */
+    async movePointer(frameCount, stepMeters = 1) {
+      for (let frame = 0; frame < frameCount; frame++) {
+        pointerX += stepMeters;
+        sender.requestSend();
+        await jest.advanceTimersByTimeAsync(10);
+      }
+    },
+
+    /** Holds the next write, and returns the function that acknowledges it. */
+    async cutConnection() {
+      await jest.advanceTimersByTimeAsync(100);
+      let acknowledgeWrite;
+      callbacks.savePose.mockReturnValueOnce(
+        new Promise(resolve => {
+          acknowledgeWrite = resolve;
+        }),
+      );
+      return async () => {
+        acknowledgeWrite();
+        await jest.advanceTimersByTimeAsync(1000);
+      };
+    },
+  };
+}
+
+test('sends 15 poses in a second of constant movement', async () => {
+  const {movePointer, savePose} = startSender();
+
+  await movePointer(100);
+
+  expect(savePose).toHaveBeenCalledTimes(15);
+});
+
+test('sends the final position after a movement ends', async () => {
+  const {movePointer, getSentXs} = startSender();
+
+  await movePointer(3);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getSentXs()).toEqual([0, 3]);
+});
+
+test('does not send a movement below half a millimetre', async () => {
+  const {movePointer, getSentXs} = startSender();
+
+  await movePointer(40, 0.00001);
+
+  expect(getSentXs()).toEqual([0]);
+});
+
+test('sends a heartbeat every 10 s while nothing moves', async () => {
+  const startMs = Date.now();
+  const {savePose} = startSender();
+
+  await jest.advanceTimersByTimeAsync(25_000);
+
+  expect(savePose.mock.calls.map(([{sentAt}]) => sentAt - startMs)).toEqual([
+    0, 10_000, 20_000,
+  ]);
+});
+
+test('skips to the latest pose after an interruption', async () => {
+  const {cutConnection, movePointer, getSentXs} = startSender();
+  const restoreConnection = await cutConnection();
+
+  await movePointer(50);
+  await jest.advanceTimersByTimeAsync(60_000);
+  await restoreConnection();
+
+  expect(getSentXs()).toEqual([0, 1, 50]);
+});
+
+test('reports a stall until the write is acknowledged', async () => {
+  const {cutConnection, movePointer, onStallChange} = startSender();
+  const restoreConnection = await cutConnection();
+
+  await movePointer(1);
+  await jest.advanceTimersByTimeAsync(8000);
+  await restoreConnection();
+
+  expect(onStallChange.mock.calls).toEqual([[true], [false]]);
+});
+
+test('keeps sending after a refused write', async () => {
+  const {movePointer, savePose, onError} = startSender();
+  savePose.mockRejectedValueOnce(new Error('Refused.'));
+
+  await movePointer(100);
+
+  expect(onError).toHaveBeenCalledTimes(1);
+  expect(savePose).toHaveBeenCalledTimes(15);
+});
+
+test('sends nothing after it is stopped', async () => {
+  const {movePointer, stopSender, getSentXs} = startSender();
+  await movePointer(1);
+
+  stopSender();
+  await jest.runAllTimersAsync();
+
+  expect(getSentXs()).toEqual([0]);
+});

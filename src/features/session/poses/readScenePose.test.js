@@ -1,0 +1,61 @@
+import {Group, PerspectiveCamera, Vector3} from 'three';
+
+import {readScenePose} from './readScenePose';
+
+const PLACED = {hasOrigin: true, isFollowing: false};
+
+/** The space is 5 m from the world origin, turned 90°; a pick echoes its point. */
+function createScene({touchPoint = null} = {}) {
+  const spaceRoot = new Group();
+  spaceRoot.position.set(5, 0, 0);
+  spaceRoot.rotation.y = Math.PI / 2;
+  spaceRoot.updateMatrixWorld();
+  const camera = new PerspectiveCamera();
+  camera.position.set(7, 1, 0);
+  camera.rotation.y = Math.PI / 2;
+  camera.updateMatrixWorld();
+  return {
+    camera,
+    spaceRoot,
+    viewMode: 'ar',
+    viewport: {width: 400, height: 800},
+    getTouchPoint: () => touchPoint,
+    pickPart: (x, y) => ({
+      modelId: 'model',
+      partId: 'part',
+      partPoint: new Vector3(x, y, 0),
+    }),
+  };
+}
+
+const matchApproximately = values => values.map(value => expect.closeTo(value));
+
+test('points with the screen centre', () => {
+  expect(readScenePose(createScene(), PLACED).pointer).toEqual({
+    x: 200,
+    y: 400,
+    z: 0,
+  });
+});
+
+test('points with a held finger instead of the screen centre', () => {
+  const scene = createScene({touchPoint: {x: 30, y: 50}});
+
+  expect(readScenePose(scene, PLACED).pointer).toEqual({x: 30, y: 50, z: 0});
+});
+
+test('gives the viewpoint in the space frame', () => {
+  expect(readScenePose(createScene(), PLACED).viewpoint).toEqual({
+    position: matchApproximately([0, 1, 2]),
+    quaternion: matchApproximately([0, 0, 0, 1]),
+  });
+});
+
+test.each([{hasOrigin: false}, {isFollowing: true}])(
+  'has no pointer or viewpoint with %j',
+  overrides => {
+    expect(
+      readScenePose(createScene(), {...PLACED, ...overrides}),
+    ).toMatchObject({pointer: null, viewpoint: null});
+  },
+);

@@ -1,0 +1,89 @@
+import {auth, firestore} from '../../functions/admin.js';
+import {
+  cadControl,
+  createTestSession,
+  createTestUser,
+} from './support/index.js';
+import {scanFirestore} from './support/scanFirestore.js';
+
+async function storeUserData(user) {
+  const {documentId, workspaceId} = user.documents.wallBracket;
+  await user.callOperation('getMicroversion', {documentId, workspaceId});
+  await firestore.doc(`users/${user.id}`).set({displayName: 'Designer'});
+  await firestore.collection('spaces').add({ownerId: user.id});
+  await firestore.collection('pins').add({ownerId: user.id});
+  await firestore.collection('comments').add({authorId: user.id});
+}
+
+async function joinWithPose(user, {sessionId, code, documentId}) {
+  await cadControl.shareDocument(documentId, user.cadAccount.id);
+  await user.callWithToken('joinSession', {code});
+  await firestore.doc(`sessions/${sessionId}/poses/${user.id}`).set({});
+}
+
+/** Returns two hosts with data of every kind; `user` is also the other's guest. */
+async function createUsersWithData() {
+  const session = await createTestSession();
+  const otherSession = await createTestSession();
+  await storeUserData(session.host);
+  await storeUserData(otherSession.host);
+  await joinWithPose(session.host, otherSession);
+  return {session, user: session.host, otherUser: otherSession.host};
+}
+
+test('leaves nothing of the user in Firestore', async () => {
+  const {user} = await createUsersWithData();
+  expect(await scanFirestore(user.id)).toHaveLength(11);
+
+  await user.callFunction('deleteAccount');
+
+  expect(await scanFirestore(user.id)).toEqual([]);
+});
+
+test('keeps the data of other users', async () => {
+  const {user, otherUser} = await createUsersWithData();
+  const expectedPaths = await scanFirestore(otherUser.id);
+
+  await user.callFunction('deleteAccount');
+
+  expect(await scanFirestore(otherUser.id)).toEqual(expectedPaths);
+});
+
+test('deletes a hosted session with its guests’ records', async () => {
+  const {session, user, otherUser} = await createUsersWithData();
+  await joinWithPose(otherUser, session);
+
+  await user.callFunction('deleteAccount');
+
+  expect(await scanFirestore(session.sessionId)).toEqual([]);
+});
+
+test('deletes more records than one batch holds', async () => {
+  const user = await createTestUser();
+  const batch = firestore.batch();
+  for (let index = 0; index < 450; index++) {
+    batch.create(firestore.collection('comments').doc(), {authorId: user.id});
+  }
+  await batch.commit();
+
+  await user.callFunction('deleteAccount');
+
+  expect(await scanFirestore(user.id)).toEqual([]);
+});
+
+test('deletes the Auth user', async () => {
+  const user = await createTestUser();
+
+  await user.callFunction('deleteAccount');
+
+  await expect(auth.getUser(user.id)).rejects.toMatchObject({
+    code: 'auth/user-not-found',
+  });
+});
+
+test('can be repeated after its reply was lost', async () => {
+  const user = await createTestUser();
+  await user.callFunction('deleteAccount');
+
+  await expect(user.callFunction('deleteAccount')).resolves.toBeNull();
+});

@@ -1,0 +1,218 @@
+import {serverTimestamp} from 'firebase/firestore';
+
+import {createLayoutEntry} from './support/createLayoutEntry.js';
+import {setUpRulesEnvironment, SIGNED_OUT} from './support/rulesEnvironment.js';
+
+const USER_IDS = [SIGNED_OUT, 'stranger', 'formerGuest', 'guest', 'host'];
+const PARTICIPANT_IDS = ['guest', 'host'];
+const SESSION_PATH = 'sessions/session-1';
+
+const LAYOUT = {
+  models: Array(4).fill(
+    createLayoutEntry({
+      id: 'model-1',
+      section: {axis: 'x', position: 0.5, isFlipped: false},
+    }),
+  ),
+};
+
+const rules = setUpRulesEnvironment();
+
+function createPose(userId, overrides) {
+  return {
+    sessionId: 'session-1',
+    userId,
+    modelId: 'model-1',
+    partId: 'M8NY/j+2.Mgl9',
+    pointer: {x: 0.01, y: 0, z: 0.02},
+    viewpoint: {position: [0, 0.4, 0.6], quaternion: [0, 0, 0, 1]},
+    sentAt: 1_800_000_000_000,
+    ...overrides,
+  };
+}
+
+function seedSession(overrides) {
+  return rules.seedDocuments({
+    [SESSION_PATH]: {
+      code: 'K7M2QX',
+      hostId: 'host',
+      participantIds: PARTICIPANT_IDS,
+      state: 'open',
+      expiresAt: new Date(Date.now() + 3_600_000),
+      ...overrides,
+    },
+    [`${SESSION_PATH}/participants/host`]: {role: 'host'},
+    [`${SESSION_PATH}/participants/guest`]: {role: 'guest'},
+    // A leftover record must not count as membership.
+    [`${SESSION_PATH}/participants/formerGuest`]: {role: 'guest'},
+    [`${SESSION_PATH}/poses/guest`]: createPose('guest'),
+    [`${SESSION_PATH}/layout/current`]: LAYOUT,
+  });
+}
+
+/** `sendRequest` receives the session's reference and the requesting user's id. */
+function listAllowedUsers(sendRequest) {
+  return rules.listAllowedUsers(USER_IDS, (firestore, userId) =>
+    sendRequest(firestore.doc(SESSION_PATH), userId),
+  );
+}
+
+const getParticipant = (session, id) =>
+  session.collection('participants').doc(id);
+const getPose = (session, id) => session.collection('poses').doc(id);
+const getLayout = session => session.collection('layout').doc('current');
+
+const ALLOWED_REQUESTS = [
+  ['reading the session', PARTICIPANT_IDS, session => session.get()],
+  [
+    'listing participants',
+    PARTICIPANT_IDS,
+    session => session.collection('participants').get(),
+  ],
+  [
+    'listing poses',
+    PARTICIPANT_IDS,
+    session => session.collection('poses').get(),
+  ],
+  ['reading the layout', PARTICIPANT_IDS, session => getLayout(session).get()],
+  [
+    'writing one’s own pose',
+    PARTICIPANT_IDS,
+    (session, id) => getPose(session, id).set(createPose(id)),
+  ],
+  [
+    'writing the guest’s pose',
+    ['guest'],
+    session => getPose(session, 'guest').set(createPose('guest')),
+  ],
+  [
+    'updating one’s own presence',
+    PARTICIPANT_IDS,
+    (session, id) =>
+      getParticipant(session, id).update({lastSeen: serverTimestamp()}),
+  ],
+  [
+    'updating the guest’s presence',
+    ['guest'],
+    session =>
+      getParticipant(session, 'guest').update({lastSeen: serverTimestamp()}),
+  ],
+  [
+    'writing the layout and section',
+    ['host'],
+    session => getLayout(session).set(LAYOUT),
+  ],
+];
+
+describe('in an open session', () => {
+  beforeEach(() => seedSession());
+
+  test.each(ALLOWED_REQUESTS)(
+    '%s is allowed for exactly %j',
+    async (_title, expectedUserIds, sendRequest) => {
+      expect(await listAllowedUsers(sendRequest)).toEqual(expectedUserIds);
+    },
+  );
+
+  test.each([
+    ['lists sessions', session => session.parent.get()],
+    [
+      'looks up a code',
+      session =>
+        session.parent
+          .where('code', '==', 'K7M2QX')
+          .where('state', '==', 'open')
+          .get(),
+    ],
+    [
+      'lists poses across sessions',
+      session => session.firestore.collectionGroup('poses').get(),
+    ],
+    ['creates a session', (session, id) => session.parent.add({hostId: id})],
+    ['sets the host', (session, id) => session.update({hostId: id})],
+    [
+      'sets the participants',
+      (session, id) => session.update({participantIds: [id]}),
+    ],
+    [
+      'extends the session',
+      session => session.update({expiresAt: new Date('2100-01-01')}),
+    ],
+    ['deletes the session', session => session.delete()],
+    [
+      'creates a participant',
+      session => getParticipant(session, 'stranger').set({role: 'guest'}),
+    ],
+    [
+      'makes the guest a host',
+      session =>
+        getParticipant(session, 'guest').update({
+          role: 'host',
+          lastSeen: serverTimestamp(),
+        }),
+    ],
+    [
+      'deletes a participant',
+      session => getParticipant(session, 'guest').delete(),
+    ],
+    ['deletes a pose', session => getPose(session, 'guest').delete()],
+    [
+      'adds a field to the layout',
+      session => getLayout(session).set({...LAYOUT, plan: 'pro'}),
+    ],
+    [
+      'shares a fifth model',
+      session =>
+        getLayout(session).set({
+          models: [...LAYOUT.models, createLayoutEntry()],
+        }),
+    ],
+    [
+      'writes a second layout',
+      session => session.collection('layout').add(LAYOUT),
+    ],
+  ])('nobody %s', async (_title, sendRequest) => {
+    expect(await listAllowedUsers(sendRequest)).toEqual([]);
+  });
+
+  test('a pose can have no pointer and no viewpoint', async () => {
+    const pose = createPose('guest', {
+      modelId: null,
+      partId: null,
+      pointer: null,
+      viewpoint: null,
+    });
+
+    expect(
+      await listAllowedUsers(session => getPose(session, 'guest').set(pose)),
+    ).toEqual(['guest']);
+  });
+
+  test.each([
+    {userId: 'host'},
+    {role: 'host'},
+    {pointer: {x: 'a', y: 'b', z: 'c'}},
+    {viewpoint: {position: [0, 0], quaternion: [0, 0, 0, 1]}},
+    {sentAt: 'now'},
+  ])('a pose with %j is refused', async overrides => {
+    const pose = createPose('guest', overrides);
+
+    expect(
+      await listAllowedUsers(session => getPose(session, 'guest').set(pose)),
+    ).toEqual([]);
+  });
+});
+
+describe.each([
+  ['an ended', {state: 'ended'}],
+  ['an expired', {expiresAt: new Date(Date.now() - 1000)}],
+])('in %s session', (_state, overrides) => {
+  beforeEach(() => seedSession(overrides));
+
+  test.each(ALLOWED_REQUESTS)(
+    '%s is refused for everyone',
+    async (_title, _userIds, sendRequest) => {
+      expect(await listAllowedUsers(sendRequest)).toEqual([]);
+    },
+  );
+});

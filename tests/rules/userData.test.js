@@ -1,0 +1,190 @@
+import {createLayoutEntry} from './support/createLayoutEntry.js';
+import {setUpRulesEnvironment, SIGNED_OUT} from './support/rulesEnvironment.js';
+
+const USER_IDS = [SIGNED_OUT, 'stranger', 'owner'];
+
+const PROFILE = {id: 'owner', displayName: 'Designer', createdAt: new Date()};
+
+const SPACE = {
+  schemaVersion: 1,
+  ownerId: 'owner',
+  documentKey: 'a'.repeat(24),
+  anchorId: 'anchor-1',
+  pinned: true,
+  isListed: true,
+  updatedAt: new Date(),
+  models: Array(4).fill(createLayoutEntry()),
+};
+
+const PIN = {
+  schemaVersion: 1,
+  ownerId: 'owner',
+  documentId: 'a'.repeat(24),
+  spaceId: 'space-1',
+  createdAt: new Date(),
+};
+
+const rules = setUpRulesEnvironment();
+const listAllowedUsers = sendRequest =>
+  rules.listAllowedUsers(USER_IDS, sendRequest);
+const canOwnerWrite = (path, data) =>
+  rules.isAllowed('owner', firestore => firestore.doc(path).set(data));
+
+describe.each([
+  ['users/owner', PROFILE],
+  ['spaces/space-1', SPACE],
+  ['pins/pin-1', PIN],
+])('%s', (path, data) => {
+  test('is created only by its owner', async () => {
+    expect(
+      await listAllowedUsers(firestore => firestore.doc(path).set(data)),
+    ).toEqual(['owner']);
+  });
+
+  test('is updated only by its owner', async () => {
+    await rules.seedDocuments({[path]: data});
+
+    expect(
+      await listAllowedUsers(firestore => firestore.doc(path).update(data)),
+    ).toEqual(['owner']);
+  });
+
+  test('is read only by its owner', async () => {
+    await rules.seedDocuments({[path]: data});
+
+    expect(
+      await listAllowedUsers(firestore => firestore.doc(path).get()),
+    ).toEqual(['owner']);
+  });
+
+  test('is in a collection that nobody can list whole', async () => {
+    expect(
+      await listAllowedUsers(firestore => firestore.doc(path).parent.get()),
+    ).toEqual([]);
+  });
+
+  test.each([{role: 'admin'}, {plan: 'pro'}])(
+    'refuses the field %j',
+    async field => {
+      expect(await canOwnerWrite(path, {...data, ...field})).toBe(false);
+    },
+  );
+
+  test.each(Object.keys(data))(
+    'refuses a %s of the wrong type',
+    async field => {
+      expect(await canOwnerWrite(path, {...data, [field]: {}})).toBe(false);
+    },
+  );
+});
+
+describe.each([
+  ['spaces', SPACE],
+  ['pins', PIN],
+])('a document in %s', (collectionName, data) => {
+  const path = `${collectionName}/existing`;
+  beforeEach(() => rules.seedDocuments({[path]: data}));
+
+  test('is found by its owner’s query only', async () => {
+    expect(
+      await listAllowedUsers(firestore =>
+        firestore
+          .collection(collectionName)
+          .where('ownerId', '==', 'owner')
+          .get(),
+      ),
+    ).toEqual(['owner']);
+  });
+
+  test('cannot change owner', async () => {
+    expect(
+      await listAllowedUsers(firestore =>
+        firestore.doc(path).set({...data, ownerId: 'stranger'}),
+      ),
+    ).toEqual([]);
+  });
+
+  test('is deleted only by its owner', async () => {
+    expect(
+      await listAllowedUsers(firestore => firestore.doc(path).delete()),
+    ).toEqual(['owner']);
+  });
+});
+
+test('a profile refuses a name over 100 characters', async () => {
+  expect(
+    await canOwnerWrite('users/owner', {
+      ...PROFILE,
+      displayName: 'x'.repeat(101),
+    }),
+  ).toBe(false);
+});
+
+test('a pin refuses anchor data', async () => {
+  expect(await canOwnerWrite('pins/pin-1', {...PIN, anchorData: 'photo'})).toBe(
+    false,
+  );
+});
+
+test('a space refuses a fifth model', async () => {
+  const models = Array(5).fill(createLayoutEntry());
+
+  expect(await canOwnerWrite('spaces/space-1', {...SPACE, models})).toBe(false);
+});
+
+test('a space accepts a model that is not yet loaded or placed', async () => {
+  const models = [
+    createLayoutEntry({scale: null, offset: null, pivotPoint: null}),
+  ];
+
+  expect(await canOwnerWrite('spaces/space-1', {...SPACE, models})).toBe(true);
+});
+
+test.each([
+  {scale: 0.009},
+  {scale: 1.01},
+  {explode: -0.1},
+  {offset: {x: '0', y: 0, z: 0}},
+  {hiddenPartIds: 'all'},
+  {role: 'host'},
+])('a space refuses a last model with %j', async overrides => {
+  const models = [...SPACE.models.slice(1), createLayoutEntry(overrides)];
+
+  expect(await canOwnerWrite('spaces/space-1', {...SPACE, models})).toBe(false);
+});
+
+describe('server records', () => {
+  const RECORD = {authorId: 'owner', userId: 'owner', ownerId: 'owner'};
+  const PRIVATE_PATHS = [
+    'webhookSubscriptions/owner',
+    'joinAttempts/owner',
+    'undeclared/owner',
+  ];
+
+  test('a comment record is read only by its author', async () => {
+    await rules.seedDocuments({'comments/owner': RECORD});
+
+    expect(
+      await listAllowedUsers(firestore =>
+        firestore.doc('comments/owner').get(),
+      ),
+    ).toEqual(['owner']);
+  });
+
+  test.each(PRIVATE_PATHS)('nobody reads %s', async path => {
+    await rules.seedDocuments({[path]: RECORD});
+
+    expect(
+      await listAllowedUsers(firestore => firestore.doc(path).get()),
+    ).toEqual([]);
+  });
+
+  test.each([...PRIVATE_PATHS, 'comments/owner'])(
+    'nobody writes %s',
+    async path => {
+      expect(
+        await listAllowedUsers(firestore => firestore.doc(path).set(RECORD)),
+      ).toEqual([]);
+    },
+  );
+});
