@@ -36,12 +36,12 @@ function intersectUnboundedPlane(ray, plane) {
   );
   const distanceMeters = point?.distanceTo(ray.origin) ?? Infinity;
   if (distanceMeters > MAX_HIT_DISTANCE_METERS) return null;
-  return {point, normal, distanceMeters};
+  return {plane, point, normal, distanceMeters};
 }
 
 /**
- * Returns the nearest `{point, normal, distanceMeters}` inside the outline of a
- * tracked plane, or null. Ceilings and undersides are ignored.
+ * Returns the nearest `{plane, point, normal, distanceMeters}` inside the
+ * outline of a tracked plane, or null. Ceilings and undersides are ignored.
  */
 export function raycastPlanes(worldRay, planes) {
   let nearestHit = null;

@@ -69,7 +69,7 @@ export class PlacementPreview {
   }
 
   updatePlan() {
-    const {request, scene, surfaceDots} = this;
+    const {scene} = this;
     const {width, height} = scene.viewport;
     const plan = this.planPlacement(width / 2, height / 2);
     this.plan = plan;
@@ -82,7 +82,17 @@ export class PlacementPreview {
         node.setDraft('preview', null);
       }
     }
-    surfaceDots.visible = request !== null && scene.getPlanes().length > 0;
-    if (surfaceDots.visible) surfaceDots.setPlanes(scene.getPlanes());
+    this.updateSurfaceDots(width / 2, height / 2);
+  }
+
+  // Nothing real hides dots, so those of the floor would show through a desk.
+  updateSurfaceDots(x, y) {
+    const {request, scene, surfaceDots} = this;
+    const planes = scene.getPlanes();
+    surfaceDots.visible =
+      request !== null && planes.length > 0 && !scene.isTrackingLost;
+    if (!surfaceDots.visible) return;
+    const aimedPlane = raycastPlanes(scene.getRay(x, y), planes)?.plane;
+    surfaceDots.setPlanes(aimedPlane ? [aimedPlane] : planes);
   }
 }

@@ -32,7 +32,9 @@ const ALPHA_SHADER = `
       getDotAlpha(planePoint, spacingMeters * 2.0, radiusMeters),
       smoothstep(0.5, 1.0, fract(level))
     );
-    return 0.7 * dotAlpha * smoothstep(0.0, 0.3, centerWeight);
+    vec3 viewPoint = (viewMatrix * vec4(localPoint, 1.0)).xyz;
+    float vignette = 1.0 - smoothstep(0.15, 0.5, length(viewPoint.xy / viewPoint.z));
+    return 0.75 * dotAlpha * vignette * smoothstep(0.0, 0.2, centerWeight);
   }
 `;
 
@@ -63,11 +65,14 @@ export class SurfaceDots extends UnderlayMesh {
       uniforms: {},
       geometry: createPlanesGeometry([]),
     });
-    this.planes = null;
+    this.planes = [];
   }
 
   setPlanes(planes) {
-    if (planes === this.planes) return;
+    const isUnchanged =
+      planes.length === this.planes.length &&
+      planes.every(plane => this.planes.includes(plane));
+    if (isUnchanged) return;
     this.planes = planes;
     this.geometry.dispose();
     this.geometry = createPlanesGeometry(planes);

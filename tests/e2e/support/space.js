@@ -1,5 +1,13 @@
-import {getButton} from './fixtures.js';
+import {expect, getButton, openElement} from './fixtures.js';
 import {tapAt} from './touch.js';
+
+/** Calls one of the simulated room's controls. */
+export function controlRoom(page, command, argument) {
+  return page.evaluate(
+    ([name, value]) => window.preview.room[name](value),
+    [command, argument],
+  );
+}
 
 /** Waits until the scene has drawn its last change and nothing eases. */
 export async function waitForIdleScene(page) {
@@ -11,7 +19,7 @@ export async function waitForIdleScene(page) {
 
 /** Aims the room's camera at `'desk'`, `'floor'` or `'wall'`, and waits for the preview there. */
 export async function aimAtSurface(page, surfaceName) {
-  await page.evaluate(name => window.preview.room.lookAt(name), surfaceName);
+  await controlRoom(page, 'lookAt', surfaceName);
   await page.waitForFunction(() => window.preview.room.isScanComplete());
   await page.getByText('Tap to place').waitFor({timeout: 120_000});
   await waitForIdleScene(page);
@@ -20,10 +28,7 @@ export async function aimAtSurface(page, surfaceName) {
 /** Returns the screen point of `[x, y, z]` in the room frame, once the stage is at rest. */
 export async function getRoomScreenPoint(page, roomPoint) {
   await getStageCorner(page);
-  return page.evaluate(
-    point => window.preview.room.convertRoomToScreen(point),
-    roomPoint,
-  );
+  return controlRoom(page, 'convertRoomToScreen', roomPoint);
 }
 
 /** Places what awaits placement: at `roomPoint`, or else where the camera aims. */
@@ -36,6 +41,26 @@ export async function placeModel(page, surfaceName = 'desk', roomPoint = null) {
   await tapAt(page, await getRoomScreenPoint(page, roomPoint ?? aimPoint));
   await getButton(page, 'Inspect').waitFor();
   await waitForIdleScene(page);
+}
+
+/** Starts the app with one sample, and places an element of it. */
+export async function startWithPlacedModel(
+  startApp,
+  {sample = 'gearDrive', elementName, surfaceName = 'desk'} = {},
+) {
+  const app = await startApp({samples: [sample]});
+  await openElement(
+    app.page,
+    app.cadAccount.documents[sample].name,
+    elementName,
+  );
+  await placeModel(app.page, surfaceName);
+  return app;
+}
+
+/** Matches an array of numbers, each to `digitCount` decimals. */
+export function matchNumbers(expected, digitCount = 3) {
+  return expected.map(value => expect.closeTo(value, digitCount));
 }
 
 export function openModelList(page) {

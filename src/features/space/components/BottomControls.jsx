@@ -74,14 +74,10 @@ export function BottomControls({space, onToolsLayout}) {
   const isCompact = useSafeAreaFrame().height < COMPACT_HEIGHT;
   const [controlName, setControlName] = useState('scale');
   const hasTools = phase === 'ready' && !cameraAttachment;
+  if (layers.sheetName) return null;
 
   return (
-    <View
-      style={[
-        styles.stack,
-        !isCompact && styles.centered,
-        layers.sheetName && styles.hidden,
-      ]}>
+    <View style={[styles.stack, !isCompact && styles.centered]}>
       <View
         style={[
           styles.stack,
@@ -129,5 +125,4 @@ const styles = StyleSheet.create({
   contextAboveTools: {marginBottom: spacing.sm},
   centered: {alignSelf: 'center', width: '100%', maxWidth: 480},
   compactPanel: {maxWidth: 360},
-  hidden: {display: 'none'},
 });

@@ -1,3 +1,4 @@
+import {LinearGradient} from 'expo-linear-gradient';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
@@ -9,6 +10,9 @@ import {BottomControls} from './BottomControls';
 import {ToolRail} from './controls/ToolRail';
 import {TopBar} from './controls/TopBar';
 import {Notices} from './guidance/Notices';
+
+// Keeps the white status bar readable over a bright wall.
+const STATUS_BAR_SCRIM_COLORS = ['rgba(5,6,10,0.45)', 'rgba(5,6,10,0)'];
 
 /** Everything that floats over the scene, inside the safe area. */
 export function SpaceControls({space, onBack, onToolsLayout}) {
@@ -25,6 +29,10 @@ export function SpaceControls({space, onBack, onToolsLayout}) {
 
   return (
     <View style={[styles.controls, padding]}>
+      <LinearGradient
+        colors={STATUS_BAR_SCRIM_COLORS}
+        style={[styles.statusBarScrim, {height: insets.top * 2}]}
+      />
       <TopBar
         model={model}
         onBack={onBack}
@@ -65,6 +73,13 @@ export function SpaceControls({space, onBack, onToolsLayout}) {
 
 const styles = StyleSheet.create({
   controls: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
   middle: {
     flex: 1,
     flexDirection: 'row',

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {AppText, FloatingPanel, Icon, Touchable} from '../../../../components';
-import {createThemedStyles, radii, spacing} from '../../../../theme';
+import {AppText, FloatingPanel, PanelTab} from '../../../../components';
+import {createThemedStyles, spacing} from '../../../../theme';
 import {selectCanEditLayout} from '../../../models';
 import {selectMembership} from '../../../session';
 import {ExplodeControls} from './ExplodeControls';
@@ -18,30 +18,6 @@ const SHEET_TABS = [
   {name: 'comments', title: 'Comments', icon: 'comment-text-outline'},
   {name: 'session', title: 'Session', icon: 'account-multiple-outline'},
 ];
-
-function DockTab({title, icon, isSelected, hasBadge = false, onPress}) {
-  const styles = useStyles();
-  const color = isSelected ? 'link' : 'label';
-  return (
-    <Touchable
-      aria-label={title}
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={styles.tab}>
-      <View>
-        <Icon name={icon} color={color} />
-        {hasBadge && <View style={styles.badge} />}
-      </View>
-      <AppText
-        variant="label"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}>
-        {title}
-      </AppText>
-    </Touchable>
-  );
-}
 
 /** With `isCompact`, the controls sit beside the tabs. */
 export function Dock({
@@ -81,7 +57,7 @@ export function Dock({
       <View style={[styles.tabs, isCompact && styles.compactTabs]}>
         {canEditLayout &&
           CONTROL_TABS.map(({name, ...tab}) => (
-            <DockTab
+            <PanelTab
               key={name}
               {...tab}
               isSelected={name === controlName}
@@ -89,7 +65,7 @@ export function Dock({
             />
           ))}
         {SHEET_TABS.map(({name, ...tab}) => (
-          <DockTab
+          <PanelTab
             key={name}
             {...tab}
             hasBadge={name === 'session' && isInSession}
@@ -124,22 +100,5 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: '48%',
     borderTopWidth: 0,
     borderLeftWidth: 1,
-  },
-  tab: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    minWidth: 48,
-    minHeight: 60,
-  },
-  badge: {
-    position: 'absolute',
-    top: -1,
-    right: -6,
-    width: 8,
-    height: 8,
-    borderRadius: radii.pill,
-    backgroundColor: colors.positive,
   },
 }));

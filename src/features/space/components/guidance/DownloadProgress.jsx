@@ -1,23 +1,29 @@
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {AppText, ProgressBar} from '../../../../components';
-import {spacing} from '../../../../theme';
+import {darkColors, spacing} from '../../../../theme';
 import {getModelLabel} from '../../../models';
 
 export function DownloadProgress({model: {elementRef, progress}}) {
+  // Progress stays at 0 while Onshape exports the first parts.
+  const hasStarted = progress > 0;
   return (
     <View style={styles.row}>
       <AppText variant="label" color="secondaryLabel">
-        Downloading
+        {hasStarted ? 'Downloading' : 'Preparing'}
       </AppText>
       <ProgressBar
         label={`Downloading ${getModelLabel(elementRef)}`}
         progress={progress}
         style={styles.bar}
       />
-      <AppText variant="label" style={styles.percent}>
-        {Math.round(progress * 100)}%
-      </AppText>
+      {hasStarted ? (
+        <AppText variant="label" style={styles.percent}>
+          {Math.round(progress * 100)}%
+        </AppText>
+      ) : (
+        <ActivityIndicator aria-hidden color={darkColors.link} />
+      )}
     </View>
   );
 }
@@ -27,6 +33,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    minHeight: 20,
     paddingHorizontal: spacing.xs,
   },
   bar: {flex: 1},

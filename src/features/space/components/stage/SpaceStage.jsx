@@ -1,13 +1,14 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {useServices} from '../../../../services';
-import {createThemedStyles, MOTION_DURATION_MS} from '../../../../theme';
+import {MOTION_DURATION_MS} from '../../../../theme';
 import {useStageLayout} from '../../hooks/useStageLayout';
 import {EdgeArrow} from './EdgeArrow';
 import {GestureSurface} from './GestureSurface';
 import {PinchReadout} from './PinchReadout';
 import {SceneCanvas} from './SceneCanvas';
+import {StudioBackdrop} from './StudioBackdrop';
 
 /**
  * The camera image, the models and `children` that mark points on them. They
@@ -23,7 +24,6 @@ export function SpaceStage({
   toolsSize,
   children,
 }) {
-  const styles = useStyles();
   const {CameraView} = useServices().tracking;
   const {x: shiftX, y: shiftY} = useStageLayout({
     scene,
@@ -40,7 +40,7 @@ export function SpaceStage({
   return (
     <Animated.View style={[StyleSheet.absoluteFill, shiftStyle]}>
       {hasCamera && <CameraView />}
-      {viewMode === '3d' && <View style={styles.backdrop} />}
+      {viewMode === '3d' && <StudioBackdrop />}
       <SceneCanvas scene={scene} />
       <GestureSurface
         controller={controller}
@@ -54,7 +54,3 @@ export function SpaceStage({
     </Animated.View>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  backdrop: {position: 'absolute', inset: 0, backgroundColor: colors.card},
-}));

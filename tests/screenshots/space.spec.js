@@ -1,0 +1,137 @@
+import {
+  cadControl,
+  getButton,
+  openElement,
+  setPreviewSetting,
+  test,
+} from '../e2e/support/fixtures.js';
+import {
+  addModel,
+  aimAtSurface,
+  controlRoom,
+  openModelList,
+  placeModel,
+  selectPart,
+  waitForIdleScene,
+} from '../e2e/support/space.js';
+import {dragSlider, holdFinger, tapAt} from '../e2e/support/touch.js';
+import {captureScreen} from './captureScreen.js';
+
+async function captureSpace(page, name) {
+  await waitForIdleScene(page);
+  await captureScreen(page, `space-${name}`, {hasLandscape: true});
+}
+
+test('placing and handling', async ({startApp}) => {
+  const {page} = await startApp({samples: ['gearDrive']});
+  await openElement(page, 'Gear drive');
+  await aimAtSurface(page, 'desk');
+  await captureSpace(page, 'preview');
+  await placeModel(page, 'desk');
+  await captureSpace(page, 'placed');
+
+  await getButton(page, 'Explode').tap();
+  await dragSlider(page, 'Explode', 0.3);
+  const point = await selectPart(page, 'Bracket L');
+  await captureSpace(page, 'exploded');
+
+  const liftFinger = await holdFinger(page, point);
+  await getButton(page, 'Put back').waitFor();
+  await liftFinger();
+  await captureSpace(page, 'holding');
+  await getButton(page, 'Put back').tap();
+
+  await controlRoom(page, 'setStatus', 'tooFast');
+  await captureSpace(page, 'tracking-lost');
+  await getButton(page, 'View in 3D').tap();
+  await captureSpace(page, '3d-view');
+});
+
+test('coaching', async ({startApp}) => {
+  const {page, cadAccount} = await startApp({samples: ['wallBracket']});
+  let releaseDownload;
+  const downloadGate = new Promise(resolve => (releaseDownload = resolve));
+  await page.route('**/cadProxy', async route => {
+    if (route.request().postData()?.includes('getGeometry')) await downloadGate;
+    await route.continue();
+  });
+  await controlRoom(page, 'setStatus', 'initializing');
+  await openElement(page, cadAccount.documents.wallBracket.name);
+  await captureSpace(page, 'scanning');
+  await controlRoom(page, 'setStatus', 'tooDark');
+  await captureSpace(page, 'too-dark');
+  releaseDownload();
+
+  await controlRoom(page, 'setStatus', null);
+  await aimAtSurface(page, 'wall');
+  await captureSpace(page, 'wall-preview');
+  await controlRoom(page, 'setCamera', {
+    position: [1.5, 1.5, 3],
+    target: [4, 0.4, 3],
+  });
+  await getButton(page, 'Mark a wall').waitFor();
+  await captureSpace(page, 'no-surface');
+  await getButton(page, 'Mark a wall').tap();
+  await tapAt(
+    page,
+    await controlRoom(page, 'convertRoomToScreen', [4, 0, 2.6]),
+  );
+  await captureSpace(page, 'marking-wall');
+});
+
+test('several models', async ({startApp}) => {
+  const {page} = await startApp({samples: ['workbench', 'conveyor']});
+  await openElement(page, 'Workbench');
+  await placeModel(page, 'floor');
+  await getButton(page, '1:1 Full').tap();
+  await captureSpace(page, 'full-scale');
+  await addModel(page, 'Roller conveyor');
+  await getButton(page, 'Keep it smaller').waitFor();
+  await captureSpace(page, 'oversize-question');
+  await getButton(page, 'Keep it smaller').tap();
+  await placeModel(page, 'floor', [1.4, 0, 2]);
+  await openModelList(page);
+  await captureSpace(page, 'model-list');
+});
+
+test('framing', async ({startApp}) => {
+  const {page} = await startApp({samples: ['gearDrive']});
+  await openElement(page, 'Gear drive');
+  await placeModel(page, 'desk');
+  await getButton(page, 'Structure').tap();
+  await getButton(page, 'Select Output stage').tap();
+  await controlRoom(page, 'lookAt', 'floor');
+  await captureSpace(page, 'edge-arrow');
+});
+
+test('no camera', async ({startApp}) => {
+  const {page} = await startApp({samples: ['gearDrive']});
+  await setPreviewSetting(page, 'cameraPermission', 'denied');
+  await openElement(page, 'Gear drive');
+  await getButton(page, 'Sync status: Live').waitFor();
+  await captureSpace(page, 'camera-denied');
+
+  await getButton(page, 'Back').tap();
+  await controlRoom(page, 'setSupported', false);
+  await getButton(page, 'Open Gear drive').tap();
+  await getButton(page, 'Inspect').waitFor();
+  await captureSpace(page, 'no-ar');
+});
+
+test('nothing to show', async ({startApp}) => {
+  const {page, cadAccount} = await startApp({samples: ['testShapes']});
+  await openElement(page, 'Test shapes', 'Empty assembly');
+  await getButton(page, 'Remove').waitFor();
+  await captureSpace(page, 'empty-element');
+  await getButton(page, 'Remove').tap();
+  await captureSpace(page, 'no-models');
+
+  await cadControl.injectFault(cadAccount.id, {
+    pathPattern: '/gltf$',
+    corruption: 'truncated',
+  });
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Open Odd names').tap();
+  await getButton(page, 'Retry').waitFor();
+  await captureSpace(page, 'failed');
+});
