@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {createPartTree, readManifest, writeManifest} from './manifestFormat.js';
 
 const TRANSFORM = [1, 0, 0, 0.5, 0, 1, 0, 2, 0, 0, 1, -3, 0, 0, 0, 1];

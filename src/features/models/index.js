@@ -6,6 +6,7 @@ export {useDownloadedModels} from './hooks/useDownloadedModels';
 export {useModelAssets} from './hooks/useModelAssets';
 export {createModelRegistry} from './loading/createModelRegistry';
 export {invalidateDownloads} from './loading/downloadsQuery';
+export {findRenamedParts} from './loading/findRenamedParts';
 export {MAX_MODEL_COUNT} from './state/layoutSchema';
 export {
   modelActivated,

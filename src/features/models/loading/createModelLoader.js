@@ -1,5 +1,6 @@
 import {Vector3} from 'three';
 
+import {compareParts} from '../../../engine/inspection';
 import {runInSlices} from '../../../engine/model';
 import {getModelKey} from '../elementRefs';
 import {
@@ -8,9 +9,9 @@ import {
   selectionChanged,
 } from '../state/modelsSlice';
 import {selectProtectedModelKeys, selectSelection} from '../state/selectors';
-import {findChangedParts, findRenamedParts} from './compareRevisions';
 import {invalidateDownloads} from './downloadsQuery';
 import {addFailure, getRetryTime} from './failurePolicy';
+import {findRenamedParts} from './findRenamedParts';
 import {getManifestPath} from './manifestFiles';
 import {applyDecals, buildAssets, loadTexturedDecals} from './modelAssets';
 
@@ -37,6 +38,25 @@ export function createModelLoader({store, services, modelId, elementRef}) {
     }
   }
 
+  async function compareWithShown(assets, signal) {
+    const shownAssets = getAssets();
+    if (!shownAssets) {
+      return {newPartIds: {}, changedIndices: []};
+    }
+    const isPartStudio = elementRef.kind === 'partStudio';
+    const newPartIds = isPartStudio
+      ? findRenamedParts(shownAssets, assets)
+      : {};
+    const changes = await runInSlices(
+      compareParts(shownAssets, assets, newPartIds),
+      signal,
+    );
+    const changedIndices = changes
+      .filter(change => change.kind !== 'removed')
+      .map(change => change.nextIndex);
+    return {newPartIds, changedIndices};
+  }
+
   function highlightParts({batchedModel}, partIndices) {
     clearTimeout(highlightTimer);
     if (partIndices.length > 0) {
@@ -49,9 +69,8 @@ export function createModelLoader({store, services, modelId, elementRef}) {
     }
   }
 
-  function swapAssets({assets, isDetailReduced}) {
+  function swapAssets({assets, isDetailReduced}, newPartIds) {
     const {manifest, partTree, batchedModel} = assets;
-    const canRenameParts = getAssets() && elementRef.kind === 'partStudio';
     store.dispatch(
       modelLoaded({
         modelId,
@@ -65,7 +84,7 @@ export function createModelLoader({store, services, modelId, elementRef}) {
           name: manifest.name,
           microversionId: manifest.microversionId,
         },
-        newPartIds: canRenameParts ? findRenamedParts(getAssets(), assets) : {},
+        newPartIds,
         cadHiddenPartIds: partTree.getCadHiddenNodeIds(),
       }),
     );
@@ -131,14 +150,15 @@ export function createModelLoader({store, services, modelId, elementRef}) {
     });
     const {assets} = revision;
     try {
-      const changedIndices = getAssets()
-        ? await runInSlices(findChangedParts(getAssets(), assets), signal)
-        : [];
+      const {newPartIds, changedIndices} = await compareWithShown(
+        assets,
+        signal,
+      );
       if (signal.aborted) {
         return;
       }
       highlightParts(assets, changedIndices);
-      swapAssets(revision);
+      swapAssets(revision, newPartIds);
     } finally {
       if (getAssets() !== assets) {
         assets.batchedModel.dispose();
