@@ -84,7 +84,7 @@ export function RowsSkeleton({label}) {
 
 const styles = StyleSheet.create({
   banner: {marginTop: spacing.sm, marginHorizontal: spacing.lg},
-  state: {paddingTop: 72},
+  state: {maxWidth: 340, paddingTop: 72},
   labelBar: {width: 90, height: 11, marginTop: 18, marginBottom: 10},
   row: {
     flexDirection: 'row',

@@ -12,14 +12,14 @@ import {createElementRef} from '../revisions';
  * `elementRefs` is in display order, and undefined until the listing is known.
  * A document that turns out to be deleted or unshared is purged from the phone.
  */
-export function useElementRefs(document, revision) {
+export function useElementRefs(document, revision, {isActive}) {
   const {documentId} = document;
   const dispatch = useDispatch();
   const services = useServices();
   const [isAccessLost, setIsAccessLost] = useState(false);
   const {data, error, refetch} = useElements(
     {documentId, ...revision},
-    {enabled: !isAccessLost},
+    {enabled: isActive && !isAccessLost},
   );
 
   const isRefused = error?.code === 'cad/no-access';

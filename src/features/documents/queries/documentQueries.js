@@ -4,7 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 
 import {useIsOnline, useServices} from '../../../services';
 import {
@@ -20,6 +20,7 @@ const INDEX_QUERY_KEY = ['documentIndex'];
 const PAGES_QUERY_KEY = ['documents'];
 const NO_DOCUMENTS = [];
 const PAGE_SIZE = 20;
+const FIRST_PAGE_STALE_TIME_MS = 60_000;
 const SEARCH_DELAY_MS = 350;
 const SEARCH_LIFETIME_MS = 5 * 60_000;
 
@@ -28,8 +29,10 @@ function flattenPages({pages}) {
 }
 
 // A refetch repeats every loaded page, and each page costs a CAD API call.
-function hasSinglePage(query) {
-  return (query.state.data?.pages.length ?? 0) <= 1;
+function getStaleTimeMs(query) {
+  return query.state.data?.pages.length > 1
+    ? Infinity
+    : FIRST_PAGE_STALE_TIME_MS;
 }
 
 export function removeListedDocument(queryClient, documentId) {
@@ -60,9 +63,7 @@ function useDocumentPages(searchText, {isEnabled}) {
     select: flattenPages,
     enabled: isEnabled,
     gcTime: searchText ? SEARCH_LIFETIME_MS : Infinity,
-    refetchOnMount: hasSinglePage,
-    refetchOnReconnect: hasSinglePage,
-    refetchOnWindowFocus: hasSinglePage,
+    staleTime: getStaleTimeMs,
   });
 
   const {data: documents, hasNextPage} = query;
@@ -91,7 +92,7 @@ function useDocumentPages(searchText, {isEnabled}) {
  * The user's documents that match `typedText`. Until the CAD system answers,
  * and whenever it cannot, they come from the index saved on the phone.
  */
-export function useDocuments(typedText) {
+export function useDocuments(typedText, {isActive}) {
   const isOnline = useIsOnline();
   const searchText = normalizeSearchText(typedText);
   const isTyping =
@@ -102,10 +103,10 @@ export function useDocuments(typedText) {
     meta: {isPersisted: true},
   });
   const {query, refetchFirstPage} = useDocumentPages(searchText, {
-    isEnabled: !isTyping,
+    isEnabled: isActive && !isTyping,
   });
 
-  const {data, error, hasNextPage, isFetchingNextPage} = query;
+  const {data, error, fetchNextPage, hasNextPage, isFetching} = query;
   const isReachable = isOnline && !error;
   const documents = useMemo(() => {
     if (!isReachable) {
@@ -114,6 +115,18 @@ export function useDocuments(typedText) {
     return data ?? filterDocuments(index, searchText).slice(0, PAGE_SIZE);
   }, [data, index, isReachable, searchText]);
 
+  // The list reports its end once, possibly during another request, and a page
+  // of folders adds no document. So paging continues until `documents` changes.
+  const [documentsAtEnd, setDocumentsAtEnd] = useState(null);
+  const isAtEnd = documents.length === 0 || documents === documentsAtEnd;
+  const needsNextPage =
+    isActive && isAtEnd && isReachable && hasNextPage && !isFetching;
+  useEffect(() => {
+    if (needsNextPage) {
+      fetchNextPage();
+    }
+  }, [fetchNextPage, needsNextPage, query.dataUpdatedAt]);
+
   return {
     documents,
     error: isOnline ? error : null,
@@ -121,11 +134,7 @@ export function useDocuments(typedText) {
     isOnline,
     refreshDocuments: refetchFirstPage,
     retryRequest: () =>
-      query.isFetchNextPageError ? query.fetchNextPage() : refetchFirstPage(),
-    loadNextPage() {
-      if (isReachable && hasNextPage && !isFetchingNextPage) {
-        query.fetchNextPage();
-      }
-    },
+      query.isFetchNextPageError ? fetchNextPage() : refetchFirstPage(),
+    loadNextPage: () => setDocumentsAtEnd(documents),
   };
 }

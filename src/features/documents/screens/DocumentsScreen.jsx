@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -20,6 +21,7 @@ function useColumnCount() {
 
 export function DocumentsScreen({navigation}) {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const columnCount = useColumnCount();
   const showSpace = () => navigation.navigate('Space');
   const {reopenSpace} = useSpaceActions(showSpace);
@@ -42,6 +44,7 @@ export function DocumentsScreen({navigation}) {
       <DocumentBrowser
         columnCount={columnCount}
         bottomInset={insets.bottom}
+        isActive={isFocused}
         canPullToRefresh
         onOpenDocument={openDocument}
         onOpenSpace={reopenSpace}

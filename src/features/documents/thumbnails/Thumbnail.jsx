@@ -10,12 +10,12 @@ import {useThumbnailUri} from './useThumbnailUri';
 const GRADIENT_START = {x: 0, y: 0};
 const GRADIENT_END = {x: 1, y: 1};
 
-/** A CAD image on a gradient. Without `style` it has the size for a list row. */
+/** A CAD image on a gradient. With `aspectRatio` it fills its parent's width. */
 export function Thumbnail({
   subject,
   gradientId = subject.documentId,
-  iconSize = 24,
-  style = styles.rowSize,
+  aspectRatio,
+  style,
 }) {
   const uri = useThumbnailUri(subject);
   return (
@@ -23,11 +23,15 @@ export function Thumbnail({
       colors={getThumbnailGradient(gradientId)}
       start={GRADIENT_START}
       end={GRADIENT_END}
-      style={[styles.frame, style]}>
+      style={[
+        styles.frame,
+        aspectRatio ? {aspectRatio} : styles.rowSize,
+        style,
+      ]}>
       {uri === null && (
         <Icon
           name="cube-outline"
-          size={iconSize}
+          size={aspectRatio ? 48 : 24}
           color="rgba(255,255,255,0.6)"
         />
       )}
@@ -38,7 +42,7 @@ export function Thumbnail({
           recyclingKey={uri}
           // A disk copy would outlive unlinking and account deletion.
           cachePolicy="memory"
-          contentFit="cover"
+          contentFit={aspectRatio ? 'contain' : 'cover'}
           transition={150}
           style={styles.image}
         />

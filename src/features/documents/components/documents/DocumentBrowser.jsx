@@ -31,18 +31,19 @@ const getDocumentId = document => document.documentId;
 
 /**
  * The searchable document grid, for a screen or a sheet. Recent spaces are
- * listed when `onOpenSpace` is given.
+ * listed when `onOpenSpace` is given. `isActive` is false under another screen.
  */
 export function DocumentBrowser({
   columnCount,
   bottomInset = 0,
+  isActive = true,
   canPullToRefresh = false,
   onOpenDocument,
   onOpenSpace,
 }) {
   const listRef = useRef(null);
   const [typedText, setTypedText] = useState('');
-  const listing = useDocuments(typedText);
+  const listing = useDocuments(typedText, {isActive});
   const refreshControl = useRefreshControl(listing.refreshDocuments);
   const pinnedDocumentIds = useSelector(selectPinnedDocumentIds);
   const nowMs = useCurrentTime();
@@ -79,7 +80,7 @@ export function DocumentBrowser({
       {documents.length > 0 && (
         <StaleDataBanner
           error={listing.error}
-          offlineMessage="Showing the documents saved on this phone."
+          offlineMessage="Showing saved documents."
           onRetry={listing.retryRequest}
         />
       )}

@@ -8,6 +8,7 @@ import {Thumbnail} from '../../thumbnails/Thumbnail';
 import {getDocumentSubject} from '../../thumbnails/thumbnailSubjects';
 
 export const CARD_MARGIN = 6;
+const THUMBNAIL_ASPECT_RATIO = 1.42;
 
 export const DocumentCard = memo(function DocumentCard({
   document,
@@ -26,8 +27,7 @@ export const DocumentCard = memo(function DocumentCard({
         <Card style={styles.fill}>
           <Thumbnail
             subject={getDocumentSubject(document)}
-            iconSize={44}
-            style={styles.thumbnail}
+            aspectRatio={THUMBNAIL_ASPECT_RATIO}
           />
           <View style={styles.caption}>
             <AppText variant="bodyStrong" numberOfLines={2}>
@@ -73,7 +73,7 @@ function DocumentCardSkeleton() {
   return (
     <View style={[styles.cell, styles.skeletonCell]}>
       <Card>
-        <Skeleton style={styles.thumbnail} />
+        <Skeleton style={styles.thumbnailBlock} />
         <View style={styles.caption}>
           <Skeleton style={styles.titleBar} />
           <Skeleton style={styles.subtitleBar} />
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     paddingBottom: 2 * CARD_MARGIN,
   },
   fill: {flexGrow: 1},
-  thumbnail: {aspectRatio: 1.38, borderRadius: 0},
+  thumbnailBlock: {aspectRatio: THUMBNAIL_ASPECT_RATIO, borderRadius: 0},
   caption: {paddingHorizontal: spacing.md, paddingVertical: 10},
   pin: {
     position: 'absolute',

@@ -23,6 +23,25 @@ export function ConfigurationPanel({elementRefs, onOpen, onAdd}) {
 
   return (
     <ScrollArea contentContainerStyle={styles.content}>
+      {elementRefs.length > 1 && (
+        <ElementChips
+          elementRefs={elementRefs}
+          selectedId={elementRef.elementId}
+          onSelect={setSelectedId}
+        />
+      )}
+      <ElementConfiguration
+        elementRef={elementRef}
+        onOpen={onOpen}
+        onAdd={onAdd}
+      />
+    </ScrollArea>
+  );
+}
+
+function ElementChips({elementRefs, selectedId, onSelect}) {
+  return (
+    <>
       <SectionLabel>Model</SectionLabel>
       <ScrollView
         horizontal
@@ -37,18 +56,13 @@ export function ConfigurationPanel({elementRefs, onOpen, onAdd}) {
             icon={
               kind === 'assembly' ? 'package-variant-closed' : 'cube-outline'
             }
-            isSelected={elementId === elementRef.elementId}
-            onPress={() => setSelectedId(elementId)}
+            isSelected={elementId === selectedId}
+            onPress={() => onSelect(elementId)}
             style={styles.chip}
           />
         ))}
       </ScrollView>
-      <ElementConfiguration
-        elementRef={elementRef}
-        onOpen={onOpen}
-        onAdd={onAdd}
-      />
-    </ScrollArea>
+    </>
   );
 }
 
@@ -71,7 +85,7 @@ function ElementConfiguration({elementRef, onOpen, onAdd}) {
         isCompact
         icon="tune-variant"
         title="No configurations"
-        message={`${elementRef.name} has nothing to configure. Choose another model above.`}
+        message={`${elementRef.name} has no configuration inputs in Onshape.`}
         style={styles.empty}
       />
     );

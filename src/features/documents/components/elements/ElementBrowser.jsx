@@ -26,6 +26,7 @@ export function ElementBrowser({
   const {elementRefs, error, isAccessLost, refetch} = useElementRefs(
     document,
     revision,
+    {isActive},
   );
 
   useBackButton(isActive && openPanel ? () => setOpenPanel(null) : null);

@@ -31,11 +31,7 @@ export function ElementRow({
           focusable={false}
           onPress={() => onOpen(elementRef)}
           style={isUnavailable && styles.dimmed}>
-          <Thumbnail
-            subject={subject}
-            iconSize={64}
-            style={styles.featuredImage}
-          />
+          <Thumbnail subject={subject} aspectRatio={1.86} />
         </Touchable>
       )}
       <View style={styles.row}>
@@ -95,7 +91,6 @@ export function ElementRow({
 }
 
 const styles = StyleSheet.create({
-  featuredImage: {aspectRatio: 1.86},
   dimmed: {opacity: 0.45},
   row: {flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md},
   openButton: {

@@ -1,0 +1,174 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {applySharedLayout, selectSharedLayout} from '../../models';
+import {createCadId, createElementRef} from '../../models/testStore';
+import {
+  createDocument,
+  createFailingOperation,
+  disconnectNetwork,
+  renderBrowsing,
+} from '../testBrowsing';
+import {ElementsScreen} from './ElementsScreen';
+
+function renderElements(options) {
+  const route = {params: {document: createDocument('Gear drive')}};
+  return renderBrowsing(ElementsScreen, {props: {route}, ...options});
+}
+
+async function pressButtons(...labels) {
+  for (const label of labels) {
+    fireEvent.press(await screen.findByLabelText(label));
+  }
+}
+
+test('lists Assemblies before Part Studios', async () => {
+  renderElements();
+  const [firstRow, secondRow] = await screen.findAllByLabelText(/^Open /);
+  expect(firstRow).toHaveTextContent('Gear driveAssembly');
+  expect(secondRow).toHaveTextContent('BracketsPart Studio');
+});
+
+test('says when a document has no Part Studio or Assembly', async () => {
+  renderElements({operations: {listElements: () => ({elements: []})}});
+  expect(await screen.findByText('No models here')).toBeOnTheScreen();
+});
+
+describe('space', () => {
+  test('a tap opens Space with only that element', async () => {
+    const {listOpenRefs, navigation, openModels} = renderElements();
+    openModels(['Motor']);
+    await pressButtons('Open Brackets');
+    expect(listOpenRefs()).toMatchObject([{name: 'Brackets'}]);
+    expect(navigation.navigate).toHaveBeenCalledWith('Space');
+  });
+
+  test('"Add to space" keeps the open models', async () => {
+    const {listOpenRefs, openModels} = renderElements();
+    openModels(['Motor']);
+    await pressButtons('Add Brackets to space');
+    expect(listOpenRefs()).toMatchObject([{name: 'Motor'}, {name: 'Brackets'}]);
+  });
+
+  test('the bar counts the open models and leads to them', async () => {
+    const {navigation, openModels} = renderElements();
+    openModels(['Motor']);
+    await pressButtons('1 of 4 models in your space');
+    expect(navigation.navigate).toHaveBeenCalledWith('Space');
+  });
+
+  test('rejects a fifth model', async () => {
+    const {navigation, openModels} = renderElements();
+    openModels(['A', 'B', 'C', 'D']);
+    await pressButtons('Add Brackets to space');
+    expect(screen.getByText('Remove a model first.')).toBeOnTheScreen();
+    expect(navigation.navigate).not.toHaveBeenCalled();
+  });
+
+  test('asks a guest before replacing the host’s models', async () => {
+    const {listOpenRefs, openModels, store} = renderElements();
+    openModels(['Motor']);
+    act(() =>
+      store.dispatch(applySharedLayout(selectSharedLayout(store.getState()))),
+    );
+    await pressButtons('Open Brackets');
+    expect(screen.getByText('Leave the session?')).toBeOnTheScreen();
+    expect(listOpenRefs()).toMatchObject([{name: 'Motor'}]);
+  });
+});
+
+describe('offline', () => {
+  async function renderOffline() {
+    const context = renderElements({
+      downloadedRefs: [createElementRef('Gear drive')],
+    });
+    await screen.findByHintText('Assembly, downloaded');
+    await disconnectNetwork();
+    return context;
+  }
+
+  test('marks the element that is not downloaded', async () => {
+    await renderOffline();
+    expect(screen.getAllByText('Not downloaded')).toHaveLength(1);
+    expect(screen.queryByLabelText('Add Brackets to space')).toBeNull();
+  });
+
+  test('opens a downloaded element', async () => {
+    const {listOpenRefs} = await renderOffline();
+    await pressButtons('Open Gear drive');
+    expect(listOpenRefs()).toHaveLength(1);
+  });
+
+  test('explains why another element does not open', async () => {
+    await renderOffline();
+    await pressButtons('Open Brackets');
+    expect(screen.getByText(/isn’t on your phone yet/)).toBeOnTheScreen();
+  });
+});
+
+describe('refused listing', () => {
+  const refuseAccess = createFailingOperation('cad/no-access');
+
+  test('purges a document that is no longer shared', async () => {
+    const {modelCache} = renderElements({
+      operations: {listElements: refuseAccess, getDocument: refuseAccess},
+    });
+    await screen.findByText('No longer available');
+    expect(modelCache.removeDocument).toHaveBeenCalledWith(
+      createCadId('Gear drive'),
+    );
+  });
+
+  test('keeps a document that is still readable', async () => {
+    const getDocument = jest.fn();
+    const {modelCache} = renderElements({
+      operations: {listElements: refuseAccess, getDocument},
+    });
+    await waitFor(() => expect(getDocument).toHaveBeenCalled());
+    await screen.findByLabelText('Retry');
+    expect(modelCache.removeDocument).not.toHaveBeenCalled();
+  });
+});
+
+describe('versions and configurations', () => {
+  test.each([
+    ['V1', {workspaceId: createCadId('Main'), versionId: createCadId('V1')}],
+    ['Lighter', {workspaceId: createCadId('Lighter'), versionId: null}],
+  ])('opens an element of %s, labelled', async (versionName, ids) => {
+    const {listOpenRefs} = renderElements();
+    await pressButtons(
+      'Workspace or version: Main',
+      versionName,
+      'Open Brackets',
+    );
+    expect(listOpenRefs()).toMatchObject([{...ids, versionName}]);
+  });
+
+  test('opens a configuration, labelled', async () => {
+    const {listOpenRefs} = renderElements();
+    await pressButtons(
+      'Configurations',
+      'Large',
+      'Ribs',
+      'Open this configuration',
+    );
+    await screen.findByLabelText('1 of 4 models in your space');
+    expect(listOpenRefs()).toMatchObject([
+      {configuration: 'size=_2&ribs=true', configurationName: 'Large, Ribs on'},
+    ]);
+  });
+
+  test('rejects a length outside its range', async () => {
+    const {listOpenRefs} = renderElements();
+    await pressButtons('Configurations');
+    fireEvent.changeText(await screen.findByLabelText('Length'), '900');
+    await pressButtons('Open this configuration');
+    await screen.findByText('Enter a number from 50 to 500 mm.');
+    expect(listOpenRefs()).toEqual([]);
+  });
+
+  test('says when an element has no configurations', async () => {
+    renderElements({operations: {getConfiguration: () => ({parameters: []})}});
+    await pressButtons('Configurations');
+    expect(await screen.findByText('No configurations')).toBeOnTheScreen();
+  });
+});
