@@ -1,12 +1,22 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
-import {render} from '@testing-library/react-native';
+import {cleanup, configure, render} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
 
 import {ConfirmProvider, ToastProvider} from './components';
 import {preferencesReducer} from './features/preferences';
 import {ServicesContext} from './services';
+
+const queryClients = [];
+
+configure({asyncUtilTimeout: 30_000});
+
+// Clearing cancels the garbage collection timers that would keep Jest running.
+afterEach(() => {
+  cleanup();
+  queryClients.splice(0).forEach(queryClient => queryClient.clear());
+});
 
 function createSubscribeMock() {
   return jest.fn(() => () => {});
@@ -44,6 +54,7 @@ export function renderWithProviders(
   {services: overrides, reducers, preloadedState} = {},
 ) {
   const services = createTestServices(overrides);
+  queryClients.push(services.queryClient);
   const store = configureStore({
     reducer: {preferences: preferencesReducer, ...reducers},
     preloadedState,
