@@ -171,6 +171,13 @@ export class BatchedModel extends Group {
     );
   }
 
+  /** Whether the part is neither hidden nor moved by hand. */
+  isPartInPlace(partIndex) {
+    return (
+      !this.isPartHidden(partIndex) && !this.movedPartMatrices.has(partIndex)
+    );
+  }
+
   setSelectedParts(partIndices) {
     this.hasSelection = partIndices.length > 0;
     this.partTable.setFlag(PartFlag.SELECTED, partIndices);

@@ -1,72 +1,175 @@
-import {GLSL3, Mesh, PlaneGeometry, RawShaderMaterial, Vector3} from 'three';
+import {
+  CustomBlending,
+  GLSL3,
+  InstancedBufferAttribute,
+  InstancedBufferGeometry,
+  MaxEquation,
+  Mesh,
+  PlaneGeometry,
+  RawShaderMaterial,
+  Vector3,
+} from 'three';
 
-// The width of the penumbra relative to the footprint's mean side.
-const BLUR_RATIO = 0.16;
+const MAX_CASTER_COUNT = 24;
+// Of the model's size. A smaller part casts no shadow of its own.
+const MIN_CASTER_SIZE_RATIO = 0.08;
+// Of the model's size: the penumbra of a part that touches the surface.
+const MIN_BLUR_RATIO = 0.035;
+const BLUR_PER_HEIGHT = 0.3;
+const CONTACT_OPACITY = 0.5;
+const AMBIENT_OPACITY = 0.14;
 
 const vertexShader = /* glsl */ `
 uniform mat4 modelViewMatrix;
 uniform mat4 projectionMatrix;
-uniform vec3 footprint; // half width, half depth, blur
 in vec3 position;
-out vec2 point; // in units of blur
-out vec2 halfSize;
+in vec4 rectangle; // centre, half size
+in vec2 blurAndOpacity;
+out vec4 pointAndHalfSize; // in units of blur
+out float opacity;
 
 void main() {
-  vec2 corner = position.xz * (footprint.xy + footprint.z);
-  point = corner / footprint.z;
-  halfSize = footprint.xy / footprint.z;
+  vec2 offset = position.xz * (rectangle.zw + blurAndOpacity.x);
+  vec2 corner = rectangle.xy + offset;
+  pointAndHalfSize = vec4(offset, rectangle.zw) / blurAndOpacity.x;
+  opacity = blurAndOpacity.y;
   gl_Position = projectionMatrix * modelViewMatrix * vec4(corner.x, 0.0, corner.y, 1.0);
+  // The near and far planes hug the models and would clip the penumbra.
+  gl_Position.z = 0.0;
 }
 `;
 
 const fragmentShader = /* glsl */ `
 precision highp float;
-in vec2 point;
-in vec2 halfSize;
+in vec4 pointAndHalfSize;
+in float opacity;
 out vec4 fragmentColor;
 
 void main() {
-  vec2 coverage = smoothstep(-1.0, 1.0, point + halfSize)
-    - smoothstep(-1.0, 1.0, point - halfSize);
-  fragmentColor = vec4(0.0, 0.0, 0.0, 0.36 * coverage.x * coverage.y);
+  vec2 coverage = smoothstep(-1.0, 1.0, pointAndHalfSize.xy + pointAndHalfSize.zw)
+    - smoothstep(-1.0, 1.0, pointAndHalfSize.xy - pointAndHalfSize.zw);
+  fragmentColor = vec4(0.0, 0.0, 0.0, opacity * coverage.x * coverage.y);
 }
 `;
 
-/** A blurred dark rectangle, centred in its local XZ plane and facing +Y. */
+/**
+ * A model's soft shadow on the local XZ plane, in one draw call: a blurred
+ * rectangle under each large part, darker and sharper the lower the part is.
+ * Blending keeps the larger value of each channel, so the rectangles do not add
+ * up and they darken only what shows through the canvas, never a model.
+ */
 export class ContactShadow extends Mesh {
   constructor() {
     super(
-      new PlaneGeometry(2, 2).rotateX(-Math.PI / 2),
+      new InstancedBufferGeometry().copy(
+        new PlaneGeometry(2, 2).rotateX(-Math.PI / 2),
+      ),
       new RawShaderMaterial({
         glslVersion: GLSL3,
         vertexShader,
         fragmentShader,
-        uniforms: {footprint: {value: new Vector3(0, 0, 1)}},
         transparent: true,
-        premultipliedAlpha: true,
-        depthWrite: false,
-        // Behind the faces of a thin part, which have an offset of their own.
-        polygonOffset: true,
-        polygonOffsetFactor: 2,
-        polygonOffsetUnits: 4,
+        blending: CustomBlending,
+        blendEquation: MaxEquation,
+        depthTest: false,
       }),
     );
+    const createAttribute = itemSize =>
+      new InstancedBufferAttribute(
+        new Float32Array((MAX_CASTER_COUNT + 1) * itemSize),
+        itemSize,
+      );
+    this.geometry
+      .setAttribute('rectangle', createAttribute(4))
+      .setAttribute('blurAndOpacity', createAttribute(2));
+    this.geometry.instanceCount = 0;
     this.frustumCulled = false;
     this.renderOrder = -1;
+    this.source = null;
   }
 
-  setFootprint(widthMeters, depthMeters) {
-    const blurMeters = BLUR_RATIO * Math.sqrt(widthMeters * depthMeters);
-    this.material.uniforms.footprint.value.set(
-      widthMeters / 2,
-      depthMeters / 2,
-      Math.max(blurMeters, 1e-4),
-    );
+  /** Free with unchanged arguments. The shadow then follows the model's parts. */
+  setModel(model, modelToShadowMatrix) {
+    if (
+      model !== this.source?.model ||
+      !modelToShadowMatrix.equals(this.source.matrix)
+    ) {
+      const casters = listCasters(model, modelToShadowMatrix);
+      this.source = {
+        model,
+        matrix: modelToShadowMatrix.clone(),
+        casters,
+        poseRevision: -1,
+      };
+    }
   }
+
+  updateMatrixWorld(isForced) {
+    super.updateMatrixWorld(isForced);
+    if (
+      this.source &&
+      this.source.poseRevision !== this.source.model.poseRevision
+    ) {
+      this.writeCasters();
+    }
+  }
+
+  writeCasters() {
+    const {model, casters} = this.source;
+    const {rectangle, blurAndOpacity} = this.geometry.attributes;
+    // Parts leave the surface early in the explode range.
+    const contactFraction = Math.max(0, 1 - 5 * model.explode);
+    casters.forEach(({partIndex, center, size, blurMeters, opacity}, index) => {
+      const fraction =
+        partIndex === null
+          ? 1
+          : contactFraction * model.isPartInPlace(partIndex);
+      rectangle.setXYZW(index, center.x, center.z, size.x / 2, size.z / 2);
+      blurAndOpacity.setXY(index, blurMeters, opacity * fraction);
+    });
+    rectangle.needsUpdate = true;
+    blurAndOpacity.needsUpdate = true;
+    this.geometry.instanceCount = casters.length;
+    this.source.poseRevision = model.poseRevision;
+  }
+
+  setFootprint() {}
 
   dispose() {
     this.geometry.dispose();
     this.material.dispose();
     super.dispose();
   }
+}
+
+/** The whole model's faint rectangle, then those of its largest parts. */
+function listCasters(model, modelToShadowMatrix) {
+  const modelSizeMeters = model.restBounds.getSize(new Vector3()).length();
+  const minBlurMeters = MIN_BLUR_RATIO * modelSizeMeters;
+
+  function createCaster(partIndex, modelBox) {
+    const box = modelBox.clone().applyMatrix4(modelToShadowMatrix);
+    const blurMeters = minBlurMeters + BLUR_PER_HEIGHT * Math.max(0, box.min.y);
+    return {
+      partIndex,
+      center: box.getCenter(new Vector3()),
+      size: box.getSize(new Vector3()),
+      blurMeters,
+      opacity: CONTACT_OPACITY * Math.sqrt(minBlurMeters / blurMeters),
+    };
+  }
+
+  return [
+    {
+      ...createCaster(null, model.restBounds),
+      blurMeters: 4 * minBlurMeters,
+      opacity: AMBIENT_OPACITY,
+    },
+    ...model.partTable
+      .listPartsLargerThan(MIN_CASTER_SIZE_RATIO * modelSizeMeters)
+      .slice(0, MAX_CASTER_COUNT)
+      .map(partIndex =>
+        createCaster(partIndex, model.getPartRestBounds(partIndex)),
+      ),
+  ];
 }

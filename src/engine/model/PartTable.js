@@ -124,6 +124,26 @@ export class PartTable {
     }
   }
 
+  /** The parts whose rest box has a longer diagonal, largest first. */
+  listPartsLargerThan(diagonalMeters) {
+    const {partCount, restBoxes} = this;
+    const parts = [];
+    for (let partIndex = 0; partIndex < partCount; partIndex++) {
+      const box = partIndex * 6;
+      const diagonal = Math.hypot(
+        restBoxes[box + 3] - restBoxes[box],
+        restBoxes[box + 4] - restBoxes[box + 1],
+        restBoxes[box + 5] - restBoxes[box + 2],
+      );
+      if (diagonal > diagonalMeters && diagonal < Infinity) {
+        parts.push({partIndex, diagonal});
+      }
+    }
+    return parts
+      .sort((a, b) => b.diagonal - a.diagonal)
+      .map(part => part.partIndex);
+  }
+
   setMatrix(partIndex, quantizedToModelMatrix) {
     const rows = quantizedToModelMatrix.clone().transpose().elements;
     this.writeValues(partIndex, 0, rows.slice(0, 12));

@@ -1,4 +1,4 @@
-import {Matrix4, Vector3} from 'three';
+import {DataTexture, Matrix4, Vector3} from 'three';
 import {buildPartGeometry} from '../../../functions/geometry/buildPartGeometry';
 import {createBatchedModel} from './createBatchedModel';
 
@@ -90,4 +90,29 @@ export function createTestSource(parts) {
 /** Resolves with a BatchedModel of `parts`; see createTestSource. */
 export function createTestModel(parts = [{}]) {
   return createBatchedModel(createTestSource(parts));
+}
+
+/** A decal of one triangle with a one-pixel texture, as setDecals takes it. */
+export function createTestDecal(fields) {
+  return {
+    geometryIndex: 0,
+    imagePath: 'decal.png',
+    texture: Object.assign(new DataTexture(new Uint8Array(4), 1, 1), {
+      needsUpdate: true,
+    }),
+    positions: new Float32Array([0, 0, 0.5, 0.1, 0, 0.5, 0, 0.1, 0.5]),
+    normals: new Float32Array([0, 0, 1, 0, 0, 1, 0, 0, 1]),
+    uvs: new Float32Array([0, 1, 1, 1, 0, 0]),
+    indices: new Uint16Array([0, 1, 2]),
+    wrapS: 'none',
+    wrapT: 'none',
+    alphaMode: 'BLEND',
+    color: [1, 1, 1, 1],
+    ...fields,
+  };
+}
+
+/** An array of `values` (a Vector3 too) rounded to 0.1 mm, without negative zeros. */
+export function roundValues(values) {
+  return Array.from(values, value => Math.round(value * 1e4) / 1e4 + 0);
 }

@@ -10,17 +10,17 @@ export const fragmentShader = /* glsl */ `${header}
 ${declareVaryings('in')}
 out mediump vec4 fragmentColor;
 
-const vec3 KEY_LIGHT_OFFSET = vec3(-0.55, 0.15, 0.6); // from overhead, in the view frame
+const vec3 KEY_LIGHT_OFFSET = vec3(-0.5, 0.1, 0.5); // from overhead, in the view frame
 const vec3 WALL_TINT = vec3(1.0, 0.2, 0.2);
 
 // Satin finish under a sky light, a key light and a fill light at the camera.
 vec3 shadeSurface(vec3 albedo, vec3 normal) {
   vec3 toCamera = normalize(-viewPoint);
   vec3 up = viewMatrix[1].xyz;
-  vec3 toKeyLight = normalize(0.7 * up + KEY_LIGHT_OFFSET);
+  vec3 toKeyLight = normalize(0.8 * up + KEY_LIGHT_OFFSET);
   float facing = clamp(dot(normal, toCamera), 0.0, 1.0);
-  float diffuse = 0.3 + 0.13 * dot(normal, up)
-    + 0.48 * max(dot(normal, toKeyLight), 0.0)
+  float diffuse = 0.27 + 0.15 * dot(normal, up)
+    + 0.5 * max(dot(normal, toKeyLight), 0.0)
     + 0.22 * facing;
   float highlight = max(dot(normal, normalize(toKeyLight + toCamera)), 0.0);
   float grazing = pow(1.0 - facing, 4.0);

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
-import {FloatingPanel, IconButton} from '../../../components';
+import {FloatingPanel, IconButton, PanelTab} from '../../../components';
 import {createThemedStyles, spacing} from '../../../theme';
 import {selectActiveModel} from '../../models';
 import {
@@ -11,7 +11,6 @@ import {
   selectToolName,
   toolSelected,
 } from '../inspectionSlice';
-import {PanelTab} from './PanelTab';
 import {SnapshotButton} from './SnapshotButton';
 import {CompareTool} from './tools/CompareTool';
 import {FitTool} from './tools/FitTool';

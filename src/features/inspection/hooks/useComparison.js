@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {compareParts} from '../../../engine/inspection';
 import {
+  findRenamedParts,
   modelChanged,
   selectActiveModel,
   selectModel,
@@ -38,7 +39,11 @@ export function useComparison() {
 
   useSharedPose(previous, next, hasBothModels && comparison.isOverlaid);
   useChangeColors(
-    useChanges(useModelAssets(previous?.id), useModelAssets(next?.id)),
+    useChanges(
+      useModelAssets(previous?.id),
+      useModelAssets(next?.id),
+      next?.elementRef.kind,
+    ),
     hasBothModels && hasSamePose(previous, next),
   );
 }
@@ -57,15 +62,17 @@ function useSharedPose(previous, next, isEnabled) {
 }
 
 /** `{previous, next, changes}` for two models' assets, or null while computing. */
-function useChanges(previous, next) {
+function useChanges(previous, next, elementKind) {
   const dispatch = useDispatch();
   const [result, setResult] = useState(null);
   useEffect(() => {
     if (!previous || !next) {
       return;
     }
+    const renamedIds =
+      elementKind === 'partStudio' ? findRenamedParts(previous, next) : {};
     const cancelComputation = startComputation(
-      compareParts(previous, next),
+      compareParts(previous, next, renamedIds),
       changes => {
         setResult({previous, next, changes});
         dispatch(
@@ -77,7 +84,7 @@ function useChanges(previous, next) {
       cancelComputation();
       setResult(null);
     };
-  }, [dispatch, next, previous]);
+  }, [dispatch, elementKind, next, previous]);
   return result;
 }
 

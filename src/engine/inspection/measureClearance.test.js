@@ -1,0 +1,110 @@
+import {Matrix4} from 'three';
+import {runInSlices} from '../model';
+import {createTestModel, createTubeGeometry} from '../model/testModels';
+import {measureClearance} from './measureClearance';
+
+const NO_COLLISION = [[], []];
+
+function createCube(sideMeters, position) {
+  return {size: [sideMeters, sideMeters, sideMeters], position};
+}
+
+async function measureParts(firstParts, secondParts, scale = 1) {
+  const models = await Promise.all(
+    [firstParts, secondParts].map(createTestModel),
+  );
+  for (const model of models) {
+    model.scale.setScalar(scale);
+    model.updateMatrixWorld();
+  }
+  return runInSlices(measureClearance(...models));
+}
+
+test.each([1, 0.1])(
+  'reports 5 mm between blocks 5 mm apart at scale %d',
+  async scale => {
+    const {gapMeters} = await measureParts(
+      [createCube(0.04)],
+      [createCube(0.01, [0.03, 0, 0])],
+      scale,
+    );
+
+    expect(gapMeters).toBeCloseTo(0.005, 5);
+  },
+);
+
+test('finds the nearest of many parts', async () => {
+  const createRow = y =>
+    Array.from({length: 20}, (_, i) => createCube(0.01, [i * 0.02, y, 0]));
+
+  const {gapMeters} = await measureParts(createRow(0), [
+    ...createRow(0.05),
+    createCube(0.01, [0.2, 0.013, 0]),
+  ]);
+
+  expect(gapMeters).toBeCloseTo(0.003, 5);
+});
+
+test('measures inside a bore, where the boxes overlap', async () => {
+  const geometry = createTubeGeometry({
+    outerDiameter: 0.06,
+    innerDiameter: 0.04,
+    length: 0.1,
+    segmentCount: 128,
+  });
+
+  const {gapMeters} = await measureParts([{geometry}], [createCube(0.02)]);
+
+  expect(gapMeters).toBeCloseTo(0.02 - 0.01 * Math.SQRT2, 4);
+});
+
+test.each([
+  ['face to face', createCube(0.04, [0.04, 0, 0])],
+  ['offset on a face', createCube(0.04, [0.04, 0.01, 0.02])],
+  ['edge to edge', createCube(0.04, [0.04, 0.04, 0])],
+])('does not take blocks that touch %s for a collision', async (_, part) => {
+  expect(await measureParts([createCube(0.04)], [part])).toMatchObject({
+    collidingIndices: NO_COLLISION,
+    gapMeters: expect.closeTo(0, 5),
+  });
+});
+
+test.each([
+  ['overlap at a corner', createCube(0.04, [0.035, 0.035, 0.035])],
+  ['overlap face on, with flush sides', createCube(0.04, [0.039, 0, 0])],
+  ['coincide', createCube(0.04)],
+  ['cross without a corner inside', {size: [0.2, 0.01, 0.01]}],
+  ['nest, the second wholly inside', createCube(0.01)],
+  ['nest, the first wholly inside', createCube(0.2)],
+  [
+    'nest, the inner one mirrored',
+    {...createCube(0.01), matrix: new Matrix4().makeScale(-1, 1, 1)},
+  ],
+])('reports a collision for blocks that %s', async (_, part) => {
+  const {collidingIndices} = await measureParts([createCube(0.04)], [part]);
+
+  expect(collidingIndices).toEqual([[0], [0]]);
+});
+
+test('lists only the parts that collide', async () => {
+  const {collidingIndices} = await measureParts(
+    [0, 0.1, 0.2].map(x => createCube(0.04, [x, 0, 0])),
+    [0.05, 0.21, 0.01].map(x => createCube(0.03, [x, 0.01, 0])),
+  );
+
+  expect(collidingIndices).toEqual([
+    [0, 2],
+    [1, 2],
+  ]);
+});
+
+test('has no result when every part of a model is hidden', async () => {
+  const [first, second] = await Promise.all([
+    createTestModel(),
+    createTestModel(),
+  ]);
+
+  second.setHiddenParts([0]);
+
+  expect(await runInSlices(measureClearance(first, second))).toBeNull();
+});
