@@ -1,0 +1,130 @@
+import {randomUUID} from 'node:crypto';
+import {readdir} from 'node:fs/promises';
+import {createOnshapeClient} from '../../../functions/cad/onshape/createOnshapeClient.js';
+import {getSubscriptionReference} from '../../../functions/cad/webhooks/subscriptions.js';
+import {readManifest} from '../../../functions/shared/manifestFormat.js';
+import {createCadControl, createElementRef} from '../controlClient.js';
+
+const OPERATIONS_DIRECTORY = new URL(
+  '../../../functions/cad/operations/',
+  import.meta.url,
+);
+
+async function browseDocuments({runOperation, documents}) {
+  const elementRef = createElementRef(documents.wallBracket);
+  await runOperation('listDocuments', {searchText: 'e'});
+  await runOperation('getDocument', elementRef);
+  await runOperation('listElements', elementRef);
+  await runOperation('listVersions', documents.gearDrive);
+  await runOperation('getConfiguration', elementRef);
+  await runOperation('encodeConfiguration', {
+    ...elementRef,
+    values: {size: 'Large'},
+  });
+  await runOperation('getThumbnails', {
+    thumbnails: [elementRef, documents.wallBracket],
+  });
+}
+
+async function downloadModel({runOperation}, elementRef) {
+  const response = await runOperation('getModelManifest', {elementRef});
+  const manifest = readManifest(
+    new Uint8Array(Buffer.from(response.manifest, 'base64')),
+  );
+  const studios = manifest.studios.map((studio, studioIndex) => {
+    const partIds = manifest.sources
+      .filter(source => source.studioIndex === studioIndex)
+      .map(source => source.partId);
+    const detailLevels = partIds.map(() => 0);
+    const texturedFlags = partIds.map(() => true);
+    return {...studio, partIds, detailLevels, texturedFlags};
+  });
+  await runOperation('getGeometry', {studios});
+  await runOperation('getDecals', {revision: elementRef, studios});
+  for (const studio of studios) {
+    await runOperation('getPartDetails', {studio, partId: studio.partIds[0]});
+  }
+}
+
+/** Registers a webhook, then ages its record so that the next check replaces it. */
+async function replaceWebhook({runOperation, control, documents, accountId}) {
+  const {documentId, workspaceId} = documents.gearDrive;
+  const workspace = {documentId, workspaceId};
+  await runOperation('getMicroversion', workspace);
+  await control.listWebhooks(accountId);
+  await getSubscriptionReference({userId: accountId, ...workspace}).update({
+    registeredAtMs: 0,
+    checkedAtMs: 0,
+  });
+  await runOperation('getMicroversion', workspace);
+}
+
+/** Posts a comment whose reply is lost, so that the recovery calls run too. */
+async function exchangeComments({runOperation, control, documents, accountId}) {
+  const comment = {
+    ...createElementRef(documents.gearDrive),
+    id: randomUUID(),
+    text: 'Can this go to 10 mm plate?',
+    partId: null,
+    partName: null,
+    partPoint: null,
+  };
+  await control.injectFault(accountId, {dropReply: true, count: 1});
+  const {cadCommentId} = await runOperation('postComment', comment).catch(() =>
+    runOperation('postComment', comment),
+  );
+  await runOperation('postComment', {...comment, id: randomUUID()});
+  await control.addComment(comment.documentId, {
+    message: 'Yes.',
+    parentId: cadCommentId,
+  });
+  await runOperation('listComments', comment);
+}
+
+async function assertAllOperationsRan(operationNames) {
+  const missingNames = (await readdir(OPERATIONS_DIRECTORY))
+    .map(fileName => fileName.split('.')[0])
+    .filter(name => !operationNames.has(name));
+  if (missingNames.length > 0) {
+    throw new Error(`runProductionCalls does not run ${missingNames}.`);
+  }
+}
+
+/** Runs every `cadProxy` operation, in this process, against `server`. */
+export async function runProductionCalls(server) {
+  const control = createCadControl(server.url);
+  const {id: accountId, documents} = await control.createAccount({
+    samples: ['gearDrive', 'wallBracket', 'testShapes'],
+  });
+  const onshape = createOnshapeClient({
+    apiUrl: server.apiUrl,
+    trustedOrigins: [server.exportUrl],
+    accessToken: (await control.issueTokens(accountId)).accessToken,
+  });
+  const operationNames = new Set();
+
+  async function runOperation(name, input) {
+    operationNames.add(name);
+    const module = await import(new URL(`${name}.js`, OPERATIONS_DIRECTORY));
+    const parameters = module.parametersSchema.parse(input);
+    return module[name]({onshape, userId: accountId, parameters});
+  }
+
+  const client = {runOperation, control, documents, accountId};
+  const {gearDrive, testShapes} = documents;
+  await browseDocuments(client);
+  for (const elementRef of [
+    createElementRef(gearDrive),
+    createElementRef(gearDrive, 'Base', {versionName: 'V1'}),
+    createElementRef(testShapes, 'Decal cylinder'),
+    createElementRef(testShapes, 'Unidentified parts'),
+    createElementRef(testShapes, 'Configured pair', {
+      configuration: 'size=Large',
+    }),
+  ]) {
+    await downloadModel(client, elementRef);
+  }
+  await exchangeComments(client);
+  await replaceWebhook(client);
+  await assertAllOperationsRan(operationNames);
+}
