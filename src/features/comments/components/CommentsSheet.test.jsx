@@ -1,0 +1,218 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {AppError} from 'dryfit-functions/shared/AppError';
+import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
+
+import {renderWithProviders} from '../../../testProviders';
+import {
+  createModelRegistry,
+  modelsReducer,
+  openElement,
+  selectActiveModel,
+  selectionChanged,
+  selectSelection,
+} from '../../models';
+import {createTestManifest} from '../../models/testManifests';
+import {createElementRef} from '../../models/testStore';
+import {attemptFailed, commentsReducer, selectOutbox} from '../commentsSlice';
+import {CommentsSheet} from './CommentsSheet';
+
+const ELEMENT_REF = createElementRef('Gear drive');
+const LINK = {status: 'linked', accountName: 'Designer'};
+const BRACKET = {partId: 'M1', partName: 'Bracket L', partPoint: [0, 0, 0.05]};
+const SHEET = <CommentsSheet onClose={() => {}} />;
+
+function createSavedComment(fields) {
+  return {
+    id: 'cad-1',
+    authorName: 'Supplier',
+    text: 'We stock 10 mm.',
+    createdAt: new Date().setHours(10, 42),
+    elementId: ELEMENT_REF.elementId,
+    partId: null,
+    ...fields,
+  };
+}
+
+const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(10));
+
+async function renderSheet({
+  comments = [],
+  canComment = true,
+  listComments = async () => ({comments}),
+} = {}) {
+  const operations = {listComments, getDocument: async () => ({canComment})};
+  const modelRegistry = createModelRegistry();
+  const {store} = renderWithProviders(SHEET, {
+    reducers: {comments: commentsReducer, models: modelsReducer},
+    services: {
+      modelRegistry,
+      createUuid: () => crypto.randomUUID(),
+      cad: {
+        getLink: () => LINK,
+        subscribe: () => () => {},
+        callOperation: name => operations[name](),
+      },
+    },
+  });
+  act(() => store.dispatch(openElement(ELEMENT_REF)));
+  const modelId = selectActiveModel(store.getState()).id;
+  const manifest = createTestManifest([{id: 'M1', name: 'Bracket L'}]);
+  act(() =>
+    modelRegistry.setAssets(modelId, {partTree: createPartTree(manifest)}),
+  );
+  await flushUpdates();
+  return {
+    store,
+    getOutbox: () => selectOutbox(store.getState()),
+    selectBracket: () =>
+      act(() => store.dispatch(selectionChanged({modelId, ...BRACKET}))),
+  };
+}
+
+const getField = () => screen.getByLabelText('Comment');
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', {name}));
+  await flushUpdates();
+}
+
+function sendComment(text) {
+  fireEvent.changeText(getField(), text);
+  return pressButton('Send comment');
+}
+
+async function renderFailedComment() {
+  const sheet = await renderSheet();
+  await sendComment('Too thin');
+  const [{id}] = sheet.getOutbox();
+  const failure = {id, errorCode: 'cad/unavailable', isFinal: true};
+  act(() => sheet.store.dispatch(attemptFailed(failure)));
+  return sheet;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('the list', () => {
+  test('shows the author, time, state, text and part of a comment', async () => {
+    await renderSheet({comments: [createSavedComment(BRACKET)]});
+    expect(screen.getByRole('button', {name: /Supplier/})).toHaveTextContent(
+      /Supplier10:42.*SavedWe stock 10 mm\..*1 · Bracket L/,
+    );
+  });
+
+  test('says when there are no comments', async () => {
+    await renderSheet();
+    expect(screen.getByText('No comments yet')).toBeOnTheScreen();
+  });
+
+  test('reloads after a failed listing', async () => {
+    const listComments = jest
+      .fn(async () => ({comments: [createSavedComment()]}))
+      .mockRejectedValueOnce(new AppError('cad/unavailable', 'HTTP 503'));
+    await renderSheet({listComments});
+    await pressButton('Reload');
+    expect(screen.getByText('We stock 10 mm.')).toBeOnTheScreen();
+  });
+
+  test('tapping a comment selects its part', async () => {
+    const {store} = await renderSheet({
+      comments: [createSavedComment(BRACKET)],
+    });
+    await pressButton(/Supplier/);
+    expect(selectSelection(store.getState())).toMatchObject({partId: 'M1'});
+  });
+
+  test.each([
+    [{partId: 'M2'}, 'Bracket L is no longer in this model.'],
+    [{elementId: 'e2'}, 'Bracket L is in a tab that isn’t open in this space.'],
+  ])('tapping a comment with %j says "%s"', async (fields, expectedText) => {
+    await renderSheet({
+      comments: [createSavedComment({...BRACKET, ...fields})],
+    });
+    await pressButton(/Supplier/);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('the composer', () => {
+  test('turns the draft into a pending comment', async () => {
+    await renderSheet();
+    await sendComment('Too thin');
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+    expect(getField()).toHaveDisplayValue('');
+  });
+
+  test('rejects blank text', async () => {
+    const {getOutbox} = await renderSheet();
+    await sendComment(' \n ');
+    expect(screen.getByText('Write a comment first.')).toBeOnTheScreen();
+    expect(getOutbox()).toEqual([]);
+  });
+
+  test('accepts 2,000 characters', async () => {
+    const {getOutbox} = await renderSheet();
+    await sendComment('x'.repeat(2000));
+    expect(getOutbox()).toHaveLength(1);
+  });
+
+  test('keeps 2,001 characters unsent and counts them', async () => {
+    const {getOutbox} = await renderSheet();
+    await sendComment('x'.repeat(2001));
+    expect(screen.getByText('2,001 / 2,000')).toBeOnTheScreen();
+    expect(getOutbox()).toEqual([]);
+  });
+
+  test('keeps the draft when the sheet closes', async () => {
+    await renderSheet();
+    fireEvent.changeText(getField(), 'Half a thou');
+    screen.rerender(<></>);
+    screen.rerender(SHEET);
+    await flushUpdates();
+    expect(getField()).toHaveDisplayValue('Half a thou');
+  });
+
+  test('attaches the selected part', async () => {
+    const {getOutbox, selectBracket} = await renderSheet();
+    selectBracket();
+    await sendComment('Too thin');
+    expect(getOutbox()).toMatchObject([BRACKET]);
+  });
+
+  test('attaches nothing when the toggle is off', async () => {
+    const {getOutbox, selectBracket} = await renderSheet();
+    selectBracket();
+    fireEvent.press(screen.getByRole('switch', {name: 'Attach selected part'}));
+    await sendComment('Too thin');
+    expect(getOutbox()).toMatchObject([{partId: null, partName: null}]);
+  });
+
+  test('gives way to a notice without comment permission', async () => {
+    await renderSheet({canComment: false});
+    expect(screen.getByText(/don’t have permission/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Comment')).toBeNull();
+  });
+});
+
+describe('a failed comment', () => {
+  test('is pending again after Retry', async () => {
+    await renderFailedComment();
+    await pressButton('Retry');
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+
+  test('joins the current draft after Edit', async () => {
+    const {getOutbox} = await renderFailedComment();
+    fireEvent.changeText(getField(), 'Also too short');
+    await pressButton('Edit');
+    expect(getField().props.value).toBe('Too thin\nAlso too short');
+    expect(getOutbox()).toEqual([]);
+  });
+
+  test('is discarded only after a confirmation', async () => {
+    const {getOutbox} = await renderFailedComment();
+    await pressButton('Discard');
+    expect(getOutbox()).toHaveLength(1);
+    await pressButton('Discard comment');
+    expect(getOutbox()).toEqual([]);
+  });
+});

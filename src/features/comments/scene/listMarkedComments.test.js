@@ -1,0 +1,34 @@
+import {listMarkedComments} from './listMarkedComments';
+
+function listMarkedIds(commentFields) {
+  const comments = commentFields.map((fields, id) => ({
+    id,
+    elementId: 'assembly',
+    partId: `part-${id}`,
+    partPoint: null,
+    ...fields,
+  }));
+  return listMarkedComments(comments, 'assembly').map(comment => comment.id);
+}
+
+test('marks only comments on parts of the element', () => {
+  expect(listMarkedIds([{}, {partId: null}, {elementId: 'studio'}])).toEqual([
+    0,
+  ]);
+});
+
+test('marks the newest of several comments on one point', () => {
+  expect(
+    listMarkedIds([
+      {partId: 'gear'},
+      {partId: 'gear', partPoint: [0, 0, 0.01]},
+      {partId: 'gear'},
+    ]),
+  ).toEqual([1, 2]);
+});
+
+test('marks the newest 20 of 1,000 comments', () => {
+  expect(listMarkedIds(new Array(1000).fill({}))).toEqual(
+    Array.from({length: 20}, (_value, index) => 980 + index),
+  );
+});
