@@ -1,5 +1,6 @@
 export {JoinSessionButton} from './components/JoinSessionButton';
 export {SessionSheet} from './components/SessionSheet';
+export {SessionStatus} from './components/SessionStatus';
 export {useSessionConnection} from './hooks/useSessionConnection';
 export {SessionLayer} from './scene/SessionLayer';
 export {

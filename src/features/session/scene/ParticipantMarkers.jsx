@@ -106,6 +106,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     width: HALO_SIZE,
     height: HALO_SIZE,
+    pointerEvents: 'none',
   },
   halo: {
     position: 'absolute',
@@ -144,6 +145,7 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1.5,
     borderRadius: radii.pill,
     backgroundColor: colors.floatingPanel,
+    pointerEvents: 'none',
   },
   viewpointName: {maxWidth: MAX_NAME_WIDTH},
 }));

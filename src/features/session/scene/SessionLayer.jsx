@@ -1,4 +1,3 @@
-import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {useServices} from '../../../services';
@@ -8,7 +7,6 @@ import {useRemotePoses} from '../hooks/useRemotePoses';
 import {selectIsShowingSession} from '../state/layoutSelectors';
 import {selectMembership, selectParticipants} from '../state/sessionSlice';
 import {ParticipantMarkers} from './ParticipantMarkers';
-import {SessionStatus} from './SessionStatus';
 
 /** Exchanges poses with a session and draws the others over `scene`. */
 export function SessionLayer({scene}) {
@@ -26,30 +24,14 @@ function ConnectedLayer({scene, sessionId}) {
   usePoseSender(scene, sessionId);
   useFollowedViewpoint(scene, remotePoses);
 
-  return (
-    <>
-      <View style={styles.markers}>
-        {participants
-          .filter(({userId}) => userId !== user.id)
-          .map(participant => (
-            <ParticipantMarkers
-              key={participant.userId}
-              scene={scene}
-              remotePoses={remotePoses}
-              participant={participant}
-            />
-          ))}
-      </View>
-      <SessionStatus />
-    </>
-  );
+  return participants
+    .filter(({userId}) => userId !== user.id)
+    .map(participant => (
+      <ParticipantMarkers
+        key={participant.userId}
+        scene={scene}
+        remotePoses={remotePoses}
+        participant={participant}
+      />
+    ));
 }
-
-const styles = StyleSheet.create({
-  markers: {
-    position: 'absolute',
-    inset: 0,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
-});

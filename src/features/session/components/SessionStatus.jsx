@@ -1,38 +1,29 @@
-import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {AppText, Button, FloatingPanel, Icon} from '../../../components';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../theme';
 import {useIsPaused} from '../hooks/useIsPaused';
+import {selectIsShowingSession} from '../state/layoutSelectors';
 import {
   followedUserChanged,
   selectFollowedUserId,
   selectParticipants,
 } from '../state/sessionSlice';
 
-// In points: clear of the Space screen's top bar and tool rail.
-const TOP_OFFSET = 60;
-const RIGHT_OFFSET = 68;
-
 /** Says over the scene that the session is paused, or who is being followed. */
 export function SessionStatus() {
   const dispatch = useDispatch();
-  const insets = useSafeAreaInsets();
+  const isShowingSession = useSelector(selectIsShowingSession);
   const isPaused = useIsPaused();
   const followedUserId = useSelector(selectFollowedUserId);
   const followed = useSelector(selectParticipants).find(
     ({userId}) => userId === followedUserId,
   );
-  const position = {
-    top: insets.top + TOP_OFFSET,
-    left: insets.left + spacing.md,
-    right: insets.right + RIGHT_OFFSET,
-  };
 
   return (
-    <View style={[styles.area, position]}>
-      {isPaused && (
+    <>
+      {isShowingSession && isPaused && (
         <StatusPill
           icon="pause-circle-outline"
           color="warning"
@@ -54,7 +45,7 @@ export function SessionStatus() {
           />
         </StatusPill>
       )}
-    </View>
+    </>
   );
 }
 
@@ -71,16 +62,11 @@ function StatusPill({icon, color, text, children}) {
 }
 
 const styles = StyleSheet.create({
-  area: {
-    position: 'absolute',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    alignSelf: 'flex-start',
     maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.md,
