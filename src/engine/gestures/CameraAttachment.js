@@ -38,10 +38,12 @@ export class CameraAttachment {
     return this.node.partTree.getPartIndex(this.partId);
   }
 
-  /** False once the model is removed, or the part is hidden or deleted in CAD. */
+  /** False once placing starts, the model is removed, or the part is hidden or deleted. */
   get isValid() {
     const {node, partId, scene} = this;
-    if (!scene.getPlacedNodes().includes(node)) return false;
+    if (scene.placementPreview.request || !scene.modelNodes.includes(node)) {
+      return false;
+    }
     return (
       partId === null ||
       (this.partIndex >= 0 && !node.batchedModel.isPartHidden(this.partIndex))

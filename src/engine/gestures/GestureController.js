@@ -55,7 +55,8 @@ export class GestureController {
 
   handleLongPress({x, y}) {
     const {delegate, scene} = this;
-    const isBusy = this.cameraAttachment || this.drag || this.transform;
+    const isBusy =
+      this.cameraAttachment || this.drag || this.transform || scene.tapHandler;
     const hit = !isBusy && this.canManipulate && scene.pickPart(x, y);
     const hasSelection = scene.sceneSelection.selection !== null;
     if (!hit || !(hasSelection || delegate.canAttachModel())) return;

@@ -111,8 +111,8 @@ export class ModelNode extends Group {
       pose.partTransforms,
       previousPose?.partTransforms ?? {},
     );
-    this.updateFootprint();
-    this.updateLift();
+    if (pose.upAxis !== previousPose?.upAxis) this.updateFootprint(pose);
+    this.updateLift(pose);
     this.updateMatrixWorld(true);
   }
 
@@ -126,18 +126,20 @@ export class ModelNode extends Group {
     }
   }
 
-  updateFootprint() {
-    const {upAxis} = this.layout;
+  updateFootprint({upAxis}) {
     const {footprint, restBounds} = this;
     const {widthMeters, depthMeters} = getFootprint(restBounds, upAxis);
-    this.contactShadow.setFootprint(widthMeters, depthMeters);
     this.footprintOutline.setFootprint(widthMeters, depthMeters);
     footprint.position.copy(getPivotPoint(restBounds, upAxis));
     footprint.quaternion.copy(getSurfaceToModelQuaternion(upAxis));
+    footprint.updateMatrix();
+    this.contactShadow.setModel(
+      this.batchedModel,
+      footprint.matrix.clone().invert(),
+    );
   }
 
-  updateLift() {
-    const {upAxis} = this.layout;
+  updateLift({upAxis}) {
     const upVector = getAxisVector(upAxis);
     const penetrationMeters = this.footprint.position
       .clone()
@@ -163,5 +165,6 @@ export class ModelNode extends Group {
     this.contactShadow.dispose();
     this.footprintOutline.dispose();
     this.removeFromParent();
+    super.dispose();
   }
 }

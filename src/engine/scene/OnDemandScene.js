@@ -17,10 +17,14 @@ export class OnDemandScene extends Scene {
     this.previousFrameMs = null;
   }
 
-  /** `canvas` is `{requestFrame, captureImage}`, or null once it is gone. */
-  setCanvas(canvas) {
+  /** `canvas` is `{requestFrame, captureImage}`. Returns the function that detaches it. */
+  attachCanvas(canvas) {
     this.canvas = canvas;
     this.requestFrame();
+    // When Android recreates the GL context, the new canvas attaches first.
+    return () => {
+      if (this.canvas === canvas) this.canvas = null;
+    };
   }
 
   setReducedMotion(isMotionReduced) {

@@ -26,7 +26,17 @@ export class PlacementPreview {
     return this.request?.kind === 'origin' || this.request?.modelId === modelId;
   }
 
-  /** Returns `{origin, modelId, changes|null}` for a tap at a viewport point, or null. */
+  /**
+   * Returns `{origin, modelId, changes|null}` for a tap at a viewport point, or
+   * null. A tap on the preview, or beside every surface, accepts the preview.
+   */
+  planTap(x, y) {
+    const {plan, scene} = this;
+    const previewModel = scene.getBatchedModel(plan?.modelId);
+    if (previewModel?.pickPart(scene.getRay(x, y))) return plan;
+    return this.planPlacement(x, y) ?? plan;
+  }
+
   planPlacement(x, y) {
     const {request, scene} = this;
     const isTracking = scene.cameraRig.trackedCamera && !scene.isTrackingLost;

@@ -188,6 +188,15 @@ describe('the placement preview', () => {
     );
   });
 
+  test('is accepted by a tap on it, although a wall is behind it', async () => {
+    const {scene, moveCamera, drawUntilIdle} = await createModelPreview();
+    moveCamera([0, 0.5, 0], [0, 0, -1.7]);
+    drawUntilIdle();
+    const {x, y} = scene.projectPoint(new Vector3(0, 0.25, -1.7));
+    const {origin} = scene.placementPreview.planTap(x, y);
+    expectVectorCloseTo(new Vector3(...origin.position), [0, 0, -1.7]);
+  });
+
   test('cannot be picked', async () => {
     const {scene, drawUntilIdle} = await createModelPreview();
     drawUntilIdle();
@@ -200,7 +209,7 @@ describe('the placement preview', () => {
       {offset: {x: 0.4, y: 0, z: 0}},
     );
     drawUntilIdle();
-    const {origin, changes} = scene.placementPreview.planPlacement(200, 400);
+    const {origin, changes} = scene.placementPreview.planTap(200, 400);
     expect(changes).toBeNull();
     expectVectorCloseTo(new Vector3(...origin.position), [-0.4, 0, 0]);
   });
@@ -211,7 +220,7 @@ describe('the placement preview', () => {
     });
     moveCamera([0, 1, 0], [0, 1, -2]);
     drawUntilIdle();
-    expect(scene.placementPreview.planPlacement(200, 400)).toBeNull();
+    expect(scene.placementPreview.planTap(200, 400)).toBeNull();
   });
 });
 

@@ -57,5 +57,6 @@ export class UnderlayMesh extends Mesh {
   dispose() {
     this.geometry.dispose();
     this.material.dispose();
+    super.dispose();
   }
 }

@@ -13,6 +13,7 @@ export function createModelPose(layout) {
     position: new Vector3().copy(layout.offset),
     quaternion: layout.quaternion ?? getModelToSpaceQuaternion(layout),
     pivotPoint: new Vector3().copy(layout.pivotPoint),
+    upAxis: layout.upAxis,
     scale: layout.scale,
     explode: layout.explode,
     partTransforms: layout.partTransforms,
@@ -24,6 +25,7 @@ export function isSamePose(first, second) {
     first.position.equals(second.position) &&
     first.quaternion.equals(second.quaternion) &&
     first.pivotPoint.equals(second.pivotPoint) &&
+    first.upAxis === second.upAxis &&
     first.scale === second.scale &&
     first.explode === second.explode &&
     first.partTransforms === second.partTransforms
@@ -61,6 +63,7 @@ export function interpolatePoses(start, end, fraction) {
     position: start.position.clone().lerp(end.position, fraction),
     quaternion: start.quaternion.clone().slerp(end.quaternion, fraction),
     pivotPoint: start.pivotPoint.clone().lerp(end.pivotPoint, fraction),
+    upAxis: end.upAxis,
     scale: start.scale * (end.scale / start.scale) ** fraction,
     explode: start.explode + (end.explode - start.explode) * fraction,
     partTransforms: interpolatePartTransforms(

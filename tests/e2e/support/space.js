@@ -34,12 +34,22 @@ export async function getRoomScreenPoint(page, roomPoint) {
 /** Places what awaits placement: at `roomPoint`, or else where the camera aims. */
 export async function placeModel(page, surfaceName = 'desk', roomPoint = null) {
   await aimAtSurface(page, surfaceName);
-  const aimPoint = await page.evaluate(
-    name => window.preview.room.viewpoints[name].target,
+  const viewpoint = await page.evaluate(
+    name => window.preview.room.viewpoints[name],
     surfaceName,
   );
-  await tapAt(page, await getRoomScreenPoint(page, roomPoint ?? aimPoint));
+  const target = roomPoint ?? viewpoint.target;
+  if (roomPoint) {
+    const position = target.map(
+      (value, axis) =>
+        value + viewpoint.position[axis] - viewpoint.target[axis],
+    );
+    await controlRoom(page, 'setCamera', {position, target});
+    await waitForIdleScene(page);
+  }
+  await tapAt(page, await getRoomScreenPoint(page, target));
   await getButton(page, 'Inspect').waitFor();
+  if (roomPoint) await controlRoom(page, 'lookAt', surfaceName);
   await waitForIdleScene(page);
 }
 

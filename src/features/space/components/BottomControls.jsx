@@ -12,6 +12,7 @@ import {PartCard} from './controls/PartCard';
 import {AttachmentPanel} from './guidance/AttachmentPanel';
 import {CoachingPanel} from './guidance/CoachingPanel';
 import {DownloadProgress} from './guidance/DownloadProgress';
+import {GestureHints} from './guidance/GestureHints';
 import {HintPanel} from './guidance/HintPanel';
 
 // A phone in landscape is below this height in points.
@@ -48,20 +49,20 @@ function ContextPanel({space}) {
     return (
       <AttachmentPanel
         controller={space.controller}
-        model={model}
         cameraAttachment={cameraAttachment}
       />
     );
   }
+  if (layers.isInspecting) return null;
+  if (!selection) {
+    return space.viewMode === 'ar' && !space.hasUsedGesture && <GestureHints />;
+  }
   return (
-    selection &&
-    !layers.isInspecting && (
-      <PartCard
-        model={model}
-        partId={selection.partId}
-        onOpenSheet={layers.openSheet}
-      />
-    )
+    <PartCard
+      model={model}
+      partId={selection.partId}
+      onOpenSheet={layers.openSheet}
+    />
   );
 }
 

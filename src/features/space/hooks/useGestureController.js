@@ -25,8 +25,10 @@ export function useGestureController({scene, placement, scaleControl}) {
   const showToast = useToast();
   const [controller] = useState(() => new GestureController(scene));
   const [cameraAttachment, setCameraAttachment] = useState(null);
+  const [hasUsedGesture, setHasUsedGesture] = useState(false);
 
   function selectHit(hit) {
+    setHasUsedGesture(true);
     if (hit) haptics.playSelection();
     const selection = hit && {
       modelId: hit.modelId,
@@ -37,6 +39,7 @@ export function useGestureController({scene, placement, scaleControl}) {
   }
 
   function commitChanges(modelId, {scale, ...changes}) {
+    setHasUsedGesture(true);
     dispatch(modelActivated(modelId));
     dispatch(modelChanged({modelId, changes}));
     if (scale && scale !== selectModel(getState(), modelId).scale) {
@@ -77,5 +80,5 @@ export function useGestureController({scene, placement, scaleControl}) {
     });
   });
 
-  return {controller, cameraAttachment};
+  return {controller, cameraAttachment, hasUsedGesture};
 }

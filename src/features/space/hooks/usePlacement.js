@@ -53,7 +53,7 @@ export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
   }, [request, scene]);
 
   function placeAtPoint({x, y}) {
-    const plan = scene.placementPreview.planPlacement(x, y);
+    const plan = scene.placementPreview.planTap(x, y);
     if (!plan) return;
     const {modelId, changes} = plan;
     if (changes) dispatch(modelChanged({modelId, changes}));

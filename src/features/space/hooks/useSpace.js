@@ -38,7 +38,7 @@ export function useSpace() {
     hasCamera,
     isPaused: scaleControl.isConfirmingAddedModel,
   });
-  const {controller, cameraAttachment} = useGestureController({
+  const {controller, cameraAttachment, hasUsedGesture} = useGestureController({
     scene,
     placement,
     scaleControl,
@@ -67,6 +67,7 @@ export function useSpace() {
     scene,
     controller,
     cameraAttachment,
+    hasUsedGesture,
     viewMode,
     setViewMode,
     hasCamera,

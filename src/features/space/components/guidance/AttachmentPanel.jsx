@@ -1,16 +1,19 @@
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {Button} from '../../../../components';
-import {getModelLabel, useModelAssets} from '../../../models';
+import {getModelLabel, selectModel, useModelAssets} from '../../../models';
 import {resetPartTransform} from '../../partThunks';
 import {FloatingButton} from '../FloatingButton';
 import {HintPanel} from './HintPanel';
 
 /** Shown while a part or a model follows the camera. */
-export function AttachmentPanel({controller, model, cameraAttachment}) {
+export function AttachmentPanel({controller, cameraAttachment}) {
   const dispatch = useDispatch();
   const {modelId, partId} = cameraAttachment;
+  const model = useSelector(state => selectModel(state, modelId));
   const partName = useModelAssets(modelId)?.partTree.getNode(partId)?.name;
+
+  if (!model) return null;
 
   function restorePosition() {
     if (partId !== null) dispatch(resetPartTransform(cameraAttachment));

@@ -3,10 +3,11 @@ import {View} from 'react-native';
 
 import {Banner} from '../../../../components';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
+import {SessionStatus} from '../../../session';
 import {TRACKING_HINTS} from '../../coaching';
 import {useTrackingStatus} from '../../hooks/useTracking';
 
-/** Conditions that last: lost tracking, a phone without AR, and reduced detail. */
+/** Conditions that last: the session's, lost tracking, a phone without AR, and reduced detail. */
 export function Notices({model, isArSupported, isTrackingNeeded}) {
   const styles = useStyles();
   const trackingStatus = useTrackingStatus();
@@ -29,6 +30,7 @@ export function Notices({model, isArSupported, isTrackingNeeded}) {
 
   return (
     <View style={styles.column}>
+      <SessionStatus />
       {isTrackingNeeded && trackingStatus !== 'normal' && (
         <Banner
           tone="warning"

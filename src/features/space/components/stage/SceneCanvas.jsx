@@ -40,8 +40,7 @@ function FrameLoop({scene}) {
         invalidate();
       }
     }
-    scene.setCanvas({requestFrame: () => invalidate(), captureImage});
-    return () => scene.setCanvas(null);
+    return scene.attachCanvas({requestFrame: () => invalidate(), captureImage});
   }, [graphics, invalidate, renderer, scene]);
 
   useFrame(() => {

@@ -6,15 +6,16 @@ const LONG_PRESS_DURATION_MS = 500;
 const getPoint = ({x, y}) => ({x, y});
 
 function createDragGesture(controller) {
-  let touchPoint = null;
+  // The worklets plugin gives each inline handler its own copy of a `let`.
+  const touch = {startPoint: null};
   return Gesture.Pan()
     .maxPointers(1)
     .minDistance(TOUCH_SLOP_POINTS)
     .onBegin(event => {
-      touchPoint = getPoint(event);
-      controller.setTouchPoint(touchPoint);
+      touch.startPoint = getPoint(event);
+      controller.setTouchPoint(touch.startPoint);
     })
-    .onStart(event => controller.beginDrag(touchPoint, getPoint(event)))
+    .onStart(event => controller.beginDrag(touch.startPoint, getPoint(event)))
     .onUpdate(event => {
       controller.setTouchPoint(getPoint(event));
       controller.updateDrag(getPoint(event));

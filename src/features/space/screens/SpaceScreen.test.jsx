@@ -1,0 +1,184 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  applySharedLayout,
+  leaveSharedLayout,
+  selectOrigin,
+  selectSharedLayout,
+} from '../../models';
+import {modelStatusChanged} from '../../models/state/modelsSlice';
+import {pressButton, renderPlacedModel, renderSpace} from '../testSpaceScreen';
+
+jest.mock('@react-three/fiber/native', () => ({Canvas: () => null}));
+jest.mock('../../models', () => ({
+  ...jest.requireActual('../../models'),
+  useModelLoading() {},
+}));
+
+describe('the camera', () => {
+  test('is requested when the user has not been asked', async () => {
+    const {services} = await renderSpace({cameraStatus: 'undetermined'});
+    expect(services.permissions.requestCamera).toHaveBeenCalledTimes(1);
+  });
+
+  test('starts when the user returns from allowing it in the settings', async () => {
+    const {services, foreground, drawFrame} = await renderSpace({
+      cameraStatus: 'denied',
+    });
+    expect(screen.getByText('Dryfit needs the camera')).toBeVisible();
+    await drawFrame(() => foreground.setValue(false));
+    services.permissions.getCameraStatus.mockResolvedValue('granted');
+    await drawFrame(() => foreground.setValue(true));
+    expect(screen.getByText('Looking for a surface')).toBeVisible();
+  });
+
+  test('stays mounted through the 3D view and a sheet', async () => {
+    const {services} = await renderPlacedModel();
+    const cameraView = screen.UNSAFE_getByType(services.tracking.CameraView);
+    await pressButton('View in 3D');
+    await pressButton(/^Models: /);
+    expect(
+      screen.UNSAFE_getByType(services.tracking.CameraView) === cameraView,
+    ).toBe(true);
+  });
+});
+
+describe('coaching', () => {
+  test.each([
+    ['tooDark', 'Too dark'],
+    ['tooFast', 'Too fast'],
+    ['lowDetail', 'No surface in view'],
+  ])('for the status %s says "%s"', async (status, title) => {
+    const {drawFrame, publishTracking} = await renderSpace();
+    await drawFrame(() => publishTracking('status', status));
+    expect(screen.getByText(title)).toBeVisible();
+  });
+
+  test('shows the download progress', async () => {
+    const {dispatchAction, getModel} = await renderSpace();
+    await dispatchAction(
+      modelStatusChanged({modelId: getModel().id, progress: 0.4}),
+    );
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 40});
+  });
+
+  test('returns when tracking restarts in a new world frame', async () => {
+    const {drawFrame, publishTracking, detectFloor} = await renderPlacedModel();
+    await drawFrame(() => publishTracking('pose', null));
+    await detectFloor();
+    expect(screen.getByText('Tap to place')).toBeVisible();
+  });
+});
+
+describe('notices', () => {
+  test('say that tracking is lost', async () => {
+    const {drawFrame, publishTracking} = await renderPlacedModel();
+    await drawFrame(() => publishTracking('status', 'tooDark'));
+    expect(screen.getByText('Tracking lost. Turn on a light.')).toBeVisible();
+  });
+
+  test('say that detail is reduced', async () => {
+    await renderPlacedModel({isDetailReduced: true});
+    expect(screen.getByText(/^Detail is reduced/)).toBeVisible();
+  });
+});
+
+test('Retry loads a failed model again', async () => {
+  const {dispatchAction, getModel} = await renderSpace();
+  await dispatchAction(
+    modelStatusChanged({
+      modelId: getModel().id,
+      state: 'failed',
+      errorCode: 'model/corrupt-export',
+    }),
+  );
+  await pressButton('Retry');
+  expect(getModel().state).toBe('loading');
+});
+
+test('the 3D view keeps the screen awake until it closes', async () => {
+  const {services, allowSleep} = await renderPlacedModel();
+  await pressButton('View in 3D');
+  expect(services.screenLock.preventSleep).toHaveBeenCalledTimes(1);
+  await pressButton('View in the room');
+  expect(allowSleep).toHaveBeenCalledTimes(1);
+});
+
+test('Android back closes the sheet, then the selection, then navigates', async () => {
+  const {services, tapCenter, pressBack} = await renderPlacedModel();
+  await tapCenter();
+  await pressButton(/^Models: /);
+  await pressBack();
+  expect(screen.getByText('Lid')).toBeVisible();
+  await pressBack();
+  expect(screen.queryByText('Lid')).toBeNull();
+  expect(services.backButton.listeners.size).toBe(0);
+});
+
+describe('the model list', () => {
+  async function openModelList() {
+    const space = await renderPlacedModel();
+    await pressButton(/^Models: /);
+    return space;
+  }
+
+  test('turns the model onto its back', async () => {
+    const {getModel} = await openModelList();
+    await pressButton('Turn');
+    expect(getModel()).toMatchObject({
+      upAxis: '-y',
+      pivotPoint: {y: expect.closeTo(0.1)},
+    });
+  });
+
+  test('keeps the placement when "Place again" is cancelled', async () => {
+    const {getModel} = await openModelList();
+    const {offset} = getModel();
+    await pressButton('Place again');
+    await pressButton('Cancel');
+    expect(getModel().offset).toBe(offset);
+  });
+
+  test('refuses a fifth model', async () => {
+    const {addModel} = await openModelList();
+    for (const name of ['Second', 'Third', 'Fourth']) await addModel(name);
+    await pressButton('Add a model');
+    expect(screen.getByText('Remove a model first.')).toBeVisible();
+  });
+});
+
+describe('a guest', () => {
+  async function renderGuest() {
+    const space = await renderPlacedModel();
+    await space.dispatchAction(
+      applySharedLayout(selectSharedLayout(space.store.getState())),
+    );
+    return space;
+  }
+
+  test('places their own origin and leaves the layout alone', async () => {
+    const {store, getModel, tapCenter} = await renderGuest();
+    const model = getModel();
+    await tapCenter();
+    expect(selectOrigin(store.getState())).toMatchObject({source: 'tap'});
+    expect(getModel()).toBe(model);
+  });
+
+  test('has no control that edits the layout', async () => {
+    const {tapCenter} = await renderGuest();
+    await tapCenter();
+    await tapCenter();
+    expect(screen.getByText('Lid')).toBeVisible();
+    expect(
+      screen.queryByRole('button', {
+        name: /^(Scale|Explode|Reset|Hide|Isolate)$/,
+      }),
+    ).toBeNull();
+  });
+
+  test('returns to Documents when the session ends', async () => {
+    const {dispatchAction, navigation} = await renderGuest();
+    await dispatchAction(leaveSharedLayout());
+    expect(navigation.popToTop).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,138 @@
+import {screen} from '@testing-library/react-native';
+
+import {useModelLoading} from '../../models';
+import {
+  pressButton,
+  renderPlacedModel,
+  SCREEN_CENTER,
+} from '../testSpaceScreen';
+
+jest.mock('@react-three/fiber/native', () => ({Canvas: () => null}));
+jest.mock('../../models', () => ({
+  ...jest.requireActual('../../models'),
+  useModelLoading: jest.fn(),
+}));
+
+function pinchModel({controller, drawFrame}, pinchRatio) {
+  return drawFrame(() => {
+    controller.beginTransform();
+    controller.updateTransform({pinchRatio});
+    controller.endTransform(true);
+  });
+}
+
+async function renderSelectedLid() {
+  const space = await renderPlacedModel();
+  await space.tapCenter();
+  return space;
+}
+
+async function startLidDrag({controller, drawFrame}) {
+  controller.beginDrag(SCREEN_CENTER, SCREEN_CENTER);
+  for (const x of [220, 240, 260]) {
+    await drawFrame(() => controller.updateDrag({...SCREEN_CENTER, x}));
+  }
+}
+
+async function renderMovedLid() {
+  const space = await renderSelectedLid();
+  await startLidDrag(space);
+  await space.drawFrame(() => space.controller.endDrag(true));
+  return space;
+}
+
+describe('the 1:1 lock', () => {
+  test('explains itself after a pinch', async () => {
+    await pinchModel(await renderPlacedModel(), 0.5);
+    expect(screen.getByText('The scale is locked at 1:1.')).toBeVisible();
+  });
+
+  test('is set again by the 1:1 chip', async () => {
+    const space = await renderPlacedModel();
+    await pressButton('Unlock scale');
+    await pressButton('1:1 Full');
+    await pinchModel(space, 0.5);
+    expect(space.getModel().scale).toBe(1);
+  });
+});
+
+describe('the question above 5 m', () => {
+  test('comes before a pinch reaches 1:1', async () => {
+    const space = await renderPlacedModel({lengthMeters: 6});
+    await pinchModel(space, 20);
+    expect(screen.getByText('Place at full size?')).toBeVisible();
+    expect(space.getModel().scale).toBe(0.1);
+  });
+
+  test('is not asked for exactly 5 m', async () => {
+    const {getModel} = await renderPlacedModel({lengthMeters: 5});
+    await pressButton('1:1 Full');
+    expect(getModel().scale).toBe(1);
+  });
+
+  test.each([
+    ['Place at full size', 1],
+    ['Keep it smaller', 0.1],
+  ])(
+    'for a model added at 1:1, answered "%s", gives scale %d',
+    async (answer, scale) => {
+      const {addModel, loadModel, tapCenter, drawFrame, getModel} =
+        await renderPlacedModel();
+      await addModel('Conveyor');
+      await loadModel({lengthMeters: 6});
+      await pressButton(answer);
+      await drawFrame(() => {});
+      await tapCenter();
+      expect(getModel()).toMatchObject({scale, offset: {y: expect.closeTo(0)}});
+    },
+  );
+});
+
+describe('a selected part', () => {
+  test('gives a haptic tick', async () => {
+    const {services} = await renderSelectedLid();
+    expect(services.haptics.playSelection).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    [['Hide'], ['Lid']],
+    [['Hide', 'Undo'], []],
+    [['Isolate'], ['Base']],
+    [['Isolate', 'Show all parts'], []],
+  ])(
+    'after pressing %j leaves %j hidden',
+    async (buttonNames, hiddenPartIds) => {
+      const {getModel} = await renderSelectedLid();
+      for (const name of buttonNames) await pressButton(name);
+      expect(getModel().hiddenPartIds).toEqual(hiddenPartIds);
+    },
+  );
+
+  test('is dragged without a store update or a render of the screen', async () => {
+    const space = await renderSelectedLid();
+    const state = space.store.getState();
+    // The screen calls this hook on every render.
+    useModelLoading.mockClear();
+    await startLidDrag(space);
+    expect(space.store.getState()).toBe(state);
+    expect(useModelLoading).not.toHaveBeenCalled();
+  });
+});
+
+describe('a moved part', () => {
+  test.each(['Put back', 'Reset'])('returns with "%s"', async buttonName => {
+    const {getModel} = await renderMovedLid();
+    await pressButton(buttonName);
+    expect(getModel().partTransforms).toEqual({});
+  });
+
+  test('is moved again by undoing Reset', async () => {
+    const {getModel} = await renderMovedLid();
+    const {Lid: transform} = getModel().partTransforms;
+    await pressButton('Reset');
+    await pressButton('Undo');
+    expect(getModel().partTransforms.Lid.translation).toEqual(
+      transform.translation,
+    );
+  });
+});
