@@ -1,0 +1,187 @@
+import {act} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {targetsModule} from './testViroNative';
+import {
+  advanceTime,
+  emitNativeEvent,
+  findNativeViews,
+  matchApproximately,
+  startTracking,
+} from './testViroTracking';
+
+function createPlaneAnchor(overrides) {
+  return {
+    anchorId: 'plane-1',
+    type: 'plane',
+    position: [1, -1, 0],
+    rotation: [0, 90, 0],
+    scale: [1, 1, 1],
+    vertices: [
+      [0, 0, 0],
+      [3, 0, 0],
+      [0, 0, 3],
+    ],
+    width: 4,
+    height: 2,
+    classification: 'None',
+    ...Platform.select({
+      ios: {alignment: 'Horizontal', center: [2.5, -1, -1.5]},
+      android: {alignment: 'HorizontalUpward', center: [0, 0, 0]},
+    }),
+    ...overrides,
+  };
+}
+
+function createImageAnchor(overrides) {
+  return {
+    anchorId: 'image-1',
+    position: [1, 2, 3],
+    rotation: [0, 90, 0],
+    scale: [1, 1, 1],
+    ...Platform.select({
+      ios: {type: 'anchor'},
+      android: {type: 'image', trackingMethod: 'tracking'},
+    }),
+    ...overrides,
+  };
+}
+
+async function emitAnchor(eventName, anchor) {
+  await emitNativeEvent('VRTARScene', `onAnchor${eventName}Viro`, {anchor});
+  await advanceTime(250);
+}
+
+describe('planes', () => {
+  test('moves the outline to the world frame', async () => {
+    const tracking = await startTracking();
+    await emitAnchor('Found', createPlaneAnchor());
+    expect(tracking.getPlanes()).toEqual([
+      matchApproximately({
+        id: 'plane-1',
+        orientation: 'horizontal',
+        center: [2, -1, -1],
+        normal: [0, 1, 0],
+        outline: [
+          [1, -1, 0],
+          [1, -1, -3],
+          [4, -1, 0],
+        ],
+      }),
+    ]);
+  });
+
+  test("reads a wall's rotation in ZYX order", async () => {
+    const tracking = await startTracking();
+    await emitAnchor(
+      'Found',
+      createPlaneAnchor({alignment: 'Vertical', rotation: [90, 30, 0]}),
+    );
+    expect(tracking.getPlanes()[0].normal).toEqual(
+      matchApproximately([0.5, 0, Math.sqrt(3) / 2]),
+    );
+  });
+
+  test('uses the extent of a plane without vertices', async () => {
+    const tracking = await startTracking();
+    await emitAnchor(
+      'Found',
+      createPlaneAnchor({vertices: [], rotation: [0, 0, 0]}),
+    );
+    expect(tracking.getPlanes()[0].outline).toContainEqual([3, -1, 1]);
+  });
+
+  test('treats an update for an unknown id as a find', async () => {
+    const tracking = await startTracking();
+    await emitAnchor('Updated', createPlaneAnchor());
+    expect(tracking.getPlanes()).toHaveLength(1);
+  });
+
+  test('ignores a ceiling', async () => {
+    const tracking = await startTracking();
+    const ceiling = Platform.select({
+      ios: {classification: 'Ceiling'},
+      android: {alignment: 'HorizontalDownward'},
+    });
+    await emitAnchor('Found', createPlaneAnchor(ceiling));
+    expect(tracking.getPlanes()).toEqual([]);
+  });
+
+  test('ignores an image anchor', async () => {
+    const tracking = await startTracking();
+    await emitAnchor('Found', createImageAnchor());
+    expect(tracking.getPlanes()).toEqual([]);
+  });
+
+  test('drops a removed plane', async () => {
+    const tracking = await startTracking();
+    await emitAnchor('Found', createPlaneAnchor());
+    await emitAnchor('Removed', createPlaneAnchor());
+    await advanceTime(3000);
+    expect(tracking.getPlanes()).toEqual([]);
+  });
+
+  test('keeps a plane that vanishes and returns', async () => {
+    const tracking = await startTracking();
+    await emitAnchor('Found', createPlaneAnchor());
+    const planeCounts = [];
+    tracking.subscribe('planes', planes => planeCounts.push(planes.length));
+    await emitAnchor('Removed', createPlaneAnchor());
+    await emitAnchor('Found', createPlaneAnchor());
+    await advanceTime(3000);
+    expect(planeCounts).toEqual([1]);
+  });
+});
+
+describe('image targets', () => {
+  async function watchTarget() {
+    const tracking = await startTracking();
+    const listener = jest.fn();
+    const stopWatching = await act(async () =>
+      tracking.watchImageTarget(
+        {uri: 'file:///pins/a.jpg', widthMeters: 0.4},
+        listener,
+      ),
+    );
+    const targetName = findNativeViews('VRTARImageMarker')[0].props.target;
+    return {listener, stopWatching, targetName};
+  }
+
+  test("registers the photo upright at its physical width, under the marker's name", async () => {
+    const {targetName} = await watchTarget();
+    expect(targetsModule.createTargets).toHaveBeenCalledWith({
+      [targetName]: {
+        source: {uri: 'file:///pins/a.jpg'},
+        orientation: 'Up',
+        physicalWidth: 0.4,
+      },
+    });
+  });
+
+  test('reports the pose of a found image', async () => {
+    const {listener} = await watchTarget();
+    await emitNativeEvent('VRTARImageMarker', 'onAnchorFoundViro', {
+      anchorFoundMap: createImageAnchor(),
+    });
+    expect(listener).toHaveBeenCalledWith(
+      matchApproximately({
+        position: [1, 2, 3],
+        quaternion: [0, Math.SQRT1_2, 0, Math.SQRT1_2],
+      }),
+    );
+  });
+
+  test('ignores a last known pose', async () => {
+    const {listener} = await watchTarget();
+    await emitNativeEvent('VRTARImageMarker', 'onAnchorUpdatedViro', {
+      anchorUpdatedMap: createImageAnchor({trackingMethod: 'lastKnownPose'}),
+    });
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('removes the marker and its target when stopped', async () => {
+    const {stopWatching, targetName} = await watchTarget();
+    act(stopWatching);
+    expect(findNativeViews('VRTARImageMarker')).toEqual([]);
+    expect(targetsModule.deleteTarget).toHaveBeenCalledWith(targetName);
+  });
+});
