@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {indexedDBLocalPersistence} from 'firebase/auth';
+import {TextInput} from 'react-native';
 
 import {initializeFirebase} from '../../src/services/backend/initializeFirebase';
 import {createServices} from '../../src/services/createServices';
@@ -15,6 +16,9 @@ import {observeSpaceScenes} from './observeSpaceScenes';
 import {getSetting, setSetting} from './previewSettings';
 import {restrictToExpoGl} from './restrictToExpoGl';
 import {createSystemStandIns} from './systemStandIns';
+
+// The bottom sheet calls this when an input blurs, and react-native-web lacks it.
+TextInput.State.currentlyFocusedInput = () => document.activeElement;
 
 /** Creates App's services from browser stand-ins, and the controls for them. */
 export function createPreview() {
