@@ -2,6 +2,7 @@ import {
   getHeading,
   getTextField,
   navigateBack,
+  waitForThumbnail,
 } from '../e2e/support/account.js';
 import {
   cadControl,
@@ -15,12 +16,6 @@ import {openModelList, placeModel} from '../e2e/support/space.js';
 import {captureScreen} from './captureScreen.js';
 
 const SAMPLES = ['gearDrive', 'workbench', 'wallBracket', 'conveyor'];
-
-function waitForThumbnail(page, name) {
-  return getButton(page, `Open ${name}`)
-    .locator('img')
-    .waitFor({timeout: 120_000});
-}
 
 test('Documents', async ({startApp}) => {
   const {page} = await startApp({samples: SAMPLES, fillerDocumentCount: 4});

@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {getButton} from './fixtures.js';
 
 export function getHeading(page, name) {
@@ -30,4 +32,22 @@ export async function navigateBack(page, screenCount = 1) {
   for (let index = 0; index < screenCount; index += 1) {
     await getButton(page, 'Back').tap();
   }
+}
+
+/** The authorization page lists the accounts of all tests, by name. */
+export function createUniqueName() {
+  return `Designer ${randomUUID().slice(0, 8)}`;
+}
+
+export async function linkCadAccount(page, cadAccount) {
+  await getButton(page, 'Continue to Onshape').tap();
+  await answerAuthorization(page, `Allow as ${cadAccount.name}`);
+  await getHeading(page, 'Documents').waitFor();
+}
+
+/** Waits for the image of a document card or an element row. */
+export function waitForThumbnail(page, name) {
+  return getButton(page, `Open ${name}`)
+    .locator('img')
+    .waitFor({timeout: 120_000});
 }
