@@ -8,7 +8,7 @@ const GLB_MAGIC = 'glTF';
 const GLB_LENGTH_OFFSET = 8;
 
 await MeshoptDecoder.ready;
-const io = new NodeIO()
+export const gltfIo = new NodeIO()
   .setLogger(new Logger(Logger.Verbosity.SILENT))
   .registerExtensions(ALL_EXTENSIONS)
   .registerDependencies({
@@ -24,7 +24,7 @@ async function parseJsonDocument(buffer) {
   if (declaredLength > buffer.length) {
     throw new Error(`it has ${buffer.length} of ${declaredLength} bytes`);
   }
-  return io.binaryToJSON(buffer);
+  return gltfIo.binaryToJSON(buffer);
 }
 
 /**
@@ -39,7 +39,7 @@ export async function readGltf(bytes) {
     for (const node of jsonDocument.json.nodes ?? []) {
       node.extras = {onshape: node.extensions?.PTC_onshape_metadata};
     }
-    return await io.readJSON(jsonDocument);
+    return await gltfIo.readJSON(jsonDocument);
   } catch (error) {
     throw new AppError(
       'model/corrupt-export',

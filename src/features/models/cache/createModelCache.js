@@ -172,6 +172,12 @@ export function createModelCache({
     return sortOldestFirst(recordsByKey.values()).reverse().map(describeModel);
   }
 
+  /** Counts each listed file once, although models share files. */
+  function getTotalSizeBytes() {
+    const entries = [...entriesByPath.values()];
+    return sumSizeBytes(entries) - sumSizeBytes(filterUnlisted(entries));
+  }
+
   async function removeModel(modelKey) {
     const record = recordsByKey.get(modelKey);
     if (!record) return;
@@ -212,6 +218,7 @@ export function createModelCache({
     recordModel: serializeOperation(recordModel),
     findModel: serializeOperation(findModel),
     listModels: serializeOperation(listModels),
+    getTotalSizeBytes: serializeOperation(getTotalSizeBytes),
     evictModels: serializeOperation(evictModels),
     removeModel: serializeOperation(removeModel),
     removeDocument: serializeOperation(documentId =>
