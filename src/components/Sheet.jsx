@@ -1,13 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, MOTION_DURATION_MS, radii, spacing} from '../theme';
 import {AppText} from './AppText';
@@ -25,7 +22,7 @@ const ANIMATION_CONFIG = {duration: MOTION_DURATION_MS};
  * full-height column on the left. Both leave the model visible.
  */
 export function useSheetLayout() {
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = frame.width > frame.height;
   const fullHeight = frame.height - insets.top - spacing.sm;
@@ -51,7 +48,7 @@ export function Sheet({
   children,
 }) {
   const styles = useStyles();
-  const {height: frameHeight} = useSafeAreaFrame();
+  const {height: frameHeight} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const {isLandscape, left, width, height, fullHeight} = useSheetLayout();
   const snapPoints = isLandscape ? [fullHeight] : [height, fullHeight];
