@@ -41,7 +41,10 @@ export class BatchedModel extends Group {
     this.decalMeshes = [];
     this.decalTextures = new Set();
     this.queryExplodedBounds = null;
-    this.materials = new PartMaterials(partTable.texture);
+    this.materials = new PartMaterials(
+      partTable.texture,
+      restBounds.getCenter(new Vector3()),
+    );
     this.renderPasses = new RenderPasses({
       parent: this,
       batches,
@@ -49,6 +52,10 @@ export class BatchedModel extends Group {
       materials: this.materials,
     });
     this.updatePasses();
+  }
+
+  get isXray() {
+    return this.xrayReasons.size > 0;
   }
 
   /** The part's PartGeometry, or null if it failed to load. */
@@ -223,10 +230,7 @@ export class BatchedModel extends Group {
   /** Removes the negative side of `plane` (model frame) and fills the cut. */
   setSectionPlane(plane) {
     this.sectionPlane = plane?.clone() ?? null;
-    this.materials.setSectionPlane(
-      plane,
-      this.restBounds.getSize(offset).length(),
-    );
+    this.materials.setSectionPlane(plane);
     this.dispatchChange();
   }
 
@@ -272,7 +276,7 @@ export class BatchedModel extends Group {
   }
 
   updatePasses() {
-    const isXray = this.xrayReasons.size > 0;
+    const {isXray} = this;
     this.materials.uniforms.xray.value = Number(isXray);
     this.renderPasses.updatePasses({isXray, hasSelection: this.hasSelection});
     this.dispatchChange();

@@ -99,16 +99,16 @@ export class ContactShadow extends Mesh {
         model,
         matrix: modelToShadowMatrix.clone(),
         casters,
-        poseRevision: -1,
       };
     }
   }
 
   updateMatrixWorld(isForced) {
     super.updateMatrixWorld(isForced);
+    const {model, poseRevision, isXray} = this.source ?? {};
     if (
-      this.source &&
-      this.source.poseRevision !== this.source.model.poseRevision
+      model &&
+      (poseRevision !== model.poseRevision || isXray !== model.isXray)
     ) {
       this.writeCasters();
     }
@@ -118,7 +118,9 @@ export class ContactShadow extends Mesh {
     const {model, casters} = this.source;
     const {rectangle, blurAndOpacity} = this.geometry.attributes;
     // Parts leave the surface early in the explode range.
-    const contactFraction = Math.max(0, 1 - 5 * model.explode);
+    const contactFraction = model.isXray
+      ? 0
+      : Math.max(0, 1 - 5 * model.explode);
     casters.forEach(({partIndex, center, size, blurMeters, opacity}, index) => {
       const fraction =
         partIndex === null
@@ -131,9 +133,8 @@ export class ContactShadow extends Mesh {
     blurAndOpacity.needsUpdate = true;
     this.geometry.instanceCount = casters.length;
     this.source.poseRevision = model.poseRevision;
+    this.source.isXray = model.isXray;
   }
-
-  setFootprint() {}
 
   dispose() {
     this.geometry.dispose();

@@ -13,21 +13,22 @@ import {vertexShader} from './shaders/vertexShader';
 
 const EDGE_WIDTH_POINTS = 0.6;
 const MAX_WALL_COUNT = 4;
-const HATCH_STRIPES_PER_DIAGONAL = 90;
+// Of the camera's distance, so that stripes keep about one size on screen.
+const HATCH_SPACING_RATIO = 0.014;
 const Z_AXIS = new Vector3(0, 0, 1);
 
 const viewToModelMatrix = new Matrix4();
 
 /** The materials of one model and the uniforms that they share. */
 export class PartMaterials {
-  constructor(partTexture) {
+  constructor(partTexture, modelCenter) {
+    this.modelCenter = modelCenter;
     this.materials = new Set();
     this.modelToHatchMatrix = null;
     this.uniforms = {
       partRecords: {value: partTexture},
       explode: {value: 0},
       opacity: {value: 1},
-      // A number, because expo-gl's uniform calls take no booleans.
       xray: {value: 0},
       wallPlanes: {value: new Matrix4().multiplyScalar(0)},
       sectionPlane: {value: new Vector4()},
@@ -69,7 +70,7 @@ export class PartMaterials {
     material.needsUpdate = true;
   }
 
-  setSectionPlane(plane, modelDiagonalMeters) {
+  setSectionPlane(plane) {
     const hadSection = this.modelToHatchMatrix !== null;
     this.modelToHatchMatrix = null;
     if (plane) {
@@ -80,12 +81,8 @@ export class PartMaterials {
         normal.z,
         constant,
       );
-      this.modelToHatchMatrix = new Matrix4().compose(
-        new Vector3(),
+      this.modelToHatchMatrix = new Matrix4().makeRotationFromQuaternion(
         new Quaternion().setFromUnitVectors(normal, Z_AXIS),
-        new Vector3().setScalar(
-          HATCH_STRIPES_PER_DIAGONAL / modelDiagonalMeters,
-        ),
       );
     }
     if (hadSection !== Boolean(plane)) {
@@ -98,10 +95,15 @@ export class PartMaterials {
       const {modelCameraPoint, viewToHatchMatrix} = this.uniforms;
       viewToModelMatrix.copy(modelViewMatrix).invert();
       modelCameraPoint.value.setFromMatrixPosition(viewToModelMatrix);
-      viewToHatchMatrix.value.multiplyMatrices(
-        this.modelToHatchMatrix,
-        viewToModelMatrix,
+      const distanceMeters = modelCameraPoint.value.distanceTo(
+        this.modelCenter,
       );
+      // A power of two, or the stripes would crawl as the phone moves.
+      const stripesPerMeter =
+        2 ** -Math.round(Math.log2(distanceMeters * HATCH_SPACING_RATIO));
+      viewToHatchMatrix.value
+        .multiplyMatrices(this.modelToHatchMatrix, viewToModelMatrix)
+        .multiplyScalar(stripesPerMeter);
     }
   }
 

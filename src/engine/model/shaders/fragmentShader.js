@@ -10,7 +10,7 @@ export const fragmentShader = /* glsl */ `${header}
 ${declareVaryings('in')}
 out mediump vec4 fragmentColor;
 
-const vec3 KEY_LIGHT_OFFSET = vec3(-0.5, 0.1, 0.5); // from overhead, in the view frame
+const vec3 KEY_LIGHT_OFFSET = vec3(-0.5, 0.1, 0.55); // from overhead, in the view frame
 const vec3 WALL_TINT = vec3(1.0, 0.2, 0.2);
 
 // Satin finish under a sky light, a key light and a fill light at the camera.
@@ -19,9 +19,11 @@ vec3 shadeSurface(vec3 albedo, vec3 normal) {
   vec3 up = viewMatrix[1].xyz;
   vec3 toKeyLight = normalize(0.8 * up + KEY_LIGHT_OFFSET);
   float facing = clamp(dot(normal, toCamera), 0.0, 1.0);
-  float diffuse = 0.27 + 0.15 * dot(normal, up)
+  float diffuse = 0.29 + 0.12 * dot(normal, up)
     + 0.5 * max(dot(normal, toKeyLight), 0.0)
-    + 0.22 * facing;
+    + 0.3 * facing;
+  // The selection glows, so that it keeps the accent colour in shade.
+  diffuse = mix(diffuse, 1.08, 0.55 * outlineStrength);
   float highlight = max(dot(normal, normalize(toKeyLight + toCamera)), 0.0);
   float grazing = pow(1.0 - facing, 4.0);
   vec3 linearAlbedo = albedo * albedo;
@@ -73,9 +75,9 @@ vec3 shadeSurface(vec3 albedo, vec3 normal) {
   vec3 shadeCutFace(vec3 albedo, float crossing) {
     vec4 hatchPoint = viewToHatchMatrix * vec4(viewPoint * (1.0 - crossing), 1.0);
     float phase = hatchPoint.x + hatchDirection * hatchPoint.y;
-    float blur = max(fwidth(phase), 1e-4);
-    float stripe = 1.0 - smoothstep(0.1 - blur, 0.1 + blur, abs(fract(phase) - 0.5));
-    return (albedo * 0.8 + 0.16) * (1.0 - 0.42 * stripe);
+    float blur = max(0.6 * fwidth(phase), 1e-4);
+    float stripe = 1.0 - smoothstep(0.13 - blur, 0.13 + blur, abs(fract(phase) - 0.5));
+    return mix(albedo * 0.55 + 0.42, albedo * 0.45, stripe);
   }
 #endif
 

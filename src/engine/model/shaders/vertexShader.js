@@ -41,14 +41,16 @@ vec3 decodeOctahedralNormal(float bits) {
 
 vec4 getSurfaceColor(int record, int flags) {
   vec4 surface = baseColor;
-  float xrayAlpha = 0.14;
+  float xrayAlpha = 0.16;
   if ((flags & FLAG_TINTED) != 0) {
     ivec3 tint = ivec3(readTexel(record, 4).w) >> ivec3(16, 8, 0) & 255;
     surface.rgb = mix(surface.rgb, vec3(tint) / 255.0, 0.92);
-    xrayAlpha = 0.55;
+    // A colour marks a part and stays prominent; grey only mutes one.
+    bool isGrey = all(equal(tint, tint.gbr));
+    xrayAlpha = isGrey ? xrayAlpha : 0.55;
   }
   if ((flags & FLAG_SELECTED) != 0) {
-    float amount = pass == PASS_DECALS ? 0.3 : 0.94;
+    float amount = pass == PASS_DECALS ? 0.3 : 1.0;
     return vec4(mix(surface.rgb, SELECTION_COLOR, amount), max(surface.a, 0.7));
   }
   return vec4(surface.rgb, min(surface.a, mix(1.0, xrayAlpha, xray)));
@@ -61,7 +63,7 @@ vec4 getEdgeColor(vec4 surface, float screenFraction) {
   float alpha = mix(0.15, 0.85, smoothstep(0.005, 0.08, screenFraction));
   return mix(
     vec4(solidColor, alpha),
-    vec4(surface.rgb * 0.7 + 0.1, alpha * (0.35 + surface.a)),
+    vec4(surface.rgb * 0.75 + 0.15, alpha * (0.5 + surface.a)),
     xray
   );
 }

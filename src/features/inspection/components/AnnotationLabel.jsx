@@ -8,7 +8,7 @@ import {radii} from '../../../theme';
 export const LABEL_LAYOUT = {
   height: 26,
   paddingX: 10,
-  offsetY: -26,
+  offsetY: -32,
   fontSize: 14,
 };
 

@@ -1,5 +1,4 @@
 import {View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {FloatingPanel, IconButton, PanelTab} from '../../../components';
 import {createThemedStyles, spacing} from '../../../theme';
@@ -20,7 +19,7 @@ import {XrayTool} from './tools/XrayTool';
 
 const TOOLS = {
   measure: {title: 'Measure', icon: 'tape-measure', Tool: MeasureTool},
-  section: {title: 'Section', icon: 'box-cutter', Tool: SectionTool},
+  section: {title: 'Section', icon: 'scissors-cutting', Tool: SectionTool},
   xray: {title: 'X-ray', icon: 'cube-scan', Tool: XrayTool},
   compare: {title: 'Compare', icon: 'compare', Tool: CompareTool},
   fit: {title: 'Fit check', icon: 'arrow-collapse-horizontal', Tool: FitTool},
@@ -35,7 +34,6 @@ export function InspectionPanel({
 }) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const frame = useSafeAreaFrame();
   const model = useSelector(selectActiveModel);
   const toolName = useSelector(selectToolName);
   const isInUse = {
@@ -50,10 +48,7 @@ export function InspectionPanel({
   const {Tool} = TOOLS[toolName];
 
   return (
-    <FloatingPanel
-      role="group"
-      aria-label="Inspection tools"
-      style={frame.width > frame.height && styles.landscapePanel}>
+    <FloatingPanel role="group" aria-label="Inspection tools">
       <Tool
         scene={scene}
         model={model}
@@ -86,7 +81,6 @@ export function InspectionPanel({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  landscapePanel: {maxWidth: 360},
   actions: {
     position: 'absolute',
     top: spacing.sm,

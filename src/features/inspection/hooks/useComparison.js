@@ -17,7 +17,7 @@ import {
 import {startComputation} from './startComputation';
 
 const LAYER_NAME = 'comparison';
-const UNCHANGED_COLOR = '#B4BAC6';
+const UNCHANGED_COLOR = '#C4C4C4';
 
 /** Computes the comparison in the store, and shows it on its two models. */
 export function useComparison() {

@@ -1,19 +1,24 @@
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Chip} from '../../../../components';
+import {selectSelection, useModelAssets} from '../../../models';
 import {selectIsXray, xrayChanged} from '../../inspectionSlice';
 import {ControlRow, ToolLayout} from './ToolLayout';
 
 export function XrayTool() {
   const dispatch = useDispatch();
   const isXray = useSelector(selectIsXray);
+  const selection = useSelector(selectSelection);
+  const selectedName = useModelAssets(selection?.modelId)?.partTree.getNode(
+    selection.partId,
+  )?.name;
   return (
     <ToolLayout
       title={isXray ? 'X-ray is on' : 'See what is inside'}
       detail={
-        isXray
-          ? 'Tap a part to make it solid'
-          : 'Only the selected part stays solid'
+        selectedName
+          ? `${selectedName} stays solid`
+          : 'Tap a part to keep it solid'
       }>
       <ControlRow>
         <Chip

@@ -1,0 +1,58 @@
+import {PNG} from 'pngjs';
+import {controlRoom, getRoomScreenPoint, waitForIdleScene} from './space.js';
+
+/** Converts a point of the first part of the first model, in its own millimetres. */
+export function convertPartToRoom(page, partPointMm) {
+  return page.evaluate(pointMm => {
+    const scene = window.preview.getScene();
+    const [modelId] = scene.getModelIds();
+    const worldPoint = scene.getPartWorldPoint({
+      modelId,
+      partId: scene.getPartTree(modelId).getPartId(0),
+      partPoint: pointMm.map(value => value / 1000),
+    });
+    return window.preview.room.convertWorldToRoom(worldPoint.toArray());
+  }, partPointMm);
+}
+
+/** Moves the room's camera, and waits until the scene has drawn from there. */
+export async function moveCamera(page, {position, target}) {
+  await controlRoom(page, 'setCamera', {position, target});
+  await page.waitForFunction(expected => {
+    const {getScene, room} = window.preview;
+    const actual = room.convertWorldToRoom(
+      getScene().camera.position.toArray(),
+    );
+    return actual.every(
+      (value, axis) => Math.abs(value - expected[axis]) < 1e-6,
+    );
+  }, position);
+  await waitForIdleScene(page);
+}
+
+/** As moveCamera, with points of convertPartToRoom. */
+export async function aimCamera(page, {positionMm, targetMm}) {
+  await waitForIdleScene(page);
+  await moveCamera(page, {
+    position: await convertPartToRoom(page, positionMm),
+    target: await convertPartToRoom(page, targetMm),
+  });
+}
+
+export async function convertPartToScreen(page, partPointMm) {
+  return getRoomScreenPoint(page, await convertPartToRoom(page, partPointMm));
+}
+
+/** Returns `readPixel({x, y})`, which gives `[r, g, b]` from the bytes of a PNG. */
+export function createPixelReader(pngBytes) {
+  const {data, width} = PNG.sync.read(pngBytes);
+  return ({x, y}) => {
+    const offset = (Math.round(y) * width + Math.round(x)) * 4;
+    return [...data.subarray(offset, offset + 3)];
+  };
+}
+
+export async function captureScreenPixels(page) {
+  await waitForIdleScene(page);
+  return createPixelReader(await page.screenshot({scale: 'css'}));
+}

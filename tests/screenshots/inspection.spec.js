@@ -1,0 +1,78 @@
+import {getButton, setOffline, test} from '../e2e/support/fixtures.js';
+import {
+  getReadout,
+  openTool,
+  PLATE_VIEW,
+  selectTool,
+  startWithBench,
+  startWithTestShape,
+  startWithTwoBlocks,
+  startWithTwoVersions,
+  tapPartPoint,
+} from '../e2e/support/inspection.js';
+import {aimCamera} from '../e2e/support/modelView.js';
+import {selectPart, startWithPlacedModel} from '../e2e/support/space.js';
+import {captureScreen} from './captureScreen.js';
+
+function captureTool(page, name) {
+  return captureScreen(page, `inspection-${name}`, {hasLandscape: true});
+}
+
+test('measure and snapshot', async ({startApp}) => {
+  const page = await startWithTestShape(startApp, 'Plate');
+  await openTool(page, 'Measure');
+  await aimCamera(page, PLATE_VIEW);
+  await captureTool(page, 'measure-empty');
+  await tapPartPoint(page, [-25, 15, 6]);
+  await tapPartPoint(page, [25, 15, 6]);
+  await tapPartPoint(page, [0, 0, 6]);
+  await captureTool(page, 'measure');
+  await getButton(page, 'Snapshot').tap();
+  await getButton(page, 'Share').waitFor();
+  await captureScreen(page, 'inspection-snapshot');
+});
+
+test('section, X-ray and part details', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp);
+  await openTool(page, 'Compare');
+  await captureTool(page, 'compare-empty');
+  await selectTool(page, 'Section');
+  await getButton(page, 'Section on Z').tap();
+  await captureTool(page, 'section');
+  await getButton(page, 'Section off').tap();
+  await getButton(page, 'Close tools').tap();
+  await selectPart(page, 'Bracket L');
+  await openTool(page, 'X-ray');
+  await getButton(page, 'See-through').tap();
+  await captureTool(page, 'xray');
+  await getButton(page, 'Solid').tap();
+  await getButton(page, 'Close tools').tap();
+  await setOffline(page, true);
+  await getButton(page, 'Details of Bracket L').tap();
+  await captureTool(page, 'part-details-offline');
+  await setOffline(page, false);
+  await page.getByRole('listitem', {name: /^Mass: \d/}).waitFor();
+  await captureTool(page, 'part-details');
+});
+
+test('compare', async ({startApp}) => {
+  const page = await startWithTwoVersions(startApp);
+  await captureTool(page, 'compare');
+  await getButton(page, 'Overlay').tap();
+  await captureTool(page, 'compare-overlay');
+  await getButton(page, 'Added: Riser').tap();
+  await captureTool(page, 'compare-framed');
+});
+
+for (const [name, startScenario, distance, text] of [
+  ['fit-wall', startWithBench, 0.1, 'from the wall'],
+  ['fit-through-wall', startWithBench, -0.05, 'into the wall'],
+  ['fit-clearance', startWithTwoBlocks, 35, 'clear'],
+  ['fit-collision', startWithTwoBlocks, 20, 'Collision'],
+]) {
+  test(name, async ({startApp}) => {
+    const page = await startScenario(startApp, distance);
+    await getReadout(page).getByText(text).waitFor();
+    await captureTool(page, name);
+  });
+}
