@@ -41,7 +41,7 @@ function defineSinglePartStudio(name, shape, fields) {
   return defineStudio(name, () => [definePart(name, shape, fields)]);
 }
 
-const measurementStudios = [
+const measurementElements = [
   defineSinglePartStudio(
     'Cube',
     defineShape(buildBox, {
@@ -64,6 +64,10 @@ const measurementStudios = [
     }),
   ]),
   defineSinglePartStudio('Small block', defineCube(10)),
+  defineAssembly('Plate and block', () => [
+    placePart('Plate', 'Plate', [0, 0, 0]),
+    placePart('Block', 'Block', [0, 120, 0]),
+  ]),
 ];
 
 const imageStudios = [
@@ -161,7 +165,7 @@ export const testShapes = {
     blockSize: {label: 'Block size (mm)', value: 40, min: 1, max: 10_000},
   },
   elements: [
-    ...measurementStudios,
+    ...measurementElements,
     ...imageStudios,
     oddNames,
     oddParts,
