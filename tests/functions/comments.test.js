@@ -1,0 +1,189 @@
+import {randomUUID} from 'node:crypto';
+
+import {createElementRef} from '../../dev/onshape/controlClient.js';
+import {firestore} from '../../functions/admin.js';
+import {
+  cadControl,
+  countCadCalls,
+  createInvitedUser,
+  createTestUser,
+} from './support/index.js';
+
+const BRACKET = {
+  partId: 'M8/+.Mq',
+  partName: 'Bracket L',
+  partPoint: [0, 0, 1],
+};
+
+async function createReview() {
+  const author = await createTestUser({samples: ['gearDrive']});
+  const elementRef = createElementRef(author.documents.gearDrive);
+  const {documentId} = elementRef;
+  return {
+    author,
+    documentId,
+    postComment: (fields, user = author) =>
+      user.callOperation('postComment', {
+        ...elementRef,
+        id: randomUUID(),
+        text: 'Too thin',
+        partId: null,
+        partName: null,
+        partPoint: null,
+        ...fields,
+      }),
+    listComments: async (user = author) =>
+      (await user.callOperation('listComments', {documentId})).comments,
+    listCadComments: () => cadControl.listComments(documentId),
+    injectPostFault: fault =>
+      cadControl.injectFault(author.cadAccount.id, {
+        method: 'POST',
+        count: 1,
+        ...fault,
+      }),
+  };
+}
+
+function expectRejection(promise, code) {
+  return expect(promise).rejects.toMatchObject({code});
+}
+
+describe('postComment', () => {
+  test('names the attached part in the CAD comment', async () => {
+    const {postComment, listCadComments} = await createReview();
+    const {cadCommentId} = await postComment(BRACKET);
+    expect(await listCadComments()).toMatchObject([
+      {id: cadCommentId, message: 'Too thin\n\nPart: Bracket L'},
+    ]);
+  });
+
+  test('posts two deliberate comments with the same text', async () => {
+    const {postComment, listCadComments, injectPostFault} =
+      await createReview();
+    await postComment();
+    const id = randomUUID();
+    await injectPostFault({status: 503});
+    await expectRejection(postComment({id}), 'cad/unavailable');
+    await postComment({id});
+    expect(await listCadComments()).toHaveLength(2);
+  });
+
+  test('does not post again after Onshape’s reply is lost', async () => {
+    const {postComment, listCadComments, injectPostFault} =
+      await createReview();
+    const id = randomUUID();
+    await injectPostFault({dropReply: true});
+    await expectRejection(postComment({id}), 'cad/unavailable');
+    const {cadCommentId} = await postComment({id});
+    expect(await listCadComments()).toMatchObject([{id: cadCommentId}]);
+  });
+
+  test('posts once for two overlapping attempts', async () => {
+    const {postComment, listCadComments, injectPostFault} =
+      await createReview();
+    const id = randomUUID();
+    await injectPostFault({delayMs: 500});
+    await Promise.allSettled([postComment({id}), postComment({id})]);
+    expect(await listCadComments()).toHaveLength(1);
+  });
+
+  test('posts on the document when the element has been deleted', async () => {
+    const {postComment, listCadComments} = await createReview();
+    await postComment({elementId: 'e'.repeat(24)});
+    expect(await listCadComments()).toMatchObject([{elementId: null}]);
+  });
+
+  test('posts on the version that is being viewed', async () => {
+    const {author, postComment, listCadComments} = await createReview();
+    const [{versionId}] = author.documents.gearDrive.versions;
+    await postComment({versionId});
+    expect(await listCadComments()).toMatchObject([{versionId}]);
+  });
+
+  test('tells the document’s open session', async () => {
+    const {author, documentId, postComment} = await createReview();
+    await author.callWithToken('createSession', {documentIds: [documentId]});
+    await postComment();
+    const {docs} = await firestore
+      .collection('sessions')
+      .where('hostId', '==', author.id)
+      .get();
+    expect(docs[0].get('commentRevision')).toBe(1);
+  });
+
+  test('refuses a user without comment permission', async () => {
+    const {documentId, postComment} = await createReview();
+    const reader = await createTestUser();
+    await cadControl.shareDocument(documentId, reader.cadAccount.id, ['READ']);
+    await expectRejection(postComment({}, reader), 'comment/not-permitted');
+  });
+
+  test('refuses the comment id of another user', async () => {
+    const review = await createReview();
+    const id = randomUUID();
+    await review.postComment({id});
+    const supplier = await createInvitedUser(review);
+    await expectRejection(
+      review.postComment({id}, supplier),
+      'request/invalid',
+    );
+  });
+
+  test.each([
+    ['blank text', {text: ' \n'}],
+    ['2,001 characters', {text: 'x'.repeat(2001)}],
+    ['an id that is not a UUID', {id: 'a/b'}],
+  ])('refuses %s', async (_title, fields) => {
+    const {postComment} = await createReview();
+    await expectRejection(postComment(fields), 'request/invalid');
+  });
+});
+
+describe('listComments', () => {
+  test('gives a collaborator the text as typed, with its part', async () => {
+    const review = await createReview();
+    const text = 'Ask [~Ada:1]';
+    await review.postComment({text, ...BRACKET});
+    const supplier = await createInvitedUser(review);
+    expect(await review.listComments(supplier)).toMatchObject([
+      {authorName: 'Designer', text, ...BRACKET},
+    ]);
+  });
+
+  test('refuses a user without access to the document', async () => {
+    const {listComments} = await createReview();
+    await expectRejection(
+      listComments(await createTestUser()),
+      'cad/no-access',
+    );
+  });
+
+  test('lists a reply under its comment', async () => {
+    const {documentId, listComments} = await createReview();
+    const parent = await cadControl.addComment(documentId, {message: 'First'});
+    await cadControl.addComment(documentId, {message: 'Second'});
+    await cadControl.addComment(documentId, {
+      message: 'Re',
+      parentId: parent.id,
+    });
+    expect(await listComments()).toMatchObject([
+      {text: 'First', isReply: false},
+      {text: 'Re', isReply: true},
+      {text: 'Second', isReply: false},
+    ]);
+  });
+
+  test('lists 1,000 comments in order with 5 CAD calls', async () => {
+    const {author, documentId, listComments} = await createReview();
+    const messages = Array.from({length: 1000}, (_value, index) => `#${index}`);
+    for (const message of messages) {
+      await cadControl.addComment(documentId, {message});
+    }
+    let comments;
+    const callCount = await countCadCalls(author, async () => {
+      comments = await listComments();
+    });
+    expect(comments.map(comment => comment.text)).toEqual(messages);
+    expect(callCount).toBe(5);
+  });
+});
