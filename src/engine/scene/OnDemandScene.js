@@ -11,10 +11,14 @@ export class OnDemandScene extends Scene {
     super();
     this.canvas = null;
     this.frameListeners = new Set();
-    this.isFrameRequested = true;
+    this.pendingFrameCount = 1;
     this.isUpdating = false;
     this.isMotionReduced = false;
     this.previousFrameMs = null;
+  }
+
+  get isFrameRequested() {
+    return this.pendingFrameCount > 0;
   }
 
   /** `canvas` is `{requestFrame, captureImage}`. Returns the function that detaches it. */
@@ -32,7 +36,11 @@ export class OnDemandScene extends Scene {
   }
 
   requestFrame() {
-    this.isFrameRequested = true;
+    this.requestFrames(1);
+  }
+
+  requestFrames(frameCount) {
+    this.pendingFrameCount = Math.max(this.pendingFrameCount, frameCount);
     this.canvas?.requestFrame();
   }
 
@@ -59,11 +67,12 @@ export class OnDemandScene extends Scene {
       this.previousFrameMs === null
         ? FIRST_FRAME_DELTA_MS
         : nowMs - this.previousFrameMs;
-    this.isFrameRequested = false;
+    this.pendingFrameCount = Math.max(0, this.pendingFrameCount - 1);
     this.isUpdating = true;
-    if (this.updateContent(this.isMotionReduced ? Infinity : deltaMs)) {
-      this.requestFrame();
-    }
+    const isEasing = this.updateContent(
+      this.isMotionReduced ? Infinity : deltaMs,
+    );
+    if (isEasing || this.isFrameRequested) this.requestFrame();
     this.frameListeners.forEach(listener => listener());
     this.isUpdating = false;
     // Idle time does not count towards the next animation.

@@ -1,11 +1,11 @@
 import {formatSize} from '../preferences';
 import {getScaleTitle} from './scales';
 
-/** The line under a model's name, such as "1:1 Full · 260 × 180 × 141 mm". */
+/** The facts under a model's name, such as `['1:1 Full', '260 × 180 × 141 mm']`. */
 export function getModelSummary({state, errorCode, scale, sizeMeters}, units) {
   if (state === 'failed') {
-    return errorCode === 'model/empty' ? 'No parts' : 'Not loaded';
+    return [errorCode === 'model/empty' ? 'No parts' : 'Not loaded'];
   }
-  if (state === 'loading' || !sizeMeters) return 'Loading';
-  return `${getScaleTitle(scale)} · ${formatSize(sizeMeters, units)}`;
+  if (state === 'loading' || !sizeMeters) return ['Loading'];
+  return [getScaleTitle(scale), formatSize(sizeMeters, units)];
 }

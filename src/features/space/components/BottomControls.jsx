@@ -1,6 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {FULL_SCALE} from '../../../engine/placement';
 import {spacing} from '../../../theme';
@@ -22,6 +21,7 @@ function ContextPanel({space}) {
   const {cameraAttachment, layers, model, phase, placement, scene, selection} =
     space;
 
+  if (space.scaleControl.isConfirmingAddedModel) return null;
   if (phase === 'placing') {
     const showIn3d = () => space.setViewMode('3d');
     return placement.pinSearch.isSearching && !placement.wallMarking ? (
@@ -72,7 +72,7 @@ function ContextPanel({space}) {
  */
 export function BottomControls({space, onToolsLayout}) {
   const {cameraAttachment, layers, phase, scaleControl, scene} = space;
-  const isCompact = useSafeAreaFrame().height < COMPACT_HEIGHT;
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const [controlName, setControlName] = useState('scale');
   const hasTools = phase === 'ready' && !cameraAttachment;
   if (layers.sheetName) return null;

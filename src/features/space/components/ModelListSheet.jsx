@@ -46,7 +46,7 @@ function ModelRow({model, isActive, canRemove}) {
         aria-label={name}
         aria-checked={isActive}
         title={name}
-        subtitle={getModelSummary(model, units)}
+        subtitle={getModelSummary(model, units).join(' · ')}
         leading={
           <Icon
             name={isActive ? 'radiobox-marked' : 'radiobox-blank'}

@@ -39,7 +39,7 @@ export function useScaleControl() {
     const size = formatSize(sizeMeters, selectUnits(state));
     return requestConfirmation({
       title: 'Place at full size?',
-      message: `${getModelLabel(elementRef)} measures ${size}, more than 5 m on a side. It may not fit the room, and you may be standing inside it.`,
+      message: `${getModelLabel(elementRef)} is more than 5 m on a side, so it may not fit the room.\n${size}`,
       confirmTitle: 'Place at full size',
       cancelTitle: 'Keep it smaller',
     });

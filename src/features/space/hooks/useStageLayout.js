@@ -1,23 +1,37 @@
-import {useEffect} from 'react';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import {useEffect, useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {MathUtils} from 'three';
 
 import {useSheetLayout} from '../../../components';
+import {getModelsWorldSphere} from '../../../engine/scene';
+import {radii} from '../../../theme';
+import {selectActiveModel} from '../../models';
 
 const TOP_BAR_HEIGHT = 52;
-// A model stands on the point that the camera aims at, so it is above centre.
-const MODEL_CENTER_FRACTION = 0.47;
+
+/** How far down the viewport a model is in AR, from 0 to 1, or else 0.5. */
+function getFocusFraction(scene, modelId) {
+  const nodes = scene.getPlacedNodes().filter(node => node.modelId === modelId);
+  if (scene.viewMode !== 'ar' || nodes.length === 0) return 0.5;
+  const {y, isVisible} = scene.projectPoint(getModelsWorldSphere(nodes).center);
+  return isVisible ? y / scene.viewport.height : 0.5;
+}
 
 /**
  * Tells `scene` which part of it the controls leave uncovered. Returns the
- * `{x, y}` shift in points that centres the stage beside an open sheet.
+ * `{x, y}` shift in points that keeps the active model beside an open sheet.
  */
 export function useStageLayout({scene, isSheetOpen, toolsSize}) {
-  const {width, height} = useSafeAreaFrame();
+  const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sheet = useSheetLayout();
+  const modelId = useSelector(state => selectActiveModel(state)?.id);
+  const focusFraction = useMemo(
+    () => (isSheetOpen ? getFocusFraction(scene, modelId) : 0.5),
+    [isSheetOpen, modelId, scene],
+  );
   const top = insets.top + TOP_BAR_HEIGHT;
   const right = width - insets.right;
   let left = insets.left;
@@ -30,7 +44,11 @@ export function useStageLayout({scene, isSheetOpen, toolsSize}) {
     x = (left + right - width) / 2;
   } else if (isSheetOpen) {
     bottom = height - sheet.height;
-    y = (top + bottom) / 2 - height * MODEL_CENTER_FRACTION;
+    y = MathUtils.clamp(
+      (top + bottom) / 2 - height * focusFraction,
+      radii.panel - sheet.height,
+      0,
+    );
   } else if (sheet.isLandscape && toolsSize.height > height / 3) {
     left += toolsSize.width;
   } else {

@@ -44,7 +44,12 @@ export function Dock({
           isCompact && styles.compactControls,
         ]}>
         {canEditLayout ? (
-          <Controls scene={scene} model={model} scaleControl={scaleControl} />
+          <Controls
+            scene={scene}
+            model={model}
+            scaleControl={scaleControl}
+            isCompact={isCompact}
+          />
         ) : (
           <AppText
             variant="secondary"

@@ -16,7 +16,7 @@ const LOCK_HIT_SLOP = {left: spacing.sm};
 const formatFraction = fraction =>
   formatScale(convertFractionToScale(fraction));
 
-export function ScaleControls({scene, model, scaleControl}) {
+export function ScaleControls({scene, model, scaleControl, isCompact}) {
   const {changeScale, isScaleLocked, setScaleLock} = scaleControl;
   const setSliderDraft = useSliderDraft(scene, model.id);
   const isLocked = isScaleLocked(model);
@@ -57,7 +57,9 @@ export function ScaleControls({scene, model, scaleControl}) {
 
   return (
     <View style={styles.controls}>
-      <View style={styles.chips}>{SCALE_CHIPS.map(renderChip)}</View>
+      <View style={[styles.chips, isCompact && styles.compactChips]}>
+        {SCALE_CHIPS.map(renderChip)}
+      </View>
       <Slider
         label="Scale"
         value={convertScaleToFraction(model.scale)}
@@ -79,7 +81,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  chips: {flexDirection: 'row', flexGrow: 1, flexBasis: 264, gap: 6},
+  chips: {flexDirection: 'row', flexGrow: 1, flexBasis: '100%', gap: 6},
+  compactChips: {flexBasis: 264, flexShrink: 1},
   chipCell: {flex: 1},
   chip: {paddingHorizontal: spacing.xs},
   chipWithLock: {paddingLeft: spacing.xl},

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {
@@ -8,15 +8,38 @@ import {
   IconButton,
   Touchable,
 } from '../../../../components';
-import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
+import {spacing, TOUCH_TARGET_SIZE, typography} from '../../../../theme';
 import {getModelLabel, LiveBadge} from '../../../models';
 import {selectUnits} from '../../../preferences';
 import {getModelSummary} from '../../getModelSummary';
 
+const MAX_FONT_SCALE = 1.3;
+
+/** A fact that does not fit wraps out of view, because a truncated size would mislead. */
+function SummaryLine({summary}) {
+  const {fontScale} = useWindowDimensions();
+  const height =
+    typography.label.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  return (
+    <View style={[styles.summary, {height}]}>
+      {summary.map((fact, index) => (
+        <AppText
+          key={fact}
+          variant="label"
+          color="secondaryLabel"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.fact}>
+          {index > 0 ? ` · ${fact}` : fact}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 export function TopBar({model, onBack, onOpenModelList}) {
   const units = useSelector(selectUnits);
   const name = model ? getModelLabel(model.elementRef) : 'Empty space';
-  const summary = model ? getModelSummary(model, units) : 'No models';
+  const summary = model ? getModelSummary(model, units) : ['No models'];
 
   return (
     <View style={styles.bar}>
@@ -27,7 +50,7 @@ export function TopBar({model, onBack, onOpenModelList}) {
         onPress={onBack}
       />
       <Touchable
-        aria-label={`Models: ${name}, ${summary}`}
+        aria-label={`Models: ${name}, ${summary.join(' · ')}`}
         onPress={onOpenModelList}
         style={styles.modelButton}>
         <FloatingPanel style={styles.modelPanel}>
@@ -35,18 +58,11 @@ export function TopBar({model, onBack, onOpenModelList}) {
             <AppText
               variant="bodyStrong"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.name}>
               {name}
             </AppText>
-            <AppText
-              variant="label"
-              color="secondaryLabel"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-              style={styles.summary}>
-              {summary}
-            </AppText>
+            <SummaryLine summary={summary} />
           </View>
           <Icon name="chevron-down" size={20} />
         </FloatingPanel>
@@ -73,6 +89,7 @@ const styles = StyleSheet.create({
   },
   text: {flex: 1},
   name: {lineHeight: 19},
-  summary: {fontWeight: '400'},
+  summary: {flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden'},
+  fact: {fontWeight: '400'},
   badge: {marginLeft: 'auto'},
 });

@@ -1,7 +1,6 @@
-import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {Button, IconButton} from '../../../../components';
+import {Button} from '../../../../components';
 import {selectModels} from '../../../models';
 import {getCoachingHint} from '../../coaching';
 import {usePreviewModelId} from '../../hooks/usePreviewModelId';
@@ -10,14 +9,11 @@ import {FloatingButton} from '../FloatingButton';
 import {DownloadProgress} from './DownloadProgress';
 import {HintPanel} from './HintPanel';
 
-const MIN_LABELLED_BUTTON_WIDTH = 360;
-
 const selectLoadingModel = state =>
   selectModels(state).find(model => model.state === 'loading');
 
 export function CoachingPanel({scene, placement, onViewIn3d}) {
   const {request, wallMarking, canCancel} = placement;
-  const {width, fontScale} = useWindowDimensions();
   const trackingStatus = useTrackingStatus();
   const hasSurface = useHasSurface();
   const hasPreview = usePreviewModelId(scene) !== null;
@@ -30,25 +26,9 @@ export function CoachingPanel({scene, placement, onViewIn3d}) {
     isLoading: Boolean(loadingModel),
     surfaceOrientation: request.surfaceOrientation,
   });
-
-  function renderAction() {
-    const buttonProps = {variant: 'secondary', isCompact: true};
-    if (canCancel) {
-      return (
-        <Button
-          title="Cancel"
-          onPress={placement.cancelPlacement}
-          {...buttonProps}
-        />
-      );
-    }
-    const action = {icon: 'cube-outline', onPress: onViewIn3d};
-    return width / fontScale < MIN_LABELLED_BUTTON_WIDTH ? (
-      <IconButton label="View in 3D" variant="inset" {...action} />
-    ) : (
-      <Button title="View in 3D" {...action} {...buttonProps} />
-    );
-  }
+  const action = canCancel
+    ? {title: 'Cancel', onPress: placement.cancelPlacement}
+    : {title: 'View in 3D', icon: 'cube-outline', onPress: onViewIn3d};
 
   return (
     <>
@@ -59,7 +39,9 @@ export function CoachingPanel({scene, placement, onViewIn3d}) {
           onPress={placement.startWallMarking}
         />
       )}
-      <HintPanel {...hint} trailing={renderAction()}>
+      <HintPanel
+        {...hint}
+        trailing={<Button variant="secondary" isCompact {...action} />}>
         {loadingModel && <DownloadProgress model={loadingModel} />}
       </HintPanel>
     </>

@@ -1,14 +1,17 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText, FloatingPanel, IconTile} from '../../../../components';
 import {spacing} from '../../../../theme';
 
+const MIN_WIDTH_WITH_ICON = 370;
+
 /** One line of guidance, with `trailing` beside it and `children` below it. */
 export function HintPanel({icon, title, detail, trailing, children}) {
+  const {width, fontScale} = useWindowDimensions();
   return (
     <FloatingPanel style={styles.panel}>
       <View style={styles.row}>
-        <IconTile name={icon} />
+        {width / fontScale >= MIN_WIDTH_WITH_ICON && <IconTile name={icon} />}
         <View role="status" aria-live="polite" style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
@@ -26,6 +29,11 @@ export function HintPanel({icon, title, detail, trailing, children}) {
 
 const styles = StyleSheet.create({
   panel: {gap: spacing.md, padding: 14},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  text: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: {flexGrow: 1, flexBasis: 120},
 });

@@ -3,7 +3,11 @@ import {memo, useEffect, useLayoutEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {WebGLRenderer} from 'three';
 
-import {useServices} from '../../../../services';
+import {useIsForeground, useServices} from '../../../../services';
+
+// expo-gl reports neither a resized drawing buffer nor the resumption of drawing
+// in the foreground. Each follows its cause within a few frames.
+const BUFFER_RESET_FRAME_COUNT = 12;
 
 // React Three Fiber replaces `render` with one that also presents the frame.
 // Android's snapshot reads the back buffer, which presenting leaves undefined.
@@ -21,11 +25,13 @@ function FrameLoop({scene}) {
   const renderer = useThree(state => state.gl);
   const size = useThree(state => state.size);
   const invalidate = useThree(state => state.invalidate);
+  const isForeground = useIsForeground();
   const isCapturing = useRef(false);
 
   useLayoutEffect(() => {
     scene.setViewport(size);
-  }, [scene, size]);
+    if (isForeground) scene.requestFrames(BUFFER_RESET_FRAME_COUNT);
+  }, [isForeground, scene, size]);
 
   useEffect(() => {
     async function captureImage() {
