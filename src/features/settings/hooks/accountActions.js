@@ -2,6 +2,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {selectUnsentCommentCount} from '../../comments';
 import {formatCount} from '../../documents';
+import {selectMembership} from '../../session';
 import {deleteAccount, signOutUser, unlinkCadAccount} from '../accountThunks';
 import {useConfirmedAction} from './useConfirmedAction';
 
@@ -14,13 +15,19 @@ function useAccountAction({
 }) {
   const dispatch = useDispatch();
   const unsentCount = useSelector(selectUnsentCommentCount);
-  const warning =
-    unsentCount > 0
-      ? `You have ${formatCount(unsentCount, 'unsent comment')}, which ${commentOutcome}.\n\n`
-      : '';
+  const isHosting = useSelector(selectMembership)?.role === 'host';
+  const paragraphs = [
+    unsentCount > 0 &&
+      `You have ${formatCount(unsentCount, 'unsent comment')}, which ${commentOutcome}.`,
+    isHosting && 'The session that you host will end for everyone.',
+    confirmation.message,
+  ];
 
   return useConfirmedAction({
-    confirmation: {...confirmation, message: warning + confirmation.message},
+    confirmation: {
+      ...confirmation,
+      message: paragraphs.filter(Boolean).join('\n\n'),
+    },
     performAction: () => dispatch(createThunk()),
     successMessage,
   });

@@ -1,0 +1,17 @@
+import {screen} from '@testing-library/react-native';
+
+import {confirmAction, renderSettings} from '../testSettings';
+import {DownloadsScreen} from './DownloadsScreen';
+
+test('removes one download', async () => {
+  await renderSettings(DownloadsScreen);
+  await confirmAction('Remove Gear drive', 'Remove');
+  await screen.findByText('1 model · 24 MB');
+  expect(screen.queryByText('Gear drive')).toBeNull();
+});
+
+test('removes all downloads', async () => {
+  await renderSettings(DownloadsScreen);
+  await confirmAction('Remove all downloads', 'Remove all');
+  expect(await screen.findByText('No downloaded models')).toBeOnTheScreen();
+});
