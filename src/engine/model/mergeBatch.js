@@ -1,5 +1,7 @@
 import {BufferAttribute} from 'three';
+import {processInChunks} from './runInSlices';
 
+const RANGES_PER_STEP = 32;
 const INDICES_PER_STEP = 50_000;
 // WebGL 2 reserves the index 65535 for primitive restart.
 const MAX_UINT16_VERTEX_COUNT = 65_535;
@@ -18,28 +20,18 @@ export function* mergeBatch({instanceCount, copies}, partTable) {
   const colors = new Uint32Array(vertexEnd);
   const firstRecords = new Float32Array(vertexEnd);
   yield;
+  yield* processInChunks(ranges.length, RANGES_PER_STEP, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const {geometry, firstRecord, vertexStart} = ranges[i];
+      vertices.set(geometry.vertices, vertexStart * 4);
+      firstRecords.fill(firstRecord, vertexStart, ranges[i].vertexEnd);
+      fillColors(colors, geometry.colorRuns, vertexStart);
+    }
+  });
   const indices = new IndexArray(indexEnd);
-  yield;
+  yield* concatenateIndices(ranges, 'indices', indices);
   const edgeIndices = new IndexArray(edgeEnd);
-
-  for (const range of ranges) {
-    const {geometry, vertexStart} = range;
-    vertices.set(geometry.vertices, vertexStart * 4);
-    firstRecords.fill(range.firstRecord, vertexStart, range.vertexEnd);
-    fillColors(colors, geometry.colorRuns, vertexStart);
-    yield* appendIndices(
-      geometry.indices,
-      indices,
-      range.indexStart,
-      vertexStart,
-    );
-    yield* appendIndices(
-      geometry.edgeIndices,
-      edgeIndices,
-      range.edgeStart,
-      vertexStart,
-    );
-  }
+  yield* concatenateIndices(ranges, 'edgeIndices', edgeIndices);
 
   return {
     instanceCount,
@@ -86,17 +78,43 @@ function fillColors(colors, colorRuns, vertexStart) {
   }
 }
 
-function* appendIndices(source, target, targetStart, vertexOffset) {
-  for (let start = 0; start < source.length; start += INDICES_PER_STEP) {
-    const chunk = source.subarray(start, start + INDICES_PER_STEP);
-    copyIndices(chunk, target.subarray(targetStart + start), vertexOffset);
-    yield;
+function* concatenateIndices(ranges, field, target) {
+  let targetStart = 0;
+  let nextYieldOffset = INDICES_PER_STEP;
+  for (let i = 0; i < ranges.length; i++) {
+    const source = ranges[i].geometry[field];
+    for (let start = 0; start < source.length; start += INDICES_PER_STEP) {
+      const end = Math.min(start + INDICES_PER_STEP, source.length);
+      copyIndices(
+        source,
+        target,
+        targetStart,
+        ranges[i].vertexStart,
+        start,
+        end,
+      );
+      if (targetStart + end >= nextYieldOffset) {
+        nextYieldOffset = targetStart + end + INDICES_PER_STEP;
+        yield;
+      }
+    }
+    targetStart += source.length;
   }
 }
 
-/** Writes `source[i] + vertexOffset` to `target[i]`. */
-export function copyIndices(source, target, vertexOffset) {
-  for (let i = 0, count = source.length; i < count; i++) {
-    target[i] = source[i] + vertexOffset;
+/**
+ * Writes `source[i] + vertexOffset` to `target[targetStart + i]`. It takes
+ * offsets because `subarray` costs time in proportion to its length on Hermes.
+ */
+export function copyIndices(
+  source,
+  target,
+  targetStart,
+  vertexOffset,
+  start = 0,
+  end = source.length,
+) {
+  for (let i = start; i < end; i++) {
+    target[targetStart + i] = source[i] + vertexOffset;
   }
 }
