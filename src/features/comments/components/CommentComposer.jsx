@@ -13,6 +13,7 @@ import {draftChanged, selectDraftText} from '../commentsSlice';
 import {useSelectedPart} from '../hooks/useSelectedPart';
 import {submitDraft} from '../outbox/submitDraft';
 
+const MAX_VISIBLE_LINE_COUNT = 4;
 const COUNT_FORMAT = new Intl.NumberFormat('en');
 
 export function CommentComposer({elementRef}) {
@@ -65,6 +66,7 @@ export function CommentComposer({elementRef}) {
           label="Comment"
           placeholder="Add a comment"
           multiline
+          rows={draftText === '' ? 1 : MAX_VISIBLE_LINE_COUNT}
           value={draftText}
           error={isTooLong ? textError : submitError}
           onChangeText={handleTextChange}

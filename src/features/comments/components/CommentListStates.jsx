@@ -20,7 +20,7 @@ export function CommentListBanner({query}) {
     return (
       <Banner
         icon="cloud-off-outline"
-        message="Offline. Comments are sent when you reconnect."
+        message="Offline. Comments will be sent later."
         style={styles.banner}
       />
     );
@@ -52,7 +52,7 @@ function EmptyContent({query}) {
         isCompact
         icon="cloud-off-outline"
         title="You’re offline"
-        message="Write a comment now, and it’s sent when you reconnect."
+        message="Comments are sent when you reconnect."
       />
     );
   }
@@ -80,7 +80,7 @@ function EmptyContent({query}) {
       isCompact
       icon="comment-text-outline"
       title="No comments yet"
-      message="Comments are saved to this document in Onshape, where your team sees them too."
+      message="Comments are saved to Onshape."
     />
   );
 }
