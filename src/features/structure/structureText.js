@@ -1,5 +1,9 @@
-export function formatCount(count, noun) {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+function formatNumber(value) {
+  return value.toLocaleString('en-US');
+}
+
+function formatCount(count, noun) {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 function formatPartNames(notes) {
@@ -27,4 +31,23 @@ export function formatNotes(notes) {
       return notesOfKind.length > 0 ? [formatKind(notesOfKind)] : [];
     })
     .join(' ');
+}
+
+const ROW_NOTES_BY_KIND = {
+  failedPart: 'Could not be loaded',
+  missingDecal: 'Decal missing',
+};
+
+export function formatRowNote(notes, nodeId) {
+  return ROW_NOTES_BY_KIND[notes.find(note => note.partId === nodeId)?.kind];
+}
+
+/** `matchedPartCount` is null outside a search. */
+export function formatSummary({partCount, matchedPartCount, hiddenPartCount}) {
+  const total = formatCount(partCount, 'part');
+  if (matchedPartCount !== null)
+    return `${formatNumber(matchedPartCount)} of ${total}`;
+  return hiddenPartCount > 0
+    ? `${total} · ${formatNumber(hiddenPartCount)} hidden`
+    : total;
 }

@@ -15,7 +15,7 @@ export function StructureRow({
   isExpanded,
   isSelected,
   isHidden,
-  hasNote,
+  note,
   canChangeVisibility,
   onSelect,
   onToggleExpansion,
@@ -47,17 +47,22 @@ export function StructureRow({
           size={18}
           color="secondaryLabel"
         />
-        <AppText
-          color={isHidden ? 'secondaryLabel' : 'label'}
-          numberOfLines={2}
-          style={styles.name}>
-          {splitByMatches(label, searchText).map(({text, isMatch}, index) => (
-            <Text key={index} style={isMatch && styles.match}>
-              {text}
-            </Text>
-          ))}
-        </AppText>
-        {hasNote && <Icon name="alert-outline" size={16} color="warning" />}
+        <View style={styles.name}>
+          <AppText
+            color={isHidden ? 'secondaryLabel' : 'label'}
+            numberOfLines={2}>
+            {splitByMatches(label, searchText).map(({text, isMatch}, index) => (
+              <Text key={index} style={isMatch && styles.match}>
+                {text}
+              </Text>
+            ))}
+          </AppText>
+          {note && (
+            <AppText variant="label" color="warning">
+              {note}
+            </AppText>
+          )}
+        </View>
       </Touchable>
       {isSelected && canChangeVisibility && (
         <IconButton
@@ -95,6 +100,6 @@ const useStyles = createThemedStyles(colors => ({
     alignSelf: 'stretch',
   },
   partNameArea: {paddingLeft: EXPANDER_WIDTH},
-  name: {flexShrink: 1},
+  name: {flex: 1},
   match: {color: colors.link, fontWeight: '700'},
 }));

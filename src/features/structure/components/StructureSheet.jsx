@@ -9,8 +9,9 @@ import {
   selectSelection,
   useModelAssets,
 } from '../../models';
+import {useHiddenParts} from '../hooks/useHiddenParts';
 import {useStructureRows} from '../hooks/useStructureRows';
-import {formatCount} from '../structureText';
+import {formatSummary} from '../structureText';
 import {StructureTree} from './StructureTree';
 
 const SKELETON_DEPTHS = [0, 1, 2, 2, 1];
@@ -44,16 +45,19 @@ function LoadedSheet({model, assets, onClose}) {
   const selectedNodeId =
     selection?.modelId === model.id ? selection.partId : null;
   const rows = useStructureRows(assets.partTree, selectedNodeId);
-  const partCountText = formatCount(assets.partTree.partCount, 'part');
-  const detail = rows.isFiltered
-    ? `${rows.matchedPartCount.toLocaleString('en-US')} of ${partCountText}`
-    : partCountText;
+  const hiddenParts = useHiddenParts(assets.partTree, model.hiddenPartIds);
+  const detail = formatSummary({
+    partCount: assets.partTree.partCount,
+    matchedPartCount: rows.isFiltered ? rows.matchedPartCount : null,
+    hiddenPartCount: hiddenParts.hiddenPartCount,
+  });
   return (
     <Sheet title="Structure" detail={detail} onClose={onClose}>
       <StructureTree
         model={model}
         assets={assets}
         rows={rows}
+        hiddenParts={hiddenParts}
         selectedNodeId={selectedNodeId}
       />
     </Sheet>

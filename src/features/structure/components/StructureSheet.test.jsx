@@ -95,7 +95,7 @@ test('hiding an assembly hides its parts', () => {
 test('one part of a hidden assembly can be shown', () => {
   renderSheet();
   pressButtons('Hide Output stage', 'Expand Output stage', 'Show Shaft');
-  expect(screen.getByText('2 parts hidden')).toBeOnTheScreen();
+  expect(screen.getByText('6 parts · 2 hidden')).toBeOnTheScreen();
 });
 
 test('isolating hides everything else', () => {

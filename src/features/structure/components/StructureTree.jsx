@@ -1,7 +1,13 @@
-import {useEffect, useEffectEvent, useMemo, useRef} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Banner, EmptyState, List, SearchField} from '../../../components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  List,
+  SearchField,
+} from '../../../components';
 import {spacing} from '../../../theme';
 import {
   isolatePart,
@@ -9,35 +15,21 @@ import {
   selectionChanged,
   setPartVisibility,
 } from '../../models';
-import {formatCount, formatNotes} from '../structureText';
+import {formatNotes, formatRowNote} from '../structureText';
 import {StructureRow} from './StructureRow';
 
-function createHiddenFlags(partTree, hiddenNodeIds) {
-  const hiddenFlags = new Uint8Array(partTree.partCount);
-  for (const partIndex of partTree.collectPartIndices(hiddenNodeIds))
-    hiddenFlags[partIndex] = 1;
-  return hiddenFlags;
-}
-
-/** `rows` comes from `useStructureRows`. */
+/** `rows` comes from `useStructureRows`, and `hiddenParts` from `useHiddenParts`. */
 export function StructureTree({
   model,
   assets: {partTree, notes},
   rows,
+  hiddenParts: {hiddenPartCount, isNodeHidden},
   selectedNodeId,
 }) {
   const dispatch = useDispatch();
   const canChangeVisibility = useSelector(selectCanEditLayout);
   const listRef = useRef(null);
   const pressedNodeIdRef = useRef(null);
-  const hiddenFlags = useMemo(
-    () => createHiddenFlags(partTree, model.hiddenPartIds),
-    [partTree, model.hiddenPartIds],
-  );
-  const hiddenPartCount = useMemo(
-    () => hiddenFlags.reduce((sum, flag) => sum + flag, 0),
-    [hiddenFlags],
-  );
 
   function scrollToSelection() {
     const index = rows.visibleNodes.findIndex(
@@ -75,9 +67,7 @@ export function StructureTree({
   function renderRow({item: node}) {
     const target = {modelId: model.id, partId: node.id};
     const isExpanded = rows.expandedFlags[node.index] === 1;
-    const isHidden = !hiddenFlags
-      .subarray(node.partStart, node.partEnd)
-      .includes(0);
+    const isHidden = isNodeHidden(node);
     return (
       <StructureRow
         node={node}
@@ -86,7 +76,7 @@ export function StructureTree({
         isExpanded={isExpanded}
         isSelected={node.id === selectedNodeId}
         isHidden={isHidden}
-        hasNote={notes.some(note => note.partId === node.id)}
+        note={formatRowNote(notes, node.id)}
         canChangeVisibility={canChangeVisibility}
         onSelect={() => selectNode(target)}
         onToggleExpansion={() => rows.setExpanded(node.id, !isExpanded)}
@@ -100,12 +90,22 @@ export function StructureTree({
 
   return (
     <>
-      <SearchField
-        label="Search parts"
-        value={rows.searchText}
-        onChangeText={rows.changeSearchText}
-        style={styles.inset}
-      />
+      <View style={styles.toolbar}>
+        <SearchField
+          label="Search parts"
+          value={rows.searchText}
+          onChangeText={rows.changeSearchText}
+          style={styles.searchField}
+        />
+        {hiddenPartCount > 0 && canChangeVisibility && (
+          <Button
+            title="Show all"
+            variant="tinted"
+            isCompact
+            onPress={showAllParts}
+          />
+        )}
+      </View>
       <List
         ref={listRef}
         data={rows.visibleNodes}
@@ -113,6 +113,15 @@ export function StructureTree({
         renderItem={renderRow}
         onLoad={scrollToSelection}
         maintainVisibleContentPosition={{disabled: true}}
+        ListFooterComponent={
+          notes.length > 0 ? (
+            <Banner
+              tone="warning"
+              message={formatNotes(notes)}
+              style={styles.notes}
+            />
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             isCompact
@@ -122,27 +131,18 @@ export function StructureTree({
           />
         }
       />
-      {hiddenPartCount > 0 && (
-        <Banner
-          icon="eye-off-outline"
-          message={`${formatCount(hiddenPartCount, 'part')} hidden`}
-          action={
-            canChangeVisibility && {title: 'Show all', onPress: showAllParts}
-          }
-          style={styles.inset}
-        />
-      )}
-      {notes.length > 0 && (
-        <Banner
-          tone="warning"
-          message={formatNotes(notes)}
-          style={styles.inset}
-        />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  inset: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+  },
+  searchField: {flex: 1},
+  notes: {marginHorizontal: spacing.lg, marginVertical: spacing.md},
 });
