@@ -33,7 +33,9 @@ export function createPlaneRegistry(onChange) {
       anchorsById.set(anchor.anchorId, anchor);
       schedulePublication();
     },
-    removeAnchor({anchorId}) {
+    /** Viro documents that a removal event may carry no anchor. */
+    removeAnchor(anchor) {
+      const anchorId = anchor?.anchorId;
       if (!anchorsById.has(anchorId) || removalTimersById.has(anchorId)) return;
       const timer = setTimeout(() => {
         removalTimersById.delete(anchorId);

@@ -120,6 +120,14 @@ describe('planes', () => {
     expect(tracking.getPlanes()).toEqual([]);
   });
 
+  test('ignores a removal without an anchor', async () => {
+    const tracking = await startTracking();
+    await emitAnchor('Found', createPlaneAnchor());
+    await emitAnchor('Removed', undefined);
+    await advanceTime(3000);
+    expect(tracking.getPlanes()).toHaveLength(1);
+  });
+
   test('keeps a plane that vanishes and returns', async () => {
     const tracking = await startTracking();
     await emitAnchor('Found', createPlaneAnchor());
