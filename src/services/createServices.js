@@ -6,7 +6,7 @@ import {createLinkQueue} from './linkQueue';
 export function createServices({device, firebase}) {
   return {
     ...device,
-    ...createBackendServices({firebase, network: device.network}),
+    ...createBackendServices({firebase, device}),
     crashLog: createCrashLog({files: device.createFileStore('shared')}),
     linkQueue: createLinkQueue(device.links),
   };

@@ -26,13 +26,10 @@ export async function openUserScope({
   user,
   onSaveError,
 }) {
-  const {keyValueStorage, secureStorage, computeChecksum} = appServices;
+  const {keyValueStorage, computeChecksum} = appServices;
   const keyPrefix = `dryfit/${user.id}/`;
   const files = appServices.createFileStore(`users/${user.id}`);
-  const backend = appServices.createUserBackend({
-    userId: user.id,
-    secureStorage,
-  });
+  const backend = appServices.createUserBackend(user.id);
   const queryClient = createQueryClient(appServices);
   const persistence = createStatePersistence({
     keyValueStorage,

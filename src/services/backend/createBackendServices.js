@@ -7,7 +7,8 @@ import {createPinRepository} from './pinRepository';
 import {createSessionRepository} from './sessionRepository';
 import {createSpaceRepository} from './spaceRepository';
 
-export function createBackendServices({firebase, network}) {
+export function createBackendServices({firebase, device}) {
+  const {keyValueStorage, network, secureStorage} = device;
   const {firebaseAuth, firestore, functions} = firebase;
   const callFunction = createFunctionCaller(functions);
 
@@ -17,9 +18,9 @@ export function createBackendServices({firebase, network}) {
   );
 
   return {
-    auth: createAuthService({firebaseAuth, firestore}),
+    auth: createAuthService({firebaseAuth, firestore, keyValueStorage}),
     callFunction,
-    createUserBackend: ({userId, secureStorage}) => ({
+    createUserBackend: userId => ({
       cad: createCadClient({userId, callFunction, secureStorage}),
       pinRepository: createPinRepository({firestore, userId}),
       sessionRepository: createSessionRepository({firestore, userId}),
