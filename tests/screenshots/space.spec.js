@@ -14,7 +14,13 @@ import {
   selectPart,
   waitForIdleScene,
 } from '../e2e/support/space.js';
-import {dragSlider, holdFinger, tapAt} from '../e2e/support/touch.js';
+import {
+  dragSlider,
+  holdFinger,
+  moveFingers,
+  sendTouch,
+  tapAt,
+} from '../e2e/support/touch.js';
 import {captureScreen} from './captureScreen.js';
 
 async function captureSpace(page, name) {
@@ -94,14 +100,26 @@ test('several models', async ({startApp}) => {
   await captureSpace(page, 'model-list');
 });
 
-test('framing', async ({startApp}) => {
+test('framing and pinching', async ({startApp}) => {
   const {page} = await startApp({samples: ['gearDrive']});
   await openElement(page, 'Gear drive');
   await placeModel(page, 'desk');
   await getButton(page, 'Structure').tap();
   await getButton(page, 'Select Output stage').tap();
+  await captureSpace(page, 'framed');
+  await getButton(page, 'Close Structure').tap();
   await controlRoom(page, 'lookAt', 'floor');
   await captureSpace(page, 'edge-arrow');
+
+  await controlRoom(page, 'lookAt', 'desk');
+  await tapAt(page, {x: 40, y: 150});
+  await getButton(page, 'Unlock scale').tap();
+  const [startPoints, endPoints] = [140, 80].map(halfSpan =>
+    [-1, 1].map(side => ({x: 195 + side * halfSpan, y: 450})),
+  );
+  await sendTouch(page, 'touchStart', startPoints);
+  await moveFingers(page, startPoints, endPoints);
+  await captureSpace(page, 'pinching');
 });
 
 test('no camera', async ({startApp}) => {

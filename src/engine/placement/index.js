@@ -19,5 +19,6 @@ export {
   planModelPlacement,
   planNextUpAxis,
   planOriginPlacement,
+  planSurfaceContact,
 } from './planPlacement';
 export {clampScale, FULL_SCALE, MIN_SCALE} from './scaleLimits';

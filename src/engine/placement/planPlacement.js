@@ -1,6 +1,7 @@
 import {Box3, Vector3} from 'three';
 import {getFootprint, getPivotPoint} from './footprint';
 import {
+  getAxisVector,
   getHeadingDegrees,
   getHeadingQuaternion,
   getModelToSpaceMatrix,
@@ -11,6 +12,7 @@ import {
 
 const UP_AXIS_CYCLE = ['+z', '-y', '-z', '+y', '+x', '-x'];
 const GAP_TO_WIDTH_RATIO = 0.2;
+const CONTACT_TOLERANCE_METERS = 1e-4;
 
 // The bottom of a model touches a floor, and its back touches a wall.
 const getDefaultUpAxis = normal => (isWallNormal(normal) ? '-y' : '+z');
@@ -108,6 +110,15 @@ export function planAdjacentPlacement({layout, restBounds, placedModels}) {
   }
   const pivotPoint = getPivotPoint(restBounds, upAxis);
   return {offset, rotationY: 0, surfaceNormal, upAxis, pivotPoint};
+}
+
+/** Returns the layout changes that undo floating or sinking after a CAD edit, or null. */
+export function planSurfaceContact({layout, restBounds}) {
+  const correction = new Vector3()
+    .subVectors(getPivotPoint(restBounds, layout.upAxis), layout.pivotPoint)
+    .projectOnVector(getAxisVector(layout.upAxis));
+  if (correction.length() < CONTACT_TOLERANCE_METERS) return null;
+  return {pivotPoint: serializeVector(correction.add(layout.pivotPoint))};
 }
 
 /** Returns the layout changes that put the next of the six sides on the surface. */

@@ -192,7 +192,10 @@ export class SpaceScene extends OnDemandScene {
     let nearestHit = null;
     for (const {modelId, batchedModel, partTree} of this.getPlacedNodes()) {
       const hit = batchedModel.pickPart(worldRay);
-      if (hit?.distanceMeters < (nearestHit?.distanceMeters ?? Infinity)) {
+      if (
+        hit &&
+        hit.distanceMeters < (nearestHit?.distanceMeters ?? Infinity)
+      ) {
         const partId = partTree.getPartId(hit.partIndex);
         nearestHit = {...hit, modelId, partId};
       }

@@ -25,7 +25,7 @@ export const TRACKING_HINTS = {
 const HINTS = {
   scan: {
     icon: 'cellphone',
-    title: 'Move your phone slowly',
+    title: 'Move slowly',
     detail: 'Looking for a surface',
   },
   download: {

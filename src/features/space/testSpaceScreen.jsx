@@ -100,13 +100,15 @@ export async function renderSpace({
   const addModel = name => dispatchAction(addElement(createElementRef(name)));
 
   /** Gives the active model a "Lid" on top of a "Base". */
-  async function loadModel({lengthMeters = 0.3, ...fields} = {}) {
-    const batchedModel = await createTestModel(
-      [0, 0.1].map(z => ({
-        size: [lengthMeters, 0.2, 0.1],
-        position: [0, 0, z],
-      })),
-    );
+  async function loadModel({
+    lengthMeters = 0.3,
+    baseHeightMeters = 0.1,
+    ...fields
+  } = {}) {
+    const batchedModel = await createTestModel([
+      {size: [lengthMeters, 0.2, baseHeightMeters]},
+      {size: [lengthMeters, 0.2, 0.1], position: [0, 0, 0.1]},
+    ]);
     const manifest = createTestManifest([{name: 'Base'}, {name: 'Lid'}]);
     const assets = {
       manifest,

@@ -13,6 +13,7 @@ import {
 import {usePinSearch} from '../../pins';
 import {getPlacementRequest} from '../placementRequest';
 import {useAutoPlacement} from './useAutoPlacement';
+import {useSurfaceContact} from './useSurfaceContact';
 import {useWallMarking} from './useWallMarking';
 
 const SURFACES_REQUEST = {kind: 'surfaces', surfaceOrientation: 'any'};
@@ -42,6 +43,7 @@ export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
   const {wallMarking, markWallPoint, startWallMarking, cancelWallMarking} =
     useWallMarking(scene);
   useAutoPlacement({scene, isEnabled: viewMode === '3d' && !isPaused});
+  useSurfaceContact({isEnabled: isInRoom && !origin});
 
   const isWaiting = pendingRequest && (isPaused || pinSearch.isSearching);
   const roomRequest =

@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {
   applySharedLayout,
   leaveSharedLayout,
+  originChanged,
   selectOrigin,
   selectSharedLayout,
 } from '../../models';
@@ -67,6 +68,23 @@ describe('coaching', () => {
     await drawFrame(() => publishTracking('pose', null));
     await detectFloor();
     expect(screen.getByText('Tap to place')).toBeVisible();
+  });
+});
+
+describe('a design that grows below its surface', () => {
+  const DEEPER_MODEL = {baseHeightMeters: 0.3};
+
+  test('keeps its pivot during a live update', async () => {
+    const {getModel, loadModel} = await renderPlacedModel();
+    await loadModel(DEEPER_MODEL);
+    expect(getModel().pivotPoint.z).toBeCloseTo(-0.05);
+  });
+
+  test('rests on the surface when its layout is placed again', async () => {
+    const {dispatchAction, getModel, loadModel} = await renderPlacedModel();
+    await dispatchAction(originChanged(null));
+    await loadModel(DEEPER_MODEL);
+    expect(getModel().pivotPoint.z).toBeCloseTo(-0.15);
   });
 });
 
