@@ -2,8 +2,11 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {useToast} from '../../../components';
+import {getErrorMessage} from '../../../errors';
 import {useIsOnline} from '../../../services';
 import {invalidateComments} from '../../comments';
+import {selectModels} from '../../models';
 import {
   selectCommentRevision,
   selectMembership,
@@ -15,6 +18,7 @@ import {useLayoutSubscriber} from './useLayoutSubscriber';
 import {useSessionLifecycle} from './useSessionLifecycle';
 
 const EXIT_RETRY_INTERVAL_MS = 30_000;
+const NO_ACCESS_CODE = 'session/no-cad-access';
 
 function useExitRetries() {
   const dispatch = useDispatch();
@@ -49,6 +53,26 @@ function useCommentRefresh() {
   }, [commentRevision, queryClient]);
 }
 
+/** A model that the host adds is not the active one, so its error is not shown. */
+function useAccessWarning() {
+  const showToast = useToast();
+  const deniedModelId = useSelector(
+    state =>
+      selectModels(state).findLast(
+        ({errorCode}) => errorCode === NO_ACCESS_CODE,
+      )?.id,
+  );
+
+  useEffect(() => {
+    if (deniedModelId) {
+      showToast({
+        tone: 'warning',
+        message: `The host added a model. ${getErrorMessage({code: NO_ACCESS_CODE})}`,
+      });
+    }
+  }, [deniedModelId, showToast]);
+}
+
 /** Keeps the user's session running on every screen. Mount it once. */
 export function useSessionConnection() {
   const {
@@ -60,6 +84,7 @@ export function useSessionConnection() {
   useSessionLifecycle({sessionId, expiresAt});
   useLayoutPublisher(sharedSpaceId ? sessionId : null);
   useLayoutSubscriber(sharedSpaceId ? null : sessionId);
+  useAccessWarning();
   useCommentRefresh();
   useExitRetries();
 }

@@ -1,0 +1,62 @@
+import {cadControl, getButton, openElement} from './fixtures.js';
+import {placeModel} from './space.js';
+
+// Away from where the host places, so that the two views differ.
+const GUEST_ROOM_POINT = [-1.97, 0.74, 0.44];
+
+export function openSessionSheet(page) {
+  return page.getByLabel('Session', {exact: true}).tap();
+}
+
+export function closeSessionSheet(page) {
+  return getButton(page, 'Close Session').tap();
+}
+
+export function getPointer(page, displayName) {
+  return page.getByRole('img', {name: `Pointer of ${displayName}`});
+}
+
+export function getParticipantRow(page, displayName) {
+  return page.getByRole('listitem').filter({hasText: displayName});
+}
+
+/** Starts a session from the open Session sheet, and returns its code. */
+export async function startSession(page) {
+  await getButton(page, 'Start session').tap();
+  return page.getByRole('img', {name: /^Code /}).textContent();
+}
+
+/** Submits `code` in the open join form. */
+export async function submitCode(page, code) {
+  await page.getByRole('textbox', {name: 'Session code'}).fill(code);
+  await getButton(page, 'Join with this code').tap();
+}
+
+/** Returns Designer, who hosts a session with the gear drive on the desk. */
+export async function startHost(startApp) {
+  const host = await startApp({samples: ['gearDrive', 'wallBracket']});
+  await openElement(host.page, 'Gear drive');
+  await placeModel(host.page);
+  await openSessionSheet(host.page);
+  const code = await startSession(host.page);
+  await closeSessionSheet(host.page);
+  return {...host, code};
+}
+
+/** Returns a user on Documents who can read only the host's gear drive. */
+export async function startInvitedUser(startApp, host, name = 'Supplier') {
+  const app = await startApp({name});
+  const {documentId} = host.cadAccount.documents.gearDrive;
+  await cadControl.shareDocument(documentId, app.cadAccount.id);
+  return app;
+}
+
+/** Returns Designer and Supplier in one session, each with the model placed. */
+export async function startHostAndGuest(startApp) {
+  const host = await startHost(startApp);
+  const guest = await startInvitedUser(startApp, host);
+  await getButton(guest.page, 'Join a session').tap();
+  await submitCode(guest.page, host.code);
+  await placeModel(guest.page, 'desk', GUEST_ROOM_POINT);
+  return {host, guest};
+}

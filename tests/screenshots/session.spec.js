@@ -1,0 +1,82 @@
+import {
+  cadControl,
+  getButton,
+  openElement,
+  setOffline,
+  test,
+} from '../e2e/support/fixtures.js';
+import {
+  getParticipantRow,
+  openSessionSheet,
+  startHostAndGuest,
+  startSession,
+  submitCode,
+} from '../e2e/support/session.js';
+import {placeModel} from '../e2e/support/space.js';
+import {createGuest} from '../functions/support/index.js';
+import {captureScreen} from './captureScreen.js';
+
+test('joining a session', async ({startApp}) => {
+  const {page} = await startApp({samples: ['gearDrive', 'workbench']});
+  await getButton(page, 'Join a session').tap();
+  await captureScreen(page, 'session-join');
+
+  await submitCode(page, 'K7M2Q0');
+  await page.getByText('Session not found.').waitFor();
+  await captureScreen(page, 'session-join-not-found');
+});
+
+test('starting a session', async ({startApp}) => {
+  const {page, cadAccount} = await startApp({samples: ['gearDrive']});
+  await openElement(page, 'Gear drive');
+  await placeModel(page);
+  await openSessionSheet(page);
+  await captureScreen(page, 'session-start');
+
+  await cadControl.injectFault(cadAccount.id, {
+    pathPattern: '^/documents/\\w{24}$',
+    status: 503,
+  });
+  await getButton(page, 'Start session').tap();
+  await page.getByText('Onshape isn’t responding.').waitFor();
+  await captureScreen(page, 'session-start-failed');
+
+  await cadControl.clearFaults(cadAccount.id);
+  await startSession(page);
+  await getParticipantRow(page, 'Designer').waitFor();
+  await captureScreen(page, 'session-alone');
+});
+
+test('a session of three', async ({startApp}) => {
+  const {host, guest} = await startHostAndGuest(startApp);
+  const {page, code, cadAccount} = host;
+  await createGuest({code, ...cadAccount.documents.gearDrive}, 'Machinist');
+  await guest.page.evaluate(() =>
+    window.preview.room.setCamera({
+      position: [-2.1, 0.86, 0.22],
+      target: [-1.97, 0.8, 0.44],
+    }),
+  );
+  await captureScreen(page, 'session-markers');
+
+  await openSessionSheet(page);
+  await page.getByText('Away').waitFor();
+  await captureScreen(page, 'session-people', {hasLandscape: true});
+
+  await getButton(page, 'End session').tap();
+  await captureScreen(page, 'session-end-question');
+  await getButton(page, 'Cancel').tap();
+
+  await openSessionSheet(guest.page);
+  await getButton(guest.page, 'Follow Designer').tap();
+  await captureScreen(guest.page, 'session-following');
+
+  await setOffline(guest.page, true);
+  await captureScreen(guest.page, 'session-paused');
+  await openSessionSheet(guest.page);
+  await captureScreen(guest.page, 'session-paused-sheet');
+  await setOffline(guest.page, false);
+
+  await getButton(guest.page, 'Back').tap();
+  await captureScreen(guest.page, 'session-rejoin');
+});
