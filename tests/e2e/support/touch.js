@@ -36,8 +36,11 @@ export function tapAt(page, {x, y}) {
 
 /** Moves two fingers at once, which pinches, rotates or both. */
 export async function pinchFingers(page, startPoints, endPoints) {
-  await sendTouch(page, 'touchStart', startPoints);
-  await moveFingers(page, startPoints, endPoints);
+  // On a busy machine, a pause before the first move would be a long press.
+  await Promise.all([
+    sendTouch(page, 'touchStart', startPoints),
+    moveFingers(page, startPoints, endPoints),
+  ]);
   await sendTouch(page, 'touchEnd');
 }
 
