@@ -6,12 +6,13 @@ import {
 } from 'three';
 import {MeshBVH, SAH} from 'three-mesh-bvh';
 import {VERTEX_STRIDE} from '../shared/geometryPackage.js';
+import {alignTriangleCorners} from './alignTriangleCorners.js';
 import {buildPartMesh} from './buildPartMesh.js';
 
 const BVH_OPTIONS = {
   strategy: SAH,
   // Larger leaves shrink the download and slow each pick.
-  targetLeafSize: 16,
+  targetLeafSize: 32,
   setBoundingBox: false,
   verbose: false,
 };
@@ -29,7 +30,11 @@ export function attachBvh(mesh) {
   const {roots, index} = MeshBVH.serialize(new MeshBVH(geometry, BVH_OPTIONS), {
     cloneBuffers: false,
   });
-  return {...mesh, indices: index, bvhNodes: new Uint32Array(roots[0])};
+  return {
+    ...mesh,
+    indices: alignTriangleCorners(index),
+    bvhNodes: new Uint32Array(roots[0]),
+  };
 }
 
 /** Builds a full-detail PartGeometry. See `buildPartMesh` for the parameters. */

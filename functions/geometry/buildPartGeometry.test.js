@@ -117,6 +117,17 @@ test('groups the vertices of a merged box into six faces', () => {
   ]);
 });
 
+test('marks only the vertices of curves with the curve normal', () => {
+  const curve = {positions: [0, 0, 0, 1, 0, 0], indices: [0, 1], color: RED};
+  const {vertices} = buildPartGeometry(
+    [createFace(new PlaneGeometry())],
+    [curve],
+  );
+  expect([...vertices.filter((_, offset) => offset % 4 === 3)]).toEqual([
+    0, 0, 0, 0, 0x8080, 0x8080,
+  ]);
+});
+
 test('stores face colours as runs of vertices', () => {
   const {colorRuns} = buildPartGeometry(createAdjacentSquares([0, 0, 1, 1]));
   expect([...colorRuns]).toEqual([4, 0xff0000ff, 8, 0xffff0000]);

@@ -1,4 +1,8 @@
-import {getIndexArrayType, VERTEX_STRIDE} from '../shared/geometryPackage.js';
+import {
+  CURVE_NORMAL,
+  getIndexArrayType,
+  VERTEX_STRIDE,
+} from '../shared/geometryPackage.js';
 import {findCadFaces} from './findCadFaces.js';
 import {findFirstOccurrences} from './findFirstOccurrences.js';
 import {generateNormals} from './generateNormals.js';
@@ -101,17 +105,23 @@ export function encodeMesh(surfaces, curves) {
   };
 }
 
-function encodeVertices({gridPositions, normals, colors}) {
+function encodeVertices(merged) {
+  const {gridPositions, normals, colors, primitiveIndices, surfaceCount} =
+    merged;
   const words = new Uint32Array(colors.length * ENCODED_STRIDE);
   for (let offset = 0; offset < words.length; offset += ENCODED_STRIDE) {
-    const normal = encodeNormal(
-      normals[offset],
-      normals[offset + 1],
-      normals[offset + 2],
-    );
+    const vertex = offset / ENCODED_STRIDE;
+    const normal =
+      primitiveIndices[vertex] >= surfaceCount
+        ? CURVE_NORMAL
+        : encodeNormal(
+            normals[offset],
+            normals[offset + 1],
+            normals[offset + 2],
+          );
     words[offset] = gridPositions[offset] | (gridPositions[offset + 1] << 16);
     words[offset + 1] = gridPositions[offset + 2] | (normal << 16);
-    words[offset + 2] = colors[offset / ENCODED_STRIDE];
+    words[offset + 2] = colors[vertex];
   }
   return words;
 }

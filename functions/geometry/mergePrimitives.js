@@ -52,6 +52,7 @@ export function mergePrimitives(surfaces, curves) {
     normals: normalizeVectors(concatenateField(Float32Array, 'normals')),
     colors,
     primitiveIndices,
+    surfaceCount: surfaces.length,
     indices: indices.subarray(0, cornerCount),
     curveIndices: indices.subarray(cornerCount),
   };

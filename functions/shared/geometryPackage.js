@@ -19,6 +19,9 @@ const ARRAY_FIELDS = [
 /** Uint16 values in one vertex: x, y, z and the octahedral normal. */
 export const VERTEX_STRIDE = 4;
 
+/** The normal of a curve's vertex. No direction encodes to it. */
+export const CURVE_NORMAL = 0x8080;
+
 /** Names one part of one state of a Part Studio. */
 export function getGeometryKey(studioKey, partId) {
   return `${studioKey}:${partId}`;
@@ -30,9 +33,13 @@ export function getIndexArrayType(vertexCount) {
 }
 
 export function getGeometryByteLength(geometry) {
-  return ARRAY_FIELDS.reduce(
-    (total, field) => total + geometry[field].byteLength,
-    0,
+  return (
+    geometry.vertices.byteLength +
+    geometry.indices.byteLength +
+    geometry.edgeIndices.byteLength +
+    geometry.faceVertexEnds.byteLength +
+    geometry.colorRuns.byteLength +
+    geometry.bvhNodes.byteLength
   );
 }
 

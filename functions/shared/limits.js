@@ -19,10 +19,13 @@ export const MAX_DETAIL_LEVEL = 16;
 export const MAX_EXPORT_BYTES = 96 * MEGABYTE;
 
 /** Base64 size at which a response stops. Hermes parses 1 MB in about 7 ms. */
-export const RESPONSE_TARGET_BYTES = 3 * MEGABYTE;
+export const RESPONSE_TARGET_BYTES = 2.5 * MEGABYTE;
 
-/** Base64 size of a response with one large part. Google's limit is 32 MB. */
-export const MAX_RESPONSE_BYTES = 24 * MEGABYTE;
+/** Base64 size of one part's geometry, or of a response of decals. */
+export const MAX_PACKAGE_BYTES = 24 * MEGABYTE;
+
+/** Parts in one geometry package, which the phone reads in one task. */
+export const MAX_PACKAGE_PART_COUNT = 500;
 
 export const MAX_DECAL_IMAGE_BYTES = 8 * MEGABYTE;
 

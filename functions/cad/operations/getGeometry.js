@@ -25,6 +25,7 @@ export const parametersSchema = z.union([
   }),
   z.object({
     studios: createStudioPartsSchema({detailLevels: detailLevelSchema}),
+    chunkIndex: z.int().min(0).optional(),
   }),
 ]);
 
@@ -33,7 +34,7 @@ export const parametersSchema = z.union([
  * levels of the others, or `{isOverBudget: true}` if no plan meets `budget`.
  */
 export async function getGeometry({onshape, userId, parameters}) {
-  const {studios, budget} = parameters;
+  const {studios, budget, chunkIndex} = parameters;
   const parts = await exportParts({onshape, userId, studios});
 
   const instanceCounts = studios.flatMap(studio => studio.instanceCounts);
@@ -48,11 +49,12 @@ export async function getGeometry({onshape, userId, parameters}) {
     : studios.flatMap(studio => studio.detailLevels);
   if (!detailLevels) return {isOverBudget: true};
 
-  const {packageBase64, remainingParts} = packGeometries(
+  const {remainingParts, ...response} = packGeometries(
     parts.map((part, index) => ({...part, detailLevel: detailLevels[index]})),
+    chunkIndex,
   );
   return {
-    packageBase64,
+    ...response,
     remainingKeys: remainingParts.map(part => part.key),
     remainingDetailLevels: remainingParts.map(part => part.detailLevel),
   };

@@ -4,14 +4,10 @@ import {encodePath} from '../../cad/encodePath.js';
 import {parseResponse} from '../../cad/onshape/parseResponse.js';
 import {MAX_DECAL_IMAGE_BYTES} from '../../shared/limits.js';
 import {createDecalImage} from './createDecalImage.js';
+import {isPermanentFailure} from './isPermanentFailure.js';
 
 const IMAGE_SOURCE_PATTERN =
   /\/d\/(?<documentId>\w{24})\/[wvm]\/\w+\/e\/(?<elementId>\w{24})/;
-const MISSING_IMAGE_CODES = [
-  'cad/no-access',
-  'cad/bad-request',
-  'model/too-large',
-];
 const documentSchema = z.object({defaultWorkspace: z.object({id: z.string()})});
 
 // An `imageSourceId` names a microversion, so its image never changes.
@@ -47,7 +43,7 @@ async function fetchImage({onshape, revision, imageSourceId}) {
       ),
     );
   } catch (error) {
-    if (MISSING_IMAGE_CODES.includes(error.code)) return null;
+    if (isPermanentFailure(error)) return null;
     throw error;
   }
 }

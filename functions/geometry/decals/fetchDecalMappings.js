@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {encodeStudioPath, getStudioQuery} from '../../cad/encodePath.js';
 import {parseResponse} from '../../cad/onshape/parseResponse.js';
+import {isPermanentFailure} from './isPermanentFailure.js';
 
 // More ids would overflow the URL, so the whole Part Studio is read instead.
 const MAX_QUERY_PART_COUNT = 64;
@@ -66,26 +67,33 @@ function listFaceMappings({box, decalIdToDecal}) {
   );
 }
 
+async function fetchBodies(onshape, studio) {
+  const {partIds} = studio;
+  const path = `/partstudios${encodeStudioPath(studio)}/bodydetails`;
+  const query = {
+    ...getStudioQuery(studio),
+    partIds: partIds.length <= MAX_QUERY_PART_COUNT ? partIds : null,
+    includeSurfaces: true,
+    includeCompositeParts: true,
+  };
+  try {
+    return parseResponse(bodyDetailsSchema, await onshape.getJson(path, query))
+      .bodies;
+  } catch (error) {
+    // A studio that has no readable details must not hide the others' decals.
+    if (isPermanentFailure(error)) return [];
+    throw error;
+  }
+}
+
 /**
  * Reads `bodydetails` in one call and returns `[{partId, imageSourceId,
  * mapping, faceBox}]` for the decals on `studio.partIds`.
  */
 export async function fetchDecalMappings(onshape, studio) {
-  const {partIds} = studio;
-  const {bodies} = parseResponse(
-    bodyDetailsSchema,
-    await onshape.getJson(
-      `/partstudios${encodeStudioPath(studio)}/bodydetails`,
-      {
-        ...getStudioQuery(studio),
-        partIds: partIds.length <= MAX_QUERY_PART_COUNT ? partIds : null,
-        includeSurfaces: true,
-        includeCompositeParts: true,
-      },
-    ),
-  );
+  const bodies = await fetchBodies(onshape, studio);
   const bodiesById = new Map(bodies.map(body => [body.id, body]));
-  return partIds.flatMap(partId =>
+  return studio.partIds.flatMap(partId =>
     [partId, ...(bodiesById.get(partId)?.constituentBodyIds ?? [])]
       .flatMap(bodyId => bodiesById.get(bodyId)?.faces ?? [])
       .flatMap(listFaceMappings)

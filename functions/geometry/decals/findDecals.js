@@ -5,6 +5,9 @@ import {fetchDecalMappings} from './fetchDecalMappings.js';
 import {filterStudiosWithImages} from './filterStudiosWithImages.js';
 import {projectDecal} from './projectDecal.js';
 
+// A call that has run this long returns what it has, well before its timeout.
+const CALL_DURATION_MS = 30_000;
+
 async function findStudioDecals(context, studio, mappings) {
   const {studioKey, partIds, texturedFlags} = studio;
   const decalsById = new Map(partIds.map(partId => [partId, []]));
@@ -37,11 +40,12 @@ async function findStudioDecals(context, studio, mappings) {
 }
 
 /**
- * Yields `{key, decals}` for each part of `studios`, from mesh textures and
- * from `bodydetails`. A decal that cannot be shown has a null `image`. A studio
- * costs no CAD call until the caller reaches its first part.
+ * Yields `{key, decals}` for the leading parts of `studios`, from mesh textures
+ * and from `bodydetails`. A decal that cannot be shown has a null `image`. A
+ * studio costs no CAD call until the caller reaches its first part.
  */
 export async function* findDecals(context, studios) {
+  const deadlineMs = Date.now() + CALL_DURATION_MS;
   const candidates = new Set(
     await filterStudiosWithImages(context.onshape, studios),
   );
@@ -50,5 +54,6 @@ export async function* findDecals(context, studios) {
       ? await fetchDecalMappings(context.onshape, studio)
       : [];
     yield* await findStudioDecals(context, studio, mappings);
+    if (Date.now() > deadlineMs) return;
   }
 }

@@ -1,8 +1,5 @@
 import {writeDecalPackage} from '../../shared/decalPackage.js';
-import {
-  MAX_RESPONSE_BYTES,
-  RESPONSE_TARGET_BYTES,
-} from '../../shared/limits.js';
+import {MAX_PACKAGE_BYTES, RESPONSE_TARGET_BYTES} from '../../shared/limits.js';
 import {encodeBase64, getBase64Length} from '../base64.js';
 
 /**
@@ -23,7 +20,7 @@ export async function packDecals(parts) {
       const decalLength = getBase64Length(
         arrays.reduce((total, array) => total + array.byteLength, 0),
       );
-      if (encodedLength + decalLength > MAX_RESPONSE_BYTES) continue;
+      if (encodedLength + decalLength > MAX_PACKAGE_BYTES) continue;
       encodedLength += decalLength;
       imagesByName.set(image.fileName, image.bytes);
       packedDecals.push({...decal, imageName: image.fileName});

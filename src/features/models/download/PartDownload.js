@@ -5,7 +5,7 @@ import {getCachePath} from '../cache/cachePaths';
 
 // cadProxy's own timeout. A first call exports every part of the model.
 const DOWNLOAD_TIMEOUT_MS = 300_000;
-const PARTS_PER_STEP = 1000;
+const PARTS_PER_STEP = 250;
 
 /**
  * Collects one package entry for each of a manifest's sources, from cached
@@ -45,6 +45,10 @@ export class PartDownload {
     return `${this.format.name}/${linkDocumentId ?? documentId}/${studioKey}`;
   }
 
+  getParts(keys) {
+    return keys.map(key => this.partsByKey.get(key));
+  }
+
   getMissingParts() {
     return this.parts.filter(part => !part.entry);
   }
@@ -58,6 +62,7 @@ export class PartDownload {
   /**
    * Takes entries from the cache: any from `ownPaths`, the files that this model
    * used last, and from other files those for which `isReusable(entry)` holds.
+   * Returns the number of parts that are still missing.
    */
   async readCachedEntries({ownPaths = [], isReusable = () => true} = {}) {
     const {modelCache} = this.services;
@@ -90,6 +95,7 @@ export class PartDownload {
         missingCount--;
       });
     }
+    return missingCount;
   }
 
   // A file of another format version has no entries, so it is downloaded again.
@@ -129,20 +135,20 @@ export class PartDownload {
     );
   }
 
-  /** Stores a response to a request for `parts`, and returns those it omits. */
-  async storeResponse(parts, {packageBase64, remainingKeys}) {
+  /** Stores a package, takes its entries and returns their number. */
+  async storePackage(packageBase64) {
     const {modelCache, createUuid} = this.services;
     const {sources, studios} = this.manifest;
-    if (remainingKeys.length >= parts.length) {
+    const path = getCachePath(`${createUuid()}.${this.format.name}`);
+    const entries = this.format.readPackage(
+      await modelCache.writeFile(path, packageBase64),
+    );
+    if (entries.length === 0) {
       throw new AppError(
         'cad/unavailable',
         `${this.format.operation} returned none of the requested parts.`,
       );
     }
-    const path = getCachePath(`${createUuid()}.${this.format.name}`);
-    const entries = this.format.readPackage(
-      await modelCache.writeFile(path, packageBase64),
-    );
     const packagedStudios = new Set();
     await this.visitItems(entries, entry => {
       const part = Object.assign(this.partsByKey.get(entry.key), {entry, path});
@@ -153,6 +159,6 @@ export class PartDownload {
       [...packagedStudios].map(studio => this.getStudioTag(studio)),
     );
     this.paths.unshift(path);
-    return remainingKeys.map(key => this.partsByKey.get(key));
+    return entries.length;
   }
 }

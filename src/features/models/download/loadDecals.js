@@ -40,7 +40,8 @@ async function downloadDecals({download, modelCache, elementRef, geometries}) {
     for (const {name, base64} of response.images) {
       await modelCache.writeFile(getCachePath(name), base64);
     }
-    parts = await download.storeResponse(parts, response);
+    await download.storePackage(response.packageBase64);
+    parts = download.getParts(response.remainingKeys);
   }
 }
 

@@ -6,6 +6,7 @@ import {
 import {
   MAX_DETAIL_LEVEL,
   MAX_MODEL_GEOMETRY_BYTES,
+  MAX_PACKAGE_PART_COUNT,
   TRIANGLE_BUDGET,
 } from 'dryfit-functions/shared/limits';
 import {PartDownload} from './PartDownload';
@@ -23,6 +24,15 @@ const MAX_DETAIL_LEVEL_GAP = 3;
 // Another model's budget and another download's failures do not apply here.
 function isFullDetail({geometry, detailLevel}) {
   return geometry !== null && detailLevel === 0;
+}
+
+// Picking keeps the downloaded arrays, and the engine draws from a copy with
+// 16 bytes a vertex and 4 an index.
+function estimateMemoryBytes(geometry) {
+  const {vertexCount, indices, edgeIndices} = geometry;
+  const copyBytes =
+    vertexCount * 16 + (indices.length + edgeIndices.length) * 4;
+  return getGeometryByteLength(geometry) + copyBytes;
 }
 
 function countInstances({sources, geometryIndices}) {
@@ -47,10 +57,27 @@ async function computeTotals({download, instanceCounts}) {
     totals.triangleCount += geometry.triangleCount * instanceCounts[index];
     totals.sourceTriangleCount +=
       geometry.sourceTriangleCount * instanceCounts[index];
-    totals.byteLength += getGeometryByteLength(geometry);
+    totals.byteLength += estimateMemoryBytes(geometry);
     totals.detailLevel = Math.max(totals.detailLevel, detailLevel);
   });
   return totals;
+}
+
+/** Returns the whole base64 package of a `part` that arrives in chunks. */
+async function downloadChunks(download, part, {packageBase64, chunks}) {
+  const column = {name: 'detailLevels', getValue: () => chunks.detailLevel};
+  const texts = [packageBase64];
+  for (let chunkIndex = 1; chunkIndex < chunks.count; chunkIndex++) {
+    const response = await download.requestParts([part], column, {chunkIndex});
+    if (response.chunks?.checksum !== chunks.checksum) {
+      throw new AppError(
+        'cad/unavailable',
+        `The export of ${part.key} changed between chunks.`,
+      );
+    }
+    texts.push(response.packageBase64);
+  }
+  return ''.concat(...texts);
 }
 
 /** Downloads `parts`, or returns false if they cannot meet `budget`. */
@@ -59,7 +86,16 @@ async function downloadParts(
   parts,
   budget,
 ) {
-  let response = await download.requestParts(
+  let storedCount = 0;
+  async function storeResponse([firstPart], response) {
+    const packageBase64 = response.chunks
+      ? await downloadChunks(download, firstPart, response)
+      : response.packageBase64;
+    storedCount += await download.storePackage(packageBase64);
+    onProgress?.(storedCount / parts.length);
+  }
+
+  const firstResponse = await download.requestParts(
     parts,
     {
       name: 'instanceCounts',
@@ -67,17 +103,22 @@ async function downloadParts(
     },
     {budget},
   );
-  if (response.isOverBudget) return false;
+  if (firstResponse.isOverBudget) return false;
+  await storeResponse(parts, firstResponse);
 
-  let remainingParts = await download.storeResponse(parts, response);
-  while (remainingParts.length > 0) {
-    onProgress?.(1 - remainingParts.length / parts.length);
-    const {remainingDetailLevels} = response;
-    response = await download.requestParts(remainingParts, {
+  // Later calls repeat the first call's plan, one package's worth at a time.
+  const {remainingKeys, remainingDetailLevels} = firstResponse;
+  const firstCount = storedCount;
+  while (storedCount < parts.length) {
+    const start = storedCount - firstCount;
+    const nextParts = download.getParts(
+      remainingKeys.slice(start, start + MAX_PACKAGE_PART_COUNT),
+    );
+    const response = await download.requestParts(nextParts, {
       name: 'detailLevels',
-      getValue: (part, index) => remainingDetailLevels[index],
+      getValue: (part, index) => remainingDetailLevels[start + index],
     });
-    remainingParts = await download.storeResponse(remainingParts, response);
+    await storeResponse(nextParts, response);
   }
   return true;
 }
@@ -135,16 +176,13 @@ export async function loadGeometries({
     onProgress,
   };
   const cachedModel = await services.modelCache.findModel(modelKey);
-  await download.readCachedEntries({
+  const missingCount = await download.readCachedEntries({
     ownPaths: cachedModel?.filePaths,
     isReusable: isFullDetail,
   });
 
   let totals = await computeTotals(context);
-  if (
-    download.getMissingParts().length > 0 ||
-    totals.triangleCount > TRIANGLE_BUDGET
-  ) {
+  if (missingCount > 0 || totals.triangleCount > TRIANGLE_BUDGET) {
     await downloadMissingParts(context, totals);
     totals = await computeTotals(context);
   }
@@ -173,7 +211,6 @@ export async function loadGeometries({
       `The geometry has ${totals.byteLength} bytes; the limit is ${MAX_MODEL_GEOMETRY_BYTES}.`,
     );
   }
-  onProgress?.(1);
   return {
     geometries: download.parts.map(part => part.entry.geometry),
     isDetailReduced: totals.triangleCount < totals.sourceTriangleCount,

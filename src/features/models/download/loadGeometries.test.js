@@ -147,6 +147,35 @@ describe('a first open', () => {
   });
 });
 
+describe('a part in chunks', () => {
+  function createChunkingServices(checksums) {
+    return createDownloadServices((parts, {chunkIndex = 0, ...parameters}) => {
+      const {packageBase64, ...response} = answerRequest(parts, parameters);
+      const texts = [packageBase64.slice(0, 400), packageBase64.slice(400)];
+      const chunks = {
+        count: 2,
+        checksum: checksums[chunkIndex],
+        detailLevel: 0,
+      };
+      return {...response, packageBase64: texts[chunkIndex], chunks};
+    });
+  }
+
+  test('is joined', async () => {
+    const {triangleCounts} = await openModel(
+      createChunkingServices(['1a', '1a']),
+      {'a:1': 1},
+    );
+    expect(triangleCounts).toEqual([1000]);
+  });
+
+  test('is refused if the chunks come from different exports', async () => {
+    await expect(
+      openModel(createChunkingServices(['1a', '2b']), {'a:1': 1}),
+    ).rejects.toMatchObject({code: 'cad/unavailable'});
+  });
+});
+
 describe('a later open', () => {
   test('works offline, also with a failed part', async () => {
     const services = await restartAfterOpening({'a:1': 1, 'a:broken': 1});
