@@ -155,6 +155,7 @@ export function createModelUpdater({store, services, model, requestCheck}) {
     if (error.code === 'model/empty') {
       unloadModel();
     }
+    isOutdated = true;
     const previousFailure = downloadFailure;
     recordDownloadFailure(error, triggerId);
     await handleDenial(error, previousFailure);
@@ -168,7 +169,7 @@ export function createModelUpdater({store, services, model, requestCheck}) {
       await loadModel();
       downloadFailure = null;
     } catch (error) {
-      if (!isStopped) {
+      if (!isStopped && error.name !== 'AbortError') {
         await handleDownloadError(error, triggerId);
       }
     }
@@ -202,14 +203,16 @@ export function createModelUpdater({store, services, model, requestCheck}) {
     needsChecks: () => !isVersion && getState() !== 'loading',
 
     handleCheckResult(microversionId) {
-      checkFailure = null;
       checkedMicroversionId = microversionId;
+      // A live model stays live until its manifest differs, because the edit
+      // may be in an unrelated tab.
+      isOutdated = getState() !== 'ready' && isDownloadDue();
+      checkFailure = null;
       // A first load precedes any check, so its failure is attributed to this
       // microversion. An empty tab is read again: it may have just been filled.
       if (downloadFailure && downloadFailure.error.code !== 'model/empty') {
         downloadFailure.triggerId ??= microversionId;
       }
-      isOutdated &&= isDownloadDue();
       downloadIfDue();
       loader.retryDecals();
       publishState();

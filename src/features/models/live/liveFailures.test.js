@@ -38,6 +38,15 @@ describe('failed checks', () => {
     expect(await runChecks(1)).toEqual(['live']);
   });
 
+  test('end in Updating if an edit was missed meanwhile', async () => {
+    app.cad.failures = failures;
+    await runChecks(3);
+    app.cad.applyEdit({base: {widthMeters: 0.3}});
+    app.cad.failures = {};
+    app.cad.delaysMs.getModelManifest = [1000];
+    expect(await runChecks(2)).toEqual(['updating', 'live']);
+  });
+
   test('do not add up across a success', async () => {
     app.cad.failures = failures;
     await runChecks(2);
@@ -115,6 +124,18 @@ describe('an unshared document', () => {
     expect(files.buffersByPath.size).toBe(0);
     expect(queryClient.getQueryData(queryKey)).toBeUndefined();
     expect(selectRecentSpaces(app.store.getState())).toEqual([]);
+  });
+
+  test('is not brought back by a download in flight', async () => {
+    const {failures} = app.cad;
+    app.cad.failures = {};
+    app.cad.delaysMs.getGeometry = [7000];
+    app.cad.applyEdit({base: {widthMeters: 0.3}});
+    await runChecks(1);
+    app.cad.failures = failures;
+    await runChecks(2);
+    expect(app.getAssets()).toBeNull();
+    expect(app.getModel().errorCode).toBe('cad/no-access');
   });
 
   test('returns when it is shared again', async () => {
