@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {Matrix3, Matrix4, Quaternion, Vector3} from 'three';
 import {findSurfacePatch} from './surfacePatch';
 import {
