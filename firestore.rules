@@ -36,8 +36,12 @@ service cloud.firestore {
         && entry.explode >= 0 && entry.explode <= 1
         && (entry.offset == null || isVector(entry.offset))
         && entry.rotationY is number
+        && entry.upAxis.matches('[+-][xyz]')
+        && entry.surfaceNormal is map
+        && (entry.pivotPoint == null || entry.pivotPoint is map)
         && entry.partTransforms is map
-        && entry.hiddenPartIds is list;
+        && entry.hiddenPartIds is list
+        && entry.cadHiddenPartIds is list;
     }
 
     function isModelList(models) {

@@ -4,9 +4,16 @@ import {cadIdSchema} from './cadSchemas.js';
 export const SESSION_CODE_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
 export const SESSION_CODE_LENGTH = 6;
 
-/** Upper-cases a typed code and removes its spaces and dashes. */
+/**
+ * Upper-cases a typed code and removes its spaces and dashes. No code has a 0
+ * or a 1, so they stand for the letters that look like them.
+ */
 export function normalizeSessionCode(text) {
-  return text.toUpperCase().replace(/[\s\-\u2010-\u2015]/g, '');
+  return text
+    .toUpperCase()
+    .replace(/[\s\-\u2010-\u2015]/g, '')
+    .replace(/0/g, 'O')
+    .replace(/1/g, 'I');
 }
 
 // The join form shows this message beside its field.
@@ -14,7 +21,7 @@ export const sessionCodeSchema = z
   .string()
   .overwrite(normalizeSessionCode)
   .regex(
-    new RegExp(`^[A-Z0-9]{${SESSION_CODE_LENGTH}}$`),
+    new RegExp(`^[${SESSION_CODE_ALPHABET}]{${SESSION_CODE_LENGTH}}$`),
     `Enter the ${SESSION_CODE_LENGTH} letters and digits of the code.`,
   );
 

@@ -18,6 +18,7 @@ import {
 } from './support/session.js';
 import {
   addModel,
+  getModelRoomBounds,
   getPartScreenPoint,
   placeModel,
   waitForIdleScene,
@@ -150,6 +151,19 @@ test('Follow shows the model from the other person’s viewpoint', async ({
       ),
     )
     .toBeLessThan(0.01);
+});
+
+test('a CAD edit reaches the host and the guest', async ({startApp}) => {
+  const {host, guest} = await startHostAndGuest(startApp);
+  const {documentId} = host.cadAccount.documents.gearDrive;
+
+  await cadControl.setParameter(documentId, 'baseLength', 300);
+
+  for (const {page} of [host, guest]) {
+    await expect
+      .poll(async () => (await getModelRoomBounds(page)).size[0])
+      .toBeCloseTo(0.3, 3);
+  }
 });
 
 test('a guest who was offline catches up with the host', async ({startApp}) => {

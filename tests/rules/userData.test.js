@@ -145,6 +145,7 @@ test.each([
   {scale: 1.01},
   {explode: -0.1},
   {offset: {x: '0', y: 0, z: 0}},
+  {upAxis: 'sideways'},
   {hiddenPartIds: 'all'},
   {role: 'host'},
 ])('a space refuses a last model with %j', async overrides => {

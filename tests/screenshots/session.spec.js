@@ -21,7 +21,7 @@ test('joining a session', async ({startApp}) => {
   await getButton(page, 'Join a session').tap();
   await captureScreen(page, 'session-join');
 
-  await submitCode(page, 'K7M2Q0');
+  await submitCode(page, 'K7M2QX');
   await page.getByText('Session not found.').waitFor();
   await captureScreen(page, 'session-join-not-found');
 });

@@ -32,8 +32,12 @@ export function JoinSessionButton({onJoined}) {
   function rejoinSession() {
     resumeCommand.mutate(undefined, {
       onSuccess: () => onJoined(),
-      onError: error =>
-        showToast({tone: 'error', message: getErrorMessage(error)}),
+      onError: error => {
+        // useSessionConnection says that the session has ended or expired.
+        if (error.code !== 'session/not-found') {
+          showToast({tone: 'error', message: getErrorMessage(error)});
+        }
+      },
     });
   }
 

@@ -40,6 +40,14 @@ test('accepts lower case, spaces and dashes', async () => {
   expect(callWithToken).toHaveBeenCalledWith('joinSession', {code: 'K7M2QX'});
 });
 
+test('reads 0 and 1 as the letters O and I', async () => {
+  const {callWithToken} = await renderButton();
+
+  await submitCode('K0M1QX');
+
+  expect(callWithToken).toHaveBeenCalledWith('joinSession', {code: 'KOMIQX'});
+});
+
 test('rejects a short code without using an attempt', async () => {
   const {callWithToken} = await renderButton();
 
@@ -90,6 +98,15 @@ test('keeps the current session when the new one refuses the user', async () => 
   await pressButton('Join with this code');
 
   expect(selectMembership(store.getState())).toMatchObject({code: 'K7M2QX'});
+});
+
+test('does not reopen a session that expired while the app was closed', async () => {
+  const {onJoined} = await renderButton({
+    membership: {role: 'guest', expiresAt: Date.now() - 1},
+  });
+
+  expect(screen.getByText(/has expired/)).toBeOnTheScreen();
+  expect(onJoined).not.toHaveBeenCalled();
 });
 
 test('rejoins a saved session at start', async () => {

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {
+  AppText,
   Banner,
   Button,
   Card,
@@ -93,6 +94,14 @@ export function SessionDetails({membership: {code, role}, onFollow}) {
             ))}
           </Card>
         )}
+        {participants.length === 1 && (
+          <AppText
+            variant="secondary"
+            color="secondaryLabel"
+            style={styles.hint}>
+            Send colleagues the code. They tap Join on their Documents screen.
+          </AppText>
+        )}
       </ScrollArea>
       <Button
         title={role === 'host' ? 'End session' : 'Leave session'}
@@ -126,5 +135,6 @@ const styles = StyleSheet.create({
   listHeader: {flexDirection: 'row', alignItems: 'center'},
   count: {flex: 1, marginTop: 0, marginBottom: 0},
   copyButton: {marginRight: -spacing.sm},
+  hint: {marginTop: spacing.md},
   exitButton: {marginHorizontal: spacing.lg, marginVertical: spacing.sm},
 });

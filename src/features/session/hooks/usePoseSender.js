@@ -1,25 +1,24 @@
 import {useEffect} from 'react';
 import {useStore} from 'react-redux';
 
-import {useIsForeground, useServices} from '../../../services';
+import {useIsForeground, useIsOnline, useServices} from '../../../services';
 import {selectOrigin} from '../../models';
 import {createPoseSender} from '../poses/createPoseSender';
 import {readScenePose} from '../poses/readScenePose';
 import {selectFollowedUserId, stallChanged} from '../state/sessionSlice';
 import {useSessionErrorHandler} from './useSessionErrorHandler';
 
-/**
- * Sends this user's pointer and viewpoint while the app is in the foreground.
- * Offline, the one write in flight holds back all later ones.
- */
+/** Sends this user's pointer and viewpoint while online and in the foreground. */
 export function usePoseSender(scene, sessionId) {
   const store = useStore();
   const {sessionRepository} = useServices();
   const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  const canSend = isForeground && isOnline;
   const handleError = useSessionErrorHandler();
 
   useEffect(() => {
-    if (!isForeground) {
+    if (!canSend) {
       return;
     }
     const sender = createPoseSender({
@@ -37,5 +36,5 @@ export function usePoseSender(scene, sessionId) {
       unsubscribe();
       sender.stop();
     };
-  }, [handleError, isForeground, scene, sessionId, sessionRepository, store]);
+  }, [canSend, handleError, scene, sessionId, sessionRepository, store]);
 }

@@ -106,6 +106,17 @@ describe('a guest', () => {
     expect(selectCanEditLayout(store.getState())).toBe(true);
   });
 
+  test('refetches comments when one is posted', async () => {
+    const {emitSession, services} = await renderGuest();
+    services.queryClient.setQueryData(['comments', 'document'], []);
+
+    await emitSession({documentIds: [], commentRevision: 1});
+
+    expect(
+      services.queryClient.getQueryState(['comments', 'document']),
+    ).toMatchObject({isInvalidated: true});
+  });
+
   test('is told when the session ends', async () => {
     const {emitSessionEnd, store} = await renderGuest();
 

@@ -1,3 +1,4 @@
+import {AppError} from '../../../errors';
 import {
   applySharedLayout,
   leaveSharedLayout,
@@ -31,18 +32,33 @@ export function startSession() {
   };
 }
 
+function getActiveMembership(state) {
+  const membership = selectMembership(state);
+  if (!membership || membership.expiresAt <= Date.now()) {
+    throw new AppError(
+      'session/not-found',
+      'The session has ended or expired.',
+    );
+  }
+  return membership;
+}
+
 /** Opens the models of the current session, if they are not open. */
 export function resumeSession() {
   return async (dispatch, getState, {sessionRepository}) => {
-    const {sessionId, sharedSpaceId} = selectMembership(getState());
+    const {sessionId, sharedSpaceId} = getActiveMembership(getState());
     if (selectIsShowingSession(getState())) {
       return;
     }
-    dispatch(
-      sharedSpaceId === null
-        ? applySharedLayout(await sessionRepository.fetchLayout(sessionId))
-        : openSavedSpace(sharedSpaceId),
-    );
+    if (sharedSpaceId !== null) {
+      dispatch(openSavedSpace(sharedSpaceId));
+      return;
+    }
+    const layout = await sessionRepository.fetchLayout(sessionId);
+    // The session can end, or be replaced, during the fetch.
+    if (getActiveMembership(getState()).sessionId === sessionId) {
+      dispatch(applySharedLayout(layout));
+    }
   };
 }
 
