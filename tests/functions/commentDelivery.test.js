@@ -1,6 +1,6 @@
 // The phone's outbox and the server's postComment, joined by a faulty network.
 import {build} from 'esbuild';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 

@@ -3,10 +3,8 @@ import {Box3} from 'three';
 const GLB_MAGIC = 0x46546c67;
 const GLB_VERSION = 2;
 const GLB_HEADER_BYTES = 12;
-const JSON_CHUNK_TYPE = 0x4e4f534a;
-const BINARY_CHUNK_TYPE = 0x004e4942;
-const FLOAT = 5126;
-const UNSIGNED_INT = 5125;
+const CHUNK_TYPES = {json: 0x4e4f534a, binary: 0x004e4942};
+const COMPONENT_TYPES = {float32: 5126, uint32: 5125};
 const METADATA_EXTENSION = 'PTC_onshape_metadata';
 const TRANSFORM_EXTENSION = 'KHR_texture_transform';
 
@@ -42,7 +40,7 @@ function addAccessor(file, array, itemSize, fields) {
   }
   return addItem(file, 'accessors', {
     bufferView: addBufferView(file, array),
-    componentType: FLOAT,
+    componentType: COMPONENT_TYPES.float32,
     count: array.length / itemSize,
     type: itemSize === 1 ? 'SCALAR' : `VEC${itemSize}`,
     ...fields,
@@ -95,7 +93,9 @@ function createPrimitive(file, face) {
       TEXCOORD_0: addAccessor(file, face.uvs, 2),
       COLOR_0: addAccessor(file, face.colors?.values, face.colors?.itemSize),
     },
-    indices: addAccessor(file, face.indices, 1, {componentType: UNSIGNED_INT}),
+    indices: addAccessor(file, face.indices, 1, {
+      componentType: COMPONENT_TYPES.uint32,
+    }),
     material: addMaterial(file, face.material),
   };
 }
@@ -144,8 +144,8 @@ export function writeGlb(bodies, {hasFaceNodes = false} = {}) {
     ...file.json,
   });
   const chunks = Buffer.concat([
-    ...encodeChunk(JSON_CHUNK_TYPE, padToWord(Buffer.from(json), ' ')),
-    ...encodeChunk(BINARY_CHUNK_TYPE, Buffer.concat(file.binaryChunks)),
+    ...encodeChunk(CHUNK_TYPES.json, padToWord(Buffer.from(json), ' ')),
+    ...encodeChunk(CHUNK_TYPES.binary, Buffer.concat(file.binaryChunks)),
   ]);
   const totalBytes = GLB_HEADER_BYTES + chunks.length;
   return Buffer.concat([

@@ -81,25 +81,23 @@ const base = defineStudio('Base', ({baseLength}) => [
   },
 ]);
 
+function defineGear(dimensions) {
+  return defineShape(buildGear, {gearModule: 3, ...dimensions});
+}
+
+function defineShaft(name, partNumber, dimensions) {
+  const shape = defineShape(buildCylinder, {...dimensions, chamfer: 1});
+  return {name, partNumber, ...FINISHES.steel, shape};
+}
+
 const gears = defineStudio('Gears', () => [
   {
     name: 'Output gear',
     partNumber: 'GD-210',
     ...FINISHES.brass,
-    shape: defineShape(buildGear, {
-      toothCount: 36,
-      gearModule: 3,
-      width: 14,
-      bore: 12,
-      holeCount: 6,
-    }),
+    shape: defineGear({toothCount: 36, width: 14, bore: 12, holeCount: 6}),
   },
-  {
-    name: 'Output shaft',
-    partNumber: 'GD-211',
-    ...FINISHES.steel,
-    shape: defineShape(buildCylinder, {diameter: 12, length: 104, chamfer: 1}),
-  },
+  defineShaft('Output shaft', 'GD-211', {diameter: 12, length: 104}),
 ]);
 
 const pinion = defineStudio('Pinion', () => [
@@ -107,20 +105,9 @@ const pinion = defineStudio('Pinion', () => [
     name: 'Pinion',
     partNumber: 'GD-220',
     ...FINISHES.steel,
-    shape: defineShape(buildGear, {
-      toothCount: 16,
-      gearModule: 3,
-      width: 16,
-      bore: 10,
-      holeCount: 0,
-    }),
+    shape: defineGear({toothCount: 16, width: 16, bore: 10, holeCount: 0}),
   },
-  {
-    name: 'Input shaft',
-    partNumber: 'GD-221',
-    ...FINISHES.steel,
-    shape: defineShape(buildCylinder, {diameter: 10, length: 34, chamfer: 1}),
-  },
+  defineShaft('Input shaft', 'GD-221', {diameter: 10, length: 34}),
 ]);
 
 const motor = defineStudio('Motor', () => [

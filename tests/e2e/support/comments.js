@@ -1,4 +1,4 @@
-import {getButton} from './fixtures.js';
+import {expect, getButton} from './fixtures.js';
 
 export function getCommentsSheet(page) {
   return page.getByRole('region', {name: 'Comments sheet'});
@@ -14,7 +14,8 @@ export function getCommentField(page) {
 
 export async function openComments(page) {
   await getButton(page, 'Comments').tap();
-  await getCommentsSheet(page).waitFor();
+  // Focusing a field that is still off screen makes the browser scroll the page.
+  await expect(getCommentsSheet(page)).toBeInViewport({ratio: 0.99});
 }
 
 export async function sendComment(page, text) {

@@ -85,6 +85,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.pill,
     borderColor: colors.label,
     backgroundColor: colors.primary,
+    boxShadow: `0 1px 4px ${colors.background}`,
   },
   focusedDisc: {borderColor: colors.primary, backgroundColor: colors.label},
   number: {fontWeight: '700'},
