@@ -93,6 +93,8 @@ test('Browsing with an open space', async ({startApp}) => {
   await getButton(page, 'Add a model').tap();
   await waitForThumbnail(page, 'Workbench');
   await captureScreen(page, 'model-picker-documents', {hasLandscape: true});
+  await getTextField(page, 'Search documents').fill('bench');
+  await getHeading(page, 'Results').waitFor();
   await getButton(page, 'Open Workbench').tap();
   await page.getByRole('region').locator('img').first().waitFor();
   await captureScreen(page, 'model-picker-elements', {hasLandscape: true});

@@ -39,6 +39,14 @@ export function createElementRef(document, revision, element) {
 
 export function describeRevision({versionId}) {
   return versionId
-    ? {icon: 'tag-outline', detail: 'Version, never changes'}
-    : {icon: 'source-branch', detail: 'Latest, updates live'};
+    ? {
+        icon: 'tag-outline',
+        detail: 'Version, never changes',
+        shortDetail: 'Version',
+      }
+    : {
+        icon: 'source-branch',
+        detail: 'Latest, updates live',
+        shortDetail: 'Updates live',
+      };
 }

@@ -11,6 +11,8 @@ import {
 } from 'firebase/auth';
 import {doc, setDoc, waitForPendingWrites} from 'firebase/firestore';
 
+import {readSavedUser, writeSavedUser} from './savedUser';
+
 const AUTH_TIMEOUT_MS = 15_000;
 const DEFAULT_DISPLAY_NAME = 'Designer';
 
@@ -38,30 +40,34 @@ function convertUser({uid, displayName, email}) {
  * Wraps Firebase Auth. Requests reject with Firebase's `auth/*` errors, or with
  * `auth/timeout`. A sign-in that succeeds after its timeout still takes effect.
  */
-export function createAuthService({firebaseAuth, firestore}) {
+export function createAuthService({firebaseAuth, firestore, keyValueStorage}) {
   const listeners = new Set();
   let state = {user: null, isRestoring: true};
   // Firebase reports a new account before its display name is saved.
   let pendingProfileCount = 0;
 
+  function publishUser(user) {
+    if (state.isRestoring || user?.id !== state.user?.id) {
+      state = {user, isRestoring: false};
+      listeners.forEach(listener => listener(user));
+    }
+  }
+
   function saveUserDocument({id, displayName}, {creationTime}) {
     const fields = {displayName, createdAt: new Date(creationTime)};
-    // Not awaited, because an offline write never settles. A failed write is
-    // repeated at the next start.
-    setDoc(doc(firestore, 'users', id), fields).catch(() => {});
+    return setDoc(doc(firestore, 'users', id), fields);
   }
 
   function publishCurrentUser() {
     const {currentUser} = firebaseAuth;
-    if (!state.isRestoring && currentUser?.uid === state.user?.id) {
-      return;
-    }
     const user = currentUser && convertUser(currentUser);
-    state = {user, isRestoring: false};
-    if (user) {
-      saveUserDocument(user, currentUser.metadata);
-    }
-    listeners.forEach(listener => listener(user));
+    // Not awaited, because an offline Firestore write never settles. A failed
+    // write is repeated at the next start.
+    Promise.allSettled([
+      writeSavedUser(keyValueStorage, user),
+      user && saveUserDocument(user, currentUser.metadata),
+    ]);
+    publishUser(user);
   }
 
   async function signInWithProfile(requestSignIn, displayName) {
@@ -78,6 +84,14 @@ export function createAuthService({firebaseAuth, firestore}) {
       publishCurrentUser();
     }
   }
+
+  // Firebase reports its saved session only after a request, which takes up to
+  // 60 s to fail on a dead connection.
+  readSavedUser(keyValueStorage).then(user => {
+    if (user && state.isRestoring) {
+      publishUser(user);
+    }
+  });
 
   onAuthStateChanged(firebaseAuth, currentUser => {
     if (pendingProfileCount === 0 || currentUser?.displayName) {

@@ -1,6 +1,7 @@
 import * as firebaseAuthSdk from 'firebase/auth';
 import {setDoc} from 'firebase/firestore';
 
+import {createTestStorage} from '../../store/testStorage';
 import {createAuthService} from './authService';
 
 // The end-to-end tests use the Auth emulator. These control the SDK's timing.
@@ -24,11 +25,21 @@ const ACCOUNT = {
   password: 'correct horse',
 };
 
-function createSignedOutService() {
+/** Firebase stays silent until `notifyAuthState` is called. */
+function startService(keyValueStorage) {
   jest.resetAllMocks();
   const firebaseAuth = {currentUser: null};
-  const auth = createAuthService({firebaseAuth, firestore: {}});
+  const auth = createAuthService({
+    firebaseAuth,
+    firestore: {},
+    keyValueStorage,
+  });
   const [, notifyAuthState] = firebaseAuthSdk.onAuthStateChanged.mock.lastCall;
+  return {auth, firebaseAuth, notifyAuthState};
+}
+
+function createSignedOutService(keyValueStorage = createTestStorage()) {
+  const {auth, firebaseAuth, notifyAuthState} = startService(keyValueStorage);
   notifyAuthState(null);
 
   setDoc.mockReturnValue(NEVER_SETTLES);
@@ -55,9 +66,31 @@ function createSignedOutService() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('is restoring until Firebase reports the saved session', () => {
-  const auth = createAuthService({firebaseAuth: {}, firestore: {}});
+test('is restoring on a first start until Firebase reports', async () => {
+  const {auth} = startService(createTestStorage());
+  await jest.runAllTimersAsync();
   expect(auth.getState()).toEqual({user: null, isRestoring: true});
+});
+
+describe('after a restart', () => {
+  async function restartSignedInService() {
+    const keyValueStorage = createTestStorage();
+    await createSignedOutService(keyValueStorage).createAccount(ACCOUNT);
+    const service = startService(keyValueStorage);
+    await jest.runAllTimersAsync();
+    return service;
+  }
+
+  test('reports the saved user before Firebase responds', async () => {
+    const {auth} = await restartSignedInService();
+    expect(auth.getState().user.displayName).toBe('Ada Byron');
+  });
+
+  test('signs the saved user out when Firebase rejects the session', async () => {
+    const {auth, notifyAuthState} = await restartSignedInService();
+    notifyAuthState(null);
+    expect(auth.getState().user).toBeNull();
+  });
 });
 
 test('times a sign-in out after 15 s', async () => {

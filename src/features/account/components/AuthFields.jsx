@@ -18,7 +18,26 @@ export function EmailField(props) {
   );
 }
 
-export function PasswordField(props) {
+/** The email and password of a `useAuthForm` form. The keyboard submits it. */
+export function CredentialFields({form, isNewPassword = false}) {
+  return (
+    <>
+      <EmailField
+        control={form.control}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        autoComplete={isNewPassword ? 'new-password' : 'current-password'}
+        onSubmitEditing={form.submitForm}
+      />
+    </>
+  );
+}
+
+function PasswordField(props) {
   const [isVisible, setIsVisible] = useState(false);
   return (
     <FormTextField

@@ -1,6 +1,6 @@
 import {AppText, FormTextField} from '../../../components';
 import {useServices} from '../../../services';
-import {EmailField, PasswordField} from '../components/AuthFields';
+import {CredentialFields} from '../components/AuthFields';
 import {AuthLayout} from '../components/AuthLayout';
 import {SubmitButton} from '../components/SubmitButton';
 import {MIN_PASSWORD_LENGTH, newAccountSchema} from '../formSchemas';
@@ -31,17 +31,7 @@ export function CreateAccountScreen({navigation, route}) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('email')}
       />
-      <EmailField
-        control={form.control}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField
-        control={form.control}
-        autoComplete="new-password"
-        onSubmitEditing={form.submitForm}
-      />
+      <CredentialFields form={form} isNewPassword />
       <AppText variant="secondary" color="secondaryLabel">
         A password has {MIN_PASSWORD_LENGTH} or more characters. Colleagues see
         your name in reviews.

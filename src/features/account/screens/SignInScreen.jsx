@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Button} from '../../../components';
 import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
-import {EmailField, PasswordField} from '../components/AuthFields';
+import {CredentialFields} from '../components/AuthFields';
 import {AuthLayout} from '../components/AuthLayout';
 import {PlatformSignInButton} from '../components/PlatformSignInButton';
 import {SubmitButton} from '../components/SubmitButton';
@@ -26,17 +26,7 @@ export function SignInScreen({navigation}) {
     <AuthLayout
       title="Dryfit"
       subtitle="See it in the room before you build it.">
-      <EmailField
-        control={form.control}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField
-        control={form.control}
-        autoComplete="current-password"
-        onSubmitEditing={form.submitForm}
-      />
+      <CredentialFields form={form} />
       <Button
         title="Forgot password?"
         variant="plain"

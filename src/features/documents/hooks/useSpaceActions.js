@@ -2,20 +2,28 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {useConfirm, useToast} from '../../../components';
 import {getErrorMessage} from '../../../errors';
-import {
-  addElement,
-  openElement,
-  openSavedSpace,
-  selectCanEditLayout,
-} from '../../models';
-import {exitSession} from '../../session';
+import {addElement, openElement, openSavedSpace} from '../../models';
+import {exitSession, selectMembership} from '../../session';
+
+const CONFIRMATIONS_BY_ROLE = {
+  guest: {
+    title: 'Leave the session?',
+    message: 'In a session, the host chooses the models.',
+    confirmTitle: 'Leave and open',
+  },
+  host: {
+    title: 'Show this to everyone?',
+    message: 'It replaces the models in your session.',
+    confirmTitle: 'Open for everyone',
+  },
+};
 
 /** Actions that change the open models, then call `onSpaceChanged`. */
 export function useSpaceActions(onSpaceChanged) {
   const dispatch = useDispatch();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
-  const isGuest = !useSelector(selectCanEditLayout);
+  const role = useSelector(selectMembership)?.role;
 
   function changeSpace(thunk) {
     try {
@@ -28,16 +36,11 @@ export function useSpaceActions(onSpaceChanged) {
   }
 
   async function replaceSpace(thunk) {
-    if (isGuest) {
-      const isConfirmed = await requestConfirmation({
-        title: 'Leave the session?',
-        message: 'In a session, the host chooses the models.',
-        confirmTitle: 'Leave and open',
-      });
-      if (!isConfirmed) {
-        return;
-      }
-      await dispatch(exitSession());
+    if (role && !(await requestConfirmation(CONFIRMATIONS_BY_ROLE[role]))) {
+      return;
+    }
+    if (role === 'guest') {
+      dispatch(exitSession());
     }
     changeSpace(thunk);
   }

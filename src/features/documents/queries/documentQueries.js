@@ -24,6 +24,14 @@ const FIRST_PAGE_STALE_TIME_MS = 60_000;
 const SEARCH_DELAY_MS = 350;
 const SEARCH_LIFETIME_MS = 5 * 60_000;
 
+async function fetchPage(cad, parameters) {
+  const page = await cad.callOperation('listDocuments', parameters);
+  // Thumbnails come through cadProxy, and their URLs would take a full index
+  // over the size limit of a saved query.
+  const documents = page.documents.map(({thumbnailUrl, ...fields}) => fields);
+  return {...page, documents};
+}
+
 function flattenPages({pages}) {
   return removeDuplicateDocuments(pages.flatMap(page => page.documents));
 }
@@ -56,8 +64,7 @@ function useDocumentPages(searchText, {isEnabled}) {
   const queryKey = [...PAGES_QUERY_KEY, searchText];
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({pageParam: offset}) =>
-      cad.callOperation('listDocuments', {searchText, offset}),
+    queryFn: ({pageParam: offset}) => fetchPage(cad, {searchText, offset}),
     initialPageParam: 0,
     getNextPageParam: page => page.nextOffset,
     select: flattenPages,

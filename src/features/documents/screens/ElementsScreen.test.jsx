@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {applySharedLayout, selectSharedLayout} from '../../models';
 import {createCadId, createElementRef} from '../../models/testStore';
+import {sessionEntered} from '../../session/state/sessionSlice';
 import {
   createDocument,
   createFailingOperation,
@@ -64,16 +64,24 @@ describe('space', () => {
     expect(navigation.navigate).not.toHaveBeenCalled();
   });
 
-  test('asks a guest before replacing the host’s models', async () => {
-    const {listOpenRefs, openModels, store} = renderElements();
-    openModels(['Motor']);
-    act(() =>
-      store.dispatch(applySharedLayout(selectSharedLayout(store.getState()))),
-    );
-    await pressButtons('Open Brackets');
-    expect(screen.getByText('Leave the session?')).toBeOnTheScreen();
-    expect(listOpenRefs()).toMatchObject([{name: 'Motor'}]);
-  });
+  test.each([
+    ['guest', 'Leave and open'],
+    ['host', 'Open for everyone'],
+  ])(
+    'asks a %s before replacing the session’s models',
+    async (role, confirmLabel) => {
+      const {listOpenRefs, store} = renderElements();
+      act(() => store.dispatch(sessionEntered({sessionId: 'session-1', role})));
+
+      await pressButtons('Open Brackets');
+      expect(listOpenRefs()).toEqual([]);
+      await pressButtons(confirmLabel);
+
+      await waitFor(() =>
+        expect(listOpenRefs()).toMatchObject([{name: 'Brackets'}]),
+      );
+    },
+  );
 });
 
 describe('offline', () => {

@@ -50,6 +50,8 @@ export function DownloadsScreen({navigation}) {
 
 function DownloadRow({model: {modelKey, elementRef, sizeBytes}, onRemoved}) {
   const {modelCache} = useServices();
+  const {documentName, name} = elementRef;
+  const documentSuffix = documentName === name ? '' : ` · ${documentName}`;
   const label = getModelLabel(elementRef);
   const {requestAction} = useConfirmedAction({
     confirmation: {
@@ -64,7 +66,7 @@ function DownloadRow({model: {modelKey, elementRef, sizeBytes}, onRemoved}) {
     <ListRow
       leading={<ModelThumbnail elementRef={elementRef} />}
       title={label}
-      subtitle={`${formatFileSize(sizeBytes)} · ${elementRef.documentName}`}
+      subtitle={formatFileSize(sizeBytes) + documentSuffix}
       trailing={
         <IconButton
           icon="delete-outline"

@@ -10,7 +10,8 @@ test('counts the crash logs', async () => {
 
 test('discloses that ARCore sends diagnostics', async () => {
   await renderSettings(PrivacyScreen);
+  await screen.findByText('1 log');
   expect(
-    await screen.findByText(/sends Google its own diagnostics/),
+    screen.getByText(/sends Google its own diagnostics/),
   ).toBeOnTheScreen();
 });

@@ -7,11 +7,13 @@ import {createThemedStyles, radii} from '../../../../theme';
 import {getModelKey, getModelLabel, selectRecentSpaces} from '../../../models';
 import {formatCount} from '../../formatCount';
 import {formatRelativeTime} from '../../formatRelativeTime';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {ModelThumbnail} from '../../thumbnails/Thumbnail';
 
 const COLLAPSED_SPACE_COUNT = 2;
 const THUMBNAIL_WIDTH = 56;
-const MAX_STACK_WIDTH = 104;
+const STACK_WIDTH = 104;
+const NARROW_STACK_WIDTH = 74;
 
 export function RecentSpaces({nowMs, onOpen}) {
   const spaces = useSelector(selectRecentSpaces);
@@ -68,8 +70,8 @@ function SpaceRow({space, nowMs, onOpen}) {
 /** Thumbnails overlap as far as needed to leave room for the title. */
 function ThumbnailStack({elementRefs}) {
   const styles = useStyles();
-  const stepWidth =
-    (MAX_STACK_WIDTH - THUMBNAIL_WIDTH) / (elementRefs.length - 1);
+  const stackWidth = useIsNarrowLayout() ? NARROW_STACK_WIDTH : STACK_WIDTH;
+  const stepWidth = (stackWidth - THUMBNAIL_WIDTH) / (elementRefs.length - 1);
   return (
     <View style={styles.stack}>
       {elementRefs.map((elementRef, index) => (

@@ -1,13 +1,12 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText, Button, Icon, Touchable} from '../../../../components';
 import {spacing} from '../../../../theme';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {Thumbnail} from '../../thumbnails/Thumbnail';
 import {getElementSubject} from '../../thumbnails/thumbnailSubjects';
 
 const KIND_NAMES = {assembly: 'Assembly', partStudio: 'Part Studio'};
-// Below this width in points at normal text size, the button's title shortens.
-const MIN_FULL_TITLE_WIDTH = 370;
 
 /** `availability` is downloaded, online or unavailable (offline, no download). */
 export function ElementRow({
@@ -17,7 +16,7 @@ export function ElementRow({
   onOpen,
   onAdd,
 }) {
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const {elementId, kind, name} = elementRef;
   const subject = getElementSubject(elementRef);
   const isUnavailable = availability === 'unavailable';
@@ -28,6 +27,7 @@ export function ElementRow({
       {isFeatured && (
         <Touchable
           aria-hidden
+          accessible={false}
           focusable={false}
           onPress={() => onOpen(elementRef)}
           style={isUnavailable && styles.dimmed}>
@@ -75,9 +75,7 @@ export function ElementRow({
           </View>
         ) : (
           <Button
-            title={
-              width / fontScale < MIN_FULL_TITLE_WIDTH ? 'Add' : 'Add to space'
-            }
+            title={isNarrow ? 'Add' : 'Add to space'}
             aria-label={`Add ${name} to space`}
             variant="tinted"
             icon="plus"

@@ -2,12 +2,14 @@ import {View} from 'react-native';
 
 import {AppText, Icon, Touchable} from '../../../../components';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {describeRevision} from '../../revisions';
 
 /** Each button opens its panel in place of the element list, or closes it. */
 export function ElementToolbar({document, revision, openPanel, onTogglePanel}) {
   const styles = useStyles();
-  const {icon, detail} = describeRevision(revision);
+  const isNarrow = useIsNarrowLayout();
+  const {icon, detail, shortDetail} = describeRevision(revision);
   const revisionName = revision.versionName ?? document.workspaceName ?? 'Main';
   const isChoosingRevision = openPanel === 'revisions';
   const isConfiguring = openPanel === 'configuration';
@@ -32,7 +34,7 @@ export function ElementToolbar({document, revision, openPanel, onTogglePanel}) {
           color="secondaryLabel"
           numberOfLines={1}
           style={styles.detail}>
-          {detail}
+          {isNarrow ? shortDetail : detail}
         </AppText>
         <Icon name={isChoosingRevision ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
