@@ -27,12 +27,12 @@ test('the live badge and its detail', async ({gearDrive}) => {
 
 test('the live detail after failures', async ({gearDrive}) => {
   const {page, injectFault, setParameter} = gearDrive;
+  await injectFault({pathPattern: '^/parts/', status: 402});
+  await addModel(page, 'Gear drive', 'Brackets');
+  await captureDetail(page, 'Stale', 'live-detail-failed');
+  await getButton(page, 'Remove').tap();
+
   await injectFault({pathPattern: '^/assemblies/', status: 429});
   await setParameter('baseLength', 300);
   await captureDetail(page, 'Stale', 'live-detail-rate-limited');
-
-  await injectFault({pathPattern: '^/parts/', status: 402});
-  await addModel(page, 'Gear drive', 'Brackets');
-  await getButton(page, 'Retry').waitFor();
-  await captureDetail(page, 'Stale', 'live-detail-failed');
 });

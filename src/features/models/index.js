@@ -26,7 +26,6 @@ export {
   purgeCadData,
   purgeDocument,
 } from './state/purgeThunks';
-export {MIN_SCALE, SCALE_PRESETS} from './state/scales';
 export {
   selectActiveModel,
   selectCanEditLayout,

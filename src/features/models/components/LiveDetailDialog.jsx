@@ -27,7 +27,8 @@ export function LiveDetailDialog({onClose}) {
   const hasWorkspace = models.some(model => !model.elementRef.versionId);
   const canCheck =
     connection === 'unreachable' ||
-    (connection !== 'offline' && models.some(({state}) => state === 'stale'));
+    (connection !== 'offline' &&
+      models.some(({state, retryAt}) => state === 'stale' && !retryAt));
 
   return (
     <Dialog

@@ -2,6 +2,8 @@ import {format} from 'date-fns/format';
 
 import {getErrorMessage} from '../../../errors';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const LIVE_STATE_STYLES = {
   live: {label: 'Live', color: 'positive', icon: 'check-circle-outline'},
   updating: {label: 'Updating', color: 'warning', icon: 'sync'},
@@ -26,7 +28,8 @@ export function getSummaryText(liveState, connection) {
 
 export function getModelStatusText({state, errorCode, retryAt, elementRef}) {
   if (retryAt) {
-    return `Onshape has asked Dryfit to wait until ${format(retryAt, 'p')}.`;
+    const time = format(retryAt, 'p').replace(' ', NO_BREAK_SPACE);
+    return `Onshape has asked Dryfit to wait. Updates resume at ${time}.`;
   }
   if (state === 'stale' && errorCode === 'network/unreachable') {
     return 'Showing the copy saved on this phone.';

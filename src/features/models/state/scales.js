@@ -1,5 +1,4 @@
-export const MIN_SCALE = 0.01;
-export const SCALE_PRESETS = [0.1, 0.25, 1];
+const SCALE_PRESETS = [0.1, 0.25, 1];
 
 const INITIAL_FIT_METERS = 0.6;
 // Bounds are single precision, so a 0.6 m model can measure slightly more.
