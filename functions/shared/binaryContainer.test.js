@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {readContainer, writeContainer} from './binaryContainer.js';
 
 const FORMAT = {magic: 'TEST', version: 3};

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {PlaneGeometry} from 'three';
 import {buildPartGeometry} from '../geometry/buildPartGeometry.js';
 import {createFace} from '../geometry/testGeometry.js';
