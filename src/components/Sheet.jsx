@@ -12,7 +12,6 @@ import {IconButton} from './IconButton';
 import {SheetContext} from './SheetContext';
 
 const HANDLE_HEIGHT = 16;
-const MAX_WIDTH = 560;
 const SIDE_WIDTH = 380;
 const HALF_HEIGHT_FRACTION = 0.54;
 const ANIMATION_CONFIG = {duration: MOTION_DURATION_MS};
@@ -25,12 +24,11 @@ export function useSheetLayout() {
   const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = frame.width > frame.height;
-  const fullHeight = frame.height - insets.top - spacing.sm;
-  const width = Math.min(frame.width, isLandscape ? SIDE_WIDTH : MAX_WIDTH);
+  const fullHeight = frame.height - insets.top;
   return {
     isLandscape,
-    left: isLandscape ? insets.left + spacing.sm : (frame.width - width) / 2,
-    width,
+    left: 0,
+    width: isLandscape ? insets.left + SIDE_WIDTH : frame.width,
     height: isLandscape
       ? fullHeight
       : Math.round(frame.height * HALF_HEIGHT_FRACTION),
@@ -50,7 +48,7 @@ export function Sheet({
   const styles = useStyles();
   const {height: frameHeight} = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const {isLandscape, left, width, height, fullHeight} = useSheetLayout();
+  const {isLandscape, width, height, fullHeight} = useSheetLayout();
   const snapPoints = isLandscape ? [fullHeight] : [height, fullHeight];
   const top = useSharedValue(frameHeight);
 
@@ -61,7 +59,7 @@ export function Sheet({
   }));
 
   return (
-    <View style={[styles.container, {left, width}]}>
+    <View style={[styles.container, {width}]}>
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
@@ -84,7 +82,7 @@ export function Sheet({
             aria-label={`${title} sheet`}
             style={[
               styles.content,
-              {paddingBottom: insets.bottom},
+              {paddingLeft: insets.left, paddingBottom: insets.bottom},
               visibleAreaStyle,
             ]}>
             <View style={styles.header}>
@@ -134,6 +132,7 @@ function SheetHandle() {
 const useStyles = createThemedStyles(colors => ({
   container: {
     position: 'absolute',
+    left: 0,
     top: 0,
     bottom: 0,
     pointerEvents: 'box-none',
