@@ -27,7 +27,6 @@ function getFingerPoints(spanPoints, angleDegrees = 0) {
   }));
 }
 
-/** Returns each part's centre relative to the assembly's, in the model frame. */
 async function setExplode(page, fraction) {
   await dragSlider(page, 'Explode', fraction);
   await expect(page.getByRole('slider', {name: 'Explode'})).toHaveAttribute(
@@ -37,6 +36,7 @@ async function setExplode(page, fraction) {
   return getPartOffsets(page);
 }
 
+/** Returns each part's centre relative to the assembly's, in the model frame. */
 async function getPartOffsets(page) {
   await waitForIdleScene(page);
   return page.evaluate(() => {

@@ -13,6 +13,7 @@ import {
   placeModel,
   selectPart,
   waitForIdleScene,
+  waitForSheet,
 } from '../e2e/support/space.js';
 import {
   dragSlider,
@@ -105,6 +106,7 @@ test('framing and pinching', async ({startApp}) => {
   await openElement(page, 'Gear drive');
   await placeModel(page, 'desk');
   await getButton(page, 'Structure').tap();
+  await waitForSheet(page);
   await getButton(page, 'Select Output stage').tap();
   await captureSpace(page, 'framed');
   await getButton(page, 'Close Structure').tap();

@@ -22,7 +22,7 @@ function chooseUpAxis({upAxis, surfaceNormal}, nextNormal) {
   return isDefault ? getDefaultUpAxis(nextNormal) : upAxis;
 }
 
-/** Wraps an angle into [-180, 180). */
+/** Wraps an angle into -180 to 180. */
 export function normalizeDegrees(angleDegrees) {
   return angleDegrees - 360 * Math.round(angleDegrees / 360);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {Box3, Euler, Quaternion, Vector3} from 'three';
 
 import {expectVectorCloseTo} from '../scene/testScene';

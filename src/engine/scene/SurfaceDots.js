@@ -57,7 +57,7 @@ function createPlanesGeometry(planes) {
     .setAttribute('normal', new Float32BufferAttribute(normals, 3));
 }
 
-/** Dots on every detected plane, in the world frame and in one draw call. */
+/** Dots on detected planes, in the world frame and in one draw call. */
 export class SurfaceDots extends UnderlayMesh {
   constructor() {
     super({

@@ -1,5 +1,6 @@
 import {Box3, PerspectiveCamera, Vector3} from 'three';
 
+import {DEFAULT_LAYOUT} from '../../features/models/state/layoutSchema';
 import {createTestModel} from '../model/testModels';
 import {getPivotPoint} from '../placement';
 import {SpaceScene} from './SpaceScene';
@@ -72,16 +73,11 @@ export async function createTestScene({
   let assets = await createAssets(parts);
   let nowMs = 0;
   let layout = {
+    ...DEFAULT_LAYOUT,
     id: 'model',
     scale: 1,
-    explode: 0,
     offset: {x: 0, y: 0, z: 0},
-    rotationY: 0,
-    upAxis: '+z',
-    surfaceNormal: {x: 0, y: 1, z: 0},
     pivotPoint: getPivotPoint(assets.batchedModel.restBounds, '+z'),
-    partTransforms: {},
-    hiddenPartIds: [],
   };
 
   function drawFrame() {

@@ -28,9 +28,9 @@ const LOOKING_DOWN_POSE = {
   quaternion: [-Math.SQRT1_2, 0, 0, Math.SQRT1_2],
 };
 
-export function pressButton(name) {
+export function pressButton(label) {
   return act(async () => {
-    fireEvent.press(screen.getByRole('button', {name}));
+    fireEvent.press(screen.getByLabelText(label));
   });
 }
 

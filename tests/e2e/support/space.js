@@ -73,14 +73,22 @@ export function matchNumbers(expected, digitCount = 3) {
   return expected.map(value => expect.closeTo(value, digitCount));
 }
 
-export function openModelList(page) {
-  return page.getByRole('button', {name: /^Models: /}).tap();
+/** A tap in a sheet that is still sliding in makes Playwright scroll its container. */
+export async function waitForSheet(page, name = /sheet$/) {
+  await expect(page.getByRole('region', {name})).toBeInViewport({ratio: 0.99});
+}
+
+export async function openModelList(page) {
+  await page.getByRole('button', {name: /^Models: /}).tap();
+  await waitForSheet(page, 'Models sheet');
 }
 
 /** Adds a model from inside Space. It then awaits placement. */
 export async function addModel(page, documentName, elementName = documentName) {
   await openModelList(page);
   await getButton(page, 'Add a model').tap();
+  await getButton(page, 'Close Models').waitFor({state: 'hidden'});
+  await waitForSheet(page);
   await getButton(page, `Open ${documentName}`).tap();
   await getButton(page, `Add ${elementName} to space`).tap();
 }

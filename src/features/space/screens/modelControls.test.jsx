@@ -88,6 +88,12 @@ describe('the question above 5 m', () => {
   );
 });
 
+test('Explode is disabled for a single part', async () => {
+  await renderPlacedModel({partCount: 1});
+  await pressButton('Explode');
+  expect(screen.getByRole('slider', {name: 'Explode'})).toBeDisabled();
+});
+
 describe('a selected part', () => {
   test('gives a haptic tick', async () => {
     const {services} = await renderSelectedLid();
