@@ -1,6 +1,10 @@
 import {cadControl, expect, getButton} from './support/fixtures.js';
 import {getBadge, test, waitForDecals} from './support/live.js';
-import {getModelRoomBounds, getPartRoomPoint} from './support/space.js';
+import {
+  getModelRoomBounds,
+  getPartRoomPoint,
+  matchNumbers,
+} from './support/space.js';
 
 /** Returns a function that lists each text that the badge has shown since. */
 async function recordBadgeTexts(page) {
@@ -56,9 +60,7 @@ test('a changed dimension appears with the placement unchanged @acceptance-04', 
 
   expect(badgeTexts.slice(-2)).toEqual(['Updating', 'Live']);
   expect(await getLengthMeters(page)).toBeCloseTo(0.34, 3);
-  expect(await getFixedPoints()).toEqual(
-    pointsBefore.map(coordinate => expect.closeTo(coordinate, 4)),
-  );
+  expect(await getFixedPoints()).toEqual(matchNumbers(pointsBefore, 4));
 });
 
 test('an edit downloads only its Part Studio', async ({gearDrive}) => {

@@ -8,7 +8,12 @@ import {
   setOffline,
 } from './support/fixtures.js';
 import {getBadge, test, waitForDecals} from './support/live.js';
-import {addModel, getModelRoomBounds, placeModel} from './support/space.js';
+import {
+  addModel,
+  getModelRoomBounds,
+  matchNumbers,
+  placeModel,
+} from './support/space.js';
 
 /** The second model's centre and X axis, in the first model's own axes. */
 async function getRelativePose(page) {
@@ -66,9 +71,7 @@ test('two models reopen with their saved offsets @acceptance-05', async ({
   await getButton(page, 'Resume Gear drive + Wall bracket').tap();
   await placeModel(page, 'floor');
 
-  expect(await getRelativePose(page)).toEqual(
-    poseBefore.map(value => expect.closeTo(value, 3)),
-  );
+  expect(await getRelativePose(page)).toEqual(matchNumbers(poseBefore));
 });
 
 test('a fifth model is blocked with a message @acceptance-07', async ({

@@ -1,11 +1,5 @@
-import {
-  cadControl,
-  expect,
-  getButton,
-  openElement,
-  test as appTest,
-} from './fixtures.js';
-import {placeModel} from './space.js';
+import {cadControl, expect, getButton, test as appTest} from './fixtures.js';
+import {startWithPlacedModel} from './space.js';
 
 /** `label` is Live, Updating or Stale. */
 export function getBadge(page, label) {
@@ -25,11 +19,9 @@ export function waitForDecals(page) {
 export const test = appTest.extend({
   /** The gear drive sample, live on the desk at 1:1. */
   async gearDrive({startApp}, provideFixture) {
-    const app = await startApp({samples: ['gearDrive']});
+    const app = await startWithPlacedModel(startApp);
     const {page, cadAccount} = app;
     const {documentId} = cadAccount.documents.gearDrive;
-    await openElement(page, 'Gear drive');
-    await placeModel(page);
     await waitForDecals(page);
     await expect(getBadge(page, 'Live')).toBeVisible();
     await provideFixture({

@@ -60,12 +60,13 @@ describe('a first open', () => {
     ]);
   });
 
-  test('repeats a failed decal download after the next check', async () => {
+  test('notes a failed decal download until a retry succeeds', async () => {
     app.cad.failures.getDecals = {code: 'cad/unavailable'};
     await app.openSpace();
+    expect(app.getAssets().notes).toMatchObject([{kind: 'pendingDecals'}]);
     app.cad.failures = {};
     await advanceSeconds(5);
-    expect(app.liveTextures.size).toBe(1);
+    expect([app.liveTextures.size, app.getAssets().notes]).toEqual([1, []]);
   });
 
   test('is discarded if the model is removed meanwhile', async () => {

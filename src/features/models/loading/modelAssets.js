@@ -80,8 +80,8 @@ export async function loadTexturedDecals(options) {
 }
 
 /** Shows the decals, and returns `assets` with their counts and notes. */
-export function applyDecals(assets, {decals, missingDecals}) {
-  if (decals.length === 0 && missingDecals.length === 0) {
+export function applyDecals(assets, {decals, missingDecals, downloadError}) {
+  if (decals.length === 0 && missingDecals.length === 0 && !downloadError) {
     return assets;
   }
   assets.batchedModel.setDecals(decals);
@@ -90,6 +90,10 @@ export function applyDecals(assets, {decals, missingDecals}) {
     ([geometryIndex, count]) =>
       createNote(assets, 'missingDecal', geometryIndex, count),
   );
+  if (downloadError) {
+    const partName = assets.manifest.name;
+    decalNotes.push({kind: 'pendingDecals', partId: null, partName, count: 0});
+  }
   const decalCounts = countDecals([...decals, ...missingDecals]);
   return {
     ...assets,
