@@ -21,7 +21,6 @@ import {
   selectPart,
   waitForIdleScene,
 } from './support/space.js';
-import {dragSlider} from './support/touch.js';
 
 // On the 50 × 30 × 6 mm plate.
 const SHORT_EDGE_POINT = [25, 0, 6];
@@ -33,6 +32,14 @@ function getColorDistance(first, second) {
 }
 
 const isRed = ([red, green, blue]) => red > 1.8 * green && red > 1.8 * blue;
+
+// A tap, because Chromium swallows the first tap after a fast drag.
+async function tapExplodeSlider(page, fraction) {
+  const slider = page.getByRole('slider', {name: 'Explode'});
+  const {width, height} = await slider.boundingBox();
+  await slider.tap({position: {x: 6 + fraction * (width - 12), y: height / 2}});
+  await expect(slider).toHaveAttribute('aria-valuenow', String(100 * fraction));
+}
 
 function listScreenPoints(page, partPointsMm) {
   return Promise.all(
@@ -65,7 +72,7 @@ test.describe('inspection tools', {tag: '@inspection'}, () => {
       await getButton(page, 'Scale').tap();
       await getButton(page, scaleName).tap();
       await getButton(page, 'Explode').tap();
-      await dragSlider(page, 'Explode', explode);
+      await tapExplodeSlider(page, explode);
       await getButton(page, 'Inspect').tap();
       await aimCamera(page, PLATE_VIEW);
 

@@ -1,11 +1,9 @@
-import {Matrix4} from 'three';
+import {processInChunks} from '../model';
 
 // Onshape's mate solver repeats a position only to about this precision.
-const TOLERANCE = 1e-6;
+const TOLERANCE = 2e-6;
+const VERTICES_PER_STEP = 5000;
 
-const previousMatrix = new Matrix4();
-const nextMatrix = new Matrix4();
-const cornerMatrix = new Matrix4();
 const hashByGeometry = new WeakMap();
 
 /**
@@ -16,29 +14,34 @@ const hashByGeometry = new WeakMap();
  * the index on the side that lacks the part is -1.
  */
 export function* compareParts(previous, next, renamedIds = {}) {
+  const previousTable = previous.batchedModel.partTable;
+  const nextTable = next.batchedModel.partTable;
   const changes = [];
-  const isMatched = new Uint8Array(next.batchedModel.partCount);
+  const isMatched = new Uint8Array(nextTable.partCount);
   for (
     let previousIndex = 0;
-    previousIndex < previous.batchedModel.partCount;
+    previousIndex < previousTable.partCount;
     previousIndex++
   ) {
     const partId = previous.partTree.getPartId(previousIndex);
-    const nextIndex = next.partTree.getPartIndex(renamedIds[partId] ?? partId);
-    let kind = 'removed';
-    if (nextIndex >= 0) {
-      isMatched[nextIndex] = 1;
-      kind = classifyChange(
-        previous.batchedModel,
-        previousIndex,
-        next.batchedModel,
-        nextIndex,
-      );
-    }
-    if (kind) {
-      changes.push({kind, previousIndex, nextIndex});
-    }
+    // Each tree decodes all its ids on first use, so the two get separate steps.
     yield;
+    const nextIndex = next.partTree.getPartIndex(renamedIds[partId] ?? partId);
+    if (nextIndex < 0) {
+      changes.push({kind: 'removed', previousIndex, nextIndex});
+      continue;
+    }
+    isMatched[nextIndex] = 1;
+    const previousGeometry = previousTable.getGeometry(previousIndex);
+    const nextGeometry = nextTable.getGeometry(nextIndex);
+    if (!previousGeometry || !nextGeometry) {
+      continue;
+    }
+    if (!(yield* isSameShape(previousGeometry, nextGeometry))) {
+      changes.push({kind: 'reshaped', previousIndex, nextIndex});
+    } else if (hasMoved(previousTable, previousIndex, nextTable, nextIndex)) {
+      changes.push({kind: 'moved', previousIndex, nextIndex});
+    }
   }
   isMatched.forEach((hasMatch, nextIndex) => {
     if (!hasMatch) {
@@ -48,59 +51,55 @@ export function* compareParts(previous, next, renamedIds = {}) {
   return changes;
 }
 
-function classifyChange(previousModel, previousIndex, nextModel, nextIndex) {
-  const previousGeometry = previousModel.getPartGeometry(previousIndex);
-  const nextGeometry = nextModel.getPartGeometry(nextIndex);
-  if (!previousGeometry || !nextGeometry) {
-    return null;
-  }
-  if (!isSameShape(previousGeometry, nextGeometry)) {
-    return 'reshaped';
-  }
-  const {elements} = getCornerPose(nextModel, nextIndex, nextMatrix);
-  const hasMoved = getCornerPose(
-    previousModel,
-    previousIndex,
-    previousMatrix,
-  ).elements.some((value, i) => Math.abs(value - elements[i]) > TOLERANCE);
-  return hasMoved ? 'moved' : null;
-}
-
 // A part that moves within a Part Studio keeps its matrix and shifts its box.
-function getCornerPose(model, partIndex, target) {
-  const [x, y, z] = model.getPartGeometry(partIndex).boundsMin;
-  return model
-    .getPartRestMatrix(partIndex, target)
-    .multiply(cornerMatrix.makeTranslation(x, y, z));
+function hasMoved(previousTable, previousIndex, nextTable, nextIndex) {
+  function hasChanged(column, stride) {
+    for (let i = 0; i < stride; i++) {
+      const difference =
+        previousTable[column][previousIndex * stride + i] -
+        nextTable[column][nextIndex * stride + i];
+      if (difference > TOLERANCE || difference < -TOLERANCE) {
+        return true;
+      }
+    }
+    return false;
+  }
+  return hasChanged('restMatrices', 12) || hasChanged('restBoxes', 6);
 }
 
-function isSameShape(first, second) {
+function* isSameShape(first, second) {
   const getSize = ({boundsMin, boundsMax}, axis) =>
     boundsMax[axis] - boundsMin[axis];
+  if (
+    first.sourceTriangleCount !== second.sourceTriangleCount ||
+    [0, 1, 2].some(
+      axis =>
+        Math.abs(getSize(first, axis) - getSize(second, axis)) > TOLERANCE,
+    )
+  ) {
+    return false;
+  }
   // Two detail levels of one shape have different vertices.
-  const isComparable = first.triangleCount === second.triangleCount;
+  if (first === second || first.triangleCount !== second.triangleCount) {
+    return true;
+  }
   return (
-    first === second ||
-    (first.sourceTriangleCount === second.sourceTriangleCount &&
-      [0, 1, 2].every(
-        axis =>
-          Math.abs(getSize(first, axis) - getSize(second, axis)) <= TOLERANCE,
-      ) &&
-      (!isComparable || hashPositions(first) === hashPositions(second)))
+    (hashByGeometry.get(first) ?? (yield* hashPositions(first))) ===
+    (hashByGeometry.get(second) ?? (yield* hashPositions(second)))
   );
 }
 
 /** A hash of the quantized positions that ignores their order. */
-function hashPositions(geometry) {
-  if (!hashByGeometry.has(geometry)) {
-    const {vertices} = geometry;
-    let hash = 0;
-    for (let i = 0; i < vertices.length; i += 4) {
+function* hashPositions(geometry) {
+  const {vertices, vertexCount} = geometry;
+  let hash = 0;
+  yield* processInChunks(vertexCount, VERTICES_PER_STEP, (start, end) => {
+    for (let i = start * 4; i < end * 4; i += 4) {
       const xy = Math.imul((vertices[i] << 16) | vertices[i + 1], 0x9e3779b1);
       const xyz = Math.imul(xy ^ (xy >>> 15) ^ vertices[i + 2], 0x85ebca6b);
       hash = (hash + (xyz ^ (xyz >>> 13))) | 0;
     }
-    hashByGeometry.set(geometry, hash);
-  }
-  return hashByGeometry.get(geometry);
+  });
+  hashByGeometry.set(geometry, hash);
+  return hash;
 }

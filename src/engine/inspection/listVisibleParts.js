@@ -1,30 +1,112 @@
-import {processInChunks} from '../model';
+import {DoubleSide, Ray, Vector3} from 'three';
+import {getDequantizationMatrix, getPartBvh, processEach} from '../model';
+import {PartTriangle} from './PartTriangle';
 
 const PARTS_PER_STEP = 100;
+// Not parallel to any face that a designer would draw.
+const PROBE_DIRECTION = new Vector3(0.4371, 0.5933, 0.6761).normalize();
 
 /**
- * A generator that returns the visible parts of `model` that have triangles, as
- * `{partIndex, geometry, box, getMatrix}`. The box, and the matrix from the part
- * frame, are as drawn and in the frame that `modelToTargetMatrix` leads to.
+ * A generator that returns a PlacedPart for each visible part of `model` that has
+ * faces, in the frame that `modelToTargetMatrix` leads to.
  */
 export function* listVisibleParts(model, modelToTargetMatrix) {
   const parts = [];
-  function addPart(partIndex) {
-    const geometry = model.getPartGeometry(partIndex);
-    if (geometry?.triangleCount && !model.isPartHidden(partIndex)) {
-      parts.push({
-        partIndex,
-        geometry,
-        box: model.getPartBounds(partIndex).applyMatrix4(modelToTargetMatrix),
-        getMatrix: () =>
-          model.getPartMatrix(partIndex).premultiply(modelToTargetMatrix),
-      });
-    }
-  }
-  yield* processInChunks(model.partCount, PARTS_PER_STEP, (start, end) => {
-    for (let partIndex = start; partIndex < end; partIndex++) {
-      addPart(partIndex);
+  yield* processEach(model.partCount, PARTS_PER_STEP, partIndex => {
+    if (
+      model.getPartGeometry(partIndex)?.triangleCount &&
+      !model.isPartHidden(partIndex)
+    ) {
+      parts.push(new PlacedPart(model, partIndex, modelToTargetMatrix));
     }
   });
   return parts;
+}
+
+/** A part as drawn. All but its box is computed when first needed. */
+class PlacedPart {
+  constructor(model, partIndex, modelToTargetMatrix) {
+    this.model = model;
+    this.partIndex = partIndex;
+    this.modelToTargetMatrix = modelToTargetMatrix;
+    this.geometry = model.getPartGeometry(partIndex);
+    this.box = model.getPartBounds(partIndex).applyMatrix4(modelToTargetMatrix);
+    this.matrices = null;
+    this.triangleGroups = null;
+  }
+
+  getMatrices() {
+    if (!this.matrices) {
+      const fromPart = this.model
+        .getPartMatrix(this.partIndex)
+        .premultiply(this.modelToTargetMatrix);
+      const fromQuantized = getDequantizationMatrix(this.geometry).premultiply(
+        fromPart,
+      );
+      this.matrices = {
+        fromPart,
+        fromQuantized,
+        toQuantized: fromQuantized.clone().invert(),
+        isMirrored: fromPart.determinant() < 0,
+      };
+    }
+    return this.matrices;
+  }
+
+  /** Its front faces out of the part, also when the part is mirrored. */
+  getTriangle(triangleIndex) {
+    const {vertices, indices} = this.geometry;
+    const {fromQuantized, isMirrored} = this.getMatrices();
+    const getCorner = corner =>
+      new Vector3()
+        .fromArray(vertices, indices[triangleIndex * 3 + corner] * 4)
+        .applyMatrix4(fromQuantized);
+    return new PartTriangle(
+      getCorner(0),
+      getCorner(isMirrored ? 2 : 1),
+      getCorner(isMirrored ? 1 : 2),
+    );
+  }
+
+  /** The leaves of the part's BVH, as groups for listNearPairs. */
+  getTriangleGroups() {
+    if (!this.triangleGroups) {
+      this.triangleGroups = [];
+      getPartBvh(this.geometry).shapecast({
+        intersectsBounds: () => true,
+        intersectsRange: (
+          start,
+          length,
+          isContained,
+          depth,
+          nodeIndex,
+          box,
+        ) => {
+          this.triangleGroups.push({
+            box: box.clone().applyMatrix4(this.getMatrices().fromQuantized),
+            listItems: () =>
+              Array.from({length}, (_, i) => this.getTriangle(start + i)),
+          });
+          return false;
+        },
+      });
+    }
+    return this.triangleGroups;
+  }
+
+  /** Whether `point` is more than `depthMeters` inside the part's material. */
+  containsPoint(point, depthMeters) {
+    if (!this.geometry.isClosed || !this.box.containsPoint(point)) {
+      return false;
+    }
+    const {toQuantized} = this.getMatrices();
+    const origin = point.clone().applyMatrix4(toQuantized);
+    const depth = depthMeters * toQuantized.getMaxScaleOnAxis();
+    const bvh = getPartBvh(this.geometry);
+    const hit = bvh.raycastFirst(new Ray(origin, PROBE_DIRECTION), DoubleSide);
+    return (
+      hit?.face.normal.dot(PROBE_DIRECTION) > 0 &&
+      !(bvh.closestPointToPoint(origin, {}, depth, depth)?.distance < depth)
+    );
+  }
 }

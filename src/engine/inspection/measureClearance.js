@@ -1,10 +1,13 @@
-import {Box3, Matrix4, Vector3} from 'three';
+import {Matrix4, Vector3} from 'three';
+import {listNearPairs} from './listNearPairs';
 import {listVisibleParts} from './listVisibleParts';
-import {
-  getBoxDistance,
-  getSearchRadius,
-  measurePartGap,
-} from './measurePartGap';
+
+// Overlap up to this depth is contact: tessellated curved faces that touch in
+// CAD overlap by about this much.
+const CONTACT_DEPTH_METERS = 1e-4;
+// The search skips geometry that could shorten the gap by less than this.
+const GAP_TOLERANCE_METERS = 4e-5;
+const SAMPLE_FRACTIONS = [0, 0.5];
 
 /**
  * A generator for runInSlices over two models at one scale, as drawn. Returns
@@ -12,82 +15,124 @@ import {
  * - `collidingIndices`: for each model, its parts that overlap the other model
  * - `gapMeters`: the smallest clearance in the designs' own size; 0 on collision
  * - `points`: the ends of that gap in the frame of `firstModel`; null on collision
- * Parts that only touch do not collide.
+ * Parts that only touch do not collide. The search can take seconds on heavy
+ * models, so `onProgress` gets a function that returns the result so far.
  */
-export function* measureClearance(firstModel, secondModel) {
+export function* measureClearance(firstModel, secondModel, onProgress) {
   const secondToFirstMatrix = firstModel.matrixWorld
     .clone()
     .invert()
     .multiply(secondModel.matrixWorld);
-  const firstParts = yield* listVisibleParts(firstModel, new Matrix4());
-  const secondParts = yield* listVisibleParts(secondModel, secondToFirstMatrix);
-  if (firstParts.length === 0 || secondParts.length === 0) {
+  const partLists = [
+    yield* listVisibleParts(firstModel, new Matrix4()),
+    yield* listVisibleParts(secondModel, secondToFirstMatrix),
+  ];
+  if (partLists.some(parts => parts.length === 0)) {
     return null;
   }
-
   const collidingParts = new Set();
-  let nearest = {gapMeters: Infinity, points: null};
-  const pairs = [createPair(createNode(firstParts), createNode(secondParts))];
-  while (pairs.length > 0) {
+  const nearest = {gapMeters: Infinity, points: null};
+  const getResult = () => ({
+    ...nearest,
+    collidingIndices: partLists.map(parts =>
+      parts
+        .filter(part => collidingParts.has(part))
+        .map(part => part.partIndex),
+    ),
+  });
+  onProgress?.(getResult);
+  const isUndecided = pair =>
+    pair?.items.some(part => !collidingParts.has(part));
+
+  function addCollision(parts) {
+    parts.forEach(part => collidingParts.add(part));
+    Object.assign(nearest, {gapMeters: 0, points: null});
+  }
+
+  // A part wholly inside another touches none of its triangles.
+  for (const pair of listNearPairs(...partLists, () => CONTACT_DEPTH_METERS)) {
+    if (isUndecided(pair) && hasSampleInside(pair.items)) {
+      addCollision(pair.items);
+    }
     yield;
-    const {first, second, distance} = pairs.pop();
-    if (distance >= getSearchRadius(nearest.gapMeters)) {
-      continue;
-    }
-    if (first.parts.length > 1 || second.parts.length > 1) {
-      pairs.push(...splitPair(first, second));
-      continue;
-    }
-    const parts = [first.parts[0], second.parts[0]];
-    if (parts.every(part => collidingParts.has(part))) {
-      continue;
-    }
-    const result = yield* measurePartGap(...parts, nearest.gapMeters);
-    if (result.isColliding) {
-      parts.forEach(part => collidingParts.add(part));
-      nearest = {gapMeters: 0, points: null};
-    } else if (result.points) {
-      nearest = result;
-    }
   }
-  const collidingIndices = [firstParts, secondParts].map(parts =>
-    parts.filter(part => collidingParts.has(part)).map(part => part.partIndex),
+  for (const pair of listNearPairs(...partLists, () =>
+    getSearchRadius(nearest),
+  )) {
+    if (isUndecided(pair) && (yield* searchTriangles(pair.items, nearest))) {
+      addCollision(pair.items);
+    }
+    yield;
+  }
+  return getResult();
+}
+
+/** The distance within which geometry can collide, or shorten the gap. */
+function getSearchRadius({gapMeters}) {
+  return Math.max(gapMeters - GAP_TOLERANCE_METERS, CONTACT_DEPTH_METERS);
+}
+
+function hasSampleInside(parts) {
+  return SAMPLE_FRACTIONS.some(fraction =>
+    parts.some((part, side) => {
+      const triangleIndex = Math.floor(fraction * part.geometry.triangleCount);
+      return isMaterialInside(
+        part.getTriangle(triangleIndex),
+        part,
+        parts[1 - side],
+      );
+    }),
   );
-  return {...nearest, collidingIndices};
 }
 
-/** A node of a box tree over `parts`. Its children are built when first needed. */
-function createNode(parts) {
-  const box = parts.reduce((union, part) => union.union(part.box), new Box3());
-  return {parts, box, size: box.getSize(new Vector3()), children: null};
-}
-
-function getChildren(node) {
-  if (!node.children) {
-    const {parts, size} = node;
-    const [axis] = ['x', 'y', 'z'].sort((a, b) => size[b] - size[a]);
-    const getPosition = ({box}) => box.min[axis] + box.max[axis];
-    const sortedParts = [...parts].sort(
-      (a, b) => getPosition(a) - getPosition(b),
+/** Whether the material of `part` just behind `triangle` is inside `otherPart`. */
+function isMaterialInside(triangle, part, otherPart) {
+  const point = triangle.a
+    .clone()
+    .add(triangle.b)
+    .add(triangle.c)
+    .divideScalar(3);
+  if (part.geometry.isClosed) {
+    point.addScaledVector(
+      triangle.getPlanes()[0].normal,
+      -1.5 * CONTACT_DEPTH_METERS,
     );
-    const middle = Math.floor(parts.length / 2);
-    node.children = [
-      sortedParts.slice(0, middle),
-      sortedParts.slice(middle),
-    ].map(createNode);
   }
-  return node.children;
+  return otherPart.containsPoint(point, CONTACT_DEPTH_METERS);
 }
 
-function createPair(first, second) {
-  return {first, second, distance: getBoxDistance(first.box, second.box)};
+/** Shortens `nearest` to the gap between two parts. Returns whether they collide. */
+function* searchTriangles(parts, nearest) {
+  const groups = parts.map(part => part.getTriangleGroups());
+  const probedTriangles = new Set();
+  // Parts with flush sides overlap without any two triangles crossing.
+  const isProbeInside = (triangle, side) =>
+    !probedTriangles.has(triangle) &&
+    probedTriangles.add(triangle) &&
+    isMaterialInside(triangle, parts[side], parts[1 - side]);
+
+  for (const pair of listNearPairs(...groups, () => getSearchRadius(nearest))) {
+    if (pair?.distance < nearest.gapMeters) {
+      shortenGap(nearest, ...pair.items);
+    }
+    if (
+      pair?.distance < CONTACT_DEPTH_METERS &&
+      (pair.items[0].crossesTriangle(pair.items[1], CONTACT_DEPTH_METERS) ||
+        pair.items.some(isProbeInside))
+    ) {
+      return true;
+    }
+    yield;
+  }
+  return false;
 }
 
-/** Splits the node with more parts. The nearer pair is last, to be popped first. */
-function splitPair(first, second) {
-  const pairs =
-    first.parts.length >= second.parts.length
-      ? getChildren(first).map(child => createPair(child, second))
-      : getChildren(second).map(child => createPair(first, child));
-  return pairs.sort((a, b) => b.distance - a.distance);
+function shortenGap(nearest, first, second) {
+  const points = [new Vector3(), new Vector3()];
+  const gapMeters = first
+    .getShape()
+    .distanceToTriangle(second.getShape(), ...points);
+  if (gapMeters < nearest.gapMeters) {
+    Object.assign(nearest, {gapMeters, points});
+  }
 }

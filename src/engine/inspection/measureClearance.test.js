@@ -1,5 +1,7 @@
-import {Matrix4} from 'three';
-import {runInSlices} from '../model';
+import fc from 'fast-check';
+import {Euler, Matrix4} from 'three';
+import {ExtendedTriangle} from 'three-mesh-bvh';
+import {getVertexPoint, runInSlices} from '../model';
 import {createTestModel, createTubeGeometry} from '../model/testModels';
 import {measureClearance} from './measureClearance';
 
@@ -7,6 +9,17 @@ const NO_COLLISION = [[], []];
 
 function createCube(sideMeters, position) {
   return {size: [sideMeters, sideMeters, sideMeters], position};
+}
+
+function listTriangles(geometry, matrix) {
+  const points = Array.from(geometry.indices, index =>
+    getVertexPoint(geometry, index).applyMatrix4(matrix),
+  );
+  return Array.from(
+    {length: geometry.triangleCount},
+    (_, index) =>
+      new ExtendedTriangle(...points.slice(index * 3, index * 3 + 3)),
+  );
 }
 
 async function measureParts(firstParts, secondParts, scale = 1) {
@@ -96,6 +109,47 @@ test('lists only the parts that collide', async () => {
     [0, 2],
     [1, 2],
   ]);
+});
+
+test('offers the collisions found so far', async () => {
+  const models = await Promise.all([createTestModel(), createTestModel()]);
+  const onProgress = jest.fn();
+  const steps = measureClearance(...models, onProgress);
+  const getPartialGap = () => onProgress.mock.lastCall?.[0]().gapMeters;
+
+  const partialGaps = Array.from(steps, getPartialGap);
+
+  expect(partialGaps).toContain(0);
+});
+
+test('agrees with a search of every pair of triangles', async () => {
+  const geometry = createTubeGeometry({
+    outerDiameter: 0.04,
+    innerDiameter: 0.02,
+    length: 0.08,
+    segmentCount: 12,
+  });
+  const angle = fc.integer({min: 0, max: 628}).map(value => value / 100);
+  const property = fc.asyncProperty(
+    fc.tuple(angle, angle, angle),
+    async angles => {
+      const matrix = new Matrix4()
+        .makeRotationFromEuler(new Euler(...angles))
+        .setPosition(0.07, 0.02, 0.03);
+
+      const {gapMeters} = await measureParts(
+        [{geometry}],
+        [{geometry, matrix}],
+      );
+
+      const others = listTriangles(geometry, matrix);
+      const distances = listTriangles(geometry, new Matrix4()).flatMap(
+        triangle => others.map(other => triangle.distanceToTriangle(other)),
+      );
+      expect(gapMeters).toBeCloseTo(Math.min(...distances), 4);
+    },
+  );
+  await fc.assert(property, {seed: 1, numRuns: 10});
 });
 
 test('has no result when every part of a model is hidden', async () => {

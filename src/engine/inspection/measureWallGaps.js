@@ -1,5 +1,6 @@
-import {Box3, Plane, Vector3} from 'three';
+import {Plane, Vector3} from 'three';
 import {findOutermostVertex, getVertexPoint} from '../model';
+import {getMinPlaneDistance} from './distanceBounds';
 import {listVisibleParts} from './listVisibleParts';
 
 // Tracking detects only a patch of a wall, so a wall counts this far beyond it.
@@ -42,32 +43,31 @@ export function* measureWallGaps(model, planes) {
     );
 }
 
+/** Whether `box` reaches in front of the wall, and is not past either of its ends. */
 function facesBox(plane, outline, box) {
-  const alongWall = new Plane(
-    new Vector3(-plane.normal.z, 0, plane.normal.x),
-    0,
-  );
-  const wallBox = new Box3().setFromArray(outline.flat());
-  const wallRange = getDistanceRange(alongWall, wallBox);
-  const boxRange = getDistanceRange(alongWall, box);
+  const isPastEnd = sign => {
+    const direction = new Vector3(
+      -plane.normal.z,
+      0,
+      plane.normal.x,
+    ).multiplyScalar(sign);
+    const end = Math.max(
+      ...outline.map(point => direction.dot(new Vector3().fromArray(point))),
+    );
+    return (
+      getMinPlaneDistance(new Plane(direction, -end), box) >
+      WALL_EXTENSION_METERS
+    );
+  };
   return (
-    getDistanceRange(plane, box).max > 0 &&
-    boxRange.max > wallRange.min - WALL_EXTENSION_METERS &&
-    boxRange.min < wallRange.max + WALL_EXTENSION_METERS
+    getMinPlaneDistance(plane.clone().negate(), box) < 0 &&
+    ![-1, 1].some(isPastEnd)
   );
-}
-
-/** The smallest and largest signed distance from `plane` to a point of `box`. */
-function getDistanceRange(plane, box) {
-  const {x, y, z} = box.getSize(new Vector3()).multiply(plane.normal);
-  const radius = (Math.abs(x) + Math.abs(y) + Math.abs(z)) / 2;
-  const distance = plane.distanceToPoint(box.getCenter(new Vector3()));
-  return {min: distance - radius, max: distance + radius};
 }
 
 function* findNearestPoint(parts, plane) {
   const candidates = parts
-    .map(part => ({part, minDistance: getDistanceRange(plane, part.box).min}))
+    .map(part => ({part, minDistance: getMinPlaneDistance(plane, part.box)}))
     .sort((a, b) => a.minDistance - b.minDistance);
   let nearest = {gapMeters: Infinity, worldPoint: null};
   for (const {part, minDistance} of candidates) {
@@ -75,7 +75,7 @@ function* findNearestPoint(parts, plane) {
       break;
     }
     yield;
-    const matrix = part.getMatrix();
+    const matrix = part.getMatrices().fromPart;
     const [x, y, z, origin] = [0, 1, 2, 3].map(column =>
       new Vector3().setFromMatrixColumn(matrix, column),
     );

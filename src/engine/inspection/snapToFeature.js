@@ -1,6 +1,6 @@
 import {Vector3} from 'three';
 import {getAnchorToWorldMatrix} from './anchors';
-import {describeFace, getFaceIndex} from './describeFace';
+import {CadFace} from './CadFace';
 
 // Distances are screen points. A corner or a centre wins over an edge that is
 // nearer to the tap by less than `advantage`.
@@ -11,8 +11,11 @@ const SNAP_RULES = {
 };
 // Rays around the tap find the faces next to it: the inner ring for an edge on
 // the silhouette, the outer rings for the rim of a hole that is tapped through.
-const PROBE_RADII = [9, 30, 80];
+const EDGE_PROBE_RADII = [9];
+const RIM_PROBE_RADII = [30, 80];
 const PROBES_PER_RING = 6;
+// The outline of a perforated face would be thousands of segments.
+const MAX_OUTLINE_SEGMENT_COUNT = 300;
 // Of the distance from the camera; a surface this little in front hides nothing.
 const OCCLUSION_TOLERANCE_RATIO = 0.004;
 
@@ -27,23 +30,26 @@ const OCCLUSION_TOLERANCE_RATIO = 0.004;
  */
 export function snapToFeature(scene, tap) {
   const tapHit = scene.pickPart(tap.x, tap.y);
-  const faces = describeHitFaces(scene, [tapHit, ...castProbes(scene, tap)]);
-  const snap = faces
-    .flatMap(face => listSnaps(scene, tap, face))
-    .sort((a, b) => a.score - b.score)
-    .find(candidate => isSnapVisible(scene, candidate));
+  const snap =
+    findSnap(scene, tap, [
+      tapHit,
+      ...castProbes(scene, tap, EDGE_PROBE_RADII),
+    ]) ??
+    findSnap(
+      scene,
+      tap,
+      castProbes(scene, tap, RIM_PROBE_RADII).filter(
+        hit => hit && isTappedThrough(scene, hit, tapHit),
+      ),
+    );
   if (snap) {
-    return serializeFeature(snap.face.hit, snap.feature);
+    return serializeFeature(snap.hit, snap.feature);
   }
-  const tappedFace = faces.find(face => face.hit === tapHit);
-  return (
-    tapHit &&
-    serializeFeature(tapHit, getSurfaceFeature(scene, tapHit, tappedFace))
-  );
+  return tapHit && serializeFeature(tapHit, getSurfaceFeature(scene, tapHit));
 }
 
-function castProbes(scene, {x, y}) {
-  return PROBE_RADII.flatMap(radius =>
+function castProbes(scene, {x, y}, radii) {
+  return radii.flatMap(radius =>
     Array.from({length: PROBES_PER_RING}, (_, index) => {
       const angle = (2 * Math.PI * index) / PROBES_PER_RING;
       return scene.pickPart(
@@ -54,27 +60,38 @@ function castProbes(scene, {x, y}) {
   );
 }
 
-function describeHitFaces(scene, hits) {
-  const faces = new Map();
-  for (const hit of hits.filter(each => each && each.triangleIndex !== null)) {
-    const model = scene.getBatchedModel(hit.modelId);
-    const faceIndex = getFaceIndex(
-      model.getPartGeometry(hit.partIndex),
-      hit.triangleIndex,
+/** Whether the tap hit nothing, or something behind the plane of the face at `hit`. */
+function isTappedThrough(scene, hit, tapHit) {
+  const model = scene.getBatchedModel(hit.modelId);
+  const normal = hit.partNormal
+    .clone()
+    .transformDirection(
+      model.getPartMatrix(hit.partIndex).premultiply(model.matrixWorld),
     );
-    const key = [hit.modelId, hit.partIndex, faceIndex].join();
-    if (!faces.has(key)) {
-      faces.set(key, {hit, ...describeFace(model, hit.partIndex, faceIndex)});
-    }
-  }
-  return Array.from(faces.values());
+  return (
+    !tapHit ||
+    normal.dot(hit.worldPoint) - normal.dot(tapHit.worldPoint) >
+      hit.distanceMeters * OCCLUSION_TOLERANCE_RATIO
+  );
 }
 
-function listSnaps(scene, tap, face) {
-  const restToWorldMatrix = getAnchorToWorldMatrix(scene, face.hit);
+/** The best visible snap on the boundaries of the faces at `hits`. */
+function findSnap(scene, tap, hits) {
+  const faces = new Map();
+  for (const hit of hits.filter(each => each && each.triangleIndex !== null)) {
+    const face = new CadFace(scene.getBatchedModel(hit.modelId), hit);
+    faces.set([hit.modelId, hit.partIndex, face.faceIndex].join(), {hit, face});
+  }
+  return Array.from(faces.values())
+    .flatMap(({hit, face}) => listSnaps(scene, tap, hit, face))
+    .sort((a, b) => a.score - b.score)
+    .find(snap => isSnapVisible(scene, snap));
+}
+
+function listSnaps(scene, tap, hit, face) {
+  const restToWorldMatrix = getAnchorToWorldMatrix(scene, hit);
   const restRay = scene
     .getRay(tap.x, tap.y)
-    .clone()
     .applyMatrix4(restToWorldMatrix.clone().invert());
   const snaps = [];
 
@@ -83,53 +100,40 @@ function listSnaps(scene, tap, face) {
     const {x, y, isVisible} = scene.projectPoint(worldPoint);
     const distance = Math.hypot(x - tap.x, y - tap.y);
     if (isVisible && distance <= radius) {
-      snaps.push({
-        face,
-        feature,
-        worldPoint,
-        x,
-        y,
-        score: distance - advantage,
-      });
+      snaps.push({hit, feature, worldPoint, x, y, score: distance - advantage});
     }
   }
 
-  for (const curve of face.curves) {
-    const [points] = curve.paths;
-    const nearestPoint = findNearestPoint(restRay, points);
-    addSnap(SNAP_RULES.curve, nearestPoint, {point: nearestPoint, ...curve});
+  const nearest = findNearestSegment(restRay, face.getSegments());
+  if (nearest) {
+    const curve = face.getCurve(nearest.segmentIndex);
+    const ends = [curve.paths[0][0], curve.paths[0].at(-1)];
+    addSnap(SNAP_RULES.curve, nearest.point, {point: nearest.point, ...curve});
     if (curve.kind === 'circle') {
       addSnap(SNAP_RULES.center, curve.point, curve);
-    } else if (!points[0].equals(points[points.length - 1])) {
-      for (const point of [points[0], points[points.length - 1]]) {
-        addSnap(SNAP_RULES.corner, point, {kind: 'corner', point});
-      }
+    } else if (!ends[0].equals(ends[1])) {
+      ends.forEach(point =>
+        addSnap(SNAP_RULES.corner, point, {kind: 'corner', point}),
+      );
     }
   }
   return snaps;
 }
 
-function findNearestPoint(ray, points) {
-  const nearestPoint = new Vector3();
-  const segmentPoint = new Vector3();
-  let nearestDistance = Infinity;
-  for (let i = 1; i < points.length; i++) {
-    const distance = ray.distanceSqToSegment(
-      points[i - 1],
-      points[i],
-      undefined,
-      segmentPoint,
-    );
-    if (distance < nearestDistance) {
-      nearestDistance = distance;
-      nearestPoint.copy(segmentPoint);
+function findNearestSegment(ray, segments) {
+  const point = new Vector3();
+  let nearest = null;
+  segments.forEach(({segmentIndex, start, end}) => {
+    const distance = ray.distanceSqToSegment(start, end, undefined, point);
+    if (!nearest || distance < nearest.distance) {
+      nearest = {segmentIndex, distance, point: point.clone()};
     }
-  }
-  return nearestPoint;
+  });
+  return nearest;
 }
 
-function isSnapVisible(scene, {face, worldPoint, x, y}) {
-  const model = scene.getBatchedModel(face.hit.modelId);
+function isSnapVisible(scene, {hit: {modelId}, worldPoint, x, y}) {
+  const model = scene.getBatchedModel(modelId);
   if (
     model.sectionPlane?.distanceToPoint(
       model.worldToLocal(worldPoint.clone()),
@@ -145,22 +149,26 @@ function isSnapVisible(scene, {face, worldPoint, x, y}) {
   );
 }
 
-/** `face` is undefined on the cut face of a section. */
-function getSurfaceFeature(scene, hit, face) {
-  const restMatrix = scene
-    .getBatchedModel(hit.modelId)
-    .getPartRestMatrix(hit.partIndex);
+function getSurfaceFeature(scene, hit) {
+  const model = scene.getBatchedModel(hit.modelId);
+  const restMatrix = model.getPartRestMatrix(hit.partIndex);
   const point = hit.partPoint.clone().applyMatrix4(restMatrix);
-  if (!face?.plane) {
-    return face?.cylinderRim ?? {kind: 'point', point};
+  // The cut face of a section is no face of the design.
+  const face = hit.triangleIndex === null ? null : new CadFace(model, hit);
+  const normal = face?.findPlane()?.normal;
+  if (!normal) {
+    return face?.findCylinderRim() ?? {kind: 'point', point};
   }
-  const {normal} = face.plane;
   const outward = hit.partNormal.clone().transformDirection(restMatrix);
+  const segments = face.getSegments();
   return {
     kind: 'face',
     point,
     direction: normal.dot(outward) < 0 ? normal.negate() : normal,
-    paths: face.curves.flatMap(curve => curve.paths),
+    paths:
+      segments.length > MAX_OUTLINE_SEGMENT_COUNT
+        ? []
+        : segments.map(({start, end}) => [start, end]),
   };
 }
 

@@ -25,6 +25,7 @@ export class PartMaterials {
     this.modelCenter = modelCenter;
     this.materials = new Set();
     this.modelToHatchMatrix = null;
+    this.hasWalls = false;
     this.uniforms = {
       partRecords: {value: partTexture},
       explode: {value: 0},
@@ -65,7 +66,11 @@ export class PartMaterials {
   selectVariant(material) {
     const pass = material.uniforms.pass.value;
     const hasSection = this.modelToHatchMatrix !== null;
-    material.defines = {SECTION: hasSection, DECAL: pass === ShaderPass.DECALS};
+    material.defines = {
+      SECTION: hasSection,
+      WALLS: this.hasWalls,
+      DECAL: pass === ShaderPass.DECALS,
+    };
     material.polygonOffset = !hasSection && pass < ShaderPass.DECALS;
     material.needsUpdate = true;
   }
@@ -115,5 +120,10 @@ export class PartMaterials {
       plane.normal.toArray(elements, column * 4);
       elements[column * 4 + 3] = plane.constant;
     });
+    const hasWalls = worldPlanes.length > 0;
+    if (hasWalls !== this.hasWalls) {
+      this.hasWalls = hasWalls;
+      this.materials.forEach(material => this.selectVariant(material));
+    }
   }
 }

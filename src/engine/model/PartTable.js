@@ -124,7 +124,7 @@ export class PartTable {
     }
   }
 
-  /** The parts whose rest box has a longer diagonal, largest first. */
+  /** The parts with faces whose rest box has a longer diagonal, largest first. */
   listPartsLargerThan(diagonalMeters) {
     const {partCount, restBoxes} = this;
     const parts = [];
@@ -135,7 +135,10 @@ export class PartTable {
         restBoxes[box + 4] - restBoxes[box + 1],
         restBoxes[box + 5] - restBoxes[box + 2],
       );
-      if (diagonal > diagonalMeters && diagonal < Infinity) {
+      if (
+        diagonal > diagonalMeters &&
+        this.getGeometry(partIndex)?.triangleCount
+      ) {
         parts.push({partIndex, diagonal});
       }
     }

@@ -21,6 +21,7 @@ export function createBatchedModel(source, {signal} = {}) {
 function* buildModel(source) {
   const partTable = new PartTable(source);
   const {partCount, geometries, partCounts} = partTable;
+  yield;
   yield* processInChunks(partCount, PARTS_PER_STEP, (start, end) =>
     partTable.writeRestPoses(start, end),
   );
@@ -30,8 +31,7 @@ function* buildModel(source) {
     partTable.writeExplodeOffsets(start, end, center),
   );
   const batches = [];
-  for (const plan of planBatches(geometries, partCounts)) {
-    yield;
+  for (const plan of yield* planBatches(geometries, partCounts)) {
     batches.push(yield* mergeBatch(plan, partTable));
   }
   return new BatchedModel({partTable, batches, restBounds});

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {Box3, Matrix4, Plane, Texture, Vector3} from 'three';
 import {createBatchedModel} from './createBatchedModel';
 import {MAX_BATCH_COUNT, planBatches} from './planBatches';
+import {runInSlices} from './runInSlices';
 import {
   createBoxGeometry,
   createTestDecal,
@@ -103,22 +104,26 @@ test.each([false, true])(
   },
 );
 
-test('plans every part into exactly one copy', () => {
+test('plans every part into exactly one copy', async () => {
   const entry = fc.record({
     partCount: fc.nat(300),
     indexCount: fc.nat(200_000),
   });
-  const property = fc.property(fc.array(entry), entries => {
+  const property = fc.asyncProperty(fc.array(entry), async entries => {
     const geometries = entries.map(({indexCount}) => ({
       indices: {length: indexCount},
       edgeIndices: [],
     }));
     const instances = entries.map(() => []);
 
-    for (const {instanceCount, copies} of planBatches(
-      geometries,
-      entries.map(({partCount}) => partCount),
-    )) {
+    const batches = await runInSlices(
+      planBatches(
+        geometries,
+        entries.map(({partCount}) => partCount),
+      ),
+    );
+
+    for (const {instanceCount, copies} of batches) {
       for (const {geometryIndex, firstInstance} of copies) {
         instances[geometryIndex].push(
           ...Array.from({length: instanceCount}, (_, i) => firstInstance + i),
@@ -132,7 +137,7 @@ test('plans every part into exactly one copy', () => {
       ),
     );
   });
-  fc.assert(property, {seed: 1});
+  await fc.assert(property, {seed: 1});
 });
 
 test('bounds a rotated part by its surface, not by its rotated box', async () => {
@@ -190,8 +195,13 @@ test('draws a decal on every part that has its geometry', async () => {
     [0, 1].map(geometryIndex => createTestDecal({geometryIndex})),
   );
 
-  const {index, instanceCount} = model.children.at(-1).geometry;
-  expect((index.count / 3) * instanceCount).toBe(5);
+  const {index, attributes} = model.children.at(-1).geometry;
+  const records = Array.from(index.array, vertex =>
+    attributes.firstRecord.getX(vertex),
+  );
+  expect(records).toEqual(
+    [0, 1, 2, 3, 4].flatMap(record => [record, record, record]),
+  );
 });
 
 test('disposes every geometry, material and texture', async () => {

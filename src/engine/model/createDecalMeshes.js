@@ -67,7 +67,7 @@ function mergeDecals(decals, {geometries, partCounts, firstRecords}) {
       }
       const firstRecord = firstRecords[decal.geometryIndex] + first;
       attributes.firstRecord.array.fill(firstRecord, vertexStart, vertexEnd);
-      copyIndices(decal.indices, indices.subarray(indexStart), vertexStart);
+      copyIndices(decal.indices, indices, indexStart, vertexStart);
       vertexStart = vertexEnd;
       indexStart += decal.indices.length;
     }

@@ -6,4 +6,4 @@ export {
   getPartBvh,
   getVertexPoint,
 } from './partGeometry';
-export {processInChunks, runInSlices} from './runInSlices';
+export {processEach, processInChunks, runInSlices} from './runInSlices';

@@ -1,5 +1,5 @@
 import {BufferAttribute} from 'three';
-import {processInChunks} from './runInSlices';
+import {processEach} from './runInSlices';
 
 const RANGES_PER_STEP = 32;
 const INDICES_PER_STEP = 50_000;
@@ -12,7 +12,7 @@ const MAX_UINT16_VERTEX_COUNT = 65_535;
  * Translucent geometries come last, so that one draw range covers them.
  */
 export function* mergeBatch({instanceCount, copies}, partTable) {
-  const ranges = layOutRanges(copies, partTable);
+  const {ranges, translucentRanges} = yield* layOutRanges(copies, partTable);
   const {vertexEnd, indexEnd, edgeEnd} = ranges[ranges.length - 1];
   const IndexArray =
     vertexEnd > MAX_UINT16_VERTEX_COUNT ? Uint32Array : Uint16Array;
@@ -20,13 +20,11 @@ export function* mergeBatch({instanceCount, copies}, partTable) {
   const colors = new Uint32Array(vertexEnd);
   const firstRecords = new Float32Array(vertexEnd);
   yield;
-  yield* processInChunks(ranges.length, RANGES_PER_STEP, (start, end) => {
-    for (let i = start; i < end; i++) {
-      const {geometry, firstRecord, vertexStart} = ranges[i];
-      vertices.set(geometry.vertices, vertexStart * 4);
-      firstRecords.fill(firstRecord, vertexStart, ranges[i].vertexEnd);
-      fillColors(colors, geometry.colorRuns, vertexStart);
-    }
+  yield* processEach(ranges.length, RANGES_PER_STEP, i => {
+    const {geometry, firstRecord, vertexStart} = ranges[i];
+    vertices.set(geometry.vertices, vertexStart * 4);
+    firstRecords.fill(firstRecord, vertexStart, ranges[i].vertexEnd);
+    fillColors(colors, geometry.colorRuns, vertexStart);
   });
   const indices = new IndexArray(indexEnd);
   yield* concatenateIndices(ranges, 'indices', indices);
@@ -36,7 +34,7 @@ export function* mergeBatch({instanceCount, copies}, partTable) {
   return {
     instanceCount,
     ranges,
-    translucentRanges: ranges.filter(range => range.geometry.isTranslucent),
+    translucentRanges,
     attributes: {
       packedVertex: new BufferAttribute(vertices, 4),
       baseColor: new BufferAttribute(new Uint8Array(colors.buffer), 4, true),
@@ -47,26 +45,32 @@ export function* mergeBatch({instanceCount, copies}, partTable) {
   };
 }
 
-function layOutRanges(copies, {geometries, firstRecords}) {
-  const isTranslucent = copy => geometries[copy.geometryIndex].isTranslucent;
-  let range = {vertexEnd: 0, indexEnd: 0, edgeEnd: 0};
-  return copies
-    .filter(copy => !isTranslucent(copy))
-    .concat(copies.filter(isTranslucent))
-    .map(({geometryIndex, firstInstance}) => {
+function* layOutRanges(copies, {geometries, firstRecords}) {
+  const ranges = [];
+  let previous = {vertexEnd: 0, indexEnd: 0, edgeEnd: 0};
+  function addRanges(isTranslucent) {
+    return processEach(copies.length, RANGES_PER_STEP, copyIndex => {
+      const {geometryIndex, firstInstance} = copies[copyIndex];
       const geometry = geometries[geometryIndex];
-      range = {
-        geometry,
-        firstRecord: firstRecords[geometryIndex] + firstInstance,
-        vertexStart: range.vertexEnd,
-        vertexEnd: range.vertexEnd + geometry.vertexCount,
-        indexStart: range.indexEnd,
-        indexEnd: range.indexEnd + geometry.indices.length,
-        edgeStart: range.edgeEnd,
-        edgeEnd: range.edgeEnd + geometry.edgeIndices.length,
-      };
-      return range;
+      if (Boolean(geometry.isTranslucent) === isTranslucent) {
+        previous = {
+          geometry,
+          firstRecord: firstRecords[geometryIndex] + firstInstance,
+          vertexStart: previous.vertexEnd,
+          vertexEnd: previous.vertexEnd + geometry.vertexCount,
+          indexStart: previous.indexEnd,
+          indexEnd: previous.indexEnd + geometry.indices.length,
+          edgeStart: previous.edgeEnd,
+          edgeEnd: previous.edgeEnd + geometry.edgeIndices.length,
+        };
+        ranges.push(previous);
+      }
     });
+  }
+  yield* addRanges(false);
+  const opaqueCount = ranges.length;
+  yield* addRanges(true);
+  return {ranges, translucentRanges: ranges.slice(opaqueCount)};
 }
 
 function fillColors(colors, colorRuns, vertexStart) {

@@ -1,13 +1,16 @@
+import {processEach} from './runInSlices';
+
 // A batch takes up to five draw calls (see RenderPasses) of a model's 24.
 export const MAX_BATCH_COUNT = 4;
 // One more batch costs two draw calls in every frame. It must save copying at
 // least this many indices, about 4 ms on Hermes, when the model opens.
 const MIN_SAVED_INDEX_COUNT = 120_000;
+const GEOMETRIES_PER_STEP = 500;
 const MAX_CANDIDATE_COUNT = 16;
 const COMMON_INSTANCE_COUNTS = [2, 4, 8, 16, 64];
 
 /**
- * Distributes the parts over at most MAX_BATCH_COUNT batches. A batch holds
+ * A generator that distributes the parts over a few batches. A batch holds
  * copies of geometries and is drawn `instanceCount` times, so each copy stands
  * for that many parts: with batches of 4 and 1 instances, nine screws are two
  * copies in the first and one in the second.
@@ -15,12 +18,15 @@ const COMMON_INSTANCE_COUNTS = [2, 4, 8, 16, 64];
  * `partCounts[geometryIndex]` is the number of parts with that geometry.
  * Returns `[{instanceCount, copies: [{geometryIndex, firstInstance}]}]`.
  */
-export function planBatches(geometries, partCounts) {
-  const batches = chooseInstanceCounts(geometries, partCounts).map(
-    instanceCount => ({instanceCount, copies: []}),
-  );
-  geometries.forEach((geometry, geometryIndex) => {
-    const partCount = geometry ? partCounts[geometryIndex] : 0;
+export function* planBatches(geometries, partCounts) {
+  const groups = yield* groupByPartCount(geometries, partCounts);
+  const batches = chooseInstanceCounts(groups).map(instanceCount => ({
+    instanceCount,
+    copies: [],
+  }));
+  yield;
+  function addCopies(geometryIndex) {
+    const partCount = geometries[geometryIndex] ? partCounts[geometryIndex] : 0;
     let firstInstance = 0;
     batches.forEach(({instanceCount, copies}) => {
       while (firstInstance + instanceCount <= partCount) {
@@ -28,13 +34,13 @@ export function planBatches(geometries, partCounts) {
         firstInstance += instanceCount;
       }
     });
-  });
+  }
+  yield* processEach(geometries.length, GEOMETRIES_PER_STEP, addCopies);
   return batches.filter(batch => batch.copies.length > 0);
 }
 
 /** Greedily adds the instance count that saves the most copying. Descending. */
-function chooseInstanceCounts(geometries, partCounts) {
-  const groups = groupByPartCount(geometries, partCounts);
+function chooseInstanceCounts(groups) {
   const candidates = groups
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(group => group.partCount)
@@ -54,9 +60,10 @@ function chooseInstanceCounts(geometries, partCounts) {
 }
 
 /** Sums the indices of geometries with equal part counts, heaviest first. */
-function groupByPartCount(geometries, partCounts) {
+function* groupByPartCount(geometries, partCounts) {
   const groups = new Map();
-  geometries.forEach((geometry, geometryIndex) => {
+  yield* processEach(geometries.length, GEOMETRIES_PER_STEP, geometryIndex => {
+    const geometry = geometries[geometryIndex];
     if (geometry) {
       const partCount = partCounts[geometryIndex];
       const group = groups.get(partCount) ?? {partCount, indexCount: 0};

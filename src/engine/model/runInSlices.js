@@ -1,4 +1,10 @@
 const SLICE_DURATION_MS = 10;
+// A run that starts this soon after a slice is in the same task, and shares its
+// deadline.
+const SAME_TASK_INTERVAL_MS = 2;
+
+let deadlineMs = 0;
+let sliceEndMs = 0;
 
 /**
  * Runs the generator `steps` to its end and resolves with its return value.
@@ -7,22 +13,26 @@ const SLICE_DURATION_MS = 10;
  * is aborted.
  */
 export async function runInSlices(steps, signal) {
+  if (Date.now() - sliceEndMs > SAME_TASK_INTERVAL_MS) {
+    deadlineMs = Date.now() + SLICE_DURATION_MS;
+  }
   while (!signal?.aborted) {
     const step = runSlice(steps);
     if (step.done) {
       return step.value;
     }
     await new Promise(resolve => setTimeout(resolve, 0));
+    deadlineMs = Date.now() + SLICE_DURATION_MS;
   }
   throw Object.assign(new Error('signal was aborted.'), {name: 'AbortError'});
 }
 
 function runSlice(steps) {
-  const deadlineMs = Date.now() + SLICE_DURATION_MS;
   let step = steps.next();
   while (!step.done && Date.now() < deadlineMs) {
     step = steps.next();
   }
+  sliceEndMs = Date.now();
   return step;
 }
 
@@ -32,4 +42,13 @@ export function* processInChunks(count, chunkSize, processChunk) {
     processChunk(start, Math.min(start + chunkSize, count));
     yield;
   }
+}
+
+/** As processInChunks, with one call of `processItem(index)` for each index. */
+export function processEach(count, chunkSize, processItem) {
+  return processInChunks(count, chunkSize, (start, end) => {
+    for (let index = start; index < end; index++) {
+      processItem(index);
+    }
+  });
 }

@@ -8,18 +8,25 @@ function countCollidingParts({collidingIndices}) {
 
 /** The one finding that matters most, as ToolLayout's header, or null without any. */
 export function summarizeFit({wallGaps, clearances}, units) {
+  const isPartial = clearances.some(clearance => clearance.isPartial);
   const collision = clearances.find(countCollidingParts);
   if (collision) {
     return {
       title: 'Collision',
       titleColor: 'error',
-      detail: `${countCollidingParts(collision)} parts overlap, shown in red`,
+      detail: `${countCollidingParts(collision)} parts overlap${isPartial ? ' so far…' : ', shown in red'}`,
     };
   }
   const wallGapMeters = wallGaps[0]?.gapMeters ?? Infinity;
   const clearanceMeters = Math.min(
     ...clearances.map(({gapMeters}) => gapMeters),
   );
+  if (clearanceMeters < wallGapMeters && isPartial) {
+    return {
+      title: formatLength(clearanceMeters, units),
+      detail: 'Smallest gap so far…',
+    };
+  }
   if (clearanceMeters < wallGapMeters) {
     return {
       title: `${formatLength(clearanceMeters, units)} clear`,
@@ -72,8 +79,11 @@ export function listClearanceRows({model, otherModels, clearances}, units) {
         color: 'secondaryLabel',
       };
     }
-    return countCollidingParts(clearance)
-      ? {...row, value: 'Collides', color: 'error'}
+    if (countCollidingParts(clearance) > 0) {
+      return {...row, value: 'Collides', color: 'error'};
+    }
+    return clearance.isPartial
+      ? {...row, value: 'Checking…', color: 'secondaryLabel'}
       : {...row, value: formatLength(clearance.gapMeters, units)};
   });
 }

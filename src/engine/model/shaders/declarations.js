@@ -2,8 +2,9 @@ import {PartFlag} from '../PartTable';
 
 /*
  * One program draws every pass, chosen by the uniform `pass`: expo-gl compiles
- * on the first frame and blocks JavaScript meanwhile. SECTION and DECAL are
- * separate variants, because `discard` disables a phone's early depth test.
+ * on the first frame and blocks JavaScript meanwhile. SECTION, WALLS and DECAL
+ * are separate variants, so that an ordinary frame does not pay for them: the
+ * section's `discard` disables a phone's early depth test.
  * Colours are sRGB throughout and leave premultiplied, as the canvas is
  * composited over the camera image.
  */
@@ -44,7 +45,9 @@ ${direction} mediump vec3 viewNormal;
 ${direction} vec3 viewPoint;
 ${direction} mediump float outlineStrength;
 ${direction} mediump float handedness;
-${direction} vec4 wallDistances;
+#ifdef WALLS
+  ${direction} vec4 wallDistances;
+#endif
 #ifdef SECTION
   ${direction} vec2 sectionDistances; // of the vertex and of the camera
   ${direction} vec3 boxPoint; // -1..1 within the part's own box

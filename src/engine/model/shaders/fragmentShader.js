@@ -109,9 +109,11 @@ void main() {
     if (sectionDistances.x < 0.0) discard;
   #endif
 
-  if (any(lessThan(wallDistances, vec4(0.0)))) {
-    shaded = mix(shaded, WALL_TINT, 0.72);
-  }
+  #ifdef WALLS
+    if (any(lessThan(wallDistances, vec4(0.0)))) {
+      shaded = mix(shaded, WALL_TINT, 0.72);
+    }
+  #endif
   fragmentColor = vec4(shaded, 1.0) * surface.a * opacity;
 }
 `;

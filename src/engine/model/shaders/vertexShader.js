@@ -1,3 +1,4 @@
+import {CURVE_NORMAL} from 'dryfit-functions/shared/geometryPackage';
 import {RECORDS_PER_ROW, TEXELS_PER_RECORD} from '../PartTable';
 import {declareVaryings, header} from './declarations';
 
@@ -7,7 +8,9 @@ uniform mat4 projectionMatrix;
 uniform highp sampler2D partRecords;
 uniform float explode;
 uniform float xray;
-uniform mat4 wallPlanes;
+#ifdef WALLS
+  uniform mat4 wallPlanes;
+#endif
 in vec4 baseColor;
 in float firstRecord;
 #ifdef DECAL
@@ -86,7 +89,9 @@ void main() {
     return;
   }
 
+  bool isCurve = false;
   #ifndef DECAL
+    isCurve = int(packedVertex.w) == ${CURVE_NORMAL};
     vec3 quantizedPoint = packedVertex.xyz;
     vec3 partNormal = decodeOctahedralNormal(packedVertex.w);
   #endif
@@ -95,7 +100,9 @@ void main() {
   vec4 worldPoint = modelMatrix * vec4(modelPoint, 1.0);
   viewPoint = (viewMatrix * worldPoint).xyz;
   gl_Position = projectionMatrix * vec4(viewPoint, 1.0);
-  wallDistances = worldPoint * wallPlanes;
+  #ifdef WALLS
+    wallDistances = worldPoint * wallPlanes;
+  #endif
 
   // The cofactor matrix keeps normals right on mirrored and stretched parts.
   float quantizationStep = length(rows[0].xyz);
@@ -109,7 +116,8 @@ void main() {
   viewNormal = normalize(mat3(viewMatrix) * (mat3(modelMatrix) * modelNormal));
   outlineStrength = float(isSelected);
 
-  if (pass >= PASS_EDGES) {
+  // A curve has no face to outline, and keeps its own colour.
+  if (pass >= PASS_EDGES && !isCurve) {
     float worldSize =
       length(readTexel(record, 4).xyz) * quantizationStep * length(modelMatrix[0].xyz);
     color = isSelected

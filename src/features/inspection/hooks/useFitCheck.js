@@ -80,7 +80,8 @@ function useClearances(scene, model, batchedModel) {
     shallowEqual,
   );
   const createSteps = useCallback(
-    () => measureClearances(scene, batchedModel, otherModelIds),
+    onProgress =>
+      measureClearances({scene, batchedModel, otherModelIds, onProgress}),
     [batchedModel, otherModelIds, scene],
   );
   const clearances = useSceneComputation(
@@ -105,13 +106,18 @@ function useClearances(scene, model, batchedModel) {
   return clearances;
 }
 
-function* measureClearances(scene, batchedModel, otherModelIds) {
+function* measureClearances({scene, batchedModel, otherModelIds, onProgress}) {
   const clearances = [];
   for (const modelId of scene
     .getModelIds()
     .filter(id => otherModelIds.includes(id))) {
     const batchedModels = [batchedModel, scene.getBatchedModel(modelId)];
-    const clearance = yield* measureClearance(...batchedModels);
+    const clearance = yield* measureClearance(...batchedModels, getResult =>
+      onProgress(() => [
+        ...clearances,
+        {...getResult(), modelId, batchedModels, isPartial: true},
+      ]),
+    );
     if (clearance) {
       clearances.push({...clearance, modelId, batchedModels});
     }

@@ -3,11 +3,13 @@ import {subscribeToPoses} from '../../../engine/inspection';
 import {startComputation} from './startComputation';
 
 const THROTTLE_INTERVAL_MS = 200;
+const PARTIAL_RESULT_INTERVAL_MS = 600;
 
 /**
  * The latest result of the generator that `createSteps` returns, or null before
  * the first. It runs again, a few times a second at most, when a model moves and,
  * with `readsPlanes`, when tracking refines a plane. A null `createSteps` stops it.
+ * A slow generator can call its argument with a getter of its partial result.
  */
 export function useSceneComputation(
   scene,
@@ -23,15 +25,34 @@ export function useSceneComputation(
     let timeoutId = null;
     let cancelComputation = null;
     let computedPlanes = null;
+    let intervalId = null;
+    const publishResult = result => setLatest({createSteps, result});
+
+    function pollPartialResult(getResult) {
+      clearInterval(intervalId);
+      intervalId = setInterval(
+        () => publishResult(getResult()),
+        PARTIAL_RESULT_INTERVAL_MS,
+      );
+    }
+
+    function stopComputation() {
+      clearInterval(intervalId);
+      cancelComputation?.();
+      cancelComputation = null;
+    }
 
     function restartComputation() {
       timeoutId = null;
       computedPlanes = scene.getPlanes();
-      cancelComputation?.();
-      cancelComputation = startComputation(createSteps(), result => {
-        cancelComputation = null;
-        setLatest({createSteps, result});
-      });
+      stopComputation();
+      cancelComputation = startComputation(
+        createSteps(pollPartialResult),
+        result => {
+          stopComputation();
+          publishResult(result);
+        },
+      );
     }
 
     function scheduleComputation() {
@@ -53,7 +74,7 @@ export function useSceneComputation(
       unsubscribeFromPoses();
       unsubscribeFromFrames();
       clearTimeout(timeoutId);
-      cancelComputation?.();
+      stopComputation();
     };
   }, [createSteps, readsPlanes, scene]);
 
