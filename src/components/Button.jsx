@@ -19,6 +19,7 @@ export function Button({
   variant = 'primary',
   color = VARIANT_TOKENS[variant].foreground,
   icon,
+  leading,
   trailingIcon,
   isLoading = false,
   isCompact = false,
@@ -41,7 +42,7 @@ export function Button({
         style,
       ]}
       {...props}>
-      {isLoading && <ActivityIndicator color={colors[color]} />}
+      {isLoading ? <ActivityIndicator color={colors[color]} /> : leading}
       {icon && !isLoading && <Icon name={icon} size={iconSize} color={color} />}
       <AppText
         variant="bodyStrong"

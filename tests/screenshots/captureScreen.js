@@ -23,6 +23,9 @@ async function applyVariant(page, variant) {
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
   await page.setViewportSize(viewport);
   await page.emulateMedia({colorScheme});
+  await page.evaluate(
+    () => new Promise(resolve => requestIdleCallback(resolve, {timeout: 3000})),
+  );
   await page.waitForTimeout(SETTLE_DURATION_MS);
 }
 
