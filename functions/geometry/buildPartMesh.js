@@ -42,6 +42,10 @@ export function buildPartMesh(faces, curves = []) {
     ...mesh,
     sourceTriangleCount: mesh.triangleCount,
     isTextured: faces.some(face => face.texture),
+    isSingleSided:
+      faces.length > 0 &&
+      !mesh.isClosed &&
+      faces.every(face => face.isSingleSided),
   };
 }
 

@@ -5,6 +5,7 @@ import {getGeometryKey} from '../shared/geometryPackage.js';
 import {MAX_EXPORT_BYTES, MAX_SOURCE_TRIANGLE_COUNT} from '../shared/limits.js';
 import {mapConcurrently} from './mapConcurrently.js';
 import {FAILED_PART, readExportedParts} from './readExportedParts.js';
+import {splitList} from './splitList.js';
 
 const BATCH_PART_COUNT = 64;
 const EXPORT_QUERY = {
@@ -70,13 +71,6 @@ export async function exportParts({onshape, userId, studios}) {
 
   return studios.flatMap(({studioKey, partIds}) =>
     partIds.map(partId => partsByKey.get(getGeometryKey(studioKey, partId))),
-  );
-}
-
-function splitList(items, chunkLength) {
-  return Array.from(
-    {length: Math.ceil(items.length / chunkLength)},
-    (_, index) => items.slice(index * chunkLength, (index + 1) * chunkLength),
   );
 }
 

@@ -53,13 +53,26 @@ function readPart(nodes) {
     const faces = primitives.filter(primitive => primitive.isFace);
     const curves = primitives.filter(primitive => !primitive.isFace);
     return {
-      mesh: buildPartMesh(faces, curves),
+      mesh: buildPartMesh(faces.map(applyTextureAlpha), curves),
       decals: faces.filter(face => face.texture).map(createTextureDecal),
     };
   } catch {
     // Empty or invalid vertex data fails this part and none of the others.
     return FAILED_PART;
   }
+}
+
+// A texture with alpha shows what lies behind its face, so the face under the
+// decal is transparent. A face whose image is missing stays visible.
+function applyTextureAlpha(face) {
+  const {texture, color} = face;
+  const hasAlpha =
+    texture &&
+    texture.alphaMode !== 'OPAQUE' &&
+    createDecalImage(texture.imageBytes);
+  return hasAlpha
+    ? {...face, color: color.with(3, 0), vertexColors: null}
+    : face;
 }
 
 function createTextureDecal({positions, normals, indices, color, texture}) {

@@ -70,6 +70,17 @@ test('keeps the outside of a mirrored node outside', async () => {
   expect(computeSignedVolume(mesh)).toBeCloseTo(2, 3);
 });
 
+test.each([true, false])(
+  'follows doubleSided: %s on an open surface',
+  async isDoubleSided => {
+    const {mesh} = await readOnePart({
+      geometry: new PlaneGeometry(),
+      editPart: ({material}) => material.setDoubleSided(isDoubleSided),
+    });
+    expect(mesh.isSingleSided).toBe(!isDoubleSided);
+  },
+);
+
 test('fails only the part that has an index out of range', async () => {
   const bytes = await createExportBytes([
     {
@@ -88,6 +99,21 @@ describe('a mesh texture', () => {
     const {decals} = await readOnePart({editPart: addTexture});
     expect(decals.map(decal => decal.image.bytes)).toEqual([PNG_BYTES]);
   });
+
+  test.each([
+    ['OPAQUE', 255],
+    ['BLEND', 0],
+  ])(
+    'in alphaMode %s gives the face under it alpha %i',
+    async (alphaMode, expected) => {
+      function addBlendedTexture(part) {
+        addTexture(part);
+        part.material.setAlphaMode(alphaMode);
+      }
+      const {mesh} = await readOnePart({editPart: addBlendedTexture});
+      expect(mesh.colorRuns[1] >>> 24).toBe(expected);
+    },
+  );
 
   test('has no image when it is neither PNG nor JPEG', async () => {
     const {decals} = await readOnePart({

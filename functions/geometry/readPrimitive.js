@@ -29,6 +29,7 @@ export function readPrimitive(primitive, nodeToPartMatrix) {
     color,
     vertexColors: readVertexColors(primitive.getAttribute('COLOR_0'), color),
     texture: readTexture(primitive),
+    isSingleSided: primitive.getMaterial()?.getDoubleSided() === false,
   };
   return nodeToPartMatrix.equals(IDENTITY)
     ? result

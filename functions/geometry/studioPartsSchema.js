@@ -11,6 +11,7 @@ export function createStudioPartsSchema(columnSchemas) {
   const studioPartsSchema = studioSchema
     .extend({
       studioKey: z.string().regex(/^[0-9a-f]{1,64}$/),
+      isStandardContent: z.boolean().default(false),
       partIds: z.array(cadPartIdSchema).min(1),
       ...Object.fromEntries(
         columns.map(([name, schema]) => [name, z.array(schema)]),

@@ -7,6 +7,7 @@ const COUNT_STRIDE = 7;
 const TRANSLUCENT_FLAG = 1;
 const CLOSED_FLAG = 2;
 const TEXTURED_FLAG = 4;
+const SINGLE_SIDED_FLAG = 8;
 const ARRAY_FIELDS = [
   'vertices',
   'indices',
@@ -85,10 +86,11 @@ export function writeGeometryPackage(entries) {
     ),
     flags: Uint8Array.from(
       geometries,
-      ({isTranslucent, isClosed, isTextured}) =>
+      ({isTranslucent, isClosed, isTextured, isSingleSided}) =>
         (isTranslucent ? TRANSLUCENT_FLAG : 0) |
         (isClosed ? CLOSED_FLAG : 0) |
-        (isTextured ? TEXTURED_FLAG : 0),
+        (isTextured ? TEXTURED_FLAG : 0) |
+        (isSingleSided ? SINGLE_SIDED_FLAG : 0),
     ),
     detailLevels: Uint8Array.from(parts, part => part.detailLevel),
   };
@@ -143,6 +145,7 @@ export function readGeometryPackage(bytes) {
       isTranslucent: (flags[index] & TRANSLUCENT_FLAG) !== 0,
       isClosed: (flags[index] & CLOSED_FLAG) !== 0,
       isTextured: (flags[index] & TEXTURED_FLAG) !== 0,
+      isSingleSided: (flags[index] & SINGLE_SIDED_FLAG) !== 0,
     };
     return {key, detailLevel: detailLevels[index], geometry};
   });

@@ -10,7 +10,7 @@ export const MAX_ASSEMBLY_DEPTH = 64;
 export const TRIANGLE_BUDGET = 1_000_000;
 
 /** Triangles in the distinct parts of one model, before simplification. */
-export const MAX_SOURCE_TRIANGLE_COUNT = 20_000_000;
+export const MAX_SOURCE_TRIANGLE_COUNT = 15_000_000;
 
 /** The coarsest simplification. Level 0 is the export's own detail. */
 export const MAX_DETAIL_LEVEL = 16;
@@ -28,6 +28,9 @@ export const MAX_PACKAGE_BYTES = 24 * MEGABYTE;
 export const MAX_PACKAGE_PART_COUNT = 500;
 
 export const MAX_DECAL_IMAGE_BYTES = 8 * MEGABYTE;
+
+/** A larger texture exceeds MAX_TEXTURE_SIZE on some phones. */
+export const MAX_DECAL_SIDE_PIXELS = 4096;
 
 /** Geometry of one model in the phone's memory. */
 export const MAX_MODEL_GEOMETRY_BYTES = 80 * MEGABYTE;

@@ -158,14 +158,14 @@ describe('getDecals', () => {
     });
   });
 
-  test('spends one CAD call on each document that has no image', async () => {
-    const model = await openModel('workbench');
-    const documentCount = new Set(
-      model.studios.map(studio => studio.documentId),
-    ).size;
-    expect(model.studios.length).toBeGreaterThan(documentCount);
-    expect(await countCadCalls(model.user, () => fetchDecals(model))).toBe(
-      documentCount,
-    );
+  test('spends one CAD call on each studio without decals', async () => {
+    const model = await openModel('testShapes', 'Odd names');
+    expect(await countCadCalls(model.user, () => fetchDecals(model))).toBe(1);
+  });
+
+  test('spends no CAD call on standard content', async () => {
+    const model = await openModel('wallBracket');
+    model.studios[0].isStandardContent = true;
+    expect(await countCadCalls(model.user, () => fetchDecals(model))).toBe(0);
   });
 });

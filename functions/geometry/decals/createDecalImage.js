@@ -1,17 +1,35 @@
 import {createHash} from 'node:crypto';
 import {ImageUtils} from '@gltf-transform/core';
-import {MAX_DECAL_IMAGE_BYTES} from '../../shared/limits.js';
+import {
+  MAX_DECAL_IMAGE_BYTES,
+  MAX_DECAL_SIDE_PIXELS,
+} from '../../shared/limits.js';
 
+// expo-gl decodes no other format.
 const FILE_EXTENSIONS = {'image/png': 'png', 'image/jpeg': 'jpg'};
 const imagesByBytes = new WeakMap();
 
+function findFileExtension(bytes) {
+  try {
+    const mimeType = ImageUtils.getMimeType(bytes);
+    const sidePixels = Math.max(...ImageUtils.getSize(bytes, mimeType));
+    const isWithinLimits =
+      sidePixels <= MAX_DECAL_SIDE_PIXELS &&
+      bytes.length <= MAX_DECAL_IMAGE_BYTES;
+    return isWithinLimits ? FILE_EXTENSIONS[mimeType] : null;
+  } catch {
+    // The image has no readable header.
+    return null;
+  }
+}
+
 /**
  * Returns `{fileName, bytes}`, named by content, or null unless `bytes` is a
- * PNG or JPEG within the size limit: expo-gl decodes no other format.
+ * PNG or JPEG within the size limits.
  */
 export function createDecalImage(bytes) {
-  const extension = bytes && FILE_EXTENSIONS[ImageUtils.getMimeType(bytes)];
-  if (!extension || bytes.length > MAX_DECAL_IMAGE_BYTES) return null;
+  const extension = findFileExtension(bytes);
+  if (!extension) return null;
   if (!imagesByBytes.has(bytes)) {
     const hash = createHash('sha256').update(bytes).digest('hex');
     imagesByBytes.set(bytes, {

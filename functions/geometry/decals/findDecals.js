@@ -1,14 +1,19 @@
 import {getGeometryKey} from '../../shared/geometryPackage.js';
 import {exportParts} from '../exportParts.js';
+import {CONCURRENT_CAD_CALL_COUNT} from '../mapConcurrently.js';
+import {splitList} from '../splitList.js';
 import {fetchDecalImage} from './fetchDecalImage.js';
 import {fetchDecalMappings} from './fetchDecalMappings.js';
-import {filterStudiosWithImages} from './filterStudiosWithImages.js';
 import {projectDecal} from './projectDecal.js';
 
 // A call that has run this long returns what it has, well before its timeout.
 const CALL_DURATION_MS = 30_000;
 
-async function findStudioDecals(context, studio, mappings) {
+async function findStudioDecals(context, studio) {
+  // Onshape generates standard content, so nobody can add a decal to it.
+  const mappings = studio.isStandardContent
+    ? []
+    : await fetchDecalMappings(context.onshape, studio);
   const {studioKey, partIds, texturedFlags} = studio;
   const decalsById = new Map(partIds.map(partId => [partId, []]));
 
@@ -41,19 +46,16 @@ async function findStudioDecals(context, studio, mappings) {
 
 /**
  * Yields `{key, decals}` for the leading parts of `studios`, from mesh textures
- * and from `bodydetails`. A decal that cannot be shown has a null `image`. A
- * studio costs no CAD call until the caller reaches its first part.
+ * and from `bodydetails`. A decal that cannot be shown has a null `image`.
+ * Studios are read a few at a time, as the caller reaches them.
  */
 export async function* findDecals(context, studios) {
   const deadlineMs = Date.now() + CALL_DURATION_MS;
-  const candidates = new Set(
-    await filterStudiosWithImages(context.onshape, studios),
-  );
-  for (const studio of studios) {
-    const mappings = candidates.has(studio)
-      ? await fetchDecalMappings(context.onshape, studio)
-      : [];
-    yield* await findStudioDecals(context, studio, mappings);
+  for (const group of splitList(studios, CONCURRENT_CAD_CALL_COUNT)) {
+    const results = await Promise.all(
+      group.map(studio => findStudioDecals(context, studio)),
+    );
+    yield* results.flat();
     if (Date.now() > deadlineMs) return;
   }
 }

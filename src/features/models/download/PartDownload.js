@@ -98,7 +98,7 @@ export class PartDownload {
     return missingCount;
   }
 
-  // A file of another format version has no entries, so it is downloaded again.
+  // An unreadable file has no entries, so its parts are downloaded again.
   parseCachedFile(bytes) {
     try {
       return bytes ? this.format.readPackage(bytes) : [];
