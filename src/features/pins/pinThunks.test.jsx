@@ -2,6 +2,7 @@ import {createTestPose} from '../../engine/pins/testSurfaces';
 import {AppError} from '../../errors';
 import {selectRecentSpaces} from '../models';
 import {createCadId} from '../models/testStore';
+import version1Pin from './fixtures/version1/pin.json';
 import {
   pinsCollections,
   selectPinCount,
@@ -144,6 +145,10 @@ describe('stored pins', () => {
   test('a new pin survives a round trip', async () => {
     const pin = await createPin();
     expect(schema.parse(JSON.parse(JSON.stringify(pin)))).toEqual(pin);
+  });
+
+  test('a pin saved by the first release opens', () => {
+    expect(schema.parse(version1Pin)).toEqual(version1Pin);
   });
 
   test('truncated anchorData is rejected', async () => {

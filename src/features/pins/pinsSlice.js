@@ -1,6 +1,6 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
-import {selectCanEditLayout, selectModels} from '../models';
+import {getModelKey, selectCanEditLayout, selectModels} from '../models';
 import {parseAnchorData} from './anchorData';
 
 const metadataSchema = z.object({
@@ -8,10 +8,20 @@ const metadataSchema = z.object({
   spaceId: z.string(),
   createdAt: z.number(),
 });
+const vectorSchema = z.object({x: z.number(), y: z.number(), z: z.number()});
+const placementSchema = z.object({
+  offset: vectorSchema,
+  rotationY: z.number(),
+  upAxis: z.string(),
+  surfaceNormal: vectorSchema,
+  pivotPoint: vectorSchema.nullable(),
+});
 const pinSchema = metadataSchema.extend({
   id: z.string(),
   ownerId: z.string(),
   anchorData: z.string().refine(parseAnchorData),
+  // By model key: how a model stood at the pin before it was placed elsewhere.
+  savedPlacements: z.record(z.string(), placementSchema).optional(),
 });
 // A change that Firestore has not confirmed. Null `metadata` is a deletion.
 const pendingWriteSchema = z.object({
@@ -42,6 +52,16 @@ const pinsSlice = createSlice({
         };
       }
     },
+    placementSaved(state, {payload: model}) {
+      const pin = state.pinsByDocumentId[model.elementRef.documentId];
+      pin.savedPlacements ??= {};
+      pin.savedPlacements[getModelKey(model.elementRef)] ??=
+        placementSchema.parse(model);
+    },
+    placementRestored(state, {payload: elementRef}) {
+      const pin = state.pinsByDocumentId[elementRef.documentId];
+      delete pin.savedPlacements[getModelKey(elementRef)];
+    },
     pinWriteConfirmed(state, {payload: pinId}) {
       delete state.pendingWrites[pinId];
     },
@@ -49,7 +69,12 @@ const pinsSlice = createSlice({
 });
 
 export const pinsReducer = pinsSlice.reducer;
-export const {pinsReplaced, pinWriteConfirmed} = pinsSlice.actions;
+export const {
+  pinsReplaced,
+  pinWriteConfirmed,
+  placementRestored,
+  placementSaved,
+} = pinsSlice.actions;
 export const pinsCollections = [
   {field: 'pinsByDocumentId', schema: pinSchema},
   {field: 'pendingWrites', schema: pendingWriteSchema},
@@ -71,15 +96,15 @@ export function selectPinnedModel(state) {
   return models.find(model => model.elementRef.documentId in pins) ?? null;
 }
 
+export function selectSpacePin(state) {
+  const documentId = selectPinnedModel(state)?.elementRef.documentId;
+  return selectPinsByDocumentId(state)[documentId] ?? null;
+}
+
 /** The anchor that gives the open space its origin, or null. */
 export const selectSpaceAnchor = createSelector(
-  [
-    state =>
-      selectPinsByDocumentId(state)[
-        selectPinnedModel(state)?.elementRef.documentId
-      ],
-  ],
-  pin => (pin ? parseAnchorData(pin.anchorData) : null),
+  [state => selectSpacePin(state)?.anchorData],
+  anchorData => (anchorData ? parseAnchorData(anchorData) : null),
 );
 
 /** Whether every open document shares one anchor. */

@@ -4,6 +4,7 @@ import {recoverOrigin} from '../../../engine/pins';
 import {useServices} from '../../../services';
 import {originChanged, selectOrigin} from '../../models';
 import {selectSpaceAnchor} from '../pinsSlice';
+import {restorePinnedPlacement, savePinnedPlacement} from '../placementThunks';
 import {usePhotoUri} from './usePhotoUri';
 
 const SEARCH_TIMEOUT_MS = 10_000;
@@ -60,6 +61,7 @@ export function usePinSearch({isEnabled}) {
   useEffect(() => {
     if (!isSearching || !photoUri) return;
     return watchAnchor({tracking, anchor, photoUri}, origin => {
+      dispatch(restorePinnedPlacement());
       dispatch(originChanged({...origin, source: 'pin'}));
       haptics.playSuccess();
     });
@@ -69,6 +71,9 @@ export function usePinSearch({isEnabled}) {
     isSearching,
     hasTimedOut,
     photoUri,
-    chooseManualPlacement: () => setDismissedAnchorId(anchor.id),
+    chooseManualPlacement() {
+      dispatch(savePinnedPlacement());
+      setDismissedAnchorId(anchor.id);
+    },
   };
 }

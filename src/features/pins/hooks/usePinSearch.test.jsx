@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {originChanged, selectOrigin} from '../../models';
+import {originChanged, selectActiveModel, selectOrigin} from '../../models';
+import {createElementRef, placeActiveModel} from '../../models/testStore';
 import {PinSearchPanel} from '../components/PinSearchPanel';
 import {renderWithPins} from '../testPins';
 import {usePinSearch} from './usePinSearch';
@@ -107,4 +108,37 @@ test('offers manual placement at once when the photo is gone', async () => {
 test('registers no image target while disabled', async () => {
   const {targetListeners} = await reopenPinnedDocument({isEnabled: false});
   expect(targetListeners.size).toBe(0);
+});
+
+describe('after a visit on which the model was placed and moved manually', () => {
+  async function returnToPin(app) {
+    await app.dispatchAction(openElement(createElementRef('Gear')));
+    app.rerender(<PinSearch key={Date.now()} />);
+    await advanceTime(0);
+    app.reportSighting();
+    await advanceTime(1000);
+  }
+
+  async function moveModelElsewhere() {
+    const app = await reopenPinnedDocument();
+    await advanceTime(10_000);
+    fireEvent.press(queryManualButton());
+    await app.dispatchAction(originChanged(MANUAL_ORIGIN));
+    act(() => placeActiveModel(app.store, 3));
+    return app;
+  }
+
+  test('it returns to its pinned placement', async () => {
+    const app = await moveModelElsewhere();
+    await returnToPin(app);
+    expect(selectActiveModel(app.store.getState()).offset.x).toBe(0);
+  });
+
+  test('a later move at the pin is kept', async () => {
+    const app = await moveModelElsewhere();
+    await returnToPin(app);
+    act(() => placeActiveModel(app.store, 0.5));
+    await returnToPin(app);
+    expect(selectActiveModel(app.store.getState()).offset.x).toBe(0.5);
+  });
 });
