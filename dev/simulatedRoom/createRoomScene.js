@@ -77,14 +77,7 @@ function createGroup(position, rotationY, children) {
 
 function createFloor() {
   const {center, size} = SURFACES.floor;
-  const map = createWoodTexture({
-    sizeMeters: FLOOR_TILE_METERS,
-    boardMeters: [1.6, 0.175],
-    lightColor: [196, 176, 150],
-    darkColor: [112, 92, 72],
-    seamDarkness: 0.4,
-    seed: 3,
-  });
+  const map = createWoodTexture('floorboards', FLOOR_TILE_METERS);
   map.repeat.set(
     size[0] / FLOOR_TILE_METERS[0],
     size[1] / FLOOR_TILE_METERS[1],
@@ -125,14 +118,7 @@ function createWalls() {
 /** The only part of the wall with enough detail for an image target. */
 function createPlywoodPanel() {
   const size = [1.2, 0.8];
-  const map = createWoodTexture({
-    sizeMeters: size,
-    boardMeters: [100, 100],
-    lightColor: [240, 218, 180],
-    darkColor: [176, 136, 90],
-    seamDarkness: 0,
-    seed: 11,
-  });
+  const map = createWoodTexture('plywood', size);
   const screws = [-0.56, 0, 0.56].flatMap(x =>
     [-0.36, 0.36].map(y =>
       createSolid(
@@ -235,14 +221,7 @@ function createDesk() {
   const {center, size} = SURFACES.desk;
   const [width, depth] = size;
   const height = center[1];
-  const map = createWoodTexture({
-    sizeMeters: size,
-    boardMeters: [100, 0.15],
-    lightColor: [218, 172, 116],
-    darkColor: [140, 92, 50],
-    seamDarkness: 0.06,
-    seed: 7,
-  });
+  const map = createWoodTexture('oak', size);
   const legs = [-1, 1].flatMap(signX =>
     [-1, 1].map(signZ =>
       createBox([0.045, height - 0.03, 0.045], '#33363d', [

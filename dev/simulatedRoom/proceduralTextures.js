@@ -9,6 +9,21 @@ import {
 
 const {lerp, smoothstep} = MathUtils;
 
+const WOODS = {
+  floorboards: {
+    palette: {lightColor: [196, 176, 150], darkColor: [112, 92, 72]},
+    pattern: {boardMeters: [1.6, 0.175], seamDarkness: 0.4, seed: 3},
+  },
+  plywood: {
+    palette: {lightColor: [240, 218, 180], darkColor: [176, 136, 90]},
+    pattern: {boardMeters: [100, 100], seamDarkness: 0, seed: 11},
+  },
+  oak: {
+    palette: {lightColor: [218, 172, 116], darkColor: [140, 92, 50]},
+    pattern: {boardMeters: [100, 0.15], seamDarkness: 0.06, seed: 7},
+  },
+};
+
 /** A deterministic value in [0, 1), so the room is the same on every start. */
 function hashCell(column, row) {
   let hash = Math.imul(column, 374761393) + Math.imul(row, 668265263);
@@ -68,15 +83,10 @@ function sampleGrain(x, y) {
   );
 }
 
-/** Staggered boards of `boardMeters` that cover a rectangle of `sizeMeters`. */
-export function createWoodTexture({
-  sizeMeters,
-  boardMeters,
-  lightColor,
-  darkColor,
-  seamDarkness,
-  seed,
-}) {
+/** Staggered boards of one of `WOODS` that cover a rectangle of `sizeMeters`. */
+export function createWoodTexture(woodName, sizeMeters) {
+  const {lightColor, darkColor} = WOODS[woodName].palette;
+  const {boardMeters, seamDarkness, seed} = WOODS[woodName].pattern;
   const texture = createTexture(384, 768, (data, offset, u, v) => {
     const x = u * sizeMeters[0];
     const y = v * sizeMeters[1];

@@ -107,3 +107,14 @@ for (const {searchText, label, matchCount, instanceName} of [
     await expect.poll(() => listHiddenParts(page)).toEqual([instanceName]);
   });
 }
+
+test('the tree opens scrolled to the selected part', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp, ODD_NAMES);
+  const sheet = await openStructure(page, '<38>');
+  await getButton(sheet, 'Select Spacer <38>').tap();
+  await getButton(sheet, 'Close Structure').tap();
+
+  await openStructure(page);
+
+  await expect(getButton(sheet, 'Select Spacer <38>')).toBeInViewport();
+});

@@ -17,6 +17,7 @@ const NOTE_FORMATTERS = {
   failedPart: notes => `${formatPartNames(notes)} could not be loaded.`,
   deletedPart: notes =>
     `${formatPartNames(notes)} ${notes.length === 1 ? 'was' : 'were'} deleted in Onshape.`,
+  pendingDecals: () => 'Decals could not be downloaded yet.',
   missingDecal(notes) {
     const decalCount = notes.reduce((sum, note) => sum + note.count, 0);
     return `${formatCount(decalCount, 'decal')} on ${formatPartNames(notes)} could not be loaded.`;
