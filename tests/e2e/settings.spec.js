@@ -5,11 +5,11 @@ import {
   confirmAction,
   createUniqueName,
   getHeading,
-  getTextField,
   linkCadAccount,
   navigateBack,
   signInWithForm,
 } from './support/account.js';
+import {openComments, sendComment} from './support/comments.js';
 import {
   cadControl,
   createUser,
@@ -25,7 +25,7 @@ import {
   openSessionSheet,
   startSession,
 } from './support/session.js';
-import {placeModel} from './support/space.js';
+import {placeModel, waitForSheet} from './support/space.js';
 import {
   findDevicePaths,
   findFirestoreCollections,
@@ -33,7 +33,6 @@ import {
   readCadTokens,
 } from './support/storedData.js';
 
-const COMMENT_TEXT = 'Can this be 10 mm plate?';
 const FUNCTIONS_LOG_PATH = new URL('../../firebase-debug.log', import.meta.url);
 
 async function pinWallBracket(page) {
@@ -56,12 +55,12 @@ async function startPinnedUser(startApp) {
 async function runReview(page, cadAccount) {
   const {documentId} = cadAccount.documents.wallBracket;
   await pinWallBracket(page);
-  await page.getByLabel('Comments', {exact: true}).tap();
-  await getTextField(page, 'Comment').fill(COMMENT_TEXT);
-  await getButton(page, 'Send comment').tap();
+  await openComments(page);
+  await sendComment(page, 'Can this be 10 mm plate?');
   await expect.poll(() => cadControl.listComments(documentId)).toHaveLength(1);
   await getButton(page, 'Close Comments').tap();
   await openSessionSheet(page);
+  await waitForSheet(page, 'Session sheet');
   await startSession(page);
   await closeSessionSheet(page);
   await navigateBack(page, 2);

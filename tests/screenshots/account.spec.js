@@ -5,13 +5,24 @@ import {
   navigateBack,
   signInWithForm,
 } from '../e2e/support/account.js';
-import {cadControl, getButton, test} from '../e2e/support/fixtures.js';
+import {
+  cadControl,
+  getButton,
+  restartApp,
+  setPreviewSetting,
+  test,
+} from '../e2e/support/fixtures.js';
 import {captureScreen} from './captureScreen.js';
 
 test('Sign-in', async ({launchApp}) => {
   const page = await launchApp();
   await getHeading(page, 'Dryfit').waitFor();
   await captureScreen(page, 'sign-in');
+
+  await setPreviewSetting(page, 'signInProvider', 'google');
+  await restartApp(page);
+  await getButton(page, 'Sign in with Google').waitFor();
+  await captureScreen(page, 'sign-in-android');
 
   await signInWithForm(page, {email: 'ada@example.com', password: 'mistyped'});
   await page.getByText('don’t match an account').waitFor();

@@ -1,6 +1,7 @@
 import {Image} from 'expo-image';
 import {LinearGradient} from 'expo-linear-gradient';
 import {StatusBar} from 'expo-status-bar';
+import {useState} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -15,6 +16,7 @@ import {
 } from '../../../theme';
 
 const HERO_GRADIENT = ['#0A1424', ...thumbnailGradients.blue];
+const MIN_ILLUSTRATION_HEIGHT = 130;
 
 /** A hero above a form. The hero gives up its height to the keyboard. */
 export function AuthLayout({title, subtitle, onBack, children}) {
@@ -51,20 +53,35 @@ export function AuthLayout({title, subtitle, onBack, children}) {
               <AppText style={styles.subtitle}>{subtitle}</AppText>
             </View>
           </ThemeProvider>
-          <View style={styles.illustrationArea}>
-            <Image
-              source={gearDriveImage}
-              alt=""
-              contentFit="contain"
-              style={styles.illustration}
-            />
-          </View>
+          <HeroIllustration />
         </LinearGradient>
         <View style={[styles.panel, {paddingBottom: insets.bottom}]}>
           <View style={[styles.column, styles.form]}>{children}</View>
         </View>
       </ScrollArea>
     </KeyboardAvoidingView>
+  );
+}
+
+/** Takes the hero's spare height, and hides when only a sliver would show. */
+function HeroIllustration() {
+  const styles = useStyles();
+  const [hasRoom, setHasRoom] = useState(true);
+  return (
+    <View
+      onLayout={({nativeEvent: {layout}}) =>
+        setHasRoom(layout.height >= MIN_ILLUSTRATION_HEIGHT)
+      }
+      style={styles.illustrationArea}>
+      {hasRoom && (
+        <Image
+          source={gearDriveImage}
+          alt=""
+          contentFit="contain"
+          style={styles.illustration}
+        />
+      )}
+    </View>
   );
 }
 
@@ -85,7 +102,6 @@ const useStyles = createThemedStyles(colors => ({
     width: '84%',
     maxWidth: 600,
     height: '92%',
-    minHeight: 200,
   },
   panel: {
     marginTop: -radii.panel,

@@ -4,8 +4,27 @@ import {Banner, Button} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
 import {useTheme} from '../../../theme';
+import {GoogleLogo} from './GoogleLogo';
 
-const PROVIDER_NAMES = {apple: 'Apple', google: 'Google'};
+// Each vendor prescribes its button's title, logo and colours.
+const BUTTON_PROPS_BY_PROVIDER = {
+  apple: isDark => ({
+    title: 'Sign in with Apple',
+    icon: 'apple',
+    color: isDark ? '#000000' : '#FFFFFF',
+    style: {backgroundColor: isDark ? '#FFFFFF' : '#000000'},
+  }),
+  google: isDark => ({
+    title: 'Sign in with Google',
+    leading: <GoogleLogo />,
+    color: isDark ? '#E3E3E3' : '#1F1F1F',
+    style: {
+      borderWidth: 1,
+      borderColor: isDark ? '#8E918F' : '#747775',
+      backgroundColor: isDark ? '#131314' : '#FFFFFF',
+    },
+  }),
+};
 
 export function PlatformSignInButton({disabled}) {
   const {auth, platformSignIn} = useServices();
@@ -25,8 +44,6 @@ export function PlatformSignInButton({disabled}) {
     }
   }
 
-  // Apple allows only pure black and pure white.
-  const [backgroundColor, color] = isDark ? ['#FFF', '#000'] : ['#000', '#FFF'];
   return (
     <>
       {error && (
@@ -37,13 +54,10 @@ export function PlatformSignInButton({disabled}) {
         />
       )}
       <Button
-        title={`Sign in with ${PROVIDER_NAMES[platformSignIn.provider]}`}
-        icon={platformSignIn.provider}
-        color={color}
+        {...BUTTON_PROPS_BY_PROVIDER[platformSignIn.provider](isDark)}
         isLoading={isPending}
         disabled={disabled}
         onPress={signInWithPlatform}
-        style={{backgroundColor}}
       />
     </>
   );

@@ -15,6 +15,7 @@ import {
   removeDuplicateDocuments,
 } from '../documentIndex';
 import {useDebouncedValue} from '../hooks/useDebouncedValue';
+import {retryThumbnails} from '../thumbnails/useThumbnailUri';
 
 const INDEX_QUERY_KEY = ['documentIndex'];
 const PAGES_QUERY_KEY = ['documents'];
@@ -89,6 +90,7 @@ function useDocumentPages(searchText, {isEnabled}) {
       queryKey,
       data => data && {pages: data.pages.slice(0, 1), pageParams: [0]},
     );
+    retryThumbnails(queryClient);
     return query.refetch();
   }
 

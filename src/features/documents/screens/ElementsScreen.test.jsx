@@ -1,4 +1,10 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {createCadId, createElementRef} from '../../models/testStore';
 import {sessionEntered} from '../../session/state/sessionSlice';
@@ -17,7 +23,7 @@ function renderElements(options) {
 
 async function pressButtons(...labels) {
   for (const label of labels) {
-    fireEvent.press(await screen.findByLabelText(label));
+    await userEvent.press(await screen.findByLabelText(label));
   }
 }
 

@@ -4,6 +4,7 @@ import {useServices} from '../../../services';
 import {THUMBNAIL_DIRECTORY} from '../../models';
 import {createThumbnailCache} from './createThumbnailCache';
 
+const THUMBNAIL_QUERY_KEY = ['thumbnail'];
 const UNUSED_QUERY_LIFETIME_MS = 5 * 60_000;
 
 // Each user has their own services, and so their own cache.
@@ -19,11 +20,20 @@ function getThumbnailCache(services) {
   return cachesByServices.get(services);
 }
 
+/** Repeats the downloads that failed for the thumbnails on screen. */
+export function retryThumbnails(queryClient) {
+  return queryClient.refetchQueries({
+    queryKey: THUMBNAIL_QUERY_KEY,
+    type: 'active',
+    stale: true,
+  });
+}
+
 /** Returns the image's URI, null if there is none, or undefined while loading. */
 export function useThumbnailUri(subject) {
   const cache = getThumbnailCache(useServices());
   const {data} = useQuery({
-    queryKey: ['thumbnail', subject],
+    queryKey: [...THUMBNAIL_QUERY_KEY, subject],
     queryFn: ({signal}) => cache.loadImage(subject, signal),
     networkMode: 'always',
     refetchOnReconnect: true,
