@@ -29,6 +29,12 @@ async function captureSpace(page, name) {
   await captureScreen(page, `space-${name}`, {hasLandscape: true});
 }
 
+async function framePart(page, name) {
+  await getButton(page, 'Structure').tap();
+  await waitForSheet(page);
+  await getButton(page, `Select ${name}`).tap();
+}
+
 test('placing and handling', async ({startApp}) => {
   const {page} = await startApp({samples: ['gearDrive']});
   await openElement(page, 'Gear drive');
@@ -67,7 +73,10 @@ test('coaching', async ({startApp}) => {
   await captureSpace(page, 'scanning');
   await controlRoom(page, 'setStatus', 'tooDark');
   await captureSpace(page, 'too-dark');
+  await getButton(page, 'View in 3D').tap();
+  await captureSpace(page, '3d-loading');
   releaseDownload();
+  await getButton(page, 'View in the room').tap();
 
   await controlRoom(page, 'setStatus', null);
   await aimAtSurface(page, 'wall');
@@ -105,9 +114,7 @@ test('framing and pinching', async ({startApp}) => {
   const {page} = await startApp({samples: ['gearDrive']});
   await openElement(page, 'Gear drive');
   await placeModel(page, 'desk');
-  await getButton(page, 'Structure').tap();
-  await waitForSheet(page);
-  await getButton(page, 'Select Output stage').tap();
+  await framePart(page, 'Output stage');
   await captureSpace(page, 'framed');
   await getButton(page, 'Close Structure').tap();
   await controlRoom(page, 'lookAt', 'floor');
@@ -136,6 +143,8 @@ test('no camera', async ({startApp}) => {
   await getButton(page, 'Open Gear drive').tap();
   await getButton(page, 'Inspect').waitFor();
   await captureSpace(page, 'no-ar');
+  await framePart(page, 'Controller');
+  await captureSpace(page, '3d-framed');
 });
 
 test('nothing to show', async ({startApp}) => {

@@ -40,7 +40,7 @@ export function useStageLayout({scene, isSheetOpen, toolsSize}) {
   let y = 0;
 
   if (isSheetOpen && sheet.isLandscape) {
-    left = sheet.left + sheet.width;
+    left = sheet.width;
     x = (left + right - width) / 2;
   } else if (isSheetOpen) {
     bottom = height - sheet.height;
