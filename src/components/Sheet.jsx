@@ -27,7 +27,6 @@ export function useSheetLayout() {
   const fullHeight = frame.height - insets.top;
   return {
     isLandscape,
-    left: 0,
     width: isLandscape ? insets.left + SIDE_WIDTH : frame.width,
     height: isLandscape
       ? fullHeight
@@ -49,7 +48,6 @@ export function Sheet({
   const {height: frameHeight} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const {isLandscape, width, height, fullHeight} = useSheetLayout();
-  const snapPoints = isLandscape ? [fullHeight] : [height, fullHeight];
   const top = useSharedValue(frameHeight);
 
   // The library lays content out for the tallest snap point, which would put
@@ -64,8 +62,8 @@ export function Sheet({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        index={isExpanded ? snapPoints.length - 1 : 0}
-        snapPoints={snapPoints}
+        index={isExpanded ? 1 : 0}
+        snapPoints={[height, fullHeight]}
         animatedPosition={top}
         animationConfigs={ANIMATION_CONFIG}
         enableDynamicSizing={false}
