@@ -1,9 +1,7 @@
+import {NodeIdIndex} from './NodeIdIndex.js';
 import {decodeTextColumn} from './textColumn.js';
 
-export const ROOT_NODE_ID = 'root';
-
-// Onshape's instance ids are base64, so they contain "/" and "+" but no ".".
-const PATH_SEPARATOR = '.';
+export {ROOT_NODE_ID} from './NodeIdIndex.js';
 
 function memoizeResult(computeResult) {
   let result;
@@ -22,23 +20,7 @@ export function createPartTree(manifest, decalCounts = new Map()) {
 
   const getNames = memoizeResult(() => decodeTextColumn(manifest.nodeNames));
 
-  const getNodeIds = memoizeResult(() => {
-    const nodeIds = decodeTextColumn(manifest.nodeInstanceIds);
-    nodeIds[0] = ROOT_NODE_ID;
-    for (let index = 1; index < nodeIds.length; index++) {
-      const parentIndex = nodeParentIndices[index];
-      if (parentIndex > 0) {
-        nodeIds[index] = nodeIds[parentIndex] + PATH_SEPARATOR + nodeIds[index];
-      }
-    }
-    return nodeIds;
-  });
-
-  const getNodeIndicesById = memoizeResult(() => {
-    const nodeIndicesById = new Map();
-    getNodeIds().forEach((id, index) => nodeIndicesById.set(id, index));
-    return nodeIndicesById;
-  });
+  const idIndex = new NodeIdIndex(manifest);
 
   function isPartNode(nodeIndex) {
     return partNodeIndices[nodePartStarts[nodeIndex]] === nodeIndex;
@@ -49,13 +31,12 @@ export function createPartTree(manifest, decalCounts = new Map()) {
   }
 
   function createNode(index) {
-    const nodeIds = getNodeIds();
     const parentIndex = nodeParentIndices[index];
     const partStart = nodePartStarts[index];
     const isPart = isPartNode(index);
     return {
-      id: nodeIds[index],
-      parentId: index === 0 ? null : nodeIds[parentIndex],
+      id: idIndex.getNodeId(index),
+      parentId: index === 0 ? null : idIndex.getNodeId(parentIndex),
       name: getNames()[index],
       instanceNumber: manifest.nodeInstanceNumbers[index] || null,
       kind: isPart ? 'part' : 'assembly',
@@ -74,7 +55,7 @@ export function createPartTree(manifest, decalCounts = new Map()) {
   function collectPartIndices(nodeIds) {
     const partIndices = [];
     for (const nodeId of nodeIds) {
-      const nodeIndex = getNodeIndicesById().get(nodeId);
+      const nodeIndex = idIndex.getNodeIndex(nodeId);
       if (nodeIndex !== undefined) {
         const partEnd = nodePartEnds[nodeIndex];
         for (let index = nodePartStarts[nodeIndex]; index < partEnd; index++) {
@@ -89,27 +70,30 @@ export function createPartTree(manifest, decalCounts = new Map()) {
     partCount: partNodeIndices.length,
     collectPartIndices,
     getPartIndices: nodeId => collectPartIndices([nodeId]),
-    getPartId: partIndex => getNodeIds()[partNodeIndices[partIndex]],
+    getPartId: partIndex => idIndex.getNodeId(partNodeIndices[partIndex]),
+
+    /** A generator for `runInSlices`, after which no look-up by id is slow. */
+    prepareIds: () => idIndex.buildInSteps(),
 
     /** Every node in preorder, the root first. */
     getNodes: memoizeResult(() =>
-      getNodeIds().map((_id, index) => createNode(index)),
+      Array.from({length: idIndex.nodeCount}, (_, index) => createNode(index)),
     ),
 
     getNode(nodeId) {
-      const nodeIndex = getNodeIndicesById().get(nodeId);
+      const nodeIndex = idIndex.getNodeIndex(nodeId);
       return nodeIndex === undefined ? null : createNode(nodeIndex);
     },
 
     /** Returns -1 for an assembly and for a part that no longer exists. */
     getPartIndex(partId) {
-      const nodeIndex = getNodeIndicesById().get(partId);
+      const nodeIndex = idIndex.getNodeIndex(partId);
       return nodeIndex !== undefined && isPartNode(nodeIndex)
         ? nodePartStarts[nodeIndex]
         : -1;
     },
 
     getCadHiddenNodeIds: () =>
-      Array.from(manifest.hiddenNodeIndices, index => getNodeIds()[index]),
+      Array.from(manifest.hiddenNodeIndices, index => idIndex.getNodeId(index)),
   };
 }

@@ -21,6 +21,7 @@ const assemblySchema = referenceSchema.extend({
       type: z.string(),
       partId: z.string().nullish(),
       suppressed: z.boolean().nullish(),
+      isStandardContent: z.boolean().nullish(),
       status: z.string().nullish(),
     }),
   ),
@@ -67,6 +68,7 @@ function getStudio(instance) {
     microversionId: instance.documentMicroversion,
     elementId: instance.elementId,
     configuration: configuration === 'default' ? '' : configuration,
+    ...(instance.isStandardContent && {isStandardContent: true}),
   };
 }
 

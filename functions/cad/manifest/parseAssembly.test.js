@@ -57,6 +57,11 @@ test.each([
   expect(structure.deletedPartNames).toEqual(['lid']);
 });
 
+test('marks the studio of standard content', () => {
+  const {children} = parseInstances([{id: 'bolt', isStandardContent: true}]);
+  expect(children[0].studio.isStandardContent).toBe(true);
+});
+
 test('refuses more parts than the limit', () => {
   const instances = Array.from({length: MAX_PART_COUNT + 1}, (_, index) => ({
     id: `part${index}`,

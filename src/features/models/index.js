@@ -7,7 +7,7 @@ export {useModelAssets} from './hooks/useModelAssets';
 export {createModelRegistry} from './loading/createModelRegistry';
 export {invalidateDownloads} from './loading/downloadsQuery';
 export {findRenamedParts} from './loading/findRenamedParts';
-export {MAX_MODEL_COUNT} from './state/layoutSchema';
+export {MAX_MODEL_COUNT, layoutEntrySchema} from './state/layoutSchema';
 export {
   modelActivated,
   modelChanged,

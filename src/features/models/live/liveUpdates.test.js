@@ -111,6 +111,13 @@ describe('an edit', () => {
     expect(getSelectedPartId()).toBe('brace');
   });
 
+  test('keeps the decals of other studios on screen throughout', async () => {
+    app.cad.delaysMs.getDecals = [3000];
+    await applyEdit({base: {widthMeters: 0.3}});
+    expect(app.getWidthMeters()).toBeCloseTo(0.3);
+    expect(app.getAssets().batchedModel.decalMeshes).toHaveLength(1);
+  });
+
   test('deselects a part that it deletes', async () => {
     selectPart('rib');
     await applyEdit({rib: {isDeleted: true}});

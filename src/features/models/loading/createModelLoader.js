@@ -43,6 +43,8 @@ export function createModelLoader({store, services, modelId, elementRef}) {
     if (!shownAssets) {
       return {newPartIds: {}, changedIndices: []};
     }
+    await runInSlices(shownAssets.partTree.prepareIds(), signal);
+    await runInSlices(assets.partTree.prepareIds(), signal);
     const isPartStudio = elementRef.kind === 'partStudio';
     const newPartIds = isPartStudio
       ? findRenamedParts(shownAssets, assets)
@@ -55,6 +57,13 @@ export function createModelLoader({store, services, modelId, elementRef}) {
       .filter(change => change.kind !== 'removed')
       .map(change => change.nextIndex);
     return {newPartIds, changedIndices};
+  }
+
+  /** Keeps the decals of unedited studios from vanishing during a swap. */
+  async function addCachedDecals({manifest, batchedModel}, signal) {
+    // Decals are downloaded only for the given geometries.
+    const options = {services, manifest, elementRef, geometries: [], signal};
+    batchedModel.setDecals((await loadTexturedDecals(options)).decals);
   }
 
   function highlightParts({batchedModel}, partIndices) {
@@ -150,6 +159,9 @@ export function createModelLoader({store, services, modelId, elementRef}) {
     });
     const {assets} = revision;
     try {
+      if (getAssets()) {
+        await addCachedDecals(assets, signal);
+      }
       const {newPartIds, changedIndices} = await compareWithShown(
         assets,
         signal,

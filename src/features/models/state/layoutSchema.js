@@ -6,7 +6,7 @@ export const MAX_MODEL_COUNT = 4;
 const vectorSchema = z.object({x: z.number(), y: z.number(), z: z.number()});
 
 /** The fields of a LoadedModel that are saved with its space. */
-const layoutEntrySchema = z.object({
+export const layoutEntrySchema = z.object({
   elementRef: elementRefSchema,
   scale: z.number().positive().nullable(),
   explode: z.number(),
