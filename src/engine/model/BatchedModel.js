@@ -42,7 +42,7 @@ export class BatchedModel extends Group {
     this.decalTextures = new Set();
     this.queryExplodedBounds = null;
     this.materials = new PartMaterials(
-      partTable.texture,
+      partTable,
       restBounds.getCenter(new Vector3()),
     );
     this.renderPasses = new RenderPasses({

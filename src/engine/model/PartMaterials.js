@@ -21,13 +21,16 @@ const viewToModelMatrix = new Matrix4();
 
 /** The materials of one model and the uniforms that they share. */
 export class PartMaterials {
-  constructor(partTexture, modelCenter) {
+  constructor({texture, geometries}, modelCenter) {
+    this.hasSingleSidedParts = geometries.some(
+      geometry => geometry?.isSingleSided,
+    );
     this.modelCenter = modelCenter;
     this.materials = new Set();
     this.modelToHatchMatrix = null;
     this.hasWalls = false;
     this.uniforms = {
-      partRecords: {value: partTexture},
+      partRecords: {value: texture},
       explode: {value: 0},
       opacity: {value: 1},
       xray: {value: 0},
@@ -69,6 +72,7 @@ export class PartMaterials {
     material.defines = {
       SECTION: hasSection,
       WALLS: this.hasWalls,
+      SINGLE_SIDED: this.hasSingleSidedParts,
       DECAL: pass === ShaderPass.DECALS,
     };
     material.polygonOffset = !hasSection && pass < ShaderPass.DECALS;

@@ -10,7 +10,13 @@ import {DataTexture, FloatType, RGBAFormat} from 'three';
  */
 export const TEXELS_PER_RECORD = 5;
 export const RECORDS_PER_ROW = 128;
-export const PartFlag = {HIDDEN: 1, SELECTED: 2, TINTED: 4, CLOSED: 8};
+export const PartFlag = {
+  HIDDEN: 1,
+  SELECTED: 2,
+  TINTED: 4,
+  CLOSED: 8,
+  SINGLE_SIDED: 16,
+};
 
 const RECORD_STRIDE = TEXELS_PER_RECORD * 4;
 const EXPLODE_OFFSET = 12;
@@ -93,7 +99,9 @@ export class PartTable {
           (y > 0 ? y * sizeY : 0) +
           (z > 0 ? z * sizeZ : 0);
       }
-      records[record + FLAGS_OFFSET] = geometry.isClosed ? PartFlag.CLOSED : 0;
+      records[record + FLAGS_OFFSET] =
+        (geometry.isClosed ? PartFlag.CLOSED : 0) |
+        (geometry.isSingleSided ? PartFlag.SINGLE_SIDED : 0);
       records[record + SIZE_OFFSET] = sizeX / step;
       records[record + SIZE_OFFSET + 1] = sizeY / step;
       records[record + SIZE_OFFSET + 2] = sizeZ / step;

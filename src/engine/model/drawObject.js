@@ -26,7 +26,11 @@ export function createDrawObject(
   object.renderOrder = DRAW_ORDER.indexOf(material.uniforms.pass.value);
   object.frustumCulled = false;
   object.matrixAutoUpdate = false;
-  object.matrixWorldNeedsUpdate = true;
+  // It shares its model's world matrix, which saves a product in every frame.
+  object.matrixWorldAutoUpdate = false;
+  object.addEventListener('added', () => {
+    object.matrixWorld = object.parent.matrixWorld;
+  });
   return object;
 }
 

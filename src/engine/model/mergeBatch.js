@@ -83,9 +83,10 @@ function fillColors(colors, colorRuns, vertexStart) {
 }
 
 function* concatenateIndices(ranges, field, target) {
-  let targetStart = 0;
-  let nextYieldOffset = INDICES_PER_STEP;
-  for (let i = 0; i < ranges.length; i++) {
+  target.set(ranges[0].geometry[field]);
+  let targetStart = ranges[0].geometry[field].length;
+  let nextYieldOffset = 0;
+  for (let i = 1; i < ranges.length; i++) {
     const source = ranges[i].geometry[field];
     for (let start = 0; start < source.length; start += INDICES_PER_STEP) {
       const end = Math.min(start + INDICES_PER_STEP, source.length);

@@ -2,9 +2,9 @@ import {processEach} from './runInSlices';
 
 // A batch takes up to five draw calls (see RenderPasses) of a model's 24.
 export const MAX_BATCH_COUNT = 4;
-// One more batch costs two draw calls in every frame. It must save copying at
-// least this many indices, about 4 ms on Hermes, when the model opens.
-const MIN_SAVED_INDEX_COUNT = 120_000;
+// One more batch costs two draw calls in every frame. It must save offsetting at
+// least this many indices, about 3 ms on Hermes, when the model opens.
+const MIN_SAVED_INDEX_COUNT = 100_000;
 const GEOMETRIES_PER_STEP = 500;
 const MAX_CANDIDATE_COUNT = 16;
 const COMMON_INSTANCE_COUNTS = [2, 4, 8, 16, 64];
@@ -13,30 +13,74 @@ const COMMON_INSTANCE_COUNTS = [2, 4, 8, 16, 64];
  * A generator that distributes the parts over a few batches. A batch holds
  * copies of geometries and is drawn `instanceCount` times, so each copy stands
  * for that many parts: with batches of 4 and 1 instances, nine screws are two
- * copies in the first and one in the second.
+ * copies in the first and one in the second. Batches that are left over go to
+ * the heaviest geometries, whose indices then need no offset.
  *
  * `partCounts[geometryIndex]` is the number of parts with that geometry.
  * Returns `[{instanceCount, copies: [{geometryIndex, firstInstance}]}]`.
  */
 export function* planBatches(geometries, partCounts) {
-  const groups = yield* groupByPartCount(geometries, partCounts);
-  const batches = chooseInstanceCounts(groups).map(instanceCount => ({
-    instanceCount,
-    copies: [],
-  }));
-  yield;
-  function addCopies(geometryIndex) {
-    const partCount = geometries[geometryIndex] ? partCounts[geometryIndex] : 0;
-    let firstInstance = 0;
-    batches.forEach(({instanceCount, copies}) => {
-      while (firstInstance + instanceCount <= partCount) {
-        copies.push({geometryIndex, firstInstance});
-        firstInstance += instanceCount;
+  const entries = [];
+  yield* processEach(geometries.length, GEOMETRIES_PER_STEP, geometryIndex => {
+    const geometry = geometries[geometryIndex];
+    const partCount = partCounts[geometryIndex];
+    if (geometry && partCount > 0) {
+      const indexCount = geometry.indices.length + geometry.edgeIndices.length;
+      entries.push({geometryIndex, partCount, indexCount});
+    }
+  });
+  const sharedBatches = chooseInstanceCounts(
+    yield* groupByPartCount(entries),
+  ).map(createBatch);
+  const ownBatches = new Map(
+    entries
+      .filter(entry => entry.indexCount >= MIN_SAVED_INDEX_COUNT)
+      .sort((a, b) => b.indexCount - a.indexCount)
+      .slice(0, MAX_BATCH_COUNT - sharedBatches.length)
+      .map(entry => [entry, createBatch(entry.partCount)]),
+  );
+  yield* processEach(entries.length, GEOMETRIES_PER_STEP, index => {
+    const ownBatch = ownBatches.get(entries[index]);
+    addCopies(entries[index], ownBatch ? [ownBatch] : sharedBatches);
+  });
+  return sharedBatches
+    .concat(Array.from(ownBatches.values()))
+    .filter(batch => batch.copies.length > 0);
+}
+
+function createBatch(instanceCount) {
+  return {instanceCount, copies: []};
+}
+
+/** Keeps the heaviest copy of each batch first, where it needs no offset either. */
+function addCopies({geometryIndex, partCount, indexCount}, batches) {
+  let firstInstance = 0;
+  batches.forEach(({instanceCount, copies}) => {
+    while (firstInstance + instanceCount <= partCount) {
+      const copy = {geometryIndex, firstInstance, indexCount};
+      if (indexCount > copies[0]?.indexCount) {
+        copies.push(copies[0]);
+        copies[0] = copy;
+      } else {
+        copies.push(copy);
       }
-    });
-  }
-  yield* processEach(geometries.length, GEOMETRIES_PER_STEP, addCopies);
-  return batches.filter(batch => batch.copies.length > 0);
+      firstInstance += instanceCount;
+    }
+  });
+}
+
+/** Sums the indices of geometries with equal part counts, heaviest first. */
+function* groupByPartCount(entries) {
+  const groups = new Map();
+  yield* processEach(entries.length, GEOMETRIES_PER_STEP, index => {
+    const {partCount, indexCount} = entries[index];
+    const group = groups.get(partCount) ?? {partCount, indexCount: 0};
+    group.indexCount += indexCount;
+    groups.set(partCount, group);
+  });
+  return Array.from(groups.values()).sort(
+    (a, b) => b.indexCount * b.partCount - a.indexCount * a.partCount,
+  );
 }
 
 /** Greedily adds the instance count that saves the most copying. Descending. */
@@ -57,23 +101,6 @@ function chooseInstanceCounts(groups) {
     plan = bestPlan;
   }
   return plan.instanceCounts;
-}
-
-/** Sums the indices of geometries with equal part counts, heaviest first. */
-function* groupByPartCount(geometries, partCounts) {
-  const groups = new Map();
-  yield* processEach(geometries.length, GEOMETRIES_PER_STEP, geometryIndex => {
-    const geometry = geometries[geometryIndex];
-    if (geometry) {
-      const partCount = partCounts[geometryIndex];
-      const group = groups.get(partCount) ?? {partCount, indexCount: 0};
-      group.indexCount += geometry.indices.length + geometry.edgeIndices.length;
-      groups.set(partCount, group);
-    }
-  });
-  return Array.from(groups.values()).sort(
-    (a, b) => b.indexCount * b.partCount - a.indexCount * a.partCount,
-  );
 }
 
 function evaluatePlan(groups, instanceCounts) {

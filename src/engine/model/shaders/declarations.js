@@ -2,9 +2,9 @@ import {PartFlag} from '../PartTable';
 
 /*
  * One program draws every pass, chosen by the uniform `pass`: expo-gl compiles
- * on the first frame and blocks JavaScript meanwhile. SECTION, WALLS and DECAL
- * are separate variants, so that an ordinary frame does not pay for them: the
- * section's `discard` disables a phone's early depth test.
+ * on the first frame and blocks JavaScript meanwhile. Each `#ifdef` is a
+ * separate variant, so that an ordinary frame does not pay for it: a `discard`
+ * disables a phone's early depth test.
  * Colours are sRGB throughout and leave premultiplied, as the canvas is
  * composited over the camera image.
  */
@@ -45,6 +45,9 @@ ${direction} mediump vec3 viewNormal;
 ${direction} vec3 viewPoint;
 ${direction} mediump float outlineStrength;
 ${direction} mediump float handedness;
+#ifdef SINGLE_SIDED
+  ${direction} mediump float hasBackFace;
+#endif
 #ifdef WALLS
   ${direction} vec4 wallDistances;
 #endif

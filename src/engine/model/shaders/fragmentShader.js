@@ -109,6 +109,9 @@ void main() {
     if (sectionDistances.x < 0.0) discard;
   #endif
 
+  #ifdef SINGLE_SIDED
+    if (pass < PASS_EDGES && !isOutside && hasBackFace < 0.5) discard;
+  #endif
   #ifdef WALLS
     if (any(lessThan(wallDistances, vec4(0.0)))) {
       shaded = mix(shaded, WALL_TINT, 0.72);

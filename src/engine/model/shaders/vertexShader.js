@@ -115,6 +115,9 @@ void main() {
   vec3 modelNormal = handedness * (partNormal * cofactors);
   viewNormal = normalize(mat3(viewMatrix) * (mat3(modelMatrix) * modelNormal));
   outlineStrength = float(isSelected);
+  #ifdef SINGLE_SIDED
+    hasBackFace = float((flags & FLAG_SINGLE_SIDED) == 0);
+  #endif
 
   // A curve has no face to outline, and keeps its own colour.
   if (pass >= PASS_EDGES && !isCurve) {

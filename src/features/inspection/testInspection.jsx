@@ -1,0 +1,104 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
+import {Vector3} from 'three';
+import {createTestModel} from '../../engine/model/testModels';
+import {getPivotPoint} from '../../engine/placement';
+import {SpaceScene} from '../../engine/scene';
+import {renderWithProviders} from '../../testProviders';
+import {
+  addElement,
+  createModelRegistry,
+  modelsReducer,
+  openElement,
+  selectActiveModel,
+  selectModels,
+} from '../models';
+import {createTestManifest} from '../models/testManifests';
+import {changeActiveModel, createElementRef} from '../models/testStore';
+import {InspectionLayer} from './components/InspectionLayer';
+import {inspectionReducer} from './inspectionSlice';
+
+export const BLOCK = {name: 'Block', size: [0.04, 0.03, 0.02]};
+
+export function getButton(name) {
+  return screen.getByRole('button', {name});
+}
+
+export function pressButton(name) {
+  fireEvent.press(getButton(name));
+}
+
+/**
+ * Renders `renderContent(scene)` beside the InspectionLayer, over a real scene
+ * in the 3D view. Each of `models` has `parts`, and may have `elementRef` fields
+ * and `layout` changes. The test must use fake timers.
+ */
+export async function renderInspection(
+  renderContent,
+  {models = [{parts: [BLOCK]}], services} = {},
+) {
+  const scene = new SpaceScene();
+  scene.setViewport({width: 400, height: 800});
+  scene.setViewMode('3d');
+  scene.setReducedMotion(true);
+  const modelRegistry = createModelRegistry();
+  const {store, rerender} = renderWithProviders(<></>, {
+    reducers: {models: modelsReducer, inspection: inspectionReducer},
+    services: {modelRegistry, ...services},
+  });
+
+  async function loadParts(modelId, parts) {
+    const [batchedModel] = await Promise.all([
+      createTestModel(parts),
+      jest.advanceTimersByTimeAsync(100),
+    ]);
+    const manifest = createTestManifest(parts);
+    act(() =>
+      modelRegistry.setAssets(modelId, {
+        batchedModel,
+        manifest,
+        partTree: createPartTree(manifest),
+      }),
+    );
+    return batchedModel.restBounds;
+  }
+
+  /** Draws the store's models, and lets the computations that follow finish. */
+  function settleScene() {
+    return act(async () => {
+      scene.setModels(
+        selectModels(store.getState()).map(layout => ({
+          layout,
+          ...modelRegistry.getAssets(layout.id),
+        })),
+      );
+      scene.prepareFrame(Date.now());
+      await jest.advanceTimersByTimeAsync(300);
+    });
+  }
+
+  for (const [index, {parts, elementRef, layout}] of models.entries()) {
+    const showElement = index === 0 ? openElement : addElement;
+    store.dispatch(showElement(createElementRef('Jig', elementRef)));
+    const restBounds = await loadParts(
+      selectActiveModel(store.getState()).id,
+      parts,
+    );
+    changeActiveModel(store, {
+      scale: 1,
+      offset: {x: 0, y: 0, z: 0},
+      pivotPoint: getPivotPoint(restBounds, '+z'),
+      sizeMeters: restBounds.getSize(new Vector3()).toArray(),
+      ...layout,
+    });
+  }
+  rerender(
+    <>
+      <InspectionLayer scene={scene} />
+      {renderContent(scene)}
+    </>,
+  );
+  await settleScene();
+  const getModels = () => selectModels(store.getState());
+  return {scene, store, getModels, loadParts, settleScene};
+}
