@@ -1,11 +1,12 @@
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {FULL_SCALE} from '../../../engine/placement';
 import {spacing} from '../../../theme';
 import {InspectionPanel} from '../../inspection';
 import {getModelLabel} from '../../models';
 import {PinSearchPanel} from '../../pins';
+import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
 import {Dock} from './controls/Dock';
 import {PartCard} from './controls/PartCard';
 import {AttachmentPanel} from './guidance/AttachmentPanel';
@@ -13,9 +14,6 @@ import {CoachingPanel} from './guidance/CoachingPanel';
 import {DownloadProgress} from './guidance/DownloadProgress';
 import {GestureHints} from './guidance/GestureHints';
 import {HintPanel} from './guidance/HintPanel';
-
-// A phone in landscape is below this height in points.
-const COMPACT_HEIGHT = 500;
 
 function ContextPanel({space}) {
   const {cameraAttachment, layers, model, phase, placement, scene, selection} =
@@ -72,7 +70,7 @@ function ContextPanel({space}) {
  */
 export function BottomControls({space, onToolsLayout}) {
   const {cameraAttachment, layers, phase, scaleControl, scene} = space;
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const [controlName, setControlName] = useState('scale');
   const hasTools = phase === 'ready' && !cameraAttachment;
   if (layers.sheetName) return null;

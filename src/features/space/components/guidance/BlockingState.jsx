@@ -7,6 +7,7 @@ import {getErrorMessage} from '../../../../errors';
 import {useServices} from '../../../../services';
 import {createThemedStyles, TOUCH_TARGET_SIZE} from '../../../../theme';
 import {removeModel, retryModel, selectCanEditLayout} from '../../../models';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 
 const DEFAULT_FAILURE = {
   icon: 'alert-circle-outline',
@@ -22,10 +23,11 @@ const FAILURES_BY_CODE = {
   'session/no-cad-access': NO_ACCESS_FAILURE,
 };
 
-function CameraDenied({onViewIn3d}) {
+function CameraDenied({isCompact, onViewIn3d}) {
   const {permissions} = useServices();
   return (
     <EmptyState
+      isCompact={isCompact}
       icon="camera-off-outline"
       title="Dryfit needs the camera"
       message="It uses the camera to find surfaces and show your model in the room. The picture stays on this phone.">
@@ -42,11 +44,12 @@ function CameraDenied({onViewIn3d}) {
   );
 }
 
-function FailedModel({model: {id, errorCode}}) {
+function FailedModel({model: {id, errorCode}, isCompact}) {
   const dispatch = useDispatch();
   const canEditLayout = useSelector(selectCanEditLayout);
   return (
     <EmptyState
+      isCompact={isCompact}
       {...(FAILURES_BY_CODE[errorCode] ?? DEFAULT_FAILURE)}
       message={getErrorMessage({code: errorCode})}>
       <Button title="Retry" onPress={() => dispatch(retryModel(id))} />
@@ -61,10 +64,11 @@ function FailedModel({model: {id, errorCode}}) {
   );
 }
 
-function NoModels({onAddModel}) {
+function NoModels({isCompact, onAddModel}) {
   const canEditLayout = useSelector(selectCanEditLayout);
   return (
     <EmptyState
+      isCompact={isCompact}
       icon="cube-outline"
       title="This space is empty"
       message={
@@ -89,6 +93,7 @@ const COMPONENTS_BY_PHASE = {
 export function BlockingState({phase, ...props}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactHeight();
   const Content = COMPONENTS_BY_PHASE[phase];
   const padding = {
     paddingTop: insets.top + TOUCH_TARGET_SIZE,
@@ -99,7 +104,7 @@ export function BlockingState({phase, ...props}) {
       <ScrollView
         style={styles.cover}
         contentContainerStyle={[styles.content, padding]}>
-        <Content {...props} />
+        <Content isCompact={isCompact} {...props} />
       </ScrollView>
     )
   );
