@@ -41,6 +41,7 @@ export function readMaterial(material) {
   const alphaMode = material.getAlphaMode();
   return {
     color: material.getBaseColorFactor(),
+    doubleSided: material.getDoubleSided(),
     alphaMode: alphaMode === 'OPAQUE' ? undefined : alphaMode,
     alphaCutoff: alphaMode === 'MASK' ? material.getAlphaCutoff() : undefined,
     texture: readTexture(material),

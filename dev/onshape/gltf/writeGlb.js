@@ -67,7 +67,7 @@ function addMaterial(file, material) {
   if (!file.materialIndices.has(material)) {
     const {color, texture, alphaMode, alphaCutoff} = material;
     const index = addItem(file, 'materials', {
-      doubleSided: true,
+      doubleSided: material.doubleSided ?? true,
       alphaMode,
       alphaCutoff,
       pbrMetallicRoughness: {

@@ -15,10 +15,11 @@ import {COARSE_MESH, defineShape} from './shapes/defineShape.js';
 import {buildHexNut} from './shapes/hardwareShapes.js';
 
 const SECTION_LENGTH = 1500;
-const ROLLERS_PER_SECTION = 15;
+const ROLLER_PITCH = 100;
+const ROLLERS_PER_SECTION = SECTION_LENGTH / ROLLER_PITCH;
 const AXLE_HEIGHT = 810;
 const RAIL_Y = 360;
-const LEG_Y = 380;
+const LEG_Y = RAIL_Y + 20;
 
 // The rings on each end of an axle; `offsets` run from the roller's middle.
 const AXLE_RINGS = [
@@ -142,14 +143,13 @@ function listRowPositions(count, pitch) {
 // 375 parts: 15 rollers of 22, 2 stands of 21, 2 rails and a motor.
 const section = defineAssembly('Section', ({railHeight}) => {
   const railZ = AXLE_HEIGHT + 25 - railHeight / 2;
-  const rollerPitch = SECTION_LENGTH / ROLLERS_PER_SECTION;
   return [
     placePart('Frame parts', 'Side rail', [0, -RAIL_Y, railZ], [0, 0, 180]),
     placePart('Frame parts', 'Side rail', [0, RAIL_Y, railZ]),
     placePart('Drive', 'Drive motor', [0, -275, 500]),
     placeAssembly('Stand', [-660, 0, 0]),
     placeAssembly('Stand', [660, 0, 0]),
-    ...listRowPositions(ROLLERS_PER_SECTION, rollerPitch).map(x =>
+    ...listRowPositions(ROLLERS_PER_SECTION, ROLLER_PITCH).map(x =>
       placeAssembly('Roller', [x, 0, AXLE_HEIGHT]),
     ),
   ];
