@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {Euler, Matrix4} from 'three';
 import {ExtendedTriangle} from 'three-mesh-bvh';
 import {getVertexPoint, runInSlices} from '../model';

@@ -1,5 +1,6 @@
-import {Box3, Group, Matrix4, Quaternion, Vector3} from 'three';
+import {Box3, Group, Matrix4, Vector3} from 'three';
 import {createDecalMeshes} from './createDecalMeshes';
+import {createMoveMatrix} from './createMoveMatrix';
 import {disposeDrawObject} from './drawObject';
 import {createExplodedBoundsQuery} from './modelBounds';
 import {getDequantizationMatrix} from './partGeometry';
@@ -291,15 +292,4 @@ function readBox(boxes, partIndex, target) {
   target.min.fromArray(boxes, partIndex * 6);
   target.max.fromArray(boxes, partIndex * 6 + 3);
   return target;
-}
-
-function createMoveMatrix({translation, rotation}, center) {
-  const quaternion = new Quaternion().fromArray(rotation);
-  const position = new Vector3()
-    .fromArray(translation)
-    .add(center)
-    .sub(center.clone().applyQuaternion(quaternion));
-  return new Matrix4()
-    .makeRotationFromQuaternion(quaternion)
-    .setPosition(position);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {Box3, Vector3} from 'three';
 import {createBoxGeometry, createTestModel, roundValues} from './testModels';
 

@@ -14,9 +14,9 @@ const MAX_CASTER_COUNT = 24;
 // Of the model's size. A smaller part casts no shadow of its own.
 const MIN_CASTER_SIZE_RATIO = 0.08;
 // Of the model's size: the penumbra of a part that touches the surface.
-const MIN_BLUR_RATIO = 0.035;
+const MIN_BLUR_RATIO = 0.05;
 const BLUR_PER_HEIGHT = 0.3;
-const CONTACT_OPACITY = 0.5;
+const CONTACT_OPACITY = 0.38;
 const AMBIENT_OPACITY = 0.14;
 
 const vertexShader = /* glsl */ `
@@ -105,10 +105,10 @@ export class ContactShadow extends Mesh {
 
   updateMatrixWorld(isForced) {
     super.updateMatrixWorld(isForced);
-    const {model, poseRevision, isXray} = this.source ?? {};
+    const {model, poseRevision, isSolid} = this.source ?? {};
     if (
       model &&
-      (poseRevision !== model.poseRevision || isXray !== model.isXray)
+      (poseRevision !== model.poseRevision || isSolid !== isDrawnSolid(model))
     ) {
       this.writeCasters();
     }
@@ -118,9 +118,9 @@ export class ContactShadow extends Mesh {
     const {model, casters} = this.source;
     const {rectangle, blurAndOpacity} = this.geometry.attributes;
     // Parts leave the surface early in the explode range.
-    const contactFraction = model.isXray
-      ? 0
-      : Math.max(0, 1 - 5 * model.explode);
+    const contactFraction = isDrawnSolid(model)
+      ? Math.max(0, 1 - 5 * model.explode)
+      : 0;
     casters.forEach(({partIndex, center, size, blurMeters, opacity}, index) => {
       const fraction =
         partIndex === null
@@ -133,7 +133,7 @@ export class ContactShadow extends Mesh {
     blurAndOpacity.needsUpdate = true;
     this.geometry.instanceCount = casters.length;
     this.source.poseRevision = model.poseRevision;
-    this.source.isXray = model.isXray;
+    this.source.isSolid = isDrawnSolid(model);
   }
 
   dispose() {
@@ -141,6 +141,10 @@ export class ContactShadow extends Mesh {
     this.material.dispose();
     super.dispose();
   }
+}
+
+function isDrawnSolid(model) {
+  return !model.isXray && model.sectionPlane === null;
 }
 
 /** The whole model's faint rectangle, then those of its largest parts. */
@@ -163,7 +167,7 @@ function listCasters(model, modelToShadowMatrix) {
   return [
     {
       ...createCaster(null, model.restBounds),
-      blurMeters: 4 * minBlurMeters,
+      blurMeters: 3 * minBlurMeters,
       opacity: AMBIENT_OPACITY,
     },
     ...model.partTable

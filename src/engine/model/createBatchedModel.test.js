@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {Box3, Matrix4, Plane, Texture, Vector3} from 'three';
 import {createBatchedModel} from './createBatchedModel';
 import {MAX_BATCH_COUNT, planBatches} from './planBatches';
