@@ -1,6 +1,11 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
-import {getModelKey, selectCanEditLayout, selectModels} from '../models';
+import {
+  getModelKey,
+  layoutEntrySchema,
+  selectCanEditLayout,
+  selectModels,
+} from '../models';
 import {parseAnchorData} from './anchorData';
 
 const metadataSchema = z.object({
@@ -8,13 +13,12 @@ const metadataSchema = z.object({
   spaceId: z.string(),
   createdAt: z.number(),
 });
-const vectorSchema = z.object({x: z.number(), y: z.number(), z: z.number()});
-const placementSchema = z.object({
-  offset: vectorSchema,
-  rotationY: z.number(),
-  upAxis: z.string(),
-  surfaceNormal: vectorSchema,
-  pivotPoint: vectorSchema.nullable(),
+const placementSchema = layoutEntrySchema.pick({
+  offset: true,
+  rotationY: true,
+  upAxis: true,
+  surfaceNormal: true,
+  pivotPoint: true,
 });
 const pinSchema = metadataSchema.extend({
   id: z.string(),

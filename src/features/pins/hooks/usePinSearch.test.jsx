@@ -1,5 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {originChanged, selectActiveModel, selectOrigin} from '../../models';
+import {
+  openElement,
+  originChanged,
+  selectActiveModel,
+  selectOrigin,
+} from '../../models';
 import {createElementRef, placeActiveModel} from '../../models/testStore';
 import {PinSearchPanel} from '../components/PinSearchPanel';
 import {renderWithPins} from '../testPins';
