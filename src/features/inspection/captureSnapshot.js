@@ -30,7 +30,7 @@ export async function captureSnapshot({scene, annotations, services}) {
   return {width, height, imageUris, labels};
 }
 
-/** Consumes the file at `uri`, so that no photo of the room stays on disk. */
+/** Consumes the file at `uri`, so that only a shared snapshot stays on disk. */
 async function convertToDataUri(files, uri, temporaryPath) {
   await files.importFile(uri, temporaryPath);
   try {

@@ -83,7 +83,7 @@ export function InspectionPanel({
 const useStyles = createThemedStyles(colors => ({
   actions: {
     position: 'absolute',
-    top: spacing.sm,
+    top: spacing.md,
     right: spacing.sm,
     flexDirection: 'row',
   },

@@ -49,9 +49,7 @@ export function SectionTool({scene, model: {id: modelId, section}}) {
     <ToolLayout
       title={section ? `Section on ${axisName}` : 'Cut it open'}
       detail={
-        section
-          ? 'Slide the plane through the model'
-          : 'Choose an axis to cut across'
+        section ? 'Slide to move the cut' : 'Choose an axis to cut across'
       }>
       <ControlRow>
         <Chip

@@ -41,13 +41,13 @@ export function ControlRow({style, ...props}) {
 }
 
 const styles = StyleSheet.create({
-  tool: {gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm},
+  tool: {gap: spacing.xs, paddingTop: 6, paddingBottom: spacing.sm},
   header: {
     justifyContent: 'center',
-    minHeight: 54,
+    minHeight: 58,
     paddingLeft: spacing.lg,
     paddingRight: PANEL_ACTIONS_WIDTH,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
   },
   controlRow: {
     flexDirection: 'row',
