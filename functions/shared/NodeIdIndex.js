@@ -1,17 +1,16 @@
-import {decodeTextColumn} from './textColumn.js';
+import {createTextColumnReader} from './textColumn.js';
 
 export const ROOT_NODE_ID = 'root';
 
 // Onshape's instance ids are base64, so they contain "/" and "+" but no ".".
 const PATH_SEPARATOR = '.';
-const NODES_PER_STEP = 1000;
 
 /** Converts between a manifest's node indices and occurrence paths, lazily. */
 export class NodeIdIndex {
   constructor(manifest) {
     this.manifest = manifest;
     this.nodeCount = manifest.nodeParentIndices.length;
-    this.instanceIds = null;
+    this.getInstanceId = createTextColumnReader(manifest.nodeInstanceIds);
     this.nodeIds = [ROOT_NODE_ID];
     this.indicesById = new Map([[ROOT_NODE_ID, 0]]);
   }
@@ -27,23 +26,14 @@ export class NodeIdIndex {
     return this.indicesById.get(nodeId);
   }
 
-  /** Builds the whole index in short steps, ahead of the first look-up. */
-  *buildInSteps() {
-    while (this.nodeIds.length < this.nodeCount) {
-      yield;
-      const endIndex = this.nodeIds.length + NODES_PER_STEP;
-      this.extendTo(Math.min(endIndex, this.nodeCount));
-    }
-  }
-
+  /** Indexes the nodes before `endIndex`. */
   extendTo(endIndex) {
     const {manifest, nodeIds, indicesById} = this;
     for (let index = nodeIds.length; index < endIndex; index++) {
-      this.instanceIds ??= decodeTextColumn(manifest.nodeInstanceIds);
       const parentIndex = manifest.nodeParentIndices[index];
       const prefix =
         parentIndex > 0 ? nodeIds[parentIndex] + PATH_SEPARATOR : '';
-      nodeIds.push(prefix + this.instanceIds[index]);
+      nodeIds.push(prefix + this.getInstanceId(index));
       indicesById.set(nodeIds[index], index);
     }
   }

@@ -1,12 +1,12 @@
 import {readContainer, writeContainer} from './binaryContainer.js';
-import {decodeTextColumn, encodeTextColumn} from './textColumn.js';
+import {createTextColumnReader, encodeTextColumn} from './textColumn.js';
 
 export {ROOT_NODE_ID, createPartTree} from './partTree.js';
 
 const FORMAT = {magic: 'DFMF', version: 1};
 
 /** Values per part in `partToModelMatrices`: a row-major 3x4 matrix. */
-export const MATRIX_LENGTH = 12;
+const MATRIX_LENGTH = 12;
 
 /**
  * Flattens a tree in preorder. Parts are numbered in the same order, so the
@@ -95,9 +95,10 @@ export function writeManifest({
 export function readManifest(bytes) {
   const {header, arrays} = readContainer(bytes, FORMAT);
   const {sourceStudioIndices, sourcePartIds, ...columns} = arrays;
-  const sources = decodeTextColumn(sourcePartIds).map((partId, index) => ({
-    studioIndex: sourceStudioIndices[index],
-    partId,
-  }));
+  const getPartId = createTextColumnReader(sourcePartIds);
+  const sources = [];
+  sourceStudioIndices.forEach((studioIndex, index) =>
+    sources.push({studioIndex, partId: getPartId(index)}),
+  );
   return {...header, ...columns, sources};
 }

@@ -88,3 +88,13 @@ test("counts a geometry's decals on its parts", () => {
   const partTree = createRobotTree(new Map([[0, 2]]));
   expect(partTree.getNode('base').decalCount).toBe(2);
 });
+
+test('lists every node while prepareNodes is unfinished', () => {
+  const ids = Array.from({length: 2000}, (_, index) => `instance${index}`);
+  const bytes = createBytes(ids.map(id => createPart(id)));
+  const partTree = createPartTree(readManifest(bytes));
+  const steps = partTree.prepareNodes();
+  steps.next();
+  expect(steps.next().done).toBe(false);
+  expect(partTree.getNodes().map(node => node.id)).toEqual(['root', ...ids]);
+});

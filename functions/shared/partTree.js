@@ -1,12 +1,9 @@
 import {NodeIdIndex} from './NodeIdIndex.js';
-import {decodeTextColumn} from './textColumn.js';
+import {createTextColumnReader} from './textColumn.js';
 
 export {ROOT_NODE_ID} from './NodeIdIndex.js';
 
-function memoizeResult(computeResult) {
-  let result;
-  return () => (result ??= computeResult());
-}
+const NODES_PER_STEP = 500;
 
 /**
  * The hierarchy of a manifest. A node's id is its occurrence path. Creating the
@@ -18,9 +15,10 @@ export function createPartTree(manifest, decalCounts = new Map()) {
   const {nodeParentIndices, nodePartStarts, nodePartEnds, partNodeIndices} =
     manifest;
 
-  const getNames = memoizeResult(() => decodeTextColumn(manifest.nodeNames));
-
+  const getName = createTextColumnReader(manifest.nodeNames);
   const idIndex = new NodeIdIndex(manifest);
+  const {nodeCount} = idIndex;
+  const nodes = [];
 
   function isPartNode(nodeIndex) {
     return partNodeIndices[nodePartStarts[nodeIndex]] === nodeIndex;
@@ -37,7 +35,7 @@ export function createPartTree(manifest, decalCounts = new Map()) {
     return {
       id: idIndex.getNodeId(index),
       parentId: index === 0 ? null : idIndex.getNodeId(parentIndex),
-      name: getNames()[index],
+      name: getName(index),
       instanceNumber: manifest.nodeInstanceNumbers[index] || null,
       kind: isPart ? 'part' : 'assembly',
       decalCount: isPart
@@ -49,6 +47,19 @@ export function createPartTree(manifest, decalCounts = new Map()) {
       partStart,
       partEnd: nodePartEnds[index],
     };
+  }
+
+  function extendNodes(endIndex) {
+    while (nodes.length < endIndex) {
+      nodes.push(createNode(nodes.length));
+    }
+  }
+
+  function* extendInSteps(extendTo) {
+    for (let start = 0; start < nodeCount; start += NODES_PER_STEP) {
+      yield;
+      extendTo(Math.min(start + NODES_PER_STEP, nodeCount));
+    }
   }
 
   /** The parts at or below the given nodes. Unknown ids are ignored. */
@@ -73,12 +84,16 @@ export function createPartTree(manifest, decalCounts = new Map()) {
     getPartId: partIndex => idIndex.getNodeId(partNodeIndices[partIndex]),
 
     /** A generator for `runInSlices`, after which no look-up by id is slow. */
-    prepareIds: () => idIndex.buildInSteps(),
+    prepareIds: () => extendInSteps(endIndex => idIndex.extendTo(endIndex)),
+
+    /** As `prepareIds`, and also for `getNodes`. */
+    prepareNodes: () => extendInSteps(extendNodes),
 
     /** Every node in preorder, the root first. */
-    getNodes: memoizeResult(() =>
-      Array.from({length: idIndex.nodeCount}, (_, index) => createNode(index)),
-    ),
+    getNodes() {
+      extendNodes(nodeCount);
+      return nodes;
+    },
 
     getNode(nodeId) {
       const nodeIndex = idIndex.getNodeIndex(nodeId);

@@ -15,12 +15,24 @@ export function encodeTextColumn(strings) {
   return codeUnits;
 }
 
-/** Returns the strings that `encodeTextColumn` packed. */
-export function decodeTextColumn(codeUnits) {
-  const chunks = [];
-  for (let start = 0; start < codeUnits.length; start += MAX_ARGUMENT_COUNT) {
-    const chunk = codeUnits.subarray(start, start + MAX_ARGUMENT_COUNT);
-    chunks.push(String.fromCharCode.apply(null, chunk));
-  }
-  return chunks.join('').split(TERMINATOR).slice(0, -1);
+/**
+ * Returns `getString(index)` for the strings that `encodeTextColumn` packed. It
+ * decodes the column only as far as `index`, so a caller can work in steps.
+ */
+export function createTextColumnReader(codeUnits) {
+  const strings = [];
+  let offset = 0;
+  let unterminatedText = '';
+
+  return function getString(index) {
+    while (index >= strings.length && offset < codeUnits.length) {
+      const chunk = codeUnits.subarray(offset, offset + MAX_ARGUMENT_COUNT);
+      const text = unterminatedText + String.fromCharCode.apply(null, chunk);
+      const chunkStrings = text.split(TERMINATOR);
+      unterminatedText = chunkStrings.pop();
+      strings.push(...chunkStrings);
+      offset += chunk.length;
+    }
+    return strings[index];
+  };
 }
