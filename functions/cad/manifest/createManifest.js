@@ -21,14 +21,16 @@ function createUniqueList() {
 /**
  * A document's microversion changes with an edit in any tab, whereas an
  * element's own changes only with its content, so the key uses the latter. A
- * studio that is referenced by version never changes.
+ * studio that is referenced by version never changes. `elements` describe only
+ * `rootMicroversionId`, and say nothing about a studio at another.
  */
-function computeStudioKey(studio, elements) {
+function computeStudioKey(studio, elements, rootMicroversionId) {
   const {documentId, versionId, microversionId, elementId} = studio;
-  const revisionId =
-    versionId ??
-    elements.find(({id}) => id === elementId)?.microversionId ??
-    microversionId;
+  const element =
+    microversionId === rootMicroversionId
+      ? elements.find(({id}) => id === elementId)
+      : null;
+  const revisionId = versionId ?? element?.microversionId ?? microversionId;
   return computeKey([documentId, elementId, revisionId, studio.configuration]);
 }
 
@@ -56,7 +58,7 @@ export function createManifest({documentId, name, elements, structure}) {
   const rootNode = indexSources({name, children});
   const content = {rootNode, sources: sources.values, deletedPartNames};
   const studioKeys = studios.values.map(studio =>
-    computeStudioKey(studio, elements),
+    computeStudioKey(studio, elements, microversionId),
   );
   const contentKey = computeKey([content, studioKeys]);
   return {

@@ -99,6 +99,13 @@ describe('an assembly', () => {
     expect(studios[0].studioKey).not.toBe(studios[1].studioKey);
   });
 
+  test('gives two microversions of a studio two keys', async () => {
+    const olderInstance = {id: 'b', documentMicroversion: '0'.repeat(24)};
+    const instances = [{id: 'a'}, olderInstance];
+    const {studios} = (await fetchManifest({instances})).manifest;
+    expect(studios[0].studioKey).not.toBe(studios[1].studioKey);
+  });
+
   test('is refused when it has no parts', async () => {
     await expect(fetchManifest({})).rejects.toMatchObject({
       code: 'model/empty',
