@@ -70,9 +70,15 @@ export function startSpaceSync({store, services}) {
     }
   }
 
+  // Another phone may have changed a space while this one was offline.
+  function handleNetworkChange() {
+    hasDownloaded = false;
+    scheduleSync(UPLOAD_DELAY_MS);
+  }
+
   const subscriptions = [
     store.subscribe(handleStoreChange),
-    network.subscribe(() => scheduleSync(UPLOAD_DELAY_MS)),
+    network.subscribe(handleNetworkChange),
   ];
   scheduleSync(0);
 

@@ -105,19 +105,32 @@ test('gives a second phone the saved spaces', async () => {
   expect(getLocalOffsets(secondPhone)).toEqual([1]);
 });
 
-test("prefers another phone's newer layout to an unsent older one", async () => {
-  const firstPhone = startPhone();
-  await placeGear(firstPhone, 1);
-  firstPhone.online.setValue(false);
-  await placeGear(firstPhone, 2);
-  const secondPhone = startPhone();
-  await waitForSync();
-  await placeGear(secondPhone, 3);
+describe("another phone's newer layout replaces an unsent older one", () => {
+  let firstPhone;
 
-  const restartedPhone = restartPhone(firstPhone);
-  await waitForSync();
-  expect(getLocalOffsets(restartedPhone)).toEqual([3]);
-  expect(getOffsets(remoteSpaces.values())).toEqual([3]);
+  beforeEach(async () => {
+    firstPhone = startPhone();
+    await placeGear(firstPhone, 1);
+    firstPhone.online.setValue(false);
+    await placeGear(firstPhone, 2);
+    const secondPhone = startPhone();
+    await waitForSync();
+    await placeGear(secondPhone, 3);
+  });
+
+  test('after a restart', async () => {
+    const restartedPhone = restartPhone(firstPhone);
+    await waitForSync();
+    expect(getLocalOffsets(restartedPhone)).toEqual([3]);
+    expect(getOffsets(remoteSpaces.values())).toEqual([3]);
+  });
+
+  test('on reconnecting', async () => {
+    firstPhone.online.setValue(true);
+    await waitForSync();
+    expect(getLocalOffsets(firstPhone)).toEqual([3]);
+    expect(getOffsets(remoteSpaces.values())).toEqual([3]);
+  });
 });
 
 test('skips a malformed remote space and keeps the others', async () => {
