@@ -21,7 +21,13 @@ import {selectCanEditLayout} from '../state/selectors';
  */
 export function createModelUpdater({store, services, model, requestCheck}) {
   const {id: modelId, elementRef} = model;
-  const loader = createModelLoader({store, services, modelId, elementRef});
+  const loader = createModelLoader({
+    store,
+    services,
+    modelId,
+    elementRef,
+    onCompletionSettled: publishState,
+  });
   const isVersion = Boolean(elementRef.versionId);
 
   let handledRetryCount = -1;
@@ -35,13 +41,19 @@ export function createModelUpdater({store, services, model, requestCheck}) {
   let checkFailure = null;
   let downloadFailure = null;
 
+  // Any other failure after a swap concerns only decals, and is a note.
+  function getStorageFailure() {
+    const failure = loader.getCompletionFailure();
+    return failure?.error.code === 'storage/full' ? failure : null;
+  }
+
   function getState() {
     if (!loader.getManifest()) {
       return isBusy ? 'loading' : 'failed';
     }
     const failureCount =
       (checkFailure?.count ?? 0) + (downloadFailure?.count ?? 0);
-    if (failureCount >= STALE_FAILURE_COUNT) {
+    if (failureCount >= STALE_FAILURE_COUNT || getStorageFailure()) {
       return 'stale';
     }
     return isOutdated ? 'updating' : 'ready';
@@ -59,7 +71,7 @@ export function createModelUpdater({store, services, model, requestCheck}) {
     const state = getState();
     const failure = {
       failed: downloadFailure,
-      stale: checkFailure ?? downloadFailure,
+      stale: checkFailure ?? downloadFailure ?? getStorageFailure(),
     }[state];
     store.dispatch(
       modelStatusChanged({
@@ -109,18 +121,19 @@ export function createModelUpdater({store, services, model, requestCheck}) {
     }
   }
 
-  async function openModel() {
-    try {
-      await loadCachedOrLatest();
-    } catch (error) {
-      throw error.code === 'network/unreachable' && !services.network.isOnline()
-        ? new AppError('model/not-downloaded', error.message)
-        : error;
-    }
+  /** A first load that fails offline is repeated on reconnecting. */
+  function convertOfflineError(error) {
+    const isOfflineFirstLoad =
+      error.code === 'network/unreachable' &&
+      !services.network.isOnline() &&
+      !loader.getManifest();
+    return isOfflineFirstLoad
+      ? new AppError('model/not-downloaded', error.message)
+      : error;
   }
 
   function recordDownloadFailure(error, triggerId) {
-    const failure = addFailure(downloadFailure, error);
+    const failure = addFailure(downloadFailure, convertOfflineError(error));
     const retryAt = getRetryTime(failure, Boolean(loader.getManifest()));
     downloadFailure = {...failure, triggerId, retryAt};
   }
@@ -195,7 +208,7 @@ export function createModelUpdater({store, services, model, requestCheck}) {
     handleOpenRequest(retryCount) {
       if (retryCount > handledRetryCount) {
         handledRetryCount = retryCount;
-        runLoad(openModel);
+        runLoad(loadCachedOrLatest);
       }
     },
 
@@ -214,7 +227,7 @@ export function createModelUpdater({store, services, model, requestCheck}) {
         downloadFailure.triggerId ??= microversionId;
       }
       downloadIfDue();
-      loader.retryDecals();
+      loader.retryCompletion();
       publishState();
     },
 
@@ -223,6 +236,17 @@ export function createModelUpdater({store, services, model, requestCheck}) {
       checkFailure = addFailure(previousFailure, error);
       await handleDenial(error, previousFailure);
       publishState();
+    },
+
+    /** A version has no check results, which are what repeat a failed load. */
+    retryVersionIfDue() {
+      if (!isVersion || isBusy) {
+        return;
+      }
+      if (downloadFailure && canRetry(downloadFailure, checkedMicroversionId)) {
+        runLoad(loadCachedOrLatest);
+      }
+      loader.retryCompletion();
     },
 
     /** The model is stale until a check succeeds. */
@@ -237,6 +261,7 @@ export function createModelUpdater({store, services, model, requestCheck}) {
       if (downloadFailure && loader.getManifest()) {
         downloadFailure.retryAt = Date.now();
       }
+      loader.skipCompletionBackoff();
     },
 
     stopUpdates() {

@@ -1,6 +1,7 @@
 import {checkRequested} from '../state/modelsSlice';
 import {selectRecentSpaces, selectSharedLayout} from '../state/selectors';
 import {applySharedLayout} from '../state/spaceThunks';
+import {placeActiveModel} from '../testStore';
 import {GEAR_DRIVE, advanceSeconds, createTestApp} from './testApp';
 
 const NO_ACCESS = {code: 'cad/no-access'};
@@ -123,6 +124,19 @@ describe('an unshared document', () => {
     await runChecks(1);
     expect(files.buffersByPath.size).toBe(0);
     expect(queryClient.getQueryData(queryKey)).toBeUndefined();
+    expect(selectRecentSpaces(app.store.getState())).toEqual([]);
+  });
+
+  test('invalidates a listing that names it', async () => {
+    const {queryClient} = app.services;
+    queryClient.setQueryData(['documents'], [GEAR_DRIVE]);
+    await runChecks(1);
+    expect(queryClient.getQueryState(['documents']).isInvalidated).toBe(true);
+  });
+
+  test('stays off the recent spaces when the layout changes', async () => {
+    await runChecks(1);
+    placeActiveModel(app.store, 1);
     expect(selectRecentSpaces(app.store.getState())).toEqual([]);
   });
 

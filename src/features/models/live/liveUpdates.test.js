@@ -144,6 +144,14 @@ describe('an edit', () => {
     await advanceSeconds(2);
     expect(setPartTints).toHaveBeenLastCalledWith('liveUpdate', null);
   });
+
+  test('highlights a part that only changed colour', async () => {
+    const setPartTints = jest.spyOn(BatchedModel.prototype, 'setPartTints');
+    await applyEdit({rib: {color: [1, 0, 0, 1]}});
+    const [, tints] = setPartTints.mock.lastCall;
+    const {getPartId} = app.getAssets().partTree;
+    expect([...tints.keys()].map(getPartId)).toEqual(['rib']);
+  });
 });
 
 describe('downloads', () => {

@@ -1,10 +1,17 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
 import {getModelKey} from '../elementRefs';
-import {retryRequested, spacePinChanged} from '../state/modelsSlice';
+import {
+  checkRequested,
+  retryRequested,
+  spacePinChanged,
+} from '../state/modelsSlice';
+import {selectRecentSpaces} from '../state/selectors';
 import {removeModel} from '../state/spaceThunks';
-import {createElementRef} from '../testStore';
+import {createCadId, createElementRef} from '../testStore';
 import {GEAR_DRIVE, advanceSeconds, createTestApp} from './testApp';
+
+const VERSION = {...GEAR_DRIVE, versionId: createCadId('V1')};
 
 let app;
 
@@ -78,6 +85,13 @@ describe('a first open', () => {
     expect(app.services.modelRegistry.getAssets(modelId)).toBeNull();
     expect(app.services.crashLog.recordError).not.toHaveBeenCalled();
   });
+});
+
+test("a saved space takes the element's name from the manifest", async () => {
+  await app.openSpace();
+  await app.openSpace({...GEAR_DRIVE, name: 'Old name'});
+  const [space] = selectRecentSpaces(app.store.getState());
+  expect(space.models[0].elementRef.name).toBe('Test model');
 });
 
 describe('a failed open', () => {
@@ -157,6 +171,73 @@ describe('the cache', () => {
   });
 });
 
+describe('a disk that is too full for the cache record', () => {
+  /** Returns the spy whose `mockRestore` frees the disk. */
+  function fillDisk() {
+    return jest
+      .spyOn(app.services.files, 'writeText')
+      .mockRejectedValue(new AppError('storage/full', 'ENOSPC'));
+  }
+
+  test('is reported, with the new revision on screen', async () => {
+    await app.openSpace();
+    fillDisk();
+    app.cad.applyEdit({base: {widthMeters: 0.3}});
+    await advanceSeconds(5);
+    expect(app.getWidthMeters()).toBeCloseTo(0.3);
+    expect(app.getModel()).toMatchObject({
+      state: 'stale',
+      errorCode: 'storage/full',
+    });
+  });
+
+  test('still shows the cached decals', async () => {
+    await app.openSpace();
+    fillDisk();
+    await app.openSpace();
+    expect(app.liveTextures.size).toBe(1);
+  });
+
+  test('is written on "Check now" once it has room', async () => {
+    const writeText = fillDisk();
+    await app.openSpace();
+    await advanceSeconds(200);
+    writeText.mockRestore();
+    app.store.dispatch(checkRequested());
+    await advanceSeconds(0);
+    expect(await app.services.modelCache.listModels()).toHaveLength(1);
+    expect(app.getLiveState()).toBe('live');
+  });
+});
+
+describe('a version', () => {
+  test('loads after the Retry-After of its first open', async () => {
+    const rateLimit = {code: 'cad/rate-limited', retryAfterMs: 60_000};
+    app.cad.failures.getModelManifest = rateLimit;
+    await app.openSpace(VERSION);
+    app.cad.failures = {};
+    await advanceSeconds(55);
+    expect(app.getModel().state).toBe('failed');
+    await advanceSeconds(5);
+    expect(app.getModel().state).toBe('ready');
+  });
+
+  test('waits for Retry after a damaged export', async () => {
+    app.cad.failures.getGeometry = {code: 'model/corrupt-export'};
+    await app.openSpace(VERSION);
+    await advanceSeconds(60);
+    expect(app.cad.listCalls('getGeometry')).toHaveLength(1);
+  });
+
+  test('repeats a failed decal download', async () => {
+    app.cad.failures.getDecals = {code: 'cad/unavailable'};
+    await app.openSpace(VERSION);
+    app.cad.failures = {};
+    await advanceSeconds(5);
+    expect(app.liveTextures.size).toBe(1);
+  });
+});
+
 describe('offline', () => {
   test('a downloaded model opens with its decals, as Stale', async () => {
     await app.openSpace();
@@ -168,9 +249,12 @@ describe('offline', () => {
     expect(getOperations()).toEqual([]);
   });
 
-  test('another model is not downloaded, and loads on reconnecting', async () => {
+  test.each([
+    ['workspace', GEAR_DRIVE],
+    ['version', VERSION],
+  ])('an uncached %s loads on reconnecting', async (_kind, elementRef) => {
     app.online.setValue(false);
-    await app.openSpace();
+    await app.openSpace(elementRef);
     expect(app.getModel().errorCode).toBe('model/not-downloaded');
     app.online.setValue(true);
     await advanceSeconds(0);

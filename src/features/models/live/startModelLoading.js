@@ -35,6 +35,7 @@ export function startModelLoading({store, services}) {
       getCheckedUpdaters().forEach(updater => updater.handleDisconnection());
     } else if (appState.isForeground()) {
       checker.checkWorkspaces();
+      updatersByModelId.forEach(updater => updater.retryVersionIfDue());
     }
   }
 

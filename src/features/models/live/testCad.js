@@ -44,10 +44,10 @@ export function createTestCad(isOnline) {
       .filter(([, part]) => !part.isDeleted)
       .map(([name, part]) => ({name, cadPartId: name, ...part}));
     return parts.map(part => {
-      const widths = parts
+      const studioContent = parts
         .filter(({studio}) => studio === part.studio)
-        .map(({widthMeters}) => widthMeters);
-      const studioKey = computeKey([documentId, part.studio, widths]);
+        .map(({widthMeters, color}) => [widthMeters, color]);
+      const studioKey = computeKey([documentId, part.studio, studioContent]);
       exportedPartsByKey.set(getGeometryKey(studioKey, part.cadPartId), part);
       return {...part, studioKey};
     });
@@ -79,9 +79,10 @@ export function createTestCad(isOnline) {
     getModelManifest,
     getDocument: () => ({}),
     getGeometry: ({studios}) =>
-      createPackage(studios, writeGeometryPackage, ({widthMeters}) => ({
+      createPackage(studios, writeGeometryPackage, ({widthMeters, color}) => ({
         detailLevel: 0,
-        geometry: widthMeters && createBoxGeometry([widthMeters, 0.1, 0.1]),
+        geometry:
+          widthMeters && createBoxGeometry([widthMeters, 0.1, 0.1], color),
       })),
     getDecals: ({studios}) => ({
       images: [{name: DECAL.imageName, base64: encodeBase64([1, 2, 3])}],

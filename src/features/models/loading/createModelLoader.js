@@ -1,6 +1,6 @@
+import {AppError} from 'dryfit-functions/shared/AppError';
 import {Vector3} from 'three';
 
-import {compareParts} from '../../../engine/inspection';
 import {runInSlices} from '../../../engine/model';
 import {getModelKey} from '../elementRefs';
 import {
@@ -8,12 +8,12 @@ import {
   modelStatusChanged,
   selectionChanged,
 } from '../state/modelsSlice';
-import {selectProtectedModelKeys, selectSelection} from '../state/selectors';
-import {invalidateDownloads} from './downloadsQuery';
+import {selectModel, selectSelection} from '../state/selectors';
+import {compareRevisions} from './compareRevisions';
+import {completeRevision} from './completeRevision';
 import {addFailure, getRetryTime} from './failurePolicy';
-import {findRenamedParts} from './findRenamedParts';
 import {getManifestPath} from './manifestFiles';
-import {applyDecals, buildAssets, loadTexturedDecals} from './modelAssets';
+import {buildAssets, loadTexturedDecals} from './modelAssets';
 
 const HIGHLIGHT_LAYER = 'liveUpdate';
 const HIGHLIGHT_COLOR = '#3ECF8E';
@@ -22,13 +22,17 @@ const HIGHLIGHT_DURATION_MS = 2000;
 /**
  * Puts revisions of one model on screen. The revision on screen stays usable
  * until the next is built, and nothing appears after `unloadModel`.
+ * `onCompletionSettled` is called after each attempt at `completeRevision`.
  */
-export function createModelLoader({store, services, modelId, elementRef}) {
-  const {modelCache, modelRegistry} = services;
+export function createModelLoader({onCompletionSettled, ...context}) {
+  const {store, services, modelId, elementRef} = context;
+  const {modelRegistry} = services;
   const modelKey = getModelKey(elementRef);
   let abortController = new AbortController();
   let highlightTimer = null;
-  let decalRetry = null;
+  let shownRevision = null;
+  let isCompleting = false;
+  let completionFailure = null;
 
   const getAssets = () => modelRegistry.getAssets(modelId);
 
@@ -38,32 +42,38 @@ export function createModelLoader({store, services, modelId, elementRef}) {
     }
   }
 
-  async function compareWithShown(assets, signal) {
-    const shownAssets = getAssets();
-    if (!shownAssets) {
-      return {newPartIds: {}, changedIndices: []};
-    }
-    await runInSlices(shownAssets.partTree.prepareIds(), signal);
-    await runInSlices(assets.partTree.prepareIds(), signal);
-    const isPartStudio = elementRef.kind === 'partStudio';
-    const newPartIds = isPartStudio
-      ? findRenamedParts(shownAssets, assets)
-      : {};
-    const changes = await runInSlices(
-      compareParts(shownAssets, assets, newPartIds),
-      signal,
-    );
-    const changedIndices = changes
-      .filter(change => change.kind !== 'removed')
-      .map(change => change.nextIndex);
-    return {newPartIds, changedIndices};
-  }
-
   /** Keeps the decals of unedited studios from vanishing during a swap. */
   async function addCachedDecals({manifest, batchedModel}, signal) {
     // Decals are downloaded only for the given geometries.
     const options = {services, manifest, elementRef, geometries: [], signal};
     batchedModel.setDecals((await loadTexturedDecals(options)).decals);
+  }
+
+  function hasPartState({manifest}) {
+    const {hiddenPartIds, partTransforms} = selectModel(
+      store.getState(),
+      modelId,
+    );
+    return (
+      manifest.hiddenNodeIndices.length > 0 ||
+      hiddenPartIds.length > 0 ||
+      Object.keys(partTransforms).length > 0
+    );
+  }
+
+  /** Resolves to the result of `compareRevisions` with the revision on screen. */
+  async function prepareSwap(assets, signal) {
+    const shownAssets = getAssets();
+    if (shownAssets) {
+      await addCachedDecals(assets, signal);
+      const steps = compareRevisions(shownAssets, assets, elementRef.kind);
+      return runInSlices(steps, signal);
+    }
+    // The first frame looks up hidden and moved parts by id.
+    if (!signal.aborted && hasPartState(assets)) {
+      await runInSlices(assets.partTree.prepareIds(), signal);
+    }
+    return {newPartIds: {}, changedIndices: []};
   }
 
   function highlightParts({batchedModel}, partIndices) {
@@ -104,47 +114,28 @@ export function createModelLoader({store, services, modelId, elementRef}) {
     modelRegistry.setAssets(modelId, assets);
   }
 
-  // The manifest comes first: readCachedManifest relies on it.
-  async function recordFiles(manifest, filePaths) {
-    await modelCache.recordModel(modelKey, {
-      elementRef,
-      filePaths: [getManifestPath(manifest), ...filePaths],
-    });
-    await modelCache.evictModels(selectProtectedModelKeys(store.getState()));
-    invalidateDownloads(services.queryClient);
-  }
-
-  async function addDecals(revision, previousFailure) {
-    const {assets, geometries, filePaths, signal} = revision;
-    const {manifest, batchedModel} = assets;
-    const options = {services, manifest, elementRef, geometries, signal};
-    const result = await loadTexturedDecals(options);
-    if (getAssets()?.batchedModel !== batchedModel) {
-      result.decals.forEach(({texture}) => texture.dispose());
-      return;
+  function handleCompletionError(error) {
+    if (error instanceof AppError) {
+      const failure = addFailure(completionFailure, error);
+      return {...failure, retryAt: getRetryTime(failure, true)};
     }
-    modelRegistry.setAssets(modelId, applyDecals(assets, result));
-    if (result.downloadError) {
-      const failure = addFailure(previousFailure, result.downloadError);
-      decalRetry = {revision, failure, retryAt: getRetryTime(failure, true)};
-    }
-    await recordFiles(manifest, [...filePaths, ...result.filePaths]);
-  }
-
-  /** The work that must not delay the swap: cache records, decals, eviction. */
-  async function completeRevision(revision) {
-    // The earlier files stay on record until the decals are known.
-    const earlierRecord = await modelCache.findModel(modelKey);
-    await recordFiles(revision.assets.manifest, [
-      ...revision.filePaths,
-      ...(earlierRecord?.filePaths ?? []),
-    ]);
-    await addDecals(revision, null);
-  }
-
-  function handleBackgroundError(error) {
     if (error.name !== 'AbortError') {
       services.crashLog.recordError(error);
+    }
+    return null;
+  }
+
+  async function runCompletion(revision) {
+    const {signal} = abortController;
+    isCompleting = true;
+    const failure = await completeRevision({...context, signal}, revision).then(
+      () => null,
+      handleCompletionError,
+    );
+    if (revision === shownRevision) {
+      isCompleting = false;
+      completionFailure = failure;
+      onCompletionSettled();
     }
   }
 
@@ -159,13 +150,7 @@ export function createModelLoader({store, services, modelId, elementRef}) {
     });
     const {assets} = revision;
     try {
-      if (getAssets()) {
-        await addCachedDecals(assets, signal);
-      }
-      const {newPartIds, changedIndices} = await compareWithShown(
-        assets,
-        signal,
-      );
+      const {newPartIds, changedIndices} = await prepareSwap(assets, signal);
       if (signal.aborted) {
         return;
       }
@@ -176,16 +161,26 @@ export function createModelLoader({store, services, modelId, elementRef}) {
         assets.batchedModel.dispose();
       }
     }
-    decalRetry = null;
-    completeRevision({...revision, signal}).catch(handleBackgroundError);
+    shownRevision = revision;
+    completionFailure = null;
+    runCompletion(revision);
   }
 
-  /** Repeats a failed decal download, if its backoff has passed. */
-  function retryDecals() {
-    if (decalRetry && Date.now() >= decalRetry.retryAt) {
-      const {revision, failure} = decalRetry;
-      decalRetry = null;
-      addDecals(revision, failure).catch(handleBackgroundError);
+  /** Repeats a failed `completeRevision`, if its backoff has passed. */
+  function retryCompletion() {
+    if (
+      completionFailure &&
+      !isCompleting &&
+      Date.now() >= completionFailure.retryAt
+    ) {
+      runCompletion(shownRevision);
+    }
+  }
+
+  function skipCompletionBackoff() {
+    if (completionFailure) {
+      completionFailure.retryAt =
+        completionFailure.rateLimitEndsAt ?? Date.now();
     }
   }
 
@@ -193,14 +188,17 @@ export function createModelLoader({store, services, modelId, elementRef}) {
     abortController.abort();
     abortController = new AbortController();
     clearTimeout(highlightTimer);
-    decalRetry = null;
+    shownRevision = null;
+    completionFailure = null;
     modelRegistry.setAssets(modelId, null);
   }
 
   return {
     loadRevision,
-    retryDecals,
+    retryCompletion,
+    skipCompletionBackoff,
     unloadModel,
+    getCompletionFailure: () => completionFailure,
     getManifest: () => getAssets()?.manifest ?? null,
   };
 }

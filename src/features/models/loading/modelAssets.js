@@ -1,6 +1,6 @@
 import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
 
-import {createBatchedModel} from '../../../engine/model';
+import {createBatchedModel, runInSlices} from '../../../engine/model';
 import {loadDecals} from '../download/loadDecals';
 import {loadGeometries} from '../download/loadGeometries';
 
@@ -33,9 +33,14 @@ export async function buildAssets(options) {
   const {geometries, isDetailReduced, filePaths} =
     await loadGeometries(options);
   const {geometryIndices, partToModelMatrices, deletedPartNames} = manifest;
+  const partTree = createPartTree(manifest);
+  // The note for a failed part looks up its node.
+  if (geometries.includes(null)) {
+    await runInSlices(partTree.prepareNodes(), signal);
+  }
   const assets = {
     manifest,
-    partTree: createPartTree(manifest),
+    partTree,
     batchedModel: await createBatchedModel(
       {geometries, geometryIndices, partToModelMatrices},
       {signal},

@@ -19,6 +19,11 @@ export function purgeDocument(documentId) {
     queryClient.removeQueries({
       predicate: ({queryHash}) => queryHash.includes(documentId),
     });
+    // Listings that name the document, beside others, are read again.
+    queryClient.invalidateQueries({
+      predicate: ({state}) =>
+        JSON.stringify(state.data ?? '').includes(documentId),
+    });
     await modelCache.removeDocument(documentId);
     await files.removePath(`${THUMBNAIL_DIRECTORY}/${documentId}`);
     await invalidateDownloads(queryClient);

@@ -16,6 +16,10 @@ export function markUpdated(space, timestamp) {
   space.updatedAt = Math.max(timestamp, space.updatedAt + 1);
 }
 
+function isInaccessible({state, errorCode}) {
+  return state === 'failed' && errorCode === 'cad/no-access';
+}
+
 /** Copies the open models into their saved space. Guests have no such space. */
 export function saveCurrentSpace(state, timestamp) {
   const {currentSpaceId, models, spaces} = state;
@@ -37,11 +41,14 @@ export function saveCurrentSpace(state, timestamp) {
     const savedEntry = findByElement(space.models, model.elementRef);
     // A model that is being placed again keeps its entry until it lands.
     return model.offset === null && savedEntry?.offset
-      ? savedEntry
+      ? {...savedEntry, elementRef: model.elementRef}
       : getLayoutEntry(model);
   });
   space.isListed = true;
   markUpdated(space, timestamp);
+  if (models.some(isInaccessible)) {
+    redactSpace(space, timestamp);
+  }
 }
 
 /**

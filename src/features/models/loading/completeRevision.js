@@ -1,0 +1,62 @@
+import {runInSlices} from '../../../engine/model';
+import {getModelKey} from '../elementRefs';
+import {selectProtectedModelKeys} from '../state/selectors';
+import {invalidateDownloads} from './downloadsQuery';
+import {getManifestPath} from './manifestFiles';
+import {applyDecals, loadTexturedDecals} from './modelAssets';
+
+/**
+ * Does the work that must not delay a swap: cache records, eviction, tree nodes
+ * and decals. `revision` is the result of `buildAssets`. Rejects if the decals
+ * or the record could not be stored, and can then be called again.
+ */
+export async function completeRevision(
+  {store, services, modelId, elementRef, signal},
+  revision,
+) {
+  const {modelCache, modelRegistry, queryClient} = services;
+  const {assets, geometries} = revision;
+  const {manifest, batchedModel} = assets;
+  const modelKey = getModelKey(elementRef);
+
+  const isOnScreen = () =>
+    modelRegistry.getAssets(modelId)?.batchedModel === batchedModel;
+
+  // The manifest comes first: readCachedManifest relies on it.
+  async function recordFiles(otherPaths) {
+    await modelCache.recordModel(modelKey, {
+      elementRef,
+      filePaths: [
+        getManifestPath(manifest),
+        ...revision.filePaths,
+        ...otherPaths,
+      ],
+    });
+    await modelCache.evictModels(selectProtectedModelKeys(store.getState()));
+    invalidateDownloads(queryClient);
+  }
+
+  // The earlier files stay on record until the decals are known. On a full disk
+  // the cached decals still load, and the final record reports the error.
+  const earlierRecord = await modelCache.findModel(modelKey);
+  await recordFiles(earlierRecord?.filePaths ?? []).catch(() => {});
+  await runInSlices(assets.partTree.prepareNodes(), signal);
+
+  const options = {services, manifest, elementRef, geometries, signal};
+  const download = await loadTexturedDecals(options);
+  if (!isOnScreen()) {
+    download.decals.forEach(({texture}) => texture.dispose());
+    return;
+  }
+  const assetsWithDecals = applyDecals(assets, download);
+  await runInSlices(assetsWithDecals.partTree.prepareNodes(), signal);
+  if (!isOnScreen()) {
+    return;
+  }
+  modelRegistry.setAssets(modelId, assetsWithDecals);
+
+  await recordFiles(download.filePaths);
+  if (download.downloadError) {
+    throw download.downloadError;
+  }
+}
