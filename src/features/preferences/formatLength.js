@@ -10,7 +10,8 @@ export function formatLength(meters, units) {
 /** Formats overall dimensions to about three digits: "260 × 180 × 12.5 mm". */
 export function formatSize(sizeMeters, units) {
   const sides = sizeMeters.map(meters => {
-    const length = meters / METERS_PER_UNIT[units];
+    // Rounding error leaves a flat surface with a side such as 3e-15.
+    const length = Number((meters / METERS_PER_UNIT[units]).toFixed(3));
     return length >= 100 ? Math.round(length) : Number(length.toPrecision(3));
   });
   return `${sides.join(' × ')} ${units}`;
