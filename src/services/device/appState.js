@@ -6,10 +6,16 @@ function isForeground() {
 
 export const appState = {
   isForeground,
+
+  // iOS also reports 'inactive', under a system alert or Control Center.
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', () =>
-      listener(isForeground()),
-    );
+    let wasForeground = isForeground();
+    const subscription = AppState.addEventListener('change', () => {
+      if (isForeground() !== wasForeground) {
+        wasForeground = isForeground();
+        listener(isForeground());
+      }
+    });
     return () => subscription.remove();
   },
 };
