@@ -44,10 +44,6 @@ export function createFileStore(rootDirectory) {
       writeAtomically(resolvePath(path), outputPath =>
         fs.writeFile(outputPath, base64, 'base64'),
       ),
-    writeBytes: (path, bytes) =>
-      writeAtomically(resolvePath(path), outputPath =>
-        getFile(outputPath).write(bytes),
-      ),
     writeText: (path, text) =>
       writeAtomically(resolvePath(path), outputPath =>
         getFile(outputPath).write(text),
@@ -75,7 +71,6 @@ export function createFileStore(rootDirectory) {
         .map(entry => ({
           path: `${directory}/${entry.name}`,
           sizeBytes: entry.size,
-          modifiedAtMs: entry.mtime.getTime(),
         }));
     },
   };
