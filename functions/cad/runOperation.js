@@ -1,4 +1,5 @@
 import {promisify} from 'node:util';
+import {constants} from 'node:zlib';
 import compression from 'compression';
 import {z} from 'zod';
 import {parseRequest} from '../parseRequest.js';
@@ -31,7 +32,10 @@ const requestSchema = z.object({
   parameters: z.looseObject({}),
 });
 
-const enableCompression = promisify(compression());
+// iOS asks for brotli, whose default quality of 4 is worse than gzip on geometry.
+const enableCompression = promisify(
+  compression({brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 5}}}),
+);
 
 /** Handles `cadProxy`: runs one named operation with the caller's CAD token. */
 export async function runOperation({userId, data, rawRequest}) {

@@ -1,3 +1,4 @@
+import {configureStore} from '@reduxjs/toolkit';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {renderWithProviders} from '../../testProviders';
@@ -7,6 +8,7 @@ import {
   modelsReducer,
   openElement,
   selectActiveModel,
+  selectSharedLayout,
 } from '../models';
 import {sessionReducer, useSessionConnection} from '.';
 
@@ -27,22 +29,15 @@ export function createElementRef(idCharacter = 'a') {
   };
 }
 
+/** Returns what a host shares after opening one model, with `overrides` on it. */
 export function createHostLayout(overrides) {
-  const model = {
-    id: 'host-model',
-    elementRef: createElementRef('b'),
-    scale: 1,
-    explode: 0,
-    offset: {x: 0, y: 0, z: 0},
-    rotationY: 0,
-    upAxis: '+z',
-    surfaceNormal: {x: 0, y: 1, z: 0},
-    pivotPoint: null,
-    partTransforms: {},
-    hiddenPartIds: [],
-    cadHiddenPartIds: [],
-    section: null,
-  };
+  const extraArgument = {createUuid: () => 'host-model'};
+  const store = configureStore({
+    reducer: {models: modelsReducer},
+    middleware: getDefaults => getDefaults({thunk: {extraArgument}}),
+  });
+  store.dispatch(openElement(createElementRef('b')));
+  const [model] = selectSharedLayout(store.getState()).models;
   return {models: [{...model, ...overrides}]};
 }
 

@@ -1,11 +1,12 @@
 import {cadControl, getButton, openElement} from './fixtures.js';
-import {placeModel} from './space.js';
+import {placeModel, waitForSheet} from './space.js';
 
 // Away from where the host places, so that the two views differ.
 const GUEST_ROOM_POINT = [-1.97, 0.74, 0.44];
 
-export function openSessionSheet(page) {
-  return page.getByLabel('Session', {exact: true}).tap();
+export async function openSessionSheet(page) {
+  await page.getByLabel('Session', {exact: true}).tap();
+  await waitForSheet(page);
 }
 
 export function closeSessionSheet(page) {
