@@ -15,7 +15,7 @@ export function createBrowserFileStore(rootDirectory) {
       throw new AppError('storage/full', `No space left for ${path}`);
     }
     const blob = new Blob([content], {type: content.type});
-    const headers = {'size-bytes': blob.size, 'modified-at-ms': Date.now()};
+    const headers = {'size-bytes': blob.size};
     await (
       await openCache()
     ).put(rootUrl + path, new Response(blob, {headers}));
@@ -49,12 +49,10 @@ export function createBrowserFileStore(rootDirectory) {
     return {
       path,
       sizeBytes: Number(response?.headers.get('size-bytes') ?? 0),
-      modifiedAtMs: Number(response?.headers.get('modified-at-ms') ?? 0),
     };
   }
 
   return {
-    writeBytes: writeContent,
     writeText: writeContent,
     writeBase64: async (path, base64) =>
       writeContent(path, Uint8Array.fromBase64(base64)),

@@ -1,9 +1,10 @@
-import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {disableNetwork} from 'firebase/firestore';
 
 import {createAuthService} from './authService';
 import {createCadClient} from './cadClient';
 import {createFunctionCaller} from './callFunction';
 import {createPinRepository} from './pinRepository';
+import {reconnectFirestore} from './reconnectFirestore';
 import {createSessionRepository} from './sessionRepository';
 import {createSpaceRepository} from './spaceRepository';
 
@@ -12,9 +13,8 @@ export function createBackendServices({firebase, device}) {
   const {firebaseAuth, firestore, functions} = firebase;
   const callFunction = createFunctionCaller(functions);
 
-  // Left alone, Firestore waits up to 60 s before it reconnects.
   network.subscribe(isOnline =>
-    isOnline ? enableNetwork(firestore) : disableNetwork(firestore),
+    isOnline ? reconnectFirestore(firestore) : disableNetwork(firestore),
   );
 
   return {

@@ -1,15 +1,15 @@
 import {
   Timestamp,
   collection,
-  disableNetwork,
   doc,
-  enableNetwork,
   getDocFromServer,
   getDocsFromServer,
   query,
   setDoc,
   where,
 } from 'firebase/firestore';
+
+import {reconnectFirestore} from './reconnectFirestore';
 
 const SCHEMA_VERSION = 1;
 
@@ -49,10 +49,6 @@ export function createSpaceRepository({firestore, userId}) {
       await getDocFromServer(doc(firestore, 'users', userId));
     },
 
-    /** Skips the SDK's reconnect backoff, which grows to 60 s. */
-    async resetConnection() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
-    },
+    resetConnection: () => reconnectFirestore(firestore),
   };
 }
