@@ -170,9 +170,7 @@ const loadingReducers = {
   modelLoaded: createTimedReducer((state, payload, timestamp) => {
     const {modelId, summary, elementChanges, newPartIds} = payload;
     const model = findModel(state, modelId);
-    const hasRenames =
-      model.elementRef.name !== elementChanges.name ||
-      Object.keys(newPartIds).length > 0;
+    const previousName = model.elementRef.name;
     Object.assign(model, summary, {progress: 1, revision: model.revision + 1});
     Object.assign(model.elementRef, elementChanges);
     replacePartIds(state, model, newPartIds);
@@ -182,6 +180,9 @@ const loadingReducers = {
     model.scale ??=
       state.models.find(({scale}) => scale !== null)?.scale ??
       getInitialScale(summary.sizeMeters);
+    const hasRenames =
+      model.elementRef.name !== previousName ||
+      Object.keys(newPartIds).length > 0;
     if (isFirstLoad || hasRenames) {
       saveCurrentSpace(state, timestamp);
     }
