@@ -1,5 +1,7 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import BottomSheet, {useBottomSheetGestureHandlers} from '@gorhom/bottom-sheet';
+import {useEffect, useRef} from 'react';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -14,6 +16,8 @@ import {SheetContext} from './SheetContext';
 const HANDLE_HEIGHT = 16;
 const SIDE_WIDTH = 380;
 const HALF_HEIGHT_FRACTION = 0.54;
+const HALF_HEIGHT_INDEX = 0;
+const FULL_HEIGHT_INDEX = 1;
 const ANIMATION_CONFIG = {duration: MOTION_DURATION_MS};
 
 /**
@@ -48,7 +52,22 @@ export function Sheet({
   const {height: frameHeight} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const {isLandscape, width, height, fullHeight} = useSheetLayout();
+  const sheetRef = useRef(null);
+  const initialIndex = isExpanded ? FULL_HEIGHT_INDEX : HALF_HEIGHT_INDEX;
+  const currentIndex = useSharedValue(initialIndex);
   const top = useSharedValue(frameHeight);
+
+  // The keyboard extends the sheet, and the library then keeps it over the
+  // model, even with keyboardBlurBehavior="restore".
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      // At any other index, a drag has dismissed the keyboard.
+      if (currentIndex.get() === FULL_HEIGHT_INDEX) {
+        sheetRef.current.snapToIndex(initialIndex);
+      }
+    });
+    return () => subscription.remove();
+  }, [currentIndex, initialIndex]);
 
   // The library lays content out for the tallest snap point, which would put
   // a footer below the screen at half height.
@@ -59,18 +78,24 @@ export function Sheet({
   return (
     <View style={[styles.container, {width}]}>
       <BottomSheet
+        // The library reads the screen height once, to place the keyboard.
+        key={isLandscape ? 'landscape' : 'portrait'}
+        ref={sheetRef}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        index={isExpanded ? 1 : 0}
+        index={initialIndex}
         snapPoints={[height, fullHeight]}
+        animatedIndex={currentIndex}
         animatedPosition={top}
         animationConfigs={ANIMATION_CONFIG}
+        // With content panning, a phone resets every scroll to offset 0 below
+        // full height, including a scroll to the selection or newest comment.
+        enableContentPanningGesture={false}
         enableDynamicSizing={false}
         enablePanDownToClose
         enableBlurKeyboardOnGesture
         keyboardBehavior="extend"
-        keyboardBlurBehavior="restore"
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onClose={onClose}>
@@ -83,7 +108,7 @@ export function Sheet({
               {paddingLeft: insets.left, paddingBottom: insets.bottom},
               visibleAreaStyle,
             ]}>
-            <View style={styles.header}>
+            <SheetHeader>
               {leading}
               <AppText
                 role="heading"
@@ -105,7 +130,7 @@ export function Sheet({
                 color="secondaryLabel"
                 onPress={onClose}
               />
-            </View>
+            </SheetHeader>
             {children}
           </Animated.View>
         </SheetContext>
@@ -114,6 +139,27 @@ export function Sheet({
   );
 }
 
+/** Drags the sheet as the handle does, which alone is too small a target. */
+function SheetHeader({children}) {
+  const styles = useStyles();
+  const {handlePanGestureHandler} = useBottomSheetGestureHandlers();
+  const panGesture = Gesture.Pan()
+    .onStart(handlePanGestureHandler.handleOnStart)
+    .onChange(handlePanGestureHandler.handleOnChange)
+    .onEnd(handlePanGestureHandler.handleOnEnd)
+    .onFinalize(handlePanGestureHandler.handleOnFinalize);
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <View style={styles.header}>{children}</View>
+    </GestureDetector>
+  );
+}
+
+/**
+ * Takes touches, because on Android Gesture Handler passes them through
+ * transparent content to the gestures behind the sheet.
+ */
 function SheetBackground({style}) {
   return <View style={[style, useStyles().background]} />;
 }
@@ -142,7 +188,6 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 0,
     borderColor: colors.divider,
     backgroundColor: colors.card,
-    pointerEvents: 'none',
   },
   handle: {alignItems: 'center', height: HANDLE_HEIGHT, paddingTop: spacing.sm},
   handleIndicator: {

@@ -1,7 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-// React Native's own ScrollView does not scroll inside a sheet on Android.
-import {ScrollView} from 'react-native-gesture-handler';
+import {ScrollView, StyleSheet} from 'react-native';
 
 import {
   Chip,

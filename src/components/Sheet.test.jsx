@@ -1,0 +1,104 @@
+import {SCROLLABLE_STATUS, useBottomSheetInternal} from '@gorhom/bottom-sheet';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, Dimensions, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+
+import {Sheet} from './Sheet';
+
+const KEYBOARD_HEIGHT = 200;
+const PORTRAIT_SIZE = {width: 390, height: 844};
+const LANDSCAPE_SIZE = {width: 844, height: 390};
+
+function finishAnimations() {
+  return act(() => jest.advanceTimersByTimeAsync(2000));
+}
+
+function setScreenSize(size) {
+  const metrics = {...size, scale: 3, fontScale: 1};
+  return act(async () => Dimensions.set({screen: metrics, window: metrics}));
+}
+
+/** Opens a sheet in portrait, and returns a getter of the library's state. */
+async function openSheet(props) {
+  const recordState = jest.fn();
+  function StateRecorder() {
+    recordState(useBottomSheetInternal());
+    return null;
+  }
+  await setScreenSize(PORTRAIT_SIZE);
+  render(
+    <Sheet title="Structure" {...props}>
+      <StateRecorder />
+    </Sheet>,
+    {wrapper: GestureHandlerRootView},
+  );
+
+  const [container, handle] = screen
+    .UNSAFE_getAllByType(View)
+    .filter(view => view.props.onLayout);
+  fireEvent(container, 'layout', {nativeEvent: {layout: PORTRAIT_SIZE}});
+  fireEvent(handle, 'layout', {nativeEvent: {layout: {height: 16}}});
+  await finishAnimations();
+  return () => recordState.mock.lastCall[0];
+}
+
+function emitKeyboardEvents(eventNames) {
+  const screenY = Dimensions.get('screen').height - KEYBOARD_HEIGHT;
+  const endCoordinates = {screenY, height: KEYBOARD_HEIGHT};
+  for (const eventName of eventNames) {
+    DeviceEventEmitter.emit(eventName, {
+      endCoordinates,
+      duration: 250,
+      easing: 'linear',
+    });
+  }
+  return finishAnimations();
+}
+
+function showKeyboard({animatedKeyboardState}) {
+  // The library ignores the keyboard until one of its inputs is the target.
+  animatedKeyboardState.set(state => ({...state, target: 1}));
+  return emitKeyboardEvents(['keyboardWillShow', 'keyboardDidShow']);
+}
+
+function hideKeyboard() {
+  return emitKeyboardEvents(['keyboardWillHide', 'keyboardDidHide']);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('lets its content scroll at half height', async () => {
+  const getSheetState = await openSheet();
+  expect(getSheetState().animatedScrollableStatus.get()).toBe(
+    SCROLLABLE_STATUS.UNLOCKED,
+  );
+});
+
+test('extends to full height for the keyboard', async () => {
+  const getSheetState = await openSheet();
+  await showKeyboard(getSheetState());
+  expect(getSheetState().animatedIndex.get()).toBe(1);
+});
+
+test.each([
+  [0, false],
+  [1, true],
+])(
+  'is at index %d after the keyboard hides, if isExpanded is %s',
+  async (expectedIndex, isExpanded) => {
+    const getSheetState = await openSheet({isExpanded});
+    await showKeyboard(getSheetState());
+    await hideKeyboard();
+    expect(getSheetState().animatedIndex.get()).toBe(expectedIndex);
+  },
+);
+
+test('measures the keyboard correctly after a rotation', async () => {
+  const getSheetState = await openSheet();
+  await setScreenSize(LANDSCAPE_SIZE);
+  await showKeyboard(getSheetState());
+  expect(getSheetState().animatedKeyboardState.get().height).toBe(
+    KEYBOARD_HEIGHT,
+  );
+});
