@@ -1,60 +1,11 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
-import {createCadClient} from './cadClient';
-
-const STORAGE_KEY = 'cadLink.user-1';
-const HOUR_MS = 3_600_000;
-
-function createTokens(generation) {
-  return {
-    accessToken: `access-${generation}`,
-    refreshToken: `refresh-${generation}`,
-    expiresAt: Date.now() + HOUR_MS,
-  };
-}
-
-/** A backend that accepts only the latest tokens, as Onshape does. */
-function createBackend() {
-  const backend = {generation: 1, isAccessTokenExpired: false};
-  backend.linkCad = async () => ({...createTokens(1), accountName: 'Ada'});
-  backend.cadProxy = jest.fn(async ({accessToken}) => {
-    if (
-      backend.isAccessTokenExpired ||
-      accessToken !== `access-${backend.generation}`
-    ) {
-      throw new AppError('cad/token-expired', 'HTTP 401');
-    }
-    return 'result';
-  });
-  backend.refreshCad = jest.fn(async ({refreshToken}) => {
-    if (refreshToken !== `refresh-${backend.generation}`) {
-      throw new AppError('cad/link-expired', 'invalid_grant');
-    }
-    backend.isAccessTokenExpired = false;
-    backend.generation += 1;
-    return createTokens(backend.generation);
-  });
-  return backend;
-}
-
-async function createLinkedClient() {
-  const backend = createBackend();
-  const storedValues = new Map();
-  const secureStorage = {
-    getItem: async key => storedValues.get(key) ?? null,
-    setItem: jest.fn(async (key, value) => storedValues.set(key, value)),
-    removeItem: async key => storedValues.delete(key),
-  };
-  async function restoreClient(userId = 'user-1') {
-    const callFunction = (name, data) => backend[name](data);
-    const client = createCadClient({userId, callFunction, secureStorage});
-    await client.restoreLink();
-    return client;
-  }
-  const cad = await restoreClient();
-  await cad.completeLink('grant');
-  return {backend, cad, restoreClient, secureStorage, storedValues};
-}
+import {
+  createLinkedClient,
+  createTokens,
+  HOUR_MS,
+  STORAGE_KEY,
+} from './testCadClient';
 
 function createDeferred() {
   const deferred = {};
@@ -93,6 +44,12 @@ describe('link', () => {
       expect((await restoreClient()).getLink()).toBeNull();
     },
   );
+
+  test('is absent when the secure store cannot decrypt it', async () => {
+    const {restoreClient, secureStorage} = await createLinkedClient();
+    secureStorage.getItem = () => Promise.reject(new Error('Decrypt failed'));
+    expect((await restoreClient()).getLink()).toBeNull();
+  });
 
   test('leaves no token once removed', async () => {
     const {cad, storedValues} = await createLinkedClient();
@@ -224,6 +181,26 @@ describe('refresh', () => {
       cad.callOperation('listDocuments'),
       'cad/link-expired',
     );
+
+    expect(storedValues.size).toBe(0);
+  });
+
+  test('saves no token while the link is being removed', async () => {
+    const {backend, cad, secureStorage, storedValues} =
+      await createExpiredClient();
+    secureStorage.removeItem = async key => {
+      storedValues.delete(key);
+      await new Promise(resolve => setTimeout(resolve, 10));
+    };
+    backend.refreshCad.mockImplementationOnce(async () => {
+      cad.removeLink();
+      return createTokens(2);
+    });
+
+    await Promise.allSettled([
+      cad.callOperation('listDocuments'),
+      jest.runAllTimersAsync(),
+    ]);
 
     expect(storedValues.size).toBe(0);
   });

@@ -26,6 +26,7 @@ export function createCadTokenStore({
   let link = null;
   let isAccessTokenExpired = false;
   let pendingRefresh = null;
+  let latestWrite = Promise.resolve();
   // After a failed write this is the only valid token pair.
   let unsavedChanges = null;
 
@@ -37,17 +38,29 @@ export function createCadTokenStore({
     listeners.forEach(listener => listener(link));
   }
 
+  /** Runs writes in order, so a refresh cannot undo a removal in progress. */
+  function enqueueWrite(writeRecord) {
+    const write = latestWrite.then(writeRecord);
+    latestWrite = write.catch(() => {});
+    return write;
+  }
+
+  async function removeRecord() {
+    await secureStorage.removeItem(storageKey);
+    setRecord(null);
+  }
+
   async function saveRecord(nextRecord) {
     await secureStorage.setItem(storageKey, JSON.stringify(nextRecord));
     setRecord(nextRecord);
   }
 
   async function readRecord() {
-    const json = await secureStorage.getItem(storageKey);
     try {
+      const json = await secureStorage.getItem(storageKey);
       return linkRecordSchema.parse(JSON.parse(json));
     } catch {
-      // Missing or damaged: linking again replaces it.
+      // Missing, damaged or undecryptable: linking again replaces it.
       return null;
     }
   }
@@ -66,11 +79,13 @@ export function createCadTokenStore({
   async function refreshRecord() {
     const previousRecord = record;
     const changes = unsavedChanges ?? (await fetchRecordChanges(record));
-    // The user may have unlinked, or linked again, during the request.
-    if (record === previousRecord) {
-      unsavedChanges = changes;
-      await saveRecord({...record, ...changes});
-    }
+    await enqueueWrite(async () => {
+      // The user may have unlinked, or linked again, during the request.
+      if (record === previousRecord) {
+        unsavedChanges = changes;
+        await saveRecord({...record, ...changes});
+      }
+    });
   }
 
   return {
@@ -90,12 +105,15 @@ export function createCadTokenStore({
     },
 
     saveLink: tokens =>
-      saveRecord({schemaVersion: SCHEMA_VERSION, ...tokens, status: 'linked'}),
+      enqueueWrite(() =>
+        saveRecord({
+          schemaVersion: SCHEMA_VERSION,
+          ...tokens,
+          status: 'linked',
+        }),
+      ),
 
-    async removeLink() {
-      await secureStorage.removeItem(storageKey);
-      setRecord(null);
-    },
+    removeLink: () => enqueueWrite(removeRecord),
 
     /** Does nothing if `accessToken` has already been replaced. */
     invalidateAccessToken(accessToken) {
