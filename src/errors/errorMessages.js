@@ -19,6 +19,8 @@ const MESSAGES_BY_CODE = new Map(
     'auth/password-does-not-meet-requirements': 'Choose a stronger password.',
     'auth/required': SIGN_IN_AGAIN,
     'auth/timeout': 'This is taking too long. Check your connection.',
+    'auth/token-refused':
+      'That sign-in wasn’t accepted. Try again, or use your email.',
     'auth/too-many-requests': 'Too many attempts. Wait a moment and try again.',
     'auth/user-disabled': 'This account has been disabled.',
     'auth/user-not-found': WRONG_CREDENTIALS,

@@ -26,8 +26,14 @@ const BUTTON_PROPS_BY_PROVIDER = {
   }),
 };
 
+function formatSignInError({code}) {
+  // Firebase uses one code for a refused token and for a wrong password.
+  const isTokenRefused = code === 'auth/invalid-credential';
+  return getErrorMessage({code: isTokenRefused ? 'auth/token-refused' : code});
+}
+
 export function PlatformSignInButton({disabled}) {
-  const {auth, platformSignIn} = useServices();
+  const {auth, crashLog, platformSignIn} = useServices();
   const {isDark} = useTheme();
   const [{isPending, error}, setRequest] = useState({isPending: false});
 
@@ -40,6 +46,8 @@ export function PlatformSignInButton({disabled}) {
       }
       setRequest({isPending: false});
     } catch (signInError) {
+      // Only the native error names a configuration fault.
+      crashLog.recordError(signInError);
       setRequest({isPending: false, error: signInError});
     }
   }
@@ -49,7 +57,7 @@ export function PlatformSignInButton({disabled}) {
       {error && (
         <Banner
           tone="error"
-          message={getErrorMessage(error)}
+          message={formatSignInError(error)}
           action={{title: 'Retry', onPress: signInWithPlatform}}
         />
       )}

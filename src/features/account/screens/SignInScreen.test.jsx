@@ -106,3 +106,11 @@ test('a cancelled platform sign-in is not an error', async () => {
   await screen.findByRole('button', {name: 'Sign in with Apple', busy: false});
   expect(screen.queryByLabelText('Retry')).toBeNull();
 });
+
+test('a refused platform token is not reported as a wrong password', async () => {
+  const {auth, platformSignIn} = renderSignIn();
+  platformSignIn.requestCredential.mockResolvedValue({credential: {}});
+  auth.signInWithPlatform.mockRejectedValue({code: 'auth/invalid-credential'});
+  fireEvent.press(screen.getByLabelText('Sign in with Apple'));
+  expect(await screen.findByText(/sign-in wasn’t accepted/)).toBeOnTheScreen();
+});
