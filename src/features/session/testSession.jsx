@@ -63,6 +63,7 @@ function createSessionState(membership) {
     code: 'K7M2QX',
     expiresAt: Date.now() + SESSION_LIFETIME_MS,
     sharedSpaceId: null,
+    verifiedDocumentIds: [],
     hasExited: false,
     ...membership,
   };

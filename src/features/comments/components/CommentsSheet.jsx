@@ -5,8 +5,8 @@ import {Banner, Sheet} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {spacing} from '../../../theme';
 import {selectActiveModel} from '../../models';
-import {useCanComment} from '../hooks/useCanComment';
 import {useComments} from '../hooks/useComments';
+import {useDocumentDetails} from '../hooks/useDocumentDetails';
 import {CommentComposer} from './CommentComposer';
 import {CommentList} from './CommentList';
 import {CommentListBanner, EmptyCommentList} from './CommentListStates';
@@ -14,19 +14,23 @@ import {CommentListBanner, EmptyCommentList} from './CommentListStates';
 /** The comments of the active model's document. */
 export function CommentsSheet({onClose}) {
   const elementRef = useSelector(state => selectActiveModel(state)?.elementRef);
+  const {name, canComment} = useDocumentDetails(elementRef);
   return (
-    <Sheet title="Comments" detail={elementRef?.documentName} onClose={onClose}>
+    <Sheet title="Comments" detail={name} onClose={onClose}>
       {elementRef && (
-        <DocumentComments key={elementRef.documentId} elementRef={elementRef} />
+        <DocumentComments
+          key={elementRef.documentId}
+          elementRef={elementRef}
+          canComment={canComment}
+        />
       )}
     </Sheet>
   );
 }
 
-function DocumentComments({elementRef}) {
+function DocumentComments({elementRef, canComment}) {
   const {documentId} = elementRef;
   const {comments, query} = useComments(documentId, {staleTimeMs: 0});
-  const canComment = useCanComment(documentId);
   return (
     <>
       {comments.length > 0 ? (

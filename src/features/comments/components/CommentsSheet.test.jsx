@@ -38,9 +38,13 @@ const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(10));
 async function renderSheet({
   comments = [],
   canComment = true,
+  documentName = 'Gear drive',
   listComments = async () => ({comments}),
 } = {}) {
-  const operations = {listComments, getDocument: async () => ({canComment})};
+  const operations = {
+    listComments,
+    getDocument: async () => ({name: documentName, canComment}),
+  };
   const modelRegistry = createModelRegistry();
   const {store} = renderWithProviders(SHEET, {
     reducers: {comments: commentsReducer, models: modelsReducer},
@@ -91,6 +95,11 @@ async function renderFailedComment() {
 }
 
 beforeEach(() => jest.useFakeTimers());
+
+test('names the document as Onshape does', async () => {
+  await renderSheet({documentName: 'Gear drive B'});
+  expect(screen.getByText('Gear drive B')).toBeOnTheScreen();
+});
 
 describe('the list', () => {
   test('shows the author, time, state, text and part of a comment', async () => {

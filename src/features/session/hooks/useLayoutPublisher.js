@@ -10,8 +10,10 @@ import {
   selectOpenDocumentIds,
   selectSavedSpaceId,
 } from '../state/layoutSelectors';
+import {redactModelNames} from '../state/redactModelNames';
 import {
   selectSessionDocumentIds,
+  selectVerifiedDocumentIds,
   sharedSpaceChanged,
 } from '../state/sessionSlice';
 import {useSessionErrorHandler} from './useSessionErrorHandler';
@@ -23,6 +25,10 @@ function useLayoutSender(sessionId) {
   const store = useStore();
   const showToast = useToast();
   const {sessionRepository} = useServices();
+  const verifiedDocumentIds = useSelector(
+    selectVerifiedDocumentIds,
+    shallowEqual,
+  );
 
   useEffect(() => {
     if (!sessionId) {
@@ -31,7 +37,10 @@ function useLayoutSender(sessionId) {
     let latestLayout = null;
     const sender = createCoalescingSender({
       sendLatest: async () =>
-        sessionRepository.saveLayout(sessionId, latestLayout),
+        sessionRepository.saveLayout(
+          sessionId,
+          redactModelNames(latestLayout, verifiedDocumentIds),
+        ),
       minIntervalMs: MIN_LAYOUT_INTERVAL_MS,
       onError: () =>
         showToast({
@@ -55,7 +64,7 @@ function useLayoutSender(sessionId) {
       unsubscribe();
       sender.stop();
     };
-  }, [sessionId, sessionRepository, showToast, store]);
+  }, [sessionId, sessionRepository, showToast, store, verifiedDocumentIds]);
 }
 
 function useDocumentSync(sessionId) {

@@ -29,6 +29,12 @@ async function renderInSession(enterAction) {
 const renderHost = () => renderInSession(startSession());
 const renderGuest = () => renderInSession(joinSession('K7M2QX'));
 
+/** Returns the elementRefs of the layout that the host saved last. */
+function getSharedElementRefs({sessionRepository}) {
+  const [, {models}] = sessionRepository.saveLayout.mock.lastCall;
+  return models.map(({elementRef}) => elementRef);
+}
+
 describe('a host', () => {
   test('shares the first layout, then only the latest of quick changes', async () => {
     const {changeModel, services} = await renderHost();
@@ -49,6 +55,30 @@ describe('a host', () => {
     await advanceTime(1000);
 
     expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
+  });
+
+  test('shares no names from a document that is added later', async () => {
+    const {dispatchAction, services} = await renderHost();
+
+    await dispatchAction(addElement(createElementRef('c')));
+    await advanceTime(1000);
+
+    expect(getSharedElementRefs(services)).toMatchObject([
+      {name: 'Gear drive', documentName: 'Gear drive'},
+      {name: 'Shared model', documentName: 'Shared document'},
+    ]);
+  });
+
+  test('shares no names from a document that left the session and returned', async () => {
+    const {emitSession, services} = await renderHost();
+
+    await emitSession({documentIds: ['c'.repeat(24)], commentRevision: 0});
+    await emitSession({documentIds: ['a'.repeat(24)], commentRevision: 0});
+    await advanceTime(1000);
+
+    expect(getSharedElementRefs(services)).toMatchObject([
+      {name: 'Shared model'},
+    ]);
   });
 
   test('reports an added document to the server', async () => {
@@ -76,6 +106,17 @@ describe('a guest', () => {
 
     expect(selectModels(store.getState())).toMatchObject([
       {id: 'host-model', explode: 0.5},
+    ]);
+  });
+
+  test('keeps the name of an open model when the host’s is redacted', async () => {
+    const {emitLayout, store} = await renderGuest();
+    const elementRef = {...createElementRef('b'), name: 'Shared model'};
+
+    await emitLayout(createHostLayout({elementRef}));
+
+    expect(selectModels(store.getState())).toMatchObject([
+      {elementRef: {name: 'Gear drive'}},
     ]);
   });
 

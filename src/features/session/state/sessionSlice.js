@@ -9,6 +9,9 @@ const membershipSchema = z.object({
   expiresAt: z.number(),
   // The space that this phone shares; null on a phone that joined by code.
   sharedSpaceId: z.string().nullable(),
+  // The documents that the session has held since this phone started it. The
+  // server has checked every guest's CAD access to them.
+  verifiedDocumentIds: z.array(z.string()),
   // True from the user's exit until the server has acknowledged it.
   hasExited: z.boolean(),
 });
@@ -54,6 +57,12 @@ const sessionSlice = createSlice({
 
     sessionReceived(state, {payload: {documentIds, commentRevision}}) {
       Object.assign(state, {documentIds, commentRevision});
+      const membership = findActiveMembership(state);
+      if (membership) {
+        membership.verifiedDocumentIds = membership.verifiedDocumentIds.filter(
+          documentId => documentIds.includes(documentId),
+        );
+      }
     },
 
     participantsReceived(state, {payload: participants}) {
@@ -102,6 +111,9 @@ export const selectPendingExits = createSelector(
   [state => state.session.memberships],
   memberships => Object.values(memberships).filter(({hasExited}) => hasExited),
 );
+
+export const selectVerifiedDocumentIds = state =>
+  selectMembership(state)?.verifiedDocumentIds;
 
 export const selectCommentRevision = state => state.session.commentRevision;
 export const selectFollowedUserId = state => state.session.followedUserId;

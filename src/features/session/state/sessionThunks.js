@@ -16,9 +16,8 @@ import {
 
 const EXIT_TIMEOUT_MS = 10_000;
 
-function enterSession({remainingMs, ...membership}, sharedSpaceId) {
-  const expiresAt = Date.now() + remainingMs;
-  return sessionEntered({...membership, expiresAt, sharedSpaceId});
+function enterSession({remainingMs, ...membership}) {
+  return sessionEntered({...membership, expiresAt: Date.now() + remainingMs});
 }
 
 /** Starts a session that shares the open models. */
@@ -28,7 +27,13 @@ export function startSession() {
     const documentIds = selectOpenDocumentIds(getState());
     const response = await cad.callWithToken('createSession', {documentIds});
     dispatch(exitSession());
-    dispatch(enterSession(response, spaceId));
+    dispatch(
+      enterSession({
+        ...response,
+        sharedSpaceId: spaceId,
+        verifiedDocumentIds: documentIds,
+      }),
+    );
   };
 }
 
@@ -77,7 +82,9 @@ export function joinSession(code) {
     const layout = await sessionRepository.fetchLayout(response.sessionId);
     dispatch(exitSession());
     dispatch(applySharedLayout(layout));
-    dispatch(enterSession(response, null));
+    dispatch(
+      enterSession({...response, sharedSpaceId: null, verifiedDocumentIds: []}),
+    );
   };
 }
 
