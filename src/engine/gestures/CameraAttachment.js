@@ -16,6 +16,7 @@ export class CameraAttachment {
     this.scene = scene;
     this.node = node;
     this.partId = partId;
+    this.viewMode = scene.viewMode;
 
     const {camera} = scene;
     const {batchedModel} = node;
@@ -38,10 +39,17 @@ export class CameraAttachment {
     return this.node.partTree.getPartIndex(this.partId);
   }
 
-  /** False once placing starts, the model is removed, or the part is hidden or deleted. */
+  /**
+   * False once placing starts, the view mode changes, the model is removed, or
+   * the part is hidden or deleted.
+   */
   get isValid() {
     const {node, partId, scene} = this;
-    if (scene.placementPreview.request || !scene.modelNodes.includes(node)) {
+    if (
+      scene.placementPreview.request ||
+      scene.viewMode !== this.viewMode ||
+      !scene.modelNodes.includes(node)
+    ) {
       return false;
     }
     return (

@@ -4,6 +4,8 @@ import {createModelDrag, createPartDrag} from './drags';
 import {getScaleFactor, getTransformChanges} from './twoFingerTransform';
 
 const ORBIT_RADIANS_PER_POINT = 0.008;
+// The first finger of a pinch can move this far before the second is down.
+const PINCH_SLOP_POINTS = 44;
 
 /**
  * Turns recognised touches into changes of a SpaceScene. A gesture writes
@@ -100,11 +102,11 @@ export class GestureController {
     const canGrab = this.canManipulate && !this.cameraAttachment;
     const hit = canGrab ? scene.pickPart(touchPoint.x, touchPoint.y) : null;
     const createDrag = hit && this.chooseDrag(hit);
-    this.drag = {point, node: null};
+    this.drag = {startPoint: point, point, node: null};
     if (createDrag) {
       const node = scene.getModelNode(hit.modelId);
       const getChanges = createDrag({scene, hit, startPoint: point}, node);
-      this.drag = {point, node, getChanges};
+      this.drag = {...this.drag, node, getChanges};
     }
     this.updateScene();
   }
@@ -150,10 +152,21 @@ export class GestureController {
     this.closeDraft(node, 'drag', isCompleted);
   }
 
+  /** Ends the drag for a second finger, and commits it if it exceeds `PINCH_SLOP_POINTS`. */
+  interruptDrag() {
+    if (!this.drag) return;
+    const {startPoint, point} = this.drag;
+    const distancePoints = Math.hypot(
+      point.x - startPoint.x,
+      point.y - startPoint.y,
+    );
+    this.endDrag(distancePoints > PINCH_SLOP_POINTS);
+  }
+
   /** Starts a two-finger gesture: on the active model in AR, on the camera in the 3D view. */
   beginTransform() {
     if (this.transform) return;
-    this.endDrag(false);
+    this.interruptDrag();
     const {delegate, scene} = this;
     const actsOnModel =
       scene.viewMode === 'ar' && this.canManipulate && !this.cameraAttachment;

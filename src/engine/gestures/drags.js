@@ -32,7 +32,7 @@ export function createModelDrag(grab, node) {
   });
 }
 
-/** Moves a part parallel to the screen. */
+/** Moves a part parallel to the screen. The changes are null once a live update removes its `partId`. */
 export function createPartDrag(grab, node) {
   const {partId} = grab.hit;
   const {translation, rotation} =
@@ -42,6 +42,7 @@ export function createPartDrag(grab, node) {
   );
   const getTranslation = createLocalDrag(grab, worldNormal, node.batchedModel);
   return point => {
+    if (node.partTree.getPartIndex(partId) < 0) return null;
     const total = getTranslation(point).add(new Vector3(...translation));
     return {
       partTransforms: {

@@ -20,7 +20,12 @@ function createDragGesture(controller) {
       controller.setTouchPoint(getPoint(event));
       controller.updateDrag(getPoint(event));
     })
-    .onEnd((_event, isCompleted) => controller.endDrag(isCompleted))
+    .onEnd((event, isCompleted) => {
+      // Android cancels the pan when a second finger is down.
+      if (!isCompleted && event.numberOfPointers > 1)
+        controller.interruptDrag();
+      else controller.endDrag(isCompleted);
+    })
     .onFinalize(() => controller.setTouchPoint(null));
 }
 
@@ -37,7 +42,7 @@ function createTransformGestures(controller) {
     activeCount += 1;
   }
 
-  // Android reports the pan as failed when the first of two fingers lifts.
+  // The pan can fail when one finger lifts, although the pinch completes.
   function handleEnd(_event, isCompleted) {
     isAnyCompleted ||= isCompleted;
     activeCount -= 1;
