@@ -47,6 +47,9 @@ export class SceneSelection {
         this.bounds.union(partBounds);
       }
     }
-    return getWorldSphere(this.node, this.bounds);
+    // A part that failed to load has empty bounds.
+    return this.bounds.isEmpty()
+      ? null
+      : getWorldSphere(this.node, this.bounds);
   }
 }

@@ -6,13 +6,12 @@ import {ModelNode} from './ModelNode';
 import {OnDemandScene} from './OnDemandScene';
 import {PlacementPreview} from './PlacementPreview';
 import {projectPoint, unprojectPoint} from './projection';
-import {getModelsWorldSphere, getRestBounds} from './sceneBounds';
+import {getFocusSphere, getRestBounds} from './sceneBounds';
 import {SceneSelection} from './SceneSelection';
 import {SpaceRoot} from './SpaceRoot';
 
 const PREVIEW_OPACITY = 0.55;
 const UNTRACKED_OPACITY = 0.3;
-const FRAMING_TO_PART_RADIUS_RATIO = 1.7;
 
 /** The models of one space, seen through the tracked camera or in the 3D view. */
 export class SpaceScene extends OnDemandScene {
@@ -232,7 +231,9 @@ export class SpaceScene extends OnDemandScene {
     spaceRoot.updateMatrixWorld();
 
     const visibleNodes = this.getVisibleNodes();
-    spaceRoot.visible = visibleNodes.length > 0;
+    // After the phone rotates, tracking has no projection until it measures one.
+    const hasProjection = !isAr || Boolean(cameraRig.trackedCamera);
+    spaceRoot.visible = hasProjection && visibleNodes.length > 0;
     this.groundGrid.visible = !isAr;
     if (!isAr) this.updateOrbit(visibleNodes);
     this.dispatchEvent({type: 'cameraUpdate', deltaMs});
@@ -257,8 +258,7 @@ export class SpaceScene extends OnDemandScene {
     const {orbit} = this.cameraRig;
     if (visibleNodes.length > 0 && !this.isManipulating) {
       const framedSphere = this.sceneSelection.getFramedSphere();
-      if (framedSphere) framedSphere.radius *= FRAMING_TO_PART_RADIUS_RATIO;
-      orbit.fitSphere(framedSphere ?? getModelsWorldSphere(visibleNodes));
+      orbit.fitSphere(getFocusSphere(visibleNodes, framedSphere));
       this.groundGrid.fitBounds(getRestBounds(visibleNodes));
     }
     this.cameraRig.applyOrbitPose(this.spaceRoot);

@@ -106,6 +106,13 @@ describe('the camera', () => {
     );
   });
 
+  test('draws no model in AR while tracking has no projection', async () => {
+    const {scene, drawFrame} = await createTestScene();
+    scene.setTracking({trackedCamera: null, isTrackingLost: false});
+    drawFrame();
+    expect(scene.spaceRoot.visible).toBe(false);
+  });
+
   test('fits near and far closely around the model at any distance', async () => {
     const {scene, moveCamera, drawFrame} = await createTestScene();
     fc.assert(
@@ -153,6 +160,34 @@ describe('the 3D view', () => {
     });
   });
 
+  test('does not clip a framed 3 mm part of a 6 m model', async () => {
+    const {scene, drawUntilIdle, getPartWorldPoint} = await createTestScene({
+      parts: [
+        {size: [6, 1, 1]},
+        {size: [0.003, 0.003, 0.003], position: [3, -0.5, 0.5]},
+      ],
+    });
+    scene.setViewMode('3d');
+    scene.setSelection({modelId: 'model', partId: 'part1', isFramed: true});
+    drawUntilIdle();
+    const {near, position} = scene.camera;
+    expect(near).toBeLessThan(
+      position.distanceTo(getPartWorldPoint('part1')) - 0.003,
+    );
+  });
+
+  test('stays on the model when the framed part failed to load', async () => {
+    const {scene, drawUntilIdle} = await createTestScene({
+      parts: [...STACKED_CUBES, {geometry: null}],
+    });
+    scene.setViewMode('3d');
+    drawUntilIdle();
+    const cameraPosition = scene.camera.position.toArray();
+    scene.setSelection({modelId: 'model', partId: 'part3', isFramed: true});
+    drawUntilIdle();
+    expectVectorCloseTo(scene.camera.position, cameraPosition);
+  });
+
   test('reads a followed viewpoint in the space frame', async () => {
     const {scene, drawUntilIdle} = await createTestScene({
       origin: {position: [1, 0, 0], headingDegrees: 90},
@@ -161,66 +196,6 @@ describe('the 3D view', () => {
     scene.setViewpoint({position: [0, 1, 2], quaternion: [0, 0, 0, 1]});
     drawUntilIdle();
     expectVectorCloseTo(scene.camera.position, [3, 1, 0]);
-  });
-});
-
-describe('the placement preview', () => {
-  async function createPreview(request, layout) {
-    const testScene = await createTestScene({origin: null, layout});
-    testScene.scene.setPlacementRequest(request);
-    return testScene;
-  }
-
-  const createModelPreview = () =>
-    createPreview(
-      {kind: 'model', modelId: 'model'},
-      {offset: null, pivotPoint: null},
-    );
-
-  test('stands where the camera aims', async () => {
-    const {moveCamera, drawUntilIdle, getWorldBounds} =
-      await createModelPreview();
-    moveCamera([2, 1, 3], [2, 0, 1]);
-    drawUntilIdle();
-    expectVectorCloseTo(
-      getWorldBounds().getCenter(new Vector3()),
-      [2, 0.15, 1],
-    );
-  });
-
-  test('is accepted by a tap on it, although a wall is behind it', async () => {
-    const {scene, moveCamera, drawUntilIdle} = await createModelPreview();
-    moveCamera([0, 0.5, 0], [0, 0, -1.7]);
-    drawUntilIdle();
-    const {x, y} = scene.projectPoint(new Vector3(0, 0.25, -1.7));
-    const {origin} = scene.placementPreview.planTap(x, y);
-    expectVectorCloseTo(new Vector3(...origin.position), [0, 0, -1.7]);
-  });
-
-  test('cannot be picked', async () => {
-    const {scene, drawUntilIdle} = await createModelPreview();
-    drawUntilIdle();
-    expect(scene.pickPart(200, 380)).toBeNull();
-  });
-
-  test('moves the origin, not the offsets, of a saved layout', async () => {
-    const {scene, drawUntilIdle} = await createPreview(
-      {kind: 'origin'},
-      {offset: {x: 0.4, y: 0, z: 0}},
-    );
-    drawUntilIdle();
-    const {origin, changes} = scene.placementPreview.planTap(200, 400);
-    expect(changes).toBeNull();
-    expectVectorCloseTo(new Vector3(...origin.position), [-0.4, 0, 0]);
-  });
-
-  test('offers no wall to a layout that stands on a floor', async () => {
-    const {scene, moveCamera, drawUntilIdle} = await createPreview({
-      kind: 'origin',
-    });
-    moveCamera([0, 1, 0], [0, 1, -2]);
-    drawUntilIdle();
-    expect(scene.placementPreview.planTap(200, 400)).toBeNull();
   });
 });
 

@@ -1,6 +1,9 @@
 import {Box3, Matrix4, Sphere} from 'three';
 
 const SHADOW_MARGIN_RATIO = 0.12;
+const FOCUS_TO_PART_RADIUS_RATIO = 1.7;
+// The near plane is a fixed fraction of the far one, and would clip a smaller focus.
+const MIN_FOCUS_TO_MODELS_RADIUS_RATIO = 0.01;
 
 /**
  * Returns a box around models, their moved parts and their shadows, in the
@@ -46,4 +49,15 @@ export function getModelsWorldSphere(modelNodes) {
     (sphere, node) => sphere.union(getWorldSphere(node, node.explodedBounds)),
     new Sphere(),
   );
+}
+
+/** Returns the world sphere that the 3D view fits: around `framedSphere`, or all models when it is null. */
+export function getFocusSphere(modelNodes, framedSphere) {
+  const modelsSphere = getModelsWorldSphere(modelNodes);
+  if (!framedSphere) return modelsSphere;
+  const radiusMeters = Math.max(
+    framedSphere.radius * FOCUS_TO_PART_RADIUS_RATIO,
+    modelsSphere.radius * MIN_FOCUS_TO_MODELS_RADIUS_RATIO,
+  );
+  return new Sphere(framedSphere.center, radiusMeters);
 }
