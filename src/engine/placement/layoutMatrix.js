@@ -54,7 +54,7 @@ export function getSurfaceToModelQuaternion(upAxis) {
 }
 
 /** Returns the orientation of a surface, levelled against gravity. */
-export function getSurfaceQuaternion(normal) {
+function getSurfaceQuaternion(normal) {
   if (!isWallNormal(normal)) return new Quaternion();
   const levelNormal = new Vector3(normal.x, 0, normal.z).normalize();
   return createBasisQuaternion(levelNormal, DOWN);

@@ -2,16 +2,15 @@ import * as fc from 'fast-check';
 import {Box3, Euler, Quaternion, Vector3} from 'three';
 
 import {expectVectorCloseTo} from '../scene/testScene';
+import {getFootprint} from './footprint';
+import {getModelToSpaceMatrix, getSpaceToWorldMatrix} from './layoutMatrix';
 import {
-  getFootprint,
-  getModelToSpaceMatrix,
-  getSpaceToWorldMatrix,
   getViewerHeadingDegrees,
   planAdjacentPlacement,
   planModelPlacement,
   planNextUpAxis,
   planOriginPlacement,
-} from './index';
+} from './planPlacement';
 
 fc.configureGlobal({seed: 20270109});
 
