@@ -5,7 +5,6 @@ export {useSessionConnection} from './hooks/useSessionConnection';
 export {SessionLayer} from './scene/SessionLayer';
 export {
   selectMembership,
-  selectParticipants,
   sessionCollections,
   sessionReducer,
 } from './state/sessionSlice';

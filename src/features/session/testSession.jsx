@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {createLinkQueue} from '../../services/linkQueue';
 import {renderWithProviders} from '../../testProviders';
 import {
   createModelRegistry,
@@ -77,13 +78,19 @@ function SessionConnection() {
 
 /**
  * Renders `element` beside useSessionConnection, on a fake backend.
- * `membership` stands for a record saved before a restart.
+ * `membership` stands for a record saved before a restart, and `initialUrl` for
+ * the link that started the app.
  */
-export async function renderSession(element, {membership} = {}) {
+export async function renderSession(element, {membership, initialUrl} = {}) {
   const [session, participants, layout, network, links] = Array.from(
     {length: 5},
     createChannel,
   );
+  const linkQueue = createLinkQueue({
+    getInitialUrl: async () => initialUrl,
+    subscribe: links.subscribe,
+  });
+  await advanceTime(0);
   let isOnline = true;
   const services = {
     cad: {
@@ -95,12 +102,12 @@ export async function renderSession(element, {membership} = {}) {
       })),
     },
     callFunction: jest.fn(async () => null),
-    linkQueue: {subscribe: links.subscribe},
+    linkQueue,
     links: {createUrl: path => `dryfit://${path}`},
     modelRegistry: createModelRegistry(),
     network: {isOnline: () => isOnline, subscribe: network.subscribe},
     sessionRepository: {
-      fetchLayout: async () => createHostLayout(),
+      fetchLayout: jest.fn(async () => createHostLayout()),
       saveLayout: jest.fn(async () => {}),
       updateLastSeen: async () => {},
       watchLayout: layout.subscribe,
@@ -143,7 +150,7 @@ export async function renderSession(element, {membership} = {}) {
       isOnline = value;
       return network.notifyAll(([listener]) => listener(value));
     },
-    emitLink: query => links.notifyAll(([, onLink]) => onLink(query)),
+    emitLink: url => links.notifyAll(([onUrl]) => onUrl(url)),
     emitLayout: data => layout.notifyAll(([, onData]) => onData(data)),
     emitParticipants: data =>
       participants.notifyAll(([, onData]) => onData(data)),

@@ -37,7 +37,8 @@ function formatParticipantCount(count) {
 }
 
 /** The sheet's content during a session. */
-export function SessionDetails({membership: {code, role}, onFollow}) {
+export function SessionDetails({membership, onFollow}) {
+  const {code, role, sharedSpaceId} = membership;
   const dispatch = useDispatch();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
@@ -68,7 +69,7 @@ export function SessionDetails({membership: {code, role}, onFollow}) {
             style={styles.banner}
           />
         )}
-        {!isShowingSession && <RejoinBanner />}
+        {!isShowingSession && sharedSpaceId === null && <RejoinBanner />}
         <SessionCode code={code} />
         <View style={styles.listHeader}>
           <SectionLabel style={styles.count}>

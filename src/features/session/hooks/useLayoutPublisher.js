@@ -52,7 +52,12 @@ function useLayoutSender(sessionId) {
     function sendChangedLayout() {
       const state = store.getState();
       const layout = selectSharedLayout(state);
-      if (layout !== latestLayout && selectSavedSpaceId(state)) {
+      // A restarted host has no models either, but has not removed them.
+      const hasRemovedAllModels =
+        latestLayout !== null && layout.models.length === 0;
+      const canShare =
+        hasRemovedAllModels || selectSavedSpaceId(state) !== null;
+      if (canShare && layout !== latestLayout) {
         latestLayout = layout;
         sender.requestSend();
       }

@@ -53,7 +53,7 @@ function useCommentRefresh() {
   }, [commentRevision, queryClient]);
 }
 
-/** A model that the host adds is not the active one, so its error is not shown. */
+/** Space shows only the active model's error, and an added model is not active. */
 function useAccessWarning() {
   const showToast = useToast();
   const deniedModelId = useSelector(
@@ -67,7 +67,7 @@ function useAccessWarning() {
     if (deniedModelId) {
       showToast({
         tone: 'warning',
-        message: `The host added a model. ${getErrorMessage({code: NO_ACCESS_CODE})}`,
+        message: `A shared model can’t be shown. ${getErrorMessage({code: NO_ACCESS_CODE})}`,
       });
     }
   }, [deniedModelId, showToast]);

@@ -2,6 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {
   addElement,
+  removeModel,
+  selectActiveModel,
   selectCanEditLayout,
   selectModels,
   selectRecentSpaces,
@@ -81,6 +83,26 @@ describe('a host', () => {
     ]);
   });
 
+  test('shares the removal of the last model', async () => {
+    const {dispatchAction, services, store} = await renderHost();
+
+    await dispatchAction(removeModel(selectActiveModel(store.getState()).id));
+    await advanceTime(1000);
+
+    expect(getSharedElementRefs(services)).toEqual([]);
+  });
+
+  test('who restarts the app does not empty the shared layout', async () => {
+    const {emitParticipants, services} = await renderSession(null, {
+      membership: {role: 'host', sharedSpaceId: 'space-1'},
+    });
+
+    await emitParticipants([]);
+    await advanceTime(1000);
+
+    expect(services.sessionRepository.saveLayout).not.toHaveBeenCalled();
+  });
+
   test('reports an added document to the server', async () => {
     const {dispatchAction, emitSession, services} = await renderHost();
     await emitSession({documentIds: ['a'.repeat(24)], commentRevision: 0});
@@ -118,6 +140,19 @@ describe('a guest', () => {
     expect(selectModels(store.getState())).toMatchObject([
       {elementRef: {name: 'Gear drive'}},
     ]);
+  });
+
+  test('receives the layout later when its first read fails', async () => {
+    const {dispatchAction, emitLayout, services, store} =
+      await renderSession(null);
+    services.sessionRepository.fetchLayout.mockRejectedValue({
+      code: 'network/unreachable',
+    });
+    await dispatchAction(joinSession('K7M2QX'));
+
+    await emitLayout(createHostLayout());
+
+    expect(selectModels(store.getState())).toMatchObject([{id: 'host-model'}]);
   });
 
   test('keeps the last valid layout when an invalid one arrives', async () => {

@@ -79,7 +79,10 @@ export function joinSession(code) {
     // An exit from this same session must not arrive after the join.
     await dispatch(sendPendingExits());
     const response = await cad.callWithToken('joinSession', {code});
-    const layout = await sessionRepository.fetchLayout(response.sessionId);
+    // The user is a participant now, and the listener supplies a missed layout.
+    const layout = await sessionRepository
+      .fetchLayout(response.sessionId)
+      .catch(() => ({models: []}));
     dispatch(exitSession());
     dispatch(applySharedLayout(layout));
     dispatch(
