@@ -1,20 +1,29 @@
+import {processEach} from '../../engine/model';
 import {foldSearchText, foldText} from './textMatching';
 
+const NODES_PER_STEP = 500;
+
 /**
- * Prepares a part tree's preorder `nodes` for `searchStructure`, once per model.
+ * A generator for runInSlices that prepares `partTree` for `searchStructure`.
  * A repeated name is labelled with its instance number, as in Onshape.
  */
-export function createStructureIndex(nodes) {
+export function* createStructureIndex(partTree) {
+  yield* partTree.prepareNodes();
+  const nodes = partTree.getNodes();
   const countsByName = new Map();
-  nodes.forEach(({name}) =>
-    countsByName.set(name, (countsByName.get(name) ?? 0) + 1),
-  );
-  const labels = nodes.map(({name, instanceNumber}) =>
-    instanceNumber && countsByName.get(name) > 1
-      ? `${name} <${instanceNumber}>`
-      : name,
-  );
-  return {nodes, labels, foldedLabels: labels.map(foldText)};
+  yield* processEach(nodes.length, NODES_PER_STEP, index => {
+    const {name} = nodes[index];
+    countsByName.set(name, (countsByName.get(name) ?? 0) + 1);
+  });
+  const labels = [];
+  const foldedLabels = [];
+  yield* processEach(nodes.length, NODES_PER_STEP, index => {
+    const {name, instanceNumber} = nodes[index];
+    const isNumbered = instanceNumber && countsByName.get(name) > 1;
+    labels.push(isNumbered ? `${name} <${instanceNumber}>` : name);
+    foldedLabels.push(foldText(labels[index]));
+  });
+  return {partTree, nodes, labels, foldedLabels};
 }
 
 function findMatches({nodes, foldedLabels}, query) {

@@ -1,10 +1,16 @@
 import {createStructureIndex, searchStructure} from './searchStructure';
 import {createTestPartTree} from './testPartTree';
 
+function runIndexing(children) {
+  const steps = createStructureIndex(createTestPartTree(children));
+  let step = steps.next();
+  let pauseCount = 0;
+  for (; !step.done; step = steps.next()) pauseCount++;
+  return {structureIndex: step.value, pauseCount};
+}
+
 function runSearch(searchText, {children, expansion = {}} = {}) {
-  const structureIndex = createStructureIndex(
-    createTestPartTree(children).getNodes(),
-  );
+  const {structureIndex} = runIndexing(children);
   const result = searchStructure(
     structureIndex,
     searchText,
@@ -86,6 +92,15 @@ test.each([
     'Gear drive',
     expectedName,
   ]);
+});
+
+test('pauses more often to index a larger tree', () => {
+  const children = Array.from({length: 5000}, (_, index) => ({
+    name: `Roller ${index}`,
+  }));
+  expect(runIndexing(children).pauseCount).toBeGreaterThanOrEqual(
+    10 * runIndexing().pauseCount,
+  );
 });
 
 test('numbers only the names that repeat', () => {

@@ -10,6 +10,7 @@ import {
   useModelAssets,
 } from '../../models';
 import {useHiddenParts} from '../hooks/useHiddenParts';
+import {useStructureIndex} from '../hooks/useStructureIndex';
 import {useStructureRows} from '../hooks/useStructureRows';
 import {formatSummary} from '../structureText';
 import {StructureTree} from './StructureTree';
@@ -40,14 +41,26 @@ export function StructureSheet({onClose}) {
   );
 }
 
-function LoadedSheet({model, assets, onClose}) {
+// Indexing takes a few frames at most. A placeholder sheet would start to slide
+// in, and its replacement would then start again.
+function LoadedSheet({assets: {partTree, notes}, ...props}) {
+  const structureIndex = useStructureIndex(partTree);
+  return (
+    structureIndex && (
+      <IndexedSheet structureIndex={structureIndex} notes={notes} {...props} />
+    )
+  );
+}
+
+function IndexedSheet({model, structureIndex, notes, onClose}) {
+  const {partTree} = structureIndex;
   const selection = useSelector(selectSelection);
   const selectedNodeId =
     selection?.modelId === model.id ? selection.partId : null;
-  const rows = useStructureRows(assets.partTree, selectedNodeId);
-  const hiddenParts = useHiddenParts(assets.partTree, model.hiddenPartIds);
+  const rows = useStructureRows(structureIndex, selectedNodeId);
+  const hiddenParts = useHiddenParts(partTree, model.hiddenPartIds);
   const detail = formatSummary({
-    partCount: assets.partTree.partCount,
+    partCount: partTree.partCount,
     matchedPartCount: rows.isFiltered ? rows.matchedPartCount : null,
     hiddenPartCount: hiddenParts.hiddenPartCount,
   });
@@ -55,7 +68,8 @@ function LoadedSheet({model, assets, onClose}) {
     <Sheet title="Structure" detail={detail} onClose={onClose}>
       <StructureTree
         model={model}
-        assets={assets}
+        partTree={partTree}
+        notes={notes}
         rows={rows}
         hiddenParts={hiddenParts}
         selectedNodeId={selectedNodeId}

@@ -18,7 +18,7 @@ import {
 import {createTestPartTree, GEAR_DRIVE_CHILDREN} from '../testPartTree';
 import {StructureSheet} from './StructureSheet';
 
-function renderSheet({children, notes = [], isLoaded = true} = {}) {
+async function renderSheet({children, notes = [], isLoaded = true} = {}) {
   const modelRegistry = createModelRegistry();
   const {store} = renderWithProviders(<StructureSheet onClose={jest.fn()} />, {
     reducers: {models: modelsReducer},
@@ -27,13 +27,14 @@ function renderSheet({children, notes = [], isLoaded = true} = {}) {
   act(() => store.dispatch(openElement(createElementRef('Gear drive'))));
   const modelId = selectActiveModel(store.getState()).id;
   const loadTree = treeChildren =>
-    act(() =>
+    act(async () => {
       modelRegistry.setAssets(modelId, {
         partTree: createTestPartTree(treeChildren),
         notes,
-      }),
-    );
-  if (isLoaded) loadTree(children);
+      });
+      await jest.advanceTimersByTimeAsync(0);
+    });
+  if (isLoaded) await loadTree(children);
   return {store, modelId, loadTree};
 }
 
@@ -45,20 +46,20 @@ const enterSearchText = text =>
 
 beforeEach(() => jest.useFakeTimers());
 
-test('counts the matching parts', () => {
-  renderSheet();
+test('counts the matching parts', async () => {
+  await renderSheet();
   enterSearchText('brack');
   expect(screen.getByText('2 of 6 parts')).toBeOnTheScreen();
 });
 
-test('says when nothing matches', () => {
-  renderSheet();
+test('says when nothing matches', async () => {
+  await renderSheet();
   enterSearchText('flux');
   expect(screen.getByText('Nothing named “flux”')).toBeOnTheScreen();
 });
 
-test('clearing the search restores the earlier expansion', () => {
-  renderSheet();
+test('clearing the search restores the earlier expansion', async () => {
+  await renderSheet();
   pressButtons('Expand Input stage');
   enterSearchText('brack');
   pressButtons('Clear search');
@@ -66,8 +67,8 @@ test('clearing the search restores the earlier expansion', () => {
   expect(queryButton('Select Bracket L')).toBeNull();
 });
 
-test('a row selects and frames its part', () => {
-  const {store, modelId} = renderSheet();
+test('a row selects and frames its part', async () => {
+  const {store, modelId} = await renderSheet();
   pressButtons('Select Base plate');
   expect(selectSelection(store.getState())).toMatchObject({
     modelId,
@@ -76,8 +77,8 @@ test('a row selects and frames its part', () => {
   });
 });
 
-test('a selection in the scene expands its ancestors', () => {
-  const {store, modelId} = renderSheet();
+test('a selection in the scene expands its ancestors', async () => {
+  const {store, modelId} = await renderSheet();
   act(() =>
     store.dispatch(
       selectionChanged({modelId, partId: 'Input stage.Motor unit.Pinion'}),
@@ -86,20 +87,20 @@ test('a selection in the scene expands its ancestors', () => {
   expect(queryButton('Select Pinion')).toBeSelected();
 });
 
-test('hiding an assembly hides its parts', () => {
-  renderSheet();
+test('hiding an assembly hides its parts', async () => {
+  await renderSheet();
   pressButtons('Hide Output stage', 'Expand Output stage');
   expect(queryButton('Show Bracket R')).toBeOnTheScreen();
 });
 
-test('one part of a hidden assembly can be shown', () => {
-  renderSheet();
+test('one part of a hidden assembly can be shown', async () => {
+  await renderSheet();
   pressButtons('Hide Output stage', 'Expand Output stage', 'Show Shaft');
   expect(screen.getByText('6 parts · 2 hidden')).toBeOnTheScreen();
 });
 
-test('isolating hides everything else', () => {
-  const {store} = renderSheet();
+test('isolating hides everything else', async () => {
+  const {store} = await renderSheet();
   pressButtons('Select Base plate', 'Isolate Base plate');
   expect(selectActiveModel(store.getState()).hiddenPartIds).toEqual([
     'Output stage',
@@ -107,14 +108,14 @@ test('isolating hides everything else', () => {
   ]);
 });
 
-test('"Show all" shows every part', () => {
-  const {store} = renderSheet();
+test('"Show all" shows every part', async () => {
+  const {store} = await renderSheet();
   pressButtons('Hide Base plate', 'Hide Input stage', 'Show all');
   expect(selectActiveModel(store.getState()).hiddenPartIds).toEqual([]);
 });
 
-test('a guest cannot hide parts', () => {
-  const {store} = renderSheet();
+test('a guest cannot hide parts', async () => {
+  const {store} = await renderSheet();
   act(() => placeActiveModel(store, 0));
   act(() =>
     store.dispatch(applySharedLayout(selectSharedLayout(store.getState()))),
@@ -122,15 +123,15 @@ test('a guest cannot hide parts', () => {
   expect(queryButton('Hide Base plate')).toBeDisabled();
 });
 
-test('a live update keeps the search', () => {
-  const {loadTree} = renderSheet();
+test('a live update keeps the search', async () => {
+  const {loadTree} = await renderSheet();
   enterSearchText('brack');
-  loadTree([{name: 'Bracket M'}, ...GEAR_DRIVE_CHILDREN]);
+  await loadTree([{name: 'Bracket M'}, ...GEAR_DRIVE_CHILDREN]);
   expect(screen.getByText('3 of 7 parts')).toBeOnTheScreen();
 });
 
-test('mounts only a window of 1,500 rows', () => {
-  renderSheet({
+test('mounts only a window of 1,500 rows', async () => {
+  await renderSheet({
     children: Array.from({length: 1500}, (_value, index) => ({
       name: `Roller ${index}`,
     })),
@@ -138,8 +139,8 @@ test('mounts only a window of 1,500 rows', () => {
   expect(screen.getAllByLabelText(/^Select Roller/).length).toBeLessThan(60);
 });
 
-test('notes a part that failed to load', () => {
-  renderSheet({
+test('notes a part that failed to load', async () => {
+  await renderSheet({
     notes: [
       {
         kind: 'failedPart',
@@ -152,15 +153,15 @@ test('notes a part that failed to load', () => {
   expect(screen.getByText('Base plate could not be loaded.')).toBeOnTheScreen();
 });
 
-test('shows progress until the model loads', () => {
-  renderSheet({isLoaded: false});
+test('shows progress until the model loads', async () => {
+  await renderSheet({isLoaded: false});
   expect(
     screen.getByRole('progressbar', {name: 'Loading the structure'}),
   ).toBeOnTheScreen();
 });
 
-test('offers Retry for a failed model', () => {
-  const {store} = renderSheet({isLoaded: false});
+test('offers Retry for a failed model', async () => {
+  const {store} = await renderSheet({isLoaded: false});
   act(() =>
     changeActiveModel(store, {state: 'failed', errorCode: 'cad/unavailable'}),
   );

@@ -21,7 +21,8 @@ import {StructureRow} from './StructureRow';
 /** `rows` comes from `useStructureRows`, and `hiddenParts` from `useHiddenParts`. */
 export function StructureTree({
   model,
-  assets: {partTree, notes},
+  partTree,
+  notes,
   rows,
   hiddenParts: {hiddenPartCount, isNodeHidden},
   selectedNodeId,

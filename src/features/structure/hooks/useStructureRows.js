@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {createStructureIndex, searchStructure} from '../searchStructure';
+import {searchStructure} from '../searchStructure';
 import {foldSearchText} from '../textMatching';
 
 function expandAncestors(expansionById, partTree, nodeId) {
@@ -16,7 +16,7 @@ function expandAncestors(expansionById, partTree, nodeId) {
  * The search text, expansion and resulting rows of a tree. A search has its own
  * expansion, so clearing it restores the tree as it was.
  */
-export function useStructureRows(partTree, selectedNodeId) {
+export function useStructureRows(structureIndex, selectedNodeId) {
   const [searchText, setSearchText] = useState('');
   const [browseExpansion, setBrowseExpansion] = useState(() => new Map());
   const [searchExpansion, setSearchExpansion] = useState(() => new Map());
@@ -24,7 +24,7 @@ export function useStructureRows(partTree, selectedNodeId) {
   if (selectedNodeId !== revealedNodeId) {
     setRevealedNodeId(selectedNodeId);
     setBrowseExpansion(
-      expandAncestors(browseExpansion, partTree, selectedNodeId),
+      expandAncestors(browseExpansion, structureIndex.partTree, selectedNodeId),
     );
   }
 
@@ -32,10 +32,6 @@ export function useStructureRows(partTree, selectedNodeId) {
     foldSearchText(searchText) === ''
       ? [browseExpansion, setBrowseExpansion]
       : [searchExpansion, setSearchExpansion];
-  const structureIndex = useMemo(
-    () => createStructureIndex(partTree.getNodes()),
-    [partTree],
-  );
   const result = useMemo(
     () => searchStructure(structureIndex, searchText, expansion),
     [structureIndex, searchText, expansion],
