@@ -28,12 +28,13 @@ export function JoinForm({
   });
   const {field, fieldState} = useController({control, name: 'code'});
 
+  // Joining can unmount this form, and `mutate` then drops its callbacks.
   const submitForm = handleSubmit(({code}) => {
     if (!command.isPending) {
-      command.mutate(code, {
-        onSuccess: () => onJoined(),
-        onError: error => setError('code', {message: getErrorMessage(error)}),
-      });
+      command.mutateAsync(code).then(
+        () => onJoined(),
+        error => setError('code', {message: getErrorMessage(error)}),
+      );
     }
   });
 
@@ -55,6 +56,7 @@ export function JoinForm({
         autoCorrect={false}
         autoFocus={autoFocus}
         enterKeyHint="go"
+        keyboardType="ascii-capable"
         onChangeText={field.onChange}
         onSubmitEditing={submitForm}
         style={styles.field}

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {Banner, Button, Dialog, useToast} from '../../../components';
@@ -19,14 +19,16 @@ const EXIT_WARNINGS_BY_ROLE = {
  * The way into a session from outside the Space screen: by code, by link, or
  * back to the current session, which it also rejoins when the app starts.
  * `onJoined` is called once the session's models are in the store.
+ * `onLinkReceived` must uncover this screen, or iOS does not present the dialog.
  */
-export function JoinSessionButton({onJoined}) {
+export function JoinSessionButton({onJoined, onLinkReceived}) {
   const styles = useStyles();
   const showToast = useToast();
   const membership = useSelector(selectMembership);
   const resumeCommand = useSessionCommand(resumeSession);
   // The props of the dialog's form, or null while the dialog is closed.
   const [formProps, setFormProps] = useState(null);
+  const hasReceivedLinkRef = useRef(false);
   const closeDialog = () => setFormProps(null);
 
   function rejoinSession() {
@@ -41,19 +43,26 @@ export function JoinSessionButton({onJoined}) {
     });
   }
 
-  const rejoinAtStart = useEffectEvent(() => membership && rejoinSession());
-  useEffect(() => {
-    rejoinAtStart();
-  }, []);
-
   useIncomingLink('join', ({code}) => {
+    hasReceivedLinkRef.current = true;
     const initialCode = String(code ?? '');
     if (initialCode === membership?.code) {
       rejoinSession();
     } else {
+      onLinkReceived();
       setFormProps({initialCode, submitsOnMount: !membership});
     }
   });
+
+  // A link that started the app is delivered by the effect above, and wins.
+  const rejoinAtStart = useEffectEvent(() => {
+    if (membership && !hasReceivedLinkRef.current) {
+      rejoinSession();
+    }
+  });
+  useEffect(() => {
+    rejoinAtStart();
+  }, []);
 
   function handleJoined() {
     closeDialog();

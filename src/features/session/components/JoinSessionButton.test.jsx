@@ -9,12 +9,9 @@ import {JoinSessionButton} from './JoinSessionButton';
 jest.useFakeTimers();
 
 async function renderButton(options) {
-  const onJoined = jest.fn();
-  const view = await renderSession(
-    <JoinSessionButton onJoined={onJoined} />,
-    options,
-  );
-  return {...view, onJoined, callWithToken: view.services.cad.callWithToken};
+  const props = {onJoined: jest.fn(), onLinkReceived: jest.fn()};
+  const view = await renderSession(<JoinSessionButton {...props} />, options);
+  return {...view, ...props, callWithToken: view.services.cad.callWithToken};
 }
 
 async function renderHostWithLink() {
@@ -22,7 +19,7 @@ async function renderHostWithLink() {
   await view.openModel();
   await view.dispatchAction(startSession());
   view.callWithToken.mockClear();
-  await view.emitLink({code: 'ZZZZZZ'});
+  await view.emitLink('dryfit://join?code=ZZZZZZ');
   return view;
 }
 
@@ -76,10 +73,26 @@ test.each([
 test('joins from a link without a tap', async () => {
   const {emitLink, onJoined} = await renderButton();
 
-  await emitLink({code: 'K7M2QX'});
+  await emitLink('dryfit://join?code=K7M2QX');
   await advanceTime(10);
 
   expect(onJoined).toHaveBeenCalledTimes(1);
+});
+
+test('reports a link that opens the dialog', async () => {
+  const {onLinkReceived} = await renderHostWithLink();
+
+  expect(onLinkReceived).toHaveBeenCalledTimes(1);
+});
+
+test('does not rejoin a saved session when another link started the app', async () => {
+  const {onJoined} = await renderButton({
+    membership: {role: 'guest'},
+    initialUrl: 'dryfit://join?code=ZZZZZZ',
+  });
+
+  expect(screen.getByLabelText('Session code')).toHaveDisplayValue('ZZZZZZ');
+  expect(onJoined).not.toHaveBeenCalled();
 });
 
 test('asks before a link ends the current session', async () => {
