@@ -15,7 +15,7 @@ import {CommentRow} from './CommentRow';
 const SCROLL_BEHAVIOR = {autoscrollToBottomThreshold: 0.2};
 
 /** Opens at the comment whose marker was tapped, or else at the newest. */
-export function CommentList({comments}) {
+export function CommentList({comments, canComment}) {
   const dispatch = useDispatch();
   const listRef = useRef(null);
   const actions = useCommentActions();
@@ -57,6 +57,7 @@ export function CommentList({comments}) {
           comment={comment}
           isOwn={comment.authorName === ownName}
           isFocused={comment.id === focusedId}
+          canEdit={canComment}
           actions={actions}
         />
       )}

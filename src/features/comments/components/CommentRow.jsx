@@ -29,6 +29,7 @@ export const CommentRow = memo(function CommentRow({
   comment,
   isOwn,
   isFocused,
+  canEdit,
   actions,
 }) {
   const styles = useStyles();
@@ -72,6 +73,7 @@ export const CommentRow = memo(function CommentRow({
       {comment.syncState === 'failed' && (
         <FailureActions
           comment={comment}
+          canEdit={canEdit}
           actions={actions}
           style={styles.failure}
         />

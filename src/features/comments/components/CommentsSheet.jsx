@@ -36,7 +36,7 @@ function DocumentComments({elementRef, canComment}) {
       {comments.length > 0 ? (
         <>
           <CommentListBanner query={query} />
-          <CommentList comments={comments} />
+          <CommentList comments={comments} canComment={canComment} />
         </>
       ) : (
         <EmptyCommentList query={query} />

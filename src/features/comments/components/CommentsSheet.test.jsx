@@ -46,7 +46,7 @@ async function renderSheet({
     getDocument: async () => ({name: documentName, canComment}),
   };
   const modelRegistry = createModelRegistry();
-  const {store} = renderWithProviders(SHEET, {
+  const {store, services} = renderWithProviders(SHEET, {
     reducers: {comments: commentsReducer, models: modelsReducer},
     services: {
       modelRegistry,
@@ -68,6 +68,11 @@ async function renderSheet({
   return {
     store,
     getOutbox: () => selectOutbox(store.getState()),
+    revokeCommentPermission() {
+      operations.getDocument = async () => ({canComment: false});
+      services.queryClient.invalidateQueries();
+      return flushUpdates();
+    },
     selectBracket: () =>
       act(() => store.dispatch(selectionChanged({modelId, ...BRACKET}))),
   };
@@ -215,6 +220,13 @@ describe('a failed comment', () => {
     await pressButton('Edit');
     expect(getField().props.value).toBe('Too thin\nAlso too short');
     expect(getOutbox()).toEqual([]);
+  });
+
+  test('offers no Edit without comment permission', async () => {
+    const {revokeCommentPermission} = await renderFailedComment();
+    await revokeCommentPermission();
+    expect(screen.getByText('Too thin')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Edit'})).toBeNull();
   });
 
   test('is discarded only after a confirmation', async () => {

@@ -4,8 +4,11 @@ import {AppText, Button} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {spacing} from '../../../theme';
 
-/** Why a comment was not sent, and what to do with it. */
-export function FailureActions({comment, actions, style}) {
+/**
+ * Why a comment was not sent, and what to do with it. Edit moves the text into
+ * the composer, so `canEdit` is false while that is hidden.
+ */
+export function FailureActions({comment, canEdit, actions, style}) {
   return (
     <View style={style}>
       <AppText variant="secondary" color="error" style={styles.reason}>
@@ -18,12 +21,14 @@ export function FailureActions({comment, actions, style}) {
           isCompact
           onPress={() => actions.retryComment(comment)}
         />
-        <Button
-          title="Edit"
-          variant="secondary"
-          isCompact
-          onPress={() => actions.editComment(comment)}
-        />
+        {canEdit && (
+          <Button
+            title="Edit"
+            variant="secondary"
+            isCompact
+            onPress={() => actions.editComment(comment)}
+          />
+        )}
         <Button
           title="Discard"
           variant="destructive"
