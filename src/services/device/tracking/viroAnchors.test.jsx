@@ -81,14 +81,17 @@ describe('planes', () => {
     );
   });
 
-  test('uses the extent of a plane without vertices', async () => {
-    const tracking = await startTracking();
-    await emitAnchor(
-      'Found',
-      createPlaneAnchor({vertices: [], rotation: [0, 0, 0]}),
-    );
-    expect(tracking.getPlanes()[0].outline).toContainEqual([3, -1, 1]);
-  });
+  test.each([[[]], [undefined]])(
+    'uses the extent of a plane whose vertices are %j',
+    async vertices => {
+      const tracking = await startTracking();
+      await emitAnchor(
+        'Found',
+        createPlaneAnchor({vertices, rotation: [0, 0, 0]}),
+      );
+      expect(tracking.getPlanes()[0].outline).toContainEqual([3, -1, 1]);
+    },
+  );
 
   test('treats an update for an unknown id as a find', async () => {
     const tracking = await startTracking();

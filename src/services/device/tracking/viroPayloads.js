@@ -40,7 +40,8 @@ export function convertImageAnchor({
   return {position, quaternion: convertRotation(rotation).toArray()};
 }
 
-function getLocalOutline({vertices, width, height}) {
+// Viro declares `vertices` optional.
+function getLocalOutline({vertices = [], width, height}) {
   if (vertices.length >= 3) return vertices;
   const [x, z] = [width / 2, height / 2];
   return [
