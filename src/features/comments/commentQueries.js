@@ -25,8 +25,12 @@ export function cacheSavedComment(queryClient, comment) {
         : (queryState?.dataUpdatedAt ?? 0),
     },
   );
-  // A listing that started before the delivery would drop the comment again.
-  if (queryState?.fetchStatus === 'fetching') {
+  // A listing that started before the delivery would drop the comment again,
+  // and one that failed would now pass for complete.
+  if (
+    queryState?.fetchStatus === 'fetching' ||
+    queryState?.status === 'error'
+  ) {
     queryClient.invalidateQueries({queryKey});
   }
 }
