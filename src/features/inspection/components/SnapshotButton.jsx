@@ -1,11 +1,11 @@
 import {useMutation} from '@tanstack/react-query';
 import {useStore} from 'react-redux';
 import {IconButton, useToast} from '../../../components';
+import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
 import {selectAnnotations} from '../annotations';
 import {captureSnapshot} from '../captureSnapshot';
 import {SnapshotPreview} from './SnapshotPreview';
-import {getErrorMessage} from '../../../errors';
 
 export function SnapshotButton({scene}) {
   const services = useServices();

@@ -8,6 +8,7 @@ import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
 import {darkColors, spacing} from '../../../theme';
 import {shareSnapshot} from '../captureSnapshot';
+import {useLayerDecoding} from '../hooks/useLayerDecoding';
 import {LABEL_LAYOUT} from './AnnotationLabel';
 
 // SVG cannot size a shape to its text. This is a bold digit's width.
@@ -21,6 +22,7 @@ export function SnapshotPreview({
   const services = useServices();
   const insets = useSafeAreaInsets();
   const svgRef = useRef(null);
+  const {isDecoding, markLayerDecoded} = useLayerDecoding(imageUris.length);
   const share = useMutation({
     mutationFn: () => shareSnapshot(svgRef.current, services),
     networkMode: 'always',
@@ -45,6 +47,7 @@ export function SnapshotPreview({
               width={width}
               height={height}
               preserveAspectRatio="none"
+              onLoad={() => markLayerDecoded(index)}
             />
           ))}
           {labels.map((label, index) => (
@@ -75,7 +78,7 @@ export function SnapshotPreview({
             <Button
               title="Share"
               icon="share-variant-outline"
-              isLoading={share.isPending}
+              isLoading={isDecoding || share.isPending}
               onPress={() => share.mutate()}
               style={styles.button}
             />
