@@ -106,6 +106,13 @@ describe('retrying', () => {
     expect(app.getOutbox()).toMatchObject([{syncState: 'failed'}]);
   });
 
+  test('reports a failure once, not for each attempt', async () => {
+    const app = await startApp({A: UNREACHABLE});
+    await app.writeComment('A');
+    await advanceTime(ALL_RETRIES_MS);
+    expect(app.getFailureCount()).toBe(1);
+  });
+
   test('fails at once without comment permission', async () => {
     const app = await startApp({A: new AppError('comment/not-permitted', '')});
     await app.writeComment('A');

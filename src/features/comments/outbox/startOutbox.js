@@ -24,9 +24,10 @@ function listQueueHeads(outbox) {
 /**
  * Sends pending comments one at a time, in order within each document, until
  * the returned function is called. `postComment` is idempotent, so a comment
- * whose outcome is unknown is simply sent again.
+ * whose outcome is unknown is simply sent again. `onFailure` is called when a
+ * comment has no retry left.
  */
-export function startOutbox({store, cad, network, queryClient}) {
+export function startOutbox({store, cad, network, queryClient, onFailure}) {
   const retryTimersById = new Map();
   let isSending = false;
   let isStopped = false;
@@ -55,7 +56,9 @@ export function startOutbox({store, cad, network, queryClient}) {
     const delayMs = getRetryDelayMs(error, attemptCount);
     const isFinal = delayMs === null;
     store.dispatch(attemptFailed({id, errorCode: error.code ?? null, isFinal}));
-    if (!isFinal) {
+    if (isFinal) {
+      onFailure();
+    } else {
       scheduleRetry(id, delayMs);
     }
   }

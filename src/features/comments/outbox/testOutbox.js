@@ -58,7 +58,14 @@ export async function startTestOutbox(postComment, storedEntries = {}) {
       }),
   });
   const stopSaving = persistence.watchStore(store, () => {});
-  const stopOutbox = startOutbox({store, ...services});
+  let failureCount = 0;
+  const stopOutbox = startOutbox({
+    store,
+    ...services,
+    onFailure() {
+      failureCount += 1;
+    },
+  });
 
   return {
     store,
@@ -67,6 +74,7 @@ export async function startTestOutbox(postComment, storedEntries = {}) {
     queryClient: services.queryClient,
     setOnline: connectivity.setValue,
     setLink: link.setValue,
+    getFailureCount: () => failureCount,
     getOutbox: () => selectOutbox(store.getState()),
 
     writeComment(text, elementRef) {
