@@ -37,5 +37,8 @@ test('shows a mention made in Onshape as a name', () => {
 
 test('hashes messages alike that differ only in line endings', () => {
   expect(hashCadMessage('a\r\nb')).toBe(hashCadMessage('a\nb'));
+});
+
+test('hashes different messages differently', () => {
   expect(hashCadMessage('a\nb')).not.toBe(hashCadMessage('a\nc'));
 });

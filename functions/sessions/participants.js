@@ -6,7 +6,7 @@ const MAX_DISPLAY_NAME_LENGTH = 100;
 
 // One for each participant, so their count is the size limit of a session.
 // All are light enough to carry dark text.
-export const PARTICIPANT_COLORS = [
+const PARTICIPANT_COLORS = [
   '#FF8A3D',
   '#6FB1FF',
   '#5BD6A0',

@@ -8,7 +8,7 @@ export const SESSION_CODE_LENGTH = 6;
  * Upper-cases a typed code and removes its spaces and dashes. No code has a 0
  * or a 1, so they stand for the letters that look like them.
  */
-export function normalizeSessionCode(text) {
+function normalizeSessionCode(text) {
   return text
     .toUpperCase()
     .replace(/[\s\-\u2010-\u2015]/g, '')
