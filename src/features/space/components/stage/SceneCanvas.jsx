@@ -1,6 +1,6 @@
 import {Canvas, useFrame, useThree} from '@react-three/fiber/native';
 import {memo, useEffect, useLayoutEffect, useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {WebGLRenderer} from 'three';
 
 import {useIsForeground, useServices} from '../../../../services';
@@ -19,6 +19,15 @@ class SnapshotRenderer extends WebGLRenderer {
 }
 
 const createRenderer = parameters => new SnapshotRenderer(parameters);
+
+/**
+ * expo-gl queues frames without a limit, so a slow GPU would lag ever further
+ * behind the camera. iOS does not wait, because there the call blocks the
+ * JavaScript thread for as long as the app is inactive.
+ */
+function waitForQueuedFrames(gl) {
+  if (Platform.OS === 'android') gl.flushEXP();
+}
 
 function FrameLoop({scene}) {
   const {graphics} = useServices();
@@ -50,7 +59,9 @@ function FrameLoop({scene}) {
   }, [graphics, invalidate, renderer, scene]);
 
   useFrame(() => {
-    if (isCapturing.current) return;
+    // In the background, iOS blocks a GL query until the app returns.
+    if (isCapturing.current || !isForeground) return;
+    waitForQueuedFrames(renderer.getContext());
     scene.prepareFrame(performance.now());
     renderer.render(scene, scene.camera);
   }, 1);
