@@ -10,7 +10,9 @@ import {
 } from '../../models';
 
 const selectUnplacedModelId = state =>
-  selectModels(state).find(model => !model.offset && model.sizeMeters)?.id;
+  selectModels(state).find(
+    model => !model.offset && model.sizeMeters && model.state !== 'failed',
+  )?.id;
 
 /** The 3D view has no surface to tap, so it stands each new model beside the others. */
 export function useAutoPlacement({scene, isEnabled}) {

@@ -122,6 +122,27 @@ test('the 3D view keeps the screen awake until it closes', async () => {
   expect(allowSleep).toHaveBeenCalledTimes(1);
 });
 
+test('the 3D view places a model that follows a failed one', async () => {
+  const {addModel, dispatchAction, getModel, loadModel, services} =
+    await renderSpace();
+  await loadModel();
+  const modelId = getModel().id;
+  await dispatchAction(dispatch => {
+    services.modelRegistry.setAssets(modelId, null);
+    dispatch(
+      modelStatusChanged({
+        modelId,
+        state: 'failed',
+        errorCode: 'cad/no-access',
+      }),
+    );
+  });
+  await addModel('Second');
+  await loadModel();
+  await pressButton('View in 3D');
+  expect(getModel().offset).toEqual({x: 0, y: 0, z: 0});
+});
+
 test('Android back closes the sheet, then the selection, then navigates', async () => {
   const {services, tapCenter, pressBack} = await renderPlacedModel();
   await tapCenter();
@@ -192,6 +213,15 @@ describe('a guest', () => {
         name: /^(Scale|Explode|Reset|Hide|Isolate)$/,
       }),
     ).toBeNull();
+  });
+
+  test('sees "Loading" until the host has a scale', async () => {
+    const {store, dispatchAction} = await renderGuest();
+    const [model] = selectSharedLayout(store.getState()).models;
+    await dispatchAction(
+      applySharedLayout({models: [{...model, scale: null, offset: null}]}),
+    );
+    expect(screen.getByLabelText('Models: Gearbox, Loading')).toBeVisible();
   });
 
   test('returns to Documents when the session ends', async () => {

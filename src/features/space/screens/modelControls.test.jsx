@@ -91,7 +91,7 @@ describe('the question above 5 m', () => {
 test('Explode is disabled for a single part', async () => {
   await renderPlacedModel({partCount: 1});
   await pressButton('Explode');
-  expect(screen.getByRole('slider', {name: 'Explode'})).toBeDisabled();
+  expect(screen.getByRole('adjustable', {name: 'Explode'})).toBeDisabled();
 });
 
 describe('a selected part', () => {
