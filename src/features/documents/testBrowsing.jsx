@@ -74,6 +74,7 @@ export function renderBrowsing(
     addListener: () => () => {},
     isFocused: () => true,
     navigate: jest.fn(),
+    popTo: jest.fn(),
   };
   const serviceOverrides = {
     cad: {

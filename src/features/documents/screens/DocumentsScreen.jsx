@@ -33,7 +33,10 @@ export function DocumentsScreen({navigation}) {
   return (
     <Screen edges={['top']} maxWidth={MAX_GRID_WIDTH}>
       <ScreenHeader title="Documents">
-        <JoinSessionButton onJoined={showSpace} />
+        <JoinSessionButton
+          onJoined={showSpace}
+          onLinkReceived={() => navigation.popTo('Documents')}
+        />
         <IconButton
           icon="cog-outline"
           label="Settings"
