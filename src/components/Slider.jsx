@@ -63,7 +63,10 @@ export function Slider({
   }
 
   function handleAccessibilityAction({nativeEvent}) {
-    onCommit(clamp(value + ACCESSIBILITY_STEPS[nativeEvent.actionName], 0, 1));
+    if (!disabled) {
+      const step = ACCESSIBILITY_STEPS[nativeEvent.actionName];
+      onCommit(clamp(value + step, 0, 1));
+    }
   }
 
   const panGesture = Gesture.Pan()
@@ -87,7 +90,8 @@ export function Slider({
       <GestureDetector gesture={panGesture}>
         <View
           accessible
-          role="slider"
+          // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-disabled={disabled}
           aria-valuemin={0}
