@@ -7,6 +7,7 @@ import {Dialog} from './Dialog';
 const ConfirmContext = createContext(null);
 
 export function ConfirmProvider({children}) {
+  const {isDark} = useTheme();
   const [requests, setRequests] = useState([]);
   const [request] = requests;
 
@@ -19,7 +20,8 @@ export function ConfirmProvider({children}) {
     <ConfirmContext value={setRequests}>
       {children}
       {request && (
-        <ThemeProvider scheme={request.scheme}>
+        // Space is dark whatever the system's scheme.
+        <ThemeProvider scheme={isDark ? 'dark' : request.scheme}>
           <Dialog
             title={request.title}
             message={request.message}
