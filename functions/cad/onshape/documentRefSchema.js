@@ -16,6 +16,6 @@ export const documentRefSchema = z
     workspaceName: document.defaultWorkspace.name ?? null,
     name: document.name,
     modifiedAt: document.modifiedAt,
-    // It needs a token, so the app uses it only as a cache key.
+    // It needs a token, so the app loads the image with getThumbnails.
     thumbnailUrl: document.thumbnail?.href ?? null,
   }));
