@@ -15,6 +15,8 @@ import {readSavedUser, writeSavedUser} from './savedUser';
 
 const AUTH_TIMEOUT_MS = 15_000;
 const DEFAULT_DISPLAY_NAME = 'Designer';
+// The limit in firestore.rules, which an Apple or Google name can exceed.
+const MAX_SAVED_NAME_LENGTH = 100;
 
 function applyTimeout(request) {
   let timerId;
@@ -54,7 +56,10 @@ export function createAuthService({firebaseAuth, firestore, keyValueStorage}) {
   }
 
   function saveUserDocument({id, displayName}, {creationTime}) {
-    const fields = {displayName, createdAt: new Date(creationTime)};
+    const fields = {
+      displayName: displayName.slice(0, MAX_SAVED_NAME_LENGTH),
+      createdAt: new Date(creationTime),
+    };
     return setDoc(doc(firestore, 'users', id), fields);
   }
 

@@ -144,3 +144,10 @@ test('does not reveal that a password reset address has no account', async () =>
 
   await expect(auth.sendPasswordReset(ACCOUNT)).resolves.toBeUndefined();
 });
+
+test('truncates the saved name to the 100 characters that the rules accept', async () => {
+  const displayName = 'a'.repeat(101);
+  await createSignedOutService().createAccount({...ACCOUNT, displayName});
+
+  expect(setDoc.mock.lastCall[1].displayName).toHaveLength(100);
+});
