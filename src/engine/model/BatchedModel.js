@@ -263,10 +263,11 @@ export class BatchedModel extends Group {
   /**
    * The nearest visible surface on `worldRay` as `{partIndex, distanceMeters,
    * worldPoint, partPoint, partNormal, triangleIndex}`, or null. Points are
-   * Vector3. `triangleIndex` is null on the cut face of a section.
+   * Vector3. `triangleIndex` is null on the cut face of a section. With
+   * `options.partIndex`, all other parts are ignored.
    */
-  pickPart(worldRay) {
-    return pickPart(this, worldRay);
+  pickPart(worldRay, options) {
+    return pickPart(this, worldRay, options);
   }
 
   dispose() {

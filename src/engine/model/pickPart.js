@@ -9,12 +9,17 @@ const quantizedRay = new Ray();
 const matrix = new Matrix4();
 const dequantizationMatrix = new Matrix4();
 
-/** The nearest visible surface of `model` on `worldRay`, or null. */
-export function pickPart(model, worldRay) {
+/**
+ * The nearest visible surface of `model` on `worldRay`, or null. With
+ * `partIndex`, all other parts are ignored.
+ */
+export function pickPart(model, worldRay, {partIndex} = {}) {
   model.updateWorldMatrix(true, false);
   modelRay.copy(worldRay).applyMatrix4(matrix.copy(model.matrixWorld).invert());
   const {near, far} = clipRay(modelRay, model.sectionPlane);
-  const candidates = listCandidates(model, near, far);
+  const candidates = listCandidates(model, near, far).filter(
+    candidate => partIndex === undefined || candidate.partIndex === partIndex,
+  );
   let nearest = null;
   for (let i = 0; i < candidates.length; i++) {
     const maxDistance = nearest ? nearest.distance : far;

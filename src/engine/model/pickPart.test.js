@@ -29,6 +29,14 @@ test('picks the nearest part', async () => {
   expect(model.pickPart(createDownwardRay(0.1, 0.2)).partIndex).toBe(1);
 });
 
+test('picks the part of partIndex behind a nearer one', async () => {
+  const model = await createStackOfTwo();
+
+  const hit = model.pickPart(createDownwardRay(0.1, 0.2), {partIndex: 0});
+
+  expect(hit.partIndex).toBe(0);
+});
+
 test('reports the hit on a scaled model in both frames', async () => {
   const model = await createStackOfTwo();
   model.scale.setScalar(0.1);
