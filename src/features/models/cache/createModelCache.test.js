@@ -70,6 +70,15 @@ test('loses only the model whose record is damaged', async () => {
   ]);
 });
 
+test('loses only the model whose record cannot be read', async () => {
+  const {files, cache} = openCache();
+  await addModels(cache, ['a', 'b']);
+  jest.spyOn(files, 'readText').mockRejectedValueOnce(new Error('Not UTF-8.'));
+  expect(await openCache(files).cache.listModels()).toMatchObject([
+    {modelKey: 'b'},
+  ]);
+});
+
 test('keeps working after a write fails on a full disk', async () => {
   const {files, cache} = openCache();
   jest

@@ -23,9 +23,10 @@ function getRecordPath({recordId}) {
   return `${RECORD_DIRECTORY}/${recordId}.json`;
 }
 
-function parseRecord(text) {
+// `readText` itself rejects on a damaged file that is not valid UTF-8.
+async function readRecord(files, path) {
   try {
-    return recordSchema.parse(JSON.parse(text));
+    return recordSchema.parse(JSON.parse(await files.readText(path)));
   } catch {
     return null;
   }
@@ -36,7 +37,7 @@ export async function readModelRecords(files) {
   const listing = await files.listFiles(RECORD_DIRECTORY);
   const records = await Promise.all(
     listing.map(async ({path}) => {
-      const record = parseRecord(await files.readText(path));
+      const record = await readRecord(files, path);
       if (!record) await files.removePath(path);
       return record;
     }),
