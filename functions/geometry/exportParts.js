@@ -32,18 +32,24 @@ function estimatePartBytes({mesh, decals}) {
 
 /**
  * Returns `[{key, mesh, decals}]` at full detail, for the `partIds` of each of
- * `studios` in turn. `mesh` is null for a part that failed.
+ * `studios` in turn. `mesh` is null for a part that failed. Rejects with
+ * `model/too-large` as soon as the parts exceed `maxTriangleCount`.
  */
-export async function exportParts({onshape, userId, studios}) {
+export async function exportParts({
+  onshape,
+  userId,
+  studios,
+  maxTriangleCount = MAX_SOURCE_TRIANGLE_COUNT,
+}) {
   const partsByKey = new Map();
   let triangleCount = 0;
 
   function addPart(key, part) {
     triangleCount += part.mesh?.triangleCount ?? 0;
-    if (triangleCount > MAX_SOURCE_TRIANGLE_COUNT) {
+    if (triangleCount > maxTriangleCount) {
       throw new AppError(
         'model/too-large',
-        `The distinct parts have more than ${MAX_SOURCE_TRIANGLE_COUNT} triangles.`,
+        `The distinct parts have more than ${maxTriangleCount} triangles.`,
       );
     }
     partsByKey.set(key, {key, ...part});

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {AppError} from '../shared/AppError.js';
 import {exportParts} from './exportParts.js';
+import {CONCURRENT_CAD_CALL_COUNT} from './mapConcurrently.js';
 import {createExportBytes, createStudio} from './testGeometry.js';
 
 /** `getErrorCode(partIds)` may name an error with which that export fails. */
@@ -107,4 +108,38 @@ test('starts no further export once CAD rate-limits', async () => {
   ).rejects.toMatchObject({code: 'cad/rate-limited'});
   await new Promise(setImmediate);
   expect(onshape.batches.length).toBeLessThanOrEqual(3);
+});
+
+describe('the limit on source triangles', () => {
+  const BOX_TRIANGLE_COUNT = 12;
+
+  function exportBoxes(onshape, studioCount) {
+    return exportParts({
+      onshape,
+      userId: randomUUID(),
+      studios: Array.from({length: studioCount}, (_, index) =>
+        createStudio(['A'], {studioKey: `${index}`}),
+      ),
+      maxTriangleCount: 2 * BOX_TRIANGLE_COUNT,
+    });
+  }
+
+  test('accepts parts that reach it exactly', async () => {
+    expect(await exportBoxes(createOnshape(), 2)).toHaveLength(2);
+  });
+
+  test('refuses parts that exceed it together', async () => {
+    await expect(exportBoxes(createOnshape(), 3)).rejects.toMatchObject({
+      code: 'model/too-large',
+    });
+  });
+
+  test('stops the exports that have not started', async () => {
+    const onshape = createOnshape();
+    await expect(exportBoxes(onshape, 20)).rejects.toThrow();
+    await new Promise(setImmediate);
+    expect(onshape.batches.length).toBeLessThanOrEqual(
+      2 + CONCURRENT_CAD_CALL_COUNT,
+    );
+  });
 });
