@@ -1,6 +1,6 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 import {getGeometryKey} from 'dryfit-functions/shared/geometryPackage';
-import {processInChunks, runInSlices} from '../../../engine/model';
+import {processEach, runInSlices} from '../../../engine/model';
 import {getCachePath} from '../cache/cachePaths';
 
 // cadProxy's own timeout. A first call exports every part of the model.
@@ -28,13 +28,8 @@ export class PartDownload {
 
   /** Visits `items` in short tasks, and rejects once the signal is aborted. */
   visitItems(items, visitItem) {
-    const steps = processInChunks(
-      items.length,
-      PARTS_PER_STEP,
-      (start, end) => {
-        for (let index = start; index < end; index++)
-          visitItem(items[index], index);
-      },
+    const steps = processEach(items.length, PARTS_PER_STEP, index =>
+      visitItem(items[index], index),
     );
     return runInSlices(steps, this.signal);
   }
@@ -53,6 +48,11 @@ export class PartDownload {
     return this.parts.filter(part => !part.entry);
   }
 
+  findMissingPart(key) {
+    const part = this.partsByKey.get(key);
+    return part && !part.entry ? part : null;
+  }
+
   /** Returns the files in use, in the order in which the next open reads them. */
   getFilePaths() {
     const usedPaths = new Set(this.parts.map(part => part.path));
@@ -60,8 +60,9 @@ export class PartDownload {
   }
 
   /**
-   * Takes entries from the cache: any from `ownPaths`, the files that this model
-   * used last, and from other files those for which `isReusable(entry)` holds.
+   * Takes entries from the cache, first from `ownPaths`, the files that this
+   * model used last. Another file is used only if `isReusable(entry)` holds for
+   * every entry needed from it, because the next open reads it as an own file.
    * Returns the number of parts that are still missing.
    */
   async readCachedEntries({ownPaths = [], isReusable = () => true} = {}) {
@@ -85,11 +86,16 @@ export class PartDownload {
     let missingCount = sources.length;
     for (const path of this.paths) {
       if (missingCount === 0) break;
-      const isOwnFile = ownPaths.includes(path);
       const entries = this.parseCachedFile(await modelCache.readFile(path));
+      const isUsable =
+        ownPaths.includes(path) ||
+        entries.every(
+          entry => isReusable(entry) || !this.findMissingPart(entry.key),
+        );
+      if (!isUsable) continue;
       await this.visitItems(entries, entry => {
-        const part = this.partsByKey.get(entry.key);
-        if (!part || part.entry || !(isOwnFile || isReusable(entry))) return;
+        const part = this.findMissingPart(entry.key);
+        if (!part) return;
         part.entry = entry;
         part.path = path;
         missingCount--;
@@ -135,7 +141,7 @@ export class PartDownload {
     );
   }
 
-  /** Stores a package, takes its entries and returns their number. */
+  /** Stores a package, then takes and returns its entries. */
   async storePackage(packageBase64) {
     const {modelCache, createUuid} = this.services;
     const {sources, studios} = this.manifest;
@@ -159,6 +165,6 @@ export class PartDownload {
       [...packagedStudios].map(studio => this.getStudioTag(studio)),
     );
     this.paths.unshift(path);
-    return entries.length;
+    return entries;
   }
 }

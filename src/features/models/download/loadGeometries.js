@@ -35,6 +35,15 @@ function estimateMemoryBytes(geometry) {
   return getGeometryByteLength(geometry) + copyBytes;
 }
 
+function assertMemoryLimit(byteLength) {
+  if (byteLength > MAX_MODEL_GEOMETRY_BYTES) {
+    throw new AppError(
+      'model/too-large',
+      `The geometry needs at least ${byteLength} bytes; the limit is ${MAX_MODEL_GEOMETRY_BYTES}.`,
+    );
+  }
+}
+
 function countInstances({sources, geometryIndices}) {
   const instanceCounts = new Uint32Array(sources.length);
   for (let partIndex = 0; partIndex < geometryIndices.length; partIndex++) {
@@ -87,11 +96,17 @@ async function downloadParts(
   budget,
 ) {
   let storedCount = 0;
+  let storedByteLength = 0;
   async function storeResponse([firstPart], response) {
     const packageBase64 = response.chunks
       ? await downloadChunks(download, firstPart, response)
       : response.packageBase64;
-    storedCount += await download.storePackage(packageBase64);
+    const entries = await download.storePackage(packageBase64);
+    storedCount += entries.length;
+    entries.forEach(({geometry}) => {
+      if (geometry) storedByteLength += estimateMemoryBytes(geometry);
+    });
+    assertMemoryLimit(storedByteLength);
     onProgress?.(storedCount / parts.length);
   }
 
@@ -137,14 +152,12 @@ async function downloadMissingParts(context, cached) {
     triangleBudget: TRIANGLE_BUDGET,
     maxDetailLevel: MAX_DETAIL_LEVEL,
   };
-  const isDownloaded =
-    (remainingBudget.triangleBudget >= 0 &&
-      (await downloadParts(
-        context,
-        download.getMissingParts(),
-        remainingBudget,
-      ))) ||
-    (await downloadParts(context, download.parts, fullBudget));
+  let isDownloaded =
+    remainingBudget.triangleBudget >= 0 &&
+    (await downloadParts(context, download.getMissingParts(), remainingBudget));
+  if (!isDownloaded && cached.triangleCount > 0) {
+    isDownloaded = await downloadParts(context, download.parts, fullBudget);
+  }
   if (!isDownloaded) {
     throw new AppError(
       'model/too-large',
@@ -205,12 +218,7 @@ export async function loadGeometries({
       'No part of the model has usable geometry.',
     );
   }
-  if (totals.byteLength > MAX_MODEL_GEOMETRY_BYTES) {
-    throw new AppError(
-      'model/too-large',
-      `The geometry has ${totals.byteLength} bytes; the limit is ${MAX_MODEL_GEOMETRY_BYTES}.`,
-    );
-  }
+  assertMemoryLimit(totals.byteLength);
   return {
     geometries: download.parts.map(part => part.entry.geometry),
     isDetailReduced: totals.triangleCount < totals.sourceTriangleCount,

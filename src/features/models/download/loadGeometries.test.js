@@ -15,17 +15,17 @@ function countTriangles(detailLevel) {
   return Math.ceil(SOURCE_TRIANGLE_COUNT / 2 ** detailLevel);
 }
 
-function createEntry({key, detailLevel}) {
-  const geometry = {
+function createGeometry({key, detailLevel}) {
+  if (key.endsWith('broken')) return null;
+  return {
     ...createBoxGeometry([1, 1, 1]),
     indices: new Uint16Array(countTriangles(detailLevel) * 3),
     sourceTriangleCount: SOURCE_TRIANGLE_COUNT,
   };
-  return {key, detailLevel, geometry: key.endsWith('broken') ? null : geometry};
 }
 
 /** Stands in for getGeometry. Each detail level halves a part's triangles. */
-function answerRequest(requestedParts, {budget}) {
+function answerRequest(requestedParts, {budget}, getGeometry = createGeometry) {
   let plannedLevel = 0;
   const instanceCount = requestedParts.reduce(
     (total, part) => total + part.instanceCount,
@@ -41,7 +41,9 @@ function answerRequest(requestedParts, {budget}) {
     key,
     detailLevel,
   }));
-  const entries = parts.splice(0, PARTS_PER_RESPONSE).map(createEntry);
+  const entries = parts
+    .splice(0, PARTS_PER_RESPONSE)
+    .map(part => ({...part, geometry: getGeometry(part)}));
   return {
     packageBase64: Buffer.from(writeGeometryPackage(entries)).toString(
       'base64',
@@ -77,6 +79,8 @@ async function restartAfterOpening(instanceCounts) {
   services.restartApp();
   return services;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('a first open', () => {
   const FOUR_PARTS = {'a:1': 1, 'a:2': 1, 'a:3': 1, 'b:1': 1};
@@ -176,6 +180,35 @@ describe('a part in chunks', () => {
   });
 });
 
+describe('a model above the memory limit', () => {
+  // Each part takes 48 MB on the phone, so the first response exceeds 80 MB.
+  const VERTEX_COUNT = 2_000_000;
+  const THREE_PARTS = {'a:1': 1, 'a:2': 1, 'a:3': 1};
+
+  function createLargePartServices() {
+    return createDownloadServices((parts, parameters) =>
+      answerRequest(parts, parameters, part => ({
+        ...createGeometry(part),
+        vertices: new Uint16Array(VERTEX_COUNT * 4),
+        indices: new Uint32Array(3),
+        edgeIndices: new Uint32Array(2),
+      })),
+    );
+  }
+
+  test('is refused', async () => {
+    await expect(
+      openModel(createLargePartServices(), THREE_PARTS),
+    ).rejects.toMatchObject({code: 'model/too-large'});
+  });
+
+  test('is downloaded no further than the limit', async () => {
+    const services = createLargePartServices();
+    await expect(openModel(services, THREE_PARTS)).rejects.toThrow();
+    expect(services.requests).toHaveLength(1);
+  });
+});
+
 describe('a later open', () => {
   test('works offline, also with a failed part', async () => {
     const services = await restartAfterOpening({'a:1': 1, 'a:broken': 1});
@@ -202,6 +235,27 @@ describe('a later open', () => {
     expect(services.requests).toEqual([['a:3']]);
   });
 
+  test("does not inherit a failed part from another model's file", async () => {
+    const failedKeys = ['a:2'];
+    const services = createDownloadServices((parts, parameters) =>
+      answerRequest(parts, parameters, part =>
+        failedKeys.includes(part.key) ? null : createGeometry(part),
+      ),
+    );
+    const parts = {'a:1': 1, 'a:2': 1};
+    await openModel(services, parts, {modelKey: 'other'});
+    failedKeys.pop();
+    await openModel(services, {'a:2': 1}, {modelKey: 'studio'});
+    // The file with the failure becomes the most recently used one.
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
+    await openModel(services, parts, {modelKey: 'other'});
+    await openModel(services, parts);
+
+    expect((await openModel(services, parts)).triangleCounts).toEqual([
+      1000, 1000,
+    ]);
+  });
+
   test("uses another model's full-detail parts", async () => {
     const services = await restartAfterOpening({'a:1': 1, 'b:1': 1});
     await openModel(services, {'a:1': 1}, {modelKey: 'studio'});
@@ -219,6 +273,19 @@ describe('the triangle budget', () => {
       triangleCounts: [500, 500, 500],
       isDetailReduced: true,
     });
+  });
+
+  test('refuses a model that exceeds it at every level', async () => {
+    const services = createDownloadServices(() => ({isOverBudget: true}));
+    await expect(openModel(services, {'a:1': 1})).rejects.toMatchObject({
+      code: 'model/too-large',
+    });
+  });
+
+  test('is not planned twice for a model without cached parts', async () => {
+    const services = createDownloadServices(() => ({isOverBudget: true}));
+    await expect(openModel(services, {'a:1': 1})).rejects.toThrow();
+    expect(services.requests).toHaveLength(1);
   });
 
   test('lets an edit to a reduced model download only its studio', async () => {
