@@ -55,11 +55,20 @@ export class GestureController {
     }
   }
 
-  handleLongPress({x, y}) {
+  /** Returns the hit that a drag or a long press acts on, or null. */
+  pickTarget({x, y}) {
+    const {scene} = this;
+    const worldRay = scene.getRay(x, y);
+    return (
+      scene.sceneSelection.pickThroughXray(worldRay) ?? scene.pickPart(x, y)
+    );
+  }
+
+  handleLongPress(point) {
     const {delegate, scene} = this;
     const isBusy =
       this.cameraAttachment || this.drag || this.transform || scene.tapHandler;
-    const hit = !isBusy && this.canManipulate && scene.pickPart(x, y);
+    const hit = !isBusy && this.canManipulate && this.pickTarget(point);
     const hasSelection = scene.sceneSelection.selection !== null;
     if (!hit || !(hasSelection || delegate.canAttachModel())) return;
 
@@ -100,7 +109,7 @@ export class GestureController {
     if (this.transform) return;
     const {scene} = this;
     const canGrab = this.canManipulate && !this.cameraAttachment;
-    const hit = canGrab ? scene.pickPart(touchPoint.x, touchPoint.y) : null;
+    const hit = canGrab ? this.pickTarget(touchPoint) : null;
     const createDrag = hit && this.chooseDrag(hit);
     this.drag = {startPoint: point, point, node: null};
     if (createDrag) {

@@ -151,6 +151,35 @@ describe('a drag', () => {
   });
 });
 
+describe('a framed part inside a housing', () => {
+  async function frameInnerPart() {
+    const gestures = await createTestGestures({
+      parts: [{size: [0.3, 0.3, 0.3]}, {size: [0.1, 0.1, 0.1]}],
+    });
+    gestures.scene.setSelection({
+      modelId: 'model',
+      partId: 'part1',
+      isFramed: true,
+    });
+    return {...gestures, point: gestures.getPartScreenPoint('part1')};
+  }
+
+  test('is moved by a drag', async () => {
+    const {performDrag, getLayout, point} = await frameInnerPart();
+    performDrag(point, 80, 0);
+    expect(Object.keys(getLayout().partTransforms)).toEqual(['part1']);
+  });
+
+  test('is attached by a long press', async () => {
+    const {controller, delegate, point} = await frameInnerPart();
+    controller.handleLongPress(point);
+    expect(delegate.onAttachmentChange).toHaveBeenCalledWith({
+      modelId: 'model',
+      partId: 'part1',
+    });
+  });
+});
+
 describe('two fingers', () => {
   test.each([
     [0.001, 0.01],
