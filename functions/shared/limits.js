@@ -19,7 +19,7 @@ export const MAX_DETAIL_LEVEL = 16;
 export const MAX_EXPORT_BYTES = 96 * MEGABYTE;
 
 /** Base64 size at which a response stops. Hermes parses 1 MB in about 7 ms. */
-export const RESPONSE_TARGET_BYTES = 2.5 * MEGABYTE;
+export const RESPONSE_TARGET_BYTES = 1.5 * MEGABYTE;
 
 /** Base64 size of one part's geometry, or of a response of decals. */
 export const MAX_PACKAGE_BYTES = 24 * MEGABYTE;
