@@ -5,6 +5,7 @@ import {EdgeGraph} from './EdgeGraph';
 
 const TOLERANCE_STEPS = 2;
 const MAX_SAMPLE_COUNT = 64;
+const ALIGNED_COSINE = 1 - 1e-10;
 
 const graphByGeometry = new WeakMap();
 
@@ -71,9 +72,22 @@ export class CadFace {
         this.getRestPoint(vertexIndex),
       );
       const curve = classifyCurve(points, this.toleranceMeters);
+      if (curve.kind === 'edge' && curve.direction) {
+        curve.directionErrorRadians = this.getDirectionError(
+          curve.direction,
+          curve.lengthMeters,
+        );
+      }
       segmentIndices.forEach(index => this.curveBySegment.set(index, curve));
     }
     return this.curveBySegment.get(segmentIndex);
+  }
+
+  listCurves() {
+    const curves = this.getSegments().map(({segmentIndex}) =>
+      this.getCurve(segmentIndex),
+    );
+    return Array.from(new Set(curves));
   }
 
   samplePoints() {
@@ -86,24 +100,43 @@ export class CadFace {
     );
   }
 
-  /** The face's plane, or null if it is not flat. */
+  /**
+   * How far quantization can have turned `direction`, in radians, if it comes
+   * from points `spanMeters` apart. An axis of the part's grid is exact.
+   */
+  getDirectionError(direction, spanMeters) {
+    const isAligned = direction
+      .clone()
+      .transformDirection(this.restMatrix.clone().invert())
+      .toArray()
+      .some(cosine => Math.abs(cosine) > ALIGNED_COSINE);
+    return isAligned ? 0 : this.toleranceMeters / TOLERANCE_STEPS / spanMeters;
+  }
+
+  /** `{normal, directionErrorRadians}`, or null if the face is not flat. */
   findPlane() {
-    return fitPlane(this.samplePoints(), this.toleranceMeters);
+    const plane = fitPlane(this.samplePoints(), this.toleranceMeters);
+    return (
+      plane && {
+        normal: plane.normal,
+        directionErrorRadians: this.getDirectionError(
+          plane.normal,
+          plane.widthMeters,
+        ),
+      }
+    );
   }
 
   /** A circle or arc that bounds the face, if the face is the cylinder through it. */
   findCylinderRim() {
     const points = this.samplePoints();
-    const curves = new Set(
-      this.getSegments().map(({segmentIndex}) => this.getCurve(segmentIndex)),
-    );
-    return Array.from(curves).find(curve =>
+    return this.listCurves().find(curve =>
       isOnCylinder(points, curve, this.toleranceMeters),
     );
   }
 }
 
-/** The plane through three far-apart points, if all `points` lie on it. */
+/** `{normal, widthMeters}` of three far-apart points, if all `points` lie in their plane. */
 function fitPlane(points, toleranceMeters) {
   const findFarthest = getDistance => {
     const distances = points.map(getDistance);
@@ -124,7 +157,9 @@ function fitPlane(points, toleranceMeters) {
     points.every(
       point => Math.abs(plane.distanceToPoint(point)) <= 2 * toleranceMeters,
     );
-  return isFlat ? plane : null;
+  return isFlat
+    ? {normal: plane.normal, widthMeters: getLineDistance(line, third)}
+    : null;
 }
 
 function isOnCylinder(

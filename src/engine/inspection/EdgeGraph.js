@@ -3,6 +3,10 @@ import {getVertexPoint} from '../model';
 
 // A sharper turn between two segments is a corner, not a tessellated curve.
 const MAX_TURN_RADIANS = (50 * Math.PI) / 180;
+// No third edge marks a CAD vertex on a sheet's boundary. The segments of one
+// curve have similar lengths, so a turn between dissimilar ones is a corner.
+const MAX_SEGMENT_LENGTH_RATIO = 2.5;
+const MAX_COLLINEAR_TURN_RADIANS = Math.PI / 180;
 
 /**
  * The CAD edges of a PartGeometry, joined by position, since each face has
@@ -93,10 +97,20 @@ export class EdgeGraph {
       point,
       getPoint(getOtherEnd(entry)),
     );
-    return incoming.angleTo(getPoint(nextEntry).sub(point)) > MAX_TURN_RADIANS
-      ? null
-      : nextEntry;
+    const outgoing = getPoint(nextEntry).sub(point);
+    return isCorner(incoming, outgoing, geometry) ? null : nextEntry;
   }
+}
+
+function isCorner(incoming, outgoing, {isClosed}) {
+  const lengths = [incoming.length(), outgoing.length()];
+  const canBeCurve =
+    isClosed ||
+    Math.max(...lengths) < MAX_SEGMENT_LENGTH_RATIO * Math.min(...lengths);
+  return (
+    incoming.angleTo(outgoing) >
+    (canBeCurve ? MAX_TURN_RADIANS : MAX_COLLINEAR_TURN_RADIANS)
+  );
 }
 
 function getOtherEnd(entry) {

@@ -1,4 +1,5 @@
 import {Line3, Matrix3, Vector3} from 'three';
+import {MAX_LENGTH_ERROR_METERS} from './accuracy';
 
 // Any three points lie on a circle.
 const MIN_CIRCLE_POINT_COUNT = 4;
@@ -7,6 +8,7 @@ const MIN_DIAMETER_SWEEP_RADIANS = 0.95 * Math.PI;
 /**
  * Describes the polyline `points` as a feature: an edge with its length (and
  * its direction if straight), or a circle or arc with its centre as `point`.
+ * `isApproximate` marks an arc too shallow for its points to fix its radius.
  */
 export function classifyCurve(points, toleranceMeters) {
   const lengthMeters = points
@@ -23,12 +25,18 @@ export function classifyCurve(points, toleranceMeters) {
     return {kind: 'edge', paths, lengthMeters};
   }
   const {center, normal, radius} = circle;
+  const sweepRadians = lengthMeters / radius;
+  // The radius has the relative error of the arc's height above its chord.
+  const heightErrorMeters = toleranceMeters / 4;
+  const radiusErrorMeters =
+    heightErrorMeters / (1 - Math.cos(sweepRadians / 2));
   return {
-    kind: lengthMeters / radius > MIN_DIAMETER_SWEEP_RADIANS ? 'circle' : 'arc',
+    kind: sweepRadians > MIN_DIAMETER_SWEEP_RADIANS ? 'circle' : 'arc',
     paths,
     point: center,
     direction: normal,
     radiusMeters: radius,
+    isApproximate: radiusErrorMeters > MAX_LENGTH_ERROR_METERS,
   };
 }
 

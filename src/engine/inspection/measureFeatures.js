@@ -1,4 +1,5 @@
 import {MathUtils, Vector3} from 'three';
+import {MAX_ANGLE_ERROR_DEGREES, MAX_LENGTH_ERROR_METERS} from './accuracy';
 
 const PARALLEL_TOLERANCE_DEGREES = 0.1;
 
@@ -9,14 +10,18 @@ const createVector = array => new Vector3().fromArray(array);
  * one that has no size of its own, or else `{quantity, anchors}` with
  * `angleDegrees` for the quantity 'angle' and `lengthMeters` for the others:
  * 'length', 'diameter', 'radius', 'distance' (which adds `deltaMeters` along the
- * CAD axes), 'perpendicularDistance' and 'parallelDistance'.
+ * CAD axes), 'perpendicularDistance' and 'parallelDistance'. `isApproximate`
+ * says that the mesh is too coarse to give the value's last digit.
  */
 export function measureFeatures(features) {
   if (features.length === 1) {
     return measureSize(features[0]);
   }
+  // `first` is the reference: a plane before a line, and the more accurate of two.
   const [first, second] = [...features].sort(
-    (a, b) => getDimension(b) - getDimension(a),
+    (a, b) =>
+      getDimension(b) - getDimension(a) ||
+      getDirectionError(a) - getDirectionError(b),
   );
   if (getDimension(first) === 0) {
     const delta = createVector(second.point).sub(createVector(first.point));
@@ -29,11 +34,21 @@ export function measureFeatures(features) {
     return measureDistance('perpendicularDistance', first, second);
   }
   const angleDegrees = getAngleDegrees(first, second);
-  return Math.min(angleDegrees, 180 - angleDegrees) < PARALLEL_TOLERANCE_DEGREES
+  const errorDegrees = MathUtils.radToDeg(
+    getDirectionError(first) + getDirectionError(second),
+  );
+  const isParallel =
+    Math.min(angleDegrees, 180 - angleDegrees) <
+    Math.max(PARALLEL_TOLERANCE_DEGREES, errorDegrees);
+  return isParallel
     ? measureDistance('parallelDistance', first, second)
     : {
         quantity: 'angle',
         angleDegrees,
+        isApproximate:
+          first.isApproximate ||
+          second.isApproximate ||
+          errorDegrees > MAX_ANGLE_ERROR_DEGREES,
         anchors: [getAnchor(first), getAnchor(second)],
       };
 }
@@ -44,7 +59,14 @@ function measureSize(feature) {
     circle: {quantity: 'diameter', lengthMeters: 2 * feature.radiusMeters},
     arc: {quantity: 'radius', lengthMeters: feature.radiusMeters},
   }[feature.kind];
-  return size ? {...size, anchors: [getAnchor(feature)]} : null;
+  // The chords of a freeform edge are shorter than the edge.
+  const isFreeform = feature.kind === 'edge' && !feature.direction;
+  const isApproximate = feature.isApproximate || isFreeform;
+  return size ? {...size, isApproximate, anchors: [getAnchor(feature)]} : null;
+}
+
+function getDirectionError({directionErrorRadians = 0}) {
+  return directionErrorRadians;
 }
 
 /** 2 for a plane, 1 for a line, and 0 for what is measured as a point. */
@@ -68,10 +90,17 @@ function measureDistance(quantity, first, second) {
   } else if (getDimension(first) === 1) {
     offset.projectOnPlane(createVector(first.direction));
   }
-  const foot = {...getAnchor(first), point: point.sub(offset).toArray()};
+  const footPoint = point.sub(offset);
+  const errorMeters =
+    footPoint.distanceTo(createVector(first.point)) * getDirectionError(first);
+  const foot = {...getAnchor(first), point: footPoint.toArray()};
   return {
     quantity,
     lengthMeters: offset.length(),
+    isApproximate:
+      first.isApproximate ||
+      second.isApproximate ||
+      errorMeters > MAX_LENGTH_ERROR_METERS,
     anchors: [foot, getAnchor(second)],
   };
 }

@@ -1,6 +1,8 @@
 import {Vector3} from 'three';
+import {isSimplified} from './accuracy';
 import {getAnchorToWorldMatrix} from './anchors';
 import {CadFace} from './CadFace';
+import {findUnchamferedCircle} from './findUnchamferedCircle';
 
 // Distances are screen points. A corner or a centre wins over an edge that is
 // nearer to the tap by less than `advantage`.
@@ -26,6 +28,8 @@ const OCCLUSION_TOLERANCE_RATIO = 0.004;
  * - `paths`: polylines that outline it
  * - `direction` of a straight edge, or the normal of a face, circle or arc
  * - `lengthMeters` of an edge, `radiusMeters` of a circle or arc
+ * - `directionErrorRadians` of a straight edge or a face
+ * - `isApproximate` on a simplified part or a shallow arc
  * It is plain data in the model frame at rest, so no scale or explode affects it.
  */
 export function snapToFeature(scene, tap) {
@@ -43,9 +47,18 @@ export function snapToFeature(scene, tap) {
       ),
     );
   if (snap) {
-    return serializeFeature(snap.hit, snap.feature);
+    return serializeFeature(scene, snap.hit, getSnapFeature(scene, snap));
   }
-  return tapHit && serializeFeature(tapHit, getSurfaceFeature(scene, tapHit));
+  return (
+    tapHit && serializeFeature(scene, tapHit, getSurfaceFeature(scene, tapHit))
+  );
+}
+
+/** The centre of a hole or a shaft stands for its own diameter, not its chamfer's. */
+function getSnapFeature(scene, {rule, hit, face, feature}) {
+  return rule === SNAP_RULES.center && face.findPlane()
+    ? {...findUnchamferedCircle(scene, hit, feature), point: feature.point}
+    : feature;
 }
 
 function castProbes(scene, {x, y}, radii) {
@@ -95,12 +108,13 @@ function listSnaps(scene, tap, hit, face) {
     .applyMatrix4(restToWorldMatrix.clone().invert());
   const snaps = [];
 
-  function addSnap({radius, advantage}, restPoint, feature) {
+  function addSnap(rule, restPoint, feature) {
     const worldPoint = restPoint.clone().applyMatrix4(restToWorldMatrix);
     const {x, y, isVisible} = scene.projectPoint(worldPoint);
     const distance = Math.hypot(x - tap.x, y - tap.y);
-    if (isVisible && distance <= radius) {
-      snaps.push({hit, feature, worldPoint, x, y, score: distance - advantage});
+    if (isVisible && distance <= rule.radius) {
+      const score = distance - rule.advantage;
+      snaps.push({rule, hit, face, feature, worldPoint, x, y, score});
     }
   }
 
@@ -155,16 +169,18 @@ function getSurfaceFeature(scene, hit) {
   const point = hit.partPoint.clone().applyMatrix4(restMatrix);
   // The cut face of a section is no face of the design.
   const face = hit.triangleIndex === null ? null : new CadFace(model, hit);
-  const normal = face?.findPlane()?.normal;
-  if (!normal) {
+  const plane = face?.findPlane();
+  if (!plane) {
     return face?.findCylinderRim() ?? {kind: 'point', point};
   }
+  const {normal, directionErrorRadians} = plane;
   const outward = hit.partNormal.clone().transformDirection(restMatrix);
   const segments = face.getSegments();
   return {
     kind: 'face',
     point,
     direction: normal.dot(outward) < 0 ? normal.negate() : normal,
+    directionErrorRadians,
     paths:
       segments.length > MAX_OUTLINE_SEGMENT_COUNT
         ? []
@@ -172,12 +188,14 @@ function getSurfaceFeature(scene, hit) {
   };
 }
 
-function serializeFeature({modelId, partIndex}, feature) {
+function serializeFeature(scene, {modelId, partIndex}, feature) {
   const {point, direction, paths = []} = feature;
+  const geometry = scene.getBatchedModel(modelId).getPartGeometry(partIndex);
   return {
     ...feature,
     modelId,
     partIndex,
+    isApproximate: feature.isApproximate || isSimplified(geometry),
     point: point.toArray(),
     direction: direction?.toArray() ?? null,
     paths: paths.map(path => path.map(pathPoint => pathPoint.toArray())),

@@ -10,14 +10,24 @@ const QUANTITY_NAMES = {
 };
 const QUANTITY_PREFIXES = {diameter: 'Ø ', radius: 'R '};
 
-/** The value of a measureFeatures result: "30.0 mm", "Ø 10.0 mm" or "90.0°". */
+/** The value of a measureFeatures result: "30.0 mm", "Ø 10.0 mm" or "≈ 45°". */
 export function formatMeasurement(
-  {quantity, lengthMeters, angleDegrees},
+  {quantity, lengthMeters, angleDegrees, isApproximate},
   units,
 ) {
-  return quantity === 'angle'
-    ? `${angleDegrees.toFixed(1)}°`
-    : (QUANTITY_PREFIXES[quantity] ?? '') + formatLength(lengthMeters, units);
+  const text =
+    quantity === 'angle'
+      ? `${angleDegrees.toFixed(isApproximate ? 0 : 1)}°`
+      : (QUANTITY_PREFIXES[quantity] ?? '') + formatLength(lengthMeters, units);
+  return isApproximate ? `≈ ${text}` : text;
+}
+
+/** The gap of a measureClearance result. */
+export function formatClearance({gapMeters, isApproximate}, units) {
+  return formatMeasurement(
+    {quantity: 'distance', lengthMeters: gapMeters, isApproximate},
+    units,
+  );
 }
 
 /** What a result measures; for two points, their distance along each axis. */
