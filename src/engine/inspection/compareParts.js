@@ -16,6 +16,8 @@ const hashByGeometry = new WeakMap();
 export function* compareParts(previous, next, renamedIds = {}) {
   const previousTable = previous.batchedModel.partTable;
   const nextTable = next.batchedModel.partTable;
+  yield* previous.partTree.prepareIds();
+  yield* next.partTree.prepareIds();
   const changes = [];
   const isMatched = new Uint8Array(nextTable.partCount);
   for (
@@ -23,9 +25,8 @@ export function* compareParts(previous, next, renamedIds = {}) {
     previousIndex < previousTable.partCount;
     previousIndex++
   ) {
-    const partId = previous.partTree.getPartId(previousIndex);
-    // Each tree decodes all its ids on first use, so the two get separate steps.
     yield;
+    const partId = previous.partTree.getPartId(previousIndex);
     const nextIndex = next.partTree.getPartIndex(renamedIds[partId] ?? partId);
     if (nextIndex < 0) {
       changes.push({kind: 'removed', previousIndex, nextIndex});
@@ -83,10 +84,30 @@ function* isSameShape(first, second) {
   if (first === second || first.triangleCount !== second.triangleCount) {
     return true;
   }
+  const firstHash = hashByGeometry.get(first) ?? (yield* hashPositions(first));
+  const secondHash =
+    hashByGeometry.get(second) ?? (yield* hashPositions(second));
   return (
-    (hashByGeometry.get(first) ?? (yield* hashPositions(first))) ===
-    (hashByGeometry.get(second) ?? (yield* hashPositions(second)))
+    firstHash === secondHash || (yield* differsOnlyByRounding(first, second))
   );
+}
+
+/** A move within a Part Studio rounds some coordinates to the next grid step. */
+function* differsOnlyByRounding(first, second) {
+  if (first.vertexCount !== second.vertexCount) {
+    return false;
+  }
+  for (let vertexIndex = 0; vertexIndex < first.vertexCount; vertexIndex++) {
+    for (let i = vertexIndex * 4; i < vertexIndex * 4 + 3; i++) {
+      if (Math.abs(first.vertices[i] - second.vertices[i]) > 1) {
+        return false;
+      }
+    }
+    if (vertexIndex % VERTICES_PER_STEP === 0) {
+      yield;
+    }
+  }
+  return true;
 }
 
 /** A hash of the quantized positions that ignores their order. */

@@ -5,12 +5,14 @@ import {
   createTubeGeometry,
 } from '../model/testModels';
 import {compareParts} from './compareParts';
+import {createPrismGeometry, listArcPoints} from './testProfiles';
 
 async function createRevision(partsById) {
   const ids = Object.keys(partsById);
   return {
     batchedModel: await createTestModel(Object.values(partsById)),
     partTree: {
+      prepareIds: () => [],
       getPartId: index => ids[index],
       getPartIndex: id => ids.indexOf(id),
     },
@@ -71,6 +73,26 @@ test('lists a part that has moved within its Part Studio', async () => {
   expect(await listChanges({a: {}}, {a: {geometry}})).toMatchObject([
     {kind: 'moved'},
   ]);
+});
+
+test('does not take the rounding of moved vertices for a new shape', async () => {
+  const createDisc = center => ({
+    geometry: createPrismGeometry(
+      [
+        listArcPoints({
+          center,
+          radius: 40,
+          stepDegrees: 0.25,
+          pointCount: 1440,
+        }),
+      ],
+      10,
+    ),
+  });
+
+  expect(
+    await listChanges({a: createDisc([0, 0])}, {a: createDisc([812.3, 345.6])}),
+  ).toMatchObject([{kind: 'moved'}]);
 });
 
 test('lists a part that is reshaped within the same box', async () => {
