@@ -56,6 +56,13 @@ export class PartTriangle {
     );
   }
 
+  projectOnto(direction) {
+    const a = direction.dot(this.a);
+    const b = direction.dot(this.b);
+    const c = direction.dot(this.c);
+    return {min: Math.min(a, b, c), max: Math.max(a, b, c)};
+  }
+
   /** Whether each triangle passes through the other by more than `depthMeters`. */
   crossesTriangle(other, depthMeters) {
     const intersection = new Line3();

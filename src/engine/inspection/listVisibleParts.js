@@ -32,7 +32,7 @@ class PlacedPart {
     this.geometry = model.getPartGeometry(partIndex);
     this.box = model.getPartBounds(partIndex).applyMatrix4(modelToTargetMatrix);
     this.matrices = null;
-    this.triangleGroups = null;
+    this.rootGroup = null;
   }
 
   getMatrices() {
@@ -68,30 +68,47 @@ class PlacedPart {
     );
   }
 
-  /** The leaves of the part's BVH, as groups for listNearPairs. */
-  getTriangleGroups() {
-    if (!this.triangleGroups) {
-      this.triangleGroups = [];
-      getPartBvh(this.geometry).shapecast({
-        intersectsBounds: () => true,
-        intersectsRange: (
-          start,
-          length,
-          isContained,
-          depth,
-          nodeIndex,
-          box,
-        ) => {
-          this.triangleGroups.push({
-            box: box.clone().applyMatrix4(this.getMatrices().fromQuantized),
-            listItems: () =>
-              Array.from({length}, (_, i) => this.getTriangle(start + i)),
-          });
-          return false;
-        },
-      });
-    }
-    return this.triangleGroups;
+  /** The root of the part's BVH, as a group for listNearPairs. */
+  getRootGroup() {
+    return (this.rootGroup ??= this.createGroup(this.box, []));
+  }
+
+  /** `nodePath` lists the indices of the BVH nodes from below the root to this one. */
+  createGroup(box, nodePath) {
+    let childGroups = null;
+    const listItems = () => {
+      const items = childGroups ?? this.listNodeItems(nodePath);
+      // Triangles are too large to keep for a whole search.
+      childGroups = items[0].listItems ? items : null;
+      return items;
+    };
+    return {box, listItems};
+  }
+
+  /** The groups of a BVH node's two children, or the triangles of a leaf. */
+  listNodeItems(nodePath) {
+    const {fromQuantized} = this.getMatrices();
+    const items = [];
+    getPartBvh(this.geometry).shapecast({
+      intersectsBounds: (box, isLeaf, score, depth, nodeIndex) => {
+        if (depth > nodePath.length) {
+          items.push(
+            this.createGroup(box.clone().applyMatrix4(fromQuantized), [
+              ...nodePath,
+              nodeIndex,
+            ]),
+          );
+        }
+        return nodeIndex === nodePath[depth - 1];
+      },
+      intersectsRange: (start, count) => {
+        for (let index = start; index < start + count; index++) {
+          items.push(this.getTriangle(index));
+        }
+        return true;
+      },
+    });
+    return items;
   }
 
   /** Whether `point` is more than `depthMeters` inside the part's material. */

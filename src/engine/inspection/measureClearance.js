@@ -1,4 +1,5 @@
 import {Matrix4, Vector3} from 'three';
+import {isSimplified} from './accuracy';
 import {listNearPairs} from './listNearPairs';
 import {listVisibleParts} from './listVisibleParts';
 
@@ -15,6 +16,8 @@ const SAMPLE_FRACTIONS = [0, 0.5];
  * - `collidingIndices`: for each model, its parts that overlap the other model
  * - `gapMeters`: the smallest clearance in the designs' own size; 0 on collision
  * - `points`: the ends of that gap in the frame of `firstModel`; null on collision
+ * - `direction`: the unit vector between those points; null without a gap
+ * - `isApproximate`: whether that gap ends on a simplified part
  * Parts that only touch do not collide. The search can take seconds on heavy
  * models, so `onProgress` gets a function that returns the result so far.
  */
@@ -31,7 +34,12 @@ export function* measureClearance(firstModel, secondModel, onProgress) {
     return null;
   }
   const collidingParts = new Set();
-  const nearest = {gapMeters: Infinity, points: null};
+  const nearest = {
+    gapMeters: Infinity,
+    points: null,
+    direction: null,
+    isApproximate: false,
+  };
   const getResult = () => ({
     ...nearest,
     collidingIndices: partLists.map(parts =>
@@ -46,19 +54,21 @@ export function* measureClearance(firstModel, secondModel, onProgress) {
 
   function addCollision(parts) {
     parts.forEach(part => collidingParts.add(part));
-    Object.assign(nearest, {gapMeters: 0, points: null});
+    Object.assign(nearest, {gapMeters: 0, points: null, direction: null});
   }
 
   // A part wholly inside another touches none of its triangles.
-  for (const pair of listNearPairs(...partLists, () => CONTACT_DEPTH_METERS)) {
+  for (const pair of listNearPairs(partLists, {
+    getRadius: () => CONTACT_DEPTH_METERS,
+  })) {
     if (isUndecided(pair) && hasSampleInside(pair.items)) {
       addCollision(pair.items);
     }
     yield;
   }
-  for (const pair of listNearPairs(...partLists, () =>
-    getSearchRadius(nearest),
-  )) {
+  for (const pair of listNearPairs(partLists, {
+    getRadius: () => getSearchRadius(nearest),
+  })) {
     if (isUndecided(pair) && (yield* searchTriangles(pair.items, nearest))) {
       addCollision(pair.items);
     }
@@ -103,7 +113,7 @@ function isMaterialInside(triangle, part, otherPart) {
 
 /** Shortens `nearest` to the gap between two parts. Returns whether they collide. */
 function* searchTriangles(parts, nearest) {
-  const groups = parts.map(part => part.getTriangleGroups());
+  const groups = parts.map(part => [part.getRootGroup()]);
   const probedTriangles = new Set();
   // Parts with flush sides overlap without any two triangles crossing.
   const isProbeInside = (triangle, side) =>
@@ -111,9 +121,12 @@ function* searchTriangles(parts, nearest) {
     probedTriangles.add(triangle) &&
     isMaterialInside(triangle, parts[side], parts[1 - side]);
 
-  for (const pair of listNearPairs(...groups, () => getSearchRadius(nearest))) {
+  for (const pair of listNearPairs(groups, {
+    getRadius: () => getSearchRadius(nearest),
+    getDirection: () => nearest.direction,
+  })) {
     if (pair?.distance < nearest.gapMeters) {
-      shortenGap(nearest, ...pair.items);
+      shortenGap(nearest, pair.items, parts);
     }
     if (
       pair?.distance < CONTACT_DEPTH_METERS &&
@@ -127,12 +140,18 @@ function* searchTriangles(parts, nearest) {
   return false;
 }
 
-function shortenGap(nearest, first, second) {
+function shortenGap(nearest, [first, second], parts) {
   const points = [new Vector3(), new Vector3()];
   const gapMeters = first
     .getShape()
     .distanceToTriangle(second.getShape(), ...points);
   if (gapMeters < nearest.gapMeters) {
-    Object.assign(nearest, {gapMeters, points});
+    Object.assign(nearest, {
+      gapMeters,
+      points,
+      direction:
+        gapMeters > 0 ? points[1].clone().sub(points[0]).normalize() : null,
+      isApproximate: parts.some(part => isSimplified(part.geometry)),
+    });
   }
 }

@@ -2,7 +2,11 @@ import * as fc from 'fast-check';
 import {Euler, Matrix4} from 'three';
 import {ExtendedTriangle} from 'three-mesh-bvh';
 import {getVertexPoint, runInSlices} from '../model';
-import {createTestModel, createTubeGeometry} from '../model/testModels';
+import {
+  createBoxGeometry,
+  createTestModel,
+  createTubeGeometry,
+} from '../model/testModels';
 import {measureClearance} from './measureClearance';
 
 const NO_COLLISION = [[], []];
@@ -32,6 +36,8 @@ async function measureParts(firstParts, secondParts, scale = 1) {
   }
   return runInSlices(measureClearance(...models));
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each([1, 0.1])(
   'reports 5 mm between blocks 5 mm apart at scale %d',
@@ -150,6 +156,34 @@ test('agrees with a search of every pair of triangles', async () => {
     },
   );
   await fc.assert(property, {seed: 1, numRuns: 10});
+});
+
+test('tests few triangle pairs exactly between distant, skewed rollers', async () => {
+  const geometry = createTubeGeometry({
+    outerDiameter: 0.05,
+    innerDiameter: 0.04,
+    length: 0.6,
+  });
+  const matrix = new Matrix4().makeRotationX(0.3).setPosition(0, 0.1, 1);
+  const exactTest = jest.spyOn(
+    ExtendedTriangle.prototype,
+    'distanceToTriangle',
+  );
+
+  await measureParts([{geometry}], [{geometry, matrix}]);
+
+  expect(exactTest.mock.calls.length).toBeLessThan(geometry.triangleCount);
+});
+
+test('marks a gap to a simplified part as approximate', async () => {
+  const geometry = {...createBoxGeometry(), sourceTriangleCount: 100};
+
+  const {isApproximate} = await measureParts(
+    [{geometry}],
+    [createCube(1, [2, 0, 0])],
+  );
+
+  expect(isApproximate).toBe(true);
 });
 
 test('has no result when every part of a model is hidden', async () => {
