@@ -1,9 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {measureFeatures} from '../../engine/inspection';
 import {darkColors} from '../../theme';
-import {formatLength, selectUnits} from '../preferences';
+import {selectUnits} from '../preferences';
 import {selectFitAnnotations, selectMeasurements} from './inspectionSlice';
-import {formatMeasurement, roundToCentimeters} from './measurementText';
+import {
+  formatClearance,
+  formatMeasurement,
+  roundToCentimeters,
+} from './measurementText';
 
 /** All that is drawn over the models, as AnnotationLines takes it, each with a `label`. */
 export const selectAnnotations = createSelector(
@@ -37,11 +41,11 @@ export function createWallAnnotation({plane, gapMeters, worldPoint}) {
   };
 }
 
-export function createClearanceAnnotation({gapMeters, points}, modelId, units) {
+export function createClearanceAnnotation(clearance, modelId, units) {
   return {
-    label: formatLength(gapMeters, units),
+    label: formatClearance(clearance, units),
     color: darkColors.positive,
-    anchors: points.map(point => ({modelId, point: point.toArray()})),
+    anchors: clearance.points.map(point => ({modelId, point: point.toArray()})),
     outlines: [],
   };
 }

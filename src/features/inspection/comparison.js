@@ -45,31 +45,32 @@ export function getRevisionLabel({
     .join(' · ');
 }
 
-/** Every two placed models of one element, as `{previous, next}`. */
+/** Every two placed models of one element, with the first opened as `next`. */
 export function listComparablePairs(models) {
-  const sortedModels = models
-    .filter(model => model.offset && model.sizeMeters)
-    .sort(compareAge);
-  return sortedModels.flatMap((previous, index) =>
-    sortedModels
+  const placedModels = models.filter(model => model.offset && model.sizeMeters);
+  return placedModels.flatMap((next, index) =>
+    placedModels
       .slice(index + 1)
       .filter(
         ({elementRef}) =>
-          elementRef.documentId === previous.elementRef.documentId &&
-          elementRef.elementId === previous.elementRef.elementId,
+          elementRef.documentId === next.elementRef.documentId &&
+          elementRef.elementId === next.elementRef.elementId,
       )
-      .map(next => ({previous, next})),
+      .map(previous => ({previous, next})),
   );
 }
 
-// An ElementRef has no date. A workspace is newer than any version, and version
-// names usually count upwards; the user can swap a wrong guess.
-function compareAge(first, second) {
-  const getRank = ({elementRef: {versionId, versionName}}) =>
-    versionId
-      ? Number(/\d+(\.\d+)?/.exec(versionName)?.[0] ?? 0)
-      : Number.MAX_SAFE_INTEGER;
-  return getRank(first) - getRank(second);
+/**
+ * Makes the older model `previous`. What `versions` does not list is newer: a
+ * workspace, or a version made since. Two of equal age keep their order.
+ */
+export function orderPair({previous, next}, versions) {
+  const getCreationTime = ({elementRef}) =>
+    versions.find(({id}) => id === elementRef.versionId)?.createdAt ??
+    (elementRef.versionId ? Number.MAX_SAFE_INTEGER : Infinity);
+  return getCreationTime(previous) > getCreationTime(next)
+    ? {previous: next, next: previous}
+    : {previous, next};
 }
 
 export function startComparison({previous, next}) {
@@ -91,6 +92,10 @@ export function arrangeComparison(isOverlaid) {
     const next = selectModel(getState(), nextModelId);
     const getRestBounds = modelId =>
       modelRegistry.getAssets(modelId)?.batchedModel.restBounds;
+    // A model that is loading or has failed has no bounds to place it by.
+    if (!isOverlaid && !getRestBounds(previousModelId)) {
+      return;
+    }
     const changes = isOverlaid
       ? getPose(next)
       : planAdjacentPlacement({

@@ -1,6 +1,9 @@
 import {getModelLabel} from '../models';
-import {formatLength} from '../preferences';
-import {formatWallGap, roundToCentimeters} from './measurementText';
+import {
+  formatClearance,
+  formatWallGap,
+  roundToCentimeters,
+} from './measurementText';
 
 function countCollidingParts({collidingIndices}) {
   return collidingIndices.flat().length;
@@ -18,18 +21,16 @@ export function summarizeFit({wallGaps, clearances}, units) {
     };
   }
   const wallGapMeters = wallGaps[0]?.gapMeters ?? Infinity;
-  const clearanceMeters = Math.min(
-    ...clearances.map(({gapMeters}) => gapMeters),
-  );
-  if (clearanceMeters < wallGapMeters && isPartial) {
-    return {
-      title: formatLength(clearanceMeters, units),
-      detail: 'Smallest gap so far…',
-    };
+  const [nearest] = [...clearances].sort((a, b) => a.gapMeters - b.gapMeters);
+  // Nothing is reported as clear while the search can still find a collision.
+  if (isPartial && roundToCentimeters(wallGapMeters) >= 0) {
+    return Number.isFinite(nearest.gapMeters)
+      ? {title: formatClearance(nearest, units), detail: 'Smallest gap so far…'}
+      : {title: 'Checking…', detail: 'Measuring between the models'};
   }
-  if (clearanceMeters < wallGapMeters) {
+  if (nearest && nearest.gapMeters < wallGapMeters) {
     return {
-      title: `${formatLength(clearanceMeters, units)} clear`,
+      title: `${formatClearance(nearest, units)} clear`,
       titleColor: 'positive',
       detail: 'Smallest gap between the models',
     };
@@ -84,6 +85,6 @@ export function listClearanceRows({model, otherModels, clearances}, units) {
     }
     return clearance.isPartial
       ? {...row, value: 'Checking…', color: 'secondaryLabel'}
-      : {...row, value: formatLength(clearance.gapMeters, units)};
+      : {...row, value: formatClearance(clearance, units)};
   });
 }

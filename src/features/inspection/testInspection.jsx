@@ -14,11 +14,17 @@ import {
   selectModels,
 } from '../models';
 import {createTestManifest} from '../models/testManifests';
-import {changeActiveModel, createElementRef} from '../models/testStore';
+import {
+  changeActiveModel,
+  createCadId,
+  createElementRef,
+} from '../models/testStore';
 import {InspectionLayer} from './components/InspectionLayer';
+import {InspectionPanel} from './components/InspectionPanel';
 import {inspectionReducer} from './inspectionSlice';
 
 export const BLOCK = {name: 'Block', size: [0.04, 0.03, 0.02]};
+const PIN = {name: 'Pin', size: [0.01, 0.01, 0.01], position: [0.05, 0, 0]};
 
 export function getButton(name) {
   return screen.getByRole('button', {name});
@@ -100,5 +106,47 @@ export async function renderInspection(
   );
   await settleScene();
   const getModels = () => selectModels(store.getState());
-  return {scene, store, getModels, loadParts, settleScene};
+  return {scene, store, modelRegistry, getModels, loadParts, settleScene};
+}
+
+export function createVersion(versionName, parts, x) {
+  return {
+    parts,
+    elementRef: {versionName, versionId: createCadId(versionName)},
+    layout: {offset: {x, y: 0, z: 0}},
+  };
+}
+
+export const TWO_VERSIONS = [
+  createVersion('V10', [BLOCK], 0),
+  createVersion('V9', [BLOCK, PIN], 1),
+];
+
+/** A `cad` service whose document has `versionNames`, oldest first. */
+export function createCad(versionNames) {
+  const versions = versionNames.map((name, index) => ({
+    id: createCadId(name),
+    name,
+    createdAt: index,
+  }));
+  return {callOperation: async () => ({versions})};
+}
+
+export async function openTool(toolName, options) {
+  const handlers = {onAddModel: jest.fn(), onRequestFullScale: jest.fn()};
+  const inspection = await renderInspection(
+    scene => <InspectionPanel scene={scene} {...handlers} />,
+    {services: {cad: createCad(['V9', 'V10'])}, ...options},
+  );
+  pressButton(toolName);
+  // The tool's queries settle first, and then its computations.
+  await inspection.settleScene();
+  await inspection.settleScene();
+  const [{id: modelId}] = inspection.getModels();
+  return {
+    ...inspection,
+    ...handlers,
+    modelId,
+    batchedModel: inspection.scene.getBatchedModel(modelId),
+  };
 }

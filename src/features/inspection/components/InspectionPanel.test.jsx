@@ -1,55 +1,25 @@
 import {act, screen} from '@testing-library/react-native';
+import {createBoxGeometry} from '../../../engine/model/testModels';
 import {WALL} from '../../../engine/scene/testScene';
 import {AppError} from '../../../errors';
 import {
   applySharedLayout,
   originChanged,
-  removeModel,
-  selectSelection,
   selectSharedLayout,
 } from '../../models';
-import {changeActiveModel, createCadId} from '../../models/testStore';
-import {selectComparison} from '../inspectionSlice';
 import {
   BLOCK,
-  getButton,
+  createVersion,
+  openTool,
   pressButton,
-  renderInspection,
+  TWO_VERSIONS,
 } from '../testInspection';
-import {InspectionPanel} from './InspectionPanel';
 
 const TOP_FRONT_EDGE = [0, -0.015, 0.01];
-const PIN = {name: 'Pin', size: [0.01, 0.01, 0.01], position: [0.05, 0, 0]};
-
-function createVersion(versionName, parts, x) {
-  return {
-    parts,
-    elementRef: {versionName, versionId: createCadId(versionName)},
-    layout: {offset: {x, y: 0, z: 0}},
-  };
-}
-
-const TWO_VERSIONS = [
-  createVersion('V10', [BLOCK], 0),
-  createVersion('V9', [BLOCK, PIN], 1),
-];
-
-async function openTool(toolName, options) {
-  const handlers = {onAddModel: jest.fn(), onRequestFullScale: jest.fn()};
-  const inspection = await renderInspection(
-    scene => <InspectionPanel scene={scene} {...handlers} />,
-    options,
-  );
-  pressButton(toolName);
-  await inspection.settleScene();
-  const [{id: modelId}] = inspection.getModels();
-  return {
-    ...inspection,
-    ...handlers,
-    modelId,
-    batchedModel: inspection.scene.getBatchedModel(modelId),
-  };
-}
+const SIMPLIFIED_BLOCK = {
+  ...BLOCK,
+  geometry: {...createBoxGeometry(BLOCK.size), sourceTriangleCount: 100},
+};
 
 function tapBlock({scene, modelId}, partPoint) {
   const worldPoint = scene.getPartWorldPoint({
@@ -69,6 +39,15 @@ describe('Measure', () => {
     pressButton('Switch to inches');
 
     expect(screen.getAllByText('1.575 in')).toHaveLength(2);
+  });
+
+  test('marks a value on a simplified part as approximate', async () => {
+    tapBlock(
+      await openTool('Measure', {models: [{parts: [SIMPLIFIED_BLOCK]}]}),
+      TOP_FRONT_EDGE,
+    );
+
+    expect(screen.getAllByText('≈ 40.0 mm')).toHaveLength(2);
   });
 
   test('drops a measurement when CAD changes its model', async () => {
@@ -129,67 +108,6 @@ test('X-ray makes the model translucent', async () => {
   pressButton('See-through');
 
   expect(batchedModel.isXray).toBe(true);
-});
-
-describe('Compare', () => {
-  test('offers to add a version when there is only one', async () => {
-    const {onAddModel} = await openTool('Compare');
-
-    pressButton('Add a version');
-
-    expect(onAddModel).toHaveBeenCalled();
-  });
-
-  test('frames a removed part in the older version', async () => {
-    const {store, getModels} = await openTool('Compare', {
-      models: TWO_VERSIONS,
-    });
-
-    pressButton('Removed: Pin');
-
-    expect(selectSelection(store.getState())).toMatchObject({
-      modelId: getModels()[1].id,
-      partId: 'Pin',
-      isFramed: true,
-    });
-  });
-
-  test('swaps old and new', async () => {
-    const {settleScene} = await openTool('Compare', {models: TWO_VERSIONS});
-
-    pressButton('Swap old and new');
-    await settleScene();
-
-    expect(getButton('Added: Pin')).toBeOnTheScreen();
-  });
-
-  test('moves overlaid versions together', async () => {
-    const {store, getModels} = await openTool('Compare', {
-      models: TWO_VERSIONS,
-    });
-    pressButton('Overlay');
-
-    act(() => changeActiveModel(store, {offset: {x: 3, y: 0, z: 0}}));
-
-    expect(getModels().map(model => model.offset.x)).toEqual([3, 3]);
-  });
-
-  test('separates overlaid versions when it is turned off', async () => {
-    const {getModels} = await openTool('Compare', {models: TWO_VERSIONS});
-    pressButton('Overlay');
-
-    pressButton('Compare off');
-
-    expect(getModels()[1].offset.x).toBeGreaterThan(0.05);
-  });
-
-  test('ends when one of the versions is removed', async () => {
-    const {store, modelId} = await openTool('Compare', {models: TWO_VERSIONS});
-
-    act(() => store.dispatch(removeModel(modelId)));
-
-    expect(selectComparison(store.getState())).toBeNull();
-  });
 });
 
 describe('Fit check', () => {

@@ -26,18 +26,20 @@ export function useSceneComputation(
     let cancelComputation = null;
     let computedPlanes = null;
     let intervalId = null;
+    let getPartialResult = null;
     const publishResult = result => setLatest({createSteps, result});
 
     function pollPartialResult(getResult) {
-      clearInterval(intervalId);
-      intervalId = setInterval(
-        () => publishResult(getResult()),
+      getPartialResult = getResult;
+      intervalId ??= setInterval(
+        () => publishResult(getPartialResult()),
         PARTIAL_RESULT_INTERVAL_MS,
       );
     }
 
     function stopComputation() {
       clearInterval(intervalId);
+      intervalId = null;
       cancelComputation?.();
       cancelComputation = null;
     }
@@ -45,7 +47,8 @@ export function useSceneComputation(
     function restartComputation() {
       timeoutId = null;
       computedPlanes = scene.getPlanes();
-      stopComputation();
+      // The interval continues, or a drag would keep the result from before it.
+      cancelComputation?.();
       cancelComputation = startComputation(
         createSteps(pollPartialResult),
         result => {

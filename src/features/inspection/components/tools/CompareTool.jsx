@@ -2,15 +2,15 @@ import {useEffect, useEffectEvent} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button, Chip, IconButton} from '../../../../components';
-import {selectCanEditLayout, selectModels} from '../../../models';
+import {selectCanEditLayout} from '../../../models';
 import {
   arrangeComparison,
   endComparison,
   getRevisionLabel,
   hasSamePose,
-  listComparablePairs,
   startComparison,
 } from '../../comparison';
+import {useComparablePairs} from '../../hooks/useComparablePairs';
 import {selectComparison} from '../../inspectionSlice';
 import {ChangeList} from './ChangeList';
 import {ControlRow, ToolLayout} from './ToolLayout';
@@ -22,6 +22,13 @@ const ARRANGEMENTS = [
 
 function getPairLabel({previous, next}) {
   return `${getRevisionLabel(previous)} to ${getRevisionLabel(next)}`;
+}
+
+function getDetail(pair) {
+  const detail = `From ${getPairLabel(pair)}`;
+  return pair.previous.isDetailReduced || pair.next.isDetailReduced
+    ? `${detail} · reduced detail can hide small changes`
+    : detail;
 }
 
 function includesModel({previous, next}, modelId) {
@@ -38,7 +45,10 @@ function getTitle(comparison) {
 
 export function CompareTool({model, onAddModel}) {
   const canEditLayout = useSelector(selectCanEditLayout);
-  const pairs = listComparablePairs(useSelector(selectModels));
+  const {pairs, isLoading} = useComparablePairs();
+  if (isLoading) {
+    return <ToolLayout title="Comparing…" detail="Finding the older version" />;
+  }
   if (pairs.length > 0) {
     return <Comparison pairs={pairs} activeModelId={model.id} />;
   }
@@ -116,9 +126,7 @@ function Comparison({pairs, activeModelId}) {
   }
 
   return (
-    <ToolLayout
-      title={getTitle(comparison)}
-      detail={`From ${getPairLabel(pair)}`}>
+    <ToolLayout title={getTitle(comparison)} detail={getDetail(pair)}>
       {pairs.length > 1 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <ControlRow>
