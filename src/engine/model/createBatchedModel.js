@@ -19,6 +19,7 @@ export function createBatchedModel(source, {signal} = {}) {
 }
 
 function* buildModel(source) {
+  yield;
   const partTable = new PartTable(source);
   const {partCount, geometries, partCounts} = partTable;
   yield;
@@ -34,5 +35,6 @@ function* buildModel(source) {
   for (const plan of yield* planBatches(geometries, partCounts)) {
     batches.push(yield* mergeBatch(plan, partTable));
   }
+  yield;
   return new BatchedModel({partTable, batches, restBounds});
 }

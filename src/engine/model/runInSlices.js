@@ -1,4 +1,6 @@
 const SLICE_DURATION_MS = 10;
+// A run's first slice shares its task with whatever the caller did before it.
+const FIRST_SLICE_DURATION_MS = 4;
 // A run that starts this soon after a slice is in the same task, and shares its
 // deadline.
 const SAME_TASK_INTERVAL_MS = 2;
@@ -14,7 +16,7 @@ let sliceEndMs = 0;
  */
 export async function runInSlices(steps, signal) {
   if (Date.now() - sliceEndMs > SAME_TASK_INTERVAL_MS) {
-    deadlineMs = Date.now() + SLICE_DURATION_MS;
+    deadlineMs = Date.now() + FIRST_SLICE_DURATION_MS;
   }
   while (!signal?.aborted) {
     const step = runSlice(steps);

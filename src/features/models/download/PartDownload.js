@@ -54,8 +54,9 @@ export class PartDownload {
   }
 
   /** Returns the files in use, in the order in which the next open reads them. */
-  getFilePaths() {
-    const usedPaths = new Set(this.parts.map(part => part.path));
+  async listFilePaths() {
+    const usedPaths = new Set();
+    await this.visitItems(this.parts, part => usedPaths.add(part.path));
     return this.paths.filter(path => usedPaths.has(path));
   }
 

@@ -89,6 +89,6 @@ export async function loadDecals({
       missingDecals.push({geometryIndex, count: entry.missingCount});
   });
   const imagePaths = new Set(decals.map(decal => decal.imagePath));
-  const filePaths = [...download.getFilePaths(), ...imagePaths];
+  const filePaths = [...(await download.listFilePaths()), ...imagePaths];
   return {decals, missingDecals, filePaths, downloadError};
 }

@@ -222,6 +222,6 @@ export async function loadGeometries({
   return {
     geometries: download.parts.map(part => part.entry.geometry),
     isDetailReduced: totals.triangleCount < totals.sourceTriangleCount,
-    filePaths: download.getFilePaths(),
+    filePaths: await download.listFilePaths(),
   };
 }
