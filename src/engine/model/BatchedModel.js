@@ -5,7 +5,7 @@ import {disposeDrawObject} from './drawObject';
 import {createExplodedBoundsQuery} from './modelBounds';
 import {getDequantizationMatrix} from './partGeometry';
 import {PartMaterials} from './PartMaterials';
-import {PartFlag} from './PartTable';
+import {PartFlag, readBox} from './PartTable';
 import {pickPart} from './pickPart';
 import {RenderPasses} from './RenderPasses';
 
@@ -18,7 +18,7 @@ const partBox = new Box3();
  * and manual moves. Every setter dispatches the event 'change'.
  */
 export class BatchedModel extends Group {
-  constructor({partTable, batches, restBounds}) {
+  constructor({partTable, batches, restBounds, cadHiddenPartIndices = []}) {
     super();
     this.partTable = partTable;
     this.restBounds = restBounds;
@@ -36,6 +36,8 @@ export class BatchedModel extends Group {
     // Increments whenever a part moves, hides or shows.
     this.poseRevision = 0;
     this.hiddenLayers = new Map();
+    this.cadHiddenPartIndices = cadHiddenPartIndices;
+    this.shownCadHiddenIndices = cadHiddenPartIndices;
     this.hasSelection = false;
     this.xrayReasons = new Set();
     this.tintLayers = new Map();
@@ -114,12 +116,13 @@ export class BatchedModel extends Group {
     return this.queryExplodedBounds(this.explode, target);
   }
 
-  /** A box around everything drawn, moved parts included. */
+  /** A box around everything drawn, with moved parts and those hidden in CAD. */
   getDrawnBounds(target = new Box3()) {
+    const addPart = partIndex =>
+      target.union(this.getPartBounds(partIndex, partBox));
     this.getExplodedBounds(target);
-    this.movedPartMatrices.forEach((matrix, partIndex) =>
-      target.union(this.getPartBounds(partIndex, partBox)),
-    );
+    this.movedPartMatrices.forEach((matrix, partIndex) => addPart(partIndex));
+    this.shownCadHiddenIndices.forEach(addPart);
     return target;
   }
 
@@ -166,6 +169,9 @@ export class BatchedModel extends Group {
     this.partTable.setFlag(
       PartFlag.HIDDEN,
       Array.from(this.hiddenLayers.values()).flat(),
+    );
+    this.shownCadHiddenIndices = this.cadHiddenPartIndices.filter(
+      partIndex => !this.isPartHidden(partIndex),
     );
     this.poseRevision++;
     this.dispatchChange();
@@ -287,10 +293,4 @@ export class BatchedModel extends Group {
   dispatchChange() {
     this.dispatchEvent({type: 'change'});
   }
-}
-
-function readBox(boxes, partIndex, target) {
-  target.min.fromArray(boxes, partIndex * 6);
-  target.max.fromArray(boxes, partIndex * 6 + 3);
-  return target;
 }

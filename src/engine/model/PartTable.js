@@ -31,7 +31,12 @@ const CENTERED_RATIO = 1e-4;
 
 /** Per-part data in flat arrays, and its copy for the vertex shader. */
 export class PartTable {
-  constructor({geometries, geometryIndices, partToModelMatrices}) {
+  constructor({
+    geometries,
+    geometryIndices,
+    partToModelMatrices,
+    cadHiddenPartIndices = [],
+  }) {
     const partCount = geometryIndices.length;
     this.partCount = partCount;
     this.geometries = geometries;
@@ -40,6 +45,9 @@ export class PartTable {
     // Six numbers a part: minimum and maximum corner in the model frame.
     this.restBoxes = new Float64Array(partCount * 6);
     this.explodeOffsets = new Float64Array(partCount * 3);
+    // 1 for each part that the model's rest and exploded bounds leave out.
+    this.boundsExclusionFlags =
+      this.createBoundsExclusionFlags(cadHiddenPartIndices);
     Object.assign(this, assignRecords(geometryIndices, geometries.length));
 
     const rowCount = Math.max(1, Math.ceil(partCount / RECORDS_PER_ROW));
@@ -57,6 +65,18 @@ export class PartTable {
 
   getGeometry(partIndex) {
     return this.geometries[this.geometryIndices[partIndex]];
+  }
+
+  /** Excludes `partIndices`, unless the bounds would then be empty. */
+  createBoundsExclusionFlags(partIndices) {
+    const flags = new Uint8Array(this.partCount);
+    partIndices.forEach(partIndex => {
+      flags[partIndex] = 1;
+    });
+    const hasOtherGeometry = flags.some(
+      (isExcluded, partIndex) => !isExcluded && this.getGeometry(partIndex),
+    );
+    return hasOtherGeometry ? flags : flags.fill(0);
   }
 
   /** Fills the records and rest boxes of the parts from `start` to `end`. */
@@ -192,6 +212,13 @@ export class PartTable {
     }
     return false;
   }
+}
+
+/** Reads a part's box from an array with the layout of `restBoxes`. */
+export function readBox(boxes, partIndex, target) {
+  target.min.fromArray(boxes, partIndex * 6);
+  target.max.fromArray(boxes, partIndex * 6 + 3);
+  return target;
 }
 
 /** Counting sort of the parts by geometry. */

@@ -35,11 +35,9 @@ export class RenderPasses {
     // The selection is drawn again where opaque parts cover it. In X-ray none
     // does, and it is drawn again over the translucent layers instead.
     [ShaderPass.SELECTION, ShaderPass.SELECTION_EDGES].forEach(pass =>
-      this.passes
-        .get(pass)
-        ?.material.setValues({
-          depthFunc: isXray ? LessEqualDepth : GreaterDepth,
-        }),
+      this.passes.get(pass)?.material.setValues({
+        depthFunc: isXray ? LessEqualDepth : GreaterDepth,
+      }),
     );
   }
 

@@ -13,6 +13,7 @@ const PARTS_PER_STEP = 500;
  * - `geometries`: the distinct PartGeometry objects; null for a failed part
  * - `geometryIndices`: for each part, its index in `geometries`
  * - `partToModelMatrices`: for each part, a row-major 3x4 matrix
+ * - `cadHiddenPartIndices` (optional): the parts that `restBounds` leaves out
  */
 export function createBatchedModel(source, {signal} = {}) {
   return runInSlices(buildModel(source), signal);
@@ -36,5 +37,11 @@ function* buildModel(source) {
     batches.push(yield* mergeBatch(plan, partTable));
   }
   yield;
-  return new BatchedModel({partTable, batches, restBounds});
+  const {cadHiddenPartIndices} = source;
+  return new BatchedModel({
+    partTable,
+    batches,
+    restBounds,
+    cadHiddenPartIndices,
+  });
 }

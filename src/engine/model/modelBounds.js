@@ -11,8 +11,9 @@ const SIDES = [0, 1, 2, 3, 4, 5].map(boxOffset => ({
 const ALIGNMENT_TOLERANCE = 1e-6;
 
 /**
- * The tight box around all parts at rest. The box of a rotated part is larger
- * than the part, so where one could decide a side, its triangles are searched.
+ * The tight box around the parts at rest, without those hidden in CAD. The box
+ * of a rotated part is larger than the part, so where one could decide a side,
+ * its triangles are searched.
  */
 export function* computeRestBounds(partTable) {
   const extents = [];
@@ -33,12 +34,12 @@ export function* computeRestBounds(partTable) {
 }
 
 function listOutermostParts(partTable, {boxOffset, axis, sign}) {
-  const {partCount, restBoxes, restMatrices} = partTable;
+  const {partCount, restBoxes, restMatrices, boundsExclusionFlags} = partTable;
   const rotatedParts = [];
   let alignedExtent = -Infinity;
   for (let partIndex = 0; partIndex < partCount; partIndex++) {
     const boxExtent = sign * restBoxes[partIndex * 6 + boxOffset];
-    if (boxExtent <= alignedExtent) {
+    if (boxExtent <= alignedExtent || boundsExclusionFlags[partIndex]) {
       continue;
     }
     if (
@@ -102,13 +103,17 @@ export function createExplodedBoundsQuery(partTable, restBounds) {
 }
 
 function listOutermostLines(partTable, restBounds, {boxOffset, axis, sign}) {
-  const {partCount, restBoxes, explodeOffsets} = partTable;
+  const {partCount, restBoxes, explodeOffsets, boundsExclusionFlags} =
+    partTable;
   const corner = sign < 0 ? restBounds.min : restBounds.max;
   const restExtent = sign * corner.getComponent(axis);
   // A line matters only if no other is as far out both at rest and exploded.
   const lines = [];
   let outermost = {extent: -Infinity, slope: 0, explodedExtent: -Infinity};
   for (let partIndex = 0; partIndex < partCount; partIndex++) {
+    if (boundsExclusionFlags[partIndex]) {
+      continue;
+    }
     const boxExtent = sign * restBoxes[partIndex * 6 + boxOffset];
     const extent = boxExtent < restExtent ? boxExtent : restExtent;
     const slope = sign * explodeOffsets[partIndex * 3 + axis];
