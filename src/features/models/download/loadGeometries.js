@@ -138,7 +138,10 @@ async function downloadParts(
   return true;
 }
 
-/** Fits the missing parts into the budget that the cached parts leave. */
+/**
+ * Fits the missing parts into the budget that the cached parts leave. Parts that
+ * failed are requested with them, since access may have been granted meanwhile.
+ */
 async function downloadMissingParts(context, cached) {
   const {download} = context;
   const isCacheDominant = cached.triangleCount > TRIANGLE_BUDGET / 2;
@@ -152,9 +155,10 @@ async function downloadMissingParts(context, cached) {
     triangleBudget: TRIANGLE_BUDGET,
     maxDetailLevel: MAX_DETAIL_LEVEL,
   };
+  const missingParts = download.parts.filter(part => !part.entry?.geometry);
   let isDownloaded =
     remainingBudget.triangleBudget >= 0 &&
-    (await downloadParts(context, download.getMissingParts(), remainingBudget));
+    (await downloadParts(context, missingParts, remainingBudget));
   if (!isDownloaded && cached.triangleCount > 0) {
     isDownloaded = await downloadParts(context, download.parts, fullBudget);
   }

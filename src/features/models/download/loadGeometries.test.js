@@ -1,84 +1,10 @@
-import {writeGeometryPackage} from 'dryfit-functions/shared/geometryPackage';
-import {createBoxGeometry} from '../../../engine/model/testModels';
-import {loadGeometries} from './loadGeometries';
+import {createDownloadServices} from './testDownloads';
 import {
-  createDownloadServices,
-  createManifest,
-  recordFiles,
-} from './testDownloads';
-
-// The budget holds 1,000 instances at full detail.
-const SOURCE_TRIANGLE_COUNT = 1000;
-const PARTS_PER_RESPONSE = 2;
-
-function countTriangles(detailLevel) {
-  return Math.ceil(SOURCE_TRIANGLE_COUNT / 2 ** detailLevel);
-}
-
-function createGeometry({key, detailLevel}) {
-  if (key.endsWith('broken')) return null;
-  return {
-    ...createBoxGeometry([1, 1, 1]),
-    indices: new Uint16Array(countTriangles(detailLevel) * 3),
-    sourceTriangleCount: SOURCE_TRIANGLE_COUNT,
-  };
-}
-
-/** Stands in for getGeometry. Each detail level halves a part's triangles. */
-function answerRequest(requestedParts, {budget}, getGeometry = createGeometry) {
-  let plannedLevel = 0;
-  const instanceCount = requestedParts.reduce(
-    (total, part) => total + part.instanceCount,
-    0,
-  );
-  while (
-    budget &&
-    instanceCount * countTriangles(plannedLevel) > budget.triangleBudget
-  ) {
-    if (++plannedLevel > budget.maxDetailLevel) return {isOverBudget: true};
-  }
-  const parts = requestedParts.map(({key, detailLevel = plannedLevel}) => ({
-    key,
-    detailLevel,
-  }));
-  const entries = parts
-    .splice(0, PARTS_PER_RESPONSE)
-    .map(part => ({...part, geometry: getGeometry(part)}));
-  return {
-    packageBase64: Buffer.from(writeGeometryPackage(entries)).toString(
-      'base64',
-    ),
-    remainingKeys: parts.map(part => part.key),
-    remainingDetailLevels: parts.map(part => part.detailLevel),
-  };
-}
-
-async function openModel(
-  services,
-  instanceCounts,
-  {modelKey = 'model', ...options} = {},
-) {
-  const result = await loadGeometries({
-    services,
-    manifest: createManifest(instanceCounts),
-    modelKey,
-    ...options,
-  });
-  await recordFiles(services, modelKey, result);
-  return {
-    ...result,
-    triangleCounts: result.geometries.map(
-      geometry => geometry?.triangleCount ?? null,
-    ),
-  };
-}
-
-async function restartAfterOpening(instanceCounts) {
-  const services = createDownloadServices(answerRequest);
-  await openModel(services, instanceCounts);
-  services.restartApp();
-  return services;
-}
+  answerRequest,
+  createGeometry,
+  openModel,
+  restartAfterOpening,
+} from './testGeometryDownloads';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -180,35 +106,6 @@ describe('a part in chunks', () => {
   });
 });
 
-describe('a model above the memory limit', () => {
-  // Each part takes 48 MB on the phone, so the first response exceeds 80 MB.
-  const VERTEX_COUNT = 2_000_000;
-  const THREE_PARTS = {'a:1': 1, 'a:2': 1, 'a:3': 1};
-
-  function createLargePartServices() {
-    return createDownloadServices((parts, parameters) =>
-      answerRequest(parts, parameters, part => ({
-        ...createGeometry(part),
-        vertices: new Uint16Array(VERTEX_COUNT * 4),
-        indices: new Uint32Array(3),
-        edgeIndices: new Uint32Array(2),
-      })),
-    );
-  }
-
-  test('is refused', async () => {
-    await expect(
-      openModel(createLargePartServices(), THREE_PARTS),
-    ).rejects.toMatchObject({code: 'model/too-large'});
-  });
-
-  test('is downloaded no further than the limit', async () => {
-    const services = createLargePartServices();
-    await expect(openModel(services, THREE_PARTS)).rejects.toThrow();
-    expect(services.requests).toHaveLength(1);
-  });
-});
-
 describe('a later open', () => {
   test('works offline, also with a failed part', async () => {
     const services = await restartAfterOpening({'a:1': 1, 'a:broken': 1});
@@ -224,6 +121,12 @@ describe('a later open', () => {
     const services = await restartAfterOpening({'a:1': 1, 'b:1': 1});
     await openModel(services, {'a:1': 1, 'edited:1': 1});
     expect(services.requests).toEqual([['edited:1']]);
+  });
+
+  test('requests a failed part again with an edit', async () => {
+    const services = await restartAfterOpening({'a:broken': 1, 'b:1': 1});
+    await openModel(services, {'a:broken': 1, 'edited:1': 1});
+    expect(services.requests).toEqual([['a:broken', 'edited:1']]);
   });
 
   test('downloads only the parts of a damaged file', async () => {
@@ -260,68 +163,5 @@ describe('a later open', () => {
     const services = await restartAfterOpening({'a:1': 1, 'b:1': 1});
     await openModel(services, {'a:1': 1}, {modelKey: 'studio'});
     expect(services.requests).toEqual([]);
-  });
-});
-
-describe('the triangle budget', () => {
-  const HEAVY_PARTS = {'a:1': 600, 'b:1': 600, 'c:1': 600};
-
-  test('applies one plan across responses', async () => {
-    expect(
-      await openModel(createDownloadServices(answerRequest), HEAVY_PARTS),
-    ).toMatchObject({
-      triangleCounts: [500, 500, 500],
-      isDetailReduced: true,
-    });
-  });
-
-  test('refuses a model that exceeds it at every level', async () => {
-    const services = createDownloadServices(() => ({isOverBudget: true}));
-    await expect(openModel(services, {'a:1': 1})).rejects.toMatchObject({
-      code: 'model/too-large',
-    });
-  });
-
-  test('is not planned twice for a model without cached parts', async () => {
-    const services = createDownloadServices(() => ({isOverBudget: true}));
-    await expect(openModel(services, {'a:1': 1})).rejects.toThrow();
-    expect(services.requests).toHaveLength(1);
-  });
-
-  test('lets an edit to a reduced model download only its studio', async () => {
-    const services = await restartAfterOpening(HEAVY_PARTS);
-    await openModel(services, {'a:1': 600, 'b:1': 600, 'edited:1': 600});
-    expect(services.requests).toEqual([['edited:1']]);
-  });
-
-  test('reduces cached parts when a pattern multiplies them', async () => {
-    const services = await restartAfterOpening({'a:1': 1});
-    expect((await openModel(services, {'a:1': 3000})).triangleCounts).toEqual([
-      250,
-    ]);
-  });
-
-  test('is planned again when cached parts leave a new studio too little', async () => {
-    const services = await restartAfterOpening({'a:1': 990});
-    expect(
-      (await openModel(services, {'a:1': 990, 'new:1': 900})).triangleCounts,
-    ).toEqual([500, 500]);
-  });
-
-  test('restores full detail when the model shrinks', async () => {
-    const services = await restartAfterOpening(HEAVY_PARTS);
-    expect(await openModel(services, {'a:1': 600})).toMatchObject({
-      triangleCounts: [1000],
-      isDetailReduced: false,
-    });
-  });
-
-  test('opens a reduced model offline after its studio was opened at full detail', async () => {
-    const services = await restartAfterOpening(HEAVY_PARTS);
-    await openModel(services, {'a:1': 1}, {modelKey: 'studio'});
-    services.isOffline = true;
-    expect((await openModel(services, HEAVY_PARTS)).triangleCounts).toEqual([
-      500, 500, 500,
-    ]);
   });
 });
