@@ -5,8 +5,8 @@ import {parseRequest} from '../parseRequest.js';
 import {tokenSchema} from '../shared/cadSchemas.js';
 import {sessionCodeSchema} from '../shared/sessionSchemas.js';
 import {assertCadAccess} from './assertCadAccess.js';
+import {limitJoinAttempts} from './joinAttempts.js';
 import {createParticipant, fetchDisplayName} from './participants.js';
-import {recordJoinAttempt} from './recordJoinAttempt.js';
 import {
   assertSessionActive,
   createMembership,
@@ -49,12 +49,13 @@ function admitGuest({reference, userId, displayName}) {
  */
 export async function joinSession({userId, data}) {
   const {accessToken, code} = parseRequest(requestSchema, data);
-  await recordJoinAttempt(userId);
-  const [match] = (await queryOpenSession(code).get()).docs;
-  assertSessionActive(match?.data());
-  const [displayName] = await Promise.all([
-    fetchDisplayName(userId),
-    assertCadAccess(accessToken, match.get('documentIds')),
-  ]);
-  return admitGuest({reference: match.ref, userId, displayName});
+  return limitJoinAttempts(userId, async () => {
+    const [match] = (await queryOpenSession(code).get()).docs;
+    assertSessionActive(match?.data());
+    const [displayName] = await Promise.all([
+      fetchDisplayName(userId),
+      assertCadAccess(accessToken, match.get('documentIds')),
+    ]);
+    return admitGuest({reference: match.ref, userId, displayName});
+  });
 }
