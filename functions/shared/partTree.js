@@ -62,19 +62,23 @@ export function createPartTree(manifest, decalCounts = new Map()) {
     }
   }
 
-  /** The parts at or below the given nodes. Unknown ids are ignored. */
-  function collectPartIndices(nodeIds) {
+  function expandToPartIndices(nodeIndices) {
     const partIndices = [];
-    for (const nodeId of nodeIds) {
-      const nodeIndex = idIndex.getNodeIndex(nodeId);
-      if (nodeIndex !== undefined) {
-        const partEnd = nodePartEnds[nodeIndex];
-        for (let index = nodePartStarts[nodeIndex]; index < partEnd; index++) {
-          partIndices.push(index);
-        }
+    for (const nodeIndex of nodeIndices) {
+      const partEnd = nodePartEnds[nodeIndex];
+      for (let index = nodePartStarts[nodeIndex]; index < partEnd; index++) {
+        partIndices.push(index);
       }
     }
     return partIndices;
+  }
+
+  /** The parts at or below the given nodes. Unknown ids are ignored. */
+  function collectPartIndices(nodeIds) {
+    const nodeIndices = Array.from(nodeIds, id => idIndex.getNodeIndex(id));
+    return expandToPartIndices(
+      nodeIndices.filter(index => index !== undefined),
+    );
   }
 
   return {
@@ -107,6 +111,9 @@ export function createPartTree(manifest, decalCounts = new Map()) {
         ? nodePartStarts[nodeIndex]
         : -1;
     },
+
+    getCadHiddenPartIndices: () =>
+      expandToPartIndices(manifest.hiddenNodeIndices),
 
     getCadHiddenNodeIds: () =>
       Array.from(manifest.hiddenNodeIndices, index => idIndex.getNodeId(index)),

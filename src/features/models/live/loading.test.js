@@ -36,6 +36,12 @@ describe('a first open', () => {
     });
   });
 
+  test('leaves parts that are hidden in CAD out of the size', async () => {
+    app.cad.applyEdit({base: {isHidden: true}});
+    await app.openSpace();
+    expect(app.getModel().sizeMeters[0]).toBeCloseTo(0.05, 4);
+  });
+
   test('does not wait for decals', async () => {
     app.cad.delaysMs.getDecals = [3000];
     await app.openSpace();

@@ -42,7 +42,12 @@ export async function buildAssets(options) {
     manifest,
     partTree,
     batchedModel: await createBatchedModel(
-      {geometries, geometryIndices, partToModelMatrices},
+      {
+        geometries,
+        geometryIndices,
+        partToModelMatrices,
+        cadHiddenPartIndices: partTree.getCadHiddenPartIndices(),
+      },
       {signal},
     ),
     notes: [],
