@@ -4,6 +4,7 @@ import {createThemedStyles, radii, spacing, TOUCH_TARGET_SIZE} from '../theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Icon} from './Icon';
+import {useVoiceOverAnnouncement} from './useVoiceOverAnnouncement';
 
 const TONES = {
   info: {icon: 'information-outline', color: 'secondaryLabel'},
@@ -12,9 +13,20 @@ const TONES = {
   error: {icon: 'alert-circle-outline', color: 'error'},
 };
 
-/** An inline message. `action` is `{title, onPress}`. */
-export function Banner({message, tone = 'info', icon, action, style}) {
+/**
+ * An inline message. `action` is `{title, onPress}`. `isAnnounced` makes
+ * VoiceOver speak the message when it appears.
+ */
+export function Banner({
+  message,
+  tone = 'info',
+  icon,
+  action,
+  isAnnounced = tone === 'error' || tone === 'warning',
+  style,
+}) {
   const styles = useStyles();
+  useVoiceOverAnnouncement(isAnnounced ? message : null);
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, style]}>
       <Icon

@@ -6,6 +6,7 @@ import {createThemedStyles, radii, spacing, useTheme} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {SheetContext} from './SheetContext';
+import {useVoiceOverAnnouncement} from './useVoiceOverAnnouncement';
 
 /**
  * `label` is the placeholder, and moves above the text once there is some.
@@ -28,6 +29,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(SheetContext) ? BottomSheetTextInput : TextInput;
   const hasRaisedLabel = !placeholder && Boolean(inputProps.value);
+  useVoiceOverAnnouncement(error);
 
   return (
     <View style={style}>

@@ -40,6 +40,7 @@ export function ToastProvider({children}) {
           <View style={[styles.area, {top: insets.top + TOP_BAR_HEIGHT}]}>
             <Banner
               {...toast}
+              isAnnounced={false}
               action={
                 toast.action && {...toast.action, onPress: handleActionPress}
               }
