@@ -25,7 +25,11 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.background}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so the two must not add up.
+      keyboardVerticalOffset={-bounds.paddingBottom}
+      style={styles.background}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View style={[styles.content, bounds, style]}>{children}</View>
     </KeyboardAvoidingView>

@@ -12,6 +12,7 @@ import {createThemedStyles, MOTION_DURATION_MS, radii, spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {SheetContext} from './SheetContext';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 const HANDLE_HEIGHT = 16;
 const SIDE_WIDTH = 380;
@@ -51,6 +52,8 @@ export function Sheet({
   const styles = useStyles();
   const {height: frameHeight} = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  // The keyboard covers the bottom inset.
+  const paddingBottom = useIsKeyboardVisible() ? 0 : insets.bottom;
   const {isLandscape, width, height, fullHeight} = useSheetLayout();
   const sheetRef = useRef(null);
   const initialIndex = isExpanded ? FULL_HEIGHT_INDEX : HALF_HEIGHT_INDEX;
@@ -105,7 +108,7 @@ export function Sheet({
             aria-label={`${title} sheet`}
             style={[
               styles.content,
-              {paddingLeft: insets.left, paddingBottom: insets.bottom},
+              {paddingLeft: insets.left, paddingBottom},
               visibleAreaStyle,
             ]}>
             <SheetHeader>

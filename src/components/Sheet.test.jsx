@@ -2,10 +2,12 @@ import {SCROLLABLE_STATUS, useBottomSheetInternal} from '@gorhom/bottom-sheet';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Dimensions, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 
 import {Sheet} from './Sheet';
 
 const KEYBOARD_HEIGHT = 200;
+const INSETS = {top: 0, right: 0, bottom: 34, left: 0};
 const PORTRAIT_SIZE = {width: 390, height: 844};
 const LANDSCAPE_SIZE = {width: 844, height: 390};
 
@@ -27,9 +29,11 @@ async function openSheet(props) {
   }
   await setScreenSize(PORTRAIT_SIZE);
   render(
-    <Sheet title="Structure" {...props}>
-      <StateRecorder />
-    </Sheet>,
+    <SafeAreaInsetsContext value={INSETS}>
+      <Sheet title="Structure" {...props}>
+        <StateRecorder />
+      </Sheet>
+    </SafeAreaInsetsContext>,
     {wrapper: GestureHandlerRootView},
   );
 
@@ -46,11 +50,13 @@ function emitKeyboardEvents(eventNames) {
   const screenY = Dimensions.get('screen').height - KEYBOARD_HEIGHT;
   const endCoordinates = {screenY, height: KEYBOARD_HEIGHT};
   for (const eventName of eventNames) {
-    DeviceEventEmitter.emit(eventName, {
-      endCoordinates,
-      duration: 250,
-      easing: 'linear',
-    });
+    act(() =>
+      DeviceEventEmitter.emit(eventName, {
+        endCoordinates,
+        duration: 250,
+        easing: 'linear',
+      }),
+    );
   }
   return finishAnimations();
 }
@@ -101,4 +107,16 @@ test('measures the keyboard correctly after a rotation', async () => {
   expect(getSheetState().animatedKeyboardState.get().height).toBe(
     KEYBOARD_HEIGHT,
   );
+});
+
+test('drops the bottom inset only while the keyboard covers it', async () => {
+  const getSheetState = await openSheet();
+  await showKeyboard(getSheetState());
+  expect(screen.getByLabelText('Structure sheet')).toHaveStyle({
+    paddingBottom: 0,
+  });
+  await hideKeyboard();
+  expect(screen.getByLabelText('Structure sheet')).toHaveStyle({
+    paddingBottom: INSETS.bottom,
+  });
 });
