@@ -36,7 +36,7 @@ function removeUnusedPhotos() {
 
 /** Swaps the pins of `documentIds` for `pins`. If that cannot be saved, the old pins stay. */
 function replacePins(documentIds, pins) {
-  return async (dispatch, getState, {flushState}) => {
+  return async (dispatch, getState, {crashLog, flushState}) => {
     const oldPins = documentIds
       .map(documentId => selectPinsByDocumentId(getState())[documentId])
       .filter(Boolean);
@@ -47,7 +47,8 @@ function replacePins(documentIds, pins) {
       dispatch(pinsReplaced({documentIds, pins: oldPins}));
       throw error;
     } finally {
-      await dispatch(removeUnusedPhotos());
+      // A photo that cannot be removed now is removed at the next change.
+      await dispatch(removeUnusedPhotos()).catch(crashLog.recordError);
     }
 
     const remainingPins = Object.values(selectPinsByDocumentId(getState()));

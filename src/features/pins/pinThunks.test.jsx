@@ -34,6 +34,13 @@ describe('pinning', () => {
     });
   });
 
+  test('succeeds when unused photos cannot be removed', async () => {
+    const {store, services, pinDocuments} = renderWithPins();
+    jest.spyOn(services.files, 'listFiles').mockRejectedValue(new Error('EIO'));
+    await pinDocuments('Gear');
+    expect(selectRecentSpaces(store.getState())[0].pinned).toBe(true);
+  });
+
   test('needs a detected surface', async () => {
     const {store, placeSpace} = renderWithPins();
     await placeSpace('Gear');

@@ -1,9 +1,12 @@
-import {File} from 'expo-file-system';
+import {Directory, File, Paths} from 'expo-file-system';
 import {GLView} from 'expo-gl';
 import {drawRectifiedPatch} from '../../../engine/pins';
 
 const SCREENSHOT_TIMEOUT_MS = 5000;
 const JPEG_QUALITY = 0.95;
+const PHOTO_DIRECTORY_NAME = 'cameraPhotos';
+// Where GLView.takeSnapshotAsync writes, on both platforms.
+const GL_SNAPSHOT_DIRECTORY_NAME = 'GLView';
 
 function takeScreenshot(navigator) {
   return new Promise((resolve, reject) => {
@@ -24,10 +27,28 @@ function takeScreenshot(navigator) {
   });
 }
 
+/** Viro's own directory differs by platform, and Android never clears it. */
+async function moveToPhotoDirectory(path) {
+  const directory = new Directory(Paths.cache, PHOTO_DIRECTORY_NAME);
+  directory.create({idempotent: true});
+  const outputFile = new File(directory, path.split('/').at(-1));
+  await new File(`file://${encodeURI(path)}`).move(outputFile);
+  return outputFile.uri;
+}
+
+/** Deletes every temporary photo, including those of an earlier process. */
+export function deletePhotos() {
+  for (const name of [PHOTO_DIRECTORY_NAME, GL_SNAPSHOT_DIRECTORY_NAME]) {
+    try {
+      new Directory(Paths.cache, name).delete();
+    } catch {
+      // Usually the directory does not exist. Otherwise the next call retries.
+    }
+  }
+}
+
 /** Takes and rectifies camera photos. Their files last until `deletePhotos`. */
 export function createPhotoCapture(session) {
-  const temporaryUris = [];
-
   /** `pose` and `projection` are those at the time of the request. */
   async function capturePhoto() {
     const navigator = session.getNavigator();
@@ -37,9 +58,7 @@ export function createPhotoCapture(session) {
     const {success, url, errorCode} = await takeScreenshot(navigator);
     if (!success)
       throw new Error(`takeScreenshot failed with errorCode ${errorCode}`);
-    const uri = `file://${encodeURI(url)}`;
-    temporaryUris.push(uri);
-    return {uri, pose, projection};
+    return {uri: await moveToPhotoDirectory(url), pose, projection};
   }
 
   async function rectifyPhoto({uri, patchToPhotoMatrix, sizePixels}) {
@@ -56,19 +75,11 @@ export function createPhotoCapture(session) {
         format: 'jpeg',
         compress: JPEG_QUALITY,
       });
-      temporaryUris.push(snapshot.uri);
       return {uri: snapshot.uri, pixels};
     } finally {
       await GLView.destroyContextAsync(gl);
     }
   }
 
-  function deletePhotos() {
-    for (const uri of temporaryUris.splice(0)) {
-      const file = new File(uri);
-      if (file.exists) file.delete();
-    }
-  }
-
-  return {capturePhoto, rectifyPhoto, deletePhotos};
+  return {capturePhoto, rectifyPhoto};
 }

@@ -1,7 +1,7 @@
 import {isARSupportedOnDevice} from '@reactvision/react-viro';
 import {createCameraLock} from './createCameraLock';
 import {createImageTargetRegistry} from './createImageTargetRegistry';
-import {createPhotoCapture} from './createPhotoCapture';
+import {createPhotoCapture, deletePhotos} from './createPhotoCapture';
 import {createViroSession} from './createViroSession';
 import {ViroCameraView} from './ViroCameraView';
 
@@ -26,8 +26,9 @@ export function createViroTracking() {
   const session = createViroSession();
   const imageTargets = createImageTargetRegistry();
   const cameraLock = createCameraLock();
-  const {capturePhoto, rectifyPhoto, deletePhotos} =
-    createPhotoCapture(session);
+  const {capturePhoto, rectifyPhoto} = createPhotoCapture(session);
+  // A process that was killed in AR never unmounted its camera view.
+  deletePhotos();
 
   return {
     ...session.reader,

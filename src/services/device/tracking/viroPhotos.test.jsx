@@ -1,15 +1,27 @@
 import {screen} from '@testing-library/react-native';
 import {GLView} from 'expo-gl';
 import {navigatorModule} from './testViroNative';
+import {createViroTracking} from './createViroTracking';
 import {advanceTime, emitFrames, startTracking} from './testViroTracking';
 
-const mockDeleteFile = jest.fn();
+const mockDeleteDirectory = jest.fn();
+const mockMoveFile = jest.fn();
 jest.mock('expo-file-system', () => ({
-  File: jest.fn(uri => ({exists: true, delete: () => mockDeleteFile(uri)})),
+  Paths: {cache: {uri: 'file:///cache'}},
+  Directory: jest.fn((parent, name) => ({
+    uri: `${parent.uri}/${name}`,
+    create: jest.fn(),
+    delete: () => mockDeleteDirectory(name),
+  })),
+  File: jest.fn((uriOrParent, name) => {
+    const uri = name ? `${uriOrParent.uri}/${name}` : uriOrParent;
+    return {uri, move: target => mockMoveFile(uri, target.uri)};
+  }),
 }));
 jest.mock('expo-gl', () => ({GLView: {}}));
 
-const PHOTO_URI = 'file:///data/My%20Pictures/camera.jpg';
+const PHOTO_URI = 'file:///cache/cameraPhotos/camera.jpg';
+const TEMPORARY_DIRECTORY_NAMES = ['cameraPhotos', 'GLView'];
 const REQUEST = {
   uri: PHOTO_URI,
   patchToPhotoMatrix: [1, 0, 0, 0, 1, 0, 0, 0, 1],
@@ -83,10 +95,28 @@ describe('capturePhoto', () => {
 
   test('deletes its files on unmount', async () => {
     await (await startTracking()).capturePhoto();
-    mockDeleteFile.mockClear();
+    mockDeleteDirectory.mockClear();
     screen.unmount();
-    expect(mockDeleteFile.mock.calls).toEqual([[PHOTO_URI]]);
+    expect(mockDeleteDirectory.mock.calls.flat()).toEqual(
+      TEMPORARY_DIRECTORY_NAMES,
+    );
   });
+
+  test("moves the photo out of Viro's directory", async () => {
+    await (await startTracking()).capturePhoto();
+    expect(mockMoveFile).toHaveBeenLastCalledWith(
+      'file:///data/My%20Pictures/camera.jpg',
+      PHOTO_URI,
+    );
+  });
+});
+
+test('deletes the photos of an earlier process at startup', () => {
+  mockDeleteDirectory.mockClear();
+  createViroTracking();
+  expect(mockDeleteDirectory.mock.calls.flat()).toEqual(
+    TEMPORARY_DIRECTORY_NAMES,
+  );
 });
 
 describe('rectifyPhoto', () => {
