@@ -18,4 +18,10 @@ export {
   planOriginPlacement,
   planSurfaceContact,
 } from './planPlacement';
-export {clampScale, FULL_SCALE, MIN_SCALE} from './scaleLimits';
+export {
+  clampScale,
+  DESK_SCALE,
+  FULL_SCALE,
+  MIN_SCALE,
+  QUARTER_SCALE,
+} from './scaleLimits';

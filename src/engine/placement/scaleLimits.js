@@ -1,4 +1,6 @@
 export const MIN_SCALE = 0.01;
+export const DESK_SCALE = 0.1;
+export const QUARTER_SCALE = 0.25;
 export const FULL_SCALE = 1;
 
 export function clampScale(scale) {

@@ -1,10 +1,13 @@
-import {FULL_SCALE, MIN_SCALE} from '../../engine/placement';
-
-export const DESK_SCALE = 0.1;
+import {
+  DESK_SCALE,
+  FULL_SCALE,
+  MIN_SCALE,
+  QUARTER_SCALE,
+} from '../../engine/placement';
 
 export const SCALE_CHIPS = [
   {title: 'Desk 1:10', scale: DESK_SCALE},
-  {title: '1:4', scale: 0.25},
+  {title: '1:4', scale: QUARTER_SCALE},
   {title: '1:1 Full', scale: FULL_SCALE},
 ];
 

@@ -1,4 +1,6 @@
-const SCALE_PRESETS = [0.1, 0.25, 1];
+import {DESK_SCALE, FULL_SCALE, QUARTER_SCALE} from '../../../engine/placement';
+
+const SCALE_PRESETS = [DESK_SCALE, QUARTER_SCALE, FULL_SCALE];
 
 const INITIAL_FIT_METERS = 0.6;
 // Bounds are single precision, so a 0.6 m model can measure slightly more.

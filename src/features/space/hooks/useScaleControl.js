@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 
 import {useConfirm} from '../../../components';
-import {FULL_SCALE} from '../../../engine/placement';
+import {DESK_SCALE, FULL_SCALE} from '../../../engine/placement';
 import {
   getModelLabel,
   modelChanged,
@@ -11,7 +11,7 @@ import {
   selectModels,
 } from '../../models';
 import {formatSize, selectUnits} from '../../preferences';
-import {DESK_SCALE, isOversize} from '../scales';
+import {isOversize} from '../scales';
 
 /** Owns the 1:1 lock, and the question before a model over 5 m is shown at 1:1. */
 export function useScaleControl() {
