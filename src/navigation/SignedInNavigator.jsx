@@ -9,6 +9,7 @@ import {
   DownloadsScreen,
   PrivacyScreen,
   SettingsScreen,
+  UnsentCommentsScreen,
   useSignOut,
 } from '../features/settings';
 import {SpaceScreen} from '../features/space';
@@ -37,6 +38,10 @@ export function SignedInNavigator() {
         <Stack.Group navigationKey={isLinked ? 'linked' : 'unlinked'}>
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Downloads" component={DownloadsScreen} />
+          <Stack.Screen
+            name="UnsentComments"
+            component={UnsentCommentsScreen}
+          />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="CrashLog" component={CrashLogScreen} />
         </Stack.Group>

@@ -5,5 +5,6 @@ export {
   selectUnsentCommentCount,
 } from './commentsSlice';
 export {CommentsSheet} from './components/CommentsSheet';
+export {UnsentCommentList} from './components/UnsentCommentList';
 export {useCommentOutbox} from './hooks/useCommentOutbox';
 export {CommentMarkers} from './scene/CommentMarkers';

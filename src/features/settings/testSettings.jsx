@@ -55,7 +55,9 @@ export async function renderSettings(Component, {preloadedState} = {}) {
       eraseUserData: jest.fn(),
       files: createMemoryFiles(),
       modelCache: createModelCache(),
-      sharing: {shareFile: jest.fn()},
+      platformSignIn: {revokeAuthorization: jest.fn(async () => {})},
+      setDeletionPending: jest.fn(async () => {}),
+      sharing: {copyText: jest.fn(async () => {}), shareFile: jest.fn()},
     },
   });
   return {...services, store};

@@ -5,17 +5,12 @@ import {AppText, Avatar, Icon, Touchable} from '../../../components';
 import {createThemedStyles, radii, spacing} from '../../../theme';
 import {formatCommentTime} from '../formatCommentTime';
 import {FailureActions} from './FailureActions';
+import {SyncBadge} from './SyncBadge';
 
 const AVATAR_SIZE = 32;
 const REPLY_AVATAR_SIZE = 24;
 const TEXT_INDENT = AVATAR_SIZE + spacing.md;
 const AUTHOR_COLORS = ['#6FB1FF', '#5BD6A0', '#C9A2FF', '#FF8FBE', '#5EDCE6'];
-
-const SYNC_BADGES = {
-  saved: {title: 'Saved', icon: 'check', color: 'positive'},
-  pending: {title: 'Pending', icon: 'clock-outline', color: 'warning'},
-  failed: {title: 'Failed', icon: 'alert-circle-outline', color: 'error'},
-};
 
 function getAuthorColor(authorName) {
   const codeSum = [...authorName].reduce(
@@ -84,7 +79,6 @@ export const CommentRow = memo(function CommentRow({
 
 function CommentHeader({comment, authorName}) {
   const styles = useStyles();
-  const {title, icon, color} = SYNC_BADGES[comment.syncState];
   return (
     <View style={styles.header}>
       <AppText variant="bodyStrong" numberOfLines={1} style={styles.truncated}>
@@ -93,10 +87,7 @@ function CommentHeader({comment, authorName}) {
       <AppText variant="secondary" color="secondaryLabel" style={styles.time}>
         {formatCommentTime(comment.createdAt)}
       </AppText>
-      <Icon name={icon} size={14} color={color} />
-      <AppText variant="secondary" color={color}>
-        {title}
-      </AppText>
+      <SyncBadge syncState={comment.syncState} />
     </View>
   );
 }

@@ -2,6 +2,8 @@ import {useMemo} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {useConfirm, useToast} from '../../../components';
+import {getErrorMessage} from '../../../errors';
+import {useServices} from '../../../services';
 import {
   commentDequeued,
   commentMovedToDraft,
@@ -26,6 +28,7 @@ export function useCommentActions() {
   const dispatch = useDispatch();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
+  const {sharing} = useServices();
 
   return useMemo(
     () => ({
@@ -38,6 +41,15 @@ export function useCommentActions() {
       },
 
       retryComment: comment => dispatch(commentRetried(comment.id)),
+
+      async copyComment(comment) {
+        try {
+          await sharing.copyText(comment.text);
+          showToast({tone: 'positive', message: 'Comment copied.'});
+        } catch (error) {
+          showToast({tone: 'error', message: getErrorMessage(error)});
+        }
+      },
 
       editComment(comment) {
         dispatch(commentMovedToDraft(comment.id));
@@ -53,6 +65,6 @@ export function useCommentActions() {
         }
       },
     }),
-    [dispatch, requestConfirmation, showToast],
+    [dispatch, requestConfirmation, sharing, showToast],
   );
 }

@@ -5,7 +5,8 @@ import {useToast} from '../../../components';
 import {useServices} from '../../../services';
 import {startOutbox} from '../outbox/startOutbox';
 
-const FAILURE_TEXT = 'A comment didn’t reach Onshape. It’s kept in Comments.';
+const FAILURE_TEXT =
+  'A comment didn’t reach Onshape. It’s kept in Settings, under Unsent comments.';
 
 /** Delivers unsent comments. It is mounted once, above every screen. */
 export function useCommentOutbox() {

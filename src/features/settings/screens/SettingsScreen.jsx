@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {
   AppText,
@@ -9,6 +10,7 @@ import {
 } from '../../../components';
 import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
+import {selectUnsentCommentCount} from '../../comments';
 import {ActionRow} from '../components/ActionRow';
 import {CadAccountRow} from '../components/CadAccountRow';
 import {ClearPinsRow} from '../components/ClearPinsRow';
@@ -24,6 +26,7 @@ import {useDownloads} from '../hooks/useDownloads';
 export function SettingsScreen({navigation}) {
   const {user} = useServices();
   const {totalSizeBytes} = useDownloads();
+  const unsentCount = useSelector(selectUnsentCommentCount);
   const signOutAction = useSignOutAction();
   const deleteAccountAction = useDeleteAccountAction();
 
@@ -45,6 +48,15 @@ export function SettingsScreen({navigation}) {
 
       <SectionLabel>On this phone</SectionLabel>
       <Card hasDividers>
+        {unsentCount > 0 && (
+          <ListRow
+            icon="comment-alert-outline"
+            title="Unsent comments"
+            value={unsentCount}
+            hasChevron
+            onPress={() => navigation.navigate('UnsentComments')}
+          />
+        )}
         <UnitsRow />
         <ClearPinsRow />
         <ListRow
