@@ -4,14 +4,15 @@ import {
   SignInScreen,
   useAuthUser,
 } from '../features/account';
-import {UserScopeProvider} from '../store';
+import {useDeletionRecovery, UserScopeProvider} from '../store';
 import {AppStack, Stack} from './AppStack';
 import {SignedInNavigator} from './SignedInNavigator';
 
 export function RootNavigator() {
   const {user, isRestoring} = useAuthUser();
+  const {isRecovering} = useDeletionRecovery();
 
-  if (isRestoring) {
+  if (isRestoring || isRecovering) {
     return null;
   }
   if (user) {

@@ -37,7 +37,10 @@ export function createPhoneServices({firebase, googleWebClientId}) {
     graphics,
     keyValueStorage: AsyncStorage,
     network: createNetwork(),
-    platformSignIn: createPlatformSignIn({googleWebClientId}),
+    platformSignIn: createPlatformSignIn({
+      firebaseAuth: firebase.firebaseAuth,
+      googleWebClientId,
+    }),
     tracking: createViroTracking(),
   };
   const services = createServices({device, firebase});

@@ -1,1 +1,2 @@
+export {useDeletionRecovery} from './useDeletionRecovery';
 export {UserScopeProvider} from './UserScopeProvider';

@@ -6,6 +6,12 @@ import {persistQueries} from './queryPersistence';
 import {createRecordStorage} from './recordStorage';
 import {persistedCollections, rootReducer} from './slices';
 import {createStatePersistence} from './statePersistence';
+import {
+  createUserFileStore,
+  eraseUserData,
+  getUserKeyPrefix,
+  setDeletionPending,
+} from './userData';
 
 function createStore({preloadedState, services}) {
   return configureStore({
@@ -27,8 +33,8 @@ export async function openUserScope({
   onSaveError,
 }) {
   const {keyValueStorage, computeChecksum} = appServices;
-  const keyPrefix = `dryfit/${user.id}/`;
-  const files = appServices.createFileStore(`users/${user.id}`);
+  const keyPrefix = getUserKeyPrefix(user.id);
+  const files = createUserFileStore(appServices, user.id);
   const backend = appServices.createUserBackend(user.id);
   const queryClient = createQueryClient(appServices);
   const persistence = createStatePersistence({
@@ -57,10 +63,11 @@ export async function openUserScope({
     modelRegistry: createModelRegistry(),
     flushState: persistence.flushState,
     clearQueries: () => queryClient.clear(),
+    setDeletionPending: isPending =>
+      setDeletionPending(appServices, user.id, isPending),
     async eraseUserData() {
       await closeScope();
-      await createRecordStorage(keyValueStorage, keyPrefix).removeAllRecords();
-      await files.removePath('');
+      await eraseUserData(appServices, user.id);
     },
   };
   const store = createStore({preloadedState, services});

@@ -23,10 +23,33 @@ export function unlinkCadAccount() {
   };
 }
 
-/** The phone is cleared only once the server has deleted the account. */
+/** Never rejects: a failed or cancelled revocation must not stop a deletion. */
+async function revokePlatformSignIn({platformSignIn}) {
+  await platformSignIn.revokeAuthorization?.().catch(() => {});
+}
+
+async function deleteServerAccount({
+  callFunction,
+  crashLog,
+  setDeletionPending,
+}) {
+  // A full disk must not stop a deletion.
+  await setDeletionPending(true).catch(crashLog.recordError);
+  try {
+    await callFunction('deleteAccount', {}, {timeoutMs: DELETE_TIMEOUT_MS});
+  } catch (error) {
+    await setDeletionPending(false);
+    throw error;
+  }
+}
+
+/**
+ * Clears the phone once the server has deleted the account, or at the next
+ * start if the app closes first. If the request fails, the phone keeps its data.
+ */
 export function deleteAccount() {
   return async (dispatch, _getState, services) => {
-    const {auth, cad, callFunction, crashLog, eraseUserData, network} =
+    const {auth, cad, crashLog, eraseUserData, network, setDeletionPending} =
       services;
     if (!network.isOnline()) {
       throw new AppError(
@@ -36,11 +59,13 @@ export function deleteAccount() {
     }
     await dispatch(exitSession());
     await auth.flushPendingWrites();
-    await callFunction('deleteAccount', {}, {timeoutMs: DELETE_TIMEOUT_MS});
+    await revokePlatformSignIn(services);
+    await deleteServerAccount(services);
 
     await cad.removeLink();
     await eraseUserData();
     await crashLog.clearEntries();
+    await setDeletionPending(false);
     await auth.signOut();
   };
 }

@@ -11,6 +11,8 @@ import {
 import {GoogleAuthProvider, OAuthProvider} from 'firebase/auth';
 import {Platform} from 'react-native';
 
+import {revokeAppleAuthorization} from './revokeAppleAuthorization';
+
 async function requestAppleCredential() {
   const {FULL_NAME, EMAIL} = AppleAuthentication.AppleAuthenticationScope;
   // Apple signs the hash, and Firebase checks it against the raw value.
@@ -52,10 +54,17 @@ async function requestGoogleCredential(webClientId) {
   };
 }
 
-/** `requestCredential` resolves to null when the user cancels. */
-export function createPlatformSignIn({googleWebClientId}) {
+/**
+ * `requestCredential` resolves to null when the user cancels. Only Apple has
+ * `revokeAuthorization`, which it requires when an account is deleted.
+ */
+export function createPlatformSignIn({firebaseAuth, googleWebClientId}) {
   return Platform.OS === 'ios'
-    ? {provider: 'apple', requestCredential: requestAppleCredential}
+    ? {
+        provider: 'apple',
+        requestCredential: requestAppleCredential,
+        revokeAuthorization: () => revokeAppleAuthorization(firebaseAuth),
+      }
     : {
         provider: 'google',
         requestCredential: () => requestGoogleCredential(googleWebClientId),

@@ -15,6 +15,12 @@ test('names the linked CAD account', async () => {
   expect(screen.getByText('Linked as Ada')).toBeOnTheScreen();
 });
 
+test('has a row for unsent comments', async () => {
+  const outbox = {first: {syncState: 'failed'}};
+  await renderSettingsScreen({preloadedState: {comments: {outbox}}});
+  expect(screen.getByText('Unsent comments')).toBeOnTheScreen();
+});
+
 test('changes the units', async () => {
   const {store} = await renderSettingsScreen();
   fireEvent.press(screen.getByText('Units'));
@@ -68,6 +74,37 @@ describe('deleting the account', () => {
     for (const sideEffect of [cad.removeLink, eraseUserData, auth.signOut]) {
       expect(sideEffect).toHaveBeenCalled();
     }
+  });
+
+  test('revokes the platform sign-in while the account still exists', async () => {
+    const {callFunction, platformSignIn} = await renderSettingsScreen();
+    await confirmAction('Delete account');
+    expect(
+      platformSignIn.revokeAuthorization.mock.invocationCallOrder[0],
+    ).toBeLessThan(callFunction.mock.invocationCallOrder[0]);
+  });
+
+  test('continues when the revocation fails', async () => {
+    const {auth, platformSignIn} = await renderSettingsScreen();
+    platformSignIn.revokeAuthorization.mockRejectedValue({
+      code: 'ERR_REQUEST_CANCELED',
+    });
+    await confirmAction('Delete account');
+    expect(auth.signOut).toHaveBeenCalled();
+  });
+
+  test('is recorded as pending while the server deletes', async () => {
+    const {callFunction, setDeletionPending} = await renderSettingsScreen();
+    callFunction.mockReturnValue(new Promise(() => {}));
+    await confirmAction('Delete account');
+    expect(setDeletionPending).toHaveBeenLastCalledWith(true);
+  });
+
+  test('is no longer pending after the server fails', async () => {
+    const {callFunction, setDeletionPending} = await renderSettingsScreen();
+    callFunction.mockRejectedValue({code: 'network/unreachable'});
+    await confirmAction('Delete account');
+    expect(setDeletionPending).toHaveBeenLastCalledWith(false);
   });
 
   test('waits for pending Firestore writes', async () => {
