@@ -14,7 +14,7 @@ export const tokenSchema = z.string().regex(/^[\x21-\x7e]{1,4096}$/);
 
 const nameSchema = z.string().max(1024);
 
-export const elementKindSchema = z.enum(['partStudio', 'assembly']);
+const elementKindSchema = z.enum(['partStudio', 'assembly']);
 
 /** A workspace of a document, or a version when `versionId` is not null. */
 export const revisionSchema = z.object({

@@ -14,7 +14,7 @@ import {pinsReducer} from './pinsSlice';
 import {pinSpace} from './pinThunks';
 
 export const TEST_PLANES = [createTestFloor()];
-export const STEADY_POSE = createTestPose([0, 1, 1], [0, 0, 0]);
+const STEADY_POSE = createTestPose([0, 1, 1], [0, 0, 0]);
 
 function createTestTracking(getGray) {
   const targetListeners = new Set();

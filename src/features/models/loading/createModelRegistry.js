@@ -25,10 +25,10 @@ export function createModelRegistry() {
     }
   }
 
-  function subscribe(listener) {
+  function addListener(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
 
-  return {getAssets, setAssets, subscribe};
+  return {getAssets, setAssets, subscribe: addListener};
 }
