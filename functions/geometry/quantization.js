@@ -38,7 +38,7 @@ export function computeGrid(positionArrays) {
 }
 
 /** Returns the longest side of a bounding box. */
-export function getExtentMeters({boundsMin, boundsMax}) {
+function getExtentMeters({boundsMin, boundsMax}) {
   return Math.max(...boundsMax.map((max, axis) => max - boundsMin[axis]));
 }
 
