@@ -3,8 +3,15 @@ import {
   getHeading,
   navigateBack,
 } from '../e2e/support/account.js';
-import {getButton, openElement, test} from '../e2e/support/fixtures.js';
-import {aimAtSurface} from '../e2e/support/space.js';
+import {openComments, sendComment} from '../e2e/support/comments.js';
+import {
+  getButton,
+  openElement,
+  restartApp,
+  setOffline,
+  test,
+} from '../e2e/support/fixtures.js';
+import {aimAtSurface, startWithPlacedModel} from '../e2e/support/space.js';
 import {captureScreen} from './captureScreen.js';
 
 test('Settings and Downloaded models', async ({startApp}) => {
@@ -29,6 +36,17 @@ test('Settings and Downloaded models', async ({startApp}) => {
   await confirmAction(page, 'Remove all downloads', 'Remove all');
   await getHeading(page, 'No downloaded models').waitFor();
   await captureScreen(page, 'downloads-empty');
+});
+
+test('Unsent comments', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp, {sample: 'gearDrive'});
+  await setOffline(page, true);
+  await openComments(page);
+  await sendComment(page, 'Can this go to 10 mm plate? We stock it.');
+  await restartApp(page);
+  await getButton(page, 'Settings').tap();
+  await page.getByRole('button', {name: 'Unsent comments'}).tap();
+  await captureScreen(page, 'unsent-comments');
 });
 
 test('Privacy, crash logs and the error boundary', async ({startApp}) => {
