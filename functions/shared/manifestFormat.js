@@ -91,14 +91,23 @@ export function writeManifest({
   });
 }
 
-/** Opens the bytes of `writeManifest`. The columns are views of `bytes`. */
+/**
+ * Opens the bytes of `writeManifest`. The columns are views of `bytes`.
+ * `getSource(geometryIndex)` decodes on demand, so a caller can work in steps.
+ */
 export function readManifest(bytes) {
   const {header, arrays} = readContainer(bytes, FORMAT);
   const {sourceStudioIndices, sourcePartIds, ...columns} = arrays;
   const getPartId = createTextColumnReader(sourcePartIds);
-  const sources = [];
-  sourceStudioIndices.forEach((studioIndex, index) =>
-    sources.push({studioIndex, partId: getPartId(index)}),
-  );
-  return {...header, ...columns, sources};
+  const sourceCount = sourceStudioIndices.length;
+  const getSource = index => ({
+    studioIndex: sourceStudioIndices[index],
+    partId: getPartId(index),
+  });
+  return {...header, ...columns, sourceCount, getSource};
+}
+
+/** Returns every `{studioIndex, partId}` of a manifest, in one task. */
+export function listSources({sourceCount, getSource}) {
+  return Array.from({length: sourceCount}, (_, index) => getSource(index));
 }

@@ -5,7 +5,10 @@ import {
   MAX_DETAIL_LEVEL,
   TRIANGLE_BUDGET,
 } from '../../functions/shared/limits.js';
-import {readManifest} from '../../functions/shared/manifestFormat.js';
+import {
+  listSources,
+  readManifest,
+} from '../../functions/shared/manifestFormat.js';
 import {cadControl, countCadCalls, createTestUser} from './support/index.js';
 
 const FULL_BUDGET = {
@@ -20,7 +23,7 @@ async function openModel(sample, elementName) {
   const manifest = readManifest(Buffer.from(response.manifest, 'base64'));
   const studios = manifest.studios.map((studio, studioIndex) => ({
     ...studio,
-    partIds: manifest.sources
+    partIds: listSources(manifest)
       .filter(source => source.studioIndex === studioIndex)
       .map(source => source.partId),
   }));

@@ -1,6 +1,7 @@
 import {createElementRef} from '../../dev/onshape/controlClient.js';
 import {
   createPartTree,
+  listSources,
   readManifest,
 } from '../../functions/shared/manifestFormat.js';
 import {cadControl, countCadCalls, createTestUser} from './support/index.js';
@@ -44,7 +45,7 @@ test("keeps a Part Studio's ids when an edit changes its CAD ids", async () => {
   const before = await fetchModel('gearDrive', 'Brackets');
   await cadControl.setParameter(documentId, 'bracketThickness', 20);
   const after = await fetchModel('gearDrive', 'Brackets');
-  expect(after.manifest.sources).not.toEqual(before.manifest.sources);
+  expect(listSources(after.manifest)).not.toEqual(listSources(before.manifest));
   expect(after.parts).toEqual(before.parts);
 });
 

@@ -2,7 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
 import {createOnshapeClient} from '../../../functions/cad/onshape/createOnshapeClient.js';
 import {getSubscriptionReference} from '../../../functions/cad/webhooks/subscriptions.js';
-import {readManifest} from '../../../functions/shared/manifestFormat.js';
+import {
+  listSources,
+  readManifest,
+} from '../../../functions/shared/manifestFormat.js';
 import {createCadControl, createElementRef} from '../controlClient.js';
 
 const OPERATIONS_DIRECTORY = new URL(
@@ -32,7 +35,7 @@ async function downloadModel({runOperation}, elementRef) {
     new Uint8Array(Buffer.from(response.manifest, 'base64')),
   );
   const studios = manifest.studios.map((studio, studioIndex) => {
-    const partIds = manifest.sources
+    const partIds = listSources(manifest)
       .filter(source => source.studioIndex === studioIndex)
       .map(source => source.partId);
     const detailLevels = partIds.map(() => 0);

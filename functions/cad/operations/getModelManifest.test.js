@@ -1,4 +1,8 @@
-import {createPartTree, readManifest} from '../../shared/manifestFormat.js';
+import {
+  createPartTree,
+  listSources,
+  readManifest,
+} from '../../shared/manifestFormat.js';
 import {
   ASSEMBLY_ID,
   DOCUMENT_ID,
@@ -62,7 +66,7 @@ describe('an assembly', () => {
   test('lists a patterned part as one source', async () => {
     const instances = [1, 2, 3].map(x => ({id: `${x}`, position: [x, 0, 0]}));
     const {manifest} = await fetchManifest({instances});
-    expect(manifest.sources).toEqual([{studioIndex: 0, partId: 'JHD'}]);
+    expect(listSources(manifest)).toEqual([{studioIndex: 0, partId: 'JHD'}]);
     expect([...manifest.geometryIndices]).toEqual([0, 0, 0]);
   });
 

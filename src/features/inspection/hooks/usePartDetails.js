@@ -4,8 +4,9 @@ import {useServices} from '../../../services';
 /** CAD's `{partNumber, materialName, massKilograms}` for a part of `manifest`. */
 export function usePartDetails(manifest, partIndex) {
   const {cad} = useServices();
-  const {studioIndex, partId} =
-    manifest.sources[manifest.geometryIndices[partIndex]];
+  const {studioIndex, partId} = manifest.getSource(
+    manifest.geometryIndices[partIndex],
+  );
   const studio = manifest.studios[studioIndex];
   return useQuery({
     queryKey: [

@@ -20,7 +20,7 @@ export class PartDownload {
     this.manifest = manifest;
     this.signal = signal;
     this.format = format;
-    /** `{key, sourceIndex, entry, path}`, parallel to `manifest.sources`. */
+    /** `{key, sourceIndex, studio, partId, entry, path}` for each source. */
     this.parts = [];
     this.partsByKey = new Map();
     this.paths = [];
@@ -38,6 +38,15 @@ export class PartDownload {
   // document leaves none of its parts in another's files.
   getStudioTag({documentId, linkDocumentId, studioKey}) {
     return `${this.format.name}/${linkDocumentId ?? documentId}/${studioKey}`;
+  }
+
+  addPart(sourceIndex) {
+    const {studioIndex, partId} = this.manifest.getSource(sourceIndex);
+    const studio = this.manifest.studios[studioIndex];
+    const key = getGeometryKey(studio.studioKey, partId);
+    const part = {key, sourceIndex, studio, partId, entry: null, path: null};
+    this.parts.push(part);
+    this.partsByKey.set(key, part);
   }
 
   getParts(keys) {
@@ -68,12 +77,11 @@ export class PartDownload {
    */
   async readCachedEntries({ownPaths = [], isReusable = () => true} = {}) {
     const {modelCache} = this.services;
-    const {sources, studios} = this.manifest;
-    await this.visitItems(sources, ({studioIndex, partId}, sourceIndex) => {
-      const key = getGeometryKey(studios[studioIndex].studioKey, partId);
-      this.parts.push({key, sourceIndex, entry: null, path: null});
-      this.partsByKey.set(key, this.parts[sourceIndex]);
-    });
+    const {sourceCount, studios} = this.manifest;
+    await runInSlices(
+      processEach(sourceCount, PARTS_PER_STEP, index => this.addPart(index)),
+      this.signal,
+    );
 
     const taggedPaths = await modelCache.findFiles(
       studios.map(studio => this.getStudioTag(studio)),
@@ -84,7 +92,7 @@ export class PartDownload {
         ...taggedPaths,
       ]),
     ];
-    let missingCount = sources.length;
+    let missingCount = sourceCount;
     for (const path of this.paths) {
       if (missingCount === 0) break;
       const entries = this.parseCachedFile(await modelCache.readFile(path));
@@ -120,18 +128,17 @@ export class PartDownload {
    * and adds one value for each part id to the request's studios.
    */
   async requestParts(parts, column, parameters) {
-    const {sources, studios} = this.manifest;
     const requests = new Map();
     await this.visitItems(parts, (part, index) => {
-      const {studioIndex, partId} = sources[part.sourceIndex];
-      if (!requests.has(studioIndex)) {
-        requests.set(studioIndex, {
-          ...studios[studioIndex],
+      const {studio, partId} = part;
+      if (!requests.has(studio)) {
+        requests.set(studio, {
+          ...studio,
           partIds: [],
           [column.name]: [],
         });
       }
-      const request = requests.get(studioIndex);
+      const request = requests.get(studio);
       request.partIds.push(partId);
       request[column.name].push(column.getValue(part, index));
     });
@@ -145,7 +152,6 @@ export class PartDownload {
   /** Stores a package, then takes and returns its entries. */
   async storePackage(packageBase64) {
     const {modelCache, createUuid} = this.services;
-    const {sources, studios} = this.manifest;
     const path = getCachePath(`${createUuid()}.${this.format.name}`);
     const entries = this.format.readPackage(
       await modelCache.writeFile(path, packageBase64),
@@ -159,7 +165,7 @@ export class PartDownload {
     const packagedStudios = new Set();
     await this.visitItems(entries, entry => {
       const part = Object.assign(this.partsByKey.get(entry.key), {entry, path});
-      packagedStudios.add(studios[sources[part.sourceIndex].studioIndex]);
+      packagedStudios.add(part.studio);
     });
     await modelCache.tagFile(
       path,

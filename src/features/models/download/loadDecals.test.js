@@ -1,4 +1,5 @@
 import {writeDecalPackage} from 'dryfit-functions/shared/decalPackage';
+import {listSources} from 'dryfit-functions/shared/manifestFormat';
 import {loadDecals} from './loadDecals';
 import {
   createDownloadServices,
@@ -38,7 +39,7 @@ function answerRequest(parts) {
 
 async function openDecals(services, instanceCounts = PARTS) {
   const manifest = createManifest(instanceCounts);
-  const geometries = manifest.sources.map(({partId}) =>
+  const geometries = listSources(manifest).map(({partId}) =>
     partId === 'failed' ? null : {isTextured: false},
   );
   const result = await loadDecals({

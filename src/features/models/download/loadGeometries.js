@@ -44,8 +44,8 @@ function assertMemoryLimit(byteLength) {
   }
 }
 
-function countInstances({sources, geometryIndices}) {
-  const instanceCounts = new Uint32Array(sources.length);
+function countInstances({sourceCount, geometryIndices}) {
+  const instanceCounts = new Uint32Array(sourceCount);
   for (let partIndex = 0; partIndex < geometryIndices.length; partIndex++) {
     instanceCounts[geometryIndices[partIndex]]++;
   }
@@ -171,7 +171,7 @@ async function downloadMissingParts(context, cached) {
 }
 
 /**
- * Returns the geometry of each of `manifest.sources` (null for a part that
+ * Returns the geometry of each of a manifest's sources (null for a part that
  * failed) within the triangle budget, downloading only what is not cached.
  */
 export async function loadGeometries({
@@ -216,7 +216,7 @@ export async function loadGeometries({
     totals = await computeTotals(context);
   }
 
-  if (totals.byteLength === 0 && manifest.sources.length > 0) {
+  if (totals.byteLength === 0 && manifest.sourceCount > 0) {
     throw new AppError(
       'model/corrupt-export',
       'No part of the model has usable geometry.',

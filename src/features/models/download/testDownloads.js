@@ -8,16 +8,18 @@ import {computeChecksum, createMemoryFiles} from '../testFiles';
 export function createManifest(instanceCounts) {
   const keyParts = Object.keys(instanceCounts).map(key => key.split(':'));
   const studioKeys = [...new Set(keyParts.map(([studioKey]) => studioKey))];
+  const sources = keyParts.map(([studioKey, partId]) => ({
+    studioIndex: studioKeys.indexOf(studioKey),
+    partId,
+  }));
   return {
     studios: studioKeys.map(studioKey => ({
       studioKey,
       documentId: 'document',
       linkDocumentId: null,
     })),
-    sources: keyParts.map(([studioKey, partId]) => ({
-      studioIndex: studioKeys.indexOf(studioKey),
-      partId,
-    })),
+    sourceCount: sources.length,
+    getSource: index => sources[index],
     geometryIndices: Object.values(instanceCounts).flatMap((count, index) =>
       Array(count).fill(index),
     ),

@@ -1,7 +1,7 @@
 function listPartsMissingFrom({manifest, partTree}, otherAssets) {
   return Array.from({length: partTree.partCount}, (_, index) => ({
     id: partTree.getPartId(index),
-    cadPartId: manifest.sources[manifest.geometryIndices[index]].partId,
+    cadPartId: manifest.getSource(manifest.geometryIndices[index]).partId,
   })).filter(({id}) => otherAssets.partTree.getPartIndex(id) === -1);
 }
 
