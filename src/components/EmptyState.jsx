@@ -1,8 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
+
+// Below this window height, a half-height sheet has no room for the icon.
+const MIN_ICON_WINDOW_HEIGHT = 640;
 
 /** An empty or error state. `children` are the buttons for what to do next. */
 export function EmptyState({
@@ -13,9 +16,13 @@ export function EmptyState({
   style,
   children,
 }) {
+  const {height} = useWindowDimensions();
+  const hasIcon = !isCompact || height >= MIN_ICON_WINDOW_HEIGHT;
   return (
     <View style={[styles.container, isCompact && styles.compact, style]}>
-      <IconTile name={icon} size={isCompact ? 56 : 88} style={styles.icon} />
+      {hasIcon && (
+        <IconTile name={icon} size={isCompact ? 56 : 88} style={styles.icon} />
+      )}
       <AppText
         role="heading"
         variant={isCompact ? 'bodyStrong' : 'heading'}
