@@ -15,6 +15,11 @@ jest.mock('react-native-worklets', () =>
 // The compiled build reads every React Native export, DevMenu included.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 
+// Jest has no native views, and the sheet expects a handle for its scroll view.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
+
 // Jest has no layout, so FlashList gets the sizes of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual(
