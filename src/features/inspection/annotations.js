@@ -34,7 +34,7 @@ export function createWallAnnotation({plane, gapMeters, worldPoint}) {
     .clone()
     .addScaledVector(plane.normal, -gapMeters);
   return {
-    label: `≈ ${Math.abs(centimeters)} cm${centimeters < 0 ? ' too far' : ''}`,
+    label: `≈ ${Math.abs(centimeters)} cm${centimeters < 0 ? ' into the wall' : ''}`,
     color: centimeters < 0 ? darkColors.error : darkColors.positive,
     anchors: [worldPoint, wallPoint].map(point => ({point: point.toArray()})),
     outlines: [],
