@@ -133,7 +133,7 @@ export function createCad(versionNames) {
 }
 
 export async function openTool(toolName, options) {
-  const handlers = {onAddModel: jest.fn(), onRequestFullScale: jest.fn()};
+  const handlers = {onAddVersion: jest.fn(), onRequestFullScale: jest.fn()};
   const inspection = await renderInspection(
     scene => <InspectionPanel scene={scene} {...handlers} />,
     {services: {cad: createCad(['V9', 'V10'])}, ...options},

@@ -11,6 +11,7 @@ import {
   placeModel,
   startWithPlacedModel,
   waitForIdleScene,
+  waitForSheet,
 } from './space.js';
 import {tapAt} from './touch.js';
 
@@ -88,21 +89,18 @@ export async function startWithTwoBlocks(startApp, offsetMm) {
   return page;
 }
 
-async function selectVersion(page, versionName) {
-  await getButton(page, 'Open Gear drive').tap();
-  await getButton(page, 'Workspace or version: Main').tap();
-  await page.getByRole('radio', {name: versionName}).tap();
-}
-
 /** Opens Compare on versions V1 and V2 of the gear drive, side by side. */
 export async function startWithTwoVersions(startApp) {
   const {page} = await startApp({samples: ['gearDrive']});
-  await selectVersion(page, 'V2');
+  await getButton(page, 'Open Gear drive').tap();
+  await getButton(page, 'Workspace or version: Main').tap();
+  await page.getByRole('radio', {name: 'V2'}).tap();
   await getButton(page, 'Open Gear drive').tap();
   await placeModel(page, 'desk');
   await openTool(page, 'Compare');
   await getButton(page, 'Add a version').tap();
-  await selectVersion(page, 'V1');
+  await waitForSheet(page);
+  await page.getByRole('radio', {name: 'V1'}).tap();
   await getButton(page, 'Add Gear drive to space').tap();
   await placeModel(page, 'desk', [-2.1, 0.74, 0.2]);
   await page.getByRole('group', {name: 'Changed parts'}).waitFor();

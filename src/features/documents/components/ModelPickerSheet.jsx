@@ -3,16 +3,23 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {IconButton, Sheet} from '../../../components';
-import {useBackButton} from '../../../services';
+import {useBackButton, useServices} from '../../../services';
 import {spacing} from '../../../theme';
 import {MAX_MODEL_COUNT, selectModels} from '../../models';
 import {useSpaceActions} from '../hooks/useSpaceActions';
+import {findIndexedDocument} from '../queries/documentQueries';
 import {DocumentBrowser} from './documents/DocumentBrowser';
 import {ElementBrowser} from './elements/ElementBrowser';
 
-/** Adds a model without leaving Space, where another screen would end tracking. */
-export function ModelPickerSheet({onClose}) {
-  const [document, setDocument] = useState(null);
+/**
+ * Adds a model without leaving Space, where another screen would end tracking.
+ * With `initialDocumentId`, it opens on that document's versions.
+ */
+export function ModelPickerSheet({initialDocumentId, onClose}) {
+  const {queryClient} = useServices();
+  const [document, setDocument] = useState(() =>
+    findIndexedDocument(queryClient, initialDocumentId),
+  );
   const modelCount = useSelector(state => selectModels(state).length);
   const {addToSpace} = useSpaceActions(onClose);
   const showDocuments = () => setDocument(null);
@@ -36,7 +43,13 @@ export function ModelPickerSheet({onClose}) {
       isExpanded
       onClose={onClose}>
       {document ? (
-        <ElementBrowser document={document} onAdd={addToSpace} />
+        <ElementBrowser
+          document={document}
+          initialPanel={
+            document.documentId === initialDocumentId ? 'revisions' : null
+          }
+          onAdd={addToSpace}
+        />
       ) : (
         <DocumentBrowser columnCount={2} onOpenDocument={setDocument} />
       )}

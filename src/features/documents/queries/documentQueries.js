@@ -25,6 +25,12 @@ const FIRST_PAGE_STALE_TIME_MS = 60_000;
 const SEARCH_DELAY_MS = 350;
 const SEARCH_LIFETIME_MS = 5 * 60_000;
 
+/** Returns a document that a listing or a search has returned, or null. */
+export function findIndexedDocument(queryClient, documentId) {
+  const index = queryClient.getQueryData(INDEX_QUERY_KEY) ?? NO_DOCUMENTS;
+  return index.find(document => document.documentId === documentId) ?? null;
+}
+
 async function fetchPage(cad, parameters) {
   const page = await cad.callOperation('listDocuments', parameters);
   // Thumbnails come through cadProxy, and their URLs would take a full index

@@ -29,7 +29,7 @@ const TOOLS = {
 export function InspectionPanel({
   scene,
   onClose,
-  onAddModel,
+  onAddVersion,
   onRequestFullScale,
 }) {
   const styles = useStyles();
@@ -52,7 +52,7 @@ export function InspectionPanel({
       <Tool
         scene={scene}
         model={model}
-        onAddModel={onAddModel}
+        onAddVersion={onAddVersion}
         onRequestFullScale={onRequestFullScale}
       />
       <View style={styles.actions}>

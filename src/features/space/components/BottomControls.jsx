@@ -95,7 +95,7 @@ export function BottomControls({space, onToolsLayout}) {
         {hasTools && layers.isInspecting && (
           <InspectionPanel
             scene={scene}
-            onAddModel={layers.openModelPicker}
+            onAddVersion={layers.openVersionPicker}
             onRequestFullScale={modelId =>
               scaleControl.changeScale(modelId, FULL_SCALE, {isLocked: true})
             }

@@ -7,7 +7,7 @@ import {ModelListSheet} from './ModelListSheet';
 
 /** The one sheet that is open over the scene. */
 export function SpaceSheet({space}) {
-  const {hasCamera, layers, placement, setViewMode} = space;
+  const {hasCamera, layers, model, placement, setViewMode} = space;
   const onClose = layers.closeSheet;
 
   function returnToRoom() {
@@ -37,6 +37,13 @@ export function SpaceSheet({space}) {
       );
     case 'modelPicker':
       return <ModelPickerSheet onClose={onClose} />;
+    case 'versionPicker':
+      return (
+        <ModelPickerSheet
+          initialDocumentId={model?.elementRef.documentId}
+          onClose={onClose}
+        />
+      );
     case 'structure':
       return <StructureSheet onClose={onClose} />;
     case 'comments':

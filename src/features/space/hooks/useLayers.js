@@ -15,14 +15,14 @@ export function useLayers() {
   const [sheetName, setSheetName] = useState(null);
   const [isInspecting, setIsInspecting] = useState(false);
 
-  function openModelPicker() {
+  function openPicker(pickerName) {
     if (isSpaceFull) {
       showToast({
         tone: 'warning',
         message: getErrorMessage({code: 'space/full'}),
       });
     } else {
-      setSheetName('modelPicker');
+      setSheetName(pickerName);
     }
   }
 
@@ -30,7 +30,8 @@ export function useLayers() {
     sheetName,
     isInspecting,
     setIsInspecting,
-    openModelPicker,
+    openModelPicker: () => openPicker('modelPicker'),
+    openVersionPicker: () => openPicker('versionPicker'),
     openSheet: setSheetName,
     closeSheet: () => setSheetName(null),
   };

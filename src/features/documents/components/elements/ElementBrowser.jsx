@@ -16,13 +16,14 @@ import {RevisionList} from './RevisionList';
  */
 export function ElementBrowser({
   document,
+  initialPanel = null,
   isActive = true,
   canPullToRefresh = false,
   onOpen,
   onAdd,
 }) {
   const [revision, setRevision] = useState(getDefaultRevision(document));
-  const [openPanel, setOpenPanel] = useState(null);
+  const [openPanel, setOpenPanel] = useState(initialPanel);
   const {elementRefs, error, isAccessLost, refetch} = useElementRefs(
     document,
     revision,

@@ -43,7 +43,7 @@ function getTitle(comparison) {
   return `${changeCount || 'No'} ${changeCount === 1 ? 'part' : 'parts'} changed`;
 }
 
-export function CompareTool({model, onAddModel}) {
+export function CompareTool({model, onAddVersion}) {
   const canEditLayout = useSelector(selectCanEditLayout);
   const {pairs, isLoading} = useComparablePairs();
   if (isLoading) {
@@ -63,7 +63,7 @@ export function CompareTool({model, onAddModel}) {
             icon="plus"
             variant="tinted"
             isCompact
-            onPress={onAddModel}
+            onPress={onAddVersion}
             style={styles.wide}
           />
         </ControlRow>

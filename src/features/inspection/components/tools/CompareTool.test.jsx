@@ -15,11 +15,11 @@ import {
 beforeEach(() => jest.useFakeTimers());
 
 test('offers to add a version when there is only one', async () => {
-  const {onAddModel} = await openTool('Compare');
+  const {onAddVersion} = await openTool('Compare');
 
   pressButton('Add a version');
 
-  expect(onAddModel).toHaveBeenCalled();
+  expect(onAddVersion).toHaveBeenCalled();
 });
 
 test('frames a removed part in the older version', async () => {
