@@ -185,6 +185,26 @@ test('adds one draw call for each decal image', async () => {
   expect(listDrawCalls(model)).toHaveLength(2 + 2);
 });
 
+test('draws an opaque decal image before a blended one', async () => {
+  const model = await createTestModel([{}, {}]);
+  const [blended, opaque] = ['BLEND', 'OPAQUE'].map(
+    (alphaMode, geometryIndex) =>
+      createTestDecal({
+        alphaMode,
+        geometryIndex,
+        imagePath: `${alphaMode}.png`,
+        texture: new Texture(),
+      }),
+  );
+
+  model.setDecals([blended, opaque]);
+
+  const textureIds = model.children
+    .slice(-2)
+    .map(({material}) => material.uniforms.decalImage.value.id);
+  expect(textureIds).toEqual([opaque.texture.id, blended.texture.id]);
+});
+
 test('draws a decal on every part that has its geometry', async () => {
   const [first, second] = [createBoxGeometry(), createBoxGeometry()];
   const model = await createTestModel(

@@ -9,7 +9,7 @@ import {ALPHA_MODES, ShaderPass, WRAP_MODES} from './shaders/declarations';
  */
 export function createDecalMeshes(decals, partTable, materials) {
   const decalsByImage = new Map();
-  for (const decal of decals) {
+  for (const decal of sortOpaqueFirst(decals, isOpaqueDecal)) {
     const {geometryIndex, imagePath} = decal;
     if (
       partTable.geometries[geometryIndex] &&
@@ -20,7 +20,10 @@ export function createDecalMeshes(decals, partTable, materials) {
       decalsByImage.set(imagePath, imageDecals);
     }
   }
-  return Array.from(decalsByImage.values(), imageDecals => {
+  const decalGroups = sortOpaqueFirst([...decalsByImage.values()], group =>
+    group.every(isOpaqueDecal),
+  );
+  return decalGroups.map(imageDecals => {
     const {texture} = imageDecals[0];
     // The shader takes sRGB values, so the sampler must not decode them.
     texture.colorSpace = NoColorSpace;
@@ -32,6 +35,16 @@ export function createDecalMeshes(decals, partTable, materials) {
       ...mergeDecals(imageDecals, partTable),
     });
   });
+}
+
+function isOpaqueDecal(decal) {
+  return decal.alphaMode === 'OPAQUE';
+}
+
+// Decals are drawn in order of creation and write no depth, so an opaque one
+// drawn later would cover a translucent face in front of it.
+function sortOpaqueFirst(items, isOpaque) {
+  return [...items.filter(isOpaque), ...items.filter(item => !isOpaque(item))];
 }
 
 function mergeDecals(decals, {geometries, partCounts, firstRecords}) {
