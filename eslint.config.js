@@ -32,6 +32,11 @@ const layerZones = [
     message: 'Production code does not import development code.',
   },
   {
+    target: ['./src', './App.jsx', './index.js', './functions'],
+    from: './**/__fixtures__/**',
+    message: 'Production code does not import test fixtures.',
+  },
+  {
     target: './src/engine',
     from: './src',
     except: ['./engine'],
@@ -62,7 +67,7 @@ const layerZones = [
 ];
 
 const PHONE_FILES = ['App.jsx', 'index.js', 'src/**', 'functions/shared/**'];
-const TEST_FILES = ['**/*.test.{js,jsx}', '**/test[A-Z]*.{js,jsx}'];
+const TEST_FILES = ['**/*.test.{js,jsx}', '**/__fixtures__/**/*.{js,jsx}'];
 const HERMES_MESSAGE = 'React Native 0.86 on Hermes lacks this API.';
 
 module.exports = defineConfig([

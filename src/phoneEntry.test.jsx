@@ -1,4 +1,4 @@
-import './services/device/tracking/testViroNative';
+import './services/device/tracking/__fixtures__/testViroNative';
 
 import {render, screen} from '@testing-library/react-native';
 import {registerRootComponent} from 'expo';

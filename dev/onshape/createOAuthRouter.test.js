@@ -1,5 +1,5 @@
 import {startCadServer} from './server.js';
-import {createTestClient} from './testClient.js';
+import {createTestClient} from './__fixtures__/testClient.js';
 
 const server = await startCadServer();
 afterAll(server.close);

@@ -3,7 +3,7 @@ import express from 'express';
 import {PNG} from 'pngjs';
 import {readGltf} from '../../functions/geometry/readGltf.js';
 import {startCadServer} from './server.js';
-import {createTestClient} from './testClient.js';
+import {createTestClient} from './__fixtures__/testClient.js';
 
 const server = await startCadServer();
 afterAll(server.close);

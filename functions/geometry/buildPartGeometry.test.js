@@ -13,7 +13,7 @@ import {
   createSphereMesh,
   getVertexPoint,
   RED,
-} from './testGeometry.js';
+} from './__fixtures__/testGeometry.js';
 
 function createBoxFace(fields) {
   return createFace(new BoxGeometry(1, 2, 3), fields);

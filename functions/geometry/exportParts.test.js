@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {AppError} from '../shared/AppError.js';
 import {exportParts} from './exportParts.js';
 import {CONCURRENT_CAD_CALL_COUNT} from './mapConcurrently.js';
-import {createExportBytes, createStudio} from './testGeometry.js';
+import {createExportBytes, createStudio} from './__fixtures__/testGeometry.js';
 
 /** `getErrorCode(partIds)` may name an error with which that export fails. */
 function createOnshape({hasIds = true, getErrorCode = () => null} = {}) {

@@ -1,7 +1,7 @@
 import {readGeometryPackage} from '../shared/geometryPackage.js';
 import {RESPONSE_TARGET_BYTES} from '../shared/limits.js';
 import {packGeometries} from './packGeometries.js';
-import {createSphereMesh} from './testGeometry.js';
+import {createSphereMesh} from './__fixtures__/testGeometry.js';
 
 function createParts(partCount, mesh) {
   return Array.from({length: partCount}, (_, index) => ({

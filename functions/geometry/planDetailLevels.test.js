@@ -5,7 +5,7 @@ import {
 } from '../shared/limits.js';
 import {planDetailLevels} from './planDetailLevels.js';
 import {simplifyPart} from './simplifyPart.js';
-import {createSphereMesh} from './testGeometry.js';
+import {createSphereMesh} from './__fixtures__/testGeometry.js';
 
 const FULL_BUDGET = {
   triangleBudget: TRIANGLE_BUDGET,

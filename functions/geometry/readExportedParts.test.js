@@ -6,7 +6,7 @@ import {
   computeSignedVolume,
   createExportBytes,
   PNG_BYTES,
-} from './testGeometry.js';
+} from './__fixtures__/testGeometry.js';
 
 const CORRUPT = {code: 'model/corrupt-export'};
 

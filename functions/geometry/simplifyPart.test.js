@@ -6,7 +6,7 @@ import {
   computeSignedVolume,
   createFace,
   createSphereMesh,
-} from './testGeometry.js';
+} from './__fixtures__/testGeometry.js';
 
 const DETAIL_LEVELS = [...Array(MAX_DETAIL_LEVEL + 1).keys()];
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import {PlaneGeometry} from 'three';
 import {buildPartGeometry} from '../geometry/buildPartGeometry.js';
-import {createFace} from '../geometry/testGeometry.js';
+import {createFace} from '../geometry/__fixtures__/testGeometry.js';
 import {readGeometryPackage, writeGeometryPackage} from './geometryPackage.js';
 
 const coordinates = fc

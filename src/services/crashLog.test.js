@@ -1,4 +1,4 @@
-import {createMemoryFiles} from '../features/models/testFiles';
+import {createMemoryFiles} from '../features/models/__fixtures__/testFiles';
 import {createCrashLog} from './crashLog';
 
 async function listMessages(crashLog) {

@@ -2,7 +2,7 @@ import {QueryClient} from '@tanstack/react-query';
 
 import {persistQueries} from './queryPersistence';
 import {createRecordStorage} from './recordStorage';
-import {createTestStorage} from './testStorage';
+import {createTestStorage} from './__fixtures__/testStorage';
 
 let keyValueStorage;
 let queryClient;

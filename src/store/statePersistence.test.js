@@ -2,7 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
 import {createStatePersistence} from './statePersistence';
-import {createTestStorage} from './testStorage';
+import {createTestStorage} from './__fixtures__/testStorage';
 
 async function openTestStore(keyValueStorage, keyPrefix = 'user-1/') {
   const persistence = createStatePersistence({

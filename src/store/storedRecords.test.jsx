@@ -1,8 +1,8 @@
 // The fixture is what a released app wrote. Never edit it: add a migration.
-import version1Records from './fixtures/version1/records.json';
+import version1Records from './__fixtures__/version1/records.json';
 import {persistedCollections, rootReducer} from './slices';
 import {createStatePersistence} from './statePersistence';
-import {createTestStorage} from './testStorage';
+import {createTestStorage} from './__fixtures__/testStorage';
 
 test.each(Object.entries(version1Records))(
   'opens the version 1 record %s whole',

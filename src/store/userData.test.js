@@ -1,4 +1,4 @@
-import {createTestStorage} from './testStorage';
+import {createTestStorage} from './__fixtures__/testStorage';
 import {finishPendingDeletions, setDeletionPending} from './userData';
 
 /** Services with data of `ada` and `bob`, after `ada` began a deletion. */

@@ -7,14 +7,14 @@ import {
   measureFeatures,
   snapToFeature,
 } from '../../src/engine/inspection/index.js';
-import {createTestScene} from '../../src/engine/inspection/testScene.js';
+import {createTestScene} from '../../src/engine/inspection/__fixtures__/testScene.js';
 import {ContactShadow, runInSlices} from '../../src/engine/model/index.js';
 import {
   createBoxGeometry,
   createTestDecal,
   createTestModel,
   createTubeGeometry,
-} from '../../src/engine/model/testModels.js';
+} from '../../src/engine/model/__fixtures__/testModels.js';
 
 /** A glass block at the origin, and a row of tubes 10 cm apart along +X. */
 function createRowModel(tubeCount) {

@@ -1,6 +1,6 @@
 import {MAX_ASSEMBLY_DEPTH, MAX_PART_COUNT} from '../../shared/limits.js';
 import {parseAssembly} from './parseAssembly.js';
-import {createDefinition} from './testDefinitions.js';
+import {createDefinition} from './__fixtures__/testDefinitions.js';
 
 const parseInstances = instances => parseAssembly(createDefinition(instances));
 const getNames = ({children}) => children.map(node => node.name);

@@ -9,7 +9,7 @@ import {
   MICROVERSION_ID,
   STUDIO_ID,
   createDefinition,
-} from '../manifest/testDefinitions.js';
+} from '../manifest/__fixtures__/testDefinitions.js';
 import {getModelManifest, parametersSchema} from './getModelManifest.js';
 
 const WORKSPACE_ID = 'f'.repeat(24);

@@ -1,4 +1,4 @@
-import {PNG_BYTES} from '../testGeometry.js';
+import {PNG_BYTES} from '../__fixtures__/testGeometry.js';
 import {createDecalImage} from './createDecalImage.js';
 
 const PNG_WIDTH_OFFSET = 16;

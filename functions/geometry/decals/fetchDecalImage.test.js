@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {AppError} from '../../shared/AppError.js';
-import {PNG_BYTES} from '../testGeometry.js';
+import {PNG_BYTES} from '../__fixtures__/testGeometry.js';
 import {fetchDecalImage} from './fetchDecalImage.js';
 
 const [OPEN_ID, LIBRARY_ID, IMAGE_ID] = ['a', 'b', 'c'].map(digit =>

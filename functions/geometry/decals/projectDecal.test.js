@@ -7,7 +7,7 @@ import {
   Vector3,
 } from 'three';
 import {buildPartMesh} from '../buildPartMesh.js';
-import {createFace} from '../testGeometry.js';
+import {createFace} from '../__fixtures__/testGeometry.js';
 import {projectDecal} from './projectDecal.js';
 
 function createSystem(originZ = 0) {

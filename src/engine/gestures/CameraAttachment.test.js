@@ -1,5 +1,5 @@
-import {expectVectorCloseTo} from '../scene/testScene';
-import {createTestGestures} from './testGestures';
+import {expectVectorCloseTo} from '../scene/__fixtures__/testScene';
+import {createTestGestures} from './__fixtures__/testGestures';
 
 const EMPTY_POINT = {x: 10, y: 10};
 

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import {Vector3} from 'three';
 
-import {expectVectorCloseTo} from '../scene/testScene';
-import {createTestGestures} from './testGestures';
+import {expectVectorCloseTo} from '../scene/__fixtures__/testScene';
+import {createTestGestures} from './__fixtures__/testGestures';
 
 const EMPTY_POINT = {x: 10, y: 10};
 

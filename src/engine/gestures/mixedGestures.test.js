@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import {createTestGestures} from './testGestures';
+import {createTestGestures} from './__fixtures__/testGestures';
 
 const GESTURE_COUNT = 500;
 const PART_IDS = ['part0', 'part1', 'part2'];

@@ -3,9 +3,9 @@ import {
   createBoxGeometry,
   createTestModel,
   createTubeGeometry,
-} from '../model/testModels';
+} from '../model/__fixtures__/testModels';
 import {compareParts} from './compareParts';
-import {createPrismGeometry, listArcPoints} from './testProfiles';
+import {createPrismGeometry, listArcPoints} from './__fixtures__/testProfiles';
 
 async function createRevision(partsById) {
   const ids = Object.keys(partsById);

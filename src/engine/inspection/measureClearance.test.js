@@ -6,7 +6,7 @@ import {
   createBoxGeometry,
   createTestModel,
   createTubeGeometry,
-} from '../model/testModels';
+} from '../model/__fixtures__/testModels';
 import {measureClearance} from './measureClearance';
 
 const NO_COLLISION = [[], []];

@@ -3,12 +3,12 @@ import {
   createTestModel,
   createTubeGeometry,
   roundValues,
-} from '../model/testModels';
+} from '../model/__fixtures__/testModels';
 import {getAnchorWorldPoint} from './anchors';
 import {classifyCurve} from './classifyCurve';
 import {measureFeatures} from './measureFeatures';
 import {snapToFeature} from './snapToFeature';
-import {createTestScene} from './testScene';
+import {createTestScene} from './__fixtures__/testScene';
 
 const BLOCK = {size: [0.04, 0.03, 0.02]};
 const TUBE = {

@@ -3,7 +3,7 @@ import {
   createTestModel,
   createTubeGeometry,
   roundValues,
-} from '../model/testModels';
+} from '../model/__fixtures__/testModels';
 import {measureWallGaps} from './measureWallGaps';
 
 /** A wall patch 2 m wide that faces +X. */

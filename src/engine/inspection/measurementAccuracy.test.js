@@ -1,5 +1,5 @@
 import {Matrix4, Quaternion, Vector3} from 'three';
-import {createTestModel} from '../model/testModels';
+import {createTestModel} from '../model/__fixtures__/testModels';
 import {measureFeatures} from './measureFeatures';
 import {snapToFeature} from './snapToFeature';
 import {
@@ -8,8 +8,8 @@ import {
   createRevolvedGeometry,
   createSheetGeometry,
   listArcPoints,
-} from './testProfiles';
-import {createTestScene} from './testScene';
+} from './__fixtures__/testProfiles';
+import {createTestScene} from './__fixtures__/testScene';
 
 const FROM_ABOVE = [0, 0.01, 10];
 // 8 mm wide, with centres 20 mm apart.

@@ -1,5 +1,5 @@
 import {Box3, Vector3} from 'three';
-import {createTestModel} from '../model/testModels';
+import {createTestModel} from '../model/__fixtures__/testModels';
 import {createSection, getSectionPlane} from './sectionPlane';
 
 const BOUNDS = new Box3(new Vector3(0, 10, 0), new Vector3(1, 20, 1));

@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
 import {Box3, Vector3} from 'three';
-import {createBoxGeometry, createTestModel, roundValues} from './testModels';
+import {
+  createBoxGeometry,
+  createTestModel,
+  roundValues,
+} from './__fixtures__/testModels';
 
 // A box with a diagonal of 7.
 const SIZE = [2, 3, 6];

@@ -10,7 +10,7 @@ import {
   createTestSource,
   createTubeGeometry,
   roundValues,
-} from './testModels';
+} from './__fixtures__/testModels';
 
 const HEAVY_TUBE = {
   outerDiameter: 0.04,

@@ -1,5 +1,5 @@
 import {createBatchedModel} from './createBatchedModel';
-import {createTestSource} from './testModels';
+import {createTestSource} from './__fixtures__/testModels';
 
 /** Unit cubes at x = 0 and x = 9. */
 function createTwoCubes(cadHiddenPartIndices) {

@@ -1,5 +1,9 @@
 import {Matrix4, Plane, Ray, Vector3} from 'three';
-import {createTestModel, createTubeGeometry, roundValues} from './testModels';
+import {
+  createTestModel,
+  createTubeGeometry,
+  roundValues,
+} from './__fixtures__/testModels';
 
 const REMOVE_ABOVE_ZERO = new Plane(new Vector3(0, 0, -1), 0);
 

@@ -1,5 +1,5 @@
 import {hasCameraMoved} from './hasCameraMoved';
-import {createTestPose} from './testSurfaces';
+import {createTestPose} from './__fixtures__/testSurfaces';
 
 const START_POSE = createTestPose([0, 0, 1], [0, 0, 0]);
 

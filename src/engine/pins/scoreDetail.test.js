@@ -1,6 +1,6 @@
 import {MathUtils} from 'three';
 import {scoreDetail} from './scoreDetail';
-import {createTestPixels, getMosaicGray} from './testSurfaces';
+import {createTestPixels, getMosaicGray} from './__fixtures__/testSurfaces';
 
 const SIZE_PIXELS = 576;
 

@@ -6,7 +6,7 @@ import {
   createTestPose,
   createTestWall,
   TEST_PROJECTION,
-} from './testSurfaces';
+} from './__fixtures__/testSurfaces';
 
 function findPatch(pose, planes) {
   return findSurfacePatch({pose, projection: TEST_PROJECTION, planes});

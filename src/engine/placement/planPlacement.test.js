@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import {Box3, Euler, Quaternion, Vector3} from 'three';
 
-import {expectVectorCloseTo} from '../scene/testScene';
+import {expectVectorCloseTo} from '../scene/__fixtures__/testScene';
 import {getFootprint} from './footprint';
 import {getModelToSpaceMatrix, getSpaceToWorldMatrix} from './layoutMatrix';
 import {

@@ -1,6 +1,10 @@
 import {Ray, Vector3} from 'three';
 
-import {expectVectorCloseTo, FLOOR, WALL} from '../scene/testScene';
+import {
+  expectVectorCloseTo,
+  FLOOR,
+  WALL,
+} from '../scene/__fixtures__/testScene';
 import {createMarkedWall, raycastFloor, raycastPlanes} from './planes';
 
 const EYE = new Vector3(0, 1.5, 2);

@@ -1,6 +1,6 @@
 import {Vector3} from 'three';
 
-import {createTestScene, expectVectorCloseTo} from './testScene';
+import {createTestScene, expectVectorCloseTo} from './__fixtures__/testScene';
 
 describe('the placement preview', () => {
   async function createPreview(request, layout) {

@@ -7,7 +7,7 @@ import {
   expectVectorCloseTo,
   FRAME_DURATION_MS,
   STACKED_CUBES,
-} from './testScene';
+} from './__fixtures__/testScene';
 
 fc.configureGlobal({seed: 20270109});
 

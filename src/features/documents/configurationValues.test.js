@@ -3,7 +3,7 @@ import {
   describeConfiguration,
   getDefaultFormValues,
 } from './configurationValues';
-import {TEST_PARAMETERS} from './testParameters';
+import {TEST_PARAMETERS} from './__fixtures__/testParameters';
 
 const PARAMETERS = Object.values(TEST_PARAMETERS);
 

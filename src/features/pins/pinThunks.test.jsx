@@ -1,8 +1,8 @@
-import {createTestPose} from '../../engine/pins/testSurfaces';
+import {createTestPose} from '../../engine/pins/__fixtures__/testSurfaces';
 import {AppError} from '../../errors';
 import {selectRecentSpaces} from '../models';
-import {createCadId} from '../models/testStore';
-import version1Pin from './fixtures/version1/pin.json';
+import {createCadId} from '../models/__fixtures__/testStore';
+import version1Pin from './__fixtures__/version1/pin.json';
 import {
   pinsCollections,
   selectPinCount,
@@ -11,7 +11,7 @@ import {
   selectSpaceAnchor,
 } from './pinsSlice';
 import {clearPins, pinSpace, unpinSpace} from './pinThunks';
-import {renderWithPins, TEST_PLANES} from './testPins';
+import {renderWithPins, TEST_PLANES} from './__fixtures__/testPins';
 
 const SHAKEN_POSE = createTestPose([0.05, 1, 1], [0, 0, 0]);
 

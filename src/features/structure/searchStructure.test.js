@@ -1,5 +1,5 @@
 import {createStructureIndex, searchStructure} from './searchStructure';
-import {createTestPartTree} from './testPartTree';
+import {createTestPartTree} from './__fixtures__/testPartTree';
 
 function runIndexing(children) {
   const steps = createStructureIndex(createTestPartTree(children));

@@ -1,7 +1,7 @@
 import * as firebaseAuthSdk from 'firebase/auth';
 import {setDoc} from 'firebase/firestore';
 
-import {createTestStorage} from '../../store/testStorage';
+import {createTestStorage} from '../../store/__fixtures__/testStorage';
 import {createAuthService} from './authService';
 
 // The end-to-end tests use the Auth emulator. These control the SDK's timing.

@@ -5,7 +5,7 @@ import {
   createTokens,
   HOUR_MS,
   STORAGE_KEY,
-} from './testCadClient';
+} from './__fixtures__/testCadClient';
 
 function createDeferred() {
   const deferred = {};

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {renderWithProviders} from '../../../testProviders';
+import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {ResetPasswordScreen} from './ResetPasswordScreen';
 
 function requestReset(sendPasswordReset) {

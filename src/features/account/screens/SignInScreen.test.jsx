@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {renderWithProviders} from '../../../testProviders';
+import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {SignInScreen} from './SignInScreen';
 
 function renderSignIn({provider = 'apple'} = {}) {

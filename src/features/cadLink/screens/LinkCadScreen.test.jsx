@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppError} from 'dryfit-functions/shared/AppError';
 
-import {renderWithProviders} from '../../../testProviders';
+import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {LinkCadScreen} from './LinkCadScreen';
 
 const AUTHORIZATION_URL = 'https://cad.example/oauth/authorize';

@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppError} from 'dryfit-functions/shared/AppError';
 import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
 
-import {renderWithProviders} from '../../../testProviders';
+import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {
   createModelRegistry,
   modelsReducer,
@@ -11,8 +11,8 @@ import {
   selectionChanged,
   selectSelection,
 } from '../../models';
-import {createTestManifest} from '../../models/testManifests';
-import {createElementRef} from '../../models/testStore';
+import {createTestManifest} from '../../models/__fixtures__/testManifests';
+import {createElementRef} from '../../models/__fixtures__/testStore';
 import {attemptFailed, commentsReducer, selectOutbox} from '../commentsSlice';
 import {CommentsSheet} from './CommentsSheet';
 

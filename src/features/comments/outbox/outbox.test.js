@@ -1,6 +1,6 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
-import {createElementRef} from '../../models/testStore';
+import {createElementRef} from '../../models/__fixtures__/testStore';
 import {getCommentsQueryKey} from '../commentQueries';
 import {
   commentRetried,
@@ -8,7 +8,7 @@ import {
   draftChanged,
   selectDraftText,
 } from '../commentsSlice';
-import {startTestOutbox} from './testOutbox';
+import {startTestOutbox} from './__fixtures__/testOutbox';
 
 const GEAR_DRIVE = createElementRef('Gear drive');
 const WORKBENCH = createElementRef('Workbench');

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {renderBrowsing} from '../testBrowsing';
+import {renderBrowsing} from '../__fixtures__/testBrowsing';
 import {ModelPickerSheet} from './ModelPickerSheet';
 
 async function openDocumentInSheet(openModelNames) {

@@ -2,14 +2,17 @@ import {FlashList} from '@shopify/flash-list';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {openElement} from '../../models';
-import {createElementRef, placeActiveModel} from '../../models/testStore';
+import {
+  createElementRef,
+  placeActiveModel,
+} from '../../models/__fixtures__/testStore';
 import {pinsReducer} from '../../pins';
 import {
   createDocument,
   createFailingOperation,
   disconnectNetwork,
   renderBrowsing,
-} from '../testBrowsing';
+} from '../__fixtures__/testBrowsing';
 import {DocumentsScreen} from './DocumentsScreen';
 
 const MANY_NAMES = Array.from({length: 2000}, (_, index) => `Jig ${index}`);

@@ -6,14 +6,17 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import {createCadId, createElementRef} from '../../models/testStore';
+import {
+  createCadId,
+  createElementRef,
+} from '../../models/__fixtures__/testStore';
 import {sessionEntered} from '../../session/state/sessionSlice';
 import {
   createDocument,
   createFailingOperation,
   disconnectNetwork,
   renderBrowsing,
-} from '../testBrowsing';
+} from '../__fixtures__/testBrowsing';
 import {ElementsScreen} from './ElementsScreen';
 
 function renderElements(options) {

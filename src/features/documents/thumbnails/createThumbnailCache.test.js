@@ -1,4 +1,4 @@
-import {createMemoryFiles} from '../../models/testFiles';
+import {createMemoryFiles} from '../../models/__fixtures__/testFiles';
 import {createThumbnailCache} from './createThumbnailCache';
 import {getDocumentSubject} from './thumbnailSubjects';
 

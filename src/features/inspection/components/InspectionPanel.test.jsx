@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {createBoxGeometry} from '../../../engine/model/testModels';
-import {WALL} from '../../../engine/scene/testScene';
+import {createBoxGeometry} from '../../../engine/model/__fixtures__/testModels';
+import {WALL} from '../../../engine/scene/__fixtures__/testScene';
 import {AppError} from '../../../errors';
 import {
   applySharedLayout,
@@ -13,7 +13,7 @@ import {
   openTool,
   pressButton,
   TWO_VERSIONS,
-} from '../testInspection';
+} from '../__fixtures__/testInspection';
 
 const TOP_FRONT_EDGE = [0, -0.015, 0.01];
 const SIMPLIFIED_BLOCK = {

@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {AppError} from '../../../errors';
 import {selectionChanged} from '../../models';
 import {unitsChanged} from '../../preferences';
-import {pressButton, renderInspection} from '../testInspection';
+import {pressButton, renderInspection} from '../__fixtures__/testInspection';
 import {PartDetailsSheet} from './PartDetailsSheet';
 
 const DETAILS = {

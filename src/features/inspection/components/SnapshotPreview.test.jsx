@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Image} from 'react-native-svg';
-import {renderWithProviders} from '../../../testProviders';
-import {getButton} from '../testInspection';
+import {renderWithProviders} from '../../../__fixtures__/testProviders';
+import {getButton} from '../__fixtures__/testInspection';
 import {SnapshotPreview} from './SnapshotPreview';
 
 const SNAPSHOT = {

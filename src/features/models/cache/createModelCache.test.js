@@ -1,5 +1,5 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
-import {computeChecksum, createMemoryFiles} from '../testFiles';
+import {computeChecksum, createMemoryFiles} from '../__fixtures__/testFiles';
 import {getCachePath, RECORD_DIRECTORY} from './cachePaths';
 import {createModelCache} from './createModelCache';
 

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {renderWithProviders} from '../../../testProviders';
+import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {
   liveStatusChanged,
   modelStatusChanged,
@@ -8,7 +8,7 @@ import {
 } from '../state/modelsSlice';
 import {selectModels} from '../state/selectors';
 import {addElement} from '../state/spaceThunks';
-import {createElementRef} from '../testStore';
+import {createElementRef} from '../__fixtures__/testStore';
 import {LiveBadge} from './LiveBadge';
 
 const READY = {state: 'ready'};

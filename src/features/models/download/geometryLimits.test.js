@@ -1,10 +1,10 @@
-import {createDownloadServices} from './testDownloads';
+import {createDownloadServices} from './__fixtures__/testDownloads';
 import {
   answerRequest,
   createGeometry,
   openModel,
   restartAfterOpening,
-} from './testGeometryDownloads';
+} from './__fixtures__/testGeometryDownloads';
 
 describe('the triangle budget', () => {
   const HEAVY_PARTS = {'a:1': 600, 'b:1': 600, 'c:1': 600};

@@ -5,7 +5,7 @@ import {
   createDownloadServices,
   createManifest,
   recordFiles,
-} from './testDownloads';
+} from './__fixtures__/testDownloads';
 
 const PARTS = {'a:plain': 1, 'b:labelled': 1, 'b:missing': 1};
 const IMAGE_BYTES = Buffer.from('image bytes');

@@ -1,10 +1,10 @@
-import {createDownloadServices} from './testDownloads';
+import {createDownloadServices} from './__fixtures__/testDownloads';
 import {
   answerRequest,
   createGeometry,
   openModel,
   restartAfterOpening,
-} from './testGeometryDownloads';
+} from './__fixtures__/testGeometryDownloads';
 
 afterEach(() => jest.restoreAllMocks());
 

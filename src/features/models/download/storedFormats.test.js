@@ -5,11 +5,11 @@ import {createBatchedModel} from '../../../engine/model';
 import {readCachedManifest} from '../loading/manifestFiles';
 import {loadDecals} from './loadDecals';
 import {loadGeometries} from './loadGeometries';
-import {createDownloadServices} from './testDownloads';
+import {createDownloadServices} from './__fixtures__/testDownloads';
 
 // What release 1.0 stores for a 100 x 100 x 5 mm plate with one decal. Add a
 // directory for a new format; do not regenerate this one.
-const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures/version1');
+const FIXTURE_DIRECTORY = path.join(__dirname, '__fixtures__/version1');
 
 async function openFixtureOffline() {
   const services = Object.assign(createDownloadServices(), {isOffline: true});

@@ -1,8 +1,12 @@
 import {checkRequested} from '../state/modelsSlice';
 import {selectRecentSpaces, selectSharedLayout} from '../state/selectors';
 import {applySharedLayout} from '../state/spaceThunks';
-import {placeActiveModel} from '../testStore';
-import {GEAR_DRIVE, advanceSeconds, createTestApp} from './testApp';
+import {placeActiveModel} from '../__fixtures__/testStore';
+import {
+  GEAR_DRIVE,
+  advanceSeconds,
+  createTestApp,
+} from './__fixtures__/testApp';
 
 const NO_ACCESS = {code: 'cad/no-access'};
 

@@ -2,8 +2,16 @@ import {BatchedModel} from '../../../engine/model/BatchedModel';
 import {selectionChanged} from '../state/modelsSlice';
 import {selectSelection} from '../state/selectors';
 import {addElement} from '../state/spaceThunks';
-import {changeActiveModel, createCadId, createElementRef} from '../testStore';
-import {GEAR_DRIVE, advanceSeconds, createTestApp} from './testApp';
+import {
+  changeActiveModel,
+  createCadId,
+  createElementRef,
+} from '../__fixtures__/testStore';
+import {
+  GEAR_DRIVE,
+  advanceSeconds,
+  createTestApp,
+} from './__fixtures__/testApp';
 
 const MOVE = {translation: [0.1, 0, 0], rotation: [0, 0, 0, 1]};
 const MAX_CACHE_BYTES = 30_000;

@@ -8,8 +8,12 @@ import {
 } from '../state/modelsSlice';
 import {selectRecentSpaces} from '../state/selectors';
 import {removeModel} from '../state/spaceThunks';
-import {createCadId, createElementRef} from '../testStore';
-import {GEAR_DRIVE, advanceSeconds, createTestApp} from './testApp';
+import {createCadId, createElementRef} from '../__fixtures__/testStore';
+import {
+  GEAR_DRIVE,
+  advanceSeconds,
+  createTestApp,
+} from './__fixtures__/testApp';
 
 const VERSION = {...GEAR_DRIVE, versionId: createCadId('V1')};
 

@@ -1,12 +1,12 @@
 import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
 
-import {createTestManifest} from '../testManifests';
+import {createTestManifest} from '../__fixtures__/testManifests';
 import {
   changeActiveModel,
   createElementRef,
   createModelsStore,
   placeActiveModel,
-} from '../testStore';
+} from '../__fixtures__/testStore';
 import {isolatePart, resetModel, setPartVisibility} from './partThunks';
 import {selectActiveModel} from './selectors';
 import {openElement} from './spaceThunks';

@@ -3,7 +3,7 @@ import {
   createElementRef,
   createModelsStore,
   placeActiveModel,
-} from '../testStore';
+} from '../__fixtures__/testStore';
 import {
   modelStatusChanged,
   originChanged,

@@ -1,12 +1,12 @@
 import {getModelKey} from '../elementRefs';
-import {createMemoryFiles} from '../testFiles';
+import {createMemoryFiles} from '../__fixtures__/testFiles';
 import {
   changeActiveModel,
   createCadId,
   createElementRef,
   createModelsStore,
   placeActiveModel,
-} from '../testStore';
+} from '../__fixtures__/testStore';
 import {savedSpaceSchema} from './layoutSchema';
 import {originChanged, spacePinChanged} from './modelsSlice';
 import {purgeCadData} from './purgeThunks';

@@ -5,7 +5,7 @@ import {
   createModelsStore,
   createObservableValue,
   placeActiveModel,
-} from '../testStore';
+} from '../__fixtures__/testStore';
 import {startSpaceSync} from './startSpaceSync';
 
 let remoteSpaces;

@@ -1,6 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {selectPinCount, selectSpaceAnchor} from '../pinsSlice';
-import {renderWithPins, TEST_PLANES} from '../testPins';
+import {renderWithPins, TEST_PLANES} from '../__fixtures__/testPins';
 import {PinButton} from './PinButton';
 
 async function renderPlacedSpace({planes = TEST_PLANES, getGray} = {}) {

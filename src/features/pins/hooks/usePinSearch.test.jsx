@@ -5,9 +5,12 @@ import {
   selectActiveModel,
   selectOrigin,
 } from '../../models';
-import {createElementRef, placeActiveModel} from '../../models/testStore';
+import {
+  createElementRef,
+  placeActiveModel,
+} from '../../models/__fixtures__/testStore';
 import {PinSearchPanel} from '../components/PinSearchPanel';
-import {renderWithPins} from '../testPins';
+import {renderWithPins} from '../__fixtures__/testPins';
 import {usePinSearch} from './usePinSearch';
 
 // The pinned patch, in a world that is shifted and turned by 90 degrees.

@@ -1,8 +1,11 @@
 import {act} from '@testing-library/react-native';
-import {createCadId, createObservableValue} from '../../models/testStore';
+import {
+  createCadId,
+  createObservableValue,
+} from '../../models/__fixtures__/testStore';
 import {selectPendingWrites} from '../pinsSlice';
 import {unpinSpace} from '../pinThunks';
-import {renderWithPins} from '../testPins';
+import {renderWithPins} from '../__fixtures__/testPins';
 import {usePinSync} from './usePinSync';
 
 function PinSync() {

@@ -5,7 +5,7 @@ import {
   createHostLayout,
   pressButton,
   renderSession,
-} from '../testSession';
+} from '../__fixtures__/testSession';
 import {JoinForm} from './JoinForm';
 
 jest.useFakeTimers();

@@ -3,7 +3,11 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {selectModels} from '../../models';
 import {selectMembership} from '../state/sessionSlice';
 import {startSession} from '../state/sessionThunks';
-import {advanceTime, pressButton, renderSession} from '../testSession';
+import {
+  advanceTime,
+  pressButton,
+  renderSession,
+} from '../__fixtures__/testSession';
 import {JoinSessionButton} from './JoinSessionButton';
 
 jest.useFakeTimers();

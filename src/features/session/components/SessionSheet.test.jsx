@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {presenceChanged, selectFollowedUserId} from '../state/sessionSlice';
-import {pressButton, renderSession} from '../testSession';
+import {pressButton, renderSession} from '../__fixtures__/testSession';
 import {SessionSheet} from './SessionSheet';
 
 jest.useFakeTimers();

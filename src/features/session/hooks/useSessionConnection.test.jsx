@@ -17,7 +17,7 @@ import {
   renderSession,
   SESSION_ID,
   SESSION_LIFETIME_MS,
-} from '../testSession';
+} from '../__fixtures__/testSession';
 
 jest.useFakeTimers();
 

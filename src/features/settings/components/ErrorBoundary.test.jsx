@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 
-import {renderWithProviders} from '../../../testProviders';
+import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {ErrorBoundary} from './ErrorBoundary';
 
 const RENDER_ERROR = new Error('Rendering failed');

@@ -1,6 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {confirmAction, pressButton, renderSettings} from '../testSettings';
+import {
+  confirmAction,
+  pressButton,
+  renderSettings,
+} from '../__fixtures__/testSettings';
 import {CrashLogScreen} from './CrashLogScreen';
 
 test('shows the stack of a tapped entry', async () => {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {confirmAction, renderSettings} from '../testSettings';
+import {confirmAction, renderSettings} from '../__fixtures__/testSettings';
 import {DownloadsScreen} from './DownloadsScreen';
 
 test('removes one download', async () => {

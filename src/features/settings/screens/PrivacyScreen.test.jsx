@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {renderSettings} from '../testSettings';
+import {renderSettings} from '../__fixtures__/testSettings';
 import {PrivacyScreen} from './PrivacyScreen';
 
 test('counts the crash logs', async () => {

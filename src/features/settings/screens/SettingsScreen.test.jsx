@@ -1,7 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {selectUnits} from '../../preferences';
-import {confirmAction, pressButton, renderSettings} from '../testSettings';
+import {
+  confirmAction,
+  pressButton,
+  renderSettings,
+} from '../__fixtures__/testSettings';
 import {SettingsScreen} from './SettingsScreen';
 
 async function renderSettingsScreen(options) {

@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
 import {getErrorMessage} from '../../../errors';
-import {confirmAction, pressButton, renderSettings} from '../testSettings';
+import {
+  confirmAction,
+  pressButton,
+  renderSettings,
+} from '../__fixtures__/testSettings';
 import {UnsentCommentsScreen} from './UnsentCommentsScreen';
 
 const COMMENT = {

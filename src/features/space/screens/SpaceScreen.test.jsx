@@ -8,7 +8,11 @@ import {
   selectSharedLayout,
 } from '../../models';
 import {modelStatusChanged} from '../../models/state/modelsSlice';
-import {pressButton, renderPlacedModel, renderSpace} from '../testSpaceScreen';
+import {
+  pressButton,
+  renderPlacedModel,
+  renderSpace,
+} from '../__fixtures__/testSpaceScreen';
 
 jest.mock('@react-three/fiber/native', () => ({Canvas: () => null}));
 jest.mock('../../models', () => ({

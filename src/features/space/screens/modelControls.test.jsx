@@ -5,7 +5,7 @@ import {
   pressButton,
   renderPlacedModel,
   SCREEN_CENTER,
-} from '../testSpaceScreen';
+} from '../__fixtures__/testSpaceScreen';
 
 jest.mock('@react-three/fiber/native', () => ({Canvas: () => null}));
 jest.mock('../../models', () => ({

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {renderWithProviders} from '../../../testProviders';
+import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {
   applySharedLayout,
   createModelRegistry,
@@ -14,8 +14,11 @@ import {
   changeActiveModel,
   createElementRef,
   placeActiveModel,
-} from '../../models/testStore';
-import {createTestPartTree, GEAR_DRIVE_CHILDREN} from '../testPartTree';
+} from '../../models/__fixtures__/testStore';
+import {
+  createTestPartTree,
+  GEAR_DRIVE_CHILDREN,
+} from '../__fixtures__/testPartTree';
 import {StructureSheet} from './StructureSheet';
 
 async function renderSheet({children, notes = [], isLoaded = true} = {}) {

@@ -1,13 +1,13 @@
 import {act} from '@testing-library/react-native';
 import {Platform} from 'react-native';
-import {targetsModule} from './testViroNative';
+import {targetsModule} from './__fixtures__/testViroNative';
 import {
   advanceTime,
   emitNativeEvent,
   findNativeViews,
   matchApproximately,
   startTracking,
-} from './testViroTracking';
+} from './__fixtures__/testViroTracking';
 
 function createPlaneAnchor(overrides) {
   return {

@@ -1,4 +1,4 @@
-import {nativeCamera, navigatorModule} from './testViroNative';
+import {nativeCamera, navigatorModule} from './__fixtures__/testViroNative';
 import {
   advanceTime,
   emitCameraTransform,
@@ -10,7 +10,7 @@ import {
   PORTRAIT_VIEW,
   resizeNativeView,
   startTracking,
-} from './testViroTracking';
+} from './__fixtures__/testViroTracking';
 
 const FACING_NEGATIVE_X = {
   position: [1, 2, 3],

@@ -1,7 +1,7 @@
 import {render, screen} from '@testing-library/react-native';
 import {useKeepAwake} from 'expo-keep-awake';
 import {Platform} from 'react-native';
-import {iosUtilsModule, navigatorModule} from './testViroNative';
+import {iosUtilsModule, navigatorModule} from './__fixtures__/testViroNative';
 import {
   advanceTime,
   emitFrames,
@@ -9,7 +9,7 @@ import {
   findNativeViews,
   mountTracking,
   startTracking,
-} from './testViroTracking';
+} from './__fixtures__/testViroTracking';
 
 jest.mock('expo-keep-awake', () => ({useKeepAwake: jest.fn()}));
 

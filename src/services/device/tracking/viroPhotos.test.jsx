@@ -1,8 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {GLView} from 'expo-gl';
-import {navigatorModule} from './testViroNative';
+import {navigatorModule} from './__fixtures__/testViroNative';
 import {createViroTracking} from './createViroTracking';
-import {advanceTime, emitFrames, startTracking} from './testViroTracking';
+import {
+  advanceTime,
+  emitFrames,
+  startTracking,
+} from './__fixtures__/testViroTracking';
 
 const mockDeleteDirectory = jest.fn();
 const mockMoveFile = jest.fn();

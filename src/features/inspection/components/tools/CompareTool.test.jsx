@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {AppError} from '../../../../errors';
 import {removeModel, selectSelection} from '../../../models';
-import {changeActiveModel} from '../../../models/testStore';
+import {changeActiveModel} from '../../../models/__fixtures__/testStore';
 import {selectComparison} from '../../inspectionSlice';
 import {
   BLOCK,
@@ -10,7 +10,7 @@ import {
   openTool,
   pressButton,
   TWO_VERSIONS,
-} from '../../testInspection';
+} from '../../__fixtures__/testInspection';
 
 beforeEach(() => jest.useFakeTimers());
 

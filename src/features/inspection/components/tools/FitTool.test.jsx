@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {measureClearance} from '../../../../engine/inspection/measureClearance';
-import {changeActiveModel} from '../../../models/testStore';
-import {BLOCK, openTool} from '../../testInspection';
+import {changeActiveModel} from '../../../models/__fixtures__/testStore';
+import {BLOCK, openTool} from '../../__fixtures__/testInspection';
 
 jest.mock('../../../../engine/inspection/measureClearance');
 

@@ -2,9 +2,12 @@ import {act, screen} from '@testing-library/react-native';
 import {GLView} from 'expo-gl';
 import {PixelRatio, Platform, View} from 'react-native';
 
-import {createTestScene, VIEWPORT} from '../../../../engine/scene/testScene';
-import {renderWithProviders} from '../../../../testProviders';
-import {createObservableValue} from '../../../models/testStore';
+import {
+  createTestScene,
+  VIEWPORT,
+} from '../../../../engine/scene/__fixtures__/testScene';
+import {renderWithProviders} from '../../../../__fixtures__/testProviders';
+import {createObservableValue} from '../../../models/__fixtures__/testStore';
 import {SceneCanvas} from './SceneCanvas';
 
 jest.mock('expo-gl', () => ({GLView: () => null}));

@@ -1,0 +1,131 @@
+import {AppError} from 'dryfit-functions/shared/AppError';
+import {writeDecalPackage} from 'dryfit-functions/shared/decalPackage';
+import {
+  getGeometryKey,
+  writeGeometryPackage,
+} from 'dryfit-functions/shared/geometryPackage';
+
+import {computeKey} from '../../../../../functions/cad/manifest/computeKey';
+import {createBoxGeometry} from '../../../../engine/model/__fixtures__/testModels';
+import {createTestManifestBytes} from '../../__fixtures__/testManifests';
+import {createCadId} from '../../__fixtures__/testStore';
+
+const DECAL = {
+  imageName: 'logo.png',
+  positions: new Float32Array([0, 0, 0, 0.01, 0, 0, 0, 0.01, 0]),
+  normals: new Float32Array([0, 0, 1, 0, 0, 1, 0, 0, 1]),
+  uvs: new Float32Array([0, 0, 1, 0, 0, 1]),
+  indices: new Uint16Array([0, 1, 2]),
+  wrapS: 'none',
+  wrapT: 'none',
+  alphaMode: 'BLEND',
+  color: [1, 1, 1, 1],
+};
+
+const encodeBase64 = bytes => Buffer.from(bytes).toString('base64');
+
+/**
+ * Stands in for the CAD client. Every element shows the same boxes: `base` and
+ * `rib` from one Part Studio, and `gear`, which has a decal, from another.
+ */
+export function createTestCad(isOnline) {
+  const partsByName = {
+    base: {studio: 'frame', widthMeters: 0.2},
+    rib: {studio: 'frame', widthMeters: 0.02},
+    gear: {studio: 'gears', widthMeters: 0.05, hasDecal: true},
+  };
+  const exportedPartsByKey = new Map();
+  let editCount = 0;
+
+  const getMicroversion = () => ({microversionId: createCadId(`${editCount}`)});
+
+  function listParts({documentId}) {
+    const parts = Object.entries(partsByName)
+      .filter(([, part]) => !part.isDeleted)
+      .map(([name, part]) => ({name, cadPartId: name, ...part}));
+    return parts.map(part => {
+      const studioContent = parts
+        .filter(({studio}) => studio === part.studio)
+        .map(({widthMeters, color}) => [widthMeters, color]);
+      const studioKey = computeKey([documentId, part.studio, studioContent]);
+      exportedPartsByKey.set(getGeometryKey(studioKey, part.cadPartId), part);
+      return {...part, studioKey};
+    });
+  }
+
+  function getModelManifest({elementRef, knownContentKey}) {
+    const parts = listParts(elementRef);
+    if (parts.length === 0) {
+      throw new AppError('model/empty', 'The element has no parts.');
+    }
+    const ids = {...getMicroversion(), contentKey: computeKey(parts)};
+    const bytes = createTestManifestBytes(parts, ids);
+    const isKnown = ids.contentKey === knownContentKey;
+    return {...ids, manifest: isKnown ? null : encodeBase64(bytes)};
+  }
+
+  function createPackage(studios, writePackage, createEntry) {
+    const entries = studios
+      .flatMap(({studioKey, partIds}) =>
+        partIds.map(partId => getGeometryKey(studioKey, partId)),
+      )
+      .map(key => ({key, ...createEntry(exportedPartsByKey.get(key))}));
+    const packageBase64 = encodeBase64(writePackage(entries));
+    return {packageBase64, remainingKeys: []};
+  }
+
+  const operations = {
+    getMicroversion,
+    getModelManifest,
+    getDocument: () => ({}),
+    getGeometry: ({studios}) =>
+      createPackage(studios, writeGeometryPackage, ({widthMeters, color}) => ({
+        detailLevel: 0,
+        geometry:
+          widthMeters && createBoxGeometry([widthMeters, 0.1, 0.1], color),
+      })),
+    getDecals: ({studios}) => ({
+      images: [{name: DECAL.imageName, base64: encodeBase64([1, 2, 3])}],
+      ...createPackage(studios, writeDecalPackage, ({hasDecal}) => ({
+        decals: hasDecal ? [DECAL] : [],
+        missingCount: 0,
+      })),
+    }),
+  };
+
+  const cad = {
+    calls: [],
+    /** By operation: the `{code, ...details}` with which it fails. */
+    failures: {},
+    /** By operation: the delays of its next responses. */
+    delaysMs: {},
+
+    listCalls: operation =>
+      cad.calls.filter(call => call.operation === operation),
+
+    /** Makes a microversion. `changesByName` maps part names to changed fields. */
+    applyEdit(changesByName = {}) {
+      editCount++;
+      for (const [name, changes] of Object.entries(changesByName)) {
+        partsByName[name] = {...partsByName[name], ...changes};
+      }
+    },
+
+    async callOperation(operation, parameters) {
+      cad.calls.push({operation, ...parameters});
+      const {code, ...details} = isOnline()
+        ? (cad.failures[operation] ?? {})
+        : {code: 'network/unreachable'};
+      if (code) {
+        throw new AppError(code, `${operation} failed.`, details);
+      }
+      const response = operations[operation](parameters);
+      const delayMs = cad.delaysMs[operation]?.shift();
+      if (delayMs) {
+        await new Promise(resolve => setTimeout(resolve, delayMs));
+      }
+      return response;
+    },
+  };
+  return cad;
+}
