@@ -76,6 +76,7 @@ module.exports = defineConfig([
   {
     linterOptions: {reportUnusedDisableDirectives: 'error'},
     rules: {
+      curly: 'error',
       'max-lines': ['error', 300],
       // React Three Fiber elements take three.js properties.
       'react/no-unknown-property': 'off',

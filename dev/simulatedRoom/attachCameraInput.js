@@ -66,27 +66,44 @@ export function attachCameraInput({updateCamera, lookAt, getFocusDistance}) {
     const startMs = performance.now();
     frameId = requestAnimationFrame(() => {
       frameId = null;
-      if (pressedKeys.size === 0) return;
+      if (pressedKeys.size === 0) {
+        return;
+      }
       scheduleFrame();
       applyKeys((performance.now() - startMs) / 1000);
     });
   }
 
   function handleKeyDown({code, target, ctrlKey, metaKey}) {
-    if (ctrlKey || metaKey || target.matches('input, textarea, [role=slider]'))
+    if (
+      ctrlKey ||
+      metaKey ||
+      target.matches('input, textarea, [role=slider]')
+    ) {
       return;
-    if (code in SURFACE_NAMES_BY_KEY) lookAt(SURFACE_NAMES_BY_KEY[code]);
-    if (!MOVEMENT_KEYS.includes(code)) return;
+    }
+    if (code in SURFACE_NAMES_BY_KEY) {
+      lookAt(SURFACE_NAMES_BY_KEY[code]);
+    }
+    if (!MOVEMENT_KEYS.includes(code)) {
+      return;
+    }
     pressedKeys.add(code);
-    if (frameId === null) scheduleFrame();
+    if (frameId === null) {
+      scheduleFrame();
+    }
   }
 
   function handlePointerDown({buttons}) {
-    if (buttons === RIGHT_BUTTON_MASK) orbitRadiusMeters = getFocusDistance();
+    if (buttons === RIGHT_BUTTON_MASK) {
+      orbitRadiusMeters = getFocusDistance();
+    }
   }
 
   function handlePointerMove({buttons, movementX, movementY}) {
-    if (buttons !== RIGHT_BUTTON_MASK) return;
+    if (buttons !== RIGHT_BUTTON_MASK) {
+      return;
+    }
     updateCamera(camera => {
       camera.translateZ(-orbitRadiusMeters);
       rotateCamera(

@@ -31,11 +31,14 @@ export function createSimulatedRoom() {
   let isSupported = true;
 
   function publishCamera() {
-    if (!renderer) return;
+    if (!renderer) {
+      return;
+    }
     renderer.requestFrame();
     const status = forcedStatus ?? (scanStep > 0 ? 'normal' : 'initializing');
-    if (status === 'normal')
+    if (status === 'normal') {
       publishValue('pose', worldFrame.convertPoseToWorld(camera));
+    }
     publishValue('status', status);
   }
 
@@ -73,7 +76,9 @@ export function createSimulatedRoom() {
   }
 
   function resizeView({width, height}) {
-    if (width === 0 || height === 0) return;
+    if (width === 0 || height === 0) {
+      return;
+    }
     const right = (HALF_FRUSTUM_LENGTH * width) / Math.max(width, height);
     const top = (right * height) / width;
     const nearEdges = [-right, right, top, -top].map(
@@ -103,11 +108,15 @@ export function createSimulatedRoom() {
       getFocusDistance: renderer.getFocusDistance,
     });
     const scanTimer = setInterval(() => {
-      if (forcedStatus !== null && forcedStatus !== 'normal') return;
+      if (forcedStatus !== null && forcedStatus !== 'normal') {
+        return;
+      }
       scanStep += 1;
       publishCamera();
       publishPlanes();
-      if (scanStep === SCAN_STEP_COUNT) clearInterval(scanTimer);
+      if (scanStep === SCAN_STEP_COUNT) {
+        clearInterval(scanTimer);
+      }
     }, SCAN_STEP_MS);
     publishCamera();
 
@@ -143,7 +152,9 @@ export function createSimulatedRoom() {
       const pose = reader.getPose();
       const isSteady = pose === previousPose;
       previousPose = pose;
-      if (!template || !isSteady || reader.getStatus() !== 'normal') return;
+      if (!template || !isSteady || reader.getStatus() !== 'normal') {
+        return;
+      }
       if (pose !== searchedPose) {
         searchedPose = pose;
         match = findImageTarget({
@@ -153,7 +164,9 @@ export function createSimulatedRoom() {
           widthMeters,
         });
       }
-      if (match) listener(worldFrame.convertPoseToWorld(match));
+      if (match) {
+        listener(worldFrame.convertPoseToWorld(match));
+      }
     }, DETECTION_INTERVAL_MS);
     return () => clearInterval(timer);
   }

@@ -31,7 +31,9 @@ function matchOnSurface(surface, {frame, camera, template, widthMeters}) {
 
   const surfaceImage = createGrayImage(gridSize, gridSize, (column, row) => {
     const {x, y, z} = getRoomPoint(column + 0.5, row + 0.5).project(camera);
-    if (Math.abs(z) > 1) return NaN;
+    if (Math.abs(z) > 1) {
+      return NaN;
+    }
     return sampleImage(
       frame,
       ((1 + x) / 2) * frame.width,
@@ -39,7 +41,9 @@ function matchOnSurface(surface, {frame, camera, template, widthMeters}) {
     );
   });
   const match = matchTemplate(surfaceImage, template);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
 
   const targetRight = right.clone().applyAxisAngle(normal, -match.angle);
   const basis = new Matrix4().makeBasis(

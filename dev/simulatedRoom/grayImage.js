@@ -15,8 +15,9 @@ export function createGrayImage(width, height, getValue) {
 export function sampleImage({width, height, values}, x, y) {
   const column = Math.floor(x - 0.5);
   const row = Math.floor(y - 0.5);
-  if (column < 0 || row < 0 || column >= width - 1 || row >= height - 1)
+  if (column < 0 || row < 0 || column >= width - 1 || row >= height - 1) {
     return NaN;
+  }
   const weightX = x - 0.5 - column;
   const weightY = y - 0.5 - row;
   const index = row * width + column;

@@ -27,7 +27,9 @@ function computeCorrelation(image, template, {x, y, angle}) {
         y + offsetX * sine + offsetY * cosine,
       );
       if (Number.isNaN(imageValue)) {
-        if (--count < MIN_VISIBLE_RATIO * size * size) return -1;
+        if (--count < MIN_VISIBLE_RATIO * size * size) {
+          return -1;
+        }
         continue;
       }
       const templateValue = template.values[row * size + column];
@@ -41,7 +43,9 @@ function computeCorrelation(image, template, {x, y, angle}) {
   const imageVariance = imageSquareSum / count - (imageSum / count) ** 2;
   const templateVariance =
     templateSquareSum / count - (templateSum / count) ** 2;
-  if (Math.min(imageVariance, templateVariance) < 1) return -1;
+  if (Math.min(imageVariance, templateVariance) < 1) {
+    return -1;
+  }
   const covariance = productSum / count - (imageSum * templateSum) / count ** 2;
   return covariance / Math.sqrt(imageVariance * templateVariance);
 }
@@ -65,11 +69,15 @@ function listCandidates(image, template) {
   const candidates = [];
   for (let y = 0; y < image.height; y++) {
     for (let x = 0; x < image.width; x++) {
-      if (Number.isNaN(sampleImage(image, x, y))) continue;
+      if (Number.isNaN(sampleImage(image, x, y))) {
+        continue;
+      }
       for (let index = 0; index < COARSE_ANGLE_COUNT; index++) {
         const angle = (2 * Math.PI * index) / COARSE_ANGLE_COUNT;
         const candidate = scoreCandidate(image, template, {x, y, angle});
-        if (candidate.correlation > 0) candidates.push(candidate);
+        if (candidate.correlation > 0) {
+          candidates.push(candidate);
+        }
       }
     }
   }
@@ -90,8 +98,11 @@ function refineCandidate(image, template, start) {
       ])
       .map(neighbor => scoreCandidate(image, template, neighbor));
     const [bestNeighbor] = selectBest(neighbors, 1);
-    if (bestNeighbor.correlation > best.correlation) best = bestNeighbor;
-    else stepPixels /= 2;
+    if (bestNeighbor.correlation > best.correlation) {
+      best = bestNeighbor;
+    } else {
+      stepPixels /= 2;
+    }
   }
   return best;
 }

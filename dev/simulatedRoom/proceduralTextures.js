@@ -63,7 +63,9 @@ function createTexture(width, height, writePixel) {
 /** 1 at the centre of a knot and 0 away from it. Two cells in five have one. */
 function sampleKnot(x, y) {
   const [cellX, cellY] = [x / 0.3, y / 0.11];
-  if (hashCell(Math.floor(cellX), Math.floor(cellY)) > 0.4) return 0;
+  if (hashCell(Math.floor(cellX), Math.floor(cellY)) > 0.4) {
+    return 0;
+  }
   const squaredDistance = ((cellX % 1) - 0.5) ** 2 + ((cellY % 1) - 0.5) ** 2;
   return Math.max(0, 1 - 2 * Math.sqrt(squaredDistance)) ** 3;
 }

@@ -19,7 +19,9 @@ const BVH_OPTIONS = {
 
 /** Completes a part mesh with a serialized BVH and the matching index order. */
 export function attachBvh(mesh) {
-  if (mesh.triangleCount === 0) return {...mesh, bvhNodes: new Uint32Array(0)};
+  if (mesh.triangleCount === 0) {
+    return {...mesh, bvhNodes: new Uint32Array(0)};
+  }
   const vertexBuffer = new InterleavedBuffer(mesh.vertices, VERTEX_STRIDE);
   const geometry = new BufferGeometry()
     .setAttribute(

@@ -132,7 +132,9 @@ function encodeVertices(merged) {
 
 function sortTrianglesByFace({triangleFaces, faceCount}) {
   const faceOffsets = new Uint32Array(faceCount + 1);
-  for (const face of triangleFaces) faceOffsets[face + 1]++;
+  for (const face of triangleFaces) {
+    faceOffsets[face + 1]++;
+  }
   for (let face = 0; face < faceCount; face++) {
     faceOffsets[face + 1] += faceOffsets[face];
   }

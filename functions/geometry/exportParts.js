@@ -61,8 +61,11 @@ export async function exportParts({
     for (const partId of studio.partIds) {
       const key = getGeometryKey(studio.studioKey, partId);
       const part = partCache.get(`${userId}/${key}`);
-      if (part) addPart(key, part);
-      else uncachedIds.push(partId);
+      if (part) {
+        addPart(key, part);
+      } else {
+        uncachedIds.push(partId);
+      }
     }
     return splitList(uncachedIds, BATCH_PART_COUNT).map(partIds => ({
       studio,
@@ -112,5 +115,7 @@ async function* exportBatch(onshape, studio, partIds) {
       throw error;
     }
   }
-  for (const batch of retryBatches) yield* exportBatch(onshape, studio, batch);
+  for (const batch of retryBatches) {
+    yield* exportBatch(onshape, studio, batch);
+  }
 }

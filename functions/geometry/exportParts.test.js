@@ -9,8 +9,9 @@ function createOnshape({hasIds = true, getErrorCode = () => null} = {}) {
   const batches = [];
   async function getBytes(path, {partId: partIds}) {
     batches.push(partIds);
-    if (getErrorCode(partIds))
+    if (getErrorCode(partIds)) {
       throw new AppError(getErrorCode(partIds), 'Injected by the test.');
+    }
     return createExportBytes(partIds.map(partId => (hasIds ? {partId} : {})));
   }
   return {batches, getBytes};

@@ -41,9 +41,15 @@ export function findCadFaces({
   for (let corner = 0; corner < indices.length; corner++) {
     const twin = twins[corner];
     const triangle = Math.floor(corner / 3);
-    if (twin !== DEGENERATE) vertexTriangles[indices[corner]] = triangle;
-    if (twin === NO_TWIN) edgeCorners.push(corner);
-    if (twin < corner) continue;
+    if (twin !== DEGENERATE) {
+      vertexTriangles[indices[corner]] = triangle;
+    }
+    if (twin === NO_TWIN) {
+      edgeCorners.push(corner);
+    }
+    if (twin < corner) {
+      continue;
+    }
     // One continuous end suffices, because normals differ at a cone's apex.
     if (
       isContinuous(corner, getNextCorner(twin)) ||

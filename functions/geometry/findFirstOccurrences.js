@@ -18,7 +18,9 @@ export function findFirstOccurrences(keys, stride) {
     ) {
       slot = (slot + 1) & slotMask;
     }
-    if (slots[slot] === EMPTY_SLOT) slots[slot] = row;
+    if (slots[slot] === EMPTY_SLOT) {
+      slots[slot] = row;
+    }
     firstRows[row] = slots[slot];
   }
   return firstRows;

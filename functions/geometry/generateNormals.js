@@ -16,7 +16,9 @@ export function computeDotProduct(vectors, rowA, rowB) {
 export function normalizeVectors(vectors) {
   for (let row = 0; row < vectors.length / 3; row++) {
     const length = Math.sqrt(computeDotProduct(vectors, row, row)) || 1;
-    for (let axis = 0; axis < 3; axis++) vectors[row * 3 + axis] /= length;
+    for (let axis = 0; axis < 3; axis++) {
+      vectors[row * 3 + axis] /= length;
+    }
   }
   return vectors;
 }
@@ -66,7 +68,9 @@ export function generateNormals({gridPositions, colors, indices}) {
   const cornerSets = new DisjointSets(indices.length);
   for (let corner = 0; corner < indices.length; corner++) {
     const twin = twins[corner];
-    if (twin < corner) continue;
+    if (twin < corner) {
+      continue;
+    }
     const cosine = computeDotProduct(
       triangleNormals,
       Math.floor(corner / 3),

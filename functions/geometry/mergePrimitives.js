@@ -37,7 +37,9 @@ export function mergePrimitives(surfaces, curves) {
   let indexOffset = 0;
   primitives.forEach((primitive, primitiveIndex) => {
     const indexEnd = indexOffset + primitive.indices.length;
-    while (indexOffset < indexEnd) indices[indexOffset++] += vertexStart;
+    while (indexOffset < indexEnd) {
+      indices[indexOffset++] += vertexStart;
+    }
     const vertexEnd = vertexStart + primitive.colors.length;
     primitiveIndices.fill(primitiveIndex, vertexStart, vertexEnd);
     vertexStart = vertexEnd;

@@ -24,7 +24,9 @@ function getEncodedLength(geometry) {
 /** Builds a part at `detailLevel`, or coarser if a package cannot hold it. */
 function buildTransferableGeometry(mesh, detailLevel) {
   const latestBuild = latestBuilds.get(mesh);
-  if (latestBuild?.detailLevel === detailLevel) return latestBuild.geometry;
+  if (latestBuild?.detailLevel === detailLevel) {
+    return latestBuild.geometry;
+  }
   for (let level = detailLevel; level <= MAX_DETAIL_LEVEL; level++) {
     const geometry = attachBvh(simplifyPart(mesh, level));
     if (getEncodedLength(geometry) <= MAX_PACKAGE_BYTES) {
@@ -44,9 +46,13 @@ function buildLeadingEntries(parts) {
   for (const {key, mesh, detailLevel} of parts) {
     const geometry = mesh && buildTransferableGeometry(mesh, detailLevel);
     encodedLength += getEncodedLength(geometry);
-    if (entries.length > 0 && encodedLength > RESPONSE_TARGET_BYTES) break;
+    if (entries.length > 0 && encodedLength > RESPONSE_TARGET_BYTES) {
+      break;
+    }
     entries.push({key, detailLevel, geometry});
-    if (entries.length === MAX_PACKAGE_PART_COUNT) break;
+    if (entries.length === MAX_PACKAGE_PART_COUNT) {
+      break;
+    }
   }
   return entries;
 }

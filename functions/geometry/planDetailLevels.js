@@ -35,7 +35,9 @@ export async function planDetailLevels(
   ) {
     drawnPlans.sort((a, b) => b.drawnCount - a.drawnCount);
     for (const plan of drawnPlans) {
-      if (totalCount <= targetCount) break;
+      if (totalCount <= targetCount) {
+        break;
+      }
       const drawnCount = countTriangles(plan.mesh, level) * plan.instanceCount;
       totalCount += drawnCount - plan.drawnCount;
       Object.assign(plan, {detailLevel: level, drawnCount});

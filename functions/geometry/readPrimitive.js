@@ -38,7 +38,9 @@ export function readPrimitive(primitive, nodeToPartMatrix) {
 
 function readFloats(accessor) {
   const array = accessor.getArray();
-  if (!accessor.getNormalized()) return array;
+  if (!accessor.getNormalized()) {
+    return array;
+  }
   const componentType = accessor.getComponentType();
   return Float32Array.from(array, value =>
     MathUtils.decodeNormalizedInt(value, componentType),
@@ -74,7 +76,9 @@ function transformPrimitive(primitive, matrix) {
 }
 
 function readVertexColors(accessor, baseColor) {
-  if (!accessor) return null;
+  if (!accessor) {
+    return null;
+  }
   const vertexColors = new Float32Array(accessor.getCount() * 4);
   const color = new Color();
   for (let vertex = 0; vertex < accessor.getCount(); vertex++) {
@@ -91,11 +95,15 @@ function readVertexColors(accessor, baseColor) {
 function readTexture(primitive) {
   const material = primitive.getMaterial();
   const info = material?.getBaseColorTextureInfo();
-  if (!info) return null;
+  if (!info) {
+    return null;
+  }
   const transform = info.getExtension('KHR_texture_transform');
   const uvSet = transform?.getTexCoord() ?? info.getTexCoord();
   const uvAccessor = primitive.getAttribute(`TEXCOORD_${uvSet}`);
-  if (!uvAccessor) return null;
+  if (!uvAccessor) {
+    return null;
+  }
   const uvs = new Float32Array(readFloats(uvAccessor));
   return {
     imageBytes: material.getBaseColorTexture().getImage(),

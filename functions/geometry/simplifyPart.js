@@ -51,7 +51,9 @@ function removeUnusedVertices({positions, colors}, indices) {
   };
   for (let source = 0; source < remap.length; source++) {
     const target = remap[source];
-    if (target === UNUSED_VERTEX) continue;
+    if (target === UNUSED_VERTEX) {
+      continue;
+    }
     surface.colors[target] = colors[source];
     for (let axis = 0; axis < 3; axis++) {
       surface.positions[target * 3 + axis] = positions[source * 3 + axis];
@@ -66,7 +68,9 @@ function weldFaces({vertexCount, vertices, colorRuns, indices}) {
   const colors = new Uint32Array(vertexCount);
   const keys = new Uint32Array(vertexCount * 4);
   for (let vertex = 0, run = 0; vertex < vertexCount; vertex++) {
-    if (vertex === colorRuns[run]) run += 2;
+    if (vertex === colorRuns[run]) {
+      run += 2;
+    }
     colors[vertex] = keys[vertex * 4 + 3] = colorRuns[run + 1];
     for (let axis = 0; axis < 3; axis++) {
       const coordinate = vertices[vertex * VERTEX_STRIDE + axis];
@@ -92,9 +96,13 @@ function createBoxSurface(mesh) {
 }
 
 function simplifySurface(mesh, surface, detailLevel) {
-  if (detailLevel === MAX_DETAIL_LEVEL) return createBoxSurface(mesh);
+  if (detailLevel === MAX_DETAIL_LEVEL) {
+    return createBoxSurface(mesh);
+  }
   const tolerance = getGridTolerance(mesh, detailLevel);
-  if (tolerance === surface.tolerance) return surface;
+  if (tolerance === surface.tolerance) {
+    return surface;
+  }
 
   const {indices, positions} = surface;
   const [simplifiedIndices] =
@@ -112,19 +120,25 @@ function simplifySurface(mesh, surface, detailLevel) {
           tolerance / Math.max(...getGridSize(mesh), 1),
         );
   // No part is ever left out.
-  if (simplifiedIndices.length === 0) return surface;
+  if (simplifiedIndices.length === 0) {
+    return surface;
+  }
   return {...removeUnusedVertices(surface, simplifiedIndices), tolerance};
 }
 
 /** Returns the simplified surface, or null where the full mesh serves. */
 function findSimplifiedSurface(mesh, detailLevel) {
-  if (detailLevel === 0 || mesh.triangleCount === 0) return null;
+  if (detailLevel === 0 || mesh.triangleCount === 0) {
+    return null;
+  }
   const latest = latestSurfaces.get(mesh);
   let {surface, level} =
     latest && latest.level <= detailLevel
       ? latest
       : {surface: weldFaces(mesh), level: 0};
-  while (level < detailLevel) surface = simplifySurface(mesh, surface, ++level);
+  while (level < detailLevel) {
+    surface = simplifySurface(mesh, surface, ++level);
+  }
   latestSurfaces.set(mesh, {surface, level});
   const indexRatio = surface.indices.length / mesh.indices.length;
   return indexRatio <= MAX_USEFUL_INDEX_RATIO ? surface : null;
@@ -140,7 +154,9 @@ export function countTriangles(mesh, detailLevel) {
  */
 export function simplifyPart(mesh, detailLevel) {
   const surface = findSimplifiedSurface(mesh, detailLevel);
-  if (!surface) return mesh;
+  if (!surface) {
+    return mesh;
+  }
   const gridPositions = new Uint16Array(surface.positions);
   return {
     ...mesh,

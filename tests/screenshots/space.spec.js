@@ -65,7 +65,9 @@ test('coaching', async ({startApp}) => {
   let releaseDownload;
   const downloadGate = new Promise(resolve => (releaseDownload = resolve));
   await page.route('**/cadProxy', async route => {
-    if (route.request().postData()?.includes('getGeometry')) await downloadGate;
+    if (route.request().postData()?.includes('getGeometry')) {
+      await downloadGate;
+    }
     await route.continue();
   });
   await controlRoom(page, 'setStatus', 'initializing');

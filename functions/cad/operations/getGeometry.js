@@ -47,7 +47,9 @@ export async function getGeometry({onshape, userId, parameters}) {
         budget,
       )
     : studios.flatMap(studio => studio.detailLevels);
-  if (!detailLevels) return {isOverBudget: true};
+  if (!detailLevels) {
+    return {isOverBudget: true};
+  }
 
   const {remainingParts, ...response} = packGeometries(
     parts.map((part, index) => ({...part, detailLevel: detailLevels[index]})),

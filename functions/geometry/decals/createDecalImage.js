@@ -29,7 +29,9 @@ function findFileExtension(bytes) {
  */
 export function createDecalImage(bytes) {
   const extension = findFileExtension(bytes);
-  if (!extension) return null;
+  if (!extension) {
+    return null;
+  }
   if (!imagesByBytes.has(bytes)) {
     const hash = createHash('sha256').update(bytes).digest('hex');
     imagesByBytes.set(bytes, {

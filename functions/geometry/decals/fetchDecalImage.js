@@ -24,14 +24,18 @@ const imageCache = new LRUCache({
 
 // Onshape serves blobs only from a workspace, which `imageSourceId` omits.
 async function findWorkspaceId(onshape, revision, documentId) {
-  if (documentId === revision.documentId) return revision.workspaceId;
+  if (documentId === revision.documentId) {
+    return revision.workspaceId;
+  }
   const body = await onshape.getJson(encodePath`/documents/${documentId}`);
   return parseResponse(documentSchema, body).defaultWorkspace.id;
 }
 
 async function fetchImage({onshape, revision, imageSourceId}) {
   const match = IMAGE_SOURCE_PATTERN.exec(imageSourceId);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   const {documentId, elementId} = match.groups;
   try {
     const workspaceId = await findWorkspaceId(onshape, revision, documentId);
@@ -43,7 +47,9 @@ async function fetchImage({onshape, revision, imageSourceId}) {
       ),
     );
   } catch (error) {
-    if (isPermanentFailure(error)) return null;
+    if (isPermanentFailure(error)) {
+      return null;
+    }
     throw error;
   }
 }

@@ -17,7 +17,9 @@ function createContext({errorCode} = {}) {
     getJson: async () => ({defaultWorkspace: {id: 'library-workspace'}}),
     async getBytes(path) {
       blobPaths.push(path);
-      if (errorCode) throw new AppError(errorCode, 'Injected by the test.');
+      if (errorCode) {
+        throw new AppError(errorCode, 'Injected by the test.');
+      }
       return PNG_BYTES;
     },
   };

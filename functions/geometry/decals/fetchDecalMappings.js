@@ -81,7 +81,9 @@ async function fetchBodies(onshape, studio) {
       .bodies;
   } catch (error) {
     // A studio that has no readable details must not hide the others' decals.
-    if (isPermanentFailure(error)) return [];
+    if (isPermanentFailure(error)) {
+      return [];
+    }
     throw error;
   }
 }

@@ -29,8 +29,9 @@ async function findStudioDecals(context, studio) {
   const partsById = new Map(
     decoratedIds.map((partId, index) => [partId, parts[index]]),
   );
-  for (const [partId, part] of partsById)
+  for (const [partId, part] of partsById) {
     decalsById.get(partId).push(...part.decals);
+  }
 
   for (const {partId, imageSourceId, mapping, faceBox} of mappings) {
     const {mesh} = partsById.get(partId);
@@ -56,6 +57,8 @@ export async function* findDecals(context, studios) {
       group.map(studio => findStudioDecals(context, studio)),
     );
     yield* results.flat();
-    if (Date.now() > deadlineMs) return;
+    if (Date.now() > deadlineMs) {
+      return;
+    }
   }
 }

@@ -14,13 +14,19 @@ export async function packDecals(parts) {
   for await (const {key, decals} of parts) {
     const packedDecals = [];
     for (const {image, ...decal} of decals) {
-      if (!image) continue;
+      if (!image) {
+        continue;
+      }
       const arrays = [decal.positions, decal.normals, decal.uvs, decal.indices];
-      if (!imagesByName.has(image.fileName)) arrays.push(image.bytes);
+      if (!imagesByName.has(image.fileName)) {
+        arrays.push(image.bytes);
+      }
       const decalLength = getBase64Length(
         arrays.reduce((total, array) => total + array.byteLength, 0),
       );
-      if (encodedLength + decalLength > MAX_PACKAGE_BYTES) continue;
+      if (encodedLength + decalLength > MAX_PACKAGE_BYTES) {
+        continue;
+      }
       encodedLength += decalLength;
       imagesByName.set(image.fileName, image.bytes);
       packedDecals.push({...decal, imageName: image.fileName});
@@ -30,7 +36,9 @@ export async function packDecals(parts) {
       decals: packedDecals,
       missingCount: decals.length - packedDecals.length,
     });
-    if (encodedLength >= RESPONSE_TARGET_BYTES) break;
+    if (encodedLength >= RESPONSE_TARGET_BYTES) {
+      break;
+    }
   }
 
   return {

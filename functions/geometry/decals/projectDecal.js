@@ -20,8 +20,12 @@ function createCylinder({radius, uvTransform}) {
   // Onshape moves the cut in the angle away from an image that is anchored at
   // its left edge (m02 <= 0) or its right edge (m02 >= 1).
   let minAngle = -Math.PI;
-  if (uvTransform.m02 <= 0) minAngle = 0;
-  if (uvTransform.m02 >= 1) minAngle = -FULL_TURN;
+  if (uvTransform.m02 <= 0) {
+    minAngle = 0;
+  }
+  if (uvTransform.m02 >= 1) {
+    minAngle = -FULL_TURN;
+  }
 
   function flattenTriangle(points) {
     const firstAngle = Math.atan2(points[0].y, points[0].x);
@@ -70,10 +74,13 @@ function findSurfaceTriangles(mesh, {surface, surfaceToPartMatrix, faceBox}) {
       .fromArray(mesh.vertices, vertex * VERTEX_STRIDE)
       .multiplyScalar(mesh.quantizationStep)
       .add(boundsMin);
-    if (!searchBox.containsPoint(point)) continue;
+    if (!searchBox.containsPoint(point)) {
+      continue;
+    }
     point.applyMatrix4(partToSurfaceMatrix);
-    if (surface.getDistance(point) <= toleranceMeters)
+    if (surface.getDistance(point) <= toleranceMeters) {
       surfacePoints.set(vertex, point.clone());
+    }
   }
 
   const triangles = [];
@@ -81,7 +88,9 @@ function findSurfaceTriangles(mesh, {surface, surfaceToPartMatrix, faceBox}) {
     const points = [0, 1, 2].map(offset =>
       surfacePoints.get(mesh.indices[corner + offset]),
     );
-    if (points.every(Boolean)) triangles.push(points);
+    if (points.every(Boolean)) {
+      triangles.push(points);
+    }
   }
   return triangles;
 }
@@ -113,11 +122,14 @@ export function projectDecal(mesh, mapping, faceBox) {
     const cosine = Triangle.getNormal(...points, new Vector3()).dot(
       surface.getNormal(points[0]),
     );
-    if (Math.abs(cosine) < MIN_NORMAL_COSINE) continue;
+    if (Math.abs(cosine) < MIN_NORMAL_COSINE) {
+      continue;
+    }
     for (const flatPoints of surface.flattenTriangle(points)) {
       const triangleUvs = flatPoints.map(point => point.applyMatrix3(uvMatrix));
-      if (!new Box2().setFromPoints(triangleUvs).intersectsBox(IMAGE_BOX))
+      if (!new Box2().setFromPoints(triangleUvs).intersectsBox(IMAGE_BOX)) {
         continue;
+      }
       points.forEach((point, corner) => {
         const normal = surface.getNormal(point).multiplyScalar(cosine);
         positions.push(...point.clone().applyMatrix4(surfaceToPartMatrix));
@@ -126,7 +138,9 @@ export function projectDecal(mesh, mapping, faceBox) {
       });
     }
   }
-  if (positions.length === 0) return null;
+  if (positions.length === 0) {
+    return null;
+  }
 
   return {
     positions: new Float32Array(positions),

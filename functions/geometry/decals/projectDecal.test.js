@@ -66,7 +66,9 @@ function sampleUv({positions, uvs}, origin, direction) {
         ...cornerUvs,
         new Vector2(),
       ).toArray();
-    if (uv?.every(value => value >= 0 && value <= 1)) return uv;
+    if (uv?.every(value => value >= 0 && value <= 1)) {
+      return uv;
+    }
   }
   return null;
 }

@@ -70,9 +70,13 @@ export class GestureController {
       this.cameraAttachment || this.drag || this.transform || scene.tapHandler;
     const hit = !isBusy && this.canManipulate && this.pickTarget(point);
     const hasSelection = scene.sceneSelection.selection !== null;
-    if (!hit || !(hasSelection || delegate.canAttachModel())) return;
+    if (!hit || !(hasSelection || delegate.canAttachModel())) {
+      return;
+    }
 
-    if (hasSelection) delegate.onSelect(hit);
+    if (hasSelection) {
+      delegate.onSelect(hit);
+    }
     const {modelId} = hit;
     const partId = hasSelection ? hit.partId : null;
     const node = scene.getModelNode(modelId);
@@ -83,20 +87,26 @@ export class GestureController {
 
   updateAttachment(deltaMs) {
     const attachment = this.cameraAttachment;
-    if (!attachment) return;
+    if (!attachment) {
+      return;
+    }
     if (!attachment.isValid) {
       this.releaseAttachment();
       return;
     }
     attachment.viewPosition.advanceTime(deltaMs);
     attachment.node.setDraft('attachment', attachment.getChanges(), 0);
-    if (attachment.viewPosition.isRunning) this.scene.requestFrame();
+    if (attachment.viewPosition.isRunning) {
+      this.scene.requestFrame();
+    }
   }
 
   /** Ends the attachment. With `keepsTransform`, an attached part stays where it is. */
   releaseAttachment({keepsTransform = false} = {}) {
     const attachment = this.cameraAttachment;
-    if (!attachment) return;
+    if (!attachment) {
+      return;
+    }
     this.cameraAttachment = null;
     const isCommitted = keepsTransform && attachment.partId !== null;
     this.closeDraft(attachment.node, 'attachment', isCommitted);
@@ -106,7 +116,9 @@ export class GestureController {
   /** `touchPoint` chooses what is dragged. Movement counts from `point`, so nothing jumps. */
   beginDrag(touchPoint, point) {
     this.endDrag(false);
-    if (this.transform) return;
+    if (this.transform) {
+      return;
+    }
     const {scene} = this;
     const canGrab = this.canManipulate && !this.cameraAttachment;
     const hit = canGrab ? this.pickTarget(touchPoint) : null;
@@ -133,7 +145,9 @@ export class GestureController {
 
   updateDrag(point) {
     const {drag, scene} = this;
-    if (!drag) return;
+    if (!drag) {
+      return;
+    }
     const deltaX = point.x - drag.point.x;
     const deltaY = point.y - drag.point.y;
     drag.point = point;
@@ -163,7 +177,9 @@ export class GestureController {
 
   /** Ends the drag for a second finger, and commits it if it exceeds `PINCH_SLOP_POINTS`. */
   interruptDrag() {
-    if (!this.drag) return;
+    if (!this.drag) {
+      return;
+    }
     const {startPoint, point} = this.drag;
     const distancePoints = Math.hypot(
       point.x - startPoint.x,
@@ -174,7 +190,9 @@ export class GestureController {
 
   /** Starts a two-finger gesture: on the active model in AR, on the camera in the 3D view. */
   beginTransform() {
-    if (this.transform) return;
+    if (this.transform) {
+      return;
+    }
     this.interruptDrag();
     const {delegate, scene} = this;
     const actsOnModel =
@@ -192,7 +210,9 @@ export class GestureController {
     const {scene, transform} = this;
     // Two fingers on the same point give a ratio of zero, infinity or NaN.
     const sum = Math.log(pinchRatio) + twistRadians + deltaX + deltaY;
-    if (!transform || !Number.isFinite(sum)) return;
+    if (!transform || !Number.isFinite(sum)) {
+      return;
+    }
     transform.pinchRatio *= pinchRatio;
     transform.twistRadians += twistRadians;
 
@@ -215,7 +235,9 @@ export class GestureController {
 
   endTransform(isCompleted) {
     const {transform} = this;
-    if (!transform) return;
+    if (!transform) {
+      return;
+    }
     this.transform = null;
     this.closeDraft(transform.node, 'transform', isCompleted);
     if (transform.isScaleLocked && getScaleFactor(transform.pinchRatio) !== 1) {
@@ -226,7 +248,9 @@ export class GestureController {
   closeDraft(node, draftName, isCommitted) {
     const changes = node?.drafts[draftName];
     if (changes && this.scene.modelNodes.includes(node)) {
-      if (isCommitted) this.delegate.onCommit(node.modelId, changes);
+      if (isCommitted) {
+        this.delegate.onCommit(node.modelId, changes);
+      }
       node.setDraft(draftName, null);
     }
     this.updateScene();

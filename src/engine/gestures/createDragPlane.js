@@ -6,7 +6,9 @@ const MAX_DISTANCE_RATIO = 3;
 // On a plane seen edge-on, one point of finger travel would be metres.
 function tiltTowardsViewer(normal, viewDirection) {
   const incidenceSine = -normal.dot(viewDirection);
-  if (incidenceSine >= Math.sin(MIN_INCIDENCE_RADIANS)) return normal.clone();
+  if (incidenceSine >= Math.sin(MIN_INCIDENCE_RADIANS)) {
+    return normal.clone();
+  }
   return normal
     .clone()
     .projectOnPlane(viewDirection)

@@ -42,7 +42,9 @@ export function createPartDrag(grab, node) {
   );
   const getTranslation = createLocalDrag(grab, worldNormal, node.batchedModel);
   return point => {
-    if (node.partTree.getPartIndex(partId) < 0) return null;
+    if (node.partTree.getPartIndex(partId) < 0) {
+      return null;
+    }
     const total = getTranslation(point).add(new Vector3(...translation));
     return {
       partTransforms: {

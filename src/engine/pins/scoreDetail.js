@@ -64,8 +64,9 @@ function measureCornerCellRatio(gradients) {
   let cornerCellCount = 0;
   for (let row = 0; row < GRID_SIZE; row += CELL_SIZE) {
     for (let column = 0; column < GRID_SIZE; column += CELL_SIZE) {
-      if (hasCorner(gradients, listIndices({column, row, size: CELL_SIZE})))
+      if (hasCorner(gradients, listIndices({column, row, size: CELL_SIZE}))) {
         cornerCellCount++;
+      }
     }
   }
   return cornerCellCount / (GRID_SIZE / CELL_SIZE) ** 2;
@@ -103,7 +104,9 @@ function measureRepetition(gradients) {
       columnShift < windowSize / 2;
       columnShift++
     ) {
-      if (Math.hypot(rowShift, columnShift) < MIN_REPETITION_SHIFT) continue;
+      if (Math.hypot(rowShift, columnShift) < MIN_REPETITION_SHIFT) {
+        continue;
+      }
       const correlation = correlateGradients(
         gradients,
         indices,
@@ -122,8 +125,9 @@ function measureRepetition(gradients) {
 export function scoreDetail(pixels, sizePixels) {
   const gradients = computeGradients(downsamplePixels(pixels, sizePixels));
   const cornerCellRatio = measureCornerCellRatio(gradients);
-  if (cornerCellRatio < MIN_CORNER_CELL_RATIO)
+  if (cornerCellRatio < MIN_CORNER_CELL_RATIO) {
     return {rating: 'plain', cornerCellRatio};
+  }
   const repetition = measureRepetition(gradients);
   return {
     rating: repetition > MAX_REPETITION ? 'repetitive' : 'good',

@@ -62,7 +62,9 @@ function isSurfaceVisible(camera, planes, hit, offset) {
     z: depth,
   } = offset.clone().applyMatrix3(camera.worldToPhotoMatrix);
   const margin = PHOTO_MARGIN_RATIO * depth;
-  if (Math.min(x, y) < margin || Math.max(x, y) > depth - margin) return false;
+  if (Math.min(x, y) < margin || Math.max(x, y) > depth - margin) {
+    return false;
+  }
   const cornerHit = raycastPlanes(
     new Ray(camera.position, offset.clone().normalize()),
     planes,
@@ -99,7 +101,9 @@ function fitPatch(camera, planes, hit) {
         new Vector3(x, y, 1).applyMatrix3(patchToOffsetMatrix),
       ),
     );
-    if (!isVisible) continue;
+    if (!isVisible) {
+      continue;
+    }
 
     const basis = new Matrix4().makeBasis(
       right,
@@ -134,9 +138,13 @@ export function findSurfacePatch({pose, projection, planes}) {
       .applyMatrix3(camera.photoToWorldMatrix)
       .normalize();
     const hit = raycastPlanes(new Ray(camera.position, direction), planes);
-    if (!hit || -direction.dot(hit.normal) < MIN_ELEVATION_SINE) continue;
+    if (!hit || -direction.dot(hit.normal) < MIN_ELEVATION_SINE) {
+      continue;
+    }
     const patch = fitPatch(camera, planes, hit);
-    if (patch) return patch;
+    if (patch) {
+      return patch;
+    }
   }
   return null;
 }

@@ -55,7 +55,9 @@ export function getSurfaceToModelQuaternion(upAxis) {
 
 /** Returns the orientation of a surface, levelled against gravity. */
 function getSurfaceQuaternion(normal) {
-  if (!isWallNormal(normal)) return new Quaternion();
+  if (!isWallNormal(normal)) {
+    return new Quaternion();
+  }
   const levelNormal = new Vector3(normal.x, 0, normal.z).normalize();
   return createBasisQuaternion(levelNormal, DOWN);
 }
@@ -89,7 +91,9 @@ export function getModelToSpaceMatrix(layout, target = new Matrix4()) {
 
 /** A null `origin` gives the identity. */
 export function getSpaceToWorldMatrix(origin, target = new Matrix4()) {
-  if (!origin) return target.identity();
+  if (!origin) {
+    return target.identity();
+  }
   return target
     .makeRotationY(MathUtils.degToRad(origin.headingDegrees))
     .setPosition(...origin.position);

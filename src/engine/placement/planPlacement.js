@@ -117,7 +117,9 @@ export function planSurfaceContact({layout, restBounds}) {
   const correction = new Vector3()
     .subVectors(getPivotPoint(restBounds, layout.upAxis), layout.pivotPoint)
     .projectOnVector(getAxisVector(layout.upAxis));
-  if (correction.length() < CONTACT_TOLERANCE_METERS) return null;
+  if (correction.length() < CONTACT_TOLERANCE_METERS) {
+    return null;
+  }
   return {pivotPoint: serializeVector(correction.add(layout.pivotPoint))};
 }
 

@@ -26,7 +26,9 @@ function intersectUnboundedPlane(ray, plane) {
   if (plane.orientation === 'horizontal' && !(isFacingRay && normal.y > 0)) {
     return null;
   }
-  if (!isFacingRay) normal.negate();
+  if (!isFacingRay) {
+    normal.negate();
+  }
   const point = ray.intersectPlane(
     new Plane().setFromNormalAndCoplanarPoint(
       normal,
@@ -35,7 +37,9 @@ function intersectUnboundedPlane(ray, plane) {
     new Vector3(),
   );
   const distanceMeters = point?.distanceTo(ray.origin) ?? Infinity;
-  if (distanceMeters > MAX_HIT_DISTANCE_METERS) return null;
+  if (distanceMeters > MAX_HIT_DISTANCE_METERS) {
+    return null;
+  }
   return {plane, point, normal, distanceMeters};
 }
 
@@ -66,7 +70,9 @@ export function raycastFloor(worldRay, planes) {
   const floors = planes
     .filter(plane => plane.orientation === 'horizontal')
     .sort((first, second) => first.center[1] - second.center[1]);
-  if (floors.length === 0) return null;
+  if (floors.length === 0) {
+    return null;
+  }
   return (
     raycastPlanes(worldRay, floors) ??
     intersectUnboundedPlane(worldRay, floors[0])
@@ -80,12 +86,16 @@ export function raycastFloor(worldRay, planes) {
 export function createMarkedWall({id, startPoint, endPoint, viewerPosition}) {
   const direction = endPoint.clone().sub(startPoint).setY(0);
   const spanMeters = direction.length();
-  if (spanMeters < MIN_WALL_SPAN_METERS) return null;
+  if (spanMeters < MIN_WALL_SPAN_METERS) {
+    return null;
+  }
   direction.normalize();
 
   const midpoint = startPoint.clone().lerp(endPoint, 0.5);
   const normal = new Vector3(-direction.z, 0, direction.x);
-  if (normal.dot(viewerPosition.clone().sub(midpoint)) < 0) normal.negate();
+  if (normal.dot(viewerPosition.clone().sub(midpoint)) < 0) {
+    normal.negate();
+  }
 
   const halfWidthMeters = spanMeters / 2 + WALL_MARGIN_METERS;
   const getWallPoint = (alongMeters, heightMeters) =>

@@ -48,7 +48,9 @@ export class CameraRig {
   }
 
   applyTrackedPose() {
-    if (!this.trackedCamera) return;
+    if (!this.trackedCamera) {
+      return;
+    }
     const {pose, projection} = this.trackedCamera;
     this.frustum = projection;
     this.camera.position.fromArray(pose.position);

@@ -65,7 +65,9 @@ export class ModelNode extends Group {
    * A `quaternion` field takes the model off its surface.
    */
   setDraft(draftName, changes, durationMs = EASE_DURATION_MS) {
-    if (!changes && !this.drafts[draftName]) return;
+    if (!changes && !this.drafts[draftName]) {
+      return;
+    }
     this.drafts[draftName] = changes;
     this.updateLayout(durationMs);
   }
@@ -85,7 +87,9 @@ export class ModelNode extends Group {
   }
 
   setAppearance({opacity, isPreview}) {
-    if (opacity !== this.opacity) this.batchedModel.setOpacity(opacity);
+    if (opacity !== this.opacity) {
+      this.batchedModel.setOpacity(opacity);
+    }
     this.opacity = opacity;
     this.footprintOutline.visible = isPreview;
     this.contactShadow.visible = opacity === 1 && !this.layout.quaternion;
@@ -99,7 +103,9 @@ export class ModelNode extends Group {
   applyPose() {
     const pose = this.pose.value;
     const previousPose = this.appliedPose;
-    if (!pose || pose === previousPose) return;
+    if (!pose || pose === previousPose) {
+      return;
+    }
     this.appliedPose = pose;
 
     composePivotMatrix(pose, this.matrix);
@@ -111,7 +117,9 @@ export class ModelNode extends Group {
       pose.partTransforms,
       previousPose?.partTransforms ?? {},
     );
-    if (pose.upAxis !== previousPose?.upAxis) this.updateFootprint(pose);
+    if (pose.upAxis !== previousPose?.upAxis) {
+      this.updateFootprint(pose);
+    }
     this.updateLift(pose);
     this.updateMatrixWorld(true);
   }

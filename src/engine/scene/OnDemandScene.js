@@ -27,7 +27,9 @@ export class OnDemandScene extends Scene {
     this.requestFrame();
     // When Android recreates the GL context, the new canvas attaches first.
     return () => {
-      if (this.canvas === canvas) this.canvas = null;
+      if (this.canvas === canvas) {
+        this.canvas = null;
+      }
     };
   }
 
@@ -46,7 +48,9 @@ export class OnDemandScene extends Scene {
 
   /** Requests a frame, unless the one being prepared will show the change. */
   invalidateContent() {
-    if (!this.isUpdating) this.requestFrame();
+    if (!this.isUpdating) {
+      this.requestFrame();
+    }
   }
 
   /** `listener` runs before each draw, when the camera and all matrices are final. */
@@ -72,7 +76,9 @@ export class OnDemandScene extends Scene {
     const isEasing = this.updateContent(
       this.isMotionReduced ? Infinity : deltaMs,
     );
-    if (isEasing || this.isFrameRequested) this.requestFrame();
+    if (isEasing || this.isFrameRequested) {
+      this.requestFrame();
+    }
     this.frameListeners.forEach(listener => listener());
     this.isUpdating = false;
     // Idle time does not count towards the next animation.

@@ -48,7 +48,9 @@ export class Orbit {
     const target = this.focus.targetValue;
     const isFitted =
       target.distanceMeters === distanceMeters && target.point.equals(center);
-    if (!this.isAutoFit || (isFitted && this.hasFocus)) return;
+    if (!this.isAutoFit || (isFitted && this.hasFocus)) {
+      return;
+    }
     this.focus.setTarget(
       {point: center.clone(), distanceMeters},
       this.hasFocus ? EASE_DURATION_MS : 0,

@@ -33,21 +33,29 @@ export class PlacementPreview {
   planTap(x, y) {
     const {plan, scene} = this;
     const previewModel = scene.getBatchedModel(plan?.modelId);
-    if (previewModel?.pickPart(scene.getRay(x, y))) return plan;
+    if (previewModel?.pickPart(scene.getRay(x, y))) {
+      return plan;
+    }
     return this.planPlacement(x, y) ?? plan;
   }
 
   planPlacement(x, y) {
     const {request, scene} = this;
     const isTracking = scene.cameraRig.trackedCamera && !scene.isTrackingLost;
-    if (!request || !isTracking) return null;
+    if (!request || !isTracking) {
+      return null;
+    }
     const hit = raycastPlanes(scene.getRay(x, y), scene.getPlanes());
-    if (!hit) return null;
+    if (!hit) {
+      return null;
+    }
     const target = {
       hit,
       viewerHeadingDegrees: getViewerHeadingDegrees(scene.camera.quaternion),
     };
-    if (request.kind === 'origin') return this.planOrigin(target);
+    if (request.kind === 'origin') {
+      return this.planOrigin(target);
+    }
     const node = scene.getModelNode(request.modelId);
     return node && this.planModel(node, scene.spaceRoot.storedOrigin, target);
   }
@@ -101,7 +109,9 @@ export class PlacementPreview {
     const planes = scene.getPlanes();
     surfaceDots.visible =
       request !== null && planes.length > 0 && !scene.isTrackingLost;
-    if (!surfaceDots.visible) return;
+    if (!surfaceDots.visible) {
+      return;
+    }
     const aimedPlane = raycastPlanes(scene.getRay(x, y), planes)?.plane;
     surfaceDots.setPlanes(aimedPlane ? [aimedPlane] : planes);
   }

@@ -40,7 +40,9 @@ export class SceneSelection {
    */
   pickThroughXray(worldRay) {
     const {batchedModel, node, selection} = this;
-    if (!batchedModel?.isXray) return null;
+    if (!batchedModel?.isXray) {
+      return null;
+    }
     const {modelId, partId} = selection;
     const partIndex = node.partTree.getPartIndex(partId);
     const hit = batchedModel.pickPart(worldRay, {partIndex});
@@ -49,7 +51,9 @@ export class SceneSelection {
 
   /** Returns the world sphere around the framed parts, or null. */
   getFramedSphere() {
-    if (!this.isFramed || !this.node.visible) return null;
+    if (!this.isFramed || !this.node.visible) {
+      return null;
+    }
     // An assembly has thousands of parts, so it is measured once per pose.
     if (this.measuredPose !== this.node.appliedPose) {
       this.measuredPose = this.node.appliedPose;

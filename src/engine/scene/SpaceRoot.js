@@ -40,7 +40,9 @@ export class SpaceRoot extends Group {
   updateOrigin(durationMs) {
     const previousOrigin = this.origin;
     this.origin = this.previewOrigin ?? this.storedOrigin;
-    if (this.origin === previousOrigin) return;
+    if (this.origin === previousOrigin) {
+      return;
+    }
 
     const pose = createOriginPose(this.origin);
     const {position, quaternion} = this.pose.targetValue;

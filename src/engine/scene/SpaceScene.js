@@ -61,13 +61,17 @@ export class SpaceScene extends OnDemandScene {
   setTracking({trackedCamera, isTrackingLost}) {
     this.cameraRig.trackedCamera = trackedCamera;
     this.isTrackingLost = isTrackingLost;
-    if (this.viewMode === 'ar') this.requestFrame();
+    if (this.viewMode === 'ar') {
+      this.requestFrame();
+    }
   }
 
   setPlanes(detectedPlanes) {
     this.detectedPlanes = detectedPlanes;
     this.planes = [...detectedPlanes, ...this.markedWalls];
-    if (this.viewMode === 'ar') this.requestFrame();
+    if (this.viewMode === 'ar') {
+      this.requestFrame();
+    }
   }
 
   setMarkedWalls(markedWalls) {
@@ -82,7 +86,9 @@ export class SpaceScene extends OnDemandScene {
   }
 
   setOrigin(origin) {
-    if (origin === this.spaceRoot.storedOrigin) return;
+    if (origin === this.spaceRoot.storedOrigin) {
+      return;
+    }
     this.spaceRoot.setOrigin(origin);
     this.resetOrbit();
   }
@@ -93,12 +99,16 @@ export class SpaceScene extends OnDemandScene {
     this.modelNodes = models.map(model => {
       const {id, scale} = model.layout;
       const node = this.getModelNode(id) ?? this.createModelNode(id);
-      if (node.storedLayout?.scale !== scale) this.fitOrbit();
+      if (node.storedLayout?.scale !== scale) {
+        this.fitOrbit();
+      }
       node.setModel(model);
       return node;
     });
     for (const node of previousNodes) {
-      if (this.modelNodes.includes(node)) continue;
+      if (this.modelNodes.includes(node)) {
+        continue;
+      }
       node.dispose();
       this.fitOrbit();
     }
@@ -116,7 +126,9 @@ export class SpaceScene extends OnDemandScene {
     const wasFramed = sceneSelection.isFramed;
     const node = this.getModelNode(selection?.modelId);
     const isChanged = sceneSelection.setSelection(selection, node);
-    if (isChanged && (wasFramed || sceneSelection.isFramed)) this.fitOrbit();
+    if (isChanged && (wasFramed || sceneSelection.isFramed)) {
+      this.fitOrbit();
+    }
   }
 
   setPlacementRequest(request) {
@@ -206,7 +218,9 @@ export class SpaceScene extends OnDemandScene {
   getPartWorldPoint({modelId, partId, partPoint}, target = new Vector3()) {
     const node = this.getPlacedNodes().find(each => each.modelId === modelId);
     const partIndex = node?.partTree.getPartIndex(partId) ?? -1;
-    if (partIndex < 0 || node.batchedModel.isPartHidden(partIndex)) return null;
+    if (partIndex < 0 || node.batchedModel.isPartHidden(partIndex)) {
+      return null;
+    }
     if (partPoint) {
       const matrix = node.batchedModel.getPartMatrix(partIndex, new Matrix4());
       target.fromArray(partPoint).applyMatrix4(matrix);
@@ -221,7 +235,9 @@ export class SpaceScene extends OnDemandScene {
     const {cameraRig, modelNodes, placementPreview, spaceRoot} = this;
     const isAr = this.viewMode === 'ar';
     cameraRig.advanceTime(deltaMs);
-    if (isAr) cameraRig.applyTrackedPose();
+    if (isAr) {
+      cameraRig.applyTrackedPose();
+    }
     placementPreview.updatePlan();
     spaceRoot.advanceTime(deltaMs);
     for (const node of modelNodes) {
@@ -235,7 +251,9 @@ export class SpaceScene extends OnDemandScene {
     const hasProjection = !isAr || Boolean(cameraRig.trackedCamera);
     spaceRoot.visible = hasProjection && visibleNodes.length > 0;
     this.groundGrid.visible = !isAr;
-    if (!isAr) this.updateOrbit(visibleNodes);
+    if (!isAr) {
+      this.updateOrbit(visibleNodes);
+    }
     this.dispatchEvent({type: 'cameraUpdate', deltaMs});
     cameraRig.fitDepthRange(visibleNodes);
 

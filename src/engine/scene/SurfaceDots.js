@@ -72,7 +72,9 @@ export class SurfaceDots extends UnderlayMesh {
     const isUnchanged =
       planes.length === this.planes.length &&
       planes.every(plane => this.planes.includes(plane));
-    if (isUnchanged) return;
+    if (isUnchanged) {
+      return;
+    }
     this.planes = planes;
     this.geometry.dispose();
     this.geometry = createPlanesGeometry(planes);

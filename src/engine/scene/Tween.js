@@ -19,11 +19,15 @@ export class Tween {
     this.targetValue = targetValue;
     this.durationMs = durationMs;
     this.elapsedMs = 0;
-    if (durationMs === 0) this.value = targetValue;
+    if (durationMs === 0) {
+      this.value = targetValue;
+    }
   }
 
   advanceTime(deltaMs) {
-    if (!this.isRunning) return;
+    if (!this.isRunning) {
+      return;
+    }
     this.elapsedMs += deltaMs;
     const remainingFraction = 1 - this.elapsedMs / this.durationMs;
     this.value =

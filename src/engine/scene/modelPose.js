@@ -33,7 +33,9 @@ export function isSamePose(first, second) {
 }
 
 function interpolatePartTransform(start, end, fraction) {
-  if (start === end) return end;
+  if (start === end) {
+    return end;
+  }
   return {
     translation: start.translation.map((value, axis) =>
       MathUtils.lerp(value, end.translation[axis], fraction),
@@ -45,7 +47,9 @@ function interpolatePartTransform(start, end, fraction) {
 }
 
 function interpolatePartTransforms(start, end, fraction) {
-  if (start === end) return end;
+  if (start === end) {
+    return end;
+  }
   return Object.fromEntries(
     Object.keys({...start, ...end}).map(partId => [
       partId,

@@ -25,7 +25,9 @@ export function getOrbitFrustum({width, height}, area) {
 
 /** Returns near and far distances that enclose `viewBounds`, a Box3 in the camera frame. */
 export function getDepthRange(viewBounds) {
-  if (viewBounds.isEmpty() || viewBounds.min.z >= 0) return DEFAULT_DEPTH_RANGE;
+  if (viewBounds.isEmpty() || viewBounds.min.z >= 0) {
+    return DEFAULT_DEPTH_RANGE;
+  }
   const far = -viewBounds.min.z * (1 + DEPTH_MARGIN_RATIO);
   const near = -viewBounds.max.z * (1 - DEPTH_MARGIN_RATIO);
   return {near: Math.max(near, far / MAX_FAR_TO_NEAR_RATIO), far};
@@ -98,7 +100,9 @@ export function getEdgeArrow(screenPoint, {left, top, right, bottom}) {
     (bottom - centerY) / Math.abs(Math.sin(angleRadians)),
   );
   const distance = Math.hypot(screenPoint.x - centerX, screenPoint.y - centerY);
-  if (screenPoint.isVisible && distance <= edgeDistance) return null;
+  if (screenPoint.isVisible && distance <= edgeDistance) {
+    return null;
+  }
   return {
     x: centerX + edgeDistance * Math.cos(angleRadians),
     y: centerY + edgeDistance * Math.sin(angleRadians),

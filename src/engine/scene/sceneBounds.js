@@ -54,7 +54,9 @@ export function getModelsWorldSphere(modelNodes) {
 /** Returns the world sphere that the 3D view fits: around `framedSphere`, or all models when it is null. */
 export function getFocusSphere(modelNodes, framedSphere) {
   const modelsSphere = getModelsWorldSphere(modelNodes);
-  if (!framedSphere) return modelsSphere;
+  if (!framedSphere) {
+    return modelsSphere;
+  }
   const radiusMeters = Math.max(
     framedSphere.radius * FOCUS_TO_PART_RADIUS_RATIO,
     modelsSphere.radius * MIN_FOCUS_TO_MODELS_RADIUS_RATIO,

@@ -24,8 +24,9 @@ async function captureSteadyPhoto(tracking) {
     if (
       tracking.getStatus() === 'normal' &&
       !hasCameraMoved(photo.pose, tracking.getPose())
-    )
+    ) {
       return photo;
+    }
   }
   throw new AppError(
     'pin/camera-moved',

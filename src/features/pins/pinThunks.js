@@ -105,6 +105,8 @@ export function sendPendingWrite(write) {
       ? pinRepository.savePin(pinId, metadata)
       : pinRepository.deletePin(pinId));
     const isLatestWrite = selectPendingWrites(getState())[pinId] === write;
-    if (isLatestWrite) dispatch(pinWriteConfirmed(pinId));
+    if (isLatestWrite) {
+      dispatch(pinWriteConfirmed(pinId));
+    }
   };
 }

@@ -13,7 +13,9 @@ function selectOnlyModel(state) {
 export function savePinnedPlacement() {
   return (dispatch, getState) => {
     const model = selectOnlyModel(getState());
-    if (model?.offset) dispatch(placementSaved(model));
+    if (model?.offset) {
+      dispatch(placementSaved(model));
+    }
   };
 }
 
@@ -22,7 +24,9 @@ export function restorePinnedPlacement() {
     const model = selectOnlyModel(getState());
     const {savedPlacements} = selectSpacePin(getState());
     const changes = model && savedPlacements?.[getModelKey(model.elementRef)];
-    if (!changes) return;
+    if (!changes) {
+      return;
+    }
     dispatch(modelChanged({modelId: model.id, changes}));
     dispatch(placementRestored(model.elementRef));
   };

@@ -64,12 +64,20 @@ export function getCoachingHint({
   surfaceOrientation,
   wallMarking,
 }) {
-  if (trackingStatus in TRACKING_HINTS) return TRACKING_HINTS[trackingStatus];
-  if (!hasSurface) return HINTS.scan;
+  if (trackingStatus in TRACKING_HINTS) {
+    return TRACKING_HINTS[trackingStatus];
+  }
+  if (!hasSurface) {
+    return HINTS.scan;
+  }
   if (wallMarking) {
     return wallMarking.startPoint ? HINTS.wallEnd : HINTS.wallStart;
   }
-  if (hasPreview) return HINTS.tap;
-  if (isLoading) return HINTS.download;
+  if (hasPreview) {
+    return HINTS.tap;
+  }
+  if (isLoading) {
+    return HINTS.download;
+  }
   return {icon: 'crosshairs', ...AIM_HINTS[surfaceOrientation]};
 }

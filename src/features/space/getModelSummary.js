@@ -6,6 +6,8 @@ export function getModelSummary({state, errorCode, scale, sizeMeters}, units) {
   if (state === 'failed') {
     return [errorCode === 'model/empty' ? 'No parts' : 'Not loaded'];
   }
-  if (state === 'loading' || !sizeMeters || !scale) return ['Loading'];
+  if (state === 'loading' || !sizeMeters || !scale) {
+    return ['Loading'];
+  }
   return [getScaleTitle(scale), formatSize(sizeMeters, units)];
 }

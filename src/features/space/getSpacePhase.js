@@ -8,9 +8,17 @@ export function getSpacePhase({
   cameraAccess,
   placementRequest,
 }) {
-  if (!model) return 'noModels';
-  if (viewMode === 'ar' && cameraAccess === 'denied') return 'cameraDenied';
-  if (model.state === 'failed') return 'failed';
-  if (placementRequest) return 'placing';
+  if (!model) {
+    return 'noModels';
+  }
+  if (viewMode === 'ar' && cameraAccess === 'denied') {
+    return 'cameraDenied';
+  }
+  if (model.state === 'failed') {
+    return 'failed';
+  }
+  if (placementRequest) {
+    return 'placing';
+  }
   return model.state === 'loading' ? 'loading' : 'ready';
 }

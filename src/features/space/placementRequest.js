@@ -4,7 +4,9 @@ function getSharedOrientation(models) {
   const wallCount = models.filter(model =>
     isWallNormal(model.surfaceNormal),
   ).length;
-  if (wallCount === 0) return 'horizontal';
+  if (wallCount === 0) {
+    return 'horizontal';
+  }
   return wallCount === models.length ? 'vertical' : 'any';
 }
 

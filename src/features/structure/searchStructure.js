@@ -32,7 +32,9 @@ function findMatches({nodes, foldedLabels}, query) {
   let matchedPartCount = 0;
   let countedPartEnd = 0;
   for (let index = 0; index < nodes.length; index++) {
-    if (query === '' || !foldedLabels[index].includes(query)) continue;
+    if (query === '' || !foldedLabels[index].includes(query)) {
+      continue;
+    }
     const {parentIndex, partStart, partEnd} = nodes[index];
     matchFlags[index] = 1;
     if (partStart >= countedPartEnd) {
@@ -71,12 +73,15 @@ export function searchStructure(
   for (let index = 0; index < nodes.length; index++) {
     const node = nodes[index];
     const isRoot = index === 0;
-    if (!isRoot && expandedFlags[node.parentIndex] === 0) continue;
+    if (!isRoot && expandedFlags[node.parentIndex] === 0) {
+      continue;
+    }
     const needsMatch = isRoot
       ? isFiltered
       : ancestorFlags[node.parentIndex] === 1;
-    if (needsMatch && matchFlags[index] === 0 && ancestorFlags[index] === 0)
+    if (needsMatch && matchFlags[index] === 0 && ancestorFlags[index] === 0) {
       continue;
+    }
 
     visibleNodes.push(node);
     if (node.kind === 'assembly') {

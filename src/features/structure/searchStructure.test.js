@@ -5,7 +5,9 @@ function runIndexing(children) {
   const steps = createStructureIndex(createTestPartTree(children));
   let step = steps.next();
   let pauseCount = 0;
-  for (; !step.done; step = steps.next()) pauseCount++;
+  for (; !step.done; step = steps.next()) {
+    pauseCount++;
+  }
   return {structureIndex: step.value, pauseCount};
 }
 

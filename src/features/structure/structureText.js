@@ -46,8 +46,9 @@ export function formatRowNote(notes, nodeId) {
 /** `matchedPartCount` is null outside a search. */
 export function formatSummary({partCount, matchedPartCount, hiddenPartCount}) {
   const total = formatCount(partCount, 'part');
-  if (matchedPartCount !== null)
+  if (matchedPartCount !== null) {
     return `${formatNumber(matchedPartCount)} of ${total}`;
+  }
   return hiddenPartCount > 0
     ? `${total} · ${formatNumber(hiddenPartCount)} hidden`
     : total;

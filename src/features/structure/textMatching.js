@@ -21,7 +21,9 @@ export function foldSearchText(searchText) {
 /** Splits `text` into `{text, isMatch}` segments. Folding can change lengths, so it walks by character. */
 export function splitByMatches(text, searchText) {
   const query = foldSearchText(searchText);
-  if (query === '') return [{text, isMatch: false}];
+  if (query === '') {
+    return [{text, isMatch: false}];
+  }
 
   const foldedText = foldText(text);
   const segments = [];
@@ -39,8 +41,11 @@ export function splitByMatches(text, searchText) {
     foldedOffset += foldedLength;
     const isMatch = matchStart !== -1 && foldedOffset > matchStart;
     const lastSegment = segments[segments.length - 1];
-    if (lastSegment?.isMatch === isMatch) lastSegment.text += character;
-    else segments.push({text: character, isMatch});
+    if (lastSegment?.isMatch === isMatch) {
+      lastSegment.text += character;
+    } else {
+      segments.push({text: character, isMatch});
+    }
   }
   return segments;
 }

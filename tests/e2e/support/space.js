@@ -49,7 +49,9 @@ export async function placeModel(page, surfaceName = 'desk', roomPoint = null) {
   }
   await tapAt(page, await getRoomScreenPoint(page, target));
   await getButton(page, 'Inspect').waitFor();
-  if (roomPoint) await controlRoom(page, 'lookAt', surfaceName);
+  if (roomPoint) {
+    await controlRoom(page, 'lookAt', surfaceName);
+  }
   await waitForIdleScene(page);
 }
 
@@ -155,7 +157,9 @@ function findPartViewportPoint(partName) {
     for (const node of scene.getPartTree(modelId).getNodes()) {
       const isMatch = node.kind === 'part' && node.name === partName;
       const point = isMatch && findDeepestPoint(modelId, node);
-      if (point) return point;
+      if (point) {
+        return point;
+      }
     }
   }
   throw new Error(`No part named "${partName}" is visible on screen.`);

@@ -6,6 +6,8 @@ export async function openStructure(page, searchText) {
   await getButton(page, 'Structure').tap();
   await waitForSheet(page, 'Structure sheet');
   const sheet = page.getByRole('region', {name: 'Structure sheet'});
-  if (searchText) await sheet.getByLabel('Search parts').fill(searchText);
+  if (searchText) {
+    await sheet.getByLabel('Search parts').fill(searchText);
+  }
   return sheet;
 }

@@ -89,7 +89,9 @@ export async function createTestScene({
   function drawUntilIdle() {
     let frameCount = 0;
     while (scene.isFrameRequested) {
-      if (++frameCount > 100) throw new Error('The scene never became idle.');
+      if (++frameCount > 100) {
+        throw new Error('The scene never became idle.');
+      }
       drawFrame();
     }
     return frameCount;

@@ -56,7 +56,9 @@ export function createModelCache({
       recordsByKey.set(record.modelKey, record);
       nextRecordId = Math.max(nextRecordId, record.recordId + 1);
       for (const entry of record.entries) {
-        if (!entriesByPath.has(entry.path)) continue;
+        if (!entriesByPath.has(entry.path)) {
+          continue;
+        }
         entriesByPath.set(entry.path, {
           ...entry,
           lastUsedAt: record.lastUsedAt,
@@ -70,7 +72,9 @@ export function createModelCache({
   function serializeOperation(runOperation) {
     return (...parameters) => {
       const result = queueTail.then(async () => {
-        if (!isIndexLoaded) await loadIndex();
+        if (!isIndexLoaded) {
+          await loadIndex();
+        }
         return runOperation(...parameters);
       });
       queueTail = result.then(
@@ -118,7 +122,9 @@ export function createModelCache({
   /** Returns null for an absent file, and for a damaged one after removing it. */
   async function readFile(path) {
     const entry = entriesByPath.get(path);
-    if (!entry) return null;
+    if (!entry) {
+      return null;
+    }
     const bytes = await files.readBytes(path).catch(() => null);
     if (!bytes || (await computeChecksum(bytes)) !== entry.checksum) {
       await removeFiles([entry]);
@@ -130,7 +136,9 @@ export function createModelCache({
 
   function tagFile(path, tags) {
     const entry = entriesByPath.get(path);
-    if (entry) entry.tags = tags;
+    if (entry) {
+      entry.tags = tags;
+    }
   }
 
   /** Returns the paths of the files with any of `tags`, last used first. */
@@ -180,7 +188,9 @@ export function createModelCache({
 
   async function removeModel(modelKey) {
     const record = recordsByKey.get(modelKey);
-    if (!record) return;
+    if (!record) {
+      return;
+    }
     await removeModelRecord(files, record);
     recordsByKey.delete(modelKey);
     await removeFiles(filterUnlisted(record.entries));
@@ -192,13 +202,19 @@ export function createModelCache({
     for (const entry of sortOldestFirst(
       filterUnlisted(entriesByPath.values()),
     )) {
-      if (entry.lastUsedAt > expiryTime && !isOverCapacity()) break;
+      if (entry.lastUsedAt > expiryTime && !isOverCapacity()) {
+        break;
+      }
       await removeFiles([entry]);
     }
     const protectedKeys = new Set(protectedModelKeys);
     for (const {modelKey} of sortOldestFirst(recordsByKey.values())) {
-      if (!isOverCapacity()) break;
-      if (!protectedKeys.has(modelKey)) await removeModel(modelKey);
+      if (!isOverCapacity()) {
+        break;
+      }
+      if (!protectedKeys.has(modelKey)) {
+        await removeModel(modelKey);
+      }
     }
   }
 

@@ -29,12 +29,16 @@ async function addModel(
 ) {
   jest.advanceTimersByTime(1000);
   const filePaths = fileNames.map(getCachePath);
-  for (const path of filePaths) await cache.writeFile(path, FILE_BASE64);
+  for (const path of filePaths) {
+    await cache.writeFile(path, FILE_BASE64);
+  }
   await cache.recordModel(modelKey, {elementRef: {documentId}, filePaths});
 }
 
 async function addModels(cache, modelKeys) {
-  for (const modelKey of modelKeys) await addModel(cache, modelKey);
+  for (const modelKey of modelKeys) {
+    await addModel(cache, modelKey);
+  }
 }
 
 function listFileNames(files) {

@@ -38,7 +38,9 @@ export async function readModelRecords(files) {
   const records = await Promise.all(
     listing.map(async ({path}) => {
       const record = await readRecord(files, path);
-      if (!record) await files.removePath(path);
+      if (!record) {
+        await files.removePath(path);
+      }
       return record;
     }),
   );

@@ -94,17 +94,23 @@ export class PartDownload {
     ];
     let missingCount = sourceCount;
     for (const path of this.paths) {
-      if (missingCount === 0) break;
+      if (missingCount === 0) {
+        break;
+      }
       const entries = this.parseCachedFile(await modelCache.readFile(path));
       const isUsable =
         ownPaths.includes(path) ||
         entries.every(
           entry => isReusable(entry) || !this.findMissingPart(entry.key),
         );
-      if (!isUsable) continue;
+      if (!isUsable) {
+        continue;
+      }
       await this.visitItems(entries, entry => {
         const part = this.findMissingPart(entry.key);
-        if (!part) return;
+        if (!part) {
+          return;
+        }
         part.entry = entry;
         part.path = path;
         missingCount--;
@@ -118,7 +124,9 @@ export class PartDownload {
     try {
       return bytes ? this.format.readPackage(bytes) : [];
     } catch (error) {
-      if (error.code === 'storage/damaged') return [];
+      if (error.code === 'storage/damaged') {
+        return [];
+      }
       throw error;
     }
   }

@@ -18,7 +18,9 @@ async function verifyImages(download, modelCache) {
         const bytes = await modelCache.readFile(getCachePath(imageName));
         isIntactByName.set(imageName, bytes !== null);
       }
-      if (!isIntactByName.get(imageName)) part.entry = null;
+      if (!isIntactByName.get(imageName)) {
+        part.entry = null;
+      }
     }
   }
 }
@@ -70,14 +72,18 @@ export async function loadDecals({
   try {
     await downloadDecals({download, modelCache, elementRef, geometries});
   } catch (error) {
-    if (!(error instanceof AppError)) throw error;
+    if (!(error instanceof AppError)) {
+      throw error;
+    }
     downloadError = error;
   }
 
   const decals = [];
   const missingDecals = [];
   await download.visitItems(download.parts, ({entry}, geometryIndex) => {
-    if (!entry) return;
+    if (!entry) {
+      return;
+    }
     for (const {imageName, ...decal} of entry.decals) {
       decals.push({
         ...decal,
@@ -85,8 +91,9 @@ export async function loadDecals({
         imagePath: getCachePath(imageName),
       });
     }
-    if (entry.missingCount > 0)
+    if (entry.missingCount > 0) {
       missingDecals.push({geometryIndex, count: entry.missingCount});
+    }
   });
   const imagePaths = new Set(decals.map(decal => decal.imagePath));
   const filePaths = [...(await download.listFilePaths()), ...imagePaths];

@@ -61,7 +61,9 @@ async function computeTotals({download, instanceCounts}) {
     detailLevel: 0,
   };
   await download.visitItems(download.parts, ({entry}, index) => {
-    if (!entry?.geometry) return;
+    if (!entry?.geometry) {
+      return;
+    }
     const {geometry, detailLevel} = entry;
     totals.triangleCount += geometry.triangleCount * instanceCounts[index];
     totals.sourceTriangleCount +=
@@ -104,7 +106,9 @@ async function downloadParts(
     const entries = await download.storePackage(packageBase64);
     storedCount += entries.length;
     entries.forEach(({geometry}) => {
-      if (geometry) storedByteLength += estimateMemoryBytes(geometry);
+      if (geometry) {
+        storedByteLength += estimateMemoryBytes(geometry);
+      }
     });
     assertMemoryLimit(storedByteLength);
     onProgress?.(storedCount / parts.length);
@@ -118,7 +122,9 @@ async function downloadParts(
     },
     {budget},
   );
-  if (firstResponse.isOverBudget) return false;
+  if (firstResponse.isOverBudget) {
+    return false;
+  }
   await storeResponse(parts, firstResponse);
 
   // Later calls repeat the first call's plan, one package's worth at a time.

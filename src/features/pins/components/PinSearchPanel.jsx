@@ -25,7 +25,9 @@ function getGuidance({photoUri, hasTimedOut}) {
 /** Shows the result of `usePinSearch`. */
 export function PinSearchPanel({search, onViewIn3d}) {
   const {colors} = useTheme();
-  if (!search.isSearching) return null;
+  if (!search.isSearching) {
+    return null;
+  }
   const {title, message} = getGuidance(search);
   const isPhotoMissing = search.photoUri === null;
 

@@ -50,7 +50,9 @@ export function usePinSearch({isEnabled}) {
     anchor.id !== dismissedAnchorId;
 
   useEffect(() => {
-    if (!isSearching) return;
+    if (!isSearching) {
+      return;
+    }
     const timer = setTimeout(() => setHasTimedOut(true), SEARCH_TIMEOUT_MS);
     return () => {
       clearTimeout(timer);
@@ -59,7 +61,9 @@ export function usePinSearch({isEnabled}) {
   }, [isSearching, anchor]);
 
   useEffect(() => {
-    if (!isSearching || !photoUri) return;
+    if (!isSearching || !photoUri) {
+      return;
+    }
     return watchAnchor({tracking, anchor, photoUri}, origin => {
       dispatch(restorePinnedPlacement());
       dispatch(originChanged({...origin, source: 'pin'}));

@@ -32,7 +32,9 @@ const queryManualButton = () =>
 async function reopenPinnedDocument({isEnabled, isPhotoMissing} = {}) {
   const app = renderWithPins();
   await app.pinDocuments('Gear');
-  if (isPhotoMissing) app.services.files.buffersByPath.clear();
+  if (isPhotoMissing) {
+    app.services.files.buffersByPath.clear();
+  }
   await app.openSpace('Gear');
   app.rerender(<PinSearch isEnabled={isEnabled} />);
   await advanceTime(0);

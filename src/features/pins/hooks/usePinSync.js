@@ -15,9 +15,13 @@ export function usePinSync() {
   const [sentWrites] = useState(() => new WeakSet());
 
   useEffect(() => {
-    if (!isOnline) return;
+    if (!isOnline) {
+      return;
+    }
     for (const write of Object.values(pendingWrites)) {
-      if (sentWrites.has(write)) continue;
+      if (sentWrites.has(write)) {
+        continue;
+      }
       sentWrites.add(write);
       dispatch(sendPendingWrite(write)).catch(() => sentWrites.delete(write));
     }

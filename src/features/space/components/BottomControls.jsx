@@ -19,7 +19,9 @@ function ContextPanel({space}) {
   const {cameraAttachment, layers, model, phase, placement, scene, selection} =
     space;
 
-  if (space.scaleControl.isConfirmingAddedModel) return null;
+  if (space.scaleControl.isConfirmingAddedModel) {
+    return null;
+  }
   if (phase === 'placing') {
     const showIn3d = () => space.setViewMode('3d');
     return placement.pinSearch.isSearching && !placement.wallMarking ? (
@@ -42,7 +44,9 @@ function ContextPanel({space}) {
       </HintPanel>
     );
   }
-  if (phase !== 'ready') return null;
+  if (phase !== 'ready') {
+    return null;
+  }
   if (cameraAttachment) {
     return (
       <AttachmentPanel
@@ -51,7 +55,9 @@ function ContextPanel({space}) {
       />
     );
   }
-  if (layers.isInspecting) return null;
+  if (layers.isInspecting) {
+    return null;
+  }
   if (!selection) {
     return space.viewMode === 'ar' && !space.hasUsedGesture && <GestureHints />;
   }
@@ -73,7 +79,9 @@ export function BottomControls({space, onToolsLayout}) {
   const isCompact = useIsCompactHeight();
   const [controlName, setControlName] = useState('scale');
   const hasTools = phase === 'ready' && !cameraAttachment;
-  if (layers.sheetName) return null;
+  if (layers.sheetName) {
+    return null;
+  }
 
   return (
     <View style={[styles.stack, !isCompact && styles.centered]}>

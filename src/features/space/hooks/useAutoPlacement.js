@@ -23,7 +23,9 @@ export function useAutoPlacement({scene, isEnabled}) {
 
   useEffect(() => {
     const node = isLoaded && scene.getModelNode(modelId);
-    if (!isEnabled || !canEditLayout || !node) return;
+    if (!isEnabled || !canEditLayout || !node) {
+      return;
+    }
     const changes = planAdjacentPlacement({
       layout: node.storedLayout,
       restBounds: node.restBounds,

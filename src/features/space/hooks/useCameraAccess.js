@@ -3,9 +3,13 @@ import {useEffect, useState} from 'react';
 import {useIsForeground, useServices} from '../../../services';
 
 async function requestCameraAccess({permissions, tracking}) {
-  if (!(await tracking.checkSupport())) return 'unsupported';
+  if (!(await tracking.checkSupport())) {
+    return 'unsupported';
+  }
   let status = await permissions.getCameraStatus();
-  if (status === 'undetermined') status = await permissions.requestCamera();
+  if (status === 'undetermined') {
+    status = await permissions.requestCamera();
+  }
   return status === 'granted' ? 'granted' : 'denied';
 }
 
@@ -20,7 +24,9 @@ export function useCameraAccess() {
   const isFinal = access === 'granted' || access === 'unsupported';
 
   useEffect(() => {
-    if (!isForeground || isFinal) return;
+    if (!isForeground || isFinal) {
+      return;
+    }
     requestCameraAccess({permissions, tracking}).then(setAccess, error => {
       crashLog.recordError(error);
       setAccess('denied');

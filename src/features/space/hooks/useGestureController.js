@@ -29,7 +29,9 @@ export function useGestureController({scene, placement, scaleControl}) {
 
   function selectHit(hit) {
     setHasUsedGesture(true);
-    if (hit) haptics.playSelection();
+    if (hit) {
+      haptics.playSelection();
+    }
     const selection = hit && {
       modelId: hit.modelId,
       partId: hit.partId,
@@ -60,7 +62,9 @@ export function useGestureController({scene, placement, scaleControl}) {
   }
 
   function handleAttachmentChange(attachment) {
-    if (attachment) haptics.playImpact();
+    if (attachment) {
+      haptics.playImpact();
+    }
     setCameraAttachment(attachment);
   }
 

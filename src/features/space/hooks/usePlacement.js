@@ -56,10 +56,16 @@ export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
 
   function placeAtPoint({x, y}) {
     const plan = scene.placementPreview.planTap(x, y);
-    if (!plan) return;
+    if (!plan) {
+      return;
+    }
     const {modelId, changes} = plan;
-    if (changes) dispatch(modelChanged({modelId, changes}));
-    if (plan.origin !== origin) dispatch(originChanged(plan.origin));
+    if (changes) {
+      dispatch(modelChanged({modelId, changes}));
+    }
+    if (plan.origin !== origin) {
+      dispatch(originChanged(plan.origin));
+    }
     setRelocatedModelId(null);
     haptics.playImpact();
   }
@@ -67,8 +73,11 @@ export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
   // A guest cannot move a model, but moves the whole layout in their own room.
   function startRelocation(modelId) {
     dispatch(selectionChanged(null));
-    if (!canEditLayout) dispatch(originChanged(null));
-    else if (origin) setRelocatedModelId(modelId);
+    if (!canEditLayout) {
+      dispatch(originChanged(null));
+    } else if (origin) {
+      setRelocatedModelId(modelId);
+    }
   }
 
   const isRelocating = request?.modelId === relocatedModelId;

@@ -60,7 +60,9 @@ export function useScaleControl() {
       scale === FULL_SCALE &&
       model.scale !== FULL_SCALE &&
       isOversize(model.sizeMeters);
-    if (needsConfirmation && !(await confirmFullScale(modelId))) return false;
+    if (needsConfirmation && !(await confirmFullScale(modelId))) {
+      return false;
+    }
     commitScale(modelId, scale);
     setScaleLock(modelId, isLocked);
     return true;
@@ -68,13 +70,17 @@ export function useScaleControl() {
 
   const confirmAddedModel = useEffectEvent(modelId => {
     confirmFullScale(modelId).then(isConfirmed => {
-      if (!isConfirmed) commitScale(modelId, DESK_SCALE);
+      if (!isConfirmed) {
+        commitScale(modelId, DESK_SCALE);
+      }
       setAnsweredModelIds(modelIds => [...modelIds, modelId]);
     });
   });
 
   useEffect(() => {
-    if (unconfirmedModelId) confirmAddedModel(unconfirmedModelId);
+    if (unconfirmedModelId) {
+      confirmAddedModel(unconfirmedModelId);
+    }
   }, [unconfirmedModelId]);
 
   return {

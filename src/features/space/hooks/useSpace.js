@@ -45,12 +45,18 @@ export function useSpace() {
   });
 
   function getTopLayerDismissal() {
-    if (layers.sheetName) return layers.closeSheet;
+    if (layers.sheetName) {
+      return layers.closeSheet;
+    }
     if (placement.request) {
       return placement.canCancel ? placement.cancelPlacement : null;
     }
-    if (cameraAttachment) return () => controller.releaseAttachment();
-    if (layers.isInspecting) return () => layers.setIsInspecting(false);
+    if (cameraAttachment) {
+      return () => controller.releaseAttachment();
+    }
+    if (layers.isInspecting) {
+      return () => layers.setIsInspecting(false);
+    }
     return selection && (() => dispatch(selectionChanged(null)));
   }
   useBackButton(getTopLayerDismissal());

@@ -35,7 +35,9 @@ export function useSpaceScene(viewMode) {
 
   useEffect(() => {
     scene.setViewMode(viewMode);
-    if (viewMode === '3d') return screenLock.preventSleep();
+    if (viewMode === '3d') {
+      return screenLock.preventSleep();
+    }
   }, [scene, screenLock, viewMode]);
 
   return scene;

@@ -14,7 +14,9 @@ const TOP_BAR_HEIGHT = 52;
 /** How far down the viewport a model is in AR, from 0 to 1, or else 0.5. */
 function getFocusFraction(scene, modelId) {
   const nodes = scene.getPlacedNodes().filter(node => node.modelId === modelId);
-  if (scene.viewMode !== 'ar' || nodes.length === 0) return 0.5;
+  if (scene.viewMode !== 'ar' || nodes.length === 0) {
+    return 0.5;
+  }
   const {y, isVisible} = scene.projectPoint(getModelsWorldSphere(nodes).center);
   return isVisible ? y / scene.viewport.height : 0.5;
 }

@@ -14,7 +14,9 @@ export function useSurfaceContact({isEnabled}) {
   const store = useStore();
 
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isEnabled) {
+      return;
+    }
     function correctPivots() {
       for (const layout of selectModels(store.getState())) {
         const restBounds = modelRegistry.getAssets(layout.id)?.batchedModel
@@ -23,8 +25,9 @@ export function useSurfaceContact({isEnabled}) {
           restBounds &&
           layout.offset &&
           planSurfaceContact({layout, restBounds});
-        if (changes)
+        if (changes) {
           store.dispatch(modelChanged({modelId: layout.id, changes}));
+        }
       }
     }
     correctPivots();

@@ -25,7 +25,9 @@ function useGuestExit(navigation) {
   const isGuest = !useSelector(selectCanEditLayout);
   const wasGuest = useRef(isGuest);
   useEffect(() => {
-    if (wasGuest.current && !isGuest) navigation.popToTop();
+    if (wasGuest.current && !isGuest) {
+      navigation.popToTop();
+    }
     wasGuest.current = isGuest;
   }, [isGuest, navigation]);
 }

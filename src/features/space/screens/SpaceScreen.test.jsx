@@ -184,7 +184,9 @@ describe('the model list', () => {
 
   test('refuses a fifth model', async () => {
     const {addModel} = await openModelList();
-    for (const name of ['Second', 'Third', 'Fourth']) await addModel(name);
+    for (const name of ['Second', 'Third', 'Fourth']) {
+      await addModel(name);
+    }
     await pressButton('Add a model');
     expect(screen.getByText('Remove a model first.')).toBeVisible();
   });

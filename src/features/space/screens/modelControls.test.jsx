@@ -109,7 +109,9 @@ describe('a selected part', () => {
     'after pressing %j leaves %j hidden',
     async (buttonNames, hiddenPartIds) => {
       const {getModel} = await renderSelectedLid();
-      for (const name of buttonNames) await pressButton(name);
+      for (const name of buttonNames) {
+        await pressButton(name);
+      }
       expect(getModel().hiddenPartIds).toEqual(hiddenPartIds);
     },
   );

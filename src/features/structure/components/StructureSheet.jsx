@@ -21,7 +21,7 @@ const SKELETON_DEPTHS = [0, 1, 2, 2, 1];
 export function StructureSheet({onClose}) {
   const model = useSelector(selectActiveModel);
   const assets = useModelAssets(model?.id);
-  if (assets)
+  if (assets) {
     return (
       <LoadedSheet
         key={model.id}
@@ -30,6 +30,7 @@ export function StructureSheet({onClose}) {
         onClose={onClose}
       />
     );
+  }
   return (
     <Sheet title="Structure" onClose={onClose}>
       {model?.state === 'failed' ? (

@@ -37,7 +37,9 @@ async function renderSheet({children, notes = [], isLoaded = true} = {}) {
       });
       await jest.advanceTimersByTimeAsync(0);
     });
-  if (isLoaded) await loadTree(children);
+  if (isLoaded) {
+    await loadTree(children);
+  }
   return {store, modelId, loadTree};
 }
 

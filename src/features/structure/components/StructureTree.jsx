@@ -36,19 +36,25 @@ export function StructureTree({
     const index = rows.visibleNodes.findIndex(
       node => node.id === selectedNodeId,
     );
-    if (index !== -1) listRef.current.scrollToIndex({index, viewPosition: 0.5});
+    if (index !== -1) {
+      listRef.current.scrollToIndex({index, viewPosition: 0.5});
+    }
   }
 
   // A row that the user pressed stays under their finger.
   const handleSelectionChange = useEffectEvent(() => {
-    if (selectedNodeId !== pressedNodeIdRef.current) scrollToSelection();
+    if (selectedNodeId !== pressedNodeIdRef.current) {
+      scrollToSelection();
+    }
     pressedNodeIdRef.current = null;
   });
   useEffect(() => handleSelectionChange(), [selectedNodeId]);
 
   const handleSearchChange = useEffectEvent(() => {
     listRef.current.scrollToOffset({offset: 0, animated: false});
-    if (!rows.isFiltered) scrollToSelection();
+    if (!rows.isFiltered) {
+      scrollToSelection();
+    }
   });
   useEffect(() => handleSearchChange(), [rows.searchText]);
 

@@ -11,7 +11,9 @@ export function useStructureIndex(partTree) {
   useEffect(() => {
     let isCurrent = true;
     runInSlices(createStructureIndex(partTree)).then(result => {
-      if (isCurrent) setStructureIndex(result);
+      if (isCurrent) {
+        setStructureIndex(result);
+      }
     });
     return () => {
       isCurrent = false;

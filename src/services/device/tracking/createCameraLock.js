@@ -16,10 +16,15 @@ export function createCameraLock() {
   /** Returns a function that releases the lock or withdraws the request. */
   function acquireLock(onAcquired) {
     queue.push(onAcquired);
-    if (queue.length === 1) onAcquired();
+    if (queue.length === 1) {
+      onAcquired();
+    }
     return () => {
-      if (queue[0] === onAcquired) setTimeout(admitNext, RELEASE_DELAY_MS);
-      else queue = queue.filter(request => request !== onAcquired);
+      if (queue[0] === onAcquired) {
+        setTimeout(admitNext, RELEASE_DELAY_MS);
+      } else {
+        queue = queue.filter(request => request !== onAcquired);
+      }
     };
   }
 

@@ -23,7 +23,9 @@ export function createImageTargetRegistry() {
     });
     function handleAnchor(anchor) {
       const pose = convertImageAnchor(anchor);
-      if (pose) listener(pose);
+      if (pose) {
+        listener(pose);
+      }
     }
     // Append only: iOS can crash when it removes a child inserted mid-list.
     setTargets([...targets, {name, handleAnchor}]);

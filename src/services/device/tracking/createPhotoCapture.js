@@ -52,12 +52,15 @@ export function createPhotoCapture(session) {
   /** `pose` and `projection` are those at the time of the request. */
   async function capturePhoto() {
     const navigator = session.getNavigator();
-    if (!navigator) throw new Error('capturePhoto needs a mounted CameraView');
+    if (!navigator) {
+      throw new Error('capturePhoto needs a mounted CameraView');
+    }
     const pose = session.reader.getPose();
     const projection = session.reader.getProjection();
     const {success, url, errorCode} = await takeScreenshot(navigator);
-    if (!success)
+    if (!success) {
       throw new Error(`takeScreenshot failed with errorCode ${errorCode}`);
+    }
     return {uri: await moveToPhotoDirectory(url), pose, projection};
   }
 

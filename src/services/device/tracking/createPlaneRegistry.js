@@ -28,7 +28,9 @@ export function createPlaneRegistry(onChange) {
   return {
     /** Serves found and updated events alike, because Android can drop the first. */
     setAnchor(anchor) {
-      if (anchor.type !== 'plane') return;
+      if (anchor.type !== 'plane') {
+        return;
+      }
       cancelRemoval(anchor.anchorId);
       anchorsById.set(anchor.anchorId, anchor);
       schedulePublication();
@@ -36,7 +38,9 @@ export function createPlaneRegistry(onChange) {
     /** Viro documents that a removal event may carry no anchor. */
     removeAnchor(anchor) {
       const anchorId = anchor?.anchorId;
-      if (!anchorsById.has(anchorId) || removalTimersById.has(anchorId)) return;
+      if (!anchorsById.has(anchorId) || removalTimersById.has(anchorId)) {
+        return;
+      }
       const timer = setTimeout(() => {
         removalTimersById.delete(anchorId);
         anchorsById.delete(anchorId);

@@ -28,17 +28,23 @@ export function createProjectionSampler({navigator, viewSize, onComplete}) {
   let isFinished = false;
 
   async function takeSample() {
-    if (isFinished || Date.now() < pendingUntilMs) return;
+    if (isFinished || Date.now() < pendingUntilMs) {
+      return;
+    }
     pendingUntilMs = Date.now() + SAMPLE_TIMEOUT_MS;
     // iOS rejects while the view is mounting. The next frame tries again.
     const sample = await measureProjection(navigator, viewSize).catch(
       () => null,
     );
     pendingUntilMs = 0;
-    if (isFinished || !sample) return;
+    if (isFinished || !sample) {
+      return;
+    }
     samples.push(sample);
     isFinished = samples.length === SAMPLE_COUNT;
-    if (isFinished) onComplete(getMedianProjection(samples));
+    if (isFinished) {
+      onComplete(getMedianProjection(samples));
+    }
   }
 
   function cancelSampling() {

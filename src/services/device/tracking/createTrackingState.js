@@ -21,7 +21,9 @@ export function createTrackingState() {
   );
 
   function publishValue(topic, value) {
-    if (values[topic] === value) return;
+    if (values[topic] === value) {
+      return;
+    }
     values[topic] = value;
     listenersByTopic[topic].forEach(listener => listener(value));
   }

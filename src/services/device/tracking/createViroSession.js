@@ -46,13 +46,19 @@ export function createViroSession() {
 
   function handleCameraTransform(transform) {
     // While ARKit relocalises, its poses are in a temporary world frame.
-    if (!hasTracked || latestStatus === 'lost') return;
+    if (!hasTracked || latestStatus === 'lost') {
+      return;
+    }
     const pose = convertCameraTransform(transform);
-    if (!pose) return;
+    if (!pose) {
+      return;
+    }
     publishValue('pose', pose);
 
     // Android substitutes a fixed projection unless tracking is normal.
-    if (latestStatus !== 'normal' || !viewSize) return;
+    if (latestStatus !== 'normal' || !viewSize) {
+      return;
+    }
     projectionSampler ??= createProjectionSampler({
       navigator,
       viewSize,
@@ -75,8 +81,9 @@ export function createViroSession() {
       if (
         size.widthPixels === viewSize?.widthPixels &&
         size.heightPixels === viewSize.heightPixels
-      )
+      ) {
         return;
+      }
       viewSize = size;
       resetProjection();
     },

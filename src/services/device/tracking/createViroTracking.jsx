@@ -14,7 +14,9 @@ async function checkSupport() {
     try {
       return (await isARSupportedOnDevice()).isARSupported;
     } catch (error) {
-      if (error.message !== 'TRANSIENT') return false;
+      if (error.message !== 'TRANSIENT') {
+        return false;
+      }
     }
     await new Promise(resolve => setTimeout(resolve, SUPPORT_RETRY_DELAY_MS));
   }

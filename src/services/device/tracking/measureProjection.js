@@ -47,7 +47,9 @@ export async function measureProjection(
         [0, 0],
       ].map(corner => measureRay(navigator, corner)),
     );
-  if (topLeft.distanceTo(repeatedTopLeft) > MAX_RAY_DRIFT_RADIANS) return null;
+  if (topLeft.distanceTo(repeatedTopLeft) > MAX_RAY_DRIFT_RADIANS) {
+    return null;
+  }
 
   const xAxis = computeUnitCross(
     computeUnitCross(bottomLeft, bottomRight),

@@ -7,13 +7,17 @@ const STATUSES_BY_REASON = {2: 'tooFast', 3: 'lowDetail', 4: 'tooDark'};
 
 /** `hasTracked` tells start-up from relocalisation, which Viro reports alike. */
 export function convertTrackingState({state, reason, hasTracked}) {
-  if (state === STATE_NORMAL) return 'normal';
+  if (state === STATE_NORMAL) {
+    return 'normal';
+  }
   return STATUSES_BY_REASON[reason] ?? (hasTracked ? 'lost' : 'initializing');
 }
 
 /** Returns null for the identity rotation that Android sends while it cannot track. */
 export function convertCameraTransform({position, forward, up}) {
-  if (forward[2] === -1 && up[1] === 1) return null;
+  if (forward[2] === -1 && up[1] === 1) {
+    return null;
+  }
   const rotation = new Matrix4().lookAt(
     new Vector3(),
     new Vector3(...forward),
@@ -36,13 +40,17 @@ export function convertImageAnchor({
   rotation,
   trackingMethod = 'tracking',
 }) {
-  if (trackingMethod !== 'tracking') return null;
+  if (trackingMethod !== 'tracking') {
+    return null;
+  }
   return {position, quaternion: convertRotation(rotation).toArray()};
 }
 
 // Viro declares `vertices` optional.
 function getLocalOutline({vertices = [], width, height}) {
-  if (vertices.length >= 3) return vertices;
+  if (vertices.length >= 3) {
+    return vertices;
+  }
   const [x, z] = [width / 2, height / 2];
   return [
     [-x, 0, z],
@@ -57,7 +65,9 @@ export function convertPlaneAnchor(anchor) {
   const {anchorId, alignment, classification} = anchor;
   const isCeiling =
     alignment === 'HorizontalDownward' || classification === 'Ceiling';
-  if (isCeiling) return null;
+  if (isCeiling) {
+    return null;
+  }
 
   const position = new Vector3(...anchor.position);
   const quaternion = convertRotation(anchor.rotation);
@@ -70,7 +80,9 @@ export function convertPlaneAnchor(anchor) {
     .divideScalar(outline.length);
   const isVertical = alignment === 'Vertical';
   const normal = new Vector3(0, 1, 0);
-  if (isVertical) normal.applyQuaternion(quaternion).setY(0).normalize();
+  if (isVertical) {
+    normal.applyQuaternion(quaternion).setY(0).normalize();
+  }
   return {
     id: anchorId,
     orientation: isVertical ? 'vertical' : 'horizontal',

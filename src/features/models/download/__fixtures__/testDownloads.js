@@ -34,8 +34,9 @@ export function createDownloadServices(answerRequest) {
   const files = createMemoryFiles();
 
   async function callOperation(operation, parameters) {
-    if (services.isOffline)
+    if (services.isOffline) {
       throw new AppError('network/unreachable', 'The test is offline.');
+    }
     const parts = parameters.studios.flatMap(studio =>
       studio.partIds.map((partId, index) => ({
         key: getGeometryKey(studio.studioKey, partId),

@@ -16,7 +16,9 @@ function countTriangles(detailLevel) {
 }
 
 export function createGeometry({key, detailLevel}) {
-  if (key.endsWith('broken')) return null;
+  if (key.endsWith('broken')) {
+    return null;
+  }
   return {
     ...createBoxGeometry([1, 1, 1]),
     indices: new Uint16Array(countTriangles(detailLevel) * 3),
@@ -39,7 +41,9 @@ export function answerRequest(
     budget &&
     instanceCount * countTriangles(plannedLevel) > budget.triangleBudget
   ) {
-    if (++plannedLevel > budget.maxDetailLevel) return {isOverBudget: true};
+    if (++plannedLevel > budget.maxDetailLevel) {
+      return {isOverBudget: true};
+    }
   }
   const parts = requestedParts.map(({key, detailLevel = plannedLevel}) => ({
     key,

@@ -29,7 +29,9 @@ function describeNode({kind, partStart, partEnd}, batchedModel, units) {
     return `Assembly · ${formatCount(partEnd - partStart, 'part')}`;
   }
   const geometry = batchedModel.getPartGeometry(partStart);
-  if (!geometry) return 'Could not be loaded';
+  if (!geometry) {
+    return 'Could not be loaded';
+  }
   const {boundsMin, boundsMax} = geometry;
   return formatSize(
     [0, 1, 2].map(axis => boundsMax[axis] - boundsMin[axis]),
@@ -51,7 +53,9 @@ function VisibilityButtons({model, node, partTree}) {
         .length >= otherPartCount,
     [model.hiddenPartIds, otherPartCount, partEnd, partStart, partTree],
   );
-  if (otherPartCount === 0) return null;
+  if (otherPartCount === 0) {
+    return null;
+  }
 
   function setHiddenPartIds(hiddenPartIds) {
     dispatch(modelChanged({modelId: model.id, changes: {hiddenPartIds}}));
@@ -71,8 +75,11 @@ function VisibilityButtons({model, node, partTree}) {
   }
 
   function toggleIsolation() {
-    if (isIsolated) setHiddenPartIds(model.cadHiddenPartIds);
-    else dispatch(isolatePart(target));
+    if (isIsolated) {
+      setHiddenPartIds(model.cadHiddenPartIds);
+    } else {
+      dispatch(isolatePart(target));
+    }
   }
 
   return (
@@ -95,7 +102,9 @@ export function PartCard({model, partId, onOpenSheet}) {
   const canEditLayout = useSelector(selectCanEditLayout);
   const assets = useModelAssets(model.id);
   const node = assets?.partTree.getNode(partId);
-  if (!node) return null;
+  if (!node) {
+    return null;
+  }
   const isPart = node.kind === 'part';
 
   return (

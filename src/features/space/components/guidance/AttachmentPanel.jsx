@@ -13,10 +13,14 @@ export function AttachmentPanel({controller, cameraAttachment}) {
   const model = useSelector(state => selectModel(state, modelId));
   const partName = useModelAssets(modelId)?.partTree.getNode(partId)?.name;
 
-  if (!model) return null;
+  if (!model) {
+    return null;
+  }
 
   function restorePosition() {
-    if (partId !== null) dispatch(resetPartTransform(cameraAttachment));
+    if (partId !== null) {
+      dispatch(resetPartTransform(cameraAttachment));
+    }
     controller.releaseAttachment();
   }
 

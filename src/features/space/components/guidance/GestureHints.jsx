@@ -20,7 +20,9 @@ const selectIsHinted = state =>
 
 /** Names the gestures in a user's first spaces. */
 export function GestureHints() {
-  if (!useSelector(selectIsHinted)) return null;
+  if (!useSelector(selectIsHinted)) {
+    return null;
+  }
   return (
     <FloatingPanel style={styles.pill}>
       {HINTS.map(({icon, text}) => (

@@ -38,7 +38,9 @@ export function EdgeArrow({scene, isSheetOpen}) {
       );
       const nextArrow =
         sphere && getEdgeArrow(scene.projectPoint(sphere.center), area);
-      if (nextArrow) arrow.set(nextArrow);
+      if (nextArrow) {
+        arrow.set(nextArrow);
+      }
       setIsVisible(Boolean(nextArrow));
     });
   }, [arrow, isSheetOpen, scene]);

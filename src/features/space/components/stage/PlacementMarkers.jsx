@@ -20,7 +20,9 @@ export function PreviewSizeMarker({scene}) {
     () => scene.getModelNode(modelId)?.footprintOutline.getFrontWorldPoint(),
     [modelId, scene],
   );
-  if (!model?.sizeMeters) return null;
+  if (!model?.sizeMeters) {
+    return null;
+  }
 
   const size = formatSize(model.sizeMeters, units);
   return (

@@ -26,7 +26,9 @@ const createRenderer = parameters => new SnapshotRenderer(parameters);
  * JavaScript thread for as long as the app is inactive.
  */
 function waitForQueuedFrames(gl) {
-  if (Platform.OS === 'android') gl.flushEXP();
+  if (Platform.OS === 'android') {
+    gl.flushEXP();
+  }
 }
 
 function FrameLoop({scene}) {
@@ -39,7 +41,9 @@ function FrameLoop({scene}) {
 
   useLayoutEffect(() => {
     scene.setViewport(size);
-    if (isForeground) scene.requestFrames(BUFFER_RESET_FRAME_COUNT);
+    if (isForeground) {
+      scene.requestFrames(BUFFER_RESET_FRAME_COUNT);
+    }
   }, [isForeground, scene, size]);
 
   useEffect(() => {
@@ -60,7 +64,9 @@ function FrameLoop({scene}) {
 
   useFrame(() => {
     // In the background, iOS blocks a GL query until the app returns.
-    if (isCapturing.current || !isForeground) return;
+    if (isCapturing.current || !isForeground) {
+      return;
+    }
     waitForQueuedFrames(renderer.getContext());
     scene.prepareFrame(performance.now());
     renderer.render(scene, scene.camera);

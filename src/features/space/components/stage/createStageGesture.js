@@ -22,9 +22,11 @@ function createDragGesture(controller) {
     })
     .onEnd((event, isCompleted) => {
       // Android cancels the pan when a second finger is down.
-      if (!isCompleted && event.numberOfPointers > 1)
+      if (!isCompleted && event.numberOfPointers > 1) {
         controller.interruptDrag();
-      else controller.endDrag(isCompleted);
+      } else {
+        controller.endDrag(isCompleted);
+      }
     })
     .onFinalize(() => controller.setTouchPoint(null));
 }
@@ -46,7 +48,9 @@ function createTransformGestures(controller) {
   function handleEnd(_event, isCompleted) {
     isAnyCompleted ||= isCompleted;
     activeCount -= 1;
-    if (activeCount === 0) controller.endTransform(isAnyCompleted);
+    if (activeCount === 0) {
+      controller.endTransform(isAnyCompleted);
+    }
   }
 
   return [

@@ -84,9 +84,15 @@ export async function startTracking() {
 
 /** Matches nested numbers to three decimal places. */
 export function matchApproximately(expected) {
-  if (typeof expected === 'number') return expect.closeTo(expected, 3);
-  if (Array.isArray(expected)) return expected.map(matchApproximately);
-  if (typeof expected !== 'object') return expected;
+  if (typeof expected === 'number') {
+    return expect.closeTo(expected, 3);
+  }
+  if (Array.isArray(expected)) {
+    return expected.map(matchApproximately);
+  }
+  if (typeof expected !== 'object') {
+    return expected;
+  }
   return Object.fromEntries(
     Object.entries(expected).map(([key, value]) => [
       key,
