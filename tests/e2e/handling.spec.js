@@ -56,8 +56,27 @@ async function dragBracket(page) {
   return getPartRoomPoint(page, 'Bracket L');
 }
 
+async function getLengthMeters(page) {
+  return (await getModelRoomBounds(page)).size[0];
+}
+
+/** Lifts the bracket, moves the camera, and returns the bracket's room point. */
+async function carryBracket(page) {
+  const liftFinger = await holdFinger(
+    page,
+    await selectPart(page, 'Bracket L'),
+  );
+  await page.getByText('Holding Bracket L').waitFor();
+  await liftFinger();
+  await controlRoom(page, 'setCamera', {
+    position: [1, 1.5, 3],
+    target: [1, 1.5, 0],
+  });
+  return getPartRoomPoint(page, 'Bracket L');
+}
+
 test(
-  'Explode moves every part away from the centre, and 0 restores it',
+  'Explode moves every part away from the centre',
   {tag: '@acceptance-12'},
   async ({startApp}) => {
     const {page} = await startWithPlacedModel(startApp);
@@ -73,19 +92,38 @@ test(
       expect(movement.length()).toBeGreaterThan(0.02);
       expect(movement.angleTo(restOffset)).toBeCloseTo(0, 2);
     });
+  },
+);
+
+test(
+  'Explode at 0 restores every part exactly',
+  {tag: '@acceptance-12'},
+  async ({startApp}) => {
+    const {page} = await startWithPlacedModel(startApp);
+    const restOffsets = await getPartOffsets(page);
+    await getButton(page, 'Explode').tap();
+    expect(await setExplode(page, 1)).not.toEqual(restOffsets);
+
     expect(await setExplode(page, 0)).toEqual(restOffsets);
   },
 );
 
-test('a drag moves the selected part, and Reset restores it exactly', async ({
-  startApp,
-}) => {
+test('a drag moves the selected part', async ({startApp}) => {
   const {page} = await startWithPlacedModel(startApp);
   const restPoint = await getPartRoomPoint(page, 'Bracket L');
+
   const draggedPoint = await dragBracket(page);
+
   expect(draggedPoint[1]).toBeGreaterThan(restPoint[1] + 0.05);
+});
+
+test('Reset restores a dragged part exactly', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp);
+  const restPoint = await getPartRoomPoint(page, 'Bracket L');
+  expect(await dragBracket(page)).not.toEqual(restPoint);
 
   await getButton(page, 'Reset').tap();
+
   await expect
     .poll(() => getPartRoomPoint(page, 'Bracket L'))
     .toEqual(restPoint);
@@ -106,19 +144,24 @@ test('a drag on an unselected part slides the model along the desk', async ({
   expect((await getModelRoomBounds(page)).min[1]).toBeCloseTo(before.min[1], 6);
 });
 
-test('a pinch scales the model only after the 1:1 lock is released', async ({
+test('a pinch does not scale a model that is locked at 1:1', async ({
   startApp,
 }) => {
   const {page} = await startWithPlacedModel(startApp);
-  const getLengthMeters = async () => (await getModelRoomBounds(page)).size[0];
 
   await pinchFingers(page, getFingerPoints(280), getFingerPoints(90));
-  expect(await getLengthMeters()).toBeCloseTo(0.26, 4);
 
+  expect(await getLengthMeters(page)).toBeCloseTo(0.26, 4);
+});
+
+test('a pinch scales an unlocked model', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp);
   await getButton(page, 'Unlock scale').tap();
   await getButton(page, 'Lock scale').waitFor();
+
   await pinchFingers(page, getFingerPoints(280), getFingerPoints(90));
-  await expect.poll(getLengthMeters).toBeLessThan(0.18);
+
+  await expect.poll(() => getLengthMeters(page)).toBeLessThan(0.18);
 });
 
 test('a clockwise twist turns the model clockwise where it stands', async ({
@@ -137,28 +180,23 @@ test('a clockwise twist turns the model clockwise where it stands', async ({
   expect(after.center).toEqual(matchNumbers(before.center));
 });
 
-test('a held part follows the camera, and Put back restores it exactly', async ({
-  startApp,
-}) => {
+test('a held part follows the camera', async ({startApp}) => {
   const {page} = await startWithPlacedModel(startApp);
-  const restPoint = await getPartRoomPoint(page, 'Bracket L');
-  const liftFinger = await holdFinger(
-    page,
-    await selectPart(page, 'Bracket L'),
-  );
-  await page.getByText('Holding Bracket L').waitFor();
-  await liftFinger();
 
-  await controlRoom(page, 'setCamera', {
-    position: [1, 1.5, 3],
-    target: [1, 1.5, 0],
-  });
+  const [x, y, z] = await carryBracket(page);
 
-  const [x, y, z] = await getPartRoomPoint(page, 'Bracket L');
   expect([x, y]).toEqual(matchNumbers([1, 1.5]));
   expect(z).toBeGreaterThan(2.5);
   expect(z).toBeLessThan(2.9);
+});
+
+test('Put back restores a held part exactly', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp);
+  const restPoint = await getPartRoomPoint(page, 'Bracket L');
+  expect(await carryBracket(page)).not.toEqual(restPoint);
+
   await getButton(page, 'Put back').tap();
+
   await expect
     .poll(() => getPartRoomPoint(page, 'Bracket L'))
     .toEqual(restPoint);

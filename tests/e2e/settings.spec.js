@@ -34,6 +34,7 @@ import {
 } from './support/storedData.js';
 
 const FUNCTIONS_LOG_PATH = new URL('../../firebase-debug.log', import.meta.url);
+const PINNED_USER_COLLECTIONS = ['pins', 'spaces', 'users'];
 
 async function pinWallBracket(page) {
   await openElement(page, 'Wall bracket');
@@ -66,42 +67,91 @@ async function runReview(page, cadAccount) {
   await navigateBack(page, 2);
 }
 
-test.describe('Settings', {tag: '@settings'}, () => {
-  test('deleting an account leaves nothing of the user, and all of another', async ({
-    startApp,
-  }) => {
-    const other = await startPinnedUser(startApp);
-    const otherCollections = ['pins', 'spaces', 'users'];
-    await expect
-      .poll(() => findFirestoreCollections(other.user.id))
-      .toEqual(expect.arrayContaining(otherCollections));
-    await other.page.close();
-    const otherPaths = await findFirestorePaths(other.user.id);
-    const {page, user, cadAccount} = await startApp({samples: ['wallBracket']});
-    const {documentId} = cadAccount.documents.wallBracket;
-    await runReview(page, cadAccount);
-    await expect
-      .poll(() => findFirestoreCollections(user.id))
-      .toEqual(
-        expect.arrayContaining([
-          ...otherCollections,
-          'comments',
-          'participants',
-          'sessions',
-        ]),
-      );
+/** Returns a user on Documents whose review has reached Firestore. */
+async function startReviewer(startApp) {
+  const {page, user, cadAccount} = await startApp({samples: ['wallBracket']});
+  await runReview(page, cadAccount);
+  await waitForCollections(user, [
+    ...PINNED_USER_COLLECTIONS,
+    'comments',
+    'participants',
+    'sessions',
+  ]);
+  return {page, user, documentId: cadAccount.documents.wallBracket.documentId};
+}
 
-    await getButton(page, 'Settings').tap();
-    await confirmAction(page, 'Delete account');
-    await getButton(page, 'Sign in').waitFor();
+function waitForCollections(user, collectionIds) {
+  return expect
+    .poll(() => findFirestoreCollections(user.id))
+    .toEqual(expect.arrayContaining(collectionIds));
+}
+
+async function deleteAccount(page) {
+  await getButton(page, 'Settings').tap();
+  await confirmAction(page, 'Delete account');
+  await getButton(page, 'Sign in').waitFor();
+}
+
+async function unlinkCadAccount(page) {
+  await confirmAction(page, 'Unlink');
+  await expect(getHeading(page, 'Link your Onshape account')).toBeVisible();
+}
+
+/** Records requests and console output from sign-in to a review with a token refresh. */
+async function recordJourney(launchApp) {
+  const user = await createUser();
+  const cadAccount = await cadControl.createAccount({
+    name: createUniqueName(),
+    samples: ['wallBracket'],
+  });
+  const page = await launchApp();
+  const requestUrls = [];
+  const consoleLines = [];
+  page.context().on('request', request => requestUrls.push(request.url()));
+  page.on('console', message => consoleLines.push(message.text()));
+  await restartApp(page);
+
+  await signInWithForm(page, user);
+  await linkCadAccount(page, cadAccount);
+  const firstTokens = await readCadTokens(page, user);
+  await cadControl.expireAccessTokens(cadAccount.id);
+  await runReview(page, cadAccount);
+  return {page, user, firstTokens, requestUrls, consoleLines};
+}
+
+test.describe('Settings', {tag: '@settings'}, () => {
+  test('deleting an account leaves nothing of the user', async ({startApp}) => {
+    const {page, user, documentId} = await startReviewer(startApp);
+
+    await deleteAccount(page);
 
     for (const text of [user.id, user.email, documentId]) {
       expect(await findFirestorePaths(text)).toEqual([]);
       expect(await findDevicePaths(page, text)).toEqual([]);
     }
+  });
+
+  test('deleting an account keeps the documents of another user', async ({
+    startApp,
+  }) => {
+    const other = await startPinnedUser(startApp);
+    await waitForCollections(other.user, PINNED_USER_COLLECTIONS);
+    await other.page.close();
+    const otherPaths = await findFirestorePaths(other.user.id);
+    const {page} = await startReviewer(startApp);
+
+    await deleteAccount(page);
+
     expect(await findFirestorePaths(other.user.id)).toEqual(
       expect.arrayContaining(otherPaths),
     );
+  });
+
+  test('deleting an account keeps its comments in CAD', async ({startApp}) => {
+    const {page, documentId} = await startReviewer(startApp);
+
+    await deleteAccount(page);
+
     expect(await cadControl.listComments(documentId)).toHaveLength(1);
   });
 
@@ -144,16 +194,24 @@ test.describe('Settings', {tag: '@settings'}, () => {
     await expect(page.getByText('Wall bracket')).toHaveCount(0);
   });
 
-  test('unlinking removes the tokens and the CAD data from the phone', async ({
-    startApp,
-  }) => {
-    const {page, user} = await startPinnedUser(startApp);
+  test('unlinking removes the tokens from the phone', async ({startApp}) => {
+    const {page, user} = await startApp();
     const tokens = await readCadTokens(page, user);
+    await getButton(page, 'Settings').tap();
 
-    await confirmAction(page, 'Unlink');
+    await unlinkCadAccount(page);
 
-    await expect(getHeading(page, 'Link your Onshape account')).toBeVisible();
-    for (const text of [...tokens, 'Wall bracket', 'thumbnails/']) {
+    for (const token of tokens) {
+      await expect.poll(() => findDevicePaths(page, token)).toEqual([]);
+    }
+  });
+
+  test('unlinking removes the CAD data from the phone', async ({startApp}) => {
+    const {page} = await startPinnedUser(startApp);
+
+    await unlinkCadAccount(page);
+
+    for (const text of ['Wall bracket', 'thumbnails/']) {
       await expect.poll(() => findDevicePaths(page, text)).toEqual([]);
     }
   });
@@ -185,27 +243,8 @@ test.describe('Settings', {tag: '@settings'}, () => {
     );
   });
 
-  test('a full journey contacts no other host and leaks no token', async ({
-    launchApp,
-  }) => {
-    const user = await createUser();
-    const cadAccount = await cadControl.createAccount({
-      name: createUniqueName(),
-      samples: ['wallBracket'],
-    });
-    const page = await launchApp();
-    const requestUrls = [];
-    const consoleLines = [];
-    page.context().on('request', request => requestUrls.push(request.url()));
-    page.on('console', message => consoleLines.push(message.text()));
-    await restartApp(page);
-
-    await signInWithForm(page, user);
-    await linkCadAccount(page, cadAccount);
-    const firstTokens = await readCadTokens(page, user);
-    await cadControl.expireAccessTokens(cadAccount.id);
-    await runReview(page, cadAccount);
-    const currentTokens = await readCadTokens(page, user);
+  test('a full journey contacts no other host', async ({launchApp}) => {
+    const {requestUrls} = await recordJourney(launchApp);
 
     const {auth, cad, firestore, functions, preview} = getUrls();
     const allowedPrefixes = [
@@ -221,6 +260,13 @@ test.describe('Settings', {tag: '@settings'}, () => {
         url => !allowedPrefixes.some(prefix => url.startsWith(prefix)),
       ),
     ).toEqual([]);
+  });
+
+  test('a full journey leaks no token', async ({launchApp}) => {
+    const {page, user, firstTokens, requestUrls, consoleLines} =
+      await recordJourney(launchApp);
+
+    const currentTokens = await readCadTokens(page, user);
     const functionsLog = await readFile(FUNCTIONS_LOG_PATH, 'utf8');
     const logLines = [
       ...consoleLines,
