@@ -13,10 +13,12 @@ const ESM_PACKAGE_PREFIXES = [
   'firebase',
   'immer',
   'meshoptimizer',
+  'p-limit',
   'react-native',
   'react-redux',
   'standard-navigation',
   'three/',
+  'yocto-queue',
 ];
 
 function createProject(displayName, platform, testFilePattern) {

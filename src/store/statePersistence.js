@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import {AppError} from '../errors';
 import {createRecordStorage} from './recordStorage';
 
@@ -50,8 +52,8 @@ export function createStatePersistence({
       collection,
     ),
   );
+  const enqueueSave = pLimit(1);
   let watchedStore = null;
-  let latestSave = Promise.resolve();
 
   async function saveChanges(state) {
     const results = await Promise.allSettled(
@@ -71,9 +73,7 @@ export function createStatePersistence({
   /** Resolves once the current state is on disk. Failed writes are repeated. */
   function flushState() {
     const state = watchedStore?.getState();
-    const save = latestSave.then(() => state && saveChanges(state));
-    latestSave = save.catch(() => {});
-    return save;
+    return enqueueSave(() => state && saveChanges(state));
   }
 
   return {
@@ -105,7 +105,7 @@ export function createStatePersistence({
       return () => {
         unsubscribe();
         watchedStore = null;
-        return latestSave;
+        return enqueueSave(() => {});
       };
     },
   };

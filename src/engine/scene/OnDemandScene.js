@@ -1,3 +1,4 @@
+import {EventEmitter} from 'eventemitter3';
 import {Scene} from 'three';
 
 const FIRST_FRAME_DELTA_MS = 1000 / 60;
@@ -10,7 +11,7 @@ export class OnDemandScene extends Scene {
   constructor() {
     super();
     this.canvas = null;
-    this.frameListeners = new Set();
+    this.frameEvents = new EventEmitter();
     this.pendingFrameCount = 1;
     this.isUpdating = false;
     this.isMotionReduced = false;
@@ -55,9 +56,9 @@ export class OnDemandScene extends Scene {
 
   /** `listener` runs before each draw, when the camera and all matrices are final. */
   subscribeToFrames(listener) {
-    this.frameListeners.add(listener);
+    this.frameEvents.on('frame', listener);
     return () => {
-      this.frameListeners.delete(listener);
+      this.frameEvents.off('frame', listener);
     };
   }
 
@@ -79,7 +80,7 @@ export class OnDemandScene extends Scene {
     if (isEasing || this.isFrameRequested) {
       this.requestFrame();
     }
-    this.frameListeners.forEach(listener => listener());
+    this.frameEvents.emit('frame');
     this.isUpdating = false;
     // Idle time does not count towards the next animation.
     this.previousFrameMs = this.isFrameRequested ? nowMs : null;

@@ -1,4 +1,3 @@
-export {invalidateComments} from './commentQueries';
 export {
   commentsCollections,
   commentsReducer,

@@ -1,6 +1,5 @@
 export {ModelPickerSheet} from './components/ModelPickerSheet';
 export {SectionedList} from './components/SectionedList';
-export {formatCount} from './formatCount';
 export {createSectionItems} from './listItems';
 export {DocumentsScreen} from './screens/DocumentsScreen';
 export {ElementsScreen} from './screens/ElementsScreen';

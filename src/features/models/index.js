@@ -22,7 +22,6 @@ export {
 export {isolatePart, resetModel, setPartVisibility} from './state/partThunks';
 export {
   THUMBNAIL_DIRECTORY,
-  confirmAccessLoss,
   purgeCadData,
   purgeDocument,
 } from './state/purgeThunks';

@@ -1,3 +1,4 @@
+export {formatCount} from './formatCount';
 export {formatLength, formatSize} from './formatLength';
 export {
   preferencesCollections,

@@ -1,6 +1,4 @@
-function waitForDelay(delayMs) {
-  return new Promise(resolve => setTimeout(resolve, delayMs));
-}
+import {delay} from 'es-toolkit/promise';
 
 /**
  * Calls `sendLatest` after each `requestSend()`, with one call in flight and at
@@ -25,7 +23,7 @@ export function createCoalescingSender({sendLatest, minIntervalMs, onError}) {
       isRequested = false;
       await Promise.all([
         sendLatest().catch(reportError),
-        waitForDelay(minIntervalMs),
+        delay(minIntervalMs),
       ]);
     }
     isSending = false;

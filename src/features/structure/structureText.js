@@ -1,9 +1,7 @@
+import {formatCount} from '../preferences';
+
 function formatNumber(value) {
   return value.toLocaleString('en-US');
-}
-
-function formatCount(count, noun) {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 function formatPartNames(notes) {

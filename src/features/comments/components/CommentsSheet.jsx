@@ -3,10 +3,10 @@ import {useSelector} from 'react-redux';
 
 import {Banner, Sheet} from '../../../components';
 import {getErrorMessage} from '../../../errors';
+import {useDocumentDetails} from '../../../queries';
 import {spacing} from '../../../theme';
 import {selectActiveModel} from '../../models';
 import {useComments} from '../hooks/useComments';
-import {useDocumentDetails} from '../hooks/useDocumentDetails';
 import {CommentComposer} from './CommentComposer';
 import {CommentList} from './CommentList';
 import {CommentListBanner, EmptyCommentList} from './CommentListStates';

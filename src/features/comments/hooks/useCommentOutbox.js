@@ -3,7 +3,7 @@ import {useStore} from 'react-redux';
 
 import {useToast} from '../../../components';
 import {useServices} from '../../../services';
-import {startOutbox} from '../outbox/startOutbox';
+import {startCommentOutbox} from '../outbox/startCommentOutbox';
 
 const FAILURE_TEXT =
   'A comment didn’t reach Onshape. It’s kept in Settings, under Unsent comments.';
@@ -12,16 +12,14 @@ const FAILURE_TEXT =
 export function useCommentOutbox() {
   const store = useStore();
   const showToast = useToast();
-  const {cad, network, queryClient} = useServices();
+  const services = useServices();
   useEffect(
     () =>
-      startOutbox({
+      startCommentOutbox({
         store,
-        cad,
-        network,
-        queryClient,
-        onFailure: () => showToast({tone: 'error', message: FAILURE_TEXT}),
+        services,
+        onFinalFailure: () => showToast({tone: 'error', message: FAILURE_TEXT}),
       }),
-    [store, cad, network, queryClient, showToast],
+    [store, services, showToast],
   );
 }

@@ -1,26 +1,18 @@
-import {useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {useServices} from '../../../services';
-import {getCommentsQueryKey} from '../commentQueries';
+import {useSavedComments} from '../../../queries';
 import {commentsListed, selectOutbox} from '../commentsSlice';
 import {mergeComments} from '../mergeComments';
 
 /** Returns a document's saved and unsent `comments`, and the listing's `query`. */
 export function useComments(documentId, {staleTimeMs}) {
-  const {cad} = useServices();
   const dispatch = useDispatch();
   const outbox = useSelector(selectOutbox);
-  const query = useQuery({
-    queryKey: getCommentsQueryKey(documentId),
-    async queryFn() {
-      const {comments} = await cad.callOperation('listComments', {documentId});
-      dispatch(commentsListed(comments.map(comment => comment.id)));
-      return comments;
-    },
-    staleTime: staleTimeMs,
-    meta: {isPersisted: true},
+  const query = useSavedComments(documentId, {
+    staleTimeMs,
+    onListed: listedComments =>
+      dispatch(commentsListed(listedComments.map(({id}) => id))),
   });
   const comments = useMemo(
     () => mergeComments({documentId, savedComments: query.data ?? [], outbox}),

@@ -1,9 +1,24 @@
-const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
-const PERMANENT_ERROR_CODES = ['comment/not-permitted', 'cad/no-access'];
+import {RETRY_DELAYS_MS} from '../../../outbox';
 
-/** Returns the wait after a failed attempt, or null if no retry follows. */
-export function getRetryDelayMs(error, earlierAttemptCount) {
-  const backoffMs = RETRY_DELAYS_MS[earlierAttemptCount];
+const PERMANENT_ERROR_CODES = ['comment/not-permitted', 'cad/no-access'];
+// The attempt that holds the lease may be slow, not dead, and finish early.
+const LEASE_POLL_INTERVAL_MS = 30_000;
+
+/**
+ * Whether the server refused the send because an earlier attempt holds the
+ * comment's lease. That uses no attempt, so retries outlast a crashed function.
+ */
+export function isLeaseError(error) {
+  return error.code === 'comment/lease-held';
+}
+
+/** Returns the wait after a failed send, or null if no retry follows. */
+export function getRetryDelayMs({entry, error}) {
+  if (isLeaseError(error)) {
+    return Math.min(error.details.retryAfterMs, LEASE_POLL_INTERVAL_MS);
+  }
+  // The stored count survives a restart.
+  const backoffMs = RETRY_DELAYS_MS[entry.attemptCount];
   if (backoffMs === undefined || PERMANENT_ERROR_CODES.includes(error.code)) {
     return null;
   }

@@ -1,7 +1,6 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
 import {createElementRef} from '../../models/__fixtures__/testStore';
-import {getCommentsQueryKey} from '../commentQueries';
 import {
   commentRetried,
   commentsListed,
@@ -75,7 +74,7 @@ describe('submitting', () => {
     const app = await startApp();
     await app.writeComment('Yes');
     expect(
-      app.queryClient.getQueryState(getCommentsQueryKey(documentId)),
+      app.queryClient.getQueryState(['comments', documentId]),
     ).toMatchObject({
       data: [{text: 'Yes', authorName: 'Ada', cadCommentId: 'cad-1'}],
       dataUpdatedAt: 0,

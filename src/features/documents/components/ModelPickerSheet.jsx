@@ -3,11 +3,11 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {IconButton, Sheet} from '../../../components';
+import {findIndexedDocument} from '../../../queries';
 import {useBackButton, useServices} from '../../../services';
 import {spacing} from '../../../theme';
 import {MAX_MODEL_COUNT, selectModels} from '../../models';
 import {useSpaceActions} from '../hooks/useSpaceActions';
-import {findIndexedDocument} from '../queries/documentQueries';
 import {DocumentBrowser} from './documents/DocumentBrowser';
 import {ElementBrowser} from './elements/ElementBrowser';
 

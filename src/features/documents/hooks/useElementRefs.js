@@ -1,11 +1,14 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
+import {
+  confirmAccessLoss,
+  removeListedDocument,
+  useElements,
+} from '../../../queries';
 import {useServices} from '../../../services';
-import {confirmAccessLoss, purgeDocument} from '../../models';
+import {purgeDocument} from '../../models';
 import {sortElementRefs} from '../listItems';
-import {removeListedDocument} from '../queries/documentQueries';
-import {useElements} from '../queries/elementQueries';
 import {createElementRef} from '../revisions';
 
 /**
@@ -19,7 +22,7 @@ export function useElementRefs(document, revision, {isActive}) {
   const [isAccessLost, setIsAccessLost] = useState(false);
   const {data, error, refetch} = useElements(
     {documentId, ...revision},
-    {enabled: isActive && !isAccessLost},
+    {isEnabled: isActive && !isAccessLost},
   );
 
   const isRefused = error?.code === 'cad/no-access';

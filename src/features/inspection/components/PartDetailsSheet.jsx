@@ -11,11 +11,11 @@ import {
   Skeleton,
 } from '../../../components';
 import {getErrorMessage} from '../../../errors';
+import {usePartDetails} from '../../../queries';
 import {spacing} from '../../../theme';
 import {selectSelection, useModelAssets} from '../../models';
 import {formatSize, selectUnits} from '../../preferences';
 import {formatMass} from '../formatMass';
-import {usePartDetails} from '../hooks/usePartDetails';
 
 /** The selected part's size, and what CAD knows about it. It follows the selection. */
 export function PartDetailsSheet({onClose}) {

@@ -1,6 +1,5 @@
-import {useQueries} from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
-import {useServices} from '../../../services';
+import {useVersionDates} from '../../../queries';
 import {selectModels} from '../../models';
 import {listComparablePairs, orderPair} from '../comparison';
 
@@ -16,26 +15,10 @@ function hasTwoVersions({previous, next}) {
  * `isLoading` holds during the first request for the versions' dates.
  */
 export function useComparablePairs() {
-  const {cad} = useServices();
   const pairs = listComparablePairs(useSelector(selectModels));
   const documentIds = new Set(
     pairs.filter(hasTwoVersions).map(({next}) => next.elementRef.documentId),
   );
-  const queries = useQueries({
-    queries: Array.from(documentIds, documentId => ({
-      // The element picker's query, so the list is usually cached.
-      queryKey: ['listVersions', documentId, {documentId}],
-      queryFn: () => cad.callOperation('listVersions', {documentId}),
-      meta: {isPersisted: true},
-      // A version's date never changes.
-      staleTime: Infinity,
-    })),
-  });
-  const versions = queries.flatMap(query => query.data?.versions ?? []);
-  return {
-    pairs: pairs.map(pair => orderPair(pair, versions)),
-    isLoading: queries.some(
-      query => query.isLoading && query.failureCount === 0,
-    ),
-  };
+  const {versions, isLoading} = useVersionDates([...documentIds]);
+  return {pairs: pairs.map(pair => orderPair(pair, versions)), isLoading};
 }

@@ -1,5 +1,6 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
+import {confirmAccessLoss} from '../../../queries';
 import {createModelLoader} from '../loading/createModelLoader';
 import {
   STALE_FAILURE_COUNT,
@@ -9,7 +10,7 @@ import {
 } from '../loading/failurePolicy';
 import {downloadManifest, readCachedManifest} from '../loading/manifestFiles';
 import {modelStatusChanged} from '../state/modelsSlice';
-import {confirmAccessLoss, purgeDocument} from '../state/purgeThunks';
+import {purgeDocument} from '../state/purgeThunks';
 import {selectCanEditLayout} from '../state/selectors';
 
 /**

@@ -1,3 +1,5 @@
+import {EventEmitter} from 'eventemitter3';
+
 /**
  * Holds what the store cannot: each open model's
  * `{manifest, partTree, batchedModel, notes}`. It owns the batched models, and
@@ -5,7 +7,7 @@
  */
 export function createModelRegistry() {
   const assetsByModelId = new Map();
-  const listeners = new Set();
+  const events = new EventEmitter();
 
   function getAssets(modelId) {
     return assetsByModelId.get(modelId) ?? null;
@@ -19,15 +21,15 @@ export function createModelRegistry() {
     } else {
       assetsByModelId.delete(modelId);
     }
-    listeners.forEach(listener => listener());
+    events.emit('change');
     if (previousModel !== assets?.batchedModel) {
       previousModel?.dispose();
     }
   }
 
   function addListener(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
+    events.on('change', listener);
+    return () => events.off('change', listener);
   }
 
   return {getAssets, setAssets, subscribe: addListener};

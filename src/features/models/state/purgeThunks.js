@@ -4,14 +4,6 @@ import {cadDataPurged, documentAccessLost} from './modelsSlice';
 /** Holds a directory of thumbnails for each document id. */
 export const THUMBNAIL_DIRECTORY = 'thumbnails';
 
-/** A 403 or 404 can concern one tab or workspace, so the document is asked. */
-export function confirmAccessLoss({cad}, documentId) {
-  return cad.callOperation('getDocument', {documentId}).then(
-    () => false,
-    error => error.code === 'cad/no-access',
-  );
-}
-
 /** Removes a document's downloads, cached reads and names from this phone. */
 export function purgeDocument(documentId) {
   return async (dispatch, _getState, {files, modelCache, queryClient}) => {

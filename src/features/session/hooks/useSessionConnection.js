@@ -1,45 +1,42 @@
 import {useQueryClient} from '@tanstack/react-query';
+import {keyBy} from 'es-toolkit/array';
 import {useEffect} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 
 import {useToast} from '../../../components';
 import {getErrorMessage} from '../../../errors';
-import {useIsOnline} from '../../../services';
-import {invalidateComments} from '../../comments';
+import {getBackoffDelayMs, startOutbox} from '../../../outbox';
+import {invalidateComments} from '../../../queries';
+import {useServices} from '../../../services';
 import {selectModels} from '../../models';
 import {
   selectCommentRevision,
   selectMembership,
   selectPendingExits,
 } from '../state/sessionSlice';
-import {sendPendingExits} from '../state/sessionThunks';
+import {sendExit} from '../state/sessionThunks';
 import {useLayoutPublisher} from './useLayoutPublisher';
 import {useLayoutSubscriber} from './useLayoutSubscriber';
 import {useSessionLifecycle} from './useSessionLifecycle';
 
-const EXIT_RETRY_INTERVAL_MS = 30_000;
 const NO_ACCESS_CODE = 'session/no-cad-access';
 
-function useExitRetries() {
-  const dispatch = useDispatch();
-  const isOnline = useIsOnline();
-  const hasPendingExit = useSelector(selectPendingExits).length > 0;
+function useExitOutbox() {
+  const store = useStore();
+  const {network} = useServices();
 
-  useEffect(() => {
-    if (isOnline) {
-      dispatch(sendPendingExits());
-    }
-  }, [dispatch, isOnline]);
-
-  useEffect(() => {
-    if (isOnline && hasPendingExit) {
-      const intervalId = setInterval(
-        () => dispatch(sendPendingExits()),
-        EXIT_RETRY_INTERVAL_MS,
-      );
-      return () => clearInterval(intervalId);
-    }
-  }, [dispatch, hasPendingExit, isOnline]);
+  useEffect(
+    () =>
+      startOutbox({
+        store,
+        connection: network,
+        selectEntries: state =>
+          keyBy(selectPendingExits(state), ({sessionId}) => sessionId),
+        sendEntry: membership => store.dispatch(sendExit(membership)),
+        getRetryDelayMs: getBackoffDelayMs,
+      }),
+    [network, store],
+  );
 }
 
 function useCommentRefresh() {
@@ -86,5 +83,5 @@ export function useSessionConnection() {
   useLayoutSubscriber(sharedSpaceId ? null : sessionId);
   useAccessWarning();
   useCommentRefresh();
-  useExitRetries();
+  useExitOutbox();
 }

@@ -10,8 +10,8 @@ const membershipSchema = z.object({
   // The space that this phone shares; null on a phone that joined by code.
   sharedSpaceId: z.string().nullable(),
   // The documents that the session has held since this phone started it. The
-  // server has checked every guest's CAD access to them. Absent means none.
-  verifiedDocumentIds: z.array(z.string()).optional(),
+  // server has checked every guest's CAD access to them.
+  verifiedDocumentIds: z.array(z.string()),
   // True from the user's exit until the server has acknowledged it.
   hasExited: z.boolean(),
 });
@@ -58,7 +58,7 @@ const sessionSlice = createSlice({
     sessionReceived(state, {payload: {documentIds, commentRevision}}) {
       Object.assign(state, {documentIds, commentRevision});
       const membership = findActiveMembership(state);
-      if (membership?.verifiedDocumentIds) {
+      if (membership) {
         membership.verifiedDocumentIds = membership.verifiedDocumentIds.filter(
           documentId => documentIds.includes(documentId),
         );

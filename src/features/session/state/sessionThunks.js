@@ -16,6 +16,10 @@ import {
 
 const EXIT_TIMEOUT_MS = 10_000;
 
+// The outbox and a thunk that awaits an exit share one request, because a
+// second one could reach the server after the user has joined again.
+const exitRequestsByMembership = new WeakMap();
+
 function enterSession({remainingMs, ...membership}) {
   return sessionEntered({...membership, expiresAt: Date.now() + remainingMs});
 }
@@ -91,18 +95,30 @@ export function joinSession(code) {
   };
 }
 
-/** Reports exits to the server. One that fails stays pending; never rejects. */
-export function sendPendingExits() {
-  return (dispatch, getState, {callFunction}) =>
+/** Reports the exit from `membership` to the server. */
+export function sendExit(membership) {
+  return async (dispatch, _getState, {callFunction}) => {
+    const {sessionId, role} = membership;
+    if (!exitRequestsByMembership.has(membership)) {
+      const request = callFunction(
+        role === 'host' ? 'endSession' : 'leaveSession',
+        {sessionId},
+        {timeoutMs: EXIT_TIMEOUT_MS},
+      ).finally(() => exitRequestsByMembership.delete(membership));
+      exitRequestsByMembership.set(membership, request);
+    }
+    await exitRequestsByMembership.get(membership);
+    dispatch(exitAcknowledged(sessionId));
+  };
+}
+
+/** Never rejects: an exit that fails stays in the outbox. */
+function sendPendingExits() {
+  return (dispatch, getState) =>
     Promise.allSettled(
-      selectPendingExits(getState()).map(async ({sessionId, role}) => {
-        await callFunction(
-          role === 'host' ? 'endSession' : 'leaveSession',
-          {sessionId},
-          {timeoutMs: EXIT_TIMEOUT_MS},
-        );
-        dispatch(exitAcknowledged(sessionId));
-      }),
+      selectPendingExits(getState()).map(membership =>
+        dispatch(sendExit(membership)),
+      ),
     );
 }
 

@@ -1,8 +1,8 @@
 import {useDispatch, useSelector} from 'react-redux';
 
 import {ListRow} from '../../../components';
-import {formatCount} from '../../documents';
 import {clearPins, selectPinCount} from '../../pins';
+import {formatCount} from '../../preferences';
 import {useConfirmedAction} from '../hooks/useConfirmedAction';
 import {ActionRow} from './ActionRow';
 

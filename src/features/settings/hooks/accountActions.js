@@ -1,7 +1,7 @@
 import {useDispatch, useSelector} from 'react-redux';
 
 import {selectUnsentCommentCount} from '../../comments';
-import {formatCount} from '../../documents';
+import {formatCount} from '../../preferences';
 import {selectMembership} from '../../session';
 import {deleteAccount, signOutUser, unlinkCadAccount} from '../accountThunks';
 import {useConfirmedAction} from './useConfirmedAction';

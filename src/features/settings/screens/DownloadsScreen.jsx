@@ -13,11 +13,11 @@ import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
 import {
   createSectionItems,
-  formatCount,
   ModelThumbnail,
   SectionedList,
 } from '../../documents';
 import {getModelLabel} from '../../models';
+import {formatCount} from '../../preferences';
 import {formatFileSize} from '../formatFileSize';
 import {useConfirmedAction} from '../hooks/useConfirmedAction';
 import {useDownloads} from '../hooks/useDownloads';

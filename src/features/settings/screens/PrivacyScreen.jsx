@@ -2,7 +2,7 @@ import {Fragment} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Card, IconTile, ListRow, SectionLabel} from '../../../components';
-import {formatCount} from '../../documents';
+import {formatCount} from '../../preferences';
 import {SettingsPage} from '../components/SettingsPage';
 import {useCrashEntries} from '../hooks/useCrashEntries';
 

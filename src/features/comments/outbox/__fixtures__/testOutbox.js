@@ -10,7 +10,7 @@ import {
   draftChanged,
   selectOutbox,
 } from '../../commentsSlice';
-import {startOutbox} from '../startOutbox';
+import {startCommentOutbox} from '../startCommentOutbox';
 import {submitDraft} from '../submitDraft';
 
 /**
@@ -59,10 +59,10 @@ export async function startTestOutbox(postComment, storedEntries = {}) {
   });
   const stopSaving = persistence.watchStore(store, () => {});
   let failureCount = 0;
-  const stopOutbox = startOutbox({
+  const stopOutbox = startCommentOutbox({
     store,
-    ...services,
-    onFailure() {
+    services,
+    onFinalFailure() {
       failureCount += 1;
     },
   });

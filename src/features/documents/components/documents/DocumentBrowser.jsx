@@ -11,10 +11,10 @@ import {
 } from '../../../../components';
 import {spacing} from '../../../../theme';
 import {selectPinnedDocumentIds} from '../../../pins';
-import {formatCount} from '../../formatCount';
+import {formatCount} from '../../../preferences';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useDocuments} from '../../hooks/useDocuments';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
-import {useDocuments} from '../../queries/documentQueries';
 import {
   EmptyListState,
   MissingDataState,

@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {Button, Card, ListRow, SectionLabel} from '../../../../components';
 import {createThemedStyles, radii} from '../../../../theme';
 import {getModelKey, getModelLabel, selectRecentSpaces} from '../../../models';
-import {formatCount} from '../../formatCount';
+import {formatCount} from '../../../preferences';
 import {formatRelativeTime} from '../../formatRelativeTime';
 import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {ModelThumbnail} from '../../thumbnails/Thumbnail';

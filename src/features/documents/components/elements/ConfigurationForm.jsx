@@ -4,13 +4,13 @@ import {StyleSheet, View} from 'react-native';
 
 import {Banner, Button, Card, SectionLabel} from '../../../../components';
 import {getErrorMessage} from '../../../../errors';
+import {useConfigurationEncoding} from '../../../../queries';
 import {spacing} from '../../../../theme';
 import {
   createFormSchema,
   describeConfiguration,
   getDefaultFormValues,
 } from '../../configurationValues';
-import {useConfigurationEncoding} from '../../queries/elementQueries';
 import {ConfigurationField} from './ConfigurationField';
 
 export function ConfigurationForm({elementRef, parameters, onOpen, onAdd}) {

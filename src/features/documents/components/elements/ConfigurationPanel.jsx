@@ -7,8 +7,8 @@ import {
   ScrollArea,
   SectionLabel,
 } from '../../../../components';
+import {useConfigurationParameters} from '../../../../queries';
 import {spacing} from '../../../../theme';
-import {useConfigurationParameters} from '../../queries/elementQueries';
 import {MissingDataState, RowsSkeleton} from '../QueryStates';
 import {ConfigurationForm} from './ConfigurationForm';
 

@@ -1,8 +1,8 @@
 import {Icon, ListRow} from '../../../../components';
+import {useVersions} from '../../../../queries';
 import {formatRelativeTime} from '../../formatRelativeTime';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {createSectionItems} from '../../listItems';
-import {useVersions} from '../../queries/elementQueries';
 import {
   createVersionRevision,
   createWorkspaceRevision,

@@ -11,7 +11,6 @@ import {
   useToast,
 } from '../../../../components';
 import {spacing} from '../../../../theme';
-import {formatCount} from '../../../documents';
 import {
   isolatePart,
   modelChanged,
@@ -20,7 +19,7 @@ import {
   setPartVisibility,
   useModelAssets,
 } from '../../../models';
-import {formatSize, selectUnits} from '../../../preferences';
+import {formatCount, formatSize, selectUnits} from '../../../preferences';
 import {resetPartTransform} from '../../partThunks';
 import {FloatingButton} from '../FloatingButton';
 

@@ -4,25 +4,19 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect} from 'react';
 
-import {useIsOnline, useServices} from '../../../services';
+import {useServices} from '../services';
 import {
-  filterDocuments,
   mergeListing,
   mergeSearchResults,
-  normalizeSearchText,
   removeDuplicateDocuments,
-} from '../documentIndex';
-import {useDebouncedValue} from '../hooks/useDebouncedValue';
-import {retryThumbnails} from '../thumbnails/useThumbnailUri';
+} from './documentIndex';
 
 const INDEX_QUERY_KEY = ['documentIndex'];
 const PAGES_QUERY_KEY = ['documents'];
 const NO_DOCUMENTS = [];
-const PAGE_SIZE = 20;
 const FIRST_PAGE_STALE_TIME_MS = 60_000;
-const SEARCH_DELAY_MS = 350;
 const SEARCH_LIFETIME_MS = 5 * 60_000;
 
 /** Returns a document that a listing or a search has returned, or null. */
@@ -65,7 +59,8 @@ export function removeListedDocument(queryClient, documentId) {
   );
 }
 
-function useDocumentPages(searchText, {isEnabled}) {
+/** Queries the documents that match `searchText`, and adds them to the index. */
+export function useDocumentPages(searchText, {isEnabled}) {
   const {cad} = useServices();
   const queryClient = useQueryClient();
   const queryKey = [...PAGES_QUERY_KEY, searchText];
@@ -96,60 +91,18 @@ function useDocumentPages(searchText, {isEnabled}) {
       queryKey,
       data => data && {pages: data.pages.slice(0, 1), pageParams: [0]},
     );
-    retryThumbnails(queryClient);
     return query.refetch();
   }
 
   return {query, refetchFirstPage};
 }
 
-/**
- * The user's documents that match `typedText`. Until the CAD system answers,
- * and whenever it cannot, they come from the index saved on the phone.
- */
-export function useDocuments(typedText, {isActive}) {
-  const isOnline = useIsOnline();
-  const searchText = normalizeSearchText(typedText);
-  const isTyping =
-    useDebouncedValue(searchText, SEARCH_DELAY_MS) !== searchText;
-  const {data: index = NO_DOCUMENTS} = useQuery({
+/** Returns every document that a listing or a search has returned, offline too. */
+export function useDocumentIndex() {
+  const {data = NO_DOCUMENTS} = useQuery({
     queryKey: INDEX_QUERY_KEY,
     queryFn: skipToken,
     meta: {isPersisted: true},
   });
-  const {query, refetchFirstPage} = useDocumentPages(searchText, {
-    isEnabled: isActive && !isTyping,
-  });
-
-  const {data, error, fetchNextPage, hasNextPage, isFetching} = query;
-  const isReachable = isOnline && !error;
-  const documents = useMemo(() => {
-    if (!isReachable) {
-      return filterDocuments(index, searchText);
-    }
-    return data ?? filterDocuments(index, searchText).slice(0, PAGE_SIZE);
-  }, [data, index, isReachable, searchText]);
-
-  // The list reports its end once, possibly during another request, and a page
-  // of folders adds no document. So paging continues until `documents` changes.
-  const [documentsAtEnd, setDocumentsAtEnd] = useState(null);
-  const isAtEnd = documents.length === 0 || documents === documentsAtEnd;
-  const needsNextPage =
-    isActive && isAtEnd && isReachable && hasNextPage && !isFetching;
-  useEffect(() => {
-    if (needsNextPage) {
-      fetchNextPage();
-    }
-  }, [fetchNextPage, needsNextPage, query.dataUpdatedAt]);
-
-  return {
-    documents,
-    error: isOnline ? error : null,
-    hasMore: isReachable && (!data || hasNextPage),
-    isOnline,
-    refreshDocuments: refetchFirstPage,
-    retryRequest: () =>
-      query.isFetchNextPageError ? fetchNextPage() : refetchFirstPage(),
-    loadNextPage: () => setDocumentsAtEnd(documents),
-  };
+  return data;
 }

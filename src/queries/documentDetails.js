@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 
-import {useServices} from '../../../services';
+import {useServices} from '../services';
 
 /**
  * Returns the `name` and `canComment` of the document of `elementRef`, if any.
@@ -19,4 +19,12 @@ export function useDocumentDetails(elementRef) {
     name: document?.name ?? documentName,
     canComment: document?.canComment ?? true,
   };
+}
+
+/** A 403 or 404 can concern one tab or workspace, so this reads the document. */
+export function confirmAccessLoss({cad}, documentId) {
+  return cad.callOperation('getDocument', {documentId}).then(
+    () => false,
+    error => error.code === 'cad/no-access',
+  );
 }

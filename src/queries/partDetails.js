@@ -1,5 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
-import {useServices} from '../../../services';
+
+import {useServices} from '../services';
 
 /** CAD's `{partNumber, materialName, massKilograms}` for a part of `manifest`. */
 export function usePartDetails(manifest, partIndex) {

@@ -1,0 +1,2 @@
+export {getBackoffDelayMs, RETRY_DELAYS_MS} from './backoff';
+export {startOutbox} from './startOutbox';

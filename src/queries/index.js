@@ -1,0 +1,16 @@
+export {invalidateComments, postComment, useSavedComments} from './comments';
+export {
+  useConfigurationEncoding,
+  useConfigurationParameters,
+} from './configurations';
+export {confirmAccessLoss, useDocumentDetails} from './documentDetails';
+export {filterDocuments, normalizeSearchText} from './documentIndex';
+export {
+  findIndexedDocument,
+  removeListedDocument,
+  useDocumentIndex,
+  useDocumentPages,
+} from './documents';
+export {useElements} from './elements';
+export {usePartDetails} from './partDetails';
+export {useVersionDates, useVersions} from './versions';
