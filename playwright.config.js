@@ -42,7 +42,7 @@ module.exports = defineConfig({
     launchOptions: {executablePath: findChromium(), args: ['--disable-quic']},
   },
   webServer: {
-    command: 'node dev/stack/startPreview.js',
+    command: 'node dev/stack/startExportedPreview.js',
     url: `${PREVIEW_URL}/status`,
     reuseExistingServer: true,
     timeout: 400_000,

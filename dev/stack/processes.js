@@ -1,5 +1,6 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {getPriority, setPriority} from 'node:os';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 
@@ -26,8 +27,7 @@ export async function stopAndExit(exitCode) {
   process.exit(exitCode);
 }
 
-/** Starts a child process whose exit stops all the others. */
-export function startProcess(command, args, options) {
+function spawnChild(command, args, options) {
   const child = spawn(command, args, {
     cwd: ROOT_DIRECTORY,
     stdio: 'inherit',
@@ -39,10 +39,28 @@ export function startProcess(command, args, options) {
     console.error(`Cannot start "${command}" (${error.code}). See README.md.`);
     stopAndExit(1);
   });
-  child.on('exit', exitCode => {
-    runningChildren.delete(child);
-    stopAndExit(exitCode ?? 1);
-  });
+  return child.on('exit', () => runningChildren.delete(child));
+}
+
+/** Starts a child process whose exit stops all the others. */
+export function startProcess(command, args, options) {
+  spawnChild(command, args, options).on('exit', exitCode =>
+    stopAndExit(exitCode ?? 1),
+  );
+}
+
+/** Runs a child process, at the scheduling `priority` if given, and returns its exit code. */
+export async function runProcess(command, args, {priority, ...options} = {}) {
+  if (isStopping) {
+    return 1;
+  }
+  const child = spawnChild(command, args, options);
+  // A larger value is a lower priority, and only root can raise one.
+  if (priority > getPriority()) {
+    setPriority(child.pid, priority);
+  }
+  const [exitCode] = await once(child, 'exit');
+  return exitCode ?? 1;
 }
 
 export async function waitUntil(description, checkCondition) {

@@ -1,15 +1,13 @@
 // Runs a command against the local backend, which it starts unless
-// `npm run dev` already has.
+// `npm run dev` or `npm test` already has.
 import {LOOPBACK_HOST as host, PORTS, PROJECT_ID} from './addresses.js';
 import {createLoopbackEnvironment} from './loopbackEnvironment.js';
 import {startProcess} from './processes.js';
-import {checkBackendReady, startBackend} from './startBackend.js';
+import {ensureBackend} from './startBackend.js';
 
 const [command, ...args] = process.argv.slice(2);
 
-if (!(await checkBackendReady(host))) {
-  await startBackend({host, appRedirectUrl: 'dryfit://cad-link'});
-}
+await ensureBackend();
 
 startProcess(command, args, {
   env: {

@@ -1,10 +1,12 @@
-import {getUrls} from './addresses.js';
+import {getUrls, LOOPBACK_HOST} from './addresses.js';
 import {createLogin} from './createLogin.js';
 import {TEST_LOGINS, TEST_PASSWORD} from './credentials.js';
 import {startProcess, waitUntil} from './processes.js';
 import {startEmulators} from './startEmulators.js';
 
-export async function checkBackendReady(host) {
+export const PREVIEW_REDIRECT_URL = `${getUrls().preview}/cad-link.html`;
+
+async function checkBackendReady(host) {
   const urls = getUrls(host);
   try {
     await Promise.all([fetch(urls.cad), fetch(urls.auth)]);
@@ -21,6 +23,16 @@ export async function startBackend({host, appRedirectUrl}) {
   await startEmulators({host, appRedirectUrl});
   await waitUntil('backend start', () => checkBackendReady(host));
   await Promise.all(TEST_LOGINS.map(login => createLogin(login, host)));
+}
+
+/** Starts the preview's backend, unless another command already has. */
+export async function ensureBackend() {
+  if (!(await checkBackendReady(LOOPBACK_HOST))) {
+    await startBackend({
+      host: LOOPBACK_HOST,
+      appRedirectUrl: PREVIEW_REDIRECT_URL,
+    });
+  }
 }
 
 export function printAddresses({host, appAddress}) {

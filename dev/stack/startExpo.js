@@ -5,7 +5,9 @@ import {LOOPBACK_HOST, PORTS} from './addresses.js';
 import {EXPO_ENVIRONMENT} from './loopbackEnvironment.js';
 import {ROOT_DIRECTORY, startProcess} from './processes.js';
 
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve(
+  'expo/bin/cli',
+);
 
 /** Serves the entry point in `projectDirectory` with Metro. */
 export function startExpo({projectDirectory, targetFlag, host}) {

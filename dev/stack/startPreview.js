@@ -1,9 +1,11 @@
 import {getUrls, LOOPBACK_HOST as host} from './addresses.js';
-import {printAddresses, startBackend} from './startBackend.js';
+import {
+  PREVIEW_REDIRECT_URL,
+  printAddresses,
+  startBackend,
+} from './startBackend.js';
 import {startExpo} from './startExpo.js';
 
-const previewUrl = getUrls(host).preview;
-
-await startBackend({host, appRedirectUrl: `${previewUrl}/cad-link.html`});
+await startBackend({host, appRedirectUrl: PREVIEW_REDIRECT_URL});
 startExpo({projectDirectory: 'dev', targetFlag: '--web', host});
-printAddresses({host, appAddress: previewUrl});
+printAddresses({host, appAddress: getUrls(host).preview});

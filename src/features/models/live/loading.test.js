@@ -154,17 +154,19 @@ describe('the cache', () => {
     expect(app.getLiveState()).toBe('updating');
   });
 
-  test.each(['.manifest', '.geometry'])(
-    'downloads a damaged %s file again',
-    async extension => {
-      await app.openSpace();
-      app.services.files.buffersByPath.forEach(
-        (buffer, path) => path.endsWith(extension) && buffer.fill(7, 40),
-      );
-      await app.openSpace();
-      expect(app.getWidthMeters()).toBeCloseTo(0.2);
-    },
-  );
+  test.each([
+    ['.manifest', 'getModelManifest'],
+    ['.geometry', 'getGeometry'],
+  ])('downloads a damaged %s file again', async (extension, operation) => {
+    await app.openSpace();
+    const [, buffer] = [...app.services.files.buffersByPath].find(([path]) =>
+      path.endsWith(extension),
+    );
+    buffer.fill(7, 40);
+    await app.openSpace();
+    expect(app.cad.listCalls(operation)).toHaveLength(1);
+    expect(app.getWidthMeters()).toBeCloseTo(0.2);
+  });
 
   test('evicts neither a pinned nor an open model', async () => {
     app = createTestApp({maxSizeBytes: 1});
