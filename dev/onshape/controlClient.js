@@ -5,6 +5,8 @@ const COMMAND_NAMES = [
   'expireAccessTokens',
   'revokeGrant',
   'importFile',
+  'importDefinition',
+  'setLatency',
   'shareDocument',
   'unshareDocument',
   'deleteDocument',

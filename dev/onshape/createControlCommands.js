@@ -1,10 +1,9 @@
-import path from 'node:path';
-import {readDesign} from './gltf/readDesign.js';
+import {importFile} from './importFiles.js';
 import {getElementId} from './model/elements.js';
+import {importRecording} from './recordings/importRecording.js';
 import {createAccount, getAccount} from './state/accounts.js';
 import {addComment} from './state/comments.js';
 import {
-  createDocument,
   getDocument,
   listReadableDocuments,
   setParameter,
@@ -12,6 +11,7 @@ import {
 } from './state/documents.js';
 import {injectFault} from './state/faults.js';
 import {createGrant, listGrants} from './state/grants.js';
+import {parseLatency} from './state/latency.js';
 import {
   announceEvent,
   CHANGE_EVENT,
@@ -74,12 +74,19 @@ export function createControlCommands(state) {
     },
 
     async importFile(accountId, filePath) {
-      const document = createDocument(state, {
-        owner: getAccount(state, accountId),
-        key: path.basename(filePath),
-        design: await readDesign(filePath),
-      });
-      return describeDocument(document);
+      const owner = getAccount(state, accountId);
+      return describeDocument(await importFile(state, owner, filePath));
+    },
+
+    importDefinition(accountId, name, definition) {
+      const owner = getAccount(state, accountId);
+      return describeDocument(
+        importRecording(state, {owner, name, definition}),
+      );
+    },
+
+    setLatency(accountId, latency) {
+      getAccount(state, accountId).latency = parseLatency(latency);
     },
 
     shareDocument(documentId, accountId, permissions) {

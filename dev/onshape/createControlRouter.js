@@ -3,7 +3,7 @@ import {HttpError} from './HttpError.js';
 
 /** Serves each command at `POST /<name>`, with its arguments as a JSON array. */
 export function createControlRouter(commands) {
-  const router = express.Router().use(express.json());
+  const router = express.Router().use(express.json({limit: '64mb'}));
   return router.post('/:name', async ({socket, params, body}, response) => {
     // Commands read local files and issue tokens, and `dev:device` is on a LAN.
     if (socket.remoteAddress !== socket.localAddress) {

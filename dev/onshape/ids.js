@@ -27,3 +27,8 @@ export function createRandomId() {
 export function createSecret() {
   return randomBytes(22).toString('base64');
 }
+
+/** Returns "Arm" for the instance name "Arm <2>". */
+export function removeInstanceCounter(instanceName) {
+  return instanceName.replace(/ <\d+>$/, '');
+}

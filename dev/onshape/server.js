@@ -1,7 +1,5 @@
 import {once} from 'node:events';
-import {readdir} from 'node:fs/promises';
 import {createServer} from 'node:http';
-import path from 'node:path';
 import express from 'express';
 import {authenticateRequest, createApiRouter} from './api/createApiRouter.js';
 import {redeemExportTicket} from './api/exports.js';
@@ -9,8 +7,10 @@ import {createErrorReply, sendReply} from './api/Reply.js';
 import {createControlCommands} from './createControlCommands.js';
 import {createControlRouter} from './createControlRouter.js';
 import {createOAuthRouter} from './createOAuthRouter.js';
+import {importDirectoryFiles} from './importFiles.js';
 import {createEditorRouter} from './pages/createEditorRouter.js';
 import {createState} from './state/createState.js';
+import {computeExportDurationMs, sleepUntil} from './state/latency.js';
 
 const API_PATH = '/api/v17';
 
@@ -20,19 +20,6 @@ function sendError(error, request, response, next) {
     console.error(error);
   }
   sendReply(response, createErrorReply(error.status ?? 500, error.message));
-}
-
-async function importDirectoryFiles(commands, directory) {
-  const fileNames = await readdir(directory);
-  for (const fileName of fileNames.filter(name => /\.gl(b|tf)$/i.test(name))) {
-    try {
-      const filePath = path.join(directory, fileName);
-      const {documentId} = await commands.importFile('designer', filePath);
-      commands.shareDocument(documentId, 'collaborator');
-    } catch (error) {
-      console.error(`Skipped an import. ${error.message}`);
-    }
-  }
 }
 
 async function startListener(router, host, port) {
@@ -97,8 +84,13 @@ export async function startCadServer({
   mainRouter.use('/control', createControlRouter(commands));
   mainRouter.use(createEditorRouter(state, commands));
   exportRouter.get('/modelexport', async (request, response) => {
+    const startMs = performance.now();
     const account = authenticateRequest(state, request);
+    const ticket = state.exportTickets.get(request.query.id);
     const reply = await redeemExportTicket(state, account, request.query.id);
+    await sleepUntil(
+      startMs + (await computeExportDurationMs(account.latency, ticket.parts)),
+    );
     sendReply(response, reply);
   });
 

@@ -1,3 +1,4 @@
+import {omit} from 'es-toolkit';
 import {expandAssembly} from '../model/expandAssembly.js';
 import {resolveTarget} from './resolveTarget.js';
 
@@ -53,12 +54,28 @@ function formatDistinctParts(instances) {
   }));
 }
 
+/** Returns a recorded definition without the mate data that `query` does not request. */
+function formatRecording({definition}, query) {
+  const omittedKeys = [
+    ...(query.includeMateFeatures === 'true' ? [] : ['features']),
+    ...(query.includeMateConnectors === 'true' ? [] : ['mateConnectors']),
+  ];
+  const formatEntry = entry => omit(entry, omittedKeys);
+  return {
+    ...definition,
+    rootAssembly: formatEntry(definition.rootAssembly),
+    subAssemblies: definition.subAssemblies?.map(formatEntry),
+    parts: definition.parts?.map(formatEntry),
+  };
+}
+
 export function getAssemblyDefinition(call) {
+  const target = resolveTarget(call, {type: 'ASSEMBLY'});
+  if (target.element.recording) {
+    return formatRecording(target.element.recording, call.query);
+  }
   const {includeNonSolids, excludeSuppressed} = call.query;
-  const {assemblies, occurrences} = expandAssembly(
-    call.state,
-    resolveTarget(call, {type: 'ASSEMBLY'}),
-  );
+  const {assemblies, occurrences} = expandAssembly(call.state, target);
 
   function isListed({part, isSuppressed}) {
     const isNonSolid = part !== undefined && part.bodyType !== 'solid';

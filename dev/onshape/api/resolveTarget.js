@@ -7,7 +7,8 @@ import {getDocument, hasPermission} from '../state/documents.js';
 function hasLinkAccess({state, account, params, query}, document, permission) {
   const linkingDocument = state.documents.get(query.linkDocumentId);
   return (
-    params.wvm === 'v' &&
+    (params.wvm === 'v' ||
+      document.microversions.get(params.wvmid)?.isLinkedWithoutVersion) &&
     linkingDocument?.design.libraries?.includes(document.design) &&
     hasPermission(linkingDocument, account, permission)
   );

@@ -1,7 +1,7 @@
 import {STATUS_CODES} from 'node:http';
-import {setTimeout as sleep} from 'node:timers/promises';
 import {HttpError} from '../HttpError.js';
 import {takeFault} from '../state/faults.js';
+import {sleepUntil} from '../state/latency.js';
 import {
   createBytesReply,
   createErrorReply,
@@ -47,12 +47,13 @@ async function runHandler(handleCall, fault) {
 
 /**
  * Answers one call of `account` with the JSON or Reply that `handleCall`
- * returns, after logging the call and applying the account's matching fault.
+ * returns, after logging the call and applying the account's latency and fault.
  */
 export async function serveCall(
   {account, path, request, response},
   handleCall,
 ) {
+  const startMs = performance.now();
   const call = {method: request.method, path, query: request.query};
   account.calls.push(call);
   const fault = takeFault(account, call) ?? {};
@@ -65,9 +66,7 @@ export async function serveCall(
     : corruptReply(handlerReply, fault.corruption);
   call.status = reply.status;
 
-  if (fault.delayMs) {
-    await sleep(fault.delayMs, undefined, {ref: false});
-  }
+  await sleepUntil(startMs + account.latency.callMs + (fault.delayMs ?? 0));
   if (fault.dropReply && !fault.status) {
     response.destroy();
   } else {

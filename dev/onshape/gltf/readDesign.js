@@ -9,14 +9,19 @@ import {splitGltf} from './splitGltf.js';
 
 async function readGltfFile(filePath) {
   await MeshoptDecoder.ready;
-  return new NodeIO()
+  const io = new NodeIO()
     .setLogger(new Logger(Logger.Verbosity.ERROR))
     .registerExtensions(ALL_EXTENSIONS)
     .registerDependencies({
       'draco3d.decoder': await draco.createDecoderModule(),
       'meshopt.decoder': MeshoptDecoder,
-    })
-    .read(filePath);
+    });
+  const jsonDocument = await io.readAsJSON(filePath);
+  // glTF-Transform drops an unregistered extension, but keeps `extras`.
+  for (const node of jsonDocument.json.nodes ?? []) {
+    node.extras = {metadata: node.extensions?.PTC_onshape_metadata};
+  }
+  return io.readJSON(jsonDocument);
 }
 
 /** Reads a glTF or GLB file as a design that is named after the file. */

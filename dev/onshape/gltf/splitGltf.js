@@ -1,10 +1,9 @@
 import {Matrix4, Vector3} from 'three';
-import {deriveId} from '../ids.js';
+import {deriveId, removeInstanceCounter} from '../ids.js';
 import {defineAssembly, defineStudio} from '../samples/authoring.js';
 import {readFace, readMaterial} from './readFace.js';
 
 const OCCURRENCE_PREFIX = 'occurrence of ';
-const INSTANCE_COUNTER = / <\d+>$/;
 const PARTS_PER_STUDIO = 16;
 const DEFAULT_MATERIAL = {color: [1, 1, 1, 1]};
 
@@ -29,6 +28,35 @@ function removeScale(matrix) {
 function listMeshNodes(node) {
   const descendants = node.listChildren().flatMap(listMeshNodes);
   return node.getMesh() ? [node, ...descendants] : descendants;
+}
+
+/** Returns how many levels of nodes with a CAD id there are, from `node` down. */
+function countIdLevels(node) {
+  const ownCount = node.getExtras().metadata?.id ? 1 : 0;
+  return ownCount + Math.max(0, ...node.listChildren().map(countIdLevels));
+}
+
+/**
+ * Returns whether every mesh below `node` belongs to one part. Without
+ * `entity_type`, the two lowest levels of ids are a body and its faces (older
+ * exports) or an occurrence and its body (synchronous exports).
+ */
+function isSinglePart(node) {
+  const name = removeInstanceCounter(node.getName());
+  const {id, entity_type: entityType} = node.getExtras().metadata ?? {};
+  if (name.startsWith(OCCURRENCE_PREFIX) || entityType === 'Body') {
+    return true;
+  }
+  if (!id || entityType) {
+    return false;
+  }
+  const [child, ...otherChildren] = node.listChildren();
+  return (
+    countIdLevels(node) <= 2 ||
+    (otherChildren.length === 0 &&
+      child.getName() === name &&
+      isSinglePart(child))
+  );
 }
 
 function readPart(split, {key, name, placedMeshes}) {
@@ -72,14 +100,13 @@ function createPartInstance(split, name, meshNodes) {
 
 /** Returns the instances for `node`. Parts carry their world transform. */
 function createInstances(split, node) {
-  const name = node.getName().replace(INSTANCE_COUNTER, '');
+  const name = removeInstanceCounter(node.getName());
   const meshNodes = listMeshNodes(node);
   if (meshNodes.length === 0) {
     return [];
   }
-  // Older exports have one node per face below the occurrence.
-  if (name.startsWith(OCCURRENCE_PREFIX)) {
-    const partName = name.slice(OCCURRENCE_PREFIX.length);
+  if (isSinglePart(node)) {
+    const partName = name.replace(OCCURRENCE_PREFIX, '') || 'Part';
     return [createPartInstance(split, partName, meshNodes)];
   }
   const children = node

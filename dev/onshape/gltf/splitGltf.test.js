@@ -2,7 +2,7 @@ import {Document} from '@gltf-transform/core';
 import {readDesign} from './readDesign.js';
 import {splitGltf} from './splitGltf.js';
 
-/** Splits a scene of `{name, scale, children}`. Each leaf shows one triangle. */
+/** Splits a scene of `{name, id, scale, children}`. Each leaf shows one triangle. */
 function splitScene(rootNodes) {
   const document = new Document();
   const positions = document
@@ -15,8 +15,9 @@ function splitScene(rootNodes) {
       document.createPrimitive().setAttribute('POSITION', positions),
     );
 
-  function createNode({name = 'Part', scale = [1, 1, 1], children = []}) {
+  function createNode({name = 'Part', id, scale = [1, 1, 1], children = []}) {
     const node = document.createNode(name).setScale(scale);
+    node.setExtras({metadata: id && {id: [id]}});
     children.forEach(child => node.addChild(createNode(child)));
     return children.length > 0 ? node : node.setMesh(mesh);
   }
@@ -48,6 +49,35 @@ test('the face nodes of an occurrence form one part', async () => {
   const {parts} = splitScene([{name: 'occurrence of Lid', children: [{}, {}]}]);
   expect(parts).toMatchObject([{name: 'Lid'}]);
   expect((await parts[0].shape.loadMesh()).faces).toHaveLength(2);
+});
+
+describe('without entity_type', () => {
+  const faceNodes = ['JFC', 'JFG'].map(id => ({id, children: [{}]}));
+  const body = {name: 'Lid', id: 'JFD', children: faceNodes};
+  const createOccurrence = child => ({
+    name: 'Lid <1>',
+    id: 'M1',
+    children: [child],
+  });
+
+  test.each([
+    ['a body with face nodes', body, 2],
+    ['an occurrence of a body with face nodes', createOccurrence(body), 2],
+    ['an occurrence of one mesh', createOccurrence({id: 'JFD'}), 1],
+  ])('%s is one part', async (_description, node, expectedFaceCount) => {
+    const {assemblies, parts} = splitScene([{name: 'Root', children: [node]}]);
+    const {faces} = await parts[0].shape.loadMesh();
+    expect(assemblies).toMatchObject([[{name: 'Lid'}]]);
+    expect(faces).toHaveLength(expectedFaceCount);
+  });
+
+  test('a group of occurrences stays a sub-assembly', () => {
+    const occurrence = createOccurrence({id: 'JFD'});
+    const box = {name: 'Box', id: 'M2', children: [occurrence, occurrence]};
+    expect(
+      splitScene([{name: 'Root', children: [box]}]).assemblies,
+    ).toMatchObject([[{name: 'Box'}], [{name: 'Lid'}, {name: 'Lid'}]]);
+  });
 });
 
 test('scale moves into the vertices and a reflection stays in the transform', async () => {

@@ -29,3 +29,22 @@ export function decodeConfiguration(element, configuration) {
   }
   return values;
 }
+
+/**
+ * Returns the full encoding of `configuration` and its values. A recorded element
+ * has no inputs; it accepts its recorded encodings and defaults to the first.
+ */
+export function resolveConfiguration(element, configuration) {
+  const {name, recordedConfigurations} = element;
+  if (!recordedConfigurations) {
+    const values = decodeConfiguration(element, configuration);
+    return {encoding: encodeConfiguration(values), values};
+  }
+  const requested = configuration || DEFAULT_CONFIGURATION;
+  const isRecorded = recordedConfigurations.includes(requested);
+  if (!isRecorded && requested !== DEFAULT_CONFIGURATION) {
+    throw new HttpError(400, `"${name}" has no recording of "${requested}".`);
+  }
+  const encoding = isRecorded ? requested : recordedConfigurations[0];
+  return {encoding, values: {recordedConfiguration: encoding}};
+}

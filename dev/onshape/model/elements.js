@@ -1,5 +1,5 @@
 import {deriveId} from '../ids.js';
-import {decodeConfiguration, encodeConfiguration} from './configuration.js';
+import {resolveConfiguration} from './configuration.js';
 
 export function getElementId(document, elementName) {
   return deriveId(document.id, 'element', elementName);
@@ -10,15 +10,15 @@ export function getElementId(document, elementName) {
  * is set when the element is reached through a link to another document.
  */
 export function createTarget({microversion, element, configuration, version}) {
-  const configurationValues = decodeConfiguration(element, configuration);
+  const {encoding, values} = resolveConfiguration(element, configuration);
   return {
     document: microversion.document,
     microversion,
     version,
     element,
     elementId: getElementId(microversion.document, element.name),
-    configuration: encodeConfiguration(configurationValues),
-    values: {...microversion.parameters, ...configurationValues},
+    configuration: encoding,
+    values: {...microversion.parameters, ...values},
   };
 }
 

@@ -4,7 +4,7 @@ const PART_ID_PREFIXES = ['K/', 'R+', 'J'];
 
 /**
  * Returns the parts of a Part Studio target, each with its `partId`. Any edit
- * to the studio changes the id of every part in it.
+ * to the studio changes the id of every part in it, unless it is a recorded one.
  */
 export function listParts({microversion, element, configuration, values}) {
   const cacheKey = `${element.name}?${configuration}`;
@@ -18,8 +18,8 @@ export function listParts({microversion, element, configuration, values}) {
         bodyType: 'solid',
         decals: [],
         textures: [],
-        ...part,
         partId: `${PART_ID_PREFIXES[index % PART_ID_PREFIXES.length]}${revision}${index}`,
+        ...part,
       })),
     );
   }

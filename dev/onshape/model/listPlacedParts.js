@@ -4,6 +4,9 @@ import {listParts} from './listParts.js';
 
 /** Returns `{part, transform}` for each visible part of any element target. */
 export function listPlacedParts(state, target) {
+  if (target.element.recording) {
+    return target.element.recording.placedParts;
+  }
   switch (target.element.type) {
     case 'PARTSTUDIO':
       return listParts(target).map(part => ({part, transform: new Matrix4()}));

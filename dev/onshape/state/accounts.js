@@ -2,6 +2,7 @@ import {HttpError} from '../HttpError.js';
 import {createRandomId} from '../ids.js';
 import {SAMPLES} from '../samples/index.js';
 import {createDocument} from './documents.js';
+import {parseLatency} from './latency.js';
 
 const FILLER_AGE_MINUTES = 60 * 24 * 60;
 
@@ -20,7 +21,13 @@ export function createAccount(
       `Unknown sample "${unknownKey}"; expected one of ${Object.keys(SAMPLES)}.`,
     );
   }
-  const account = {id, name: name ?? `User ${id}`, faults: [], calls: []};
+  const account = {
+    id,
+    name: name ?? `User ${id}`,
+    latency: parseLatency(),
+    faults: [],
+    calls: [],
+  };
   state.accounts.set(id, account);
 
   for (const key of samples) {

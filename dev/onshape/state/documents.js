@@ -11,7 +11,7 @@ const OWNER_PERMISSIONS = [
 ];
 
 /** A microversion is an immutable set of values for a design's parameters. */
-function addMicroversion(document, parameters) {
+export function addMicroversion(document, parameters) {
   const id = deriveId(document.id, document.microversions.size, parameters);
   const microversion = {id, document, parameters, studioCache: new Map()};
   document.microversions.set(id, microversion);
