@@ -5,6 +5,9 @@ export {ROOT_NODE_ID, createPartTree} from './partTree.js';
 
 const FORMAT = {magic: 'DFMF', version: 1};
 
+// For a header without these fields. An unknown document may hold decals.
+const HEADER_DEFAULTS = {unresolvedInstanceNames: [], hasImageTab: true};
+
 /** Values per part in `partToModelMatrices`: a row-major 3x4 matrix. */
 const MATRIX_LENGTH = 12;
 
@@ -70,6 +73,8 @@ export function writeManifest({
   sources,
   rootNode,
   deletedPartNames,
+  unresolvedInstanceNames,
+  hasImageTab,
 }) {
   return writeContainer({
     ...FORMAT,
@@ -79,6 +84,8 @@ export function writeManifest({
       name: rootNode.name,
       studios,
       deletedPartNames,
+      unresolvedInstanceNames,
+      hasImageTab,
     },
     arrays: {
       ...createTreeColumns(rootNode),
@@ -104,7 +111,7 @@ export function readManifest(bytes) {
     studioIndex: sourceStudioIndices[index],
     partId: getPartId(index),
   });
-  return {...header, ...columns, sourceCount, getSource};
+  return {...HEADER_DEFAULTS, ...header, ...columns, sourceCount, getSource};
 }
 
 /** Returns every `{studioIndex, partId}` of a manifest, in one task. */

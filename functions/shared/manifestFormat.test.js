@@ -98,3 +98,10 @@ test('lists every node while prepareNodes is unfinished', () => {
   expect(steps.next().done).toBe(false);
   expect(partTree.getNodes().map(node => node.id)).toEqual(['root', ...ids]);
 });
+
+test('applies defaults to a header without the optional fields', () => {
+  expect(readManifest(createBytes([createPart('base')]))).toMatchObject({
+    unresolvedInstanceNames: [],
+    hasImageTab: true,
+  });
+});

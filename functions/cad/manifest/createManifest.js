@@ -40,7 +40,8 @@ function computeStudioKey(studio, elements, rootMicroversionId) {
  * equal for two manifests that show the same thing.
  */
 export function createManifest({documentId, name, elements, structure}) {
-  const {microversionId, children, deletedPartNames} = structure;
+  const {microversionId, children, deletedPartNames, unresolvedInstanceNames} =
+    structure;
   if (children.length === 0) {
     throw new AppError('model/empty', 'The element has no parts.');
   }
@@ -56,7 +57,13 @@ export function createManifest({documentId, name, elements, structure}) {
   }
 
   const rootNode = indexSources({name, children});
-  const content = {rootNode, sources: sources.values, deletedPartNames};
+  const content = {
+    rootNode,
+    sources: sources.values,
+    deletedPartNames,
+    unresolvedInstanceNames,
+    hasImageTab: elements.some(({dataType}) => dataType?.startsWith('image/')),
+  };
   const studioKeys = studios.values.map(studio =>
     computeStudioKey(studio, elements, microversionId),
   );

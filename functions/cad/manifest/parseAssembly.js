@@ -4,6 +4,14 @@ import {assertAssemblyDepth, assertPartCount} from './assertLimits.js';
 
 const INSTANCE_NUMBER_PATTERN = / <(\d{1,9})>$/;
 
+/** Onshape can omit a list that is empty. */
+function createListSchema(itemSchema) {
+  return z
+    .array(itemSchema)
+    .nullish()
+    .transform(items => items ?? []);
+}
+
 // An instance of a deleted element can lack any of these.
 const referenceSchema = z.object({
   documentId: z.string().nullish(),
@@ -14,7 +22,7 @@ const referenceSchema = z.object({
 });
 
 const assemblySchema = referenceSchema.extend({
-  instances: z.array(
+  instances: createListSchema(
     referenceSchema.extend({
       id: z.string(),
       name: z.string().nullish(),
@@ -30,7 +38,7 @@ const assemblySchema = referenceSchema.extend({
 const definitionSchema = z.object({
   rootAssembly: assemblySchema.extend({
     documentMicroversion: z.string(),
-    occurrences: z.array(
+    occurrences: createListSchema(
       z.object({
         path: z.array(z.string()),
         transform: z.array(z.number()).length(16),
@@ -38,7 +46,7 @@ const definitionSchema = z.object({
       }),
     ),
   }),
-  subAssemblies: z.array(assemblySchema),
+  subAssemblies: createListSchema(assemblySchema),
 });
 
 function getAssemblyKey(reference) {
@@ -60,6 +68,10 @@ function isDeleted({type, partId, status}) {
   return status === 'DeletedElement' || (type === 'Part' && !partId);
 }
 
+function hasStudioIds({documentId, documentMicroversion, elementId}) {
+  return Boolean(documentId && documentMicroversion && elementId);
+}
+
 function getStudio(instance) {
   const configuration = instance.fullConfiguration ?? 'default';
   return {
@@ -74,9 +86,11 @@ function getStudio(instance) {
 
 /**
  * Converts an assembly definition to `{microversionId, children,
- * deletedPartNames}`. A part node has its `studio`, `partId` and a `transform`
- * relative to the root. Suppressed instances, sketches and assemblies without
- * parts are left out. Onshape lists pattern copies as ordinary instances.
+ * deletedPartNames, unresolvedInstanceNames}`. A part node has its `studio`,
+ * `partId` and a `transform` relative to the root. A part without studio ids and
+ * a subassembly without a definition are unresolved. Suppressed instances,
+ * sketches and assemblies without parts are left out. Onshape lists pattern
+ * copies as ordinary instances.
  */
 export function parseAssembly(body) {
   const {rootAssembly, subAssemblies} = parseResponse(definitionSchema, body);
@@ -90,6 +104,7 @@ export function parseAssembly(body) {
     ]),
   );
   const deletedPartNames = [];
+  const unresolvedInstanceNames = [];
   let partCount = 0;
 
   function createNode(instance, path) {
@@ -106,6 +121,14 @@ export function parseAssembly(body) {
       deletedPartNames.push(node.name);
       return null;
     }
+    const assembly = assembliesByKey.get(getAssemblyKey(instance));
+    if (
+      (instance.type === 'Part' && !hasStudioIds(instance)) ||
+      (instance.type === 'Assembly' && !assembly)
+    ) {
+      unresolvedInstanceNames.push(node.name);
+      return null;
+    }
     if (instance.type === 'Part') {
       assertPartCount(++partCount);
       return {
@@ -116,7 +139,6 @@ export function parseAssembly(body) {
       };
     }
     assertAssemblyDepth(path.length);
-    const assembly = assembliesByKey.get(getAssemblyKey(instance));
     const children = assembly ? createChildren(assembly, path) : [];
     return children.length > 0 ? {...node, children} : null;
   }
@@ -131,5 +153,6 @@ export function parseAssembly(body) {
     microversionId: rootAssembly.documentMicroversion,
     children: createChildren(rootAssembly, []),
     deletedPartNames,
+    unresolvedInstanceNames,
   };
 }

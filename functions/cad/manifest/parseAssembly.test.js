@@ -46,6 +46,7 @@ test.each([
   const structure = parseInstances([{id: 'base'}, {id: 'other', ...fields}]);
   expect(getNames(structure)).toEqual(['base']);
   expect(structure.deletedPartNames).toEqual([]);
+  expect(structure.unresolvedInstanceNames).toEqual([]);
 });
 
 test.each([
@@ -55,6 +56,22 @@ test.each([
   const structure = parseInstances([{id: 'base'}, {id: 'lid', ...fields}]);
   expect(getNames(structure)).toEqual(['base']);
   expect(structure.deletedPartNames).toEqual(['lid']);
+});
+
+test.each([
+  ['a part without a document id', {documentId: undefined}],
+  ['a part without an element id', {elementId: null}],
+  ['an unmatched subassembly', {type: 'Assembly', partId: undefined}],
+])('reports %s as unresolved', (_description, fields) => {
+  const structure = parseInstances([{id: 'base'}, {id: 'lid', ...fields}]);
+  expect(getNames(structure)).toEqual(['base']);
+  expect(structure.unresolvedInstanceNames).toEqual(['lid']);
+});
+
+test('reads a definition without occurrences as empty', () => {
+  const {rootAssembly} = createDefinition([{id: 'base'}]);
+  delete rootAssembly.occurrences;
+  expect(parseAssembly({rootAssembly}).children).toEqual([]);
 });
 
 test('marks the studio of standard content', () => {

@@ -25,6 +25,8 @@ async function fetchManifest({
   microversionId = MICROVERSION_ID,
   editedElementId,
   knownContentKey,
+  expectedMicroversionId,
+  dataType,
   ...elementFields
 }) {
   const bodiesByRoute = {
@@ -34,12 +36,17 @@ async function fetchManifest({
     '/elements': [ASSEMBLY_ID, STUDIO_ID, OTHER_STUDIO_ID].map(id => ({
       id,
       name: 'Gear drive',
+      dataType,
       microversionId: id === editedElementId ? 'edited' : 'original',
     })),
   };
   const requests = [];
+  let roundTripCount = 0;
   async function getJson(path, query) {
     requests.push({path, query});
+    const precedingCount = roundTripCount;
+    await new Promise(resolve => setImmediate(resolve));
+    roundTripCount = Math.max(roundTripCount, precedingCount + 1);
     const routes = Object.keys(bodiesByRoute);
     return bodiesByRoute[routes.find(route => path.includes(route))];
   }
@@ -54,12 +61,16 @@ async function fetchManifest({
   };
   const response = await getModelManifest({
     onshape: {getJson},
-    parameters: parametersSchema.parse({elementRef, knownContentKey}),
+    parameters: parametersSchema.parse({
+      elementRef,
+      knownContentKey,
+      expectedMicroversionId,
+    }),
   });
   const manifest =
     response.manifest && readManifest(Buffer.from(response.manifest, 'base64'));
   const partTree = manifest && createPartTree(manifest);
-  return {...response, manifest, partTree, requests};
+  return {...response, manifest, partTree, requests, roundTripCount};
 }
 
 describe('an assembly', () => {
@@ -114,6 +125,39 @@ describe('an assembly', () => {
     await expect(fetchManifest({})).rejects.toMatchObject({
       code: 'model/empty',
     });
+  });
+});
+
+test.each([
+  ['image/png', true],
+  ['application/pdf', false],
+])('a tab of type %s sets hasImageTab to %s', async (dataType, expected) => {
+  const {manifest} = await fetchManifest({instances: TWO_STUDIOS, dataType});
+  expect(manifest.hasImageTab).toBe(expected);
+});
+
+describe.each([
+  ['an assembly', {instances: TWO_STUDIOS}],
+  ['a Part Studio', {parts: [{partId: 'JHD'}]}],
+])('the reads of %s', (_kind, element) => {
+  test.each([
+    [2, 'a workspace', {}],
+    [1, 'a version', {versionId: VERSION_ID}],
+    [1, 'the expected microversion', {expectedMicroversionId: MICROVERSION_ID}],
+  ])('take %d round trips for %s', async (expectedCount, _state, fields) => {
+    const {roundTripCount} = await fetchManifest({...element, ...fields});
+    expect(roundTripCount).toBe(expectedCount);
+  });
+
+  test('are repeated when expectedMicroversionId is outdated', async () => {
+    const {requests} = await fetchManifest({
+      ...element,
+      expectedMicroversionId: MICROVERSION_ID,
+      microversionId: LATER_MICROVERSION_ID,
+    });
+    expect(requests.at(-1).path).toBe(
+      `/documents/d/${DOCUMENT_ID}/m/${LATER_MICROVERSION_ID}/elements`,
+    );
   });
 });
 

@@ -15,6 +15,8 @@ const NOTE_FORMATTERS = {
   failedPart: notes => `${formatPartNames(notes)} could not be loaded.`,
   deletedPart: notes =>
     `${formatPartNames(notes)} ${notes.length === 1 ? 'was' : 'were'} deleted in Onshape.`,
+  unresolvedInstance: notes =>
+    `Onshape sent no details for ${formatPartNames(notes)}, so ${notes.length === 1 ? 'it is' : 'they are'} not shown.`,
   pendingDecals: () => 'Decals could not be downloaded yet.',
   missingDecal(notes) {
     const decalCount = notes.reduce((sum, note) => sum + note.count, 0);

@@ -18,6 +18,10 @@ test.each([
     'Shaft could not be loaded. Key was deleted in Onshape.',
     [createNote('deletedPart', 'Key'), createNote('failedPart', 'Shaft')],
   ],
+  [
+    'Onshape sent no details for Arm, so it is not shown.',
+    [createNote('unresolvedInstance', 'Arm')],
+  ],
 ])('writes %j', (expected, notes) => {
   expect(formatNotes(notes)).toBe(expected);
 });

@@ -3,6 +3,7 @@ import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
 import {createBatchedModel, runInSlices} from '../../../engine/model';
 import {loadDecals} from '../download/loadDecals';
 import {loadGeometries} from '../download/loadGeometries';
+import {listManifestNotes} from './listManifestNotes';
 
 function createNote({manifest, partTree}, kind, geometryIndex, count) {
   const partIndex = manifest.geometryIndices.indexOf(geometryIndex);
@@ -32,7 +33,7 @@ export async function buildAssets(options) {
   const {manifest, signal} = options;
   const {geometries, isDetailReduced, filePaths} =
     await loadGeometries(options);
-  const {geometryIndices, partToModelMatrices, deletedPartNames} = manifest;
+  const {geometryIndices, partToModelMatrices} = manifest;
   const partTree = createPartTree(manifest);
   // The note for a failed part looks up its node.
   if (geometries.includes(null)) {
@@ -57,10 +58,7 @@ export async function buildAssets(options) {
       assets.notes.push(createNote(assets, 'failedPart', geometryIndex, 1));
     }
   });
-  sumCounts(deletedPartNames.map(name => [name, 1])).forEach(
-    (count, partName) =>
-      assets.notes.push({kind: 'deletedPart', partId: null, partName, count}),
-  );
+  assets.notes.push(...listManifestNotes(manifest));
   return {assets, geometries, isDetailReduced, filePaths};
 }
 
