@@ -6,7 +6,7 @@ import {createExplodedBoundsQuery} from './modelBounds';
 import {getDequantizationMatrix} from './partGeometry';
 import {PartMaterials} from './PartMaterials';
 import {PartFlag, readBox} from './PartTable';
-import {pickPart} from './pickPart';
+import {pickPart, pickParts} from './pickPart';
 import {RenderPasses} from './RenderPasses';
 
 const offset = new Vector3();
@@ -178,11 +178,8 @@ export class BatchedModel extends Group {
   }
 
   isPartHidden(partIndex) {
-    const {partTable} = this;
-    return partTable.hasFlag(
-      PartFlag.HIDDEN,
-      partTable.recordIndices[partIndex],
-    );
+    const record = this.partTable.recordIndices[partIndex];
+    return this.partTable.hasFlag(PartFlag.HIDDEN, record);
   }
 
   /** Whether the part is neither hidden nor moved by hand. */
@@ -268,12 +265,18 @@ export class BatchedModel extends Group {
 
   /**
    * The nearest visible surface on `worldRay` as `{partIndex, distanceMeters,
-   * worldPoint, partPoint, partNormal, triangleIndex}`, or null. Points are
-   * Vector3. `triangleIndex` is null on the cut face of a section. With
+   * worldPoint, partPoint, partNormal, triangleIndex, isTranslucent}`, or null.
+   * Points are Vector3. `triangleIndex` is null on the cut face of a section,
+   * which belongs to the smallest solid around that point. With
    * `options.partIndex`, all other parts are ignored.
    */
   pickPart(worldRay, options) {
     return pickPart(this, worldRay, options);
+  }
+
+  /** As pickPart, with one hit for each part on `worldRay`, nearest first. */
+  pickParts(worldRay) {
+    return pickParts(this, worldRay);
   }
 
   dispose() {

@@ -1,4 +1,5 @@
 import {DataTexture, FloatType, RGBAFormat} from 'three';
+import {getPartVolume} from './partGeometry';
 
 /*
  * Each part has one record of five texels in a float texture:
@@ -65,6 +66,15 @@ export class PartTable {
 
   getGeometry(partIndex) {
     return this.geometries[this.geometryIndices[partIndex]];
+  }
+
+  /** Orders parts by the priority of their cut faces: the smaller one first. */
+  compareVolumes(partIndex, otherPartIndex) {
+    return (
+      getPartVolume(this.getGeometry(partIndex)) -
+        getPartVolume(this.getGeometry(otherPartIndex)) ||
+      this.recordIndices[partIndex] - this.recordIndices[otherPartIndex]
+    );
   }
 
   /** Excludes `partIndices`, unless the bounds would then be empty. */

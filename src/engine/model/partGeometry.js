@@ -44,6 +44,21 @@ export function getVertexPoint(geometry, vertexIndex, target = new Vector3()) {
   );
 }
 
+/** Whether the colour of a triangle has an alpha below 1. */
+export function isTriangleTranslucent(geometry, triangleIndex) {
+  const {colorRuns, indices} = geometry;
+  let runOffset = 0;
+  while (colorRuns[runOffset] <= indices[triangleIndex * 3]) {
+    runOffset += 2;
+  }
+  return colorRuns[runOffset + 1] >>> 24 < 0xff;
+}
+
+/** The volume of the part's box in cubic metres. */
+export function getPartVolume({boundsMin: min, boundsMax: max}) {
+  return (max[0] - min[0]) * (max[1] - min[1]) * (max[2] - min[2]);
+}
+
 /**
  * The vertex of `geometry` with the largest dot product with `partDirection`,
  * as `{vertexIndex, extent}`, or null if none exceeds `minExtent`.

@@ -1,8 +1,10 @@
 import {DoubleSide, Matrix3, Matrix4, Ray, Vector3} from 'three';
-import {getDequantizationMatrix, getPartBvh} from './partGeometry';
-
-// Quantization can move a vertex just outside its part's box.
-const BOX_MARGIN_METERS = 1e-4;
+import {listRayCandidates} from './listRayCandidates';
+import {
+  getDequantizationMatrix,
+  getPartBvh,
+  isTriangleTranslucent,
+} from './partGeometry';
 
 const modelRay = new Ray();
 const quantizedRay = new Ray();
@@ -14,87 +16,63 @@ const dequantizationMatrix = new Matrix4();
  * `partIndex`, all other parts are ignored.
  */
 export function pickPart(model, worldRay, {partIndex} = {}) {
-  model.updateWorldMatrix(true, false);
-  modelRay.copy(worldRay).applyMatrix4(matrix.copy(model.matrixWorld).invert());
-  const {near, far} = clipRay(modelRay, model.sectionPlane);
-  const candidates = listCandidates(model, near, far).filter(
+  const interval = setModelRay(model, worldRay);
+  const candidates = listRayCandidates(model, modelRay, interval).filter(
     candidate => partIndex === undefined || candidate.partIndex === partIndex,
   );
   let nearest = null;
   for (let i = 0; i < candidates.length; i++) {
-    const maxDistance = nearest ? nearest.distance : far;
-    if (candidates[i].distance > maxDistance) {
+    if (nearest && candidates[i].distance > nearest.distance) {
       break;
     }
-    nearest =
-      raycastPart(model, candidates[i].partIndex, near, maxDistance) ?? nearest;
+    // A cut face is found through a back face, which can lie at any distance.
+    const maxDistance =
+      nearest && interval.near === 0 ? nearest.distance : Infinity;
+    const hit = raycastPart(model, candidates[i], interval, maxDistance);
+    if (hit && (!nearest || compareHits(model, hit, nearest) < 0)) {
+      nearest = hit;
+    }
   }
-  return nearest && describeHit(model, nearest, near, worldRay);
+  return nearest && describeHit(model, nearest, worldRay);
 }
 
-/** The interval of `ray` on the side that the section plane keeps. */
-function clipRay(ray, plane) {
+/** The nearest hit on each visible part along `worldRay`, nearest first. */
+export function pickParts(model, worldRay) {
+  const interval = setModelRay(model, worldRay);
+  return listRayCandidates(model, modelRay, interval)
+    .map(candidate => raycastPart(model, candidate, interval, Infinity))
+    .filter(Boolean)
+    .sort((a, b) => compareHits(model, a, b))
+    .map(hit => describeHit(model, hit, worldRay));
+}
+
+function compareHits({partTable}, a, b) {
+  return (
+    a.distance - b.distance ||
+    partTable.compareVolumes(a.partIndex, b.partIndex)
+  );
+}
+
+/**
+ * Sets `modelRay`, and returns its interval on the side that the section plane
+ * keeps. `planeCosine` is positive where the ray enters that side.
+ */
+function setModelRay(model, worldRay) {
+  model.updateWorldMatrix(true, false);
+  modelRay.copy(worldRay).applyMatrix4(matrix.copy(model.matrixWorld).invert());
+  const plane = model.sectionPlane;
   if (!plane) {
-    return {near: 0, far: Infinity};
+    return {near: 0, far: Infinity, planeCosine: 0};
   }
-  const crossing = ray.distanceToPlane(plane) ?? Infinity;
-  return plane.distanceToPoint(ray.origin) < 0
-    ? {near: crossing, far: Infinity}
-    : {near: 0, far: crossing};
+  const crossing = modelRay.distanceToPlane(plane) ?? Infinity;
+  const planeCosine = plane.normal.dot(modelRay.direction);
+  return plane.distanceToPoint(modelRay.origin) < 0
+    ? {near: crossing, far: Infinity, planeCosine}
+    : {near: 0, far: crossing, planeCosine};
 }
 
-/** The visible parts whose box the ray enters, nearest first (slab test). */
-function listCandidates(model, near, far) {
-  const {explode, partCount, partBoxes: boxes} = model;
-  const offsets = model.partTable.explodeOffsets;
-  const {origin, direction} = modelRay;
-  const inverseX = 1 / (direction.x || Number.EPSILON);
-  const inverseY = 1 / (direction.y || Number.EPSILON);
-  const inverseZ = 1 / (direction.z || Number.EPSILON);
-  // Offsets, within a box, of the sides through which the ray enters and exits.
-  const entryX = inverseX > 0 ? 0 : 3;
-  const entryY = inverseY > 0 ? 1 : 4;
-  const entryZ = inverseZ > 0 ? 2 : 5;
-  const exitX = (entryX + 3) % 6;
-  const exitY = (entryY + 3) % 6;
-  const exitZ = (entryZ + 3) % 6;
-  const candidates = [];
-  let {x, y, z} = origin;
-  for (let partIndex = 0; partIndex < partCount; partIndex++) {
-    if (explode !== 0) {
-      x = origin.x - explode * offsets[partIndex * 3];
-      y = origin.y - explode * offsets[partIndex * 3 + 1];
-      z = origin.z - explode * offsets[partIndex * 3 + 2];
-    }
-    const box = partIndex * 6;
-    const nearX = (boxes[box + entryX] - x) * inverseX;
-    const farY = (boxes[box + exitY] - y) * inverseY + BOX_MARGIN_METERS;
-    if (nearX > farY) {
-      continue;
-    }
-    const nearY = (boxes[box + entryY] - y) * inverseY;
-    const farX = (boxes[box + exitX] - x) * inverseX + BOX_MARGIN_METERS;
-    if (nearY > farX) {
-      continue;
-    }
-    const nearZ = (boxes[box + entryZ] - z) * inverseZ;
-    const farZ = (boxes[box + exitZ] - z) * inverseZ + BOX_MARGIN_METERS;
-    const distance = Math.max(nearX, nearY, nearZ, near);
-    if (
-      distance <= Math.min(farX, farY, farZ, far) &&
-      !model.isPartHidden(partIndex)
-    ) {
-      candidates.push({partIndex, distance});
-    }
-  }
-  return candidates.sort((a, b) => a.distance - b.distance);
-}
-
-function raycastPart(model, partIndex, near, far) {
-  const geometry = model.getPartGeometry(partIndex);
-  if (!geometry?.triangleCount) {
-    return null;
-  }
+/** Sets `quantizedRay`, and returns its quantization steps per model metre. */
+function setQuantizedRay(model, partIndex, geometry) {
   getDequantizationMatrix(geometry, dequantizationMatrix);
   model
     .getPartMatrix(partIndex, matrix)
@@ -105,32 +83,47 @@ function raycastPart(model, partIndex, near, far) {
   modelRay.at(1, direction).applyMatrix4(matrix).sub(origin);
   const stepsPerMeter = direction.length();
   direction.divideScalar(stepsPerMeter);
+  return stepsPerMeter;
+}
+
+function raycastPart(model, {partIndex}, interval, maxDistance) {
+  const geometry = model.getPartGeometry(partIndex);
+  if (!geometry?.triangleCount) {
+    return null;
+  }
+  const {near, far, planeCosine} = interval;
+  const stepsPerMeter = setQuantizedRay(model, partIndex, geometry);
+  // As in the shader, a section also removes one quantization step behind it.
+  const nearSteps = near * stepsPerMeter + (near > 0 ? 1 / planeCosine : 0);
+  const farSteps =
+    far * stepsPerMeter + (planeCosine < 0 ? 1 / planeCosine : 0);
   const hit = getPartBvh(geometry).raycastFirst(
     quantizedRay,
     DoubleSide,
-    near * stepsPerMeter,
-    far * stepsPerMeter,
+    nearSteps,
+    Math.min(farSteps, maxDistance * stepsPerMeter),
   );
-  return (
-    hit && {
-      partIndex,
-      distance: hit.distance / stepsPerMeter,
-      triangleIndex: hit.faceIndex,
-      partPoint: hit.point.applyMatrix4(dequantizationMatrix),
-      partNormal: hit.face.normal,
-      isInsideSolid: geometry.isClosed && hit.face.normal.dot(direction) > 0,
-    }
-  );
+  if (!hit) {
+    return null;
+  }
+  // A ray that is inside a solid after the section plane has hit its cut face.
+  const isCutFace =
+    near > 0 &&
+    geometry.isClosed &&
+    hit.face.normal.dot(quantizedRay.direction) > 0;
+  return {
+    partIndex,
+    distance: isCutFace ? near : hit.distance / stepsPerMeter,
+    triangleIndex: isCutFace ? null : hit.faceIndex,
+    partPoint: hit.point.applyMatrix4(dequantizationMatrix),
+    partNormal: hit.face.normal,
+  };
 }
 
-function describeHit(model, hit, near, worldRay) {
-  const {partIndex, partPoint, partNormal} = hit;
-  // A ray that is inside a solid after the section plane has hit its cut face.
-  const isCutFace = near > 0 && hit.isInsideSolid;
-  const modelPoint = modelRay.at(
-    isCutFace ? near : hit.distance,
-    new Vector3(),
-  );
+function describeHit(model, hit, worldRay) {
+  const {partIndex, partPoint, partNormal, triangleIndex} = hit;
+  const isCutFace = triangleIndex === null;
+  const modelPoint = modelRay.at(hit.distance, new Vector3());
   if (isCutFace) {
     model.getPartMatrix(partIndex, matrix).invert();
     partPoint.copy(modelPoint).applyMatrix4(matrix);
@@ -140,12 +133,16 @@ function describeHit(model, hit, near, worldRay) {
       .applyNormalMatrix(new Matrix3().getNormalMatrix(matrix));
   }
   const worldPoint = modelPoint.applyMatrix4(model.matrixWorld);
+  const geometry = model.getPartGeometry(partIndex);
   return {
     partIndex,
     distanceMeters: worldPoint.distanceTo(worldRay.origin),
     worldPoint,
     partPoint,
     partNormal,
-    triangleIndex: isCutFace ? null : hit.triangleIndex,
+    triangleIndex,
+    isTranslucent:
+      model.isXray ||
+      (!isCutFace && isTriangleTranslucent(geometry, triangleIndex)),
   };
 }
