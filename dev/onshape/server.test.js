@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import express from 'express';
 import {PNG} from 'pngjs';
+import {readExportedParts} from '../../functions/geometry/readExportedParts.js';
 import {readGltf} from '../../functions/geometry/readGltf.js';
 import {startCadServer} from './server.js';
 import {createTestClient} from './__fixtures__/testClient.js';
@@ -88,14 +89,16 @@ describe('exports', () => {
     expect((await fetch(location)).status).toBe(401);
   });
 
-  test('a chamfered shaft has a primitive for each of its five faces', async () => {
+  test('a chamfered shaft is one primitive in which its five faces are disconnected', async () => {
     const studioPath = `/parts/${client.getElementPath('Gears')}`;
     const [, shaft] = await client.getJson(studioPath);
     const glb = await client.getBytes(
       `${studioPath}/partid/${encodeURIComponent(shaft.partId)}/gltf`,
     );
     const [mesh] = (await readGltf(glb)).getRoot().listMeshes();
-    expect(mesh.listPrimitives()).toHaveLength(5);
+    const parts = await readExportedParts(glb, [shaft.partId, 'other']);
+    expect(mesh.listPrimitives()).toHaveLength(1);
+    expect(parts.get(shaft.partId).mesh.faceVertexEnds).toHaveLength(5);
   });
 });
 

@@ -6,6 +6,7 @@ import {
   PlaneGeometry,
   Vector3,
 } from 'three';
+import {mergeGeometries} from 'three/addons/utils/BufferGeometryUtils.js';
 import {buildPartGeometry} from './buildPartGeometry.js';
 import {
   computeSignedVolume,
@@ -117,6 +118,24 @@ test('groups the vertices of a merged box into six faces', () => {
   ]);
 });
 
+test('keeps tangent faces of one primitive apart', () => {
+  const squares = mergeGeometries([
+    new PlaneGeometry(1, 1),
+    new PlaneGeometry(1, 1).translate(1, 0, 0),
+  ]);
+  expect([...buildPartGeometry([createFace(squares)]).faceVertexEnds]).toEqual([
+    4, 8,
+  ]);
+});
+
+test('finds the three faces of a cylinder whose triangles share no vertex', () => {
+  const cylinder = new CylinderGeometry(1, 1, 1, 24).toNonIndexed();
+  cylinder.setIndex([...Array(cylinder.attributes.position.count).keys()]);
+  expect(buildPartGeometry([createFace(cylinder)]).faceVertexEnds).toHaveLength(
+    3,
+  );
+});
+
 test('marks only the vertices of curves with the curve normal', () => {
   const curve = {positions: [0, 0, 0, 1, 0, 0], indices: [0, 1], color: RED};
   const {vertices} = buildPartGeometry(
@@ -143,6 +162,27 @@ test('is translucent only if a face has alpha below 1', () => {
 test('is closed only without an open boundary', () => {
   expect(buildPartGeometry([createBoxFace()]).isClosed).toBe(true);
   expect(buildPartGeometry(createAdjacentSquares()).isClosed).toBe(false);
+});
+
+test.each([
+  [0.00001, true],
+  [0.0002, false],
+])('a box with one face %f m away has isClosed: %s', (gapMeters, expected) => {
+  const face = createFace(new BoxGeometry(0.1, 0.1, 0.1));
+  for (let vertex = 0; vertex < 4; vertex++) {
+    face.positions[vertex * 3] += gapMeters;
+  }
+  expect(buildPartGeometry([face]).isClosed).toBe(expected);
+});
+
+test('is closed with T-junctions between its faces', () => {
+  const coarse = createFace(new BoxGeometry(0.1, 0.1, 0.1));
+  const fine = createFace(new BoxGeometry(0.1, 0.1, 0.1, 2, 2, 2));
+  const faces = [
+    {...fine, indices: fine.indices.slice(0, 24)},
+    {...coarse, indices: coarse.indices.slice(6)},
+  ];
+  expect(buildPartGeometry(faces).isClosed).toBe(true);
 });
 
 test('rejects a position that is not finite', () => {

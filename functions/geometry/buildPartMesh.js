@@ -3,9 +3,11 @@ import {
   getIndexArrayType,
   VERTEX_STRIDE,
 } from '../shared/geometryPackage.js';
+import {computeShapeSignature} from './computeShapeSignature.js';
 import {findCadFaces} from './findCadFaces.js';
 import {findFirstOccurrences} from './findFirstOccurrences.js';
 import {generateNormals} from './generateNormals.js';
+import {hasOnlyCracks} from './hasOnlyCracks.js';
 import {mergePrimitives} from './mergePrimitives.js';
 import {getNextCorner} from './pairHalfEdges.js';
 import {
@@ -33,19 +35,23 @@ export function buildPartMesh(faces, curves = []) {
       ? {...surface, normals: face.normals}
       : generateNormals(surface);
   });
-  const mesh = encodeMesh(
+  const {mesh, cadFaces} = encodeMesh(
     surfaces,
     curves.map(curve => quantizePrimitive(curve, grid)),
+    grid,
   );
+  const {isClosed} = mesh;
+  const isTextured = faces.some(face => face.texture);
   return {
     ...grid,
     ...mesh,
     sourceTriangleCount: mesh.triangleCount,
-    isTextured: faces.some(face => face.texture),
+    shapeSignature: computeShapeSignature(faces, {...grid, cadFaces, isClosed}),
+    isTextured,
+    // Onshape draws a surface from both sides, whatever its export says. Only
+    // an image, which would be mirrored, is hidden from behind.
     isSingleSided:
-      faces.length > 0 &&
-      !mesh.isClosed &&
-      faces.every(face => face.isSingleSided),
+      isTextured && !isClosed && faces.every(face => face.isSingleSided),
   };
 }
 
@@ -61,8 +67,11 @@ function quantizePrimitive({positions, indices, color, vertexColors}, grid) {
   return {gridPositions: quantizePositions(positions, grid), colors, indices};
 }
 
-/** Encodes quantized primitives as the arrays of a PartGeometry. */
-export function encodeMesh(surfaces, curves) {
+/**
+ * Encodes quantized primitives as `mesh`, the arrays of a PartGeometry. Also
+ * returns `cadFaces`, the result of `findCadFaces`.
+ */
+export function encodeMesh(surfaces, curves, {quantizationStep}) {
   const merged = mergePrimitives(surfaces, curves);
   const cadFaces = findCadFaces(merged);
   const encodedVertices = encodeVertices(merged);
@@ -86,7 +95,7 @@ export function encodeMesh(surfaces, curves) {
   }
 
   const IndexArray = getIndexArrayType(vertexCount);
-  const {edgeCorners, isClosed} = cadFaces;
+  const {edgeCorners, openCorners} = cadFaces;
   const edgeIndices = new IndexArray(
     edgeCorners.length * 2 + curveIndices.length,
   );
@@ -96,7 +105,7 @@ export function encodeMesh(surfaces, curves) {
   });
   edgeIndices.set(curveIndices, edgeCorners.length * 2);
 
-  return {
+  const mesh = {
     vertexCount,
     triangleCount: indices.length / 3,
     vertices: new Uint16Array(vertexWords.buffer),
@@ -105,8 +114,11 @@ export function encodeMesh(surfaces, curves) {
     faceVertexEnds: new Uint32Array(faceVertexEnds),
     colorRuns: new Uint32Array(colorRuns),
     isTranslucent,
-    isClosed,
+    isClosed:
+      indices.length > 0 &&
+      hasOnlyCracks(merged, openCorners, quantizationStep),
   };
+  return {mesh, cadFaces};
 }
 
 function encodeVertices(merged) {

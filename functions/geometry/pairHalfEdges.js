@@ -4,7 +4,8 @@ import {findFirstOccurrences} from './findFirstOccurrences.js';
 export const NO_TWIN = -1;
 
 /** The half-edge belongs to a triangle with two coincident corners. */
-export const DEGENERATE = -2;
+const DEGENERATE = -2;
+const LIST_END = -1;
 
 /** A corner is an offset into a triangle index array. */
 export function getNextCorner(corner) {
@@ -14,49 +15,62 @@ export function getNextCorner(corner) {
 /**
  * Half-edge `n` runs from corner `n` to the next corner of its triangle.
  * Returns each half-edge's twin: the one that runs the other way between the
- * same `gridPositions`, whichever vertices it uses.
+ * same `gridPositions`, whichever vertices it uses. It is negative if absent.
  */
 export function pairHalfEdges(indices, gridPositions) {
   const vertexPoints = findFirstOccurrences(gridPositions, 3);
-  const points = new Uint32Array(indices.length);
+  const points = new Int32Array(indices.length);
   for (let corner = 0; corner < points.length; corner++) {
     points[corner] = vertexPoints[indices[corner]];
   }
-  const edges = identifyEdges(points);
 
-  // Unpaired half-edges of one edge form a stack, and all run the same way.
+  // A chained hash table of the half-edges that are not paired yet. The hash
+  // keeps neighbouring edges in neighbouring memory.
+  const listHeads = new Int32Array(vertexPoints.length * 3).fill(LIST_END);
+  const listLinks = new Int32Array(points.length);
   const twins = new Int32Array(points.length).fill(NO_TWIN);
-  const stackTops = twins.slice();
-  const stackLinks = twins.slice();
-  for (let corner = 0; corner < points.length; corner++) {
-    const top = stackTops[edges[corner]];
-    if (isDegenerate(points, corner - (corner % 3))) {
-      twins[corner] = DEGENERATE;
-    } else if (top !== NO_TWIN && points[top] !== points[corner]) {
-      twins[corner] = top;
-      twins[top] = corner;
-      stackTops[edges[corner]] = stackLinks[top];
+
+  function removeHalfEdge(start, end) {
+    const bucket = start * 2 + end;
+    let previous = LIST_END;
+    let corner = listHeads[bucket];
+    while (corner !== LIST_END && points[corner] !== start) {
+      previous = corner;
+      corner = listLinks[corner];
+    }
+    if (corner === LIST_END) {
+      return NO_TWIN;
+    }
+    if (previous === LIST_END) {
+      listHeads[bucket] = listLinks[corner];
     } else {
-      stackLinks[corner] = top;
-      stackTops[edges[corner]] = corner;
+      listLinks[previous] = listLinks[corner];
+    }
+    return corner;
+  }
+
+  function addHalfEdge(corner, start, end) {
+    const twin = removeHalfEdge(end, start);
+    if (twin === NO_TWIN) {
+      listLinks[corner] = listHeads[start * 2 + end];
+      listHeads[start * 2 + end] = corner;
+    } else {
+      twins[corner] = twin;
+      twins[twin] = corner;
+    }
+  }
+
+  for (let corner = 0; corner < points.length; corner += 3) {
+    const a = points[corner];
+    const b = points[corner + 1];
+    const c = points[corner + 2];
+    if (a === b || b === c || c === a) {
+      twins.fill(DEGENERATE, corner, corner + 3);
+    } else {
+      addHalfEdge(corner, a, b);
+      addHalfEdge(corner + 1, b, c);
+      addHalfEdge(corner + 2, c, a);
     }
   }
   return twins;
-}
-
-function identifyEdges(points) {
-  const keys = new Uint32Array(points.length * 2);
-  for (let corner = 0; corner < points.length; corner++) {
-    const endPoint = points[getNextCorner(corner)];
-    keys[corner * 2] = Math.min(points[corner], endPoint);
-    keys[corner * 2 + 1] = Math.max(points[corner], endPoint);
-  }
-  return findFirstOccurrences(keys, 2);
-}
-
-function isDegenerate(points, firstCorner) {
-  const a = points[firstCorner];
-  const b = points[firstCorner + 1];
-  const c = points[firstCorner + 2];
-  return a === b || b === c || c === a;
 }

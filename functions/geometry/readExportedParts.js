@@ -28,8 +28,10 @@ export async function readExportedParts(bytes, partIds) {
 
 function findPartNodes(nodes, partIds, nodesByPartId = new Map()) {
   for (const node of nodes) {
-    const metadata = node.getExtras().onshape;
-    const partId = metadata?.entity_type === 'Body' ? metadata.id?.[0] : null;
+    // The synchronous routes write no `entity_type`. An id is a string or a list.
+    const {id, entity_type: entityType = 'Body'} =
+      node.getExtras().onshape ?? {};
+    const partId = entityType === 'Body' ? [id].flat()[0] : null;
     if (partIds.has(partId)) {
       nodesByPartId.set(partId, [...(nodesByPartId.get(partId) ?? []), node]);
     } else {

@@ -71,15 +71,23 @@ test('keeps the outside of a mirrored node outside', async () => {
 });
 
 test.each([true, false])(
-  'follows doubleSided: %s on an open surface',
+  'follows doubleSided: %s on a textured surface',
   async isDoubleSided => {
     const {mesh} = await readOnePart({
       geometry: new PlaneGeometry(),
-      editPart: ({material}) => material.setDoubleSided(isDoubleSided),
+      editPart: part => {
+        addTexture(part);
+        part.material.setDoubleSided(isDoubleSided);
+      },
     });
     expect(mesh.isSingleSided).toBe(!isDoubleSided);
   },
 );
+
+test('shows both sides of an untextured surface with doubleSided: false', async () => {
+  const {mesh} = await readOnePart({geometry: new PlaneGeometry()});
+  expect(mesh.isSingleSided).toBe(false);
+});
 
 test('fails only the part that has an index out of range', async () => {
   const bytes = await createExportBytes([

@@ -158,8 +158,11 @@ export function simplifyPart(mesh, detailLevel) {
     return mesh;
   }
   const gridPositions = new Uint16Array(surface.positions);
-  return {
-    ...mesh,
-    ...encodeMesh([generateNormals({...surface, gridPositions})], []),
-  };
+  const surfaces = [generateNormals({...surface, gridPositions})];
+  const simplified = encodeMesh(surfaces, [], mesh).mesh;
+  // Simplification widens the cracks of a solid, which remains a solid.
+  const isClosed =
+    simplified.isClosed ||
+    (mesh.isClosed && detailLevel <= LAST_SHAPE_PRESERVING_LEVEL);
+  return {...mesh, ...simplified, isClosed};
 }

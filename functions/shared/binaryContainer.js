@@ -75,7 +75,11 @@ function parseContainer(bytes, expected) {
   const magic = decodeAscii(bytes.subarray(0, MAGIC_BYTES));
   const preamble = new Uint32Array(bytes.buffer, bytes.byteOffset, 4);
   const [, version, totalBytes, jsonBytes] = preamble;
-  if (magic !== expected.magic || version !== expected.version) {
+  const migrateContent = expected.migrations?.[version];
+  if (
+    magic !== expected.magic ||
+    (version !== expected.version && !migrateContent)
+  ) {
     throw new Error(`magic is "${magic}" and version is ${version}`);
   }
   if (totalBytes !== bytes.length) {
@@ -92,19 +96,21 @@ function parseContainer(bytes, expected) {
     const ArrayType = ARRAY_TYPES[typeName];
     arrays[name] = new ArrayType(bytes.buffer, dataStart + byteOffset, length);
   }
-  return {header, arrays};
+  return migrateContent ? migrateContent({header, arrays}) : {header, arrays};
 }
 
 /**
  * Returns `{header, arrays}`, with the arrays as views of `bytes`. Throws
  * `storage/damaged` for another format, another version or a wrong length.
+ * `migrations` maps each earlier version to a function that converts its result.
  */
-export function readContainer(bytes, {magic, version}) {
+export function readContainer(bytes, {magic, version, migrations}) {
   const isAligned = bytes.byteOffset % ALIGNMENT_BYTES === 0;
   try {
     return parseContainer(isAligned ? bytes : new Uint8Array(bytes), {
       magic,
       version,
+      migrations,
     });
   } catch (error) {
     throw new AppError(

@@ -1,9 +1,15 @@
 import {readContainer, writeContainer} from './binaryContainer.js';
+import {migrateGeometryPackage} from './migrateGeometryPackage.js';
 
 // docs/formats.md describes the package and the fields of a PartGeometry.
-const FORMAT = {magic: 'DFGP', version: 1};
+const FORMAT = {
+  magic: 'DFGP',
+  version: 2,
+  migrations: {1: migrateGeometryPackage},
+};
 const FRAME_STRIDE = 7;
 const COUNT_STRIDE = 7;
+const SIGNATURE_STRIDE = 17;
 const TRANSLUCENT_FLAG = 1;
 const CLOSED_FLAG = 2;
 const TEXTURED_FLAG = 4;
@@ -22,6 +28,10 @@ export const VERTEX_STRIDE = 4;
 
 /** The normal of a curve's vertex. No direction encodes to it. */
 export const CURVE_NORMAL = 0x8080;
+
+/** Values for each face in `faceShapes`: x, y, z, radius and root of area. */
+export const FACE_SHAPE_STRIDE = 5;
+export const FACE_SHAPE_UNIT_METERS = 0.00001;
 
 /** Names one part of one state of a Part Studio. */
 export function getGeometryKey(studioKey, partId) {
@@ -65,11 +75,14 @@ function concatenatePadded(arrays) {
 
 /**
  * Serializes `[{key, detailLevel, geometry}]`. `geometry` is a PartGeometry, or
- * null for a part that the CAD system could not export.
+ * null for a part whose export holds no usable geometry.
  */
 export function writeGeometryPackage(entries) {
   const parts = entries.filter(entry => entry.geometry);
   const geometries = parts.map(part => part.geometry);
+  const signatures = geometries
+    .map(geometry => geometry.shapeSignature)
+    .filter(Boolean);
   const arrays = {
     frames: new Float64Array(
       geometries.flatMap(({boundsMin, boundsMax, quantizationStep}) => [
@@ -93,6 +106,22 @@ export function writeGeometryPackage(entries) {
         (isSingleSided ? SINGLE_SIDED_FLAG : 0),
     ),
     detailLevels: Uint8Array.from(parts, part => part.detailLevel),
+    signatures: new Float64Array(
+      signatures.flatMap(signature => [
+        signature.areaSquareMeters,
+        signature.volumeCubicMeters,
+        ...signature.centroid,
+        ...signature.principalMoments,
+        ...signature.principalAxes.flat(),
+      ]),
+    ),
+    faceShapeLengths: Uint32Array.from(
+      geometries,
+      geometry => geometry.shapeSignature?.faceShapes.length ?? 0,
+    ),
+    faceShapes: concatenatePadded(
+      signatures.map(signature => signature.faceShapes),
+    ),
   };
   for (const field of ARRAY_FIELDS) {
     arrays[field] = concatenatePadded(
@@ -101,9 +130,7 @@ export function writeGeometryPackage(entries) {
   }
   const header = {
     keys: parts.map(part => part.key),
-    failedKeys: entries
-      .filter(entry => !entry.geometry)
-      .map(entry => entry.key),
+    emptyKeys: entries.filter(entry => !entry.geometry).map(entry => entry.key),
   };
   return writeContainer({...FORMAT, header, arrays});
 }
@@ -117,12 +144,40 @@ function createViewReader({buffer, byteOffset}) {
   };
 }
 
+function readVector(values, offset) {
+  return [values[offset], values[offset + 1], values[offset + 2]];
+}
+
+function createSignatureReader({signatures, faceShapes}) {
+  const readFaceShapes = createViewReader(faceShapes);
+  let signatureCount = 0;
+  return function readSignature(faceShapeLength) {
+    if (faceShapeLength === 0) {
+      return null;
+    }
+    const offset = signatureCount++ * SIGNATURE_STRIDE;
+    return {
+      areaSquareMeters: signatures[offset],
+      volumeCubicMeters: signatures[offset + 1],
+      centroid: readVector(signatures, offset + 2),
+      principalMoments: readVector(signatures, offset + 5),
+      principalAxes: [
+        readVector(signatures, offset + 8),
+        readVector(signatures, offset + 11),
+        readVector(signatures, offset + 14),
+      ],
+      faceShapes: readFaceShapes(Int32Array, faceShapeLength),
+    };
+  };
+}
+
 /** Returns the entries of a package. Their arrays are views of `bytes`. */
 export function readGeometryPackage(bytes) {
   const {header, arrays} = readContainer(bytes, FORMAT);
   const {frames, counts, flags, detailLevels} = arrays;
   const [readVertices, readIndices, readEdges, readFaces, readColors, readBvh] =
     ARRAY_FIELDS.map(field => createViewReader(arrays[field]));
+  const readSignature = createSignatureReader(arrays);
 
   const parts = header.keys.map((key, index) => {
     const frame = index * FRAME_STRIDE;
@@ -133,8 +188,8 @@ export function readGeometryPackage(bytes) {
       vertexCount,
       triangleCount: counts[count + 1] / 3,
       sourceTriangleCount: counts[count + 6],
-      boundsMin: [frames[frame], frames[frame + 1], frames[frame + 2]],
-      boundsMax: [frames[frame + 3], frames[frame + 4], frames[frame + 5]],
+      boundsMin: readVector(frames, frame),
+      boundsMax: readVector(frames, frame + 3),
       quantizationStep: frames[frame + 6],
       vertices: readVertices(Uint16Array, counts[count]),
       indices: readIndices(IndexArray, counts[count + 1]),
@@ -142,6 +197,7 @@ export function readGeometryPackage(bytes) {
       faceVertexEnds: readFaces(Uint32Array, counts[count + 3]),
       colorRuns: readColors(Uint32Array, counts[count + 4]),
       bvhNodes: readBvh(Uint32Array, counts[count + 5]),
+      shapeSignature: readSignature(arrays.faceShapeLengths[index]),
       isTranslucent: (flags[index] & TRANSLUCENT_FLAG) !== 0,
       isClosed: (flags[index] & CLOSED_FLAG) !== 0,
       isTextured: (flags[index] & TEXTURED_FLAG) !== 0,
@@ -150,6 +206,6 @@ export function readGeometryPackage(bytes) {
     return {key, detailLevel: detailLevels[index], geometry};
   });
   return parts.concat(
-    header.failedKeys.map(key => ({key, detailLevel: 0, geometry: null})),
+    header.emptyKeys.map(key => ({key, detailLevel: 0, geometry: null})),
   );
 }

@@ -24,6 +24,8 @@ async function loadBody(element, part, faceIds) {
   return {
     name: part.name,
     partId: element.omitsExportIds ? undefined : part.partId,
+    constituents:
+      part.bodyType === 'composite' ? [`${part.partId}B0`] : undefined,
     faces: faces.filter(({id}) => faceIds?.includes(id) ?? true),
   };
 }

@@ -1,4 +1,5 @@
 import {Box3} from 'three';
+import {joinFaces} from './joinFaces.js';
 
 const GLB_MAGIC = 0x46546c67;
 const GLB_VERSION = 2;
@@ -63,26 +64,23 @@ function addTexture(file, {bytes, mimeType, wrapS, wrapT, transform}) {
   return {index, extensions: {[TRANSFORM_EXTENSION]: transform}};
 }
 
-function addMaterial(file, material) {
-  if (!file.materialIndices.has(material)) {
-    const {color, texture, alphaMode, alphaCutoff} = material;
-    const index = addItem(file, 'materials', {
-      doubleSided: material.doubleSided ?? true,
-      alphaMode,
-      alphaCutoff,
-      pbrMetallicRoughness: {
-        // Onshape writes sRGB values here and omits the factor for white.
-        baseColorFactor: color.every(value => value === 1) ? undefined : color,
-        baseColorTexture: texture && addTexture(file, texture),
-        metallicFactor: 0,
-      },
-    });
-    file.materialIndices.set(material, index);
-  }
-  return file.materialIndices.get(material);
+function addMaterial(file, material, isComposite) {
+  const {color, texture, alphaMode = 'OPAQUE', alphaCutoff} = material;
+  return addItem(file, 'materials', {
+    // No recorded export has a texture, so a textured face keeps its own value.
+    doubleSided: texture ? (material.doubleSided ?? false) : isComposite,
+    alphaMode,
+    alphaCutoff,
+    pbrMetallicRoughness: {
+      // Onshape writes sRGB values here and omits the factor for white.
+      baseColorFactor: color.every(value => value === 1) ? undefined : color,
+      baseColorTexture: texture && addTexture(file, texture),
+      metallicFactor: 0,
+    },
+  });
 }
 
-function createPrimitive(file, face) {
+function createPrimitive(file, face, isComposite) {
   const {min, max} = new Box3().setFromArray(face.positions);
   const bounds = {min: min.toArray(), max: max.toArray()};
   return {
@@ -90,40 +88,44 @@ function createPrimitive(file, face) {
     attributes: {
       POSITION: addAccessor(file, face.positions, 3, bounds),
       NORMAL: addAccessor(file, face.normals, 3),
-      TEXCOORD_0: addAccessor(file, face.uvs, 2),
+      TEXCOORD_0: face.material.texture && addAccessor(file, face.uvs, 2),
       COLOR_0: addAccessor(file, face.colors?.values, face.colors?.itemSize),
     },
     indices: addAccessor(file, face.indices, 1, {
       componentType: COMPONENT_TYPES.uint32,
     }),
-    material: addMaterial(file, face.material),
+    material: addMaterial(file, face.material, isComposite),
   };
 }
 
-function addNode(file, {name, entityType, id, faces, children}) {
-  const primitives = faces?.map(face => createPrimitive(file, face));
+function addNode(file, {name, id, constituents, faces, children}) {
+  const primitives = faces?.map(face =>
+    createPrimitive(file, face, Boolean(constituents)),
+  );
   return addItem(file, 'nodes', {
     name,
     children,
-    mesh: primitives && addItem(file, 'meshes', {name, primitives}),
-    extensions: {[METADATA_EXTENSION]: {entity_type: entityType, id}},
+    mesh: primitives && addItem(file, 'meshes', {primitives}),
+    extensions: {[METADATA_EXTENSION]: {constituents, id}},
   });
 }
 
-function addBody(file, {name, partId, faces}, hasFaceNodes) {
-  const body = {name, entityType: 'Body', id: partId && [partId]};
+function addBody(file, {name, partId, constituents, faces}, hasFaceNodes) {
+  const body = {name, id: partId && [partId], constituents};
   if (!hasFaceNodes) {
-    return addNode(file, {...body, faces});
+    return addNode(file, {...body, faces: joinFaces(faces)});
   }
   const children = faces.map(face =>
-    addNode(file, {entityType: 'Face', id: [face.id], faces: [face]}),
+    addNode(file, {id: [face.id], faces: [face]}),
   );
   return addNode(file, {...body, children});
 }
 
 /**
- * Writes `bodies` (`{name, partId?, faces}`) as Onshape exports a Part Studio:
- * metres, Z up, a scene node per part and a primitive per face.
+ * Writes `bodies` (`{name, partId?, constituents?, faces}`) as Onshape's
+ * synchronous route exports a Part Studio: metres, Z up, a scene node for each
+ * part and a primitive for each of its appearances. `constituents` lists the
+ * body ids of a composite part.
  */
 export function writeGlb(bodies, {hasFaceNodes = false} = {}) {
   const file = {
@@ -131,15 +133,14 @@ export function writeGlb(bodies, {hasFaceNodes = false} = {}) {
     binaryChunks: [],
     byteLength: 0,
     imageIndices: new Map(),
-    materialIndices: new Map(),
     extensionNames: new Set([METADATA_EXTENSION]),
   };
   const nodes = bodies.map(body => addBody(file, body, hasFaceNodes));
   const json = JSON.stringify({
-    asset: {version: '2.0', generator: 'Dryfit stand-in CAD server'},
+    asset: {version: '2.0'},
     extensionsUsed: [...file.extensionNames],
     scene: 0,
-    scenes: [{name: 'Root', nodes}],
+    scenes: [{nodes}],
     buffers: file.byteLength > 0 ? [{byteLength: file.byteLength}] : undefined,
     ...file.json,
   });

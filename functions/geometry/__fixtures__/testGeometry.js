@@ -107,7 +107,7 @@ export async function createExportBytes(parts) {
   }
   parts.forEach(({partId}, index) => {
     json.nodes[index].extensions = {
-      PTC_onshape_metadata: {entity_type: 'Body', id: partId && [partId]},
+      PTC_onshape_metadata: {id: partId && [partId]},
     };
   });
   return Buffer.from(JSON.stringify(json));
