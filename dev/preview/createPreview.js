@@ -6,11 +6,12 @@ import {initializeFirebase} from '../../src/services/backend/initializeFirebase'
 import {createServices} from '../../src/services/createServices';
 import {appState} from '../../src/services/device/appState';
 import {computeChecksum, createUuid} from '../../src/services/device/crypto';
-import {graphics} from '../../src/services/device/graphics';
 import {connectEmulators, createEmulatorSignIn} from '../emulatorClient';
 import {createSimulatedRoom} from '../simulatedRoom';
 import {FIREBASE_OPTIONS, LOOPBACK_HOST} from '../stack/addresses';
+import {installAndroidContext} from './androidContext';
 import {createBrowserFileStore} from './browserFileStore';
+import {browserGraphics} from './browserGraphics';
 import {createBrowserLinks} from './browserLinks';
 import {observeSpaceScenes} from './observeSpaceScenes';
 import {getSetting, setSetting} from './previewSettings';
@@ -23,6 +24,7 @@ TextInput.State.currentlyFocusedInput = () => document.activeElement;
 /** Creates App's services from browser stand-ins, and the controls for them. */
 export function createPreview() {
   restrictToExpoGl();
+  installAndroidContext();
   const getScene = observeSpaceScenes();
   const room = createSimulatedRoom();
   const links = createBrowserLinks();
@@ -40,12 +42,7 @@ export function createPreview() {
     computeChecksum,
     createFileStore: createBrowserFileStore,
     createUuid,
-    graphics: {
-      ...graphics,
-      // In a browser, expo-gl returns a Blob in place of a URI.
-      saveSnapshot: async (gl, options) =>
-        URL.createObjectURL(await graphics.saveSnapshot(gl, options)),
-    },
+    graphics: browserGraphics,
     keyValueStorage: AsyncStorage,
     links,
     platformSignIn: createEmulatorSignIn(getSetting('signInProvider')),

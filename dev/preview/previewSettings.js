@@ -3,6 +3,8 @@ const DEFAULT_SETTINGS = {
   isDiskFull: false,
   cameraPermission: 'granted',
   signInProvider: 'apple',
+  // 'android' has no samples and 16 depth bits. Set it before opening Space.
+  glContext: 'ios',
 };
 
 const changeEvents = new EventTarget();

@@ -12,6 +12,11 @@ export function useIsForeground() {
   return useSyncExternalStore(appState.subscribe, appState.isForeground);
 }
 
+export function useIsActive() {
+  const {appState} = useServices();
+  return useSyncExternalStore(appState.subscribeToActive, appState.isActive);
+}
+
 /** Takes Android's back button while `onBack` is not null. The latest wins. */
 export function useBackButton(onBack) {
   const {backButton} = useServices();

@@ -1,6 +1,7 @@
 export {
   useBackButton,
   useIncomingLink,
+  useIsActive,
   useIsForeground,
   useIsOnline,
 } from './deviceHooks';

@@ -58,8 +58,13 @@ export class PartMaterials {
       polygonOffsetUnits: 2,
       linewidth: EDGE_WIDTH_POINTS,
     });
-    material.onBeforeRender = (renderer, scene, camera, geometry, object) =>
+    material.onBeforeRender = (renderer, scene, camera, geometry, object) => {
+      // three scales `linewidth` by the pixel ratio only outside a render target.
+      material.linewidth =
+        EDGE_WIDTH_POINTS *
+        (renderer.getRenderTarget() ? renderer.getPixelRatio() : 1);
       this.updateSectionView(object.modelViewMatrix);
+    };
     material.addEventListener('dispose', () => this.materials.delete(material));
     this.materials.add(material);
     this.selectVariant(material);

@@ -16,3 +16,10 @@ test('notifies listeners only on entering or leaving the background', () => {
   );
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
+
+test('is not active under a system alert or in the background', () => {
+  const listener = jest.fn();
+  appState.subscribeToActive(listener);
+  ['inactive', 'active', 'background', 'inactive'].forEach(reportState);
+  expect(listener.mock.calls).toEqual([[false], [true], [false]]);
+});

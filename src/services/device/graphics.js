@@ -1,4 +1,5 @@
 import {GLView} from 'expo-gl';
+import {Platform} from 'react-native';
 import {TextureLoader} from 'three';
 
 export const graphics = {
@@ -8,6 +9,9 @@ export const graphics = {
     texture.flipY = false;
     return texture;
   },
+
+  /** Android encodes the buffer's bytes as straight alpha, and iOS as premultiplied. */
+  isSnapshotAlphaStraight: () => Platform.OS === 'android',
 
   async saveSnapshot(gl, options) {
     return (await GLView.takeSnapshotAsync(gl, options)).uri;

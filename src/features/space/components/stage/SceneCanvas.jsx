@@ -1,93 +1,72 @@
-import {Canvas, useFrame, useThree} from '@react-three/fiber/native';
-import {memo, useEffect, useLayoutEffect, useRef} from 'react';
-import {Platform, StyleSheet} from 'react-native';
+import {Canvas, useThree} from '@react-three/fiber/native';
+import {memo, useEffect, useLayoutEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {WebGLRenderer} from 'three';
 
-import {useIsForeground, useServices} from '../../../../services';
+import {useIsActive, useServices} from '../../../../services';
+import {connectRenderer} from '../../scene/connectRenderer';
 
 // expo-gl reports neither a resized drawing buffer nor the resumption of drawing
 // in the foreground. Each follows its cause within a few frames.
 const BUFFER_RESET_FRAME_COUNT = 12;
 
-// React Three Fiber replaces `render` with one that also presents the frame.
-// Android's snapshot reads the back buffer, which presenting leaves undefined.
-class SnapshotRenderer extends WebGLRenderer {
+class MultipassRenderer extends WebGLRenderer {
   constructor(parameters) {
     super(parameters);
-    this.renderToBackBuffer = this.render.bind(this);
+    this.renderWithoutPresenting = this.render;
   }
 }
 
-const createRenderer = parameters => new SnapshotRenderer(parameters);
+const createRenderer = parameters => new MultipassRenderer(parameters);
 
-/**
- * expo-gl queues frames without a limit, so a slow GPU would lag ever further
- * behind the camera. iOS does not wait, because there the call blocks the
- * JavaScript thread for as long as the app is inactive.
- */
-function waitForQueuedFrames(gl) {
-  if (Platform.OS === 'android') {
-    gl.flushEXP();
-  }
+// React Three Fiber makes each `render` present, but a frame has several passes.
+function disableAutoPresent({gl: renderer}) {
+  renderer.render = renderer.renderWithoutPresenting;
 }
 
-function FrameLoop({scene}) {
-  const {graphics} = useServices();
+function FrameLoop({scene, isActive}) {
+  const {appState, graphics} = useServices();
   const renderer = useThree(state => state.gl);
   const size = useThree(state => state.size);
-  const invalidate = useThree(state => state.invalidate);
-  const isForeground = useIsForeground();
-  const isCapturing = useRef(false);
 
   useLayoutEffect(() => {
     scene.setViewport(size);
-    if (isForeground) {
+    if (isActive) {
       scene.requestFrames(BUFFER_RESET_FRAME_COUNT);
     }
-  }, [isForeground, scene, size]);
+  }, [isActive, scene, size]);
 
-  useEffect(() => {
-    async function captureImage() {
-      isCapturing.current = true;
-      try {
-        renderer.renderToBackBuffer(scene, scene.camera);
-        return await graphics.saveSnapshot(renderer.getContext(), {
-          format: 'png',
-        });
-      } finally {
-        isCapturing.current = false;
-        invalidate();
-      }
-    }
-    return scene.attachCanvas({requestFrame: () => invalidate(), captureImage});
-  }, [graphics, invalidate, renderer, scene]);
-
-  useFrame(() => {
-    // In the background, iOS blocks a GL query until the app returns.
-    if (isCapturing.current || !isForeground) {
-      return;
-    }
-    waitForQueuedFrames(renderer.getContext());
-    scene.prepareFrame(performance.now());
-    renderer.render(scene, scene.camera);
-  }, 1);
+  useEffect(
+    () => connectRenderer({scene, renderer, appState, graphics}),
+    [appState, graphics, renderer, scene],
+  );
 
   return null;
 }
 
-/** Draws `scene` on a transparent canvas, only when the scene asks. */
+/** Draws `scene` on a transparent canvas, only when the scene requests it. */
 export const SceneCanvas = memo(function SceneCanvas({scene}) {
+  const isActive = useIsActive();
+  // A new renderer queries GL, which on iOS blocks while the app is inactive.
+  const [hasBeenActive, setHasBeenActive] = useState(isActive);
+  if (isActive && !hasBeenActive) {
+    setHasBeenActive(true);
+  }
+
   return (
-    <Canvas
-      flat
-      frameloop="demand"
-      gl={createRenderer}
-      scene={scene}
-      camera={scene.camera}
-      pointerEvents="none"
-      style={styles.canvas}>
-      <FrameLoop scene={scene} />
-    </Canvas>
+    hasBeenActive && (
+      <Canvas
+        flat
+        frameloop="never"
+        gl={createRenderer}
+        onCreated={disableAutoPresent}
+        scene={scene}
+        camera={scene.camera}
+        pointerEvents="none"
+        style={styles.canvas}>
+        <FrameLoop scene={scene} isActive={isActive} />
+      </Canvas>
+    )
   );
 });
 

@@ -1,3 +1,4 @@
+import {Canvas} from '@react-three/fiber/native';
 import {act, screen} from '@testing-library/react-native';
 import {GLView} from 'expo-gl';
 import {PixelRatio, Platform, View} from 'react-native';
@@ -6,6 +7,7 @@ import {
   createTestScene,
   VIEWPORT,
 } from '../../../../engine/scene/__fixtures__/testScene';
+import {graphics} from '../../../../services/device/graphics';
 import {renderWithProviders} from '../../../../__fixtures__/testProviders';
 import {createObservableValue} from '../../../models/__fixtures__/testStore';
 import {SceneCanvas} from './SceneCanvas';
@@ -15,8 +17,11 @@ jest.useFakeTimers();
 // three warns that the Clock of each React Three Fiber root is deprecated.
 jest.spyOn(console, 'warn').mockImplementation(() => {});
 
+const GL_BOOL = 0x8b56;
 const GL_PARAMETERS = {
   VERSION: 'WebGL 2.0',
+  // GLView.swift multisamples, and GLContext.java requests no samples.
+  SAMPLES: Platform.select({ios: 4, android: 0}),
   SCISSOR_BOX: [0, 0, 0, 0],
   VIEWPORT: [0, 0, 0, 0],
 };
@@ -28,7 +33,10 @@ function createGlMock() {
     getExtension: () => null,
     getProgramInfoLog: () => '',
     getShaderInfoLog: () => '',
-    getProgramParameter: (_program, name) => Number(name === 'LINK_STATUS'),
+    getProgramParameter: (_program, name) =>
+      Number(['LINK_STATUS', 'ACTIVE_UNIFORMS'].includes(name)),
+    getActiveUniform: () => ({name: 'isStraightAlpha', type: GL_BOOL}),
+    getUniformLocation: (_program, name) => name,
     getShaderPrecisionFormat: () => ({precision: 23}),
   };
   return new Proxy(members, {
@@ -46,19 +54,24 @@ async function drawFrames(applyChange) {
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
-/** Mounts React Three Fiber's native canvas, and draws until the scene is idle. */
-async function renderCanvas() {
+async function mountCanvas({isActive}) {
   const {scene} = await createTestScene();
-  const gl = createGlMock();
-  const foreground = createObservableValue(true);
+  const activeState = createObservableValue(isActive);
   const services = {
     appState: {
-      isForeground: foreground.getValue,
-      subscribe: foreground.subscribe,
+      isActive: activeState.getValue,
+      subscribeToActive: activeState.subscribe,
     },
-    graphics: {saveSnapshot: () => new Promise(() => {})},
+    graphics: {...graphics, saveSnapshot: () => new Promise(() => {})},
   };
   renderWithProviders(<SceneCanvas scene={scene} />, {services});
+  return {scene, activeState};
+}
+
+/** Mounts React Three Fiber's native canvas, and draws until the scene is idle. */
+async function renderCanvas() {
+  const {scene, activeState} = await mountCanvas({isActive: true});
+  const gl = createGlMock();
   const view = screen
     .UNSAFE_getAllByType(View)
     .find(({props}) => props.onLayout);
@@ -66,7 +79,7 @@ async function renderCanvas() {
     view.props.onLayout({nativeEvent: {layout: {x: 0, y: 0, ...VIEWPORT}}}),
   );
   await createContext(gl);
-  return {scene, gl, foreground};
+  return {scene, gl, activeState};
 }
 
 function createContext(gl) {
@@ -110,17 +123,17 @@ test('waits for queued frames only on Android', async () => {
   );
 });
 
-test('presents no frame in the background', async () => {
-  const {scene, gl, foreground} = await renderCanvas();
-  await drawFrames(() => foreground.setValue(false));
+test('presents no frame while the app is inactive', async () => {
+  const {scene, gl, activeState} = await renderCanvas();
+  await drawFrames(() => activeState.setValue(false));
   expect(await countPresentedFrames(gl, () => scene.requestFrame())).toBe(0);
 });
 
-test('redraws on returning to the foreground', async () => {
-  const {gl, foreground} = await renderCanvas();
-  await drawFrames(() => foreground.setValue(false));
+test('redraws when the app becomes active', async () => {
+  const {gl, activeState} = await renderCanvas();
+  await drawFrames(() => activeState.setValue(false));
   expect(
-    await countPresentedFrames(gl, () => foreground.setValue(true)),
+    await countPresentedFrames(gl, () => activeState.setValue(true)),
   ).toBeGreaterThan(0);
 });
 
@@ -131,6 +144,35 @@ test('presents no frame while a snapshot reads the back buffer', async () => {
     scene.requestFrame();
   });
   expect(frameCount).toBe(0);
+});
+
+test('creates no GL view until the app is active', async () => {
+  const {activeState} = await mountCanvas({isActive: false});
+  expect(screen.UNSAFE_queryByType(Canvas)).toBeNull();
+  await drawFrames(() => activeState.setValue(true));
+  expect(screen.UNSAFE_queryByType(Canvas)).not.toBeNull();
+});
+
+test('allocates 24 depth bits only for a context without samples', async () => {
+  const {gl} = await renderCanvas();
+  const formats = gl.renderbufferStorage.mock.calls.map(([, format]) => format);
+  expect(formats).toEqual(
+    Platform.select({android: ['DEPTH_COMPONENT24'], ios: []}),
+  );
+});
+
+test('draws edges 0.6 pt wide with and without a render target', async () => {
+  const {gl} = await renderCanvas();
+  expect(gl.lineWidth).toHaveBeenLastCalledWith(0.6 * PixelRatio.get());
+});
+
+test('divides a snapshot by alpha only on Android', async () => {
+  const {scene, gl} = await renderCanvas();
+  gl.uniform1i.mockClear();
+  scene.captureImage();
+  expect(gl.uniform1i.mock.calls).toEqual(
+    Platform.select({android: [['isStraightAlpha', true]], ios: []}),
+  );
 });
 
 test('draws in a recreated context', async () => {

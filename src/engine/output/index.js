@@ -1,0 +1,2 @@
+export {FrameRenderer} from './FrameRenderer';
+export {FrameScheduler} from './FrameScheduler';

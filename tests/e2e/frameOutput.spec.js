@@ -1,0 +1,92 @@
+import {mean, range, sumBy, windowed} from 'es-toolkit';
+import {PNG} from 'pngjs';
+
+import {expect, openElement, setPreviewSetting, test} from './support/fixtures.js';
+import {moveCamera} from './support/modelView.js';
+import {aimAtSurface, placeModel} from './support/space.js';
+
+// From here, no edge of the bracket on the desk follows the pixel grid.
+const OBLIQUE_VIEW = {position: [-2.03, 0.98, 0.74], target: [-2, 0.8, 0.48]};
+
+async function openBracket(startApp, glContext) {
+  const {page, cadAccount} = await startApp({samples: ['wallBracket']});
+  await setPreviewSetting(page, 'glContext', glContext);
+  await openElement(page, cadAccount.documents.wallBracket.name);
+  return page;
+}
+
+/** Resolves to the decoded snapshot of the canvas, without the room. */
+async function captureCanvas(page) {
+  const bytes = await page.evaluate(async () => {
+    const uri = await window.preview.getScene().captureImage();
+    return [...new Uint8Array(await (await fetch(uri)).arrayBuffer())];
+  });
+  return PNG.sync.read(Buffer.from(bytes));
+}
+
+/** Returns the y of the model's upper silhouette in each pixel column, to a fraction of a pixel. */
+function traceSilhouette({data, width, height}) {
+  return range(width).flatMap(x => {
+    const alphas = range(height).map(y => data[(y * width + x) * 4 + 3]);
+    const opaqueY = alphas.indexOf(255);
+    if (opaqueY < 0) {
+      return [];
+    }
+    const [shadowAlpha, ...edgeAlphas] = alphas.slice(opaqueY - 4, opaqueY);
+    return opaqueY - sumBy(edgeAlphas, alpha => (alpha - shadowAlpha) / (255 - shadowAlpha));
+  });
+}
+
+/** Returns the mean second difference, which is 0 for a straight line. Corners are left out. */
+function getRoughness(yValues) {
+  const differences = windowed(yValues, 3).map(([left, center, right]) =>
+    Math.abs(left - 2 * center + right),
+  );
+  return mean(differences.filter(difference => difference <= 1));
+}
+
+/** Returns the mean of the colour channels over the pixels that are opaque in `mask`. */
+function getMeanBrightness({data}, mask) {
+  const values = data.filter(
+    (_value, index) => index % 4 < 3 && mask.data[index - (index % 4) + 3] === 255,
+  );
+  return mean(values);
+}
+
+for (const glContext of ['ios', 'android']) {
+  test.describe(`${glContext} context`, {tag: '@rendering'}, () => {
+    test('silhouettes are smooth', async ({startApp}) => {
+      const page = await openBracket(startApp, glContext);
+      await placeModel(page);
+      await moveCamera(page, OBLIQUE_VIEW);
+      await page.screenshot({path: `/tmp/scratch/t7/${glContext}.png`}); // TMP
+      const yValues = traceSilhouette(await captureCanvas(page));
+      const aliasedYValues = yValues.map(Math.round);
+      console.log(getRoughness(yValues), getRoughness(aliasedYValues)); // TMP
+      expect(getRoughness(yValues)).toBeLessThan(getRoughness(aliasedYValues) / 2);
+    });
+
+    test('a snapshot does not darken a translucent model', async ({startApp}) => {
+      const page = await openBracket(startApp, glContext);
+      await aimAtSurface(page, 'desk');
+      const translucentImage = await captureCanvas(page);
+      await placeModel(page);
+      const opaqueImage = await captureCanvas(page);
+      // Premultiplied bytes would give the placement preview's opacity, 0.55.
+      expect(
+        getMeanBrightness(translucentImage, opaqueImage) /
+          getMeanBrightness(opaqueImage, opaqueImage),
+      ).toBeCloseTo(1, 1);
+    });
+  });
+}
+
+test('the Android context has no samples and 16 depth bits', {tag: '@rendering'}, async ({launchApp}) => {
+  const page = await launchApp();
+  await setPreviewSetting(page, 'glContext', 'android');
+  const parameters = await page.evaluate(() => {
+    const gl = document.createElement('canvas').getContext('webgl2');
+    return [gl.getParameter(gl.SAMPLES), gl.getParameter(gl.DEPTH_BITS)];
+  });
+  expect(parameters).toEqual([0, 16]);
+});
