@@ -18,6 +18,18 @@ module.exports = {
     usesAppleSignIn: true,
     // Viro's framework is built for this version.
     deploymentTarget: '17.6',
+    // App Store Connect rejects an app without a string for each API that linked
+    // code references (ITMS-90683). A string alone shows no prompt.
+    infoPlist: {
+      NSLocationWhenInUseUsageDescription:
+        'Dryfit’s AR library can use your location, but Dryfit never turns that on. You can safely decline.',
+      NSMicrophoneUsageDescription:
+        'Dryfit’s AR library can record sound, but Dryfit never turns that on. You can safely decline.',
+      NSPhotoLibraryAddUsageDescription:
+        'Dryfit adds a snapshot to your photos when you choose Save Image.',
+      NSPhotoLibraryUsageDescription:
+        'Dryfit only adds the snapshots that you save. It never reads your photos.',
+    },
     config: {usesNonExemptEncryption: false},
   },
   android: {
@@ -40,7 +52,7 @@ module.exports = {
   },
   plugins: [
     // Expo runs these in reverse order, so this one corrects Viro's output.
-    './plugins/withViroCorrections',
+    './plugins/withBrowserQuery',
     [
       '@reactvision/react-viro',
       {
@@ -54,7 +66,6 @@ module.exports = {
       'expo-camera',
       {
         cameraPermission: CAMERA_USAGE,
-        microphonePermission: false,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
       },

@@ -1,10 +1,4 @@
-const {withAndroidManifest, withInfoPlist} = require('expo/config-plugins');
-
-const UNUSED_USAGE_KEYS = [
-  'NSMicrophoneUsageDescription',
-  'NSPhotoLibraryAddUsageDescription',
-  'NSPhotoLibraryUsageDescription',
-];
+const {withAndroidManifest} = require('expo/config-plugins');
 
 const BROWSER_INTENT = {
   action: [{$: {'android:name': 'android.intent.action.VIEW'}}],
@@ -12,20 +6,10 @@ const BROWSER_INTENT = {
   data: [{$: {'android:scheme': 'https'}}],
 };
 
-function removeUnusedUsageKeys(config) {
-  UNUSED_USAGE_KEYS.forEach(key => delete config.modResults[key]);
-  return config;
-}
-
-function restoreBrowserQuery(config) {
-  config.modResults.manifest.queries[0].intent = [BROWSER_INTENT];
-  return config;
-}
-
-/** Viro's plugin always adds microphone and photo strings, and overwrites <queries>. */
-module.exports = function withViroCorrections(config) {
-  return withAndroidManifest(
-    withInfoPlist(config, removeUnusedUsageKeys),
-    restoreBrowserQuery,
-  );
+/** Restores the <queries> entry for browsers, which Viro's plugin overwrites. */
+module.exports = function withBrowserQuery(config) {
+  return withAndroidManifest(config, manifestConfig => {
+    manifestConfig.modResults.manifest.queries[0].intent = [BROWSER_INTENT];
+    return manifestConfig;
+  });
 };

@@ -61,12 +61,21 @@ test('Android raises the AsyncStorage limit', async () => {
   );
 });
 
-test('iOS describes only the camera and the development server', async () => {
+test('iOS has a usage string for each API that linked code references', async () => {
   const infoPlist = await readProjectFile('ios/Dryfit/Info.plist');
-  expect(infoPlist.match(/NS\w+UsageDescription/g)).toEqual([
+  expect(infoPlist.match(/NS\w+UsageDescription/g).sort()).toEqual([
     'NSCameraUsageDescription',
     'NSLocalNetworkUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMicrophoneUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
   ]);
+});
+
+test("iOS has no plugin's default usage string", async () => {
+  const infoPlist = await readProjectFile('ios/Dryfit/Info.plist');
+  expect(infoPlist).not.toContain('Allow $(PRODUCT_NAME)');
 });
 
 test('iOS targets the version that Viro is built for', async () => {
