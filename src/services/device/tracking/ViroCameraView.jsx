@@ -38,7 +38,8 @@ export function ViroCameraView({session, imageTargets, cameraLock, onUnmount}) {
           // The default is ReactVision's cloud, whatever the config plugin says.
           provider="none"
           autofocus
-          numberOfTrackedImages={1}
+          // ARKit's maximum, since an earlier pin's photo stays in the session.
+          numberOfTrackedImages={4}
           hdrEnabled={false}
           pbrEnabled={false}
           bloomEnabled={false}
@@ -60,6 +61,7 @@ function TrackingScene({arSceneNavigator, session, imageTargets}) {
     session.startSession(arSceneNavigator);
     return session.stopSession;
   }, [session, arSceneNavigator]);
+  useEffect(() => imageTargets.deleteUnwatchedTargets, [imageTargets]);
 
   return (
     <ViroARScene {...session.sceneProps}>

@@ -1,7 +1,13 @@
 import {ViroARTrackingTargets} from '@reactvision/react-viro';
+import {partition} from 'es-toolkit';
 import {convertImageAnchor} from './viroPayloads';
 
-/** Holds the image targets for which the scene mounts a ViroARImageMarker. */
+/**
+ * Holds the image targets for which the scene mounts a ViroARImageMarker. Viro
+ * cannot remove an image from a running session, and reports a photo that was
+ * registered twice under either copy. So each photo has one target and one
+ * marker until the session ends.
+ */
 export function createImageTargetRegistry() {
   const subscribers = new Set();
   let targets = [];
@@ -12,31 +18,51 @@ export function createImageTargetRegistry() {
     subscribers.forEach(subscriber => subscriber());
   }
 
-  /**
-   * Calls `listener({position, quaternion})` whenever the image is seen: its
-   * centre, with +X right, +Y out of the image and +Z toward its bottom edge.
-   */
-  function watchImageTarget({uri, widthMeters}, listener) {
+  function createTarget({uri, widthMeters}) {
     const name = `target-${++createdCount}`;
+    const listeners = new Set();
     ViroARTrackingTargets.createTargets({
       [name]: {source: {uri}, orientation: 'Up', physicalWidth: widthMeters},
     });
     function handleAnchor(anchor) {
       const pose = convertImageAnchor(anchor);
       if (pose) {
-        listener(pose);
+        listeners.forEach(listener => listener(pose));
       }
     }
+    const target = {name, uri, listeners, handleAnchor};
     // Append only: iOS can crash when it removes a child inserted mid-list.
-    setTargets([...targets, {name, handleAnchor}]);
+    setTargets([...targets, target]);
+    return target;
+  }
+
+  /**
+   * Calls `listener({position, quaternion})` whenever `photo`, which is
+   * `{uri, widthMeters}`, is seen: its centre, with +X right, +Y out of the image
+   * and +Z toward its bottom edge.
+   */
+  function watchImageTarget(photo, listener) {
+    const {listeners} =
+      targets.find(target => target.uri === photo.uri) ?? createTarget(photo);
+    listeners.add(listener);
     return () => {
-      setTargets(targets.filter(target => target.name !== name));
-      ViroARTrackingTargets.deleteTarget(name);
+      listeners.delete(listener);
     };
+  }
+
+  /** For the end of a session. Watched targets carry over to the next one. */
+  function deleteUnwatchedTargets() {
+    const [watchedTargets, unwatchedTargets] = partition(
+      targets,
+      target => target.listeners.size > 0,
+    );
+    unwatchedTargets.forEach(({name}) => ViroARTrackingTargets.deleteTarget(name));
+    setTargets(watchedTargets);
   }
 
   return {
     watchImageTarget,
+    deleteUnwatchedTargets,
     getTargets: () => targets,
     subscribe(subscriber) {
       subscribers.add(subscriber);

@@ -25,6 +25,12 @@ export function createPlaneRegistry(onChange) {
     removalTimersById.delete(anchorId);
   }
 
+  function deleteAnchor(anchorId) {
+    cancelRemoval(anchorId);
+    anchorsById.delete(anchorId);
+    schedulePublication();
+  }
+
   return {
     /** Serves found and updated events alike, because Android can drop the first. */
     setAnchor(anchor) {
@@ -41,13 +47,13 @@ export function createPlaneRegistry(onChange) {
       if (!anchorsById.has(anchorId) || removalTimersById.has(anchorId)) {
         return;
       }
-      const timer = setTimeout(() => {
-        removalTimersById.delete(anchorId);
-        anchorsById.delete(anchorId);
-        schedulePublication();
-      }, REMOVAL_DELAY_MS);
+      const timer = setTimeout(() => deleteAnchor(anchorId), REMOVAL_DELAY_MS);
       removalTimersById.set(anchorId, timer);
     },
+    /** Leaves out the planes whose removal is delayed. */
+    listPlaneIds: () =>
+      [...anchorsById.keys()].filter(id => !removalTimersById.has(id)),
+    applyRemovals: () => [...removalTimersById.keys()].forEach(deleteAnchor),
     clearAnchors() {
       [...anchorsById.keys()].forEach(cancelRemoval);
       anchorsById.clear();

@@ -9,8 +9,10 @@ const INITIAL_VALUES = {
  * Holds the observable half of the tracking interface, outside React because
  * the pose changes on every frame. The world frame is in metres with Y up.
  *
- * - status: initializing | normal | tooDark | tooFast | lowDetail | lost
- * - pose: `{position, quaternion}` of the camera, the last reliable one
+ * - status: initializing | normal | tooDark | tooFast | lowDetail | lost, or
+ *   unavailable if the camera did not start
+ * - pose: `{position, quaternion}` of the camera, the last reliable one. A change
+ *   to null means that the world frame has restarted
  * - projection: `{left, right, top, bottom}` of the frustum at unit distance
  * - planes: `{id, orientation, center, normal, outline}[]`
  */

@@ -1,10 +1,15 @@
+import {isEqual} from 'es-toolkit';
 import {createPlaneRegistry} from './createPlaneRegistry';
 import {createProjectionSampler} from './createProjectionSampler';
 import {createTrackingState} from './createTrackingState';
+import {createWorldRestartDetector} from './createWorldRestartDetector';
+import {startActiveTimeout} from './startActiveTimeout';
 import {convertCameraTransform, convertTrackingState} from './viroPayloads';
 
 // Tracking flickers on some Android phones. A shorter fault is not published.
 const FAULT_DEBOUNCE_MS = 600;
+// Viro only logs a failed start, as when the user declines to install ARCore.
+const STARTUP_TIMEOUT_MS = 8000;
 
 /** Turns the events of a ViroARScene into the tracking state. */
 export function createViroSession() {
@@ -18,6 +23,8 @@ export function createViroSession() {
   let latestStatus = 'initializing';
   let hasTracked = false;
   let faultTimer = null;
+  let restartDetector = null;
+  let cancelStartupTimeout = null;
 
   function cancelFaultTimer() {
     clearTimeout(faultTimer);
@@ -30,8 +37,30 @@ export function createViroSession() {
     publishValue('projection', null);
   }
 
+  function endStartup() {
+    cancelStartupTimeout?.();
+    cancelStartupTimeout = null;
+    if (reader.getStatus() === 'unavailable') {
+      publishValue('status', latestStatus);
+    }
+  }
+
+  function handleWorldRestart() {
+    planeRegistry.applyRemovals();
+    publishValue('pose', null);
+  }
+
+  function handleAnchorRemoval(anchor) {
+    planeRegistry.removeAnchor(anchor);
+    restartDetector.checkPlanes();
+  }
+
   function handleTrackingUpdate(state, reason) {
     latestStatus = convertTrackingState({state, reason, hasTracked});
+    if (latestStatus !== 'initializing') {
+      endStartup();
+    }
+    restartDetector.setStatus(latestStatus);
     if (latestStatus === 'normal') {
       hasTracked = true;
       cancelFaultTimer();
@@ -45,6 +74,7 @@ export function createViroSession() {
   }
 
   function handleCameraTransform(transform) {
+    endStartup();
     // While ARKit relocalises, its poses are in a temporary world frame.
     if (!hasTracked || latestStatus === 'lost') {
       return;
@@ -53,7 +83,10 @@ export function createViroSession() {
     if (!pose) {
       return;
     }
-    publishValue('pose', pose);
+    // iOS sends a pose for each display frame, also without a new camera frame.
+    if (!isEqual(pose, reader.getPose())) {
+      publishValue('pose', pose);
+    }
 
     // Android substitutes a fixed projection unless tracking is normal.
     if (latestStatus !== 'normal' || !viewSize) {
@@ -62,7 +95,7 @@ export function createViroSession() {
     projectionSampler ??= createProjectionSampler({
       navigator,
       viewSize,
-      onComplete: projection => publishValue('projection', projection),
+      onChange: projection => publishValue('projection', projection),
     });
     projectionSampler.takeSample();
   }
@@ -74,7 +107,7 @@ export function createViroSession() {
       onCameraTransformUpdate: handleCameraTransform,
       onAnchorFound: planeRegistry.setAnchor,
       onAnchorUpdated: planeRegistry.setAnchor,
-      onAnchorRemoved: planeRegistry.removeAnchor,
+      onAnchorRemoved: handleAnchorRemoval,
     },
     getNavigator: () => navigator,
     setViewSize(size) {
@@ -89,11 +122,20 @@ export function createViroSession() {
     },
     startSession(sceneNavigator) {
       navigator = sceneNavigator;
+      restartDetector = createWorldRestartDetector({
+        listPlaneIds: planeRegistry.listPlaneIds,
+        onRestart: handleWorldRestart,
+      });
+      cancelStartupTimeout = startActiveTimeout(
+        () => publishValue('status', 'unavailable'),
+        STARTUP_TIMEOUT_MS,
+      );
     },
     stopSession() {
       navigator = null;
       latestStatus = 'initializing';
       hasTracked = false;
+      endStartup();
       cancelFaultTimer();
       planeRegistry.clearAnchors();
       resetProjection();

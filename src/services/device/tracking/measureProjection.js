@@ -1,9 +1,6 @@
 import {Vector3} from 'three';
 
 const MAX_RAY_DRIFT_RADIANS = 0.0002;
-// A camera's principal point is near the centre. One further off means that
-// Viro's viewport has not caught up with a resize.
-const MAX_CENTER_OFFSET_RATIO = 0.1;
 
 async function measureRay(navigator, [x, y]) {
   // The third coordinate runs from the near plane (0) to the far plane (1).
@@ -20,18 +17,11 @@ function computeUnitCross(first, second) {
   return first.clone().cross(second).normalize();
 }
 
-function isCentered(minimum, maximum) {
-  return (
-    Math.abs(minimum + maximum) / 2 <
-    MAX_CENTER_OFFSET_RATIO * (maximum - minimum)
-  );
-}
-
 /**
  * Recovers the frustum at unit distance, which Viro does not expose, from the
  * world rays through the view's corners. Opposite faces of a frustum meet along
  * the camera's axes, so the rays need no matching pose and the phone may move.
- * Resolves to null if the calls straddled a frame or the result is implausible.
+ * Resolves to null if the calls straddled a frame.
  */
 export async function measureProjection(
   navigator,
@@ -61,11 +51,10 @@ export async function measureProjection(
   );
   const forward = computeUnitCross(yAxis, xAxis);
   const getSlope = (ray, axis) => ray.dot(axis) / ray.dot(forward);
-  const left = getSlope(topLeft, xAxis);
-  const top = getSlope(topLeft, yAxis);
-  const right = getSlope(bottomRight, xAxis);
-  const bottom = getSlope(bottomRight, yAxis);
-  return isCentered(left, right) && isCentered(bottom, top)
-    ? {left, right, top, bottom}
-    : null;
+  return {
+    left: getSlope(topLeft, xAxis),
+    right: getSlope(bottomRight, xAxis),
+    top: getSlope(topLeft, yAxis),
+    bottom: getSlope(bottomRight, yAxis),
+  };
 }

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {nativeCamera, navigatorModule} from './__fixtures__/testViroNative';
 import {
   advanceTime,
@@ -17,6 +18,7 @@ const FACING_NEGATIVE_X = {
   forward: [-1, 0, 0],
   up: [0, 1, 0],
 };
+const CENTERED_FRUSTUM = {left: -0.28, right: 0.28, top: 0.6, bottom: -0.6};
 const LANDSCAPE_VIEW = {
   width: 844,
   height: 390,
@@ -89,6 +91,14 @@ describe('pose', () => {
     expect(tracking.getPose()).toBeNull();
   });
 
+  test('publishes a repeated pose once', async () => {
+    const tracking = await startTracking();
+    const listener = jest.fn();
+    tracking.subscribe('pose', listener);
+    await emitFrames(3);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   test('follows the camera during fast motion', async () => {
     const tracking = await startTracking();
     await emitTrackingState(2, 2);
@@ -157,11 +167,66 @@ describe('projection', () => {
     expect(navigatorModule.unproject).not.toHaveBeenCalled();
   });
 
-  test('makes no native call once measured', async () => {
+  test('follows a display rotation that is applied after the resize', async () => {
+    const tracking = await startTracking();
+    emitLayout(LANDSCAPE_VIEW);
+    // ARCore crops the upright 9:16 image to the new size: 1.78 times too narrow.
+    resizeNativeView({
+      ...LANDSCAPE_VIEW,
+      frustum: {left: -0.36, right: 0.36, top: 0.166, bottom: -0.166},
+    });
+    await emitFrames(6);
+    resizeNativeView(LANDSCAPE_VIEW);
+    await emitFrames(20);
+    expect(tracking.getProjection()).toEqual(
+      matchApproximately(LANDSCAPE_VIEW.frustum),
+    );
+  });
+
+  test('does not publish a single deviating sample', async () => {
+    const tracking = await startTracking();
+    await emitFrames(6);
+    const listener = jest.fn();
+    tracking.subscribe('projection', listener);
+    await advanceTime(500);
+    resizeNativeView({...PORTRAIT_VIEW, frustum: CENTERED_FRUSTUM});
+    await emitFrames(1);
+    resizeNativeView(PORTRAIT_VIEW);
+    await emitFrames(20);
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  if (Platform.OS === 'ios') {
+    test.each([
+      ['an iPhone mini', 2.88 / 3],
+      ['Display Zoom', 3.515625 / 3],
+      ['Display Zoom on a 6.1 inch screen', 3.65625 / 3],
+    ])('recovers the frustum with the native scale of %s', async (_name, ratio) => {
+      const tracking = await startTracking();
+      resizeNativeView({
+        width: PORTRAIT_VIEW.width * ratio,
+        height: PORTRAIT_VIEW.height * ratio,
+        frustum: CENTERED_FRUSTUM,
+      });
+      await emitFrames(7);
+      expect(tracking.getProjection()).toEqual(matchApproximately(CENTERED_FRUSTUM));
+    });
+  }
+
+  test('samples twice a second once measured', async () => {
     await startTracking();
     await emitFrames(6);
     navigatorModule.unproject.mockClear();
-    await emitFrames(3);
+    await emitFrames(33);
+    const callsPerSample = 10;
+    expect(navigatorModule.unproject).toHaveBeenCalledTimes(2 * callsPerSample);
+  });
+
+  test('makes no native call after poses stop', async () => {
+    await startTracking();
+    await emitFrames(6);
+    navigatorModule.unproject.mockClear();
+    await advanceTime(2000);
     expect(navigatorModule.unproject).not.toHaveBeenCalled();
   });
 });

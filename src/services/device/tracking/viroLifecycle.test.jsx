@@ -1,11 +1,13 @@
 import {render, screen} from '@testing-library/react-native';
 import {useKeepAwake} from 'expo-keep-awake';
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import {iosUtilsModule, navigatorModule} from './__fixtures__/testViroNative';
+import {createPlaneAnchor, emitAnchor} from './__fixtures__/testViroAnchors';
 import {
   advanceTime,
   emitFrames,
   emitNativeEvent,
+  emitTrackingState,
   findNativeViews,
   mountTracking,
   startTracking,
@@ -70,6 +72,99 @@ describe('camera view', () => {
     useKeepAwake.mockClear();
     mountTracking();
     expect(useKeepAwake).toHaveBeenCalled();
+  });
+});
+
+describe('startup', () => {
+  function emitAppState(state) {
+    const [, listener] = AppState.addEventListener.mock.lastCall;
+    AppState.currentState = state;
+    listener(state);
+  }
+
+  test('is unavailable after 8 s without a camera event', async () => {
+    const tracking = mountTracking();
+    await advanceTime(7999);
+    expect(tracking.getStatus()).toBe('initializing');
+    await advanceTime(1);
+    expect(tracking.getStatus()).toBe('unavailable');
+  });
+
+  test("does not count the time in ARCore's installer", async () => {
+    const tracking = mountTracking();
+    emitAppState('background');
+    await advanceTime(60_000);
+    emitAppState('active');
+    await advanceTime(7999);
+    expect(tracking.getStatus()).toBe('initializing');
+    await advanceTime(1);
+    expect(tracking.getStatus()).toBe('unavailable');
+  });
+
+  test('does not time out while the camera runs without tracking', async () => {
+    const tracking = mountTracking();
+    await emitFrames(1);
+    await advanceTime(10_000);
+    expect(tracking.getStatus()).toBe('initializing');
+  });
+
+  test('recovers when the camera starts late', async () => {
+    const tracking = mountTracking();
+    await advanceTime(10_000);
+    await emitFrames(1);
+    expect(tracking.getStatus()).toBe('initializing');
+  });
+});
+
+describe('lost period', () => {
+  const DESK = createPlaneAnchor({anchorId: 'desk'});
+  const FLOOR = createPlaneAnchor({anchorId: 'floor'});
+  const IOS_RESET_COUNT = Platform.select({ios: 1, android: 0});
+
+  async function loseTracking() {
+    const tracking = await startTracking();
+    await emitFrames(1);
+    await emitAnchor('Found', DESK);
+    await emitAnchor('Found', FLOOR);
+    const onWorldReset = jest.fn();
+    tracking.subscribe('pose', pose => pose ?? onWorldReset());
+    await emitTrackingState(2, 1);
+    return {tracking, onWorldReset};
+  }
+
+  test('resets the world on iOS when no earlier plane survives', async () => {
+    const {onWorldReset} = await loseTracking();
+    await emitAnchor('Removed', DESK);
+    await emitAnchor('Removed', FLOOR);
+    await emitAnchor('Found', createPlaneAnchor({anchorId: 'new'}));
+    await emitTrackingState(3);
+    expect(onWorldReset).toHaveBeenCalledTimes(IOS_RESET_COUNT);
+  });
+
+  test('resets the world on iOS when the removals follow the recovery', async () => {
+    const {onWorldReset} = await loseTracking();
+    await emitTrackingState(3);
+    await emitAnchor('Removed', DESK);
+    await emitAnchor('Removed', FLOOR);
+    expect(onWorldReset).toHaveBeenCalledTimes(IOS_RESET_COUNT);
+  });
+
+  test("drops the old world's planes without the removal delay", async () => {
+    const {tracking} = await loseTracking();
+    await emitAnchor('Removed', DESK);
+    await emitAnchor('Removed', FLOOR);
+    await emitTrackingState(3);
+    await advanceTime(250);
+    expect(tracking.getPlanes()).toHaveLength(Platform.select({ios: 0, android: 2}));
+  });
+
+  test('keeps the world when one earlier plane survives', async () => {
+    const {onWorldReset} = await loseTracking();
+    await emitAnchor('Removed', DESK);
+    await emitTrackingState(3);
+    await advanceTime(5000);
+    await emitAnchor('Removed', FLOOR);
+    expect(onWorldReset).not.toHaveBeenCalled();
   });
 });
 
