@@ -56,7 +56,9 @@ export function createImageTargetRegistry() {
       targets,
       target => target.listeners.size > 0,
     );
-    unwatchedTargets.forEach(({name}) => ViroARTrackingTargets.deleteTarget(name));
+    unwatchedTargets.forEach(({name}) =>
+      ViroARTrackingTargets.deleteTarget(name),
+    );
     setTargets(watchedTargets);
   }
 

@@ -1,7 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {targetsModule} from './__fixtures__/testViroNative';
-import {createImageAnchor, createPlaneAnchor, emitAnchor} from './__fixtures__/testViroAnchors';
+import {
+  createImageAnchor,
+  createPlaneAnchor,
+  emitAnchor,
+} from './__fixtures__/testViroAnchors';
 import {
   advanceTime,
   emitNativeEvent,
@@ -109,9 +113,7 @@ describe('image targets', () => {
     const tracking = await startTracking();
     const listener = jest.fn();
     const stopWatching = await act(async () =>
-      tracking.watchImageTarget(
-PHOTO,        listener,
-      ),
+      tracking.watchImageTarget(PHOTO, listener),
     );
     const targetName = findNativeViews('VRTARImageMarker')[0].props.target;
     return {tracking, listener, stopWatching, targetName};
@@ -151,7 +153,9 @@ PHOTO,        listener,
 
   /** The session keeps every registered copy of a photo, and matches the oldest. */
   function emitOldestCopy() {
-    const [[oldestName]] = targetsModule.createTargets.mock.calls[0].map(Object.keys);
+    const [[oldestName]] = targetsModule.createTargets.mock.calls[0].map(
+      Object.keys,
+    );
     const marker = findNativeViews('VRTARImageMarker').find(
       ({props}) => props.target === oldestName,
     );

@@ -201,16 +201,21 @@ describe('projection', () => {
       ['an iPhone mini', 2.88 / 3],
       ['Display Zoom', 3.515625 / 3],
       ['Display Zoom on a 6.1 inch screen', 3.65625 / 3],
-    ])('recovers the frustum with the native scale of %s', async (_name, ratio) => {
-      const tracking = await startTracking();
-      resizeNativeView({
-        width: PORTRAIT_VIEW.width * ratio,
-        height: PORTRAIT_VIEW.height * ratio,
-        frustum: CENTERED_FRUSTUM,
-      });
-      await emitFrames(7);
-      expect(tracking.getProjection()).toEqual(matchApproximately(CENTERED_FRUSTUM));
-    });
+    ])(
+      'recovers the frustum with the native scale of %s',
+      async (_name, ratio) => {
+        const tracking = await startTracking();
+        resizeNativeView({
+          width: PORTRAIT_VIEW.width * ratio,
+          height: PORTRAIT_VIEW.height * ratio,
+          frustum: CENTERED_FRUSTUM,
+        });
+        await emitFrames(7);
+        expect(tracking.getProjection()).toEqual(
+          matchApproximately(CENTERED_FRUSTUM),
+        );
+      },
+    );
   }
 
   test('samples twice a second once measured', async () => {

@@ -155,7 +155,9 @@ describe('lost period', () => {
     await emitAnchor('Removed', FLOOR);
     await emitTrackingState(3);
     await advanceTime(250);
-    expect(tracking.getPlanes()).toHaveLength(Platform.select({ios: 0, android: 2}));
+    expect(tracking.getPlanes()).toHaveLength(
+      Platform.select({ios: 0, android: 2}),
+    );
   });
 
   test('keeps the world when one earlier plane survives', async () => {

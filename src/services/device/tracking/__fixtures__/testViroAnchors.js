@@ -42,4 +42,3 @@ export async function emitAnchor(eventName, anchor) {
   await emitNativeEvent('VRTARScene', `onAnchor${eventName}Viro`, {anchor});
   await advanceTime(250);
 }
-
