@@ -2,6 +2,7 @@ import {onRequest} from 'firebase-functions/https';
 import {createLazyHandler} from '../createLazyHandler.js';
 import {defineCallable} from '../defineCallable.js';
 import {cadClientSecret, linkStateSecret} from '../params.js';
+import {CAD_PROXY_RATE_LIMIT} from '../rateLimit.js';
 
 export const startCadLink = defineCallable(
   {secrets: [linkStateSecret]},
@@ -29,7 +30,14 @@ export const refreshCad = defineCallable(
 // A geometry call takes up to 1 GiB, which sets the ratio of `memory` to
 // `concurrency`.
 export const cadProxy = defineCallable(
-  {memory: '4GiB', cpu: 2, concurrency: 4, timeoutSeconds: 300},
+  {
+    memory: '4GiB',
+    cpu: 2,
+    maxInstances: 50,
+    rateLimit: CAD_PROXY_RATE_LIMIT,
+    concurrency: 4,
+    timeoutSeconds: 300,
+  },
   createLazyHandler(() => import('./runOperation.js'), 'runOperation'),
 );
 

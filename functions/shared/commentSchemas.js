@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {createBoundedArraySchema} from './boundedSchemas.js';
 import {cadIdSchema, revisionSchema} from './cadSchemas.js';
 
 export const MAX_COMMENT_LENGTH = 2000;
@@ -18,5 +19,8 @@ export const newCommentSchema = revisionSchema.extend({
   partId: z.string().min(1).max(4096).nullable(),
   partName: z.string().max(1024).nullable(),
   // In the part's frame, in metres. Null marks the part's centre.
-  partPoint: z.array(z.number()).length(3).nullable(),
+  partPoint: createBoundedArraySchema(z.number(), {
+    minLength: 3,
+    maxLength: 3,
+  }).nullable(),
 });

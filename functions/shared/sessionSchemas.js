@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {createBoundedArraySchema} from './boundedSchemas.js';
 import {cadIdSchema} from './cadSchemas.js';
 
 export const SESSION_CODE_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
@@ -27,4 +28,7 @@ export const sessionCodeSchema = z
 
 export const sessionIdSchema = z.string().regex(/^[A-Za-z0-9]{20}$/);
 
-export const sessionDocumentIdsSchema = z.array(cadIdSchema).min(1).max(4);
+export const sessionDocumentIdsSchema = createBoundedArraySchema(cadIdSchema, {
+  minLength: 1,
+  maxLength: 4,
+});

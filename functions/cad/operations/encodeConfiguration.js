@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {createBoundedRecordSchema} from '../../shared/boundedSchemas.js';
 import {cadIdSchema} from '../../shared/cadSchemas.js';
 import {encodePath} from '../encodePath.js';
 import {parseResponse} from '../onshape/parseResponse.js';
@@ -7,7 +8,9 @@ export const parametersSchema = z.object({
   documentId: cadIdSchema,
   versionId: cadIdSchema.nullable().default(null),
   elementId: cadIdSchema,
-  values: z.record(z.string().max(256), z.string().max(1024)),
+  values: createBoundedRecordSchema(z.string().max(256), z.string().max(1024), {
+    maxKeyCount: 512,
+  }),
 });
 
 const encodingSchema = z.object({encodedId: z.string()});

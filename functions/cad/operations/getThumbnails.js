@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import {z} from 'zod';
+import {createBoundedArraySchema} from '../../shared/boundedSchemas.js';
 import {cadIdSchema, revisionSchema} from '../../shared/cadSchemas.js';
 import {encodePath, encodeRevisionPath} from '../encodePath.js';
 
@@ -16,11 +17,10 @@ const MISSING_IMAGE_CODES = [
 ];
 
 export const parametersSchema = z.object({
-  thumbnails: z
-    .array(
-      revisionSchema.extend({elementId: cadIdSchema.nullable().default(null)}),
-    )
-    .max(MAX_BATCH_SIZE),
+  thumbnails: createBoundedArraySchema(
+    revisionSchema.extend({elementId: cadIdSchema.nullable().default(null)}),
+    {maxLength: MAX_BATCH_SIZE},
+  ),
 });
 
 // Onshape has document thumbnails for workspaces only.
@@ -34,7 +34,8 @@ async function fetchImage(onshape, thumbnail) {
   try {
     const bytes = await onshape.getBytes(
       `/thumbnails${encodeSubjectPath(thumbnail)}/s/${IMAGE_SIZE}`,
-      {},
+      // Otherwise a missing thumbnail is answered with a generic image.
+      {skipDefaultImage: true},
       {accept: 'image/*', maxBytes: MAX_IMAGE_BYTES},
     );
     return bytes.length > 0 ? bytes.toString('base64') : null;
