@@ -94,7 +94,7 @@ export function createOAuthRouter(state, settings) {
       form.client_secret !== settings.clientSecret
     ) {
       const description = 'Could not authenticate the client.';
-      return sendTokenError(response, 401, 'unauthorized_client', description);
+      return sendTokenError(response, 401, 'invalid_client', description);
     }
     const exchange = findExchange(state, form);
     if (!exchange) {

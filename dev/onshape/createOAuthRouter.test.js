@@ -67,7 +67,7 @@ test('a refresh token works once', async () => {
 
 test('refuses a wrong client secret', async () => {
   const form = {...(await createRefreshForm()), client_secret: 'wrong'};
-  expect((await requestTokens(form)).error).toBe('unauthorized_client');
+  expect((await requestTokens(form)).error).toBe('invalid_client');
 });
 
 test('an expired access token gets 401', async () => {

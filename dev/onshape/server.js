@@ -41,7 +41,8 @@ async function stopListener(server) {
 
 /**
  * Starts the stand-in for Onshape: API, OAuth, editor page and control commands
- * on `port`, and the export host on `exportPort`. Port 0 selects a free port.
+ * on `port`, and the export host, which is also the enterprise's host, on
+ * `exportPort`. Port 0 selects a free port.
  */
 export async function startCadServer({
   host = '127.0.0.1',
@@ -79,10 +80,17 @@ export async function startCadServer({
     redirectUri,
   };
 
-  mainRouter.use(API_PATH, createApiRouter(state, settings));
+  mainRouter.use(
+    API_PATH,
+    createApiRouter(state, settings, {isEnterpriseHost: false}),
+  );
   mainRouter.use('/oauth', createOAuthRouter(state, settings));
   mainRouter.use('/control', createControlRouter(commands));
   mainRouter.use(createEditorRouter(state, commands));
+  exportRouter.use(
+    API_PATH,
+    createApiRouter(state, settings, {isEnterpriseHost: true}),
+  );
   exportRouter.get('/modelexport', async (request, response) => {
     const startMs = performance.now();
     const account = authenticateRequest(state, request);

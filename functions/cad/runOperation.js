@@ -3,7 +3,7 @@ import {constants} from 'node:zlib';
 import compression from 'compression';
 import {z} from 'zod';
 import {parseRequest} from '../parseRequest.js';
-import {tokenSchema} from '../shared/cadSchemas.js';
+import {cadCredentialsSchema} from '../shared/cadSchemas.js';
 import {assertResponseSize} from './assertResponseSize.js';
 import {connectOnshape} from './onshape/connectOnshape.js';
 
@@ -26,9 +26,8 @@ const OPERATION_NAMES = [
   'postComment',
 ];
 
-const requestSchema = z.object({
+const requestSchema = cadCredentialsSchema.extend({
   operation: z.enum(OPERATION_NAMES),
-  accessToken: tokenSchema,
   parameters: z.looseObject({}),
 });
 
@@ -39,13 +38,13 @@ const enableCompression = promisify(
 
 /** Handles `cadProxy`: runs one named operation with the caller's CAD token. */
 export async function runOperation({userId, data, rawRequest}) {
-  const {operation, accessToken, parameters} = parseRequest(
+  const {operation, parameters, ...credentials} = parseRequest(
     requestSchema,
     data,
   );
   const module = await import(`./operations/${operation}.js`);
   const result = await module[operation]({
-    onshape: connectOnshape(accessToken),
+    onshape: connectOnshape(credentials),
     userId,
     parameters: parseRequest(module.parametersSchema, parameters),
   });

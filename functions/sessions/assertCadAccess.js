@@ -3,8 +3,8 @@ import {getDocument} from '../cad/operations/getDocument.js';
 import {AppError} from '../shared/AppError.js';
 
 /** Throws `session/no-cad-access` unless the token can read every document. */
-export async function assertCadAccess(accessToken, documentIds) {
-  const onshape = connectOnshape(accessToken);
+export async function assertCadAccess(credentials, documentIds) {
+  const onshape = connectOnshape(credentials);
   try {
     await Promise.all(
       documentIds.map(documentId =>

@@ -1,8 +1,7 @@
 import {Timestamp} from 'firebase-admin/firestore';
-import {z} from 'zod';
 import {firestore} from '../admin.js';
 import {parseRequest} from '../parseRequest.js';
-import {tokenSchema} from '../shared/cadSchemas.js';
+import {cadCredentialsSchema} from '../shared/cadSchemas.js';
 import {sessionDocumentIdsSchema} from '../shared/sessionSchemas.js';
 import {assertCadAccess} from './assertCadAccess.js';
 import {generateSessionCode} from './generateSessionCode.js';
@@ -15,17 +14,16 @@ import {
 
 const SESSION_LIFETIME_MS = 8 * 60 * 60_000;
 
-const requestSchema = z.object({
-  accessToken: tokenSchema,
+const requestSchema = cadCredentialsSchema.extend({
   documentIds: sessionDocumentIdsSchema,
 });
 
 /** Opens a session that the caller hosts, under a code no open session has. */
 export async function createSession({userId, data}) {
-  const {accessToken, documentIds} = parseRequest(requestSchema, data);
+  const {documentIds, ...credentials} = parseRequest(requestSchema, data);
   const [displayName] = await Promise.all([
     fetchDisplayName(userId),
-    assertCadAccess(accessToken, documentIds),
+    assertCadAccess(credentials, documentIds),
   ]);
   const reference = sessions.doc();
 

@@ -1,8 +1,7 @@
 import {FieldValue} from 'firebase-admin/firestore';
-import {z} from 'zod';
 import {firestore} from '../admin.js';
 import {parseRequest} from '../parseRequest.js';
-import {tokenSchema} from '../shared/cadSchemas.js';
+import {cadCredentialsSchema} from '../shared/cadSchemas.js';
 import {sessionCodeSchema} from '../shared/sessionSchemas.js';
 import {assertCadAccess} from './assertCadAccess.js';
 import {limitJoinAttempts} from './joinAttempts.js';
@@ -13,8 +12,7 @@ import {
   queryOpenSession,
 } from './sessionRecords.js';
 
-const requestSchema = z.object({
-  accessToken: tokenSchema,
+const requestSchema = cadCredentialsSchema.extend({
   code: sessionCodeSchema,
 });
 
@@ -48,13 +46,13 @@ function admitGuest({reference, userId, displayName}) {
  * read its documents. A participant who joins again keeps role and colour.
  */
 export async function joinSession({userId, data}) {
-  const {accessToken, code} = parseRequest(requestSchema, data);
+  const {code, ...credentials} = parseRequest(requestSchema, data);
   return limitJoinAttempts(userId, async () => {
     const [match] = (await queryOpenSession(code).get()).docs;
     assertSessionActive(match?.data());
     const [displayName] = await Promise.all([
       fetchDisplayName(userId),
-      assertCadAccess(accessToken, match.get('documentIds')),
+      assertCadAccess(credentials, match.get('documentIds')),
     ]);
     return admitGuest({reference: match.ref, userId, displayName});
   });

@@ -1,6 +1,5 @@
-import {z} from 'zod';
 import {parseRequest} from '../parseRequest.js';
-import {tokenSchema} from '../shared/cadSchemas.js';
+import {cadCredentialsSchema} from '../shared/cadSchemas.js';
 import {
   sessionDocumentIdsSchema,
   sessionIdSchema,
@@ -8,8 +7,7 @@ import {
 import {assertCadAccess} from './assertCadAccess.js';
 import {assertHost, assertSessionActive, sessions} from './sessionRecords.js';
 
-const requestSchema = z.object({
-  accessToken: tokenSchema,
+const requestSchema = cadCredentialsSchema.extend({
   sessionId: sessionIdSchema,
   documentIds: sessionDocumentIdsSchema,
 });
@@ -19,7 +17,7 @@ const requestSchema = z.object({
  * which comments the participants are notified of.
  */
 export async function setSessionDocuments({userId, data}) {
-  const {accessToken, sessionId, documentIds} = parseRequest(
+  const {sessionId, documentIds, ...credentials} = parseRequest(
     requestSchema,
     data,
   );
@@ -28,7 +26,7 @@ export async function setSessionDocuments({userId, data}) {
   assertSessionActive(session);
   assertHost(session, userId);
   await assertCadAccess(
-    accessToken,
+    credentials,
     documentIds.filter(documentId => !session.documentIds.includes(documentId)),
   );
   await reference.update({documentIds});

@@ -12,6 +12,15 @@ export const configurationSchema = z.string().max(8192);
 /** An OAuth token. Only characters that are valid in an HTTP header pass. */
 export const tokenSchema = z.string().regex(/^[\x21-\x7e]{1,4096}$/);
 
+/** The origin of an account's API. Null means unknown, and selects the default. */
+export const cadOriginSchema = z.string().max(256).nullable().default(null);
+
+/** The fields of every call that acts on the CAD system as the user. */
+export const cadCredentialsSchema = z.object({
+  accessToken: tokenSchema,
+  cadOrigin: cadOriginSchema,
+});
+
 const nameSchema = z.string().max(1024);
 
 const elementKindSchema = z.enum(['partStudio', 'assembly']);

@@ -7,6 +7,8 @@ const MESSAGES_BY_CODE = new Map(
   Object.entries({
     'network/unreachable': UNREACHABLE,
     'request/invalid': 'Dryfit couldn’t accept that. Check it and try again.',
+    'request/rate-limited':
+      'Too many requests at once. Wait a few seconds and try again.',
 
     'auth/account-exists-with-different-credential':
       'This email already has an account. Sign in the way you did before.',
@@ -29,6 +31,8 @@ const MESSAGES_BY_CODE = new Map(
     'auth/wrong-password': WRONG_CREDENTIALS,
 
     'cad/bad-request': 'Onshape didn’t accept the request.',
+    'cad/export-not-permitted':
+      'You can view this document in Onshape, but Dryfit also needs its Export permission. Ask the owner to allow Export for you.',
     'cad/link-expired':
       'Your Onshape link has expired. Link your account again.',
     'cad/link-failed': 'Onshape didn’t link your account.',

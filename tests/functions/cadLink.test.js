@@ -101,6 +101,60 @@ describe('linking', () => {
   );
 });
 
+describe('an enterprise account', () => {
+  function createEnterpriseUser() {
+    return createTestUser({isEnterprise: true, samples: ['wallBracket']});
+  }
+
+  async function linkEnterpriseUser() {
+    const user = await createEnterpriseUser();
+    const {appQuery} = await authorizeUser(user);
+    return {user, link: await user.callFunction('linkCad', appQuery)};
+  }
+
+  test('reads its documents on its own host', async () => {
+    const {user, link} = await linkEnterpriseUser();
+
+    const {documents} = await user.callFunction('cadProxy', {
+      ...link,
+      operation: 'listDocuments',
+      parameters: {},
+    });
+
+    expect(link.cadOrigin).toBe(urls.cadExport);
+    expect(documents).toMatchObject([{name: 'Wall bracket'}]);
+  });
+
+  test('passes the CAD access check of a session', async () => {
+    const {user, link} = await linkEnterpriseUser();
+    const documentIds = [user.documents.wallBracket.documentId];
+
+    expect(
+      await user.callFunction('createSession', {...link, documentIds}),
+    ).toHaveProperty('code');
+  });
+
+  test('gets cadOrigin from a refresh if its link has none', async () => {
+    const user = await createEnterpriseUser();
+
+    expect(await user.callFunction('refreshCad', user.tokens)).toMatchObject({
+      cadOrigin: urls.cadExport,
+    });
+  });
+
+  test('is refused a cadOrigin that is not trusted', async () => {
+    const user = await createEnterpriseUser();
+
+    await expect(
+      user.callWithToken('cadProxy', {
+        cadOrigin: new URL(urls.auth).origin,
+        operation: 'listDocuments',
+        parameters: {},
+      }),
+    ).rejects.toMatchObject({code: 'request/invalid'});
+  });
+});
+
 describe('refreshing', () => {
   test('returns a new pair that lasts an hour', async () => {
     const user = await createTestUser();
@@ -120,6 +174,18 @@ describe('refreshing', () => {
     await expect(
       user.callFunction('refreshCad', user.tokens),
     ).rejects.toMatchObject({code: 'cad/link-expired'});
+  });
+
+  test.each([
+    ['invalid_client', 'cad/unavailable'],
+    ['unauthorized_client', 'cad/link-expired'],
+  ])('maps %s to %s', async (oauthError, code) => {
+    const user = await createTestUser();
+    await cadControl.injectFault(user.cadAccount.id, {status: 401, oauthError});
+
+    await expect(
+      user.callFunction('refreshCad', user.tokens),
+    ).rejects.toMatchObject({code});
   });
 
   test('does not expire the link during an outage', async () => {

@@ -71,12 +71,21 @@ export function authenticateRequest(state, request) {
   return grant.account;
 }
 
-/** Serves the part of Onshape's REST API that the app uses. */
-export function createApiRouter(state, settings) {
+/**
+ * Serves the part of Onshape's REST API that the app uses. Except for
+ * `sessioninfo`, a token works only on its account's own host.
+ */
+export function createApiRouter(state, settings, {isEnterpriseHost}) {
   const router = express.Router().use(express.json());
   for (const [method, routePath, handleCall] of ROUTES) {
     router[method](routePath, (request, response) => {
       const account = authenticateRequest(state, request);
+      if (
+        account.isEnterprise !== isEnterpriseHost &&
+        handleCall !== getSessionInfo
+      ) {
+        throw new HttpError(401, 'The token belongs to another host.');
+      }
       const {path, params, query, body, headers} = request;
       const call = {state, settings, account, params, query, body, headers};
       return serveCall({account, path, request, response}, fault =>

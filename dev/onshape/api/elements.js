@@ -49,17 +49,20 @@ export function getConfiguration(call) {
     btType: 'BTConfigurationResponse-2019',
     sourceMicroversion: microversion.id,
     currentConfiguration: [],
-    configurationParameters: inputs.map(({id, name, options}) => ({
-      btType: 'BTMConfigurationParameterEnum-105',
-      parameterId: id,
-      parameterName: name,
-      defaultValue: options[0],
-      options: options.map(option => ({
-        btType: 'BTMEnumOption-592',
-        option,
-        optionName: option,
-      })),
-    })),
+    configurationParameters: inputs.map(
+      ({id, name, options, visibilityCondition}) => ({
+        btType: 'BTMConfigurationParameterEnum-105',
+        parameterId: id,
+        parameterName: name,
+        visibilityCondition,
+        defaultValue: options[0],
+        options: options.map(option => ({
+          btType: 'BTMEnumOption-592',
+          option,
+          optionName: option,
+        })),
+      }),
+    ),
   };
 }
 

@@ -10,7 +10,10 @@ import {
   sendReply,
 } from './Reply.js';
 
-function createFaultReply({status, retryAfterSeconds}) {
+function createFaultReply({status, oauthError, retryAfterSeconds}) {
+  if (oauthError) {
+    return createJsonReply({error: oauthError}, status);
+  }
   if (status === 502) {
     const page = '<html><body><h1>502 Bad Gateway</h1></body></html>';
     return createBytesReply(page, 'text/html', status);

@@ -1,3 +1,4 @@
+import {PNG} from 'pngjs';
 import {HttpError} from '../HttpError.js';
 import {createMainTarget} from '../model/elements.js';
 import {listPlacedParts} from '../model/listPlacedParts.js';
@@ -7,13 +8,27 @@ import {resolveMicroversion, resolveTarget} from './resolveTarget.js';
 
 export const THUMBNAIL_SIZES = ['600x340', '300x300', '300x170', '70x40'];
 
-async function createThumbnailReply({state, params}, target) {
+function renderDefaultImage({width, height}) {
+  return PNG.sync.write({
+    width,
+    height,
+    data: Buffer.alloc(width * height * 4, 0xcc),
+  });
+}
+
+async function createThumbnailReply({state, params, query}, target) {
   const placedParts = listPlacedParts(state, target);
-  if (!THUMBNAIL_SIZES.includes(params.size) || placedParts.length === 0) {
+  const hasThumbnail = placedParts.length > 0;
+  if (
+    !THUMBNAIL_SIZES.includes(params.size) ||
+    (!hasThumbnail && query.skipDefaultImage === 'true')
+  ) {
     throw new HttpError(404, `No thumbnail of size ${params.size} exists.`);
   }
   const [width, height] = params.size.split('x').map(Number);
-  const png = await renderThumbnail(placedParts, {width, height});
+  const png = hasThumbnail
+    ? await renderThumbnail(placedParts, {width, height})
+    : renderDefaultImage({width, height});
   return createBytesReply(png, 'image/png');
 }
 

@@ -5,6 +5,13 @@ export function getSessionInfo({account, settings}) {
     ...formatUser(account),
     email: `${account.id}@example.com`,
     clientId: settings.clientId,
-    company: null,
+    company: account.isEnterprise
+      ? {
+          id: 'acme',
+          name: 'Acme',
+          domainPrefix: 'acme',
+          enterpriseBaseUrl: settings.exportUrl,
+        }
+      : null,
   };
 }

@@ -19,7 +19,10 @@ async function browseDocuments({runOperation, documents}) {
   await runOperation('getDocument', elementRef);
   await runOperation('listElements', elementRef);
   await runOperation('listVersions', documents.gearDrive);
-  await runOperation('getConfiguration', elementRef);
+  await runOperation(
+    'getConfiguration',
+    createElementRef(documents.testShapes, 'Configured block'),
+  );
   await runOperation('encodeConfiguration', {
     ...elementRef,
     values: {size: 'Large'},
@@ -84,6 +87,17 @@ async function exchangeComments({runOperation, control, documents, accountId}) {
   await runOperation('listComments', comment);
 }
 
+/** Reads `sessioninfo` as linking does, for an account that has a company. */
+async function readEnterpriseSession(server, control) {
+  const {id} = await control.createAccount({isEnterprise: true});
+  const {accessToken} = await control.issueTokens(id);
+  await createOnshapeClient({
+    apiUrl: server.apiUrl,
+    trustedOrigins: [],
+    accessToken,
+  }).getJson('/users/sessioninfo');
+}
+
 async function assertAllOperationsRan(operationNames) {
   const missingNames = (await readdir(OPERATIONS_DIRECTORY))
     .map(fileName => fileName.split('.')[0])
@@ -115,6 +129,7 @@ export async function runProductionCalls(server) {
 
   const client = {runOperation, control, documents, accountId};
   const {gearDrive, testShapes} = documents;
+  await readEnterpriseSession(server, control);
   await browseDocuments(client);
   for (const elementRef of [
     createElementRef(gearDrive),

@@ -19,6 +19,26 @@ const SCREW_NAME = '1/4-20 x 0.75 SHCS';
 const CYRILLIC_NAME = 'Кронштейн';
 const SPACER_COUNT = 40;
 const BLOCK_SIZES = {Small: 20, Large: 50};
+// Neither changes the geometry.
+const CONDITIONAL_INPUTS = [
+  {
+    id: 'grade',
+    name: 'Grade',
+    options: ['Standard', 'Precision'],
+    visibilityCondition: {
+      btType: 'BTParameterVisibilityOnEqual-180',
+      parameterId: 'size',
+      value: 'Large',
+    },
+  },
+  {
+    id: 'stage',
+    name: 'Stage',
+    options: ['Released', 'Draft'],
+    visibilityCondition: {btType: 'BTParameterVisibilityAlwaysHidden-176'},
+  },
+];
+
 const SIZE_INPUT = {
   id: 'size',
   name: 'Size',
@@ -145,7 +165,7 @@ const configuredElements = [
   defineStudio(
     'Configured block',
     ({size}) => [definePart('Configured block', defineCube(BLOCK_SIZES[size]))],
-    {configurationInputs: [SIZE_INPUT]},
+    {configurationInputs: [SIZE_INPUT, ...CONDITIONAL_INPUTS]},
   ),
   defineAssembly(
     'Configured pair',

@@ -12,7 +12,14 @@ const FILLER_AGE_MINUTES = 60 * 24 * 60;
  */
 export function createAccount(
   state,
-  {id = createRandomId(), name, samples = [], fillerDocumentCount = 0},
+  {
+    id = createRandomId(),
+    name,
+    samples = [],
+    fillerDocumentCount = 0,
+    isEnterprise = false,
+    omitsWebhookData = false,
+  },
 ) {
   const unknownKey = samples.find(key => !Object.hasOwn(SAMPLES, key));
   if (unknownKey !== undefined) {
@@ -24,6 +31,8 @@ export function createAccount(
   const account = {
     id,
     name: name ?? `User ${id}`,
+    isEnterprise,
+    omitsWebhookData,
     latency: parseLatency(),
     faults: [],
     calls: [],

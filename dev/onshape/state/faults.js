@@ -5,6 +5,7 @@ const faultSchema = z.strictObject({
   pathPattern: z.string().default(''),
   method: z.enum(['GET', 'POST', 'DELETE']).optional(),
   status: z.int().min(400).max(599).optional(),
+  oauthError: z.string().optional(),
   retryAfterSeconds: z.int().nonnegative().default(450),
   corruption: z.enum(['truncated', 'garbage']).optional(),
   dropReply: z.boolean().default(false),

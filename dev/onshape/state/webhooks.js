@@ -16,7 +16,7 @@ async function deliverEvent(state, webhook, event) {
       webhookId: webhook.id,
       documentId: webhook.document.id,
       workspaceId: webhook.document.workspaceId,
-      data: webhook.data,
+      data: webhook.account.omitsWebhookData ? undefined : webhook.data,
     }),
     redirect: 'error',
     signal: AbortSignal.timeout(DELIVERY_TIMEOUT_MS),

@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
 import {cadClientId, cadClientSecret, cadOauthUrl} from '../../params.js';
 import {AppError} from '../../shared/AppError.js';
@@ -9,6 +10,13 @@ import {sendRequest} from '../onshape/sendRequest.js';
 const TIMEOUT_MS = 20_000;
 const MAX_BODY_BYTES = 1024 * 1024;
 const REFUSAL_STATUSES = [400, 401];
+
+// These concern Dryfit's client credentials or the provider, not the user's grant.
+const OUTAGE_ERRORS = [
+  'invalid_client',
+  'server_error',
+  'temporarily_unavailable',
+];
 
 const tokensSchema = z.object({
   access_token: tokenSchema,
@@ -22,8 +30,8 @@ const refusalSchema = z.object({
 });
 
 /**
- * Calls the OAuth token endpoint with the form fields of `grant`. Only an
- * OAuth error response throws `refusalCode`, so an outage never ends a link.
+ * Calls the OAuth token endpoint with the form fields of `grant`. Only a
+ * refusal of the grant throws `refusalCode`, so an outage never ends a link.
  */
 export async function requestTokens(grant, refusalCode) {
   const url = new URL(`${cadOauthUrl.value()}/token`);
@@ -40,6 +48,11 @@ export async function requestTokens(grant, refusalCode) {
   });
   if (REFUSAL_STATUSES.includes(response.status)) {
     const refusal = parseResponse(refusalSchema, parseJsonBody(bytes));
+    if (OUTAGE_ERRORS.includes(refusal.error)) {
+      const message = `The token endpoint returned ${refusal.error}.`;
+      logger.error(message);
+      throw new AppError('cad/unavailable', message);
+    }
     throw new AppError(
       refusalCode,
       `The ${grant.grant_type} grant was refused with ${refusal.error}.`,

@@ -1,4 +1,5 @@
 import {AppError} from '../../shared/AppError.js';
+import {assertExportPermission} from './assertExportPermission.js';
 import {createStatusError} from './createStatusError.js';
 import {isTrustedUrl} from './isTrustedUrl.js';
 import {parseJsonBody} from './parseResponse.js';
@@ -10,6 +11,7 @@ const DOWNLOAD_TIMEOUT_MS = 240_000;
 const DEFAULT_MAX_BYTES = 128 * 1024 * 1024;
 const MAX_REDIRECT_COUNT = 3;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+const EXPORT_PATH_PATTERN = /^\/\w+\/d\/(?<documentId>\w+)\/.+\/gltf$/;
 
 function createUrl(apiUrl, path, query = {}) {
   const url = new URL(`${apiUrl}${path}`);
@@ -71,23 +73,43 @@ export function createOnshapeClient({apiUrl, trustedOrigins, accessToken}) {
     return parseJsonBody(bytes);
   }
 
-  return {
-    getJson: (path, query) => fetchJson('GET', createUrl(apiUrl, path, query)),
-    postJson: (path, body, query) =>
-      fetchJson('POST', createUrl(apiUrl, path, query), body),
-    deleteResource: path => fetchJson('DELETE', createUrl(apiUrl, path)),
+  function getJson(path, query) {
+    return fetchJson('GET', createUrl(apiUrl, path, query));
+  }
 
-    /** Returns a Buffer, or throws `model/too-large` past `maxBytes`. */
-    getBytes: (
-      path,
-      query,
-      {accept = '*/*', maxBytes = DEFAULT_MAX_BYTES} = {},
-    ) =>
-      fetchBytes(createUrl(apiUrl, path, query), {
+  /**
+   * Returns a Buffer. Throws `model/too-large` past `maxBytes`, and
+   * `cad/export-not-permitted` for a mesh that the user may only view.
+   */
+  async function getBytes(
+    path,
+    query,
+    {accept = '*/*', maxBytes = DEFAULT_MAX_BYTES} = {},
+  ) {
+    try {
+      return await fetchBytes(createUrl(apiUrl, path, query), {
         method: 'GET',
         headers: {Accept: accept},
         timeoutMs: DOWNLOAD_TIMEOUT_MS,
         maxBytes,
-      }),
+      });
+    } catch (error) {
+      const exportMatch = EXPORT_PATH_PATTERN.exec(path);
+      if (exportMatch && error.details?.status === 403) {
+        await assertExportPermission(
+          {getJson},
+          query?.linkDocumentId ?? exportMatch.groups.documentId,
+        );
+      }
+      throw error;
+    }
+  }
+
+  return {
+    getJson,
+    postJson: (path, body, query) =>
+      fetchJson('POST', createUrl(apiUrl, path, query), body),
+    deleteResource: path => fetchJson('DELETE', createUrl(apiUrl, path)),
+    getBytes,
   };
 }

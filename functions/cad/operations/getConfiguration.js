@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {cadIdSchema, revisionSchema} from '../../shared/cadSchemas.js';
 import {encodePath, encodeRevisionPath} from '../encodePath.js';
 import {parseResponse} from '../onshape/parseResponse.js';
+import {parseVisibility} from '../onshape/parseVisibility.js';
 
 export const parametersSchema = revisionSchema.extend({elementId: cadIdSchema});
 
@@ -44,7 +45,8 @@ const SCHEMA_BY_PARAMETER_TYPE = {
 /**
  * Returns an element's configuration inputs as `{id, name, kind,
  * defaultValue}`. An enum adds `options`; a quantity adds `minValue`,
- * `maxValue` and `units`.
+ * `maxValue` and `units`. An input that Onshape never shows is left out, and
+ * one that depends on other inputs adds `visibility`.
  */
 export async function getConfiguration({onshape, parameters}) {
   const body = await onshape.getJson(
@@ -52,13 +54,20 @@ export async function getConfiguration({onshape, parameters}) {
       encodePath`/e/${parameters.elementId}/configuration`,
   );
   const {configurationParameters} = parseResponse(configurationSchema, body);
+  const inputs = configurationParameters
+    .filter(({btType}) => btType in SCHEMA_BY_PARAMETER_TYPE)
+    .map(parameter => ({
+      id: parameter.parameterId,
+      name: parameter.parameterName,
+      condition: parameter.visibilityCondition,
+      ...parseResponse(SCHEMA_BY_PARAMETER_TYPE[parameter.btType], parameter),
+    }));
   return {
-    parameters: configurationParameters
-      .filter(({btType}) => btType in SCHEMA_BY_PARAMETER_TYPE)
-      .map(parameter => ({
-        id: parameter.parameterId,
-        name: parameter.parameterName,
-        ...parseResponse(SCHEMA_BY_PARAMETER_TYPE[parameter.btType], parameter),
-      })),
+    parameters: inputs
+      .map(({condition, ...input}) => {
+        const visibility = parseVisibility(condition, inputs);
+        return visibility === true ? input : {...input, visibility};
+      })
+      .filter(({visibility}) => visibility !== false),
   };
 }

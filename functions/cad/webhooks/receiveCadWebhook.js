@@ -1,5 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {notifyCommentPosted} from '../../sessions/notifyCommentPosted.js';
+import {cadIdSchema} from '../../shared/cadSchemas.js';
 import {
   CHANGE_EVENT,
   COMMENT_EVENT,
@@ -11,18 +12,7 @@ import {
 const REGISTER_EVENT = 'webhook.register';
 const DATA_PATTERN = /^(?<recordId>[0-9a-f]{64})\.(?<secret>[0-9a-f]{64})$/;
 
-/** Applies a delivery to its record and returns the HTTP status to send. */
-async function applyDelivery({event, data}) {
-  const match = typeof data === 'string' && DATA_PATTERN.exec(data);
-  if (!match) {
-    return 400;
-  }
-  const reference = subscriptions.doc(match.groups.recordId);
-  const {secretHash, hookState, documentId} = await readSubscription(reference);
-  if (secretHash !== computeHash(match.groups.secret)) {
-    // An error status makes Onshape cancel a replaced or orphaned hook.
-    return 410;
-  }
+async function applyEvent(event, reference, {hookState, documentId}) {
   const isConfirmation =
     event === REGISTER_EVENT && hookState === 'unconfirmed';
   // A confirmation counts as a change, since an edit can precede the hook.
@@ -34,6 +24,41 @@ async function applyDelivery({event, data}) {
   } else if (event === COMMENT_EVENT) {
     await notifyCommentPosted(documentId);
   }
+}
+
+/** Finds the record by `webhookId`, which only Onshape and the hook's owner have. */
+async function applyDeliveryWithoutData({event, webhookId}) {
+  if (!cadIdSchema.safeParse(webhookId).success) {
+    return;
+  }
+  const {docs} = await subscriptions
+    .where('webhookId', '==', webhookId)
+    .limit(1)
+    .get();
+  for (const snapshot of docs) {
+    await applyEvent(event, snapshot.ref, snapshot.data());
+  }
+}
+
+/** Applies a delivery to its record and returns the HTTP status to send. */
+async function applyDelivery({event, data, webhookId}) {
+  // An error status makes Onshape cancel the hook. An unknown `webhookId` is no
+  // reason for that, because `webhook.register` can arrive before it is saved.
+  if (!data) {
+    await applyDeliveryWithoutData({event, webhookId});
+    return 200;
+  }
+  const match = typeof data === 'string' && DATA_PATTERN.exec(data);
+  if (!match) {
+    return 400;
+  }
+  const reference = subscriptions.doc(match.groups.recordId);
+  const record = await readSubscription(reference);
+  if (record.secretHash !== computeHash(match.groups.secret)) {
+    // The hook was replaced, or its record has expired.
+    return 410;
+  }
+  await applyEvent(event, reference, record);
   return 200;
 }
 

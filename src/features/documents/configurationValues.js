@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {listVisibilityFlags} from './configurationVisibility';
+
 // Form values are an array parallel to the element's configuration parameters.
 
 const UNIT_SYMBOLS = {
@@ -64,8 +66,17 @@ function createValueSchema(parameter) {
   }
 }
 
+/** An invisible input is parsed as its default, whatever the form holds. */
 export function createFormSchema(parameters) {
-  return z.object({values: z.tuple(parameters.map(createValueSchema))});
+  const defaultValues = getDefaultFormValues(parameters).values;
+  return z.preprocess(
+    ({values}) => ({
+      values: listVisibilityFlags(parameters, values).map((isVisible, index) =>
+        isVisible ? values[index] : defaultValues[index],
+      ),
+    }),
+    z.object({values: z.tuple(parameters.map(createValueSchema))}),
+  );
 }
 
 export function getDefaultFormValues(parameters) {

@@ -1,5 +1,6 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
+import {isRateLimit} from '../../errors';
 import {createCadTokenStore} from './cadTokenStore';
 
 /** The app's only route to the CAD system, for one user. */
@@ -7,17 +8,17 @@ export function createCadClient({userId, callFunction, secureStorage}) {
   const tokenStore = createCadTokenStore({
     storageKey: `cadLink.${userId}`,
     secureStorage,
-    requestRefresh: refreshToken => callFunction('refreshCad', {refreshToken}),
+    requestRefresh: data => callFunction('refreshCad', data),
   });
   // Onshape limits each endpoint separately.
-  const retryAtMsByOperation = new Map();
+  const rateLimitsByOperation = new Map();
 
-  /** Calls a function with `accessToken` added to `data`. */
+  /** Calls a function with `accessToken` and `cadOrigin` added to `data`. */
   async function callWithToken(functionName, data, options) {
-    async function sendRequest(accessToken) {
+    async function sendRequest(credentials) {
       const result = await callFunction(
         functionName,
-        {...data, accessToken},
+        {...data, ...credentials},
         options,
       );
       // The caller would otherwise cache CAD data after the purge.
@@ -30,15 +31,15 @@ export function createCadClient({userId, callFunction, secureStorage}) {
       return result;
     }
 
-    const accessToken = await tokenStore.getAccessToken();
+    const credentials = await tokenStore.getCredentials();
     try {
-      return await sendRequest(accessToken);
+      return await sendRequest(credentials);
     } catch (error) {
       if (error.code !== 'cad/token-expired') {
         throw error;
       }
-      tokenStore.invalidateAccessToken(accessToken);
-      return sendRequest(await tokenStore.getAccessToken());
+      tokenStore.invalidateAccessToken(credentials.accessToken);
+      return sendRequest(await tokenStore.getCredentials());
     }
   }
 
@@ -47,11 +48,11 @@ export function createCadClient({userId, callFunction, secureStorage}) {
    * it rejects with the remaining `retryAfterMs` and sends no request.
    */
   async function callOperation(operation, parameters, options) {
-    const retryAfterMs =
-      (retryAtMsByOperation.get(operation) ?? 0) - Date.now();
+    const rateLimit = rateLimitsByOperation.get(operation);
+    const retryAfterMs = (rateLimit?.retryAtMs ?? 0) - Date.now();
     if (retryAfterMs > 0) {
       throw new AppError(
-        'cad/rate-limited',
+        rateLimit.code,
         `Operation ${operation} is rate-limited for another ${retryAfterMs} ms`,
         {retryAfterMs},
       );
@@ -59,9 +60,9 @@ export function createCadClient({userId, callFunction, secureStorage}) {
     try {
       return await callWithToken('cadProxy', {operation, parameters}, options);
     } catch (error) {
-      if (error.code === 'cad/rate-limited') {
+      if (isRateLimit(error)) {
         const retryAtMs = Date.now() + error.details.retryAfterMs;
-        retryAtMsByOperation.set(operation, retryAtMs);
+        rateLimitsByOperation.set(operation, {code: error.code, retryAtMs});
       }
       throw error;
     }

@@ -239,3 +239,18 @@ describe('Retry-After', () => {
     await expect(cad.callOperation('postComment')).resolves.toBe('result');
   });
 });
+
+test('sends no request until the server’s own rate limit has passed', async () => {
+  const {backend, cad} = await createLinkedClient();
+  const code = 'request/rate-limited';
+  backend.cadProxy.mockRejectedValueOnce(
+    new AppError(code, 'Limit exceeded', {retryAfterMs: 5000}),
+  );
+  await expectErrorCode(cad.callOperation('listDocuments', {}), code);
+
+  await expectErrorCode(cad.callOperation('listDocuments', {}), code);
+  jest.advanceTimersByTime(5000);
+
+  expect(await cad.callOperation('listDocuments', {})).toBe('result');
+  expect(backend.cadProxy).toHaveBeenCalledTimes(2);
+});

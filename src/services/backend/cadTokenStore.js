@@ -10,6 +10,8 @@ const linkRecordSchema = z.object({
   expiresAt: z.number(),
   status: z.enum(['linked', 'expired', 'revoked']),
   accountName: z.string().nullable(),
+  // While it is unknown, each refresh asks for it.
+  cadOrigin: z.string().nullish(),
 });
 
 /**
@@ -65,9 +67,9 @@ export function createCadTokenStore({
     }
   }
 
-  async function fetchRecordChanges({refreshToken}) {
+  async function fetchRecordChanges({refreshToken, cadOrigin}) {
     try {
-      return await requestRefresh(refreshToken);
+      return await requestRefresh({refreshToken, cadOrigin});
     } catch (error) {
       if (error.code === 'cad/link-expired') {
         return {status: 'expired', accessToken: '', refreshToken: ''};
@@ -122,7 +124,7 @@ export function createCadTokenStore({
       }
     },
 
-    async getAccessToken() {
+    async getCredentials() {
       if (isAccessTokenExpired) {
         pendingRefresh ??= refreshRecord().finally(() => {
           pendingRefresh = null;
@@ -135,7 +137,7 @@ export function createCadTokenStore({
           `CAD link status is ${record?.status ?? 'unlinked'}, expected linked`,
         );
       }
-      return record.accessToken;
+      return {accessToken: record.accessToken, cadOrigin: record.cadOrigin};
     },
   };
 }

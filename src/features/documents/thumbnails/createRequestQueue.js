@@ -1,64 +1,37 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
+import pLimit from 'p-limit';
 
 /**
- * Returns `enqueueItem(key, item, signal)`, which resolves to the item's result.
- * `processItems` maps a batch of items to their results, one batch at a time.
- * Equal keys share a result. An item whose signals have all aborted is dropped.
+ * Returns `enqueueItem(key, item, signal)`, which resolves to `processItem(item)`.
+ * An item waits at least `delayMs`, and `concurrency` items run at once. Equal
+ * keys share a result. An item whose signals have all aborted is dropped.
  */
-export function createBatchQueue({batchSize, delayMs, processItems}) {
-  // Queued and in-flight requests, oldest first.
+export function createRequestQueue({concurrency, delayMs, processItem}) {
+  const limitConcurrency = pLimit(concurrency);
   const requestsByKey = new Map();
-  let isProcessing = false;
 
-  function settleRequest({key, callers}, settleCaller) {
-    requestsByKey.delete(key);
-    callers.forEach(settleCaller);
-  }
-
-  function rejectRequests(requests, error) {
-    requests.forEach(request =>
-      settleRequest(request, ({reject}) => reject(error)),
-    );
-  }
-
-  async function processBatch(requests) {
+  async function processRequest(key, item) {
     try {
-      const results = await processItems(requests.map(({item}) => item));
-      requests.forEach((request, index) =>
-        settleRequest(request, ({resolve}) => resolve(results[index])),
-      );
-    } catch (error) {
-      rejectRequests(requests, error);
+      if (requestsByKey.get(key).signals.every(signal => signal.aborted)) {
+        throw new AppError('request/aborted', `Every signal of ${key} aborted`);
+      }
+      return await processItem(item);
+    } finally {
+      requestsByKey.delete(key);
     }
   }
 
-  async function processQueue() {
-    isProcessing = true;
-    while (requestsByKey.size > 0) {
-      await new Promise(resolve => setTimeout(resolve, delayMs));
-      rejectRequests(
-        [...requestsByKey.values()].filter(isAborted),
-        new AppError('request/aborted', 'Every signal of the item aborted'),
-      );
-      if (requestsByKey.size > 0) {
-        await processBatch([...requestsByKey.values()].slice(0, batchSize));
-      }
-    }
-    isProcessing = false;
+  async function scheduleRequest(key, item) {
+    await new Promise(resolve => setTimeout(resolve, delayMs));
+    return limitConcurrency(processRequest, key, item);
   }
 
   return function enqueueItem(key, item, signal) {
-    return new Promise((resolve, reject) => {
-      const request = requestsByKey.get(key) ?? {key, item, callers: []};
-      request.callers.push({resolve, reject, signal});
-      requestsByKey.set(key, request);
-      if (!isProcessing) {
-        processQueue();
-      }
-    });
+    if (!requestsByKey.has(key)) {
+      requestsByKey.set(key, {signals: [], result: scheduleRequest(key, item)});
+    }
+    const request = requestsByKey.get(key);
+    request.signals.push(signal);
+    return request.result;
   };
-}
-
-function isAborted({callers}) {
-  return callers.every(({signal}) => signal.aborted);
 }

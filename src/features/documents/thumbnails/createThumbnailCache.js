@@ -1,8 +1,8 @@
-import {createBatchQueue} from './createBatchQueue';
+import {createRequestQueue} from './createRequestQueue';
 
-const BATCH_SIZE = 8;
-// Lets the cards of one screen join a batch, and cards that scroll past leave it.
-const BATCH_DELAY_MS = 60;
+const DOWNLOAD_CONCURRENCY = 6;
+// Lets a card that scrolls past abort before it spends a CAD call.
+const DOWNLOAD_DELAY_MS = 60;
 
 /**
  * Keeps thumbnails as files, because each download spends CAD API quota. A
@@ -34,18 +34,16 @@ export function createThumbnailCache({cad, files, rootDirectory}) {
     return path;
   }
 
-  const enqueueDownload = createBatchQueue({
-    batchSize: BATCH_SIZE,
-    delayMs: BATCH_DELAY_MS,
-    async processItems(subjects) {
+  // One image a request, so that a slow one delays no other.
+  const enqueueDownload = createRequestQueue({
+    concurrency: DOWNLOAD_CONCURRENCY,
+    delayMs: DOWNLOAD_DELAY_MS,
+    async processItem(subject) {
+      const {documentId, workspaceId, versionId, elementId} = subject;
       const {images} = await cad.callOperation('getThumbnails', {
-        thumbnails: subjects.map(({changeKey, ...ids}) => ids),
+        thumbnails: [{documentId, workspaceId, versionId, elementId}],
       });
-      return Promise.all(
-        images.map(
-          (base64, index) => base64 && saveImage(subjects[index], base64),
-        ),
-      );
+      return images[0] && saveImage(subject, images[0]);
     },
   });
 

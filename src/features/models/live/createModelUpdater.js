@@ -97,6 +97,7 @@ export function createModelUpdater({store, services, model, requestCheck}) {
       services,
       elementRef,
       loader.getManifest(),
+      triggerId,
     );
     if (manifest && !isStopped) {
       isOutdated = true;

@@ -1,3 +1,5 @@
+import {isRateLimit} from '../../../errors';
+
 export const CHECK_INTERVAL_MS = 5000;
 export const STALE_FAILURE_COUNT = 3;
 
@@ -5,9 +7,14 @@ const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 /** True when a third attempt could not succeed, so there is no use in waiting. */
 function isConclusive({code, details}) {
-  return code === 'cad/rate-limited'
+  return isRateLimit({code})
     ? details.retryAfterMs > CHECK_INTERVAL_MS * (STALE_FAILURE_COUNT - 1)
-    : ['cad/quota-exceeded', 'cad/no-access', 'storage/full'].includes(code);
+    : [
+        'cad/quota-exceeded',
+        'cad/no-access',
+        'cad/export-not-permitted',
+        'storage/full',
+      ].includes(code);
 }
 
 /** Returns the `{error, count}` of a run of failures that `error` continues. */
@@ -16,10 +23,9 @@ export function addFailure(previousFailure, error) {
   return {
     error,
     count: isConclusive(error) ? Math.max(count, STALE_FAILURE_COUNT) : count,
-    rateLimitEndsAt:
-      error.code === 'cad/rate-limited'
-        ? Date.now() + error.details.retryAfterMs
-        : null,
+    rateLimitEndsAt: isRateLimit(error)
+      ? Date.now() + error.details.retryAfterMs
+      : null,
   };
 }
 

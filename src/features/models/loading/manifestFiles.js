@@ -25,10 +25,19 @@ export async function readCachedManifest({modelCache}, elementRef) {
  * Returns the element's latest `{microversionId, manifest}`. `manifest` is null
  * when it shows the same as `knownManifest`.
  */
-export async function downloadManifest(services, elementRef, knownManifest) {
+export async function downloadManifest(
+  services,
+  elementRef,
+  knownManifest,
+  expectedMicroversionId,
+) {
   const response = await services.cad.callOperation(
     'getModelManifest',
-    {elementRef, knownContentKey: knownManifest?.contentKey ?? null},
+    {
+      elementRef,
+      knownContentKey: knownManifest?.contentKey ?? null,
+      expectedMicroversionId,
+    },
     {timeoutMs: MANIFEST_TIMEOUT_MS},
   );
   const bytes =

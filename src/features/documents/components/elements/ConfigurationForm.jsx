@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
 import {Banner, Button, Card, SectionLabel} from '../../../../components';
@@ -11,6 +11,7 @@ import {
   describeConfiguration,
   getDefaultFormValues,
 } from '../../configurationValues';
+import {listVisibilityFlags} from '../../configurationVisibility';
 import {ConfigurationField} from './ConfigurationField';
 
 export function ConfigurationForm({elementRef, parameters, onOpen, onAdd}) {
@@ -19,6 +20,10 @@ export function ConfigurationForm({elementRef, parameters, onOpen, onAdd}) {
     resolver: zodResolver(createFormSchema(parameters)),
     defaultValues: getDefaultFormValues(parameters),
   });
+  const visibilityFlags = listVisibilityFlags(
+    parameters,
+    useWatch({control, name: 'values'}),
+  );
 
   function createSubmitHandler(onConfigured) {
     return handleSubmit(({values}) => {
@@ -34,14 +39,17 @@ export function ConfigurationForm({elementRef, parameters, onOpen, onAdd}) {
     <>
       <SectionLabel>Configuration</SectionLabel>
       <Card hasDividers>
-        {parameters.map((parameter, index) => (
-          <ConfigurationField
-            key={parameter.id}
-            parameter={parameter}
-            control={control}
-            name={`values.${index}`}
-          />
-        ))}
+        {parameters.map(
+          (parameter, index) =>
+            visibilityFlags[index] && (
+              <ConfigurationField
+                key={parameter.id}
+                parameter={parameter}
+                control={control}
+                name={`values.${index}`}
+              />
+            ),
+        )}
       </Card>
       <View style={styles.actions}>
         {encoding.error && (

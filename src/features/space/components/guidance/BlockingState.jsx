@@ -19,6 +19,10 @@ const NO_ACCESS_FAILURE = {icon: 'lock-outline', title: 'No access'};
 const FAILURES_BY_CODE = {
   'model/empty': {icon: 'cube-off-outline', title: 'Nothing here yet'},
   'model/not-downloaded': {icon: 'cloud-off-outline', title: 'Not downloaded'},
+  'cad/export-not-permitted': {
+    icon: 'lock-outline',
+    title: 'Export permission needed',
+  },
   'cad/no-access': NO_ACCESS_FAILURE,
   'session/no-cad-access': NO_ACCESS_FAILURE,
 };
