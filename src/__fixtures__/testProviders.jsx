@@ -26,7 +26,12 @@ function createTestServices(overrides) {
   let uuidCount = 0;
   return {
     user: {id: 'user-1', displayName: 'Designer', email: 'user@example.com'},
-    appState: {isForeground: () => true, subscribe: createSubscribeMock()},
+    appState: {
+      isForeground: () => true,
+      isActive: () => true,
+      subscribe: createSubscribeMock(),
+      subscribeToActive: createSubscribeMock(),
+    },
     backButton: {subscribe: createSubscribeMock()},
     crashLog: {recordError: jest.fn()},
     createUuid: () => `uuid-${(uuidCount += 1)}`,

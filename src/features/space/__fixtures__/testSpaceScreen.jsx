@@ -45,7 +45,9 @@ function createDevice({cameraStatus, isArSupported}) {
   const services = {
     appState: {
       isForeground: foreground.getValue,
+      isActive: foreground.getValue,
       subscribe: foreground.subscribe,
+      subscribeToActive: foreground.subscribe,
     },
     backButton,
     cad: {callOperation: () => new Promise(() => {})},
