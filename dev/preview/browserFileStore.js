@@ -53,6 +53,7 @@ export function createBrowserFileStore(rootDirectory) {
   }
 
   return {
+    writeBytes: writeContent,
     writeText: writeContent,
     writeBase64: async (path, base64) =>
       writeContent(path, Uint8Array.fromBase64(base64)),

@@ -6,7 +6,6 @@ import {
 } from 'three';
 import {MeshBVH, SAH} from 'three-mesh-bvh';
 import {VERTEX_STRIDE} from '../shared/geometryPackage.js';
-import {alignTriangleCorners} from './alignTriangleCorners.js';
 import {buildPartMesh} from './buildPartMesh.js';
 
 const BVH_OPTIONS = {
@@ -14,8 +13,51 @@ const BVH_OPTIONS = {
   // Larger leaves shrink the download and slow each pick.
   targetLeafSize: 32,
   setBoundingBox: false,
+  indirect: true,
   verbose: false,
 };
+
+// A serialized node is 8 words, of which the first 6 are its Float32 bounds.
+const NODE_STRIDE = 8;
+const NODE_BOUNDS_LENGTH = 6;
+
+/**
+ * Lists the triangles leaf by leaf. Within a leaf they keep their order, and
+ * each starts at its largest index, so that the differences repeat.
+ */
+function orderIndicesByLeaf(indices, bvh) {
+  const triangles = new Uint32Array(indices.length / 3).map((_, offset) =>
+    bvh.resolveTriangleIndex(offset),
+  );
+  bvh.traverse((depth, isLeaf, bounds, offset, count) => {
+    if (isLeaf) {
+      triangles.subarray(offset, offset + count).sort();
+    }
+  });
+  const ordered = indices.slice();
+  triangles.forEach((triangle, offset) => {
+    const start = triangle * 3;
+    let rotation = indices[start + 1] > indices[start] ? 1 : 0;
+    if (indices[start + 2] > indices[start + rotation]) {
+      rotation = 2;
+    }
+    for (let corner = 0; corner < 3; corner++) {
+      ordered[offset * 3 + corner] = indices[start + ((corner + rotation) % 3)];
+    }
+  });
+  return ordered;
+}
+
+/** Removes the library's padding. Bounds of grid points are exact integers. */
+function roundNodeBounds(nodeBuffer) {
+  const floats = new Float32Array(nodeBuffer);
+  for (let offset = 0; offset < floats.length; offset++) {
+    if (offset % NODE_STRIDE < NODE_BOUNDS_LENGTH) {
+      floats[offset] = Math.round(Math.abs(floats[offset]));
+    }
+  }
+  return new Uint32Array(nodeBuffer);
+}
 
 /** Completes a part mesh with a serialized BVH and the matching index order. */
 export function attachBvh(mesh) {
@@ -28,14 +70,13 @@ export function attachBvh(mesh) {
       'position',
       new InterleavedBufferAttribute(vertexBuffer, 3, 0),
     )
-    .setIndex(new BufferAttribute(mesh.indices.slice(), 1));
-  const {roots, index} = MeshBVH.serialize(new MeshBVH(geometry, BVH_OPTIONS), {
-    cloneBuffers: false,
-  });
+    .setIndex(new BufferAttribute(mesh.indices, 1));
+  const bvh = new MeshBVH(geometry, BVH_OPTIONS);
+  const {roots} = MeshBVH.serialize(bvh, {cloneBuffers: false});
   return {
     ...mesh,
-    indices: alignTriangleCorners(index),
-    bvhNodes: new Uint32Array(roots[0]),
+    indices: orderIndicesByLeaf(mesh.indices, bvh),
+    bvhNodes: roundNodeBounds(roots[0]),
   };
 }
 

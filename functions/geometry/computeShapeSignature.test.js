@@ -14,11 +14,7 @@ import {mergeGeometries} from 'three/addons/utils/BufferGeometryUtils.js';
 import {findShapeMotion} from '../shared/findShapeMotion.js';
 import {buildPartMesh} from './buildPartMesh.js';
 import {simplifyPart} from './simplifyPart.js';
-import {
-  createFace,
-  createSphereMesh,
-  RED,
-} from './__fixtures__/testGeometry.js';
+import {createFace, createSphereMesh} from './__fixtures__/testGeometry.js';
 
 const HOLES = [
   {x: 0.2, y: 0.1, diameter: 0.003},

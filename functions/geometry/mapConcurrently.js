@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 
-// With MAX_EXPORT_BYTES, this bounds the memory of one function call.
-export const CONCURRENT_CAD_CALL_COUNT = 3;
+const CONCURRENT_CAD_CALL_COUNT = 3;
 
 /** Maps `items` a few at a time. After a failure, no further item starts. */
 export function mapConcurrently(items, mapItem) {

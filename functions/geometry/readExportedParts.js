@@ -4,9 +4,10 @@ import {createDecalImage} from './decals/createDecalImage.js';
 import {computeVertexNormals, normalizeVectors} from './generateNormals.js';
 import {readGltf} from './readGltf.js';
 import {readPrimitive} from './readPrimitive.js';
+import {reorderTriangles} from './reorderTriangles.js';
 
 /** A part that the CAD system did not export as usable geometry. */
-export const FAILED_PART = Object.freeze({mesh: null, decals: []});
+const FAILED_PART = Object.freeze({mesh: null, decals: []});
 
 /**
  * Reads an export of `partIds` into a Map of part id to `{mesh, decals}`. An
@@ -52,7 +53,9 @@ function readNodePrimitives(node) {
 function readPart(nodes) {
   try {
     const primitives = nodes.flatMap(readNodePrimitives);
-    const faces = primitives.filter(primitive => primitive.isFace);
+    const faces = primitives
+      .filter(primitive => primitive.isFace)
+      .map(face => ({...face, indices: reorderTriangles(face.indices)}));
     const curves = primitives.filter(primitive => !primitive.isFace);
     return {
       mesh: buildPartMesh(faces.map(applyTextureAlpha), curves),

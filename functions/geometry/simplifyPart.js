@@ -1,5 +1,6 @@
 import {MeshoptSimplifier} from 'meshoptimizer';
 import {BoxGeometry} from 'three';
+import {LAST_SHAPE_PRESERVING_LEVEL} from '../shared/detailLevels.js';
 import {VERTEX_STRIDE} from '../shared/geometryPackage.js';
 import {MAX_DETAIL_LEVEL} from '../shared/limits.js';
 import {encodeMesh} from './buildPartMesh.js';
@@ -8,9 +9,8 @@ import {generateNormals} from './generateNormals.js';
 
 const BASE_TOLERANCE_METERS = 0.00001;
 
-// Up to this level a part keeps its topology, and the tolerance stays below
-// these fractions of its length and width, so a small part keeps its shape.
-const LAST_SHAPE_PRESERVING_LEVEL = 12;
+// Up to LAST_SHAPE_PRESERVING_LEVEL the tolerance stays below these fractions of
+// a part's length and width, so a small part keeps its shape.
 const MAX_LENGTH_FRACTION = 0.04;
 const MAX_WIDTH_FRACTION = 0.15;
 
@@ -20,7 +20,7 @@ const UNUSED_VERTEX = 2 ** 32 - 1;
 
 await MeshoptSimplifier.ready;
 
-// Each level is simplified from the one before, so the latest is kept.
+// A level is simplified from the latest finer one, which is quicker.
 const latestSurfaces = new WeakMap();
 
 function getGridSize({boundsMin, boundsMax, quantizationStep}) {
@@ -132,14 +132,15 @@ function findSimplifiedSurface(mesh, detailLevel) {
     return null;
   }
   const latest = latestSurfaces.get(mesh);
-  let {surface, level} =
+  const start =
     latest && latest.level <= detailLevel
       ? latest
       : {surface: weldFaces(mesh), level: 0};
-  while (level < detailLevel) {
-    surface = simplifySurface(mesh, surface, ++level);
-  }
-  latestSurfaces.set(mesh, {surface, level});
+  const surface =
+    start.level === detailLevel
+      ? start.surface
+      : simplifySurface(mesh, start.surface, detailLevel);
+  latestSurfaces.set(mesh, {surface, level: detailLevel});
   const indexRatio = surface.indices.length / mesh.indices.length;
   return indexRatio <= MAX_USEFUL_INDEX_RATIO ? surface : null;
 }

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import {PlaneGeometry} from 'three';
 import {buildPartGeometry} from '../geometry/buildPartGeometry.js';
 import {createFace} from '../geometry/__fixtures__/testGeometry.js';
+import {readContainer, writeContainer} from './binaryContainer.js';
 import {readGeometryPackage, writeGeometryPackage} from './geometryPackage.js';
 
 const coordinates = fc
@@ -46,6 +47,17 @@ test('keeps the indices of a part with more than 65,535 vertices', () => {
   );
   expect(entry.geometry.indices).toBeInstanceOf(Uint32Array);
   expect(entry.geometry.indices.includes(256 * 256 - 1)).toBe(true);
+});
+
+test('drops the failed parts of a version 1 package', () => {
+  const format = {magic: 'DFGP', version: 2};
+  const {arrays} = readContainer(writeGeometryPackage([]), format);
+  const header = {keys: [], failedKeys: ['linked']};
+  expect(
+    readGeometryPackage(
+      writeContainer({...format, version: 1, header, arrays}),
+    ),
+  ).toEqual([]);
 });
 
 test('records a failed part', () => {

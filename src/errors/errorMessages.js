@@ -49,6 +49,8 @@ const MESSAGES_BY_CODE = new Map(
     'model/empty': 'This tab has no parts to show.',
     'model/not-downloaded':
       'This model isn’t on your phone yet. Connect to download it.',
+    'model/parts-unavailable':
+      'Onshape didn’t send these parts. They may be in a linked document that you can’t open.',
     'model/too-large':
       'This model is too large for Dryfit. Open one of its subassemblies.',
 

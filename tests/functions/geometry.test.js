@@ -1,65 +1,54 @@
 import {createElementRef} from '../../dev/onshape/controlClient.js';
+import {listStudioRequests} from '../../dev/onshape/contract/listStudioRequests.js';
+import {decodeEntry} from '../../functions/geometry/__fixtures__/testGeometry.js';
 import {readDecalPackage} from '../../functions/shared/decalPackage.js';
-import {readGeometryPackage} from '../../functions/shared/geometryPackage.js';
-import {
-  MAX_DETAIL_LEVEL,
-  TRIANGLE_BUDGET,
-} from '../../functions/shared/limits.js';
-import {
-  listSources,
-  readManifest,
-} from '../../functions/shared/manifestFormat.js';
+import {readManifest} from '../../functions/shared/manifestFormat.js';
 import {cadControl, countCadCalls, createTestUser} from './support/index.js';
-
-const FULL_BUDGET = {
-  triangleBudget: TRIANGLE_BUDGET,
-  maxDetailLevel: MAX_DETAIL_LEVEL,
-};
 
 async function openModel(sample, elementName) {
   const user = await createTestUser({samples: [sample]});
   const elementRef = createElementRef(user.documents[sample], elementName);
   const response = await user.callOperation('getModelManifest', {elementRef});
   const manifest = readManifest(Buffer.from(response.manifest, 'base64'));
-  const studios = manifest.studios.map((studio, studioIndex) => ({
-    ...studio,
-    partIds: listSources(manifest)
-      .filter(source => source.studioIndex === studioIndex)
-      .map(source => source.partId),
-  }));
-  return {user, elementRef, studios};
+  return {user, elementRef, manifest, request: listStudioRequests(manifest)[0]};
 }
 
-function addColumn(studios, name, value) {
-  return studios.map(studio => ({
-    ...studio,
-    [name]: studio.partIds.map(() => value),
-  }));
-}
-
-async function fetchGeometries({user, studios}, budget = FULL_BUDGET) {
-  const {packageBase64} = await user.callOperation('getGeometry', {
-    budget,
-    studios: addColumn(studios, 'instanceCounts', 1),
-  });
-  return readGeometryPackage(Buffer.from(packageBase64, 'base64')).map(
-    entry => entry.geometry,
+async function fetchGeometries({user, manifest}, triangleShare) {
+  const responses = await Promise.all(
+    listStudioRequests(manifest, triangleShare).map(request =>
+      user.callOperation('getGeometry', request),
+    ),
   );
+  return responses.flatMap(({entries}) => entries.map(decodeEntry));
 }
 
-async function fetchDecals(
-  {user, elementRef, studios},
-  {isTextured = false} = {},
-) {
-  const {packageBase64, images} = await user.callOperation('getDecals', {
+function fetchDecals({user, elementRef, request: {studio, partIds}}) {
+  return user.callOperation('getDecals', {
     revision: elementRef,
-    studios: addColumn(studios, 'texturedFlags', isTextured),
+    studio,
+    partIds,
   });
-  return {
-    images,
-    entries: readDecalPackage(Buffer.from(packageBase64, 'base64')),
-  };
 }
+
+test.each([
+  ['geometry', fetchGeometries],
+  ['decals', fetchDecals],
+])(
+  'an unshared document gives no %s to a user who just read them',
+  async (_, fetchData) => {
+    const [model, reader] = await Promise.all([
+      openModel('testShapes', 'Decal plate'),
+      createTestUser(),
+    ]);
+    const {documentId} = model.elementRef;
+    await cadControl.shareDocument(documentId, reader.cadAccount.id);
+    await fetchData({...model, user: reader});
+    await cadControl.shareDocument(documentId, reader.cadAccount.id, []);
+    await expect(fetchData({...model, user: reader})).rejects.toMatchObject({
+      code: 'cad/no-access',
+    });
+  },
+);
 
 describe('getGeometry', () => {
   test('returns a closed solid for each distinct part, linked ones included', async () => {
@@ -80,10 +69,7 @@ describe('getGeometry', () => {
 
   test('simplifies parts to the requested budget', async () => {
     const model = await openModel('testShapes', 'Tube');
-    const [geometry] = await fetchGeometries(model, {
-      ...FULL_BUDGET,
-      triangleBudget: 150,
-    });
+    const [geometry] = await fetchGeometries(model, 150);
     expect(geometry.sourceTriangleCount).toBeGreaterThan(150);
     expect(geometry.triangleCount).toBeLessThanOrEqual(150);
   });
@@ -113,11 +99,30 @@ describe('getGeometry', () => {
     ).rejects.toMatchObject({code: 'cad/no-access'});
   });
 
+  test.each([
+    ['Textured plate', 'jpg'],
+    ['Textured cylinder', 'png'],
+  ])(
+    'returns the mesh texture of "%s" with its %s image',
+    async (elementName, extension) => {
+      const {user, request} = await openModel('testShapes', elementName);
+      const {images, packageBase64} = (
+        await user.callOperation('getGeometry', request)
+      ).textures;
+      const [{decals}] = readDecalPackage(Buffer.from(packageBase64, 'base64'));
+      expect(images.map(image => image.name.split('.')[1])).toEqual([
+        extension,
+      ]);
+      expect(decals[0].imageName).toBe(images[0].name);
+    },
+  );
+
   test('rejects a column whose length differs from partIds', async () => {
-    const {user, studios} = await openModel('wallBracket');
+    const {user, request} = await openModel('wallBracket');
     await expect(
       user.callOperation('getGeometry', {
-        studios: [{...studios[0], detailLevels: []}],
+        ...request,
+        instanceCounts: [1, 1, 1, 1, 1, 1, 1],
       }),
     ).rejects.toMatchObject({code: 'request/invalid'});
   });
@@ -125,29 +130,26 @@ describe('getGeometry', () => {
 
 describe('getDecals', () => {
   test.each([
-    ['Decal plate', 'png', false],
-    ['Decal cylinder', 'jpg', false],
-    ['Textured plate', 'jpg', true],
-    ['Textured cylinder', 'png', true],
+    ['Decal plate', 'png'],
+    ['Decal cylinder', 'jpg'],
   ])(
     'returns the decal of "%s" with its %s image',
-    async (elementName, extension, isTextured) => {
-      const {entries, images} = await fetchDecals(
+    async (elementName, extension) => {
+      const {mappings, images} = await fetchDecals(
         await openModel('testShapes', elementName),
-        {isTextured},
       );
       expect(images.map(image => image.name.split('.')[1])).toEqual([
         extension,
       ]);
-      expect(entries[0].decals[0].imageName).toBe(images[0].name);
+      expect(mappings[0].imageName).toBe(images[0].name);
     },
   );
 
   test('counts a decal whose image was deleted as missing', async () => {
-    const {entries} = await fetchDecals(
+    const {mappings} = await fetchDecals(
       await openModel('testShapes', 'Missing decal'),
     );
-    expect(entries).toMatchObject([{decals: [], missingCount: 1}]);
+    expect(mappings).toMatchObject([{imageName: null}]);
   });
 
   test('fails, and does not count a decal as missing, while CAD is unavailable', async () => {
@@ -166,9 +168,8 @@ describe('getDecals', () => {
     expect(await countCadCalls(model.user, () => fetchDecals(model))).toBe(1);
   });
 
-  test('spends no CAD call on standard content', async () => {
-    const model = await openModel('wallBracket');
-    model.studios[0].isStandardContent = true;
-    expect(await countCadCalls(model.user, () => fetchDecals(model))).toBe(0);
+  test('spends one more CAD call on an image, and none on an export', async () => {
+    const model = await openModel('testShapes', 'Decal plate');
+    expect(await countCadCalls(model.user, () => fetchDecals(model))).toBe(2);
   });
 });

@@ -2,11 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
 import {createOnshapeClient} from '../../../functions/cad/onshape/createOnshapeClient.js';
 import {getSubscriptionReference} from '../../../functions/cad/webhooks/subscriptions.js';
-import {
-  listSources,
-  readManifest,
-} from '../../../functions/shared/manifestFormat.js';
+import {readManifest} from '../../../functions/shared/manifestFormat.js';
 import {createCadControl, createElementRef} from '../controlClient.js';
+import {listStudioRequests} from './listStudioRequests.js';
 
 const OPERATIONS_DIRECTORY = new URL(
   '../../../functions/cad/operations/',
@@ -37,18 +35,11 @@ async function downloadModel({runOperation}, elementRef) {
   const manifest = readManifest(
     new Uint8Array(Buffer.from(response.manifest, 'base64')),
   );
-  const studios = manifest.studios.map((studio, studioIndex) => {
-    const partIds = listSources(manifest)
-      .filter(source => source.studioIndex === studioIndex)
-      .map(source => source.partId);
-    const detailLevels = partIds.map(() => 0);
-    const texturedFlags = partIds.map(() => true);
-    return {...studio, partIds, detailLevels, texturedFlags};
-  });
-  await runOperation('getGeometry', {studios});
-  await runOperation('getDecals', {revision: elementRef, studios});
-  for (const studio of studios) {
-    await runOperation('getPartDetails', {studio, partId: studio.partIds[0]});
+  for (const request of listStudioRequests(manifest)) {
+    const {studio, partIds} = request;
+    await runOperation('getGeometry', request);
+    await runOperation('getDecals', {revision: elementRef, studio, partIds});
+    await runOperation('getPartDetails', {studio, partId: partIds[0]});
   }
 }
 

@@ -1,63 +1,86 @@
+import {chunk} from 'es-toolkit';
 import {z} from 'zod';
-import {exportParts} from '../../geometry/exportParts.js';
-import {packGeometries} from '../../geometry/packGeometries.js';
-import {planDetailLevels} from '../../geometry/planDetailLevels.js';
-import {createStudioPartsSchema} from '../../geometry/studioPartsSchema.js';
+import {packTextures} from '../../geometry/decals/packTextures.js';
+import {prepareExportInWorker} from '../../geometry/prepareExportInWorker.js';
+import {
+  convertStudioError,
+  createPartListSchema,
+  manifestStudioSchema,
+  partIdsSchema,
+  runWithDeadline,
+} from '../../geometry/studioRequests.js';
+import {createBoundedArraySchema} from '../../shared/boundedSchemas.js';
 import {
   MAX_DETAIL_LEVEL,
+  MAX_EXPORT_BYTES,
   MAX_PART_COUNT,
   TRIANGLE_BUDGET,
 } from '../../shared/limits.js';
+import {encodeStudioPath, getStudioQuery} from '../encodePath.js';
 
-const detailLevelSchema = z.int().min(0).max(MAX_DETAIL_LEVEL);
+const EXPORT_QUERY = {
+  // The tessellation of Onshape's own "medium" export: radians and metres.
+  angleTolerance: 0.109,
+  chordTolerance: 0.00012,
+  outputFaceAppearances: true,
+};
 
-// A download's first call gives a budget. Its later calls repeat the planned
-// detail levels, so that any instance can answer them.
-export const parametersSchema = z.union([
-  z.object({
-    budget: z.object({
-      triangleBudget: z.int().min(0).max(TRIANGLE_BUDGET),
-      maxDetailLevel: detailLevelSchema,
+const triangleCountSchema = z.int().min(0).max(TRIANGLE_BUDGET);
+
+export const parametersSchema = z
+  .object({
+    studio: manifestStudioSchema,
+    partIds: partIdsSchema,
+    instanceCounts: createPartListSchema(z.int().min(0).max(MAX_PART_COUNT)),
+    triangleShare: triangleCountSchema,
+    triangleAllowances: createBoundedArraySchema(triangleCountSchema, {
+      minLength: MAX_DETAIL_LEVEL + 1,
+      maxLength: MAX_DETAIL_LEVEL + 1,
     }),
-    studios: createStudioPartsSchema({
-      instanceCounts: z.int().min(0).max(MAX_PART_COUNT),
-    }),
-  }),
-  z.object({
-    studios: createStudioPartsSchema({detailLevels: detailLevelSchema}),
-    chunkIndex: z.int().min(0).optional(),
-  }),
-]);
+  })
+  .refine(
+    ({partIds, instanceCounts}) => instanceCounts.length === partIds.length,
+    'instanceCounts must have the length of partIds.',
+  );
 
-/**
- * Returns a geometry package of the leading parts, with the keys and detail
- * levels of the others, or `{isOverBudget: true}` if no plan meets `budget`.
- */
-export async function getGeometry({onshape, userId, parameters}) {
-  const {studios, budget, chunkIndex} = parameters;
-  const parts = await exportParts({onshape, userId, studios});
-
-  const instanceCounts = studios.flatMap(studio => studio.instanceCounts);
-  const detailLevels = budget
-    ? await planDetailLevels(
-        parts.map(({mesh}, index) => ({
-          mesh,
-          instanceCount: instanceCounts[index],
-        })),
-        budget,
-      )
-    : studios.flatMap(studio => studio.detailLevels);
-  if (!detailLevels) {
-    return {isOverBudget: true};
-  }
-
-  const {remainingParts, ...response} = packGeometries(
-    parts.map((part, index) => ({...part, detailLevel: detailLevels[index]})),
-    chunkIndex,
+async function exportParts(onshape, {studio, ...request}, signal) {
+  const bytes = await onshape.getBytes(
+    `/partstudios${encodeStudioPath(studio)}/gltf`,
+    {...getStudioQuery(studio), ...EXPORT_QUERY, partId: request.partIds},
+    {accept: 'model/gltf-binary', maxBytes: MAX_EXPORT_BYTES},
+  );
+  const {texturedParts, ...response} = await prepareExportInWorker(
+    {...request, bytes},
+    signal,
   );
   return {
     ...response,
-    remainingKeys: remainingParts.map(part => part.key),
-    remainingDetailLevels: remainingParts.map(part => part.detailLevel),
+    textures: await packTextures(texturedParts, studio.studioKey),
   };
+}
+
+function canSucceedWithFewerParts({code, details}) {
+  return (
+    ['cad/bad-request', 'model/too-large'].includes(code) || details?.isTimeout
+  );
+}
+
+/**
+ * Makes one export of `partIds` from one Part Studio, and keeps nothing of it.
+ * Returns `{entries, textures, remainingBatches}`; see `prepareExport`. A batch
+ * that is refused, too large or too slow comes back as two remaining halves.
+ */
+export async function getGeometry({onshape, parameters}) {
+  const {studio, partIds} = parameters;
+  try {
+    return await runWithDeadline(signal =>
+      exportParts(onshape, parameters, signal),
+    );
+  } catch (error) {
+    if (partIds.length === 1 || !canSucceedWithFewerParts(error)) {
+      throw convertStudioError(error, studio);
+    }
+    const remainingBatches = chunk(partIds, Math.ceil(partIds.length / 2));
+    return {entries: [], textures: null, remainingBatches};
+  }
 }

@@ -1,6 +1,8 @@
 import {Document, NodeIO} from '@gltf-transform/core';
 import {KHRTextureTransform} from '@gltf-transform/extensions';
 import {BoxGeometry, SphereGeometry, Vector3} from 'three';
+import {decodeGeometry} from '../../shared/geometryTransfer.js';
+import {MAX_DETAIL_LEVEL, TRIANGLE_BUDGET} from '../../shared/limits.js';
 import {buildPartMesh} from '../buildPartMesh.js';
 
 export const RED = [1, 0, 0, 1];
@@ -113,7 +115,7 @@ export async function createExportBytes(parts) {
   return Buffer.from(JSON.stringify(json));
 }
 
-export function createStudio(partIds, fields) {
+export function createStudio(fields) {
   return {
     documentId: 'd'.repeat(24),
     versionId: null,
@@ -122,7 +124,24 @@ export function createStudio(partIds, fields) {
     configuration: '',
     linkDocumentId: null,
     studioKey: '01',
-    partIds,
     ...fields,
   };
+}
+
+/** The budget of a model's first request. */
+export function createBudget({triangleShare = TRIANGLE_BUDGET} = {}) {
+  return {
+    triangleShare,
+    triangleAllowances: Array(MAX_DETAIL_LEVEL + 1).fill(TRIANGLE_BUDGET),
+  };
+}
+
+/** Returns the PartGeometry of an entry in a getGeometry response. */
+export function decodeEntry({geometry}) {
+  const steps = decodeGeometry(geometry);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
 }

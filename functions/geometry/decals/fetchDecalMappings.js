@@ -1,10 +1,9 @@
 import {z} from 'zod';
 import {encodeStudioPath, getStudioQuery} from '../../cad/encodePath.js';
 import {parseResponse} from '../../cad/onshape/parseResponse.js';
-import {isPermanentFailure} from './isPermanentFailure.js';
 
-// More ids would overflow the URL, so the whole Part Studio is read instead.
-const MAX_QUERY_PART_COUNT = 64;
+// A studio is immutable, so repeating the call would give the same error.
+const PERMANENT_ERROR_CODES = ['cad/bad-request', 'model/too-large'];
 
 const vectorSchema = z.object({x: z.number(), y: z.number(), z: z.number()});
 const systemSchema = z.object({
@@ -67,12 +66,11 @@ function listFaceMappings({box, decalIdToDecal}) {
   );
 }
 
-async function fetchBodies(onshape, studio) {
-  const {partIds} = studio;
+async function fetchBodies(onshape, studio, partIds) {
   const path = `/partstudios${encodeStudioPath(studio)}/bodydetails`;
   const query = {
     ...getStudioQuery(studio),
-    partIds: partIds.length <= MAX_QUERY_PART_COUNT ? partIds : null,
+    partIds,
     includeSurfaces: true,
     includeCompositeParts: true,
   };
@@ -80,8 +78,7 @@ async function fetchBodies(onshape, studio) {
     return parseResponse(bodyDetailsSchema, await onshape.getJson(path, query))
       .bodies;
   } catch (error) {
-    // A studio that has no readable details must not hide the others' decals.
-    if (isPermanentFailure(error)) {
+    if (PERMANENT_ERROR_CODES.includes(error.code)) {
       return [];
     }
     throw error;
@@ -90,12 +87,12 @@ async function fetchBodies(onshape, studio) {
 
 /**
  * Reads `bodydetails` in one call and returns `[{partId, imageSourceId,
- * mapping, faceBox}]` for the decals on `studio.partIds`.
+ * mapping, faceBox}]` for the decals on `partIds`, or on all parts if null.
  */
-export async function fetchDecalMappings(onshape, studio) {
-  const bodies = await fetchBodies(onshape, studio);
+export async function fetchDecalMappings(onshape, studio, partIds) {
+  const bodies = await fetchBodies(onshape, studio, partIds);
   const bodiesById = new Map(bodies.map(body => [body.id, body]));
-  return studio.partIds.flatMap(partId =>
+  return (partIds ?? [...bodiesById.keys()]).flatMap(partId =>
     [partId, ...(bodiesById.get(partId)?.constituentBodyIds ?? [])]
       .flatMap(bodyId => bodiesById.get(bodyId)?.faces ?? [])
       .flatMap(listFaceMappings)

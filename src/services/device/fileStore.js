@@ -39,15 +39,19 @@ export function createFileStore(rootDirectory) {
     return `${fs.DocumentDirectoryPath}/${rootDirectory}/${path}`;
   }
 
+  function writeContent(path, content) {
+    return writeAtomically(resolvePath(path), outputPath =>
+      getFile(outputPath).write(content),
+    );
+  }
+
   return {
     writeBase64: (path, base64) =>
       writeAtomically(resolvePath(path), outputPath =>
         fs.writeFile(outputPath, base64, 'base64'),
       ),
-    writeText: (path, text) =>
-      writeAtomically(resolvePath(path), outputPath =>
-        getFile(outputPath).write(text),
-      ),
+    writeBytes: writeContent,
+    writeText: writeContent,
     importFile: (uri, path) =>
       writeAtomically(resolvePath(path), outputPath =>
         new File(uri).move(getFile(outputPath)),

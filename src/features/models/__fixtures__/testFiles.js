@@ -14,6 +14,8 @@ export function createMemoryFiles() {
     readText: async path => buffersByPath.get(path).toString(),
     removePath: async path => buffersByPath.delete(path),
     writeText: async (path, text) => buffersByPath.set(path, Buffer.from(text)),
+    writeBytes: async (path, bytes) =>
+      buffersByPath.set(path, Buffer.from(bytes)),
     writeBase64: async (path, base64) =>
       buffersByPath.set(path, Buffer.from(base64, 'base64')),
     listFiles: async directory =>

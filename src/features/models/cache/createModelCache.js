@@ -25,7 +25,7 @@ function describeModel({modelKey, elementRef, lastUsedAt, entries}) {
 
 /**
  * Returns the disk cache of one user's manifests, geometry and decals. Models
- * share files. A file outlives the app's process once `recordModel` lists it.
+ * share files. A file outlives the app's process once a model's record lists it.
  */
 export function createModelCache({
   files,
@@ -106,14 +106,21 @@ export function createModelCache({
   }
 
   /** Returns the bytes read back, which native code has decoded. */
-  async function writeFile(path, base64) {
+  async function writeBase64(path, base64) {
     await files.writeBase64(path, base64);
-    const bytes = await files.readBytes(path);
+    return files.readBytes(path);
+  }
+
+  /** Stores `content`, which is bytes or base64, and returns its bytes. */
+  async function writeFile(path, content, tags = []) {
+    const bytes = await (typeof content === 'string'
+      ? writeBase64(path, content)
+      : files.writeBytes(path, content).then(() => content));
     entriesByPath.set(path, {
       path,
       sizeBytes: bytes.length,
       checksum: await computeChecksum(bytes),
-      tags: [],
+      tags,
       lastUsedAt: Date.now(),
     });
     return bytes;
@@ -132,13 +139,6 @@ export function createModelCache({
     }
     entry.lastUsedAt = Date.now();
     return bytes;
-  }
-
-  function tagFile(path, tags) {
-    const entry = entriesByPath.get(path);
-    if (entry) {
-      entry.tags = tags;
-    }
   }
 
   /** Returns the paths of the files with any of `tags`, last used first. */
@@ -169,6 +169,23 @@ export function createModelCache({
     };
     await writeModelRecord(files, record);
     recordsByKey.set(modelKey, record);
+  }
+
+  /**
+   * Stores a downloaded file and appends it to its model's record, so that it
+   * survives a kill. The record's first file stays the manifest last shown.
+   */
+  async function addModelFile(modelKey, {elementRef, manifestPath, ...file}) {
+    // A response that arrives after a purge must not bring the model back.
+    if (!entriesByPath.has(manifestPath)) {
+      return;
+    }
+    await writeFile(file.path, file.content, file.tags);
+    const earlierPaths = findModel(modelKey)?.filePaths ?? [];
+    const filePaths = [...earlierPaths, manifestPath, file.path];
+    // The file is usable without its record. The model's final record reports
+    // a disk that is still full.
+    await recordModel(modelKey, {elementRef, filePaths}).catch(() => {});
   }
 
   function findModel(modelKey) {
@@ -229,7 +246,8 @@ export function createModelCache({
   return {
     writeFile: serializeOperation(writeFile),
     readFile: serializeOperation(readFile),
-    tagFile: serializeOperation(tagFile),
+    readFiles: serializeOperation(paths => Promise.all(paths.map(readFile))),
+    addModelFile: serializeOperation(addModelFile),
     findFiles: serializeOperation(findFiles),
     recordModel: serializeOperation(recordModel),
     findModel: serializeOperation(findModel),

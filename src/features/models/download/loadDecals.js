@@ -1,101 +1,210 @@
-import {AppError} from 'dryfit-functions/shared/AppError';
-import {readDecalPackage} from 'dryfit-functions/shared/decalPackage';
+import {
+  readDecalPackage,
+  writeDecalPackage,
+} from 'dryfit-functions/shared/decalPackage';
+import {MAX_REQUEST_PART_COUNT} from 'dryfit-functions/shared/limits';
+import {runInSlices} from '../../../engine/model';
 import {getCachePath} from '../cache/cachePaths';
-import {PartDownload} from './PartDownload';
+import {canHaveDecals, listAutomaticDecalStudios} from './decalPolicy';
+import {groupByStudio} from './planRequests';
+import {projectDecal} from './projectDecal';
+import {runRequests} from './runRequests';
 
-const FORMAT = {
-  name: 'decals',
-  operation: 'getDecals',
-  readPackage: readDecalPackage,
-};
-
-/** Drops each entry with an absent or damaged image, so that it is downloaded. */
-async function verifyImages(download, modelCache) {
-  const isIntactByName = new Map();
-  for (const part of download.parts.filter(({entry}) => entry?.decals.length)) {
-    for (const {imageName} of part.entry.decals) {
-      if (!isIntactByName.has(imageName)) {
-        const bytes = await modelCache.readFile(getCachePath(imageName));
-        isIntactByName.set(imageName, bytes !== null);
-      }
-      if (!isIntactByName.get(imageName)) {
-        part.entry = null;
-      }
-    }
-  }
+function isMeshTexture(decal) {
+  return decal.wrapS !== 'none';
 }
 
-async function downloadDecals({download, modelCache, elementRef, geometries}) {
-  const {documentId, workspaceId, versionId} = elementRef;
-  let parts = download
-    .getMissingParts()
-    .filter(part => geometries[part.sourceIndex]);
-  while (parts.length > 0) {
-    const response = await download.requestParts(
-      parts,
-      {
-        name: 'texturedFlags',
-        getValue: part => geometries[part.sourceIndex].isTextured,
-      },
-      {revision: {documentId, workspaceId, versionId}},
-    );
-    for (const {name, base64} of response.images) {
-      await modelCache.writeFile(getCachePath(name), base64);
+function* indexEntries(packages, geometryIndicesByKey) {
+  const entriesByIndex = new Map();
+  for (const {path, readEntries} of packages) {
+    for (const entry of readEntries()) {
+      const geometryIndex = geometryIndicesByKey.get(entry.key);
+      if (geometryIndex !== undefined && !entriesByIndex.has(geometryIndex)) {
+        entriesByIndex.set(geometryIndex, {...entry, path});
+      }
     }
-    await download.storePackage(response.packageBase64);
-    parts = download.getParts(response.remainingKeys);
+    yield;
   }
+  return entriesByIndex;
 }
 
 /**
- * Returns the decals of a model whose `geometries` are loaded. If the download
- * fails, it returns the cached decals with `downloadError`.
+ * Returns the cached entries of one kind by geometry index. An entry with an
+ * absent or damaged image is left out, so that it is downloaded again.
  */
-export async function loadDecals({
-  services,
-  manifest,
-  elementRef,
-  geometries,
-  signal,
-}) {
-  const {modelCache} = services;
-  const download = new PartDownload({
-    services,
-    manifest,
+async function readCachedEntries(packageFiles, kind, signal) {
+  const {services, geometryIndicesByKey} = packageFiles;
+  const packages = await packageFiles.readPackages(
+    await packageFiles.findPaths(kind),
+    readDecalPackage,
+  );
+  const entriesByIndex = await runInSlices(
+    indexEntries(packages, geometryIndicesByKey),
     signal,
-    format: FORMAT,
-  });
-  await download.readCachedEntries();
-  await verifyImages(download, modelCache);
-
-  let downloadError = null;
-  try {
-    await downloadDecals({download, modelCache, elementRef, geometries});
-  } catch (error) {
-    if (!(error instanceof AppError)) {
-      throw error;
+  );
+  const isIntactByName = new Map();
+  for (const [geometryIndex, {decals}] of entriesByIndex) {
+    for (const {imageName} of decals) {
+      if (!isIntactByName.has(imageName)) {
+        const bytes = await services.modelCache.readFile(
+          getCachePath(imageName),
+        );
+        isIntactByName.set(imageName, bytes !== null);
+      }
+      if (!isIntactByName.get(imageName)) {
+        entriesByIndex.delete(geometryIndex);
+      }
     }
-    downloadError = error;
   }
+  return entriesByIndex;
+}
 
+/** Reads the cache, and lists the loaded parts that it does not cover. */
+async function readCachedDecals({packageFiles, table}, signal) {
+  const {manifest, sources} = packageFiles;
+  const textureEntries = await readCachedEntries(
+    packageFiles,
+    'textures',
+    signal,
+  );
+  const decalEntries = await readCachedEntries(packageFiles, 'decals', signal);
+  const loadedIndices = table.listIndices(entries => entries?.length > 0);
+  return {
+    textureEntries,
+    decalEntries,
+    lostTextureIndices: loadedIndices.filter(
+      index =>
+        table.getFinestGeometry(index).isTextured &&
+        !textureEntries.has(index) &&
+        !decalEntries.get(index)?.decals.some(isMeshTexture),
+    ),
+    uncheckedStudios: groupByStudio(
+      loadedIndices.filter(index => !decalEntries.has(index)),
+      sources,
+    ).filter(({studioIndex}) => canHaveDecals(manifest.studios[studioIndex])),
+  };
+}
+
+/** Projects one part's `mappings` onto its full mesh, as a package entry. */
+async function createEntry(download, geometryIndex, mappings) {
+  const decals = [];
+  for (const {mapping, faceBox, imageName} of mappings) {
+    if (mapping && imageName) {
+      const [geometry] = await download.loadFullDetail([geometryIndex]);
+      const overlay = await runInSlices(
+        projectDecal(geometry, mapping, faceBox),
+      );
+      if (overlay) {
+        decals.push({...overlay, imageName});
+      }
+    }
+  }
+  const {key} = download.packageFiles.sources[geometryIndex];
+  return {key, decals, missingCount: mappings.length - decals.length};
+}
+
+function downloadDecals(download, requests, signal) {
+  const {packageFiles} = download;
+  const {services, manifest, elementRef, sources} = packageFiles;
+  const {documentId, workspaceId, versionId} = elementRef;
+  return runRequests(requests, {
+    cad: services.cad,
+    operation: 'getDecals',
+    signal,
+    getParameters: ({studioIndex, geometryIndices}) => ({
+      revision: {documentId, workspaceId, versionId},
+      studio: manifest.studios[studioIndex],
+      partIds:
+        geometryIndices.length <= MAX_REQUEST_PART_COUNT
+          ? geometryIndices.map(index => sources[index].partId)
+          : null,
+    }),
+    async handleResponse({studioIndex, geometryIndices}, {mappings, images}) {
+      const entries = [];
+      for (const index of geometryIndices) {
+        const partMappings = mappings.filter(
+          ({partId}) => partId === sources[index].partId,
+        );
+        entries.push(await createEntry(download, index, partMappings));
+      }
+      await packageFiles.addImages(images);
+      await packageFiles.addPackage(
+        'decals',
+        studioIndex,
+        writeDecalPackage(entries),
+      );
+    },
+  });
+}
+
+function describeDecals({textureEntries, decalEntries, uncheckedStudios}) {
   const decals = [];
   const missingDecals = [];
-  await download.visitItems(download.parts, ({entry}, geometryIndex) => {
-    if (!entry) {
-      return;
+  const filePaths = new Set();
+  function addEntry({path, missingCount}, geometryIndex, shownDecals) {
+    filePaths.add(path);
+    for (const {imageName, ...decal} of shownDecals) {
+      const imagePath = getCachePath(imageName);
+      decals.push({...decal, geometryIndex, imagePath});
+      filePaths.add(imagePath);
     }
-    for (const {imageName, ...decal} of entry.decals) {
-      decals.push({
-        ...decal,
-        geometryIndex,
-        imagePath: getCachePath(imageName),
-      });
+    if (missingCount > 0) {
+      missingDecals.push({geometryIndex, count: missingCount});
     }
-    if (entry.missingCount > 0) {
-      missingDecals.push({geometryIndex, count: entry.missingCount});
-    }
-  });
-  const imagePaths = new Set(decals.map(decal => decal.imagePath));
-  const filePaths = [...(await download.listFilePaths()), ...imagePaths];
-  return {decals, missingDecals, filePaths, downloadError};
+  }
+  textureEntries.forEach((entry, index) =>
+    addEntry(entry, index, entry.decals),
+  );
+  // A decal package may hold mesh textures too, which must not be drawn twice.
+  decalEntries.forEach((entry, index) =>
+    addEntry(
+      entry,
+      index,
+      entry.decals.filter(
+        decal => !(isMeshTexture(decal) && textureEntries.has(index)),
+      ),
+    ),
+  );
+  return {
+    decals,
+    missingDecals,
+    uncheckedStudioIndices: uncheckedStudios.map(studio => studio.studioIndex),
+    filePaths: [...filePaths],
+  };
+}
+
+/**
+ * Resolves to every known decal of a GeometryDownload's model, after checking
+ * those of `studioIndices` that are loaded and not yet checked. With
+ * `isCacheOnly` it reads only the cache. The result is `{decals, missingDecals,
+ * uncheckedStudioIndices, filePaths, downloadError}`; a failure costs only its
+ * own studio's decals.
+ */
+export async function loadDecals(
+  download,
+  {
+    studioIndices = listAutomaticDecalStudios(download.packageFiles.manifest),
+    isCacheOnly = false,
+    signal,
+  } = {},
+) {
+  const cached = await readCachedDecals(download, signal);
+  const requests = cached.uncheckedStudios.filter(({studioIndex}) =>
+    studioIndices.includes(studioIndex),
+  );
+  const {lostTextureIndices} = cached;
+  if (isCacheOnly || requests.length + lostTextureIndices.length === 0) {
+    return {...describeDecals(cached), downloadError: null};
+  }
+  const failures = [
+    ...(await downloadDecals(download, requests, signal)),
+    ...(await download.downloadParts(lostTextureIndices, {
+      isFullDetail: true,
+      signal,
+    })),
+  ];
+  return {
+    ...describeDecals(await readCachedDecals(download, signal)),
+    downloadError: failures[0]?.error ?? null,
+  };
 }

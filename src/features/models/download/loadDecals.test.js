@@ -1,69 +1,31 @@
-import {writeDecalPackage} from 'dryfit-functions/shared/decalPackage';
-import {listSources} from 'dryfit-functions/shared/manifestFormat';
 import {loadDecals} from './loadDecals';
 import {
   createDownloadServices,
-  createManifest,
-  recordFiles,
+  createFailure,
+  createStudios,
+  openModel,
 } from './__fixtures__/testDownloads';
+import {IMAGE_BYTES} from './__fixtures__/testOperations';
 
 const PARTS = {'a:plain': 1, 'b:labelled': 1, 'b:missing': 1};
-const IMAGE_BYTES = Buffer.from('image bytes');
-const OVERLAY = {
-  positions: Float32Array.of(0, 0, 0, 1, 0, 0, 0, 1, 0),
-  normals: Float32Array.of(0, 0, 1, 0, 0, 1, 0, 0, 1),
-  uvs: Float32Array.of(0, 1, 1, 1, 0, 0),
-  indices: Uint32Array.of(0, 1, 2),
-  wrapS: 'none',
-  wrapT: 'repeat',
-  alphaMode: 'MASK',
-  alphaCutoff: 0.25,
-  color: [1, 1, 1, 1],
-};
 
-/** Stands in for getDecals. A part's id says what it has. */
-function answerRequest(parts) {
-  const entries = parts.map(({key}) => ({
-    key,
-    decals: key.endsWith('labelled')
-      ? [{...OVERLAY, imageName: 'label.png'}]
-      : [],
-    missingCount: key.endsWith('missing') ? 2 : 0,
-  }));
-  return {
-    packageBase64: Buffer.from(writeDecalPackage(entries)).toString('base64'),
-    images: [{name: 'label.png', base64: IMAGE_BYTES.toString('base64')}],
-    remainingKeys: [],
-  };
-}
+let services;
+beforeEach(() => {
+  services = createDownloadServices();
+});
 
-async function openDecals(services, instanceCounts = PARTS) {
-  const manifest = createManifest(instanceCounts);
-  const geometries = listSources(manifest).map(({partId}) =>
-    partId === 'failed' ? null : {isTextured: false},
-  );
-  const result = await loadDecals({
-    services,
-    manifest,
-    geometries,
-    elementRef: {},
-  });
-  await recordFiles(services, 'model', result);
-  return result;
-}
-
-async function restartAfterOpening() {
-  const services = createDownloadServices(answerRequest);
-  const {decals} = await openDecals(services);
+/** Opens a model after a restart. `services.requests` then lists decal requests. */
+async function openGeometry(parts = PARTS, options = {}) {
   services.restartApp();
-  return {services, imagePath: decals[0].imagePath};
+  const {download} = await openModel(services, parts, options);
+  services.requests = [];
+  return download;
 }
 
 test('returns a decal with its geometry index and image file', async () => {
-  const services = createDownloadServices(answerRequest);
-  const {decals} = await openDecals(services);
-  expect(decals).toEqual([
-    {...OVERLAY, geometryIndex: 1, imagePath: expect.any(String)},
+  const {decals} = await loadDecals(await openGeometry());
+  expect(decals).toMatchObject([
+    {geometryIndex: 1, indices: Uint32Array.of(0, 1, 2, 3, 4, 5)},
   ]);
   expect(services.files.buffersByPath.get(decals[0].imagePath)).toEqual(
     IMAGE_BYTES,
@@ -71,38 +33,76 @@ test('returns a decal with its geometry index and image file', async () => {
 });
 
 test('reports missing decals by geometry index', async () => {
-  const {missingDecals} = await openDecals(
-    createDownloadServices(answerRequest),
-  );
+  const {missingDecals} = await loadDecals(await openGeometry());
   expect(missingDecals).toEqual([{geometryIndex: 2, count: 2}]);
 });
 
-test('does not ask about a failed part', async () => {
-  const services = createDownloadServices(answerRequest);
-  await openDecals(services, {'a:plain': 1, 'a:failed': 1});
+test('requests neither an empty part nor standard content', async () => {
+  await loadDecals(
+    await openGeometry({'a:plain': 1, 'a:empty': 1, 'standard:1': 1}),
+  );
   expect(services.requests).toEqual([['a:plain']]);
 });
 
-test('asks nothing on a later open, also about parts without decals', async () => {
-  const {services} = await restartAfterOpening();
-  await openDecals(services);
+test('sends no request when cached, also for parts without decals', async () => {
+  await loadDecals(await openGeometry());
+  await loadDecals(await openGeometry());
   expect(services.requests).toEqual([]);
 });
 
-test('downloads a damaged image again', async () => {
-  const {services, imagePath} = await restartAfterOpening();
-  services.files.buffersByPath.get(imagePath)[0] ^= 1;
-  await openDecals(services);
-  expect(services.files.buffersByPath.get(imagePath)).toEqual(IMAGE_BYTES);
+test('has mesh textures from the geometry download alone', async () => {
+  const {decals} = await loadDecals(await openGeometry({'a:textured': 1}), {
+    studioIndices: [],
+  });
+  expect(decals).toMatchObject([
+    {wrapS: 'repeat', alphaMode: 'MASK', alphaCutoff: 0.25},
+  ]);
+  expect(services.requests).toEqual([]);
 });
 
-test('returns the cached decals and the error when a download fails', async () => {
-  const {services} = await restartAfterOpening();
-  services.isOffline = true;
-  expect(
-    await openDecals(services, {...PARTS, 'new:labelled': 1}),
-  ).toMatchObject({
+test.each(['labelled', 'textured'])(
+  'downloads the damaged image of a %s part again',
+  async partId => {
+    const parts = {[`a:${partId}`]: 1};
+    const [{imagePath}] = (await loadDecals(await openGeometry(parts))).decals;
+    services.files.buffersByPath.get(imagePath)[0] ^= 1;
+    await loadDecals(await openGeometry(parts));
+    expect(services.files.buffersByPath.get(imagePath)).toEqual(IMAGE_BYTES);
+  },
+);
+
+test("returns the other studios' decals and the error when one fails", async () => {
+  const download = await openGeometry();
+  services.interceptRequest = ([key]) =>
+    key === 'a:plain' && createFailure('cad/unavailable');
+  expect(await loadDecals(download)).toMatchObject({
     decals: [{geometryIndex: 1}],
-    downloadError: {code: 'network/unreachable'},
+    uncheckedStudioIndices: [0],
+    downloadError: {code: 'cad/unavailable'},
+  });
+});
+
+test('checks every studio of a model with 16', async () => {
+  await loadDecals(await openGeometry({'linked:1': 1, ...createStudios(15)}));
+  expect(services.requests).toHaveLength(16);
+});
+
+describe('a model with 17 studios', () => {
+  const STUDIOS = {'linked:labelled': 1, ...createStudios(16)};
+
+  test('is not checked without an image tab', async () => {
+    await loadDecals(await openGeometry(STUDIOS));
+    expect(services.requests).toEqual([]);
+  });
+
+  test('with an image tab leaves only linked studios unchecked', async () => {
+    const download = await openGeometry(STUDIOS, {hasImageTab: true});
+    expect((await loadDecals(download)).uncheckedStudioIndices).toEqual([0]);
+  });
+
+  test('keeps the decals of a studio that was checked on demand', async () => {
+    await loadDecals(await openGeometry(STUDIOS), {studioIndices: [0]});
+    const {decals} = await loadDecals(await openGeometry(STUDIOS));
+    expect(decals).toMatchObject([{geometryIndex: 0}]);
   });
 });

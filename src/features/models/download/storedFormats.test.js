@@ -3,8 +3,8 @@ import path from 'node:path';
 import {Ray, Vector3} from 'three';
 import {createBatchedModel} from '../../../engine/model';
 import {readCachedManifest} from '../loading/manifestFiles';
+import {openGeometryDownload} from './GeometryDownload';
 import {loadDecals} from './loadDecals';
-import {loadGeometries} from './loadGeometries';
 import {createDownloadServices} from './__fixtures__/testDownloads';
 
 // What release 1.0 stores for a 100 x 100 x 5 mm plate with one decal. Add a
@@ -23,10 +23,11 @@ async function openFixtureOffline() {
       services.files.buffersByPath.set(`${directory}/${fileName}`, buffer);
     }
   }
-  const [{modelKey, elementRef}] = await services.modelCache.listModels();
+  const [{elementRef}] = await services.modelCache.listModels();
   const manifest = await readCachedManifest(services, elementRef);
-  const {geometries} = await loadGeometries({services, manifest, modelKey});
-  return {services, elementRef, manifest, geometries};
+  const download = await openGeometryDownload({services, manifest, elementRef});
+  const {geometries} = await download.selectGeometries();
+  return {services, manifest, download, geometries};
 }
 
 test('picks a part from a geometry package of version 1', async () => {
@@ -39,7 +40,7 @@ test('picks a part from a geometry package of version 1', async () => {
 });
 
 test('opens a decal package of version 1', async () => {
-  const {decals} = await loadDecals(await openFixtureOffline());
+  const {decals} = await loadDecals((await openFixtureOffline()).download);
   expect(decals).toMatchObject([
     {
       geometryIndex: 0,
@@ -47,4 +48,18 @@ test('opens a decal package of version 1', async () => {
       indices: Uint32Array.of(0, 1, 2, 3, 4, 5),
     },
   ]);
+});
+
+test('sends no request for a model of version 1', async () => {
+  const {services, download} = await openFixtureOffline();
+  await download.downloadMissing();
+  await loadDecals(download);
+  expect(services.requests).toEqual([]);
+});
+
+test('replaces a part of version 1 when its shape signature is needed', async () => {
+  const {services, download} = await openFixtureOffline();
+  services.isOffline = false;
+  const [geometry] = await download.loadFullDetail([0]);
+  expect(geometry.shapeSignature.areaSquareMeters).toBeCloseTo(6);
 });

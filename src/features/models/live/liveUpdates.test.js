@@ -164,9 +164,7 @@ describe('an edit', () => {
 
 describe('downloads', () => {
   const listRequestedPartIds = () =>
-    app.cad
-      .listCalls('getGeometry')
-      .flatMap(call => call.studios.map(studio => studio.partIds));
+    app.cad.listCalls('getGeometry').map(call => call.partIds);
 
   test('cover only the edited Part Studio', async () => {
     await applyEdit({gear: {widthMeters: 0.08}});

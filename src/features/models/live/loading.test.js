@@ -238,7 +238,10 @@ describe('a version', () => {
     app.cad.failures.getGeometry = {code: 'model/corrupt-export'};
     await app.openSpace(VERSION);
     await advanceSeconds(60);
-    expect(app.cad.listCalls('getGeometry')).toHaveLength(1);
+    expect(app.cad.listCalls('getGeometry').map(call => call.partIds)).toEqual([
+      ['gear'],
+      ['base', 'rib'],
+    ]);
   });
 
   test('repeats a failed decal download', async () => {

@@ -15,7 +15,7 @@ export async function completeRevision(
   revision,
 ) {
   const {modelCache, modelRegistry, queryClient} = services;
-  const {assets, geometries} = revision;
+  const {assets} = revision;
   const {manifest, batchedModel} = assets;
   const modelKey = getModelKey(elementRef);
 
@@ -28,7 +28,7 @@ export async function completeRevision(
       elementRef,
       filePaths: [
         getManifestPath(manifest),
-        ...revision.filePaths,
+        ...revision.download.listFilePaths(),
         ...otherPaths,
       ],
     });
@@ -42,8 +42,9 @@ export async function completeRevision(
   await recordFiles(earlierRecord?.filePaths ?? []).catch(() => {});
   await runInSlices(assets.partTree.prepareNodes(), signal);
 
-  const options = {services, manifest, elementRef, geometries, signal};
-  const download = await loadTexturedDecals(options);
+  const download = await loadTexturedDecals(services, revision.download, {
+    signal,
+  });
   if (!isOnScreen()) {
     download.decals.forEach(({texture}) => texture.dispose());
     return;

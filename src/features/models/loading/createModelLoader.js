@@ -2,7 +2,6 @@ import {AppError} from 'dryfit-functions/shared/AppError';
 import {Vector3} from 'three';
 
 import {runInSlices} from '../../../engine/model';
-import {getModelKey} from '../elementRefs';
 import {
   modelLoaded,
   modelStatusChanged,
@@ -27,7 +26,6 @@ const HIGHLIGHT_DURATION_MS = 2000;
 export function createModelLoader({onCompletionSettled, ...context}) {
   const {store, services, modelId, elementRef} = context;
   const {modelRegistry} = services;
-  const modelKey = getModelKey(elementRef);
   let abortController = new AbortController();
   let highlightTimer = null;
   let shownRevision = null;
@@ -43,10 +41,10 @@ export function createModelLoader({onCompletionSettled, ...context}) {
   }
 
   /** Keeps the decals of unedited studios from vanishing during a swap. */
-  async function addCachedDecals({manifest, batchedModel}, signal) {
-    // Decals are downloaded only for the given geometries.
-    const options = {services, manifest, elementRef, geometries: [], signal};
-    batchedModel.setDecals((await loadTexturedDecals(options)).decals);
+  async function addCachedDecals({batchedModel}, download, signal) {
+    const options = {isCacheOnly: true, signal};
+    const {decals} = await loadTexturedDecals(services, download, options);
+    batchedModel.setDecals(decals);
   }
 
   function hasPartState({manifest}) {
@@ -62,10 +60,10 @@ export function createModelLoader({onCompletionSettled, ...context}) {
   }
 
   /** Resolves to the result of `compareRevisions` with the revision on screen. */
-  async function prepareSwap(assets, signal) {
+  async function prepareSwap({assets, download}, signal) {
     const shownAssets = getAssets();
     if (shownAssets) {
-      await addCachedDecals(assets, signal);
+      await addCachedDecals(assets, download, signal);
       const steps = compareRevisions(shownAssets, assets, elementRef.kind);
       return runInSlices(steps, signal);
     }
@@ -144,13 +142,13 @@ export function createModelLoader({onCompletionSettled, ...context}) {
     const revision = await buildAssets({
       services,
       manifest,
-      modelKey,
+      elementRef,
       onProgress: reportProgress,
       signal,
     });
     const {assets} = revision;
     try {
-      const {newPartIds, changedIndices} = await prepareSwap(assets, signal);
+      const {newPartIds, changedIndices} = await prepareSwap(revision, signal);
       if (signal.aborted) {
         return;
       }

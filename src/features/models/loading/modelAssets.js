@@ -1,9 +1,11 @@
+import {AppError} from 'dryfit-functions/shared/AppError';
 import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
 
 import {createBatchedModel, runInSlices} from '../../../engine/model';
+import {openGeometryDownload} from '../download/GeometryDownload';
 import {loadDecals} from '../download/loadDecals';
-import {loadGeometries} from '../download/loadGeometries';
 import {listManifestNotes} from './listManifestNotes';
+import {getManifestPath} from './manifestFiles';
 
 function createNote({manifest, partTree}, kind, geometryIndex, count) {
   const partIndex = manifest.geometryIndices.indexOf(geometryIndex);
@@ -26,13 +28,46 @@ function countDecals(decals) {
 }
 
 /**
+ * Downloads whatever is not cached. A refused studio leaves its parts missing.
+ * Any other failure rejects, unless the revision is opened from the cache.
+ */
+async function loadGeometries({onProgress, ...options}) {
+  const {manifest, signal} = options;
+  const download = await openGeometryDownload(options);
+  const record = await download.packageFiles.findRecord();
+  const failures = await download.downloadMissing({
+    signal,
+    onArrival() {
+      const {loadedPartCount, partCount} = download.getProgress();
+      onProgress?.(loadedPartCount / partCount);
+    },
+  });
+  const failure = failures.find(
+    ({error}) => error.code !== 'model/parts-unavailable',
+  );
+  if (failure && record?.filePaths[0] !== getManifestPath(manifest)) {
+    throw failure.error;
+  }
+  const selection = await download.selectGeometries({signal});
+  if (!selection.geometries.some(Boolean)) {
+    throw (
+      failures[0]?.error ??
+      new AppError(
+        'model/corrupt-export',
+        'No part of the model has usable geometry.',
+      )
+    );
+  }
+  return {...selection, download};
+}
+
+/**
  * Loads a manifest's geometry and builds the model, without decals. `options`
- * are those of `loadGeometries`.
+ * are those of `openGeometryDownload`, and `onProgress`.
  */
 export async function buildAssets(options) {
   const {manifest, signal} = options;
-  const {geometries, isDetailReduced, filePaths} =
-    await loadGeometries(options);
+  const {geometries, isDetailReduced, download} = await loadGeometries(options);
   const {geometryIndices, partToModelMatrices} = manifest;
   const partTree = createPartTree(manifest);
   // The note for a failed part looks up its node.
@@ -59,13 +94,15 @@ export async function buildAssets(options) {
     }
   });
   assets.notes.push(...listManifestNotes(manifest));
-  return {assets, geometries, isDetailReduced, filePaths};
+  return {assets, download, isDetailReduced};
 }
 
 /** As `loadDecals`, with a `texture` on each. An undecodable image is missing. */
-export async function loadTexturedDecals(options) {
-  const {files, graphics} = options.services;
-  const {decals, missingDecals, ...download} = await loadDecals(options);
+export async function loadTexturedDecals({files, graphics}, download, options) {
+  const {decals, missingDecals, ...result} = await loadDecals(
+    download,
+    options,
+  );
   const texturesByPath = new Map();
   for (const path of new Set(decals.map(decal => decal.imagePath))) {
     const texture = await graphics
@@ -78,7 +115,7 @@ export async function loadTexturedDecals(options) {
     texture: texturesByPath.get(decal.imagePath),
   }));
   return {
-    ...download,
+    ...result,
     decals: allDecals.filter(decal => decal.texture),
     missingDecals: [
       ...missingDecals,

@@ -1,11 +1,16 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
-import {getGeometryKey} from 'dryfit-functions/shared/geometryPackage';
 import {randomUUID} from 'node:crypto';
 import {createModelCache} from '../../cache/createModelCache';
+import {getManifestPath} from '../../loading/manifestFiles';
 import {computeChecksum, createMemoryFiles} from '../../__fixtures__/testFiles';
+import {openGeometryDownload} from '../GeometryDownload';
+import {TEST_OPERATIONS} from './testOperations';
 
-/** Builds a manifest from `{'<studioKey>:<partId>': instanceCount}`. */
-export function createManifest(instanceCounts) {
+/**
+ * Builds a manifest from `{'<studioKey>:<partId>': instanceCount}`. A studio
+ * whose key starts with 'linked' or 'standard' is of that kind.
+ */
+function createManifest(instanceCounts) {
   const keyParts = Object.keys(instanceCounts).map(key => key.split(':'));
   const studioKeys = [...new Set(keyParts.map(([studioKey]) => studioKey))];
   const sources = keyParts.map(([studioKey, partId]) => ({
@@ -13,10 +18,13 @@ export function createManifest(instanceCounts) {
     partId,
   }));
   return {
+    contentKey: 'content',
+    microversionId: 'microversion',
     studios: studioKeys.map(studioKey => ({
       studioKey,
       documentId: 'document',
-      linkDocumentId: null,
+      linkDocumentId: studioKey.startsWith('linked') ? 'document' : null,
+      isStandardContent: studioKey.startsWith('standard'),
     })),
     sourceCount: sources.length,
     getSource: index => sources[index],
@@ -26,30 +34,44 @@ export function createManifest(instanceCounts) {
   };
 }
 
+/** Returns the instance counts of `studioCount` studios with one part each. */
+export function createStudios(studioCount, instanceCount = 1) {
+  return Object.fromEntries(
+    Array.from({length: studioCount}, (_, index) => [
+      `s${index}:1`,
+      instanceCount,
+    ]),
+  );
+}
+
+export function createFailure(code, details) {
+  return Promise.reject(new AppError(code, 'Injected by the test.', details));
+}
+
 /**
- * Returns services whose server is `answerRequest(parts, parameters)`. They also
- * have `requests` (the keys of each call), `isOffline` and `restartApp()`.
+ * Returns services for a download. They also have `requests` (the part keys of
+ * each call), `isOffline`, `restartApp()` and `interceptRequest(keys)`, which a
+ * test replaces to delay a call, fail it or resolve to another response.
  */
-export function createDownloadServices(answerRequest) {
+export function createDownloadServices() {
   const files = createMemoryFiles();
 
   async function callOperation(operation, parameters) {
+    const {studio, partIds} = parameters;
+    const keys = partIds.map(partId => `${studio.studioKey}:${partId}`);
+    services.requests.push(keys);
     if (services.isOffline) {
-      throw new AppError('network/unreachable', 'The test is offline.');
+      return createFailure('network/unreachable');
     }
-    const parts = parameters.studios.flatMap(studio =>
-      studio.partIds.map((partId, index) => ({
-        key: getGeometryKey(studio.studioKey, partId),
-        instanceCount: studio.instanceCounts?.[index],
-        detailLevel: studio.detailLevels?.[index],
-      })),
+    return (
+      (await services.interceptRequest(keys)) ||
+      TEST_OPERATIONS[operation](parameters)
     );
-    services.requests.push(parts.map(part => part.key));
-    return answerRequest(parts, parameters);
   }
 
   function restartApp() {
     services.requests = [];
+    services.interceptRequest = () => null;
     services.modelCache = createModelCache({files, computeChecksum});
   }
 
@@ -64,10 +86,37 @@ export function createDownloadServices(answerRequest) {
   return services;
 }
 
-/** Records the files of a loaded model, as the model loader does. */
-export function recordFiles({modelCache}, modelKey, {filePaths}) {
-  return modelCache.recordModel(modelKey, {
-    elementRef: {documentId: 'document'},
-    filePaths,
-  });
+export async function openDownload(
+  services,
+  instanceCounts,
+  {elementId = 'model', hasImageTab = false} = {},
+) {
+  const manifest = {...createManifest(instanceCounts), hasImageTab};
+  await services.modelCache.writeFile(getManifestPath(manifest), 'AAAA');
+  const elementRef = {documentId: 'document', elementId};
+  return openGeometryDownload({services, manifest, elementRef});
+}
+
+export async function listTriangleCounts(download, options) {
+  const {geometries} = await download.selectGeometries(options);
+  return geometries.map(geometry => geometry?.triangleCount ?? null);
+}
+
+export async function openModel(services, instanceCounts, options) {
+  const download = await openDownload(services, instanceCounts, options);
+  const failures = await download.downloadMissing();
+  const {isDetailReduced} = await download.selectGeometries();
+  return {
+    download,
+    failures,
+    isDetailReduced,
+    triangleCounts: await listTriangleCounts(download),
+  };
+}
+
+export async function restartAfterOpening(instanceCounts) {
+  const services = createDownloadServices();
+  await openModel(services, instanceCounts);
+  services.restartApp();
+  return services;
 }

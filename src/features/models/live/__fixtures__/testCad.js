@@ -1,26 +1,14 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
-import {writeDecalPackage} from 'dryfit-functions/shared/decalPackage';
-import {
-  getGeometryKey,
-  writeGeometryPackage,
-} from 'dryfit-functions/shared/geometryPackage';
+import {getGeometryKey} from 'dryfit-functions/shared/geometryPackage';
 
 import {computeKey} from '../../../../../functions/cad/manifest/computeKey';
+import {encodeGeometry} from '../../../../../functions/geometry/encodeGeometry';
 import {createBoxGeometry} from '../../../../engine/model/__fixtures__/testModels';
 import {createTestManifestBytes} from '../../__fixtures__/testManifests';
 import {createCadId} from '../../__fixtures__/testStore';
+import {createPlaneMapping} from '../../download/__fixtures__/testMappings';
 
-const DECAL = {
-  imageName: 'logo.png',
-  positions: new Float32Array([0, 0, 0, 0.01, 0, 0, 0, 0.01, 0]),
-  normals: new Float32Array([0, 0, 1, 0, 0, 1, 0, 0, 1]),
-  uvs: new Float32Array([0, 0, 1, 0, 0, 1]),
-  indices: new Uint16Array([0, 1, 2]),
-  wrapS: 'none',
-  wrapT: 'none',
-  alphaMode: 'BLEND',
-  color: [1, 1, 1, 1],
-};
+const IMAGE_NAME = 'logo.png';
 
 const encodeBase64 = bytes => Buffer.from(bytes).toString('base64');
 
@@ -64,32 +52,38 @@ export function createTestCad(isOnline) {
     return {...ids, manifest: isKnown ? null : encodeBase64(bytes)};
   }
 
-  function createPackage(studios, writePackage, createEntry) {
-    const entries = studios
-      .flatMap(({studioKey, partIds}) =>
-        partIds.map(partId => getGeometryKey(studioKey, partId)),
-      )
-      .map(key => ({key, ...createEntry(exportedPartsByKey.get(key))}));
-    const packageBase64 = encodeBase64(writePackage(entries));
-    return {packageBase64, remainingKeys: []};
+  function listExportedParts({studio, partIds}) {
+    return partIds.map(partId => {
+      const key = getGeometryKey(studio.studioKey, partId);
+      const {widthMeters, color, hasDecal} = exportedPartsByKey.get(key);
+      const geometry =
+        widthMeters && createBoxGeometry([widthMeters, 0.1, 0.1], color);
+      return {partId, geometry, hasDecal};
+    });
   }
 
   const operations = {
     getMicroversion,
     getModelManifest,
     getDocument: () => ({}),
-    getGeometry: ({studios}) =>
-      createPackage(studios, writeGeometryPackage, ({widthMeters, color}) => ({
+    getGeometry: request => ({
+      entries: listExportedParts(request).map(({partId, geometry}) => ({
+        partId,
         detailLevel: 0,
-        geometry:
-          widthMeters && createBoxGeometry([widthMeters, 0.1, 0.1], color),
+        geometry: geometry && encodeGeometry(geometry),
       })),
-    getDecals: ({studios}) => ({
-      images: [{name: DECAL.imageName, base64: encodeBase64([1, 2, 3])}],
-      ...createPackage(studios, writeDecalPackage, ({hasDecal}) => ({
-        decals: hasDecal ? [DECAL] : [],
-        missingCount: 0,
-      })),
+      textures: null,
+      remainingBatches: [],
+    }),
+    getDecals: request => ({
+      images: [{name: IMAGE_NAME, base64: encodeBase64([1, 2, 3])}],
+      mappings: listExportedParts(request)
+        .filter(part => part.hasDecal)
+        .map(({partId, geometry}) => ({
+          partId,
+          imageName: IMAGE_NAME,
+          mapping: createPlaneMapping(geometry.boundsMax[2]),
+        })),
     }),
   };
 

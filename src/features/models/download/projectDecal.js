@@ -1,9 +1,10 @@
+import {VERTEX_STRIDE} from 'dryfit-functions/shared/geometryPackage';
 import {Box2, Box3, Matrix3, Matrix4, Triangle, Vector2, Vector3} from 'three';
-import {VERTEX_STRIDE} from '../../shared/geometryPackage.js';
 
 const FULL_TURN = 2 * Math.PI;
 const IMAGE_BOX = new Box2(new Vector2(0, 0), new Vector2(1, 1));
 const TOLERANCE_STEPS = 2;
+const ITEMS_PER_STEP = 600;
 
 // Rejects a cylinder's flat end, whose vertices also lie at its radius.
 const MIN_NORMAL_COSINE = 0.5;
@@ -56,7 +57,7 @@ function createCylinder({radius, uvTransform}) {
 }
 
 /** Returns the triangles of `mesh` that lie on `surface` within `faceBox`. */
-function findSurfaceTriangles(mesh, {surface, surfaceToPartMatrix, faceBox}) {
+function* findSurfaceTriangles(mesh, {surface, surfaceToPartMatrix, faceBox}) {
   const toleranceMeters = mesh.quantizationStep * TOLERANCE_STEPS;
   const boundsMin = new Vector3(...mesh.boundsMin);
   const searchBox = new Box3()
@@ -70,6 +71,9 @@ function findSurfaceTriangles(mesh, {surface, surfaceToPartMatrix, faceBox}) {
   const surfacePoints = new Map();
   const point = new Vector3();
   for (let vertex = 0; vertex < mesh.vertexCount; vertex++) {
+    if (vertex % ITEMS_PER_STEP === 0) {
+      yield;
+    }
     point
       .fromArray(mesh.vertices, vertex * VERTEX_STRIDE)
       .multiplyScalar(mesh.quantizationStep)
@@ -85,6 +89,12 @@ function findSurfaceTriangles(mesh, {surface, surfaceToPartMatrix, faceBox}) {
 
   const triangles = [];
   for (let corner = 0; corner < mesh.indices.length; corner += 3) {
+    if (corner % ITEMS_PER_STEP === 0) {
+      yield;
+    }
+    if (!surfacePoints.has(mesh.indices[corner])) {
+      continue;
+    }
     const points = [0, 1, 2].map(offset =>
       surfacePoints.get(mesh.indices[corner + offset]),
     );
@@ -96,11 +106,12 @@ function findSurfaceTriangles(mesh, {surface, surfaceToPartMatrix, faceBox}) {
 }
 
 /**
- * Maps one of Onshape's planar or cylindrical image mappings onto a part mesh.
+ * A generator for runInSlices that maps one of Onshape's planar or cylindrical
+ * image mappings onto a part mesh.
  * Returns an overlay of the triangles that the image touches, or null if there
  * are none. `faceBox` (optional) keeps it off other faces on the same surface.
  */
-export function projectDecal(mesh, mapping, faceBox) {
+export function* projectDecal(mesh, mapping, faceBox) {
   const {origin, xAxis, yAxis, zAxis} =
     mapping.planeSystem ?? mapping.cylinderSystem;
   const surface = mapping.planeSystem ? PLANE : createCylinder(mapping);
@@ -114,11 +125,12 @@ export function projectDecal(mesh, mapping, faceBox) {
   const positions = [];
   const normals = [];
   const uvs = [];
-  for (const points of findSurfaceTriangles(mesh, {
+  for (const points of yield* findSurfaceTriangles(mesh, {
     surface,
     surfaceToPartMatrix,
     faceBox,
   })) {
+    yield;
     const cosine = Triangle.getNormal(...points, new Vector3()).dot(
       surface.getNormal(points[0]),
     );

@@ -6,9 +6,25 @@ import {
   Vector2,
   Vector3,
 } from 'three';
-import {buildPartMesh} from '../buildPartMesh.js';
-import {createFace} from '../__fixtures__/testGeometry.js';
-import {projectDecal} from './projectDecal.js';
+import {buildPartMesh} from '../../../../functions/geometry/buildPartMesh';
+import {projectDecal} from './projectDecal';
+
+function createFace({attributes, index}) {
+  return {
+    positions: attributes.position.array,
+    indices: index.array,
+    color: [1, 1, 1, 1],
+  };
+}
+
+function runProjection(mesh, mapping, faceBox) {
+  const steps = projectDecal(mesh, mapping, faceBox);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
 
 function createSystem(originZ = 0) {
   return {
@@ -28,7 +44,7 @@ function projectOnCubes(centersX, {planeZ = 0.5, faceBox} = {}) {
   const mesh = buildPartMesh(
     centersX.map(x => createFace(new BoxGeometry().translate(x, 0, 0))),
   );
-  return projectDecal(
+  return runProjection(
     mesh,
     {planeSystem: createSystem(planeZ), uvTransform: createUvTransform(5)},
     faceBox,
@@ -39,7 +55,7 @@ function projectOnCylinder(uvTransform) {
   const mesh = buildPartMesh([
     createFace(new CylinderGeometry(1, 1, 1, 61).rotateX(Math.PI / 2)),
   ]);
-  return projectDecal(mesh, {
+  return runProjection(mesh, {
     cylinderSystem: createSystem(),
     radius: 1,
     uvTransform,

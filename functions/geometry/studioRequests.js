@@ -1,0 +1,54 @@
+import {z} from 'zod';
+import {AppError} from '../shared/AppError.js';
+import {createBoundedArraySchema} from '../shared/boundedSchemas.js';
+import {cadPartIdSchema, studioSchema} from '../shared/cadSchemas.js';
+import {MAX_REQUEST_PART_COUNT, STUDIO_DEADLINE_MS} from '../shared/limits.js';
+
+/** The schema of a list with one `itemSchema` value for each requested part. */
+export function createPartListSchema(itemSchema) {
+  return createBoundedArraySchema(itemSchema, {
+    minLength: 1,
+    maxLength: MAX_REQUEST_PART_COUNT,
+  });
+}
+
+export const partIdsSchema = createPartListSchema(cadPartIdSchema);
+
+export const manifestStudioSchema = studioSchema.extend({
+  studioKey: z.string().regex(/^[0-9a-f]{1,64}$/),
+});
+
+/**
+ * Returns `runCall(signal)`. At the deadline it aborts `signal` and rejects
+ * with `cad/unavailable` and `details.isTimeout`.
+ */
+export async function runWithDeadline(runCall) {
+  const controller = new AbortController();
+  let timer;
+  const deadline = new Promise((resolve, reject) => {
+    timer = setTimeout(() => {
+      const message = `The studio was not ready in ${STUDIO_DEADLINE_MS} ms.`;
+      reject(new AppError('cad/unavailable', message, {isTimeout: true}));
+      controller.abort();
+    }, STUDIO_DEADLINE_MS);
+  });
+  try {
+    return await Promise.race([runCall(controller.signal), deadline]);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/**
+ * Converts a refusal that concerns only `studio` to `model/parts-unavailable`.
+ * Only a 403 in the opened document remains `cad/no-access`.
+ */
+export function convertStudioError(error, studio) {
+  const isLocalRefusal =
+    error.code === 'cad/bad-request' ||
+    (error.code === 'cad/no-access' &&
+      (error.details.status === 404 || studio.linkDocumentId !== null));
+  return isLocalRefusal
+    ? new AppError('model/parts-unavailable', error.message, error.details)
+    : error;
+}
