@@ -7,7 +7,7 @@ import {sendRequest} from './sendRequest.js';
 
 const JSON_TYPE = 'application/json';
 const JSON_TIMEOUT_MS = 60_000;
-const DOWNLOAD_TIMEOUT_MS = 240_000;
+const DOWNLOAD_TIMEOUT_MS = 60_000;
 const DEFAULT_MAX_BYTES = 128 * 1024 * 1024;
 const MAX_REDIRECT_COUNT = 3;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
