@@ -35,11 +35,15 @@ function assertSameComment(record, {userId, comment, messageHash}) {
   }
 }
 
-function assertNotSending({isSending, attemptedAt}, commentId) {
-  if (isSending && Date.now() - attemptedAt.toMillis() < ATTEMPT_LEASE_MS) {
+function assertLeaseFree({isSending, attemptedAt}, commentId) {
+  const retryAfterMs = Math.ceil(
+    attemptedAt.toMillis() + ATTEMPT_LEASE_MS - Date.now(),
+  );
+  if (isSending && retryAfterMs > 0) {
     throw new AppError(
-      'cad/unavailable',
-      `An earlier attempt to post comment ${commentId} is still running.`,
+      'comment/lease-held',
+      `An earlier attempt holds the lease of comment ${commentId} for another ${retryAfterMs} ms.`,
+      {retryAfterMs},
     );
   }
 }
@@ -62,7 +66,7 @@ export function startAttempt(attempt) {
     if (record.cadCommentId) {
       return {cadCommentId: record.cadCommentId};
     }
-    assertNotSending(record, ref.id);
+    assertLeaseFree(record, ref.id);
     transaction.update(ref, lease);
     return {isRetry: true};
   });

@@ -36,7 +36,9 @@ async function importTestOutbox() {
   const rootDirectory = fileURLToPath(new URL('../../', import.meta.url));
   const outfile = `${rootDirectory}.cache/testOutbox.mjs`;
   await build({
-    entryPoints: [`${rootDirectory}src/features/comments/outbox/testOutbox.js`],
+    entryPoints: [
+      `${rootDirectory}src/features/comments/outbox/__fixtures__/testOutbox.js`,
+    ],
     bundle: true,
     format: 'esm',
     outfile,
@@ -78,7 +80,10 @@ async function deliverPlan(user, plan) {
         app = await app.restartApp();
       }
       // A reconnection after the failure is recorded ends the backoff.
-      setImmediate(() => app.setOnline(true));
+      setImmediate(() => {
+        app.setOnline(false);
+        app.setOnline(true);
+      });
     }
   });
 

@@ -100,7 +100,7 @@ describe('postComment', () => {
     expect(await listCadComments()).toMatchObject([{versionId}]);
   });
 
-  test('tells the document’s open session', async () => {
+  test('notifies the document’s open session', async () => {
     const {author, documentId, postComment} = await createReview();
     await author.callWithToken('createSession', {documentIds: [documentId]});
     await postComment();
@@ -136,6 +136,35 @@ describe('postComment', () => {
   ])('refuses %s', async (_title, fields) => {
     const {postComment} = await createReview();
     await expectRejection(postComment(fields), 'request/invalid');
+  });
+});
+
+describe('postComment after a crash that followed the CAD post', () => {
+  async function createCrashedAttempt(ageMs) {
+    const review = await createReview();
+    const id = randomUUID();
+    await review.postComment({id});
+    await firestore.doc(`comments/${id}`).update({
+      cadCommentId: null,
+      isSending: true,
+      attemptedAt: new Date(Date.now() - ageMs),
+    });
+    return {...review, id};
+  }
+
+  test('reports the remaining time of the lease', async () => {
+    const {id, postComment} = await createCrashedAttempt(100_000);
+    const {code, details} = await postComment({id}).catch(error => error);
+    expect(code).toBe('comment/lease-held');
+    expect(details.retryAfterMs).toBeGreaterThan(100_000);
+    expect(details.retryAfterMs).toBeLessThanOrEqual(200_000);
+  });
+
+  test('confirms the first post once the lease has expired', async () => {
+    const {id, postComment, listCadComments} =
+      await createCrashedAttempt(300_000);
+    const {cadCommentId} = await postComment({id});
+    expect(await listCadComments()).toMatchObject([{id: cadCommentId}]);
   });
 });
 

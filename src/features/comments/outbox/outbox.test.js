@@ -147,6 +147,56 @@ describe('retrying', () => {
   );
 });
 
+describe('after a function crash', () => {
+  const LEASE_MS = 300_000;
+
+  /** Makes the next send fail and keep its lease for `leaseMs`. */
+  function abandonLease(app, leaseMs) {
+    let leaseStartMs;
+    app.postComment
+      .mockImplementationOnce(async () => {
+        leaseStartMs = Date.now();
+        throw UNREACHABLE;
+      })
+      .mockImplementation(async () => {
+        const elapsedMs = Date.now() - leaseStartMs;
+        if (elapsedMs < leaseMs) {
+          const retryAfterMs = LEASE_MS - elapsedMs;
+          throw new AppError('comment/lease-held', '', {retryAfterMs});
+        }
+        return {cadCommentId: 'cad-1'};
+      });
+  }
+
+  test.each([
+    [1, 0],
+    [2, 5_000],
+    [3, 35_000],
+  ])(
+    'in attempt %i, delivers when the lease expires',
+    async (attemptNumber, crashTimeMs) => {
+      const app = await startApp();
+      for (let count = 1; count < attemptNumber; count++) {
+        app.postComment.mockRejectedValueOnce(UNREACHABLE);
+      }
+      abandonLease(app, LEASE_MS);
+      await app.writeComment('A');
+      await advanceTime(crashTimeMs + LEASE_MS - 1);
+      expect(app.getOutbox()).toMatchObject([{syncState: 'pending'}]);
+      await advanceTime(1);
+      expect(app.getOutbox()).toEqual([]);
+    },
+  );
+
+  test('delivers within 30 s of a lease that is released early', async () => {
+    const app = await startApp();
+    abandonLease(app, 40_000);
+    await app.writeComment('A');
+    await advanceTime(70_000);
+    expect(app.getOutbox()).toEqual([]);
+  });
+});
+
 describe('order', () => {
   test('a pending comment holds back later ones of its document only', async () => {
     const app = await startApp({A: UNREACHABLE});

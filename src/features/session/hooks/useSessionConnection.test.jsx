@@ -213,6 +213,25 @@ describe('a guest', () => {
 });
 
 describe('an exit', () => {
+  test('sends one request', async () => {
+    const {dispatchAction, services} = await renderGuest();
+
+    await dispatchAction(exitSession());
+
+    expect(services.callFunction).toHaveBeenCalledTimes(1);
+  });
+
+  test('that fails is sent again after 5 s', async () => {
+    const {dispatchAction, services, store} = await renderGuest();
+    services.callFunction.mockRejectedValueOnce({code: 'network/unreachable'});
+    await dispatchAction(exitSession());
+    expect(selectPendingExits(store.getState())).toHaveLength(1);
+
+    await advanceTime(5000);
+
+    expect(selectPendingExits(store.getState())).toEqual([]);
+  });
+
   test('made offline reaches the server on reconnecting', async () => {
     const {dispatchAction, services, setOnline, store} = await renderHost();
     await setOnline(false);
