@@ -3,6 +3,12 @@ import {AppError} from 'dryfit-functions/shared/AppError';
 import {isRateLimit} from '../../errors';
 import {createCadTokenStore} from './cadTokenStore';
 
+function getRemainingMs({startMs, durationMs}) {
+  const elapsedMs = Date.now() - startMs;
+  // Negative after the phone's clock is set back, which must not add to the wait.
+  return elapsedMs < 0 ? 0 : durationMs - elapsedMs;
+}
+
 /** The app's only route to the CAD system, for one user. */
 export function createCadClient({userId, callFunction, secureStorage}) {
   const tokenStore = createCadTokenStore({
@@ -49,7 +55,7 @@ export function createCadClient({userId, callFunction, secureStorage}) {
    */
   async function callOperation(operation, parameters, options) {
     const rateLimit = rateLimitsByOperation.get(operation);
-    const retryAfterMs = (rateLimit?.retryAtMs ?? 0) - Date.now();
+    const retryAfterMs = rateLimit ? getRemainingMs(rateLimit) : 0;
     if (retryAfterMs > 0) {
       throw new AppError(
         rateLimit.code,
@@ -61,8 +67,11 @@ export function createCadClient({userId, callFunction, secureStorage}) {
       return await callWithToken('cadProxy', {operation, parameters}, options);
     } catch (error) {
       if (isRateLimit(error)) {
-        const retryAtMs = Date.now() + error.details.retryAfterMs;
-        rateLimitsByOperation.set(operation, {code: error.code, retryAtMs});
+        rateLimitsByOperation.set(operation, {
+          code: error.code,
+          startMs: Date.now(),
+          durationMs: error.details.retryAfterMs,
+        });
       }
       throw error;
     }

@@ -234,6 +234,12 @@ describe('Retry-After', () => {
     await expect(cad.callOperation('getGeometry')).resolves.toBe('result');
   });
 
+  test('allows the call after the clock is set back a year', async () => {
+    const {cad} = await createRateLimitedClient();
+    jest.setSystemTime(Date.now() - 365 * 24 * HOUR_MS);
+    await expect(cad.callOperation('getGeometry')).resolves.toBe('result');
+  });
+
   test('does not delay other operations', async () => {
     const {cad} = await createRateLimitedClient();
     await expect(cad.callOperation('postComment')).resolves.toBe('result');
