@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {z} from 'zod';
 
 const LOG_PATH = 'logs/dryfit-crash-log.json';
@@ -33,7 +34,7 @@ function redactSecrets(text) {
 
 /** Keeps the latest errors in a file on the phone, without tokens or emails. */
 export function createCrashLog({files}) {
-  let pendingWrite = Promise.resolve();
+  const enqueueOperation = pLimit(1);
 
   async function readEntries() {
     try {
@@ -59,16 +60,13 @@ export function createCrashLog({files}) {
         message: redactSecrets(String(error)),
         stack: redactSecrets(String(error?.stack ?? '')),
       };
-      pendingWrite = pendingWrite
-        .then(() => prependEntry(entry))
-        .catch(() => {});
-      return pendingWrite;
+      return enqueueOperation(prependEntry, entry).catch(() => {});
     },
 
     /** Newest first. */
-    listEntries: () => pendingWrite.then(readEntries),
+    listEntries: () => enqueueOperation(readEntries),
 
-    clearEntries: () => pendingWrite.then(() => files.removePath(LOG_PATH)),
+    clearEntries: () => enqueueOperation(() => files.removePath(LOG_PATH)),
 
     getFileUri: () => files.getUri(LOG_PATH),
   };

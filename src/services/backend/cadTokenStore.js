@@ -1,4 +1,6 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
+import {EventEmitter} from 'eventemitter3';
+import pLimit from 'p-limit';
 import {z} from 'zod';
 
 const SCHEMA_VERSION = 1;
@@ -23,12 +25,13 @@ export function createCadTokenStore({
   secureStorage,
   requestRefresh,
 }) {
-  const listeners = new Set();
+  const events = new EventEmitter();
+  // Writes run in order, so a refresh cannot undo a removal in progress.
+  const enqueueWrite = pLimit(1);
   let record = null;
   let link = null;
   let isAccessTokenExpired = false;
   let pendingRefresh = null;
-  let latestWrite = Promise.resolve();
   // After a failed write this is the only valid token pair.
   let unsavedChanges = null;
 
@@ -37,14 +40,7 @@ export function createCadTokenStore({
     link = record && {status: record.status, accountName: record.accountName};
     isAccessTokenExpired = false;
     unsavedChanges = null;
-    listeners.forEach(listener => listener(link));
-  }
-
-  /** Runs writes in order, so a refresh cannot undo a removal in progress. */
-  function enqueueWrite(writeRecord) {
-    const write = latestWrite.then(writeRecord);
-    latestWrite = write.catch(() => {});
-    return write;
+    events.emit('change', link);
   }
 
   async function removeRecord() {
@@ -94,8 +90,8 @@ export function createCadTokenStore({
     getLink: () => link,
 
     subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      events.on('change', listener);
+      return () => events.off('change', listener);
     },
 
     async restoreLink() {

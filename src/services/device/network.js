@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
+import {EventEmitter} from 'eventemitter3';
 
 export function createNetwork() {
-  const listeners = new Set();
+  const events = new EventEmitter();
   let isOnline = true;
 
   // By default NetInfo polls a Google address on iOS.
@@ -10,15 +11,15 @@ export function createNetwork() {
     // isConnected is null while the state is unknown.
     if (isConnected !== null && isConnected !== isOnline) {
       isOnline = isConnected;
-      listeners.forEach(listener => listener(isOnline));
+      events.emit('change', isOnline);
     }
   });
 
   return {
     isOnline: () => isOnline,
     subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      events.on('change', listener);
+      return () => events.off('change', listener);
     },
   };
 }

@@ -1,0 +1,51 @@
+import {chunk, keyBy, union} from 'es-toolkit/array';
+import {AbortError, TimeoutError} from 'es-toolkit/error';
+import {delay, withTimeout} from 'es-toolkit/promise';
+import {EventEmitter} from 'eventemitter3';
+import pLimit from 'p-limit';
+
+async function runLockedTasks() {
+  const enqueueTask = pLimit(1);
+  const finishedNames = [];
+  await Promise.all([
+    enqueueTask(() => delay(20).then(() => finishedNames.push('slow'))),
+    enqueueTask(() => Promise.reject(new Error('Task failed'))).catch(() => {}),
+    enqueueTask(() => finishedNames.push('fast')),
+  ]);
+  return finishedNames;
+}
+
+function emitEvents() {
+  const events = new EventEmitter();
+  const values = [];
+  const recordValue = value => values.push(value);
+  events.on('change', recordValue);
+  events.emit('change', 'subscribed');
+  events.off('change', recordValue);
+  events.emit('change', 'unsubscribed');
+  return values;
+}
+
+function abortDelay() {
+  const controller = new AbortController();
+  const pendingDelay = delay(1000, {signal: controller.signal});
+  controller.abort();
+  return pendingDelay.catch(error => error instanceof AbortError);
+}
+
+export async function runEntry() {
+  return {
+    finishedNames: await runLockedTasks(),
+    emittedValues: emitEvents(),
+    timelyValue: await withTimeout(() => delay(10).then(() => 'timely'), 20),
+    isTimeoutError: await withTimeout(() => delay(20), 10).catch(
+      error => error instanceof TimeoutError,
+    ),
+    isAbortError: await abortDelay(),
+    arrayResults: [
+      chunk([1, 2, 3], 2),
+      keyBy(['ab'], text => text[0]),
+      union([1, 2], [2, 3]),
+    ],
+  };
+}

@@ -1,0 +1,37 @@
+import {fileURLToPath} from 'node:url';
+import {runOnHermes} from '../../bench/hermes/runOnHermes.js';
+
+let result;
+
+beforeAll(async () => {
+  result = await runOnHermes({
+    entryPath: fileURLToPath(new URL('librariesEntry.js', import.meta.url)),
+    inputs: {},
+  });
+});
+
+test('p-limit runs tasks in order, also after a rejection', () => {
+  expect(result.finishedNames).toEqual(['slow', 'fast']);
+});
+
+test('eventemitter3 calls a listener until it is removed', () => {
+  expect(result.emittedValues).toEqual(['subscribed']);
+});
+
+describe('es-toolkit, without DOMException', () => {
+  test('withTimeout resolves to a timely result', () => {
+    expect(result.timelyValue).toBe('timely');
+  });
+
+  test('withTimeout rejects with TimeoutError', () => {
+    expect(result.isTimeoutError).toBe(true);
+  });
+
+  test('an aborted delay rejects with AbortError', () => {
+    expect(result.isAbortError).toBe(true);
+  });
+
+  test('chunk, keyBy and union return their documented results', () => {
+    expect(result.arrayResults).toEqual([[[1, 2], [3]], {a: 'ab'}, [1, 2, 3]]);
+  });
+});
