@@ -54,9 +54,27 @@ const layerZones = [
     message: 'Reach services through useServices() or the thunk argument.',
   },
   {
-    target: ['./src/components', './src/theme', './src/services'],
-    from: './src/features',
-    message: 'Shared code does not import features.',
+    target: './src/features',
+    from: ['./src/outbox', './src/queries'],
+    except: ['./index.js'],
+    message: 'Import the outbox and the queries through their index.js.',
+  },
+  {
+    target: [
+      './src/components',
+      './src/queries',
+      './src/services',
+      './src/theme',
+    ],
+    from: ['./src/features', './src/navigation', './src/store'],
+    message:
+      'Shared code does not import features, the navigator or the store.',
+  },
+  {
+    target: './src/outbox',
+    from: './src',
+    except: ['./outbox'],
+    message: 'The outbox receives everything through its options.',
   },
   {
     target: './src',
@@ -69,6 +87,20 @@ const layerZones = [
 const PHONE_FILES = ['App.jsx', 'index.js', 'src/**', 'functions/shared/**'];
 const TEST_FILES = ['**/*.test.{js,jsx}', '**/__fixtures__/**/*.{js,jsx}'];
 const HERMES_MESSAGE = 'React Native 0.86 on Hermes lacks this API.';
+const HERMES_PROPERTIES = [
+  {property: 'toSorted'},
+  {property: 'throwIfAborted'},
+  {object: 'Object', property: 'groupBy'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Array', property: 'fromAsync'},
+  {object: 'crypto', property: 'randomUUID'},
+].map(restriction => ({...restriction, message: HERMES_MESSAGE}));
+// These download into the phone's files, or query those files.
+const FILE_CACHE_FILES = [
+  'src/features/models/**/*.js',
+  'src/features/documents/thumbnails/*.js',
+  'src/features/settings/hooks/use{CrashEntries,Downloads}.js',
+];
 
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', '**/dist', '**/.expo', '**/.cache']),
@@ -103,16 +135,29 @@ module.exports = defineConfig([
         ),
         {name: '__DEV__', message: 'Pass differences in through services.'},
       ],
+      'no-restricted-properties': ['error', ...HERMES_PROPERTIES],
+    },
+  },
+  {
+    files: ['src/{components,features,navigation}/**/*.{js,jsx}'],
+    ignores: [...TEST_FILES, ...FILE_CACHE_FILES],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@tanstack/react-query',
+          importNames: ['useInfiniteQuery', 'useQueries', 'useQuery'],
+          message: 'Use a hook from src/queries.',
+        },
+      ],
+      // Only src/queries names a cadProxy operation.
       'no-restricted-properties': [
         'error',
-        ...[
-          {property: 'toSorted'},
-          {property: 'throwIfAborted'},
-          {object: 'Object', property: 'groupBy'},
-          {object: 'Map', property: 'groupBy'},
-          {object: 'Array', property: 'fromAsync'},
-          {object: 'crypto', property: 'randomUUID'},
-        ].map(restriction => ({...restriction, message: HERMES_MESSAGE})),
+        ...HERMES_PROPERTIES,
+        {
+          property: 'callOperation',
+          message: 'Use a function from src/queries.',
+        },
       ],
     },
   },
