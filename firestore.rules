@@ -1,16 +1,22 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied. That covers webhookSubscriptions and
-// joinAttempts, which only the functions read and write.
+// Whatever is not allowed here is denied. That covers webhookSubscriptions,
+// joinAttempts and deletedUsers, which only the functions read and write.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // A deleted user's ID token stays valid for up to an hour.
+    function isSignedIn() {
+      return request.auth != null
+        && !exists(/databases/$(database)/documents/deletedUsers/$(request.auth.uid));
+    }
+
     function isUser(userId) {
-      return request.auth != null && request.auth.uid == userId;
+      return isSignedIn() && request.auth.uid == userId;
     }
 
     // Deleting an absent document is allowed, so a deletion can be repeated.
     function isAbsentOrOwned() {
-      return request.auth != null
+      return isSignedIn()
         && (resource == null || isUser(resource.data.ownerId));
     }
 
@@ -115,7 +121,7 @@ service cloud.firestore {
       }
 
       function isActiveParticipant(session) {
-        return request.auth != null
+        return isSignedIn()
           && request.auth.uid in session.participantIds
           && session.state == 'open'
           && request.time < session.expiresAt;

@@ -1,15 +1,18 @@
 import {HttpsError, onCall} from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
+import {createLazyHandler} from './createLazyHandler.js';
 import {createRateLimiter, DEFAULT_RATE_LIMIT} from './rateLimit.js';
 import {AppError} from './shared/AppError.js';
 
 const STATUS_BY_ERROR_CODE = {
+  'auth/account-deleted': 'unauthenticated',
   'auth/required': 'unauthenticated',
   'cad/export-not-permitted': 'permission-denied',
   'cad/no-access': 'permission-denied',
   'cad/quota-exceeded': 'resource-exhausted',
   'cad/rate-limited': 'resource-exhausted',
   'cad/unavailable': 'unavailable',
+  'comment/lease-held': 'aborted',
   'request/invalid': 'invalid-argument',
   'request/rate-limited': 'resource-exhausted',
   'session/no-cad-access': 'permission-denied',
@@ -17,6 +20,11 @@ const STATUS_BY_ERROR_CODE = {
   'session/not-host': 'permission-denied',
   'session/too-many-attempts': 'resource-exhausted',
 };
+
+const assertUserNotDeleted = createLazyHandler(
+  () => import('./account/deletedUsers.js'),
+  'assertUserNotDeleted',
+);
 
 function convertToHttpsError(error) {
   if (error instanceof AppError) {
@@ -32,24 +40,39 @@ function convertToHttpsError(error) {
 }
 
 /**
- * Defines a callable for signed-in users. `handleCall` receives
- * `{userId, data, rawRequest}`; an AppError that it throws reaches the client
- * as `details.code`.
+ * Defines a callable that needs no sign-in. `handleRequest` receives Firebase's
+ * request; an AppError that it throws reaches the client as `details.code`.
  */
-export function defineCallable(
+export function definePublicCallable(
   {rateLimit = DEFAULT_RATE_LIMIT, ...options},
-  handleCall,
+  handleRequest,
 ) {
   const countCall = createRateLimiter(rateLimit);
-  return onCall(options, async ({auth, data, rawRequest}) => {
+  return onCall(options, async request => {
     try {
-      if (!auth) {
-        throw new AppError('auth/required', 'The call has no ID token.');
-      }
-      countCall(auth.uid);
-      return await handleCall({userId: auth.uid, data, rawRequest});
+      countCall(request.auth?.uid ?? request.rawRequest.ip);
+      return await handleRequest(request);
     } catch (error) {
       throw convertToHttpsError(error);
     }
+  });
+}
+
+/**
+ * Defines a callable for signed-in users whose account is not deleted.
+ * `handleCall` receives `{userId, data, rawRequest}`.
+ */
+export function defineCallable(
+  {allowsDeletedUser = false, ...options},
+  handleCall,
+) {
+  return definePublicCallable(options, async ({auth, data, rawRequest}) => {
+    if (!auth) {
+      throw new AppError('auth/required', 'The call has no ID token.');
+    }
+    if (!allowsDeletedUser) {
+      await assertUserNotDeleted(auth.uid);
+    }
+    return handleCall({userId: auth.uid, data, rawRequest});
   });
 }

@@ -4,6 +4,7 @@ import {
   removeGuest,
   sessions,
 } from '../sessions/sessionRecords.js';
+import {listDeletedUserIds, markUserDeleted} from './deletedUsers.js';
 
 const BATCH_SIZE = 400;
 
@@ -48,12 +49,8 @@ async function deleteAuthUser(userId) {
   }
 }
 
-/**
- * Deletes everything that the backend holds about the caller. The Auth user
- * goes last, so the call can be repeated after a failure. Comments in the CAD
- * project stay.
- */
-export async function deleteAccount({userId}) {
+async function deleteUserData(userId) {
+  await deleteAuthUser(userId);
   await deleteSessionData(userId);
   for (const [name, field] of Object.entries(OWNER_FIELD_BY_COLLECTION)) {
     await deleteMatches(firestore.collection(name).where(field, '==', userId));
@@ -61,5 +58,23 @@ export async function deleteAccount({userId}) {
   for (const name of COLLECTIONS_KEYED_BY_USER) {
     await firestore.collection(name).doc(userId).delete();
   }
-  await deleteAuthUser(userId);
+}
+
+/**
+ * Deletes everything that the backend holds about the caller, and can be
+ * repeated. Comments in the CAD project stay.
+ */
+export async function deleteAccount({userId}) {
+  await markUserDeleted(userId);
+  await deleteUserData(userId);
+}
+
+/**
+ * Repeats the deletions of the last day. That completes one whose function
+ * crashed, and removes what a call that was already running wrote afterwards.
+ */
+export async function finishAccountDeletions() {
+  for (const userId of await listDeletedUserIds()) {
+    await deleteUserData(userId);
+  }
 }

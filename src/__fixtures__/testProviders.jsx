@@ -22,16 +22,30 @@ function createSubscribeMock() {
   return jest.fn(() => () => {});
 }
 
+function createTestAuth() {
+  const state = {
+    user: {id: 'user-1', displayName: 'Designer', email: 'user@example.com'},
+    isRestoring: false,
+  };
+  return {
+    getState: () => state,
+    subscribe: createSubscribeMock(),
+    changeDisplayName: jest.fn(),
+    signOut: jest.fn(),
+  };
+}
+
 function createTestServices(overrides) {
   let uuidCount = 0;
   return {
-    user: {id: 'user-1', displayName: 'Designer', email: 'user@example.com'},
+    user: {id: 'user-1'},
     appState: {
       isForeground: () => true,
       isActive: () => true,
       subscribe: createSubscribeMock(),
       subscribeToActive: createSubscribeMock(),
     },
+    auth: createTestAuth(),
     backButton: {subscribe: createSubscribeMock()},
     crashLog: {recordError: jest.fn()},
     createUuid: () => `uuid-${(uuidCount += 1)}`,

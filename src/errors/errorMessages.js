@@ -10,6 +10,7 @@ const MESSAGES_BY_CODE = new Map(
     'request/rate-limited':
       'Too many requests at once. Wait a few seconds and try again.',
 
+    'auth/account-deleted': 'Your account was deleted.',
     'auth/account-exists-with-different-credential':
       'This email already has an account. Sign in the way you did before.',
     'auth/email-already-in-use':

@@ -4,20 +4,23 @@ import {
   SignInScreen,
   useAuthUser,
 } from '../features/account';
-import {useDeletionRecovery, UserScopeProvider} from '../store';
+import {useAccountDeletion, UserScopeProvider} from '../store';
 import {AppStack, Stack} from './AppStack';
 import {SignedInNavigator} from './SignedInNavigator';
 
 export function RootNavigator() {
   const {user, isRestoring} = useAuthUser();
-  const {isRecovering} = useDeletionRecovery();
+  const accountDeletion = useAccountDeletion();
 
-  if (isRestoring || isRecovering) {
+  if (isRestoring) {
     return null;
   }
   if (user) {
     return (
-      <UserScopeProvider key={user.id} user={user}>
+      <UserScopeProvider
+        key={user.id}
+        userId={user.id}
+        accountDeletion={accountDeletion}>
         <SignedInNavigator />
       </UserScopeProvider>
     );

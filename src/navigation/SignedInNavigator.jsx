@@ -1,3 +1,4 @@
+import {DisplayNameScreen} from '../features/account';
 import {LinkCadScreen, useCadLink} from '../features/cadLink';
 import {useCommentOutbox} from '../features/comments';
 import {DocumentsScreen, ElementsScreen} from '../features/documents';
@@ -37,6 +38,7 @@ export function SignedInNavigator() {
         )}
         <Stack.Group navigationKey={isLinked ? 'linked' : 'unlinked'}>
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
           <Stack.Screen name="Downloads" component={DownloadsScreen} />
           <Stack.Screen
             name="UnsentComments"

@@ -7,27 +7,30 @@ import {getErrorMessage} from '../errors';
 import {ServicesContext, useServices} from '../services';
 import {openUserScope} from './openUserScope';
 
-/** Provides one user's store, queries and services. Key it by the user's id. */
-export function UserScopeProvider({user, children}) {
+/** Provides one user's store, queries and services. Key it by `userId`. */
+export function UserScopeProvider({userId, accountDeletion, children}) {
   const services = useServices();
   const showToast = useToast();
   const [{scope, error}, setResult] = useState({});
 
   useEffect(() => {
     const pendingScope = openUserScope({
-      services,
-      user,
+      services: {...services, accountDeletion},
+      user: {id: userId},
       onSaveError: saveError =>
         showToast({tone: 'error', message: getErrorMessage(saveError)}),
     }).then(
-      openedScope => ({scope: openedScope}),
+      openedScope => {
+        accountDeletion.registerScope(openedScope);
+        return {scope: openedScope};
+      },
       openError => ({error: openError}),
     );
     pendingScope.then(setResult);
     return () => {
       pendingScope.then(result => result.scope?.closeScope());
     };
-  }, [services, showToast, user]);
+  }, [accountDeletion, services, showToast, userId]);
 
   if (error) {
     throw error;

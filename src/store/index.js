@@ -1,2 +1,2 @@
-export {useDeletionRecovery} from './useDeletionRecovery';
+export {useAccountDeletion} from './useAccountDeletion';
 export {UserScopeProvider} from './UserScopeProvider';

@@ -1,17 +1,13 @@
 import {configureStore} from '@reduxjs/toolkit';
 
 import {createModelCache, createModelRegistry} from '../features/models';
+import {getUserKeyPrefix} from '../services/userKeys';
 import {createQueryClient} from './createQueryClient';
 import {persistQueries} from './queryPersistence';
 import {createRecordStorage} from './recordStorage';
 import {persistedCollections, rootReducer} from './slices';
 import {createStatePersistence} from './statePersistence';
-import {
-  createUserFileStore,
-  eraseUserData,
-  getUserKeyPrefix,
-  setDeletionPending,
-} from './userData';
+import {createUserFileStore} from './userData';
 
 function createStore({preloadedState, services}) {
   return configureStore({
@@ -63,12 +59,6 @@ export async function openUserScope({
     modelRegistry: createModelRegistry(),
     flushState: persistence.flushState,
     clearQueries: () => queryClient.clear(),
-    setDeletionPending: isPending =>
-      setDeletionPending(appServices, user.id, isPending),
-    async eraseUserData() {
-      await closeScope();
-      await eraseUserData(appServices, user.id);
-    },
   };
   const store = createStore({preloadedState, services});
   const stopSavingState = persistence.watchStore(store, onSaveError);

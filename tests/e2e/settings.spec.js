@@ -89,7 +89,7 @@ function waitForCollections(user, collectionIds) {
 async function deleteAccount(page) {
   await getButton(page, 'Settings').tap();
   await confirmAction(page, 'Delete account');
-  await getButton(page, 'Sign in').waitFor();
+  await page.getByText('Your account was deleted.').waitFor();
 }
 
 async function unlinkCadAccount(page) {
@@ -120,13 +120,17 @@ async function recordJourney(launchApp) {
 }
 
 test.describe('Settings', {tag: '@settings'}, () => {
-  test('deleting an account leaves nothing of the user', async ({startApp}) => {
+  test('deleting an account leaves only its deletedUsers record', async ({
+    startApp,
+  }) => {
     const {page, user, documentId} = await startReviewer(startApp);
 
     await deleteAccount(page);
 
-    for (const text of [user.id, user.email, documentId]) {
-      expect(await findFirestorePaths(text)).toEqual([]);
+    const texts = [user.id, user.email, documentId];
+    const firestorePaths = await Promise.all(texts.map(findFirestorePaths));
+    expect(firestorePaths.flat()).toEqual([`deletedUsers/${user.id}`]);
+    for (const text of texts) {
       expect(await findDevicePaths(page, text)).toEqual([]);
     }
   });
@@ -155,7 +159,7 @@ test.describe('Settings', {tag: '@settings'}, () => {
     expect(await cadControl.listComments(documentId)).toHaveLength(1);
   });
 
-  test('a deletion whose reply was lost can be repeated', async ({
+  test('a deletion whose reply was lost still clears the phone', async ({
     startApp,
   }) => {
     const {page, user} = await startApp();
@@ -164,13 +168,9 @@ test.describe('Settings', {tag: '@settings'}, () => {
       route => route.fetch().then(() => route.abort()),
       {times: 1},
     );
-    await getButton(page, 'Settings').tap();
-    await confirmAction(page, 'Delete account');
-    await page.getByText('Can’t reach Dryfit').waitFor();
 
-    await confirmAction(page, 'Delete account');
+    await deleteAccount(page);
 
-    await getButton(page, 'Sign in').waitFor();
     expect(await findDevicePaths(page, user.id)).toEqual([]);
   });
 

@@ -216,3 +216,27 @@ describe.each([
     },
   );
 });
+
+describe.each([
+  ['guest', 'host'],
+  ['host', 'guest'],
+])('a deleted %s', (deletedUserId, otherUserId) => {
+  beforeEach(async () => {
+    await seedSession();
+    await rules.seedDocuments({[`deletedUsers/${deletedUserId}`]: {}});
+  });
+
+  test('cannot read the session', async () => {
+    expect(await listAllowedUsers(session => session.get())).toEqual([
+      otherUserId,
+    ]);
+  });
+
+  test('cannot write a pose', async () => {
+    expect(
+      await listAllowedUsers((session, userId) =>
+        session.collection('poses').doc(userId).set(createPose(userId)),
+      ),
+    ).toEqual([otherUserId]);
+  });
+});

@@ -57,6 +57,30 @@ describe.each([
     ).toEqual(['owner']);
   });
 
+  test.each([
+    ['read', reference => reference.get()],
+    ['updated', reference => reference.update(data)],
+    ['deleted', reference => reference.delete()],
+  ])('is not %s by a deleted owner', async (_title, sendRequest) => {
+    await rules.seedDocuments({[path]: data, 'deletedUsers/owner': {}});
+
+    expect(
+      await listAllowedUsers(firestore => sendRequest(firestore.doc(path))),
+    ).toEqual([]);
+  });
+
+  test('is not created by a deleted owner', async () => {
+    await rules.seedDocuments({'deletedUsers/owner': {}});
+
+    expect(await canOwnerWrite(path, data)).toBe(false);
+  });
+
+  test('is created although another user is deleted', async () => {
+    await rules.seedDocuments({'deletedUsers/stranger': {}});
+
+    expect(await canOwnerWrite(path, data)).toBe(true);
+  });
+
   test('is in a collection that nobody can list whole', async () => {
     expect(
       await listAllowedUsers(firestore => firestore.doc(path).parent.get()),
@@ -188,4 +212,27 @@ describe('server records', () => {
       ).toEqual([]);
     },
   );
+});
+
+describe('deletedUsers', () => {
+  const path = 'deletedUsers/owner';
+
+  test('is created by no client', async () => {
+    expect(
+      await listAllowedUsers(firestore => firestore.doc(path).set({})),
+    ).toEqual([]);
+  });
+
+  test.each([
+    ['read', reference => reference.get()],
+    ['listed', reference => reference.parent.get()],
+    ['updated', reference => reference.update({expiresAt: new Date()})],
+    ['deleted', reference => reference.delete()],
+  ])('is %s by no client', async (_title, sendRequest) => {
+    await rules.seedDocuments({[path]: {}});
+
+    expect(
+      await listAllowedUsers(firestore => sendRequest(firestore.doc(path))),
+    ).toEqual([]);
+  });
 });

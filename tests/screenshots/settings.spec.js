@@ -1,6 +1,7 @@
 import {
   confirmAction,
   getHeading,
+  getTextField,
   navigateBack,
 } from '../e2e/support/account.js';
 import {openComments, sendComment} from '../e2e/support/comments.js';
@@ -36,6 +37,23 @@ test('Settings and Downloaded models', async ({startApp}) => {
   await confirmAction(page, 'Remove all downloads', 'Remove all');
   await getHeading(page, 'No downloaded models').waitFor();
   await captureScreen(page, 'downloads-empty');
+});
+
+test('Your name', async ({startApp}) => {
+  const {page} = await startApp({name: 'Ada Byron'});
+  await getButton(page, 'Settings').tap();
+  await page.getByRole('button', {name: /^Ada Byron/}).tap();
+  await captureScreen(page, 'display-name');
+
+  await setOffline(page, true);
+  await getTextField(page, 'Name').fill('');
+  await getButton(page, 'Save').tap();
+  await captureScreen(page, 'display-name-invalid-offline');
+
+  await getTextField(page, 'Name').fill('Ada King');
+  await getButton(page, 'Save').tap();
+  await page.getByRole('button', {name: /^Ada King/}).waitFor();
+  await captureScreen(page, 'settings-name-saved');
 });
 
 test('Unsent comments', async ({startApp}) => {

@@ -20,7 +20,7 @@ export const signInSchema = z.object({
   password: z.string().min(1, 'Enter your password.'),
 });
 
-export const newAccountSchema = z.object({
+export const profileSchema = z.object({
   displayName: z
     .string()
     .trim()
@@ -29,6 +29,9 @@ export const newAccountSchema = z.object({
       MAX_DISPLAY_NAME_LENGTH,
       `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`,
     ),
+});
+
+export const newAccountSchema = profileSchema.extend({
   email: emailSchema,
   password: z
     .string()

@@ -1,7 +1,9 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
+import {TimeoutError} from 'es-toolkit/error';
+import {withTimeout} from 'es-toolkit/promise';
+import {EventEmitter} from 'eventemitter3';
 import {
   createUserWithEmailAndPassword,
-  getIdToken,
   onAuthStateChanged,
   sendPasswordResetEmail,
   signInWithCredential,
@@ -9,31 +11,37 @@ import {
   signOut,
   updateProfile,
 } from 'firebase/auth';
-import {doc, setDoc, waitForPendingWrites} from 'firebase/firestore';
+import {doc, setDoc} from 'firebase/firestore';
 
-import {readSavedUser, writeSavedUser} from './savedUser';
+import {getBackoffDelayMs, startOutbox} from '../../outbox';
+import {
+  readSavedUser,
+  readUnsentName,
+  writeSavedUser,
+  writeUnsentName,
+} from './savedUser';
 
 const AUTH_TIMEOUT_MS = 15_000;
 const DEFAULT_DISPLAY_NAME = 'Designer';
 // The limit in firestore.rules, which an Apple or Google name can exceed.
 const MAX_SAVED_NAME_LENGTH = 100;
 
-function applyTimeout(request) {
-  let timerId;
-  const timeout = new Promise((resolve, reject) => {
+async function applyTimeout(request) {
+  try {
+    return await withTimeout(() => request, AUTH_TIMEOUT_MS);
+  } catch (error) {
     const message = `Firebase did not respond in ${AUTH_TIMEOUT_MS} ms`;
-    timerId = setTimeout(
-      () => reject(new AppError('auth/timeout', message)),
-      AUTH_TIMEOUT_MS,
-    );
-  });
-  return Promise.race([request, timeout]).finally(() => clearTimeout(timerId));
+    throw error instanceof TimeoutError
+      ? new AppError('auth/timeout', message)
+      : error;
+  }
 }
 
-function convertUser({uid, displayName, email}) {
+function convertUser({uid, displayName, email}, unsentName) {
+  const fallbackName = email?.split('@')[0] || DEFAULT_DISPLAY_NAME;
   return {
     id: uid,
-    displayName: displayName || email?.split('@')[0] || DEFAULT_DISPLAY_NAME,
+    displayName: unsentName || displayName || fallbackName,
     email,
   };
 }
@@ -42,16 +50,33 @@ function convertUser({uid, displayName, email}) {
  * Wraps Firebase Auth. Requests reject with Firebase's `auth/*` errors, or with
  * `auth/timeout`. A sign-in that succeeds after its timeout still takes effect.
  */
-export function createAuthService({firebaseAuth, firestore, keyValueStorage}) {
-  const listeners = new Set();
+export function createAuthService({
+  firebaseAuth,
+  firestore,
+  keyValueStorage,
+  network,
+}) {
+  const events = new EventEmitter();
   let state = {user: null, isRestoring: true};
-  // Firebase reports a new account before its display name is saved.
+  // Holds the current user's display name until Firebase has confirmed it.
+  let unsentNamesByUserId = {};
+  // Firebase reports a new account before its sign-in request resolves.
   let pendingProfileCount = 0;
 
+  function subscribeToEvent(eventName, listener) {
+    events.on(eventName, listener);
+    return () => {
+      events.off(eventName, listener);
+    };
+  }
+
   function publishUser(user) {
-    if (state.isRestoring || user?.id !== state.user?.id) {
+    const hasChanged =
+      user?.id !== state.user?.id ||
+      user?.displayName !== state.user?.displayName;
+    if (state.isRestoring || hasChanged) {
       state = {user, isRestoring: false};
-      listeners.forEach(listener => listener(user));
+      events.emit('user', user);
     }
   }
 
@@ -63,30 +88,49 @@ export function createAuthService({firebaseAuth, firestore, keyValueStorage}) {
     return setDoc(doc(firestore, 'users', id), fields);
   }
 
-  function publishCurrentUser() {
+  function publishCurrentUser(unsentName) {
     const {currentUser} = firebaseAuth;
-    const user = currentUser && convertUser(currentUser);
+    const user = currentUser && convertUser(currentUser, unsentName);
     // Not awaited, because an offline Firestore write never settles. A failed
     // write is repeated at the next start.
     Promise.allSettled([
       writeSavedUser(keyValueStorage, user),
+      user && writeUnsentName(keyValueStorage, user.id, unsentName),
       user && saveUserDocument(user, currentUser.metadata),
     ]);
+    unsentNamesByUserId = unsentName ? {[user.id]: unsentName} : {};
     publishUser(user);
+    events.emit('unsentNames');
+  }
+
+  /** `initialName` is for an account that has no display name yet. */
+  async function restoreCurrentUser(initialName) {
+    const {currentUser} = firebaseAuth;
+    const unsentName =
+      currentUser &&
+      (initialName || (await readUnsentName(keyValueStorage, currentUser.uid)));
+    if (currentUser === firebaseAuth.currentUser) {
+      publishCurrentUser(unsentName);
+    }
+  }
+
+  async function sendDisplayName(displayName) {
+    const {currentUser} = firebaseAuth;
+    await updateProfile(currentUser, {displayName});
+    if (unsentNamesByUserId[currentUser.uid] === displayName) {
+      publishCurrentUser(null);
+    }
   }
 
   async function signInWithProfile(requestSignIn, displayName) {
+    let initialName = null;
     pendingProfileCount += 1;
     try {
       const {user} = await requestSignIn();
-      if (displayName && !user.displayName) {
-        await updateProfile(user, {displayName});
-        // The server reads the name from the ID token.
-        await getIdToken(user, true);
-      }
+      initialName = user.displayName ? null : displayName;
     } finally {
       pendingProfileCount -= 1;
-      publishCurrentUser();
+      await restoreCurrentUser(initialName);
     }
   }
 
@@ -100,8 +144,19 @@ export function createAuthService({firebaseAuth, firestore, keyValueStorage}) {
 
   onAuthStateChanged(firebaseAuth, currentUser => {
     if (pendingProfileCount === 0 || currentUser?.displayName) {
-      publishCurrentUser();
+      restoreCurrentUser();
     }
+  });
+
+  startOutbox({
+    store: {
+      getState: () => unsentNamesByUserId,
+      subscribe: listener => subscribeToEvent('unsentNames', listener),
+    },
+    connection: network,
+    selectEntries: namesByUserId => namesByUserId,
+    sendEntry: sendDisplayName,
+    getRetryDelayMs: getBackoffDelayMs,
   });
 
   return {
@@ -109,11 +164,10 @@ export function createAuthService({firebaseAuth, firestore, keyValueStorage}) {
 
     /** Calls `listener` with the user or null once known, then on each change. */
     subscribe(listener) {
-      listeners.add(listener);
       if (!state.isRestoring) {
         listener(state.user);
       }
-      return () => listeners.delete(listener);
+      return subscribeToEvent('user', listener);
     },
 
     async signInWithEmail({email, password}) {
@@ -150,9 +204,30 @@ export function createAuthService({firebaseAuth, firestore, keyValueStorage}) {
       }
     },
 
-    /** A deleted user's token can still write, so deletion waits for this. */
-    flushPendingWrites: () => applyTimeout(waitForPendingWrites(firestore)),
+    /** Resolves once the name is on the phone. Firebase gets it when reachable. */
+    async changeDisplayName(displayName) {
+      const user = {...state.user, displayName};
+      try {
+        await writeUnsentName(keyValueStorage, user.id, displayName);
+        await writeSavedUser(keyValueStorage, user);
+      } catch (error) {
+        throw new AppError(
+          'storage/full',
+          `displayName write failed: ${error}`,
+        );
+      }
+      // Firebase has no user while it is still restoring its session.
+      if (firebaseAuth.currentUser) {
+        publishCurrentUser(displayName);
+      } else if (state.user) {
+        publishUser(user);
+      }
+    },
 
-    signOut: () => signOut(firebaseAuth),
+    async signOut() {
+      await signOut(firebaseAuth);
+      // Firebase notifies its listeners asynchronously.
+      publishCurrentUser(null);
+    },
   };
 }

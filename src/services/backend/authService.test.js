@@ -7,7 +7,6 @@ import {createAuthService} from './authService';
 // The end-to-end tests use the Auth emulator. These control the SDK's timing.
 jest.mock('firebase/auth', () => ({
   createUserWithEmailAndPassword: jest.fn(),
-  getIdToken: jest.fn(),
   onAuthStateChanged: jest.fn(),
   sendPasswordResetEmail: jest.fn(),
   signInWithEmailAndPassword: jest.fn(),
@@ -25,6 +24,17 @@ const ACCOUNT = {
   password: 'correct horse',
 };
 
+function createFirebaseUser(displayName = null) {
+  const metadata = {creationTime: 'Fri, 08 Jan 2027 10:00:00 GMT'};
+  return {uid: 'user-1', displayName, email: ACCOUNT.email, metadata};
+}
+
+function listSentNames() {
+  return firebaseAuthSdk.updateProfile.mock.calls.map(
+    ([, {displayName}]) => displayName,
+  );
+}
+
 /** Firebase stays silent until `notifyAuthState` is called. */
 function startService(keyValueStorage) {
   jest.resetAllMocks();
@@ -33,6 +43,7 @@ function startService(keyValueStorage) {
     firebaseAuth,
     firestore: {},
     keyValueStorage,
+    network: {isOnline: () => true, subscribe: () => () => {}},
   });
   const [, notifyAuthState] = firebaseAuthSdk.onAuthStateChanged.mock.lastCall;
   return {auth, firebaseAuth, notifyAuthState};
@@ -48,18 +59,23 @@ function createSignedOutService(keyValueStorage = createTestStorage()) {
   );
   firebaseAuthSdk.createUserWithEmailAndPassword.mockImplementation(
     async () => {
-      const metadata = {creationTime: 'Fri, 08 Jan 2027 10:00:00 GMT'};
-      const user = {
-        uid: 'user-1',
-        displayName: null,
-        email: ACCOUNT.email,
-        metadata,
-      };
+      const user = createFirebaseUser();
       firebaseAuth.currentUser = user;
       notifyAuthState(user);
       return {user};
     },
   );
+  return auth;
+}
+
+/** Starts the service again, with a Firebase session that has `displayName`. */
+async function restartWithSession(keyValueStorage, displayName) {
+  const {auth, firebaseAuth, notifyAuthState} = startService(keyValueStorage);
+  firebaseAuthSdk.updateProfile.mockReturnValue(NEVER_SETTLES);
+  await jest.runAllTimersAsync();
+  firebaseAuth.currentUser = createFirebaseUser(displayName);
+  notifyAuthState(firebaseAuth.currentUser);
+  await jest.runAllTimersAsync();
   return auth;
 }
 
@@ -118,13 +134,71 @@ test('reports a new account only once it has its display name', async () => {
   ]);
 });
 
-test('signs a new account in although its display name was not saved', async () => {
-  const auth = createSignedOutService();
-  firebaseAuthSdk.updateProfile.mockRejectedValue(new Error('Offline'));
+describe('when the profile update fails after sign-up', () => {
+  async function createAccountWithoutProfile(keyValueStorage) {
+    const auth = createSignedOutService(keyValueStorage);
+    firebaseAuthSdk.updateProfile.mockRejectedValueOnce(new Error('Offline'));
+    await auth.createAccount(ACCOUNT);
+    return auth;
+  }
 
-  await expect(auth.createAccount(ACCOUNT)).rejects.toThrow('Offline');
+  test('the user has the typed name', async () => {
+    const auth = await createAccountWithoutProfile();
+    expect(auth.getState().user.displayName).toBe('Ada Byron');
+  });
 
-  expect(auth.getState().user.displayName).toBe('ada');
+  test('the update is repeated until it succeeds', async () => {
+    await createAccountWithoutProfile();
+    await jest.runAllTimersAsync();
+    expect(listSentNames()).toEqual(['Ada Byron', 'Ada Byron']);
+  });
+
+  test('the update is repeated after a restart', async () => {
+    const keyValueStorage = createTestStorage();
+    await createAccountWithoutProfile(keyValueStorage);
+    await jest.advanceTimersByTimeAsync(0);
+    jest.clearAllTimers();
+    await restartWithSession(keyValueStorage, null);
+    expect(listSentNames()).toEqual(['Ada Byron']);
+  });
+});
+
+describe('a changed display name', () => {
+  async function createSignedInService(keyValueStorage) {
+    const auth = createSignedOutService(keyValueStorage);
+    await auth.createAccount(ACCOUNT);
+    await jest.runAllTimersAsync();
+    return auth;
+  }
+
+  test('applies before Firebase responds', async () => {
+    const auth = await createSignedInService();
+    firebaseAuthSdk.updateProfile.mockReturnValue(NEVER_SETTLES);
+    await auth.changeDisplayName('Ada King');
+    expect(auth.getState().user.displayName).toBe('Ada King');
+  });
+
+  test('is sent to Firebase', async () => {
+    const auth = await createSignedInService();
+    await auth.changeDisplayName('Ada King');
+    expect(listSentNames()).toEqual(['Ada Byron', 'Ada King']);
+  });
+
+  test('is rejected when the disk is full', async () => {
+    const keyValueStorage = createTestStorage();
+    const auth = await createSignedInService(keyValueStorage);
+    keyValueStorage.setItem = () => Promise.reject(new Error('SQLITE_FULL'));
+    await expect(auth.changeDisplayName('Ada King')).rejects.toMatchObject({
+      code: 'storage/full',
+    });
+  });
+
+  test('from another phone replaces the saved one after a restart', async () => {
+    const keyValueStorage = createTestStorage();
+    await createSignedInService(keyValueStorage);
+    const auth = await restartWithSession(keyValueStorage, 'Ada King');
+    expect(auth.getState().user.displayName).toBe('Ada King');
+  });
 });
 
 test('writes the users document without waiting for Firestore', async () => {

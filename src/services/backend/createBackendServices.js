@@ -1,3 +1,4 @@
+import {EventEmitter} from 'eventemitter3';
 import {disableNetwork} from 'firebase/firestore';
 
 import {createAuthService} from './authService';
@@ -11,15 +12,36 @@ import {createSpaceRepository} from './spaceRepository';
 export function createBackendServices({firebase, device}) {
   const {keyValueStorage, network, secureStorage} = device;
   const {firebaseAuth, firestore, functions} = firebase;
-  const callFunction = createFunctionCaller(functions);
+  const sendCall = createFunctionCaller(functions);
+  const events = new EventEmitter();
+
+  async function callFunction(name, data, options) {
+    try {
+      return await sendCall(name, data, options);
+    } catch (error) {
+      if (error.code === 'auth/account-deleted') {
+        events.emit('accountRefusal');
+      }
+      throw error;
+    }
+  }
 
   network.subscribe(isOnline =>
     isOnline ? reconnectFirestore(firestore) : disableNetwork(firestore),
   );
 
   return {
-    auth: createAuthService({firebaseAuth, firestore, keyValueStorage}),
+    auth: createAuthService({
+      firebaseAuth,
+      firestore,
+      keyValueStorage,
+      network,
+    }),
     callFunction,
+    subscribeToAccountRefusals(listener) {
+      events.on('accountRefusal', listener);
+      return () => events.off('accountRefusal', listener);
+    },
     createUserBackend: userId => ({
       cad: createCadClient({userId, callFunction, secureStorage}),
       pinRepository: createPinRepository({firestore, userId}),

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {getUserKeyPrefix} from '../userKeys';
+
 const STORAGE_KEY = 'dryfit/signedInUser';
 const SCHEMA_VERSION = 1;
 
@@ -14,18 +16,47 @@ const recordSchema = z.object({
     .nullable(),
 });
 
-/** Resolves to the user who was last signed in, or null. */
-export async function readSavedUser(keyValueStorage) {
+const profileSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  unsentName: z.string().nullable(),
+});
+
+async function readRecord(keyValueStorage, key, schema) {
   try {
-    const json = await keyValueStorage.getItem(STORAGE_KEY);
-    return recordSchema.parse(JSON.parse(json)).user;
+    return schema.parse(JSON.parse(await keyValueStorage.getItem(key)));
   } catch {
-    // Missing or damaged: Firebase still reports its own session.
+    // Missing or damaged: Firebase still reports its own session and name.
     return null;
   }
 }
 
+function writeRecord(keyValueStorage, key, fields) {
+  const json = JSON.stringify({schemaVersion: SCHEMA_VERSION, ...fields});
+  return keyValueStorage.setItem(key, json);
+}
+
+function getProfileKey(userId) {
+  return `${getUserKeyPrefix(userId)}profile`;
+}
+
+/** Resolves to the user who was last signed in, or null. */
+export async function readSavedUser(keyValueStorage) {
+  const record = await readRecord(keyValueStorage, STORAGE_KEY, recordSchema);
+  return record?.user ?? null;
+}
+
 export function writeSavedUser(keyValueStorage, user) {
-  const json = JSON.stringify({schemaVersion: SCHEMA_VERSION, user});
-  return keyValueStorage.setItem(STORAGE_KEY, json);
+  return writeRecord(keyValueStorage, STORAGE_KEY, {user});
+}
+
+/** Resolves to the display name that Firebase has not confirmed, or null. */
+export async function readUnsentName(keyValueStorage, userId) {
+  const key = getProfileKey(userId);
+  const record = await readRecord(keyValueStorage, key, profileSchema);
+  return record?.unsentName ?? null;
+}
+
+/** Null is stored too, so that `listStoredUserIds` finds every user of this phone. */
+export function writeUnsentName(keyValueStorage, userId, unsentName) {
+  return writeRecord(keyValueStorage, getProfileKey(userId), {unsentName});
 }

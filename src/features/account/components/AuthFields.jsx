@@ -2,6 +2,20 @@ import {useState} from 'react';
 
 import {FormTextField, IconButton} from '../../../components';
 
+export function NameField(props) {
+  return (
+    <FormTextField
+      name="displayName"
+      label="Name"
+      icon="account-outline"
+      autoComplete="name"
+      autoCapitalize="words"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
 export function EmailField(props) {
   return (
     <FormTextField

@@ -5,7 +5,7 @@ import {useForm} from 'react-hook-form';
 export function useAuthForm({schema, defaultValues, onSubmit}) {
   const {control, formState, getValues, handleSubmit, setError, setFocus} =
     useForm({resolver: zodResolver(schema), defaultValues});
-  const {errors, isSubmitting} = formState;
+  const {errors, isSubmitSuccessful, isSubmitting} = formState;
 
   async function sendValues(values) {
     try {
@@ -25,6 +25,7 @@ export function useAuthForm({schema, defaultValues, onSubmit}) {
   return {
     control,
     getValues,
+    isSubmitSuccessful,
     isSubmitting,
     requestError: errors.root && {code: errors.root.type},
     setFocus,

@@ -1,6 +1,6 @@
-import {AppText, FormTextField} from '../../../components';
+import {AppText} from '../../../components';
 import {useServices} from '../../../services';
-import {CredentialFields} from '../components/AuthFields';
+import {CredentialFields, NameField} from '../components/AuthFields';
 import {AuthLayout} from '../components/AuthLayout';
 import {SubmitButton} from '../components/SubmitButton';
 import {MIN_PASSWORD_LENGTH, newAccountSchema} from '../formSchemas';
@@ -19,14 +19,8 @@ export function CreateAccountScreen({navigation, route}) {
       title="Create account"
       subtitle="Then link Onshape to see your designs at true size."
       onBack={navigation.goBack}>
-      <FormTextField
+      <NameField
         control={form.control}
-        name="displayName"
-        label="Name"
-        icon="account-outline"
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('email')}

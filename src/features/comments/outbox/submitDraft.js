@@ -15,7 +15,8 @@ const NO_ATTACHMENT = {partId: null, partName: null, partPoint: null};
  * outbox is on disk; if the write fails, the thunk rejects and the draft stays.
  */
 export function submitDraft({elementRef, attachment}) {
-  return async (dispatch, getState, {cad, createUuid, flushState, user}) => {
+  return async (dispatch, getState, services) => {
+    const {auth, cad, createUuid, flushState, user} = services;
     if (selectSubmittingId(getState())) {
       return;
     }
@@ -31,7 +32,8 @@ export function submitDraft({elementRef, attachment}) {
       submitStarted({
         ...comment,
         authorId: user.id,
-        authorName: cad.getLink()?.accountName ?? user.displayName,
+        authorName:
+          cad.getLink()?.accountName ?? auth.getState().user.displayName,
         createdAt: Date.now(),
       }),
     );

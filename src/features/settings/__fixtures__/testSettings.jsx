@@ -31,7 +31,10 @@ function createModelCache() {
 export async function renderSettings(Component, {preloadedState} = {}) {
   const link = {status: 'linked', accountName: 'Ada'};
   const crashLog = createCrashLog({files: createMemoryFiles()});
-  await crashLog.recordError(new RangeError('partIndex is 17'));
+  const error = new RangeError('partIndex is 17');
+  // A real stack holds the checkout's path, which the log may redact.
+  error.stack = 'at renderSettings (testSettings.jsx:1:1)';
+  await crashLog.recordError(error);
 
   const {services, store} = renderWithProviders(<Component navigation={{}} />, {
     preloadedState,
@@ -42,7 +45,7 @@ export async function renderSettings(Component, {preloadedState} = {}) {
       session: sessionReducer,
     },
     services: {
-      auth: {flushPendingWrites: jest.fn(), signOut: jest.fn()},
+      accountDeletion: {deleteAccount: jest.fn()},
       cad: {
         callOperation: () => new Promise(() => {}),
         getLink: () => link,
@@ -52,11 +55,9 @@ export async function renderSettings(Component, {preloadedState} = {}) {
       callFunction: jest.fn(),
       clearQueries: jest.fn(),
       crashLog,
-      eraseUserData: jest.fn(),
       files: createMemoryFiles(),
       modelCache: createModelCache(),
       platformSignIn: {revokeAuthorization: jest.fn(async () => {})},
-      setDeletionPending: jest.fn(async () => {}),
       sharing: {copyText: jest.fn(async () => {}), shareFile: jest.fn()},
     },
   });

@@ -64,7 +64,7 @@ export function useDeleteAccountAction() {
     createThunk: deleteAccount,
     title: 'Delete your account?',
     message:
-      'This removes your spaces, pins, sessions and everything on this phone, and can’t be undone. Your designs and the comments already in Onshape stay there.',
+      'This removes your spaces, pins, sessions and everything that Dryfit keeps on your phones, and can’t be undone. Your designs and the comments already in Onshape stay there.',
     confirmTitle: 'Delete account',
     commentOutcome: 'will be lost',
     successMessage: 'Your account was deleted.',

@@ -8,8 +8,8 @@ import {
   ListRow,
   SectionLabel,
 } from '../../../components';
-import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
+import {useAuthUser} from '../../account';
 import {selectUnsentCommentCount} from '../../comments';
 import {ActionRow} from '../components/ActionRow';
 import {CadAccountRow} from '../components/CadAccountRow';
@@ -24,7 +24,7 @@ import {
 import {useDownloads} from '../hooks/useDownloads';
 
 export function SettingsScreen({navigation}) {
-  const {user} = useServices();
+  const {user} = useAuthUser();
   const {totalSizeBytes} = useDownloads();
   const unsentCount = useSelector(selectUnsentCommentCount);
   const signOutAction = useSignOutAction();
@@ -38,6 +38,9 @@ export function SettingsScreen({navigation}) {
           leading={<Avatar name={user.displayName} size={44} />}
           title={user.displayName}
           subtitle={user.email}
+          accessibilityHint="Changes your name"
+          hasChevron
+          onPress={() => navigation.navigate('DisplayName')}
         />
       </Card>
 

@@ -30,7 +30,8 @@ export async function startTestOutbox(postComment, storedEntries = {}) {
     })),
   });
   const services = {
-    user: {id: 'user-1', displayName: 'Designer'},
+    user: {id: 'user-1'},
+    auth: {getState: () => ({user: {displayName: 'Designer'}})},
     createUuid: () => crypto.randomUUID(),
     flushState: persistence.flushState,
     network: {
