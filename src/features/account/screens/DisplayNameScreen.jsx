@@ -1,5 +1,5 @@
 import {useWatch} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {
   AppText,
@@ -19,10 +19,14 @@ import {useAuthForm} from '../hooks/useAuthForm';
 import {useAuthUser} from '../hooks/useAuthUser';
 import {useFormExit} from '../hooks/useFormExit';
 
+// In a shorter window the avatar would push the field under the keyboard.
+const MIN_HEIGHT_FOR_AVATAR = 500;
+
 export function DisplayNameScreen({navigation}) {
   const {auth} = useServices();
   const {user} = useAuthUser();
   const isOnline = useIsOnline();
+  const hasAvatar = useWindowDimensions().height >= MIN_HEIGHT_FOR_AVATAR;
   const showToast = useToast();
   const form = useAuthForm({
     schema: profileSchema,
@@ -45,15 +49,17 @@ export function DisplayNameScreen({navigation}) {
     <Screen>
       <ScreenHeader title="Your name" onBack={navigation.goBack} />
       <ScrollArea contentContainerStyle={styles.form}>
-        <View style={styles.identity}>
-          <Avatar name={typedName || user.displayName} size={72} />
-          <AppText
-            variant="secondary"
-            color="secondaryLabel"
-            style={styles.email}>
-            {user.email}
-          </AppText>
-        </View>
+        {hasAvatar && (
+          <View style={styles.identity}>
+            <Avatar name={typedName || user.displayName} size={72} />
+            <AppText
+              variant="secondary"
+              color="secondaryLabel"
+              style={styles.email}>
+              {user.email}
+            </AppText>
+          </View>
+        )}
         <NameField
           control={form.control}
           autoFocus
