@@ -1,4 +1,4 @@
-import {union} from 'es-toolkit/array';
+import {union} from 'es-toolkit';
 import pLimit from 'p-limit';
 import {z} from 'zod';
 

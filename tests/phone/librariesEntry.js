@@ -1,8 +1,11 @@
-import {chunk, keyBy, union} from 'es-toolkit/array';
-import {AbortError, TimeoutError} from 'es-toolkit/error';
-import {delay, withTimeout} from 'es-toolkit/promise';
+import * as toolkit from 'es-toolkit';
 import {EventEmitter} from 'eventemitter3';
 import pLimit from 'p-limit';
+
+// Metro evaluates every module of a package. The copy makes esbuild keep them too.
+const {AbortError, chunk, delay, keyBy, TimeoutError, union, withTimeout} = {
+  ...toolkit,
+};
 
 async function runLockedTasks() {
   const enqueueTask = pLimit(1);

@@ -1,3 +1,5 @@
+import {delay} from 'es-toolkit';
+
 const SLICE_DURATION_MS = 10;
 // A run's first slice shares its task with whatever the caller did before it.
 const FIRST_SLICE_DURATION_MS = 4;
@@ -23,7 +25,7 @@ export async function runInSlices(steps, signal) {
     if (step.done) {
       return step.value;
     }
-    await new Promise(resolve => setTimeout(resolve, 0));
+    await delay(0);
     deadlineMs = Date.now() + SLICE_DURATION_MS;
   }
   throw Object.assign(new Error('signal was aborted.'), {name: 'AbortError'});

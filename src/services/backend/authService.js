@@ -1,6 +1,5 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
-import {TimeoutError} from 'es-toolkit/error';
-import {withTimeout} from 'es-toolkit/promise';
+import {TimeoutError, withTimeout} from 'es-toolkit';
 import {EventEmitter} from 'eventemitter3';
 import {
   createUserWithEmailAndPassword,

@@ -1,4 +1,5 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
+import {delay} from 'es-toolkit';
 import pLimit from 'p-limit';
 
 /**
@@ -22,7 +23,7 @@ export function createRequestQueue({concurrency, delayMs, processItem}) {
   }
 
   async function scheduleRequest(key, item) {
-    await new Promise(resolve => setTimeout(resolve, delayMs));
+    await delay(delayMs);
     return limitConcurrency(processRequest, key, item);
   }
 

@@ -1,4 +1,5 @@
 import {MAX_CACHE_BYTES} from 'dryfit-functions/shared/limits';
+import pLimit from 'p-limit';
 import {FILE_DIRECTORY} from './cachePaths';
 import {
   readModelRecords,
@@ -34,9 +35,9 @@ export function createModelCache({
 }) {
   const recordsByKey = new Map();
   const entriesByPath = new Map();
+  const enqueueOperation = pLimit(1);
   let nextRecordId = 0;
   let isIndexLoaded = false;
-  let queueTail = Promise.resolve();
 
   async function loadIndex() {
     const [records, listing] = await Promise.all([
@@ -70,19 +71,13 @@ export function createModelCache({
 
   // Operations run one at a time, so an eviction never interleaves with a read.
   function serializeOperation(runOperation) {
-    return (...parameters) => {
-      const result = queueTail.then(async () => {
+    return (...parameters) =>
+      enqueueOperation(async () => {
         if (!isIndexLoaded) {
           await loadIndex();
         }
         return runOperation(...parameters);
       });
-      queueTail = result.then(
-        () => {},
-        () => {},
-      );
-      return result;
-    };
   }
 
   async function removeFiles(entries) {

@@ -1,4 +1,5 @@
 import {STUDIO_DEADLINE_MS} from 'dryfit-functions/shared/limits';
+import {delay} from 'es-toolkit';
 import pLimit from 'p-limit';
 
 export const CONCURRENT_REQUEST_COUNT = 6;
@@ -78,7 +79,7 @@ export async function runRequests(
       if (!isServerError(error) || delayMs === undefined) {
         throw error;
       }
-      await new Promise(resolve => setTimeout(resolve, delayMs));
+      await delay(delayMs);
       return sendRequest(request, retryCount + 1);
     }
   }

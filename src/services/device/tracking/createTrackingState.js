@@ -1,3 +1,5 @@
+import {EventEmitter} from 'eventemitter3';
+
 const INITIAL_VALUES = {
   status: 'initializing',
   pose: null,
@@ -18,16 +20,14 @@ const INITIAL_VALUES = {
  */
 export function createTrackingState() {
   const values = {...INITIAL_VALUES};
-  const listenersByTopic = Object.fromEntries(
-    Object.keys(INITIAL_VALUES).map(topic => [topic, new Set()]),
-  );
+  const events = new EventEmitter();
 
   function publishValue(topic, value) {
     if (values[topic] === value) {
       return;
     }
     values[topic] = value;
-    listenersByTopic[topic].forEach(listener => listener(value));
+    events.emit(topic, value);
   }
 
   function resetValues() {
@@ -42,9 +42,9 @@ export function createTrackingState() {
     getProjection: () => values.projection,
     getPlanes: () => values.planes,
     subscribe(topic, listener) {
-      listenersByTopic[topic].add(listener);
+      events.on(topic, listener);
       return () => {
-        listenersByTopic[topic].delete(listener);
+        events.off(topic, listener);
       };
     },
   };

@@ -1,4 +1,5 @@
 import {isARSupportedOnDevice} from '@reactvision/react-viro';
+import {delay} from 'es-toolkit';
 import {createCameraLock} from './createCameraLock';
 import {createImageTargetRegistry} from './createImageTargetRegistry';
 import {createPhotoCapture, deletePhotos} from './createPhotoCapture';
@@ -18,7 +19,7 @@ async function checkSupport() {
         return false;
       }
     }
-    await new Promise(resolve => setTimeout(resolve, SUPPORT_RETRY_DELAY_MS));
+    await delay(SUPPORT_RETRY_DELAY_MS);
   }
   return false;
 }
