@@ -102,6 +102,43 @@ const FILE_CACHE_FILES = [
   'src/features/settings/hooks/use{CrashEntries,Downloads}.js',
 ];
 
+const APPEARANCE_SETTERS = [
+  'setDecals',
+  'setDraft',
+  'setExplode',
+  'setHiddenParts',
+  'setOpacity',
+  'setPartTints',
+  'setPartTransform',
+  'setSectionPlane',
+  'setSelectedParts',
+  'setWallPlanes',
+  'setXray',
+];
+const STORE_SETTERS = ['setModels', 'setOrigin', 'setSelection'];
+const SCENE_MEMBER =
+  "MemberExpression:matches([object.name='scene'], [object.property.name='scene'])";
+
+function restrictSetters(names) {
+  return {
+    selector: `MemberExpression[property.name=/^(${names.join('|')})$/]`,
+    message:
+      "Only connectStore changes a model's appearance. Dispatch an action.",
+  };
+}
+
+const sceneRestrictions = [
+  restrictSetters(APPEARANCE_SETTERS),
+  ...[
+    `${SCENE_MEMBER}:not(.callee)`,
+    `${SCENE_MEMBER}[property.name=/Nodes?$/].callee`,
+    "VariableDeclarator[init.name='scene'] > ObjectPattern",
+  ].map(selector => ({
+    selector,
+    message: 'Read the scene through the methods of QueryableScene.',
+  })),
+];
+
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', '**/dist', '**/.expo', '**/.cache']),
   expoConfig,
@@ -160,6 +197,21 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['src/features/**/*.{js,jsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...sceneRestrictions,
+        restrictSetters(STORE_SETTERS),
+      ],
+    },
+  },
+  {
+    files: ['src/features/space/scene/connectStore.js'],
+    rules: {'no-restricted-syntax': ['error', ...sceneRestrictions]},
   },
   {
     files: ['src/engine/**/*.js'],

@@ -34,20 +34,33 @@ service cloud.firestore {
       return value.size() == 3 && (value.x + value.y + value.z) is number;
     }
 
+    // Each function reads every field of its map, so a size check excludes others.
+    function isPlacement(value) {
+      return value.size() == 6
+        && (value.scale == null || (value.scale >= 0.01 && value.scale <= 1))
+        && (value.offset == null || isVector(value.offset))
+        && value.rotationY is number
+        && value.upAxis.matches('[+-][xyz]')
+        && value.surfaceNormal is map
+        && (value.pivotPoint == null || value.pivotPoint is map);
+    }
+
+    function isViewState(value) {
+      return value.size() == 6
+        && value.explode >= 0 && value.explode <= 1
+        && value.hiddenPartIds is list
+        && value.cadHiddenPartIds is list
+        && value.partTransforms is map
+        && (value.section == null || value.section.axis.matches('[xyz]'))
+        && value.isXray is bool;
+    }
+
     function isLayoutEntry(entry) {
-      return entry.keys().hasOnly(
-          'id elementRef scale explode offset rotationY upAxis surfaceNormal pivotPoint partTransforms hiddenPartIds cadHiddenPartIds section'.split(' '))
+      return entry.size() == 4
+        && entry.id is string
         && entry.elementRef is map
-        && (entry.scale == null || (entry.scale >= 0.01 && entry.scale <= 1))
-        && entry.explode >= 0 && entry.explode <= 1
-        && (entry.offset == null || isVector(entry.offset))
-        && entry.rotationY is number
-        && entry.upAxis.matches('[+-][xyz]')
-        && entry.surfaceNormal is map
-        && (entry.pivotPoint == null || entry.pivotPoint is map)
-        && entry.partTransforms is map
-        && entry.hiddenPartIds is list
-        && entry.cadHiddenPartIds is list;
+        && isPlacement(entry.placement)
+        && isViewState(entry.viewState);
     }
 
     function isModelList(models) {
@@ -77,7 +90,7 @@ service cloud.firestore {
             'schemaVersion', 'ownerId', 'documentKey', 'anchorId', 'pinned',
             'isListed', 'updatedAt', 'models'
           ])
-          && data.schemaVersion is int
+          && data.schemaVersion == 2
           && isUser(data.ownerId)
           && isText(data.documentKey, 200)
           && isOptionalText(data.anchorId, 64)
@@ -159,7 +172,8 @@ service cloud.firestore {
             ])
             && data.sessionId == sessionId
             && data.userId == userId
-            && isOptionalText(data.modelId, 64)
+            // Three CAD ids and a configuration of up to 8,192 characters.
+            && isOptionalText(data.modelId, 8300)
             && isOptionalText(data.partId, 4096)
             && (data.pointer == null || isVector(data.pointer))
             && (data.viewpoint == null || isViewpoint(data.viewpoint))
@@ -175,7 +189,8 @@ service cloud.firestore {
       match /layout/current {
         allow get: if isActiveParticipant(getSession());
         allow create, update: if isActiveHost(getSession())
-          && request.resource.data.keys().hasOnly(['models'])
+          && request.resource.data.keys().hasOnly(['schemaVersion', 'models'])
+          && request.resource.data.schemaVersion == 2
           && isModelList(request.resource.data.models);
       }
     }

@@ -10,7 +10,13 @@ function createProject(displayName, directories) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    createProject('server', ['functions', 'dev/onshape', 'dev/stack', 'bench']),
+    createProject('server', [
+      'functions',
+      'dev/onshape',
+      'dev/stack',
+      'bench',
+      'tests/lint',
+    ]),
     createProject('backend', ['tests/rules', 'tests/functions']),
     createProject('phone', ['tests/phone']),
   ],

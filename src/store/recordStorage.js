@@ -1,23 +1,32 @@
-const SCHEMA_VERSION = 1;
-
 /**
  * Versioned JSON records under one key prefix. Each record has its own key,
- * so a damaged one affects no other.
+ * so a damaged one affects no other. `migrateRecord(value, storedVersion)`
+ * converts a value of an earlier version to `schemaVersion`.
  */
-export function createRecordStorage(keyValueStorage, keyPrefix) {
+export function createRecordStorage(
+  keyValueStorage,
+  keyPrefix,
+  {schemaVersion = 1, migrateRecord} = {},
+) {
   async function listKeys() {
     const keys = await keyValueStorage.getAllKeys();
     return keys.filter(key => key.startsWith(keyPrefix));
   }
 
   async function readEntry(key, schema) {
-    const {schemaVersion, value} = JSON.parse(
+    const {schemaVersion: storedVersion, value} = JSON.parse(
       await keyValueStorage.getItem(key),
     );
-    if (schemaVersion !== SCHEMA_VERSION) {
-      throw new Error(`Record ${key} has schemaVersion ${schemaVersion}`);
+    if (storedVersion > schemaVersion) {
+      throw new Error(
+        `Record ${key} has schemaVersion ${storedVersion}, above ${schemaVersion}.`,
+      );
     }
-    return [key.slice(keyPrefix.length), schema.parse(value)];
+    const currentValue =
+      storedVersion === schemaVersion
+        ? value
+        : migrateRecord(value, storedVersion);
+    return [key.slice(keyPrefix.length), schema.parse(currentValue)];
   }
 
   return {
@@ -37,7 +46,7 @@ export function createRecordStorage(keyValueStorage, keyPrefix) {
     writeRecord: (id, value) =>
       keyValueStorage.setItem(
         keyPrefix + id,
-        JSON.stringify({schemaVersion: SCHEMA_VERSION, value}),
+        JSON.stringify({schemaVersion, value}),
       ),
 
     removeRecord: id => keyValueStorage.removeItem(keyPrefix + id),

@@ -2,7 +2,7 @@ import {combineReducers} from '@reduxjs/toolkit';
 
 import {commentsCollections, commentsReducer} from '../features/comments';
 import {inspectionReducer} from '../features/inspection';
-import {modelsCollections, modelsReducer} from '../features/models';
+import {layoutsCollections, modelReducers} from '../features/models';
 import {pinsCollections, pinsReducer} from '../features/pins';
 import {
   preferencesCollections,
@@ -13,7 +13,7 @@ import {sessionCollections, sessionReducer} from '../features/session';
 export const rootReducer = combineReducers({
   comments: commentsReducer,
   inspection: inspectionReducer,
-  models: modelsReducer,
+  ...modelReducers,
   pins: pinsReducer,
   preferences: preferencesReducer,
   session: sessionReducer,
@@ -21,7 +21,7 @@ export const rootReducer = combineReducers({
 
 export const persistedCollections = Object.entries({
   comments: commentsCollections,
-  models: modelsCollections,
+  layouts: layoutsCollections,
   pins: pinsCollections,
   preferences: preferencesCollections,
   session: sessionCollections,

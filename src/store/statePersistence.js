@@ -3,6 +3,11 @@ import pLimit from 'p-limit';
 import {AppError} from '../errors';
 import {createRecordStorage} from './recordStorage';
 
+/** The segment of the storage key that names `collection`. */
+export function getStorageName({storageName, sliceName, field}) {
+  return storageName ?? `${sliceName}/${field}`;
+}
+
 /** Mirrors `state[sliceName][field]`, a map from id to record, to storage. */
 function createCollectionMirror(storage, {sliceName, field, schema}) {
   const savedRecords = new Map();
@@ -47,7 +52,8 @@ export function createStatePersistence({
     createCollectionMirror(
       createRecordStorage(
         keyValueStorage,
-        `${keyPrefix}${collection.sliceName}/${collection.field}/`,
+        `${keyPrefix}${getStorageName(collection)}/`,
+        collection,
       ),
       collection,
     ),

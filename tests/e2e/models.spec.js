@@ -44,7 +44,10 @@ async function fetchStoredScales(user) {
   );
   return (await response.json())
     .flatMap(({document}) => document?.fields.models.arrayValue.values[0] ?? [])
-    .map(model => model.mapValue.fields.scale.doubleValue);
+    .map(
+      model =>
+        model.mapValue.fields.placement.mapValue.fields.scale.doubleValue,
+    );
 }
 
 /** Waits until the phone's storage holds a record that matches `pattern`. */

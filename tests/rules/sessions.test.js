@@ -1,5 +1,9 @@
 import {serverTimestamp} from 'firebase/firestore';
 
+import {
+  LAYOUT_SCHEMA_VERSION,
+  sharedLayoutSchema,
+} from '../../functions/shared/layoutSchema.js';
 import {createLayoutEntry} from './support/createLayoutEntry.js';
 import {setUpRulesEnvironment, SIGNED_OUT} from './support/rulesEnvironment.js';
 
@@ -7,14 +11,10 @@ const USER_IDS = [SIGNED_OUT, 'stranger', 'formerGuest', 'guest', 'host'];
 const PARTICIPANT_IDS = ['guest', 'host'];
 const SESSION_PATH = 'sessions/session-1';
 
-const LAYOUT = {
-  models: Array(4).fill(
-    createLayoutEntry({
-      id: 'model-1',
-      section: {axis: 'x', position: 0.5, isFlipped: false},
-    }),
-  ),
-};
+const LAYOUT = sharedLayoutSchema.parse({
+  schemaVersion: LAYOUT_SCHEMA_VERSION,
+  models: Array(4).fill(createLayoutEntry()),
+});
 
 const rules = setUpRulesEnvironment();
 
@@ -22,7 +22,7 @@ function createPose(userId, overrides) {
   return {
     sessionId: 'session-1',
     userId,
-    modelId: 'model-1',
+    modelId: LAYOUT.models[0].id,
     partId: 'M8NY/j+2.Mgl9',
     pointer: {x: 0.01, y: 0, z: 0.02},
     viewpoint: {position: [0, 0.4, 0.6], quaternion: [0, 0, 0, 1]},

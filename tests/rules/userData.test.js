@@ -1,3 +1,10 @@
+import {toMerged} from 'es-toolkit/object';
+
+import {
+  DEFAULT_PLACEMENT,
+  DEFAULT_VIEW_STATE,
+  LAYOUT_SCHEMA_VERSION,
+} from '../../functions/shared/layoutSchema.js';
 import {createLayoutEntry} from './support/createLayoutEntry.js';
 import {setUpRulesEnvironment, SIGNED_OUT} from './support/rulesEnvironment.js';
 
@@ -6,7 +13,7 @@ const USER_IDS = [SIGNED_OUT, 'stranger', 'owner'];
 const PROFILE = {id: 'owner', displayName: 'Designer', createdAt: new Date()};
 
 const SPACE = {
-  schemaVersion: 1,
+  schemaVersion: LAYOUT_SCHEMA_VERSION,
   ownerId: 'owner',
   documentKey: 'a'.repeat(24),
   anchorId: 'anchor-1',
@@ -158,22 +165,34 @@ test('a space refuses a fifth model', async () => {
 
 test('a space accepts a model that is not yet loaded or placed', async () => {
   const models = [
-    createLayoutEntry({scale: null, offset: null, pivotPoint: null}),
+    {
+      ...createLayoutEntry(),
+      placement: DEFAULT_PLACEMENT,
+      viewState: DEFAULT_VIEW_STATE,
+    },
   ];
 
   expect(await canOwnerWrite('spaces/space-1', {...SPACE, models})).toBe(true);
 });
 
 test.each([
-  {scale: 0.009},
-  {scale: 1.01},
-  {explode: -0.1},
-  {offset: {x: '0', y: 0, z: 0}},
-  {upAxis: 'sideways'},
-  {hiddenPartIds: 'all'},
+  {placement: {scale: 0.009}},
+  {placement: {scale: 1.01}},
+  {placement: {offset: {x: '0'}}},
+  {placement: {upAxis: 'sideways'}},
+  {placement: {role: 'host'}},
+  {viewState: {explode: -0.1}},
+  {viewState: {hiddenPartIds: 'all'}},
+  {viewState: {section: {axis: 'w'}}},
+  {viewState: {isXray: 'yes'}},
+  {viewState: {role: 'host'}},
+  {id: 1},
   {role: 'host'},
 ])('a space refuses a last model with %j', async overrides => {
-  const models = [...SPACE.models.slice(1), createLayoutEntry(overrides)];
+  const models = [
+    ...SPACE.models.slice(1),
+    toMerged(createLayoutEntry(), overrides),
+  ];
 
   expect(await canOwnerWrite('spaces/space-1', {...SPACE, models})).toBe(false);
 });

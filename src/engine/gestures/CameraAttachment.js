@@ -59,7 +59,7 @@ export class CameraAttachment {
   }
 
   getAppliedTransform() {
-    const {partTransforms} = this.node.appliedPose;
+    const {partTransforms} = this.node.appliedKeyframe;
     return partTransforms[this.partId] ?? IDENTITY_PART_TRANSFORM;
   }
 

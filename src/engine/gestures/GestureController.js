@@ -24,6 +24,8 @@ export class GestureController {
     this.drag = null;
     this.transform = null;
     this.cameraAttachment = null;
+    // The point of a running long press that has lifted nothing.
+    this.pendingTapPoint = null;
     scene.addEventListener('cameraUpdate', ({deltaMs}) => {
       this.updateAttachment(deltaMs);
       this.applyDrag();
@@ -48,8 +50,8 @@ export class GestureController {
     const {delegate, scene} = this;
     if (scene.placementPreview.request) {
       delegate.onSurfaceTap({x, y});
-    } else if (scene.tapHandler) {
-      scene.tapHandler({x, y});
+    } else if (scene.activeTool) {
+      scene.activeTool.handleTap({x, y});
     } else if (!this.cameraAttachment) {
       delegate.onSelect(scene.pickPart(x, y));
     }
@@ -66,11 +68,15 @@ export class GestureController {
 
   handleLongPress(point) {
     const {delegate, scene} = this;
-    const isBusy =
-      this.cameraAttachment || this.drag || this.transform || scene.tapHandler;
-    const hit = !isBusy && this.canManipulate && this.pickTarget(point);
+    if (this.drag || this.transform) {
+      return;
+    }
+    const canAttach =
+      this.canManipulate && !this.cameraAttachment && !scene.activeTool;
+    const hit = canAttach && this.pickTarget(point);
     const hasSelection = scene.sceneSelection.selection !== null;
     if (!hit || !(hasSelection || delegate.canAttachModel())) {
+      this.pendingTapPoint = point;
       return;
     }
 
@@ -83,6 +89,15 @@ export class GestureController {
     this.cameraAttachment = new CameraAttachment({scene, node, partId});
     this.updateScene();
     delegate.onAttachmentChange({modelId, partId});
+  }
+
+  /** A completed long press that lifted nothing and moved nothing is a tap. */
+  endLongPress(isCompleted) {
+    const point = this.pendingTapPoint;
+    this.pendingTapPoint = null;
+    if (point && isCompleted) {
+      this.handleTap(point);
+    }
   }
 
   updateAttachment(deltaMs) {
@@ -116,20 +131,29 @@ export class GestureController {
   /** `touchPoint` chooses what is dragged. Movement counts from `point`, so nothing jumps. */
   beginDrag(touchPoint, point) {
     this.endDrag(false);
+    this.pendingTapPoint = null;
     if (this.transform) {
       return;
     }
     const {scene} = this;
-    const canGrab = this.canManipulate && !this.cameraAttachment;
-    const hit = canGrab ? this.pickTarget(touchPoint) : null;
+    const toolDrag = this.createToolDrag(touchPoint);
+    const canMove = this.canManipulate && !this.cameraAttachment && !toolDrag;
+    const hit = canMove ? this.pickTarget(touchPoint) : null;
     const createDrag = hit && this.chooseDrag(hit);
-    this.drag = {startPoint: point, point, node: null};
+    this.drag = {startPoint: point, point, toolDrag, node: null};
     if (createDrag) {
       const node = scene.getModelNode(hit.modelId);
       const getChanges = createDrag({scene, hit, startPoint: point}, node);
       this.drag = {...this.drag, node, getChanges};
     }
     this.updateScene();
+  }
+
+  createToolDrag(touchPoint) {
+    const {activeTool, placementPreview} = this.scene;
+    return placementPreview.request
+      ? null
+      : activeTool?.createDrag?.(touchPoint);
   }
 
   chooseDrag({modelId, partId}) {
@@ -151,7 +175,9 @@ export class GestureController {
     const deltaX = point.x - drag.point.x;
     const deltaY = point.y - drag.point.y;
     drag.point = point;
-    if (this.cameraAttachment) {
+    if (drag.toolDrag) {
+      drag.toolDrag.updateDrag(point);
+    } else if (this.cameraAttachment) {
       this.cameraAttachment.rotateByPoints(deltaX, deltaY);
     } else if (!drag.node && scene.viewMode === '3d') {
       scene.cameraRig.orbit.rotateView(
@@ -170,8 +196,9 @@ export class GestureController {
   /** A drag that is not `isCompleted` was cancelled, and changes nothing. */
   endDrag(isCompleted) {
     this.applyDrag();
-    const node = this.drag?.node;
+    const {node, toolDrag} = this.drag ?? {};
     this.drag = null;
+    toolDrag?.endDrag(isCompleted);
     this.closeDraft(node, 'drag', isCompleted);
   }
 
@@ -194,6 +221,7 @@ export class GestureController {
       return;
     }
     this.interruptDrag();
+    this.pendingTapPoint = null;
     const {delegate, scene} = this;
     const actsOnModel =
       scene.viewMode === 'ar' && this.canManipulate && !this.cameraAttachment;

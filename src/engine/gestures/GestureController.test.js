@@ -28,14 +28,6 @@ describe('a tap', () => {
     expect(delegate.onSurfaceTap).toHaveBeenCalledWith({x: 200, y: 380});
     expect(delegate.onSelect).not.toHaveBeenCalled();
   });
-
-  test('goes to a tool that has taken the taps', async () => {
-    const {scene, controller} = await createTestGestures();
-    const handleTap = jest.fn();
-    scene.setTapHandler(handleTap);
-    controller.handleTap(EMPTY_POINT);
-    expect(handleTap).toHaveBeenCalledWith(EMPTY_POINT);
-  });
 });
 
 describe('a drag', () => {

@@ -20,27 +20,31 @@ function createLocalDrag({scene, hit, startPoint}, worldNormal, object) {
 }
 
 /** Slides a model along its surface. */
-export function createModelDrag(grab, node) {
-  const {spaceRoot} = grab.scene;
+export function createModelDrag(dragContext, node) {
+  const {spaceRoot} = dragContext.scene;
   const {offset, surfaceNormal} = node.storedLayout;
   const worldNormal = new Vector3()
     .copy(surfaceNormal)
     .transformDirection(spaceRoot.matrixWorld);
-  const getTranslation = createLocalDrag(grab, worldNormal, spaceRoot);
+  const getTranslation = createLocalDrag(dragContext, worldNormal, spaceRoot);
   return point => ({
     offset: serializeVector(getTranslation(point).add(offset)),
   });
 }
 
 /** Moves a part parallel to the screen. The changes are null once a live update removes its `partId`. */
-export function createPartDrag(grab, node) {
-  const {partId} = grab.hit;
+export function createPartDrag(dragContext, node) {
+  const {partId} = dragContext.hit;
   const {translation, rotation} =
     node.storedLayout.partTransforms[partId] ?? IDENTITY_PART_TRANSFORM;
   const worldNormal = new Vector3(0, 0, 1).applyQuaternion(
-    grab.scene.camera.quaternion,
+    dragContext.scene.camera.quaternion,
   );
-  const getTranslation = createLocalDrag(grab, worldNormal, node.batchedModel);
+  const getTranslation = createLocalDrag(
+    dragContext,
+    worldNormal,
+    node.batchedModel,
+  );
   return point => {
     if (node.partTree.getPartIndex(partId) < 0) {
       return null;

@@ -4,7 +4,7 @@ import {MathUtils, Plane, Vector3} from 'three';
 const END_MARGIN_RATIO = 1e-3;
 
 /**
- * The plane of a LoadedModel's `section` in the model frame. It removes what
+ * The plane of a ViewState's `section` in the model frame. It removes what
  * lies above `position` along `axis`, or what lies below if `isFlipped`.
  */
 export function getSectionPlane({axis, position, isFlipped}, {min, max}) {

@@ -82,7 +82,7 @@ export function composePivotMatrix(
   return target.compose(translation, quaternion, scaleVector);
 }
 
-/** Returns the matrix of a placed, unexploded model. `layout` is a LoadedModel. */
+/** Returns the matrix of a placed, unexploded model. `layout` has the fields of a Placement. */
 export function getModelToSpaceMatrix(layout, target = new Matrix4()) {
   const {offset: position, scale, pivotPoint} = layout;
   const quaternion = getModelToSpaceQuaternion(layout);

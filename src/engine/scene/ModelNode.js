@@ -9,11 +9,16 @@ import {
   getSurfaceToModelQuaternion,
 } from '../placement';
 import {FootprintOutline} from './FootprintOutline';
-import {createModelPose, interpolatePoses, isSamePose} from './modelPose';
+import {
+  createKeyframe,
+  interpolateKeyframes,
+  isSameKeyframe,
+} from './keyframes';
+import {ModelAppearance} from './ModelAppearance';
 import {EASE_DURATION_MS, Tween} from './Tween';
 
 /**
- * Shows one LoadedModel. Its local frame is the model frame before the lift
+ * Shows one SceneModel. Its local frame is the model frame before the lift
  * that keeps exploded parts above the surface. It dispatches `'change'` when it
  * needs a new frame.
  */
@@ -25,8 +30,8 @@ export class ModelNode extends Group {
     this.storedLayout = null;
     this.layout = null;
     this.drafts = {};
-    this.pose = new Tween(null, interpolatePoses);
-    this.appliedPose = null;
+    this.tween = new Tween(null, interpolateKeyframes);
+    this.appliedKeyframe = null;
     this.explodedBounds = new Box3();
 
     this.contactShadow = new ContactShadow();
@@ -40,22 +45,20 @@ export class ModelNode extends Group {
     return this.batchedModel.restBounds;
   }
 
-  setModel({layout, batchedModel, partTree}) {
+  setModel({layout, batchedModel, partTree, decals, effects = []}) {
     const isSwapped = batchedModel !== this.batchedModel;
     if (isSwapped) {
       this.detachBatchedModel();
       this.batchedModel = batchedModel;
       this.partTree = partTree;
-      this.appliedPose = null;
+      this.appliedKeyframe = null;
       this.opacity = null;
+      this.appearance = new ModelAppearance(batchedModel, partTree);
       this.add(batchedModel);
       batchedModel.addEventListener('change', this.dispatchChange);
     }
-    if (isSwapped || layout.hiddenPartIds !== this.storedLayout.hiddenPartIds) {
-      batchedModel.setHiddenParts(
-        partTree.collectPartIndices(layout.hiddenPartIds),
-      );
-    }
+    this.appearance.setDecals(decals);
+    this.appearance.setParts(layout, effects);
     this.storedLayout = layout;
     this.updateLayout(EASE_DURATION_MS);
   }
@@ -76,17 +79,22 @@ export class ModelNode extends Group {
     const drafts = Object.values(this.drafts);
     this.layout = Object.assign({}, this.storedLayout, ...drafts);
     this.visible = this.layout.offset !== null;
-    const previousPose = this.pose.targetValue;
-    const pose = this.visible ? createModelPose(this.layout) : null;
-    const canEase = Boolean(pose && previousPose);
-    if (canEase ? !isSamePose(pose, previousPose) : pose !== previousPose) {
-      this.pose.setTarget(pose, canEase ? durationMs : 0);
+    this.appearance.setSection(this.layout.section);
+    const previousKeyframe = this.tween.targetValue;
+    const keyframe = this.visible ? createKeyframe(this.layout) : null;
+    const canEase = Boolean(keyframe && previousKeyframe);
+    if (
+      canEase
+        ? !isSameKeyframe(keyframe, previousKeyframe)
+        : keyframe !== previousKeyframe
+    ) {
+      this.tween.setTarget(keyframe, canEase ? durationMs : 0);
       this.dispatchChange();
     }
-    this.applyPose();
+    this.applyKeyframe();
   }
 
-  setAppearance({opacity, isPreview}) {
+  setFading({opacity, isPreview}) {
     if (opacity !== this.opacity) {
       this.batchedModel.setOpacity(opacity);
     }
@@ -96,31 +104,31 @@ export class ModelNode extends Group {
   }
 
   advanceTime(deltaMs) {
-    this.pose.advanceTime(deltaMs);
-    this.applyPose();
+    this.tween.advanceTime(deltaMs);
+    this.applyKeyframe();
   }
 
-  applyPose() {
-    const pose = this.pose.value;
-    const previousPose = this.appliedPose;
-    if (!pose || pose === previousPose) {
+  applyKeyframe() {
+    const keyframe = this.tween.value;
+    const previousKeyframe = this.appliedKeyframe;
+    if (!keyframe || keyframe === previousKeyframe) {
       return;
     }
-    this.appliedPose = pose;
+    this.appliedKeyframe = keyframe;
 
-    composePivotMatrix(pose, this.matrix);
-    if (pose.explode !== previousPose?.explode) {
-      this.batchedModel.setExplode(pose.explode);
+    composePivotMatrix(keyframe, this.matrix);
+    if (keyframe.explode !== previousKeyframe?.explode) {
+      this.batchedModel.setExplode(keyframe.explode);
       this.batchedModel.getExplodedBounds(this.explodedBounds);
     }
     this.applyPartTransforms(
-      pose.partTransforms,
-      previousPose?.partTransforms ?? {},
+      keyframe.partTransforms,
+      previousKeyframe?.partTransforms ?? {},
     );
-    if (pose.upAxis !== previousPose?.upAxis) {
-      this.updateFootprint(pose);
+    if (keyframe.upAxis !== previousKeyframe?.upAxis) {
+      this.updateFootprint(keyframe);
     }
-    this.updateLift(pose);
+    this.updateLift(keyframe);
     this.updateMatrixWorld(true);
   }
 

@@ -88,7 +88,7 @@ export class PlacementPreview {
 
   updatePlan() {
     const {scene} = this;
-    const {width, height} = scene.viewport;
+    const {width, height} = scene.getViewport();
     const plan = this.planPlacement(width / 2, height / 2);
     this.plan = plan;
 

@@ -28,7 +28,7 @@ export class SceneSelection {
     this.node = node;
     this.batchedModel = batchedModel;
     this.partIndices = node?.partTree.getPartIndices(selection.partId) ?? [];
-    this.measuredPose = null;
+    this.measuredKeyframe = null;
     batchedModel?.setSelectedParts(this.partIndices);
     batchedModel?.setXray('framing', this.isFramed);
     return true;
@@ -54,9 +54,9 @@ export class SceneSelection {
     if (!this.isFramed || !this.node.visible) {
       return null;
     }
-    // An assembly has thousands of parts, so it is measured once per pose.
-    if (this.measuredPose !== this.node.appliedPose) {
-      this.measuredPose = this.node.appliedPose;
+    // An assembly has thousands of parts, so it is measured once per keyframe.
+    if (this.measuredKeyframe !== this.node.appliedKeyframe) {
+      this.measuredKeyframe = this.node.appliedKeyframe;
       this.bounds = new Box3();
       const partBounds = new Box3();
       for (const partIndex of this.partIndices) {

@@ -1,20 +1,37 @@
-import {Matrix4, Vector3} from 'three';
-
 import {CameraRig} from './CameraRig';
 import {GroundGrid} from './GroundGrid';
 import {ModelNode} from './ModelNode';
-import {OnDemandScene} from './OnDemandScene';
 import {PlacementPreview} from './PlacementPreview';
-import {projectPoint, unprojectPoint} from './projection';
+import {QueryableScene} from './QueryableScene';
 import {getFocusSphere, getRestBounds} from './sceneBounds';
 import {SceneSelection} from './SceneSelection';
 import {SpaceRoot} from './SpaceRoot';
+import {SMOOTHING_DURATION_MS} from './Tween';
 
 const PREVIEW_OPACITY = 0.55;
 const UNTRACKED_OPACITY = 0.3;
 
+/**
+ * @typedef {object} SceneModel
+ * @property {object} layout `id`, and the fields of a Placement and a ViewState.
+ * @property {BatchedModel} batchedModel
+ * @property {object} partTree
+ * @property {object[]} [decals]
+ * @property {ModelEffect[]} [effects]
+ */
+
+/**
+ * Takes touches in place of selection while it is active.
+ *
+ * @typedef {object} Tool
+ * @property {function} handleTap Receives the viewport point of each tap.
+ * @property {function} [createDrag] Receives the point at which a drag began.
+ *   Returns `{updateDrag(point), endDrag(isCompleted)}` to take that drag, or null
+ *   to let it move a model or the camera.
+ */
+
 /** The models of one space, seen through the tracked camera or in the 3D view. */
-export class SpaceScene extends OnDemandScene {
+export class SpaceScene extends QueryableScene {
   constructor() {
     super();
     this.viewMode = 'ar';
@@ -31,14 +48,9 @@ export class SpaceScene extends OnDemandScene {
     this.isTrackingLost = false;
     this.isManipulating = false;
     this.touchPoint = null;
-    this.tapHandler = null;
+    this.activeTool = null;
     this.spaceRoot.add(this.groundGrid);
     this.add(this.spaceRoot, this.placementPreview.surfaceDots);
-  }
-
-  /** The size of the canvas in points. */
-  get viewport() {
-    return this.cameraRig.viewport;
   }
 
   setViewport({width, height}) {
@@ -79,6 +91,10 @@ export class SpaceScene extends OnDemandScene {
     this.setPlanes(this.detectedPlanes);
   }
 
+  addMarkedWall(wall) {
+    this.setMarkedWalls([...this.markedWalls, wall]);
+  }
+
   /** Replaces the orbit with `{position, quaternion}` arrays in the space frame, until null. */
   setViewpoint(viewpoint) {
     this.cameraRig.viewpoint = viewpoint;
@@ -93,7 +109,7 @@ export class SpaceScene extends OnDemandScene {
     this.resetOrbit();
   }
 
-  /** `models` holds `{layout, batchedModel, partTree}` for each loaded model. */
+  /** `models` holds a SceneModel for each loaded model. */
   setModels(models) {
     const previousNodes = this.modelNodes;
     this.modelNodes = models.map(model => {
@@ -136,9 +152,18 @@ export class SpaceScene extends OnDemandScene {
     this.requestFrame();
   }
 
-  /** Gives taps to a tool, instead of selecting with them, until null. */
-  setTapHandler(tapHandler) {
-    this.tapHandler = tapHandler;
+  /** Gives touches to a Tool, until null. */
+  setActiveTool(tool) {
+    this.activeTool = tool;
+  }
+
+  /** Overrides layout fields of one model while a slider moves, until `changes` is null. */
+  setSliderDraft(modelId, changes) {
+    this.getModelNode(modelId)?.setDraft(
+      'slider',
+      changes,
+      SMOOTHING_DURATION_MS,
+    );
   }
 
   /** Undoes zooming and panning in the 3D view. */
@@ -153,14 +178,6 @@ export class SpaceScene extends OnDemandScene {
     this.requestFrame();
   }
 
-  getPlanes() {
-    return this.planes;
-  }
-
-  getTouchPoint() {
-    return this.touchPoint;
-  }
-
   getModelNode(modelId) {
     return this.modelNodes.find(node => node.modelId === modelId) ?? null;
   }
@@ -172,62 +189,13 @@ export class SpaceScene extends OnDemandScene {
     );
   }
 
+  getPlacedNode(modelId) {
+    return this.getPlacedNodes().find(node => node.modelId === modelId) ?? null;
+  }
+
   getVisibleNodes() {
     const isSpaceVisible = this.viewMode === '3d' || this.spaceRoot.origin;
     return isSpaceVisible ? this.modelNodes.filter(node => node.visible) : [];
-  }
-
-  getModelIds() {
-    return this.getPlacedNodes().map(node => node.modelId);
-  }
-
-  getBatchedModel(modelId) {
-    return this.getModelNode(modelId)?.batchedModel ?? null;
-  }
-
-  getPartTree(modelId) {
-    return this.getModelNode(modelId)?.partTree ?? null;
-  }
-
-  getRay(x, y) {
-    return unprojectPoint(this.cameraRig, x, y);
-  }
-
-  projectPoint(worldPoint) {
-    return projectPoint(this.cameraRig, worldPoint);
-  }
-
-  /** Returns the nearest hit of `BatchedModel.pickPart` with its `modelId` and `partId`, or null. */
-  pickPart(x, y) {
-    const worldRay = this.getRay(x, y);
-    let nearestHit = null;
-    for (const {modelId, batchedModel, partTree} of this.getPlacedNodes()) {
-      const hit = batchedModel.pickPart(worldRay);
-      if (
-        hit &&
-        hit.distanceMeters < (nearestHit?.distanceMeters ?? Infinity)
-      ) {
-        const partId = partTree.getPartId(hit.partIndex);
-        nearestHit = {...hit, modelId, partId};
-      }
-    }
-    return nearestHit;
-  }
-
-  /** A null `partPoint` gives the centre. Returns null for a hidden or missing part. */
-  getPartWorldPoint({modelId, partId, partPoint}, target = new Vector3()) {
-    const node = this.getPlacedNodes().find(each => each.modelId === modelId);
-    const partIndex = node?.partTree.getPartIndex(partId) ?? -1;
-    if (partIndex < 0 || node.batchedModel.isPartHidden(partIndex)) {
-      return null;
-    }
-    if (partPoint) {
-      const matrix = node.batchedModel.getPartMatrix(partIndex, new Matrix4());
-      target.fromArray(partPoint).applyMatrix4(matrix);
-    } else {
-      node.getPartCenter(partIndex, target);
-    }
-    return target.applyMatrix4(node.batchedModel.matrixWorld);
   }
 
   /** Dispatches `'cameraUpdate'` once the camera is final. Returns whether anything still eases. */
@@ -242,7 +210,7 @@ export class SpaceScene extends OnDemandScene {
     spaceRoot.advanceTime(deltaMs);
     for (const node of modelNodes) {
       node.advanceTime(deltaMs);
-      node.setAppearance(this.getAppearance(node));
+      node.setFading(this.getFading(node));
     }
     spaceRoot.updateMatrixWorld();
 
@@ -259,12 +227,12 @@ export class SpaceScene extends OnDemandScene {
 
     return (
       spaceRoot.pose.isRunning ||
-      modelNodes.some(node => node.pose.isRunning) ||
+      modelNodes.some(node => node.tween.isRunning) ||
       cameraRig.isEasing
     );
   }
 
-  getAppearance(node) {
+  getFading(node) {
     const isPreview = this.placementPreview.includesModel(node.modelId);
     if (this.viewMode === 'ar' && this.isTrackingLost) {
       return {isPreview, opacity: UNTRACKED_OPACITY};

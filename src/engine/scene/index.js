@@ -1,4 +1,4 @@
-export {IDENTITY_PART_TRANSFORM} from './modelPose';
+export {IDENTITY_PART_TRANSFORM} from './keyframes';
 export {getEdgeArrow} from './projection';
 export {getModelsWorldSphere} from './sceneBounds';
 export {SpaceScene} from './SpaceScene';

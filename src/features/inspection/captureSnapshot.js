@@ -16,7 +16,7 @@ export async function captureSnapshot({scene, annotations, services}) {
     return point?.isVisible ? [{label, color, x: point.x, y: point.y}] : [];
   });
   const [photo, canvasUri] = await Promise.all([
-    scene.viewMode === 'ar' ? tracking.capturePhoto() : null,
+    scene.getViewMode() === 'ar' ? tracking.capturePhoto() : null,
     scene.captureImage(),
   ]);
   const imageUris = await Promise.all(
@@ -26,7 +26,7 @@ export async function captureSnapshot({scene, annotations, services}) {
         convertToDataUri(files, uri, `snapshots/layer-${index}`),
       ),
   );
-  const {width, height} = scene.viewport;
+  const {width, height} = scene.getViewport();
   return {width, height, imageUris, labels};
 }
 

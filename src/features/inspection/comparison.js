@@ -1,11 +1,10 @@
-import {shallowEqual} from 'react-redux';
-import {planAdjacentPlacement} from '../../engine/placement';
+import {isEqual} from 'es-toolkit/predicate';
+
 import {darkColors} from '../../theme';
-import {modelChanged, selectModel, selectModels} from '../models';
+import {placeBesideOthers, selectModel} from '../models';
 import {
-  comparisonEnded,
   comparisonStarted,
-  comparisonUpdated,
+  overlayChanged,
   selectComparison,
 } from './inspectionSlice';
 
@@ -17,23 +16,9 @@ export const CHANGE_KINDS = {
   reshaped: {title: 'Reshaped', icon: 'pencil-circle', color: '#C69BFF'},
 };
 
-// Models with equal values of these stand on the same CAD origin.
-const POSE_FIELDS = [
-  'offset',
-  'pivotPoint',
-  'rotationY',
-  'upAxis',
-  'surfaceNormal',
-  'scale',
-  'explode',
-];
-
-export function getPose(model) {
-  return Object.fromEntries(POSE_FIELDS.map(field => [field, model[field]]));
-}
-
-export function hasSamePose(first, second) {
-  return POSE_FIELDS.every(field => shallowEqual(first[field], second[field]));
+/** Whether the layout itself puts both models of a pair on one CAD origin. */
+export function hasSamePlacement({previous, next}) {
+  return isEqual(previous.placement, next.placement);
 }
 
 /** Tells two models of one element apart: "V2", "Latest" or "V2 · Large". */
@@ -47,7 +32,9 @@ export function getRevisionLabel({
 
 /** Every two placed models of one element, with the first opened as `next`. */
 export function listComparablePairs(models) {
-  const placedModels = models.filter(model => model.offset && model.sizeMeters);
+  const placedModels = models.filter(
+    model => model.placement.offset && model.sizeMeters,
+  );
   return placedModels.flatMap((next, index) =>
     placedModels
       .slice(index + 1)
@@ -77,46 +64,40 @@ export function startComparison({previous, next}) {
   return comparisonStarted({
     previousModelId: previous.id,
     nextModelId: next.id,
-    isOverlaid: hasSamePose(previous, next),
+    overlay: hasSamePlacement({previous, next})
+      ? {leaderId: next.id, followerId: previous.id}
+      : null,
   });
 }
 
-/** Moves the previous revision onto the next one, or to beside all other models. */
-export function arrangeComparison(isOverlaid) {
-  return (dispatch, getState, {modelRegistry}) => {
-    const comparison = selectComparison(getState());
-    if (!comparison || comparison.isOverlaid === isOverlaid) {
-      return;
-    }
-    const {previousModelId, nextModelId} = comparison;
-    const next = selectModel(getState(), nextModelId);
-    const getRestBounds = modelId =>
-      modelRegistry.getAssets(modelId)?.batchedModel.restBounds;
-    // A model that is loading or has failed has no bounds to place it by.
-    if (!isOverlaid && !getRestBounds(previousModelId)) {
-      return;
-    }
-    const changes = isOverlaid
-      ? getPose(next)
-      : planAdjacentPlacement({
-          layout: next,
-          restBounds: getRestBounds(previousModelId),
-          placedModels: selectModels(getState())
-            .filter(
-              ({id, offset}) =>
-                id !== previousModelId && offset && getRestBounds(id),
-            )
-            .map(layout => ({layout, restBounds: getRestBounds(layout.id)})),
-        });
-    dispatch(comparisonUpdated({isOverlaid}));
-    dispatch(modelChanged({modelId: previousModelId, changes}));
-  };
+/** Exchanges old and new. Overlaid models stay where they are. */
+export function swapComparison({previousModelId, nextModelId, overlay}) {
+  return comparisonStarted({
+    previousModelId: nextModelId,
+    nextModelId: previousModelId,
+    overlay,
+  });
 }
 
-/** Separates overlaid models first: in their own colours they would flicker. */
-export function endComparison() {
-  return dispatch => {
-    dispatch(arrangeComparison(false));
-    dispatch(comparisonEnded());
+/**
+ * Draws the previous model on the next one, or at its own placement again. The
+ * layout changes only to put models side by side that coincide in it.
+ */
+export function arrangeComparison(isOverlaid) {
+  return (dispatch, getState) => {
+    const {previousModelId, nextModelId, overlay} =
+      selectComparison(getState());
+    const previous = selectModel(getState(), previousModelId);
+    const next = selectModel(getState(), nextModelId);
+    if (isOverlaid) {
+      dispatch(
+        overlayChanged(overlay ?? {leaderId: next.id, followerId: previous.id}),
+      );
+      return;
+    }
+    dispatch(overlayChanged(null));
+    if (hasSamePlacement({previous, next})) {
+      dispatch(placeBesideOthers(previous.id));
+    }
   };
 }

@@ -67,10 +67,10 @@ function getWallName(normal, {matrixWorld: {elements}}) {
 }
 
 export function listClearanceRows({model, otherModels, clearances}, units) {
-  return otherModels.map(({id, elementRef, scale}) => {
+  return otherModels.map(({id, elementRef, placement}) => {
     const row = {key: id, title: getModelLabel(elementRef)};
     const clearance = clearances?.find(({modelId}) => modelId === id);
-    if (scale !== model.scale) {
+    if (placement.scale !== model.placement.scale) {
       return {...row, value: 'Not at the same scale', color: 'secondaryLabel'};
     }
     if (!clearance) {

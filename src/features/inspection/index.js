@@ -1,4 +1,15 @@
 export {InspectionLayer} from './components/InspectionLayer';
 export {InspectionPanel} from './components/InspectionPanel';
 export {PartDetailsSheet} from './components/PartDetailsSheet';
-export {inspectionReducer} from './inspectionSlice';
+export {
+  selectComparisonEffects,
+  selectDisplayedActiveModel,
+  selectDisplayedModel,
+  selectDisplayedModels,
+  selectLeaderId,
+} from './displaySelectors';
+export {
+  inspectionReducer,
+  overlayChanged,
+  selectFitEffects,
+} from './inspectionSlice';

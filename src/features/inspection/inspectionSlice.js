@@ -1,17 +1,22 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {measureFeatures} from '../../engine/inspection';
+import {modelLoaded} from '../models';
 
 const MAX_MEASUREMENT_COUNT = 8;
+const NO_FIT_MARKS = {annotations: [], effectsByModelId: {}};
 
 const initialState = {
   toolName: 'measure',
-  isXray: false,
+  // A guest's own choice of X-ray, or null to follow the host's.
+  xrayOverride: null,
   // `{features, isKept}` with one or two features of snapToFeature, oldest first.
   measurements: [],
-  // `{previousModelId, nextModelId, isOverlaid, changes}`; `changes` is null
-  // until it is computed.
+  // `{previousModelId, nextModelId, overlay, changes}`. `changes` is null until
+  // it is computed. `overlay` is null, or the `{leaderId, followerId}` of the
+  // model that stays in place and the one that is drawn on it.
   comparison: null,
-  fitAnnotations: [],
+  // Fit check's annotations, and its ModelEffects by model id.
+  fitMarks: NO_FIT_MARKS,
 };
 
 /** Whether the next tapped feature would become the second of `measurement`. */
@@ -26,8 +31,8 @@ const inspectionSlice = createSlice({
     toolSelected(state, {payload: toolName}) {
       state.toolName = toolName;
     },
-    xrayChanged(state, {payload: isXray}) {
-      state.isXray = isXray;
+    xrayOverridden(state, {payload: isXray}) {
+      state.xrayOverride = isXray;
     },
     featureTapped({measurements}, {payload: feature}) {
       const latest = measurements.at(-1);
@@ -65,58 +70,79 @@ const inspectionSlice = createSlice({
     },
     comparisonStarted(
       state,
-      {payload: {previousModelId, nextModelId, isOverlaid}},
+      {payload: {previousModelId, nextModelId, overlay}},
     ) {
-      state.comparison = {
-        previousModelId,
-        nextModelId,
-        isOverlaid,
-        changes: null,
-      };
+      state.comparison = {previousModelId, nextModelId, overlay, changes: null};
     },
-    comparisonUpdated(state, {payload: fields}) {
-      if (state.comparison) {
-        Object.assign(state.comparison, fields);
+    comparisonComputed({comparison}, {payload: changes}) {
+      if (comparison) {
+        comparison.changes = changes;
       }
+    },
+    overlayChanged({comparison}, {payload: overlay}) {
+      comparison.overlay = overlay;
     },
     comparisonEnded(state) {
       state.comparison = null;
     },
-    fitAnnotationsChanged(state, {payload: annotations}) {
-      state.fitAnnotations = annotations;
+    fitCheckComputed(state, {payload: fitMarks}) {
+      state.fitMarks = fitMarks;
+    },
+    fitCheckEnded(state) {
+      state.fitMarks = NO_FIT_MARKS;
     },
     inspectionReset: () => initialState,
   },
+  // Part indices are valid only for the geometry that they were computed from.
+  extraReducers: builder =>
+    builder.addCase(
+      modelLoaded,
+      ({comparison, fitMarks}, {payload: {modelId}}) => {
+        delete fitMarks.effectsByModelId[modelId];
+        if (
+          [comparison?.previousModelId, comparison?.nextModelId].includes(
+            modelId,
+          )
+        ) {
+          comparison.changes = null;
+        }
+      },
+    ),
   selectors: {
     selectToolName: state => state.toolName,
-    selectIsXray: state => state.isXray,
+    selectXrayOverride: state => state.xrayOverride,
     selectMeasurements: state => state.measurements,
     selectComparison: state => state.comparison,
-    selectFitAnnotations: state => state.fitAnnotations,
+    selectFitAnnotations: state => state.fitMarks.annotations,
+    selectFitEffects: state => state.fitMarks.effectsByModelId,
   },
 });
 
 export const inspectionReducer = inspectionSlice.reducer;
 
 export const {
+  comparisonComputed,
   comparisonEnded,
   comparisonStarted,
-  comparisonUpdated,
+
   featureTapped,
-  fitAnnotationsChanged,
+  fitCheckComputed,
+  fitCheckEnded,
   inspectionReset,
   measurementKept,
   measurementsCleared,
   modelGeometryReleased,
+  overlayChanged,
   tapUndone,
   toolSelected,
-  xrayChanged,
+  xrayOverridden,
 } = inspectionSlice.actions;
 
 export const {
   selectComparison,
   selectFitAnnotations,
-  selectIsXray,
+  selectFitEffects,
   selectMeasurements,
   selectToolName,
+  selectXrayOverride,
 } = inspectionSlice.selectors;

@@ -16,9 +16,3 @@ export function getDocumentKey(elementRefs) {
   const documentIds = new Set(elementRefs.map(({documentId}) => documentId));
   return [...documentIds].sort().join(',');
 }
-
-/** Finds the model or layout entry that shows `elementRef`. */
-export function findByElement(models, elementRef) {
-  const modelKey = getModelKey(elementRef);
-  return models.find(model => getModelKey(model.elementRef) === modelKey);
-}

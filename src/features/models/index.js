@@ -2,33 +2,45 @@ export {createModelCache} from './cache/createModelCache';
 export {LiveBadge} from './components/LiveBadge';
 export {getModelKey, getModelLabel} from './elementRefs';
 export {useModelLoading, useSpaceSync} from './hooks/backgroundHooks';
+export {useModelRemoval, useUndoToast} from './hooks/undoHooks';
 export {useDownloadedModels} from './hooks/useDownloadedModels';
 export {useModelAssets} from './hooks/useModelAssets';
+export {useSliderDraft} from './hooks/useSliderDraft';
 export {createModelRegistry} from './loading/createModelRegistry';
 export {invalidateDownloads} from './loading/downloadsQuery';
 export {findRenamedParts} from './loading/findRenamedParts';
-export {MAX_MODEL_COUNT, layoutEntrySchema} from './state/layoutSchema';
 export {
-  modelActivated,
-  modelChanged,
-  modelsCollections,
-  modelsReducer,
+  layoutsCollections,
   originChanged,
-  retryRequested as retryModel,
-  selectionChanged,
-  sharedLayoutLeft as leaveSharedLayout,
+  pivotCorrected,
+  placementChanged,
   spacePinChanged,
-} from './state/modelsSlice';
-export {isolatePart, resetModel, setPartVisibility} from './state/partThunks';
+  spaceShared,
+  viewStateApplied,
+} from './state/layoutsSlice';
+export {
+  modelLoaded,
+  retryRequested as retryModel,
+} from './state/loadStatusSlice';
+export {
+  isolatePart,
+  resetModel,
+  resetPartTransform,
+  setPartVisibility,
+} from './state/partThunks';
+export {placeBesideOthers} from './state/placeBesideOthers';
 export {
   THUMBNAIL_DIRECTORY,
   purgeCadData,
   purgeDocument,
 } from './state/purgeThunks';
+export {modelReducers} from './state/reducers';
+export {modelActivated, selectionChanged} from './state/selectionSlice';
 export {
   selectActiveModel,
   selectCanEditLayout,
   selectCurrentSpaceId,
+  selectHighlightEffects,
   selectModel,
   selectModels,
   selectOrigin,
@@ -39,7 +51,9 @@ export {
 export {
   addElement,
   applySharedLayout,
+  leaveSharedLayout,
   openElement,
   openSavedSpace,
   removeModel,
 } from './state/spaceThunks';
+export {MAX_MODEL_COUNT} from 'dryfit-functions/shared/layoutSchema';

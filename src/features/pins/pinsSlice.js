@@ -1,11 +1,7 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {placementSchema} from 'dryfit-functions/shared/layoutSchema';
 import {z} from 'zod';
-import {
-  getModelKey,
-  layoutEntrySchema,
-  selectCanEditLayout,
-  selectModels,
-} from '../models';
+import {selectCanEditLayout, selectModels} from '../models';
 import {parseAnchorData} from './anchorData';
 
 const metadataSchema = z.object({
@@ -13,19 +9,13 @@ const metadataSchema = z.object({
   spaceId: z.string(),
   createdAt: z.number(),
 });
-const placementSchema = layoutEntrySchema.pick({
-  offset: true,
-  rotationY: true,
-  upAxis: true,
-  surfaceNormal: true,
-  pivotPoint: true,
-});
+const savedPlacementSchema = placementSchema.omit({scale: true});
 const pinSchema = metadataSchema.extend({
   id: z.string(),
   ownerId: z.string(),
   anchorData: z.string().refine(parseAnchorData),
-  // By model key: how a model stood at the pin before it was placed elsewhere.
-  savedPlacements: z.record(z.string(), placementSchema).optional(),
+  // By model id: how a model stood at the pin before it was placed elsewhere.
+  savedPlacements: z.record(z.string(), savedPlacementSchema).optional(),
 });
 // A change that Firestore has not confirmed. Null `metadata` is a deletion.
 const pendingWriteSchema = z.object({
@@ -59,12 +49,13 @@ const pinsSlice = createSlice({
     placementSaved(state, {payload: model}) {
       const pin = state.pinsByDocumentId[model.elementRef.documentId];
       pin.savedPlacements ??= {};
-      pin.savedPlacements[getModelKey(model.elementRef)] ??=
-        placementSchema.parse(model);
+      pin.savedPlacements[model.id] ??= savedPlacementSchema.parse(
+        model.placement,
+      );
     },
-    placementRestored(state, {payload: elementRef}) {
+    placementRestored(state, {payload: {id, elementRef}}) {
       const pin = state.pinsByDocumentId[elementRef.documentId];
-      delete pin.savedPlacements[getModelKey(elementRef)];
+      delete pin.savedPlacements[id];
     },
     pinWriteConfirmed(state, {payload: pinId}) {
       delete state.pendingWrites[pinId];

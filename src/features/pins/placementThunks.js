@@ -1,4 +1,4 @@
-import {getModelKey, modelChanged, selectModels} from '../models';
+import {placementChanged, selectModels} from '../models';
 import {placementRestored, placementSaved, selectSpacePin} from './pinsSlice';
 
 // A bracket pinned to a workshop wall may be placed manually on an office desk,
@@ -13,7 +13,7 @@ function selectOnlyModel(state) {
 export function savePinnedPlacement() {
   return (dispatch, getState) => {
     const model = selectOnlyModel(getState());
-    if (model?.offset) {
+    if (model?.placement.offset) {
       dispatch(placementSaved(model));
     }
   };
@@ -23,11 +23,11 @@ export function restorePinnedPlacement() {
   return (dispatch, getState) => {
     const model = selectOnlyModel(getState());
     const {savedPlacements} = selectSpacePin(getState());
-    const changes = model && savedPlacements?.[getModelKey(model.elementRef)];
-    if (!changes) {
+    const placement = model && savedPlacements?.[model.id];
+    if (!placement) {
       return;
     }
-    dispatch(modelChanged({modelId: model.id, changes}));
-    dispatch(placementRestored(model.elementRef));
+    dispatch(placementChanged({modelId: model.id, placement}));
+    dispatch(placementRestored(model));
   };
 }

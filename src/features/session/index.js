@@ -5,6 +5,7 @@ export {useSessionConnection} from './hooks/useSessionConnection';
 export {SessionLayer} from './scene/SessionLayer';
 export {
   selectMembership,
+  selectSessionRole,
   sessionCollections,
   sessionReducer,
 } from './state/sessionSlice';

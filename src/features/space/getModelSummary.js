@@ -2,7 +2,11 @@ import {formatSize} from '../preferences';
 import {getScaleTitle} from './scales';
 
 /** The facts under a model's name, such as `['1:1 Full', '260 × 180 × 141 mm']`. */
-export function getModelSummary({state, errorCode, scale, sizeMeters}, units) {
+export function getModelSummary(
+  {state, errorCode, placement, sizeMeters},
+  units,
+) {
+  const {scale} = placement;
   if (state === 'failed') {
     return [errorCode === 'model/empty' ? 'No parts' : 'Not loaded'];
   }

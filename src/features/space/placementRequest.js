@@ -2,7 +2,7 @@ import {isWallNormal} from '../../engine/placement';
 
 function getSharedOrientation(models) {
   const wallCount = models.filter(model =>
-    isWallNormal(model.surfaceNormal),
+    isWallNormal(model.placement.surfaceNormal),
   ).length;
   if (wallCount === 0) {
     return 'horizontal';
@@ -21,7 +21,7 @@ export function getPlacementRequest({
   relocatedModelId,
 }) {
   const usableModels = models.filter(model => model.state !== 'failed');
-  const placedModels = usableModels.filter(model => model.offset);
+  const placedModels = usableModels.filter(model => model.placement.offset);
   if (!origin && placedModels.length > 0) {
     const canChangeSurface = canEditLayout && models.length === 1;
     const surfaceOrientation = canChangeSurface
@@ -31,7 +31,7 @@ export function getPlacementRequest({
   }
   const model =
     usableModels.find(({id}) => id === relocatedModelId) ??
-    usableModels.find(({offset}) => !offset);
+    usableModels.find(({placement}) => !placement.offset);
   return canEditLayout && model
     ? {kind: 'model', modelId: model.id, surfaceOrientation: 'any'}
     : null;

@@ -1,4 +1,5 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
+import {EMPTY_SHARED_LAYOUT} from 'dryfit-functions/shared/layoutSchema';
 import {
   collection,
   doc,
@@ -89,7 +90,7 @@ export function createSessionRepository({firestore, userId}) {
       const snapshot = await getDocFromServer(
         getLayoutDocument(sessionId),
       ).catch(throwAppError);
-      return snapshot.data() ?? {models: []};
+      return snapshot.data() ?? EMPTY_SHARED_LAYOUT;
     },
 
     saveLayout: (sessionId, layout) =>

@@ -1,3 +1,4 @@
+import {LAYOUT_SCHEMA_VERSION} from 'dryfit-functions/shared/layoutSchema';
 import {
   Timestamp,
   collection,
@@ -11,8 +12,6 @@ import {
 
 import {reconnectFirestore} from './reconnectFirestore';
 
-const SCHEMA_VERSION = 1;
-
 /** The user's `spaces` documents. Times are epoch milliseconds on this side. */
 export function createSpaceRepository({firestore, userId}) {
   const spaces = collection(firestore, 'spaces');
@@ -22,7 +21,7 @@ export function createSpaceRepository({firestore, userId}) {
     async saveSpace(space) {
       const {documentKey, anchorId, pinned, isListed, models} = space;
       await setDoc(doc(spaces, space.id), {
-        schemaVersion: SCHEMA_VERSION,
+        schemaVersion: LAYOUT_SCHEMA_VERSION,
         ownerId: userId,
         documentKey,
         anchorId,

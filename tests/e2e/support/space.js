@@ -123,8 +123,8 @@ function findPartViewportPoint(partName) {
       ),
     );
     const [xValues, yValues] = [
-      ['x', scene.viewport.width],
-      ['y', scene.viewport.height],
+      ['x', scene.getViewport().width],
+      ['y', scene.getViewport().height],
     ].map(([axis, limit]) => {
       const values = corners.map(corner => corner[axis]);
       const start = Math.max(0, Math.min(...values) - 2);

@@ -1,6 +1,9 @@
+import {
+  DEFAULT_PLACEMENT,
+  DEFAULT_VIEW_STATE,
+} from 'dryfit-functions/shared/layoutSchema';
 import {Box3, PerspectiveCamera, Vector3} from 'three';
 
-import {DEFAULT_LAYOUT} from '../../../features/models/state/layoutSchema';
 import {createTestModel} from '../../model/__fixtures__/testModels';
 import {getPivotPoint} from '../../placement';
 import {SpaceScene} from '../SpaceScene';
@@ -73,7 +76,8 @@ export async function createTestScene({
   let assets = await createAssets(parts);
   let nowMs = 0;
   let layout = {
-    ...DEFAULT_LAYOUT,
+    ...DEFAULT_PLACEMENT,
+    ...DEFAULT_VIEW_STATE,
     id: 'model',
     scale: 1,
     offset: {x: 0, y: 0, z: 0},

@@ -5,7 +5,7 @@ import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {
   createModelRegistry,
-  modelsReducer,
+  modelReducers,
   openElement,
   selectActiveModel,
   selectionChanged,
@@ -47,7 +47,7 @@ async function renderSheet({
   };
   const modelRegistry = createModelRegistry();
   const {store, services} = renderWithProviders(SHEET, {
-    reducers: {comments: commentsReducer, models: modelsReducer},
+    reducers: {comments: commentsReducer, ...modelReducers},
     services: {
       modelRegistry,
       createUuid: () => crypto.randomUUID(),

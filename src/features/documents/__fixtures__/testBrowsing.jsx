@@ -6,7 +6,7 @@ import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {
   addElement,
   getModelKey,
-  modelsReducer,
+  modelReducers,
   selectModels,
 } from '../../models';
 import {createMemoryFiles} from '../../models/__fixtures__/testFiles';
@@ -109,7 +109,7 @@ export function renderBrowsing(
       services: serviceOverrides,
       preloadedState,
       reducers: {
-        models: modelsReducer,
+        ...modelReducers,
         pins: pinsReducer,
         session: sessionReducer,
       },

@@ -8,7 +8,7 @@ import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {
   addElement,
   createModelRegistry,
-  modelsReducer,
+  modelReducers,
   openElement,
   selectActiveModel,
   selectModels,
@@ -18,7 +18,9 @@ import {
   changeActiveModel,
   createCadId,
   createElementRef,
+  loadActiveModel,
 } from '../../models/__fixtures__/testStore';
+import {connectStore} from '../../space/scene/connectStore';
 import {InspectionLayer} from '../components/InspectionLayer';
 import {InspectionPanel} from '../components/InspectionPanel';
 import {inspectionReducer} from '../inspectionSlice';
@@ -49,9 +51,11 @@ export async function renderInspection(
   scene.setReducedMotion(true);
   const modelRegistry = createModelRegistry();
   const {store, rerender} = renderWithProviders(<></>, {
-    reducers: {models: modelsReducer, inspection: inspectionReducer},
+    reducers: {...modelReducers, inspection: inspectionReducer},
     services: {modelRegistry, ...services},
   });
+
+  connectStore({scene, store, modelRegistry});
 
   async function loadParts(modelId, parts) {
     const [batchedModel] = await Promise.all([
@@ -63,6 +67,7 @@ export async function renderInspection(
       modelRegistry.setAssets(modelId, {
         batchedModel,
         manifest,
+        decals: [],
         partTree: createPartTree(manifest),
       }),
     );
@@ -72,12 +77,6 @@ export async function renderInspection(
   /** Draws the store's models, and lets the computations that follow finish. */
   function settleScene() {
     return act(async () => {
-      scene.setModels(
-        selectModels(store.getState()).map(layout => ({
-          layout,
-          ...modelRegistry.getAssets(layout.id),
-        })),
-      );
       scene.prepareFrame(Date.now());
       await jest.advanceTimersByTimeAsync(300);
     });
@@ -90,11 +89,13 @@ export async function renderInspection(
       selectActiveModel(store.getState()).id,
       parts,
     );
+    loadActiveModel(store, {
+      sizeMeters: restBounds.getSize(new Vector3()).toArray(),
+    });
     changeActiveModel(store, {
       scale: 1,
       offset: {x: 0, y: 0, z: 0},
       pivotPoint: getPivotPoint(restBounds, '+z'),
-      sizeMeters: restBounds.getSize(new Vector3()).toArray(),
       ...layout,
     });
   }

@@ -1,18 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {
-  AnnotationLines,
-  getSectionPlane,
-  subscribeToPoses,
-} from '../../../engine/inspection';
+import {AnnotationLines, subscribeToPoses} from '../../../engine/inspection';
 import {selectModels, useModelAssets} from '../../models';
 import {selectAnnotations} from '../annotations';
 import {useComparison} from '../hooks/useComparison';
-import {
-  inspectionReset,
-  modelGeometryReleased,
-  selectIsXray,
-} from '../inspectionSlice';
+import {inspectionReset, modelGeometryReleased} from '../inspectionSlice';
 import {AnnotationLabel} from './AnnotationLabel';
 
 /** Shows what the tools have set, also while their panel is closed. */
@@ -32,8 +24,8 @@ export function InspectionLayer({scene}) {
 
   return (
     <>
-      {models.map(({id, section}) => (
-        <ModelInspection key={id} modelId={id} section={section} />
+      {models.map(({id}) => (
+        <ModelInspection key={id} modelId={id} />
       ))}
       {annotations.map(
         (annotation, index) =>
@@ -72,20 +64,9 @@ function useAnnotationLines(scene, annotations) {
   }, [annotations, lines, scene]);
 }
 
-function ModelInspection({modelId, section}) {
+function ModelInspection({modelId}) {
   const dispatch = useDispatch();
-  const isXray = useSelector(selectIsXray);
   const batchedModel = useModelAssets(modelId)?.batchedModel;
-
-  useEffect(() => {
-    batchedModel?.setSectionPlane(
-      section && getSectionPlane(section, batchedModel.restBounds),
-    );
-  }, [batchedModel, section]);
-
-  useEffect(() => {
-    batchedModel?.setXray('inspection', isXray);
-  }, [batchedModel, isXray]);
 
   // After a CAD edit, a measurement would show a value that is no longer true.
   useEffect(

@@ -2,10 +2,9 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {FloatingPanel, IconButton, PanelTab} from '../../../components';
 import {createThemedStyles, spacing} from '../../../theme';
-import {selectActiveModel} from '../../models';
+import {selectDisplayedActiveModel} from '../displaySelectors';
 import {
   selectComparison,
-  selectIsXray,
   selectMeasurements,
   selectToolName,
   toolSelected,
@@ -34,12 +33,12 @@ export function InspectionPanel({
 }) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const model = useSelector(selectActiveModel);
+  const model = useSelector(selectDisplayedActiveModel);
   const toolName = useSelector(selectToolName);
   const isInUse = {
     measure: useSelector(selectMeasurements).length > 0,
-    section: Boolean(model?.section),
-    xray: useSelector(selectIsXray),
+    section: Boolean(model?.viewState.section),
+    xray: Boolean(model?.viewState.isXray),
     compare: useSelector(selectComparison) !== null,
   };
   if (!model) {

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {Slider} from '../../../components';
 import {createBoxGeometry} from '../../../engine/model/__fixtures__/testModels';
 import {WALL} from '../../../engine/scene/__fixtures__/testScene';
 import {AppError} from '../../../errors';
@@ -27,7 +28,7 @@ function tapBlock({scene, modelId}, partPoint) {
     partId: 'Block',
     partPoint,
   });
-  act(() => scene.tapHandler(scene.projectPoint(worldPoint)));
+  act(() => scene.activeTool.handleTap(scene.projectPoint(worldPoint)));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -62,7 +63,7 @@ describe('Measure', () => {
   test('gives taps back to selection when another tool opens', async () => {
     const {scene} = await openTool('X-ray');
 
-    expect(scene.tapHandler).toBeNull();
+    expect(scene.activeTool).toBeNull();
   });
 });
 
@@ -72,7 +73,9 @@ describe('Section', () => {
 
     pressButton('Section on Z');
 
-    expect(selectSharedLayout(store.getState()).models[0].section).toEqual({
+    expect(
+      selectSharedLayout(store.getState()).models[0].viewState.section,
+    ).toEqual({
       axis: 'z',
       position: 0.5,
       isFlipped: false,
@@ -86,6 +89,18 @@ describe('Section', () => {
     pressButton('Flip');
 
     expect(batchedModel.sectionPlane.normal.z).toBe(1);
+  });
+
+  test('moves the cut during a slide without a store update', async () => {
+    const {batchedModel, store} = await openTool('Section');
+    pressButton('Section on Z');
+    const state = store.getState();
+
+    screen.UNSAFE_getByType(Slider).props.onChange(0.75);
+
+    // The block spans -10 mm to 10 mm.
+    expect(batchedModel.sectionPlane.constant).toBeCloseTo(0.005, 4);
+    expect(store.getState()).toBe(state);
   });
 
   test('gives a guest no controls', async () => {
@@ -104,6 +119,27 @@ describe('Section', () => {
 
 test('X-ray makes the model translucent', async () => {
   const {batchedModel} = await openTool('X-ray');
+
+  pressButton('See-through');
+
+  expect(batchedModel.isXray).toBe(true);
+});
+
+test('X-ray is in the layout that a host shares', async () => {
+  const {store} = await openTool('X-ray');
+
+  pressButton('See-through');
+
+  expect(selectSharedLayout(store.getState()).models[0].viewState.isXray).toBe(
+    true,
+  );
+});
+
+test('a guest can turn X-ray on for their own phone', async () => {
+  const {batchedModel, store} = await openTool('X-ray');
+  act(() =>
+    store.dispatch(applySharedLayout(selectSharedLayout(store.getState()))),
+  );
 
   pressButton('See-through');
 

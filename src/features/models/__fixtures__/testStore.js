@@ -1,7 +1,11 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {DEFAULT_PLACEMENT} from 'dryfit-functions/shared/layoutSchema';
+import {omit, pick} from 'es-toolkit/object';
 
 import {createModelRegistry} from '../loading/createModelRegistry';
-import {modelChanged, modelsReducer} from '../state/modelsSlice';
+import {placementChanged, viewStateApplied} from '../state/layoutsSlice';
+import {modelLoaded} from '../state/loadStatusSlice';
+import {modelReducers} from '../state/reducers';
 import {selectActiveModel} from '../state/selectors';
 
 /** A valid CAD id that is unique to `text`, which has at most 12 characters. */
@@ -28,26 +32,54 @@ export function createElementRef(name, overrides = {}) {
   };
 }
 
-/** Returns `{store, services}`. `spaces` are the saved spaces found on disk. */
-export function createModelsStore({services: overrides, spaces = {}} = {}) {
+/** Returns `{store, services}`. `spaces` and `recencyRanks` are the records found on disk. */
+export function createModelsStore({
+  services: overrides,
+  spaces = {},
+  recencyRanks = {},
+} = {}) {
   const services = {
     createUuid: () => crypto.randomUUID(),
     modelRegistry: createModelRegistry(),
     ...overrides,
   };
-  const initialState = modelsReducer(undefined, {type: 'test/started'});
+  const initialState = modelReducers.layouts(undefined, {type: 'test/started'});
   const store = configureStore({
-    reducer: {models: modelsReducer},
-    preloadedState: {models: {...initialState, spaces}},
+    reducer: modelReducers,
+    preloadedState: {layouts: {...initialState, spaces, recencyRanks}},
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({thunk: {extraArgument: services}}),
   });
   return {store, services};
 }
 
+/** `changes` holds fields of the placement, of the view state, or of both. */
 export function changeActiveModel(store, changes) {
   const modelId = selectActiveModel(store.getState()).id;
-  store.dispatch(modelChanged({modelId, changes}));
+  const placementFields = Object.keys(DEFAULT_PLACEMENT);
+  store.dispatch(
+    placementChanged({modelId, placement: pick(changes, placementFields)}),
+  );
+  store.dispatch(
+    viewStateApplied({modelId, viewState: omit(changes, placementFields)}),
+  );
+}
+
+/** Dispatches what the loader does once it has built the active model. */
+export function loadActiveModel(
+  store,
+  {cadHiddenPartIds = [], ...summary} = {},
+) {
+  const {id: modelId, elementRef} = selectActiveModel(store.getState());
+  store.dispatch(
+    modelLoaded({
+      modelId,
+      elementRef,
+      summary: {sizeMeters: [0.1, 0.1, 0.1], ...summary},
+      newPartIds: {},
+      cadHiddenPartIds,
+    }),
+  );
 }
 
 /** Places the active model at Desk scale, `x` metres from the origin. */

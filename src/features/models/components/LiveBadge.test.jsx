@@ -1,11 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
-import {
-  liveStatusChanged,
-  modelStatusChanged,
-  modelsReducer,
-} from '../state/modelsSlice';
+import {liveStatusChanged, modelStatusChanged} from '../state/loadStatusSlice';
+import {modelReducers} from '../state/reducers';
 import {selectModels} from '../state/selectors';
 import {addElement} from '../state/spaceThunks';
 import {createElementRef} from '../__fixtures__/testStore';
@@ -26,7 +23,7 @@ function dispatchAction(action) {
 
 /** Renders the badge for one model per status, named "Model 0" and so on. */
 function renderBadge(...statuses) {
-  const reducers = {models: modelsReducer};
+  const reducers = modelReducers;
   ({store} = renderWithProviders(<LiveBadge />, {reducers}));
   statuses.forEach((status, index) =>
     dispatchAction(dispatch => {

@@ -4,14 +4,14 @@ import {useDispatch, useSelector} from 'react-redux';
 import {AppText, Button, Dialog, Icon} from '../../../components';
 import {createThemedStyles, radii, spacing} from '../../../theme';
 import {getModelLabel} from '../elementRefs';
+import {useModelRemoval} from '../hooks/undoHooks';
 import {getModelLiveState, selectLiveState} from '../live/liveState';
-import {checkRequested, retryRequested} from '../state/modelsSlice';
+import {checkRequested, retryRequested} from '../state/loadStatusSlice';
 import {
   selectCanEditLayout,
   selectLiveStatus,
   selectModels,
 } from '../state/selectors';
-import {removeModel} from '../state/spaceThunks';
 import {
   LIVE_STATE_STYLES,
   getLastCheckText,
@@ -21,6 +21,7 @@ import {
 
 export function LiveDetailDialog({onClose}) {
   const dispatch = useDispatch();
+  const handleRemove = useModelRemoval();
   const liveState = useSelector(selectLiveState);
   const models = useSelector(selectModels);
   const {connection, checkedAt} = useSelector(selectLiveStatus);
@@ -30,13 +31,19 @@ export function LiveDetailDialog({onClose}) {
     (connection !== 'offline' &&
       models.some(({state, retryAt}) => state === 'stale' && !retryAt));
 
+  // The dialog would cover the toast that offers Undo.
+  function removeAndClose(model) {
+    handleRemove(model);
+    onClose();
+  }
+
   return (
     <Dialog
       title={LIVE_STATE_STYLES[liveState].label}
       message={getSummaryText(liveState, connection)}
       onClose={onClose}>
       {models.map(model => (
-        <ModelStatus key={model.id} model={model} />
+        <ModelStatus key={model.id} model={model} onRemove={removeAndClose} />
       ))}
       {hasWorkspace && (
         <AppText variant="secondary" color="secondaryLabel">
@@ -51,7 +58,7 @@ export function LiveDetailDialog({onClose}) {
   );
 }
 
-function ModelStatus({model}) {
+function ModelStatus({model, onRemove}) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const canEditLayout = useSelector(selectCanEditLayout);
@@ -83,7 +90,7 @@ function ModelStatus({model}) {
                 aria-label={`Remove ${label}`}
                 variant="destructive"
                 isCompact
-                onPress={() => dispatch(removeModel(model.id))}
+                onPress={() => onRemove(model)}
               />
             )}
           </View>

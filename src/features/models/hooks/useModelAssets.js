@@ -2,7 +2,7 @@ import {useSyncExternalStore} from 'react';
 
 import {useServices} from '../../../services';
 
-/** `{manifest, partTree, batchedModel, notes}`, or null until the model loads. */
+/** The ModelAssets, or null until the model loads. */
 export function useModelAssets(modelId) {
   const {modelRegistry} = useServices();
   return useSyncExternalStore(modelRegistry.subscribe, () =>

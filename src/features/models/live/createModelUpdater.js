@@ -9,14 +9,14 @@ import {
   getRetryTime,
 } from '../loading/failurePolicy';
 import {downloadManifest, readCachedManifest} from '../loading/manifestFiles';
-import {modelStatusChanged} from '../state/modelsSlice';
+import {modelStatusChanged} from '../state/loadStatusSlice';
 import {purgeDocument} from '../state/purgeThunks';
 import {selectCanEditLayout} from '../state/selectors';
 
 /**
  * Decides when one model downloads, and derives its `state`.
  *
- * One download runs at a time and always fetches the latest revision, so a late
+ * One download runs at a time and always fetches the latest manifest, so a late
  * response cannot replace a newer model, and a run of edits cannot starve it.
  * A checked microversion only says that a download is due.
  */
@@ -102,7 +102,7 @@ export function createModelUpdater({store, services, model, requestCheck}) {
     if (manifest && !isStopped) {
       isOutdated = true;
       publishState();
-      await loader.loadRevision(manifest);
+      await loader.loadManifest(manifest);
     }
     coveredMicroversionIds = [triggerId, microversionId];
     isOutdated &&= isDownloadDue();
@@ -114,7 +114,7 @@ export function createModelUpdater({store, services, model, requestCheck}) {
       return;
     }
     if (manifest) {
-      await loader.loadRevision(manifest);
+      await loader.loadManifest(manifest);
       coveredMicroversionIds = [manifest.microversionId];
       isOutdated = !isVersion;
       requestCheck();
@@ -157,6 +157,9 @@ export function createModelUpdater({store, services, model, requestCheck}) {
       unloadModel();
       // A check succeeds again only if the document is shared again.
       downloadFailure = {...addFailure(null, error), retryAt: Date.now()};
+      store.dispatch(
+        modelStatusChanged({modelId, deniedElementRef: elementRef}),
+      );
       await store
         .dispatch(purgeDocument(documentId))
         .catch(services.crashLog.recordError);

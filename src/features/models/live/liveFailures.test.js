@@ -1,4 +1,4 @@
-import {checkRequested} from '../state/modelsSlice';
+import {checkRequested} from '../state/loadStatusSlice';
 import {selectRecentSpaces, selectSharedLayout} from '../state/selectors';
 import {applySharedLayout} from '../state/spaceThunks';
 import {placeActiveModel} from '../__fixtures__/testStore';

@@ -1,6 +1,5 @@
-import {BatchedModel} from '../../../engine/model/BatchedModel';
-import {selectionChanged} from '../state/modelsSlice';
-import {selectSelection} from '../state/selectors';
+import {selectionChanged} from '../state/selectionSlice';
+import {selectHighlightEffects, selectSelection} from '../state/selectors';
 import {addElement} from '../state/spaceThunks';
 import {
   changeActiveModel,
@@ -104,7 +103,9 @@ describe('an edit', () => {
     changeActiveModel(app.store, layout);
     selectPart('base');
     await applyEdit({base: {widthMeters: 3, cadPartId: 'KF/B'}});
-    expect(app.getModel()).toMatchObject({...layout, revision: 2});
+    const {placement, viewState} = app.getModel();
+    expect({...placement, ...viewState}).toMatchObject(layout);
+    expect(app.getWidthMeters()).toBeCloseTo(3);
     expect(getSelectedPartId()).toBe('base');
   });
 
@@ -114,8 +115,8 @@ describe('an edit', () => {
     changeActiveModel(app.store, {hiddenPartIds: ['rib'], partTransforms});
     selectPart('rib');
     await applyEdit({rib: {name: 'brace'}});
-    expect(app.getModel().hiddenPartIds).toEqual(['brace']);
-    expect(app.getModel().partTransforms).toEqual({brace: MOVE});
+    expect(app.getModel().viewState.hiddenPartIds).toEqual(['brace']);
+    expect(app.getModel().viewState.partTransforms).toEqual({brace: MOVE});
     expect(getSelectedPartId()).toBe('brace');
   });
 
@@ -123,7 +124,7 @@ describe('an edit', () => {
     app.cad.delaysMs.getDecals = [3000];
     await applyEdit({base: {widthMeters: 0.3}});
     expect(app.getWidthMeters()).toBeCloseTo(0.3);
-    expect(app.getAssets().batchedModel.decalMeshes).toHaveLength(1);
+    expect(app.getAssets().decals).toHaveLength(1);
   });
 
   test('deselects a part that it deletes', async () => {
@@ -136,29 +137,29 @@ describe('an edit', () => {
     await applyEdit({rib: {isHidden: true}});
     changeActiveModel(app.store, {hiddenPartIds: ['rib', 'base']});
     await applyEdit({rib: {isHidden: false}, gear: {isHidden: true}});
-    expect(app.getModel().hiddenPartIds).toEqual(['base', 'gear']);
+    expect(app.getModel().viewState.hiddenPartIds).toEqual(['base', 'gear']);
   });
 
+  function listHighlightedPartIds() {
+    return Object.values(selectHighlightEffects(app.store.getState()))
+      .flatMap(({tints}) => tints[0].partIndices)
+      .map(app.getAssets().partTree.getPartId);
+  }
+
   test('briefly highlights reshaped, moved and added parts', async () => {
-    const setPartTints = jest.spyOn(BatchedModel.prototype, 'setPartTints');
     await applyEdit({
       base: {widthMeters: 0.3},
       gear: {position: [0, 0.01, 0]},
       lid: {studio: 'frame', widthMeters: 0.1},
     });
-    const [, tints] = setPartTints.mock.lastCall;
-    const {getPartId} = app.getAssets().partTree;
-    expect([...tints.keys()].map(getPartId)).toEqual(['base', 'gear', 'lid']);
+    expect(listHighlightedPartIds()).toEqual(['base', 'gear', 'lid']);
     await advanceSeconds(2);
-    expect(setPartTints).toHaveBeenLastCalledWith('liveUpdate', null);
+    expect(listHighlightedPartIds()).toEqual([]);
   });
 
   test('highlights a part that only changed colour', async () => {
-    const setPartTints = jest.spyOn(BatchedModel.prototype, 'setPartTints');
     await applyEdit({rib: {color: [1, 0, 0, 1]}});
-    const [, tints] = setPartTints.mock.lastCall;
-    const {getPartId} = app.getAssets().partTree;
-    expect([...tints.keys()].map(getPartId)).toEqual(['rib']);
+    expect(listHighlightedPartIds()).toEqual(['rib']);
   });
 });
 

@@ -1,12 +1,9 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
 import {getModelKey} from '../elementRefs';
-import {
-  checkRequested,
-  retryRequested,
-  spacePinChanged,
-} from '../state/modelsSlice';
-import {selectRecentSpaces} from '../state/selectors';
+import {spacePinChanged} from '../state/layoutsSlice';
+import {checkRequested, retryRequested} from '../state/loadStatusSlice';
+import {selectCurrentSpaceId, selectRecentSpaces} from '../state/selectors';
 import {removeModel} from '../state/spaceThunks';
 import {createCadId, createElementRef} from '../__fixtures__/testStore';
 import {
@@ -35,7 +32,7 @@ describe('a first open', () => {
     expect(app.getModel()).toMatchObject({
       state: 'ready',
       partCount: 3,
-      scale: 0.25,
+      placement: {scale: 0.25},
       sizeMeters: [2, 0.1, 0.1].map(size => expect.closeTo(size, 4)),
     });
   });
@@ -57,7 +54,7 @@ describe('a first open', () => {
   test('hides what is hidden in CAD', async () => {
     app.cad.applyEdit({rib: {isHidden: true}});
     await app.openSpace();
-    expect(app.getModel().hiddenPartIds).toEqual(['rib']);
+    expect(app.getModel().viewState.hiddenPartIds).toEqual(['rib']);
   });
 
   test('turns a failed part into a note', async () => {
@@ -172,7 +169,7 @@ describe('the cache', () => {
     app = createTestApp({maxSizeBytes: 1});
     const lamp = createElementRef('Lamp');
     await app.openSpace();
-    const {spaceId} = app.getModel();
+    const spaceId = selectCurrentSpaceId(app.store.getState());
     app.store.dispatch(spacePinChanged({spaceId, anchorId: 'anchor'}));
     await app.openSpace(createElementRef('Bench'));
     await app.openSpace(lamp);

@@ -1,5 +1,9 @@
 import {CHECK_INTERVAL_MS} from '../loading/failurePolicy';
-import {liveStatusChanged, spaceClosed} from '../state/modelsSlice';
+import {
+  liveStatusChanged,
+  modelUnloaded,
+  spaceClosed,
+} from '../state/loadStatusSlice';
 import {selectLiveStatus, selectModel, selectModels} from '../state/selectors';
 import {createConnectionMonitor} from './createConnectionMonitor';
 import {createModelUpdater} from './createModelUpdater';
@@ -74,6 +78,7 @@ export function startModelLoading({store, services}) {
       if (!selectModel(store.getState(), modelId)) {
         updatersByModelId.delete(modelId);
         updater.stopUpdates();
+        store.dispatch(modelUnloaded(modelId));
       }
     });
     for (const model of selectModels(store.getState())) {

@@ -3,32 +3,33 @@ import {Vector3} from 'three';
 
 import {runInSlices} from '../../../engine/model';
 import {
+  highlightEnded,
+  highlightStarted,
   modelLoaded,
   modelStatusChanged,
-  selectionChanged,
-} from '../state/modelsSlice';
+} from '../state/loadStatusSlice';
+import {selectionChanged} from '../state/selectionSlice';
 import {selectModel, selectSelection} from '../state/selectors';
-import {compareRevisions} from './compareRevisions';
-import {completeRevision} from './completeRevision';
+import {compareAssets} from './compareAssets';
+import {completeBuild} from './completeBuild';
+import {disposeAssets} from './createModelRegistry';
 import {addFailure, getRetryTime} from './failurePolicy';
 import {getManifestPath} from './manifestFiles';
 import {buildAssets, loadTexturedDecals} from './modelAssets';
 
-const HIGHLIGHT_LAYER = 'liveUpdate';
-const HIGHLIGHT_COLOR = '#3ECF8E';
 const HIGHLIGHT_DURATION_MS = 2000;
 
 /**
- * Puts revisions of one model on screen. The revision on screen stays usable
+ * Puts builds of one model on screen. The build on screen stays usable
  * until the next is built, and nothing appears after `unloadModel`.
- * `onCompletionSettled` is called after each attempt at `completeRevision`.
+ * `onCompletionSettled` is called after each attempt at `completeBuild`.
  */
 export function createModelLoader({onCompletionSettled, ...context}) {
   const {store, services, modelId, elementRef} = context;
   const {modelRegistry} = services;
   let abortController = new AbortController();
   let highlightTimer = null;
-  let shownRevision = null;
+  let shownBuild = null;
   let isCompleting = false;
   let completionFailure = null;
 
@@ -41,17 +42,17 @@ export function createModelLoader({onCompletionSettled, ...context}) {
   }
 
   /** Keeps the decals of unedited studios from vanishing during a swap. */
-  async function addCachedDecals({batchedModel}, download, signal) {
+  async function addCachedDecals(assets, download, signal) {
     const options = {isCacheOnly: true, signal};
     const {decals} = await loadTexturedDecals(services, download, options);
-    batchedModel.setDecals(decals);
+    assets.decals = decals;
   }
 
   function hasPartState({manifest}) {
     const {hiddenPartIds, partTransforms} = selectModel(
       store.getState(),
       modelId,
-    );
+    ).viewState;
     return (
       manifest.hiddenNodeIndices.length > 0 ||
       hiddenPartIds.length > 0 ||
@@ -59,12 +60,12 @@ export function createModelLoader({onCompletionSettled, ...context}) {
     );
   }
 
-  /** Resolves to the result of `compareRevisions` with the revision on screen. */
+  /** Resolves to the result of `compareAssets` with the build on screen. */
   async function prepareSwap({assets, download}, signal) {
     const shownAssets = getAssets();
     if (shownAssets) {
       await addCachedDecals(assets, download, signal);
-      const steps = compareRevisions(shownAssets, assets, elementRef.kind);
+      const steps = compareAssets(shownAssets, assets, elementRef.kind);
       return runInSlices(steps, signal);
     }
     // The first frame looks up hidden and moved parts by id.
@@ -74,13 +75,12 @@ export function createModelLoader({onCompletionSettled, ...context}) {
     return {newPartIds: {}, changedIndices: []};
   }
 
-  function highlightParts({batchedModel}, partIndices) {
+  function highlightParts(partIndices) {
     clearTimeout(highlightTimer);
     if (partIndices.length > 0) {
-      const tints = new Map(partIndices.map(index => [index, HIGHLIGHT_COLOR]));
-      batchedModel.setPartTints(HIGHLIGHT_LAYER, tints);
+      store.dispatch(highlightStarted({modelId, partIndices}));
       highlightTimer = setTimeout(
-        () => batchedModel.setPartTints(HIGHLIGHT_LAYER, null),
+        () => store.dispatch(highlightEnded(modelId)),
         HIGHLIGHT_DURATION_MS,
       );
     }
@@ -97,7 +97,8 @@ export function createModelLoader({onCompletionSettled, ...context}) {
           partCount: partTree.partCount,
           isDetailReduced,
         },
-        elementChanges: {
+        elementRef: {
+          ...elementRef,
           name: manifest.name,
           microversionId: manifest.microversionId,
         },
@@ -123,55 +124,55 @@ export function createModelLoader({onCompletionSettled, ...context}) {
     return null;
   }
 
-  async function runCompletion(revision) {
+  async function runCompletion(build) {
     const {signal} = abortController;
     isCompleting = true;
-    const failure = await completeRevision({...context, signal}, revision).then(
+    const failure = await completeBuild({...context, signal}, build).then(
       () => null,
       handleCompletionError,
     );
-    if (revision === shownRevision) {
+    if (build === shownBuild) {
       isCompleting = false;
       completionFailure = failure;
       onCompletionSettled();
     }
   }
 
-  async function loadRevision(manifest) {
+  async function loadManifest(manifest) {
     const {signal} = abortController;
-    const revision = await buildAssets({
+    const build = await buildAssets({
       services,
       manifest,
       elementRef,
       onProgress: reportProgress,
       signal,
     });
-    const {assets} = revision;
+    const {assets} = build;
     try {
-      const {newPartIds, changedIndices} = await prepareSwap(revision, signal);
+      const {newPartIds, changedIndices} = await prepareSwap(build, signal);
       if (signal.aborted) {
         return;
       }
-      highlightParts(assets, changedIndices);
-      swapAssets(revision, newPartIds);
+      swapAssets(build, newPartIds);
+      highlightParts(changedIndices);
     } finally {
       if (getAssets() !== assets) {
-        assets.batchedModel.dispose();
+        disposeAssets(assets);
       }
     }
-    shownRevision = revision;
+    shownBuild = build;
     completionFailure = null;
-    runCompletion(revision);
+    runCompletion(build);
   }
 
-  /** Repeats a failed `completeRevision`, if its backoff has passed. */
+  /** Repeats a failed `completeBuild`, if its backoff has passed. */
   function retryCompletion() {
     if (
       completionFailure &&
       !isCompleting &&
       Date.now() >= completionFailure.retryAt
     ) {
-      runCompletion(shownRevision);
+      runCompletion(shownBuild);
     }
   }
 
@@ -186,13 +187,13 @@ export function createModelLoader({onCompletionSettled, ...context}) {
     abortController.abort();
     abortController = new AbortController();
     clearTimeout(highlightTimer);
-    shownRevision = null;
+    shownBuild = null;
     completionFailure = null;
     modelRegistry.setAssets(modelId, null);
   }
 
   return {
-    loadRevision,
+    loadManifest,
     retryCompletion,
     skipCompletionBackoff,
     unloadModel,

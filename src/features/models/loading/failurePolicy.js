@@ -30,7 +30,7 @@ export function addFailure(previousFailure, error) {
 }
 
 /**
- * When a failed download of the same revision is next attempted. An attempt can
+ * When a failed download of the same microversion is next attempted. An attempt can
  * spend CAD API quota, so a stale model backs off, and a model that never
  * appeared waits for the user's Retry.
  */

@@ -29,7 +29,7 @@ function countDecals(decals) {
 
 /**
  * Downloads whatever is not cached. A refused studio leaves its parts missing.
- * Any other failure rejects, unless the revision is opened from the cache.
+ * Any other failure rejects, unless the manifest is opened from the cache.
  */
 async function loadGeometries({onProgress, ...options}) {
   const {manifest, signal} = options;
@@ -86,6 +86,7 @@ export async function buildAssets(options) {
       },
       {signal},
     ),
+    decals: [],
     notes: [],
   };
   geometries.forEach((geometry, geometryIndex) => {
@@ -124,12 +125,12 @@ export async function loadTexturedDecals({files, graphics}, download, options) {
   };
 }
 
-/** Shows the decals, and returns `assets` with their counts and notes. */
-export function applyDecals(assets, {decals, missingDecals, downloadError}) {
+/** Returns `assets` with the decals, their counts and their notes. */
+export function addDecals(assets, {decals, missingDecals, downloadError}) {
   if (decals.length === 0 && missingDecals.length === 0 && !downloadError) {
     return assets;
   }
-  assets.batchedModel.setDecals(decals);
+
   const decalNotes = Array.from(
     countDecals(missingDecals),
     ([geometryIndex, count]) =>
@@ -142,6 +143,7 @@ export function applyDecals(assets, {decals, missingDecals, downloadError}) {
   const decalCounts = countDecals([...decals, ...missingDecals]);
   return {
     ...assets,
+    decals,
     partTree: createPartTree(assets.manifest, decalCounts),
     notes: [...assets.notes, ...decalNotes],
   };

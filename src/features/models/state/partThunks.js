@@ -1,4 +1,7 @@
-import {modelChanged} from './modelsSlice';
+import {DEFAULT_VIEW_STATE} from 'dryfit-functions/shared/layoutSchema';
+import {omit} from 'es-toolkit/object';
+
+import {viewStateApplied} from './layoutsSlice';
 import {selectModel} from './selectors';
 
 /** The fewest node ids that cover exactly the parts flagged 1 in `hiddenFlags`. */
@@ -19,7 +22,7 @@ function findHiddenNodeIds(partTree, hiddenFlags) {
   return hiddenNodeIds;
 }
 
-function changeVisibility({modelId, partId}, updateFlags) {
+function changeVisibility({modelId, partId, isUndoable}, updateFlags) {
   return (dispatch, getState, {modelRegistry}) => {
     const partTree = modelRegistry.getAssets(modelId)?.partTree;
     const node = partTree?.getNode(partId);
@@ -27,13 +30,17 @@ function changeVisibility({modelId, partId}, updateFlags) {
       return;
     }
     const hiddenFlags = new Uint8Array(partTree.partCount);
-    const model = selectModel(getState(), modelId);
-    for (const partIndex of partTree.collectPartIndices(model.hiddenPartIds)) {
+    const {viewState} = selectModel(getState(), modelId);
+    for (const partIndex of partTree.collectPartIndices(
+      viewState.hiddenPartIds,
+    )) {
       hiddenFlags[partIndex] = 1;
     }
     updateFlags(hiddenFlags, node);
     const hiddenPartIds = findHiddenNodeIds(partTree, hiddenFlags);
-    dispatch(modelChanged({modelId, changes: {hiddenPartIds}}));
+    dispatch(
+      viewStateApplied({modelId, viewState: {hiddenPartIds}, isUndoable}),
+    );
   };
 }
 
@@ -51,20 +58,20 @@ export function isolatePart(target) {
   );
 }
 
-/**
- * Restores moved parts, explode and visibility, and keeps the placement.
- * Returns the `changes` with which `modelChanged` undoes it.
- */
-export function resetModel(modelId) {
+/** Returns a moved part to its position in the assembly. */
+export function resetPartTransform({modelId, partId}) {
   return (dispatch, getState) => {
-    const {explode, partTransforms, hiddenPartIds, cadHiddenPartIds} =
-      selectModel(getState(), modelId);
-    const changes = {
-      explode: 0,
-      partTransforms: {},
-      hiddenPartIds: cadHiddenPartIds,
-    };
-    dispatch(modelChanged({modelId, changes}));
-    return {explode, partTransforms, hiddenPartIds};
+    const {viewState} = selectModel(getState(), modelId);
+    const partTransforms = omit(viewState.partTransforms, [partId]);
+    dispatch(viewStateApplied({modelId, viewState: {partTransforms}}));
   };
+}
+
+/** Restores the view state that a model has in CAD, undoably, and keeps its placement. */
+export function resetModel(modelId) {
+  return viewStateApplied({
+    modelId,
+    viewState: DEFAULT_VIEW_STATE,
+    isUndoable: true,
+  });
 }

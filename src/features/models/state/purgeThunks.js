@@ -1,5 +1,5 @@
 import {invalidateDownloads} from '../loading/downloadsQuery';
-import {cadDataPurged, documentAccessLost} from './modelsSlice';
+import {cadDataPurged, documentAccessLost} from './layoutsSlice';
 
 /** Holds a directory of thumbnails for each document id. */
 export const THUMBNAIL_DIRECTORY = 'thumbnails';

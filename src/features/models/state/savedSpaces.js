@@ -1,44 +1,40 @@
-import {findByElement} from '../elementRefs';
-
 // Each set of elements has a space of its own, so arranging one set never
 // changes another, even where both come from the same documents.
 
-export function sortByRecency(spacesById) {
-  return Object.values(spacesById).sort(
-    (first, second) => second.updatedAt - first.updatedAt,
-  );
+/** The `{id, models}` on screen, or null. `layouts` is the slice's state. */
+export function getOpenSpace({sessionSpace, draftSpace, spaces, openSpaceId}) {
+  return sessionSpace ?? draftSpace ?? spaces[openSpaceId] ?? null;
 }
 
-export function getElementRefs(models) {
-  return models.map(model => model.elementRef);
+export function findEntry(space, modelId) {
+  return space?.models.find(entry => entry.id === modelId);
 }
 
-export function hasElements(space, elementRefs) {
-  return elementRefs.every(elementRef =>
-    findByElement(space.models, elementRef),
-  );
+export function includesModels(space, entries) {
+  return entries.every(({id}) => findEntry(space, id));
 }
 
-/** Finds the space that holds exactly `elementRefs`, in any order. */
-export function findSpace(spacesById, elementRefs) {
-  return sortByRecency(spacesById).find(
+export function hasUnsentEdits({editCount, syncedEditCount}) {
+  return editCount > syncedEditCount;
+}
+
+/** Finds the first of `spaces` that holds exactly the models of `entries`, in any order. */
+export function findSpace(spaces, entries) {
+  return spaces.find(
     space =>
-      space.models.length === elementRefs.length &&
-      hasElements(space, elementRefs),
+      space.models.length === entries.length && includesModels(space, entries),
   );
 }
 
 /**
- * The layout of an element that opens alone: the newer of its own space and a
- * pinned set, because a pin covers every document in that set. Failing both,
- * the layout that it had beside other elements of its document.
+ * The entry of a model that opens alone: from its own space or a pinned set,
+ * whichever is first in `spaces`, because a pin covers every document in that
+ * set. Failing both, the entry that it had beside other elements of its document.
  */
-export function findSingleEntry(spacesById, elementRef) {
-  const spaces = sortByRecency(spacesById).filter(space =>
-    hasElements(space, [elementRef]),
-  );
+export function findSingleEntry(spaces, {id, elementRef}) {
+  const candidates = spaces.filter(space => findEntry(space, id));
   const space =
-    spaces.find(({pinned, models}) => pinned || models.length === 1) ??
-    spaces.find(({documentKey}) => documentKey === elementRef.documentId);
-  return space && findByElement(space.models, elementRef);
+    candidates.find(({pinned, models}) => pinned || models.length === 1) ??
+    candidates.find(({documentKey}) => documentKey === elementRef.documentId);
+  return findEntry(space, id);
 }

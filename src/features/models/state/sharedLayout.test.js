@@ -4,18 +4,21 @@ import {
   createModelsStore,
   placeActiveModel,
 } from '../__fixtures__/testStore';
-import {
-  modelStatusChanged,
-  originChanged,
-  sharedLayoutLeft,
-} from './modelsSlice';
+import {VERSION_1_ENTRY} from '../__fixtures__/version1Layouts';
+import {originChanged} from './layoutsSlice';
+import {modelStatusChanged} from './loadStatusSlice';
 import {
   selectActiveModel,
   selectOrigin,
   selectSavedSpaces,
   selectSharedLayout,
 } from './selectors';
-import {addElement, applySharedLayout, openElement} from './spaceThunks';
+import {
+  addElement,
+  applySharedLayout,
+  leaveSharedLayout,
+  openElement,
+} from './spaceThunks';
 
 let host;
 let guest;
@@ -40,16 +43,19 @@ beforeEach(() => {
 });
 
 test("shows the host's layout to a guest", () => {
-  const changes = {
-    scale: 0.25,
+  const viewState = {
+    isXray: true,
     explode: 0.5,
     hiddenPartIds: ['a'],
     partTransforms: {'b/+': {translation: [1, 2, 3], rotation: [0, 0, 0, 1]}},
     section: {axis: 'x', position: 0.5, isFlipped: false},
   };
-  changeActiveModel(host, changes);
+  changeActiveModel(host, {scale: 0.25, ...viewState});
   sendLayout();
-  expect(getModel(guest)).toMatchObject({...changes, offset: {x: 1}});
+  expect(getModel(guest)).toMatchObject({
+    placement: {scale: 0.25, offset: {x: 1}},
+    viewState,
+  });
 });
 
 test("leaves the guest's saved spaces unchanged", () => {
@@ -68,13 +74,16 @@ test("keeps the guest's origin and load state across layouts", () => {
   placeActiveModel(host, 2);
   sendLayout();
   expect(selectOrigin(guest.getState())).toEqual(origin);
-  expect(getModel(guest)).toMatchObject({state: 'ready', offset: {x: 2}});
+  expect(getModel(guest)).toMatchObject({
+    state: 'ready',
+    placement: {offset: {x: 2}},
+  });
 });
 
 test("ignores a guest's layout change", () => {
   sendLayout();
   placeActiveModel(guest, 5);
-  expect(getModel(guest).offset.x).toBe(1);
+  expect(getModel(guest).placement.offset.x).toBe(1);
 });
 
 test('refuses to let a guest add a model', () => {
@@ -86,15 +95,15 @@ test('refuses to let a guest add a model', () => {
 
 test('returns the guest to their own space on leaving', () => {
   sendLayout();
-  guest.dispatch(sharedLayoutLeft());
-  expect(getModel(guest).offset.x).toBe(7);
+  guest.dispatch(leaveSharedLayout());
+  expect(getModel(guest).placement.offset.x).toBe(7);
 });
 
 test('rejects a malformed layout and keeps the open models', () => {
   expect(() => guest.dispatch(applySharedLayout({models: [{id: 1}]}))).toThrow(
     expect.objectContaining({code: 'request/invalid'}),
   );
-  expect(getModel(guest).offset.x).toBe(7);
+  expect(getModel(guest).placement.offset.x).toBe(7);
 });
 
 test('does not report load progress as a layout change', () => {
@@ -103,4 +112,23 @@ test('does not report load progress as a layout change', () => {
     modelStatusChanged({modelId: getModel(host).id, progress: 0.5}),
   );
   expect(selectSharedLayout(host.getState())).toBe(layout);
+});
+
+test("keeps a host's origin when their session ends", () => {
+  const origin = {position: [1, 0, 0], headingDegrees: 0, source: 'tap'};
+  host.dispatch(originChanged(origin));
+  host.dispatch(leaveSharedLayout());
+  expect(selectOrigin(host.getState())).toEqual(origin);
+});
+
+test('opens a version 1 layout with its section', () => {
+  const section = {axis: 'z', position: 0.5, isFlipped: false};
+  guest.dispatch(
+    applySharedLayout({models: [{...VERSION_1_ENTRY, id: 'random', section}]}),
+  );
+  expect(getModel(guest)).toMatchObject({
+    id: getModel(host).id,
+    placement: {scale: 0.25, offset: {x: 4}, rotationY: 90},
+    viewState: {explode: 0.5, hiddenPartIds: ['lid'], section},
+  });
 });

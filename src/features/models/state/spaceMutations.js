@@ -1,67 +1,139 @@
-import {findByElement, getDocumentKey} from '../elementRefs';
-import {getLayoutEntry} from './layoutSchema';
-import {getElementRefs} from './savedSpaces';
+import {current} from '@reduxjs/toolkit';
+import {omit} from 'es-toolkit/object';
+import {isEqual} from 'es-toolkit/predicate';
 
-// These functions change the Immer draft of the models slice.
+import {getDocumentKey} from '../elementRefs';
 
-const REDACTED_NAMES = {
+// These functions change Immer drafts of the layouts slice.
+
+const REDACTED_FIELDS = {
   documentName: 'Document',
   name: 'Model',
   versionName: null,
   configurationName: null,
+  microversionId: null,
 };
 
-/** `updatedAt` always increases, so that a clock set back still causes a sync. */
-export function markUpdated(space, timestamp) {
-  space.updatedAt = Math.max(timestamp, space.updatedAt + 1);
+const NEW_SPACE_FIELDS = {
+  anchorId: null,
+  pinned: false,
+  editCount: 0,
+  syncedEditCount: 0,
+  syncedAt: null,
+};
+
+/** Assigns the `fields` that differ by value, and returns whether any did. */
+export function assignChanges(draft, fields) {
+  const previousFields = current(draft);
+  const changes = Object.entries(fields).filter(
+    ([name, value]) => !isEqual(previousFields[name], value),
+  );
+  Object.assign(draft, Object.fromEntries(changes));
+  return changes.length > 0;
 }
 
-function isInaccessible({state, errorCode}) {
-  return state === 'failed' && errorCode === 'cad/no-access';
+export function markEdited(space, timestamp) {
+  space.editCount++;
+  space.updatedAt = timestamp;
 }
 
-/** Copies the open models into their saved space. Guests have no such space. */
-export function saveCurrentSpace(state, timestamp) {
-  const {currentSpaceId, models, spaces} = state;
-  const hasLayout = models.some(model => model.scale !== null);
-  if (currentSpaceId === null || !hasLayout) {
-    return;
+/** Moves a saved space to the top of the recent list. This is not an edit. */
+export function markRecent({recencyRanks, spaces}, spaceId) {
+  const maxRank = Math.max(0, ...Object.values(recencyRanks));
+  if (spaces[spaceId] && recencyRanks[spaceId] !== maxRank) {
+    recencyRanks[spaceId] = maxRank + 1;
   }
-  spaces[currentSpaceId] ??= {
-    id: currentSpaceId,
-    documentKey: getDocumentKey(getElementRefs(models)),
-    anchorId: null,
-    pinned: false,
-    updatedAt: 0,
-    syncedAt: null,
-    models: [],
-  };
-  const space = spaces[currentSpaceId];
-  space.models = models.map(model => {
-    const savedEntry = findByElement(space.models, model.elementRef);
-    // A model that is being placed again keeps its entry until it lands.
-    return model.offset === null && savedEntry?.offset
-      ? {...savedEntry, elementRef: model.elementRef}
-      : getLayoutEntry(model);
-  });
-  space.isListed = true;
-  markUpdated(space, timestamp);
-  if (models.some(isInaccessible)) {
-    redactSpace(space, timestamp);
-  }
+}
+
+function isRedacted({elementRef}) {
+  return Object.entries(REDACTED_FIELDS).every(
+    ([name, value]) => elementRef[name] === value,
+  );
+}
+
+export function updateListing(space) {
+  space.isListed = !space.models.some(isRedacted);
+}
+
+/** Drops the CAD names of the entries from `documentId`, or of all without it. */
+export function redactEntries({models}, documentId) {
+  models
+    .filter(entry => !documentId || entry.elementRef.documentId === documentId)
+    .forEach(entry => Object.assign(entry.elementRef, REDACTED_FIELDS));
 }
 
 /**
- * Takes a space off the recent list and drops its CAD names. Its layout stays,
- * and applies again if the user regains access and opens the same elements.
+ * As `redactEntries`, and takes the saved `space` off the recent list. Its layout
+ * applies again if the user regains access and opens the same elements.
  */
-export function redactSpace(space, timestamp) {
-  if (!space.isListed) {
-    return;
-  }
+export function redactSpace(space, timestamp, documentId) {
+  const previousSpace = current(space);
+  redactEntries(space, documentId);
   space.isListed = false;
-  for (const entry of space.models) {
-    entry.elementRef = {...entry.elementRef, ...REDACTED_NAMES};
+  if (!isEqual(current(space), previousSpace)) {
+    markEdited(space, timestamp);
   }
-  markUpdated(space, timestamp);
+}
+
+function hasSameLayout(firstEntries, secondEntries) {
+  const omitNames = entry => omit(entry, ['elementRef']);
+  return isEqual(firstEntries.map(omitNames), secondEntries.map(omitNames));
+}
+
+/**
+ * Opens the saved space `id` if it has the layout of `models`. Otherwise opens
+ * `models` as a draft, which leaves every saved space as it is.
+ */
+export function openSpace(layouts, {id, models}) {
+  const savedSpace = layouts.spaces[id];
+  const isSaved =
+    savedSpace && hasSameLayout(current(savedSpace).models, models);
+  layouts.openSpaceId = id;
+  layouts.draftSpace = isSaved ? null : {id, models};
+  layouts.sessionSpace = null;
+  layouts.undoEntry = null;
+  if (isSaved) {
+    savedSpace.models.forEach(({elementRef}, index) =>
+      assignChanges(
+        elementRef,
+        omit(models[index].elementRef, ['microversionId']),
+      ),
+    );
+    updateListing(savedSpace);
+    markRecent(layouts, id);
+  }
+}
+
+function saveDraft(layouts, timestamp) {
+  const {draftSpace, openSpaceId, spaces} = layouts;
+  spaces[openSpaceId] = {
+    ...(spaces[openSpaceId] ?? NEW_SPACE_FIELDS),
+    ...draftSpace,
+    documentKey: getDocumentKey(
+      draftSpace.models.map(entry => entry.elementRef),
+    ),
+    updatedAt: timestamp,
+  };
+  layouts.draftSpace = null;
+  updateListing(spaces[openSpaceId]);
+}
+
+/** Records an edit of the user's open space. A draft becomes the saved space of its id. */
+export function commitEdit(layouts, timestamp) {
+  if (layouts.draftSpace) {
+    saveDraft(layouts, timestamp);
+  }
+  markEdited(layouts.spaces[layouts.openSpaceId], timestamp);
+  markRecent(layouts, layouts.openSpaceId);
+}
+
+/**
+ * Saves the draft, unless that would replace a saved layout. This is not an edit,
+ * so the space stays on this phone until its first one.
+ */
+export function saveNewSpace(layouts, timestamp) {
+  if (layouts.draftSpace && !layouts.spaces[layouts.openSpaceId]) {
+    saveDraft(layouts, timestamp);
+    markRecent(layouts, layouts.openSpaceId);
+  }
 }

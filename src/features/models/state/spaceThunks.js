@@ -1,26 +1,35 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {AppError} from 'dryfit-functions/shared/AppError';
-
-import {findByElement} from '../elementRefs';
 import {
-  DEFAULT_LAYOUT,
+  DEFAULT_PLACEMENT,
+  DEFAULT_VIEW_STATE,
   MAX_MODEL_COUNT,
   sharedLayoutSchema,
-} from './layoutSchema';
+} from 'dryfit-functions/shared/layoutSchema';
+
+import {getModelKey} from '../elementRefs';
 import {
-  modelActivated,
   modelAdded,
   modelRemoved,
-  sharedLayoutReceived,
+  sharedLayoutEntered,
+  sharedLayoutLeft,
+  sharedLayoutUpdated,
   spaceOpened,
-} from './modelsSlice';
-import {findSingleEntry, findSpace, getElementRefs} from './savedSpaces';
+  undoEntryCleared,
+  viewStateApplied,
+} from './layoutsSlice';
+import {migrateSharedLayout} from './migrations';
+import {findEntry, findSingleEntry, findSpace} from './savedSpaces';
+import {modelActivated} from './selectionSlice';
 import {
   selectActiveModel,
   selectCanEditLayout,
-  selectModels,
+  selectLayoutEntries,
+  selectModel,
   selectSavedSpaces,
   selectSharedLayout,
+  selectSpacesByRecency,
+  selectUndoEntry,
 } from './selectors';
 
 function assertCanEditLayout(state) {
@@ -29,25 +38,53 @@ function assertCanEditLayout(state) {
   }
 }
 
+function createEntry(elementRef, scale = null) {
+  return {
+    id: getModelKey(elementRef),
+    elementRef,
+    placement: {...DEFAULT_PLACEMENT, scale},
+    viewState: DEFAULT_VIEW_STATE,
+  };
+}
+
+/** The id of the saved space that holds the models of `entries`, or a new one. */
+function getSpaceId(state, entries, createUuid) {
+  return findSpace(selectSpacesByRecency(state), entries)?.id ?? createUuid();
+}
+
 /** Replaces the open models with one element, in its saved layout if any. */
 export function openElement(elementRef) {
   return (dispatch, getState, {createUuid}) => {
-    const spaces = selectSavedSpaces(getState());
-    const entry = findSingleEntry(spaces, elementRef) ?? DEFAULT_LAYOUT;
-    dispatch(
-      spaceOpened({
-        spaceId: findSpace(spaces, [elementRef])?.id ?? createUuid(),
-        models: [{...entry, id: createUuid(), elementRef}],
-      }),
-    );
+    const state = getState();
+    const newEntry = createEntry(elementRef);
+    const savedEntry = findSingleEntry(selectSpacesByRecency(state), newEntry);
+    const models = [{...(savedEntry ?? newEntry), elementRef}];
+    dispatch(spaceOpened({id: getSpaceId(state, models, createUuid), models}));
   };
 }
 
 export function openSavedSpace(spaceId) {
-  return (dispatch, getState, {createUuid}) => {
-    const space = selectSavedSpaces(getState())[spaceId];
-    const models = space.models.map(entry => ({...entry, id: createUuid()}));
-    dispatch(spaceOpened({spaceId, models}));
+  return (dispatch, getState) => {
+    dispatch(spaceOpened(selectSavedSpaces(getState())[spaceId]));
+  };
+}
+
+function createExtendedSpace(state, elementRef, createUuid) {
+  const entries = [
+    ...selectLayoutEntries(state),
+    createEntry(elementRef, selectActiveModel(state).placement.scale),
+  ];
+  const space = findSpace(selectSpacesByRecency(state), entries);
+  const placedEntries =
+    space?.models.filter(entry => entry.placement.offset) ?? [];
+  // It takes two placed models to make an arrangement worth restoring.
+  const savedEntries = placedEntries.length > 1 ? placedEntries : [];
+  return {
+    id: space?.id ?? createUuid(),
+    models: entries.map(entry => ({
+      ...(savedEntries.find(({id}) => id === entry.id) ?? entry),
+      elementRef: entry.elementRef,
+    })),
   };
 }
 
@@ -60,72 +97,95 @@ export function addElement(elementRef) {
   return (dispatch, getState, {createUuid}) => {
     const state = getState();
     assertCanEditLayout(state);
-    const openModels = selectModels(state);
-    const openModel = findByElement(openModels, elementRef);
-    if (openModel) {
-      dispatch(modelActivated(openModel.id));
-    } else if (openModels.length === 0) {
+    const modelId = getModelKey(elementRef);
+    const modelCount = selectLayoutEntries(state).length;
+    if (selectModel(state, modelId)) {
+      dispatch(modelActivated(modelId));
+    } else if (modelCount === 0) {
       dispatch(openElement(elementRef));
-    } else if (openModels.length < MAX_MODEL_COUNT) {
-      dispatch(modelAdded(createExtendedSpace(state, elementRef, createUuid)));
+    } else if (modelCount < MAX_MODEL_COUNT) {
+      const space = createExtendedSpace(state, elementRef, createUuid);
+      dispatch(modelAdded({modelId, space}));
     } else {
       throw new AppError(
         'space/full',
         `A space holds at most ${MAX_MODEL_COUNT} models.`,
       );
     }
-    return selectActiveModel(getState()).id;
+    return modelId;
   };
 }
 
-function createExtendedSpace(state, elementRef, createUuid) {
-  const addedModel = {
-    ...DEFAULT_LAYOUT,
-    id: createUuid(),
-    elementRef,
-    scale: selectActiveModel(state).scale,
-  };
-  const models = [...selectModels(state), addedModel];
-  const space = findSpace(selectSavedSpaces(state), getElementRefs(models));
-  const placedEntries = space?.models.filter(entry => entry.offset) ?? [];
-  // It takes two placed models to make an arrangement worth restoring.
-  const savedEntries = placedEntries.length > 1 ? placedEntries : [];
-  return {
-    spaceId: space?.id ?? createUuid(),
-    modelId: addedModel.id,
-    models: models.map(model => ({
-      ...model,
-      ...findByElement(savedEntries, model.elementRef),
-      elementRef: model.elementRef,
-    })),
-  };
-}
-
+/** Removes an open model, undoably. Does nothing if `modelId` is not open. */
 export function removeModel(modelId) {
   return (dispatch, getState, {createUuid}) => {
     const state = getState();
     assertCanEditLayout(state);
-    const models = selectModels(state).filter(model => model.id !== modelId);
-    const space = findSpace(selectSavedSpaces(state), getElementRefs(models));
-    dispatch(modelRemoved({spaceId: space?.id ?? createUuid(), models}));
+    if (selectModel(state, modelId)) {
+      const entries = selectLayoutEntries(state).filter(
+        ({id}) => id !== modelId,
+      );
+      const spaceId = getSpaceId(state, entries, createUuid);
+      dispatch(modelRemoved({modelId, spaceId}));
+    }
   };
+}
+
+/** Reverts the last undoable edit of the open space, and keeps the edits after it. */
+export function undoEdit() {
+  return (dispatch, getState, {createUuid}) => {
+    const state = getState();
+    const undoEntry = selectUndoEntry(state);
+    if (undoEntry?.kind === 'viewState') {
+      const {modelId, viewState} = undoEntry;
+      dispatch(viewStateApplied({modelId, viewState}));
+    } else if (undoEntry?.kind === 'removal') {
+      const {entry, index} = undoEntry;
+      const models = [...selectLayoutEntries(state)];
+      models.splice(index, 0, entry);
+      const space = {id: getSpaceId(state, models, createUuid), models};
+      dispatch(modelAdded({modelId: entry.id, space}));
+    }
+    dispatch(undoEntryCleared());
+  };
+}
+
+function parseSharedLayout(layout) {
+  try {
+    return sharedLayoutSchema.parse(migrateSharedLayout(layout));
+  } catch (error) {
+    throw new AppError(
+      'request/invalid',
+      `The shared layout is invalid: ${error.message}`,
+    );
+  }
 }
 
 /** Shows a host's layout in place of the user's own space, and saves nothing. */
 export function applySharedLayout(layout) {
   return (dispatch, getState) => {
-    const result = sharedLayoutSchema.safeParse(layout);
-    if (!result.success) {
-      throw new AppError(
-        'request/invalid',
-        `The shared layout is invalid: ${result.error.message}`,
-      );
-    }
-    // Unchanged fields keep their identity, so the scene skips them.
-    const {models} = replaceEqualDeep(
-      selectSharedLayout(getState()),
-      result.data,
+    const state = getState();
+    const {models} = parseSharedLayout(layout);
+    const openLayout = selectSharedLayout(state);
+    // An open model keeps its names, since the host's may be redacted.
+    const entries = models.map(entry => ({
+      ...entry,
+      elementRef: (findEntry(openLayout, entry.id) ?? entry).elementRef,
+    }));
+    dispatch(
+      selectCanEditLayout(state)
+        ? sharedLayoutEntered(entries)
+        : // Unchanged fields keep their identity, so the scene skips them.
+          sharedLayoutUpdated(replaceEqualDeep(openLayout.models, entries)),
     );
-    dispatch(sharedLayoutReceived(models));
+  };
+}
+
+/** Returns a guest to their own space. */
+export function leaveSharedLayout() {
+  return (dispatch, getState) => {
+    if (!selectCanEditLayout(getState())) {
+      dispatch(sharedLayoutLeft());
+    }
   };
 }

@@ -1,20 +1,56 @@
-import {savedSpaceSchema} from '../state/layoutSchema';
-import {spaceUploaded, spacesDownloaded} from '../state/modelsSlice';
+import {
+  LAYOUT_SCHEMA_VERSION,
+  savedSpaceSchema,
+} from 'dryfit-functions/shared/layoutSchema';
+
+import {spacesDownloaded, spaceUploaded} from '../state/layoutsSlice';
+import {migrateSpace} from '../state/migrations';
+import {hasUnsentEdits} from '../state/savedSpaces';
 import {selectSavedSpaces} from '../state/selectors';
 
 const UPLOAD_DELAY_MS = 2000;
 const RETRY_DELAY_MS = 60_000;
 
-function parseSpaces(documents) {
+/** Returns the Space in a Firestore `document`, or null if it is malformed. */
+function parseSpace(document) {
+  const space = {
+    ...document,
+    editCount: 0,
+    syncedEditCount: 0,
+    syncedAt: document.updatedAt,
+  };
+  try {
+    return savedSpaceSchema.parse(migrateSpace(space, document.schemaVersion));
+  } catch {
+    return null;
+  }
+}
+
+function shouldReplace(localSpace, remoteSpace) {
+  if (!localSpace) {
+    return true;
+  }
+  const hasRemoteEdits = remoteSpace.updatedAt !== localSpace.syncedAt;
+  return (
+    hasRemoteEdits &&
+    (!hasUnsentEdits(localSpace) ||
+      remoteSpace.updatedAt > localSpace.updatedAt)
+  );
+}
+
+/** The spaces in `documents` that replace their local copies, oldest first. */
+function listChangedSpaces(documents, localSpacesById) {
   return documents
-    .map(space => ({...space, syncedAt: space.updatedAt}))
-    .flatMap(space => savedSpaceSchema.safeParse(space).data ?? []);
+    .filter(document => document.schemaVersion <= LAYOUT_SCHEMA_VERSION)
+    .map(parseSpace)
+    .filter(space => space && shouldReplace(localSpacesById[space.id], space))
+    .sort((first, second) => first.updatedAt - second.updatedAt);
 }
 
 /**
- * Keeps saved spaces in step with Firestore; the newer copy wins. A space stays
- * marked as unsent on the phone until Firestore acknowledges it, so a change
- * made offline survives a restart. Returns a function that stops.
+ * Keeps saved spaces in step with Firestore. Where two phones have both edited
+ * a space, the later `updatedAt` wins. An edit stays marked as unsent until
+ * Firestore acknowledges it, so it survives a restart. Returns a function that stops.
  */
 export function startSpaceSync({store, services}) {
   const {network, spaceRepository} = services;
@@ -42,22 +78,23 @@ export function startSpaceSync({store, services}) {
     } finally {
       uploadingIds.delete(space.id);
     }
-    store.dispatch(spaceUploaded({id: space.id, updatedAt: space.updatedAt}));
+    store.dispatch(spaceUploaded(space));
   }
 
   // Downloading first keeps an old unsent change from replacing a newer one.
   async function syncSpaces() {
     if (!hasDownloaded) {
-      const spaces = parseSpaces(await spaceRepository.listSpaces());
+      const documents = await spaceRepository.listSpaces();
       if (isStopped) {
         return;
       }
       hasDownloaded = true;
-      store.dispatch(spacesDownloaded(spaces));
+      store.dispatch(
+        spacesDownloaded(listChangedSpaces(documents, seenSpaces)),
+      );
     }
     const unsentSpaces = Object.values(seenSpaces).filter(
-      space =>
-        space.syncedAt !== space.updatedAt && !uploadingIds.has(space.id),
+      space => hasUnsentEdits(space) && !uploadingIds.has(space.id),
     );
     await Promise.all(unsentSpaces.map(uploadSpace));
   }

@@ -1,3 +1,4 @@
+import {VERSION_1_ENTRY} from '../__fixtures__/version1Layouts';
 import {selectRecentSpaces, selectSavedSpaces} from '../state/selectors';
 import {openElement} from '../state/spaceThunks';
 import {
@@ -19,7 +20,9 @@ afterEach(() => jest.useRealTimers());
 
 function startPhone({spaces, isOnline = true} = {}) {
   const online = createObservableValue(isOnline);
-  const saveSpace = jest.fn(async space => remoteSpaces.set(space.id, space));
+  const saveSpace = jest.fn(async space =>
+    remoteSpaces.set(space.id, {...space, schemaVersion: 2}),
+  );
   const app = createModelsStore({
     spaces,
     services: {
@@ -46,7 +49,7 @@ function restartPhone({store, stopSync}) {
 
 const waitForSync = () => jest.advanceTimersByTimeAsync(10_000);
 const getOffsets = spaces =>
-  Array.from(spaces, space => space.models[0].offset.x);
+  Array.from(spaces, space => space.models[0].placement.offset.x);
 const getLocalOffsets = ({store}) =>
   getOffsets(selectRecentSpaces(store.getState()));
 
@@ -135,8 +138,49 @@ describe("another phone's newer layout replaces an unsent older one", () => {
 
 test('skips a malformed remote space and keeps the others', async () => {
   await placeGear(startPhone(), 1);
-  remoteSpaces.set('damaged', {id: 'damaged', updatedAt: 1, models: 'none'});
+  remoteSpaces.set('damaged', {
+    id: 'damaged',
+    schemaVersion: 1,
+    updatedAt: 1,
+    models: 'none',
+  });
   const secondPhone = startPhone();
   await waitForSync();
   expect(getLocalOffsets(secondPhone)).toEqual([1]);
+});
+
+test('sends nothing for a space that was only opened', async () => {
+  await placeGear(startPhone(), 1);
+  const secondPhone = startPhone();
+  await waitForSync();
+  secondPhone.store.dispatch(openElement(createElementRef('Gear')));
+  await waitForSync();
+  expect(secondPhone.saveSpace).not.toHaveBeenCalled();
+});
+
+test('keeps an offline edit made after the clock was set back', async () => {
+  const phone = startPhone();
+  await placeGear(phone, 1);
+  phone.online.setValue(false);
+  jest.setSystemTime(Date.now() - 3 * 3_600_000);
+  await placeGear(phone, 2);
+  restartPhone(phone);
+  await waitForSync();
+  expect(getOffsets(remoteSpaces.values())).toEqual([2]);
+});
+
+test('opens a version 1 document', async () => {
+  remoteSpaces.set('space-1', {
+    id: 'space-1',
+    schemaVersion: 1,
+    documentKey: VERSION_1_ENTRY.elementRef.documentId,
+    anchorId: null,
+    pinned: false,
+    isListed: true,
+    updatedAt: 1,
+    models: [VERSION_1_ENTRY],
+  });
+  const phone = startPhone();
+  await waitForSync();
+  expect(getLocalOffsets(phone)).toEqual([4]);
 });

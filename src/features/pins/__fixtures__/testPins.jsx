@@ -9,7 +9,7 @@ import {
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {
   addElement,
-  modelsReducer,
+  modelReducers,
   openElement,
   originChanged,
 } from '../../models';
@@ -54,7 +54,7 @@ export function renderWithPins(
 ) {
   const files = createMemoryFiles();
   const app = renderWithProviders(element ?? <></>, {
-    reducers: {models: modelsReducer, pins: pinsReducer},
+    reducers: {...modelReducers, pins: pinsReducer},
     preloadedState,
     services: {
       files: {

@@ -141,7 +141,7 @@ describe('after a visit on which the model was placed and moved manually', () =>
   test('it returns to its pinned placement', async () => {
     const app = await moveModelElsewhere();
     await returnToPin(app);
-    expect(selectActiveModel(app.store.getState()).offset.x).toBe(0);
+    expect(selectActiveModel(app.store.getState()).placement.offset.x).toBe(0);
   });
 
   test('a later move at the pin is kept', async () => {
@@ -149,6 +149,8 @@ describe('after a visit on which the model was placed and moved manually', () =>
     await returnToPin(app);
     act(() => placeActiveModel(app.store, 0.5));
     await returnToPin(app);
-    expect(selectActiveModel(app.store.getState()).offset.x).toBe(0.5);
+    expect(selectActiveModel(app.store.getState()).placement.offset.x).toBe(
+      0.5,
+    );
   });
 });

@@ -1,16 +1,19 @@
-import {configureStore} from '@reduxjs/toolkit';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {toMerged} from 'es-toolkit/object';
 
 import {createLinkQueue} from '../../../services/linkQueue';
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {
   createModelRegistry,
-  modelChanged,
-  modelsReducer,
+  getModelKey,
+  modelReducers,
   openElement,
-  selectActiveModel,
   selectSharedLayout,
 } from '../../models';
+import {
+  changeActiveModel,
+  createModelsStore,
+} from '../../models/__fixtures__/testStore';
 import {sessionReducer, useSessionConnection} from '..';
 
 export const SESSION_ID = 'session-1';
@@ -30,16 +33,14 @@ export function createElementRef(idCharacter = 'a') {
   };
 }
 
+export const HOST_MODEL_ID = getModelKey(createElementRef('b'));
+
 /** Returns what a host shares after opening one model, with `overrides` on it. */
-export function createHostLayout(overrides) {
-  const extraArgument = {createUuid: () => 'host-model'};
-  const store = configureStore({
-    reducer: {models: modelsReducer},
-    middleware: getDefaults => getDefaults({thunk: {extraArgument}}),
-  });
+export function createHostLayout(overrides = {}) {
+  const {store} = createModelsStore();
   store.dispatch(openElement(createElementRef('b')));
-  const [model] = selectSharedLayout(store.getState()).models;
-  return {models: [{...model, ...overrides}]};
+  const layout = selectSharedLayout(store.getState());
+  return {...layout, models: [toMerged(layout.models[0], overrides)]};
 }
 
 /** Records the arguments of each live subscription, for `notifyAll`. */
@@ -123,7 +124,7 @@ export async function renderSession(element, {membership, initialUrl} = {}) {
     </>,
     {
       services,
-      reducers: {models: modelsReducer, session: sessionReducer},
+      reducers: {...modelReducers, session: sessionReducer},
       preloadedState: {session: createSessionState(membership)},
     },
   );
@@ -131,12 +132,7 @@ export async function renderSession(element, {membership, initialUrl} = {}) {
 
   const dispatchAction = action => act(async () => view.store.dispatch(action));
   const changeModel = changes =>
-    dispatchAction(
-      modelChanged({
-        modelId: selectActiveModel(view.store.getState()).id,
-        changes,
-      }),
-    );
+    act(async () => changeActiveModel(view.store, changes));
 
   return {
     ...view,

@@ -5,6 +5,7 @@ import {selectMembership} from '../state/sessionSlice';
 import {startSession} from '../state/sessionThunks';
 import {
   advanceTime,
+  HOST_MODEL_ID,
   pressButton,
   renderSession,
 } from '../__fixtures__/testSession';
@@ -129,6 +130,6 @@ test('does not reopen a session that expired while the app was closed', async ()
 test('rejoins a saved session at start', async () => {
   const {onJoined, store} = await renderButton({membership: {role: 'guest'}});
 
-  expect(selectModels(store.getState())).toMatchObject([{id: 'host-model'}]);
+  expect(selectModels(store.getState())).toMatchObject([{id: HOST_MODEL_ID}]);
   expect(onJoined).toHaveBeenCalledTimes(1);
 });

@@ -13,14 +13,14 @@ import {getErrorMessage} from '../../../errors';
 import {useIsOnline} from '../../../services';
 import {spacing} from '../../../theme';
 import {useSessionCommand} from '../hooks/useSessionCommand';
-import {selectSavedSpaceId} from '../state/layoutSelectors';
+import {selectShareableSpaceId} from '../state/layoutSelectors';
 import {startSession} from '../state/sessionThunks';
 import {JoinForm} from './JoinForm';
 
 /** The sheet's content outside a session: start one, or join by code. */
 export function SessionStart({onJoined}) {
   const isOnline = useIsOnline();
-  const hasLoadedModel = useSelector(selectSavedSpaceId) !== null;
+  const hasLoadedModel = useSelector(selectShareableSpaceId) !== null;
   const command = useSessionCommand(startSession);
 
   return (

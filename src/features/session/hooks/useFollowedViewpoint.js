@@ -37,9 +37,9 @@ export function useFollowedViewpoint(scene, remotePoses) {
     }
 
     const unsubscribe = scene.subscribeToFrames(() => {
-      hasEntered3dView ||= scene.viewMode === '3d';
+      hasEntered3dView ||= scene.getViewMode() === '3d';
       const viewpoint = remotePoses.getPose(followedUserId)?.viewpoint;
-      if (hasEntered3dView && scene.viewMode === 'ar') {
+      if (hasEntered3dView && scene.getViewMode() === 'ar') {
         dispatch(followedUserChanged(null));
       } else if (
         viewpoint &&

@@ -4,11 +4,11 @@ import {shallowEqual, useDispatch, useSelector, useStore} from 'react-redux';
 
 import {useToast} from '../../../components';
 import {useServices} from '../../../services';
-import {selectSharedLayout} from '../../models';
+import {selectSharedLayout, spaceShared} from '../../models';
 import {createCoalescingSender} from '../createCoalescingSender';
 import {
   selectOpenDocumentIds,
-  selectSavedSpaceId,
+  selectShareableSpaceId,
 } from '../state/layoutSelectors';
 import {redactModelNames} from '../state/redactModelNames';
 import {
@@ -56,7 +56,7 @@ function useLayoutSender(sessionId) {
       const hasRemovedAllModels =
         latestLayout !== null && layout.models.length === 0;
       const canShare =
-        hasRemovedAllModels || selectSavedSpaceId(state) !== null;
+        hasRemovedAllModels || selectShareableSpaceId(state) !== null;
       if (canShare && layout !== latestLayout) {
         latestLayout = layout;
         sender.requestSend();
@@ -100,13 +100,14 @@ function useDocumentSync(sessionId) {
 /** Shares the open models with the session, unless `sessionId` is null. */
 export function useLayoutPublisher(sessionId) {
   const dispatch = useDispatch();
-  const spaceId = useSelector(selectSavedSpaceId);
+  const spaceId = useSelector(selectShareableSpaceId);
 
   useLayoutSender(sessionId);
   useDocumentSync(sessionId);
 
   useEffect(() => {
     if (sessionId && spaceId) {
+      dispatch(spaceShared());
       dispatch(sharedSpaceChanged({sessionId, spaceId}));
     }
   }, [dispatch, sessionId, spaceId]);

@@ -2,23 +2,8 @@ import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {useServices} from '../../../services';
-import {
-  applySharedLayout,
-  selectCanEditLayout,
-  selectModel,
-} from '../../models';
+import {applySharedLayout, selectCanEditLayout} from '../../models';
 import {useSessionErrorHandler} from './useSessionErrorHandler';
-
-/** An open model keeps the name that it loaded, since the host's may be redacted. */
-function updateSharedLayout(layout) {
-  return (dispatch, getState) => {
-    const models = layout.models.map(model => {
-      const {elementRef} = selectModel(getState(), model.id) ?? model;
-      return {...model, elementRef};
-    });
-    dispatch(applySharedLayout({models}));
-  };
-}
 
 /**
  * Applies the host's layout changes while the shared layout is on screen,
@@ -37,7 +22,7 @@ export function useLayoutSubscriber(sessionId) {
     }
     function applyLayout(layout) {
       try {
-        dispatch(updateSharedLayout(layout));
+        dispatch(applySharedLayout(layout));
       } catch (error) {
         // The last valid layout stays on screen.
         handleError(error);

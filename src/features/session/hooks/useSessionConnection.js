@@ -13,6 +13,7 @@ import {
   selectCommentRevision,
   selectMembership,
   selectPendingExits,
+  selectSessionRole,
 } from '../state/sessionSlice';
 import {sendExit} from '../state/sessionThunks';
 import {useLayoutPublisher} from './useLayoutPublisher';
@@ -74,13 +75,14 @@ function useAccessWarning() {
 export function useSessionConnection() {
   const {
     sessionId = null,
-    sharedSpaceId,
+
     expiresAt,
   } = useSelector(selectMembership) ?? {};
+  const role = useSelector(selectSessionRole);
 
   useSessionLifecycle({sessionId, expiresAt});
-  useLayoutPublisher(sharedSpaceId ? sessionId : null);
-  useLayoutSubscriber(sharedSpaceId ? null : sessionId);
+  useLayoutPublisher(role === 'host' ? sessionId : null);
+  useLayoutSubscriber(role === 'guest' ? sessionId : null);
   useAccessWarning();
   useCommentRefresh();
   useExitOutbox();

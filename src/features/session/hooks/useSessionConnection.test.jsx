@@ -14,6 +14,7 @@ import {
   advanceTime,
   createElementRef,
   createHostLayout,
+  HOST_MODEL_ID,
   renderSession,
   SESSION_ID,
   SESSION_LIFETIME_MS,
@@ -46,7 +47,9 @@ describe('a host', () => {
     await advanceTime(1000);
 
     const {calls} = services.sessionRepository.saveLayout.mock;
-    expect(calls.map(([, {models}]) => models[0].explode)).toEqual([0, 0.6]);
+    expect(calls.map(([, {models}]) => models[0].viewState.explode)).toEqual([
+      0, 0.6,
+    ]);
   });
 
   test('is told when a change cannot be shared', async () => {
@@ -124,10 +127,10 @@ describe('a guest', () => {
   test('receives the host’s changes', async () => {
     const {emitLayout, store} = await renderGuest();
 
-    await emitLayout(createHostLayout({explode: 0.5}));
+    await emitLayout(createHostLayout({viewState: {explode: 0.5}}));
 
     expect(selectModels(store.getState())).toMatchObject([
-      {id: 'host-model', explode: 0.5},
+      {id: HOST_MODEL_ID, viewState: {explode: 0.5}},
     ]);
   });
 
@@ -152,24 +155,26 @@ describe('a guest', () => {
 
     await emitLayout(createHostLayout());
 
-    expect(selectModels(store.getState())).toMatchObject([{id: 'host-model'}]);
+    expect(selectModels(store.getState())).toMatchObject([{id: HOST_MODEL_ID}]);
   });
 
   test('keeps the last valid layout when an invalid one arrives', async () => {
     const {emitLayout, store} = await renderGuest();
 
-    await emitLayout(createHostLayout({upAxis: 'sideways'}));
+    await emitLayout(createHostLayout({placement: {upAxis: 'sideways'}}));
 
-    expect(selectModels(store.getState())).toMatchObject([{upAxis: '+z'}]);
+    expect(selectModels(store.getState())).toMatchObject([
+      {placement: {upAxis: '+z'}},
+    ]);
   });
 
   test('keeps their own saved spaces unchanged', async () => {
     const {emitLayout, store} = await renderGuest();
 
-    await emitLayout(createHostLayout({explode: 0.5}));
+    await emitLayout(createHostLayout({viewState: {explode: 0.5}}));
 
     expect(selectRecentSpaces(store.getState())).toMatchObject([
-      {documentKey: 'a'.repeat(24), models: [{explode: 0}]},
+      {documentKey: 'a'.repeat(24), models: [{viewState: {explode: 0}}]},
     ]);
   });
 
@@ -177,7 +182,7 @@ describe('a guest', () => {
     const {emitLayout, openModel, store} = await renderGuest();
     await openModel();
 
-    await emitLayout(createHostLayout({explode: 0.5}));
+    await emitLayout(createHostLayout({viewState: {explode: 0.5}}));
 
     expect(selectCanEditLayout(store.getState())).toBe(true);
   });

@@ -1,4 +1,4 @@
-import {Matrix4, Quaternion, Vector3} from 'three';
+import {Quaternion, Vector3} from 'three';
 
 const NO_POINTER = {modelId: null, partId: null, pointer: null};
 
@@ -11,13 +11,13 @@ function readPointer(scene, screenPoint) {
   return {modelId: hit.modelId, partId: hit.partId, pointer: {x, y, z}};
 }
 
-function readViewpoint({camera, spaceRoot}) {
+function readViewpoint(scene) {
   const position = new Vector3();
   const quaternion = new Quaternion();
-  const cameraToSpaceMatrix = new Matrix4()
-    .copy(spaceRoot.matrixWorld)
+  const cameraToSpaceMatrix = scene
+    .getSpaceToWorldMatrix()
     .invert()
-    .multiply(camera.matrixWorld);
+    .multiply(scene.getCamera().matrixWorld);
   cameraToSpaceMatrix.decompose(position, quaternion, new Vector3());
   return {position: position.toArray(), quaternion: quaternion.toArray()};
 }
@@ -27,7 +27,7 @@ function readViewpoint({camera, spaceRoot}) {
  * part's frame and `viewpoint` in the space frame.
  */
 export function readScenePose(scene, {hasOrigin, isFollowing}) {
-  if (scene.viewMode === 'ar' && !hasOrigin) {
+  if (scene.getViewMode() === 'ar' && !hasOrigin) {
     return {...NO_POINTER, viewpoint: null};
   }
   const touchPoint = scene.getTouchPoint();
@@ -35,7 +35,7 @@ export function readScenePose(scene, {hasOrigin, isFollowing}) {
   if (isFollowing) {
     return {...readPointer(scene, touchPoint), viewpoint: null};
   }
-  const {width, height} = scene.viewport;
+  const {width, height} = scene.getViewport();
   return {
     ...readPointer(scene, touchPoint ?? {x: width / 2, y: height / 2}),
     viewpoint: readViewpoint(scene),

@@ -15,10 +15,10 @@ function createScene({touchPoint = null} = {}) {
   camera.rotation.y = Math.PI / 2;
   camera.updateMatrixWorld();
   return {
-    camera,
-    spaceRoot,
-    viewMode: 'ar',
-    viewport: {width: 400, height: 800},
+    getCamera: () => camera,
+    getSpaceToWorldMatrix: () => spaceRoot.matrixWorld.clone(),
+    getViewMode: () => 'ar',
+    getViewport: () => ({width: 400, height: 800}),
     getTouchPoint: () => touchPoint,
     pickPart: (x, y) => ({
       modelId: 'model',

@@ -34,13 +34,13 @@ export function ParticipantMarkers({scene, remotePoses, participant}) {
 
   const getViewpointPoint = useCallback(() => {
     const viewpoint = remotePoses.getPose(userId)?.viewpoint;
-    if (!viewpoint || (scene.viewMode === 'ar' && !hasOrigin)) {
+    if (!viewpoint || (scene.getViewMode() === 'ar' && !hasOrigin)) {
       return null;
     }
-    const worldPoint = scene.spaceRoot.localToWorld(
-      new Vector3(...viewpoint.position),
+    const worldPoint = new Vector3(...viewpoint.position).applyMatrix4(
+      scene.getSpaceToWorldMatrix(),
     );
-    const distanceMeters = worldPoint.distanceTo(scene.camera.position);
+    const distanceMeters = worldPoint.distanceTo(scene.getCamera().position);
     return distanceMeters > MIN_VIEWPOINT_DISTANCE_METERS ? worldPoint : null;
   }, [hasOrigin, remotePoses, scene, userId]);
 

@@ -3,7 +3,7 @@ import {
   selectCurrentSpaceId,
   selectModels,
 } from '../../models';
-import {selectMembership} from './sessionSlice';
+import {selectSessionRole} from './sessionSlice';
 
 /** The distinct, sorted ids of the documents whose models are open. */
 export function selectOpenDocumentIds(state) {
@@ -13,19 +13,21 @@ export function selectOpenDocumentIds(state) {
   return [...new Set(documentIds)].sort();
 }
 
-/** The open space's id once a model has loaded, which saves it; else null. */
-export function selectSavedSpaceId(state) {
-  const isSaved = selectModels(state).some(({scale}) => scale !== null);
-  return isSaved ? selectCurrentSpaceId(state) : null;
+/** The open space's id once a model has a scale to share; else null. */
+export function selectShareableSpaceId(state) {
+  const hasScale = selectModels(state).some(
+    ({placement}) => placement.scale !== null,
+  );
+  return hasScale ? selectCurrentSpaceId(state) : null;
 }
 
 /** Tells whether the user is in a session and the open models are its models. */
 export function selectIsShowingSession(state) {
-  const membership = selectMembership(state);
-  if (!membership) {
+  const role = selectSessionRole(state);
+  if (role === null) {
     return false;
   }
-  return membership.sharedSpaceId === null
+  return role === 'guest'
     ? !selectCanEditLayout(state)
     : selectModels(state).length > 0;
 }

@@ -10,5 +10,5 @@ export function redactModelNames(layout, verifiedDocumentIds) {
       ? model
       : {...model, elementRef: {...model.elementRef, ...REDACTED_NAMES}},
   );
-  return {models};
+  return {...layout, models};
 }

@@ -107,6 +107,15 @@ export const {
 export const selectMembership = state =>
   findActiveMembership(state.session) ?? null;
 
+/**
+ * This phone's part in a session: 'host' if it shares its layout, 'guest' if it
+ * receives one, or null. A host's second phone that joined by code is a guest.
+ */
+export function selectSessionRole(state) {
+  const membership = selectMembership(state);
+  return membership && (membership.sharedSpaceId === null ? 'guest' : 'host');
+}
+
 export const selectPendingExits = createSelector(
   [state => state.session.memberships],
   memberships => Object.values(memberships).filter(({hasExited}) => hasExited),

@@ -1,3 +1,5 @@
+import {EMPTY_SHARED_LAYOUT} from 'dryfit-functions/shared/layoutSchema';
+
 import {AppError} from '../../../errors';
 import {
   applySharedLayout,
@@ -10,6 +12,7 @@ import {
   exitAcknowledged,
   selectMembership,
   selectPendingExits,
+  selectSessionRole,
   sessionEntered,
   sessionExited,
 } from './sessionSlice';
@@ -59,7 +62,7 @@ export function resumeSession() {
     if (selectIsShowingSession(getState())) {
       return;
     }
-    if (sharedSpaceId !== null) {
+    if (selectSessionRole(getState()) === 'host') {
       dispatch(openSavedSpace(sharedSpaceId));
       return;
     }
@@ -86,7 +89,7 @@ export function joinSession(code) {
     // The user is a participant now, and the listener supplies a missed layout.
     const layout = await sessionRepository
       .fetchLayout(response.sessionId)
-      .catch(() => ({models: []}));
+      .catch(() => EMPTY_SHARED_LAYOUT);
     dispatch(exitSession());
     dispatch(applySharedLayout(layout));
     dispatch(

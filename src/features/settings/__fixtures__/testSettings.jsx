@@ -3,7 +3,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createCrashLog} from '../../../services/crashLog';
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {commentsReducer} from '../../comments';
-import {modelsReducer} from '../../models';
+import {modelReducers} from '../../models';
 import {createMemoryFiles} from '../../models/__fixtures__/testFiles';
 import {createElementRef} from '../../models/__fixtures__/testStore';
 import {pinsReducer} from '../../pins';
@@ -40,7 +40,7 @@ export async function renderSettings(Component, {preloadedState} = {}) {
     preloadedState,
     reducers: {
       comments: commentsReducer,
-      models: modelsReducer,
+      ...modelReducers,
       pins: pinsReducer,
       session: sessionReducer,
     },

@@ -10,14 +10,14 @@ import {inspectionReducer} from '../../inspection';
 import {
   addElement,
   createModelRegistry,
-  modelsReducer,
+  modelReducers,
   selectActiveModel,
 } from '../../models';
-import {modelLoaded} from '../../models/state/modelsSlice';
 import {createTestManifest} from '../../models/__fixtures__/testManifests';
 import {
   createElementRef,
   createObservableValue,
+  loadActiveModel,
 } from '../../models/__fixtures__/testStore';
 import {pinsReducer} from '../../pins';
 import {sessionReducer} from '../../session';
@@ -83,7 +83,7 @@ export async function renderSpace({
       reducers: {
         comments: commentsReducer,
         inspection: inspectionReducer,
-        models: modelsReducer,
+        ...modelReducers,
         pins: pinsReducer,
         session: sessionReducer,
       },
@@ -119,6 +119,7 @@ export async function renderSpace({
       manifest,
       batchedModel,
       partTree: createPartTree(manifest),
+      decals: [],
       notes: [],
     };
     const summary = {
@@ -130,9 +131,7 @@ export async function renderSpace({
     const modelId = getModel().id;
     await drawFrame(() => {
       services.modelRegistry.setAssets(modelId, assets);
-      store.dispatch(
-        modelLoaded({modelId, summary, newPartIds: {}, cadHiddenPartIds: []}),
-      );
+      loadActiveModel(store, summary);
     });
   }
 

@@ -13,18 +13,20 @@ import {
 import {planNextUpAxis} from '../../../engine/placement';
 import {spacing} from '../../../theme';
 import {
+  selectDisplayedActiveModel,
+  selectDisplayedModels,
+} from '../../inspection';
+import {
   getModelLabel,
   MAX_MODEL_COUNT,
   modelActivated,
-  modelChanged,
-  removeModel,
-  selectActiveModel,
   selectCanEditLayout,
-  selectModels,
   useModelAssets,
+  useModelRemoval,
 } from '../../models';
 import {selectUnits} from '../../preferences';
 import {getModelSummary} from '../getModelSummary';
+import {changePlacement} from '../layoutThunks';
 
 const TOUCHING_SIDES_BY_UP_AXIS = {
   '+z': 'bottom',
@@ -37,6 +39,7 @@ const TOUCHING_SIDES_BY_UP_AXIS = {
 
 function ModelRow({model, isActive, canRemove}) {
   const dispatch = useDispatch();
+  const handleRemove = useModelRemoval();
   const units = useSelector(selectUnits);
   const name = getModelLabel(model.elementRef);
   return (
@@ -61,7 +64,7 @@ function ModelRow({model, isActive, canRemove}) {
           icon="minus-circle-outline"
           label={`Remove ${name}`}
           color="secondaryLabel"
-          onPress={() => dispatch(removeModel(model.id))}
+          onPress={() => handleRemove(model)}
         />
       )}
     </View>
@@ -71,15 +74,15 @@ function ModelRow({model, isActive, canRemove}) {
 /** `onRelocate` and `onMarkWall` are null when they are not available. */
 export function ModelListSheet({onAddModel, onRelocate, onMarkWall, onClose}) {
   const dispatch = useDispatch();
-  const models = useSelector(selectModels);
-  const activeModel = useSelector(selectActiveModel);
+  const models = useSelector(selectDisplayedModels);
+  const activeModel = useSelector(selectDisplayedActiveModel);
   const canEditLayout = useSelector(selectCanEditLayout);
   const restBounds = useModelAssets(activeModel?.id)?.batchedModel.restBounds;
-  const isPlaced = Boolean(restBounds && activeModel.offset);
+  const isPlaced = Boolean(restBounds && activeModel.placement.offset);
 
   function changeUpAxis() {
-    const changes = planNextUpAxis({layout: activeModel, restBounds});
-    dispatch(modelChanged({modelId: activeModel.id, changes}));
+    const changes = planNextUpAxis({layout: activeModel.placement, restBounds});
+    dispatch(changePlacement(activeModel.id, changes));
   }
 
   const actions = [
@@ -87,7 +90,7 @@ export function ModelListSheet({onAddModel, onRelocate, onMarkWall, onClose}) {
       canEditLayout && {
         title: 'Turn',
         icon: 'rotate-3d-variant',
-        value: `Rests on its ${TOUCHING_SIDES_BY_UP_AXIS[activeModel.upAxis]}`,
+        value: `Rests on its ${TOUCHING_SIDES_BY_UP_AXIS[activeModel.placement.upAxis]}`,
         onPress: changeUpAxis,
       },
     isPlaced &&

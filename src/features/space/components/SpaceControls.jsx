@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 
 import {IconButton} from '../../../components';
 import {spacing} from '../../../theme';
-import {selectMembership} from '../../session';
+import {selectSessionRole} from '../../session';
 import {BottomControls} from './BottomControls';
 import {ToolRail} from './controls/ToolRail';
 import {TopBar} from './controls/TopBar';
@@ -18,7 +18,7 @@ const STATUS_BAR_SCRIM_COLORS = ['rgba(5,6,10,0.45)', 'rgba(5,6,10,0)'];
 export function SpaceControls({space, onBack, onToolsLayout}) {
   const {isArSupported, layers, model, phase, viewMode} = space;
   const insets = useSafeAreaInsets();
-  const isInSession = useSelector(selectMembership) !== null;
+  const isInSession = useSelector(selectSessionRole) !== null;
   const isReady = phase === 'ready';
   const padding = {
     paddingTop: Math.max(insets.top + spacing.xs, spacing.md),

@@ -4,15 +4,16 @@ import {useStore} from 'react-redux';
 import {useToast} from '../../../components';
 import {GestureController} from '../../../engine/gestures';
 import {useServices} from '../../../services';
+import {selectDisplayedModel} from '../../inspection';
 import {
   modelActivated,
-  modelChanged,
   selectActiveModel,
   selectCanEditLayout,
   selectionChanged,
-  selectModel,
+  viewStateApplied,
 } from '../../models';
-import {selectMembership} from '../../session';
+import {selectSessionRole} from '../../session';
+import {changePlacement} from '../layoutThunks';
 import {snapScale} from '../scales';
 
 /**
@@ -40,11 +41,18 @@ export function useGestureController({scene, placement, scaleControl}) {
     dispatch(selectionChanged(selection));
   }
 
-  function commitChanges(modelId, {scale, ...changes}) {
+  function commitChanges(modelId, {partTransforms, scale, ...placement}) {
     setHasUsedGesture(true);
     dispatch(modelActivated(modelId));
-    dispatch(modelChanged({modelId, changes}));
-    if (scale && scale !== selectModel(getState(), modelId).scale) {
+    dispatch(
+      partTransforms
+        ? viewStateApplied({modelId, viewState: {partTransforms}})
+        : changePlacement(modelId, placement),
+    );
+    if (
+      scale &&
+      scale !== selectDisplayedModel(getState(), modelId).placement.scale
+    ) {
       scaleControl.changeScale(modelId, snapScale(scale));
     }
   }
@@ -72,10 +80,10 @@ export function useGestureController({scene, placement, scaleControl}) {
     controller.setDelegate({
       canEditLayout: () => selectCanEditLayout(getState()),
       // In a session, a finger that rests on the model points at it.
-      canAttachModel: () => selectMembership(getState()) === null,
+      canAttachModel: () => selectSessionRole(getState()) === null,
       getActiveModelId: () => selectActiveModel(getState())?.id,
       isScaleLocked: modelId =>
-        scaleControl.isScaleLocked(selectModel(getState(), modelId)),
+        scaleControl.isScaleLocked(selectDisplayedModel(getState(), modelId)),
       onSurfaceTap: placement.handleSurfaceTap,
       onSelect: selectHit,
       onCommit: commitChanges,

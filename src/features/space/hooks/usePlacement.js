@@ -3,7 +3,6 @@ import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {useServices} from '../../../services';
 import {
-  modelChanged,
   originChanged,
   selectCanEditLayout,
   selectionChanged,
@@ -11,6 +10,7 @@ import {
   selectOrigin,
 } from '../../models';
 import {usePinSearch} from '../../pins';
+import {changePlacement} from '../layoutThunks';
 import {getPlacementRequest} from '../placementRequest';
 import {useAutoPlacement} from './useAutoPlacement';
 import {useSurfaceContact} from './useSurfaceContact';
@@ -42,7 +42,7 @@ export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
   const pinSearch = usePinSearch({isEnabled: isInRoom});
   const {wallMarking, markWallPoint, startWallMarking, cancelWallMarking} =
     useWallMarking(scene);
-  useAutoPlacement({scene, isEnabled: viewMode === '3d' && !isPaused});
+  useAutoPlacement({isEnabled: viewMode === '3d' && !isPaused});
   useSurfaceContact({isEnabled: isInRoom && !origin});
 
   const isWaiting = pendingRequest && (isPaused || pinSearch.isSearching);
@@ -55,13 +55,13 @@ export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
   }, [request, scene]);
 
   function placeAtPoint({x, y}) {
-    const plan = scene.placementPreview.planTap(x, y);
+    const plan = scene.planPlacementTap(x, y);
     if (!plan) {
       return;
     }
     const {modelId, changes} = plan;
     if (changes) {
-      dispatch(modelChanged({modelId, changes}));
+      dispatch(changePlacement(modelId, changes));
     }
     if (plan.origin !== origin) {
       dispatch(originChanged(plan.origin));

@@ -6,8 +6,7 @@ export function usePreviewModelId(scene) {
     listener => scene.subscribeToFrames(listener),
     [scene],
   );
-  return useSyncExternalStore(
-    subscribeToFrames,
-    () => scene.placementPreview.plan?.modelId ?? null,
+  return useSyncExternalStore(subscribeToFrames, () =>
+    scene.getPreviewModelId(),
   );
 }

@@ -3,14 +3,15 @@ import {useSelector, useStore} from 'react-redux';
 
 import {useConfirm} from '../../../components';
 import {DESK_SCALE, FULL_SCALE} from '../../../engine/placement';
+import {selectDisplayedModel} from '../../inspection';
 import {
   getModelLabel,
-  modelChanged,
   selectCanEditLayout,
   selectModel,
   selectModels,
 } from '../../models';
 import {formatSize, selectUnits} from '../../preferences';
+import {changePlacement} from '../layoutThunks';
 import {isOversize} from '../scales';
 
 /** Owns the 1:1 lock, and the question before a model over 5 m is shown at 1:1. */
@@ -24,7 +25,7 @@ export function useScaleControl() {
   const unconfirmedModelId = useSelector(state =>
     selectCanEditLayout(state)
       ? selectModels(state).find(
-          ({id, offset, scale, sizeMeters}) =>
+          ({id, placement: {offset, scale}, sizeMeters}) =>
             !offset &&
             scale === FULL_SCALE &&
             isOversize(sizeMeters) &&
@@ -50,15 +51,15 @@ export function useScaleControl() {
   }
 
   function commitScale(modelId, scale) {
-    store.dispatch(modelChanged({modelId, changes: {scale}}));
+    store.dispatch(changePlacement(modelId, {scale}));
   }
 
   /** Resolves to false when the user declines. */
   async function changeScale(modelId, scale, {isLocked = false} = {}) {
-    const model = selectModel(store.getState(), modelId);
+    const model = selectDisplayedModel(store.getState(), modelId);
     const needsConfirmation =
       scale === FULL_SCALE &&
-      model.scale !== FULL_SCALE &&
+      model.placement.scale !== FULL_SCALE &&
       isOversize(model.sizeMeters);
     if (needsConfirmation && !(await confirmFullScale(modelId))) {
       return false;
@@ -87,7 +88,7 @@ export function useScaleControl() {
     changeScale,
     setScaleLock,
     isConfirmingAddedModel: Boolean(unconfirmedModelId),
-    isScaleLocked: ({id, scale}) =>
-      scale === FULL_SCALE && (isLockedByModelId[id] ?? true),
+    isScaleLocked: ({id, placement}) =>
+      placement.scale === FULL_SCALE && (isLockedByModelId[id] ?? true),
   };
 }

@@ -2,12 +2,8 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {useBackButton} from '../../../services';
-import {
-  selectActiveModel,
-  selectionChanged,
-  selectSelection,
-  useModelLoading,
-} from '../../models';
+import {selectDisplayedActiveModel} from '../../inspection';
+import {selectionChanged, selectSelection, useModelLoading} from '../../models';
 import {getSpacePhase} from '../getSpacePhase';
 import {useCameraAccess} from './useCameraAccess';
 import {useGestureController} from './useGestureController';
@@ -20,7 +16,7 @@ import {useSpaceScene} from './useSpaceScene';
 export function useSpace() {
   useModelLoading();
   const dispatch = useDispatch();
-  const model = useSelector(selectActiveModel);
+  const model = useSelector(selectDisplayedActiveModel);
   const selection = useSelector(selectSelection);
 
   const cameraAccess = useCameraAccess();

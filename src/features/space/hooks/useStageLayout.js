@@ -5,7 +5,6 @@ import {useSelector} from 'react-redux';
 import {MathUtils} from 'three';
 
 import {useSheetLayout} from '../../../components';
-import {getModelsWorldSphere} from '../../../engine/scene';
 import {radii} from '../../../theme';
 import {selectActiveModel} from '../../models';
 
@@ -13,12 +12,12 @@ const TOP_BAR_HEIGHT = 52;
 
 /** How far down the viewport a model is in AR, from 0 to 1, or else 0.5. */
 function getFocusFraction(scene, modelId) {
-  const nodes = scene.getPlacedNodes().filter(node => node.modelId === modelId);
-  if (scene.viewMode !== 'ar' || nodes.length === 0) {
+  const sphere = scene.getModelSphere(modelId);
+  if (scene.getViewMode() !== 'ar' || !sphere) {
     return 0.5;
   }
-  const {y, isVisible} = scene.projectPoint(getModelsWorldSphere(nodes).center);
-  return isVisible ? y / scene.viewport.height : 0.5;
+  const {y, isVisible} = scene.projectPoint(sphere.center);
+  return isVisible ? y / scene.getViewport().height : 0.5;
 }
 
 /**

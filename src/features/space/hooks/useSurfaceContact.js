@@ -3,7 +3,7 @@ import {useStore} from 'react-redux';
 
 import {planSurfaceContact} from '../../../engine/placement';
 import {useServices} from '../../../services';
-import {modelChanged, selectModels} from '../../models';
+import {pivotCorrected, selectModels} from '../../models';
 
 /**
  * While a saved layout awaits its origin, rests each model on its surface again,
@@ -18,15 +18,14 @@ export function useSurfaceContact({isEnabled}) {
       return;
     }
     function correctPivots() {
-      for (const layout of selectModels(store.getState())) {
-        const restBounds = modelRegistry.getAssets(layout.id)?.batchedModel
-          .restBounds;
+      for (const {id, placement} of selectModels(store.getState())) {
+        const restBounds = modelRegistry.getAssets(id)?.batchedModel.restBounds;
         const changes =
           restBounds &&
-          layout.offset &&
-          planSurfaceContact({layout, restBounds});
+          placement.offset &&
+          planSurfaceContact({layout: placement, restBounds});
         if (changes) {
-          store.dispatch(modelChanged({modelId: layout.id, changes}));
+          store.dispatch(pivotCorrected({modelId: id, ...changes}));
         }
       }
     }

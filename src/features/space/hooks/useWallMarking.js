@@ -15,13 +15,13 @@ export function useWallMarking(scene) {
       id: createUuid(),
       startPoint: wallMarking.startPoint,
       endPoint,
-      viewerPosition: scene.camera.position,
+      viewerPosition: scene.getCamera().position,
     });
     if (!wall) {
       showToast({message: 'Tap further from the first point.'});
       return;
     }
-    scene.setMarkedWalls([...scene.markedWalls, wall]);
+    scene.addMarkedWall(wall);
     setWallMarking(null);
     haptics.playSuccess();
     showToast({message: 'Wall marked.', tone: 'positive'});

@@ -27,7 +27,7 @@ export function connectRenderer({scene, renderer, appState, graphics}) {
     }
     waitForQueuedFrames(gl);
     scene.prepareFrame(performance.now());
-    frameRenderer.drawFrame(scene, scene.camera);
+    frameRenderer.drawFrame(scene, scene.getCamera());
     gl.endFrameEXP();
   }
 
@@ -35,7 +35,7 @@ export function connectRenderer({scene, renderer, appState, graphics}) {
   async function captureImage() {
     isCapturing = true;
     try {
-      frameRenderer.drawFrame(scene, scene.camera, {
+      frameRenderer.drawFrame(scene, scene.getCamera(), {
         isStraightAlpha: graphics.isSnapshotAlphaStraight(),
       });
       return await graphics.saveSnapshot(gl, {format: 'png'});

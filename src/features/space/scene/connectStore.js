@@ -1,15 +1,17 @@
-import {selectModels, selectOrigin, selectSelection} from '../../models';
+import {selectOrigin, selectSelection} from '../../models';
+import {selectSceneModels} from './selectSceneModels';
 
 /**
  * Keeps `scene` in step with the store and the loaded geometry, synchronously
- * and without React. Returns the function that disconnects it.
+ * and without React. No other code changes a model's appearance. Returns the
+ * function that disconnects it.
  */
 export function connectStore({scene, store, modelRegistry}) {
   function updateScene() {
     const state = store.getState();
-    const loadedModels = selectModels(state)
-      .map(layout => ({layout, ...modelRegistry.getAssets(layout.id)}))
-      .filter(({layout, batchedModel}) => batchedModel && layout.scale);
+    const loadedModels = selectSceneModels(state)
+      .map(model => ({...model, ...modelRegistry.getAssets(model.layout.id)}))
+      .filter(model => model.batchedModel);
     scene.setOrigin(selectOrigin(state));
     scene.setModels(loadedModels);
     scene.setSelection(selectSelection(state));

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {DEFAULT_PLACEMENT} from 'dryfit-functions/shared/layoutSchema';
 
 import {
   applySharedLayout,
@@ -7,7 +8,7 @@ import {
   selectOrigin,
   selectSharedLayout,
 } from '../../models';
-import {modelStatusChanged} from '../../models/state/modelsSlice';
+import {modelStatusChanged} from '../../models/state/loadStatusSlice';
 import {
   pressButton,
   renderPlacedModel,
@@ -81,14 +82,14 @@ describe('a design that grows below its surface', () => {
   test('keeps its pivot during a live update', async () => {
     const {getModel, loadModel} = await renderPlacedModel();
     await loadModel(DEEPER_MODEL);
-    expect(getModel().pivotPoint.z).toBeCloseTo(-0.05);
+    expect(getModel().placement.pivotPoint.z).toBeCloseTo(-0.05);
   });
 
   test('rests on the surface when its layout is placed again', async () => {
     const {dispatchAction, getModel, loadModel} = await renderPlacedModel();
     await dispatchAction(originChanged(null));
     await loadModel(DEEPER_MODEL);
-    expect(getModel().pivotPoint.z).toBeCloseTo(-0.15);
+    expect(getModel().placement.pivotPoint.z).toBeCloseTo(-0.15);
   });
 });
 
@@ -144,7 +145,7 @@ test('the 3D view places a model that follows a failed one', async () => {
   await addModel('Second');
   await loadModel();
   await pressButton('View in 3D');
-  expect(getModel().offset).toEqual({x: 0, y: 0, z: 0});
+  expect(getModel().placement.offset).toEqual({x: 0, y: 0, z: 0});
 });
 
 test('Android back closes the sheet, then the selection, then navigates', async () => {
@@ -168,7 +169,7 @@ describe('the model list', () => {
   test('turns the model onto its back', async () => {
     const {getModel} = await openModelList();
     await pressButton('Turn');
-    expect(getModel()).toMatchObject({
+    expect(getModel().placement).toMatchObject({
       upAxis: '-y',
       pivotPoint: {y: expect.closeTo(0.1)},
     });
@@ -176,10 +177,10 @@ describe('the model list', () => {
 
   test('keeps the placement when "Place again" is cancelled', async () => {
     const {getModel} = await openModelList();
-    const {offset} = getModel();
+    const {offset} = getModel().placement;
     await pressButton('Place again');
     await pressButton('Cancel');
-    expect(getModel().offset).toBe(offset);
+    expect(getModel().placement.offset).toBe(offset);
   });
 
   test('refuses a fifth model', async () => {
@@ -223,9 +224,12 @@ describe('a guest', () => {
 
   test('sees "Loading" until the host has a scale', async () => {
     const {store, dispatchAction} = await renderGuest();
-    const [model] = selectSharedLayout(store.getState()).models;
+    const layout = selectSharedLayout(store.getState());
     await dispatchAction(
-      applySharedLayout({models: [{...model, scale: null, offset: null}]}),
+      applySharedLayout({
+        ...layout,
+        models: [{...layout.models[0], placement: DEFAULT_PLACEMENT}],
+      }),
     );
     expect(screen.getByLabelText('Models: Gearbox, Loading')).toBeVisible();
   });

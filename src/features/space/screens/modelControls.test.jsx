@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {useModelLoading} from '../../models';
+import {selectModels, useModelLoading} from '../../models';
 import {
   pressButton,
   renderPlacedModel,
@@ -52,7 +52,7 @@ describe('the 1:1 lock', () => {
     await pressButton('Unlock scale');
     await pressButton('1:1 Full');
     await pinchModel(space, 0.5);
-    expect(space.getModel().scale).toBe(1);
+    expect(space.getModel().placement.scale).toBe(1);
   });
 });
 
@@ -61,13 +61,13 @@ describe('the question above 5 m', () => {
     const space = await renderPlacedModel({lengthMeters: 6});
     await pinchModel(space, 20);
     expect(screen.getByText('Place at full size?')).toBeVisible();
-    expect(space.getModel().scale).toBe(0.1);
+    expect(space.getModel().placement.scale).toBe(0.1);
   });
 
   test('is not asked for exactly 5 m', async () => {
     const {getModel} = await renderPlacedModel({lengthMeters: 5});
     await pressButton('1:1 Full');
-    expect(getModel().scale).toBe(1);
+    expect(getModel().placement.scale).toBe(1);
   });
 
   test.each([
@@ -83,7 +83,10 @@ describe('the question above 5 m', () => {
       await pressButton(answer);
       await drawFrame(() => {});
       await tapCenter();
-      expect(getModel()).toMatchObject({scale, offset: {y: expect.closeTo(0)}});
+      expect(getModel().placement).toMatchObject({
+        scale,
+        offset: {y: expect.closeTo(0)},
+      });
     },
   );
 });
@@ -112,7 +115,7 @@ describe('a selected part', () => {
       for (const name of buttonNames) {
         await pressButton(name);
       }
-      expect(getModel().hiddenPartIds).toEqual(hiddenPartIds);
+      expect(getModel().viewState.hiddenPartIds).toEqual(hiddenPartIds);
     },
   );
 
@@ -131,16 +134,57 @@ describe('a moved part', () => {
   test.each(['Put back', 'Reset'])('returns with "%s"', async buttonName => {
     const {getModel} = await renderMovedLid();
     await pressButton(buttonName);
-    expect(getModel().partTransforms).toEqual({});
+    expect(getModel().viewState.partTransforms).toEqual({});
+  });
+
+  test('keeps its move when it is held and put back', async () => {
+    const {controller, drawFrame, getModel} = await renderMovedLid();
+    const {partTransforms} = getModel().viewState;
+    await drawFrame(() =>
+      controller.handleLongPress({...SCREEN_CENTER, x: 260}),
+    );
+    expect(screen.getByText('Holding Lid')).toBeVisible();
+    await pressButton('Put back');
+    expect(getModel().viewState.partTransforms).toEqual(partTransforms);
   });
 
   test('is moved again by undoing Reset', async () => {
     const {getModel} = await renderMovedLid();
-    const {Lid: transform} = getModel().partTransforms;
+    const {Lid: transform} = getModel().viewState.partTransforms;
     await pressButton('Reset');
     await pressButton('Undo');
-    expect(getModel().partTransforms.Lid.translation).toEqual(
+    expect(getModel().viewState.partTransforms.Lid.translation).toEqual(
       transform.translation,
     );
+  });
+});
+
+describe('Remove', () => {
+  async function renderRemoval() {
+    const {addModel, store} = await renderPlacedModel();
+    await addModel('Second');
+    await pressButton(/^Models: /);
+    jest.spyOn(Date, 'now').mockReturnValue(1000);
+    await pressButton('Remove Gearbox');
+    return () =>
+      selectModels(store.getState()).map(model => model.elementRef.name);
+  }
+
+  afterEach(() => Date.now.mockRestore());
+
+  test.each([
+    [200, ['Second']],
+    [1000, []],
+  ])('pressed again after %d ms leaves %j', async (delayMs, expectedNames) => {
+    const listNames = await renderRemoval();
+    Date.now.mockReturnValue(1000 + delayMs);
+    await pressButton('Remove Second');
+    expect(listNames()).toEqual(expectedNames);
+  });
+
+  test('offers Undo', async () => {
+    const listNames = await renderRemoval();
+    await pressButton('Undo');
+    expect(listNames()).toEqual(['Gearbox', 'Second']);
   });
 });

@@ -59,7 +59,7 @@ function IndexedSheet({model, structureIndex, notes, onClose}) {
   const selectedNodeId =
     selection?.modelId === model.id ? selection.partId : null;
   const rows = useStructureRows(structureIndex, selectedNodeId);
-  const hiddenParts = useHiddenParts(partTree, model.hiddenPartIds);
+  const hiddenParts = useHiddenParts(partTree, model.viewState.hiddenPartIds);
   const detail = formatSummary({
     partCount: partTree.partCount,
     matchedPartCount: rows.isFiltered ? rows.matchedPartCount : null,

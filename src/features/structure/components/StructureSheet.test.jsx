@@ -3,7 +3,7 @@ import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {
   applySharedLayout,
   createModelRegistry,
-  modelsReducer,
+  modelReducers,
   openElement,
   selectActiveModel,
   selectionChanged,
@@ -24,7 +24,7 @@ import {StructureSheet} from './StructureSheet';
 async function renderSheet({children, notes = [], isLoaded = true} = {}) {
   const modelRegistry = createModelRegistry();
   const {store} = renderWithProviders(<StructureSheet onClose={jest.fn()} />, {
-    reducers: {models: modelsReducer},
+    reducers: modelReducers,
     services: {modelRegistry},
   });
   act(() => store.dispatch(openElement(createElementRef('Gear drive'))));
@@ -107,7 +107,7 @@ test('one part of a hidden assembly can be shown', async () => {
 test('isolating hides everything else', async () => {
   const {store} = await renderSheet();
   pressButtons('Select Base plate', 'Isolate Base plate');
-  expect(selectActiveModel(store.getState()).hiddenPartIds).toEqual([
+  expect(selectActiveModel(store.getState()).viewState.hiddenPartIds).toEqual([
     'Output stage',
     'Input stage',
   ]);
@@ -116,7 +116,9 @@ test('isolating hides everything else', async () => {
 test('"Show all" shows every part', async () => {
   const {store} = await renderSheet();
   pressButtons('Hide Base plate', 'Hide Input stage', 'Show all');
-  expect(selectActiveModel(store.getState()).hiddenPartIds).toEqual([]);
+  expect(selectActiveModel(store.getState()).viewState.hiddenPartIds).toEqual(
+    [],
+  );
 });
 
 test('a guest cannot hide parts', async () => {

@@ -5,13 +5,13 @@ import {Button, Chip, IconButton} from '../../../../components';
 import {selectCanEditLayout} from '../../../models';
 import {
   arrangeComparison,
-  endComparison,
   getRevisionLabel,
-  hasSamePose,
+  hasSamePlacement,
   startComparison,
+  swapComparison,
 } from '../../comparison';
 import {useComparablePairs} from '../../hooks/useComparablePairs';
-import {selectComparison} from '../../inspectionSlice';
+import {comparisonEnded, selectComparison} from '../../inspectionSlice';
 import {ChangeList} from './ChangeList';
 import {ControlRow, ToolLayout} from './ToolLayout';
 
@@ -94,7 +94,8 @@ function Comparison({pairs, activeModelId}) {
   const comparison = useSelector(selectComparison);
   const pair = choosePair(pairs, comparison, activeModelId);
   const {previous, next} = pair;
-  const isOverlaid = hasSamePose(previous, next);
+  const isOverlaid = Boolean(comparison?.overlay);
+  const canSeparate = canEditLayout || !hasSamePlacement(pair);
 
   function ensureComparison() {
     if (!comparison) {
@@ -120,7 +121,6 @@ function Comparison({pairs, activeModelId}) {
 
   function selectPair(otherPair) {
     if (!isCurrentPair(otherPair)) {
-      dispatch(endComparison());
       dispatch(startComparison(otherPair));
     }
   }
@@ -146,7 +146,7 @@ function Comparison({pairs, activeModelId}) {
           title="Off"
           aria-label="Compare off"
           isSelected={!comparison}
-          onPress={() => dispatch(endComparison())}
+          onPress={() => dispatch(comparisonEnded())}
           style={styles.chip}
         />
         {ARRANGEMENTS.map(arrangement => (
@@ -156,7 +156,7 @@ function Comparison({pairs, activeModelId}) {
             isSelected={
               comparison !== null && arrangement.isOverlaid === isOverlaid
             }
-            disabled={!canEditLayout && arrangement.isOverlaid !== isOverlaid}
+            disabled={!arrangement.isOverlaid && !canSeparate}
             onPress={() => selectArrangement(arrangement)}
             style={styles.chip}
           />
@@ -165,9 +165,7 @@ function Comparison({pairs, activeModelId}) {
           icon="swap-horizontal"
           label="Swap old and new"
           disabled={!comparison}
-          onPress={() =>
-            dispatch(startComparison({previous: next, next: previous}))
-          }
+          onPress={() => dispatch(swapComparison(comparison))}
         />
       </ControlRow>
       {comparison?.changes?.length > 0 && (

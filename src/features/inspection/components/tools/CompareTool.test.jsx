@@ -1,11 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
 import {AppError} from '../../../../errors';
 import {removeModel, selectSelection} from '../../../models';
-import {changeActiveModel} from '../../../models/__fixtures__/testStore';
+import {loadActiveModel} from '../../../models/__fixtures__/testStore';
+import {changePlacement} from '../../../space/layoutThunks';
 import {selectComparison} from '../../inspectionSlice';
 import {
   BLOCK,
   createCad,
+  createVersion,
   getButton,
   openTool,
   pressButton,
@@ -75,24 +77,69 @@ test('swaps old and new', async () => {
   expect(getButton('Added: Pin')).toBeOnTheScreen();
 });
 
+async function listDrawnOffsets({scene, settleScene}) {
+  await settleScene();
+  return scene
+    .getModelIds()
+    .map(modelId => scene.getPartWorldPoint({modelId, partId: 'Block'}).x);
+}
+
 test('moves overlaid versions together', async () => {
-  const {store, getModels} = await openTool('Compare', {
-    models: TWO_VERSIONS,
-  });
+  const inspection = await openTool('Compare', {models: TWO_VERSIONS});
+  const {store, getModels} = inspection;
   pressButton('Overlay');
 
-  act(() => changeActiveModel(store, {offset: {x: 3, y: 0, z: 0}}));
+  act(() =>
+    store.dispatch(
+      changePlacement(getModels()[1].id, {offset: {x: 3, y: 0, z: 0}}),
+    ),
+  );
 
-  expect(getModels().map(model => model.offset.x)).toEqual([3, 3]);
+  expect(await listDrawnOffsets(inspection)).toEqual([
+    expect.closeTo(3),
+    expect.closeTo(3),
+  ]);
+});
+
+test('writes no overlay to the layout', async () => {
+  const {store} = await openTool('Compare', {models: TWO_VERSIONS});
+  const {layouts} = store.getState();
+
+  pressButton('Overlay');
+
+  expect(store.getState().layouts).toBe(layouts);
+});
+
+test('hides the unchanged parts of the overlaid older version', async () => {
+  const {scene, getModels} = await openTool('Compare', {models: TWO_VERSIONS});
+
+  pressButton('Overlay');
+
+  const olderModel = scene.getBatchedModel(getModels()[1].id);
+  expect([0, 1].map(index => olderModel.isPartHidden(index))).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('separates overlaid versions when it is turned off', async () => {
-  const {getModels} = await openTool('Compare', {models: TWO_VERSIONS});
+  const inspection = await openTool('Compare', {models: TWO_VERSIONS});
+  const offsets = await listDrawnOffsets(inspection);
   pressButton('Overlay');
 
   pressButton('Compare off');
 
-  expect(getModels()[1].offset.x).toBeGreaterThan(0.05);
+  expect(await listDrawnOffsets(inspection)).toEqual(offsets);
+});
+
+test('puts versions side by side that coincide in the layout', async () => {
+  const {getModels} = await openTool('Compare', {
+    models: [TWO_VERSIONS[0], createVersion('V9', [BLOCK], 0)],
+  });
+
+  pressButton('Side by side');
+
+  expect(getModels()[1].placement.offset.x).toBeGreaterThan(0.04);
 });
 
 test('turns off while the overlaid older version has no geometry', async () => {
@@ -110,7 +157,7 @@ test('turns off while the overlaid older version has no geometry', async () => {
 test('warns that reduced detail can hide a change', async () => {
   const {store} = await openTool('Compare', {models: TWO_VERSIONS});
 
-  act(() => changeActiveModel(store, {isDetailReduced: true}));
+  act(() => loadActiveModel(store, {isDetailReduced: true}));
 
   expect(
     screen.getByText(/reduced detail can hide small changes/),

@@ -3,8 +3,9 @@ import {useSelector} from 'react-redux';
 import {AppText, Button} from '../../../../components';
 import {FULL_SCALE} from '../../../../engine/placement';
 import {spacing} from '../../../../theme';
-import {selectCanEditLayout, selectModels} from '../../../models';
+import {selectCanEditLayout} from '../../../models';
 import {formatSize, selectUnits} from '../../../preferences';
+import {selectDisplayedModels} from '../../displaySelectors';
 import {listClearanceRows, listWallRows, summarizeFit} from '../../fitReport';
 import {useFitCheck} from '../../hooks/useFitCheck';
 import {ControlRow, ToolLayout} from './ToolLayout';
@@ -32,7 +33,7 @@ function getGuidance({scale}, {canMeasureWalls, wallGaps}) {
     : {title: 'Checking…', detail: 'Measuring to the walls'};
 }
 
-function listSizeRows({sizeMeters, upAxis}, units) {
+function listSizeRows({sizeMeters, placement: {upAxis}}, units) {
   const footprint = sizeMeters.filter(
     (size, axis) => !upAxis.endsWith('xyz'[axis]),
   );
@@ -45,7 +46,7 @@ function listSizeRows({sizeMeters, upAxis}, units) {
 export function FitTool({scene, model, onRequestFullScale}) {
   const units = useSelector(selectUnits);
   const canEditLayout = useSelector(selectCanEditLayout);
-  const otherModels = useSelector(selectModels).filter(
+  const otherModels = useSelector(selectDisplayedModels).filter(
     ({id}) => id !== model.id,
   );
   const fitCheck = useFitCheck(scene, model);
@@ -55,19 +56,19 @@ export function FitTool({scene, model, onRequestFullScale}) {
   const rows = [
     ...listSizeRows(model, units),
     ...listClearanceRows({model, otherModels, clearances}, units),
-    ...listWallRows(wallGaps, scene.camera),
+    ...listWallRows(wallGaps, scene.getCamera()),
   ];
 
   return (
     <ToolLayout
       isReadout={summary !== null}
-      {...(summary ?? getGuidance(model, fitCheck))}>
+      {...(summary ?? getGuidance(model.placement, fitCheck))}>
       <ScrollView role="list" style={styles.rows}>
         {rows.map(({key, ...row}) => (
           <FitRow key={key} {...row} />
         ))}
       </ScrollView>
-      {canEditLayout && model.scale !== FULL_SCALE && (
+      {canEditLayout && model.placement.scale !== FULL_SCALE && (
         <ControlRow>
           <Button
             title="Check walls at 1:1"

@@ -46,14 +46,15 @@ export function MeasureTool({scene}) {
   useEffect(() => {
     // The selection's tint would hide the outline of a measured feature.
     dispatch(selectionChanged(null));
-    scene.setTapHandler(tap => {
+    function handleTap(tap) {
       const feature = snapToFeature(scene, tap);
       if (feature) {
         haptics.playSelection();
         dispatch(featureTapped(feature));
       }
-    });
-    return () => scene.setTapHandler(null);
+    }
+    scene.setActiveTool({handleTap});
+    return () => scene.setActiveTool(null);
   }, [dispatch, haptics, scene]);
 
   return (

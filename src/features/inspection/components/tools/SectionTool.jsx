@@ -1,18 +1,24 @@
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Chip, Slider} from '../../../../components';
-import {createSection, getSectionPlane} from '../../../../engine/inspection';
+import {createSection} from '../../../../engine/inspection';
 import {spacing} from '../../../../theme';
-import {modelChanged, selectCanEditLayout} from '../../../models';
+import {
+  selectCanEditLayout,
+  useSliderDraft,
+  viewStateApplied,
+} from '../../../models';
 import {ControlRow, ToolLayout} from './ToolLayout';
 
 const AXES = ['x', 'y', 'z'];
 
 const formatPosition = position => `${Math.round(position * 100)}%`;
 
-export function SectionTool({scene, model: {id: modelId, section}}) {
+export function SectionTool({scene, model: {id: modelId, viewState}}) {
+  const {section} = viewState;
   const dispatch = useDispatch();
   const canEditLayout = useSelector(selectCanEditLayout);
+  const setSliderDraft = useSliderDraft(scene, modelId);
   const axisName = section?.axis.toUpperCase();
 
   if (!canEditLayout) {
@@ -25,7 +31,7 @@ export function SectionTool({scene, model: {id: modelId, section}}) {
   }
 
   function setSection(nextSection) {
-    dispatch(modelChanged({modelId, changes: {section: nextSection}}));
+    dispatch(viewStateApplied({modelId, viewState: {section: nextSection}}));
   }
 
   function selectAxis(axis) {
@@ -33,16 +39,14 @@ export function SectionTool({scene, model: {id: modelId, section}}) {
       createSection(
         axis,
         scene.getBatchedModel(modelId),
-        scene.camera.position,
+        scene.getCamera().position,
       ),
     );
   }
 
-  function previewPosition(position) {
-    const batchedModel = scene.getBatchedModel(modelId);
-    batchedModel.setSectionPlane(
-      getSectionPlane({...section, position}, batchedModel.restBounds),
-    );
+  function commitPosition(position) {
+    setSection({...section, position});
+    setSliderDraft(null);
   }
 
   return (
@@ -84,8 +88,10 @@ export function SectionTool({scene, model: {id: modelId, section}}) {
           label="Section position"
           value={section.position}
           formatValue={formatPosition}
-          onChange={previewPosition}
-          onCommit={position => setSection({...section, position})}
+          onChange={position =>
+            setSliderDraft({section: {...section, position}})
+          }
+          onCommit={commitPosition}
           style={styles.slider}
         />
       )}

@@ -1,13 +1,36 @@
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Chip} from '../../../../components';
-import {selectSelection, useModelAssets} from '../../../models';
-import {selectIsXray, xrayChanged} from '../../inspectionSlice';
+import {
+  selectCanEditLayout,
+  selectModels,
+  selectSelection,
+  useModelAssets,
+  viewStateApplied,
+} from '../../../models';
+import {xrayOverridden} from '../../inspectionSlice';
 import {ControlRow, ToolLayout} from './ToolLayout';
 
-export function XrayTool() {
+/** Applies to every open model. A guest's choice stays on their own phone. */
+function changeXray(isXray) {
+  return (dispatch, getState) => {
+    const models = selectModels(getState());
+    if (selectCanEditLayout(getState())) {
+      models.forEach(({id}) =>
+        dispatch(viewStateApplied({modelId: id, viewState: {isXray}})),
+      );
+    } else {
+      const matchesHost = models.every(
+        ({viewState}) => viewState.isXray === isXray,
+      );
+      dispatch(xrayOverridden(matchesHost ? null : isXray));
+    }
+  };
+}
+
+export function XrayTool({model}) {
   const dispatch = useDispatch();
-  const isXray = useSelector(selectIsXray);
+  const {isXray} = model.viewState;
   const selection = useSelector(selectSelection);
   const selectedName = useModelAssets(selection?.modelId)?.partTree.getNode(
     selection.partId,
@@ -25,14 +48,14 @@ export function XrayTool() {
           title="Solid"
           icon="cube"
           isSelected={!isXray}
-          onPress={() => dispatch(xrayChanged(false))}
+          onPress={() => dispatch(changeXray(false))}
           style={styles.chip}
         />
         <Chip
           title="See-through"
           icon="cube-outline"
           isSelected={isXray}
-          onPress={() => dispatch(xrayChanged(true))}
+          onPress={() => dispatch(changeXray(true))}
           style={styles.chip}
         />
       </ControlRow>

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {AppText, FloatingPanel, PanelTab} from '../../../../components';
 import {createThemedStyles, spacing} from '../../../../theme';
 import {selectCanEditLayout} from '../../../models';
-import {selectMembership} from '../../../session';
+import {selectSessionRole} from '../../../session';
 import {ExplodeControls} from './ExplodeControls';
 import {ScaleControls} from './ScaleControls';
 
@@ -31,7 +31,7 @@ export function Dock({
 }) {
   const styles = useStyles();
   const canEditLayout = useSelector(selectCanEditLayout);
-  const isInSession = useSelector(state => selectMembership(state) !== null);
+  const isInSession = useSelector(selectSessionRole) !== null;
   const isScale = controlName === 'scale';
   const Controls = isScale ? ScaleControls : ExplodeControls;
 

@@ -3,8 +3,8 @@ import {useDispatch} from 'react-redux';
 
 import {AppText, Slider} from '../../../../components';
 import {spacing} from '../../../../theme';
-import {modelChanged} from '../../../models';
-import {useSliderDraft} from '../../hooks/useSliderDraft';
+import {useSliderDraft} from '../../../models';
+import {changeExplode} from '../../layoutThunks';
 
 const getPercent = fraction => Math.round(fraction * 100);
 
@@ -16,8 +16,7 @@ export function ExplodeControls({scene, model}) {
   const isSinglePart = model.partCount < 2;
 
   function commitFraction(fraction) {
-    const changes = {explode: getPercent(fraction) / 100};
-    dispatch(modelChanged({modelId: model.id, changes}));
+    dispatch(changeExplode(model.id, getPercent(fraction) / 100));
     setSliderDraft(null);
   }
 
@@ -25,7 +24,7 @@ export function ExplodeControls({scene, model}) {
     <>
       <Slider
         label="Explode"
-        value={model.explode}
+        value={model.viewState.explode}
         disabled={isSinglePart}
         formatValue={formatPercent}
         onChange={explode => setSliderDraft({explode})}

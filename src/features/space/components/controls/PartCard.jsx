@@ -8,19 +8,19 @@ import {
   Icon,
   IconButton,
   Touchable,
-  useToast,
 } from '../../../../components';
 import {spacing} from '../../../../theme';
 import {
   isolatePart,
-  modelChanged,
+  resetPartTransform,
   selectCanEditLayout,
   selectionChanged,
   setPartVisibility,
   useModelAssets,
+  useUndoToast,
+  viewStateApplied,
 } from '../../../models';
 import {formatCount, formatSize, selectUnits} from '../../../preferences';
-import {resetPartTransform} from '../../partThunks';
 import {FloatingButton} from '../FloatingButton';
 
 function describeNode({kind, partStart, partEnd}, batchedModel, units) {
@@ -40,42 +40,42 @@ function describeNode({kind, partStart, partEnd}, batchedModel, units) {
 
 function VisibilityButtons({model, node, partTree}) {
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
+  const {hiddenPartIds, cadHiddenPartIds} = model.viewState;
   const target = {modelId: model.id, partId: node.id};
   const {partStart, partEnd} = node;
   const otherPartCount = partTree.partCount - (partEnd - partStart);
   const isIsolated = useMemo(
     () =>
       partTree
-        .collectPartIndices(model.hiddenPartIds)
+        .collectPartIndices(hiddenPartIds)
         .filter(partIndex => partIndex < partStart || partIndex >= partEnd)
         .length >= otherPartCount,
-    [model.hiddenPartIds, otherPartCount, partEnd, partStart, partTree],
+    [hiddenPartIds, otherPartCount, partEnd, partStart, partTree],
   );
   if (otherPartCount === 0) {
     return null;
   }
 
-  function setHiddenPartIds(hiddenPartIds) {
-    dispatch(modelChanged({modelId: model.id, changes: {hiddenPartIds}}));
-  }
-
   function hidePart() {
-    dispatch(setPartVisibility({...target, isVisible: false}));
+    dispatch(
+      setPartVisibility({...target, isVisible: false, isUndoable: true}),
+    );
     dispatch(selectionChanged(null));
-    showToast({
+    showUndoToast(model.id, {
       icon: 'eye-off-outline',
       message: `${node.name} is hidden.`,
-      action: {
-        title: 'Undo',
-        onPress: () => setHiddenPartIds(model.hiddenPartIds),
-      },
     });
   }
 
   function toggleIsolation() {
     if (isIsolated) {
-      setHiddenPartIds(model.cadHiddenPartIds);
+      dispatch(
+        viewStateApplied({
+          modelId: model.id,
+          viewState: {hiddenPartIds: cadHiddenPartIds},
+        }),
+      );
     } else {
       dispatch(isolatePart(target));
     }
@@ -108,7 +108,7 @@ export function PartCard({model, partId, onOpenSheet}) {
 
   return (
     <>
-      {canEditLayout && partId in model.partTransforms && (
+      {canEditLayout && partId in model.viewState.partTransforms && (
         <FloatingButton
           icon="arrow-u-left-top"
           title="Put back"

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Chip, Icon, Slider, Touchable} from '../../../../components';
 import {FULL_SCALE} from '../../../../engine/placement';
 import {spacing} from '../../../../theme';
-import {useSliderDraft} from '../../hooks/useSliderDraft';
+import {useSliderDraft} from '../../../models';
 import {
   convertFractionToScale,
   convertScaleToFraction,
@@ -28,7 +28,7 @@ export function ScaleControls({scene, model, scaleControl, isCompact}) {
   }
 
   function renderChip({title, scale}) {
-    const isSelected = scale === model.scale;
+    const isSelected = scale === model.placement.scale;
     const hasLock = isSelected && scale === FULL_SCALE;
     return (
       <View key={title} style={styles.chipCell}>
@@ -62,7 +62,7 @@ export function ScaleControls({scene, model, scaleControl, isCompact}) {
       </View>
       <Slider
         label="Scale"
-        value={convertScaleToFraction(model.scale)}
+        value={convertScaleToFraction(model.placement.scale)}
         formatValue={formatFraction}
         onChange={fraction =>
           setSliderDraft({scale: convertFractionToScale(fraction)})

@@ -1,8 +1,9 @@
 import {useDispatch, useSelector} from 'react-redux';
 
-import {FloatingPanel, IconButton, useToast} from '../../../../components';
-import {modelChanged, resetModel, selectCanEditLayout} from '../../../models';
+import {FloatingPanel, IconButton} from '../../../../components';
+import {selectCanEditLayout, useUndoToast} from '../../../models';
 import {PinButton} from '../../../pins';
+import {resetDisplayedModel} from '../../layoutThunks';
 
 export function ToolRail({
   controller,
@@ -14,21 +15,17 @@ export function ToolRail({
   onToggleInspection,
 }) {
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const canEditLayout = useSelector(selectCanEditLayout);
   const isAr = viewMode === 'ar';
 
   function handleReset() {
     controller.releaseAttachment();
     controller.scene.fitOrbit();
-    const changes = dispatch(resetModel(model.id));
-    showToast({
+    dispatch(resetDisplayedModel(model.id));
+    showUndoToast(model.id, {
       icon: 'restore',
       message: 'All parts are back in place.',
-      action: {
-        title: 'Undo',
-        onPress: () => dispatch(modelChanged({modelId: model.id, changes})),
-      },
     });
   }
 

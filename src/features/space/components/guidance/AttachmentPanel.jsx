@@ -1,27 +1,18 @@
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
 import {Button} from '../../../../components';
 import {getModelLabel, selectModel, useModelAssets} from '../../../models';
-import {resetPartTransform} from '../../partThunks';
 import {FloatingButton} from '../FloatingButton';
 import {HintPanel} from './HintPanel';
 
 /** Shown while a part or a model follows the camera. */
 export function AttachmentPanel({controller, cameraAttachment}) {
-  const dispatch = useDispatch();
   const {modelId, partId} = cameraAttachment;
   const model = useSelector(state => selectModel(state, modelId));
   const partName = useModelAssets(modelId)?.partTree.getNode(partId)?.name;
 
   if (!model) {
     return null;
-  }
-
-  function restorePosition() {
-    if (partId !== null) {
-      dispatch(resetPartTransform(cameraAttachment));
-    }
-    controller.releaseAttachment();
   }
 
   return (
@@ -38,7 +29,11 @@ export function AttachmentPanel({controller, cameraAttachment}) {
         title={`Holding ${partName ?? getModelLabel(model.elementRef)}`}
         detail="Drag to turn it"
         trailing={
-          <Button title="Put back" isCompact onPress={restorePosition} />
+          <Button
+            title="Put back"
+            isCompact
+            onPress={() => controller.releaseAttachment()}
+          />
         }
       />
     </>

@@ -6,7 +6,11 @@ import {Button, EmptyState} from '../../../../components';
 import {getErrorMessage} from '../../../../errors';
 import {useServices} from '../../../../services';
 import {createThemedStyles, TOUCH_TARGET_SIZE} from '../../../../theme';
-import {removeModel, retryModel, selectCanEditLayout} from '../../../models';
+import {
+  retryModel,
+  selectCanEditLayout,
+  useModelRemoval,
+} from '../../../models';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 
 const DEFAULT_FAILURE = {
@@ -48,7 +52,9 @@ function CameraDenied({isCompact, onViewIn3d}) {
   );
 }
 
-function FailedModel({model: {id, errorCode}, isCompact}) {
+function FailedModel({model, isCompact}) {
+  const {id, errorCode} = model;
+  const handleRemove = useModelRemoval();
   const dispatch = useDispatch();
   const canEditLayout = useSelector(selectCanEditLayout);
   return (
@@ -61,7 +67,7 @@ function FailedModel({model: {id, errorCode}, isCompact}) {
         <Button
           title="Remove"
           variant="secondary"
-          onPress={() => dispatch(removeModel(id))}
+          onPress={() => handleRemove(model)}
         />
       )}
     </EmptyState>

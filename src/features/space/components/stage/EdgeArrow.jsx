@@ -31,11 +31,8 @@ export function EdgeArrow({scene, isSheetOpen}) {
   useEffect(() => {
     scene.requestFrame();
     return scene.subscribeToFrames(() => {
-      const sphere = scene.sceneSelection.getFramedSphere();
-      const area = getArrowArea(
-        scene.cameraRig.getUncoveredArea(),
-        isSheetOpen,
-      );
+      const sphere = scene.getFramedSphere();
+      const area = getArrowArea(scene.getUncoveredArea(), isSheetOpen);
       const nextArrow =
         sphere && getEdgeArrow(scene.projectPoint(sphere.center), area);
       if (nextArrow) {

@@ -14,7 +14,7 @@ export const GestureSurface = memo(function GestureSurface({
   const gesture = useMemo(() => createStageGesture(controller), [controller]);
 
   function tapCenter() {
-    const {width, height} = controller.scene.viewport;
+    const {width, height} = controller.scene.getViewport();
     controller.handleTap({x: width / 2, y: height / 2});
   }
 

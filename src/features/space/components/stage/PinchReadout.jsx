@@ -19,9 +19,8 @@ export function PinchReadout({scene}) {
   useEffect(
     () =>
       scene.subscribeToFrames(() => {
-        const node = scene.modelNodes.find(each => each.drafts.transform);
-        const isScaling = node && node.layout.scale !== node.storedLayout.scale;
-        text.set(isScaling ? formatScale(snapScale(node.layout.scale)) : '');
+        const scale = scene.getPinchScale();
+        text.set(scale ? formatScale(snapScale(scale)) : '');
       }),
     [scene, text],
   );

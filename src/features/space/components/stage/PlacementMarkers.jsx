@@ -17,7 +17,7 @@ export function PreviewSizeMarker({scene}) {
   const modelId = usePreviewModelId(scene);
   const model = useSelector(state => selectModel(state, modelId));
   const getWorldPoint = useCallback(
-    () => scene.getModelNode(modelId)?.footprintOutline.getFrontWorldPoint(),
+    () => scene.getFootprintWorldPoint(modelId),
     [modelId, scene],
   );
   if (!model?.sizeMeters) {
@@ -32,9 +32,9 @@ export function PreviewSizeMarker({scene}) {
           variant="bodyStrong"
           maxFontSizeMultiplier={1.2}
           style={styles.sizeText}>
-          {model.scale === FULL_SCALE
+          {model.placement.scale === FULL_SCALE
             ? size
-            : `${size} at ${formatScale(model.scale)}`}
+            : `${size} at ${formatScale(model.placement.scale)}`}
         </AppText>
       </FloatingPanel>
     </SceneMarker>

@@ -61,7 +61,7 @@ export const SceneCanvas = memo(function SceneCanvas({scene}) {
         gl={createRenderer}
         onCreated={disableAutoPresent}
         scene={scene}
-        camera={scene.camera}
+        camera={scene.getCamera()}
         pointerEvents="none"
         style={styles.canvas}>
         <FrameLoop scene={scene} isActive={isActive} />

@@ -79,7 +79,8 @@ export function createStageGesture(controller) {
     Gesture.LongPress()
       .maxDistance(TOUCH_SLOP_POINTS)
       .minDuration(LONG_PRESS_DURATION_MS)
-      .onStart(event => controller.handleLongPress(getPoint(event))),
+      .onStart(event => controller.handleLongPress(getPoint(event)))
+      .onEnd((_event, isCompleted) => controller.endLongPress(isCompleted)),
     createDragGesture(controller),
     ...createTransformGestures(controller),
   ].map(gesture => gesture.runOnJS(true));

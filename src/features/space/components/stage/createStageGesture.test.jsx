@@ -4,6 +4,7 @@ const CONTROLLER_METHOD_NAMES = [
   'beginDrag',
   'beginTransform',
   'endDrag',
+  'endLongPress',
   'endTransform',
   'interruptDrag',
   'setTouchPoint',
@@ -20,6 +21,7 @@ function createTestRecognizers() {
     controller,
     gestures,
     drag: getHandlers('PanGestureHandler'),
+    longPress: getHandlers('LongPressGestureHandler'),
     pinch: getHandlers('PinchGestureHandler'),
     rotation: getHandlers('RotationGestureHandler'),
   };
@@ -59,4 +61,10 @@ test('completes an overlapping pinch and rotation as one transform', () => {
   pinch.onEnd({}, true);
   rotation.onEnd({}, false);
   expect(controller.endTransform.mock.calls).toEqual([[true]]);
+});
+
+test('reports the end of a long press', () => {
+  const {controller, longPress} = createTestRecognizers();
+  longPress.onEnd({}, true);
+  expect(controller.endLongPress).toHaveBeenCalledWith(true);
 });

@@ -7,8 +7,8 @@ export const IDENTITY_PART_TRANSFORM = {
   rotation: [0, 0, 0, 1],
 };
 
-/** Returns the part of a placed model's layout that eases, in the space frame. */
-export function createModelPose(layout) {
+/** Returns the values of a placed model's layout that ease. Its pose is in the space frame. */
+export function createKeyframe(layout) {
   return {
     position: new Vector3().copy(layout.offset),
     quaternion: layout.quaternion ?? getModelToSpaceQuaternion(layout),
@@ -20,7 +20,7 @@ export function createModelPose(layout) {
   };
 }
 
-export function isSamePose(first, second) {
+export function isSameKeyframe(first, second) {
   return (
     first.position.equals(second.position) &&
     first.quaternion.equals(second.quaternion) &&
@@ -62,7 +62,7 @@ function interpolatePartTransforms(start, end, fraction) {
   );
 }
 
-export function interpolatePoses(start, end, fraction) {
+export function interpolateKeyframes(start, end, fraction) {
   return {
     position: start.position.clone().lerp(end.position, fraction),
     quaternion: start.quaternion.clone().slerp(end.quaternion, fraction),

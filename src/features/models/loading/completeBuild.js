@@ -3,19 +3,19 @@ import {getModelKey} from '../elementRefs';
 import {selectProtectedModelKeys} from '../state/selectors';
 import {invalidateDownloads} from './downloadsQuery';
 import {getManifestPath} from './manifestFiles';
-import {applyDecals, loadTexturedDecals} from './modelAssets';
+import {addDecals, loadTexturedDecals} from './modelAssets';
 
 /**
  * Does the work that must not delay a swap: cache records, eviction, tree nodes
- * and decals. `revision` is the result of `buildAssets`. Rejects if the decals
+ * and decals. `build` is the result of `buildAssets`. Rejects if the decals
  * or the record could not be stored, and can then be called again.
  */
-export async function completeRevision(
+export async function completeBuild(
   {store, services, modelId, elementRef, signal},
-  revision,
+  build,
 ) {
   const {modelCache, modelRegistry, queryClient} = services;
-  const {assets} = revision;
+  const {assets} = build;
   const {manifest, batchedModel} = assets;
   const modelKey = getModelKey(elementRef);
 
@@ -28,7 +28,7 @@ export async function completeRevision(
       elementRef,
       filePaths: [
         getManifestPath(manifest),
-        ...revision.download.listFilePaths(),
+        ...build.download.listFilePaths(),
         ...otherPaths,
       ],
     });
@@ -42,14 +42,14 @@ export async function completeRevision(
   await recordFiles(earlierRecord?.filePaths ?? []).catch(() => {});
   await runInSlices(assets.partTree.prepareNodes(), signal);
 
-  const download = await loadTexturedDecals(services, revision.download, {
+  const download = await loadTexturedDecals(services, build.download, {
     signal,
   });
   if (!isOnScreen()) {
     download.decals.forEach(({texture}) => texture.dispose());
     return;
   }
-  const assetsWithDecals = applyDecals(assets, download);
+  const assetsWithDecals = addDecals(assets, download);
   await runInSlices(assetsWithDecals.partTree.prepareNodes(), signal);
   if (!isOnScreen()) {
     return;

@@ -35,11 +35,11 @@ function* findRecoloredParts(previous, next, newPartIds) {
 }
 
 /**
- * A generator for `runInSlices` that compares the assets of two revisions of an
+ * A generator for `runInSlices` that compares the assets of two builds of an
  * element. Returns `newPartIds`, which maps old to new ids of renamed parts, and
  * the `changedIndices` of the added, moved, reshaped or recoloured parts of `next`.
  */
-export function* compareRevisions(previous, next, elementKind) {
+export function* compareAssets(previous, next, elementKind) {
   yield* previous.partTree.prepareIds();
   yield* next.partTree.prepareIds();
   const newPartIds =

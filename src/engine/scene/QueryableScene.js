@@ -1,0 +1,137 @@
+import {Matrix4, Vector3} from 'three';
+
+import {OnDemandScene} from './OnDemandScene';
+import {projectPoint, unprojectPoint} from './projection';
+import {getModelsWorldSphere} from './sceneBounds';
+
+/**
+ * The methods through which features and tools read a SpaceScene, which extends
+ * this class and owns the fields. None changes the scene. Viewport coordinates
+ * are in points, and world coordinates in metres.
+ */
+export class QueryableScene extends OnDemandScene {
+  /** 'ar' or '3d'. */
+  getViewMode() {
+    return this.viewMode;
+  }
+
+  /** The `{width, height}` of the canvas. */
+  getViewport() {
+    return this.cameraRig.viewport;
+  }
+
+  /** The `{left, top, right, bottom}` of the viewport that no control covers. */
+  getUncoveredArea() {
+    return this.cameraRig.getUncoveredArea();
+  }
+
+  /** The three.js camera, in the world frame. For reading only. */
+  getCamera() {
+    return this.camera;
+  }
+
+  getSpaceToWorldMatrix() {
+    return this.spaceRoot.matrixWorld.clone();
+  }
+
+  /** The detected surfaces and marked walls, in the world frame. */
+  getPlanes() {
+    return this.planes;
+  }
+
+  /** The `{x, y}` of the finger that is down, or null. */
+  getTouchPoint() {
+    return this.touchPoint;
+  }
+
+  /** The ids of the placed models in view, without the placement preview. */
+  getModelIds() {
+    return this.getPlacedNodes().map(node => node.modelId);
+  }
+
+  /** For reading geometry only. Null until the model has loaded. */
+  getBatchedModel(modelId) {
+    return this.getModelNode(modelId)?.batchedModel ?? null;
+  }
+
+  getPartTree(modelId) {
+    return this.getModelNode(modelId)?.partTree ?? null;
+  }
+
+  /** The world ray through a viewport point. */
+  getRay(x, y) {
+    return unprojectPoint(this.cameraRig, x, y);
+  }
+
+  /** The viewport point `{x, y, isVisible}` of `worldPoint`. */
+  projectPoint(worldPoint) {
+    return projectPoint(this.cameraRig, worldPoint);
+  }
+
+  /** Returns the nearest hit of `BatchedModel.pickPart` with its `modelId` and `partId`, or null. */
+  pickPart(x, y) {
+    const worldRay = this.getRay(x, y);
+    let nearestHit = null;
+    for (const {modelId, batchedModel, partTree} of this.getPlacedNodes()) {
+      const hit = batchedModel.pickPart(worldRay);
+      if (
+        hit &&
+        hit.distanceMeters < (nearestHit?.distanceMeters ?? Infinity)
+      ) {
+        const partId = partTree.getPartId(hit.partIndex);
+        nearestHit = {...hit, modelId, partId};
+      }
+    }
+    return nearestHit;
+  }
+
+  /** A null `partPoint` gives the centre. Returns null for a hidden or missing part. */
+  getPartWorldPoint({modelId, partId, partPoint}, target = new Vector3()) {
+    const node = this.getPlacedNode(modelId);
+    const partIndex = node?.partTree.getPartIndex(partId) ?? -1;
+    if (partIndex < 0 || node.batchedModel.isPartHidden(partIndex)) {
+      return null;
+    }
+    if (partPoint) {
+      const matrix = node.batchedModel.getPartMatrix(partIndex, new Matrix4());
+      target.fromArray(partPoint).applyMatrix4(matrix);
+    } else {
+      node.getPartCenter(partIndex, target);
+    }
+    return target.applyMatrix4(node.batchedModel.matrixWorld);
+  }
+
+  /** The world sphere around a placed model as exploded, or null. */
+  getModelSphere(modelId) {
+    const node = this.getPlacedNode(modelId);
+    return node && getModelsWorldSphere([node]);
+  }
+
+  /** The world sphere around the framed selection, or null. */
+  getFramedSphere() {
+    return this.sceneSelection.getFramedSphere();
+  }
+
+  /** The scale that a running pinch has changed a model to, or null. */
+  getPinchScale() {
+    const node = this.modelNodes.find(({drafts}) => drafts.transform);
+    const isScaling = node && node.layout.scale !== node.storedLayout.scale;
+    return isScaling ? node.layout.scale : null;
+  }
+
+  /** The id of the model that the placement preview shows, or null. */
+  getPreviewModelId() {
+    return this.placementPreview.plan?.modelId ?? null;
+  }
+
+  /** The world point at the front of a model's footprint, or null. */
+  getFootprintWorldPoint(modelId) {
+    const node = this.getModelNode(modelId);
+    return node && node.footprintOutline.getFrontWorldPoint();
+  }
+
+  /** What a tap at a viewport point would place; see `PlacementPreview.planTap`. */
+  planPlacementTap(x, y) {
+    return this.placementPreview.planTap(x, y);
+  }
+}

@@ -1,0 +1,127 @@
+import {current} from '@reduxjs/toolkit';
+import {
+  placementSchema,
+  viewStateSchema,
+} from 'dryfit-functions/shared/layoutSchema';
+import {pick} from 'es-toolkit/object';
+import {z} from 'zod';
+
+import {createEditReducer} from './createEditReducer';
+import {findEntry, getOpenSpace} from './savedSpaces';
+import {getInitialScale} from './scales';
+import {
+  assignChanges,
+  commitEdit,
+  saveNewSpace,
+  updateListing,
+} from './spaceMutations';
+import {applyCadVisibility, replacePartIds} from './viewStates';
+
+/** Accepts any subset of the fields of `schema`, each with a defined value. */
+function createChangesSchema(schema) {
+  return schema
+    .partial()
+    .strict()
+    .refine(fields => !Object.values(fields).includes(undefined), {
+      message: 'A changed field must not be undefined.',
+    });
+}
+
+/** A session's layout is read-only, so it has no editable entry. */
+function findEditableEntry(layouts, modelId) {
+  return layouts.sessionSpace
+    ? undefined
+    : findEntry(getOpenSpace(layouts), modelId);
+}
+
+function changePlacement(layouts, {modelId, placement}, timestamp) {
+  const entry = findEditableEntry(layouts, modelId);
+  if (entry && assignChanges(entry.placement, placement)) {
+    commitEdit(layouts, timestamp);
+  }
+}
+
+function applyViewState(layouts, {modelId, viewState, isUndoable}, timestamp) {
+  const entry = findEditableEntry(layouts, modelId);
+  if (!entry) {
+    return;
+  }
+  const previous = current(entry.viewState);
+  // `viewState` can predate a CAD edit that hid or showed parts.
+  const next = applyCadVisibility(
+    {...previous, ...viewState},
+    previous.cadHiddenPartIds,
+  );
+  if (!assignChanges(entry.viewState, next)) {
+    return;
+  }
+  if (isUndoable) {
+    const fieldNames = [...Object.keys(viewState), 'cadHiddenPartIds'];
+    layouts.undoEntry = {
+      kind: 'viewState',
+      modelId,
+      viewState: pick(previous, fieldNames),
+    };
+  }
+  commitEdit(layouts, timestamp);
+}
+
+/** The reducers of the layouts slice that change one entry of the open space. */
+export const entryReducers = {
+  placementChanged: createEditReducer(
+    changePlacement,
+    z.strictObject({
+      modelId: z.string(),
+      placement: createChangesSchema(placementSchema),
+    }),
+  ),
+
+  viewStateApplied: createEditReducer(
+    applyViewState,
+    z.strictObject({
+      modelId: z.string(),
+      viewState: createChangesSchema(viewStateSchema),
+      isUndoable: z.boolean().default(false),
+    }),
+  ),
+
+  // Not an edit: every phone derives the same pivot from the geometry.
+  pivotCorrected(layouts, {payload: {modelId, pivotPoint}}) {
+    const entry = findEditableEntry(layouts, modelId);
+    if (entry) {
+      assignChanges(entry.placement, {pivotPoint});
+    }
+  },
+};
+
+/**
+ * Reduces `modelLoaded`: updates an entry from CAD. Only renamed part ids count
+ * as an edit, because another phone cannot derive them without the old geometry.
+ */
+export function updateLoadedEntry(layouts, {payload, meta}) {
+  const {modelId, summary, elementRef, newPartIds, cadHiddenPartIds} = payload;
+  const space = getOpenSpace(layouts);
+  const entry = findEntry(space, modelId);
+  const {placement, viewState} = entry;
+  assignChanges(entry.elementRef, elementRef);
+  const hasRenamedParts = assignChanges(
+    viewState,
+    replacePartIds(current(viewState), newPartIds),
+  );
+  assignChanges(
+    viewState,
+    applyCadVisibility(current(viewState), cadHiddenPartIds),
+  );
+  placement.scale ??=
+    space.models.map(model => model.placement.scale).find(Boolean) ??
+    getInitialScale(summary.sizeMeters);
+
+  if (space === layouts.draftSpace) {
+    saveNewSpace(layouts, meta.timestamp);
+  } else if (space !== layouts.sessionSpace) {
+    updateListing(space);
+    if (hasRenamedParts) {
+      commitEdit(layouts, meta.timestamp);
+    }
+  }
+}

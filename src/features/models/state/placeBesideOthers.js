@@ -1,0 +1,23 @@
+import {planAdjacentPlacement} from '../../../engine/placement';
+import {placementChanged} from './layoutsSlice';
+import {selectModels} from './selectors';
+
+/** Places the model `modelId` to the right of all other models. */
+export function placeBesideOthers(modelId) {
+  return (dispatch, getState, {modelRegistry}) => {
+    // A model that is loading or has failed has no bounds to place it by.
+    const loadedModels = selectModels(getState())
+      .map(({id, placement}) => ({
+        id,
+        layout: placement,
+        restBounds: modelRegistry.getAssets(id)?.batchedModel.restBounds,
+      }))
+      .filter(({layout, restBounds}) => layout.offset && restBounds);
+    const model = loadedModels.find(({id}) => id === modelId);
+    if (model) {
+      const placedModels = loadedModels.filter(({id}) => id !== modelId);
+      const placement = planAdjacentPlacement({...model, placedModels});
+      dispatch(placementChanged({modelId, placement}));
+    }
+  };
+}

@@ -1,0 +1,10 @@
+import {layoutsReducer} from './layoutsSlice';
+import {loadStatusReducer} from './loadStatusSlice';
+import {selectionReducer} from './selectionSlice';
+
+/** The slices that this feature's selectors read, by their key in the store. */
+export const modelReducers = {
+  layouts: layoutsReducer,
+  loadStatus: loadStatusReducer,
+  selection: selectionReducer,
+};

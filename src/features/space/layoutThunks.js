@@ -1,0 +1,34 @@
+import {overlayChanged, selectLeaderId} from '../inspection';
+import {placementChanged, resetModel, viewStateApplied} from '../models';
+
+// The two models of Compare's overlay are handled as one, through its leader.
+
+export function changePlacement(modelId, placement) {
+  return (dispatch, getState) =>
+    dispatch(
+      placementChanged({
+        modelId: selectLeaderId(getState(), modelId),
+        placement,
+      }),
+    );
+}
+
+export function changeExplode(modelId, explode) {
+  return (dispatch, getState) =>
+    dispatch(
+      viewStateApplied({
+        modelId: selectLeaderId(getState(), modelId),
+        viewState: {explode},
+      }),
+    );
+}
+
+/** Also takes a follower out of its overlay, where it would keep the leader's explode. */
+export function resetDisplayedModel(modelId) {
+  return (dispatch, getState) => {
+    if (selectLeaderId(getState(), modelId) !== modelId) {
+      dispatch(overlayChanged(null));
+    }
+    dispatch(resetModel(modelId));
+  };
+}

@@ -1,0 +1,30 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import {
+  selectComparisonEffects,
+  selectDisplayedModels,
+  selectFitEffects,
+} from '../../inspection';
+import {selectHighlightEffects} from '../../models';
+
+/**
+ * The `layout` and `effects` of each SceneModel. Every input after the first
+ * gives ModelEffects by model id, and a later one's tints cover an earlier one's.
+ */
+export const selectSceneModels = createSelector(
+  [
+    selectDisplayedModels,
+    selectComparisonEffects,
+    selectHighlightEffects,
+    selectFitEffects,
+  ],
+  (models, ...effectSources) =>
+    models
+      .filter(({placement}) => placement.scale !== null)
+      .map(({id, placement, viewState}) => ({
+        layout: {id, ...placement, ...viewState},
+        effects: effectSources.flatMap(
+          effectsByModelId => effectsByModelId[id] ?? [],
+        ),
+      })),
+);
