@@ -4,12 +4,15 @@ import {
   InterleavedBuffer,
   InterleavedBufferAttribute,
 } from 'three';
-import {MeshBVH, SAH} from 'three-mesh-bvh';
+import {CENTER, MeshBVH, SAH} from 'three-mesh-bvh';
 import {VERTEX_STRIDE} from '../shared/geometryPackage.js';
 import {buildPartMesh} from './buildPartMesh.js';
 
+// SAH saves a pick about a sixth of its triangle tests, but builds over three
+// times slower, and the heaviest part decides when a model is complete.
+const MAX_SAH_TRIANGLE_COUNT = 20_000;
+
 const BVH_OPTIONS = {
-  strategy: SAH,
   // Larger leaves shrink the download and slow each pick.
   targetLeafSize: 32,
   setBoundingBox: false,
@@ -71,7 +74,8 @@ export function attachBvh(mesh) {
       new InterleavedBufferAttribute(vertexBuffer, 3, 0),
     )
     .setIndex(new BufferAttribute(mesh.indices, 1));
-  const bvh = new MeshBVH(geometry, BVH_OPTIONS);
+  const strategy = mesh.triangleCount <= MAX_SAH_TRIANGLE_COUNT ? SAH : CENTER;
+  const bvh = new MeshBVH(geometry, {...BVH_OPTIONS, strategy});
   const {roots} = MeshBVH.serialize(bvh, {cloneBuffers: false});
   return {
     ...mesh,

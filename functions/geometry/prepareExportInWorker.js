@@ -1,14 +1,16 @@
 import {Piscina} from 'piscina';
 import {AppError} from '../shared/AppError.js';
 
-// cadProxy's CPU count. The threads start with this module, while the first
-// export is still downloading.
-const THREAD_COUNT = 2;
+// cadProxy's CPU count.
+const MAX_THREAD_COUNT = 2;
+const IDLE_TIMEOUT_MS = 60_000;
 
 const pool = new Piscina({
   filename: new URL('meshWorker.js', import.meta.url).href,
-  minThreads: THREAD_COUNT,
-  maxThreads: THREAD_COUNT,
+  // One thread starts with this module, while the first export is downloading.
+  minThreads: 1,
+  maxThreads: MAX_THREAD_COUNT,
+  idleTimeout: IDLE_TIMEOUT_MS,
 });
 
 /**

@@ -14,12 +14,20 @@ async function openModel(sample, elementName) {
 }
 
 async function fetchGeometries({user, manifest}, triangleShare) {
-  const responses = await Promise.all(
-    listStudioRequests(manifest, triangleShare).map(request =>
-      user.callOperation('getGeometry', request),
-    ),
-  );
-  return responses.flatMap(({entries}) => entries.map(decodeEntry));
+  const requests = listStudioRequests(manifest, triangleShare);
+  const geometries = [];
+  for (const request of requests) {
+    const response = await user.callOperation('getGeometry', request);
+    geometries.push(...response.entries.map(decodeEntry));
+    for (const partIds of response.remainingBatches) {
+      requests.push({
+        ...request,
+        partIds,
+        instanceCounts: partIds.map(() => 1),
+      });
+    }
+  }
+  return geometries;
 }
 
 function fetchDecals({user, elementRef, request: {studio, partIds}}) {
