@@ -107,6 +107,15 @@ describe('failed updates', () => {
   });
 });
 
+test('a withdrawn Export permission leaves the model on screen, with its cause', async () => {
+  const code = 'cad/export-not-permitted';
+  app.cad.failures = {getGeometry: {code}};
+  app.cad.applyEdit({base: {widthMeters: 0.3}});
+  expect(await runChecks(1)).toEqual(['stale']);
+  expect(app.getModel().errorCode).toBe(code);
+  expect(app.getWidthMeters()).toBeCloseTo(0.2);
+});
+
 describe('an unshared document', () => {
   beforeEach(() => {
     app.cad.failures = {getMicroversion: NO_ACCESS, getDocument: NO_ACCESS};
