@@ -12,10 +12,12 @@ export function placeBesideOthers(modelId) {
         layout: placement,
         restBounds: modelRegistry.getAssets(id)?.batchedModel.restBounds,
       }))
-      .filter(({layout, restBounds}) => layout.offset && restBounds);
+      .filter(({restBounds}) => restBounds);
     const model = loadedModels.find(({id}) => id === modelId);
     if (model) {
-      const placedModels = loadedModels.filter(({id}) => id !== modelId);
+      const placedModels = loadedModels.filter(
+        ({id, layout}) => id !== modelId && layout.offset,
+      );
       const placement = planAdjacentPlacement({...model, placedModels});
       dispatch(placementChanged({modelId, placement}));
     }

@@ -21,6 +21,14 @@ export function useScaleControl() {
   const [isLockedByModelId, setIsLockedByModelId] = useState({});
   const [answeredModelIds, setAnsweredModelIds] = useState([]);
 
+  // A model that is removed and added again has the same id, and is asked about again.
+  const removedModelId = useSelector(state =>
+    answeredModelIds.find(modelId => !selectModel(state, modelId)),
+  );
+  if (removedModelId) {
+    setAnsweredModelIds(answeredModelIds.filter(id => id !== removedModelId));
+  }
+
   // An added model takes the active model's scale, which can be 1:1.
   const unconfirmedModelId = useSelector(state =>
     selectCanEditLayout(state)

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {selectModels, useModelLoading} from '../../models';
+import {removeModel, selectModels, useModelLoading} from '../../models';
 import {
   pressButton,
   renderPlacedModel,
@@ -62,6 +62,18 @@ describe('the question above 5 m', () => {
     await pinchModel(space, 20);
     expect(screen.getByText('Place at full size?')).toBeVisible();
     expect(space.getModel().placement.scale).toBe(0.1);
+  });
+
+  test('is repeated for a model that is removed and added again', async () => {
+    const {addModel, dispatchAction, getModel, loadModel} =
+      await renderPlacedModel();
+    await addModel('Conveyor');
+    await loadModel({lengthMeters: 6});
+    await pressButton('Place at full size');
+    await dispatchAction(removeModel(getModel().id));
+    await addModel('Conveyor');
+    await loadModel({lengthMeters: 6});
+    expect(screen.getByText('Place at full size?')).toBeVisible();
   });
 
   test('is not asked for exactly 5 m', async () => {
