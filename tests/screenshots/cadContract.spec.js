@@ -46,6 +46,8 @@ test('An unresolved instance in Structure', async ({startApp}) => {
   await openElement(page, 'Kit');
   await placeModel(page, 'desk');
   const sheet = await openStructure(page);
-  await sheet.getByText('Onshape sent no details for Part 3').waitFor();
+  await sheet
+    .getByText('Onshape sent no details for Part 3')
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'structure-unresolved');
 });
