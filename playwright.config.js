@@ -4,6 +4,33 @@ const {availableParallelism} = require('node:os');
 
 const PREVIEW_URL = 'http://127.0.0.1:8081';
 
+// Chromium reads only the last --disable-features, so this repeats Playwright's
+// own list, which also stops Chromium's background requests.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+  // The address bar's popups, which cost a renderer process in every context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
+// Anisotropic filtering of the room's textures is expensive on software GL.
+const FAST_GL_ARGS = [
+  '--disable-gl-extensions=GL_EXT_texture_filter_anisotropic',
+];
+
 function findChromium() {
   return (
     process.env.CHROMIUM_PATH ??
@@ -11,10 +38,26 @@ function findChromium() {
   );
 }
 
+function createLaunchOptions(args = []) {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ...args,
+    ],
+  };
+}
+
 module.exports = defineConfig({
   projects: [
     {name: 'bundle', testDir: 'tests/e2e/support', testMatch: '*.setup.js'},
-    {name: 'e2e', testDir: 'tests/e2e', dependencies: ['bundle']},
+    {
+      name: 'e2e',
+      testDir: 'tests/e2e',
+      dependencies: ['bundle'],
+      use: {launchOptions: createLaunchOptions(FAST_GL_ARGS)},
+    },
     {
       name: 'screenshots',
       testDir: 'tests/screenshots',
@@ -39,7 +82,7 @@ module.exports = defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 40_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium(), args: ['--disable-quic']},
+    launchOptions: createLaunchOptions(),
   },
   webServer: {
     command: 'node dev/stack/startExportedPreview.js',
