@@ -10,21 +10,16 @@ import {
 import {getBadge, test, waitForDecals} from './support/live.js';
 import {
   addModel,
+  computeRelativePose,
   getModelRoomBounds,
   matchNumbers,
   placeModel,
 } from './support/space.js';
 
-/** The second model's centre and X axis, in the first model's own axes. */
 async function getRelativePose(page) {
   const first = await getModelRoomBounds(page, 0);
   const second = await getModelRoomBounds(page, 1);
-  const projectVector = vector =>
-    first.axes.map(axis =>
-      axis.reduce((sum, value, index) => sum + value * vector[index], 0),
-    );
-  const offset = second.center.map((value, axis) => value - first.center[axis]);
-  return [...projectVector(offset), ...projectVector(second.axes[0])];
+  return computeRelativePose(first, second);
 }
 
 /** The scale of the first model in each of a user's spaces in Firestore. */

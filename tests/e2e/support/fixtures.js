@@ -61,7 +61,14 @@ export function createUser(displayName = 'Designer') {
   });
 }
 
-async function storeCadLink(page, user, cadAccount) {
+export function signIn(page, user) {
+  return page.evaluate(
+    login => window.preview.services.auth.signInWithEmail(login),
+    user,
+  );
+}
+
+export async function storeCadLink(page, user, cadAccount) {
   const link = {
     ...(await cadControl.issueTokens(cadAccount.id)),
     schemaVersion: 1,
@@ -116,10 +123,7 @@ export const test = baseTest.extend({
         if (isLinked) {
           await storeCadLink(page, user, cadAccount);
         }
-        await page.evaluate(
-          login => window.preview.services.auth.signInWithEmail(login),
-          user,
-        );
+        await signIn(page, user);
         const title = isLinked ? 'Documents' : 'Link your Onshape account';
         await page.getByRole('heading', {name: title, exact: true}).waitFor();
         return {page, user, cadAccount};

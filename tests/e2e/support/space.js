@@ -235,3 +235,13 @@ export async function getModelRoomBounds(page, modelIndex = 0) {
     };
   }, modelIndex);
 }
+
+/** Returns the centre and X axis of `second` in the axes of `first`, both from getModelRoomBounds. */
+export function computeRelativePose(first, second) {
+  const projectVector = vector =>
+    first.axes.map(axis =>
+      axis.reduce((sum, value, index) => sum + value * vector[index], 0),
+    );
+  const offset = second.center.map((value, axis) => value - first.center[axis]);
+  return [...projectVector(offset), ...projectVector(second.axes[0])];
+}
