@@ -192,8 +192,8 @@ test.describe('Version 1 data', {tag: '@upgrade'}, () => {
 
     await getButton(page, 'Join a session').tap();
     await submitCode(page, SESSION_CODE);
-    await waitForPair(page);
     await placeModel(page);
+    await waitForPair(page);
 
     await expectWholeLayout(page);
   });
@@ -204,8 +204,8 @@ test.describe('Version 1 data', {tag: '@upgrade'}, () => {
     const page = await startEmptyPhone();
 
     await resumePair(page);
-    await waitForPair(page);
     await placeModel(page);
+    await waitForPair(page);
 
     await expectWholeLayout(page);
   });
