@@ -65,8 +65,12 @@ export function installAndroidContext() {
   const {getContext} = prototype;
   prototype.getContext = function (type, attributes) {
     // The simulated room passes attributes, and expo-gl passes none.
-    if (type !== 'webgl2' || attributes || !isAndroidContext()) {
+    if (type !== 'webgl2' || attributes) {
       return getContext.call(this, type, attributes);
+    }
+    if (!isAndroidContext()) {
+      // iOS's view has a stencil buffer, which a browser omits by default.
+      return getContext.call(this, type, {stencil: true});
     }
     const gl = getContext.call(this, type, {antialias: false, depth: false});
     if (!gl.endFrameEXP) {

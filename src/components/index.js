@@ -25,6 +25,7 @@ export {SectionLabel} from './SectionLabel';
 export {Sheet, useSheetLayout} from './Sheet';
 export {Skeleton} from './Skeleton';
 export {Slider} from './Slider';
+export {StudioGradient} from './StudioGradient';
 export {TextField} from './TextField';
 export {ToastProvider, useToast} from './ToastProvider';
 export {Toggle} from './Toggle';

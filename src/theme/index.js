@@ -7,6 +7,7 @@ export {
   MOTION_DURATION_MS,
   radii,
   spacing,
+  studioColors,
   TOUCH_TARGET_SIZE,
   typography,
 } from './tokens';

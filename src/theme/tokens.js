@@ -43,6 +43,9 @@ export const darkColors = {
   error: '#FF7B78',
 };
 
+// The 3D view's backdrop is light in both colour schemes, so black parts show.
+export const studioColors = {center: '#F1F3F8', edge: '#CBD1DF'};
+
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 
 export const radii = {field: 12, button: 14, card: 16, panel: 24, pill: 999};

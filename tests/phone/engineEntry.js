@@ -8,7 +8,7 @@ import {
   snapToFeature,
 } from '../../src/engine/inspection/index.js';
 import {createTestScene} from '../../src/engine/inspection/__fixtures__/testScene.js';
-import {ContactShadow, runInSlices} from '../../src/engine/model/index.js';
+import {AmbientOcclusion, ContactShadow, runInSlices} from '../../src/engine/model/index.js';
 import {
   createBoxGeometry,
   createTestDecal,
@@ -36,14 +36,15 @@ function createRowModel(tubeCount) {
 function renderEveryMode(model, renderer) {
   const shadow = new ContactShadow();
   const lines = new AnnotationLines();
-  const scene = new Scene().add(model, shadow, lines);
+  const occlusion = new AmbientOcclusion();
+  const scene = new Scene().add(model, shadow, lines, occlusion);
   const annotation = {
     color: '#ffffff',
     anchors: [{point: [0, 0, 0]}],
     outlines: [],
   };
   const changes = [
-    () => shadow.setModel(model, model.matrix),
+    () => shadow.setModel(model),
     () => model.setExplode(0.5),
     () => model.setSelectedParts([0, 1]),
     () =>
@@ -53,11 +54,12 @@ function renderEveryMode(model, renderer) {
       }),
     () => model.setDecals([createTestDecal()]),
     () => model.setSectionPlane(new Plane(new Vector3(0, 0, -1), 0)),
+    () => Object.assign(occlusion, {visible: true}),
     () => model.setWallPlanes([new Plane()]),
     () => model.setXray('test', true),
     () => lines.setAnnotations(scene, [annotation]),
     () =>
-      [model, shadow, lines].forEach(object =>
+      [model, shadow, lines, occlusion].forEach(object =>
         object.removeFromParent().dispose(),
       ),
   ];

@@ -1,5 +1,6 @@
 import {conveyor} from './conveyor.js';
 import {gearDrive} from './gearDrive.js';
+import {renderingShapes} from './renderingShapes.js';
 import {testShapes} from './testShapes.js';
 import {wallBracket} from './wallBracket.js';
 import {workbench} from './workbench.js';
@@ -10,4 +11,5 @@ export const SAMPLES = {
   wallBracket,
   conveyor,
   testShapes,
+  renderingShapes,
 };

@@ -2,6 +2,7 @@ import {Box3, Group, Matrix4, Vector3} from 'three';
 import {createDecalMeshes} from './createDecalMeshes';
 import {createMoveMatrix} from './createMoveMatrix';
 import {disposeDrawObject} from './drawObject';
+import {countTriangles} from './mergeBatch';
 import {createExplodedBoundsQuery} from './modelBounds';
 import {getDequantizationMatrix} from './partGeometry';
 import {PartMaterials} from './PartMaterials';
@@ -23,11 +24,7 @@ export class BatchedModel extends Group {
     this.partTable = partTable;
     this.restBounds = restBounds;
     this.partCount = partTable.partCount;
-    this.triangleCount = batches.reduce(
-      (sum, batch) =>
-        sum + (batch.triangleIndex.count / 3) * batch.instanceCount,
-      0,
-    );
+    this.triangleCount = countTriangles(batches);
     this.explode = 0;
     this.sectionPlane = null;
     // As partTable.restBoxes, but after manual moves.
@@ -35,6 +32,8 @@ export class BatchedModel extends Group {
     this.movedPartMatrices = new Map();
     // Increments whenever a part moves, hides or shows.
     this.poseRevision = 0;
+    // Increments whenever the section or X-ray changes.
+    this.styleRevision = 0;
     this.hiddenLayers = new Map();
     this.cadHiddenPartIndices = cadHiddenPartIndices;
     this.shownCadHiddenIndices = cadHiddenPartIndices;
@@ -44,21 +43,24 @@ export class BatchedModel extends Group {
     this.decalMeshes = [];
     this.decalTextures = new Set();
     this.queryExplodedBounds = null;
-    this.materials = new PartMaterials(
-      partTable,
-      restBounds.getCenter(new Vector3()),
-    );
+    this.materials = new PartMaterials(partTable);
     this.renderPasses = new RenderPasses({
       parent: this,
       batches,
       partTable,
       materials: this.materials,
+      modelCenter: restBounds.getCenter(new Vector3()),
     });
     this.updatePasses();
   }
 
   get isXray() {
     return this.xrayReasons.size > 0;
+  }
+
+  /** Increments whenever shadows and ambient occlusion become outdated. */
+  get shapeRevision() {
+    return this.poseRevision + this.styleRevision;
   }
 
   /** The part's PartGeometry, or null if it failed to load. */
@@ -128,7 +130,7 @@ export class BatchedModel extends Group {
 
   setExplode(explode) {
     this.explode = explode;
-    this.materials.uniforms.explode.value = explode;
+    this.materials.setExplode(explode);
     this.poseRevision++;
     this.dispatchChange();
   }
@@ -182,13 +184,6 @@ export class BatchedModel extends Group {
     return this.partTable.hasFlag(PartFlag.HIDDEN, record);
   }
 
-  /** Whether the part is neither hidden nor moved by hand. */
-  isPartInPlace(partIndex) {
-    return (
-      !this.isPartHidden(partIndex) && !this.movedPartMatrices.has(partIndex)
-    );
-  }
-
   setSelectedParts(partIndices) {
     this.hasSelection = partIndices.length > 0;
     this.partTable.setFlag(PartFlag.SELECTED, partIndices);
@@ -227,7 +222,7 @@ export class BatchedModel extends Group {
 
   /** Fades the model as one layer against what is behind the canvas. */
   setOpacity(opacity) {
-    this.materials.uniforms.opacity.value = opacity;
+    this.materials.setOpacity(opacity);
     this.dispatchChange();
   }
 
@@ -235,7 +230,8 @@ export class BatchedModel extends Group {
   setSectionPlane(plane) {
     this.sectionPlane = plane?.clone() ?? null;
     this.materials.setSectionPlane(plane);
-    this.dispatchChange();
+    this.styleRevision++;
+    this.updatePasses();
   }
 
   /** Tints what is on the negative side of any of the first four planes. */
@@ -287,9 +283,13 @@ export class BatchedModel extends Group {
   }
 
   updatePasses() {
-    const {isXray} = this;
-    this.materials.uniforms.xray.value = Number(isXray);
-    this.renderPasses.updatePasses({isXray, hasSelection: this.hasSelection});
+    const {isXray, hasSelection} = this;
+    if (isXray !== this.materials.isXray) {
+      this.materials.setXray(isXray);
+      this.styleRevision++;
+    }
+    const hasSection = this.sectionPlane !== null;
+    this.renderPasses.updatePasses({isXray, hasSelection, hasSection});
     this.dispatchChange();
   }
 

@@ -155,5 +155,5 @@ test('stays in X-ray until its last reason ends', async () => {
   model.setXray('inspection', true);
   model.setXray('framing', false);
 
-  expect(model.children[0].material.uniforms.xray.value).toBe(1);
+  expect(model.materials.isXray).toBe(true);
 });

@@ -1,180 +1,152 @@
 import {
   CustomBlending,
   GLSL3,
-  InstancedBufferAttribute,
-  InstancedBufferGeometry,
-  MaxEquation,
   Mesh,
+  OneFactor,
   PlaneGeometry,
   RawShaderMaterial,
   Vector3,
 } from 'three';
+import {HeightMap} from './HeightMap';
 
-const MAX_CASTER_COUNT = 24;
-// Of the model's size. A smaller part casts no shadow of its own.
-const MIN_CASTER_SIZE_RATIO = 0.08;
-// Of the model's size: the penumbra of a part that touches the surface.
-const MIN_BLUR_RATIO = 0.05;
-const BLUR_PER_HEIGHT = 0.3;
-const CONTACT_OPACITY = 0.38;
-const AMBIENT_OPACITY = 0.14;
+// Of the model's size: the widest penumbra, and the least height of the map.
+const BLUR_RATIO = 0.18;
+const MIN_HEIGHT_RATIO = 0.6;
+// Keeps the lowest and highest faces inside the map's depth range.
+const HEIGHT_MARGIN_RATIO = 0.005;
+// After the grid and before every model.
+const RENDER_ORDER = -1;
 
 const vertexShader = /* glsl */ `
 uniform mat4 modelViewMatrix;
 uniform mat4 projectionMatrix;
 in vec3 position;
-in vec4 rectangle; // centre, half size
-in vec2 blurAndOpacity;
-out vec4 pointAndHalfSize; // in units of blur
-out float opacity;
+out vec2 mapUv;
 
 void main() {
-  vec2 offset = position.xz * (rectangle.zw + blurAndOpacity.x);
-  vec2 corner = rectangle.xy + offset;
-  pointAndHalfSize = vec4(offset, rectangle.zw) / blurAndOpacity.x;
-  opacity = blurAndOpacity.y;
-  gl_Position = projectionMatrix * modelViewMatrix * vec4(corner.x, 0.0, corner.y, 1.0);
-  // The near and far planes hug the models and would clip the penumbra.
+  mapUv = position.xz + 0.5;
+  gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
+  // The near and far planes enclose only the models and would clip the penumbra.
   gl_Position.z = 0.0;
 }
 `;
 
 const fragmentShader = /* glsl */ `
 precision highp float;
-in vec4 pointAndHalfSize;
-in float opacity;
+uniform mediump sampler2D heightMap;
+in vec2 mapUv;
 out vec4 fragmentColor;
 
+const vec3 SHADOW_COLOR = vec3(0.02, 0.025, 0.06);
+const vec3 OPACITIES = vec3(0.5, 0.34, 0.26); // contact, outline, ambient
+
 void main() {
-  vec2 coverage = smoothstep(-1.0, 1.0, pointAndHalfSize.xy + pointAndHalfSize.zw)
-    - smoothstep(-1.0, 1.0, pointAndHalfSize.xy - pointAndHalfSize.zw);
-  fragmentColor = vec4(0.0, 0.0, 0.0, opacity * coverage.x * coverage.y);
+  vec3 light = 1.0 - OPACITIES * texture(heightMap, mapUv).gba;
+  fragmentColor = vec4(SHADOW_COLOR, 1.0) * (1.0 - light.x * light.y * light.z);
 }
 `;
 
 /**
- * A model's soft shadow on the local XZ plane, in one draw call: a blurred
- * rectangle under each large part, darker and sharper the lower the part is.
- * Blending keeps the larger value of each channel, so the rectangles do not add
- * up and they darken only what shows through the canvas, never a model.
+ * The soft shadow of a model's outline on the XZ plane of this mesh's parent,
+ * darker and sharper the lower a face is. It costs one draw call, and the model
+ * is drawn into its map only after a change of shape.
  */
 export class ContactShadow extends Mesh {
   constructor() {
+    const heightMap = new HeightMap();
     super(
-      new InstancedBufferGeometry().copy(
-        new PlaneGeometry(2, 2).rotateX(-Math.PI / 2),
-      ),
+      new PlaneGeometry()
+        .deleteAttribute('normal')
+        .deleteAttribute('uv')
+        .rotateX(-Math.PI / 2),
       new RawShaderMaterial({
         glslVersion: GLSL3,
         vertexShader,
         fragmentShader,
-        transparent: true,
+        uniforms: {heightMap: {value: heightMap.texture}},
+        // Blending without `transparent` keeps the mesh in the opaque pass.
         blending: CustomBlending,
-        blendEquation: MaxEquation,
+        blendSrc: OneFactor,
         depthTest: false,
       }),
     );
-    const createAttribute = itemSize =>
-      new InstancedBufferAttribute(
-        new Float32Array((MAX_CASTER_COUNT + 1) * itemSize),
-        itemSize,
-      );
-    this.geometry
-      .setAttribute('rectangle', createAttribute(4))
-      .setAttribute('blurAndOpacity', createAttribute(2));
-    this.geometry.instanceCount = 0;
+    this.heightMap = heightMap;
     this.frustumCulled = false;
-    this.renderOrder = -1;
-    this.source = null;
+    this.matrixAutoUpdate = false;
+    this.renderOrder = RENDER_ORDER;
+    this.model = null;
+    this.mapRenderer = null;
+    this.mapRevision = null;
+    this.isUpdateDue = false;
   }
 
-  /** Free with unchanged arguments. The shadow then follows the model's parts. */
-  setModel(model, modelToShadowMatrix) {
-    if (
-      model !== this.source?.model ||
-      !modelToShadowMatrix.equals(this.source.matrix)
-    ) {
-      const casters = listCasters(model, modelToShadowMatrix);
-      this.source = {
-        model,
-        matrix: modelToShadowMatrix.clone(),
-        casters,
-      };
+  /** Call it again when the model's pose relative to the surface has changed. */
+  setModel(model) {
+    this.model = model;
+    this.mapRevision = null;
+  }
+
+  /**
+   * The map is drawn one frame after a change. A model's first frame therefore
+   * does not wait for it, and an animation draws it in every second frame.
+   */
+  onBeforeRender(renderer) {
+    const {model} = this;
+    // A new renderer has a new GL context, in which the map is empty.
+    if (model.shapeRevision === this.mapRevision && renderer === this.mapRenderer) {
+      return;
     }
-  }
-
-  updateMatrixWorld(isForced) {
-    super.updateMatrixWorld(isForced);
-    const {model, poseRevision, isSolid} = this.source ?? {};
-    if (
-      model &&
-      (poseRevision !== model.poseRevision || isSolid !== isDrawnSolid(model))
-    ) {
-      this.writeCasters();
+    if (this.isUpdateDue) {
+      this.updateMap(renderer);
+    } else {
+      model.dispatchChange();
     }
+    this.isUpdateDue = !this.isUpdateDue;
   }
 
-  writeCasters() {
-    const {model, casters} = this.source;
-    const {rectangle, blurAndOpacity} = this.geometry.attributes;
-    // Parts leave the surface early in the explode range.
-    const contactFraction = isDrawnSolid(model)
-      ? Math.max(0, 1 - 5 * model.explode)
-      : 0;
-    casters.forEach(({partIndex, center, size, blurMeters, opacity}, index) => {
-      const fraction =
-        partIndex === null
-          ? 1
-          : contactFraction * model.isPartInPlace(partIndex);
-      rectangle.setXYZW(index, center.x, center.z, size.x / 2, size.z / 2);
-      blurAndOpacity.setXY(index, blurMeters, opacity * fraction);
-    });
-    rectangle.needsUpdate = true;
-    blurAndOpacity.needsUpdate = true;
-    this.geometry.instanceCount = casters.length;
-    this.source.poseRevision = model.poseRevision;
-    this.source.isSolid = isDrawnSolid(model);
+  updateMap(renderer) {
+    const {model} = this;
+    this.mapRenderer = renderer;
+    this.mapRevision = model.shapeRevision;
+    if (model.triangleCount === 0) {
+      this.scale.setScalar(0);
+    } else {
+      const region = getShadowRegion(model, this.parent.matrixWorld);
+      this.heightMap.drawModel(renderer, {model, ...region});
+      region.surfaceBounds.getCenter(this.position).setY(0);
+      region.surfaceBounds.getSize(this.scale);
+    }
+    this.updateMatrix();
+    this.updateMatrixWorld();
   }
 
   dispose() {
     this.geometry.dispose();
     this.material.dispose();
+    this.heightMap.dispose();
     super.dispose();
   }
 }
 
-function isDrawnSolid(model) {
-  return !model.isXray && model.sectionPlane === null;
-}
+function getShadowRegion(model, surfaceToWorldMatrix) {
+  // The longest side alone would blur the shadow of a beam away.
+  const [, middleMeters, longestMeters] = model.restBounds
+    .getSize(new Vector3())
+    .toArray()
+    .sort((a, b) => a - b);
+  const sizeMeters = Math.sqrt(middleMeters * longestMeters);
+  const blurMeters = BLUR_RATIO * sizeMeters;
 
-/** The whole model's faint rectangle, then those of its largest parts. */
-function listCasters(model, modelToShadowMatrix) {
-  const modelSizeMeters = model.restBounds.getSize(new Vector3()).length();
-  const minBlurMeters = MIN_BLUR_RATIO * modelSizeMeters;
-
-  function createCaster(partIndex, modelBox) {
-    const box = modelBox.clone().applyMatrix4(modelToShadowMatrix);
-    const blurMeters = minBlurMeters + BLUR_PER_HEIGHT * Math.max(0, box.min.y);
-    return {
-      partIndex,
-      center: box.getCenter(new Vector3()),
-      size: box.getSize(new Vector3()),
-      blurMeters,
-      opacity: CONTACT_OPACITY * Math.sqrt(minBlurMeters / blurMeters),
-    };
-  }
-
-  return [
-    {
-      ...createCaster(null, model.restBounds),
-      blurMeters: 3 * minBlurMeters,
-      opacity: AMBIENT_OPACITY,
-    },
-    ...model.partTable
-      .listPartsLargerThan(MIN_CASTER_SIZE_RATIO * modelSizeMeters)
-      .slice(0, MAX_CASTER_COUNT)
-      .map(partIndex =>
-        createCaster(partIndex, model.getPartRestBounds(partIndex)),
-      ),
-  ];
+  const modelToSurfaceMatrix = surfaceToWorldMatrix
+    .clone()
+    .invert()
+    .multiply(model.matrixWorld);
+  const surfaceBounds = model.getDrawnBounds().applyMatrix4(modelToSurfaceMatrix);
+  const {min, max} = surfaceBounds;
+  min.y = Math.min(min.y, 0);
+  max.y = Math.max(max.y, MIN_HEIGHT_RATIO * sizeMeters);
+  surfaceBounds.expandByVector(
+    new Vector3(blurMeters, HEIGHT_MARGIN_RATIO * max.y, blurMeters),
+  );
+  return {modelToSurfaceMatrix, surfaceBounds, blurMeters};
 }

@@ -1,69 +1,109 @@
 import {
+  CustomBlending,
   DoubleSide,
   GLSL3,
+  InvertStencilOp,
+  LessDepth,
+  MathUtils,
+  Matrix3,
   Matrix4,
+  MaxEquation,
+  NotEqualStencilFunc,
   Quaternion,
   RawShaderMaterial,
   Vector3,
   Vector4,
 } from 'three';
 import {ShaderPass} from './shaders/declarations';
-import {fragmentShader} from './shaders/fragmentShader';
-import {vertexShader} from './shaders/vertexShader';
+import {getShaderSources} from './shaders/getShaderSources';
+import {DEPTH_PER_RANK} from './shaders/sectionFunctions';
 
 const EDGE_WIDTH_POINTS = 0.6;
 const MAX_WALL_COUNT = 4;
-// Of the camera's distance, so that stripes keep about one size on screen.
-const HATCH_SPACING_RATIO = 0.014;
 const Z_AXIS = new Vector3(0, 0, 1);
 
-const viewToModelMatrix = new Matrix4();
+// A pass that is not listed blends, and writes no depth.
+const PASS_PARAMETERS = {
+  [ShaderPass.OPAQUE]: {transparent: false, depthWrite: true},
+  [ShaderPass.NEAREST_LAYER_DEPTH]: {colorWrite: false, depthWrite: true},
+  [ShaderPass.HEIGHTS]: {blending: CustomBlending, blendEquation: MaxEquation},
+  // See createCapIndex.
+  [ShaderPass.CAPS]: {
+    depthFunc: LessDepth,
+    stencilWrite: true,
+    stencilFunc: NotEqualStencilFunc,
+    stencilFail: InvertStencilOp,
+    stencilZFail: InvertStencilOp,
+    stencilZPass: InvertStencilOp,
+  },
+};
+
+const matrix = new Matrix4();
+const clipPlane = new Vector4();
+const viewport = new Vector4();
+
+/** The more parts overlap in X-ray, the fainter each: 1 up to 40, 0.35 at 1,300. */
+function getXrayDensity(partCount) {
+  return MathUtils.clamp((40 / partCount) ** 0.3, 0.35, 1);
+}
 
 /** The materials of one model and the uniforms that they share. */
 export class PartMaterials {
-  constructor({texture, geometries}, modelCenter) {
+  constructor({texture, geometries, partCount}) {
     this.hasSingleSidedParts = geometries.some(
       geometry => geometry?.isSingleSided,
     );
-    this.modelCenter = modelCenter;
+    this.partCount = partCount;
     this.materials = new Set();
-    this.modelToHatchMatrix = null;
+    this.hasSection = false;
     this.hasWalls = false;
     this.uniforms = {
       partRecords: {value: texture},
-      explode: {value: 0},
-      opacity: {value: 1},
-      xray: {value: 0},
+      appearance: {value: new Vector4(0, 1, 0, getXrayDensity(partCount))},
       wallPlanes: {value: new Matrix4().multiplyScalar(0)},
       sectionPlane: {value: new Vector4()},
-      modelCameraPoint: {value: new Vector3()},
-      viewToHatchMatrix: {value: new Matrix4()},
+      sectionAxes: {value: new Matrix3()},
+      sectionDepth: {value: new Vector3()},
+      pixelsPerPoint: {value: 1},
+    };
+    // Only lit passes get these: three visits each uniform of each material.
+    this.lightingUniforms = {
+      heightMap: {value: null},
+      modelToHeightMapMatrix: {value: new Matrix4()},
     };
   }
 
   createMaterial(pass, extraUniforms) {
-    const isOpaque = pass === ShaderPass.OPAQUE;
     const material = new RawShaderMaterial({
       glslVersion: GLSL3,
-      vertexShader,
-      fragmentShader,
-      uniforms: {...this.uniforms, ...extraUniforms, pass: {value: pass}},
+      uniforms: {
+        ...this.uniforms,
+        ...(pass <= ShaderPass.DECALS && this.lightingUniforms),
+        // GL forbids drawing into a texture that the program can sample.
+        ...(pass === ShaderPass.HEIGHTS && {heightMap: {value: null}}),
+        ...extraUniforms,
+        pass: {value: pass},
+      },
       // Sheets and mirrored parts share a draw call with ordinary solids.
       side: DoubleSide,
       forceSinglePass: true,
-      transparent: !isOpaque,
+      transparent: true,
       premultipliedAlpha: true,
-      depthWrite: isOpaque,
+      depthWrite: false,
       polygonOffsetFactor: 1,
       polygonOffsetUnits: 2,
-      linewidth: EDGE_WIDTH_POINTS,
+      ...PASS_PARAMETERS[pass],
     });
     material.onBeforeRender = (renderer, scene, camera, geometry, object) => {
-      // three scales `linewidth` by the pixel ratio only outside a render target.
-      material.linewidth =
-        EDGE_WIDTH_POINTS *
-        (renderer.getRenderTarget() ? renderer.getPixelRatio() : 1);
-      this.updateSectionView(object.modelViewMatrix);
+      if (object.isLine) {
+        // three scales `linewidth` by the pixel ratio only outside a render target.
+        material.linewidth =
+          EDGE_WIDTH_POINTS *
+          (renderer.getRenderTarget() ? renderer.getPixelRatio() : 1);
+      }
+      if (this.hasSection) {
+        this.updateSectionView(renderer, camera, object.modelViewMatrix);
+      }
     };
     material.addEventListener('dispose', () => this.materials.delete(material));
     this.materials.add(material);
@@ -73,52 +113,70 @@ export class PartMaterials {
 
   selectVariant(material) {
     const pass = material.uniforms.pass.value;
-    const hasSection = this.modelToHatchMatrix !== null;
     material.defines = {
-      SECTION: hasSection,
+      SECTION: this.hasSection,
       WALLS: this.hasWalls,
       SINGLE_SIDED: this.hasSingleSidedParts,
       DECAL: pass === ShaderPass.DECALS,
     };
-    material.polygonOffset = !hasSection && pass < ShaderPass.DECALS;
+    Object.assign(material, getShaderSources(material.defines));
+    material.polygonOffset =
+      !this.hasSection && pass !== ShaderPass.DECALS && pass < ShaderPass.HEIGHTS;
     material.needsUpdate = true;
   }
 
+  setExplode(explode) {
+    this.uniforms.appearance.value.x = explode;
+  }
+
+  setOpacity(opacity) {
+    this.uniforms.appearance.value.y = opacity;
+  }
+
+  get isXray() {
+    return this.uniforms.appearance.value.z === 1;
+  }
+
+  setXray(isXray) {
+    this.uniforms.appearance.value.z = Number(isXray);
+  }
+
+  setHeightMap(texture, modelToHeightMapMatrix) {
+    this.lightingUniforms.heightMap.value = texture;
+    this.lightingUniforms.modelToHeightMapMatrix.value.copy(modelToHeightMapMatrix);
+  }
+
   setSectionPlane(plane) {
-    const hadSection = this.modelToHatchMatrix !== null;
-    this.modelToHatchMatrix = null;
     if (plane) {
       const {normal, constant} = plane;
-      this.uniforms.sectionPlane.value.set(
-        normal.x,
-        normal.y,
-        normal.z,
-        constant,
-      );
-      this.modelToHatchMatrix = new Matrix4().makeRotationFromQuaternion(
-        new Quaternion().setFromUnitVectors(normal, Z_AXIS),
+      const rotation = new Quaternion().setFromUnitVectors(Z_AXIS, normal);
+      this.uniforms.sectionPlane.value.set(...normal, constant);
+      this.uniforms.sectionAxes.value.setFromMatrix4(
+        matrix.makeRotationFromQuaternion(rotation),
       );
     }
-    if (hadSection !== Boolean(plane)) {
+    if (this.hasSection !== Boolean(plane)) {
+      this.hasSection = Boolean(plane);
       this.materials.forEach(material => this.selectVariant(material));
     }
   }
 
-  updateSectionView(modelViewMatrix) {
-    if (this.modelToHatchMatrix) {
-      const {modelCameraPoint, viewToHatchMatrix} = this.uniforms;
-      viewToModelMatrix.copy(modelViewMatrix).invert();
-      modelCameraPoint.value.setFromMatrixPosition(viewToModelMatrix);
-      const distanceMeters = modelCameraPoint.value.distanceTo(
-        this.modelCenter,
-      );
-      // A power of two, or the stripes would crawl as the phone moves.
-      const stripesPerMeter =
-        2 ** -Math.round(Math.log2(distanceMeters * HATCH_SPACING_RATIO));
-      viewToHatchMatrix.value
-        .multiplyMatrices(this.modelToHatchMatrix, viewToModelMatrix)
-        .multiplyScalar(stripesPerMeter);
-    }
+  /**
+   * All caps take their depth from one function of the pixel, because the depths
+   * that separate quads interpolate differ by more than a rank.
+   */
+  updateSectionView(renderer, camera, modelViewMatrix) {
+    const {sectionPlane, sectionDepth, pixelsPerPoint} = this.uniforms;
+    matrix.multiplyMatrices(camera.projectionMatrix, modelViewMatrix);
+    clipPlane.copy(sectionPlane.value).applyMatrix4(matrix.invert().transpose());
+    const {x, y, w} = clipPlane.divideScalar(-clipPlane.z || Number.EPSILON);
+    const {width, height} = renderer.getCurrentViewport(viewport);
+    sectionDepth.value.set(
+      x / width,
+      y / height,
+      (1 + w - x - y) / 2 - (this.partCount + 1) * DEPTH_PER_RANK,
+    );
+    pixelsPerPoint.value = renderer.getPixelRatio();
   }
 
   /** Each plane is one column of the uniform; a column of zeros tints nothing. */

@@ -1,15 +1,17 @@
 import {DataTexture, FloatType, RGBAFormat} from 'three';
-import {getPartVolume} from './partGeometry';
+import {getPartVolume, getWallThickness} from './partGeometry';
 
 /*
- * Each part has one record of five texels in a float texture:
+ * Each part has one record of six texels in a float texture:
  *   0-2  rows of the matrix from quantized coordinates to the model frame
  *   3    offset at full explode (xyz), PartFlag bits (w)
  *   4    size of the geometry in quantized units (xyz), tint as 0xRRGGBB (w)
+ *   5    wall thickness in metres (x), rank by volume from 1 (y), number of
+ *        edge segments (z)
  * Records are ordered by geometry, so the instances of a draw call read
  * consecutive records.
  */
-export const TEXELS_PER_RECORD = 5;
+export const TEXELS_PER_RECORD = 6;
 export const RECORDS_PER_ROW = 128;
 export const PartFlag = {
   HIDDEN: 1,
@@ -24,6 +26,9 @@ const EXPLODE_OFFSET = 12;
 const FLAGS_OFFSET = 15;
 const SIZE_OFFSET = 16;
 const TINT_OFFSET = 19;
+const THICKNESS_OFFSET = 20;
+const VOLUME_RANK_OFFSET = 21;
+const EDGE_COUNT_OFFSET = 22;
 
 const EXPLODE_DIAGONALS = 1.5;
 // A part this near the model's centre, relative to its own diagonal, stays:
@@ -135,6 +140,8 @@ export class PartTable {
       records[record + SIZE_OFFSET] = sizeX / step;
       records[record + SIZE_OFFSET + 1] = sizeY / step;
       records[record + SIZE_OFFSET + 2] = sizeZ / step;
+      records[record + THICKNESS_OFFSET] = getWallThickness(geometry);
+      records[record + EDGE_COUNT_OFFSET] = geometry.edgeIndices.length / 2;
     }
   }
 
@@ -162,27 +169,22 @@ export class PartTable {
     }
   }
 
-  /** The parts with faces whose rest box has a longer diagonal, largest first. */
-  listPartsLargerThan(diagonalMeters) {
-    const {partCount, restBoxes} = this;
-    const parts = [];
-    for (let partIndex = 0; partIndex < partCount; partIndex++) {
-      const box = partIndex * 6;
-      const diagonal = Math.hypot(
-        restBoxes[box + 3] - restBoxes[box],
-        restBoxes[box + 4] - restBoxes[box + 1],
-        restBoxes[box + 5] - restBoxes[box + 2],
-      );
-      if (
-        diagonal > diagonalMeters &&
-        this.getGeometry(partIndex)?.triangleCount
-      ) {
-        parts.push({partIndex, diagonal});
-      }
-    }
-    return parts
-      .sort((a, b) => b.diagonal - a.diagonal)
-      .map(part => part.partIndex);
+  /** Ranks the parts in the order of compareVolumes. Only caps read the ranks. */
+  writeVolumeRanks() {
+    const {geometries, firstRecords, partCounts, records} = this;
+    const volumes = geometries.map(geometry =>
+      geometry ? getPartVolume(geometry) : 0,
+    );
+    let rank = 1;
+    Array.from(volumes.keys())
+      .sort((a, b) => volumes[a] - volumes[b] || a - b)
+      .forEach(geometryIndex => {
+        for (let i = 0; i < partCounts[geometryIndex]; i++) {
+          const record = (firstRecords[geometryIndex] + i) * RECORD_STRIDE;
+          records[record + VOLUME_RANK_OFFSET] = rank++;
+        }
+      });
+    this.texture.needsUpdate = true;
   }
 
   setMatrix(partIndex, quantizedToModelMatrix) {

@@ -4,16 +4,23 @@ import {ShaderPass} from './shaders/declarations';
 const DRAW_ORDER = [
   ShaderPass.OPAQUE,
   ShaderPass.DECALS,
-  ShaderPass.EDGES,
   ShaderPass.TRANSLUCENT,
+  ShaderPass.CAPS,
+  ShaderPass.ALL_LAYERS,
+  ShaderPass.EDGES,
+  ShaderPass.NEAREST_LAYER_DEPTH,
+  ShaderPass.NEAREST_LAYER,
   ShaderPass.SELECTION,
   ShaderPass.SELECTION_EDGES,
 ];
+export const OCCLUSION_RENDER_ORDER = DRAW_ORDER.indexOf(ShaderPass.DECALS) + 0.5;
+// The three.js layer of the draw calls that hide what is behind them.
+export const OCCLUDER_LAYER = 1;
 
 /** One draw call: a Mesh or LineSegments whose vertices the shader positions. */
 export function createDrawObject(
   ObjectClass,
-  {material, attributes, index, instanceCount},
+  {material, attributes, index, instanceCount, modelCenter},
 ) {
   const geometry = new InstancedBufferGeometry().setIndex(index);
   Object.keys(attributes).forEach(name =>
@@ -21,9 +28,13 @@ export function createDrawObject(
   );
   geometry.instanceCount = instanceCount;
   // three sorts by this sphere, and cannot compute it from packed vertices.
-  geometry.boundingSphere = new Sphere();
+  geometry.boundingSphere = new Sphere(modelCenter);
   const object = new ObjectClass(geometry, material);
-  object.renderOrder = DRAW_ORDER.indexOf(material.uniforms.pass.value);
+  const pass = material.uniforms.pass.value;
+  object.renderOrder = DRAW_ORDER.indexOf(pass);
+  if (pass === ShaderPass.OPAQUE || pass === ShaderPass.CAPS) {
+    object.layers.enable(OCCLUDER_LAYER);
+  }
   object.frustumCulled = false;
   object.matrixAutoUpdate = false;
   // It shares its model's world matrix, which saves a product in every frame.

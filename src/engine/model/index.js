@@ -1,3 +1,4 @@
+export {AmbientOcclusion} from './AmbientOcclusion';
 export {ContactShadow} from './ContactShadow';
 export {createBatchedModel} from './createBatchedModel';
 export {

@@ -1,4 +1,5 @@
 import {BufferAttribute} from 'three';
+import {CAP_VERTEX_COUNT} from './createCapIndex';
 import {processEach} from './runInSlices';
 
 const RANGES_PER_STEP = 32;
@@ -9,16 +10,18 @@ const MAX_UINT16_VERTEX_COUNT = 65_535;
 /**
  * Concatenates the copies of one planned batch into shared buffers. Vertex data
  * is moved by native typed-array calls; only the indices need a loop.
- * Translucent geometries come last, so that one draw range covers them.
+ * Translucent geometries come last, so that one draw range covers them. The
+ * vertex buffers end with unused space, which createCapIndex fills.
  */
 export function* mergeBatch({instanceCount, copies}, partTable) {
   const {ranges, translucentRanges} = yield* layOutRanges(copies, partTable);
   const {vertexEnd, indexEnd, edgeEnd} = ranges[ranges.length - 1];
+  const vertexCount = vertexEnd + ranges.length * CAP_VERTEX_COUNT;
   const IndexArray =
-    vertexEnd > MAX_UINT16_VERTEX_COUNT ? Uint32Array : Uint16Array;
-  const vertices = new Uint16Array(vertexEnd * 4);
-  const colors = new Uint32Array(vertexEnd);
-  const firstRecords = new Float32Array(vertexEnd);
+    vertexCount > MAX_UINT16_VERTEX_COUNT ? Uint32Array : Uint16Array;
+  const vertices = new Uint16Array(vertexCount * 4);
+  const colors = new Uint32Array(vertexCount);
+  const firstRecords = new Float32Array(vertexCount);
   yield;
   yield* processEach(ranges.length, RANGES_PER_STEP, i => {
     const {geometry, firstRecord, vertexStart} = ranges[i];
@@ -43,6 +46,14 @@ export function* mergeBatch({instanceCount, copies}, partTable) {
     triangleIndex: new BufferAttribute(indices, 1),
     edgeIndex: new BufferAttribute(edgeIndices, 1),
   };
+}
+
+/** The triangles that `batches` draw, with every instance. */
+export function countTriangles(batches) {
+  return batches.reduce(
+    (sum, batch) => sum + (batch.triangleIndex.count / 3) * batch.instanceCount,
+    0,
+  );
 }
 
 function* layOutRanges(copies, {geometries, firstRecords}) {

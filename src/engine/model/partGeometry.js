@@ -54,9 +54,19 @@ export function isTriangleTranslucent(geometry, triangleIndex) {
   return colorRuns[runOffset + 1] >>> 24 < 0xff;
 }
 
-/** The volume of the part's box in cubic metres. */
-export function getPartVolume({boundsMin: min, boundsMax: max}) {
-  return (max[0] - min[0]) * (max[1] - min[1]) * (max[2] - min[2]);
+/** The part's volume in cubic metres; without a signature, that of its box. */
+export function getPartVolume({shapeSignature, boundsMin: min, boundsMax: max}) {
+  return (
+    shapeSignature?.volumeCubicMeters ??
+    (max[0] - min[0]) * (max[1] - min[1]) * (max[2] - min[2])
+  );
+}
+
+/** The mean wall thickness in metres; without a signature, its box's shortest side. */
+export function getWallThickness({shapeSignature, boundsMin: min, boundsMax: max}) {
+  return shapeSignature
+    ? (2 * shapeSignature.volumeCubicMeters) / shapeSignature.areaSquareMeters
+    : Math.min(max[0] - min[0], max[1] - min[1], max[2] - min[2]);
 }
 
 /**

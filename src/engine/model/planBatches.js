@@ -1,6 +1,7 @@
+import {needsLayerOrder} from './needsLayerOrder';
 import {processEach} from './runInSlices';
 
-// A batch takes up to five draw calls (see RenderPasses) of a model's 24.
+// Four batches keep a model within 24 draw calls; see RenderPasses.
 export const MAX_BATCH_COUNT = 4;
 // One more batch costs two draw calls in every frame. It must save offsetting at
 // least this many indices, about 3 ms on Hermes, when the model opens.
@@ -14,19 +15,23 @@ const COMMON_INSTANCE_COUNTS = [2, 4, 8, 16, 64];
  * copies of geometries and is drawn `instanceCount` times, so each copy stands
  * for that many parts: with batches of 4 and 1 instances, nine screws are two
  * copies in the first and one in the second. Batches that are left over go to
- * the heaviest geometries, whose indices then need no offset.
+ * the heaviest geometries, whose indices then need no offset. Translucent parts
+ * that need three passes all go into the batch of one instance.
  *
  * `partCounts[geometryIndex]` is the number of parts with that geometry.
  * Returns `[{instanceCount, copies: [{geometryIndex, firstInstance}]}]`.
  */
 export function* planBatches(geometries, partCounts) {
   const entries = [];
+  const layeredEntries = [];
+  const hasLayerOrder = needsLayerOrder(geometries);
   yield* processEach(geometries.length, GEOMETRIES_PER_STEP, geometryIndex => {
     const geometry = geometries[geometryIndex];
     const partCount = partCounts[geometryIndex];
     if (geometry && partCount > 0) {
       const indexCount = geometry.indices.length + geometry.edgeIndices.length;
-      entries.push({geometryIndex, partCount, indexCount});
+      const isLayered = hasLayerOrder && geometry.isTranslucent;
+      (isLayered ? layeredEntries : entries).push({geometryIndex, partCount, indexCount});
     }
   });
   const sharedBatches = chooseInstanceCounts(
@@ -43,6 +48,10 @@ export function* planBatches(geometries, partCounts) {
     const ownBatch = ownBatches.get(entries[index]);
     addCopies(entries[index], ownBatch ? [ownBatch] : sharedBatches);
   });
+  const uninstancedBatches = sharedBatches.slice(-1);
+  yield* processEach(layeredEntries.length, GEOMETRIES_PER_STEP, index =>
+    addCopies(layeredEntries[index], uninstancedBatches),
+  );
   return sharedBatches
     .concat(Array.from(ownBatches.values()))
     .filter(batch => batch.copies.length > 0);

@@ -16,8 +16,8 @@ export class FrameRenderer {
     this.renderer = renderer;
     // expo-gl's getContextAttributes() returns constants.
     this.isMultisampled = gl.getParameter(gl.SAMPLES) > 0;
-    // three allocates a target at its first use.
-    this.sceneTarget = new WebGLRenderTarget();
+    // three allocates a target at its first use. Section caps need its stencil.
+    this.sceneTarget = new WebGLRenderTarget(1, 1, {stencilBuffer: true});
     this.fxaaPass = new ScreenPass({
       fragmentShader: fxaaShader,
       uniforms: {

@@ -2,7 +2,8 @@ import {Vector2} from 'three';
 
 import {UnderlayMesh} from './UnderlayMesh';
 
-const GRID_TO_MODEL_RADIUS_RATIO = 5;
+const GRID_TO_MODEL_RADIUS_RATIO = 3.5;
+const LINE_COLOR = [0.2, 0.24, 0.38];
 
 const ALPHA_SHADER = `
   uniform vec2 centerInCells;
@@ -17,9 +18,9 @@ const ALPHA_SHADER = `
 
   float getAlpha() {
     vec2 point = centerInCells + localPoint.xz * radiusInCells;
-    float lineAlpha = max(0.07 * getLineAlpha(point), 0.14 * getLineAlpha(point / 5.0));
+    float lineAlpha = max(0.055 * getLineAlpha(point), 0.11 * getLineAlpha(point / 5.0));
     float falloff = 1.0 - smoothstep(0.0, 1.0, length(localPoint.xz));
-    return (lineAlpha + 0.07 * falloff) * falloff;
+    return lineAlpha * falloff;
   }
 `;
 
@@ -28,6 +29,7 @@ export class GroundGrid extends UnderlayMesh {
   constructor() {
     super({
       alphaShader: ALPHA_SHADER,
+      color: LINE_COLOR,
       uniforms: {
         centerInCells: {value: new Vector2()},
         radiusInCells: {value: 1},

@@ -148,11 +148,7 @@ export class ModelNode extends Group {
     this.footprintOutline.setFootprint(widthMeters, depthMeters);
     footprint.position.copy(getPivotPoint(restBounds, upAxis));
     footprint.quaternion.copy(getSurfaceToModelQuaternion(upAxis));
-    footprint.updateMatrix();
-    this.contactShadow.setModel(
-      this.batchedModel,
-      footprint.matrix.clone().invert(),
-    );
+    this.contactShadow.setModel(this.batchedModel);
   }
 
   updateLift({upAxis}) {

@@ -1,3 +1,4 @@
+import {AmbientOcclusion} from '../model';
 import {CameraRig} from './CameraRig';
 import {GroundGrid} from './GroundGrid';
 import {ModelNode} from './ModelNode';
@@ -39,6 +40,9 @@ export class SpaceScene extends QueryableScene {
     this.camera = this.cameraRig.camera;
     this.spaceRoot = new SpaceRoot();
     this.groundGrid = new GroundGrid();
+    this.ambientOcclusion = new AmbientOcclusion();
+    this.ambientOcclusion.addEventListener('change', () => this.requestFrame());
+    this.add(this.ambientOcclusion);
     this.placementPreview = new PlacementPreview(this);
     this.sceneSelection = new SceneSelection();
     this.modelNodes = [];
@@ -224,6 +228,10 @@ export class SpaceScene extends QueryableScene {
     }
     this.dispatchEvent({type: 'cameraUpdate', deltaMs});
     cameraRig.fitDepthRange(visibleNodes);
+    this.ambientOcclusion.updateView(
+      this.camera,
+      isAr ? [] : visibleNodes.map(node => node.batchedModel),
+    );
 
     return (
       spaceRoot.pose.isRunning ||
@@ -253,6 +261,7 @@ export class SpaceScene extends QueryableScene {
   dispose() {
     this.setModels([]);
     this.groundGrid.dispose();
+    this.ambientOcclusion.dispose();
     this.placementPreview.surfaceDots.dispose();
   }
 }

@@ -13,7 +13,7 @@ export function controlRoom(page, command, argument) {
 export async function waitForIdleScene(page) {
   await page.waitForFunction(() => {
     const scene = window.preview.getScene();
-    return scene?.canvas && !scene.isFrameRequested;
+    return scene?.canvas && !scene.isFrameRequested && !scene.ambientOcclusion.isPending;
   });
 }
 

@@ -9,13 +9,23 @@ import {PartFlag} from '../PartTable';
  * composited over the camera image.
  */
 export const ShaderPass = {
+  // Faces with lighting.
   OPAQUE: 0,
   TRANSLUCENT: 1,
-  SELECTION: 2,
-  DECALS: 3,
-  EDGES: 4,
-  SELECTION_EDGES: 5,
+  ALL_LAYERS: 2,
+  NEAREST_LAYER: 3,
+  SELECTION: 4,
+  DECALS: 5,
+  // Faces without lighting.
+  NEAREST_LAYER_DEPTH: 6,
+  HEIGHTS: 7,
+  CAPS: 8,
+  // Lines.
+  EDGES: 9,
+  SELECTION_EDGES: 10,
 };
+// Marks the corners of a cap. No octahedral normal has a component of -128.
+export const CAP_NORMAL = 0x0080;
 export const WRAP_MODES = ['none', 'clamp', 'repeat', 'mirror'];
 export const ALPHA_MODES = ['OPAQUE', 'MASK', 'BLEND'];
 
@@ -35,14 +45,20 @@ ${declareConstants('PASS', Object.entries(ShaderPass))}
 ${declareConstants('FLAG', Object.entries(PartFlag))}
 const vec3 OUTLINE_COLOR = vec3(1.0, 0.93, 0.84);
 uniform int pass;
-uniform float opacity;
+// One vector, because each uniform costs JavaScript time in every frame.
+uniform vec4 appearance;
+#define explode appearance.x
+#define opacity appearance.y
+#define xray appearance.z
+#define xrayDensity appearance.w
 uniform mat4 viewMatrix;
 `;
 
 export const declareVaryings = direction => /* glsl */ `
 ${direction} mediump vec4 color;
 ${direction} mediump vec3 viewNormal;
-${direction} vec3 viewPoint;
+${direction} vec3 toCamera;
+${direction} vec3 heightMapPoint;
 ${direction} mediump float outlineStrength;
 ${direction} mediump float handedness;
 #ifdef SINGLE_SIDED
@@ -52,10 +68,9 @@ ${direction} mediump float handedness;
   ${direction} vec4 wallDistances;
 #endif
 #ifdef SECTION
-  ${direction} vec2 sectionDistances; // of the vertex and of the camera
-  ${direction} vec3 boxPoint; // -1..1 within the part's own box
-  ${direction} vec3 boxCameraPoint;
-  ${direction} mediump float hatchDirection; // 0 for a part without volume
+  ${direction} float sectionDistance;
+  ${direction} vec2 hatch; // coordinate across the stripes, preferred spacing
+  ${direction} float capRank; // 0 on faces that only invert the stencil
 #endif
 #ifdef DECAL
   ${direction} vec2 decalUv;

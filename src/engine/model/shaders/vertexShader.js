@@ -1,13 +1,13 @@
 import {CURVE_NORMAL} from 'dryfit-functions/shared/geometryPackage';
 import {RECORDS_PER_ROW, TEXELS_PER_RECORD} from '../PartTable';
-import {declareVaryings, header} from './declarations';
+import {CAP_NORMAL, declareVaryings, header} from './declarations';
+import {sectionVertexFunctions} from './sectionFunctions';
 
-export const vertexShader = /* glsl */ `${header}
+export const createVertexShader = defines => /* glsl */ `${header}
 uniform mat4 modelMatrix;
 uniform mat4 projectionMatrix;
 uniform highp sampler2D partRecords;
-uniform float explode;
-uniform float xray;
+uniform mat4 modelToHeightMapMatrix;
 #ifdef WALLS
   uniform mat4 wallPlanes;
 #endif
@@ -21,14 +21,16 @@ in float firstRecord;
 #else
   in vec4 packedVertex;
 #endif
-#ifdef SECTION
-  uniform vec4 sectionPlane;
-  uniform vec3 modelCameraPoint;
-#endif
 ${declareVaryings('out')}
 
 const vec3 SELECTION_COLOR = vec3(1.0, 0.541, 0.239);
+// X-ray has pale faces behind dark edges, which then show on any background.
+const vec3 XRAY_FACE_COLOR = vec3(0.8, 0.9, 1.0);
+const vec3 XRAY_EDGE_COLOR = vec3(0.0, 0.03, 0.12);
 const vec4 OUTSIDE_CLIP_VOLUME = vec4(2.0, 2.0, 2.0, 1.0);
+// Of half the view's height: about half a point.
+const float MAX_DEPTH_BIAS_RATIO = 0.0012;
+const float DEPTH_BIAS_PER_THICKNESS = 0.3;
 
 vec4 readTexel(int record, int texel) {
   int column = record % ${RECORDS_PER_ROW} * ${TEXELS_PER_RECORD} + texel;
@@ -44,7 +46,9 @@ vec3 decodeOctahedralNormal(float bits) {
 
 vec4 getSurfaceColor(int record, int flags) {
   vec4 surface = baseColor;
-  float xrayAlpha = 0.16;
+  float value = max(surface.r, max(surface.g, surface.b));
+  surface.rgb = mix(surface.rgb, XRAY_FACE_COLOR, xray * mix(0.75, 0.12, value));
+  float xrayAlpha = 0.26 * xrayDensity;
   if ((flags & FLAG_TINTED) != 0) {
     ivec3 tint = ivec3(readTexel(record, 4).w) >> ivec3(16, 8, 0) & 255;
     surface.rgb = mix(surface.rgb, vec3(tint) / 255.0, 0.92);
@@ -59,17 +63,30 @@ vec4 getSurfaceColor(int record, int flags) {
   return vec4(surface.rgb, min(surface.a, mix(1.0, xrayAlpha, xray)));
 }
 
-// Edges fade on a part that is small on screen, which they would blacken.
-vec4 getEdgeColor(vec4 surface, float screenFraction) {
+// Edges fade where they are dense on screen and would blacken their part. In
+// X-ray they also fade with depth, which separates the front from the back.
+vec4 getEdgeColor(vec4 surface, float screenSpacing, float depthFraction) {
   bool isNearlyBlack = max(surface.r, max(surface.g, surface.b)) < 0.22;
-  vec3 solidColor = isNearlyBlack ? surface.rgb + 0.2 : surface.rgb * 0.2;
-  float alpha = mix(0.15, 0.85, smoothstep(0.005, 0.08, screenFraction));
+  vec3 solidColor = isNearlyBlack ? surface.rgb * 0.5 + 0.42 : surface.rgb * 0.22;
+  float sizeFade = smoothstep(0.0, 0.009, screenSpacing);
+  float depthFade = mix(1.0, 0.5 * xrayDensity, smoothstep(0.3, 0.75, depthFraction));
+  float xrayAlpha = mix(0.25 * xrayDensity * xrayDensity, 0.95, sizeFade) * depthFade;
   return mix(
-    vec4(solidColor, alpha),
-    vec4(surface.rgb * 0.75 + 0.15, alpha * (0.5 + surface.a)),
+    vec4(solidColor, mix(0.2, 0.7, sizeFade)),
+    vec4(surface.rgb * 0.16 + XRAY_EDGE_COLOR, xrayAlpha),
     xray
   );
 }
+
+// Rasterization cannot order faces that are a fraction of a pixel apart. Each
+// part recedes by less than its own thickness, so a sheet covers the slab under
+// it, and nothing shows through a wall.
+float getBiasedClipZ(vec3 viewPoint, float biasMeters) {
+  vec4 biasedPoint = projectionMatrix * vec4(viewPoint - vec3(0.0, 0.0, biasMeters), 1.0);
+  return biasMeters > 0.0 ? biasedPoint.z * gl_Position.w / biasedPoint.w : gl_Position.z;
+}
+
+${defines.SECTION ? sectionVertexFunctions : ''}
 
 void main() {
   int record = int(firstRecord) + gl_InstanceID;
@@ -82,7 +99,8 @@ void main() {
   bool isSelectionPass = pass == PASS_SELECTION || pass == PASS_SELECTION_EDGES;
   bool isSkipped = (flags & FLAG_HIDDEN) != 0
     || (pass == PASS_OPAQUE && !isOpaque)
-    || (pass == PASS_TRANSLUCENT && isOpaque)
+    || (pass >= PASS_TRANSLUCENT && pass <= PASS_NEAREST_LAYER && isOpaque)
+    || (pass == PASS_NEAREST_LAYER_DEPTH && isOpaque)
     || (isSelectionPass && !isSelected);
   if (isSkipped) {
     gl_Position = OUTSIDE_CLIP_VOLUME;
@@ -90,22 +108,50 @@ void main() {
   }
 
   bool isCurve = false;
+  bool isCapCorner = false;
   #ifndef DECAL
     isCurve = int(packedVertex.w) == ${CURVE_NORMAL};
+    isCapCorner = int(packedVertex.w) == ${CAP_NORMAL};
     vec3 quantizedPoint = packedVertex.xyz;
     vec3 partNormal = decodeOctahedralNormal(packedVertex.w);
   #endif
   mat3x4 rows = mat3x4(readTexel(record, 0), readTexel(record, 1), readTexel(record, 2));
-  vec3 modelPoint = vec4(quantizedPoint, 1.0) * rows + explode * explodeTexel.xyz;
+  vec3 explodeOffset = explode * explodeTexel.xyz;
+  vec3 modelPoint = vec4(quantizedPoint, 1.0) * rows + explodeOffset;
+  float quantizationStep = length(rows[0].xyz);
+  float modelScale = length(modelMatrix[0].xyz);
+  #ifdef SECTION
+    if (pass == PASS_CAPS) {
+      vec3 boxSize = readTexel(record, 4).xyz;
+      vec3 boxCenter = vec4(0.5 * boxSize, 1.0) * rows + explodeOffset;
+      vec3 extents = getSectionExtents(mat3(rows), boxSize);
+      if ((flags & FLAG_CLOSED) == 0 || abs(getPlaneDistance(boxCenter)) > extents.z) {
+        gl_Position = OUTSIDE_CLIP_VOLUME;
+        return;
+      }
+      if (isCapCorner) {
+        modelPoint = getCapCorner(boxCenter, extents.xy * (2.0 * quantizedPoint.xy - 1.0));
+      }
+    }
+  #endif
+
   vec4 worldPoint = modelMatrix * vec4(modelPoint, 1.0);
-  viewPoint = (viewMatrix * worldPoint).xyz;
+  vec3 viewPoint = (viewMatrix * worldPoint).xyz;
   gl_Position = projectionMatrix * vec4(viewPoint, 1.0);
+  float halfViewHeight = gl_Position.w / projectionMatrix[1][1];
+  vec4 shapeTexel = readTexel(record, 5);
+  float thickness = shapeTexel.x;
+  gl_Position.z = getBiasedClipZ(viewPoint, min(
+    MAX_DEPTH_BIAS_RATIO * halfViewHeight,
+    DEPTH_BIAS_PER_THICKNESS * thickness * modelScale
+  ));
+  bool isParallelProjection = projectionMatrix[2][3] == 0.0;
+  toCamera = isParallelProjection ? vec3(0.0, 0.0, 1.0) : -viewPoint;
   #ifdef WALLS
     wallDistances = worldPoint * wallPlanes;
   #endif
 
   // The cofactor matrix keeps normals right on mirrored and stretched parts.
-  float quantizationStep = length(rows[0].xyz);
   mat3 basis = mat3(rows) / quantizationStep;
   mat3 cofactors = mat3(
     cross(basis[1], basis[2]), cross(basis[2], basis[0]), cross(basis[0], basis[1])
@@ -114,6 +160,9 @@ void main() {
   handedness = sign(basisDeterminant);
   vec3 modelNormal = handedness * (partNormal * cofactors);
   viewNormal = normalize(mat3(viewMatrix) * (mat3(modelMatrix) * modelNormal));
+  // A step along the normal keeps a wall from shading itself.
+  heightMapPoint = 0.5 + 0.5 * (modelToHeightMapMatrix * vec4(modelPoint, 1.0)).xyz
+    + 0.04 * normalize(mat3(modelToHeightMapMatrix) * modelNormal);
   outlineStrength = float(isSelected);
   #ifdef SINGLE_SIDED
     hasBackFace = float((flags & FLAG_SINGLE_SIDED) == 0);
@@ -121,11 +170,13 @@ void main() {
 
   // A curve has no face to outline, and keeps its own colour.
   if (pass >= PASS_EDGES && !isCurve) {
-    float worldSize =
-      length(readTexel(record, 4).xyz) * quantizationStep * length(modelMatrix[0].xyz);
+    float worldSize = length(readTexel(record, 4).xyz) * quantizationStep * modelScale;
+    float screenSpacing = worldSize / (abs(halfViewHeight) * sqrt(shapeTexel.z));
+    float farClipW =
+      isParallelProjection ? 1.0 : projectionMatrix[3][2] / (projectionMatrix[2][2] + 1.0);
     color = isSelected
       ? vec4(OUTLINE_COLOR, pass == PASS_EDGES ? 1.0 : 0.3)
-      : getEdgeColor(color, worldSize / length(viewPoint));
+      : getEdgeColor(color, screenSpacing, 0.5 * (gl_Position.z + gl_Position.w) / farClipW);
   } else if (pass == PASS_SELECTION) {
     color.a = mix(0.38, 0.85, xray);
   }
@@ -136,16 +187,15 @@ void main() {
     alphaCutoff = modes.w;
   #endif
   #ifdef SECTION
-    sectionDistances = vec2(
-      dot(sectionPlane, vec4(modelPoint, 1.0)),
-      dot(sectionPlane, vec4(modelCameraPoint, 1.0))
-    );
-    vec3 halfSize = 0.5 * readTexel(record, 4).xyz;
-    vec3 toCamera = cofactors * (modelCameraPoint - modelPoint)
-      / (basisDeterminant * quantizationStep);
-    boxPoint = (quantizedPoint - halfSize) / (halfSize + 1.0);
-    boxCameraPoint = boxPoint + toCamera / (halfSize + 1.0);
-    hatchDirection = (flags & FLAG_CLOSED) == 0 ? 0.0 : float(record % 2 * 2 - 1);
+    // One more step is removed, so that a face on the plane does not flicker.
+    sectionDistance = getPlaneDistance(modelPoint) - quantizationStep;
+    hatch = getHatch(modelPoint, record, thickness);
+    capRank = isCapCorner ? quantizedPoint.z * shapeTexel.y : 0.0;
+    // The far plane stands in for the section plane: unlike a discard, it clips
+    // each sample. The near plane then clips none of the faces to be counted.
+    if (pass == PASS_CAPS && !isCapCorner) {
+      gl_Position.z = gl_Position.w - 0.25 * modelScale * sectionDistance;
+    }
   #endif
 }
 `;

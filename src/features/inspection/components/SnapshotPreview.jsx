@@ -3,7 +3,7 @@ import {useRef} from 'react';
 import {Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {G, Image, Rect, Svg, Text} from 'react-native-svg';
-import {AppText, Banner, Button, FloatingPanel} from '../../../components';
+import {AppText, Banner, Button, FloatingPanel, StudioGradient} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
 import {darkColors, spacing} from '../../../theme';
@@ -39,7 +39,7 @@ export function SnapshotPreview({
       onRequestClose={onClose}>
       <View style={styles.picture}>
         <Svg ref={svgRef} width={width} height={height} style={styles.svg}>
-          <Rect width={width} height={height} fill={darkColors.card} />
+          <StudioGradient />
           {imageUris.map((uri, index) => (
             <Image
               key={index}

@@ -29,10 +29,10 @@ export function SpaceControls({space, onBack, onToolsLayout}) {
 
   return (
     <View style={[styles.controls, padding]}>
-      <LinearGradient
+      {viewMode === 'ar' && <LinearGradient
         colors={STATUS_BAR_SCRIM_COLORS}
         style={[styles.statusBarScrim, {height: insets.top * 2}]}
-      />
+      />}
       <TopBar
         model={model}
         onBack={onBack}

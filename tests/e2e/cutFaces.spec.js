@@ -1,0 +1,80 @@
+import {range} from 'es-toolkit';
+import {expect, getButton, test} from './support/fixtures.js';
+import {openTool} from './support/inspection.js';
+import {
+  locateModelPoints,
+  readColors,
+  setViewpoint,
+  startIn3dView,
+} from './support/studioView.js';
+import {tapAt} from './support/touch.js';
+
+async function openSectionOnX(page) {
+  await openTool(page, 'Section');
+  await getButton(page, 'Section on X').tap();
+  const slider = page.getByRole('slider', {name: 'Section position'});
+  await slider.waitFor();
+  return slider;
+}
+
+/** A 10 mm screw in an 8.5 mm hole, cut along its axis and seen obliquely. */
+async function startWithCutScrew(startApp, glContext) {
+  const page = await startIn3dView(startApp, {elementName: 'Tapped hole', glContext});
+  await openSectionOnX(page);
+  await setViewpoint(page, [45, -15, 25], [0, 0, 12]);
+  return page;
+}
+
+async function expectTapToSelect(page, modelPointMm, partName) {
+  const [{screenPoint}] = await locateModelPoints(page, [modelPointMm]);
+  await tapAt(page, screenPoint);
+  await expect
+    .poll(() =>
+      page.evaluate(() => {
+        const {node, selection} = window.preview.getScene().sceneSelection;
+        return node?.partTree.getNode(selection.partId).name;
+      }),
+    )
+    .toBe(partName);
+}
+
+test.describe('cut faces and hidden parts', {tag: '@inspection'}, () => {
+  for (const glContext of ['ios', 'android']) {
+    test(`a screw in a tapped hole is hatched in its own colour on ${glContext}`, async ({startApp}) => {
+      const page = await startWithCutScrew(startApp, glContext);
+
+      // The axis, and both sides where the solids overlap.
+      for (const y of [0, -4.62, 4.62]) {
+        const colors = await readColors(page, range(8, 16, 0.07).map(z => [0, y, z]));
+
+        const reds = colors.map(([red]) => red);
+        expect(colors.filter(([red, , blue]) => red < 2 * blue)).toEqual([]);
+        expect(Math.max(...reds) - Math.min(...reds)).toBeGreaterThan(80);
+      }
+    });
+
+    test(`a cap leaves a bore open on ${glContext}`, async ({startApp}) => {
+      const page = await startIn3dView(startApp, {elementName: 'Raised ring', glContext});
+      await openSectionOnX(page);
+      await setViewpoint(page, [250, 0, 150], [0, 0, 3]);
+
+      const colors = await readColors(page, range(-10, 10, 0.3).map(y => [0, y, 3]));
+
+      // The stripes of a grey cap are near 65; the floor is lighter even in shadow.
+      expect(Math.min(...colors.map(color => color[1]))).toBeGreaterThan(150);
+    });
+  }
+
+  test('a tap on a cut screw selects it', async ({startApp}) => {
+    const page = await startWithCutScrew(startApp);
+
+    await expectTapToSelect(page, [0, 4.62, 12], 'Screw');
+  });
+
+  test('a second tap selects the part behind a translucent one', async ({startApp}) => {
+    const page = await startIn3dView(startApp, {elementName: 'Panes'});
+
+    await expectTapToSelect(page, [0, 0, 50], 'Red pane');
+    await expectTapToSelect(page, [0, 0, 50], 'Blue pane');
+  });
+});
