@@ -1,6 +1,7 @@
 import {getModelsWorldSphere} from '../scene';
 import {CameraAttachment} from './CameraAttachment';
 import {createModelDrag, createPartDrag} from './drags';
+import {PartPicker} from './PartPicker';
 import {getScaleFactor, getTransformChanges} from './twoFingerTransform';
 
 const ORBIT_RADIANS_PER_POINT = 0.008;
@@ -20,6 +21,7 @@ const PINCH_SLOP_POINTS = 44;
 export class GestureController {
   constructor(scene) {
     this.scene = scene;
+    this.partPicker = new PartPicker(scene);
     this.delegate = null;
     this.drag = null;
     this.transform = null;
@@ -53,17 +55,8 @@ export class GestureController {
     } else if (scene.activeTool) {
       scene.activeTool.handleTap({x, y});
     } else if (!this.cameraAttachment) {
-      delegate.onSelect(scene.pickPart(x, y));
+      delegate.onSelect(this.partPicker.pickTapTarget({x, y}));
     }
-  }
-
-  /** Returns the hit that a drag or a long press acts on, or null. */
-  pickTarget({x, y}) {
-    const {scene} = this;
-    const worldRay = scene.getRay(x, y);
-    return (
-      scene.sceneSelection.pickThroughXray(worldRay) ?? scene.pickPart(x, y)
-    );
   }
 
   handleLongPress(point) {
@@ -73,7 +66,7 @@ export class GestureController {
     }
     const canAttach =
       this.canManipulate && !this.cameraAttachment && !scene.activeTool;
-    const hit = canAttach && this.pickTarget(point);
+    const hit = canAttach && this.partPicker.pickDragTarget(point);
     const hasSelection = scene.sceneSelection.selection !== null;
     if (!hit || !(hasSelection || delegate.canAttachModel())) {
       this.pendingTapPoint = point;
@@ -138,7 +131,7 @@ export class GestureController {
     const {scene} = this;
     const toolDrag = this.createToolDrag(touchPoint);
     const canMove = this.canManipulate && !this.cameraAttachment && !toolDrag;
-    const hit = canMove ? this.pickTarget(touchPoint) : null;
+    const hit = canMove ? this.partPicker.pickDragTarget(touchPoint) : null;
     const createDrag = hit && this.chooseDrag(hit);
     this.drag = {startPoint: point, point, toolDrag, node: null};
     if (createDrag) {

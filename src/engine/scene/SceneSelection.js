@@ -34,21 +34,6 @@ export class SceneSelection {
     return true;
   }
 
-  /**
-   * Returns the hit of `worldRay` on the selected part through the translucent
-   * parts of X-ray, in the form of `SpaceScene.pickPart`, or null.
-   */
-  pickThroughXray(worldRay) {
-    const {batchedModel, node, selection} = this;
-    if (!batchedModel?.isXray) {
-      return null;
-    }
-    const {modelId, partId} = selection;
-    const partIndex = node.partTree.getPartIndex(partId);
-    const hit = batchedModel.pickPart(worldRay, {partIndex});
-    return hit && {...hit, modelId, partId};
-  }
-
   /** Returns the world sphere around the framed parts, or null. */
   getFramedSphere() {
     if (!this.isFramed || !this.node.visible) {
