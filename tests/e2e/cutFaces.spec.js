@@ -19,7 +19,10 @@ async function openSectionOnX(page) {
 
 /** A 10 mm screw in an 8.5 mm hole, cut along its axis and seen obliquely. */
 async function startWithCutScrew(startApp, glContext) {
-  const page = await startIn3dView(startApp, {elementName: 'Tapped hole', glContext});
+  const page = await startIn3dView(startApp, {
+    elementName: 'Tapped hole',
+    glContext,
+  });
   await openSectionOnX(page);
   await setViewpoint(page, [45, -15, 25], [0, 0, 12]);
   return page;
@@ -40,12 +43,17 @@ async function expectTapToSelect(page, modelPointMm, partName) {
 
 test.describe('cut faces and hidden parts', {tag: '@inspection'}, () => {
   for (const glContext of ['ios', 'android']) {
-    test(`a screw in a tapped hole is hatched in its own colour on ${glContext}`, async ({startApp}) => {
+    test(`a screw in a tapped hole is hatched in its own colour on ${glContext}`, async ({
+      startApp,
+    }) => {
       const page = await startWithCutScrew(startApp, glContext);
 
       // The axis, and both sides where the solids overlap.
       for (const y of [0, -4.62, 4.62]) {
-        const colors = await readColors(page, range(8, 16, 0.07).map(z => [0, y, z]));
+        const colors = await readColors(
+          page,
+          range(8, 16, 0.07).map(z => [0, y, z]),
+        );
 
         const reds = colors.map(([red]) => red);
         expect(colors.filter(([red, , blue]) => red < 2 * blue)).toEqual([]);
@@ -54,11 +62,17 @@ test.describe('cut faces and hidden parts', {tag: '@inspection'}, () => {
     });
 
     test(`a cap leaves a bore open on ${glContext}`, async ({startApp}) => {
-      const page = await startIn3dView(startApp, {elementName: 'Raised ring', glContext});
+      const page = await startIn3dView(startApp, {
+        elementName: 'Raised ring',
+        glContext,
+      });
       await openSectionOnX(page);
       await setViewpoint(page, [250, 0, 150], [0, 0, 3]);
 
-      const colors = await readColors(page, range(-10, 10, 0.3).map(y => [0, y, 3]));
+      const colors = await readColors(
+        page,
+        range(-10, 10, 0.3).map(y => [0, y, 3]),
+      );
 
       // The stripes of a grey cap are near 65; the floor is lighter even in shadow.
       expect(Math.min(...colors.map(color => color[1]))).toBeGreaterThan(150);
@@ -71,7 +85,9 @@ test.describe('cut faces and hidden parts', {tag: '@inspection'}, () => {
     await expectTapToSelect(page, [0, 4.62, 12], 'Screw');
   });
 
-  test('a second tap selects the part behind a translucent one', async ({startApp}) => {
+  test('a second tap selects the part behind a translucent one', async ({
+    startApp,
+  }) => {
     const page = await startIn3dView(startApp, {elementName: 'Panes'});
 
     await expectTapToSelect(page, [0, 0, 50], 'Red pane');

@@ -29,7 +29,11 @@ async function readShadowDepths(page) {
     page,
     Object.values(FLOOR_POINTS_MM),
   );
-  return {ring: outside - ring, hole: outside - hole, boxCorner: outside - boxCorner};
+  return {
+    ring: outside - ring,
+    hole: outside - hole,
+    boxCorner: outside - boxCorner,
+  };
 }
 
 for (const glContext of ['ios', 'android']) {
@@ -37,7 +41,9 @@ for (const glContext of ['ios', 'android']) {
     startIn3dView(startApp, {elementName, glContext});
 
   test.describe(`${glContext} context`, {tag: '@rendering'}, () => {
-    test('the nearer of two translucent panes dominates', async ({startApp}) => {
+    test('the nearer of two translucent panes dominates', async ({
+      startApp,
+    }) => {
       const page = await startWithShape(startApp, 'Panes');
       async function readRedExcess(cameraYMm) {
         await setViewpoint(page, [0, cameraYMm, 60], [0, 0, 50]);
@@ -50,18 +56,28 @@ for (const glContext of ['ios', 'android']) {
     });
 
     for (const lengthMeters of [2, 20]) {
-      test(`a 0.2 mm sheet covers a ${lengthMeters} m slab`, async ({startApp}) => {
-        const page = await startWithShape(startApp, `Sheet on ${lengthMeters} m`);
+      test(`a 0.2 mm sheet covers a ${lengthMeters} m slab`, async ({
+        startApp,
+      }) => {
+        const page = await startWithShape(
+          startApp,
+          `Sheet on ${lengthMeters} m`,
+        );
         const scalePoint = point => point.map(value => value * lengthMeters);
         const sheetPointsMm = range(-50, 51, 10).flatMap(x =>
           range(-50, 51, 10).map(y => scalePoint([x, y, 0])),
         );
 
-        for (const position of [[30, -200, 300], [900, -1700, 900]]) {
+        for (const position of [
+          [30, -200, 300],
+          [900, -1700, 900],
+        ]) {
           await setViewpoint(page, scalePoint(position), [0, 0, 0]);
 
           const colors = await readColors(page, sheetPointsMm);
-          expect(colors.filter(([red, , blue]) => red < blue + 100)).toEqual([]);
+          expect(colors.filter(([red, , blue]) => red < blue + 100)).toEqual(
+            [],
+          );
         }
       });
     }
@@ -75,7 +91,9 @@ for (const glContext of ['ios', 'android']) {
       expect(Math.max(hole, boxCorner)).toBeLessThan(5);
     });
 
-    test('a black cylinder has shading and contrast with the backdrop', async ({startApp}) => {
+    test('a black cylinder has shading and contrast with the backdrop', async ({
+      startApp,
+    }) => {
       const page = await startWithShape(startApp, 'Black cylinder');
       await setViewpoint(page, [0, -300, 150], [0, 0, 40]);
       const wallPointsMm = range(-1.1, 1.2, 0.2).map(angle => [
@@ -84,7 +102,10 @@ for (const glContext of ['ios', 'android']) {
         40,
       ]);
 
-      const [backdrop, ...wall] = await readBrightnesses(page, [[-45, 0, 60], ...wallPointsMm]);
+      const [backdrop, ...wall] = await readBrightnesses(page, [
+        [-45, 0, 60],
+        ...wallPointsMm,
+      ]);
 
       const highlight = Math.max(...wall);
       expect(highlight - Math.min(...wall)).toBeGreaterThan(25);
@@ -93,11 +114,16 @@ for (const glContext of ['ios', 'android']) {
       ).toBeGreaterThan(4.5);
     });
 
-    test('an inner corner is darker than its wall at rest', async ({startApp}) => {
+    test('an inner corner is darker than its wall at rest', async ({
+      startApp,
+    }) => {
       const page = await startWithShape(startApp, 'Corner');
       await setViewpoint(page, [250, -350, 150], [10, 0, 60]);
 
-      const [corner, wall] = await readBrightnesses(page, [[3, 0, 68], [50, 0, 68]]);
+      const [corner, wall] = await readBrightnesses(page, [
+        [3, 0, 68],
+        [50, 0, 68],
+      ]);
 
       expect(wall - corner).toBeGreaterThan(15);
     });

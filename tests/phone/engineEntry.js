@@ -8,7 +8,11 @@ import {
   snapToFeature,
 } from '../../src/engine/inspection/index.js';
 import {createTestScene} from '../../src/engine/inspection/__fixtures__/testScene.js';
-import {AmbientOcclusion, ContactShadow, runInSlices} from '../../src/engine/model/index.js';
+import {
+  AmbientOcclusion,
+  ContactShadow,
+  runInSlices,
+} from '../../src/engine/model/index.js';
 import {
   createBoxGeometry,
   createTestDecal,

@@ -1,9 +1,5 @@
 import {defineStudio} from './authoring.js';
-import {
-  buildBlock,
-  buildBox,
-  buildCylinder,
-} from './shapes/basicShapes.js';
+import {buildBlock, buildBox, buildCylinder} from './shapes/basicShapes.js';
 import {defineShape} from './shapes/defineShape.js';
 
 const RED = [0.9, 0.1, 0.1, 1];
@@ -35,8 +31,18 @@ export const renderingShapes = {
   parameters: {},
   elements: [
     defineStudio('Panes', () => [
-      defineBox('Red pane', RED.with(3, PANE_ALPHA), [-50, -22, 0], [50, -20, 100]),
-      defineBox('Blue pane', BLUE.with(3, PANE_ALPHA), [-50, 20, 0], [50, 22, 100]),
+      defineBox(
+        'Red pane',
+        RED.with(3, PANE_ALPHA),
+        [-50, -22, 0],
+        [50, -20, 100],
+      ),
+      defineBox(
+        'Blue pane',
+        BLUE.with(3, PANE_ALPHA),
+        [-50, 20, 0],
+        [50, 22, 100],
+      ),
     ]),
     defineSheetStudio('Sheet on 2 m', 2000),
     defineSheetStudio('Sheet on 20 m', 20_000),
@@ -56,7 +62,10 @@ export const renderingShapes = {
       {
         name: 'Block',
         color: BLUE,
-        shape: defineShape(buildBlock, {size: [40, 40, 24], holes: [[0, 0, 8.5]]}),
+        shape: defineShape(buildBlock, {
+          size: [40, 40, 24],
+          holes: [[0, 0, 8.5]],
+        }),
       },
     ]),
   ],

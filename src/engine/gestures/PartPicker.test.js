@@ -26,7 +26,12 @@ async function createNestedCubes() {
 test('repeated taps cycle through translucent parts and the first opaque one', async () => {
   const {tapAtOffsets} = await createNestedCubes();
 
-  expect(tapAtOffsets([0, 5, -5, 0])).toEqual(['part0', 'part1', 'part2', 'part0']);
+  expect(tapAtOffsets([0, 5, -5, 0])).toEqual([
+    'part0',
+    'part1',
+    'part2',
+    'part0',
+  ]);
 });
 
 test('repeated taps reach every part in X-ray', async () => {
@@ -34,7 +39,12 @@ test('repeated taps reach every part in X-ray', async () => {
 
   scene.getBatchedModel('model').setXray('test', true);
 
-  expect(tapAtOffsets([0, 0, 0, 0])).toEqual(['part0', 'part1', 'part2', 'part3']);
+  expect(tapAtOffsets([0, 0, 0, 0])).toEqual([
+    'part0',
+    'part1',
+    'part2',
+    'part3',
+  ]);
 });
 
 test('a tap at another point selects the nearest part', async () => {
@@ -44,7 +54,8 @@ test('a tap at another point selects the nearest part', async () => {
 });
 
 test('a drag moves the selected part behind translucent ones', async () => {
-  const {center, getLayout, performDrag, tapAtOffsets} = await createNestedCubes();
+  const {center, getLayout, performDrag, tapAtOffsets} =
+    await createNestedCubes();
   tapAtOffsets([0, 0, 0]);
 
   performDrag(center, 50, 0);

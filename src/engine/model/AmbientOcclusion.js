@@ -70,7 +70,8 @@ export class AmbientOcclusion extends Object3D {
   updateView(camera, models) {
     if (this.visible || this.isAtRest) {
       const viewKey = getViewKey(camera, models);
-      this.visible = models.length > 0 && (this.isAtRest || viewKey === this.viewKey);
+      this.visible =
+        models.length > 0 && (this.isAtRest || viewKey === this.viewKey);
       this.viewKey = viewKey;
       this.isAtRest = false;
     }
@@ -114,11 +115,15 @@ export class AmbientOcclusion extends Object3D {
     }
     this.imageRenderer = renderer;
     const {depthTarget, visibilityTarget, visibilityPass} = this;
-    const pixelsPerPoint = Math.min(renderer.getPixelRatio(), MAX_PIXELS_PER_POINT);
+    const pixelsPerPoint = Math.min(
+      renderer.getPixelRatio(),
+      MAX_PIXELS_PER_POINT,
+    );
     renderer.getSize(sizePixels).multiplyScalar(pixelsPerPoint).ceil();
     depthTarget.setSize(sizePixels.x, sizePixels.y);
     visibilityTarget.setSize(sizePixels.x, sizePixels.y);
-    visibilityPass.uniforms.clipToViewMatrix.value = camera.projectionMatrixInverse;
+    visibilityPass.uniforms.clipToViewMatrix.value =
+      camera.projectionMatrixInverse;
     visibilityPass.uniforms.radiusPixels.value = RADIUS_POINTS * pixelsPerPoint;
 
     const frameTarget = renderer.getRenderTarget();
@@ -165,6 +170,10 @@ function getViewKey(camera, models) {
   return [
     camera.matrixWorld.elements,
     camera.projectionMatrix.elements,
-    models.map(model => [model.id, model.shapeRevision, model.matrixWorld.elements]),
+    models.map(model => [
+      model.id,
+      model.shapeRevision,
+      model.matrixWorld.elements,
+    ]),
   ].join();
 }

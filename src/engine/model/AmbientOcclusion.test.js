@@ -15,7 +15,9 @@ async function createOcclusion() {
   function drawFrame(models = [model]) {
     camera.updateMatrixWorld();
     occlusion.updateView(camera, models);
-    occlusion.traverseVisible(object => object.onBeforeRender(renderer, null, camera));
+    occlusion.traverseVisible(object =>
+      object.onBeforeRender(renderer, null, camera),
+    );
   }
 
   function drawUntilRest() {
@@ -64,7 +66,8 @@ test.each([
 });
 
 test('reuses its image when only the selection changes', async () => {
-  const {model, renderer, occlusion, drawFrame, drawUntilRest} = await createOcclusion();
+  const {model, renderer, occlusion, drawFrame, drawUntilRest} =
+    await createOcclusion();
   drawUntilRest();
   renderer.render.mockClear();
 

@@ -93,7 +93,10 @@ export class ContactShadow extends Mesh {
   onBeforeRender(renderer) {
     const {model} = this;
     // A new renderer has a new GL context, in which the map is empty.
-    if (model.shapeRevision === this.mapRevision && renderer === this.mapRenderer) {
+    if (
+      model.shapeRevision === this.mapRevision &&
+      renderer === this.mapRenderer
+    ) {
       return;
     }
     if (this.isUpdateDue) {
@@ -141,7 +144,9 @@ function getShadowRegion(model, surfaceToWorldMatrix) {
     .clone()
     .invert()
     .multiply(model.matrixWorld);
-  const surfaceBounds = model.getDrawnBounds().applyMatrix4(modelToSurfaceMatrix);
+  const surfaceBounds = model
+    .getDrawnBounds()
+    .applyMatrix4(modelToSurfaceMatrix);
   const {min, max} = surfaceBounds;
   min.y = Math.min(min.y, 0);
   max.y = Math.max(max.y, MIN_HEIGHT_RATIO * sizeMeters);

@@ -26,7 +26,11 @@ async function createShadow(parts = [{}, {position: [0, 1, 0]}]) {
 test('draws the map in the second frame', async () => {
   const {drawFrames} = await createShadow();
 
-  expect([drawFrames(1), drawFrames(1), drawFrames(9)]).toEqual([false, true, false]);
+  expect([drawFrames(1), drawFrames(1), drawFrames(9)]).toEqual([
+    false,
+    true,
+    false,
+  ]);
 });
 
 test('requests the frame that draws the map', async () => {
@@ -84,5 +88,7 @@ test('has no area while no part has geometry', async () => {
 
   drawFrames(2);
 
-  expect(new Box3().setFromObject(shadow).getSize(new Vector3()).length()).toBe(0);
+  expect(new Box3().setFromObject(shadow).getSize(new Vector3()).length()).toBe(
+    0,
+  );
 });

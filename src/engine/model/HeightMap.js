@@ -56,7 +56,10 @@ export class HeightMap {
    * Draws what `model` has within `surfaceBounds`, and gives the map to the
    * model's lighting. Y is up in the surface frame; u and v follow X and Z.
    */
-  drawModel(renderer, {model, modelToSurfaceMatrix, surfaceBounds, blurMeters}) {
+  drawModel(
+    renderer,
+    {model, modelToSurfaceMatrix, surfaceBounds, blurMeters},
+  ) {
     const {min, max} = surfaceBounds;
     const size = surfaceBounds.getSize(new Vector3());
     const casters = model.renderPasses.getHeightCasters();

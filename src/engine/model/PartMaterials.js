@@ -121,7 +121,9 @@ export class PartMaterials {
     };
     Object.assign(material, getShaderSources(material.defines));
     material.polygonOffset =
-      !this.hasSection && pass !== ShaderPass.DECALS && pass < ShaderPass.HEIGHTS;
+      !this.hasSection &&
+      pass !== ShaderPass.DECALS &&
+      pass < ShaderPass.HEIGHTS;
     material.needsUpdate = true;
   }
 
@@ -143,7 +145,9 @@ export class PartMaterials {
 
   setHeightMap(texture, modelToHeightMapMatrix) {
     this.lightingUniforms.heightMap.value = texture;
-    this.lightingUniforms.modelToHeightMapMatrix.value.copy(modelToHeightMapMatrix);
+    this.lightingUniforms.modelToHeightMapMatrix.value.copy(
+      modelToHeightMapMatrix,
+    );
   }
 
   setSectionPlane(plane) {
@@ -168,7 +172,9 @@ export class PartMaterials {
   updateSectionView(renderer, camera, modelViewMatrix) {
     const {sectionPlane, sectionDepth, pixelsPerPoint} = this.uniforms;
     matrix.multiplyMatrices(camera.projectionMatrix, modelViewMatrix);
-    clipPlane.copy(sectionPlane.value).applyMatrix4(matrix.invert().transpose());
+    clipPlane
+      .copy(sectionPlane.value)
+      .applyMatrix4(matrix.invert().transpose());
     const {x, y, w} = clipPlane.divideScalar(-clipPlane.z || Number.EPSILON);
     const {width, height} = renderer.getCurrentViewport(viewport);
     sectionDepth.value.set(

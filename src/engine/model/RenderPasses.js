@@ -1,10 +1,4 @@
-import {
-  GreaterDepth,
-  Group,
-  LessEqualDepth,
-  LineSegments,
-  Mesh,
-} from 'three';
+import {GreaterDepth, Group, LessEqualDepth, LineSegments, Mesh} from 'three';
 import {createCapIndex} from './createCapIndex';
 import {createDrawObject, disposeDrawObject} from './drawObject';
 import {needsLayerOrder} from './needsLayerOrder';
@@ -43,7 +37,11 @@ export class RenderPasses {
       const blendedRanges = isXray ? ranges : batch.translucentRanges;
       this.setRanges(ShaderPass.OPAQUE, batch, opaqueRanges);
       this.setRanges(ShaderPass.EDGES, batch, ranges);
-      this.setRanges(ShaderPass.TRANSLUCENT, batch, isLayered ? [] : blendedRanges);
+      this.setRanges(
+        ShaderPass.TRANSLUCENT,
+        batch,
+        isLayered ? [] : blendedRanges,
+      );
       LAYER_PASSES.forEach(pass =>
         this.setRanges(pass, batch, isLayered ? blendedRanges : []),
       );

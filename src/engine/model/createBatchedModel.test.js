@@ -30,7 +30,8 @@ function computeDrawnBounds({geometry, material}) {
   const bounds = new Box3();
   for (let instance = 0; instance < geometry.instanceCount; instance++) {
     for (const vertex of geometry.index.array) {
-      const offset = (firstRecord.getX(vertex) + instance) * TEXELS_PER_RECORD * 4;
+      const offset =
+        (firstRecord.getX(vertex) + instance) * TEXELS_PER_RECORD * 4;
       const matrix = new Matrix4().set(
         ...records.slice(offset, offset + 12),
         0,
@@ -110,18 +111,24 @@ test('stays within 24 draw calls with repeated parts of several translucent colo
     [23, 29, 31, 37].flatMap(partCount => {
       const tube = createTubeGeometry({...HEAVY_TUBE, length: 0.1});
       const pane = createBoxGeometry([1, 1, 1], [partCount / 40, 0, 0, 0.5]);
-      return [tube, pane].flatMap(geometry => new Array(partCount).fill({geometry}));
+      return [tube, pane].flatMap(geometry =>
+        new Array(partCount).fill({geometry}),
+      );
     }),
   );
 
-  model.setSelectedParts(Array.from({length: model.partCount}, (_, index) => index));
+  model.setSelectedParts(
+    Array.from({length: model.partCount}, (_, index) => index),
+  );
   model.setSectionPlane(new Plane(new Vector3(1, 0, 0), 0));
 
   expect(listDrawCalls(model).length).toBeLessThanOrEqual(24);
 });
 
 test('draws no cap for an open surface', async () => {
-  const model = await createTestModel([{geometry: {...createBoxGeometry(), isClosed: false}}]);
+  const model = await createTestModel([
+    {geometry: {...createBoxGeometry(), isClosed: false}},
+  ]);
 
   model.setSectionPlane(new Plane(new Vector3(1, 0, 0), 0));
 

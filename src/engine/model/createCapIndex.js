@@ -23,7 +23,8 @@ export function createCapIndex({ranges, attributes, triangleIndex}) {
   const solidRanges = ranges.filter(range => range.geometry.isClosed);
   const indices = new triangleIndex.array.constructor(
     solidRanges.reduce(
-      (sum, range) => sum + 2 * range.geometry.indices.length + CAP_INDICES.length,
+      (sum, range) =>
+        sum + 2 * range.geometry.indices.length + CAP_INDICES.length,
       0,
     ),
   );
@@ -32,7 +33,10 @@ export function createCapIndex({ranges, attributes, triangleIndex}) {
   let vertexStart = ranges[ranges.length - 1].vertexEnd;
   let offset = 0;
   solidRanges.forEach(range => {
-    const faces = triangleIndex.array.subarray(range.indexStart, range.indexEnd);
+    const faces = triangleIndex.array.subarray(
+      range.indexStart,
+      range.indexEnd,
+    );
     indices.set(faces, offset);
     offset += faces.length;
     for (let i = 0; i < CAP_INDICES.length; i++) {

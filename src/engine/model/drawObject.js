@@ -13,7 +13,8 @@ const DRAW_ORDER = [
   ShaderPass.SELECTION,
   ShaderPass.SELECTION_EDGES,
 ];
-export const OCCLUSION_RENDER_ORDER = DRAW_ORDER.indexOf(ShaderPass.DECALS) + 0.5;
+export const OCCLUSION_RENDER_ORDER =
+  DRAW_ORDER.indexOf(ShaderPass.DECALS) + 0.5;
 // The three.js layer of the draw calls that hide what is behind them.
 export const OCCLUDER_LAYER = 1;
 

@@ -55,7 +55,11 @@ export function isTriangleTranslucent(geometry, triangleIndex) {
 }
 
 /** The part's volume in cubic metres; without a signature, that of its box. */
-export function getPartVolume({shapeSignature, boundsMin: min, boundsMax: max}) {
+export function getPartVolume({
+  shapeSignature,
+  boundsMin: min,
+  boundsMax: max,
+}) {
   return (
     shapeSignature?.volumeCubicMeters ??
     (max[0] - min[0]) * (max[1] - min[1]) * (max[2] - min[2])
@@ -63,7 +67,11 @@ export function getPartVolume({shapeSignature, boundsMin: min, boundsMax: max}) 
 }
 
 /** The mean wall thickness in metres; without a signature, its box's shortest side. */
-export function getWallThickness({shapeSignature, boundsMin: min, boundsMax: max}) {
+export function getWallThickness({
+  shapeSignature,
+  boundsMin: min,
+  boundsMax: max,
+}) {
   return shapeSignature
     ? (2 * shapeSignature.volumeCubicMeters) / shapeSignature.areaSquareMeters
     : Math.min(max[0] - min[0], max[1] - min[1], max[2] - min[2]);

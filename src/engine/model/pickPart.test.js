@@ -157,7 +157,10 @@ describe('cut faces', () => {
         shapeSignature: {volumeCubicMeters, areaSquareMeters: 1},
       },
     });
-    const model = await createTestModel([createPart([1, 1, 1], 1), createPart([2, 2, 2], 0.5)]);
+    const model = await createTestModel([
+      createPart([1, 1, 1], 1),
+      createPart([2, 2, 2], 0.5),
+    ]);
     model.setSectionPlane(REMOVE_ABOVE_ZERO);
 
     expect(model.pickPart(createDownwardRay(0.1, 0.2)).partIndex).toBe(1);
@@ -166,7 +169,10 @@ describe('cut faces', () => {
   test('compares solids without signatures by their boxes', async () => {
     const model = await createTestModel(
       [2, 1].map(side => ({
-        geometry: {...createBoxGeometry([side, side, side]), shapeSignature: null},
+        geometry: {
+          ...createBoxGeometry([side, side, side]),
+          shapeSignature: null,
+        },
       })),
     );
     model.setSectionPlane(REMOVE_ABOVE_ZERO);

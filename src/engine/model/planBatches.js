@@ -31,7 +31,11 @@ export function* planBatches(geometries, partCounts) {
     if (geometry && partCount > 0) {
       const indexCount = geometry.indices.length + geometry.edgeIndices.length;
       const isLayered = hasLayerOrder && geometry.isTranslucent;
-      (isLayered ? layeredEntries : entries).push({geometryIndex, partCount, indexCount});
+      (isLayered ? layeredEntries : entries).push({
+        geometryIndex,
+        partCount,
+        indexCount,
+      });
     }
   });
   const sharedBatches = chooseInstanceCounts(

@@ -13,7 +13,11 @@ export function controlRoom(page, command, argument) {
 export async function waitForIdleScene(page) {
   await page.waitForFunction(() => {
     const scene = window.preview.getScene();
-    return scene?.canvas && !scene.isFrameRequested && !scene.ambientOcclusion.isPending;
+    return (
+      scene?.canvas &&
+      !scene.isFrameRequested &&
+      !scene.ambientOcclusion.isPending
+    );
   });
 }
 

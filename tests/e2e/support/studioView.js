@@ -30,7 +30,10 @@ export function locateModelPoints(page, modelPointsMm) {
       const worldPoint = model.localToWorld(
         model.position.clone().fromArray(pointMm).divideScalar(1000),
       );
-      return {worldPoint: [...worldPoint], screenPoint: scene.projectPoint(worldPoint)};
+      return {
+        worldPoint: [...worldPoint],
+        screenPoint: scene.projectPoint(worldPoint),
+      };
     });
   }, modelPointsMm);
 }
@@ -64,7 +67,9 @@ export async function readBrightnesses(page, modelPointsMm) {
   return points.map(({screenPoint: {x, y}}) =>
     median(
       PATCH_OFFSETS.flatMap(deltaX =>
-        PATCH_OFFSETS.map(deltaY => readPixel({x: x + deltaX, y: y + deltaY})[1]),
+        PATCH_OFFSETS.map(
+          deltaY => readPixel({x: x + deltaX, y: y + deltaY})[1],
+        ),
       ),
     ),
   );

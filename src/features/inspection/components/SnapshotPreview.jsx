@@ -3,7 +3,13 @@ import {useRef} from 'react';
 import {Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {G, Image, Rect, Svg, Text} from 'react-native-svg';
-import {AppText, Banner, Button, FloatingPanel, StudioGradient} from '../../../components';
+import {
+  AppText,
+  Banner,
+  Button,
+  FloatingPanel,
+  StudioGradient,
+} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
 import {darkColors, spacing} from '../../../theme';

@@ -29,10 +29,12 @@ export function SpaceControls({space, onBack, onToolsLayout}) {
 
   return (
     <View style={[styles.controls, padding]}>
-      {viewMode === 'ar' && <LinearGradient
-        colors={STATUS_BAR_SCRIM_COLORS}
-        style={[styles.statusBarScrim, {height: insets.top * 2}]}
-      />}
+      {viewMode === 'ar' && (
+        <LinearGradient
+          colors={STATUS_BAR_SCRIM_COLORS}
+          style={[styles.statusBarScrim, {height: insets.top * 2}]}
+        />
+      )}
       <TopBar
         model={model}
         onBack={onBack}
