@@ -10,8 +10,9 @@ export function StudioGradient() {
     <>
       <Defs>
         <RadialGradient id={gradientId} cx="50%" cy="45%" r="75%">
-          <Stop offset={0.15} stopColor={studioColors.center} />
-          <Stop offset={1} stopColor={studioColors.edge} />
+          {studioColors.map((color, index) => (
+            <Stop key={color} offset={index / (studioColors.length - 1)} stopColor={color} />
+          ))}
         </RadialGradient>
       </Defs>
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

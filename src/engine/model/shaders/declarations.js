@@ -69,6 +69,8 @@ ${direction} mediump float handedness;
 #endif
 #ifdef SECTION
   ${direction} float sectionDistance;
+  // With multisampling, the other is extrapolated beyond a thin triangle.
+  centroid ${direction} float coveredSectionDistance;
   ${direction} vec2 hatch; // coordinate across the stripes, preferred spacing
   ${direction} float capRank; // 0 on faces that only invert the stencil
 #endif

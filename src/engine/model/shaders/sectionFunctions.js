@@ -78,7 +78,7 @@ vec3 applySection(vec3 shaded, vec3 albedo) {
   gl_FragDepth = isFace && isOutline
     ? min(planeDepth, gl_FragCoord.z)
     : gl_FragCoord.z + float(isFace) * depthOffset;
-  if (sectionDistance < 0.0) discard;
+  if (coveredSectionDistance < 0.0) discard;
   return isFace && isOutline ? albedo * 0.2 : shaded;
 }
 `;

@@ -189,6 +189,7 @@ void main() {
   #ifdef SECTION
     // One more step is removed, so that a face on the plane does not flicker.
     sectionDistance = getPlaneDistance(modelPoint) - quantizationStep;
+    coveredSectionDistance = sectionDistance;
     hatch = getHatch(modelPoint, record, thickness);
     capRank = isCapCorner ? quantizedPoint.z * shapeTexel.y : 0.0;
     // The far plane stands in for the section plane: unlike a discard, it clips
