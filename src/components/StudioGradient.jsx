@@ -11,7 +11,11 @@ export function StudioGradient() {
       <Defs>
         <RadialGradient id={gradientId} cx="50%" cy="45%" r="75%">
           {studioColors.map((color, index) => (
-            <Stop key={color} offset={index / (studioColors.length - 1)} stopColor={color} />
+            <Stop
+              key={color}
+              offset={index / (studioColors.length - 1)}
+              stopColor={color}
+            />
           ))}
         </RadialGradient>
       </Defs>

@@ -45,7 +45,13 @@ export const darkColors = {
 
 // The 3D view's backdrop is light in both colour schemes, so black parts show.
 // Its stops run from the centre outwards.
-export const studioColors = ['#F0F2F7', '#EEF0F6', '#E7EAF1', '#DCE0EA', '#CDD3E0'];
+export const studioColors = [
+  '#F0F2F7',
+  '#EEF0F6',
+  '#E7EAF1',
+  '#DCE0EA',
+  '#CDD3E0',
+];
 
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 

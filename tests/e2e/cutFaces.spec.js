@@ -52,7 +52,7 @@ test.describe('cut faces and hidden parts', {tag: '@inspection'}, () => {
       for (const y of [0, -4.62, 4.62]) {
         const colors = await readColors(
           page,
-          range(8, 16, 0.07).map(z => [0, y, z]),
+          range(100).map(index => [0, y, 8 + 0.08 * index]),
         );
 
         const reds = colors.map(([red]) => red);
@@ -71,7 +71,7 @@ test.describe('cut faces and hidden parts', {tag: '@inspection'}, () => {
 
       const colors = await readColors(
         page,
-        range(-10, 10, 0.3).map(y => [0, y, 3]),
+        range(-30, 30).map(index => [0, 0.3 * index, 3]),
       );
 
       // The stripes of a grey cap are near 65; the floor is lighter even in shadow.

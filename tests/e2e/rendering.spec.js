@@ -96,9 +96,9 @@ for (const glContext of ['ios', 'android']) {
     }) => {
       const page = await startWithShape(startApp, 'Black cylinder');
       await setViewpoint(page, [0, -300, 150], [0, 0, 40]);
-      const wallPointsMm = range(-1.1, 1.2, 0.2).map(angle => [
-        30 * Math.sin(angle),
-        -30 * Math.cos(angle),
+      const wallPointsMm = range(-5, 6).map(index => [
+        30 * Math.sin(0.22 * index),
+        -30 * Math.cos(0.22 * index),
         40,
       ]);
 
@@ -148,7 +148,7 @@ test.describe('changes of appearance', {tag: '@rendering'}, () => {
     // Across the back wall's far vertical edge.
     const colors = await readColors(
       page,
-      range(78, 82, 0.2).map(x => [x, 10, 40]),
+      range(-10, 10).map(index => [80 + 0.2 * index, 10, 40]),
     );
 
     const greens = colors.map(color => color[1]);
