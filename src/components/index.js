@@ -26,6 +26,7 @@ export {Sheet, useSheetLayout} from './Sheet';
 export {Skeleton} from './Skeleton';
 export {Slider} from './Slider';
 export {StudioGradient} from './StudioGradient';
+export {StatusChip} from './StatusChip';
 export {TextField} from './TextField';
 export {ToastProvider, useToast} from './ToastProvider';
 export {Toggle} from './Toggle';

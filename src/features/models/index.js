@@ -1,5 +1,6 @@
 export {createModelCache} from './cache/createModelCache';
 export {LiveBadge} from './components/LiveBadge';
+export {PartCountChip} from './components/PartCountChip';
 export {getModelKey, getModelLabel} from './elementRefs';
 export {useModelLoading, useSpaceSync} from './hooks/backgroundHooks';
 export {useModelRemoval, useUndoToast} from './hooks/undoHooks';

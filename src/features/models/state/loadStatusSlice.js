@@ -25,6 +25,7 @@ export const INITIAL_LOAD_STATUS = {
   meshUri: null,
   sizeMeters: null,
   partCount: 0,
+  missingPartCount: 0,
   isDetailReduced: false,
   deniedElementRef: null,
 };

@@ -9,6 +9,7 @@ import {PinSearchPanel} from '../../pins';
 import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
 import {Dock} from './controls/Dock';
 import {PartCard} from './controls/PartCard';
+import {StatusChips} from './controls/StatusChips';
 import {AttachmentPanel} from './guidance/AttachmentPanel';
 import {CoachingPanel} from './guidance/CoachingPanel';
 import {DownloadProgress} from './guidance/DownloadProgress';
@@ -93,6 +94,7 @@ export function BottomControls({space, onToolsLayout}) {
           isCompact && styles.compactPanel,
         ]}>
         <ContextPanel space={space} />
+        {hasTools && <StatusChips model={space.model} />}
       </View>
       <View
         onLayout={onToolsLayout}
