@@ -2,8 +2,17 @@ export {getAnchorsMidpoint} from './anchors';
 export {AnnotationLines} from './AnnotationLines';
 export {compareParts} from './compareParts';
 export {measureClearance} from './measureClearance';
-export {measureFeatures} from './measureFeatures';
 export {measureWallGaps} from './measureWallGaps';
+export {measureFeatures} from './measuring/measureFeatures';
+export {
+  getFeatureAxis,
+  getFeatureOutline,
+  getFeaturePlane,
+} from './measuring/modelShapes';
 export {createSection, getSectionPlane} from './sectionPlane';
-export {snapToFeature} from './snapToFeature';
+export {
+  locateFeature,
+  refineFeature,
+  snapToFeature,
+} from './snapping/snapToFeature';
 export {subscribeToPoses} from './subscribeToPoses';

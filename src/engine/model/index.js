@@ -1,6 +1,7 @@
 export {AmbientOcclusion} from './AmbientOcclusion';
 export {ContactShadow} from './ContactShadow';
 export {createBatchedModel} from './createBatchedModel';
+export {listRayCandidates} from './listRayCandidates';
 export {
   findOutermostVertex,
   getDequantizationMatrix,

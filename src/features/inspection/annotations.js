@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {measureFeatures} from '../../engine/inspection';
+import {getFeatureOutline, measureFeatures} from '../../engine/inspection';
 import {darkColors} from '../../theme';
 import {selectUnits} from '../preferences';
 import {selectFitAnnotations, selectMeasurements} from './inspectionSlice';
@@ -20,11 +20,12 @@ export const selectAnnotations = createSelector(
 
 function createMeasurementAnnotation(features, units) {
   const result = measureFeatures(features);
+  const outlines = features.map(getFeatureOutline);
   return {
     label: result && formatMeasurement(result, units),
     color: darkColors.primary,
-    anchors: result?.anchors ?? features,
-    outlines: features,
+    anchors: result?.anchors ?? outlines,
+    outlines: outlines.concat(result?.anchors ?? []),
   };
 }
 

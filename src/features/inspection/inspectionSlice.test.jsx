@@ -1,3 +1,4 @@
+import {Matrix4} from 'three';
 import {
   featureTapped,
   inspectionReducer,
@@ -6,19 +7,19 @@ import {
 } from './inspectionSlice';
 
 function tapFeature(kind, modelId = 'first') {
+  const point = [0, 0, 0];
   return featureTapped({
-    kind,
     modelId,
     partIndex: 0,
-    point: [0, 0, 0],
-    lengthMeters: 1,
+    partToModelMatrix: new Matrix4().toArray(),
+    shape: {kind, point, origin: point, tiltErrors: [], paths: []},
   });
 }
 
 function listMeasuredKinds(...actions) {
   const {measurements} = actions.reduce(inspectionReducer, undefined);
   return measurements.map(({features}) =>
-    features.map(feature => feature.kind),
+    features.map(feature => feature.shape.kind),
   );
 }
 

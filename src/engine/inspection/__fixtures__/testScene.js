@@ -26,6 +26,7 @@ export function createTestScene(model, {position, target = [0, 0, 0]}) {
     getRay,
     getModelIds: () => ['model'],
     getBatchedModel: () => model,
+    getPartTree: () => ({getPartId: partIndex => `part${partIndex}`}),
     pickPart(x, y) {
       const hit = model.pickPart(getRay(x, y));
       return hit && {...hit, modelId: 'model'};

@@ -14,23 +14,29 @@ import {
   selectMeasurements,
   tapUndone,
 } from '../../inspectionSlice';
-import {describeMeasurement, formatMeasurement} from '../../measurementText';
+import {
+  describeMeasurement,
+  formatMeasurement,
+  listMeasurementRows,
+} from '../../measurementText';
 import {ControlRow, ToolLayout} from './ToolLayout';
 
 function getHeader(measurement, result, units) {
   if (result) {
-    const nextStep = isOpenMeasurement(measurement)
-      ? ' · tap more for a distance'
-      : '';
+    const notes = isOpenMeasurement(measurement)
+      ? ['tap more for a distance']
+      : listMeasurementRows(result, units).map(
+          ({label, value}) => `${label} ${value}`,
+        );
     return {
       title: formatMeasurement(result, units),
       isReadout: true,
-      detail: describeMeasurement(result, units) + nextStep,
+      detail: [describeMeasurement(result), ...notes].join(' · '),
     };
   }
   return measurement
     ? {
-        title: `From this ${measurement.features[0].kind}`,
+        title: `From this ${measurement.features[0].shape.kind}`,
         detail: 'Now tap what to measure to',
       }
     : {title: 'Tap to measure', detail: 'A corner, edge, hole or face'};

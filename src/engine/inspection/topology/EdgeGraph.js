@@ -1,12 +1,17 @@
 import {Vector3} from 'three';
-import {getVertexPoint} from '../model';
 
 // A sharper turn between two segments is a corner, not a tessellated curve.
 const MAX_TURN_RADIANS = (50 * Math.PI) / 180;
 // No third edge marks a CAD vertex on a sheet's boundary. The segments of one
 // curve have similar lengths, so a turn between dissimilar ones is a corner.
-const MAX_SEGMENT_LENGTH_RATIO = 2.5;
+export const MAX_SEGMENT_LENGTH_RATIO = 2.5;
 const MAX_COLLINEAR_TURN_RADIANS = Math.PI / 180;
+// The diagonal of a grid cell: how far rounding can move a segment's two ends.
+const ROUNDING_STEPS = Math.sqrt(3);
+
+const joint = new Vector3();
+const incoming = new Vector3();
+const outgoing = new Vector3();
 
 /**
  * The CAD edges of a PartGeometry, joined by position, since each face has
@@ -32,24 +37,34 @@ export class EdgeGraph {
   listEntries(vertexIndex) {
     const {firstEntries, nextEntries} = this;
     const {vertices, edgeIndices} = this.geometry;
-    const offset = vertexIndex * 4;
-    const bucket = hashPosition(vertices, offset) % firstEntries.length;
+    const bucket =
+      hashPosition(vertices, vertexIndex * 4) % firstEntries.length;
     const entries = [];
     for (
       let entry = firstEntries[bucket];
       entry >= 0;
       entry = nextEntries[entry]
     ) {
-      const other = edgeIndices[entry] * 4;
-      if (
-        vertices[other] === vertices[offset] &&
-        vertices[other + 1] === vertices[offset + 1] &&
-        vertices[other + 2] === vertices[offset + 2]
-      ) {
+      if (isSamePosition(vertices, edgeIndices[entry], vertexIndex)) {
         entries.push(entry);
       }
     }
     return entries;
+  }
+
+  /** The index of the segment between the positions of two vertices, or -1. */
+  findSegment(startIndex, endIndex) {
+    const {vertices, edgeIndices} = this.geometry;
+    const startEntry = this.listEntries(startIndex).find(entry =>
+      isSamePosition(vertices, edgeIndices[getOtherEnd(entry)], endIndex),
+    );
+    return startEntry === undefined ? -1 : startEntry >> 1;
+  }
+
+  /** Whether a curve continues through the position of a vertex. */
+  isInsideCurve(vertexIndex) {
+    const entries = this.listEntries(vertexIndex);
+    return entries.length > 0 && this.getNextEntry(entries[0]) !== null;
   }
 
   /**
@@ -82,33 +97,42 @@ export class EdgeGraph {
 
   /** The far end of the segment that continues past `entry`, or null at a corner. */
   getNextEntry(entry) {
-    const {geometry} = this;
-    const entries = this.listEntries(geometry.edgeIndices[entry]);
+    const {vertices, edgeIndices, isClosed} = this.geometry;
+    const entries = this.listEntries(edgeIndices[entry]);
     if (entries.length !== 2) {
       return null;
     }
     const nextEntry = getOtherEnd(
       entries[0] === entry ? entries[1] : entries[0],
     );
-    const getPoint = each =>
-      getVertexPoint(geometry, geometry.edgeIndices[each]);
-    const point = getPoint(entry);
-    const incoming = new Vector3().subVectors(
-      point,
-      getPoint(getOtherEnd(entry)),
-    );
-    const outgoing = getPoint(nextEntry).sub(point);
-    return isCorner(incoming, outgoing, geometry) ? null : nextEntry;
+    joint.fromArray(vertices, edgeIndices[entry] * 4);
+    incoming.fromArray(vertices, edgeIndices[getOtherEnd(entry)] * 4);
+    incoming.subVectors(joint, incoming);
+    outgoing.fromArray(vertices, edgeIndices[nextEntry] * 4).sub(joint);
+    return isCorner(incoming, outgoing, isClosed) ? null : nextEntry;
   }
 }
 
-function isCorner(incoming, outgoing, {isClosed}) {
-  const lengths = [incoming.length(), outgoing.length()];
-  const canBeCurve =
-    isClosed ||
-    Math.max(...lengths) < MAX_SEGMENT_LENGTH_RATIO * Math.min(...lengths);
+/** Whether two vertices have the same grid coordinates. */
+export function isSamePosition(vertices, firstIndex, secondIndex) {
+  const first = firstIndex * 4;
+  const second = secondIndex * 4;
   return (
-    incoming.angleTo(outgoing) >
+    vertices[first] === vertices[second] &&
+    vertices[first + 1] === vertices[second + 1] &&
+    vertices[first + 2] === vertices[second + 2]
+  );
+}
+
+/** `first` and `second` are consecutive segments, as vectors in grid steps. */
+function isCorner(first, second, isSolid) {
+  const minLength = Math.sqrt(Math.min(first.lengthSq(), second.lengthSq()));
+  const maxLength = Math.sqrt(Math.max(first.lengthSq(), second.lengthSq()));
+  const canBeCurve =
+    isSolid || maxLength < MAX_SEGMENT_LENGTH_RATIO * minLength;
+  const roundingRadians = ROUNDING_STEPS / minLength;
+  return (
+    first.angleTo(second) - roundingRadians >
     (canBeCurve ? MAX_TURN_RADIANS : MAX_COLLINEAR_TURN_RADIANS)
   );
 }

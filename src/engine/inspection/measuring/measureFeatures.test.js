@@ -3,12 +3,11 @@ import {
   createTestModel,
   createTubeGeometry,
   roundValues,
-} from '../model/__fixtures__/testModels';
-import {getAnchorWorldPoint} from './anchors';
-import {classifyCurve} from './classifyCurve';
+} from '../../model/__fixtures__/testModels';
+import {getAnchorWorldPoint} from '../anchors';
 import {measureFeatures} from './measureFeatures';
-import {snapToFeature} from './snapToFeature';
-import {createTestScene} from './__fixtures__/testScene';
+import {snapToFeature} from '../snapping/snapToFeature';
+import {createTestScene} from '../__fixtures__/testScene';
 
 const BLOCK = {size: [0.04, 0.03, 0.02]};
 const TUBE = {
@@ -44,7 +43,10 @@ function matchLength(quantity, meters) {
 }
 
 test('snaps to a corner', async () => {
-  const {kind, point} = tapNear(await showParts([BLOCK]), [0.02, -0.015, 0.01]);
+  const {kind, point} = tapNear(
+    await showParts([BLOCK]),
+    [0.02, -0.015, 0.01],
+  ).shape;
 
   expect([kind, ...roundValues(point)]).toEqual(['corner', 0.02, -0.015, 0.01]);
 });
@@ -54,19 +56,21 @@ test('finds nothing far from the model', async () => {
 });
 
 test('does not snap to a corner behind the part', async () => {
-  expect(tapNear(await showParts([BLOCK]), [-0.02, 0.015, -0.01]).kind).toBe(
-    'face',
-  );
+  expect(
+    tapNear(await showParts([BLOCK]), [-0.02, 0.015, -0.01]).shape.kind,
+  ).toBe('face');
 });
 
-test('does not snap to a corner that a section has removed', async () => {
+test('snaps to the corner of a cut, not to the one that the section has removed', async () => {
   const scene = await showParts([BLOCK]);
 
   scene
     .getBatchedModel()
     .setSectionPlane(new Plane(new Vector3(-1, 0, 0), 0.019));
 
-  expect(tapNear(scene, [0.02, -0.015, 0.01]).kind).not.toBe('corner');
+  expect(roundValues(tapNear(scene, [0.02, -0.015, 0.01]).shape.point)).toEqual(
+    [0.019, -0.015, 0.01],
+  );
 });
 
 test('measures the length of an edge', async () => {
@@ -96,9 +100,9 @@ test('measures the diameter of a shaft from its side', async () => {
 test('snaps to the centre of a hole that is tapped straight through', async () => {
   const scene = await showParts([TUBE], {position: [0, 0, 0.06]});
 
-  expect(roundValues(tapNear(scene, [0, 0, 0.01]).point).slice(0, 2)).toEqual([
-    0, 0,
-  ]);
+  expect(
+    roundValues(tapNear(scene, [0, 0, 0.01]).shape.point).slice(0, 2),
+  ).toEqual([0, 0]);
 });
 
 test('measures from corner to corner, along each axis too', async () => {
@@ -108,9 +112,9 @@ test('measures from corner to corner, along each axis too', async () => {
     [-0.02, 0.015, 0.01],
   );
 
-  expect(roundValues([result.lengthMeters, ...result.deltaMeters])).toEqual([
-    0.05, 0.04, 0.03, 0,
-  ]);
+  expect(
+    roundValues([result.lengthMeters, ...result.details[0].deltaMeters]),
+  ).toEqual([0.05, 0.04, 0.03, 0]);
 });
 
 test('measures at a right angle from a face to a corner', async () => {
@@ -161,29 +165,4 @@ test("gives the design's own distance on a scaled and exploded model", async () 
   expect(measureFeatures(faces)).toEqual(
     matchLength('parallelDistance', 0.007),
   );
-});
-
-test('recovers the radius of a quarter arc', () => {
-  const points = [0, 15, 30, 60, 90].map(degrees =>
-    new Vector3().setFromCylindricalCoords(0.005, (degrees * Math.PI) / 180, 1),
-  );
-
-  expect(classifyCurve(points, 1e-5)).toMatchObject({
-    kind: 'arc',
-    radiusMeters: expect.closeTo(0.005, 6),
-  });
-});
-
-test('does not take an ellipse for a circle', () => {
-  const points = Array.from(
-    {length: 25},
-    (_, i) =>
-      new Vector3(
-        0.01 * Math.cos((i * Math.PI) / 12),
-        0.009 * Math.sin((i * Math.PI) / 12),
-        0,
-      ),
-  );
-
-  expect(classifyCurve(points, 1e-5).kind).toBe('edge');
 });

@@ -1,17 +1,14 @@
 import {Matrix4, Quaternion, Vector3} from 'three';
-import {createTestModel} from '../model/__fixtures__/testModels';
-import {measureFeatures} from './measureFeatures';
-import {snapToFeature} from './snapToFeature';
+import {createTestModel} from '../../model/__fixtures__/testModels';
 import {
   createPolygonProfile,
   createPrismGeometry,
   createRevolvedGeometry,
   createSheetGeometry,
   listArcPoints,
-} from './__fixtures__/testProfiles';
-import {createTestScene} from './__fixtures__/testScene';
+} from '../__fixtures__/testProfiles';
+import {matchExactLength, measureTaps} from '../__fixtures__/testTaps';
 
-const FROM_ABOVE = [0, 0.01, 10];
 // 8 mm wide, with centres 20 mm apart.
 const SLOT_END = {radius: 4, stepDegrees: 15, pointCount: 12};
 const SLOT_PROFILE = [
@@ -32,33 +29,10 @@ function createChamferedProfile({length, width, height}) {
   ]);
 }
 
-/** Each tap is `[partPoint, cameraOffset]`, in millimetres in the part frame. */
-function measureTaps(model, ...taps) {
-  const convertPoint = point =>
-    point.clone().divideScalar(1000).applyMatrix4(model.getPartMatrix(0));
-  const features = taps.map(([partPoint, cameraOffset = FROM_ABOVE]) => {
-    const point = new Vector3(...partPoint);
-    const scene = createTestScene(model, {
-      position: convertPoint(new Vector3(...cameraOffset).add(point)).toArray(),
-      target: convertPoint(point).toArray(),
-    });
-    return snapToFeature(scene, scene.projectPoint(convertPoint(point)));
-  });
-  return measureFeatures(features);
-}
-
 function createPrismModel(profile, matrix) {
   return createTestModel([
     {geometry: createPrismGeometry(profile, 10), matrix},
   ]);
-}
-
-function matchExactLength(quantity, millimeters) {
-  return expect.objectContaining({
-    quantity,
-    lengthMeters: expect.closeTo(millimeters / 1000, 4),
-    isApproximate: false,
-  });
 }
 
 describe('a 5 mm chamfer', () => {
@@ -118,7 +92,7 @@ test.each([
   ['the diameter of an end', [[[24, 0, 0]]], 'diameter', 8],
   ['the straight side', [[[10, 4, 0]]], 'length', 20],
   ['the width', [[[10, 4, 0]], [[12, -4, 0]]], 'parallelDistance', 8],
-  ['the centre distance', [[[24, 0, 0]], [[-4, 0, 0]]], 'distance', 20],
+  ['the centre distance', [[[24, 0, 0]], [[-4, 0, 0]]], 'parallelDistance', 20],
 ])('measures %s of a slot', async (_, taps, quantity, millimeters) => {
   const model = await createPrismModel(SLOT_PROFILE);
 
