@@ -18,6 +18,11 @@ module.exports = {
       'tests/lint',
     ]),
     createProject('backend', ['tests/rules', 'tests/functions']),
+    {
+      ...createProject('oracle', ['tests/oracle']),
+      testEnvironment:
+        '<rootDir>/tests/oracle/support/FastGlobalsEnvironment.cjs',
+    },
     createProject('phone', ['tests/phone']),
   ],
 };

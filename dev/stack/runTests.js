@@ -7,7 +7,12 @@ import path from 'node:path';
 import {ROOT_DIRECTORY, runProcess, stopAndExit} from './processes.js';
 import {ensureBackend} from './startBackend.js';
 
-const BACKGROUND_SCRIPTS = ['test:app', 'test:server', 'test:phone'];
+const BACKGROUND_SCRIPTS = [
+  'test:app',
+  'test:server',
+  'test:oracle',
+  'test:phone',
+];
 const LOG_DIRECTORY = path.join(ROOT_DIRECTORY, 'test-results', 'logs');
 
 const results = [];

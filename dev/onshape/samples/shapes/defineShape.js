@@ -33,10 +33,19 @@ function extractFace(mesh, {start, count}, geometryType) {
   };
 }
 
+/** Resolves once replicad can build solids. */
+export function loadKernel() {
+  return (kernelLoading ??= loadOpenCascade().then(setOC));
+}
+
 async function buildMesh(buildSolid, dimensions, meshOptions) {
-  kernelLoading ??= loadOpenCascade().then(setOC);
-  await kernelLoading;
+  await loadKernel();
   const solid = buildSolid(dimensions).translate(dimensions.origin ?? ORIGIN);
+  return meshSolid(solid, meshOptions);
+}
+
+/** Tessellates a replicad `solid` in millimetres into faces in metres. */
+export function meshSolid(solid, meshOptions) {
   const mesh = solid.mesh(meshOptions);
   const geometryTypes = new Map(
     solid.faces.map(face => [face.hashCode, face.geomType]),

@@ -1,0 +1,7 @@
+// What the oracle tests use of the app. engine.js bundles it for Node.
+export * from '../../../src/engine/inspection/index.js';
+export {createTestScene} from '../../../src/engine/inspection/__fixtures__/testScene.js';
+export {
+  createBatchedModel,
+  runInSlices,
+} from '../../../src/engine/model/index.js';
