@@ -4,7 +4,7 @@ import {aimCamera} from './support/aimCamera.js';
 import {generateScene} from './support/generateScene.js';
 import {classifyPoints} from './support/kernel/classifyPoints.js';
 
-const SCENE_COUNT = 15;
+const SCENE_COUNT = 20;
 const TAPS_PER_SCENE = 8;
 // Covers the facets of curved faces, and the quantization of a 20 m part.
 const BOUNDARY_MARGIN_METERS = 7e-4;

@@ -28,10 +28,15 @@ export function measureDistance(quantity, first, second, driftRadians = 0) {
   const spanMeters =
     first.origin.distanceTo(second.origin) +
     sumBy([first, second], shape => shape.halfSpanMeters ?? 0);
+  // A line's tilt turns `offset` along the line, of which each CAD axis gets a share.
+  const turnShare =
+    getDimension(first) === 1
+      ? Math.max(...first.direction.toArray().map(Math.abs))
+      : 1;
   return describeDistance(quantity, [first, second], {
     offset,
     errorBound: getError(point) + (driftRadians + FLOAT32_EPSILON) * spanMeters,
-    turnErrorMeters: getOffsetTurnError(first, offset),
+    turnErrorMeters: turnShare * getOffsetTurnError(first, offset),
     ends: [projectOntoShape(first, second.point), second.point],
   });
 }
@@ -97,7 +102,8 @@ function describeDistance(quantity, shapes, span) {
   const components = {
     quantity: 'components',
     deltaMeters: offset.toArray().map(Math.abs),
-    errorBound: errorBound + turnErrorMeters,
+    // A turn moves `offset` at a right angle to its position error.
+    errorBound: Math.hypot(errorBound, turnErrorMeters),
   };
   const surfaceDistance =
     !span.isBeyondWalls &&

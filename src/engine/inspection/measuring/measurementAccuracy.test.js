@@ -101,6 +101,14 @@ test.each([
   );
 });
 
+test('gives the overall length of a slot beneath its centre distance', async () => {
+  const model = await createPrismModel(SLOT_PROFILE);
+
+  expect(measureTaps(model, [[24, 0, 0]], [[-4, 0, 0]]).details[0]).toEqual(
+    matchExactLength('farthestDistance', 28),
+  );
+});
+
 test.each([0, 7, 11, 23, 38, 41])(
   'measures across the flats of a 5.5 mm hex spacer modelled at %d°',
   async startDegrees => {
