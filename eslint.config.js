@@ -98,7 +98,6 @@ const HERMES_PROPERTIES = [
 // These download into the phone's files, or query those files.
 const FILE_CACHE_FILES = [
   'src/features/models/**/*.js',
-  'src/features/documents/thumbnails/*.js',
   'src/features/settings/hooks/use{CrashEntries,Downloads}.js',
 ];
 

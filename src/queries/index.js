@@ -13,4 +13,9 @@ export {
 } from './documents';
 export {useElements} from './elements';
 export {usePartDetails} from './partDetails';
+export {
+  retryThumbnails,
+  THUMBNAIL_DIRECTORY,
+  useThumbnailUri,
+} from './thumbnails';
 export {useVersionDates, useVersions} from './versions';

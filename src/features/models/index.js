@@ -30,11 +30,7 @@ export {
   setPartVisibility,
 } from './state/partThunks';
 export {placeBesideOthers} from './state/placeBesideOthers';
-export {
-  THUMBNAIL_DIRECTORY,
-  purgeCadData,
-  purgeDocument,
-} from './state/purgeThunks';
+export {purgeCadData, purgeDocument} from './state/purgeThunks';
 export {modelReducers} from './state/reducers';
 export {modelActivated, selectionChanged} from './state/selectionSlice';
 export {

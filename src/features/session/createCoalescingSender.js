@@ -1,4 +1,4 @@
-import {delay} from 'es-toolkit/promise';
+import {delay} from 'es-toolkit';
 
 /**
  * Calls `sendLatest` after each `requestSend()`, with one call in flight and at

@@ -3,11 +3,11 @@ import {useEffect, useMemo, useState} from 'react';
 import {
   filterDocuments,
   normalizeSearchText,
+  retryThumbnails,
   useDocumentIndex,
   useDocumentPages,
 } from '../../../queries';
 import {useIsOnline, useServices} from '../../../services';
-import {retryThumbnails} from '../thumbnails/useThumbnailUri';
 import {useDebouncedValue} from './useDebouncedValue';
 
 const PAGE_SIZE = 20;

@@ -3,9 +3,9 @@ import {LinearGradient} from 'expo-linear-gradient';
 import {StyleSheet} from 'react-native';
 
 import {Icon} from '../../../components';
+import {useThumbnailUri} from '../../../queries';
 import {getThumbnailGradient} from '../../../theme';
 import {getSavedElementSubject} from './thumbnailSubjects';
-import {useThumbnailUri} from './useThumbnailUri';
 
 const GRADIENT_START = {x: 0, y: 0};
 const GRADIENT_END = {x: 1, y: 1};

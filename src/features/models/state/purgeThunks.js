@@ -1,8 +1,6 @@
+import {THUMBNAIL_DIRECTORY} from '../../../queries';
 import {invalidateDownloads} from '../loading/downloadsQuery';
 import {cadDataPurged, documentAccessLost} from './layoutsSlice';
-
-/** Holds a directory of thumbnails for each document id. */
-export const THUMBNAIL_DIRECTORY = 'thumbnails';
 
 /** Removes a document's downloads, cached reads and names from this phone. */
 export function purgeDocument(documentId) {

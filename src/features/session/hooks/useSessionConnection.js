@@ -1,5 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {keyBy} from 'es-toolkit/array';
+import {keyBy} from 'es-toolkit';
 import {useEffect} from 'react';
 import {useSelector, useStore} from 'react-redux';
 

@@ -1,6 +1,6 @@
-import {createMemoryFiles} from '../../models/__fixtures__/testFiles';
+import {getDocumentSubject} from '../../features/documents/thumbnails/thumbnailSubjects';
+import {createMemoryFiles} from '../../features/models/__fixtures__/testFiles';
 import {createThumbnailCache} from './createThumbnailCache';
-import {getDocumentSubject} from './thumbnailSubjects';
 
 const {signal} = new AbortController();
 
