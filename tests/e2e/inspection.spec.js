@@ -1,12 +1,8 @@
 import {expect, getButton, test} from './support/fixtures.js';
 import {
-  getReadout,
   openTool,
   PLATE_VIEW,
-  startWithBench,
   startWithTestShape,
-  startWithTwoBlocks,
-  startWithTwoVersions,
   tapPartPoint,
 } from './support/inspection.js';
 import {
@@ -15,12 +11,7 @@ import {
   convertPartToScreen,
   createPixelReader,
 } from './support/modelView.js';
-import {
-  getRoomScreenPoint,
-  matchNumbers,
-  selectPart,
-  waitForIdleScene,
-} from './support/space.js';
+import {selectPart} from './support/space.js';
 
 // On the 50 × 30 × 6 mm plate.
 const SHORT_EDGE_POINT = [25, 0, 6];
@@ -30,8 +21,6 @@ const TOP_FACE_POINT = [-15, -8, 6];
 function getColorDistance(first, second) {
   return Math.hypot(...first.map((value, channel) => value - second[channel]));
 }
-
-const isRed = ([red, green, blue]) => red > 1.8 * green && red > 1.8 * blue;
 
 // A tap, because Chromium swallows the first tap after a fast drag.
 async function tapExplodeSlider(page, fraction) {
@@ -113,83 +102,6 @@ test.describe('inspection tools', {tag: '@inspection'}, () => {
     expect(getColorDistance(readPixel(borePoint), colors[0])).toBeGreaterThan(
       60,
     );
-  });
-
-  test('two versions list exactly their four changed parts', async ({
-    startApp,
-  }) => {
-    const page = await startWithTwoVersions(startApp);
-
-    await expect(page.getByRole('group', {name: 'Changed parts'}))
-      .toMatchAriaSnapshot(`
-      - group "Changed parts":
-        - /children: equal
-        - 'button "Added: Riser"'
-        - 'button "Removed: Handle"'
-        - 'button "Moved: Controller"'
-        - 'button "Reshaped: Base plate"'
-    `);
-  });
-
-  test('overlaid versions share their CAD origin although their boxes differ', async ({
-    startApp,
-  }) => {
-    const page = await startWithTwoVersions(startApp);
-
-    await getButton(page, 'Overlay').tap();
-    await expect(getButton(page, 'Overlay')).toHaveAttribute(
-      'aria-selected',
-      'true',
-    );
-    await waitForIdleScene(page);
-
-    const [next, previous] = await page.evaluate(() => {
-      const scene = window.preview.getScene();
-      return scene.getModelIds().map(modelId => {
-        const {matrixWorld, restBounds} = scene.getBatchedModel(modelId);
-        return {
-          pose: matrixWorld.elements,
-          length: restBounds.max.x - restBounds.min.x,
-        };
-      });
-    });
-    expect([previous.length, next.length]).toEqual(matchNumbers([0.3, 0.26]));
-    expect(previous.pose).toEqual(matchNumbers(next.pose, 6));
-  });
-
-  test('a bench 10 cm from the wall reads 10 cm', async ({startApp}) => {
-    const page = await startWithBench(startApp, 0.1);
-
-    await expect(getReadout(page)).toHaveText(/^10 cm from the wall.*estimate/);
-  });
-
-  test('a bench 5 cm into the wall is tinted only there', async ({
-    startApp,
-  }) => {
-    const page = await startWithBench(startApp, -0.05);
-    await expect(getReadout(page)).toContainText('5 cm into the wall');
-
-    // On the end face of the worktop, behind and in front of the wall's plane.
-    const points = await Promise.all(
-      [-0.03, 0.1].map(z => getRoomScreenPoint(page, [1.8, 0.88, z])),
-    );
-    await expect
-      .poll(async () => points.map(await captureScreenPixels(page)).map(isRed))
-      .toEqual([true, false]);
-  });
-
-  test('blocks 5 mm apart report 5.0 mm', async ({startApp}) => {
-    const page = await startWithTwoBlocks(startApp, 20 + 5 + 5);
-
-    await expect(getReadout(page)).toContainText('5.0 mm clear');
-  });
-
-  test('a block wholly inside another reports a collision', async ({
-    startApp,
-  }) => {
-    const page = await startWithTwoBlocks(startApp, 3);
-
-    await expect(getReadout(page)).toContainText('Collision');
   });
 
   test('a snapshot holds the camera image, the model and its measurement', async ({

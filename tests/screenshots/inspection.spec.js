@@ -1,13 +1,9 @@
 import {getButton, setOffline, test} from '../e2e/support/fixtures.js';
 import {
-  getReadout,
   openTool,
   PLATE_VIEW,
   selectTool,
-  startWithBench,
   startWithTestShape,
-  startWithTwoBlocks,
-  startWithTwoVersions,
   tapPartPoint,
 } from '../e2e/support/inspection.js';
 import {aimCamera} from '../e2e/support/modelView.js';
@@ -54,25 +50,3 @@ test('section, X-ray and part details', async ({startApp}) => {
   await page.getByRole('listitem', {name: /^Mass: \d/}).waitFor();
   await captureTool(page, 'part-details');
 });
-
-test('compare', async ({startApp}) => {
-  const page = await startWithTwoVersions(startApp);
-  await captureTool(page, 'compare');
-  await getButton(page, 'Overlay').tap();
-  await captureTool(page, 'compare-overlay');
-  await getButton(page, 'Added: Riser').tap();
-  await captureTool(page, 'compare-framed');
-});
-
-for (const [name, startScenario, distance, text] of [
-  ['fit-wall', startWithBench, 0.1, 'from the wall'],
-  ['fit-through-wall', startWithBench, -0.05, 'into the wall'],
-  ['fit-clearance', startWithTwoBlocks, 35, 'clear'],
-  ['fit-collision', startWithTwoBlocks, 20, 'Collision'],
-]) {
-  test(name, async ({startApp}) => {
-    const page = await startScenario(startApp, distance);
-    await getReadout(page).getByText(text).waitFor();
-    await captureTool(page, name);
-  });
-}

@@ -1,0 +1,74 @@
+import {getButton, openElement} from './fixtures.js';
+import {openTool} from './inspection.js';
+import {convertPartToRoom, moveCamera} from './modelView.js';
+import {
+  addModel,
+  aimAtSurface,
+  getRoomScreenPoint,
+  placeModel,
+  waitForIdleScene,
+  waitForSheet,
+} from './space.js';
+import {tapAt} from './touch.js';
+
+const BENCH_DEPTH_METERS = 0.75;
+
+/** Places the waiting model square to the room, from a camera at `cameraOffset`. */
+async function placeSquarely(page, surfaceName, target, cameraOffset) {
+  await aimAtSurface(page, surfaceName);
+  await moveCamera(page, {
+    position: target.map((value, axis) => value + cameraOffset[axis]),
+    target,
+  });
+  await page.getByText('Tap to place').waitFor();
+  await tapAt(page, await getRoomScreenPoint(page, target));
+  await getButton(page, 'Inspect').waitFor();
+  await waitForIdleScene(page);
+}
+
+/** Opens Fit check on a full-size bench whose back is `gapMeters` from the wall. */
+export async function startWithBench(startApp, gapMeters) {
+  const {page} = await startApp({samples: ['workbench']});
+  await openElement(page, 'Workbench');
+  await placeSquarely(
+    page,
+    'floor',
+    [0.8, 0, gapMeters + BENCH_DEPTH_METERS / 2],
+    [0, 1.5, 2],
+  );
+  await openTool(page, 'Fit check');
+  await getButton(page, 'Check walls at 1:1').tap();
+  await moveCamera(page, {position: [3.9, 1.9, 2.6], target: [1, 0.5, 0.3]});
+  return page;
+}
+
+/** Opens Fit check on a 40 mm cube and a 10 mm cube with centres `offsetMm` apart. */
+export async function startWithTwoBlocks(startApp, offsetMm) {
+  const {page} = await startApp({samples: ['testShapes']});
+  const cameraOffset = [0, 0.14, 0.2];
+  await openElement(page, 'Test shapes', 'Block');
+  await placeSquarely(page, 'desk', [-2, 0.74, 0.5], cameraOffset);
+  const target = await convertPartToRoom(page, [offsetMm, 0, 0]);
+  await addModel(page, 'Test shapes', 'Small block');
+  await placeSquarely(page, 'desk', target, cameraOffset);
+  await openTool(page, 'Fit check');
+  return page;
+}
+
+/** Opens Compare on versions V1 and V2 of the gear drive, side by side. */
+export async function startWithTwoVersions(startApp) {
+  const {page} = await startApp({samples: ['gearDrive']});
+  await getButton(page, 'Open Gear drive').tap();
+  await getButton(page, 'Workspace or version: Main').tap();
+  await page.getByRole('radio', {name: 'V2'}).tap();
+  await getButton(page, 'Open Gear drive').tap();
+  await placeModel(page, 'desk');
+  await openTool(page, 'Compare');
+  await getButton(page, 'Add a version').tap();
+  await waitForSheet(page);
+  await page.getByRole('radio', {name: 'V1'}).tap();
+  await getButton(page, 'Add Gear drive to space').tap();
+  await placeModel(page, 'desk', [-2.1, 0.74, 0.2]);
+  await page.getByRole('group', {name: 'Changed parts'}).waitFor();
+  return page;
+}
