@@ -1,10 +1,6 @@
-import {getButton,} from './fixtures.js';
-import {
-  convertPartToScreen,
-} from './modelView.js';
-import {
-  startWithPlacedModel,
-} from './space.js';
+import {getButton} from './fixtures.js';
+import {convertPartToScreen} from './modelView.js';
+import {startWithPlacedModel} from './space.js';
 import {tapAt} from './touch.js';
 
 export const PLATE_VIEW = {positionMm: [30, -90, 120], targetMm: [0, 0, 0]};
@@ -14,7 +10,7 @@ function getPanel(page) {
 }
 
 /** The open tool's answer and the line under it. */
-export function(page) {
+export function getReadout(page) {
   return getPanel(page).getByRole('status');
 }
 
@@ -36,4 +32,3 @@ export async function startWithTestShape(startApp, elementName) {
 export async function tapPartPoint(page, partPointMm) {
   await tapAt(page, await convertPartToScreen(page, partPointMm));
 }
-
