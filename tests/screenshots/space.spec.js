@@ -141,6 +141,13 @@ test('no camera', async ({startApp}) => {
   await captureSpace(page, 'camera-denied');
 
   await getButton(page, 'Back').tap();
+  await setPreviewSetting(page, 'cameraPermission', 'granted');
+  await controlRoom(page, 'setStatus', 'unavailable');
+  await getButton(page, 'Open Gear drive').tap();
+  await page.getByText('AR couldn’t start').waitFor();
+  await captureSpace(page, 'ar-unavailable');
+
+  await getButton(page, 'Back').tap();
   await controlRoom(page, 'setSupported', false);
   await getButton(page, 'Open Gear drive').tap();
   await getButton(page, 'Inspect').waitFor();

@@ -1,11 +1,13 @@
 /**
  * Returns what the screen is busy with, which decides its controls:
- * `noModels`, `cameraDenied`, `failed`, `placing`, `loading` or `ready`.
+ * `noModels`, `cameraDenied`, `arUnavailable`, `failed`, `placing`, `loading` or
+ * `ready`.
  */
 export function getSpacePhase({
   model,
   viewMode,
   cameraAccess,
+  isArUnavailable,
   placementRequest,
 }) {
   if (!model) {
@@ -13,6 +15,9 @@ export function getSpacePhase({
   }
   if (viewMode === 'ar' && cameraAccess === 'denied') {
     return 'cameraDenied';
+  }
+  if (viewMode === 'ar' && isArUnavailable) {
+    return 'arUnavailable';
   }
   if (model.state === 'failed') {
     return 'failed';

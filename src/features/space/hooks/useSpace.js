@@ -11,6 +11,7 @@ import {useLayers} from './useLayers';
 import {usePlacement} from './usePlacement';
 import {useScaleControl} from './useScaleControl';
 import {useSpaceScene} from './useSpaceScene';
+import {useIsArUnavailable} from './useTracking';
 
 /** The state and the actions that the parts of the Space screen share. */
 export function useSpace() {
@@ -22,6 +23,7 @@ export function useSpace() {
   const cameraAccess = useCameraAccess();
   const hasCamera = cameraAccess === 'granted';
   const isArSupported = cameraAccess !== 'unsupported';
+  const isArUnavailable = useIsArUnavailable();
   const [preferredViewMode, setViewMode] = useState('ar');
   const viewMode = isArSupported ? preferredViewMode : '3d';
 
@@ -62,6 +64,7 @@ export function useSpace() {
       model,
       viewMode,
       cameraAccess,
+      isArUnavailable,
       placementRequest: placement.request,
     }),
     model,
@@ -72,6 +75,7 @@ export function useSpace() {
     hasUsedGesture,
     viewMode,
     setViewMode,
+    cameraAccess,
     hasCamera,
     isArSupported,
     layers,

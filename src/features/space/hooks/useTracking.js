@@ -15,6 +15,13 @@ export function useTrackingStatus() {
   return useTrackingValue('status', tracking => tracking.getStatus());
 }
 
+export function useIsArUnavailable() {
+  return useTrackingValue(
+    'status',
+    tracking => tracking.getStatus() === 'unavailable',
+  );
+}
+
 export function useHasSurface() {
   return useTrackingValue(
     'planes',

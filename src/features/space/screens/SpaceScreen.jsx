@@ -45,7 +45,7 @@ function SpaceContent({onBack}) {
         scene={scene}
         controller={space.controller}
         viewMode={space.viewMode}
-        hasCamera={space.hasCamera}
+        cameraAccess={space.cameraAccess}
         isSheetOpen={layers.sheetName !== null}
         toolsSize={toolsSize}>
         <InspectionLayer scene={scene} />

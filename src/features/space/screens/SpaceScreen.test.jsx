@@ -1,3 +1,4 @@
+import {Canvas} from '@react-three/fiber/native';
 import {screen} from '@testing-library/react-native';
 import {DEFAULT_PLACEMENT} from 'dryfit-functions/shared/layoutSchema';
 
@@ -36,6 +37,25 @@ describe('the camera', () => {
     services.permissions.getCameraStatus.mockResolvedValue('granted');
     await drawFrame(() => foreground.setValue(true));
     expect(screen.getByText('Looking for a surface')).toBeVisible();
+  });
+
+  test('offers the 3D view when AR does not start', async () => {
+    const {drawFrame, loadModel, publishTracking} = await renderSpace();
+    await loadModel();
+    await drawFrame(() => publishTracking('status', 'unavailable'));
+    expect(screen.getByText('AR couldn’t start')).toBeVisible();
+    await pressButton('View in 3D instead');
+    expect(screen.getByLabelText('Inspect')).toBeVisible();
+  });
+
+  test('delays the canvas until access is decided', async () => {
+    let resolveStatus;
+    const {drawFrame} = await renderSpace({
+      cameraStatus: new Promise(resolve => (resolveStatus = resolve)),
+    });
+    expect(screen.UNSAFE_queryByType(Canvas)).toBeNull();
+    await drawFrame(() => resolveStatus('granted'));
+    expect(screen.UNSAFE_queryByType(Canvas)).not.toBeNull();
   });
 
   test('stays mounted through the 3D view and a sheet', async () => {

@@ -1,4 +1,4 @@
-import {ScrollView} from 'react-native';
+import {Platform, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -30,6 +30,26 @@ const FAILURES_BY_CODE = {
   'cad/no-access': NO_ACCESS_FAILURE,
   'session/no-cad-access': NO_ACCESS_FAILURE,
 };
+
+function ArUnavailable({isCompact, onViewIn3d}) {
+  return (
+    <EmptyState
+      isCompact={isCompact}
+      icon="camera-off-outline"
+      title="AR couldn’t start"
+      message={
+        Platform.OS === 'android'
+          ? 'Install or update Google Play Services for AR in the Play Store, then open your model again.'
+          : 'Close any other app that is using the camera, then open your model again.'
+      }>
+      <Button
+        title="View in 3D instead"
+        icon="cube-outline"
+        onPress={onViewIn3d}
+      />
+    </EmptyState>
+  );
+}
 
 function CameraDenied({isCompact, onViewIn3d}) {
   const {permissions} = useServices();
@@ -94,6 +114,7 @@ function NoModels({isCompact, onAddModel}) {
 }
 
 const COMPONENTS_BY_PHASE = {
+  arUnavailable: ArUnavailable,
   cameraDenied: CameraDenied,
   failed: FailedModel,
   noModels: NoModels,

@@ -19,7 +19,7 @@ export function SpaceStage({
   scene,
   controller,
   viewMode,
-  hasCamera,
+  cameraAccess,
   isSheetOpen,
   toolsSize,
   children,
@@ -39,9 +39,10 @@ export function SpaceStage({
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, shiftStyle]}>
-      {hasCamera && <CameraView />}
+      {cameraAccess === 'granted' && <CameraView />}
       {viewMode === '3d' && <StudioBackdrop />}
-      <SceneCanvas scene={scene} />
+      {/* Under iOS's permission alert, a new canvas would block JavaScript. */}
+      {cameraAccess !== 'checking' && <SceneCanvas scene={scene} />}
       <GestureSurface
         controller={controller}
         label={viewMode === 'ar' ? 'Room view' : '3D view'}
