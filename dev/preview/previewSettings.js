@@ -5,6 +5,10 @@ const DEFAULT_SETTINGS = {
   signInProvider: 'apple',
   // 'android' has no samples and 16 depth bits. Set it before opening Space.
   glContext: 'ios',
+  // The amplitude of hand tremor about two axes.
+  tremorDegrees: 0,
+  // How long after its camera image a pose arrives.
+  poseDelayMs: 0,
 };
 
 const changeEvents = new EventTarget();

@@ -1,7 +1,10 @@
-import {PerspectiveCamera, Vector3} from 'three';
+import {Vector3} from 'three';
+import {hasCameraMoved} from '../../src/engine/pins';
 import {createTrackingState} from '../../src/services/device/tracking/createTrackingState';
+import {getSetting, subscribeToSetting} from '../preview/previewSettings';
 import {attachCameraInput} from './attachCameraInput';
 import {loadImage, readGrayImage, rectifyPhoto} from './browserImages';
+import {createHandheldCamera} from './createHandheldCamera';
 import {createRoomRenderer} from './createRoomRenderer';
 import {createWorldFrame} from './createWorldFrame';
 import {findImageTarget, TEMPLATE_SIZE_PIXELS} from './findImageTarget';
@@ -22,22 +25,30 @@ const DETECTION_INTERVAL_MS = 150;
  */
 export function createSimulatedRoom() {
   const {reader, publishValue, resetValues} = createTrackingState();
-  const camera = new PerspectiveCamera();
-  camera.rotation.order = 'YXZ';
   let worldFrame = createWorldFrame();
   let renderer = null;
   let scanStep = 0;
   let forcedStatus = null;
   let isSupported = true;
+  let roomPose = null;
+  const {camera, setPanSpeed, updateCamera, updateFrameTimer} =
+    createHandheldCamera({
+      getSetting,
+      onImage: () => renderer?.requestFrame(),
+      onPose(pose) {
+        roomPose = pose;
+        publishCamera();
+      },
+    });
+  subscribeToSetting('tremorDegrees', updateFrameTimer);
 
   function publishCamera() {
     if (!renderer) {
       return;
     }
-    renderer.requestFrame();
     const status = forcedStatus ?? (scanStep > 0 ? 'normal' : 'initializing');
-    if (status === 'normal') {
-      publishValue('pose', worldFrame.convertPoseToWorld(camera));
+    if (status === 'normal' && roomPose) {
+      publishValue('pose', worldFrame.convertPoseToWorld(roomPose));
     }
     publishValue('status', status);
   }
@@ -58,16 +69,10 @@ export function createSimulatedRoom() {
     publishValue('planes', planes);
   }
 
-  function updateCamera(mutateCamera) {
-    mutateCamera(camera);
-    camera.updateMatrixWorld();
-    publishCamera();
-  }
-
   function setCamera({position, target}) {
-    updateCamera(() => {
-      camera.position.set(...position);
-      camera.lookAt(...target);
+    updateCamera(steadyCamera => {
+      steadyCamera.position.set(...position);
+      steadyCamera.lookAt(...target);
     });
   }
 
@@ -150,12 +155,13 @@ export function createSimulatedRoom() {
     // A search costs a frame read-back, so it runs once per camera stop.
     const timer = setInterval(() => {
       const pose = reader.getPose();
-      const isSteady = pose === previousPose;
+      const isSteady =
+        pose && previousPose && !hasCameraMoved(previousPose, pose);
       previousPose = pose;
       if (!template || !isSteady || reader.getStatus() !== 'normal') {
         return;
       }
-      if (pose !== searchedPose) {
+      if (!searchedPose || hasCameraMoved(searchedPose, pose)) {
         searchedPose = pose;
         match = findImageTarget({
           frame: renderer.captureGrayImage(),
@@ -191,6 +197,7 @@ export function createSimulatedRoom() {
     viewpoints: VIEWPOINTS,
     lookAt,
     setCamera,
+    setPanSpeed,
     isScanComplete: () => scanStep === SCAN_STEP_COUNT,
     convertWorldToRoom: point => worldFrame.convertPointToRoom(point),
     convertRoomToWorld: point => worldFrame.convertPointToWorld(point),

@@ -1,4 +1,6 @@
-import {expect, test} from './support/fixtures.js';
+import {MathUtils, Quaternion} from 'three';
+
+import {expect, setPreviewSetting, test} from './support/fixtures.js';
 import {getModelRoomBounds, startWithPlacedModel} from './support/space.js';
 
 function getCameraRoomPosition(page) {
@@ -33,4 +35,26 @@ test('the keyboard and a right-drag move the camera, not the model', async ({
   await page.keyboard.up('e');
 
   expect(await getModelRoomBounds(page)).toEqual(startBounds);
+});
+
+test('the tremor setting shakes the tracked camera by its amplitude', async ({
+  startApp,
+}) => {
+  const {page} = await startWithPlacedModel(startApp, {sample: 'wallBracket'});
+  const getQuaternion = async () =>
+    new Quaternion().fromArray(
+      await page.evaluate(
+        () => window.preview.services.tracking.getPose().quaternion,
+      ),
+    );
+  const restQuaternion = await getQuaternion();
+  await setPreviewSetting(page, 'poseDelayMs', 33);
+  await setPreviewSetting(page, 'tremorDegrees', 0.2);
+  await expect
+    .poll(
+      async () =>
+        MathUtils.radToDeg(restQuaternion.angleTo(await getQuaternion())),
+      {intervals: [50]},
+    )
+    .toBeCloseTo(0.2, 1);
 });

@@ -2,6 +2,7 @@ export {AmbientOcclusion} from './AmbientOcclusion';
 export {ContactShadow} from './ContactShadow';
 export {createBatchedModel} from './createBatchedModel';
 export {listRayCandidates} from './listRayCandidates';
+export {createVariantMaterials} from './createVariantMaterials';
 export {
   findOutermostVertex,
   getDequantizationMatrix,

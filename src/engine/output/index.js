@@ -1,2 +1,3 @@
 export {FrameRenderer} from './FrameRenderer';
 export {FrameScheduler} from './FrameScheduler';
+export {ShaderPrecompiler} from './ShaderPrecompiler';

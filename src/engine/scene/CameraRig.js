@@ -25,6 +25,8 @@ export class CameraRig {
     this.frustum = getOrbitFrustum(this.viewport, this.getUncoveredArea());
     this.orbit = new Orbit();
     this.trackedCamera = null;
+    // From the tracked orientation to the camera's, or null if they are equal.
+    this.leadRotation = null;
     this.viewpoint = null;
   }
 
@@ -51,15 +53,20 @@ export class CameraRig {
     if (!this.trackedCamera) {
       return;
     }
-    const {pose, projection} = this.trackedCamera;
+    const {pose, projection, leadRotation} = this.trackedCamera;
+    this.leadRotation = leadRotation;
     this.frustum = projection;
     this.camera.position.fromArray(pose.position);
     this.camera.quaternion.fromArray(pose.quaternion);
+    if (leadRotation) {
+      this.camera.quaternion.premultiply(leadRotation);
+    }
     this.camera.updateMatrixWorld();
   }
 
   applyOrbitPose(spaceRoot) {
     const {camera, viewpoint} = this;
+    this.leadRotation = null;
     this.frustum = getOrbitFrustum(this.viewport, this.getUncoveredArea());
     if (viewpoint) {
       spaceRoot.localToWorld(camera.position.fromArray(viewpoint.position));

@@ -22,7 +22,10 @@ export class OnDemandScene extends Scene {
     return this.pendingFrameCount > 0;
   }
 
-  /** `canvas` is `{requestFrame, captureImage}`. Returns the function that detaches it. */
+  /**
+   * `canvas` is `{requestFrame, requestPoseFrame, captureImage}`. Returns the
+   * function that detaches it.
+   */
   attachCanvas(canvas) {
     this.canvas = canvas;
     this.requestFrame();
@@ -45,6 +48,12 @@ export class OnDemandScene extends Scene {
   requestFrames(frameCount) {
     this.pendingFrameCount = Math.max(this.pendingFrameCount, frameCount);
     this.canvas?.requestFrame();
+  }
+
+  /** Requests a frame that does not wait for the next display frame. */
+  requestPoseFrame() {
+    this.pendingFrameCount = Math.max(this.pendingFrameCount, 1);
+    this.canvas?.requestPoseFrame();
   }
 
   /** Requests a frame, unless the one being prepared will show the change. */

@@ -73,12 +73,15 @@ export class SpaceScene extends QueryableScene {
     this.resetOrbit();
   }
 
-  /** `trackedCamera` is `{pose, projection}` as tracking reports them, or null. */
+  /**
+   * `trackedCamera` is null, or `{pose, projection}` as tracking reports them with
+   * RotationPredictor's `leadRotation`, which only drawing applies.
+   */
   setTracking({trackedCamera, isTrackingLost}) {
     this.cameraRig.trackedCamera = trackedCamera;
     this.isTrackingLost = isTrackingLost;
     if (this.viewMode === 'ar') {
-      this.requestFrame();
+      this.requestPoseFrame();
     }
   }
 

@@ -1,5 +1,6 @@
 export {IDENTITY_PART_TRANSFORM} from './keyframes';
 export {getEdgeArrow} from './projection';
 export {getModelsWorldSphere} from './sceneBounds';
+export {RotationPredictor} from './RotationPredictor';
 export {SpaceScene} from './SpaceScene';
 export {EASE_DURATION_MS, SMOOTHING_DURATION_MS, Tween} from './Tween';

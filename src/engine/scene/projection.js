@@ -48,18 +48,22 @@ export function setProjection(camera, frustum, {near, far}) {
   camera.projectionMatrixInverse.copy(camera.projectionMatrix).invert();
 }
 
-/** Returns the world ray through a viewport point. */
-export function unprojectPoint({camera, frustum, viewport}, x, y) {
+/** Returns the world ray through a viewport point, from the pose without extrapolation. */
+export function unprojectPoint(
+  {camera, frustum, viewport, leadRotation},
+  x,
+  y,
+) {
   const {left, right, top, bottom} = frustum;
   const direction = new Vector3(
     left + ((right - left) * x) / viewport.width,
     top + ((bottom - top) * y) / viewport.height,
     -1,
-  );
-  return new Ray(
-    camera.position.clone(),
-    direction.transformDirection(camera.matrixWorld),
-  );
+  ).transformDirection(camera.matrixWorld);
+  if (leadRotation) {
+    direction.applyQuaternion(leadRotation.clone().invert());
+  }
+  return new Ray(camera.position.clone(), direction);
 }
 
 /**

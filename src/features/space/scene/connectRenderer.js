@@ -1,6 +1,10 @@
 import {Platform} from 'react-native';
 
-import {FrameRenderer, FrameScheduler} from '../../../engine/output';
+import {
+  FrameRenderer,
+  FrameScheduler,
+  ShaderPrecompiler,
+} from '../../../engine/output';
 
 /**
  * expo-gl queues frames without a limit, so a slow GPU would lag ever further
@@ -18,6 +22,7 @@ export function connectRenderer({scene, renderer, appState, graphics}) {
   const gl = renderer.getContext();
   const frameRenderer = new FrameRenderer(renderer);
   const scheduler = new FrameScheduler(presentFrame);
+  const precompiler = new ShaderPrecompiler(renderer);
   let isCapturing = false;
 
   function presentFrame() {
@@ -29,6 +34,9 @@ export function connectRenderer({scene, renderer, appState, graphics}) {
     scene.prepareFrame(performance.now());
     frameRenderer.drawFrame(scene, scene.getCamera());
     gl.endFrameEXP();
+    if (scene.getVisibleNodes().length === 0) {
+      precompiler.compileNextVariant(performance.now());
+    }
   }
 
   // Android's snapshot reads the back buffer, which presenting leaves undefined.
@@ -54,5 +62,6 @@ export function connectRenderer({scene, renderer, appState, graphics}) {
     detachCanvas();
     scheduler.cancelRequests();
     frameRenderer.dispose();
+    precompiler.dispose();
   };
 }

@@ -2,6 +2,7 @@ import {Canvas} from '@react-three/fiber/native';
 import {act, screen} from '@testing-library/react-native';
 import {GLView} from 'expo-gl';
 import {PixelRatio, Platform, View} from 'react-native';
+import {Plane} from 'three';
 
 import {
   createTestScene,
@@ -112,6 +113,34 @@ test('draws at the resolution of the screen', async () => {
 test('presents one frame for one request', async () => {
   const {scene, gl} = await renderCanvas();
   expect(await countPresentedFrames(gl, () => scene.requestFrame())).toBe(1);
+});
+
+test('presents one frame for a queue of poses, before any timer runs', async () => {
+  const {scene, gl} = await renderCanvas();
+  const {trackedCamera} = scene.cameraRig;
+  gl.endFrameEXP.mockClear();
+  scene.setTracking({trackedCamera, isTrackingLost: false});
+  scene.setTracking({trackedCamera, isTrackingLost: false});
+  jest.runAllTicks();
+  expect(gl.endFrameEXP).toHaveBeenCalledTimes(1);
+});
+
+test('links no model shader for a section or a wall after the surface scan', async () => {
+  const {scene, gl} = await renderCanvas();
+  const {storedOrigin} = scene.spaceRoot;
+  scene.setOrigin(null);
+  const poseTimer = setInterval(() => scene.requestPoseFrame(), 33);
+  await jest.advanceTimersByTimeAsync(2000);
+  clearInterval(poseTimer);
+  gl.shaderSource.mockClear();
+  await drawFrames(() => scene.setOrigin(storedOrigin));
+  const model = scene.getBatchedModel('model');
+  await drawFrames(() => model.setSectionPlane(new Plane()));
+  await drawFrames(() => model.setWallPlanes([new Plane()]));
+  expect(gl.shaderSource).not.toHaveBeenCalledWith(
+    expect.anything(),
+    expect.stringContaining('partRecords'),
+  );
 });
 
 test('waits for queued frames only on Android', async () => {
