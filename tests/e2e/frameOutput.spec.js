@@ -71,7 +71,7 @@ for (const glContext of ['ios', 'android']) {
       const yValues = traceSilhouette(await captureCanvas(page));
       const aliasedYValues = yValues.map(Math.round);
       expect(getRoughness(yValues)).toBeLessThan(
-        0.75 * getRoughness(aliasedYValues),
+        0.6 * getRoughness(aliasedYValues),
       );
     });
 

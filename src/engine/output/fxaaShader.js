@@ -11,11 +11,12 @@ out vec4 fragmentColor;
 
 const float MIN_EDGE_CONTRAST = 0.08;
 // Below FXAA's usual 0.75, which would blur CAD edges.
-const float SUBPIXEL_STRENGTH = 0.5;
+const float SUBPIXEL_STRENGTH = 0.25;
 const int SEARCH_STEP_COUNT = 8;
 
-// Luma plus alpha: 0 for the background, 1 for black and 2 for white.
-const vec4 SIGNAL_WEIGHTS = vec4(0.299, 0.587, 0.114, 1.0);
+// 0 for the background, 2 for black and 3 for white, so that a silhouette
+// outweighs the CAD edge that runs along it.
+const vec4 SIGNAL_WEIGHTS = vec4(0.299, 0.587, 0.114, 2.0);
 
 float readSignal(vec2 uv) {
   return dot(textureLod(sceneImage, uv, 0.0), SIGNAL_WEIGHTS);
