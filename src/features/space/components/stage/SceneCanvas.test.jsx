@@ -186,7 +186,7 @@ test('allocates 24 depth bits only for a context without samples', async () => {
   const {gl} = await renderCanvas();
   const formats = gl.renderbufferStorage.mock.calls.map(([, format]) => format);
   expect(formats).toEqual(
-    Platform.select({android: ['DEPTH_COMPONENT24'], ios: []}),
+    Platform.select({android: ['DEPTH24_STENCIL8'], ios: []}),
   );
 });
 
