@@ -34,7 +34,7 @@ export function connectRenderer({scene, renderer, appState, graphics}) {
     scene.prepareFrame(performance.now());
     frameRenderer.drawFrame(scene, scene.getCamera());
     gl.endFrameEXP();
-    if (scene.getVisibleNodes().length === 0) {
+    if (scene.getModelIds().length === 0) {
       precompiler.compileNextVariant(performance.now());
     }
   }
