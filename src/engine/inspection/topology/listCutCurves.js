@@ -6,7 +6,7 @@ import {NORMAL_TOLERANCE_RADIANS} from './CadFace';
 import {CutCurve} from './CutCurve';
 
 // The search runs outwards from the ray, and stops after this many segments.
-const MAX_SEGMENT_COUNT = 1500;
+const MAX_SEGMENT_COUNT = 800;
 const MAX_FACE_COUNT = 6;
 
 /**
@@ -25,8 +25,18 @@ export function listCutCurves(topology, plane, ray) {
   }
   const isBoxCut = box =>
     box.clone().expandByScalar(1).intersectsPlane(gridPlane);
+  const {vertices} = topology.geometry;
+  const {x, y, z} = gridPlane.normal;
+  const getHeight = index =>
+    x * vertices[index * 4] +
+    y * vertices[index * 4 + 1] +
+    z * vertices[index * 4 + 2] +
+    gridPlane.constant;
   const createCollector = segments => (a, b, c) => {
-    const segment = cutTriangle(topology, gridPlane, [a, b, c]);
+    const heights = [getHeight(a), getHeight(b), getHeight(c)];
+    const isBelow = heights[0] < 0;
+    const isCut = heights[1] < 0 !== isBelow || heights[2] < 0 !== isBelow;
+    const segment = isCut && cutTriangle(topology, [a, b, c], heights);
     if (segment) {
       const point = new Vector3();
       const {start, end} = segment;
@@ -77,19 +87,11 @@ function isInPlane(face, plane) {
 }
 
 /**
- * The segment `{start, end}` in which `gridPlane` cuts a triangle, or null. Each
+ * The segment `{start, end}` at height 0 of a triangle with `heights`, or null. Each
  * end is a crossing `{point, key, side}`. The winding orders the two, so that a
  * segment ends where that of the next triangle starts.
  */
-function cutTriangle(topology, {normal, constant}, corners) {
-  const {vertices} = topology.geometry;
-  const heights = corners.map(
-    index =>
-      normal.x * vertices[index * 4] +
-      normal.y * vertices[index * 4 + 1] +
-      normal.z * vertices[index * 4 + 2] +
-      constant,
-  );
+function cutTriangle(topology, corners, heights) {
   const createCrossing = (above, below) => {
     const point = topology
       .getPoint(corners[above])
