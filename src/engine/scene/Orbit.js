@@ -67,6 +67,12 @@ export class Orbit {
     );
   }
 
+  lookAlong(worldDirection) {
+    const {x, y, z} = worldDirection;
+    this.azimuthRadians = Math.atan2(-x, -z);
+    this.elevationRadians = Math.atan2(-y, Math.hypot(x, z));
+  }
+
   /** Magnifies by `factor`, within limits set by the radius of all models. */
   zoomView(factor, sceneRadiusMeters) {
     const {point, distanceMeters} = this.focus.value;

@@ -179,6 +179,12 @@ export class SpaceScene extends QueryableScene {
     this.requestFrame();
   }
 
+  /** Turns the 3D view to look along the Vector3 `worldDirection`, and fits it. */
+  lookAlong(worldDirection) {
+    this.cameraRig.orbit.lookAlong(worldDirection);
+    this.fitOrbit();
+  }
+
   resetOrbit() {
     const headingDegrees = this.spaceRoot.storedOrigin?.headingDegrees ?? 0;
     this.cameraRig.orbit.resetView(headingDegrees);
