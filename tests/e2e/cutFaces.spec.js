@@ -85,6 +85,18 @@ test.describe('cut faces and hidden parts', {tag: '@inspection'}, () => {
     await expectTapToSelect(page, [0, 4.62, 12], 'Screw');
   });
 
+  test('a tap on a cut shaft inside its gear selects the shaft', async ({
+    startApp,
+  }) => {
+    const page = await startIn3dView(startApp, {sample: 'gearDrive'});
+    const slider = await openSectionOnX(page);
+    const {width, height} = await slider.boundingBox();
+    await slider.tap({position: {x: 6 + 0.31 * (width - 12), y: height / 2}});
+    await setViewpoint(page, [250, -200, 200], [-50, -20, 84]);
+
+    await expectTapToSelect(page, [-50, -20, 84], 'Output shaft');
+  });
+
   test('a second tap selects the part behind a translucent one', async ({
     startApp,
   }) => {

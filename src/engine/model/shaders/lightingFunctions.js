@@ -21,8 +21,7 @@ float getStudioRadiance(vec3 direction, vec3 up, vec3 toKeyLight) {
 }
 
 // CAD exports carry only a colour. A light grey is usually steel or aluminium.
-float estimateMetalness(vec3 albedo) {
-  float value = max(albedo.r, max(albedo.g, albedo.b));
+float estimateMetalness(vec3 albedo, float value) {
   float chroma = value - min(albedo.r, min(albedo.g, albedo.b));
   float greyness = (1.0 - smoothstep(0.08, 0.2, chroma))
     * smoothstep(0.3, 0.5, value) * (1.0 - smoothstep(0.86, 0.96, value));
@@ -44,15 +43,18 @@ vec3 shadeSurface(vec3 albedo, vec3 normal, vec3 viewDirection, float grazing) {
     + 0.58 * max(dot(normal, toKeyLight), 0.0)
     + 0.34 * (1.0 - grazing);
   float visibility = getSkyVisibility(dot(normal, up));
-  float light = visibility * mix(irradiance, radiance, estimateMetalness(albedo));
+  float value = max(albedo.r, max(albedo.g, albedo.b));
+  float light = visibility * mix(irradiance, radiance, estimateMetalness(albedo, value));
   // The selection glows, so that it keeps the accent colour in shade.
   light = mix(light, 1.08, 0.55 * outlineStrength);
 
   // No real finish is as dark as CAD's black.
   vec3 linearAlbedo = albedo * albedo * 0.993 + 0.007;
+  // Only reflections show the form of a dark part, so it gets more of them.
+  float reflectance = mix(0.036, 0.02, smoothstep(0.1, 0.5, value));
   float rim = grazing * grazing * grazing;
   vec3 linearColor = linearAlbedo * light
-    + visibility * radiance * (0.02 + 0.1 * rim * grazing)
+    + visibility * radiance * (reflectance + 0.1 * rim * grazing)
     + RIM_LIGHT_COLOR * rim * (0.03 + 0.12 * max(dot(normal.xy, vec2(0.8, 0.6)), 0.0));
   // Highlights roll off instead of clipping, so white parts keep their form.
   float peak = max(linearColor.r, max(linearColor.g, linearColor.b));

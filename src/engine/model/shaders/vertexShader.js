@@ -31,6 +31,8 @@ const vec4 OUTSIDE_CLIP_VOLUME = vec4(2.0, 2.0, 2.0, 1.0);
 // Of half the view's height: about half a point.
 const float MAX_DEPTH_BIAS_RATIO = 0.0012;
 const float DEPTH_BIAS_PER_THICKNESS = 0.3;
+// Of half the view's height: edges this far apart have their full strength.
+const float CLEAR_EDGE_SPACING_RATIO = 0.009;
 
 vec4 readTexel(int record, int texel) {
   int column = record % ${RECORDS_PER_ROW} * ${TEXELS_PER_RECORD} + texel;
@@ -48,7 +50,7 @@ vec4 getSurfaceColor(int record, int flags) {
   vec4 surface = baseColor;
   float value = max(surface.r, max(surface.g, surface.b));
   surface.rgb = mix(surface.rgb, XRAY_FACE_COLOR, xray * mix(0.75, 0.12, value));
-  float xrayAlpha = 0.26 * xrayDensity;
+  float xrayAlpha = 0.26 * sqrt(xrayDensity);
   if ((flags & FLAG_TINTED) != 0) {
     ivec3 tint = ivec3(readTexel(record, 4).w) >> ivec3(16, 8, 0) & 255;
     surface.rgb = mix(surface.rgb, vec3(tint) / 255.0, 0.92);
@@ -63,18 +65,21 @@ vec4 getSurfaceColor(int record, int flags) {
   return vec4(surface.rgb, min(surface.a, mix(1.0, xrayAlpha, xray)));
 }
 
-// Edges fade where they are dense on screen and would blacken their part. In
-// X-ray they also fade with depth, which separates the front from the back.
-vec4 getEdgeColor(vec4 surface, float screenSpacing, float depthFraction) {
-  bool isNearlyBlack = max(surface.r, max(surface.g, surface.b)) < 0.22;
-  vec3 solidColor = isNearlyBlack ? surface.rgb * 0.5 + 0.42 : surface.rgb * 0.22;
-  float sizeFade = smoothstep(0.0, 0.009, screenSpacing);
-  float depthFade = mix(1.0, 0.5 * xrayDensity, smoothstep(0.3, 0.75, depthFraction));
-  float xrayAlpha = mix(0.25 * xrayDensity * xrayDensity, 0.95, sizeFade) * depthFade;
-  return mix(
-    vec4(solidColor, mix(0.2, 0.7, sizeFade)),
-    vec4(surface.rgb * 0.16 + XRAY_EDGE_COLOR, xrayAlpha),
-    xray
+// Edges fade where they are dense on screen and would blacken their part.
+vec4 getEdgeColor(vec3 albedo, float screenSpacing) {
+  bool isNearlyBlack = max(albedo.r, max(albedo.g, albedo.b)) < 0.22;
+  float alpha = mix(0.2, 0.7, smoothstep(0.0, CLEAR_EDGE_SPACING_RATIO, screenSpacing));
+  return vec4(isNearlyBlack ? albedo * 0.5 + 0.42 : albedo * 0.22, alpha);
+}
+
+// In X-ray the edges of all parts overlap, so they need more room and are paler
+// in a large assembly. They fade with depth, which separates front from back.
+vec4 getXrayEdgeColor(vec3 albedo, float screenSpacing, float depthFraction) {
+  float clarity = screenSpacing * pow(xrayDensity, 1.3) / CLEAR_EDGE_SPACING_RATIO;
+  float depthFade = mix(0.95, 0.4, smoothstep(0.3, 0.75, depthFraction));
+  return vec4(
+    albedo * mix(0.3, 0.16, xrayDensity) + XRAY_EDGE_COLOR,
+    clamp(clarity, 0.2 * xrayDensity * xrayDensity, 1.0) * depthFade
   );
 }
 
@@ -174,9 +179,14 @@ void main() {
     float screenSpacing = worldSize / (abs(halfViewHeight) * sqrt(shapeTexel.z));
     float farClipW =
       isParallelProjection ? 1.0 : projectionMatrix[3][2] / (projectionMatrix[2][2] + 1.0);
-    color = isSelected
-      ? vec4(OUTLINE_COLOR, pass == PASS_EDGES ? 1.0 : 0.3)
-      : getEdgeColor(color, screenSpacing, 0.5 * (gl_Position.z + gl_Position.w) / farClipW);
+    float depthFraction = 0.5 * (gl_Position.z + gl_Position.w) / farClipW;
+    if (isSelected) {
+      color = vec4(OUTLINE_COLOR, pass == PASS_EDGES ? 1.0 : 0.3);
+    } else if (xray > 0.5) {
+      color = getXrayEdgeColor(color.rgb, screenSpacing, depthFraction);
+    } else {
+      color = getEdgeColor(color.rgb, screenSpacing);
+    }
   } else if (pass == PASS_SELECTION) {
     color.a = mix(0.38, 0.85, xray);
   }
