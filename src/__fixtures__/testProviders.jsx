@@ -1,4 +1,3 @@
-import {configureStore} from '@reduxjs/toolkit';
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {cleanup, configure, render} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -7,6 +6,7 @@ import {Provider} from 'react-redux';
 import {ConfirmProvider, ToastProvider} from '../components';
 import {preferencesReducer} from '../features/preferences';
 import {ServicesContext} from '../services';
+import {createStore} from '../store/createStore';
 
 const queryClients = [];
 
@@ -74,11 +74,10 @@ export function renderWithProviders(
 ) {
   const services = createTestServices(overrides);
   queryClients.push(services.queryClient);
-  const store = configureStore({
+  const store = createStore({
     reducer: {preferences: preferencesReducer, ...reducers},
     preloadedState,
-    middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({thunk: {extraArgument: services}}),
+    services,
   });
 
   function TestProviders({children}) {

@@ -1,23 +1,12 @@
-import {configureStore} from '@reduxjs/toolkit';
-
 import {createModelCache, createModelRegistry} from '../features/models';
 import {getUserKeyPrefix} from '../services/userKeys';
 import {createQueryClient} from './createQueryClient';
+import {createStore} from './createStore';
 import {persistQueries} from './queryPersistence';
 import {createRecordStorage} from './recordStorage';
 import {persistedCollections, rootReducer} from './slices';
 import {createStatePersistence} from './statePersistence';
 import {createUserFileStore} from './userData';
-
-function createStore({preloadedState, services}) {
-  return configureStore({
-    reducer: rootReducer,
-    preloadedState,
-    devTools: false,
-    middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({thunk: {extraArgument: services}}),
-  });
-}
 
 /**
  * Restores one user's store, query cache and services. Users share none of
@@ -60,7 +49,7 @@ export async function openUserScope({
     flushState: persistence.flushState,
     clearQueries: () => queryClient.clear(),
   };
-  const store = createStore({preloadedState, services});
+  const store = createStore({reducer: rootReducer, preloadedState, services});
   const stopSavingState = persistence.watchStore(store, onSaveError);
 
   async function closeScope() {

@@ -2,7 +2,11 @@ import {combineReducers} from '@reduxjs/toolkit';
 
 import {commentsCollections, commentsReducer} from '../features/comments';
 import {inspectionReducer} from '../features/inspection';
-import {layoutsCollections, modelReducers} from '../features/models';
+import {
+  layoutsCollections,
+  modelReducers,
+  provisionalCollections,
+} from '../features/models';
 import {pinsCollections, pinsReducer} from '../features/pins';
 import {
   preferencesCollections,
@@ -24,6 +28,7 @@ export const persistedCollections = Object.entries({
   layouts: layoutsCollections,
   pins: pinsCollections,
   preferences: preferencesCollections,
+  provisional: provisionalCollections,
   session: sessionCollections,
 }).flatMap(([sliceName, collections]) =>
   collections.map(collection => ({sliceName, ...collection})),

@@ -9,4 +9,10 @@ export {
   getPartBvh,
   getVertexPoint,
 } from './partGeometry';
-export {processEach, processInChunks, runInSlices} from './runInSlices';
+export {
+  assertNotAborted,
+  processEach,
+  processInChunks,
+  runInSlices,
+  setLongSlicesEnabled,
+} from './runInSlices';

@@ -3,12 +3,33 @@ import {delay} from 'es-toolkit';
 const SLICE_DURATION_MS = 10;
 // A run's first slice shares its task with whatever the caller did before it.
 const FIRST_SLICE_DURATION_MS = 4;
+// Each pause between slices waits for a display frame, so slices are longer while
+// no model has to follow the camera.
+const LONG_SLICE_DURATION_MS = 45;
 // A run that starts this soon after a slice is in the same task, and shares its
 // deadline.
 const SAME_TASK_INTERVAL_MS = 2;
 
 let deadlineMs = 0;
 let sliceEndMs = 0;
+let minSliceDurationMs = 0;
+
+/** To be enabled only while no model is on screen. */
+export function setLongSlicesEnabled(isEnabled) {
+  minSliceDurationMs = isEnabled ? LONG_SLICE_DURATION_MS : 0;
+  deadlineMs = Math.min(deadlineMs, getDeadlineMs(FIRST_SLICE_DURATION_MS));
+}
+
+function getDeadlineMs(durationMs) {
+  return Date.now() + Math.max(durationMs, minSliceDurationMs);
+}
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function assertNotAborted(signal) {
+  if (signal?.aborted) {
+    throw Object.assign(new Error('signal was aborted.'), {name: 'AbortError'});
+  }
+}
 
 /**
  * Runs the generator `steps` to its end and resolves with its return value.
@@ -17,18 +38,18 @@ let sliceEndMs = 0;
  * is aborted.
  */
 export async function runInSlices(steps, signal) {
-  if (Date.now() - sliceEndMs > SAME_TASK_INTERVAL_MS) {
-    deadlineMs = Date.now() + FIRST_SLICE_DURATION_MS;
+  if (Math.abs(Date.now() - sliceEndMs) > SAME_TASK_INTERVAL_MS) {
+    deadlineMs = getDeadlineMs(FIRST_SLICE_DURATION_MS);
   }
-  while (!signal?.aborted) {
+  for (;;) {
+    assertNotAborted(signal);
     const step = runSlice(steps);
     if (step.done) {
       return step.value;
     }
     await delay(0);
-    deadlineMs = Date.now() + SLICE_DURATION_MS;
+    deadlineMs = getDeadlineMs(SLICE_DURATION_MS);
   }
-  throw Object.assign(new Error('signal was aborted.'), {name: 'AbortError'});
 }
 
 function runSlice(steps) {

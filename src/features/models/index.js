@@ -1,5 +1,7 @@
 export {createModelCache} from './cache/createModelCache';
+export {FailedPartMarkers} from './components/FailedPartMarkers';
 export {LiveBadge} from './components/LiveBadge';
+export {formatLoadedParts, getModelStatusText} from './components/liveTexts';
 export {PartCountChip} from './components/PartCountChip';
 export {getModelKey, getModelLabel} from './elementRefs';
 export {useModelLoading, useSpaceSync} from './hooks/backgroundHooks';
@@ -11,6 +13,13 @@ export {createModelRegistry} from './loading/createModelRegistry';
 export {invalidateDownloads} from './loading/downloadsQuery';
 export {findRenamedParts} from './loading/findRenamedParts';
 export {
+  requestFullDetail,
+  requestRemainingDecals,
+  selectIsDecalCheckPending,
+  selectIsDetailPending,
+} from './loading/partRequests';
+export {provisionalCollections} from './loading/provisionalSlice';
+export {
   layoutsCollections,
   originChanged,
   pivotCorrected,
@@ -21,7 +30,9 @@ export {
 } from './state/layoutsSlice';
 export {
   modelLoaded,
+  modelStatusChanged,
   retryRequested as retryModel,
+  selectMissingPartCount,
 } from './state/loadStatusSlice';
 export {
   isolatePart,
@@ -32,6 +43,7 @@ export {
 export {placeBesideOthers} from './state/placeBesideOthers';
 export {purgeCadData, purgeDocument} from './state/purgeThunks';
 export {modelReducers} from './state/reducers';
+export {isOversize} from './state/scales';
 export {modelActivated, selectionChanged} from './state/selectionSlice';
 export {
   selectActiveModel,

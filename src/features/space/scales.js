@@ -11,9 +11,6 @@ export const SCALE_CHIPS = [
   {title: '1:1 Full', scale: FULL_SCALE},
 ];
 
-const MAX_UNCONFIRMED_SIZE_METERS = 5;
-// Bounds are single precision, so a 5 m model can measure slightly more.
-const SIZE_TOLERANCE_METERS = 1e-4;
 const CHIP_SNAP_RATIO = 0.04;
 
 const getRoundedRatio = scale => Number((1 / scale).toPrecision(3));
@@ -42,10 +39,4 @@ export function convertFractionToScale(fraction) {
 
 export function convertScaleToFraction(scale) {
   return 1 - Math.log(scale) / Math.log(MIN_SCALE);
-}
-
-/** Whether showing a model of `sizeMeters` at 1:1 needs a confirmation. */
-export function isOversize(sizeMeters) {
-  const limitMeters = MAX_UNCONFIRMED_SIZE_METERS + SIZE_TOLERANCE_METERS;
-  return sizeMeters !== null && Math.max(...sizeMeters) > limitMeters;
 }

@@ -39,8 +39,31 @@ const ROW_NOTES_BY_KIND = {
   missingDecal: 'Decal missing',
 };
 
-export function formatRowNote(notes, nodeId) {
-  return ROW_NOTES_BY_KIND[notes.find(note => note.partId === nodeId)?.kind];
+function countPartsOfNode(partIndices, {partStart, partEnd}) {
+  return partIndices.filter(index => index >= partStart && index < partEnd)
+    .length;
+}
+
+/** Returns the `{text, color}` under the name of `node`, or null. */
+export function getRowNote(
+  node,
+  {notes, missingPartIndices, failedPartIndices},
+) {
+  if (node.kind === 'assembly') {
+    const failedCount = countPartsOfNode(failedPartIndices, node);
+    return failedCount > 0
+      ? {text: `${formatCount(failedCount, 'part')} missing`, color: 'warning'}
+      : null;
+  }
+  if (failedPartIndices.includes(node.partStart)) {
+    return {text: 'Not downloaded yet', color: 'warning'};
+  }
+  if (missingPartIndices.includes(node.partStart)) {
+    return {text: 'Downloading…', color: 'secondaryLabel'};
+  }
+  const text =
+    ROW_NOTES_BY_KIND[notes.find(note => note.partId === node.id)?.kind];
+  return text ? {text, color: 'warning'} : null;
 }
 
 /** `matchedPartCount` is null outside a search. */

@@ -1,11 +1,14 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {AppError} from 'dryfit-functions/shared/AppError';
+import {delay} from 'es-toolkit';
 import {randomUUID} from 'expo-crypto';
 import {File, Paths} from 'expo-file-system';
 
 // The platforms share no error code for a full disk, so a write that fails
 // with less free space than this counts as one.
 const LOW_DISK_SPACE_BYTES = 100 * 1024 * 1024;
+
+const WRITE_CHUNK_BYTES = 4 * 1024 * 1024;
 
 function getFile(absolutePath) {
   return new File(`file://${absolutePath}`);
@@ -33,16 +36,23 @@ async function writeAtomically(absolutePath, writeContent) {
   }
 }
 
+/** `File.write` blocks the JavaScript thread, so a large file takes several tasks. */
+async function writeInChunks(file, bytes) {
+  file.write(bytes.slice(0, WRITE_CHUNK_BYTES));
+  for (
+    let start = WRITE_CHUNK_BYTES;
+    start < bytes.length;
+    start += WRITE_CHUNK_BYTES
+  ) {
+    await delay(0);
+    file.write(bytes.slice(start, start + WRITE_CHUNK_BYTES), {append: true});
+  }
+}
+
 /** Files under one directory of the app's documents, by relative path. */
 export function createFileStore(rootDirectory) {
   function resolvePath(path) {
     return `${fs.DocumentDirectoryPath}/${rootDirectory}/${path}`;
-  }
-
-  function writeContent(path, content) {
-    return writeAtomically(resolvePath(path), outputPath =>
-      getFile(outputPath).write(content),
-    );
   }
 
   return {
@@ -50,8 +60,14 @@ export function createFileStore(rootDirectory) {
       writeAtomically(resolvePath(path), outputPath =>
         fs.writeFile(outputPath, base64, 'base64'),
       ),
-    writeBytes: writeContent,
-    writeText: writeContent,
+    writeBytes: (path, bytes) =>
+      writeAtomically(resolvePath(path), outputPath =>
+        writeInChunks(getFile(outputPath), bytes),
+      ),
+    writeText: (path, text) =>
+      writeAtomically(resolvePath(path), outputPath =>
+        getFile(outputPath).write(text),
+      ),
     importFile: (uri, path) =>
       writeAtomically(resolvePath(path), outputPath =>
         new File(uri).move(getFile(outputPath)),

@@ -21,6 +21,11 @@ jest.mock('expo-file-system', () => ({
       this.path = uri.replace('file://', '');
     }
 
+    write(bytes, {append} = {}) {
+      const earlierChunks = append ? mockContentByPath.get(this.path) : [];
+      mockContentByPath.set(this.path, [...earlierChunks, bytes]);
+    }
+
     async move(destination) {
       mockContentByPath.set(destination.path, mockContentByPath.get(this.path));
       mockContentByPath.delete(this.path);
@@ -63,4 +68,12 @@ test.each([
   await expect(
     files.writeBase64('gear.geometry', 'AAAA'),
   ).rejects.toMatchObject({code});
+});
+
+test('writes 10 MB whole, in three chunks', async () => {
+  const bytes = new Uint8Array(Buffer.alloc(10_000_000, 'abcdefg'));
+  await files.writeBytes('gear.geometry', bytes);
+  const chunks = mockContentByPath.get('/documents/users/ada/gear.geometry');
+  expect(chunks.length).toBe(3);
+  expect(Buffer.concat(chunks).equals(bytes)).toBe(true);
 });

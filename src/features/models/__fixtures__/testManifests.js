@@ -6,8 +6,8 @@ import {
 /**
  * Serializes a model whose root holds `children`. A child is
  * `{name, id, isHidden}` plus `children` (an assembly) or, for a part,
- * `{position, studioKey, cadPartId}`. Only `name` is required; `id` defaults
- * to it.
+ * `{position, studioKey, elementId, cadPartId}`. Only `name` is required; `id`
+ * defaults to it. Parts of one studio with equal `cadPartId` are instances.
  */
 export function createTestManifestBytes(
   children,
@@ -18,6 +18,7 @@ export function createTestManifestBytes(
   } = {},
 ) {
   const studioKeys = [];
+  const elementIds = [];
   const sources = [];
 
   function createNode(child) {
@@ -28,14 +29,22 @@ export function createTestManifestBytes(
     const {position: [x, y, z] = [0, 0, 0], studioKey = '00'} = child;
     if (!studioKeys.includes(studioKey)) {
       studioKeys.push(studioKey);
+      elementIds.push(child.elementId ?? 'e'.repeat(24));
     }
-    sources.push({
-      studioIndex: studioKeys.indexOf(studioKey),
-      partId: child.cadPartId ?? node.instanceId,
-    });
+    const studioIndex = studioKeys.indexOf(studioKey);
+    const sharedIndex = child.cadPartId
+      ? sources.findIndex(
+          source =>
+            source.studioIndex === studioIndex &&
+            source.partId === child.cadPartId,
+        )
+      : -1;
+    if (sharedIndex === -1) {
+      sources.push({studioIndex, partId: child.cadPartId ?? node.instanceId});
+    }
     return {
       ...node,
-      geometryIndex: sources.length - 1,
+      geometryIndex: sharedIndex === -1 ? sources.length - 1 : sharedIndex,
       transform: [1, 0, 0, x, 0, 1, 0, y, 0, 0, 1, z],
     };
   }
@@ -44,11 +53,11 @@ export function createTestManifestBytes(
   return writeManifest({
     microversionId,
     contentKey,
-    studios: studioKeys.map(studioKey => ({
+    studios: studioKeys.map((studioKey, studioIndex) => ({
       documentId: 'd'.repeat(24),
       versionId: null,
       microversionId,
-      elementId: 'e'.repeat(24),
+      elementId: elementIds[studioIndex],
       configuration: '',
       linkDocumentId: null,
       studioKey,
@@ -56,6 +65,7 @@ export function createTestManifestBytes(
     sources,
     rootNode,
     deletedPartNames: [],
+    hasImageTab: false,
   });
 }
 

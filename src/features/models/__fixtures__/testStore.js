@@ -1,7 +1,7 @@
-import {configureStore} from '@reduxjs/toolkit';
 import {DEFAULT_PLACEMENT} from 'dryfit-functions/shared/layoutSchema';
 import {omit, pick} from 'es-toolkit/object';
 
+import {createStore} from '../../../store/createStore';
 import {createModelRegistry} from '../loading/createModelRegistry';
 import {placementChanged, viewStateApplied} from '../state/layoutsSlice';
 import {modelLoaded} from '../state/loadStatusSlice';
@@ -44,11 +44,10 @@ export function createModelsStore({
     ...overrides,
   };
   const initialState = modelReducers.layouts(undefined, {type: 'test/started'});
-  const store = configureStore({
+  const store = createStore({
     reducer: modelReducers,
     preloadedState: {layouts: {...initialState, spaces, recencyRanks}},
-    middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({thunk: {extraArgument: services}}),
+    services,
   });
   return {store, services};
 }

@@ -147,8 +147,15 @@ export function createModelCache({
       .map(entry => entry.path);
   }
 
-  async function recordModel(modelKey, {elementRef, filePaths}) {
-    const entries = [...new Set(filePaths)]
+  /** Lists `filePaths`, and then the earlier files for which `isRetained(path)` holds. */
+  async function recordModel(
+    modelKey,
+    {elementRef, filePaths, isRetained = () => false},
+  ) {
+    const earlierPaths = findModel(modelKey)?.filePaths ?? [];
+    const entries = [
+      ...new Set([...filePaths, ...earlierPaths.filter(isRetained)]),
+    ]
       .filter(path => entriesByPath.has(path))
       .map(path => {
         const {sizeBytes, checksum, tags} = entriesByPath.get(path);

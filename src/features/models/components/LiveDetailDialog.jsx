@@ -24,12 +24,8 @@ export function LiveDetailDialog({onClose}) {
   const handleRemove = useModelRemoval();
   const liveState = useSelector(selectLiveState);
   const models = useSelector(selectModels);
-  const {connection, checkedAt} = useSelector(selectLiveStatus);
+  const {connection, checkedAt, isChecking} = useSelector(selectLiveStatus);
   const hasWorkspace = models.some(model => !model.elementRef.versionId);
-  const canCheck =
-    connection === 'unreachable' ||
-    (connection !== 'offline' &&
-      models.some(({state, retryAt}) => state === 'stale' && !retryAt));
 
   // The dialog would cover the toast that offers Undo.
   function removeAndClose(model) {
@@ -45,14 +41,16 @@ export function LiveDetailDialog({onClose}) {
       {models.map(model => (
         <ModelStatus key={model.id} model={model} onRemove={removeAndClose} />
       ))}
-      {hasWorkspace && (
+      {(hasWorkspace || checkedAt !== null) && (
         <AppText variant="secondary" color="secondaryLabel">
           {getLastCheckText(checkedAt)}
         </AppText>
       )}
-      {canCheck && (
-        <Button title="Check now" onPress={() => dispatch(checkRequested())} />
-      )}
+      <Button
+        title="Check now"
+        isLoading={isChecking}
+        onPress={() => dispatch(checkRequested())}
+      />
       <Button title="Close" variant="secondary" onPress={onClose} />
     </Dialog>
   );

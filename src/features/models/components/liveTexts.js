@@ -1,6 +1,7 @@
 import {format} from 'date-fns/format';
 
 import {getErrorMessage} from '../../../errors';
+import {formatCount} from '../../preferences';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -26,7 +27,13 @@ export function getSummaryText(liveState, connection) {
   return CONNECTION_SUMMARIES[connection] ?? STATE_SUMMARIES[liveState];
 }
 
-export function getModelStatusText({state, errorCode, retryAt, elementRef}) {
+/** Such as '14 of 17 parts'. */
+export function formatLoadedParts({partCount, missingPartCount}) {
+  const loadedCount = (partCount - missingPartCount).toLocaleString('en-US');
+  return `${loadedCount} of ${formatCount(partCount, 'part')}`;
+}
+
+function getCauseText({state, errorCode, retryAt, isStreaming, elementRef}) {
   if (retryAt) {
     const time = format(retryAt, 'p').replace(' ', NO_BREAK_SPACE);
     return `Onshape has asked Dryfit to wait. Updates resume at ${time}.`;
@@ -40,7 +47,20 @@ export function getModelStatusText({state, errorCode, retryAt, elementRef}) {
   if (state === 'ready') {
     return elementRef.versionId ? 'A version never changes.' : 'Up to date.';
   }
-  return state === 'loading' ? 'Downloading…' : 'Getting the latest edits…';
+  return state === 'loading' || isStreaming
+    ? 'Downloading…'
+    : 'Getting the latest edits…';
+}
+
+export function getModelStatusText(model) {
+  if (model.missingPartCount === 0) {
+    return getCauseText(model);
+  }
+  const causeText =
+    model.errorCode === 'network/unreachable'
+      ? 'The rest download when you’re connected.'
+      : getCauseText(model);
+  return `Showing ${formatLoadedParts(model)}. ${causeText}`;
 }
 
 export function getLastCheckText(checkedAt) {

@@ -42,6 +42,7 @@ export function estimateMemoryBytes(geometry) {
  */
 export class DetailTable {
   constructor({sourceCount, geometryIndices}) {
+    this.geometryIndices = geometryIndices;
     this.partCount = geometryIndices.length;
     this.instanceCounts = new Uint32Array(sourceCount);
     for (let partIndex = 0; partIndex < this.partCount; partIndex++) {

@@ -52,12 +52,11 @@ class GeometryDownload {
   }
 
   /**
-   * Resolves to `{geometries, isDetailReduced}`: what to draw now, within the
-   * triangle budget, with null for a missing part. An unchanged choice is the
-   * same object. `preferredIndices` keep their finest level where possible.
+   * Resolves to what to draw now; see `selectGeometries`. An unchanged choice of
+   * geometry is the same object.
    */
-  selectGeometries({preferredIndices = [], signal} = {}) {
-    return runInSlices(selectGeometries(this.table, preferredIndices), signal);
+  selectGeometries({detailPartIndices = [], signal} = {}) {
+    return runInSlices(selectGeometries(this.table, detailPartIndices), signal);
   }
 
   /**

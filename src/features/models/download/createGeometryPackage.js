@@ -34,5 +34,9 @@ export function* createGeometryPackage(entries) {
       geometry: geometry && (yield* decodeGeometry(geometry)),
     });
   }
-  return writeGeometryPackage(decodedEntries);
+  // Copying a large studio fills a slice, so it shares no task with the file write.
+  yield;
+  const bytes = writeGeometryPackage(decodedEntries);
+  yield;
+  return bytes;
 }

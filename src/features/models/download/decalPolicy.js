@@ -1,3 +1,5 @@
+import {union} from 'es-toolkit';
+
 // Finding a studio's decals costs one CAD call, whether it has any or not.
 const MAX_FULLY_CHECKED_STUDIO_COUNT = 16;
 
@@ -16,5 +18,22 @@ export function listAutomaticDecalStudios({studios, hasImageTab}) {
     studioIndex =>
       studios.length <= MAX_FULLY_CHECKED_STUDIO_COUNT ||
       (hasImageTab && studios[studioIndex].linkDocumentId === null),
+  );
+}
+
+/** Identifies a configured Part Studio across edits, which change its `studioKey`. */
+export function getStudioId({documentId, elementId, configuration}) {
+  return `${documentId}/${elementId}/${configuration}`;
+}
+
+/** As `listAutomaticDecalStudios`, together with the studios `studioIds`. */
+export function listDecalStudios(manifest, studioIds) {
+  const {studios} = manifest;
+  const requestedIds = new Set(studioIds);
+  return union(
+    listAutomaticDecalStudios(manifest),
+    [...studios.keys()].filter(index =>
+      requestedIds.has(getStudioId(studios[index])),
+    ),
   );
 }

@@ -1,6 +1,7 @@
 import {STUDIO_DEADLINE_MS} from 'dryfit-functions/shared/limits';
 import {delay} from 'es-toolkit';
 import pLimit from 'p-limit';
+import {assertNotAborted} from '../../../engine/model';
 
 export const CONCURRENT_REQUEST_COUNT = 6;
 
@@ -18,12 +19,6 @@ const HALTING_ERROR_CODES = [
   'request/rate-limited',
   'storage/full',
 ];
-
-function assertNotAborted(signal) {
-  if (signal?.aborted) {
-    throw Object.assign(new Error('signal was aborted.'), {name: 'AbortError'});
-  }
-}
 
 function isServerError({code, details}) {
   return code === 'server/internal' || details?.status >= 500;

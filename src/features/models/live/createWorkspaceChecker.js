@@ -5,13 +5,19 @@ function getWorkspaceKey({elementRef}) {
 }
 
 /**
- * Asks for each open workspace's microversion, with one request per workspace
- * in flight however many models it has, and passes the outcome to its updaters.
+ * Requests the microversion of the workspaces of `getModels()`, with one request
+ * per workspace in flight however many models it has. Each model gets the outcome
+ * through its `sendEvent`.
  */
-export function createWorkspaceChecker({cad, getUpdaters, onSuccess}) {
+export function createWorkspaceChecker({cad, getModels, onSuccess}) {
   const requestsByKey = new Map();
 
-  async function checkWorkspace(key, {documentId, workspaceId}) {
+  async function checkWorkspace(model) {
+    const key = getWorkspaceKey(model);
+    if (requestsByKey.has(key)) {
+      return;
+    }
+    const {documentId, workspaceId} = model.elementRef;
     const request = cad.callOperation(
       'getMicroversion',
       {documentId, workspaceId},
@@ -23,26 +29,19 @@ export function createWorkspaceChecker({cad, getUpdaters, onSuccess}) {
       return;
     }
     requestsByKey.delete(key);
-    const updaters = getUpdaters().filter(
-      updater => getWorkspaceKey(updater) === key,
-    );
-    if (error) {
-      updaters.forEach(updater => updater.handleCheckError(error));
-    } else {
-      updaters.forEach(updater => updater.handleCheckResult(microversionId));
+    const event = error
+      ? {type: 'checkFailed', error}
+      : {type: 'checkSucceeded', microversionId};
+    getModels()
+      .filter(candidate => getWorkspaceKey(candidate) === key)
+      .forEach(({sendEvent}) => sendEvent(event));
+    if (!error) {
       onSuccess();
     }
   }
 
   return {
-    checkWorkspaces() {
-      for (const updater of getUpdaters()) {
-        const key = getWorkspaceKey(updater);
-        if (!requestsByKey.has(key)) {
-          checkWorkspace(key, updater.elementRef);
-        }
-      }
-    },
+    checkWorkspaces: () => Promise.all(getModels().map(checkWorkspace)),
 
     /** Ignores the outcome of every request in flight. */
     discardRequests: () => requestsByKey.clear(),

@@ -5,6 +5,7 @@ import {
   changeActiveModel,
   createCadId,
   createElementRef,
+  placeActiveModel,
 } from '../__fixtures__/testStore';
 import {
   GEAR_DRIVE,
@@ -81,6 +82,33 @@ describe('an edit', () => {
     const liveStates = recordChanges(app.getLiveState);
     await applyEdit({base: {widthMeters: 0.3}});
     expect(liveStates).toEqual(['live', 'updating', 'live']);
+  });
+
+  test('is on screen within 10 s, with its placement unchanged @acceptance-04', async () => {
+    placeActiveModel(app.store, 1);
+    const {placement} = app.getModel();
+    const liveStates = recordChanges(app.getLiveState);
+    // The edit just misses a check, and every call takes its time.
+    app.cad.applyEdit({base: {widthMeters: 0.3}});
+    app.cad.delaysMs = {
+      getMicroversion: [1000],
+      getModelManifest: [1000],
+      getGeometry: [2500],
+    };
+    await advanceSeconds(10);
+    expect(app.getWidthMeters()).toBeCloseTo(0.3);
+    expect(liveStates).toEqual(['live', 'updating', 'live']);
+    expect(app.getModel().placement).toEqual(placement);
+  });
+
+  test('shows Updating once reading it has taken a second', async () => {
+    app.cad.delaysMs.getModelManifest = [20_000];
+    await applyEdit({base: {widthMeters: 0.3}});
+    const liveStates = recordChanges(app.getLiveState);
+    await advanceSeconds(1);
+    expect(liveStates).toEqual(['live', 'updating']);
+    await advanceSeconds(18);
+    expect(liveStates).toEqual(['live', 'updating']);
   });
 
   test('leaves the old model on screen until the new one is ready', async () => {

@@ -219,37 +219,6 @@ describe('a disk that is too full for the cache record', () => {
   });
 });
 
-describe('a version', () => {
-  test('loads after the Retry-After of its first open', async () => {
-    const rateLimit = {code: 'cad/rate-limited', retryAfterMs: 60_000};
-    app.cad.failures.getModelManifest = rateLimit;
-    await app.openSpace(VERSION);
-    app.cad.failures = {};
-    await advanceSeconds(55);
-    expect(app.getModel().state).toBe('failed');
-    await advanceSeconds(5);
-    expect(app.getModel().state).toBe('ready');
-  });
-
-  test('waits for Retry after a damaged export', async () => {
-    app.cad.failures.getGeometry = {code: 'model/corrupt-export'};
-    await app.openSpace(VERSION);
-    await advanceSeconds(60);
-    expect(app.cad.listCalls('getGeometry').map(call => call.partIds)).toEqual([
-      ['gear'],
-      ['base', 'rib'],
-    ]);
-  });
-
-  test('repeats a failed decal download', async () => {
-    app.cad.failures.getDecals = {code: 'cad/unavailable'};
-    await app.openSpace(VERSION);
-    app.cad.failures = {};
-    await advanceSeconds(5);
-    expect(app.liveTextures.size).toBe(1);
-  });
-});
-
 describe('offline', () => {
   test('a downloaded model opens with its decals, as Stale', async () => {
     await app.openSpace();

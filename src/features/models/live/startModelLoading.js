@@ -1,49 +1,64 @@
+import {addListener} from '@reduxjs/toolkit';
+
+import {setLongSlicesEnabled} from '../../../engine/model';
 import {CHECK_INTERVAL_MS} from '../loading/failurePolicy';
+import {needsChecks} from '../loading/loadState';
+import {startModelEffects} from '../loading/startModelEffects';
 import {
+  checkRequested,
   liveStatusChanged,
-  modelUnloaded,
+  selectLoadState,
   spaceClosed,
 } from '../state/loadStatusSlice';
-import {selectLiveStatus, selectModel, selectModels} from '../state/selectors';
+import {selectLayoutEntries, selectLiveStatus} from '../state/selectors';
 import {createConnectionMonitor} from './createConnectionMonitor';
-import {createModelUpdater} from './createModelUpdater';
 import {createWorkspaceChecker} from './createWorkspaceChecker';
 import {isDisconnected} from './liveState';
 
+// Keeps the progress of a quick "Check now" on screen long enough to be seen.
+const MIN_MANUAL_CHECK_MS = 500;
+
 /**
- * Loads the store's open models and keeps them in step with CAD while the app
- * is in the foreground. Returns a function that stops and disposes of them.
+ * Loads the store's open models and keeps them in step with CAD while the app is
+ * in the foreground. `store` needs the listener middleware. Returns a function
+ * that stops and disposes of the models.
  */
 export function startModelLoading({store, services}) {
-  const {appState, cad, network, spaceRepository} = services;
-  const updatersByModelId = new Map();
+  const {appState, cad, modelRegistry, network, spaceRepository} = services;
+  const effectsByModelId = new Map();
   const getLiveStatus = () => selectLiveStatus(store.getState());
-  const getCheckedUpdaters = () =>
-    [...updatersByModelId.values()].filter(updater => updater.needsChecks());
+  const listModels = isListed =>
+    [...effectsByModelId.values()].filter(({modelId}) =>
+      isListed(selectLoadState(store.getState(), modelId)),
+    );
 
   const checker = createWorkspaceChecker({
     cad,
-    getUpdaters: getCheckedUpdaters,
+    getModels: () => listModels(needsChecks),
     onSuccess: () => store.dispatch(liveStatusChanged({checkedAt: Date.now()})),
   });
   const monitor = createConnectionMonitor({
     spaceRepository,
-    onStatus: setConnection,
+    onStatus: handleConnectionStatus,
   });
   let checkTimer = null;
-  let handledRequestCount = getLiveStatus().requestCount;
 
-  function runChecks() {
+  function broadcastEvent(type, isRecipient = () => true) {
+    listModels(isRecipient).forEach(({sendEvent}) => sendEvent({type}));
+  }
+
+  async function runChecks() {
     if (isDisconnected(getLiveStatus().connection)) {
       checker.discardRequests();
-      getCheckedUpdaters().forEach(updater => updater.handleDisconnection());
+      broadcastEvent('disconnected', needsChecks);
     } else if (appState.isForeground()) {
-      checker.checkWorkspaces();
-      updatersByModelId.forEach(updater => updater.retryVersionIfDue());
+      // A version has no check results, which are what repeat a failed load.
+      broadcastEvent('ticked', ({isVersion}) => isVersion);
+      await checker.checkWorkspaces();
     }
   }
 
-  function setConnection(connection) {
+  function handleConnectionStatus(connection) {
     const wasDisconnected = isDisconnected(getLiveStatus().connection);
     store.dispatch(liveStatusChanged({connection}));
     if (isDisconnected(connection) !== wasDisconnected) {
@@ -58,55 +73,70 @@ export function startModelLoading({store, services}) {
     checker.discardRequests();
   }
 
-  function restartChecks() {
+  async function restartChecks() {
     stopChecks();
     if (!network.isOnline()) {
-      setConnection('offline');
+      handleConnectionStatus('offline');
     } else if (appState.isForeground()) {
       const isRecovering = getLiveStatus().connection === 'unreachable';
-      setConnection(isRecovering ? 'unreachable' : 'responsive');
+      const connection = isRecovering ? 'unreachable' : 'responsive';
+      store.dispatch(liveStatusChanged({connection}));
       monitor.startProbing({isRecovering});
-      updatersByModelId.forEach(updater => updater.skipBackoff());
+      broadcastEvent('resumed');
       checkTimer = setInterval(runChecks, CHECK_INTERVAL_MS);
-      runChecks();
+      await runChecks();
     }
   }
 
-  // Re-entrant: an updater that starts here dispatches at once.
-  function handleStoreChange() {
-    updatersByModelId.forEach((updater, modelId) => {
-      if (!selectModel(store.getState(), modelId)) {
-        updatersByModelId.delete(modelId);
-        updater.stopUpdates();
-        store.dispatch(modelUnloaded(modelId));
+  async function runManualCheck(_action, listenerApi) {
+    broadcastEvent('retryRequested');
+    await Promise.all([
+      listenerApi.pause(restartChecks()),
+      listenerApi.delay(MIN_MANUAL_CHECK_MS),
+    ]);
+    store.dispatch(liveStatusChanged({isChecking: false}));
+  }
+
+  function setOpenModels(models) {
+    effectsByModelId.forEach(({stopEffects}, modelId) => {
+      if (!models.some(({id}) => id === modelId)) {
+        effectsByModelId.delete(modelId);
+        stopEffects();
       }
     });
-    for (const model of selectModels(store.getState())) {
-      if (!updatersByModelId.has(model.id)) {
-        const options = {store, services, model, requestCheck: runChecks};
-        updatersByModelId.set(model.id, createModelUpdater(options));
-      }
-      updatersByModelId.get(model.id).handleOpenRequest(model.retryCount);
-    }
-    if (getLiveStatus().requestCount !== handledRequestCount) {
-      handledRequestCount = getLiveStatus().requestCount;
-      restartChecks();
+    for (const model of models.filter(({id}) => !effectsByModelId.has(id))) {
+      const options = {store, services, model, requestCheck: runChecks};
+      effectsByModelId.set(model.id, startModelEffects(options));
     }
   }
 
+  const updateSliceDuration = () =>
+    setLongSlicesEnabled(modelRegistry.isEmpty());
+  const listenerSubscriptions = [
+    {actionCreator: checkRequested, effect: runManualCheck},
+    {
+      predicate: (_action, state, previousState) =>
+        selectLayoutEntries(state) !== selectLayoutEntries(previousState),
+      effect: () => setOpenModels(selectLayoutEntries(store.getState())),
+    },
+  ].map(listener => store.dispatch(addListener(listener)));
   const subscriptions = [
-    store.subscribe(handleStoreChange),
     appState.subscribe(restartChecks),
     network.subscribe(restartChecks),
+    modelRegistry.subscribe(updateSliceDuration),
   ];
+  updateSliceDuration();
   restartChecks();
-  handleStoreChange();
+  setOpenModels(selectLayoutEntries(store.getState()));
 
   return function stopModelLoading() {
+    listenerSubscriptions.forEach(unsubscribe =>
+      unsubscribe({cancelActive: true}),
+    );
     subscriptions.forEach(unsubscribe => unsubscribe());
     stopChecks();
-    updatersByModelId.forEach(updater => updater.stopUpdates());
-    updatersByModelId.clear();
+    setOpenModels([]);
+    setLongSlicesEnabled(false);
     store.dispatch(spaceClosed());
   };
 }

@@ -17,8 +17,10 @@ function hasSameColors(first, second) {
   );
 }
 
-function* findRecoloredParts(previous, next, newPartIds) {
-  const nextIndices = [];
+function* compareGeometries(previous, next, newPartIds) {
+  const missingIndices = new Set(next.missingPartIndices);
+  const recoloredIndices = [];
+  let hasLostParts = false;
   yield* processEach(previous.partTree.partCount, PARTS_PER_STEP, index => {
     const partId = previous.partTree.getPartId(index);
     const nextIndex = next.partTree.getPartIndex(newPartIds[partId] ?? partId);
@@ -28,16 +30,18 @@ function* findRecoloredParts(previous, next, newPartIds) {
     const geometry = previous.batchedModel.getPartGeometry(index);
     const nextGeometry = next.batchedModel.getPartGeometry(nextIndex);
     if (geometry && nextGeometry && !hasSameColors(geometry, nextGeometry)) {
-      nextIndices.push(nextIndex);
+      recoloredIndices.push(nextIndex);
     }
+    hasLostParts ||= Boolean(geometry) && missingIndices.has(nextIndex);
   });
-  return nextIndices;
+  return {recoloredIndices, hasLostParts};
 }
 
 /**
  * A generator for `runInSlices` that compares the assets of two builds of an
  * element. Returns `newPartIds`, which maps old to new ids of renamed parts, and
  * the `changedIndices` of the added, moved, reshaped or recoloured parts of `next`.
+ * `hasLostParts` is true if `next` has failed to download a part that `previous` shows.
  */
 export function* compareAssets(previous, next, elementKind) {
   yield* previous.partTree.prepareIds();
@@ -45,7 +49,7 @@ export function* compareAssets(previous, next, elementKind) {
   const newPartIds =
     elementKind === 'partStudio' ? findRenamedParts(previous, next) : {};
   const changes = yield* compareParts(previous, next, newPartIds);
-  const recoloredIndices = yield* findRecoloredParts(
+  const {recoloredIndices, hasLostParts} = yield* compareGeometries(
     previous,
     next,
     newPartIds,
@@ -54,5 +58,5 @@ export function* compareAssets(previous, next, elementKind) {
     .filter(change => change.kind !== 'removed')
     .map(change => change.nextIndex)
     .concat(recoloredIndices);
-  return {newPartIds, changedIndices};
+  return {newPartIds, changedIndices, hasLostParts};
 }

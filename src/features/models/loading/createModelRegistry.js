@@ -4,33 +4,48 @@ import {EventEmitter} from 'eventemitter3';
  * What the store cannot hold of a loaded model.
  *
  * @typedef {object} ModelAssets
+ * @property {ModelContent} content What they were built from.
  * @property {object} manifest
  * @property {object} partTree
  * @property {BatchedModel} batchedModel
+ * @property {boolean} isDetailReduced
  * @property {object[]} decals Each has its `texture`.
- * @property {object[]} notes Parts and decals that are missing.
+ * @property {object[]} notes Parts and decals that the model goes without.
+ * @property {number[]} missingPartIndices The parts that have not arrived.
+ * @property {number[]} failedPartIndices Those of them whose download has failed.
+ * @property {number[]} uncheckedStudioIndices The studios that are checked for
+ *   decals only on request, and have not been.
  */
 
-/** Disposes of the GPU resources of `assets` that `nextAssets` does not share. */
-export function disposeAssets({batchedModel, decals}, nextAssets) {
-  if (batchedModel !== nextAssets?.batchedModel) {
+/** Disposes of the GPU resources of `assets` that `retainedAssets` does not share. */
+export function disposeAssets({batchedModel, decals}, retainedAssets) {
+  if (batchedModel !== retainedAssets?.batchedModel) {
     batchedModel.dispose();
   }
-  if (decals !== nextAssets?.decals) {
-    decals.forEach(({texture}) => texture.dispose());
+  if (decals !== retainedAssets?.decals) {
+    const textures = new Set(decals.map(decal => decal.texture));
+    retainedAssets?.decals.forEach(decal => textures.delete(decal.texture));
+    textures.forEach(texture => texture.dispose());
   }
 }
 
-/**
- * Holds the ModelAssets of each open model. It owns them, and disposes of them
- * after the listeners have seen their replacement.
- */
+/** Holds the ModelAssets of each open model, and disposes of them. */
 export function createModelRegistry() {
   const assetsByModelId = new Map();
+  const replacedAssetsByModelId = new Map();
   const events = new EventEmitter();
 
   function getAssets(modelId) {
     return assetsByModelId.get(modelId) ?? null;
+  }
+
+  /**
+   * To be called after a frame. three deletes a shader program with its last
+   * material, so a model that went before its successor was drawn would cost a link.
+   */
+  function disposeReplacedAssets() {
+    replacedAssetsByModelId.forEach(assets => disposeAssets(assets));
+    replacedAssetsByModelId.clear();
   }
 
   /** Pass null as `assets` to remove the model. */
@@ -40,9 +55,20 @@ export function createModelRegistry() {
       assetsByModelId.set(modelId, assets);
     } else {
       assetsByModelId.delete(modelId);
+      disposeReplacedAssets();
     }
     events.emit('change');
-    if (previousAssets) {
+    if (!previousAssets) {
+      return;
+    }
+    // Of several builds between two frames, only the first has been drawn.
+    const isDrawnModelReplaced =
+      assets &&
+      assets.batchedModel !== previousAssets.batchedModel &&
+      !replacedAssetsByModelId.has(modelId);
+    if (isDrawnModelReplaced) {
+      replacedAssetsByModelId.set(modelId, previousAssets);
+    } else {
       disposeAssets(previousAssets, assets);
     }
   }
@@ -52,5 +78,11 @@ export function createModelRegistry() {
     return () => events.off('change', listener);
   }
 
-  return {getAssets, setAssets, subscribe: addListener};
+  return {
+    getAssets,
+    setAssets,
+    disposeReplacedAssets,
+    isEmpty: () => assetsByModelId.size === 0,
+    subscribe: addListener,
+  };
 }

@@ -1,5 +1,6 @@
 import {readManifest} from 'dryfit-functions/shared/manifestFormat';
 
+import {assertNotAborted} from '../../../engine/model';
 import {getCachePath} from '../cache/cachePaths';
 import {getModelKey} from '../elementRefs';
 
@@ -28,8 +29,7 @@ export async function readCachedManifest({modelCache}, elementRef) {
 export async function downloadManifest(
   services,
   elementRef,
-  knownManifest,
-  expectedMicroversionId,
+  {knownManifest, expectedMicroversionId, signal} = {},
 ) {
   const response = await services.cad.callOperation(
     'getModelManifest',
@@ -40,6 +40,8 @@ export async function downloadManifest(
     },
     {timeoutMs: MANIFEST_TIMEOUT_MS},
   );
+  // A response that arrives after a purge must leave no file.
+  assertNotAborted(signal);
   const bytes =
     response.manifest &&
     (await services.modelCache.writeFile(

@@ -1,11 +1,21 @@
-import {AppError} from 'dryfit-functions/shared/AppError';
 import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
+import {difference, isEqual} from 'es-toolkit';
 
-import {createBatchedModel, runInSlices} from '../../../engine/model';
-import {openGeometryDownload} from '../download/GeometryDownload';
-import {loadDecals} from '../download/loadDecals';
+import {
+  createBatchedModel,
+  processEach,
+  runInSlices,
+} from '../../../engine/model';
+import {listAutomaticDecalStudios} from '../download/decalPolicy';
 import {listManifestNotes} from './listManifestNotes';
-import {getManifestPath} from './manifestFiles';
+
+const PARTS_PER_STEP = 2000;
+const NO_DECAL_RESULT = {
+  decals: [],
+  missingDecals: [],
+  uncheckedStudioIndices: [],
+  downloadError: null,
+};
 
 function createNote({manifest, partTree}, kind, geometryIndex, count) {
   const partIndex = manifest.geometryIndices.indexOf(geometryIndex);
@@ -13,138 +23,190 @@ function createNote({manifest, partTree}, kind, geometryIndex, count) {
   return {kind, partId, partName: partTree.getNode(partId).name, count};
 }
 
-function sumCounts(entries) {
-  const totals = new Map();
-  for (const [key, count] of entries) {
-    totals.set(key, (totals.get(key) ?? 0) + count);
-  }
-  return totals;
-}
-
+/** Returns a Map of geometry index to the number of `decals` on it. */
 function countDecals(decals) {
-  return sumCounts(
-    decals.map(decal => [decal.geometryIndex, decal.count ?? 1]),
-  );
+  const counts = new Map();
+  for (const {geometryIndex, count = 1} of decals) {
+    counts.set(geometryIndex, (counts.get(geometryIndex) ?? 0) + count);
+  }
+  return counts;
 }
 
-/**
- * Downloads whatever is not cached. A refused studio leaves its parts missing.
- * Any other failure rejects, unless the manifest is opened from the cache.
- */
-async function loadGeometries({onProgress, ...options}) {
-  const {manifest, signal} = options;
-  const download = await openGeometryDownload(options);
-  const record = await download.packageFiles.findRecord();
-  const failures = await download.downloadMissing({
-    signal,
-    onArrival() {
-      const {loadedPartCount, partCount} = download.getProgress();
-      onProgress?.(loadedPartCount / partCount);
-    },
-  });
-  const failure = failures.find(
-    ({error}) => error.code !== 'model/parts-unavailable',
-  );
-  if (failure && record?.filePaths[0] !== getManifestPath(manifest)) {
-    throw failure.error;
+function* listNotes(content, {emptyIndices, missingDecals, downloadError}) {
+  const {manifest, partTree} = content;
+  const partNotes = [
+    ...emptyIndices.map(index => ['failedPart', index, 1]),
+    ...Array.from(countDecals(missingDecals), entry => [
+      'missingDecal',
+      ...entry,
+    ]),
+  ];
+  if (partNotes.length > 0) {
+    yield* partTree.prepareIds();
   }
-  const selection = await download.selectGeometries({signal});
-  if (!selection.geometries.some(Boolean)) {
-    throw (
-      failures[0]?.error ??
-      new AppError(
-        'model/corrupt-export',
-        'No part of the model has usable geometry.',
-      )
-    );
+  const notes = [];
+  for (const partNote of partNotes) {
+    notes.push(createNote(content, ...partNote));
+    yield;
   }
-  return {...selection, download};
+  if (downloadError) {
+    const partName = manifest.name;
+    notes.push({kind: 'pendingDecals', partId: null, partName, count: 0});
+  }
+  return [...notes, ...listManifestNotes(manifest)];
 }
 
-/**
- * Loads a manifest's geometry and builds the model, without decals. `options`
- * are those of `openGeometryDownload`, and `onProgress`.
- */
-export async function buildAssets(options) {
-  const {manifest, signal} = options;
-  const {geometries, isDetailReduced, download} = await loadGeometries(options);
-  const {geometryIndices, partToModelMatrices} = manifest;
-  const partTree = createPartTree(manifest);
-  // The note for a failed part looks up its node.
-  if (geometries.includes(null)) {
-    await runInSlices(partTree.prepareNodes(), signal);
-  }
-  const assets = {
-    manifest,
-    partTree,
-    batchedModel: await createBatchedModel(
-      {
-        geometries,
-        geometryIndices,
-        partToModelMatrices,
-        cadHiddenPartIndices: partTree.getCadHiddenPartIndices(),
-      },
-      {signal},
-    ),
-    decals: [],
-    notes: [],
-  };
-  geometries.forEach((geometry, geometryIndex) => {
-    if (!geometry) {
-      assets.notes.push(createNote(assets, 'failedPart', geometryIndex, 1));
+/** A part that was exported empty is a note, and does not count as missing. */
+function* listMissingParts(content, {geometries, emptyIndices}) {
+  const {geometryIndices} = content.manifest;
+  const emptyIndexSet = new Set(emptyIndices);
+  const missingPartIndices = [];
+  const failedPartIndices = [];
+  const partCount = geometries.includes(null) ? geometryIndices.length : 0;
+  yield* processEach(partCount, PARTS_PER_STEP, partIndex => {
+    const index = geometryIndices[partIndex];
+    if (geometries[index] || emptyIndexSet.has(index)) {
+      return;
+    }
+    missingPartIndices.push(partIndex);
+    if (content.failedIndices.has(index)) {
+      failedPartIndices.push(partIndex);
     }
   });
-  assets.notes.push(...listManifestNotes(manifest));
-  return {assets, download, isDetailReduced};
+  return {missingPartIndices, failedPartIndices};
 }
 
-/** As `loadDecals`, with a `texture` on each. An undecodable image is missing. */
-export async function loadTexturedDecals({files, graphics}, download, options) {
-  const {decals, missingDecals, ...result} = await loadDecals(
-    download,
-    options,
+/** Resolves to `decals`, each with a `texture`, which is null if undecodable. */
+async function addTextures({files, graphics}, decals, texturedDecals) {
+  const texturesByPath = new Map(
+    texturedDecals.map(({imagePath, texture}) => [imagePath, texture]),
   );
-  const texturesByPath = new Map();
-  for (const path of new Set(decals.map(decal => decal.imagePath))) {
-    const texture = await graphics
-      .loadTexture(await files.getUri(path))
-      .catch(() => null);
-    texturesByPath.set(path, texture);
+  for (const {imagePath} of decals) {
+    if (!texturesByPath.has(imagePath)) {
+      const uri = await files.getUri(imagePath);
+      texturesByPath.set(
+        imagePath,
+        await graphics.loadTexture(uri).catch(() => null),
+      );
+    }
   }
-  const allDecals = decals.map(decal => ({
+  return decals.map(decal => ({
     ...decal,
     texture: texturesByPath.get(decal.imagePath),
   }));
-  return {
-    ...result,
-    decals: allDecals.filter(decal => decal.texture),
-    missingDecals: [
-      ...missingDecals,
-      ...allDecals.filter(decal => !decal.texture),
-    ],
-  };
 }
 
-/** Returns `assets` with the decals, their counts and their notes. */
-export function addDecals(assets, {decals, missingDecals, downloadError}) {
-  if (decals.length === 0 && missingDecals.length === 0 && !downloadError) {
-    return assets;
-  }
-
-  const decalNotes = Array.from(
-    countDecals(missingDecals),
-    ([geometryIndex, count]) =>
-      createNote(assets, 'missingDecal', geometryIndex, count),
+/** Repeats each decal on the full-detail copy of its geometry, if there is one. */
+function addCopiedDecals(decals, {copyIndices}) {
+  return decals.flatMap(decal =>
+    copyIndices.has(decal.geometryIndex)
+      ? [decal, {...decal, geometryIndex: copyIndices.get(decal.geometryIndex)}]
+      : decal,
   );
-  if (downloadError) {
-    const partName = assets.manifest.name;
-    decalNotes.push({kind: 'pendingDecals', partId: null, partName, count: 0});
+}
+
+function hasSameItems(first, second) {
+  return (
+    first === second ||
+    (first.length === second.length &&
+      first.every((item, index) => item === second[index]))
+  );
+}
+
+function drawsSelection({partTable}, {geometries, geometryIndices}) {
+  return (
+    hasSameItems(partTable.geometries, geometries) &&
+    hasSameItems(partTable.geometryIndices, geometryIndices)
+  );
+}
+
+// The lists of one ModelContent only grow or only shrink, so lengths identify them.
+function isSameBuild(first, second) {
+  return (
+    first.batchedModel === second.batchedModel &&
+    isEqual(first.notes, second.notes) &&
+    [
+      'decals',
+      'missingPartIndices',
+      'failedPartIndices',
+      'uncheckedStudioIndices',
+    ].every(field => first[field].length === second[field].length)
+  );
+}
+
+/**
+ * Resolves to the ModelAssets for what `content` holds now, or to null if that is
+ * no geometry. `shownAssets`, an earlier build of `content`, is reused as far as
+ * it is unchanged. The parts `detailPartIds` get their finest level.
+ */
+export async function buildAssets(
+  content,
+  {services, shownAssets = null, detailPartIds = [], signal},
+) {
+  const {manifest, partTree, download} = content;
+  const decalResult = content.decalResult ?? NO_DECAL_RESULT;
+  if (detailPartIds.length > 0) {
+    await runInSlices(partTree.prepareIds(), signal);
   }
-  const decalCounts = countDecals([...decals, ...missingDecals]);
-  return {
-    ...assets,
-    decals,
-    partTree: createPartTree(assets.manifest, decalCounts),
-    notes: [...assets.notes, ...decalNotes],
+  const selection = await download.selectGeometries({
+    detailPartIndices: partTree.collectPartIndices(detailPartIds),
+    signal,
+  });
+  if (!selection.geometries.some(Boolean)) {
+    return null;
+  }
+  const missingParts = await runInSlices(
+    listMissingParts(content, selection),
+    signal,
+  );
+  const isReused =
+    shownAssets !== null && drawsSelection(shownAssets.batchedModel, selection);
+  const batchedModel = isReused
+    ? shownAssets.batchedModel
+    : await createBatchedModel(
+        {
+          geometries: selection.geometries,
+          geometryIndices: selection.geometryIndices,
+          partToModelMatrices: manifest.partToModelMatrices,
+          cadHiddenPartIndices: partTree.getCadHiddenPartIndices(),
+        },
+        {signal},
+      );
+
+  // From here on `signal` is ignored, so that the caller can dispose of the result.
+  const decals = await addTextures(
+    services,
+    decalResult.decals,
+    isReused ? shownAssets.decals : [],
+  );
+  const notes = await runInSlices(
+    listNotes(content, {
+      emptyIndices: selection.emptyIndices,
+      missingDecals: [
+        ...decalResult.missingDecals,
+        ...decals.filter(decal => !decal.texture),
+      ],
+      downloadError: decalResult.downloadError,
+    }),
+  );
+  const decalCounts = countDecals([...decals, ...decalResult.missingDecals]);
+  const assets = {
+    content,
+    manifest,
+    partTree:
+      decalCounts.size > 0 ? createPartTree(manifest, decalCounts) : partTree,
+    batchedModel,
+    isDetailReduced: selection.isDetailReduced,
+    decals: addCopiedDecals(
+      decals.filter(decal => decal.texture),
+      selection,
+    ),
+    notes,
+    ...missingParts,
+    uncheckedStudioIndices: difference(
+      decalResult.uncheckedStudioIndices,
+      listAutomaticDecalStudios(manifest),
+    ),
   };
+  return isReused && isSameBuild(shownAssets, assets) ? shownAssets : assets;
 }

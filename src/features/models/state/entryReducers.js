@@ -92,6 +92,11 @@ export const entryReducers = {
       assignChanges(entry.placement, {pivotPoint});
     }
   },
+
+  // Not an edit: an unplaced model's first scale follows its arriving parts.
+  scaleCorrected(layouts, {payload: {modelId, scale}}) {
+    findEditableEntry(layouts, modelId).placement.scale = scale;
+  },
 };
 
 /**

@@ -216,6 +216,7 @@ export const {
   originChanged,
   pivotCorrected,
   placementChanged,
+  scaleCorrected,
   sharedLayoutEntered,
   sharedLayoutLeft,
   sharedLayoutUpdated,

@@ -1,40 +1,48 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
 
-/**
- * What this run of the app knows about one open model's geometry. Never stored.
- *
- * @typedef {object} LoadStatus
- * @property {'loading'|'ready'|'updating'|'stale'|'failed'} state
- * @property {?string} errorCode The cause of 'stale' or 'failed'.
- * @property {?number} retryAt Epoch milliseconds at which a rate limit ends.
- * @property {number} progress Of the first load, from 0 to 1.
- * @property {number} retryCount The number of times that the user chose Retry.
- * @property {?string} meshUri The cache path of the loaded manifest.
- * @property {?number[]} sizeMeters The assembled size along CAD X, Y and Z.
- * @property {number} partCount
- * @property {boolean} isDetailReduced Whether any part was simplified.
- * @property {?object} deniedElementRef Names the model on screen after a loss of
- *   access has redacted its layout entry.
- */
-export const INITIAL_LOAD_STATUS = {
-  state: 'loading',
-  errorCode: null,
-  retryAt: null,
-  progress: 0,
-  retryCount: 0,
+import {INITIAL_LOAD_STATE, describeLoadState} from '../loading/loadState';
+import {reduceLoadState} from '../loading/reduceLoadState';
+
+const EMPTY_SUMMARY = {
   meshUri: null,
   sizeMeters: null,
   partCount: 0,
   missingPartCount: 0,
   isDetailReduced: false,
+  isFullScaleSuspended: false,
+};
+
+/**
+ * What screens show of one open model's geometry. Never stored. It is apart from
+ * the LoadState, so that a check without news renders nothing.
+ *
+ * @typedef {object} ModelStatus
+ * @property {'loading'|'ready'|'updating'|'stale'|'failed'} state
+ * @property {?string} errorCode The cause of 'stale' or 'failed'.
+ * @property {?number} retryAt Epoch milliseconds at which a rate limit ends.
+ * @property {boolean} isStreaming Whether the missing parts are being downloaded.
+ * @property {?string} meshUri The cache path of the loaded manifest.
+ * @property {?number[]} sizeMeters The size of the loaded parts along CAD X, Y and Z.
+ * @property {number} partCount
+ * @property {number} missingPartCount Those that have failed or not yet arrived.
+ * @property {boolean} isDetailReduced Whether any part was simplified.
+ * @property {boolean} isFullScaleSuspended Whether arriving parts have taken the
+ *   model past 5 m, so that its 1:1 awaits the user's confirmation.
+ * @property {?object} deniedElementRef Names the model on screen after a loss of
+ *   access has redacted its layout entry.
+ */
+export const INITIAL_LOAD_STATUS = {
+  ...describeLoadState(INITIAL_LOAD_STATE),
+  ...EMPTY_SUMMARY,
   deniedElementRef: null,
 };
 
 const initialState = {
+  loadStatesByModelId: {},
   statusByModelId: {},
   // The indices of the parts that a live update has just changed.
   highlightsByModelId: {},
-  liveStatus: {connection: 'responsive', checkedAt: null, requestCount: 0},
+  liveStatus: {connection: 'responsive', checkedAt: null, isChecking: false},
 };
 
 function updateStatus({statusByModelId}, modelId, fields) {
@@ -46,6 +54,20 @@ const loadStatusSlice = createSlice({
   name: 'loadStatus',
   initialState,
   reducers: {
+    loadEventOccurred: {
+      prepare: (modelId, event) => ({
+        payload: {modelId, event: {...event, timestamp: Date.now()}},
+      }),
+      reducer(state, {payload: {modelId, event}}) {
+        const loadState = reduceLoadState(
+          original(state).loadStatesByModelId[modelId] ?? INITIAL_LOAD_STATE,
+          event,
+        );
+        state.loadStatesByModelId[modelId] = loadState;
+        updateStatus(state, modelId, describeLoadState(loadState));
+      },
+    },
+
     modelStatusChanged(state, {payload: {modelId, ...fields}}) {
       updateStatus(state, modelId, fields);
     },
@@ -54,16 +76,18 @@ const loadStatusSlice = createSlice({
     modelLoaded: {
       prepare: payload => ({payload, meta: {timestamp: Date.now()}}),
       reducer(state, {payload: {modelId, summary}}) {
-        updateStatus(state, modelId, {
-          ...summary,
-          progress: 1,
-          deniedElementRef: null,
-        });
+        updateStatus(state, modelId, {...summary, deniedElementRef: null});
         delete state.highlightsByModelId[modelId];
       },
     },
 
+    modelFailed(state, {payload: modelId}) {
+      updateStatus(state, modelId, EMPTY_SUMMARY);
+      delete state.highlightsByModelId[modelId];
+    },
+
     modelUnloaded(state, {payload: modelId}) {
+      delete state.loadStatesByModelId[modelId];
       delete state.statusByModelId[modelId];
       delete state.highlightsByModelId[modelId];
     },
@@ -76,26 +100,23 @@ const loadStatusSlice = createSlice({
       delete state.highlightsByModelId[modelId];
     },
 
-    retryRequested(state, {payload: modelId}) {
-      const status = state.statusByModelId[modelId];
-      if (status?.state === 'failed') {
-        state.statusByModelId[modelId] = {
-          ...INITIAL_LOAD_STATUS,
-          deniedElementRef: status.deniedElementRef,
-          retryCount: status.retryCount + 1,
-        };
-      }
-    },
-
     liveStatusChanged(state, {payload: fields}) {
       Object.assign(state.liveStatus, fields);
     },
 
     checkRequested(state) {
-      state.liveStatus.requestCount++;
+      state.liveStatus.isChecking = true;
     },
 
     spaceClosed: () => initialState,
+  },
+  selectors: {
+    /** The LoadState, or undefined for a model that is not being loaded. */
+    selectLoadState: (state, modelId) => state.loadStatesByModelId[modelId],
+
+    /** The parts themselves are the `missingPartIndices` of the ModelAssets. */
+    selectMissingPartCount: (state, modelId) =>
+      state.statusByModelId[modelId]?.missingPartCount ?? 0,
   },
 });
 
@@ -106,9 +127,18 @@ export const {
   highlightEnded,
   highlightStarted,
   liveStatusChanged,
+  loadEventOccurred,
+  modelFailed,
   modelLoaded,
   modelStatusChanged,
   modelUnloaded,
-  retryRequested,
   spaceClosed,
 } = loadStatusSlice.actions;
+
+export const {selectLoadState, selectMissingPartCount} =
+  loadStatusSlice.selectors;
+
+/** Repeats whatever has failed of a model, without its backoff. */
+export function retryRequested(modelId) {
+  return loadEventOccurred(modelId, {type: 'retryRequested'});
+}

@@ -1,9 +1,10 @@
 import {planAdjacentPlacement} from '../../../engine/placement';
+import {modelPlacedAdjacent} from '../loading/provisionalSlice';
 import {placementChanged} from './layoutsSlice';
 import {selectModels} from './selectors';
 
 /** Places the model `modelId` to the right of all other models. */
-export function placeBesideOthers(modelId) {
+export function placeBesideOthers(modelId, overrides) {
   return (dispatch, getState, {modelRegistry}) => {
     // A model that is loading or has failed has no bounds to place it by.
     const loadedModels = selectModels(getState())
@@ -19,7 +20,10 @@ export function placeBesideOthers(modelId) {
         ({id, layout}) => id !== modelId && layout.offset,
       );
       const placement = planAdjacentPlacement({...model, placedModels});
-      dispatch(placementChanged({modelId, placement}));
+      dispatch(
+        placementChanged({modelId, placement: {...placement, ...overrides}}),
+      );
+      dispatch(modelPlacedAdjacent(modelId));
     }
   };
 }

@@ -1,3 +1,4 @@
+import {provisionalReducer} from '../loading/provisionalSlice';
 import {layoutsReducer} from './layoutsSlice';
 import {loadStatusReducer} from './loadStatusSlice';
 import {selectionReducer} from './selectionSlice';
@@ -6,5 +7,6 @@ import {selectionReducer} from './selectionSlice';
 export const modelReducers = {
   layouts: layoutsReducer,
   loadStatus: loadStatusReducer,
+  provisional: provisionalReducer,
   selection: selectionReducer,
 };

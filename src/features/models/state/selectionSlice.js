@@ -8,8 +8,8 @@ import {
   spaceOpened,
 } from './layoutsSlice';
 import {
+  modelFailed,
   modelLoaded,
-  modelStatusChanged,
   modelUnloaded,
   spaceClosed,
 } from './loadStatusSlice';
@@ -63,17 +63,12 @@ const selectionSlice = createSlice({
           selectedPart.partId = payload.newPartIds[partId] ?? partId;
         }
       })
-      .addCase(modelStatusChanged, (state, {payload}) => {
-        if (payload.state === 'failed') {
-          deselectModel(state, payload.modelId);
-        }
-      })
-      .addCase(modelUnloaded, (state, {payload: modelId}) =>
-        deselectModel(state, modelId),
-      )
       .addCase(spaceClosed, state => {
         state.selectedPart = null;
       })
+      .addMatcher(isAnyOf(modelFailed, modelUnloaded), (state, {payload}) =>
+        deselectModel(state, payload),
+      )
       .addMatcher(
         isAnyOf(
           cadDataPurged,

@@ -109,7 +109,7 @@ test('rejects a malformed layout and keeps the open models', () => {
 test('does not report load progress as a layout change', () => {
   const layout = selectSharedLayout(host.getState());
   host.dispatch(
-    modelStatusChanged({modelId: getModel(host).id, progress: 0.5}),
+    modelStatusChanged({modelId: getModel(host).id, missingPartCount: 5}),
   );
   expect(selectSharedLayout(host.getState())).toBe(layout);
 });

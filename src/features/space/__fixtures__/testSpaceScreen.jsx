@@ -121,6 +121,9 @@ export async function renderSpace({
       partTree: createPartTree(manifest),
       decals: [],
       notes: [],
+      missingPartIndices: [],
+      failedPartIndices: [],
+      uncheckedStudioIndices: [],
     };
     const summary = {
       state: 'ready',

@@ -6,13 +6,14 @@ import {DESK_SCALE, FULL_SCALE} from '../../../engine/placement';
 import {selectDisplayedModel} from '../../inspection';
 import {
   getModelLabel,
+  isOversize,
+  modelStatusChanged,
   selectCanEditLayout,
   selectModel,
   selectModels,
 } from '../../models';
 import {formatSize, selectUnits} from '../../preferences';
 import {changePlacement} from '../layoutThunks';
-import {isOversize} from '../scales';
 
 /** Owns the 1:1 lock, and the question before a model over 5 m is shown at 1:1. */
 export function useScaleControl() {
@@ -40,6 +41,10 @@ export function useScaleControl() {
             !answeredModelIds.includes(id),
         )?.id
       : undefined,
+  );
+
+  const suspendedModelId = useSelector(
+    state => selectModels(state).find(model => model.isFullScaleSuspended)?.id,
   );
 
   function confirmFullScale(modelId) {
@@ -91,6 +96,19 @@ export function useScaleControl() {
       confirmAddedModel(unconfirmedModelId);
     }
   }, [unconfirmedModelId]);
+
+  const confirmGrownModel = useEffectEvent(async modelId => {
+    if (await confirmFullScale(modelId)) {
+      commitScale(modelId, FULL_SCALE);
+    }
+    store.dispatch(modelStatusChanged({modelId, isFullScaleSuspended: false}));
+  });
+
+  useEffect(() => {
+    if (suspendedModelId) {
+      confirmGrownModel(suspendedModelId);
+    }
+  }, [suspendedModelId]);
 
   return {
     changeScale,

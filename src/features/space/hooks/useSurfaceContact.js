@@ -18,7 +18,10 @@ export function useSurfaceContact({isEnabled}) {
       return;
     }
     function correctPivots() {
-      for (const {id, placement} of selectModels(store.getState())) {
+      const completeModels = selectModels(store.getState()).filter(
+        model => model.missingPartCount === 0,
+      );
+      for (const {id, placement} of completeModels) {
         const restBounds = modelRegistry.getAssets(id)?.batchedModel.restBounds;
         const changes =
           restBounds &&

@@ -20,7 +20,12 @@ export function connectStore({scene, store, modelRegistry}) {
   updateScene();
   const unsubscribeFromStore = store.subscribe(updateScene);
   const unsubscribeFromRegistry = modelRegistry.subscribe(updateScene);
+  // Frame listeners run just before the draw, in the same task.
+  const unsubscribeFromFrames = scene.subscribeToFrames(() =>
+    queueMicrotask(modelRegistry.disposeReplacedAssets),
+  );
   return () => {
+    unsubscribeFromFrames();
     unsubscribeFromStore();
     unsubscribeFromRegistry();
   };

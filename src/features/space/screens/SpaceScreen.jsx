@@ -6,7 +6,7 @@ import {useSelector} from 'react-redux';
 import {darkColors, ThemeProvider} from '../../../theme';
 import {CommentMarkers} from '../../comments';
 import {InspectionLayer} from '../../inspection';
-import {selectCanEditLayout} from '../../models';
+import {FailedPartMarkers, selectCanEditLayout} from '../../models';
 import {SessionLayer} from '../../session';
 import {BlockingState} from '../components/guidance/BlockingState';
 import {ScanIllustration} from '../components/guidance/ScanIllustration';
@@ -49,6 +49,7 @@ function SpaceContent({onBack}) {
         isSheetOpen={layers.sheetName !== null}
         toolsSize={toolsSize}>
         <InspectionLayer scene={scene} />
+        <FailedPartMarkers scene={scene} />
         <CommentMarkers
           scene={scene}
           onPress={() => layers.openSheet('comments')}

@@ -83,7 +83,13 @@ describe('coaching', () => {
   test('shows the download progress', async () => {
     const {dispatchAction, getModel} = await renderSpace();
     await dispatchAction(
-      modelStatusChanged({modelId: getModel().id, progress: 0.4}),
+      modelStatusChanged({
+        modelId: getModel().id,
+        state: 'updating',
+        isStreaming: true,
+        partCount: 10,
+        missingPartCount: 6,
+      }),
     );
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 40});
   });

@@ -58,8 +58,8 @@ export function StructureRow({
             ))}
           </AppText>
           {note && (
-            <AppText variant="label" color="warning">
-              {note}
+            <AppText variant="label" color={note.color}>
+              {note.text}
             </AppText>
           )}
         </View>

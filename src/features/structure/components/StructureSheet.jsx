@@ -44,16 +44,16 @@ export function StructureSheet({onClose}) {
 
 // Indexing takes a few frames at most. A placeholder sheet would start to slide
 // in, and its replacement would then start again.
-function LoadedSheet({assets: {partTree, notes}, ...props}) {
-  const structureIndex = useStructureIndex(partTree);
+function LoadedSheet(props) {
+  const structureIndex = useStructureIndex(props.assets.partTree);
   return (
     structureIndex && (
-      <IndexedSheet structureIndex={structureIndex} notes={notes} {...props} />
+      <IndexedSheet structureIndex={structureIndex} {...props} />
     )
   );
 }
 
-function IndexedSheet({model, structureIndex, notes, onClose}) {
+function IndexedSheet({model, structureIndex, assets, onClose}) {
   const {partTree} = structureIndex;
   const selection = useSelector(selectSelection);
   const selectedNodeId =
@@ -70,7 +70,7 @@ function IndexedSheet({model, structureIndex, notes, onClose}) {
       <StructureTree
         model={model}
         partTree={partTree}
-        notes={notes}
+        assets={assets}
         rows={rows}
         hiddenParts={hiddenParts}
         selectedNodeId={selectedNodeId}

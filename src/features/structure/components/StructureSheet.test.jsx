@@ -4,6 +4,7 @@ import {
   applySharedLayout,
   createModelRegistry,
   modelReducers,
+  modelStatusChanged,
   openElement,
   selectActiveModel,
   selectionChanged,
@@ -11,7 +12,6 @@ import {
   selectSharedLayout,
 } from '../../models';
 import {
-  changeActiveModel,
   createElementRef,
   placeActiveModel,
 } from '../../models/__fixtures__/testStore';
@@ -21,7 +21,7 @@ import {
 } from '../__fixtures__/testPartTree';
 import {StructureSheet} from './StructureSheet';
 
-async function renderSheet({children, notes = [], isLoaded = true} = {}) {
+async function renderSheet({children, isLoaded = true, ...assets} = {}) {
   const modelRegistry = createModelRegistry();
   const {store} = renderWithProviders(<StructureSheet onClose={jest.fn()} />, {
     reducers: modelReducers,
@@ -33,7 +33,11 @@ async function renderSheet({children, notes = [], isLoaded = true} = {}) {
     act(async () => {
       modelRegistry.setAssets(modelId, {
         partTree: createTestPartTree(treeChildren),
-        notes,
+        notes: [],
+        missingPartIndices: [],
+        failedPartIndices: [],
+        uncheckedStudioIndices: [],
+        ...assets,
       });
       await jest.advanceTimersByTimeAsync(0);
     });
@@ -168,10 +172,43 @@ test('shows progress until the model loads', async () => {
 });
 
 test('offers Retry for a failed model', async () => {
-  const {store} = await renderSheet({isLoaded: false});
+  const {store, modelId} = await renderSheet({isLoaded: false});
   act(() =>
-    changeActiveModel(store, {state: 'failed', errorCode: 'cad/unavailable'}),
+    store.dispatch(
+      modelStatusChanged({
+        modelId,
+        state: 'failed',
+        errorCode: 'cad/unavailable',
+      }),
+    ),
   );
   pressButtons('Retry');
   expect(selectActiveModel(store.getState()).state).toBe('loading');
+});
+
+test('distinguishes a failed part from one that is downloading', async () => {
+  await renderSheet({missingPartIndices: [0, 1], failedPartIndices: [1]});
+  pressButtons('Expand Output stage');
+  expect(queryButton('Select Base plate')).toHaveTextContent(/Downloading/);
+  expect(queryButton('Select Bracket L')).toHaveTextContent(
+    /Not downloaded yet/,
+  );
+});
+
+test('counts the failed parts of a collapsed assembly', async () => {
+  await renderSheet({failedPartIndices: [0, 1, 3]});
+  expect(queryButton('Select Output stage')).toHaveTextContent(
+    /2 parts missing/,
+  );
+});
+
+test('starts the decal check of the unchecked studios', async () => {
+  await renderSheet({
+    manifest: {studios: [{elementId: 'a'}, {elementId: 'b'}]},
+    uncheckedStudioIndices: [0, 1],
+  });
+  pressButtons('Check for decals');
+  expect(
+    screen.getByText('Looking for decals in 2 Part Studios…'),
+  ).toBeOnTheScreen();
 });

@@ -1,13 +1,7 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  List,
-  SearchField,
-} from '../../../components';
+import {Button, EmptyState, List, SearchField} from '../../../components';
 import {spacing} from '../../../theme';
 import {
   isolatePart,
@@ -15,14 +9,15 @@ import {
   selectionChanged,
   setPartVisibility,
 } from '../../models';
-import {formatNotes, formatRowNote} from '../structureText';
+import {getRowNote} from '../structureText';
+import {LoadNotes} from './LoadNotes';
 import {StructureRow} from './StructureRow';
 
 /** `rows` comes from `useStructureRows`, and `hiddenParts` from `useHiddenParts`. */
 export function StructureTree({
   model,
   partTree,
-  notes,
+  assets,
   rows,
   hiddenParts: {hiddenPartCount, isNodeHidden},
   selectedNodeId,
@@ -83,7 +78,7 @@ export function StructureTree({
         isExpanded={isExpanded}
         isSelected={node.id === selectedNodeId}
         isHidden={isHidden}
-        note={formatRowNote(notes, node.id)}
+        note={getRowNote(node, assets)}
         canChangeVisibility={canChangeVisibility}
         onSelect={() => selectNode(target)}
         onToggleExpansion={() => rows.setExpanded(node.id, !isExpanded)}
@@ -120,14 +115,8 @@ export function StructureTree({
         renderItem={renderRow}
         onLoad={scrollToSelection}
         maintainVisibleContentPosition={{disabled: true}}
-        ListFooterComponent={
-          notes.length > 0 ? (
-            <Banner
-              tone="warning"
-              message={formatNotes(notes)}
-              style={styles.notes}
-            />
-          ) : null
+        ListHeaderComponent={
+          rows.isFiltered ? null : <LoadNotes model={model} assets={assets} />
         }
         ListEmptyComponent={
           <EmptyState

@@ -1,4 +1,5 @@
 import {QueryClient} from '@tanstack/react-query';
+import {range} from 'es-toolkit';
 import {Texture} from 'three';
 
 import {createModelCache} from '../../cache/createModelCache';
@@ -70,6 +71,13 @@ export function createTestApp({maxSizeBytes} = {}) {
     getAssets: () => services.modelRegistry.getAssets(app.getModel().id),
     getLiveState: () => selectLiveState(store.getState()),
     closeSpace: () => stopLoading?.(),
+
+    listShownParts() {
+      const {batchedModel, partTree} = app.getAssets();
+      return range(partTree.partCount)
+        .filter(partIndex => batchedModel.getPartGeometry(partIndex))
+        .map(partTree.getPartId);
+    },
 
     getWidthMeters() {
       const {min, max} = app.getAssets().batchedModel.restBounds;

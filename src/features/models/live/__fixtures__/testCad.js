@@ -1,5 +1,6 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 import {getGeometryKey} from 'dryfit-functions/shared/geometryPackage';
+import {groupBy} from 'es-toolkit';
 
 import {computeKey} from '../../../../../functions/cad/manifest/computeKey';
 import {encodeGeometry} from '../../../../../functions/geometry/encodeGeometry';
@@ -31,13 +32,14 @@ export function createTestCad(isOnline) {
     const parts = Object.entries(partsByName)
       .filter(([, part]) => !part.isDeleted)
       .map(([name, part]) => ({name, cadPartId: name, ...part}));
+    const partsByStudio = groupBy(parts, part => part.studio);
     return parts.map(part => {
-      const studioContent = parts
-        .filter(({studio}) => studio === part.studio)
-        .map(({widthMeters, color}) => [widthMeters, color]);
+      const studioContent = partsByStudio[part.studio].map(
+        ({widthMeters, color}) => [widthMeters, color],
+      );
       const studioKey = computeKey([documentId, part.studio, studioContent]);
       exportedPartsByKey.set(getGeometryKey(studioKey, part.cadPartId), part);
-      return {...part, studioKey};
+      return {...part, studioKey, elementId: createCadId(part.studio)};
     });
   }
 
@@ -87,12 +89,24 @@ export function createTestCad(isOnline) {
     }),
   };
 
+  function getExportedStudio(operation, {studio, partIds}) {
+    return operation === 'getGeometry'
+      ? exportedPartsByKey.get(getGeometryKey(studio.studioKey, partIds[0]))
+          .studio
+      : null;
+  }
+
   const cad = {
+    operations,
     calls: [],
     /** By operation: the `{code, ...details}` with which it fails. */
     failures: {},
     /** By operation: the delays of its next responses. */
     delaysMs: {},
+    /** By studio name: as `failures`, for its exports. */
+    studioFailures: {},
+    /** By studio name: the delay of each of its exports. */
+    studioDelaysMs: {},
 
     listCalls: operation =>
       cad.calls.filter(call => call.operation === operation),
@@ -105,16 +119,25 @@ export function createTestCad(isOnline) {
       }
     },
 
+    /** Adds the studios `s0`, `s1` and so on, each with one part of its name. */
+    addStudios(studioCount) {
+      for (let index = 0; index < studioCount; index++) {
+        partsByName[`s${index}`] = {studio: `s${index}`, widthMeters: 0.01};
+      }
+    },
+
     async callOperation(operation, parameters) {
       cad.calls.push({operation, ...parameters});
+      const studio = getExportedStudio(operation, parameters);
       const {code, ...details} = isOnline()
-        ? (cad.failures[operation] ?? {})
+        ? (cad.failures[operation] ?? cad.studioFailures[studio] ?? {})
         : {code: 'network/unreachable'};
       if (code) {
         throw new AppError(code, `${operation} failed.`, details);
       }
       const response = operations[operation](parameters);
-      const delayMs = cad.delaysMs[operation]?.shift();
+      const delayMs =
+        cad.delaysMs[operation]?.shift() ?? cad.studioDelaysMs[studio];
       if (delayMs) {
         await new Promise(resolve => setTimeout(resolve, delayMs));
       }

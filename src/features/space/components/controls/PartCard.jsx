@@ -23,13 +23,19 @@ import {
 import {formatCount, formatSize, selectUnits} from '../../../preferences';
 import {FloatingButton} from '../FloatingButton';
 
-function describeNode({kind, partStart, partEnd}, batchedModel, units) {
+function describeNode(
+  {kind, partStart, partEnd},
+  {batchedModel, missingPartIndices},
+  units,
+) {
   if (kind === 'assembly') {
     return `Assembly · ${formatCount(partEnd - partStart, 'part')}`;
   }
   const geometry = batchedModel.getPartGeometry(partStart);
   if (!geometry) {
-    return 'Could not be loaded';
+    return missingPartIndices.includes(partStart)
+      ? 'Not downloaded yet'
+      : 'Could not be loaded';
   }
   const {boundsMin, boundsMax} = geometry;
   return formatSize(
@@ -139,7 +145,7 @@ export function PartCard({model, partId, onOpenSheet}) {
             )}
           </View>
           <AppText variant="secondary" color="secondaryLabel" numberOfLines={1}>
-            {describeNode(node, assets.batchedModel, units)}
+            {describeNode(node, assets, units)}
           </AppText>
         </Touchable>
         {canEditLayout && (

@@ -12,12 +12,17 @@ import {HintPanel} from './HintPanel';
 const selectLoadingModel = state =>
   selectModels(state).find(model => model.state === 'loading');
 
+const selectStreamingModel = state =>
+  selectModels(state).find(model => model.isStreaming);
+
 export function CoachingPanel({scene, placement, onViewIn3d}) {
   const {request, wallMarking, canCancel} = placement;
   const trackingStatus = useTrackingStatus();
   const hasSurface = useHasSurface();
   const hasPreview = usePreviewModelId(scene) !== null;
   const loadingModel = useSelector(selectLoadingModel);
+  const streamingModel = useSelector(selectStreamingModel);
+  const progressModel = loadingModel ?? streamingModel;
   const hint = getCoachingHint({
     trackingStatus,
     hasSurface,
@@ -42,7 +47,7 @@ export function CoachingPanel({scene, placement, onViewIn3d}) {
       <HintPanel
         {...hint}
         trailing={<Button variant="secondary" isCompact {...action} />}>
-        {loadingModel && <DownloadProgress model={loadingModel} />}
+        {progressModel && <DownloadProgress model={progressModel} />}
       </HintPanel>
     </>
   );

@@ -2,11 +2,13 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {AppText, ProgressBar} from '../../../../components';
 import {darkColors, spacing} from '../../../../theme';
-import {getModelLabel} from '../../../models';
+import {formatLoadedParts, getModelLabel} from '../../../models';
 
-export function DownloadProgress({model: {elementRef, progress}}) {
+export function DownloadProgress({model}) {
+  const {elementRef, partCount, missingPartCount} = model;
   // Progress stays at 0 while Onshape exports the first parts.
-  const hasStarted = progress > 0;
+  const hasStarted = partCount > 0;
+  const progress = hasStarted ? 1 - missingPartCount / partCount : 0;
   return (
     <View style={styles.row}>
       <AppText variant="label" color="secondaryLabel">
@@ -18,8 +20,8 @@ export function DownloadProgress({model: {elementRef, progress}}) {
         style={styles.bar}
       />
       {hasStarted ? (
-        <AppText variant="label" style={styles.percent}>
-          {Math.round(progress * 100)}%
+        <AppText variant="label" style={styles.count}>
+          {formatLoadedParts(model)}
         </AppText>
       ) : (
         <ActivityIndicator aria-hidden color={darkColors.link} />
@@ -37,5 +39,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   bar: {flex: 1},
-  percent: {minWidth: 28, textAlign: 'right', fontVariant: ['tabular-nums']},
+  count: {fontVariant: ['tabular-nums']},
 });

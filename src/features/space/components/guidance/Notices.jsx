@@ -20,12 +20,13 @@ export function Notices({model, isArSupported, isTrackingNeeded}) {
       icon: 'cube-off-outline',
       message: 'This phone doesn’t support AR, so models open in 3D.',
     },
-    model?.isDetailReduced && {
-      key: `reducedDetail:${model.id}`,
-      icon: 'triangle-outline',
-      message:
-        'Detail is reduced to keep this large model smooth. Every part is here.',
-    },
+    model?.isDetailReduced &&
+      model.missingPartCount === 0 && {
+        key: `reducedDetail:${model.id}`,
+        icon: 'triangle-outline',
+        message:
+          'Detail is reduced to keep this large model smooth. Every part is here.',
+      },
   ].filter(notice => notice && !dismissedKeys.includes(notice.key));
 
   return (

@@ -1,0 +1,111 @@
+import {assertNotAborted, runInSlices} from '../../../engine/model';
+import {listDecalStudios} from '../download/decalPolicy';
+import {loadDecals} from '../download/loadDecals';
+import {getModelKey} from '../elementRefs';
+import {
+  liveStatusChanged,
+  modelStatusChanged,
+  selectLoadState,
+} from '../state/loadStatusSlice';
+import {purgeDocument} from '../state/purgeThunks';
+import {selectProtectedModelKeys} from '../state/selectors';
+import {invalidateDownloads} from './downloadsQuery';
+import {getManifestPath} from './manifestFiles';
+import {refreshShownContent} from './showContent';
+
+/** Removes the model's document from the phone if the user can no longer read it. */
+async function checkAccess(context) {
+  const {store, services, modelId, elementRef, sendEvent, signal} = context;
+  const {documentId} = elementRef;
+  try {
+    await services.cad.callOperation('getDocument', {documentId});
+    store.dispatch(liveStatusChanged({checkedAt: Date.now()}));
+  } catch (error) {
+    if (error.code !== 'cad/no-access') {
+      throw error;
+    }
+    if (!signal.aborted) {
+      sendEvent({type: 'accessLost', error});
+      store.dispatch(
+        modelStatusChanged({modelId, deniedElementRef: elementRef}),
+      );
+    }
+    await store.dispatch(purgeDocument(documentId));
+  }
+}
+
+/** Writes the cache record of `content`, and evicts other models to make room. */
+async function recordContent(context, content, isRetained) {
+  const {store, services, elementRef, signal} = context;
+  const {modelCache, queryClient} = services;
+  assertNotAborted(signal);
+  await modelCache.recordModel(getModelKey(elementRef), {
+    elementRef,
+    // The manifest comes first: readCachedManifest relies on it.
+    filePaths: [
+      getManifestPath(content.manifest),
+      ...content.download.listFilePaths(),
+      ...(content.decalResult?.filePaths ?? []),
+    ],
+    isRetained,
+  });
+  await modelCache.evictModels(selectProtectedModelKeys(store.getState()));
+  invalidateDownloads(queryClient);
+}
+
+/** Does the work that must not delay a swap: the cache record, tree nodes and decals. */
+async function completeContent(context) {
+  const {store, services, modelId, signal} = context;
+  const getShownContent = () =>
+    services.modelRegistry.getAssets(modelId)?.content;
+  const content = getShownContent();
+  const studioIndices = listDecalStudios(content.manifest, [
+    ...content.decalStudioIds,
+    ...selectLoadState(store.getState(), modelId).decalStudioIds,
+  ]);
+
+  // The earlier files stay on record until the decals are known. On a full disk
+  // the cached decals still load, and the final record reports the error.
+  await recordContent(context, content, () => true).catch(() => {});
+  await runInSlices(content.partTree.prepareNodes(), signal);
+  content.decalResult = await loadDecals(content.download, {
+    studioIndices,
+    signal,
+  });
+  await refreshShownContent(context);
+  // An update that has replaced `content` schedules this job again.
+  if (getShownContent() === content) {
+    await recordContent(
+      context,
+      content,
+      path => !content.earlierPaths.has(path),
+    );
+  }
+  if (content.decalResult.downloadError) {
+    throw content.decalResult.downloadError;
+  }
+}
+
+/** Downloads and shows the full detail of the requested parts. */
+async function loadDetail(context) {
+  const {store, services, modelId, signal} = context;
+  const {manifest, partTree, content} =
+    services.modelRegistry.getAssets(modelId);
+  const geometryIndices = partTree
+    .collectPartIndices(
+      selectLoadState(store.getState(), modelId).detailPartIds,
+    )
+    .map(partIndex => manifest.geometryIndices[partIndex]);
+  try {
+    await content.download.loadFullDetail(geometryIndices, {signal});
+  } finally {
+    await refreshShownContent(context);
+  }
+}
+
+/** The task of each Job of a LoadState. It takes a TaskContext. */
+export const JOB_TASKS = {
+  access: checkAccess,
+  completion: completeContent,
+  detail: loadDetail,
+};
