@@ -6,15 +6,22 @@ import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
 /** One tab in the row at the bottom of a FloatingPanel. */
-export function PanelTab({title, icon, isSelected, hasBadge = false, onPress}) {
+export function PanelTab({
+  title,
+  icon,
+  isSelected,
+  hasBadge = false,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const color = isSelected ? 'link' : 'label';
   return (
     <Touchable
       aria-label={title}
       aria-selected={isSelected}
-      onPress={onPress}
-      style={styles.tab}>
+      style={[styles.tab, style]}
+      {...props}>
       <View>
         <Icon name={icon} color={color} />
         {hasBadge && <View style={styles.badge} />}
@@ -46,6 +53,6 @@ const useStyles = createThemedStyles(colors => ({
     width: 8,
     height: 8,
     borderRadius: radii.pill,
-    backgroundColor: colors.positive,
+    backgroundColor: colors.primary,
   },
 }));

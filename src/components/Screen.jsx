@@ -2,7 +2,8 @@ import {StatusBar} from 'expo-status-bar';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createThemedStyles, useTheme} from '../theme';
+import {createThemedStyles, spacing, useTheme} from '../theme';
+import {ToastSlot} from './ToastProvider';
 
 /**
  * A screen's background. Content is centred, at most `maxWidth` points wide,
@@ -24,6 +25,10 @@ export function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const toastMargin = Math.max(
+    insets.bottom - bounds.paddingBottom,
+    spacing.md,
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -31,7 +36,10 @@ export function Screen({
       keyboardVerticalOffset={-bounds.paddingBottom}
       style={styles.background}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <View style={[styles.content, bounds, style]}>{children}</View>
+      <View style={[styles.content, bounds, style]}>
+        {children}
+        <ToastSlot style={[styles.toast, {marginBottom: toastMargin}]} />
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -39,4 +47,5 @@ export function Screen({
 const useStyles = createThemedStyles(colors => ({
   background: {flex: 1, backgroundColor: colors.background},
   content: {flex: 1, alignSelf: 'center', width: '100%'},
+  toast: {marginTop: spacing.sm, marginHorizontal: spacing.lg},
 }));

@@ -1,5 +1,5 @@
 import BottomSheet, {useBottomSheetGestureHandlers} from '@gorhom/bottom-sheet';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -12,6 +12,7 @@ import {createThemedStyles, MOTION_DURATION_MS, radii, spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {SheetContext} from './SheetContext';
+import {ToastSlot} from './ToastProvider';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 const HANDLE_HEIGHT = 16;
@@ -52,13 +53,17 @@ export function Sheet({
   const styles = useStyles();
   const {height: frameHeight} = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   // The keyboard covers the bottom inset.
-  const paddingBottom = useIsKeyboardVisible() ? 0 : insets.bottom;
+  const paddingBottom = isKeyboardVisible ? 0 : insets.bottom;
   const {isLandscape, width, height, fullHeight} = useSheetLayout();
   const sheetRef = useRef(null);
   const initialIndex = isExpanded ? FULL_HEIGHT_INDEX : HALF_HEIGHT_INDEX;
   const currentIndex = useSharedValue(initialIndex);
   const top = useSharedValue(frameHeight);
+  const [settledIndex, setSettledIndex] = useState(initialIndex);
+  const isFullHeight =
+    isLandscape || isKeyboardVisible || settledIndex === FULL_HEIGHT_INDEX;
 
   // The keyboard extends the sheet, and the library then keeps it over the
   // model, even with keyboardBlurBehavior="restore".
@@ -80,6 +85,11 @@ export function Sheet({
 
   return (
     <View style={[styles.container, {width}]}>
+      {!isFullHeight && (
+        <ToastSlot
+          style={[styles.toast, styles.toastAbove, {bottom: height}]}
+        />
+      )}
       <BottomSheet
         // The library reads the screen height once, to place the keyboard.
         key={isLandscape ? 'landscape' : 'portrait'}
@@ -101,6 +111,7 @@ export function Sheet({
         keyboardBehavior="extend"
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        onChange={setSettledIndex}
         onClose={onClose}>
         <SheetContext value>
           <Animated.View
@@ -135,6 +146,7 @@ export function Sheet({
               />
             </SheetHeader>
             {children}
+            {isFullHeight && <ToastSlot style={styles.toast} />}
           </Animated.View>
         </SheetContext>
       </BottomSheet>
@@ -200,6 +212,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.track,
   },
   content: {flex: 1},
+  toast: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+  toastAbove: {position: 'absolute', left: 0, right: 0},
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,19 +1,31 @@
-import {createContext, use, useEffect, useState} from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {radii, spacing, ThemeProvider} from '../theme';
+import {darkColors, radii, spacing, ThemeProvider} from '../theme';
 import {Banner} from './Banner';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 const TOP_BAR_HEIGHT = 60;
 
-const ToastContext = createContext(null);
+const ShowToastContext = createContext(null);
+// The crash screen is outside the provider, so its slot stays empty.
+const SlotContext = createContext({registerSlot() {}});
 
+/** Shows one toast at a time, in the ToastSlot that mounted last, or else at the top. */
 export function ToastProvider({children}) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
+  const [slotIds, setSlotIds] = useState([]);
 
   useEffect(() => {
     if (!toast) {
@@ -27,50 +39,104 @@ export function ToastProvider({children}) {
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
-  function handleActionPress() {
-    setToast(null);
-    toast.action.onPress();
-  }
+  const registerSlot = useCallback(slotId => {
+    setSlotIds(ids => [...ids, slotId]);
+    return () => setSlotIds(ids => ids.filter(id => id !== slotId));
+  }, []);
 
+  const content = toast && <Toast {...toast} onClose={() => setToast(null)} />;
+  const activeSlotId = slotIds.at(-1);
   return (
-    <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        <ThemeProvider scheme="dark">
-          <View style={[styles.area, {top: insets.top + TOP_BAR_HEIGHT}]}>
-            <Banner
-              {...toast}
-              isAnnounced={false}
-              action={
-                toast.action && {...toast.action, onPress: handleActionPress}
-              }
-              style={[styles.toast, !toast.action && styles.passiveToast]}
-            />
-          </View>
-        </ThemeProvider>
+    <ShowToastContext value={setToast}>
+      <SlotContext value={{registerSlot, activeSlotId, content}}>
+        {children}
+      </SlotContext>
+      {content && !activeSlotId && (
+        <View style={[styles.overlay, {top: insets.top + TOP_BAR_HEIGHT}]}>
+          {content}
+        </View>
       )}
-    </ToastContext>
+    </ShowToastContext>
   );
 }
 
-/** Returns `showToast({message, tone, icon, action})`, with Banner's props. */
+function Toast({message, tone, icon, action, onClose}) {
+  function handleActionPress() {
+    onClose();
+    action.onPress();
+  }
+
+  return (
+    <ThemeProvider scheme="dark">
+      <Banner
+        message={message}
+        tone={tone}
+        icon={icon}
+        isAnnounced={false}
+        action={action && {...action, onPress: handleActionPress}}
+        style={[styles.toast, !action && styles.passiveToast]}
+      />
+    </ThemeProvider>
+  );
+}
+
+/** Lays the toast out among its siblings, so that it covers none of them. */
+export function ToastSlot({style}) {
+  const slotId = useId();
+  const {registerSlot, activeSlotId, content} = use(SlotContext);
+  useLayoutEffect(() => registerSlot(slotId), [registerSlot, slotId]);
+  if (!content || slotId !== activeSlotId) {
+    return null;
+  }
+  return <View style={[styles.slot, style]}>{content}</View>;
+}
+
+/** Ends a toast shown by `children` when `isActive` turns false, or on unmount. */
+export function ToastScope({isActive, children}) {
+  const scopeId = useId();
+  const setToast = use(ShowToastContext);
+  const showToast = useCallback(
+    toast => setToast(toast && {...toast, scopeId}),
+    [scopeId, setToast],
+  );
+
+  useEffect(() => {
+    if (isActive) {
+      return () =>
+        setToast(toast =>
+          toast?.scopeId === scopeId && !toast.outlivesScreen ? null : toast,
+        );
+    }
+  }, [isActive, scopeId, setToast]);
+
+  return <ShowToastContext value={showToast}>{children}</ShowToastContext>;
+}
+
+/**
+ * Returns `showToast({message, tone, icon, action, outlivesScreen})`, with Banner's
+ * props. `outlivesScreen` is for the result of an action that closes its screen.
+ */
 export function useToast() {
-  return use(ToastContext);
+  return use(ShowToastContext);
 }
 
 const styles = StyleSheet.create({
-  area: {
+  slot: {pointerEvents: 'box-none'},
+  overlay: {
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
+    alignSelf: 'center',
     width: '100%',
-    maxWidth: 420,
-    borderRadius: radii.card,
-    boxShadow: '0 6px 20px rgba(0,0,0,0.3)',
+    maxWidth: 480,
+    paddingLeft: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radii.panel,
+    borderColor: darkColors.floatingBorder,
+    boxShadow: '0 4px 14px rgba(0,0,0,0.22)',
   },
   passiveToast: {pointerEvents: 'none'},
 });

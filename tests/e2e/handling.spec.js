@@ -7,6 +7,7 @@ import {
   getPartRoomPoint,
   getPartScreenPoint,
   matchNumbers,
+  openPanel,
   selectPart,
   startWithPlacedModel,
   waitForIdleScene,
@@ -156,6 +157,7 @@ test('a pinch does not scale a model that is locked at 1:1', async ({
 
 test('a pinch scales an unlocked model', async ({startApp}) => {
   const {page} = await startWithPlacedModel(startApp);
+  await openPanel(page, 'Scale');
   await getButton(page, 'Unlock scale').tap();
   await getButton(page, 'Lock scale').waitFor();
 

@@ -62,7 +62,7 @@ test.describe('inspection tools', {tag: '@inspection'}, () => {
       await getButton(page, scaleName).tap();
       await getButton(page, 'Explode').tap();
       await tapExplodeSlider(page, explode);
-      await getButton(page, 'Inspect').tap();
+      await getButton(page, 'Tools').tap();
       await aimCamera(page, PLATE_VIEW);
 
       await tapPartPoint(page, SHORT_EDGE_POINT);
@@ -108,7 +108,7 @@ test.describe('inspection tools', {tag: '@inspection'}, () => {
     startApp,
   }) => {
     const page = await startWithTestShape(startApp, 'Plate');
-    await getButton(page, 'Inspect').tap();
+    await getButton(page, 'Tools').tap();
     await aimCamera(page, PLATE_VIEW);
     await tapPartPoint(page, SHORT_EDGE_POINT);
     await expect(page.getByRole('note')).toBeInViewport();

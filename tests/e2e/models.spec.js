@@ -10,6 +10,7 @@ import {
 import {getBadge, test, waitForDecals} from './support/live.js';
 import {
   addModel,
+  chooseScale,
   computeRelativePose,
   getModelRoomBounds,
   matchNumbers,
@@ -118,7 +119,7 @@ test('a layout changed offline reaches Firestore after a restart', async ({
   gearDrive: {page, user},
 }) => {
   await setOffline(page, true);
-  await getButton(page, '1:4').tap();
+  await chooseScale(page, '1:4');
   await waitForStoredRecord(page, /"scale":0\.25/);
   await restartApp(page);
   expect(await fetchStoredScales(user)).not.toContain(0.25);

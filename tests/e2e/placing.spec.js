@@ -7,10 +7,12 @@ import {
   test,
 } from './support/fixtures.js';
 import {
+  chooseScale,
   controlRoom,
   getModelRoomBounds,
   getRoomScreenPoint,
   matchNumbers,
+  openPanel,
   placeModel,
   selectPart,
   startWithPlacedModel,
@@ -37,7 +39,7 @@ test(
   async ({startApp}) => {
     const {page} = await startWithPlacedModel(startApp);
 
-    await getButton(page, 'Desk 1:10').tap();
+    await chooseScale(page, 'Desk 1:10');
 
     await expect(getModelButton(page, 'Gear drive, Desk 1:10')).toBeVisible();
     await expect(getButton(page, 'Sync status: Live')).toBeVisible();
@@ -60,7 +62,7 @@ test('a 1 m cube far from its CAD origin stands on the floor at true scale', asy
     ['1:1 Full', 1],
     ['Desk 1:10', 0.1],
   ]) {
-    await getButton(page, chipTitle).tap();
+    await chooseScale(page, chipTitle);
     await getModelButton(page, `Cube, ${chipTitle}`).waitFor();
     const {size, center, axes} = await getModelRoomBounds(page);
     expect(size).toEqual(matchNumbers(Array(3).fill(sideMeters), 4));
@@ -105,7 +107,7 @@ test('two taps mark a wall that is not detected', async ({startApp}) => {
   await tapAt(page, await getRoomScreenPoint(page, [sideWallX, 0, 3.4]));
   await page.getByText('Tap to place').waitFor();
   await tapAt(page, await getRoomScreenPoint(page, [sideWallX, 0.6, 3]));
-  await getButton(page, 'Inspect').waitFor();
+  await getButton(page, 'Tools').waitFor();
 
   const {min, max} = await getModelRoomBounds(page);
   expect([min[0], max[0]]).toEqual(
@@ -121,6 +123,7 @@ test('a model over 5 m reaches 1:1 only after a confirmation', async ({
     surfaceName: 'floor',
   });
 
+  await openPanel(page, 'Scale');
   await dragSlider(page, 'Scale', 1);
   await getButton(page, 'Keep it smaller').tap();
   expect((await getModelRoomBounds(page)).size[0]).toBeCloseTo(0.6, 3);
@@ -155,7 +158,7 @@ test('a phone without AR opens the model in the 3D view', async ({
   await controlRoom(page, 'setSupported', false);
 
   await openElement(page, 'Gear drive');
-  await getButton(page, 'Inspect').waitFor();
+  await getButton(page, 'Tools').waitFor();
   await selectPart(page, 'Bracket L');
 
   await expect(page.getByText('doesn’t support AR')).toBeVisible();

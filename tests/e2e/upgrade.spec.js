@@ -39,7 +39,7 @@ function waitForPair(page) {
 
 /** The camera starts at the desk, so the pin is found without a tap. */
 async function waitForPinnedPair(page) {
-  await getButton(page, 'Inspect').waitFor();
+  await getButton(page, 'Tools').waitFor();
   await waitForPair(page);
 }
 

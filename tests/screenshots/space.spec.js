@@ -8,8 +8,10 @@ import {
 import {
   addModel,
   aimAtSurface,
+  chooseScale,
   controlRoom,
   openModelList,
+  openPanel,
   placeModel,
   selectPart,
   waitForIdleScene,
@@ -101,7 +103,7 @@ test('several models', async ({startApp}) => {
   const {page} = await startApp({samples: ['workbench', 'conveyor']});
   await openElement(page, 'Workbench');
   await placeModel(page, 'floor');
-  await getButton(page, '1:1 Full').tap();
+  await chooseScale(page, '1:1 Full');
   await captureSpace(page, 'full-scale');
   await addModel(page, 'Roller conveyor');
   await getButton(page, 'Keep it smaller').waitFor();
@@ -124,6 +126,7 @@ test('framing and pinching', async ({startApp}) => {
 
   await controlRoom(page, 'lookAt', 'desk');
   await tapAt(page, {x: 40, y: 150});
+  await openPanel(page, 'Scale');
   await getButton(page, 'Unlock scale').tap();
   const [startPoints, endPoints] = [140, 80].map(halfSpan =>
     [-1, 1].map(side => ({x: 195 + side * halfSpan, y: 450})),
@@ -150,7 +153,7 @@ test('no camera', async ({startApp}) => {
   await getButton(page, 'Back').tap();
   await controlRoom(page, 'setSupported', false);
   await getButton(page, 'Open Gear drive').tap();
-  await getButton(page, 'Inspect').waitFor();
+  await getButton(page, 'Tools').waitFor();
   await captureSpace(page, 'no-ar');
   await framePart(page, 'Controller');
   await captureSpace(page, '3d-framed');

@@ -22,7 +22,7 @@ async function placeSquarely(page, surfaceName, target, cameraOffset) {
   });
   await page.getByText('Tap to place').waitFor();
   await tapAt(page, await getRoomScreenPoint(page, target));
-  await getButton(page, 'Inspect').waitFor();
+  await getButton(page, 'Tools').waitFor();
   await waitForIdleScene(page);
 }
 

@@ -19,7 +19,7 @@ export function selectTool(page, toolName) {
 }
 
 export async function openTool(page, toolName) {
-  await getButton(page, 'Inspect').tap();
+  await getButton(page, 'Tools').tap();
   await selectTool(page, toolName);
 }
 

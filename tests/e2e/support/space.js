@@ -52,7 +52,7 @@ export async function placeModel(page, surfaceName = 'desk', roomPoint = null) {
     await waitForIdleScene(page);
   }
   await tapAt(page, await getRoomScreenPoint(page, target));
-  await getButton(page, 'Inspect').waitFor();
+  await getButton(page, 'Tools').waitFor();
   if (roomPoint) {
     await controlRoom(page, 'lookAt', surfaceName);
   }
@@ -82,6 +82,21 @@ export function matchNumbers(expected, digitCount = 3) {
 /** A tap in a sheet that is still sliding in makes Playwright scroll its container. */
 export async function waitForSheet(page, name = /sheet$/) {
   await expect(page.getByRole('region', {name})).toBeInViewport({ratio: 0.99});
+}
+
+/** Opens the dock's `'Scale'` or `'Explode'` panel, unless it is open. */
+export async function openPanel(page, title) {
+  const tab = getButton(page, title);
+  if ((await tab.getAttribute('aria-expanded')) !== 'true') {
+    await tab.tap();
+  }
+  await page.getByRole('slider', {name: title}).waitFor();
+}
+
+/** Taps a scale chip of a placed model, and leaves the Scale panel open. */
+export async function chooseScale(page, chipTitle) {
+  await openPanel(page, 'Scale');
+  await getButton(page, chipTitle).tap();
 }
 
 export async function openModelList(page) {

@@ -16,7 +16,7 @@ export async function startIn3dView(
   await setPreviewSetting(page, 'glContext', glContext);
   await openElement(page, cadAccount.documents[sample].name, elementName);
   await getButton(page, 'View in 3D').tap();
-  await getButton(page, 'Inspect').waitFor({timeout: 120_000});
+  await getButton(page, 'Tools').waitFor({timeout: 120_000});
   await waitForIdleScene(page);
   return page;
 }

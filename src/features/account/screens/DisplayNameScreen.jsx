@@ -33,7 +33,11 @@ export function DisplayNameScreen({navigation}) {
     defaultValues: {displayName: user.displayName},
     async onSubmit({displayName}) {
       await auth.changeDisplayName(displayName);
-      showToast({tone: 'positive', message: 'Your name is saved.'});
+      showToast({
+        tone: 'positive',
+        message: 'Your name is saved.',
+        outlivesScreen: true,
+      });
     },
   });
   const typedName = useWatch({

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {IconButton, useToast} from '../../../components';
+import {RailButton, useToast} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
 import {selectIsSpacePinned, selectSpaceAnchor} from '../pinsSlice';
@@ -52,10 +52,10 @@ export function PinButton({scene}) {
 
   return (
     <>
-      <IconButton
+      <RailButton
         icon={hasPin ? 'pin' : 'pin-outline'}
-        label="Pin"
-        isActive={isSpacePinned}
+        title="Pin"
+        isSelected={isSpacePinned}
         aria-busy={isBusy}
         disabled={isBusy}
         onPress={() => (hasPin ? setIsConfirming(true) : runAction(createPin))}

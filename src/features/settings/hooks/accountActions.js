@@ -30,6 +30,7 @@ function useAccountAction({
     },
     performAction: () => dispatch(createThunk()),
     successMessage,
+    closesScreen: true,
   });
 }
 

@@ -11,6 +11,7 @@ export function useConfirmedAction({
   confirmation,
   performAction,
   successMessage,
+  closesScreen = false,
 }) {
   const requestConfirmation = useConfirm();
   const showToast = useToast();
@@ -24,7 +25,11 @@ export function useConfirmedAction({
     try {
       await performAction();
       if (successMessage) {
-        showToast({tone: 'positive', message: successMessage});
+        showToast({
+          tone: 'positive',
+          message: successMessage,
+          outlivesScreen: closesScreen,
+        });
       }
     } catch (error) {
       showToast({tone: 'error', message: getErrorMessage(error)});

@@ -1,11 +1,12 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {ToastSlot} from '../../../components';
 import {FULL_SCALE} from '../../../engine/placement';
 import {spacing} from '../../../theme';
 import {InspectionPanel} from '../../inspection';
 import {getModelLabel} from '../../models';
 import {PinSearchPanel} from '../../pins';
+import {RAIL_WIDTH, SIDE_PANEL_WIDTH} from '../controlSizes';
 import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
 import {Dock} from './controls/Dock';
 import {PartCard} from './controls/PartCard';
@@ -60,7 +61,8 @@ function ContextPanel({space}) {
     return null;
   }
   if (!selection) {
-    return space.viewMode === 'ar' && !space.hasUsedGesture && <GestureHints />;
+    const isAtRest = !space.hasUsedGesture && !layers.panelName;
+    return space.viewMode === 'ar' && isAtRest && <GestureHints />;
   }
   return (
     <PartCard
@@ -72,56 +74,52 @@ function ContextPanel({space}) {
 }
 
 /**
- * The panel for what the user is doing, above the tools: the dock, or the
- * inspection panel in its place.
+ * The toast, the panel for what the user is doing and the status chips, above
+ * the tools: the dock, or the inspection panel in its place. In landscape they
+ * form a column on the left, and stand beside the taller inspection panel.
  */
 export function BottomControls({space, onToolsLayout}) {
-  const {cameraAttachment, layers, phase, scaleControl, scene} = space;
+  const {hasTools, layers, scaleControl, scene} = space;
   const isCompact = useIsCompactHeight();
-  const [controlName, setControlName] = useState('scale');
-  const hasTools = phase === 'ready' && !cameraAttachment;
+  const hasInspectionPanel = hasTools && layers.isInspecting;
+  const isSideBySide = isCompact && hasInspectionPanel;
   if (layers.sheetName) {
     return null;
   }
 
   return (
-    <View style={[styles.stack, !isCompact && styles.centered]}>
+    <View
+      style={[
+        styles.stack,
+        isCompact ? styles.bottomLeft : styles.centered,
+        isSideBySide && styles.sideBySide,
+      ]}>
       <View
         style={[
           styles.stack,
           styles.context,
-          hasTools && styles.contextAboveTools,
-          isCompact && styles.compactPanel,
+          hasTools && !isSideBySide && styles.contextAboveTools,
+          isCompact && styles.sidePanel,
         ]}>
+        <ToastSlot />
         <ContextPanel space={space} />
         {hasTools && <StatusChips model={space.model} />}
       </View>
       <View
         onLayout={onToolsLayout}
-        style={[
-          styles.stack,
-          isCompact && layers.isInspecting && styles.compactPanel,
-        ]}>
-        {hasTools && layers.isInspecting && (
+        style={[styles.stack, isCompact && styles.sidePanel]}>
+        {hasInspectionPanel && (
           <InspectionPanel
             scene={scene}
             onAddVersion={layers.openVersionPicker}
             onRequestFullScale={modelId =>
               scaleControl.changeScale(modelId, FULL_SCALE, {isLocked: true})
             }
-            onClose={() => layers.setIsInspecting(false)}
+            onClose={layers.closePanel}
           />
         )}
         {hasTools && !layers.isInspecting && (
-          <Dock
-            scene={scene}
-            model={space.model}
-            scaleControl={scaleControl}
-            isCompact={isCompact}
-            controlName={controlName}
-            onChangeControl={setControlName}
-            onOpenSheet={layers.openSheet}
-          />
+          <Dock space={space} hasTabs={!isCompact} />
         )}
       </View>
     </View>
@@ -130,8 +128,20 @@ export function BottomControls({space, onToolsLayout}) {
 
 const styles = StyleSheet.create({
   stack: {pointerEvents: 'box-none'},
-  context: {gap: spacing.sm},
+  context: {flexShrink: 1, gap: spacing.sm},
   contextAboveTools: {marginBottom: spacing.sm},
   centered: {alignSelf: 'center', width: '100%', maxWidth: 480},
-  compactPanel: {maxWidth: 360},
+  bottomLeft: {
+    position: 'absolute',
+    left: 0,
+    right: RAIL_WIDTH + spacing.sm,
+    bottom: 0,
+  },
+  sideBySide: {
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  sidePanel: {width: SIDE_PANEL_WIDTH},
 });

@@ -1,80 +1,100 @@
 import {LinearGradient} from 'expo-linear-gradient';
-import {StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
 import {IconButton} from '../../../components';
 import {spacing} from '../../../theme';
 import {selectSessionRole} from '../../session';
+import {SIDE_PANEL_WIDTH} from '../controlSizes';
+import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
 import {BottomControls} from './BottomControls';
+import {SideDock} from './controls/Dock';
 import {ToolRail} from './controls/ToolRail';
 import {TopBar} from './controls/TopBar';
 import {Notices} from './guidance/Notices';
 
 // Keeps the white status bar readable over a bright wall.
 const STATUS_BAR_SCRIM_COLORS = ['rgba(5,6,10,0.45)', 'rgba(5,6,10,0)'];
+// Above a panel of this share of the screen's height, the model needs the full width.
+const TALL_PANEL_FRACTION = 1 / 3;
+
+/** The notices and the rail, in the height that the bottom controls leave. */
+function MiddleControls({space, toolsHeight}) {
+  const {hasTools, layers, model, phase, viewMode} = space;
+  const isCompact = useIsCompactHeight();
+  const screenHeight = useWindowDimensions().height;
+  const isInSession = useSelector(selectSessionRole) !== null;
+  const [height, setHeight] = useState(screenHeight);
+  const isReady = phase === 'ready';
+  const hasTallPanel =
+    !isCompact && toolsHeight > screenHeight * TALL_PANEL_FRACTION;
+
+  return (
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[
+        styles.middle,
+        isCompact && hasTools && layers.isInspecting && styles.besidePanel,
+        layers.sheetName && styles.hidden,
+      ]}>
+      <Notices
+        model={model}
+        isArSupported={space.isArSupported}
+        isTrackingNeeded={isReady && viewMode === 'ar'}
+      />
+      {isCompact && hasTools && !layers.isInspecting && (
+        <SideDock layers={layers} />
+      )}
+      {isReady && (
+        <ToolRail space={space} availableHeight={hasTallPanel ? 0 : height} />
+      )}
+      {!isReady && isInSession && (
+        <IconButton
+          icon="account-multiple-outline"
+          label="Session"
+          variant="floating"
+          onPress={() => layers.openSheet('session')}
+        />
+      )}
+    </View>
+  );
+}
 
 /** Everything that floats over the scene, inside the safe area. */
-export function SpaceControls({space, onBack, onToolsLayout}) {
-  const {isArSupported, layers, model, phase, viewMode} = space;
+export function SpaceControls({space, toolsHeight, onBack, onToolsLayout}) {
   const insets = useSafeAreaInsets();
-  const isInSession = useSelector(selectSessionRole) !== null;
-  const isReady = phase === 'ready';
-  const padding = {
-    paddingTop: Math.max(insets.top + spacing.xs, spacing.md),
-    paddingBottom: Math.max(insets.bottom, spacing.md),
-    paddingLeft: Math.max(insets.left, spacing.md),
-    paddingRight: Math.max(insets.right, spacing.md),
+  const bounds = {
+    top: Math.max(insets.top + spacing.xs, spacing.md),
+    bottom: Math.max(insets.bottom, spacing.md),
+    left: Math.max(insets.left, spacing.md),
+    right: Math.max(insets.right, spacing.md),
   };
 
   return (
-    <View style={[styles.controls, padding]}>
-      {viewMode === 'ar' && (
+    <>
+      {space.viewMode === 'ar' && (
         <LinearGradient
           colors={STATUS_BAR_SCRIM_COLORS}
           style={[styles.statusBarScrim, {height: insets.top * 2}]}
         />
       )}
-      <TopBar
-        model={model}
-        onBack={onBack}
-        onOpenModelList={() => layers.openSheet('models')}
-      />
-      <View style={[styles.middle, layers.sheetName && styles.hidden]}>
-        <Notices
-          model={model}
-          isArSupported={isArSupported}
-          isTrackingNeeded={isReady && viewMode === 'ar'}
+      <View style={[styles.controls, bounds]}>
+        <TopBar
+          model={space.model}
+          onBack={onBack}
+          onOpenModelList={() => space.layers.openSheet('models')}
         />
-        {isReady && (
-          <ToolRail
-            controller={space.controller}
-            model={model}
-            viewMode={viewMode}
-            isArSupported={isArSupported}
-            isInspecting={layers.isInspecting}
-            onChangeViewMode={space.setViewMode}
-            onToggleInspection={() =>
-              layers.setIsInspecting(!layers.isInspecting)
-            }
-          />
-        )}
-        {!isReady && isInSession && (
-          <IconButton
-            icon="account-multiple-outline"
-            label="Session"
-            variant="floating"
-            onPress={() => layers.openSheet('session')}
-          />
-        )}
+        <MiddleControls space={space} toolsHeight={toolsHeight} />
+        <BottomControls space={space} onToolsLayout={onToolsLayout} />
       </View>
-      <BottomControls space={space} onToolsLayout={onToolsLayout} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+  controls: {position: 'absolute', pointerEvents: 'box-none'},
   statusBarScrim: {
     position: 'absolute',
     top: 0,
@@ -87,8 +107,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.sm,
-    paddingTop: spacing.md,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
     pointerEvents: 'box-none',
   },
+  besidePanel: {marginLeft: SIDE_PANEL_WIDTH + spacing.sm},
   hidden: {display: 'none'},
 });

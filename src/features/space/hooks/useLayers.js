@@ -3,17 +3,22 @@ import {useSelector} from 'react-redux';
 
 import {useToast} from '../../../components';
 import {getErrorMessage} from '../../../errors';
-import {MAX_MODEL_COUNT, selectModels} from '../../models';
+import {MAX_MODEL_COUNT, selectCanEditLayout, selectModels} from '../../models';
 
 const selectIsSpaceFull = state =>
   selectModels(state).length >= MAX_MODEL_COUNT;
 
-/** What is open over the scene: at most one sheet, and the inspection tools. */
+/**
+ * What is open over the scene: at most one sheet, and at most one of the panels
+ * 'scale', 'explode' and 'tools'.
+ */
 export function useLayers() {
   const showToast = useToast();
   const isSpaceFull = useSelector(selectIsSpaceFull);
+  const canEditLayout = useSelector(selectCanEditLayout);
   const [sheetName, setSheetName] = useState(null);
-  const [isInspecting, setIsInspecting] = useState(false);
+  const [panelName, setPanelName] = useState(null);
+  const isInspecting = panelName === 'tools';
 
   function openPicker(pickerName) {
     if (isSpaceFull) {
@@ -28,8 +33,12 @@ export function useLayers() {
 
   return {
     sheetName,
+    // A user can become a guest while Scale or Explode is open.
+    panelName: canEditLayout || isInspecting ? panelName : null,
     isInspecting,
-    setIsInspecting,
+    togglePanel: name =>
+      setPanelName(openName => (openName === name ? null : name)),
+    closePanel: () => setPanelName(null),
     openModelPicker: () => openPicker('modelPicker'),
     openVersionPicker: () => openPicker('versionPicker'),
     openSheet: setSheetName,

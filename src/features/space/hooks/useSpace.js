@@ -52,21 +52,23 @@ export function useSpace() {
     if (cameraAttachment) {
       return () => controller.releaseAttachment();
     }
-    if (layers.isInspecting) {
-      return () => layers.setIsInspecting(false);
+    if (layers.panelName) {
+      return layers.closePanel;
     }
     return selection && (() => dispatch(selectionChanged(null)));
   }
   useBackButton(getTopLayerDismissal());
 
+  const phase = getSpacePhase({
+    model,
+    viewMode,
+    cameraAccess,
+    isArUnavailable,
+    placementRequest: placement.request,
+  });
   return {
-    phase: getSpacePhase({
-      model,
-      viewMode,
-      cameraAccess,
-      isArUnavailable,
-      placementRequest: placement.request,
-    }),
+    phase,
+    hasTools: phase === 'ready' && !cameraAttachment,
     model,
     selection,
     scene,

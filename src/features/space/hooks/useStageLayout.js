@@ -5,10 +5,13 @@ import {useSelector} from 'react-redux';
 import {MathUtils} from 'three';
 
 import {useSheetLayout} from '../../../components';
-import {radii} from '../../../theme';
+import {radii, spacing} from '../../../theme';
 import {selectActiveModel} from '../../models';
+import {RAIL_WIDTH, SIDE_DOCK_WIDTH} from '../controlSizes';
+import {useIsCompactHeight} from './useIsCompactHeight';
 
-const TOP_BAR_HEIGHT = 52;
+const TOP_BAR_HEIGHT = 56;
+const SIDE_CONTROLS_WIDTH = SIDE_DOCK_WIDTH + spacing.sm + RAIL_WIDTH;
 
 /** How far down the viewport a model is in AR, from 0 to 1, or else 0.5. */
 function getFocusFraction(scene, modelId) {
@@ -28,13 +31,14 @@ export function useStageLayout({scene, isSheetOpen, toolsSize}) {
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sheet = useSheetLayout();
+  const isCompact = useIsCompactHeight();
   const modelId = useSelector(state => selectActiveModel(state)?.id);
   const focusFraction = useMemo(
     () => (isSheetOpen ? getFocusFraction(scene, modelId) : 0.5),
     [isSheetOpen, modelId, scene],
   );
   const top = insets.top + TOP_BAR_HEIGHT;
-  const right = width - insets.right;
+  let right = width - insets.right;
   let left = insets.left;
   let bottom = height - insets.bottom;
   let x = 0;
@@ -50,8 +54,11 @@ export function useStageLayout({scene, isSheetOpen, toolsSize}) {
       radii.panel - sheet.height,
       0,
     );
-  } else if (sheet.isLandscape && toolsSize.height > height / 3) {
-    left += toolsSize.width;
+  } else if (isCompact) {
+    const leftWidth =
+      toolsSize.height > 0 ? toolsSize.width : SIDE_CONTROLS_WIDTH;
+    left = Math.max(insets.left, spacing.md) + leftWidth;
+    right = width - Math.max(insets.right, spacing.md) - SIDE_CONTROLS_WIDTH;
   } else {
     bottom -= toolsSize.height;
   }

@@ -8,7 +8,10 @@ import {CommentMarkers} from '../../comments';
 import {InspectionLayer} from '../../inspection';
 import {FailedPartMarkers, selectCanEditLayout} from '../../models';
 import {SessionLayer} from '../../session';
-import {BlockingState} from '../components/guidance/BlockingState';
+import {
+  BlockingState,
+  isBlockingPhase,
+} from '../components/guidance/BlockingState';
 import {ScanIllustration} from '../components/guidance/ScanIllustration';
 import {SpaceControls} from '../components/SpaceControls';
 import {SpaceSheet} from '../components/SpaceSheet';
@@ -38,9 +41,12 @@ function SpaceContent({onBack}) {
   const hasSurface = useHasSurface();
   const [toolsSize, setToolsSize] = useState({width: 0, height: 0});
   const wallStartPoint = placement.wallMarking?.startPoint;
+  const isBackdropLight =
+    space.viewMode === '3d' && !isBlockingPhase(space.phase);
 
   return (
     <View style={styles.screen}>
+      <StatusBar style={isBackdropLight ? 'dark' : 'light'} />
       <SpaceStage
         scene={scene}
         controller={space.controller}
@@ -69,6 +75,7 @@ function SpaceContent({onBack}) {
       />
       <SpaceControls
         space={space}
+        toolsHeight={toolsSize.height}
         onBack={onBack}
         onToolsLayout={event => setToolsSize(event.nativeEvent.layout)}
       />
@@ -82,7 +89,6 @@ export function SpaceScreen({navigation}) {
   useGuestExit(navigation);
   return (
     <ThemeProvider scheme="dark">
-      <StatusBar style="light" />
       <SpaceContent onBack={() => navigation.goBack()} />
     </ThemeProvider>
   );

@@ -45,7 +45,7 @@ describe('the camera', () => {
     await drawFrame(() => publishTracking('status', 'unavailable'));
     expect(screen.getByText('AR couldn’t start')).toBeVisible();
     await pressButton('View in 3D instead');
-    expect(screen.getByLabelText('Inspect')).toBeVisible();
+    expect(screen.getByLabelText('Tools')).toBeVisible();
   });
 
   test('delays the canvas until access is decided', async () => {

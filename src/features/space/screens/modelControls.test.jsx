@@ -49,6 +49,7 @@ describe('the 1:1 lock', () => {
 
   test('is set again by the 1:1 chip', async () => {
     const space = await renderPlacedModel();
+    await pressButton('Scale');
     await pressButton('Unlock scale');
     await pressButton('1:1 Full');
     await pinchModel(space, 0.5);
@@ -78,6 +79,7 @@ describe('the question above 5 m', () => {
 
   test('is not asked for exactly 5 m', async () => {
     const {getModel} = await renderPlacedModel({lengthMeters: 5});
+    await pressButton('Scale');
     await pressButton('1:1 Full');
     expect(getModel().placement.scale).toBe(1);
   });

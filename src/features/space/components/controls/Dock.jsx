@@ -1,14 +1,15 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {AppText, FloatingPanel, PanelTab} from '../../../../components';
+import {FloatingPanel, PanelTab, RailButton} from '../../../../components';
 import {createThemedStyles, spacing} from '../../../../theme';
 import {selectCanEditLayout} from '../../../models';
 import {selectSessionRole} from '../../../session';
+import {SIDE_DOCK_WIDTH} from '../../controlSizes';
 import {ExplodeControls} from './ExplodeControls';
 import {ScaleControls} from './ScaleControls';
 
-const CONTROL_TABS = [
+const PANEL_TABS = [
   {name: 'scale', title: 'Scale', icon: 'resize'},
   {name: 'explode', title: 'Explode', icon: 'arrow-expand-all'},
 ];
@@ -19,91 +20,70 @@ const SHEET_TABS = [
   {name: 'session', title: 'Session', icon: 'account-multiple-outline'},
 ];
 
-/** With `isCompact`, the controls sit beside the tabs. */
-export function Dock({
-  scene,
-  model,
-  scaleControl,
-  isCompact,
-  controlName,
-  onChangeControl,
-  onOpenSheet,
-}) {
-  const styles = useStyles();
+const CONTROLS_BY_PANEL_NAME = {scale: ScaleControls, explode: ExplodeControls};
+
+function DockTabs({layers, Tab}) {
   const canEditLayout = useSelector(selectCanEditLayout);
   const isInSession = useSelector(selectSessionRole) !== null;
-  const isScale = controlName === 'scale';
-  const Controls = isScale ? ScaleControls : ExplodeControls;
-
   return (
-    <FloatingPanel style={isCompact && styles.compactDock}>
-      <View
-        style={[
-          styles.controls,
-          canEditLayout && isScale && styles.chipControls,
-          isCompact && styles.compactControls,
-        ]}>
-        {canEditLayout ? (
-          <Controls
-            scene={scene}
-            model={model}
-            scaleControl={scaleControl}
-            isCompact={isCompact}
-          />
-        ) : (
-          <AppText
-            variant="secondary"
-            color="secondaryLabel"
-            style={styles.guestNote}>
-            The host scales and arranges the models.
-          </AppText>
-        )}
-      </View>
-      <View style={[styles.tabs, isCompact && styles.compactTabs]}>
-        {canEditLayout &&
-          CONTROL_TABS.map(({name, ...tab}) => (
-            <PanelTab
-              key={name}
-              {...tab}
-              isSelected={name === controlName}
-              onPress={() => onChangeControl(name)}
-            />
-          ))}
-        {SHEET_TABS.map(({name, ...tab}) => (
-          <PanelTab
+    <>
+      {canEditLayout &&
+        PANEL_TABS.map(({name, ...tab}) => (
+          <Tab
             key={name}
             {...tab}
-            hasBadge={name === 'session' && isInSession}
-            onPress={() => onOpenSheet(name)}
+            isSelected={name === layers.panelName}
+            aria-expanded={name === layers.panelName}
+            onPress={() => layers.togglePanel(name)}
           />
         ))}
-      </View>
+      {SHEET_TABS.map(({name, ...tab}) => (
+        <Tab
+          key={name}
+          {...tab}
+          hasBadge={name === 'session' && isInSession}
+          onPress={() => layers.openSheet(name)}
+        />
+      ))}
+    </>
+  );
+}
+
+/** The open panel, if any, above the tabs. In landscape the tabs are in SideDock. */
+export function Dock({space: {layers, model, scaleControl, scene}, hasTabs}) {
+  const styles = useStyles();
+  const Controls = CONTROLS_BY_PANEL_NAME[layers.panelName];
+  if (!Controls && !hasTabs) {
+    return null;
+  }
+
+  return (
+    <FloatingPanel>
+      {Controls && (
+        <View style={styles.controls}>
+          <Controls scene={scene} model={model} scaleControl={scaleControl} />
+        </View>
+      )}
+      {hasTabs && (
+        <View style={[styles.tabs, Controls && styles.tabsBelowControls]}>
+          <DockTabs layers={layers} Tab={PanelTab} />
+        </View>
+      )}
+    </FloatingPanel>
+  );
+}
+
+export function SideDock({layers}) {
+  return (
+    <FloatingPanel style={useStyles().sideDock}>
+      <DockTabs layers={layers} Tab={RailButton} />
     </FloatingPanel>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  compactDock: {flexDirection: 'row'},
   controls: {paddingHorizontal: spacing.md, paddingVertical: 6},
-  chipControls: {paddingTop: spacing.md, paddingBottom: spacing.xs},
-  compactControls: {
-    flex: 1,
-    justifyContent: 'center',
-    paddingLeft: spacing.sm,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.sm,
-  },
-  guestNote: {paddingVertical: 6, textAlign: 'center'},
-  tabs: {
-    flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
-    borderTopWidth: 1,
-    borderColor: colors.floatingBorder,
-  },
-  compactTabs: {
-    width: 290,
-    maxWidth: '48%',
-    borderTopWidth: 0,
-    borderLeftWidth: 1,
-  },
+  tabs: {flexDirection: 'row', paddingHorizontal: spacing.xs},
+  tabsBelowControls: {borderTopWidth: 1, borderColor: colors.floatingBorder},
+  sideDock: {width: SIDE_DOCK_WIDTH, paddingVertical: spacing.xs},
 }));

@@ -16,7 +16,7 @@ const LOCK_HIT_SLOP = {left: spacing.sm};
 const formatFraction = fraction =>
   formatScale(convertFractionToScale(fraction));
 
-export function ScaleControls({scene, model, scaleControl, isCompact}) {
+export function ScaleControls({scene, model, scaleControl}) {
   const {changeScale, isScaleLocked, setScaleLock} = scaleControl;
   const setSliderDraft = useSliderDraft(scene, model.id);
   const isLocked = isScaleLocked(model);
@@ -57,9 +57,7 @@ export function ScaleControls({scene, model, scaleControl, isCompact}) {
 
   return (
     <View style={styles.controls}>
-      <View style={[styles.chips, isCompact && styles.compactChips]}>
-        {SCALE_CHIPS.map(renderChip)}
-      </View>
+      <View style={styles.chips}>{SCALE_CHIPS.map(renderChip)}</View>
       <Slider
         label="Scale"
         value={convertScaleToFraction(model.placement.scale)}
@@ -75,14 +73,8 @@ export function ScaleControls({scene, model, scaleControl, isCompact}) {
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
-  chips: {flexDirection: 'row', flexGrow: 1, flexBasis: '100%', gap: 6},
-  compactChips: {flexBasis: 264, flexShrink: 1},
+  controls: {gap: 2, paddingTop: 6},
+  chips: {flexDirection: 'row', gap: 6},
   chipCell: {flex: 1},
   chip: {paddingHorizontal: spacing.xs},
   chipWithLock: {paddingLeft: spacing.xl},
@@ -96,5 +88,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  slider: {flexGrow: 1, flexBasis: 150, paddingRight: spacing.xs},
+  slider: {paddingRight: spacing.xs},
 });

@@ -1,13 +1,116 @@
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
 
+import {StatusChip} from '../../../../components';
 import {spacing} from '../../../../theme';
-import {PartCountChip} from '../../../models';
+import {selectDisplayedModels} from '../../../inspection';
+import {
+  getModelLabel,
+  PartCountChip,
+  selectCanEditLayout,
+  useModelAssets,
+  useUndoToast,
+  viewStateApplied,
+} from '../../../models';
 
-/** A chip for each state that hides or distorts `model`. Empty, it has no height. */
-export function StatusChips({model}) {
+/** A guest sees the state, but cannot clear it. */
+function ClearableChip({title, icon, clearLabel, onClear}) {
+  const clearProps = useSelector(selectCanEditLayout) && {
+    'aria-label': `${title}. ${clearLabel}`,
+    actionIcon: 'close',
+    onPress: onClear,
+  };
+  return <StatusChip title={title} icon={icon} {...clearProps} />;
+}
+
+/** Parts that are hidden in CAD belong to the design, and are not counted. */
+function useHiddenPartCount({id, viewState}) {
+  const {hiddenPartIds, cadHiddenPartIds} = viewState;
+  const partTree = useModelAssets(id)?.partTree;
+  return useMemo(() => {
+    if (!partTree) {
+      return 0;
+    }
+    const cadIndices = new Set(partTree.collectPartIndices(cadHiddenPartIds));
+    return partTree
+      .collectPartIndices(hiddenPartIds)
+      .filter(partIndex => !cadIndices.has(partIndex)).length;
+  }, [cadHiddenPartIds, hiddenPartIds, partTree]);
+}
+
+function ModelChips({model, isActive}) {
+  const {id: modelId, elementRef, viewState} = model;
+  const dispatch = useDispatch();
+  const showUndoToast = useUndoToast();
+  const hiddenPartCount = useHiddenPartCount(model);
+  const suffix = isActive ? '' : ` · ${getModelLabel(elementRef)}`;
+
+  function clearState(changes, message) {
+    dispatch(viewStateApplied({modelId, viewState: changes, isUndoable: true}));
+    showUndoToast(modelId, {icon: 'eye-outline', message});
+  }
+
+  return (
+    <>
+      {hiddenPartCount > 0 && (
+        <ClearableChip
+          title={`${hiddenPartCount.toLocaleString('en-US')} hidden${suffix}`}
+          icon="eye-off-outline"
+          clearLabel="Show"
+          onClear={() =>
+            clearState(
+              {hiddenPartIds: viewState.cadHiddenPartIds},
+              'The hidden parts are back.',
+            )
+          }
+        />
+      )}
+      {viewState.section && (
+        <ClearableChip
+          title={`Section${suffix}`}
+          icon="box-cutter"
+          clearLabel="Turn off"
+          onClear={() => clearState({section: null}, 'The section is off.')}
+        />
+      )}
+    </>
+  );
+}
+
+/**
+ * A chip for each state that hides or distorts a model. Those of other models
+ * than the active `model` carry their model's name. Empty, it has no height.
+ */
+export function StatusChips({model: activeModel}) {
+  const dispatch = useDispatch();
+  const models = useSelector(selectDisplayedModels);
+  const xrayModels = models.filter(({viewState}) => viewState.isXray);
+
+  function clearXray() {
+    for (const {id: modelId} of xrayModels) {
+      dispatch(viewStateApplied({modelId, viewState: {isXray: false}}));
+    }
+  }
+
   return (
     <View style={styles.row}>
-      <PartCountChip model={model} />
+      <PartCountChip model={activeModel} />
+      {models.map(model => (
+        <ModelChips
+          key={model.id}
+          model={model}
+          isActive={model.id === activeModel.id}
+        />
+      ))}
+      {xrayModels.length > 0 && (
+        <ClearableChip
+          title="X-ray"
+          icon="circle-opacity"
+          clearLabel="Turn off"
+          onClear={clearXray}
+        />
+      )}
     </View>
   );
 }
@@ -17,6 +120,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
+    // A chip's touch target already reaches this far beyond its outline.
+    marginVertical: -spacing.xs,
     pointerEvents: 'box-none',
   },
 });

@@ -1,22 +1,22 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {FloatingPanel, IconButton} from '../../../../components';
+import {FloatingPanel, RailButton} from '../../../../components';
+import {spacing} from '../../../../theme';
 import {selectCanEditLayout, useUndoToast} from '../../../models';
 import {PinButton} from '../../../pins';
+import {RAIL_WIDTH} from '../../controlSizes';
 import {resetDisplayedModel} from '../../layoutThunks';
 
-export function ToolRail({
-  controller,
-  model,
-  viewMode,
-  isArSupported,
-  isInspecting,
-  onChangeViewMode,
-  onToggleInspection,
-}) {
+/** While it exceeds `availableHeight` it is hidden, but stays mounted to be measured. */
+export function ToolRail({space, availableHeight}) {
+  const {controller, isArSupported, layers, model, scene, viewMode} = space;
   const dispatch = useDispatch();
   const showUndoToast = useUndoToast();
   const canEditLayout = useSelector(selectCanEditLayout);
+  const [height, setHeight] = useState(0);
+  const isHidden = height >= availableHeight;
   const isAr = viewMode === 'ar';
 
   function handleReset() {
@@ -30,24 +30,34 @@ export function ToolRail({
   }
 
   return (
-    <FloatingPanel role="toolbar">
+    <FloatingPanel
+      role="toolbar"
+      aria-hidden={isHidden}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.rail, isHidden && styles.hidden]}>
       {isArSupported && (
-        <IconButton
+        <RailButton
           icon={isAr ? 'cube-outline' : 'cube-scan'}
-          label={isAr ? 'View in 3D' : 'View in the room'}
-          onPress={() => onChangeViewMode(isAr ? '3d' : 'ar')}
+          title={isAr ? '3D' : 'Room'}
+          aria-label={isAr ? 'View in 3D' : 'View in the room'}
+          onPress={() => space.setViewMode(isAr ? '3d' : 'ar')}
         />
       )}
-      {isAr && canEditLayout && <PinButton scene={controller.scene} />}
-      <IconButton
+      {isAr && canEditLayout && <PinButton scene={scene} />}
+      <RailButton
         icon="ruler"
-        label="Inspect"
-        isActive={isInspecting}
-        onPress={onToggleInspection}
+        title="Tools"
+        isSelected={layers.isInspecting}
+        onPress={() => layers.togglePanel('tools')}
       />
       {canEditLayout && (
-        <IconButton icon="restore" label="Reset" onPress={handleReset} />
+        <RailButton icon="restore" title="Reset" onPress={handleReset} />
       )}
     </FloatingPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  rail: {width: RAIL_WIDTH, paddingVertical: spacing.xs},
+  hidden: {opacity: 0, pointerEvents: 'none'},
+});

@@ -12,6 +12,7 @@ import {spacing, TOUCH_TARGET_SIZE, typography} from '../../../../theme';
 import {getModelLabel, LiveBadge} from '../../../models';
 import {selectUnits} from '../../../preferences';
 import {getModelSummary} from '../../getModelSummary';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -38,6 +39,7 @@ function SummaryLine({summary}) {
 
 export function TopBar({model, onBack, onOpenModelList}) {
   const units = useSelector(selectUnits);
+  const isCompact = useIsCompactHeight();
   const name = model ? getModelLabel(model.elementRef) : 'Empty space';
   const summary = model ? getModelSummary(model, units) : ['No models'];
 
@@ -52,7 +54,7 @@ export function TopBar({model, onBack, onOpenModelList}) {
       <Touchable
         aria-label={`Models: ${name}, ${summary.join(' · ')}`}
         onPress={onOpenModelList}
-        style={styles.modelButton}>
+        style={[styles.modelButton, isCompact && styles.cornerButton]}>
         <FloatingPanel style={styles.modelPanel}>
           <View style={styles.text}>
             <AppText
@@ -80,6 +82,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   modelButton: {flex: 1, maxWidth: 320},
+  // In landscape the model reaches the top edge, so the name stays in the corner.
+  cornerButton: {maxWidth: 208},
   modelPanel: {
     flexDirection: 'row',
     alignItems: 'center',

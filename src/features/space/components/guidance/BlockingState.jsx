@@ -120,6 +120,8 @@ const COMPONENTS_BY_PHASE = {
   noModels: NoModels,
 };
 
+export const isBlockingPhase = phase => phase in COMPONENTS_BY_PHASE;
+
 /** Covers the scene in a phase that has nothing to show in it. */
 export function BlockingState({phase, ...props}) {
   const styles = useStyles();

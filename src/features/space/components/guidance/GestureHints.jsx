@@ -3,8 +3,9 @@ import {useSelector} from 'react-redux';
 
 import {AppText, FloatingPanel, Icon} from '../../../../components';
 import {spacing} from '../../../../theme';
-import {selectRecentSpaces} from '../../../models';
+import {selectCanEditLayout, selectRecentSpaces} from '../../../models';
 import {selectMembership} from '../../../session';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 
 const MAX_HINTED_SPACE_COUNT = 2;
 
@@ -14,20 +15,30 @@ const HINTS = [
   {icon: 'gesture-tap-hold', text: 'Hold to pick up'},
 ];
 
-const selectIsHinted = state =>
-  selectMembership(state) === null &&
-  selectRecentSpaces(state).length <= MAX_HINTED_SPACE_COUNT;
+const GUEST_HINTS = [
+  {icon: 'account-outline', text: 'The host scales and arranges the models'},
+];
 
-/** Names the gestures in a user's first spaces. */
+function selectHints(state) {
+  if (!selectCanEditLayout(state)) {
+    return GUEST_HINTS;
+  }
+  const isNewUser = selectRecentSpaces(state).length <= MAX_HINTED_SPACE_COUNT;
+  return isNewUser && selectMembership(state) === null ? HINTS : null;
+}
+
+/** Names the gestures in a user's first spaces, and explains their absence to a guest. */
 export function GestureHints() {
-  if (!useSelector(selectIsHinted)) {
+  const hints = useSelector(selectHints);
+  const isCompact = useIsCompactHeight();
+  if (!hints) {
     return null;
   }
   return (
-    <FloatingPanel style={styles.pill}>
-      {HINTS.map(({icon, text}) => (
+    <FloatingPanel style={[styles.pill, isCompact && styles.cornerPill]}>
+      {hints.map(({icon, text}) => (
         <View key={icon} style={styles.hint}>
-          <Icon name={icon} size={16} color="link" />
+          <Icon name={icon} size={16} color="secondaryLabel" />
           <AppText variant="secondary" maxFontSizeMultiplier={1.1}>
             {text}
           </AppText>
@@ -46,5 +57,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     pointerEvents: 'none',
   },
+  cornerPill: {alignSelf: 'flex-start'},
   hint: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });

@@ -5,6 +5,7 @@ import {Banner} from '../../../../components';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
 import {SessionStatus} from '../../../session';
 import {TRACKING_HINTS} from '../../coaching';
+import {SIDE_PANEL_WIDTH} from '../../controlSizes';
 import {useTrackingStatus} from '../../hooks/useTracking';
 
 /** Conditions that last: the session's, lost tracking, a phone without AR, and reduced detail. */
@@ -58,7 +59,7 @@ export function Notices({model, isArSupported, isTrackingNeeded}) {
 const useStyles = createThemedStyles(colors => ({
   column: {flex: 1, gap: spacing.sm, pointerEvents: 'box-none'},
   notice: {
-    maxWidth: 372,
+    maxWidth: SIDE_PANEL_WIDTH,
     borderWidth: 1,
     borderRadius: radii.card,
     borderColor: colors.floatingBorder,

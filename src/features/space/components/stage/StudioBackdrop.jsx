@@ -1,4 +1,3 @@
-import {StatusBar} from 'expo-status-bar';
 import {StyleSheet, View} from 'react-native';
 import {Svg} from 'react-native-svg';
 
@@ -8,7 +7,6 @@ import {StudioGradient} from '../../../../components';
 export function StudioBackdrop() {
   return (
     <View style={StyleSheet.absoluteFill}>
-      <StatusBar style="dark" />
       <Svg width="100%" height="100%">
         <StudioGradient />
       </Svg>

@@ -1,0 +1,105 @@
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {StatusBar} from 'expo-status-bar';
+
+import {applySharedLayout, removeModel, selectSharedLayout} from '../../models';
+import {pressButton, renderPlacedModel} from '../__fixtures__/testSpaceScreen';
+import {BottomControls} from '../components/BottomControls';
+import {ToolRail} from '../components/controls/ToolRail';
+
+jest.mock('@react-three/fiber/native', () => ({Canvas: () => null}));
+jest.mock('../../models', () => ({
+  ...jest.requireActual('../../models'),
+  useModelLoading() {},
+}));
+
+const listSliderNames = () =>
+  ['Scale', 'Explode'].filter(name => screen.queryByRole('adjustable', {name}));
+
+/** Reports `height` to the nearest ancestor of `element` that has `onLayout`. */
+function reportHeight(element, height) {
+  fireEvent(element, 'layout', {nativeEvent: {layout: {width: 300, height}}});
+}
+
+describe('the dock', () => {
+  test.each([
+    [[], []],
+    [['Scale'], ['Scale']],
+    [['Scale', 'Explode'], ['Explode']],
+    [['Explode', 'Explode'], []],
+  ])('after taps on %j has the panels %j open', async (tabNames, expected) => {
+    await renderPlacedModel();
+    for (const name of tabNames) {
+      fireEvent.press(screen.getByRole('button', {name}));
+    }
+    expect(listSliderNames()).toEqual(expected);
+  });
+
+  test('closes its panel on Android back', async () => {
+    const {pressBack} = await renderPlacedModel();
+    await pressButton('Scale');
+    await pressBack();
+    expect(listSliderNames()).toEqual([]);
+  });
+
+  test('closes its panel when the user becomes a guest', async () => {
+    const {dispatchAction, store, tapCenter} = await renderPlacedModel();
+    await pressButton('Scale');
+    await dispatchAction(
+      applySharedLayout(selectSharedLayout(store.getState())),
+    );
+    await tapCenter();
+    expect(screen.getByLabelText('Structure')).toBeVisible();
+    expect(listSliderNames()).toEqual([]);
+  });
+});
+
+describe('the rail', () => {
+  test('labels each button', async () => {
+    await renderPlacedModel();
+    const rail = within(screen.UNSAFE_getByType(ToolRail));
+    expect(rail.getAllByText(/^\w+$/).map(text => text.props.children)).toEqual(
+      ['3D', 'Pin', 'Tools', 'Reset'],
+    );
+  });
+
+  test('is hidden only while a panel is tall', async () => {
+    await renderPlacedModel();
+    await pressButton('Tools');
+    reportHeight(screen.getByLabelText('Inspection tools'), 600);
+    expect(screen.queryByLabelText('Reset')).toBeNull();
+    reportHeight(screen.getByLabelText('Inspection tools'), 200);
+    expect(screen.getByLabelText('Reset')).toBeVisible();
+  });
+
+  test('is hidden when it would reach the bottom controls', async () => {
+    await renderPlacedModel();
+    reportHeight(screen.getByLabelText('Reset'), 200);
+    reportHeight(screen.UNSAFE_getByType(ToolRail), 190);
+    expect(screen.queryByLabelText('Reset')).toBeNull();
+  });
+});
+
+test('a toast is laid out with the bottom controls', async () => {
+  await renderPlacedModel();
+  await pressButton('Reset');
+  const controls = within(screen.UNSAFE_getByType(BottomControls));
+  expect(controls.getByText('All parts are back in place.')).toBeVisible();
+});
+
+describe('the status bar', () => {
+  const getStyle = () => screen.UNSAFE_getByType(StatusBar).props.style;
+
+  test('is dark over the backdrop of the 3D view', async () => {
+    await renderPlacedModel();
+    expect(getStyle()).toBe('light');
+    await pressButton('View in 3D');
+    expect(getStyle()).toBe('dark');
+  });
+
+  test('is light when an empty state covers that backdrop', async () => {
+    const {dispatchAction, getModel} = await renderPlacedModel();
+    await pressButton('View in 3D');
+    await dispatchAction(removeModel(getModel().id));
+    expect(getStyle()).toBe('light');
+  });
+});
