@@ -9,8 +9,10 @@ export function controlRoom(page, command, argument) {
   );
 }
 
-/** Waits until the scene has drawn its last change and nothing eases. */
+/** Waits until no parts are arriving, the scene has drawn its last change and nothing eases. */
 export async function waitForIdleScene(page) {
+  const progress = page.getByLabel(/^(Downloading .+|[\d,]+ of [\d,]+ parts)$/);
+  await expect(progress).toHaveCount(0, {timeout: 120_000});
   await page.waitForFunction(() => {
     const scene = window.preview.getScene();
     return (
