@@ -143,7 +143,6 @@ test.describe('changes of appearance', {tag: '@rendering'}, () => {
   test('X-ray shows an edge behind a face', async ({startApp}) => {
     const page = await startIn3dView(startApp, {elementName: 'Corner'});
     await openTool(page, 'X-ray');
-    await getButton(page, 'See-through').tap();
     await setViewpoint(page, [-100, -350, 120], [70, 0, 40]);
 
     // Across the back wall's far vertical edge.

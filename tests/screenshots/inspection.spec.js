@@ -39,9 +39,8 @@ test('section, X-ray and part details', async ({startApp}) => {
   await getButton(page, 'Close tools').tap();
   await selectPart(page, 'Bracket L');
   await openTool(page, 'X-ray');
-  await getButton(page, 'See-through').tap();
   await captureTool(page, 'xray');
-  await getButton(page, 'Solid').tap();
+  await selectTool(page, 'X-ray');
   await getButton(page, 'Close tools').tap();
   await setOffline(page, true);
   await getButton(page, 'Details of Bracket L').tap();

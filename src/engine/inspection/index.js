@@ -15,4 +15,4 @@ export {
   refineFeature,
   snapToFeature,
 } from './snapping/snapToFeature';
-export {subscribeToPoses} from './subscribeToPoses';
+export {subscribeToPartChanges} from './subscribeToPartChanges';

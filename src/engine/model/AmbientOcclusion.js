@@ -172,7 +172,7 @@ function getViewKey(camera, models) {
     camera.projectionMatrix.elements,
     models.map(model => [
       model.id,
-      model.shapeRevision,
+      model.shapeChangeCount,
       model.matrixWorld.elements,
     ]),
   ].join();

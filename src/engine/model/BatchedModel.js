@@ -31,9 +31,9 @@ export class BatchedModel extends Group {
     this.partBoxes = partTable.restBoxes.slice();
     this.movedPartMatrices = new Map();
     // Increments whenever a part moves, hides or shows.
-    this.poseRevision = 0;
+    this.partChangeCount = 0;
     // Increments whenever the section or X-ray changes.
-    this.styleRevision = 0;
+    this.styleChangeCount = 0;
     this.hiddenLayers = new Map();
     this.cadHiddenPartIndices = cadHiddenPartIndices;
     this.shownCadHiddenIndices = cadHiddenPartIndices;
@@ -59,8 +59,8 @@ export class BatchedModel extends Group {
   }
 
   /** Increments whenever shadows and ambient occlusion become outdated. */
-  get shapeRevision() {
-    return this.poseRevision + this.styleRevision;
+  get shapeChangeCount() {
+    return this.partChangeCount + this.styleChangeCount;
   }
 
   /** The part's PartGeometry, or null if it failed to load. */
@@ -131,7 +131,7 @@ export class BatchedModel extends Group {
   setExplode(explode) {
     this.explode = explode;
     this.materials.setExplode(explode);
-    this.poseRevision++;
+    this.partChangeCount++;
     this.dispatchChange();
   }
 
@@ -155,7 +155,7 @@ export class BatchedModel extends Group {
         matrix.premultiply(moveMatrix).clone(),
       );
     }
-    this.poseRevision++;
+    this.partChangeCount++;
     partBox.min.toArray(this.partBoxes, partIndex * 6);
     partBox.max.toArray(this.partBoxes, partIndex * 6 + 3);
     this.partTable.setMatrix(
@@ -175,7 +175,7 @@ export class BatchedModel extends Group {
     this.shownCadHiddenIndices = this.cadHiddenPartIndices.filter(
       partIndex => !this.isPartHidden(partIndex),
     );
-    this.poseRevision++;
+    this.partChangeCount++;
     this.dispatchChange();
   }
 
@@ -230,7 +230,7 @@ export class BatchedModel extends Group {
   setSectionPlane(plane) {
     this.sectionPlane = plane?.clone() ?? null;
     this.materials.setSectionPlane(plane);
-    this.styleRevision++;
+    this.styleChangeCount++;
     this.updatePasses();
   }
 
@@ -286,7 +286,7 @@ export class BatchedModel extends Group {
     const {isXray, hasSelection} = this;
     if (isXray !== this.materials.isXray) {
       this.materials.setXray(isXray);
-      this.styleRevision++;
+      this.styleChangeCount++;
     }
     const hasSection = this.sectionPlane !== null;
     this.renderPasses.updatePasses({isXray, hasSelection, hasSection});

@@ -76,14 +76,14 @@ export class ContactShadow extends Mesh {
     this.renderOrder = RENDER_ORDER;
     this.model = null;
     this.mapRenderer = null;
-    this.mapRevision = null;
+    this.mapChangeCount = null;
     this.isUpdateDue = false;
   }
 
   /** Call it again when the model's pose relative to the surface has changed. */
   setModel(model) {
     this.model = model;
-    this.mapRevision = null;
+    this.mapChangeCount = null;
   }
 
   /**
@@ -94,7 +94,7 @@ export class ContactShadow extends Mesh {
     const {model} = this;
     // A new renderer has a new GL context, in which the map is empty.
     if (
-      model.shapeRevision === this.mapRevision &&
+      model.shapeChangeCount === this.mapChangeCount &&
       renderer === this.mapRenderer
     ) {
       return;
@@ -110,7 +110,7 @@ export class ContactShadow extends Mesh {
   updateMap(renderer) {
     const {model} = this;
     this.mapRenderer = renderer;
-    this.mapRevision = model.shapeRevision;
+    this.mapChangeCount = model.shapeChangeCount;
     if (model.triangleCount === 0) {
       this.scale.setScalar(0);
     } else {

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {selectActiveModel, selectModels} from '../models';
 import {CHANGE_KINDS} from './comparison';
-import {selectComparison, selectXrayOverride} from './inspectionSlice';
+import {selectComparison, selectXrayOverrides} from './inspectionSlice';
 
 const UNCHANGED_TINT = {color: '#C4C4C4', partIndices: null};
 
@@ -22,13 +22,14 @@ function applyOverlay(models, overlay) {
 
 /** The open models as drawn: with Compare's overlay and a guest's own X-ray. */
 export const selectDisplayedModels = createSelector(
-  [selectModels, selectOverlay, selectXrayOverride],
-  (models, overlay, isXray) =>
-    applyOverlay(models, overlay).map(model =>
-      isXray === null
+  [selectModels, selectOverlay, selectXrayOverrides],
+  (models, overlay, xrayOverrides) =>
+    applyOverlay(models, overlay).map(model => {
+      const isXray = xrayOverrides[model.id] ?? model.viewState.isXray;
+      return isXray === model.viewState.isXray
         ? model
-        : {...model, viewState: {...model.viewState, isXray}},
-    ),
+        : {...model, viewState: {...model.viewState, isXray}};
+    }),
 );
 
 export const selectDisplayedModel = (state, modelId) =>

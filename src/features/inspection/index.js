@@ -1,3 +1,4 @@
+export {changeXray} from './changeXray';
 export {InspectionLayer} from './components/InspectionLayer';
 export {InspectionPanel} from './components/InspectionPanel';
 export {PartDetailsSheet} from './components/PartDetailsSheet';

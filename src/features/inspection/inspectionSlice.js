@@ -7,8 +7,8 @@ const NO_FIT_MARKS = {annotations: [], effectsByModelId: {}};
 
 const initialState = {
   toolName: 'measure',
-  // A guest's own choice of X-ray, or null to follow the host's.
-  xrayOverride: null,
+  // A guest's own choice of X-ray by model id; null or absent to follow the host's.
+  xrayOverrides: {},
   // `{features, isKept}` with one or two features of snapToFeature, oldest first.
   measurements: [],
   // `{previousModelId, nextModelId, overlay, changes}`. `changes` is null until
@@ -31,8 +31,8 @@ const inspectionSlice = createSlice({
     toolSelected(state, {payload: toolName}) {
       state.toolName = toolName;
     },
-    xrayOverridden(state, {payload: isXray}) {
-      state.xrayOverride = isXray;
+    xrayOverridden(state, {payload: {modelId, isXray}}) {
+      state.xrayOverrides[modelId] = isXray;
     },
     featureTapped({measurements}, {payload: feature}) {
       const latest = measurements.at(-1);
@@ -110,7 +110,7 @@ const inspectionSlice = createSlice({
     ),
   selectors: {
     selectToolName: state => state.toolName,
-    selectXrayOverride: state => state.xrayOverride,
+    selectXrayOverrides: state => state.xrayOverrides,
     selectMeasurements: state => state.measurements,
     selectComparison: state => state.comparison,
     selectFitAnnotations: state => state.fitMarks.annotations,
@@ -144,5 +144,5 @@ export const {
   selectFitEffects,
   selectMeasurements,
   selectToolName,
-  selectXrayOverride,
+  selectXrayOverrides,
 } = inspectionSlice.selectors;

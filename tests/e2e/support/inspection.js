@@ -14,6 +14,12 @@ export function getReadout(page) {
   return getPanel(page).getByRole('status');
 }
 
+/** The open tool's row of that `title`. */
+export function getDetailRow(page, title) {
+  return getPanel(page).getByRole('listitem', {name: `${title}: `});
+}
+
+/** Taps a tab of the panel, or its X-ray toggle. */
 export function selectTool(page, toolName) {
   return getButton(getPanel(page), toolName).tap();
 }

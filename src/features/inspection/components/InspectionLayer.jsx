@@ -1,6 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {AnnotationLines, subscribeToPoses} from '../../../engine/inspection';
+import {
+  AnnotationLines,
+  subscribeToPartChanges,
+} from '../../../engine/inspection';
 import {selectModels, useModelAssets} from '../../models';
 import {selectAnnotations} from '../annotations';
 import {useComparison} from '../hooks/useComparison';
@@ -53,7 +56,7 @@ function useAnnotationLines(scene, annotations) {
     if (annotations.length === 0) {
       return;
     }
-    const unsubscribe = subscribeToPoses(scene, () =>
+    const unsubscribe = subscribeToPartChanges(scene, () =>
       lines.setAnnotations(scene, annotations),
     );
     return () => {

@@ -1,7 +1,8 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {FloatingPanel, IconButton, PanelTab} from '../../../components';
 import {createThemedStyles, spacing} from '../../../theme';
+import {changeXray} from '../changeXray';
 import {selectDisplayedActiveModel} from '../displaySelectors';
 import {
   selectComparison,
@@ -14,12 +15,10 @@ import {CompareTool} from './tools/CompareTool';
 import {FitTool} from './tools/FitTool';
 import {MeasureTool} from './tools/MeasureTool';
 import {SectionTool} from './tools/SectionTool';
-import {XrayTool} from './tools/XrayTool';
 
 const TOOLS = {
   measure: {title: 'Measure', icon: 'tape-measure', Tool: MeasureTool},
-  section: {title: 'Section', icon: 'scissors-cutting', Tool: SectionTool},
-  xray: {title: 'X-ray', icon: 'cube-scan', Tool: XrayTool},
+  section: {title: 'Section', icon: 'box-cutter', Tool: SectionTool},
   compare: {title: 'Compare', icon: 'compare', Tool: CompareTool},
   fit: {title: 'Fit check', icon: 'arrow-collapse-horizontal', Tool: FitTool},
 };
@@ -33,28 +32,42 @@ export function InspectionPanel({
 }) {
   const styles = useStyles();
   const dispatch = useDispatch();
+  const {width, height} = useWindowDimensions();
   const model = useSelector(selectDisplayedActiveModel);
   const toolName = useSelector(selectToolName);
   const isInUse = {
     measure: useSelector(selectMeasurements).length > 0,
     section: Boolean(model?.viewState.section),
-    xray: Boolean(model?.viewState.isXray),
     compare: useSelector(selectComparison) !== null,
   };
   if (!model) {
     return null;
   }
   const {Tool} = TOOLS[toolName];
+  const {isXray} = model.viewState;
+  // A phone in landscape has no height for tabs under a tool.
+  const hasSideTabs = width > height;
 
   return (
-    <FloatingPanel role="group" aria-label="Inspection tools">
-      <Tool
-        scene={scene}
-        model={model}
-        onAddVersion={onAddVersion}
-        onRequestFullScale={onRequestFullScale}
-      />
+    <FloatingPanel
+      role="group"
+      aria-label="Inspection tools"
+      style={hasSideTabs && styles.panelWithSideTabs}>
+      <View style={hasSideTabs && styles.toolBesideTabs}>
+        <Tool
+          scene={scene}
+          model={model}
+          onAddVersion={onAddVersion}
+          onRequestFullScale={onRequestFullScale}
+        />
+      </View>
       <View style={styles.actions}>
+        <IconButton
+          icon="circle-opacity"
+          label="X-ray"
+          isActive={isXray}
+          onPress={() => dispatch(changeXray(model.id, !isXray))}
+        />
         <SnapshotButton scene={scene} />
         <IconButton
           icon="close"
@@ -63,7 +76,7 @@ export function InspectionPanel({
           onPress={onClose}
         />
       </View>
-      <View style={styles.tabs}>
+      <View style={hasSideTabs ? styles.sideTabs : styles.tabs}>
         {Object.entries(TOOLS).map(([name, {title, icon}]) => (
           <PanelTab
             key={name}
@@ -80,16 +93,23 @@ export function InspectionPanel({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  panelWithSideTabs: {flexDirection: 'row-reverse'},
+  toolBesideTabs: {flex: 1},
   actions: {
     position: 'absolute',
-    top: spacing.md,
-    right: spacing.sm,
+    top: spacing.xs,
+    right: spacing.xs,
     flexDirection: 'row',
   },
   tabs: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
+    borderColor: colors.floatingBorder,
+  },
+  sideTabs: {
+    width: 64,
+    borderRightWidth: 1,
     borderColor: colors.floatingBorder,
   },
 }));

@@ -6,11 +6,13 @@ import {AppError} from '../../../errors';
 import {
   applySharedLayout,
   originChanged,
+  resetModel,
   selectSharedLayout,
 } from '../../models';
 import {
   BLOCK,
   createVersion,
+  getButton,
   openTool,
   pressButton,
   TWO_VERSIONS,
@@ -61,7 +63,7 @@ describe('Measure', () => {
   });
 
   test('gives taps back to selection when another tool opens', async () => {
-    const {scene} = await openTool('X-ray');
+    const {scene} = await openTool('Section');
 
     expect(scene.activeTool).toBeNull();
   });
@@ -118,30 +120,42 @@ describe('Section', () => {
 });
 
 test('X-ray makes the model translucent', async () => {
-  const {batchedModel} = await openTool('X-ray');
+  const {batchedModel} = await openTool('Measure');
 
-  pressButton('See-through');
+  pressButton('X-ray');
 
   expect(batchedModel.isXray).toBe(true);
 });
 
 test('X-ray is in the layout that a host shares', async () => {
-  const {store} = await openTool('X-ray');
+  const {store} = await openTool('Measure');
 
-  pressButton('See-through');
+  pressButton('X-ray');
 
   expect(selectSharedLayout(store.getState()).models[0].viewState.isXray).toBe(
     true,
   );
 });
 
+test('Reset leaves none of several models in X-ray', async () => {
+  const {store, getModels} = await openTool('Measure', {models: TWO_VERSIONS});
+  const listXrayStates = () => getModels().map(model => model.viewState.isXray);
+  pressButton('X-ray');
+  expect(listXrayStates()).toEqual([false, true]);
+
+  act(() => store.dispatch(resetModel(getModels()[1].id)));
+
+  expect(listXrayStates()).toEqual([false, false]);
+  expect(getButton('X-ray')).not.toBeSelected();
+});
+
 test('a guest can turn X-ray on for their own phone', async () => {
-  const {batchedModel, store} = await openTool('X-ray');
+  const {batchedModel, store} = await openTool('Measure');
   act(() =>
     store.dispatch(applySharedLayout(selectSharedLayout(store.getState()))),
   );
 
-  pressButton('See-through');
+  pressButton('X-ray');
 
   expect(batchedModel.isXray).toBe(true);
 });
@@ -205,7 +219,7 @@ describe('Fit check', () => {
   });
 });
 
-test('says why a snapshot failed', async () => {
+test('shows the cause of a failed snapshot', async () => {
   const files = {
     importFile: () => Promise.reject(new AppError('storage/full', 'ENOSPC')),
   };

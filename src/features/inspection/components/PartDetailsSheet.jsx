@@ -24,10 +24,7 @@ export function PartDetailsSheet({onClose}) {
   const node = assets?.partTree.getNode(selection.partId);
   const isPart = node?.kind === 'part';
   return (
-    <Sheet
-      title="Part details"
-      detail={isPart ? node.name : null}
-      onClose={onClose}>
+    <Sheet title={isPart ? node.name : 'Part details'} onClose={onClose}>
       <ScrollArea contentContainerStyle={styles.content}>
         {isPart ? (
           <PartDetails assets={assets} partIndex={node.partStart} />

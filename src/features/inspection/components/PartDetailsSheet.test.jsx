@@ -28,7 +28,13 @@ async function showDetails(callOperation = async () => DETAILS) {
 
 beforeEach(() => jest.useFakeTimers());
 
-test('says which property CAD lacks', async () => {
+test('has the part’s name as its title', async () => {
+  await showDetails();
+
+  expect(screen.getByRole('heading', {name: 'Block'})).toBeOnTheScreen();
+});
+
+test('marks a property that CAD lacks', async () => {
   await showDetails();
 
   expect(screen.getByLabelText('Material: Not set in CAD')).toBeOnTheScreen();
@@ -55,7 +61,7 @@ test('loads on Retry after a failure', async () => {
   expect(screen.getByLabelText('Part number: B-1')).toBeOnTheScreen();
 });
 
-test('asks for a part when the selection ends', async () => {
+test('shows the empty state when the selection ends', async () => {
   const {store} = await showDetails();
 
   act(() => store.dispatch(selectionChanged(null)));

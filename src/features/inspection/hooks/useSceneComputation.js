@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {subscribeToPoses} from '../../../engine/inspection';
+import {subscribeToPartChanges} from '../../../engine/inspection';
 import {startComputation} from './startComputation';
 
 const THROTTLE_INTERVAL_MS = 200;
@@ -62,7 +62,10 @@ export function useSceneComputation(
       timeoutId ??= setTimeout(restartComputation, THROTTLE_INTERVAL_MS);
     }
 
-    const unsubscribeFromPoses = subscribeToPoses(scene, scheduleComputation);
+    const unsubscribeFromParts = subscribeToPartChanges(
+      scene,
+      scheduleComputation,
+    );
     // Planes change all the time, so they never cancel a running computation.
     const unsubscribeFromFrames = scene.subscribeToFrames(() => {
       if (
@@ -74,7 +77,7 @@ export function useSceneComputation(
       }
     });
     return () => {
-      unsubscribeFromPoses();
+      unsubscribeFromParts();
       unsubscribeFromFrames();
       clearTimeout(timeoutId);
       stopComputation();

@@ -30,7 +30,6 @@ function getHeader(measurement, result, units) {
         );
     return {
       title: formatMeasurement(result, units),
-      isReadout: true,
       detail: [describeMeasurement(result), ...notes].join(' · '),
     };
   }

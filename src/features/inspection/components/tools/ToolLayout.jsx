@@ -1,33 +1,41 @@
-import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../../components';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {AppText, Chip} from '../../../../components';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
 
-// The panel's Snapshot and Close buttons lie over the header's right end.
-const PANEL_ACTIONS_WIDTH = 2 * TOUCH_TARGET_SIZE + spacing.sm;
+// The panel's X-ray, Snapshot and Close buttons lie over the title's right end.
+const PANEL_ACTIONS_WIDTH = 3 * TOUCH_TARGET_SIZE - spacing.md;
+const DETAIL_ROW_HEIGHT = 24;
+const NARROW_WINDOW_WIDTH = 360;
+// A longer title would wrap beside those buttons in a narrow panel.
+const MAX_SHORT_TITLE_LENGTH = 15;
 
-/** A tool's answer or next step, above its controls. `isReadout` enlarges a value. */
-export function ToolLayout({
-  title,
-  titleColor,
-  isReadout = false,
-  detail,
-  children,
-}) {
+/** Whether a tool has about 300 points: on a small phone, or beside the tabs in landscape. */
+function useIsToolNarrow() {
+  const {width, height} = useWindowDimensions();
+  return width < NARROW_WINDOW_WIDTH || width > height;
+}
+
+/** A tool's headline `title` and subtitle `detail`, above its rows and controls. */
+export function ToolLayout({title, titleColor, detail, children}) {
+  const isLong = useIsToolNarrow() && title.length > MAX_SHORT_TITLE_LENGTH;
   return (
     <View style={styles.tool}>
       <View role="status" aria-live="polite" style={styles.header}>
-        <AppText
-          variant={isReadout ? 'heading' : 'bodyStrong'}
-          color={titleColor}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            variant={isLong ? 'readout' : 'heading'}
+            color={titleColor}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}>
+            {title}
+          </AppText>
+        </View>
         <AppText
           variant="secondary"
           color="secondaryLabel"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.3}>
+          maxFontSizeMultiplier={1.3}
+          style={styles.detail}>
           {detail}
         </AppText>
       </View>
@@ -36,24 +44,90 @@ export function ToolLayout({
   );
 }
 
+/**
+ * `rows` of `{key, title, value, color}`; `key` defaults to the title. Beyond
+ * `maxRowCount` they scroll, which half a row indicates. `minRowCount` reserves
+ * height, so that the 3D view does not shift when rows appear.
+ */
+export function DetailRows({rows, minRowCount = 0, maxRowCount = 4.5}) {
+  return (
+    <ScrollView
+      role="list"
+      alwaysBounceVertical={false}
+      style={{
+        minHeight: minRowCount * DETAIL_ROW_HEIGHT,
+        maxHeight: maxRowCount * DETAIL_ROW_HEIGHT,
+      }}>
+      {rows.map(({key, ...row}) => (
+        <DetailRow key={key ?? row.title} {...row} />
+      ))}
+    </ScrollView>
+  );
+}
+
+function DetailRow({title, value, color}) {
+  const textProps = {
+    variant: 'secondary',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.3,
+  };
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={`${title}: ${value}`}
+      style={styles.row}>
+      <AppText {...textProps} color="secondaryLabel" style={styles.rowTitle}>
+        {title}
+      </AppText>
+      <AppText {...textProps} color={color} style={styles.rowValue}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
 export function ControlRow({style, ...props}) {
   return <View style={[styles.controlRow, style]} {...props} />;
 }
 
+/** A Chip that shares a ControlRow's width. A narrow panel omits its icon. */
+export function PillButton({icon, style, ...props}) {
+  const isNarrow = useIsToolNarrow();
+  return (
+    <Chip
+      icon={isNarrow ? undefined : icon}
+      style={[styles.pill, style]}
+      {...props}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  tool: {gap: spacing.xs, paddingTop: 6, paddingBottom: spacing.sm},
-  header: {
+  tool: {gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm},
+  header: {paddingHorizontal: spacing.lg, paddingBottom: 2},
+  titleRow: {
     justifyContent: 'center',
-    minHeight: 58,
-    paddingLeft: spacing.lg,
+    minHeight: TOUCH_TARGET_SIZE,
     paddingRight: PANEL_ACTIONS_WIDTH,
     paddingVertical: spacing.xs,
   },
+  detail: {marginTop: -spacing.xs},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: DETAIL_ROW_HEIGHT,
+    paddingHorizontal: spacing.lg,
+  },
+  rowTitle: {flex: 1},
+  rowValue: {fontWeight: '500', fontVariant: ['tabular-nums']},
   controlRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     paddingHorizontal: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: 2,
   },
+  pill: {flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs},
 });

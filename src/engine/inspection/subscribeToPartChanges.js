@@ -3,13 +3,13 @@
  * parts has moved, appeared or gone, and before the first frame.
  * Returns the function that unsubscribes.
  */
-export function subscribeToPoses(scene, listener) {
+export function subscribeToPartChanges(scene, listener) {
   let previousState = [];
   const unsubscribe = scene.subscribeToFrames(() => {
     const state = [scene.viewMode];
     scene.getModelIds().forEach(modelId => {
       const model = scene.getBatchedModel(modelId);
-      state.push(model, model.poseRevision, ...model.matrixWorld.elements);
+      state.push(model, model.partChangeCount, ...model.matrixWorld.elements);
     });
     if (
       state.length !== previousState.length ||
