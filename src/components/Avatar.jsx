@@ -1,13 +1,13 @@
+import {PARTICIPANT_COLORS} from 'dryfit-functions/shared/participantColors';
 import {StyleSheet, View} from 'react-native';
 
-import {radii, useTheme} from '../theme';
+import {radii} from '../theme';
 import {AppText} from './AppText';
 
 /** The first letter of `name` on a disc. `color` must be a light colour. */
 export function Avatar({name, color, size = 32}) {
-  const {colors} = useTheme();
   const [initial = ''] = name.trim();
-  const backgroundColor = color ?? colors.primary;
+  const backgroundColor = color ?? PARTICIPANT_COLORS[0];
   return (
     <View
       aria-hidden

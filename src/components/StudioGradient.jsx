@@ -3,17 +3,17 @@ import {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
 
 import {studioColors} from '../theme';
 
-/** Fills its parent Svg with the backdrop of the 3D view. */
-export function StudioGradient() {
+/** Fills its parent Svg with a backdrop for a model. `colors` run from the centre outwards. */
+export function StudioGradient({colors = studioColors}) {
   const gradientId = useId();
   return (
     <>
       <Defs>
         <RadialGradient id={gradientId} cx="50%" cy="45%" r="75%">
-          {studioColors.map((color, index) => (
+          {colors.map((color, index) => (
             <Stop
               key={color}
-              offset={index / (studioColors.length - 1)}
+              offset={index / (colors.length - 1)}
               stopColor={color}
             />
           ))}

@@ -1,5 +1,5 @@
+export {getThumbnailGradient, heroGradients} from './gradients';
 export {createThemedStyles, ThemeProvider, useTheme} from './ThemeProvider';
-export {getThumbnailGradient, thumbnailGradients} from './thumbnailGradients';
 export {
   darkColors,
   fonts,

@@ -1,6 +1,8 @@
 const sharedColors = {
   primary: '#FF8A3D',
   onPrimary: '#1A0F05',
+  comment: '#7555EE',
+  onComment: '#FFFFFF',
   floatingPanel: 'rgba(10,12,18,0.8)',
   floatingBorder: 'rgba(255,255,255,0.1)',
   scrim: 'rgba(5,6,10,0.6)',

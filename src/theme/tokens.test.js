@@ -1,5 +1,7 @@
-import {Color} from 'three';
+import {PARTICIPANT_COLORS} from 'dryfit-functions/shared/participantColors';
+import {Color, SRGBColorSpace} from 'three';
 
+import {getThumbnailGradient} from './gradients';
 import {darkColors, lightColors} from './tokens';
 
 const TEXT_TOKENS = [
@@ -33,4 +35,40 @@ test.each([
     ([text, surface]) => getContrastRatio(colors[text], colors[surface]) < 4.5,
   );
   expect(failingPairs).toEqual([]);
+});
+
+function getHueDistanceDegrees(...hexColors) {
+  const [first, second] = hexColors.map(
+    hexColor => new Color(hexColor).getHSL({}, SRGBColorSpace).h * 360,
+  );
+  return 180 - Math.abs(Math.abs(first - second) - 180);
+}
+
+test.each(['primary', 'comment', 'positive', 'error'])(
+  'no participant colour is within 25° of the hue of %s',
+  token => {
+    const similarColors = PARTICIPANT_COLORS.filter(
+      color => getHueDistanceDegrees(color, darkColors[token]) < 25,
+    );
+    expect(similarColors).toEqual([]);
+  },
+);
+
+test('markers and avatars carry their text at a contrast of 4.5', () => {
+  const colorPairs = [
+    [darkColors.comment, darkColors.onComment],
+    ...PARTICIPANT_COLORS.map(color => [color, darkColors.onPrimary]),
+  ];
+  expect(colorPairs.filter(pair => getContrastRatio(...pair) < 4.5)).toEqual(
+    [],
+  );
+});
+
+test('thumbnails have four gradients, on which black has a contrast of 12', () => {
+  const gradients = new Set([...'abcdefgh'].map(getThumbnailGradient));
+  expect(gradients.size).toBe(4);
+  const darkStops = [...gradients]
+    .flat()
+    .filter(color => getContrastRatio(color, '#000000') < 12);
+  expect(darkStops).toEqual([]);
 });

@@ -27,6 +27,18 @@ test('Documents', async ({startApp}) => {
   await captureScreen(page, 'documents-no-results');
 });
 
+test('Element picker while thumbnails load', async ({startApp}) => {
+  const {page} = await startApp({samples: SAMPLES});
+  await page.route(/cadProxy/, route => {
+    if (!route.request().postData()?.includes('getThumbnails')) {
+      return route.continue();
+    }
+  });
+  await getButton(page, 'Open Gear drive').tap();
+  await getButton(page, 'Open Brackets').waitFor();
+  await captureScreen(page, 'elements-loading-thumbnails');
+});
+
 test('Documents without documents', async ({startApp}) => {
   const {page, cadAccount} = await startApp();
   await getButton(page, 'Refresh').waitFor();

@@ -12,10 +12,9 @@ import {
   radii,
   spacing,
   ThemeProvider,
-  thumbnailGradients,
+  heroGradients,
 } from '../../../theme';
 
-const HERO_GRADIENT = ['#0A1424', ...thumbnailGradients.blue];
 const MIN_ILLUSTRATION_HEIGHT = 130;
 
 /** A hero above a form. The hero gives up its height to the keyboard. */
@@ -28,7 +27,7 @@ export function AuthLayout({title, subtitle, onBack, children}) {
       <StatusBar style="light" />
       <ScrollArea bounces={false} contentContainerStyle={styles.content}>
         <LinearGradient
-          colors={HERO_GRADIENT}
+          colors={heroGradients.blue}
           start={{x: 0, y: 0}}
           end={{x: 0.8, y: 1}}
           style={[styles.hero, {paddingTop: insets.top + spacing.lg}]}>

@@ -12,7 +12,7 @@ import {
   Screen,
   ScrollArea,
 } from '../../../components';
-import {radii, spacing, thumbnailGradients} from '../../../theme';
+import {radii, spacing, heroGradients} from '../../../theme';
 import {LinkStatusBanner} from '../components/LinkStatusBanner';
 import {useCadAuthorization} from '../hooks/useCadAuthorization';
 
@@ -50,7 +50,7 @@ export function LinkCadScreen({navigation, onSignOut}) {
     <Screen maxWidth={520}>
       <ScrollArea contentContainerStyle={styles.content}>
         <LinearGradient
-          colors={thumbnailGradients.green}
+          colors={heroGradients.green}
           start={{x: 0, y: 0}}
           end={{x: 1, y: 1}}
           style={styles.hero}>

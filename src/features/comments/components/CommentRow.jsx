@@ -1,3 +1,4 @@
+import {PARTICIPANT_COLORS} from 'dryfit-functions/shared/participantColors';
 import {memo} from 'react';
 import {View} from 'react-native';
 
@@ -10,7 +11,8 @@ import {SyncBadge} from './SyncBadge';
 const AVATAR_SIZE = 32;
 const REPLY_AVATAR_SIZE = 24;
 const TEXT_INDENT = AVATAR_SIZE + spacing.md;
-const AUTHOR_COLORS = ['#6FB1FF', '#5BD6A0', '#C9A2FF', '#FF8FBE', '#5EDCE6'];
+// The first colour is Avatar's default, which the user's own comments have.
+const AUTHOR_COLORS = PARTICIPANT_COLORS.slice(1);
 
 function getAuthorColor(authorName) {
   const codeSum = [...authorName].reduce(
@@ -96,10 +98,10 @@ function PartTag({comment}) {
   const styles = useStyles();
   return (
     <View style={styles.partTag}>
-      <Icon name="cube-outline" size={16} color="link" />
+      <Icon name="cube-outline" size={16} color="onComment" />
       <AppText
         variant="secondary"
-        color="link"
+        color="onComment"
         numberOfLines={1}
         style={[styles.truncated, styles.partName]}>
         {comment.markerNumber} · {comment.partName}
@@ -131,7 +133,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.primaryTint,
+    backgroundColor: colors.comment,
   },
   partName: {fontWeight: '600'},
   failure: {marginLeft: TEXT_INDENT},

@@ -62,7 +62,7 @@ function CommentMarker({scene, modelId, comment, onPress}) {
         <View style={[styles.disc, isFocused && styles.focusedDisc]}>
           <AppText
             variant="secondary"
-            color="onPrimary"
+            color={isFocused ? 'comment' : 'onComment'}
             allowFontScaling={false}
             style={styles.number}>
             {markerNumber}
@@ -83,10 +83,10 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.xs,
     borderWidth: 2,
     borderRadius: radii.pill,
-    borderColor: colors.label,
-    backgroundColor: colors.primary,
+    borderColor: colors.onComment,
+    backgroundColor: colors.comment,
     boxShadow: `0 1px 4px ${colors.background}`,
   },
-  focusedDisc: {borderColor: colors.primary, backgroundColor: colors.label},
+  focusedDisc: {borderColor: colors.comment, backgroundColor: colors.onComment},
   number: {fontWeight: '700'},
 }));

@@ -1,16 +1,13 @@
 import {Image} from 'expo-image';
-import {LinearGradient} from 'expo-linear-gradient';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {Svg} from 'react-native-svg';
 
-import {Icon} from '../../../components';
+import {Icon, Skeleton, StudioGradient} from '../../../components';
 import {useThumbnailUri} from '../../../queries';
-import {getThumbnailGradient} from '../../../theme';
+import {getThumbnailGradient, lightColors} from '../../../theme';
 import {getSavedElementSubject} from './thumbnailSubjects';
 
-const GRADIENT_START = {x: 0, y: 0};
-const GRADIENT_END = {x: 1, y: 1};
-
-/** A CAD image on a gradient. With `aspectRatio` it fills its parent's width. */
+/** A CAD image on a pale gradient. With `aspectRatio` it fills its parent's width. */
 export function Thumbnail({
   subject,
   gradientId = subject.documentId,
@@ -19,20 +16,21 @@ export function Thumbnail({
 }) {
   const uri = useThumbnailUri(subject);
   return (
-    <LinearGradient
-      colors={getThumbnailGradient(gradientId)}
-      start={GRADIENT_START}
-      end={GRADIENT_END}
+    <View
       style={[
         styles.frame,
         aspectRatio ? {aspectRatio} : styles.rowSize,
         style,
       ]}>
+      <Svg aria-hidden width="100%" height="100%" style={styles.gradient}>
+        <StudioGradient colors={getThumbnailGradient(gradientId)} />
+      </Svg>
+      {uri === undefined && <Skeleton style={styles.placeholder} />}
       {uri === null && (
         <Icon
           name="cube-outline"
           size={aspectRatio ? 48 : 24}
-          color="rgba(255,255,255,0.6)"
+          color={lightColors.track}
         />
       )}
       {Boolean(uri) && (
@@ -47,7 +45,7 @@ export function Thumbnail({
           style={styles.image}
         />
       )}
-    </LinearGradient>
+    </View>
   );
 }
 
@@ -59,5 +57,12 @@ export function ModelThumbnail({elementRef, ...props}) {
 const styles = StyleSheet.create({
   frame: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
   rowSize: {width: 60, height: 52, borderRadius: 10},
+  gradient: {position: 'absolute', inset: 0},
+  placeholder: {
+    height: '44%',
+    aspectRatio: 1.3,
+    borderRadius: 10,
+    backgroundColor: lightColors.fill,
+  },
   image: {width: '100%', height: '88%'},
 });

@@ -4,6 +4,27 @@ import {AppText, IconButton} from '../../../components';
 import {useServices} from '../../../services';
 import {createThemedStyles, radii, spacing} from '../../../theme';
 
+// In Oswald these look like a zero and a one, which no code contains.
+const AMBIGUOUS_LETTERS = ['O', 'I'];
+
+function CharacterTile({character}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.tile}>
+      <AppText variant="title">{character}</AppText>
+      {AMBIGUOUS_LETTERS.includes(character) && (
+        <AppText
+          variant="label"
+          color="secondaryLabel"
+          allowFontScaling={false}
+          style={styles.caption}>
+          letter
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 /** The code as one tile a character, with the button that shares it. */
 export function SessionCode({code}) {
   const styles = useStyles();
@@ -23,9 +44,7 @@ export function SessionCode({code}) {
         aria-label={`Code ${characters.join(' ')}`}
         style={styles.tiles}>
         {characters.map((character, index) => (
-          <View key={index} style={styles.tile}>
-            <AppText variant="title">{character}</AppText>
-          </View>
+          <CharacterTile key={index} character={character} />
         ))}
       </View>
       <IconButton
@@ -45,8 +64,9 @@ const useStyles = createThemedStyles(colors => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 56,
+    paddingVertical: spacing.md,
     borderRadius: radii.field,
     backgroundColor: colors.inset,
   },
+  caption: {position: 'absolute', bottom: 2},
 }));
