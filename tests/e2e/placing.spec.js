@@ -7,6 +7,7 @@ import {
   test,
 } from './support/fixtures.js';
 import {
+  aimAtSurface,
   chooseScale,
   controlRoom,
   getModelRoomBounds,
@@ -118,10 +119,13 @@ test('two taps mark a wall that is not detected', async ({startApp}) => {
 test('a model over 5 m reaches 1:1 only after a confirmation', async ({
   startApp,
 }) => {
-  const {page} = await startWithPlacedModel(startApp, {
-    sample: 'conveyor',
-    surfaceName: 'floor',
-  });
+  const {page} = await startApp({samples: ['conveyor']});
+  await openElement(page, 'Roller conveyor');
+  await aimAtSurface(page, 'floor');
+
+  await tapAt(page, await getRoomScreenPoint(page, [0.8, 0, 0.9]));
+  await getButton(page, 'Keep it smaller').tap();
+  expect((await getModelRoomBounds(page)).size[0]).toBeCloseTo(0.6, 3);
 
   await openPanel(page, 'Scale');
   await dragSlider(page, 'Scale', 1);

@@ -8,7 +8,6 @@ import {
 import {
   addModel,
   aimAtSurface,
-  chooseScale,
   controlRoom,
   openModelList,
   openPanel,
@@ -102,8 +101,10 @@ test('coaching', async ({startApp}) => {
 test('several models', async ({startApp}) => {
   const {page} = await startApp({samples: ['workbench', 'conveyor']});
   await openElement(page, 'Workbench');
+  await aimAtSurface(page, 'floor');
+  await captureSpace(page, 'floor-preview');
   await placeModel(page, 'floor');
-  await chooseScale(page, '1:1 Full');
+  await openPanel(page, 'Scale');
   await captureSpace(page, 'full-scale');
   await addModel(page, 'Roller conveyor');
   await getButton(page, 'Keep it smaller').waitFor();
@@ -134,6 +135,31 @@ test('framing and pinching', async ({startApp}) => {
   await sendTouch(page, 'touchStart', startPoints);
   await moveFingers(page, startPoints, endPoints);
   await captureSpace(page, 'pinching');
+});
+
+test('chips, toasts and markers', async ({startApp}) => {
+  const {page} = await startApp({samples: ['gearDrive']});
+  await openElement(page, 'Gear drive');
+  await placeModel(page, 'desk');
+  await selectPart(page, 'Bracket L');
+  await getButton(page, 'Isolate').tap();
+  await controlRoom(page, 'setCamera', {
+    position: [2.6, 1.55, 4.2],
+    target: [-2, 0.74, 0.48],
+  });
+  await captureSpace(page, 'tiny-part');
+
+  await controlRoom(page, 'lookAt', 'desk');
+  await getButton(page, 'Reset').tap();
+  await captureSpace(page, 'toast');
+
+  await openPanel(page, 'Explode');
+  await dragSlider(page, 'Explode', 1);
+  await controlRoom(page, 'setCamera', {
+    position: [-1.9, 0.95, 0.8],
+    target: [-2, 0.7, 0.48],
+  });
+  await captureSpace(page, 'parts-above');
 });
 
 test('no camera', async ({startApp}) => {

@@ -8,7 +8,12 @@ export {
   isWallNormal,
   serializeVector,
 } from './layoutMatrix';
-export {createMarkedWall, raycastFloor, raycastPlanes} from './planes';
+export {
+  createMarkedWall,
+  isDeskHit,
+  raycastFloor,
+  raycastPlanes,
+} from './planes';
 export {
   getViewerHeadingDegrees,
   normalizeDegrees,

@@ -4,6 +4,10 @@ const MAX_HIT_DISTANCE_METERS = 15;
 const MIN_WALL_SPAN_METERS = 0.15;
 const WALL_MARGIN_METERS = 1.5;
 const WALL_HEIGHT_METERS = 2.5;
+// A step or a duplicate plane is lower than this, and a coffee table is higher.
+const MIN_DESK_HEIGHT_METERS = 0.3;
+// A phone is at least this far above the floor, even in the hand of a seated user.
+const MIN_PHONE_HEIGHT_METERS = 0.95;
 
 const createVector = array => new Vector3().fromArray(array);
 
@@ -76,6 +80,23 @@ export function raycastFloor(worldRay, planes) {
   return (
     raycastPlanes(worldRay, floors) ??
     intersectUnboundedPlane(worldRay, floors[0])
+  );
+}
+
+/**
+ * Whether `hit` is on furniture, rather than on a floor or a wall. ARCore does not
+ * classify planes, so this compares its height with the other planes and with
+ * `highestCameraY`, the highest world Y that the camera has had.
+ */
+export function isDeskHit({plane, point}, planes, highestCameraY) {
+  const isAboveAnotherPlane = planes.some(
+    ({orientation, center}) =>
+      orientation === 'horizontal' &&
+      point.y - center[1] >= MIN_DESK_HEIGHT_METERS,
+  );
+  const isNearPhone = highestCameraY - point.y < MIN_PHONE_HEIGHT_METERS;
+  return (
+    plane.orientation === 'horizontal' && (isAboveAnotherPlane || isNearPhone)
   );
 }
 

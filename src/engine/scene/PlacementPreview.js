@@ -1,5 +1,7 @@
 import {
+  FULL_SCALE,
   getViewerHeadingDegrees,
+  isDeskHit,
   isWallNormal,
   planModelPlacement,
   planOriginPlacement,
@@ -13,13 +15,22 @@ import {SMOOTHING_DURATION_MS} from './Tween';
  * - `{kind: 'model', modelId}`: one model,
  * - `{kind: 'origin', canChangeSurface}`: all placed models, offsets unchanged,
  * - `{kind: 'surfaces'}`: nothing but the dots on detected surfaces.
+ *
+ * The model that its `surfaceScaledModelId` names goes to 1:1 on a floor or wall.
  */
 export class PlacementPreview {
   constructor(scene) {
     this.scene = scene;
     this.request = null;
     this.plan = null;
+    this.highestCameraY = -Infinity;
     this.surfaceDots = new SurfaceDots();
+  }
+
+  setRequest(request) {
+    this.request = request;
+    // A tap before the next frame must not accept the previous request's plan.
+    this.plan = null;
   }
 
   includesModel(modelId) {
@@ -27,8 +38,8 @@ export class PlacementPreview {
   }
 
   /**
-   * Returns `{origin, modelId, changes|null}` for a tap at a viewport point, or
-   * null. A tap on the preview, or beside every surface, accepts the preview.
+   * Returns `{origin, modelId, changes|null, scale?}` for a tap at a viewport point,
+   * or null. A tap on the preview, or beside every surface, accepts the preview.
    */
   planTap(x, y) {
     const {plan, scene} = this;
@@ -49,6 +60,16 @@ export class PlacementPreview {
     if (!hit) {
       return null;
     }
+    const plan = this.planAtHit(hit);
+    const isFullScale =
+      plan &&
+      plan.modelId === request.surfaceScaledModelId &&
+      !isDeskHit(hit, scene.getPlanes(), this.highestCameraY);
+    return isFullScale ? {...plan, scale: FULL_SCALE} : plan;
+  }
+
+  planAtHit(hit) {
+    const {request, scene} = this;
     const target = {
       hit,
       viewerHeadingDegrees: getViewerHeadingDegrees(scene.camera.quaternion),
@@ -89,13 +110,19 @@ export class PlacementPreview {
   updatePlan() {
     const {scene} = this;
     const {width, height} = scene.getViewport();
+    // Without a pose, the next one can be in a new world frame.
+    const cameraY = scene.cameraRig.trackedCamera?.pose.position[1] ?? null;
+    this.highestCameraY =
+      cameraY === null ? -Infinity : Math.max(this.highestCameraY, cameraY);
     const plan = this.planPlacement(width / 2, height / 2);
     this.plan = plan;
 
     scene.spaceRoot.setPreviewOrigin(plan?.origin ?? null);
     for (const node of scene.modelNodes) {
       if (node.modelId === plan?.modelId) {
-        node.setDraft('preview', plan.changes, SMOOTHING_DURATION_MS);
+        const {changes, scale} = plan;
+        const draft = scale ? {...changes, scale} : changes;
+        node.setDraft('preview', draft, SMOOTHING_DURATION_MS);
       } else {
         node.setDraft('preview', null);
       }

@@ -1,6 +1,12 @@
 import {Vector3} from 'three';
 
-import {createTestScene, expectVectorCloseTo} from './__fixtures__/testScene';
+import {
+  createTestScene,
+  DESK,
+  expectVectorCloseTo,
+  FLOOR,
+  WALL,
+} from './__fixtures__/testScene';
 
 describe('the placement preview', () => {
   async function createPreview(request, layout) {
@@ -34,6 +40,30 @@ describe('the placement preview', () => {
     const {origin} = scene.placementPreview.planTap(x, y);
     expectVectorCloseTo(new Vector3(...origin.position), [0, 0, -1.7]);
   });
+
+  test.each([
+    ['a floor', [FLOOR], [1.4], [0, 0, 0], 1],
+    ['a floor after crouching', [FLOOR], [1.4, 0.6], [0, 0, 0], 1],
+    ['a wall', [FLOOR, WALL], [1.4], [0, 1.2, -2], 1],
+    ['a desk above a floor', [FLOOR, DESK], [1.8], [0, 0.74, 0], 0.25],
+    ['a desk that is the only plane', [DESK], [1.4], [0, 0.74, 0], 0.25],
+  ])(
+    'scales a new model for %s',
+    async (_surface, planes, cameraHeights, target, expectedScale) => {
+      const {scene, moveCamera, drawUntilIdle, getWorldBounds} =
+        await createPreview(
+          {kind: 'model', modelId: 'model', surfaceScaledModelId: 'model'},
+          {scale: 0.25, offset: null, pivotPoint: null},
+        );
+      scene.setPlanes(planes);
+      for (const heightMeters of cameraHeights) {
+        moveCamera([0, heightMeters, 1], target);
+        drawUntilIdle();
+      }
+      const {x: widthMeters} = getWorldBounds().getSize(new Vector3());
+      expect(widthMeters).toBeCloseTo(0.1 * expectedScale, 4);
+    },
+  );
 
   test('cannot be picked', async () => {
     const {scene, drawUntilIdle} = await createModelPreview();

@@ -124,6 +124,12 @@ export class QueryableScene extends OnDemandScene {
     return this.placementPreview.plan?.modelId ?? null;
   }
 
+  /** The scale that the aimed surface gives the preview of `modelId`, or null. */
+  getPreviewScale(modelId) {
+    const {plan} = this.placementPreview;
+    return plan?.scale && plan.modelId === modelId ? plan.scale : null;
+  }
+
   /** The world point at the front of a model's footprint, or null. */
   getFootprintWorldPoint(modelId) {
     const node = this.getModelNode(modelId);

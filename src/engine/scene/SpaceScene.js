@@ -155,7 +155,7 @@ export class SpaceScene extends QueryableScene {
   }
 
   setPlacementRequest(request) {
-    this.placementPreview.request = request;
+    this.placementPreview.setRequest(request);
     this.requestFrame();
   }
 

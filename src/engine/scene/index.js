@@ -1,5 +1,5 @@
 export {IDENTITY_PART_TRANSFORM} from './keyframes';
-export {getEdgeArrow} from './projection';
+export {planMarker} from './planMarker';
 export {getModelsWorldSphere} from './sceneBounds';
 export {RotationPredictor} from './RotationPredictor';
 export {SpaceScene} from './SpaceScene';

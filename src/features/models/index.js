@@ -43,7 +43,7 @@ export {
 export {placeBesideOthers} from './state/placeBesideOthers';
 export {purgeCadData, purgeDocument} from './state/purgeThunks';
 export {modelReducers} from './state/reducers';
-export {isOversize} from './state/scales';
+export {getInitialScale, isOversize} from './state/scales';
 export {modelActivated, selectionChanged} from './state/selectionSlice';
 export {
   selectActiveModel,

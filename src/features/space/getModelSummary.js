@@ -5,8 +5,8 @@ import {getScaleTitle} from './scales';
 export function getModelSummary(
   {state, errorCode, placement, sizeMeters},
   units,
+  scale = placement.scale,
 ) {
-  const {scale} = placement;
   if (state === 'failed') {
     return [errorCode === 'model/empty' ? 'No parts' : 'Not loaded'];
   }

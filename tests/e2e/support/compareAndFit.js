@@ -37,7 +37,6 @@ export async function startWithBench(startApp, gapMeters) {
     [0, 1.5, 2],
   );
   await openTool(page, 'Fit check');
-  await getButton(page, 'Check walls at 1:1').tap();
   await moveCamera(page, {position: [3.9, 1.9, 2.6], target: [1, 0.5, 0.3]});
   return page;
 }

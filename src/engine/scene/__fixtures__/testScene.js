@@ -24,6 +24,13 @@ export const FLOOR = {
   ],
 };
 
+export const DESK = {
+  ...FLOOR,
+  id: 'desk',
+  center: [0, 0.74, 0],
+  outline: FLOOR.outline.map(([x, , z]) => [x / 5, 0.74, z / 5]),
+};
+
 export const WALL = {
   id: 'wall',
   orientation: 'vertical',

@@ -2,7 +2,11 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createPartTree} from 'dryfit-functions/shared/partTree';
 
 import {createTestModel} from '../../../engine/model/__fixtures__/testModels';
-import {FLOOR, VIEWPORT} from '../../../engine/scene/__fixtures__/testScene';
+import {
+  DESK,
+  FLOOR,
+  VIEWPORT,
+} from '../../../engine/scene/__fixtures__/testScene';
 import {createTrackingState} from '../../../services/device/tracking/createTrackingState';
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {commentsReducer} from '../../comments';
@@ -138,6 +142,19 @@ export async function renderSpace({
     });
   }
 
+  const detectPlanes = planes =>
+    drawFrame(() => {
+      device.publishTracking('status', 'normal');
+      device.publishTracking('pose', LOOKING_DOWN_POSE);
+      device.publishTracking('projection', {
+        left: -0.3,
+        right: 0.3,
+        top: 0.6,
+        bottom: -0.6,
+      });
+      device.publishTracking('planes', planes);
+    });
+
   await addModel('Gearbox');
   return {
     ...device,
@@ -152,24 +169,14 @@ export async function renderSpace({
     dispatchAction,
     tapCenter: () => drawFrame(() => controller.handleTap(SCREEN_CENTER)),
     pressBack: () => drawFrame(() => services.backButton.setValue(null)),
-    detectFloor: () =>
-      drawFrame(() => {
-        device.publishTracking('status', 'normal');
-        device.publishTracking('pose', LOOKING_DOWN_POSE);
-        device.publishTracking('projection', {
-          left: -0.3,
-          right: 0.3,
-          top: 0.6,
-          bottom: -0.6,
-        });
-        device.publishTracking('planes', [FLOOR]);
-      }),
+    detectFloor: () => detectPlanes([FLOOR]),
+    detectDesk: () => detectPlanes([FLOOR, DESK]),
   };
 }
 
-export async function renderPlacedModel(modelOptions) {
+export async function renderPlacedModel({isOnDesk, ...modelOptions} = {}) {
   const space = await renderSpace();
-  await space.detectFloor();
+  await (isOnDesk ? space.detectDesk() : space.detectFloor());
   await space.loadModel(modelOptions);
   await space.tapCenter();
   return space;

@@ -16,6 +16,7 @@ import {CoachingPanel} from './guidance/CoachingPanel';
 import {DownloadProgress} from './guidance/DownloadProgress';
 import {GestureHints} from './guidance/GestureHints';
 import {HintPanel} from './guidance/HintPanel';
+import {PreviewScaleChips} from './guidance/PreviewScaleChips';
 
 function ContextPanel({space}) {
   const {cameraAttachment, layers, model, phase, placement, scene, selection} =
@@ -29,11 +30,18 @@ function ContextPanel({space}) {
     return placement.pinSearch.isSearching && !placement.wallMarking ? (
       <PinSearchPanel search={placement.pinSearch} onViewIn3d={showIn3d} />
     ) : (
-      <CoachingPanel
-        scene={scene}
-        placement={placement}
-        onViewIn3d={showIn3d}
-      />
+      <>
+        <PreviewScaleChips
+          scene={scene}
+          request={placement.request}
+          scaleControl={space.scaleControl}
+        />
+        <CoachingPanel
+          scene={scene}
+          placement={placement}
+          onViewIn3d={showIn3d}
+        />
+      </>
     );
   }
   if (phase === 'loading') {

@@ -82,6 +82,7 @@ export function SpaceControls({space, toolsHeight, onBack, onToolsLayout}) {
       )}
       <View style={[styles.controls, bounds]}>
         <TopBar
+          scene={space.scene}
           model={space.model}
           onBack={onBack}
           onOpenModelList={() => space.layers.openSheet('models')}

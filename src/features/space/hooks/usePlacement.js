@@ -13,6 +13,7 @@ import {usePinSearch} from '../../pins';
 import {changePlacement} from '../layoutThunks';
 import {getPlacementRequest} from '../placementRequest';
 import {useAutoPlacement} from './useAutoPlacement';
+import {useFirstScale} from './useFirstScale';
 import {useSurfaceContact} from './useSurfaceContact';
 import {useWallMarking} from './useWallMarking';
 
@@ -20,9 +21,10 @@ const SURFACES_REQUEST = {kind: 'surfaces', surfaceOrientation: 'any'};
 
 /**
  * Decides what a tap on a surface does. `request` is null once everything is
- * placed. Nothing is placed while `isPaused`.
+ * placed. Nothing is placed while an added model's scale awaits confirmation.
  */
-export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
+export function usePlacement({scene, viewMode, hasCamera, scaleControl}) {
+  const isPaused = scaleControl.isConfirmingAddedModel;
   const dispatch = useDispatch();
   const {haptics} = useServices();
   const origin = useSelector(selectOrigin);
@@ -42,6 +44,11 @@ export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
   const pinSearch = usePinSearch({isEnabled: isInRoom});
   const {wallMarking, markWallPoint, startWallMarking, cancelWallMarking} =
     useWallMarking(scene);
+  const {surfaceScaledModelId, commitPlanScale} = useFirstScale({
+    pendingRequest,
+    viewMode,
+    scaleControl,
+  });
   useAutoPlacement({isEnabled: viewMode === '3d' && !isPaused});
   useSurfaceContact({isEnabled: isInRoom && !origin});
 
@@ -51,8 +58,8 @@ export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
   const request = viewMode === 'ar' ? roomRequest : null;
 
   useLayoutEffect(() => {
-    scene.setPlacementRequest(request);
-  }, [request, scene]);
+    scene.setPlacementRequest(request && {...request, surfaceScaledModelId});
+  }, [request, scene, surfaceScaledModelId]);
 
   function placeAtPoint({x, y}) {
     const plan = scene.planPlacementTap(x, y);
@@ -66,6 +73,7 @@ export function usePlacement({scene, viewMode, hasCamera, isPaused}) {
     if (plan.origin !== origin) {
       dispatch(originChanged(plan.origin));
     }
+    commitPlanScale(plan);
     setRelocatedModelId(null);
     haptics.playImpact();
   }

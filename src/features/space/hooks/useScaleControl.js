@@ -1,3 +1,4 @@
+import {union, without} from 'es-toolkit';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 
@@ -21,13 +22,17 @@ export function useScaleControl() {
   const requestConfirmation = useConfirm();
   const [isLockedByModelId, setIsLockedByModelId] = useState({});
   const [answeredModelIds, setAnsweredModelIds] = useState([]);
+  const [chosenModelIds, setChosenModelIds] = useState([]);
 
-  // A model that is removed and added again has the same id, and is asked about again.
+  // A model that is removed and added again has the same id, and starts afresh.
   const removedModelId = useSelector(state =>
-    answeredModelIds.find(modelId => !selectModel(state, modelId)),
+    [...answeredModelIds, ...chosenModelIds].find(
+      modelId => !selectModel(state, modelId),
+    ),
   );
   if (removedModelId) {
-    setAnsweredModelIds(answeredModelIds.filter(id => id !== removedModelId));
+    setAnsweredModelIds(without(answeredModelIds, removedModelId));
+    setChosenModelIds(without(chosenModelIds, removedModelId));
   }
 
   // An added model takes the active model's scale, which can be 1:1.
@@ -74,8 +79,12 @@ export function useScaleControl() {
       scale === FULL_SCALE &&
       model.placement.scale !== FULL_SCALE &&
       isOversize(model.sizeMeters);
-    if (needsConfirmation && !(await confirmFullScale(modelId))) {
-      return false;
+    setChosenModelIds(modelIds => union(modelIds, [modelId]));
+    if (needsConfirmation) {
+      if (!(await confirmFullScale(modelId))) {
+        return false;
+      }
+      setAnsweredModelIds(modelIds => union(modelIds, [modelId]));
     }
     commitScale(modelId, scale);
     setScaleLock(modelId, isLocked);
@@ -113,6 +122,7 @@ export function useScaleControl() {
   return {
     changeScale,
     setScaleLock,
+    isScaleChosen: modelId => chosenModelIds.includes(modelId),
     isConfirmingAddedModel: Boolean(unconfirmedModelId),
     isScaleLocked: ({id, placement}) =>
       placement.scale === FULL_SCALE && (isLockedByModelId[id] ?? true),

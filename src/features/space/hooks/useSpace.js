@@ -34,7 +34,7 @@ export function useSpace() {
     scene,
     viewMode,
     hasCamera,
-    isPaused: scaleControl.isConfirmingAddedModel,
+    scaleControl,
   });
   const {controller, cameraAttachment, hasUsedGesture} = useGestureController({
     scene,

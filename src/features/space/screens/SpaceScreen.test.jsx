@@ -132,6 +132,15 @@ describe('notices', () => {
   });
 });
 
+test('an arrow names a model that is out of view', async () => {
+  const {drawFrame, publishTracking} = await renderPlacedModel();
+  expect(screen.queryByLabelText('Gearbox is off screen')).toBeNull();
+  await drawFrame(() =>
+    publishTracking('pose', {position: [0, 1.5, 0], quaternion: [0, 0, 0, 1]}),
+  );
+  expect(screen.getByLabelText('Gearbox is off screen')).toBeVisible();
+});
+
 test('Retry loads a failed model again', async () => {
   const {dispatchAction, getModel} = await renderSpace();
   await dispatchAction(

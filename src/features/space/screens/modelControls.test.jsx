@@ -59,7 +59,7 @@ describe('the 1:1 lock', () => {
 
 describe('the question above 5 m', () => {
   test('comes before a pinch reaches 1:1', async () => {
-    const space = await renderPlacedModel({lengthMeters: 6});
+    const space = await renderPlacedModel({lengthMeters: 6, isOnDesk: true});
     await pinchModel(space, 20);
     expect(screen.getByText('Place at full size?')).toBeVisible();
     expect(space.getModel().placement.scale).toBe(0.1);
@@ -78,7 +78,10 @@ describe('the question above 5 m', () => {
   });
 
   test('is not asked for exactly 5 m', async () => {
-    const {getModel} = await renderPlacedModel({lengthMeters: 5});
+    const {getModel} = await renderPlacedModel({
+      lengthMeters: 5,
+      isOnDesk: true,
+    });
     await pressButton('Scale');
     await pressButton('1:1 Full');
     expect(getModel().placement.scale).toBe(1);

@@ -4,7 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {StatusChip} from '../../../../components';
 import {spacing} from '../../../../theme';
-import {selectDisplayedModels} from '../../../inspection';
+import {changeXray, selectDisplayedModels} from '../../../inspection';
 import {
   getModelLabel,
   PartCountChip,
@@ -85,13 +85,6 @@ function ModelChips({model, isActive}) {
 export function StatusChips({model: activeModel}) {
   const dispatch = useDispatch();
   const models = useSelector(selectDisplayedModels);
-  const xrayModels = models.filter(({viewState}) => viewState.isXray);
-
-  function clearXray() {
-    for (const {id: modelId} of xrayModels) {
-      dispatch(viewStateApplied({modelId, viewState: {isXray: false}}));
-    }
-  }
 
   return (
     <View style={styles.row}>
@@ -103,12 +96,12 @@ export function StatusChips({model: activeModel}) {
           isActive={model.id === activeModel.id}
         />
       ))}
-      {xrayModels.length > 0 && (
+      {models.some(({viewState}) => viewState.isXray) && (
         <ClearableChip
           title="X-ray"
           icon="circle-opacity"
           clearLabel="Turn off"
-          onClear={clearXray}
+          onClear={() => dispatch(changeXray(false))}
         />
       )}
     </View>

@@ -13,6 +13,7 @@ import {getModelLabel, LiveBadge} from '../../../models';
 import {selectUnits} from '../../../preferences';
 import {getModelSummary} from '../../getModelSummary';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useDisplayedScale} from '../../hooks/usePreview';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -37,11 +38,12 @@ function SummaryLine({summary}) {
   );
 }
 
-export function TopBar({model, onBack, onOpenModelList}) {
+export function TopBar({scene, model, onBack, onOpenModelList}) {
   const units = useSelector(selectUnits);
   const isCompact = useIsCompactHeight();
+  const scale = useDisplayedScale(scene, model);
   const name = model ? getModelLabel(model.elementRef) : 'Empty space';
-  const summary = model ? getModelSummary(model, units) : ['No models'];
+  const summary = model ? getModelSummary(model, units, scale) : ['No models'];
 
   return (
     <View style={styles.bar}>

@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {Button} from '../../../../components';
 import {selectModels} from '../../../models';
 import {getCoachingHint} from '../../coaching';
-import {usePreviewModelId} from '../../hooks/usePreviewModelId';
+import {usePreviewModelId} from '../../hooks/usePreview';
 import {useHasSurface, useTrackingStatus} from '../../hooks/useTracking';
 import {FloatingButton} from '../FloatingButton';
 import {DownloadProgress} from './DownloadProgress';

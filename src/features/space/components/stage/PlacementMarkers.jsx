@@ -7,7 +7,7 @@ import {FULL_SCALE} from '../../../../engine/placement';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
 import {selectModel} from '../../../models';
 import {formatSize, selectUnits} from '../../../preferences';
-import {usePreviewModelId} from '../../hooks/usePreviewModelId';
+import {useDisplayedScale, usePreviewModelId} from '../../hooks/usePreview';
 import {formatScale} from '../../scales';
 
 /** The size of the previewed model, at the front of its footprint. */
@@ -16,6 +16,7 @@ export function PreviewSizeMarker({scene}) {
   const units = useSelector(selectUnits);
   const modelId = usePreviewModelId(scene);
   const model = useSelector(state => selectModel(state, modelId));
+  const scale = useDisplayedScale(scene, model);
   const getWorldPoint = useCallback(
     () => scene.getFootprintWorldPoint(modelId),
     [modelId, scene],
@@ -32,9 +33,7 @@ export function PreviewSizeMarker({scene}) {
           variant="bodyStrong"
           maxFontSizeMultiplier={1.2}
           style={styles.sizeText}>
-          {model.placement.scale === FULL_SCALE
-            ? size
-            : `${size} at ${formatScale(model.placement.scale)}`}
+          {scale === FULL_SCALE ? size : `${size} at ${formatScale(scale)}`}
         </AppText>
       </FloatingPanel>
     </SceneMarker>

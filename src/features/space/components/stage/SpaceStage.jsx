@@ -4,8 +4,8 @@ import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {useServices} from '../../../../services';
 import {MOTION_DURATION_MS} from '../../../../theme';
 import {useStageLayout} from '../../hooks/useStageLayout';
-import {EdgeArrow} from './EdgeArrow';
 import {GestureSurface} from './GestureSurface';
+import {LocatorMarker} from './LocatorMarker';
 import {PinchReadout} from './PinchReadout';
 import {SceneCanvas} from './SceneCanvas';
 import {StudioBackdrop} from './StudioBackdrop';
@@ -48,9 +48,7 @@ export function SpaceStage({
         label={viewMode === 'ar' ? 'Room view' : '3D view'}
       />
       {children}
-      {viewMode === 'ar' && (
-        <EdgeArrow scene={scene} isSheetOpen={isSheetOpen} />
-      )}
+      <LocatorMarker scene={scene} isSheetOpen={isSheetOpen} />
       <PinchReadout scene={scene} />
     </Animated.View>
   );

@@ -1,0 +1,21 @@
+import {useCallback, useSyncExternalStore} from 'react';
+
+/** Reads a value every frame, and renders only when it changes. */
+function useFrameValue(scene, getValue) {
+  const subscribeToFrames = useCallback(
+    listener => scene.subscribeToFrames(listener),
+    [scene],
+  );
+  return useSyncExternalStore(subscribeToFrames, getValue);
+}
+
+/** The model that the placement preview shows, or null. */
+export function usePreviewModelId(scene) {
+  return useFrameValue(scene, () => scene.getPreviewModelId());
+}
+
+/** The scale at which `model` is drawn, which in the preview can follow the surface. */
+export function useDisplayedScale(scene, model) {
+  const scale = useFrameValue(scene, () => scene.getPreviewScale(model?.id));
+  return scale ?? model?.placement.scale ?? null;
+}

@@ -1,0 +1,113 @@
+import {expect, getButton, test} from './support/fixtures.js';
+import {
+  controlRoom,
+  openModelList,
+  openPanel,
+  startWithPlacedModel,
+  waitForIdleScene,
+} from './support/space.js';
+
+const SMALL_PORTRAIT = {width: 320, height: 568};
+const LANDSCAPE = {width: 844, height: 390};
+
+/** Returns the names of the buttons, sliders and alerts that overlap `box`. */
+function listOverlappingControls(page, box) {
+  return page
+    .getByRole('button')
+    .or(page.getByRole('slider'))
+    .or(page.getByRole('alert'))
+    .evaluateAll(
+      (elements, {x, y, width, height}) =>
+        elements
+          .filter(element => {
+            const {left, top, right, bottom} = element.getBoundingClientRect();
+            return (
+              left < x + width && right > x && top < y + height && bottom > y
+            );
+          })
+          .map(element => element.ariaLabel ?? element.textContent),
+      box,
+    );
+}
+
+/** Returns the screen rectangle around the first model's bounding box. */
+async function getModelScreenBox(page) {
+  await waitForIdleScene(page);
+  return page.evaluate(() => {
+    const scene = window.preview.getScene();
+    const {restBounds, matrixWorld} = scene.getBatchedModel(
+      scene.getModelIds()[0],
+    );
+    const {min, max} = restBounds;
+    const corners = [min.x, max.x].flatMap(x =>
+      [min.y, max.y].flatMap(y =>
+        [min.z, max.z].map(z =>
+          scene.projectPoint(
+            min.clone().set(x, y, z).applyMatrix4(matrixWorld),
+          ),
+        ),
+      ),
+    );
+    const [[x, width], [y, height]] = ['x', 'y'].map(axis => {
+      const values = corners.map(corner => corner[axis]);
+      return [Math.min(...values), Math.max(...values) - Math.min(...values)];
+    });
+    return {x, y, width, height};
+  });
+}
+
+async function expectUnobstructiveToast(page, message) {
+  const toast = page.getByRole('alert').filter({hasText: message});
+  await expect(toast).toBeInViewport({ratio: 1});
+  await expect
+    .poll(async () => listOverlappingControls(page, await toast.boundingBox()))
+    .toEqual([expect.stringContaining(message), 'Undo']);
+}
+
+test('a toast covers no control or warning, and ends with Space', async ({
+  startApp,
+}) => {
+  const {page} = await startWithPlacedModel(startApp);
+  await controlRoom(page, 'setStatus', 'tooDark');
+
+  for (const viewport of [LANDSCAPE, SMALL_PORTRAIT]) {
+    await page.setViewportSize(viewport);
+    await openPanel(page, 'Explode');
+    await page.getByRole('slider', {name: 'Explode'}).tap();
+    await getButton(page, 'Reset').tap();
+    await expectUnobstructiveToast(page, 'All parts are back in place.');
+    await expect(getButton(page, 'View in 3D')).toBeVisible();
+    await expect(page.getByText('Tracking lost.')).toBeVisible();
+  }
+
+  await openModelList(page);
+  await getButton(page, 'Remove Gear drive').tap();
+  await expect(page.getByText('Gear drive is removed.')).toBeVisible();
+  await getButton(page, 'Back').tap();
+  await expect(page.getByText('Gear drive is removed.')).toHaveCount(0, {
+    timeout: 3000,
+  });
+});
+
+test('in landscape no control covers the model', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp);
+  const expectUncoveredModel = () =>
+    expect
+      .poll(async () =>
+        listOverlappingControls(page, await getModelScreenBox(page)),
+      )
+      .toEqual([]);
+
+  await page.setViewportSize(LANDSCAPE);
+  await page.waitForFunction(
+    width => window.preview.getScene().getViewport().width === width,
+    LANDSCAPE.width,
+  );
+  await expectUncoveredModel();
+
+  await getButton(page, 'View in 3D').tap();
+  await expectUncoveredModel();
+
+  await getButton(page, 'Tools').tap();
+  await expectUncoveredModel();
+});
