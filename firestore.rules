@@ -51,7 +51,10 @@ service cloud.firestore {
         && value.hiddenPartIds is list
         && value.cadHiddenPartIds is list
         && value.partTransforms is map
-        && (value.section == null || value.section.axis.matches('[xyz]'))
+        && (value.section == null
+          || ('axis' in value.section
+            ? value.section.axis.matches('[xyz]')
+            : value.section.normal is map && value.section.offsetMeters is number))
         && value.isXray is bool;
     }
 

@@ -33,6 +33,35 @@ export const placementSchema = z.object({
 });
 
 /**
+ * A cut by a plane in the model frame, which no CAD edit moves.
+ *
+ * @typedef {object} Section
+ * @property {{x, y, z}} normal A unit vector.
+ * @property {number} offsetMeters From the CAD origin to the plane, along `normal`.
+ * @property {boolean} isFlipped False removes the side that `normal` points to.
+ */
+const sectionSchema = z.object({
+  normal: vectorSchema.refine(
+    ({x, y, z}) => Math.abs(Math.hypot(x, y, z) - 1) < 1e-6,
+    'The normal of a section must have length 1.',
+  ),
+  offsetMeters: z.number(),
+  isFlipped: z.boolean(),
+});
+
+/**
+ * A cut at `position`, from 0 to 1, of the model's bounds along a CAD `axis`. A
+ * migration has no geometry, so it cannot convert one into a Section.
+ *
+ * @typedef {{axis, position, isFlipped}} RelativeSection
+ */
+const relativeSectionSchema = z.object({
+  axis: z.enum(['x', 'y', 'z']),
+  position: fractionSchema,
+  isFlipped: z.boolean(),
+});
+
+/**
  * How the parts of one model are shown.
  *
  * @typedef {object} ViewState
@@ -42,8 +71,7 @@ export const placementSchema = z.object({
  *   was last updated, which distinguishes the user's choices from CAD's.
  * @property {Object<string, {translation, rotation}>} partTransforms Manual moves
  *   by part id, in the model frame: metres, and a quaternion about the part's centre.
- * @property {?{axis, position, isFlipped}} section A cut across a CAD axis, at
- *   `position` from 0 to 1 along the model's bounds.
+ * @property {?(Section|RelativeSection)} section
  * @property {boolean} isXray Whether every unselected part is translucent.
  */
 export const viewStateSchema = z.object({
@@ -57,13 +85,7 @@ export const viewStateSchema = z.object({
       rotation: z.array(z.number()).length(4),
     }),
   ),
-  section: z
-    .object({
-      axis: z.enum(['x', 'y', 'z']),
-      position: fractionSchema,
-      isFlipped: z.boolean(),
-    })
-    .nullable(),
+  section: z.union([sectionSchema, relativeSectionSchema]).nullable(),
   isXray: z.boolean(),
 });
 

@@ -1,10 +1,9 @@
-import {View} from 'react-native';
-
 import {createThemedStyles, radii} from '../theme';
+import {ControlView} from './ControlView';
 
 /** The translucent panel that holds controls above the camera image. */
 export function FloatingPanel({style, ...props}) {
-  return <View style={[useStyles().panel, style]} {...props} />;
+  return <ControlView style={[useStyles().panel, style]} {...props} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

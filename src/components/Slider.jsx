@@ -35,6 +35,7 @@ export function Slider({
   onChange,
   onCommit,
   disabled = false,
+  readoutWidth = 52,
   style,
 }) {
   const styles = useStyles();
@@ -116,7 +117,7 @@ export function Slider({
         defaultValue={valueText}
         animatedProps={readoutProps}
         maxFontSizeMultiplier={1.2}
-        style={styles.readout}
+        style={[styles.readout, {width: readoutWidth}]}
       />
     </View>
   );
@@ -143,7 +144,6 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: '0 1px 4px rgba(0,0,0,0.35)',
   },
   readout: {
-    width: 52,
     padding: 0,
     fontFamily: fonts.display,
     fontSize: 18,

@@ -12,6 +12,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {darkColors, radii, spacing, ThemeProvider} from '../theme';
 import {Banner} from './Banner';
+import {ControlView} from './ControlView';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
@@ -88,7 +89,7 @@ export function ToastSlot({style}) {
   if (!content || slotId !== activeSlotId) {
     return null;
   }
-  return <View style={[styles.slot, style]}>{content}</View>;
+  return <ControlView style={[styles.slot, style]}>{content}</ControlView>;
 }
 
 /** Ends a toast shown by `children` when `isActive` turns false, or on unmount. */

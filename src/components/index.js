@@ -5,6 +5,11 @@ export {Button} from './Button';
 export {Card} from './Card';
 export {Chip} from './Chip';
 export {ConfirmProvider, useConfirm} from './ConfirmProvider';
+export {
+  ControlView,
+  listControlBounds,
+  subscribeToControlBounds,
+} from './ControlView';
 export {Dialog} from './Dialog';
 export {EmptyState} from './EmptyState';
 export {FloatingPanel} from './FloatingPanel';

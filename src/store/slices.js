@@ -1,7 +1,11 @@
 import {combineReducers} from '@reduxjs/toolkit';
 
 import {commentsCollections, commentsReducer} from '../features/comments';
-import {inspectionReducer} from '../features/inspection';
+import {
+  annotationsCollections,
+  annotationsReducer,
+  inspectionReducer,
+} from '../features/inspection';
 import {
   layoutsCollections,
   modelReducers,
@@ -15,6 +19,7 @@ import {
 import {sessionCollections, sessionReducer} from '../features/session';
 
 export const rootReducer = combineReducers({
+  annotations: annotationsReducer,
   comments: commentsReducer,
   inspection: inspectionReducer,
   ...modelReducers,
@@ -24,6 +29,7 @@ export const rootReducer = combineReducers({
 });
 
 export const persistedCollections = Object.entries({
+  annotations: annotationsCollections,
   comments: commentsCollections,
   layouts: layoutsCollections,
   pins: pinsCollections,

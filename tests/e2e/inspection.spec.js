@@ -69,8 +69,9 @@ test.describe('inspection tools', {tag: '@inspection'}, () => {
       await getButton(page, 'New measurement').tap();
       await tapPartPoint(page, HOLE_CENTER_POINT);
 
-      await expect(page.getByRole('note')).toHaveText(['30.0 mm', 'Ø 10.0 mm']);
-      await getButton(page, 'Clear measurements').tap();
+      await expect(page.getByRole('note')).toHaveText(['Ø 10.0 mm', '30.0 mm']);
+      await getButton(page, 'Undo last tap').tap();
+      await getButton(page, 'Undo last tap').tap();
       await getButton(page, 'Close tools').tap();
     }
   });

@@ -184,6 +184,7 @@ test.each([
   {viewState: {explode: -0.1}},
   {viewState: {hiddenPartIds: 'all'}},
   {viewState: {section: {axis: 'w'}}},
+  {viewState: {section: {normal: {x: 1, y: 0, z: 0}, offsetMeters: '1'}}},
   {viewState: {isXray: 'yes'}},
   {viewState: {role: 'host'}},
   {id: 1},

@@ -1,9 +1,11 @@
 import {getButton, setOffline, test} from '../e2e/support/fixtures.js';
 import {
+  measureShafts,
   openTool,
   PLATE_VIEW,
   selectTool,
   startWithTestShape,
+  tapFeature,
   tapPartPoint,
 } from '../e2e/support/inspection.js';
 import {aimCamera} from '../e2e/support/modelView.js';
@@ -23,9 +25,31 @@ test('measure and snapshot', async ({startApp}) => {
   await tapPartPoint(page, [25, 15, 6]);
   await tapPartPoint(page, [0, 0, 6]);
   await captureTool(page, 'measure');
+  await getButton(page, '2 measurements').tap();
+  await captureTool(page, 'measure-list');
   await getButton(page, 'Snapshot').tap();
   await getButton(page, 'Share').waitFor();
   await captureScreen(page, 'inspection-snapshot');
+});
+
+test('shaft distance and a section through a hole', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp);
+  await openTool(page, 'Measure');
+  await measureShafts(page);
+  await selectTool(page, 'Section');
+  await getButton(page, 'Through this hole').tap();
+  await captureTool(page, 'section-prompt');
+  await tapFeature(page, {
+    partName: 'Bracket L',
+    pointMm: [0, -34, 31.92],
+    cameraOffsetMm: [90, -330, 50],
+  });
+  await getButton(page, 'Look at the cut').tap();
+  await captureTool(page, 'section-hole');
+  await getButton(page, 'Section off').tap();
+  await selectTool(page, 'Measure');
+  await page.evaluate(() => window.preview.getScene().resetOrbit());
+  await captureTool(page, 'measure-shafts');
 });
 
 test('section, X-ray and part details', async ({startApp}) => {

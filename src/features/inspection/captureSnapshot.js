@@ -1,4 +1,4 @@
-import {getAnchorsMidpoint} from '../../engine/inspection';
+import {layoutSceneLabels} from './labels/layoutSceneLabels';
 
 const SHARED_FILE_PATH = 'snapshots/dryfit-snapshot.png';
 const PNG_BASE64_PREFIX = 'iVBORw0KGgo';
@@ -10,11 +10,7 @@ const PNG_BASE64_PREFIX = 'iVBORw0KGgo';
  */
 export async function captureSnapshot({scene, annotations, services}) {
   const {files, tracking} = services;
-  const labels = annotations.flatMap(({label, color, anchors}) => {
-    const worldPoint = label && getAnchorsMidpoint(scene, anchors);
-    const point = worldPoint && scene.projectPoint(worldPoint);
-    return point?.isVisible ? [{label, color, x: point.x, y: point.y}] : [];
-  });
+  const labels = layoutSceneLabels(scene, annotations);
   const [photo, canvasUri] = await Promise.all([
     scene.getViewMode() === 'ar' ? tracking.capturePhoto() : null,
     scene.captureImage(),

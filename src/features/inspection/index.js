@@ -1,4 +1,4 @@
-export {changeXray} from './changeXray';
+export {annotationsCollections, annotationsReducer} from './annotationsSlice';
 export {InspectionLayer} from './components/InspectionLayer';
 export {InspectionPanel} from './components/InspectionPanel';
 export {PartDetailsSheet} from './components/PartDetailsSheet';

@@ -1,16 +1,12 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {measureFeatures} from '../../engine/inspection';
 import {modelLoaded} from '../models';
 
-const MAX_MEASUREMENT_COUNT = 8;
 const NO_FIT_MARKS = {annotations: [], effectsByModelId: {}};
 
 const initialState = {
   toolName: 'measure',
   // A guest's own choice of X-ray by model id; null or absent to follow the host's.
   xrayOverrides: {},
-  // `{features, isKept}` with one or two features of snapToFeature, oldest first.
-  measurements: [],
   // `{previousModelId, nextModelId, overlay, changes}`. `changes` is null until
   // it is computed. `overlay` is null, or the `{leaderId, followerId}` of the
   // model that stays in place and the one that is drawn on it.
@@ -18,11 +14,6 @@ const initialState = {
   // Fit check's annotations, and its ModelEffects by model id.
   fitMarks: NO_FIT_MARKS,
 };
-
-/** Whether the next tapped feature would become the second of `measurement`. */
-export function isOpenMeasurement(measurement) {
-  return measurement?.features.length === 1 && !measurement.isKept;
-}
 
 const inspectionSlice = createSlice({
   name: 'inspection',
@@ -33,40 +24,6 @@ const inspectionSlice = createSlice({
     },
     xrayOverridden(state, {payload: {modelId, isXray}}) {
       state.xrayOverrides[modelId] = isXray;
-    },
-    featureTapped({measurements}, {payload: feature}) {
-      const latest = measurements.at(-1);
-      if (isOpenMeasurement(latest)) {
-        // Two models have no common frame in CAD; Fit measures between them.
-        if (latest.features[0].modelId === feature.modelId) {
-          latest.features.push(feature);
-          return;
-        }
-        if (!measureFeatures(latest.features)) {
-          measurements.pop();
-        }
-      }
-      measurements.push({features: [feature], isKept: false});
-      measurements.splice(0, measurements.length - MAX_MEASUREMENT_COUNT);
-    },
-    measurementKept({measurements}) {
-      measurements.at(-1).isKept = true;
-    },
-    tapUndone({measurements}) {
-      const latest = measurements.at(-1);
-      if (latest.features.length === 2) {
-        latest.features.pop();
-      } else {
-        measurements.pop();
-      }
-    },
-    measurementsCleared(state) {
-      state.measurements = [];
-    },
-    modelGeometryReleased(state, {payload: modelId}) {
-      state.measurements = state.measurements.filter(
-        ({features}) => features[0].modelId !== modelId,
-      );
     },
     comparisonStarted(
       state,
@@ -111,7 +68,6 @@ const inspectionSlice = createSlice({
   selectors: {
     selectToolName: state => state.toolName,
     selectXrayOverrides: state => state.xrayOverrides,
-    selectMeasurements: state => state.measurements,
     selectComparison: state => state.comparison,
     selectFitAnnotations: state => state.fitMarks.annotations,
     selectFitEffects: state => state.fitMarks.effectsByModelId,
@@ -124,16 +80,10 @@ export const {
   comparisonComputed,
   comparisonEnded,
   comparisonStarted,
-
-  featureTapped,
   fitCheckComputed,
   fitCheckEnded,
   inspectionReset,
-  measurementKept,
-  measurementsCleared,
-  modelGeometryReleased,
   overlayChanged,
-  tapUndone,
   toolSelected,
   xrayOverridden,
 } = inspectionSlice.actions;
@@ -142,7 +92,6 @@ export const {
   selectComparison,
   selectFitAnnotations,
   selectFitEffects,
-  selectMeasurements,
   selectToolName,
   selectXrayOverrides,
 } = inspectionSlice.selectors;

@@ -69,6 +69,11 @@ function formatValue(reading, units) {
   }
 }
 
+/** As formatLength for a signed offset, without the sign of one that rounds to zero. */
+export function formatOffset(offsetMeters, units) {
+  return formatLength(offsetMeters, units).replace(/^-(?=0\.0+ )/, '');
+}
+
 function listComponents({deltaMeters}) {
   return deltaMeters
     .map((meters, axis) => ({axisName: 'XYZ'[axis], meters}))

@@ -20,10 +20,15 @@ export {
 } from './loading/partRequests';
 export {provisionalCollections} from './loading/provisionalSlice';
 export {
+  cadDataPurged,
+  documentAccessLost,
   layoutsCollections,
   originChanged,
   pivotCorrected,
   placementChanged,
+  sharedLayoutEntered,
+  sharedLayoutLeft,
+  spaceOpened,
   spacePinChanged,
   spaceShared,
   viewStateApplied,

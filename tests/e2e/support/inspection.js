@@ -1,6 +1,10 @@
 import {getButton} from './fixtures.js';
-import {convertPartToScreen} from './modelView.js';
-import {startWithPlacedModel} from './space.js';
+import {
+  convertPartToRoom,
+  convertPartToScreen,
+  moveCamera,
+} from './modelView.js';
+import {getRoomScreenPoint, startWithPlacedModel} from './space.js';
 import {tapAt} from './touch.js';
 
 export const PLATE_VIEW = {positionMm: [30, -90, 120], targetMm: [0, 0, 0]};
@@ -37,4 +41,27 @@ export async function startWithTestShape(startApp, elementName) {
 
 export async function tapPartPoint(page, partPointMm) {
   await tapAt(page, await convertPartToScreen(page, partPointMm));
+}
+
+/** Taps `pointMm` of a part from `cameraOffsetMm` away, both in that part's frame. */
+export async function tapFeature(page, {partName, pointMm, cameraOffsetMm}) {
+  const positionMm = pointMm.map((value, axis) => value + cameraOffsetMm[axis]);
+  const target = await convertPartToRoom(page, pointMm, partName);
+  const position = await convertPartToRoom(page, positionMm, partName);
+  await moveCamera(page, {position, target});
+  await tapAt(page, await getRoomScreenPoint(page, target));
+}
+
+/** Taps the ends of the Gear drive's two shafts. */
+export async function measureShafts(page) {
+  for (const [partName, endMm] of [
+    ['Output shaft', 104],
+    ['Input shaft', 34],
+  ]) {
+    await tapFeature(page, {
+      partName,
+      pointMm: [0, 0, endMm],
+      cameraOffsetMm: [0, 0, 350],
+    });
+  }
 }

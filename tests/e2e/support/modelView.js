@@ -1,18 +1,25 @@
 import {PNG} from 'pngjs';
 import {controlRoom, getRoomScreenPoint, waitForIdleScene} from './space.js';
 
-/** Converts a point of the first part of the first model, in its own millimetres. */
-export function convertPartToRoom(page, partPointMm) {
-  return page.evaluate(pointMm => {
-    const scene = window.preview.getScene();
-    const [modelId] = scene.getModelIds();
-    const worldPoint = scene.getPartWorldPoint({
-      modelId,
-      partId: scene.getPartTree(modelId).getPartId(0),
-      partPoint: pointMm.map(value => value / 1000),
-    });
-    return window.preview.room.convertWorldToRoom(worldPoint.toArray());
-  }, partPointMm);
+/** Converts a point of the first model's part `partName`, or its first, in that part's millimetres. */
+export function convertPartToRoom(page, partPointMm, partName) {
+  return page.evaluate(
+    ([pointMm, name]) => {
+      const scene = window.preview.getScene();
+      const [modelId] = scene.getModelIds();
+      const part = scene
+        .getPartTree(modelId)
+        .getNodes()
+        .find(node => node.kind === 'part' && (!name || node.name === name));
+      const worldPoint = scene.getPartWorldPoint({
+        modelId,
+        partId: part.id,
+        partPoint: pointMm.map(value => value / 1000),
+      });
+      return window.preview.room.convertWorldToRoom(worldPoint.toArray());
+    },
+    [partPointMm, partName],
+  );
 }
 
 /** Moves the room's camera, and waits until the scene has drawn from there. */

@@ -30,7 +30,11 @@ export function createLayoutEntry() {
       partTransforms: {
         'M8NY/j+2.Mgl9': {translation: [0, 0, 0.1], rotation: [0, 0, 0, 1]},
       },
-      section: {axis: 'x', position: 0.5, isFlipped: false},
+      section: {
+        normal: {x: 0.6, y: 0.8, z: 0},
+        offsetMeters: 0.1,
+        isFlipped: false,
+      },
       isXray: true,
     },
   });

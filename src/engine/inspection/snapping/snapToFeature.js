@@ -1,3 +1,4 @@
+import {isEqual, round} from 'es-toolkit';
 import {Ray, Vector3} from 'three';
 import {isSimplified} from '../accuracy';
 import {serializeShape} from '../measuring/featureShape';
@@ -13,18 +14,28 @@ import {TapQuery} from './TapQuery';
  * - `reducedTap`: null, or the tap in the part frame if the part was at reduced
  *   detail. All values are then approximate, until refineFeature repeats the tap.
  *
- * Of the model as loaded, which locateFeature restores:
+ * Of the model as loaded, which restoreFeature recomputes:
  * - `partIndex`
  * - `partToModelMatrix`: the part's pose in the assembled design, column-major
  */
 
-/** The feature at the screen point `{x, y}` of `scene`, or null beside the models. */
-export function snapToFeature(scene, {x, y}) {
+/**
+ * The feature at the screen point `{x, y}` of `scene`, or null beside the models.
+ * With `part`, a `{modelId, partId}`, all other parts are ignored.
+ */
+export function snapToFeature(scene, {x, y}, part) {
+  const modelIds = scene
+    .getModelIds()
+    .filter(id => !part || id === part.modelId);
+  const targetIndex =
+    part && scene.getPartTree(part.modelId)?.getPartIndex(part.partId);
+  if (targetIndex === -1) {
+    return null;
+  }
   const worldRay = scene.getRay(x, y);
   const query = new TapQuery({
-    modelsById: new Map(
-      scene.getModelIds().map(id => [id, scene.getBatchedModel(id)]),
-    ),
+    modelsById: new Map(modelIds.map(id => [id, scene.getBatchedModel(id)])),
+    partIndex: targetIndex,
     worldRay,
     radiansPerPoint: worldRay.direction.distanceTo(
       scene.getRay(x + 1, y).direction,
@@ -38,17 +49,10 @@ export function snapToFeature(scene, {x, y}) {
   return createFeature(snap, scene.getPartTree(modelId).getPartId(partIndex));
 }
 
-/** Completes a stored feature for its loaded model. Null if the model lacks its part. */
-export function locateFeature(feature, {batchedModel, partTree}) {
-  const partIndex = partTree.getPartIndex(feature.partId);
-  return partIndex < 0
-    ? null
-    : {...feature, ...getPartLocation(batchedModel, partIndex)};
-}
-
 /**
  * Repeats the `reducedTap` of a located feature, once `batchedModel` has its part
- * at full detail. In every other case, returns `feature` itself.
+ * at full detail. Under another section the tap could hit another feature, so then,
+ * as in every other case, it returns `feature` itself.
  */
 export function refineFeature(feature, batchedModel) {
   const {modelId, partId, partIndex, reducedTap} = feature;
@@ -71,7 +75,17 @@ export function refineFeature(feature, batchedModel) {
       partIndex,
     }),
   );
-  return snap ? createFeature(snap, partId) : feature;
+  const hasSameSection =
+    snap &&
+    isEqual(serializePlane(snap.view.sectionPlane), reducedTap.sectionPlane);
+  return hasSameSection ? createFeature(snap, partId) : feature;
+}
+
+/** `[x, y, z, constant]`, or null without a `plane`. Adding 0 turns -0 into 0, as JSON does. */
+function serializePlane(plane) {
+  return plane
+    ? [...plane.normal, plane.constant].map(value => round(value, 6) + 0)
+    : null;
 }
 
 function createFeature({view, shape}, partId) {
@@ -80,6 +94,7 @@ function createFeature({view, shape}, partId) {
     origin: ray.origin.toArray(),
     direction: ray.direction.toArray(),
     radiansPerPoint: query.radiansPerPoint,
+    sectionPlane: serializePlane(view.sectionPlane),
   };
   return {
     modelId,
@@ -90,7 +105,8 @@ function createFeature({view, shape}, partId) {
   };
 }
 
-function getPartLocation(batchedModel, partIndex) {
+/** The fields of a feature that depend on the model as loaded. */
+export function getPartLocation(batchedModel, partIndex) {
   return {
     partIndex,
     partToModelMatrix: batchedModel.getPartRestMatrix(partIndex).toArray(),

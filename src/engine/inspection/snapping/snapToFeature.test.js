@@ -1,5 +1,4 @@
-import {pick} from 'es-toolkit';
-import {Matrix4} from 'three';
+import {Matrix4, Plane, Vector3} from 'three';
 import {
   createTestModel,
   createTubeGeometry,
@@ -8,25 +7,12 @@ import {
 import {matchExactLength, tapPart} from '../__fixtures__/testTaps';
 import {measureFeatures} from '../measuring/measureFeatures';
 import {getFeatureAxis, getFeaturePlane} from '../measuring/modelShapes';
-import {locateFeature, refineFeature} from './snapToFeature';
+import {refineFeature} from './snapToFeature';
 
 const TUBE_SIZE = {outerDiameter: 0.06, innerDiameter: 0.03, length: 0.01};
 const TUBE = {geometry: createTubeGeometry(TUBE_SIZE)};
 const ABOVE = [0, -3, 60];
 const HOLE_TAP = [[0, 0, 5], ABOVE];
-
-function storeFeature(feature) {
-  return JSON.parse(
-    JSON.stringify(pick(feature, ['modelId', 'partId', 'shape', 'reducedTap'])),
-  );
-}
-
-async function createAssets(partsById) {
-  return {
-    batchedModel: await createTestModel(Object.values(partsById)),
-    partTree: {getPartIndex: partId => Object.keys(partsById).indexOf(partId)},
-  };
-}
 
 describe('a tap through a hole', () => {
   // A corner of the block lies on the hole's axis.
@@ -54,43 +40,19 @@ describe('a tap through a hole', () => {
   });
 });
 
-describe('a stored feature', () => {
-  async function storeHoles() {
-    const model = await createTestModel([
-      TUBE,
-      {...TUBE, position: [0.1, 0, 0]},
-    ]);
-    return [0, 1].map(partIndex =>
-      storeFeature(tapPart(model, [...HOLE_TAP, partIndex])),
-    );
-  }
+test('a feature has no nested array, which Firestore refuses', async () => {
+  const feature = tapPart(await createTestModel([TUBE]), HOLE_TAP);
 
-  test('follows its part to another index and pose', async () => {
-    const assets = await createAssets({
-      part1: {...TUBE, position: [0, 0.125, 0]},
-      part0: TUBE,
-    });
+  expect(JSON.stringify(feature)).not.toContain('[[');
+});
 
-    const features = (await storeHoles()).map(feature =>
-      locateFeature(feature, assets),
-    );
+test('a tap on a cut face is not refined once the section is off', async () => {
+  const geometry = {...TUBE.geometry, sourceTriangleCount: 1000};
+  const model = await createTestModel([{geometry}]);
+  model.setSectionPlane(new Plane(new Vector3(0, 0, -1), 0));
+  const feature = tapPart(model, [[22, 0, 0], ABOVE]);
 
-    expect(measureFeatures(features)).toEqual(
-      matchExactLength('parallelDistance', 125),
-    );
-  });
-
-  test('is not located once its part is deleted', async () => {
-    const [feature] = await storeHoles();
-
-    expect(
-      locateFeature(feature, await createAssets({part1: TUBE})),
-    ).toBeNull();
-  });
-
-  test('has no nested array, which Firestore refuses', async () => {
-    expect(JSON.stringify(await storeHoles())).not.toContain('[[');
-  });
+  expect(refineFeature(feature, await createTestModel([TUBE]))).toBe(feature);
 });
 
 test('a hole tapped at reduced detail becomes exact at full detail', async () => {

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
 import {Vector3} from 'three';
 import {createTestModel} from '../../../engine/model/__fixtures__/testModels';
@@ -21,12 +21,30 @@ import {
   loadActiveModel,
 } from '../../models/__fixtures__/testStore';
 import {connectStore} from '../../space/scene/connectStore';
+import {annotationsReducer} from '../annotationsSlice';
 import {InspectionLayer} from '../components/InspectionLayer';
 import {InspectionPanel} from '../components/InspectionPanel';
 import {inspectionReducer} from '../inspectionSlice';
 
 export const BLOCK = {name: 'Block', size: [0.04, 0.03, 0.02]};
 const PIN = {name: 'Pin', size: [0.01, 0.01, 0.01], position: [0.05, 0, 0]};
+
+// The midpoints of two top edges of BLOCK.
+export const LONG_EDGE = [0, -0.015, 0.01];
+export const SHORT_EDGE = [0.02, 0, 0.01];
+
+/** Gives the active tool a tap on `partPoint`, in metres in the part frame. */
+export function tapPartPoint({scene, modelId}, partPoint, partId = 'Block') {
+  const worldPoint = scene.getPartWorldPoint({modelId, partId, partPoint});
+  act(() => scene.activeTool.handleTap(scene.projectPoint(worldPoint)));
+}
+
+/** The texts of the labels on the scene, in order of priority. */
+export function listLabelTexts() {
+  return screen.UNSAFE_root.findAll(
+    ({type, props}) => type === 'View' && props.role === 'note',
+  ).map(label => within(label).getByText(/./).props.children);
+}
 
 export function getButton(name) {
   return screen.getByRole('button', {name});
@@ -51,7 +69,11 @@ export async function renderInspection(
   scene.setReducedMotion(true);
   const modelRegistry = createModelRegistry();
   const {store, rerender} = renderWithProviders(<></>, {
-    reducers: {...modelReducers, inspection: inspectionReducer},
+    reducers: {
+      ...modelReducers,
+      annotations: annotationsReducer,
+      inspection: inspectionReducer,
+    },
     services: {modelRegistry, ...services},
   });
 
@@ -134,7 +156,11 @@ export function createCad(versionNames) {
 }
 
 export async function openTool(toolName, options) {
-  const handlers = {onAddVersion: jest.fn(), onRequestFullScale: jest.fn()};
+  const handlers = {
+    onAddVersion: jest.fn(),
+    onRequestFullScale: jest.fn(),
+    onViewIn3d: jest.fn(),
+  };
   const inspection = await renderInspection(
     scene => <InspectionPanel scene={scene} {...handlers} />,
     {services: {cad: createCad(['V9', 'V10'])}, ...options},

@@ -1,21 +1,23 @@
 import {useEffect, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
+import {useToast} from '../../../components';
 import {
   AnnotationLines,
   subscribeToPartChanges,
 } from '../../../engine/inspection';
-import {selectModels, useModelAssets} from '../../models';
-import {selectAnnotations} from '../annotations';
+import {useAnnotations} from '../annotations';
 import {useComparison} from '../hooks/useComparison';
-import {inspectionReset, modelGeometryReleased} from '../inspectionSlice';
-import {AnnotationLabel} from './AnnotationLabel';
+import {inspectionReset} from '../inspectionSlice';
+import {AnnotationLabels} from '../labels/AnnotationLabels';
+import {reconcileMeasurements} from '../measure/measurementThunks';
+import {useEvaluations} from '../measure/useEvaluations';
 
 /** Shows what the tools have set, also while their panel is closed. */
 export function InspectionLayer({scene}) {
   const dispatch = useDispatch();
-  const models = useSelector(selectModels);
-  const annotations = useSelector(selectAnnotations);
+  const annotations = useAnnotations();
   useAnnotationLines(scene, annotations);
+  useMeasurementReconciliation();
   useComparison();
 
   useEffect(
@@ -25,23 +27,7 @@ export function InspectionLayer({scene}) {
     [dispatch],
   );
 
-  return (
-    <>
-      {models.map(({id}) => (
-        <ModelInspection key={id} modelId={id} />
-      ))}
-      {annotations.map(
-        (annotation, index) =>
-          annotation.label && (
-            <AnnotationLabel
-              key={index}
-              scene={scene}
-              annotation={annotation}
-            />
-          ),
-      )}
-    </>
-  );
+  return <AnnotationLabels scene={scene} annotations={annotations} />;
 }
 
 function useAnnotationLines(scene, annotations) {
@@ -67,17 +53,22 @@ function useAnnotationLines(scene, annotations) {
   }, [annotations, lines, scene]);
 }
 
-function ModelInspection({modelId}) {
+/** Keeps the measurements in step with the loaded geometry, and reports those it removes. */
+function useMeasurementReconciliation() {
   const dispatch = useDispatch();
-  const batchedModel = useModelAssets(modelId)?.batchedModel;
+  const showToast = useToast();
+  const evaluations = useEvaluations();
 
-  // After a CAD edit, a measurement would show a value that is no longer true.
-  useEffect(
-    () => () => {
-      dispatch(modelGeometryReleased(modelId));
-    },
-    [batchedModel, dispatch, modelId],
-  );
-
-  return null;
+  useEffect(() => {
+    const removedCount = dispatch(reconcileMeasurements());
+    if (removedCount > 0) {
+      showToast({
+        icon: 'tape-measure',
+        message:
+          removedCount === 1
+            ? '1 measurement was removed, because its part changed in CAD.'
+            : `${removedCount} measurements were removed, because their parts changed in CAD.`,
+      });
+    }
+  }, [dispatch, evaluations, showToast]);
 }

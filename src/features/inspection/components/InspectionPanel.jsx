@@ -6,10 +6,10 @@ import {changeXray} from '../changeXray';
 import {selectDisplayedActiveModel} from '../displaySelectors';
 import {
   selectComparison,
-  selectMeasurements,
   selectToolName,
   toolSelected,
 } from '../inspectionSlice';
+import {useEvaluations} from '../measure/useEvaluations';
 import {SnapshotButton} from './SnapshotButton';
 import {CompareTool} from './tools/CompareTool';
 import {FitTool} from './tools/FitTool';
@@ -29,6 +29,7 @@ export function InspectionPanel({
   onClose,
   onAddVersion,
   onRequestFullScale,
+  onViewIn3d,
 }) {
   const styles = useStyles();
   const dispatch = useDispatch();
@@ -36,7 +37,7 @@ export function InspectionPanel({
   const model = useSelector(selectDisplayedActiveModel);
   const toolName = useSelector(selectToolName);
   const isInUse = {
-    measure: useSelector(selectMeasurements).length > 0,
+    measure: useEvaluations().length > 0,
     section: Boolean(model?.viewState.section),
     compare: useSelector(selectComparison) !== null,
   };
@@ -59,6 +60,7 @@ export function InspectionPanel({
           model={model}
           onAddVersion={onAddVersion}
           onRequestFullScale={onRequestFullScale}
+          onViewIn3d={onViewIn3d}
         />
       </View>
       <View style={styles.actions}>

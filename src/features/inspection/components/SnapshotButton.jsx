@@ -1,23 +1,17 @@
 import {useMutation} from '@tanstack/react-query';
-import {useStore} from 'react-redux';
 import {IconButton, useToast} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
-import {selectAnnotations} from '../annotations';
+import {useAnnotations} from '../annotations';
 import {captureSnapshot} from '../captureSnapshot';
 import {SnapshotPreview} from './SnapshotPreview';
 
 export function SnapshotButton({scene}) {
   const services = useServices();
-  const store = useStore();
+  const annotations = useAnnotations();
   const showToast = useToast();
   const capture = useMutation({
-    mutationFn: () =>
-      captureSnapshot({
-        scene,
-        services,
-        annotations: selectAnnotations(store.getState()),
-      }),
+    mutationFn: () => captureSnapshot({scene, services, annotations}),
     networkMode: 'always',
     gcTime: 0,
     onSuccess: () => services.haptics.playImpact(),

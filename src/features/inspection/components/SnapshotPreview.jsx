@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {G, Image, Rect, Svg, Text} from 'react-native-svg';
+import {G, Image, Line, Rect, Svg, Text} from 'react-native-svg';
 import {
   AppText,
   Banner,
@@ -15,10 +15,11 @@ import {useServices} from '../../../services';
 import {darkColors, spacing} from '../../../theme';
 import {shareSnapshot} from '../captureSnapshot';
 import {useLayerDecoding} from '../hooks/useLayerDecoding';
-import {LABEL_LAYOUT} from './AnnotationLabel';
+import {getLeaderEnd} from '../labels/layoutLabels';
+import {LABEL_STYLE} from '../labels/layoutSceneLabels';
 
-// SVG cannot size a shape to its text. This is a bold digit's width.
-const CHARACTER_WIDTH_EMS = 0.58;
+// The system's bold digits are wider than those of the labels on screen.
+const LABEL_FONT_SIZE = 0.85 * LABEL_STYLE.fontSize;
 
 /** Shows the layers of captureSnapshot as one picture, and shares that picture. */
 export function SnapshotPreview({
@@ -56,8 +57,11 @@ export function SnapshotPreview({
               onLoad={() => markLayerDecoded(index)}
             />
           ))}
-          {labels.map((label, index) => (
-            <SnapshotLabel key={index} {...label} />
+          {labels.map(label => (
+            <SnapshotLeader key={label.key} label={label} />
+          ))}
+          {labels.map(label => (
+            <SnapshotLabel key={label.key} label={label} />
           ))}
         </Svg>
       </View>
@@ -95,27 +99,38 @@ export function SnapshotPreview({
   );
 }
 
-function SnapshotLabel({label, color, x, y}) {
-  const {height, paddingX, offsetY, fontSize} = LABEL_LAYOUT;
-  const width = label.length * fontSize * CHARACTER_WIDTH_EMS + 2 * paddingX;
+function SnapshotLeader({label}) {
+  const end = getLeaderEnd(label);
   return (
-    <G transform={`translate(${x} ${y + offsetY})`}>
+    <Line
+      x1={label.x}
+      y1={label.y}
+      x2={end.x}
+      y2={end.y}
+      stroke={LABEL_STYLE.inkColor}
+    />
+  );
+}
+
+function SnapshotLabel({label: {text, color, left, top, width, height}}) {
+  return (
+    <G transform={`translate(${left} ${top})`}>
       <Rect
-        x={-width / 2}
-        y={-height / 2}
         width={width}
         height={height}
-        rx={height / 2}
+        rx={LABEL_STYLE.radius}
         fill={color}
+        stroke={LABEL_STYLE.inkColor}
       />
       <Text
-        y={fontSize * 0.35}
+        x={width / 2}
+        y={height / 2 + LABEL_FONT_SIZE * 0.35}
         textAnchor="middle"
         fontFamily="sans-serif"
-        fontSize={fontSize}
+        fontSize={LABEL_FONT_SIZE}
         fontWeight="bold"
-        fill={darkColors.onPrimary}>
-        {label}
+        fill={LABEL_STYLE.inkColor}>
+        {text}
       </Text>
     </G>
   );

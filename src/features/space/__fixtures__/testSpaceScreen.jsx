@@ -10,7 +10,7 @@ import {
 import {createTrackingState} from '../../../services/device/tracking/createTrackingState';
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {commentsReducer} from '../../comments';
-import {inspectionReducer} from '../../inspection';
+import {annotationsReducer, inspectionReducer} from '../../inspection';
 import {
   addElement,
   createModelRegistry,
@@ -86,6 +86,7 @@ export async function renderSpace({
       services: device.services,
       reducers: {
         comments: commentsReducer,
+        annotations: annotationsReducer,
         inspection: inspectionReducer,
         ...modelReducers,
         pins: pinsReducer,

@@ -123,6 +123,7 @@ export function BottomControls({space, onToolsLayout}) {
             onRequestFullScale={modelId =>
               scaleControl.changeScale(modelId, FULL_SCALE, {isLocked: true})
             }
+            onViewIn3d={() => space.setViewMode('3d')}
             onClose={layers.closePanel}
           />
         )}

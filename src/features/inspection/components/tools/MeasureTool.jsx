@@ -1,108 +1,129 @@
-import {useEffect} from 'react';
-import {StyleSheet} from 'react-native';
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {Chip} from '../../../../components';
-import {measureFeatures, snapToFeature} from '../../../../engine/inspection';
-import {useServices} from '../../../../services';
-import {selectionChanged} from '../../../models';
-import {selectUnits, unitsChanged} from '../../../preferences';
+import {useToast} from '../../../../components';
+import {formatCount, selectUnits, unitsChanged} from '../../../preferences';
+import {selectFocusedId, selectOpenId} from '../../annotationsSlice';
+import {useFeatureTaps} from '../../hooks/useFeatureTaps';
+import {findFocusedEvaluation} from '../../measure/evaluateMeasurements';
 import {
-  featureTapped,
-  isOpenMeasurement,
-  measurementKept,
-  measurementsCleared,
-  selectMeasurements,
-  tapUndone,
-} from '../../inspectionSlice';
+  addFeature,
+  focusMeasurement,
+  MAX_MEASUREMENT_COUNT,
+  undoTap,
+} from '../../measure/measurementThunks';
+import {useEvaluations} from '../../measure/useEvaluations';
 import {
   describeMeasurement,
   formatMeasurement,
   listMeasurementRows,
 } from '../../measurementText';
-import {ControlRow, ToolLayout} from './ToolLayout';
+import {MeasurementList} from './MeasurementList';
+import {ControlRow, DetailRows, PillButton, ToolLayout} from './ToolLayout';
 
-function getHeader(measurement, result, units) {
-  if (result) {
-    const notes = isOpenMeasurement(measurement)
-      ? ['tap more for a distance']
-      : listMeasurementRows(result, units).map(
-          ({label, value}) => `${label} ${value}`,
-        );
+const FIRST_TAP_ROW = {
+  title: 'One tap',
+  value: 'Length, diameter or area',
+  color: 'secondaryLabel',
+};
+const SECOND_TAP_ROW = {
+  title: 'A second tap',
+  value: 'Distance or angle',
+  color: 'secondaryLabel',
+};
+
+function getReadout(evaluation, isOpen, units) {
+  if (!evaluation) {
     return {
-      title: formatMeasurement(result, units),
-      detail: [describeMeasurement(result), ...notes].join(' · '),
+      title: 'Tap to measure',
+      detail: 'A corner, edge, hole or face',
+      rows: [FIRST_TAP_ROW, SECOND_TAP_ROW],
     };
   }
-  return measurement
-    ? {
-        title: `From this ${measurement.features[0].shape.kind}`,
-        detail: 'Now tap what to measure to',
-      }
-    : {title: 'Tap to measure', detail: 'A corner, edge, hole or face'};
+  const {features, result} = evaluation;
+  if (!result) {
+    return {
+      title: `From this ${features[0].shape.kind}`,
+      detail: 'Now tap what to measure to',
+      rows: [SECOND_TAP_ROW],
+    };
+  }
+  return {
+    title: formatMeasurement(result, units),
+    detail: describeMeasurement(result),
+    rows: listMeasurementRows(result, units)
+      .map(({label, value}) => ({title: label, value}))
+      .concat(isOpen ? [SECOND_TAP_ROW] : []),
+  };
 }
 
 export function MeasureTool({scene}) {
   const dispatch = useDispatch();
-  const {haptics} = useServices();
+  const showToast = useToast();
   const units = useSelector(selectUnits);
-  const measurement = useSelector(selectMeasurements).at(-1);
-  const result = measurement && measureFeatures(measurement.features);
+  const evaluations = useEvaluations();
+  const focusedId = useSelector(selectFocusedId);
+  const openId = useSelector(selectOpenId);
+  const [isListVisible, setIsListVisible] = useState(false);
+  const evaluation = findFocusedEvaluation(evaluations, focusedId);
+  const isOpen = evaluation?.id === openId;
+  const listedEvaluations = evaluations.filter(
+    ({status, result}) => result || status === 'pending',
+  );
 
-  useEffect(() => {
-    // The selection's tint would hide the outline of a measured feature.
-    dispatch(selectionChanged(null));
-    function handleTap(tap) {
-      const feature = snapToFeature(scene, tap);
-      if (feature) {
-        haptics.playSelection();
-        dispatch(featureTapped(feature));
-      }
+  useFeatureTaps(scene, feature => {
+    const isAdded = dispatch(addFeature(feature));
+    setIsListVisible(!isAdded);
+    if (!isAdded) {
+      showToast({
+        tone: 'warning',
+        message: `A model holds ${MAX_MEASUREMENT_COUNT} measurements. Delete one to add another.`,
+      });
     }
-    scene.setActiveTool({handleTap});
-    return () => scene.setActiveTool(null);
-  }, [dispatch, haptics, scene]);
+  });
 
+  if (isListVisible) {
+    return (
+      <MeasurementList
+        evaluations={listedEvaluations}
+        onClose={() => setIsListVisible(false)}
+      />
+    );
+  }
+
+  const {rows, ...header} = getReadout(evaluation, isOpen, units);
   return (
-    <ToolLayout {...getHeader(measurement, result, units)}>
+    <ToolLayout {...header}>
+      <DetailRows rows={rows} minRowCount={2} />
       <ControlRow>
-        <Chip
+        <PillButton
+          title={formatCount(listedEvaluations.length, 'measurement')}
+          shortTitle={`List (${listedEvaluations.length})`}
+          icon="format-list-bulleted"
+          disabled={listedEvaluations.length === 0}
+          onPress={() => setIsListVisible(true)}
+        />
+        <PillButton
           title="New"
           aria-label="New measurement"
           icon="plus"
-          disabled={!result || !isOpenMeasurement(measurement)}
-          onPress={() => dispatch(measurementKept())}
-          style={styles.chip}
+          disabled={!isOpen}
+          onPress={() => dispatch(focusMeasurement(null))}
         />
-        <Chip
+        <PillButton
           title="Undo"
           aria-label="Undo last tap"
-          icon="undo-variant"
-          disabled={!measurement}
-          onPress={() => dispatch(tapUndone())}
-          style={styles.chip}
+          icon="undo"
+          disabled={!evaluation}
+          onPress={() => dispatch(undoTap())}
         />
-        <Chip
-          title="Clear"
-          aria-label="Clear measurements"
-          icon="eraser"
-          disabled={!measurement}
-          onPress={() => dispatch(measurementsCleared())}
-          style={styles.chip}
-        />
-        <Chip
+        <PillButton
           title={units}
           aria-label={
             units === 'mm' ? 'Switch to inches' : 'Switch to millimetres'
           }
           onPress={() => dispatch(unitsChanged(units === 'mm' ? 'in' : 'mm'))}
-          style={styles.unitsChip}
         />
       </ControlRow>
     </ToolLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: {flex: 1, paddingHorizontal: 0},
-  unitsChip: {width: 48, paddingHorizontal: 0},
-});

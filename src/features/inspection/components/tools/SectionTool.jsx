@@ -1,110 +1,231 @@
-import {StyleSheet} from 'react-native';
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {Chip, Slider} from '../../../../components';
-import {createSection} from '../../../../engine/inspection';
-import {spacing} from '../../../../theme';
+import {Plane} from 'three';
 import {
+  AXIS_NORMALS,
+  createAxialSection,
+  createFaceSection,
+  createSection,
+  findNormalAxis,
+  resolveSection,
+} from '../../../../engine/inspection';
+import {
+  modelActivated,
   selectCanEditLayout,
-  useSliderDraft,
+  useModelAssets,
   viewStateApplied,
 } from '../../../models';
-import {ControlRow, ToolLayout} from './ToolLayout';
+import {selectUnits} from '../../../preferences';
+import {selectOpenId} from '../../annotationsSlice';
+import {useLookAtCut} from '../../hooks/sectionHooks';
+import {useFeatureTaps} from '../../hooks/useFeatureTaps';
+import {focusMeasurement} from '../../measure/measurementThunks';
+import {useEvaluations} from '../../measure/useEvaluations';
+import {formatOffset} from '../../measurementText';
+import {SectionSlider} from './SectionSlider';
+import {ControlRow, DetailRows, PillButton, ToolLayout} from './ToolLayout';
 
-const AXES = ['x', 'y', 'z'];
+const FEATURE_CUTS = [
+  {
+    title: 'Through this hole',
+    shortTitle: 'Through hole',
+    prompt: {title: 'Tap a hole', detail: 'Or a shaft, to cut along its axis'},
+    mismatchText: 'That is not a hole or a shaft. Try again',
+    createCut: createAxialSection,
+  },
+  {
+    title: 'On this face',
+    shortTitle: 'On face',
+    prompt: {title: 'Tap a flat face', detail: 'What is in front is cut away'},
+    mismatchText: 'That is not a flat face. Try again',
+    createCut: createFaceSection,
+  },
+];
 
-const formatPosition = position => `${Math.round(position * 100)}%`;
+function getSectionHeader({normal}) {
+  const axisName = findNormalAxis(normal)?.toUpperCase();
+  return {
+    title: axisName ? `Section on ${axisName}` : 'Angled section',
+    detail: 'Measured from the CAD origin',
+  };
+}
 
-export function SectionTool({scene, model: {id: modelId, viewState}}) {
-  const {section} = viewState;
-  const dispatch = useDispatch();
+export function SectionTool({scene, model, onViewIn3d}) {
+  const units = useSelector(selectUnits);
   const canEditLayout = useSelector(selectCanEditLayout);
-  const setSliderDraft = useSliderDraft(scene, modelId);
-  const axisName = section?.axis.toUpperCase();
+  const restBounds = useModelAssets(model.id)?.batchedModel.restBounds;
+  const section =
+    model.viewState.section && restBounds
+      ? resolveSection(model.viewState.section, restBounds)
+      : null;
 
-  if (!canEditLayout) {
+  if (canEditLayout) {
     return (
-      <ToolLayout
-        title={section ? `Section on ${axisName}` : 'No section'}
-        detail="The host sets the section for everyone"
+      <SectionControls
+        key={model.id}
+        scene={scene}
+        modelId={model.id}
+        section={section}
+        onViewIn3d={onViewIn3d}
       />
     );
   }
-
-  function setSection(nextSection) {
-    dispatch(viewStateApplied({modelId, viewState: {section: nextSection}}));
-  }
-
-  function selectAxis(axis) {
-    setSection(
-      createSection(
-        axis,
-        scene.getBatchedModel(modelId),
-        scene.getCamera().position,
-      ),
-    );
-  }
-
-  function commitPosition(position) {
-    setSection({...section, position});
-    setSliderDraft(null);
-  }
-
   return (
     <ToolLayout
-      title={section ? `Section on ${axisName}` : 'Cut it open'}
-      detail={
-        section ? 'Slide to move the cut' : 'Choose an axis to cut across'
-      }>
-      <ControlRow>
-        <Chip
-          title="Off"
-          aria-label="Section off"
-          isSelected={!section}
-          onPress={() => setSection(null)}
-          style={styles.chip}
-        />
-        {AXES.map(axis => (
-          <Chip
-            key={axis}
-            title={axis.toUpperCase()}
-            aria-label={`Section on ${axis.toUpperCase()}`}
-            isSelected={section?.axis === axis}
-            onPress={() => selectAxis(axis)}
-            style={styles.chip}
-          />
-        ))}
-        <Chip
-          title="Flip"
-          icon="flip-horizontal"
-          disabled={!section}
-          onPress={() =>
-            setSection({...section, isFlipped: !section.isFlipped})
-          }
-          style={styles.flipChip}
-        />
-      </ControlRow>
+      title={section ? getSectionHeader(section).title : 'No section'}
+      detail="The host sets the section for everyone">
       {section && (
-        <Slider
-          label="Section position"
-          value={section.position}
-          formatValue={formatPosition}
-          onChange={position =>
-            setSliderDraft({section: {...section, position}})
-          }
-          onCommit={commitPosition}
-          style={styles.slider}
-        />
+        <>
+          <DetailRows
+            rows={[
+              {
+                title: 'From the CAD origin',
+                value: formatOffset(section.offsetMeters, units),
+              },
+            ]}
+          />
+          <ControlRow>
+            <LookButton
+              scene={scene}
+              modelId={model.id}
+              onViewIn3d={onViewIn3d}
+            />
+          </ControlRow>
+        </>
       )}
     </ToolLayout>
   );
 }
 
-const styles = StyleSheet.create({
-  chip: {flex: 1, paddingHorizontal: 0},
-  flipChip: {flex: 1.4, paddingHorizontal: 0},
-  slider: {
-    marginLeft: spacing.md,
-    marginRight: spacing.lg,
-    marginVertical: -spacing.xs,
-  },
-});
+function SectionControls({scene, modelId, section, onViewIn3d}) {
+  const dispatch = useDispatch();
+  const openId = useSelector(selectOpenId);
+  const measuredFeature = useEvaluations().find(({id}) => id === openId)
+    ?.features[0];
+  // Null, or the `{cut, header}` of the FEATURE_CUTS entry that awaits a tap.
+  const [request, setRequest] = useState(null);
+  const sectionAxis = section && findNormalAxis(section.normal);
+
+  function applySection(nextSection, targetId = modelId) {
+    setRequest(null);
+    dispatch(
+      viewStateApplied({modelId: targetId, viewState: {section: nextSection}}),
+    );
+    dispatch(modelActivated(targetId));
+  }
+
+  function getCameraPoint(batchedModel) {
+    return batchedModel.worldToLocal(scene.getCamera().position.clone());
+  }
+
+  /** Cuts through the middle of the framed part, or else of the visible ones. */
+  function cutAcrossAxis(normal) {
+    const batchedModel = scene.getBatchedModel(modelId);
+    const framedCenter = scene.getFramedSphere()?.center.clone();
+    const {min = 0, max = 0} = scene.getVisibleRange(modelId, normal) ?? {};
+    const offsetMeters = framedCenter
+      ? batchedModel.worldToLocal(framedCenter).dot(normal)
+      : (min + max) / 2;
+    const plane = new Plane(normal, -offsetMeters);
+    applySection(createSection(plane, getCameraPoint(batchedModel)));
+  }
+
+  /** Returns whether `feature` is of the kind that `cut` needs. */
+  function cutAtFeature({createCut}, feature) {
+    const batchedModel = scene.getBatchedModel(feature.modelId);
+    const cameraPoint = getCameraPoint(batchedModel);
+    const nextSection = createCut(feature, batchedModel, cameraPoint);
+    if (nextSection) {
+      applySection(nextSection, feature.modelId);
+    }
+    return nextSection !== null;
+  }
+
+  function handleCutPress(cut) {
+    if (request?.cut === cut) {
+      setRequest(null);
+    } else if (measuredFeature && cutAtFeature(cut, measuredFeature)) {
+      dispatch(focusMeasurement(null));
+    } else {
+      setRequest({cut, header: cut.prompt});
+    }
+  }
+
+  function handleFeatureTap(feature) {
+    const {cut} = request;
+    if (!cutAtFeature(cut, feature)) {
+      setRequest({cut, header: {...cut.prompt, detail: cut.mismatchText}});
+    }
+  }
+  useFeatureTaps(scene, handleFeatureTap, request !== null);
+
+  const header = section
+    ? getSectionHeader(section)
+    : {title: 'Cut it open', detail: 'Choose an axis, a hole or a face'};
+  return (
+    <ToolLayout {...(request?.header ?? header)}>
+      {section && (
+        <SectionSlider
+          scene={scene}
+          modelId={modelId}
+          section={section}
+          onCommit={applySection}
+        />
+      )}
+      <ControlRow>
+        <PillButton
+          title="Off"
+          aria-label="Section off"
+          isSelected={!section && !request}
+          onPress={() => applySection(null)}
+        />
+        {Object.entries(AXIS_NORMALS).map(([axis, normal]) => (
+          <PillButton
+            key={axis}
+            title={axis.toUpperCase()}
+            aria-label={`Section on ${axis.toUpperCase()}`}
+            isSelected={sectionAxis === axis && !request}
+            onPress={() => cutAcrossAxis(normal)}
+          />
+        ))}
+        <PillButton
+          title="Flip"
+          icon="flip-horizontal"
+          disabled={!section}
+          onPress={() =>
+            applySection({...section, isFlipped: !section.isFlipped})
+          }
+        />
+      </ControlRow>
+      <ControlRow>
+        {FEATURE_CUTS.map(cut => (
+          <PillButton
+            key={cut.title}
+            title={cut.title}
+            shortTitle={cut.shortTitle}
+            isSelected={request?.cut === cut}
+            onPress={() => handleCutPress(cut)}
+          />
+        ))}
+        <LookButton
+          scene={scene}
+          modelId={modelId}
+          disabled={!section}
+          onViewIn3d={onViewIn3d}
+        />
+      </ControlRow>
+    </ToolLayout>
+  );
+}
+
+function LookButton({scene, modelId, disabled, onViewIn3d}) {
+  const lookAtCut = useLookAtCut(scene, modelId, onViewIn3d);
+  return (
+    <PillButton
+      title="Look at the cut"
+      shortTitle="Look"
+      disabled={disabled}
+      onPress={lookAtCut}
+    />
+  );
+}

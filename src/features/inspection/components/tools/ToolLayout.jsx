@@ -5,14 +5,14 @@ import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
 // The panel's X-ray, Snapshot and Close buttons lie over the title's right end.
 const PANEL_ACTIONS_WIDTH = 3 * TOUCH_TARGET_SIZE - spacing.md;
 const DETAIL_ROW_HEIGHT = 24;
-const NARROW_WINDOW_WIDTH = 360;
+const NARROW_WINDOW_WIDTH = 380;
 // A longer title would wrap beside those buttons in a narrow panel.
 const MAX_SHORT_TITLE_LENGTH = 15;
 
-/** Whether a tool has about 300 points: on a small phone, or beside the tabs in landscape. */
+/** True on a small phone, with large text, and beside the tabs in landscape. */
 function useIsToolNarrow() {
-  const {width, height} = useWindowDimensions();
-  return width < NARROW_WINDOW_WIDTH || width > height;
+  const {width, height, fontScale} = useWindowDimensions();
+  return width / fontScale < NARROW_WINDOW_WIDTH || width > height;
 }
 
 /** A tool's headline `title` and subtitle `detail`, above its rows and controls. */
@@ -91,11 +91,13 @@ export function ControlRow({style, ...props}) {
   return <View style={[styles.controlRow, style]} {...props} />;
 }
 
-/** A Chip that shares a ControlRow's width. A narrow panel omits its icon. */
-export function PillButton({icon, style, ...props}) {
+/** A Chip that shares a ControlRow's width. A narrow panel shows `shortTitle`, and no icon. */
+export function PillButton({title, shortTitle = title, icon, style, ...props}) {
   const isNarrow = useIsToolNarrow();
   return (
     <Chip
+      aria-label={title}
+      title={isNarrow ? shortTitle : title}
       icon={isNarrow ? undefined : icon}
       style={[styles.pill, style]}
       {...props}

@@ -4,7 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {StatusChip} from '../../../../components';
 import {spacing} from '../../../../theme';
-import {changeXray, selectDisplayedModels} from '../../../inspection';
+import {selectDisplayedModels} from '../../../inspection';
 import {
   getModelLabel,
   PartCountChip,
@@ -74,6 +74,14 @@ function ModelChips({model, isActive}) {
           onClear={() => clearState({section: null}, 'The section is off.')}
         />
       )}
+      {viewState.isXray && (
+        <ClearableChip
+          title={`X-ray${suffix}`}
+          icon="circle-opacity"
+          clearLabel="Turn off"
+          onClear={() => clearState({isXray: false}, 'X-ray is off.')}
+        />
+      )}
     </>
   );
 }
@@ -83,9 +91,7 @@ function ModelChips({model, isActive}) {
  * than the active `model` carry their model's name. Empty, it has no height.
  */
 export function StatusChips({model: activeModel}) {
-  const dispatch = useDispatch();
   const models = useSelector(selectDisplayedModels);
-
   return (
     <View style={styles.row}>
       <PartCountChip model={activeModel} />
@@ -96,14 +102,6 @@ export function StatusChips({model: activeModel}) {
           isActive={model.id === activeModel.id}
         />
       ))}
-      {models.some(({viewState}) => viewState.isXray) && (
-        <ClearableChip
-          title="X-ray"
-          icon="circle-opacity"
-          clearLabel="Turn off"
-          onClear={() => dispatch(changeXray(false))}
-        />
-      )}
     </View>
   );
 }

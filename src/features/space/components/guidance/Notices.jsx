@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 
-import {Banner} from '../../../../components';
+import {Banner, ControlView} from '../../../../components';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
 import {SessionStatus} from '../../../session';
 import {TRACKING_HINTS} from '../../coaching';
@@ -31,7 +30,7 @@ export function Notices({model, isArSupported, isTrackingNeeded}) {
   ].filter(notice => notice && !dismissedKeys.includes(notice.key));
 
   return (
-    <View style={styles.column}>
+    <ControlView style={styles.column}>
       <SessionStatus />
       {isTrackingNeeded && trackingStatus !== 'normal' && (
         <Banner
@@ -52,7 +51,7 @@ export function Notices({model, isArSupported, isTrackingNeeded}) {
           style={styles.notice}
         />
       ))}
-    </View>
+    </ControlView>
   );
 }
 

@@ -1,0 +1,51 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {measureFeatures, restoreFeature} from '../../../engine/inspection';
+import {selectModel} from '../../models';
+import {selectMeasurements} from '../annotationsSlice';
+
+/**
+ * A Measurement on the geometry that is loaded now.
+ *
+ * @typedef {object} Evaluation
+ * @property {string} id The id of `measurement`.
+ * @property {Measurement} measurement
+ * @property {'current'|'pending'|'outdated'} status See restoreFeature.
+ * @property {object[]} features As of snapToFeature; empty unless it is current.
+ * @property {?object} result As of measureFeatures.
+ */
+
+/** The Evaluation of `measurement`. `assets` are its model's, or null before it loads. */
+export const evaluateMeasurement = weakMapMemoize((measurement, assets) => {
+  const restorations = measurement.features.map(stored =>
+    assets ? restoreFeature(stored, assets, measurement) : {status: 'pending'},
+  );
+  const status = ['outdated', 'pending', 'current'].find(candidate =>
+    restorations.some(restoration => restoration.status === candidate),
+  );
+  const isCurrent = status === 'current';
+  const features = isCurrent ? restorations.map(({feature}) => feature) : [];
+  const result = isCurrent ? measureFeatures(features) : null;
+  return {id: measurement.id, measurement, status, features, result};
+});
+
+const createMemoizedList = weakMapMemoize((...items) => items);
+
+/** The Evaluations on the open models, oldest first. Equal lists are identical. */
+export function evaluateMeasurements(state, modelRegistry) {
+  return createMemoizedList(
+    ...selectMeasurements(state)
+      .filter(({modelId}) => selectModel(state, modelId))
+      .map(measurement =>
+        evaluateMeasurement(
+          measurement,
+          modelRegistry.getAssets(measurement.modelId),
+        ),
+      ),
+  );
+}
+
+/** The Evaluation in the headline: that of `focusedId`, or else the latest current one. */
+export function findFocusedEvaluation(evaluations, focusedId) {
+  const candidates = evaluations.filter(({status}) => status === 'current');
+  return candidates.find(({id}) => id === focusedId) ?? candidates.at(-1);
+}
