@@ -1,4 +1,4 @@
-import {Matrix4, Vector3} from 'three';
+import {Matrix4, Quaternion, Vector3} from 'three';
 import {FACE_SHAPE_STRIDE, FACE_SHAPE_UNIT_METERS} from './geometryPackage.js';
 
 // Above the effect of another tessellation, and below a 0.25 mm radius change.
@@ -68,9 +68,18 @@ function createFrame(first, second) {
   return new Matrix4().makeBasis(x, z.clone().cross(x), z);
 }
 
-/** Yields the identity, then each rotation that maps two anchors to targets. */
-function* listRotations(faces, previous, next) {
-  yield new Matrix4();
+/** The smallest rotation that takes one direction to another. */
+function createTurn(from, to) {
+  return new Matrix4().makeRotationFromQuaternion(
+    new Quaternion().setFromUnitVectors(
+      from.clone().normalize(),
+      to.clone().normalize(),
+    ),
+  );
+}
+
+/** Yields each rotation that maps two anchors to targets. */
+function* listAnchorRotations(faces, [previous, next], preferredRotation) {
   const axes = previous.principalAxes.map((axis, index) => {
     const target = new Vector3(...next.principalAxes[index]);
     return {
@@ -84,7 +93,10 @@ function* listRotations(faces, previous, next) {
   );
   const span = first.offset.distanceTo(second.offset);
   const inverseFrame = createFrame(first.offset, second.offset).transpose();
+  const preferredOffset = first.offset.clone().applyMatrix4(preferredRotation);
   for (const firstTarget of first.targets) {
+    // A round part fits at any angle about its axis, and this adds none.
+    yield createTurn(preferredOffset, firstTarget).multiply(preferredRotation);
     for (const secondTarget of second.targets) {
       const targetSpan = firstTarget.distanceTo(secondTarget);
       if (Math.abs(targetSpan - span) <= 2 * TOLERANCE_METERS) {
@@ -92,6 +104,19 @@ function* listRotations(faces, previous, next) {
       }
     }
   }
+}
+
+/** Yields `preferredRotation`, then the other candidates by their angle from it. */
+function* listRotations(faces, signatures, preferredRotation) {
+  yield preferredRotation.clone();
+  const getAlignment = ({elements}) =>
+    elements.reduce(
+      (sum, value, index) => sum + value * preferredRotation.elements[index],
+      0,
+    );
+  yield* Array.from(
+    listAnchorRotations(faces, signatures, preferredRotation),
+  ).sort((a, b) => getAlignment(b) - getAlignment(a));
 }
 
 function areFacesAligned(faces, rotation) {
@@ -123,10 +148,14 @@ function areMomentsAligned(previous, next, rotation) {
 /**
  * Compares two shape signatures. Returns the rigid Matrix4 that takes the
  * `previous` shape to the `next` in the part's frame, or null if any face
- * differs by more than 0.1 mm. A mirror image is another shape. For a symmetric
- * part it returns a translation if one fits, and otherwise any fitting motion.
+ * differs by more than 0.1 mm. A mirror image is another shape. Of the motions
+ * that fit a symmetric part, it returns the one nearest to `preferredRotation`.
  */
-export function findShapeMotion(previous, next) {
+export function findShapeMotion(
+  previous,
+  next,
+  preferredRotation = new Matrix4(),
+) {
   if (previous.faceShapes.length !== next.faceShapes.length) {
     return null;
   }
@@ -134,7 +163,11 @@ export function findShapeMotion(previous, next) {
   if (faces.some(face => face.targets.length === 0)) {
     return null;
   }
-  for (const rotation of listRotations(faces, previous, next)) {
+  for (const rotation of listRotations(
+    faces,
+    [previous, next],
+    preferredRotation,
+  )) {
     if (
       areMomentsAligned(previous, next, rotation) &&
       areFacesAligned(faces, rotation)

@@ -1,5 +1,9 @@
-import {startWithBench, startWithTwoBlocks} from './support/compareAndFit.js';
-import {expect, test} from './support/fixtures.js';
+import {
+  isolateDrawer,
+  startWithBench,
+  startWithTwoBlocks,
+} from './support/compareAndFit.js';
+import {expect, getButton, test} from './support/fixtures.js';
 import {getReadout} from './support/inspection.js';
 import {captureScreenPixels} from './support/modelView.js';
 import {getRoomScreenPoint} from './support/space.js';
@@ -10,7 +14,9 @@ test.describe('Fit check', {tag: '@inspection'}, () => {
   test('a bench 10 cm from the wall reads 10 cm', async ({startApp}) => {
     const page = await startWithBench(startApp, 0.1);
 
-    await expect(getReadout(page)).toHaveText(/^10 cm from the wall.*estimate/);
+    await expect(getReadout(page)).toHaveText(
+      /^Fits, with 10 cm to spare.*estimate/,
+    );
   });
 
   test('a bench 5 cm into the wall is tinted only there', async ({
@@ -26,6 +32,17 @@ test.describe('Fit check', {tag: '@inspection'}, () => {
     await expect
       .poll(async () => points.map(await captureScreenPixels(page)).map(isRed))
       .toEqual([true, false]);
+  });
+
+  test('a bench stays 5 cm into the wall once a drawer is isolated', async ({
+    startApp,
+  }) => {
+    const page = await startWithBench(startApp, -0.05);
+
+    await isolateDrawer(page);
+
+    await expect(getButton(page, 'Whole model')).toBeVisible();
+    await expect(getReadout(page)).toContainText('5 cm into the wall');
   });
 
   test('blocks 5 mm apart report 5.0 mm', async ({startApp}) => {

@@ -1,8 +1,8 @@
 export {getAnchorsMidpoint} from './anchors';
 export {AnnotationLines} from './AnnotationLines';
-export {compareParts} from './compareParts';
-export {measureClearance} from './measureClearance';
-export {measureWallGaps} from './measureWallGaps';
+export {compareParts, compareRevisions} from './comparing/compareParts';
+export {measureClearance} from './clearance/measureClearance';
+export {measureWallGaps} from './clearance/measureWallGaps';
 export {measureFeatures} from './measuring/measureFeatures';
 export {getFeatureOutline} from './measuring/modelShapes';
 export {restoreFeature, storeFeature} from './measuring/storedFeatures';
@@ -18,3 +18,4 @@ export {
 } from './sectionPlane';
 export {refineFeature, snapToFeature} from './snapping/snapToFeature';
 export {subscribeToPartChanges} from './subscribeToPartChanges';
+export {countCheckedParts} from './clearance/listCheckedParts';

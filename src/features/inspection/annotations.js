@@ -7,11 +7,7 @@ import {selectUnits} from '../preferences';
 import {selectFocusedId} from './annotationsSlice';
 import {selectFitAnnotations} from './inspectionSlice';
 import {useEvaluations} from './measure/useEvaluations';
-import {
-  formatClearance,
-  formatMeasurement,
-  roundToCentimeters,
-} from './measurementText';
+import {formatMeasurement} from './measurementText';
 
 const DIMENSION_COLOR = '#FFFFFF';
 // More would hide the model. The list reaches the others.
@@ -52,27 +48,5 @@ function createMeasurementAnnotation({features, result}, units) {
     color: DIMENSION_COLOR,
     anchors: result?.anchors ?? outlines,
     outlines: outlines.concat(result?.anchors ?? []),
-  };
-}
-
-export function createWallAnnotation({plane, gapMeters, worldPoint}) {
-  const centimeters = roundToCentimeters(gapMeters);
-  const wallPoint = worldPoint
-    .clone()
-    .addScaledVector(plane.normal, -gapMeters);
-  return {
-    label: `≈ ${Math.abs(centimeters)} cm${centimeters < 0 ? ' into the wall' : ''}`,
-    color: centimeters < 0 ? darkColors.error : darkColors.positive,
-    anchors: [worldPoint, wallPoint].map(point => ({point: point.toArray()})),
-    outlines: [],
-  };
-}
-
-export function createClearanceAnnotation(clearance, modelId, units) {
-  return {
-    label: formatClearance(clearance, units),
-    color: darkColors.positive,
-    anchors: clearance.points.map(point => ({modelId, point: point.toArray()})),
-    outlines: [],
   };
 }

@@ -1,7 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {selectActiveModel, selectModels} from '../models';
-import {CHANGE_KINDS} from './comparison';
-import {selectComparison, selectXrayOverrides} from './inspectionSlice';
+import {CHANGE_KINDS} from './compare/comparison';
+import {
+  selectComparison,
+  selectFitScope,
+  selectXrayOverrides,
+} from './inspectionSlice';
 
 const UNCHANGED_TINT = {color: '#C4C4C4', partIndices: null};
 
@@ -58,12 +62,13 @@ function listChangeTints(changes, indexField) {
 
 /**
  * Compare's ModelEffects by model id. In an overlay, the previous model shows
- * only its changed parts, translucently.
+ * only its changed parts, translucently. They pause during Fit check, which has
+ * its own meaning for red.
  */
 export const selectComparisonEffects = createSelector(
-  [selectComparison],
-  comparison => {
-    if (!comparison?.changes) {
+  [selectComparison, selectFitScope],
+  (comparison, fitScope) => {
+    if (!comparison?.changes || fitScope) {
       return {};
     }
     const {previousModelId, nextModelId, overlay, changes} = comparison;

@@ -9,8 +9,11 @@ export {
   selectDisplayedModels,
   selectLeaderId,
 } from './displaySelectors';
+export {overlayAddedVersion} from './compare/comparison';
+export {selectDrawnModels} from './fit/fitSelectors';
 export {
   inspectionReducer,
   overlayChanged,
   selectFitEffects,
+  selectPendingOverlay,
 } from './inspectionSlice';

@@ -11,6 +11,10 @@ const initialState = {
   // it is computed. `overlay` is null, or the `{leaderId, followerId}` of the
   // model that stays in place and the one that is drawn on it.
   comparison: null,
+  // The overlay that starts once its follower, a version added from Compare, has loaded.
+  pendingOverlay: null,
+  // What Fit check judges, 'whole' or 'shown'; null while it is closed.
+  fitScope: null,
   // Fit check's annotations, and its ModelEffects by model id.
   fitMarks: NO_FIT_MARKS,
 };
@@ -42,10 +46,17 @@ const inspectionSlice = createSlice({
     comparisonEnded(state) {
       state.comparison = null;
     },
+    pendingOverlayChanged(state, {payload: overlay}) {
+      state.pendingOverlay = overlay;
+    },
+    fitScopeChanged(state, {payload: scope}) {
+      state.fitScope = scope;
+    },
     fitCheckComputed(state, {payload: fitMarks}) {
       state.fitMarks = fitMarks;
     },
     fitCheckEnded(state) {
+      state.fitScope = null;
       state.fitMarks = NO_FIT_MARKS;
     },
     inspectionReset: () => initialState,
@@ -70,6 +81,8 @@ const inspectionSlice = createSlice({
     selectXrayOverrides: state => state.xrayOverrides,
     selectComparison: state => state.comparison,
     selectFitAnnotations: state => state.fitMarks.annotations,
+    selectFitScope: state => state.fitScope,
+    selectPendingOverlay: state => state.pendingOverlay,
     selectFitEffects: state => state.fitMarks.effectsByModelId,
   },
 });
@@ -82,8 +95,10 @@ export const {
   comparisonStarted,
   fitCheckComputed,
   fitCheckEnded,
+  fitScopeChanged,
   inspectionReset,
   overlayChanged,
+  pendingOverlayChanged,
   toolSelected,
   xrayOverridden,
 } = inspectionSlice.actions;
@@ -92,6 +107,8 @@ export const {
   selectComparison,
   selectFitAnnotations,
   selectFitEffects,
+  selectFitScope,
+  selectPendingOverlay,
   selectToolName,
   selectXrayOverrides,
 } = inspectionSlice.selectors;

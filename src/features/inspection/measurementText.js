@@ -119,23 +119,3 @@ export function listMeasurementRows({details}, units) {
     }))
     .filter(row => row.label !== '');
 }
-
-/** The gap of a measureClearance result. */
-export function formatClearance({gapMeters, isApproximate}, units) {
-  return formatMeasurement(
-    {quantity: 'distance', lengthMeters: gapMeters, isApproximate},
-    units,
-  );
-}
-
-/** Tracking is good to about a centimetre, so a wall gap has no finer digits. */
-export function roundToCentimeters(meters) {
-  return Math.round(meters * 100);
-}
-
-export function formatWallGap(gapMeters) {
-  const centimeters = roundToCentimeters(gapMeters);
-  return centimeters < 0
-    ? `${-centimeters} cm into it`
-    : `${Math.abs(centimeters)} cm`;
-}

@@ -12,6 +12,7 @@ export {useSliderDraft} from './hooks/useSliderDraft';
 export {createModelRegistry} from './loading/createModelRegistry';
 export {invalidateDownloads} from './loading/downloadsQuery';
 export {findRenamedParts} from './loading/findRenamedParts';
+export {loadFullGeometries} from './loading/loadFullGeometries';
 export {
   requestFullDetail,
   requestRemainingDecals,

@@ -1,5 +1,5 @@
-import {getButton, openElement} from './fixtures.js';
-import {openTool} from './inspection.js';
+import {cadControl, getButton, openElement} from './fixtures.js';
+import {getReadout, openTool} from './inspection.js';
 import {convertPartToRoom, moveCamera} from './modelView.js';
 import {
   addModel,
@@ -9,6 +9,7 @@ import {
   waitForIdleScene,
   waitForSheet,
 } from './space.js';
+import {openStructure} from './structure.js';
 import {tapAt} from './touch.js';
 
 const BENCH_DEPTH_METERS = 0.75;
@@ -54,7 +55,17 @@ export async function startWithTwoBlocks(startApp, offsetMm) {
   return page;
 }
 
-/** Opens Compare on versions V1 and V2 of the gear drive, side by side. */
+/** Adds version V1 of the placed gear drive from Compare, which overlays it. */
+async function compareWithFirstVersion(page) {
+  await openTool(page, 'Compare');
+  await getButton(page, 'Add a version').tap();
+  await waitForSheet(page);
+  await page.getByRole('radio', {name: 'V1'}).tap();
+  await getButton(page, 'Add Gear drive to space').tap();
+  await page.getByRole('group', {name: 'Changed parts'}).waitFor();
+}
+
+/** Opens Compare on versions V1 and V2 of the gear drive. */
 export async function startWithTwoVersions(startApp) {
   const {page} = await startApp({samples: ['gearDrive']});
   await getButton(page, 'Open Gear drive').tap();
@@ -62,12 +73,32 @@ export async function startWithTwoVersions(startApp) {
   await page.getByRole('radio', {name: 'V2'}).tap();
   await getButton(page, 'Open Gear drive').tap();
   await placeModel(page, 'desk');
-  await openTool(page, 'Compare');
-  await getButton(page, 'Add a version').tap();
-  await waitForSheet(page);
-  await page.getByRole('radio', {name: 'V1'}).tap();
-  await getButton(page, 'Add Gear drive to space').tap();
-  await placeModel(page, 'desk', [-2.1, 0.74, 0.2]);
-  await page.getByRole('group', {name: 'Changed parts'}).waitFor();
+  await compareWithFirstVersion(page);
+  await getReadout(page).getByText('4 parts changed').waitFor();
   return page;
+}
+
+/** Opens Compare on the gear drive's V1 and workspace, while Brackets cannot be exported. */
+export async function startWithFailingBrackets(startApp) {
+  const {page, cadAccount} = await startApp({samples: ['gearDrive']});
+  const {elements} = cadAccount.documents.gearDrive;
+  const {elementId} = elements.find(({name}) => name === 'Brackets');
+  await cadControl.injectFault(cadAccount.id, {
+    pathPattern: `${elementId}/gltf$`,
+    status: 404,
+  });
+  await openElement(page, 'Gear drive');
+  await placeModel(page, 'desk');
+  await compareWithFirstVersion(page);
+  return page;
+}
+
+/** Isolates one drawer of the bench, and opens Fit check again. */
+export async function isolateDrawer(page) {
+  await getButton(page, 'Close tools').tap();
+  const sheet = await openStructure(page, 'Drawer front');
+  await sheet.getByText('Drawer front <1>').tap();
+  await sheet.getByRole('button', {name: /^Isolate/}).tap();
+  await sheet.getByRole('button', {name: /^Close/}).tap();
+  await openTool(page, 'Fit check');
 }

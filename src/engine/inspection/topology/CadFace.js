@@ -151,7 +151,7 @@ export class CadFace {
 }
 
 /** Decodes two octahedral int8 values, x in the low byte. */
-function decodeNormal(encodedNormal) {
+export function decodeNormal(encodedNormal) {
   const x = ((encodedNormal << 24) >> 24) / 127;
   const y = ((encodedNormal << 16) >> 24) / 127;
   const z = 1 - Math.abs(x) - Math.abs(y);

@@ -15,13 +15,16 @@ import {ElementBrowser} from './elements/ElementBrowser';
  * Adds a model without leaving Space, where another screen would end tracking.
  * With `initialDocumentId`, it opens on that document's versions.
  */
-export function ModelPickerSheet({initialDocumentId, onClose}) {
+export function ModelPickerSheet({initialDocumentId, onAdd, onClose}) {
   const {queryClient} = useServices();
   const [document, setDocument] = useState(() =>
     findIndexedDocument(queryClient, initialDocumentId),
   );
   const modelCount = useSelector(state => selectModels(state).length);
-  const {addToSpace} = useSpaceActions(onClose);
+  const {addToSpace} = useSpaceActions(() => {
+    onAdd?.();
+    onClose();
+  });
   const showDocuments = () => setDocument(null);
 
   useBackButton(document && showDocuments);

@@ -56,8 +56,8 @@ export function pressButton(name) {
 
 /**
  * Renders `renderContent(scene)` beside the InspectionLayer, over a real scene
- * in the 3D view. Each of `models` has `parts`, and may have `elementRef` fields
- * and `layout` changes. The test must use fake timers.
+ * in the 3D view. Each of `models` has `parts`, and may have `elementRef` fields,
+ * `layout` changes and a `content`. The test must use fake timers.
  */
 export async function renderInspection(
   renderContent,
@@ -79,7 +79,7 @@ export async function renderInspection(
 
   connectStore({scene, store, modelRegistry});
 
-  async function loadParts(modelId, parts) {
+  async function loadParts(modelId, parts, content) {
     const [batchedModel] = await Promise.all([
       createTestModel(parts),
       jest.advanceTimersByTimeAsync(100),
@@ -89,6 +89,7 @@ export async function renderInspection(
       modelRegistry.setAssets(modelId, {
         batchedModel,
         manifest,
+        content,
         decals: [],
         partTree: createPartTree(manifest),
       }),
@@ -104,12 +105,16 @@ export async function renderInspection(
     });
   }
 
-  for (const [index, {parts, elementRef, layout}] of models.entries()) {
+  for (const [
+    index,
+    {parts, elementRef, layout, content},
+  ] of models.entries()) {
     const showElement = index === 0 ? openElement : addElement;
     store.dispatch(showElement(createElementRef('Jig', elementRef)));
     const restBounds = await loadParts(
       selectActiveModel(store.getState()).id,
       parts,
+      content,
     );
     loadActiveModel(store, {
       sizeMeters: restBounds.getSize(new Vector3()).toArray(),

@@ -6,7 +6,7 @@ import {
   subscribeToPartChanges,
 } from '../../../engine/inspection';
 import {useAnnotations} from '../annotations';
-import {useComparison} from '../hooks/useComparison';
+import {useComparison} from '../compare/useComparison';
 import {inspectionReset} from '../inspectionSlice';
 import {AnnotationLabels} from '../labels/AnnotationLabels';
 import {reconcileMeasurements} from '../measure/measurementThunks';

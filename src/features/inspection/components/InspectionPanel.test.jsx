@@ -91,9 +91,7 @@ describe('Fit check', () => {
     scene.setPlanes([WALL]);
     await settleScene();
 
-    expect(
-      screen.getByLabelText('Wall ahead (estimate): 150 cm'),
-    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Wall ahead: ≈ 150 cm')).toBeOnTheScreen();
   });
 
   test('does not measure between models at different scales', async () => {

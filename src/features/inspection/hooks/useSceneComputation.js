@@ -1,9 +1,10 @@
 import {useEffect, useState} from 'react';
 import {subscribeToPartChanges} from '../../../engine/inspection';
+import {
+  PARTIAL_RESULT_INTERVAL_MS,
+  THROTTLE_INTERVAL_MS,
+} from './computationIntervals';
 import {startComputation} from './startComputation';
-
-const THROTTLE_INTERVAL_MS = 200;
-const PARTIAL_RESULT_INTERVAL_MS = 600;
 
 /**
  * The latest result of the generator that `createSteps` returns, or null before

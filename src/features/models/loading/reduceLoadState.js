@@ -216,6 +216,9 @@ const REDUCERS_BY_EVENT_TYPE = {
       'completion',
     ),
 
+  // The cache record must list every file that the model has downloaded.
+  filesAdded: state => updateJob(state, 'completion', scheduleJob),
+
   detailRequested(state, {partIds}) {
     const knownIds = new Set(state.detailPartIds);
     const detailPartIds = union(partIds, state.detailPartIds).slice(

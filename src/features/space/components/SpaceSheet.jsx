@@ -1,12 +1,15 @@
+import {useDispatch} from 'react-redux';
+
 import {CommentsSheet} from '../../comments';
 import {ModelPickerSheet} from '../../documents';
-import {PartDetailsSheet} from '../../inspection';
+import {overlayAddedVersion, PartDetailsSheet} from '../../inspection';
 import {SessionSheet} from '../../session';
 import {StructureSheet} from '../../structure';
 import {ModelListSheet} from './ModelListSheet';
 
 /** The one sheet that is open over the scene. */
 export function SpaceSheet({space}) {
+  const dispatch = useDispatch();
   const {hasCamera, layers, model, placement, setViewMode} = space;
   const onClose = layers.closeSheet;
 
@@ -41,6 +44,7 @@ export function SpaceSheet({space}) {
       return (
         <ModelPickerSheet
           initialDocumentId={model?.elementRef.documentId}
+          onAdd={() => dispatch(overlayAddedVersion(model.id))}
           onClose={onClose}
         />
       );

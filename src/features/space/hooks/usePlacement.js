@@ -2,6 +2,7 @@ import {useLayoutEffect, useState} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {useServices} from '../../../services';
+import {selectPendingOverlay} from '../../inspection';
 import {
   originChanged,
   selectCanEditLayout,
@@ -33,7 +34,10 @@ export function usePlacement({scene, viewMode, hasCamera, scaleControl}) {
   const pendingRequest = useSelector(
     state =>
       getPlacementRequest({
-        models: selectModels(state),
+        // Compare places a version that was added from it.
+        models: selectModels(state).filter(
+          ({id}) => id !== selectPendingOverlay(state)?.followerId,
+        ),
         origin: selectOrigin(state),
         canEditLayout,
         relocatedModelId,

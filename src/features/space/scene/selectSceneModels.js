@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {
   selectComparisonEffects,
-  selectDisplayedModels,
+  selectDrawnModels,
   selectFitEffects,
 } from '../../inspection';
 import {selectHighlightEffects} from '../../models';
@@ -13,7 +13,7 @@ import {selectHighlightEffects} from '../../models';
  */
 export const selectSceneModels = createSelector(
   [
-    selectDisplayedModels,
+    selectDrawnModels,
     selectComparisonEffects,
     selectHighlightEffects,
     selectFitEffects,

@@ -1,23 +1,32 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppText, Icon, List, Touchable} from '../../../../components';
-import {createThemedStyles, radii, spacing} from '../../../../theme';
+import {useIsOnline} from '../../../../services';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  TOUCH_TARGET_SIZE,
+} from '../../../../theme';
 import {selectionChanged, selectSelection} from '../../../models';
-import {CHANGE_KINDS} from '../../comparison';
+import {selectUnits} from '../../../preferences';
+import {describeChange} from '../../compare/changeText';
+import {CHANGE_KINDS} from '../../compare/comparison';
 
-const COLUMN_COUNT = 2;
-const ROW_HEIGHT = 46;
+const ROW_HEIGHT = TOUCH_TARGET_SIZE;
 // Half a row shows that the list scrolls.
-const MAX_VISIBLE_ROW_COUNT = 2.5;
+const MAX_ROW_COUNTS = {short: 2.5, tall: 3.5};
+const MIN_TALL_WINDOW_HEIGHT = 800;
 
 /** The changed parts. A tap frames one, and a second tap lets go of it. */
 export function ChangeList({
   comparison: {changes, previousModelId, nextModelId},
 }) {
   const styles = useStyles();
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const rowCount = Math.min(
-    Math.ceil(changes.length / COLUMN_COUNT),
-    MAX_VISIBLE_ROW_COUNT,
+    changes.length,
+    MAX_ROW_COUNTS[isTall ? 'tall' : 'short'],
   );
   return (
     <View
@@ -26,11 +35,10 @@ export function ChangeList({
       style={[styles.list, {height: rowCount * ROW_HEIGHT}]}>
       <List
         data={changes}
-        numColumns={COLUMN_COUNT}
         keyExtractor={change => change.partId}
         renderItem={({item}) => (
           <ChangeRow
-            {...item}
+            change={item}
             modelId={item.kind === 'removed' ? previousModelId : nextModelId}
           />
         )}
@@ -39,16 +47,21 @@ export function ChangeList({
   );
 }
 
-function ChangeRow({kind, name, modelId, partId}) {
+function ChangeRow({change, modelId}) {
+  const {kind, name, partId} = change;
   const styles = useStyles();
   const dispatch = useDispatch();
   const selection = useSelector(selectSelection);
   const isSelected =
     selection?.modelId === modelId && selection.partId === partId;
   const {title, icon, color} = CHANGE_KINDS[kind];
+  const description = describeChange(change, {
+    units: useSelector(selectUnits),
+    isOnline: useIsOnline(),
+  });
   return (
     <Touchable
-      aria-label={`${title}: ${name}`}
+      aria-label={[`${title}: ${name}`, description].filter(Boolean).join(', ')}
       aria-selected={isSelected}
       onPress={() =>
         dispatch(
@@ -70,6 +83,13 @@ function ChangeRow({kind, name, modelId, partId}) {
           {title}
         </AppText>
       </View>
+      <AppText
+        variant="secondary"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={styles.description}>
+        {description}
+      </AppText>
     </Touchable>
   );
 }
@@ -86,4 +106,10 @@ const useStyles = createThemedStyles(colors => ({
   },
   selectedRow: {backgroundColor: colors.primaryTint},
   text: {flex: 1},
+  description: {
+    maxWidth: '50%',
+    textAlign: 'right',
+    fontWeight: '500',
+    fontVariant: ['tabular-nums'],
+  },
 }));

@@ -1,46 +1,35 @@
 import {useEffect, useEffectEvent} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, Chip, IconButton} from '../../../../components';
+import {Chip, IconButton} from '../../../../components';
 import {selectCanEditLayout} from '../../../models';
+import {summarizeChanges} from '../../compare/changeText';
 import {
   arrangeComparison,
-  getRevisionLabel,
+  getPairLabel,
   hasSamePlacement,
   startComparison,
   swapComparison,
-} from '../../comparison';
-import {useComparablePairs} from '../../hooks/useComparablePairs';
+} from '../../compare/comparison';
+import {useComparablePairs} from '../../compare/useComparablePairs';
 import {comparisonEnded, selectComparison} from '../../inspectionSlice';
 import {ChangeList} from './ChangeList';
-import {ControlRow, ToolLayout} from './ToolLayout';
+import {ControlRow, PillButton, ToolLayout} from './ToolLayout';
 
 const ARRANGEMENTS = [
   {title: 'Side by side', isOverlaid: false},
   {title: 'Overlay', isOverlaid: true},
 ];
 
-function getPairLabel({previous, next}) {
-  return `${getRevisionLabel(previous)} to ${getRevisionLabel(next)}`;
-}
-
-function getDetail(pair) {
-  const detail = `From ${getPairLabel(pair)}`;
-  return pair.previous.isDetailReduced || pair.next.isDetailReduced
-    ? `${detail} · reduced detail can hide small changes`
-    : detail;
-}
-
 function includesModel({previous, next}, modelId) {
   return previous.id === modelId || next.id === modelId;
 }
 
-function getTitle(comparison) {
+function getHeadline(comparison) {
   if (!comparison?.changes) {
-    return comparison ? 'Comparing…' : 'Compare versions';
+    return {title: comparison ? 'Comparing…' : 'Compare versions'};
   }
-  const changeCount = comparison.changes.length;
-  return `${changeCount || 'No'} ${changeCount === 1 ? 'part' : 'parts'} changed`;
+  return summarizeChanges(comparison.changes);
 }
 
 export function CompareTool({model, onAddVersion}) {
@@ -58,13 +47,10 @@ export function CompareTool({model, onAddVersion}) {
       detail={`${canEditLayout ? 'Add' : 'Ask the host to add'} another version of ${model.elementRef.name}`}>
       {canEditLayout && (
         <ControlRow>
-          <Button
+          <PillButton
             title="Add a version"
             icon="plus"
-            variant="tinted"
-            isCompact
             onPress={onAddVersion}
-            style={styles.wide}
           />
         </ControlRow>
       )}
@@ -126,7 +112,9 @@ function Comparison({pairs, activeModelId}) {
   }
 
   return (
-    <ToolLayout title={getTitle(comparison)} detail={getDetail(pair)}>
+    <ToolLayout
+      {...getHeadline(comparison)}
+      detail={`From ${getPairLabel(pair)}`}>
       {pairs.length > 1 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <ControlRow>
@@ -142,15 +130,14 @@ function Comparison({pairs, activeModelId}) {
         </ScrollView>
       )}
       <ControlRow>
-        <Chip
+        <PillButton
           title="Off"
           aria-label="Compare off"
           isSelected={!comparison}
           onPress={() => dispatch(comparisonEnded())}
-          style={styles.chip}
         />
         {ARRANGEMENTS.map(arrangement => (
-          <Chip
+          <PillButton
             key={arrangement.title}
             title={arrangement.title}
             isSelected={
@@ -158,7 +145,6 @@ function Comparison({pairs, activeModelId}) {
             }
             disabled={!arrangement.isOverlaid && !canSeparate}
             onPress={() => selectArrangement(arrangement)}
-            style={styles.chip}
           />
         ))}
         <IconButton
@@ -174,8 +160,3 @@ function Comparison({pairs, activeModelId}) {
     </ToolLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  wide: {flex: 1},
-  chip: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 6},
-});

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
+import {Vector3} from 'three';
 import {AppError} from '../../../../errors';
 import {removeModel, selectSelection} from '../../../models';
-import {loadActiveModel} from '../../../models/__fixtures__/testStore';
 import {changePlacement} from '../../../space/layoutThunks';
 import {selectComparison} from '../../inspectionSlice';
 import {
@@ -81,7 +81,10 @@ async function listDrawnOffsets({scene, settleScene}) {
   await settleScene();
   return scene
     .getModelIds()
-    .map(modelId => scene.getPartWorldPoint({modelId, partId: 'Block'}).x);
+    .map(
+      modelId =>
+        scene.getBatchedModel(modelId).getWorldPosition(new Vector3()).x,
+    );
 }
 
 test('moves overlaid versions together', async () => {
@@ -152,16 +155,6 @@ test('turns off while the overlaid older version has no geometry', async () => {
   pressButton('Compare off');
 
   expect(selectComparison(store.getState())).toBeNull();
-});
-
-test('warns that reduced detail can hide a change', async () => {
-  const {store} = await openTool('Compare', {models: TWO_VERSIONS});
-
-  act(() => loadActiveModel(store, {isDetailReduced: true}));
-
-  expect(
-    screen.getByText(/reduced detail can hide small changes/),
-  ).toBeOnTheScreen();
 });
 
 test('ends when one of the versions is removed', async () => {

@@ -1,16 +1,24 @@
 import {act, screen} from '@testing-library/react-native';
-import {measureClearance} from '../../../../engine/inspection/measureClearance';
+import {measureClearance} from '../../../../engine/inspection/clearance/measureClearance';
 import {changeActiveModel} from '../../../models/__fixtures__/testStore';
 import {BLOCK, openTool} from '../../__fixtures__/testInspection';
 
-jest.mock('../../../../engine/inspection/measureClearance');
+jest.mock('../../../../engine/inspection/clearance/measureClearance');
 
-const GAP = {gapMeters: 0.012, points: null, collidingIndices: [[], []]};
+const GAP = {
+  gapMeters: 0.012,
+  points: null,
+  collidingIndices: [[], []],
+  suspectedIndices: [[], []],
+  reducedIndices: [[], []],
+  isComplete: true,
+  isCertain: true,
+};
 const STEP_DURATION_MS = 20;
 
 /** Opens Fit check on a search that offers `search.result` until `search.isFinished`. */
 async function startSlowSearch(search) {
-  measureClearance.mockImplementation(function* (first, second, onProgress) {
+  measureClearance.mockImplementation(function* (first, second, {onProgress}) {
     onProgress(() => search.result);
     while (!search.isFinished) {
       jest.setSystemTime(Date.now() + STEP_DURATION_MS);

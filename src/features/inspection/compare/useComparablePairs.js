@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 import {useVersionDates} from '../../../queries';
 import {selectModels} from '../../models';
-import {listComparablePairs, orderPair} from '../comparison';
+import {listComparablePairs, orderPair} from './comparison';
 
 function hasTwoVersions({previous, next}) {
   const [first, second] = [previous, next].map(

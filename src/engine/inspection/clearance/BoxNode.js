@@ -1,17 +1,10 @@
 import {Box3, Vector3} from 'three';
-import {processEach} from '../model';
+import {processEach} from '../../model';
 
 const ITEMS_PER_STEP = 500;
 const MIN_SPREAD_METERS = 1e-9;
-const UNBOUNDED_INTERVAL = {min: -Infinity, max: Infinity};
 
-/**
- * A node of a box tree that is built only where it is visited. Its items are all
- * of one kind. Each has a `box`, and may have:
- * - `listItems()`, which makes it a group that opens when visited
- * - `getMinDistance(itemOrNode)`, a lower bound tighter than its box gives
- * - `projectOnto(direction)`, its exact `{min, max}` along a unit vector
- */
+/** A node of a tree over items with a `box`, built only where it is visited. */
 export class BoxNode {
   /** A generator that returns the node of `items`. */
   static *createInSteps(items) {
@@ -26,35 +19,14 @@ export class BoxNode {
     this.items = items;
     this.box = box;
     this.size = box.min.distanceToSquared(box.max);
-    this.isItem = items.length === 1 && !items[0].listItems;
+    this.isItem = items.length === 1;
     this.children = null;
-    this.projection = null;
   }
 
   /** A generator that sets and returns `children`. */
   *createChildren() {
-    const {items} = this;
-    this.children =
-      items.length === 1
-        ? [yield* BoxNode.createInSteps(items[0].listItems())]
-        : yield* splitItems(items);
+    this.children = yield* splitItems(this.items);
     return this.children;
-  }
-
-  /** An interval along `direction` that holds every item. The latest is cached. */
-  projectOnto(direction) {
-    if (!this.items[0].projectOnto) {
-      return UNBOUNDED_INTERVAL;
-    }
-    if (this.projection?.direction !== direction) {
-      const intervals = this.items.map(item => item.projectOnto(direction));
-      this.projection = {
-        direction,
-        min: Math.min(...intervals.map(({min}) => min)),
-        max: Math.max(...intervals.map(({max}) => max)),
-      };
-    }
-    return this.projection;
   }
 }
 

@@ -1,7 +1,8 @@
-import {Plane, Vector3} from 'three';
-import {findOutermostVertex, getVertexPoint} from '../model';
+import {Box3, Plane, Vector3} from 'three';
+import {findOutermostVertex, getVertexPoint} from '../../model';
+import {isSimplified} from '../accuracy';
 import {getMinPlaneDistance} from './distanceBounds';
-import {listVisibleParts} from './listVisibleParts';
+import {listCheckedParts} from './listCheckedParts';
 
 // Tracking detects only a patch of a wall, so a wall counts this far beyond it.
 const WALL_EXTENSION_METERS = 1.5;
@@ -9,14 +10,24 @@ const SAME_WALL_COSINE = Math.cos((10 * Math.PI) / 180);
 const SAME_WALL_DISTANCE_METERS = 0.08;
 
 /**
- * A generator for runInSlices that measures from `model`, as drawn, to each wall
- * beside it among the tracked `planes`. Returns, nearest first, `[{wallId, plane,
- * gapMeters, worldPoint}]`: `worldPoint` is the model's point nearest the wall,
- * and `gapMeters` is negative where that point is behind it.
+ * A generator for runInSlices that measures from `model` to each wall beside it
+ * among the tracked `planes`. `options` are those of listCheckedParts. Returns,
+ * nearest first, a list of:
+ * - `wallId` and `plane`
+ * - `worldPoint`: the model's point nearest the wall
+ * - `gapMeters`: negative where that point is behind the wall
+ * - `reducedIndices`: the simplified parts on which the sign of the gap depends
  */
-export function* measureWallGaps(model, planes) {
-  const parts = yield* listVisibleParts(model, model.matrixWorld.clone());
-  const worldBounds = model.getDrawnBounds().applyMatrix4(model.matrixWorld);
+export function* measureWallGaps(model, planes, options) {
+  const parts = yield* listCheckedParts(
+    model,
+    model.matrixWorld.clone(),
+    options,
+  );
+  const worldBounds = parts.reduce(
+    (box, part) => box.union(part.box),
+    new Box3(),
+  );
   const gaps = [];
   for (const {id, orientation, center, normal, outline} of planes) {
     const plane = new Plane().setFromNormalAndCoplanarPoint(
@@ -28,11 +39,13 @@ export function* measureWallGaps(model, planes) {
       parts.length > 0 &&
       facesBox(plane, outline, worldBounds)
     ) {
-      gaps.push({
-        wallId: id,
-        plane,
-        ...(yield* findNearestPoint(parts, plane)),
-      });
+      const {part, ...nearest} = yield* findNearestPoint(parts, plane);
+      const isThroughWall =
+        nearest.gapMeters < 0 && !isSimplified(part.geometry);
+      const reducedIndices = isThroughWall
+        ? []
+        : listReducedIndices(parts, plane);
+      gaps.push({wallId: id, plane, ...nearest, reducedIndices});
     }
   }
   return gaps
@@ -75,7 +88,7 @@ function* findNearestPoint(parts, plane) {
       break;
     }
     yield;
-    const matrix = part.getMatrices().fromPart;
+    const matrix = part.getFrame().fromPart;
     const [x, y, z, origin] = [0, 1, 2, 3].map(column =>
       new Vector3().setFromMatrixColumn(matrix, column),
     );
@@ -92,10 +105,24 @@ function* findNearestPoint(parts, plane) {
         part.geometry,
         vertex.vertexIndex,
       ).applyMatrix4(matrix);
-      nearest = {gapMeters: plane.distanceToPoint(worldPoint), worldPoint};
+      nearest = {
+        part,
+        gapMeters: plane.distanceToPoint(worldPoint),
+        worldPoint,
+      };
     }
   }
   return nearest;
+}
+
+/** A part's box is the same at every detail level. */
+function listReducedIndices(parts, plane) {
+  return parts
+    .filter(
+      ({geometry, box}) =>
+        isSimplified(geometry) && getMinPlaneDistance(plane, box) < 0,
+    )
+    .map(part => part.partIndex);
 }
 
 function isSameWall(first, second) {

@@ -1,9 +1,10 @@
-import {runInSlices} from '../model';
+import {runInSlices} from '../../model';
 import {
+  createBoxGeometry,
   createTestModel,
   createTubeGeometry,
   roundValues,
-} from '../model/__fixtures__/testModels';
+} from '../../model/__fixtures__/testModels';
 import {measureWallGaps} from './measureWallGaps';
 
 /** A wall patch 2 m wide that faces +X. */
@@ -22,9 +23,9 @@ function createWall({x, z = 0}) {
   };
 }
 
-async function listGaps(model, planes) {
+async function listGaps(model, planes, options) {
   model.updateMatrixWorld();
-  const gaps = await runInSlices(measureWallGaps(model, planes));
+  const gaps = await runInSlices(measureWallGaps(model, planes, options));
   return roundValues(gaps.map(gap => gap.gapMeters));
 }
 
@@ -66,3 +67,42 @@ test.each([
 ])('ignores a plane %s', async (_, plane) => {
   expect(await listGaps(await createTestModel(), [plane])).toEqual([]);
 });
+
+const BENCH_AND_DRAWER = [{}, {size: [0.2, 0.2, 0.2], position: [0.6, 0, 0]}];
+
+test.each([
+  ['a drawer is isolated', model => model.setHiddenParts([0])],
+  ['it is exploded', model => model.setExplode(1)],
+])('keeps a bench 5 cm into the wall while %s', async (_, changeModel) => {
+  const model = await createTestModel(BENCH_AND_DRAWER);
+
+  changeModel(model);
+
+  expect(await listGaps(model, [createWall({x: -0.45})])).toEqual([-0.05]);
+});
+
+test('measures only the visible parts as shown', async () => {
+  const model = await createTestModel(BENCH_AND_DRAWER);
+
+  model.setHiddenParts([0]);
+
+  expect(
+    await listGaps(model, [createWall({x: -0.45})], {isAsShown: true}),
+  ).toEqual([0.95]);
+});
+
+test.each([
+  ['reaches', -0.45, [0]],
+  ['is clear of', -0.6, []],
+])(
+  'lists the simplified parts needed when their box %s the wall',
+  async (_, x, expectedIndices) => {
+    const model = await createTestModel([
+      {geometry: {...createBoxGeometry(), sourceTriangleCount: 100}},
+    ]);
+
+    const [gap] = await runInSlices(measureWallGaps(model, [createWall({x})]));
+
+    expect(gap.reducedIndices).toEqual(expectedIndices);
+  },
+);

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import {Euler, Matrix4} from 'three';
 import {ExtendedTriangle} from 'three-mesh-bvh';
-import {getVertexPoint, runInSlices} from '../model';
+import {getVertexPoint, runInSlices} from '../../model';
 import {
   createBoxGeometry,
   createTestModel,
   createTubeGeometry,
-} from '../model/__fixtures__/testModels';
+} from '../../model/__fixtures__/testModels';
 import {measureClearance} from './measureClearance';
 
 const NO_COLLISION = [[], []];
@@ -120,7 +120,7 @@ test('lists only the parts that collide', async () => {
 test('offers the collisions found so far', async () => {
   const models = await Promise.all([createTestModel(), createTestModel()]);
   const onProgress = jest.fn();
-  const steps = measureClearance(...models, onProgress);
+  const steps = measureClearance(...models, {onProgress});
   const getPartialGap = () => onProgress.mock.lastCall?.[0]().gapMeters;
 
   const partialGaps = Array.from(steps, getPartialGap);
@@ -186,7 +186,7 @@ test('marks a gap to a simplified part as approximate', async () => {
   expect(isApproximate).toBe(true);
 });
 
-test('has no result when every part of a model is hidden', async () => {
+test('has no result as shown when every part of a model is hidden', async () => {
   const [first, second] = await Promise.all([
     createTestModel(),
     createTestModel(),
@@ -194,5 +194,34 @@ test('has no result when every part of a model is hidden', async () => {
 
   second.setHiddenParts([0]);
 
-  expect(await runInSlices(measureClearance(first, second))).toBeNull();
+  expect(
+    await runInSlices(measureClearance(first, second, {isAsShown: true})),
+  ).toBeNull();
 });
+
+test.each([
+  ['hidden', model => model.setHiddenParts([1])],
+  ['exploded', model => model.setExplode(1)],
+  [
+    'moved',
+    model =>
+      model.setPartTransform(1, {
+        translation: [0, 1, 0],
+        rotation: [0, 0, 0, 1],
+      }),
+  ],
+])(
+  'measures the assembled model while its nearest part is %s',
+  async (_, changeModel) => {
+    const first = await createTestModel([
+      createCube(0.04),
+      createCube(0.04, [0.1, 0, 0]),
+    ]);
+    const second = await createTestModel([createCube(0.01, [0.13, 0, 0])]);
+
+    changeModel(first);
+
+    const {gapMeters} = await runInSlices(measureClearance(first, second));
+    expect(gapMeters).toBeCloseTo(0.005, 5);
+  },
+);

@@ -1,12 +1,13 @@
 import {isEqual} from 'es-toolkit/predicate';
 
-import {darkColors} from '../../theme';
-import {placeBesideOthers, selectModel} from '../models';
+import {darkColors} from '../../../theme';
+import {placeBesideOthers, selectActiveModel, selectModel} from '../../models';
 import {
   comparisonStarted,
   overlayChanged,
+  pendingOverlayChanged,
   selectComparison,
-} from './inspectionSlice';
+} from '../inspectionSlice';
 
 // None is orange, which is the selection's colour.
 export const CHANGE_KINDS = {
@@ -14,6 +15,11 @@ export const CHANGE_KINDS = {
   removed: {title: 'Removed', icon: 'minus-circle', color: darkColors.error},
   moved: {title: 'Moved', icon: 'arrow-right-circle', color: '#6CB0FF'},
   reshaped: {title: 'Reshaped', icon: 'pencil-circle', color: '#C69BFF'},
+  uncompared: {
+    title: 'Not compared',
+    icon: 'help-circle',
+    color: darkColors.warning,
+  },
 };
 
 /** Whether the layout itself puts both models of a pair on one CAD origin. */
@@ -21,13 +27,26 @@ export function hasSamePlacement({previous, next}) {
   return isEqual(previous.placement, next.placement);
 }
 
-/** Tells two models of one element apart: "V2", "Latest" or "V2 · Large". */
-export function getRevisionLabel({
-  elementRef: {versionName, configurationName},
-}) {
-  return [versionName ?? 'Latest', configurationName]
-    .filter(Boolean)
-    .join(' · ');
+/** Names both sides of a pair: "V1 to Latest", or "V2 · Default to V2 · Large". */
+export function getPairLabel({previous, next}) {
+  const elementRefs = [previous.elementRef, next.elementRef];
+  const isConfigured = elementRefs.some(
+    elementRef => elementRef.configurationName,
+  );
+  return elementRefs
+    .map(
+      ({versionName, configurationName}) =>
+        (versionName ?? 'Latest') +
+        (isConfigured ? ` · ${configurationName ?? 'Default'}` : ''),
+    )
+    .join(' to ');
+}
+
+function isSameElement({elementRef: first}, {elementRef: second}) {
+  return (
+    first.documentId === second.documentId &&
+    first.elementId === second.elementId
+  );
 }
 
 /** Every two placed models of one element, with the first opened as `next`. */
@@ -38,11 +57,7 @@ export function listComparablePairs(models) {
   return placedModels.flatMap((next, index) =>
     placedModels
       .slice(index + 1)
-      .filter(
-        ({elementRef}) =>
-          elementRef.documentId === next.elementRef.documentId &&
-          elementRef.elementId === next.elementRef.elementId,
-      )
+      .filter(model => isSameElement(model, next))
       .map(previous => ({previous, next})),
   );
 }
@@ -68,6 +83,19 @@ export function startComparison({previous, next}) {
       ? {leaderId: next.id, followerId: previous.id}
       : null,
   });
+}
+
+/** Overlays the model that was just added on `leaderId`, if it is another version of it. */
+export function overlayAddedVersion(leaderId) {
+  return (dispatch, getState) => {
+    const follower = selectActiveModel(getState());
+    if (
+      follower.id !== leaderId &&
+      isSameElement(follower, selectModel(getState(), leaderId))
+    ) {
+      dispatch(pendingOverlayChanged({leaderId, followerId: follower.id}));
+    }
+  };
 }
 
 /** Exchanges old and new. Overlaid models stay where they are. */

@@ -1,0 +1,141 @@
+import {minBy, sumBy} from 'es-toolkit';
+import {formatCount} from '../../preferences';
+import {
+  formatClearance,
+  formatWallDistance,
+  isThroughWall,
+  WALL_TOLERANCE_METERS,
+} from './fitText';
+
+// A smaller gap reads as 0.0 mm.
+const MIN_GAP_METERS = 5e-5;
+
+// By the `status` of useFullGeometries.
+const UNCERTAIN_DETAILS = {
+  idle: 'The parts are too close to tell',
+  loading: 'Loading the nearest parts in full detail…',
+  failed: 'Full detail did not load. Trying again soon',
+  offline: 'Go online to check the nearest parts in full detail',
+};
+
+/** The number of distinct parts in the field `name` of the clearances. */
+function countParts(clearances, name) {
+  const ownIndices = new Set(
+    clearances.flatMap(clearance => clearance[name][0]),
+  );
+  return (
+    ownIndices.size + sumBy(clearances, clearance => clearance[name][1].length)
+  );
+}
+
+function describeChecked({wallGaps, clearances}) {
+  const subjects = [
+    wallGaps.length > 0 && formatCount(wallGaps.length, 'wall'),
+    clearances.length > 0 && formatCount(clearances.length, 'other model'),
+  ];
+  return `Checked: ${subjects.filter(Boolean).join(', ')}${wallGaps.length > 0 ? ' · estimate' : ''}`;
+}
+
+function findFailure(check, units) {
+  const {wallGaps, clearances} = check;
+  const collidingCount = countParts(clearances, 'collidingIndices');
+  if (collidingCount > 0) {
+    const isPartial = clearances.some(clearance => clearance.isPartial);
+    const hasMore =
+      clearances.some(clearance => !clearance.isComplete) ||
+      countParts(clearances, 'suspectedIndices') > 0;
+    const text = `${formatCount(collidingCount, 'part')} overlap`;
+    return {
+      title: 'Collision',
+      titleColor: 'error',
+      detail: isPartial
+        ? `${text} so far…`
+        : `${hasMore ? 'At least ' : ''}${text}, shown in red`,
+    };
+  }
+  const wallGap = wallGaps.find(
+    gap => isThroughWall(gap) && gap.reducedIndices.length === 0,
+  );
+  return (
+    wallGap && {
+      title: `${formatWallDistance(wallGap.gapMeters, units)} into the wall`,
+      titleColor: 'error',
+      detail: describeChecked(check),
+    }
+  );
+}
+
+/** Nothing is reported as clear while a search can still find a collision. */
+function findProgress({clearances, isMeasuring}, units) {
+  const nearest = minBy(clearances, clearance => clearance.gapMeters);
+  if (clearances.some(clearance => clearance.isPartial)) {
+    return Number.isFinite(nearest.gapMeters)
+      ? {title: formatClearance(nearest, units), detail: 'Smallest gap so far…'}
+      : {title: 'Checking…', detail: 'Measuring between the models'};
+  }
+  return isMeasuring
+    ? {title: 'Checking…', detail: 'Measuring the gaps'}
+    : null;
+}
+
+function findDoubt({
+  wallGaps,
+  clearances,
+  partCounts,
+  unloadedModelCount,
+  detailStatus,
+}) {
+  const missingCount =
+    partCounts.missingCount +
+    sumBy(clearances, clearance => clearance.partCounts.missingCount);
+  const isUncertain =
+    clearances.some(clearance => !clearance.isCertain) ||
+    wallGaps.some(gap => gap.reducedIndices.length > 0);
+  const detail = [
+    missingCount > 0 &&
+      `${formatCount(missingCount, 'part')} not loaded, so not checked`,
+    unloadedModelCount > 0 &&
+      `${formatCount(unloadedModelCount, 'model')} not loaded, so not checked`,
+    isUncertain && UNCERTAIN_DETAILS[detailStatus],
+  ].find(Boolean);
+  return detail && {title: 'Not sure it fits', titleColor: 'warning', detail};
+}
+
+function describeSmallestGap(check, units) {
+  const wallGapMeters = check.wallGaps[0]?.gapMeters ?? Infinity;
+  const nearest = minBy(check.clearances, clearance => clearance.gapMeters);
+  const verdict = {titleColor: 'positive', detail: describeChecked(check)};
+  if (wallGapMeters < WALL_TOLERANCE_METERS) {
+    return {...verdict, title: 'Right at the wall', titleColor: 'warning'};
+  }
+  if (!nearest || wallGapMeters < nearest.gapMeters) {
+    return {
+      ...verdict,
+      title: `Fits, with ${formatWallDistance(wallGapMeters, units)} to spare`,
+    };
+  }
+  const title =
+    nearest.gapMeters < MIN_GAP_METERS
+      ? 'Touching, no overlap'
+      : `${formatClearance(nearest, units)} clear`;
+  return {...verdict, title};
+}
+
+/**
+ * The finding that matters most, as ToolLayout's header, or null if there is nothing to
+ * check against. `fitCheck` is the result of useFitCheck, with the `unloadedModelCount`.
+ */
+export function getFitVerdict(fitCheck, units) {
+  const {wallGaps, clearances, canMeasureWalls} = fitCheck;
+  const check = {
+    ...fitCheck,
+    wallGaps: wallGaps ?? [],
+    clearances: clearances ?? [],
+    isMeasuring: !clearances || (canMeasureWalls && !wallGaps),
+  };
+  const verdict = findFailure(check, units) ?? findProgress(check, units);
+  if (verdict || check.wallGaps.length + check.clearances.length === 0) {
+    return verdict;
+  }
+  return findDoubt(check) ?? describeSmallestGap(check, units);
+}
