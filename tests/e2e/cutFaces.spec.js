@@ -2,6 +2,7 @@ import {range} from 'es-toolkit';
 import {expect, getButton, test} from './support/fixtures.js';
 import {openTool} from './support/inspection.js';
 import {
+  chooseViewOption,
   locateModelPoints,
   readColors,
   setViewpoint,
@@ -78,6 +79,23 @@ test.describe('cut faces and hidden parts', {tag: '@inspection'}, () => {
       expect(Math.min(...colors.map(color => color[1]))).toBeGreaterThan(150);
     });
   }
+
+  test('a 20 m beam has a cut face in the orthographic view', async ({
+    startApp,
+  }) => {
+    const page = await startIn3dView(startApp, {elementName: 'Screw on beam'});
+    await chooseViewOption(page, 'Orthographic');
+    await openSectionOnX(page);
+    await chooseViewOption(page, 'Right view');
+
+    const colors = await readColors(
+      page,
+      range(100).map(index => [-9500, 0, -120 + 0.4 * index]),
+    );
+
+    const blues = colors.map(([, , blue]) => blue);
+    expect(Math.max(...blues) - Math.min(...blues)).toBeGreaterThan(80);
+  });
 
   test('a tap on a cut screw selects it', async ({startApp}) => {
     const page = await startWithCutScrew(startApp);

@@ -57,6 +57,10 @@ export const renderingShapes = {
       defineBox('Back wall', GREY, [0, 0, 0], [80, 10, 80]),
       defineBox('Side wall', GREY, [-10, -80, 0], [0, 10, 80]),
     ]),
+    defineStudio('Screw on beam', () => [
+      defineCylinder('Screw', RED, {diameter: 2, length: 8}),
+      defineBox('Beam', BLUE, [-19_500, -100, -200], [500, 100, 0]),
+    ]),
     defineStudio('Tapped hole', () => [
       defineCylinder('Screw', RED, {diameter: 10, length: 30}),
       {

@@ -1,6 +1,7 @@
-import {getModelsWorldSphere} from '../scene';
 import {CameraAttachment} from './CameraAttachment';
+import {createOrbitPinch} from './createOrbitPinch';
 import {createModelDrag, createPartDrag} from './drags';
+import {FitTapDetector} from './FitTapDetector';
 import {PartPicker} from './PartPicker';
 import {getScaleFactor, getTransformChanges} from './twoFingerTransform';
 
@@ -22,6 +23,7 @@ export class GestureController {
   constructor(scene) {
     this.scene = scene;
     this.partPicker = new PartPicker(scene);
+    this.fitTapDetector = new FitTapDetector(scene, this.partPicker);
     this.delegate = null;
     this.drag = null;
     this.transform = null;
@@ -50,12 +52,17 @@ export class GestureController {
 
   handleTap({x, y}) {
     const {delegate, scene} = this;
+    const isFitTap = this.fitTapDetector.registerTap({x, y});
+    if (isFitTap) {
+      scene.fitOrbit();
+    }
     if (scene.placementPreview.request) {
       delegate.onSurfaceTap({x, y});
     } else if (scene.activeTool) {
       scene.activeTool.handleTap({x, y});
     } else if (!this.cameraAttachment) {
-      delegate.onSelect(this.partPicker.pickTapTarget({x, y}));
+      const hit = isFitTap ? null : this.partPicker.pickTapTarget({x, y});
+      delegate.onSelect(hit);
     }
   }
 
@@ -208,8 +215,8 @@ export class GestureController {
     this.endDrag(distancePoints > PINCH_SLOP_POINTS);
   }
 
-  /** Starts a two-finger gesture: on the active model in AR, on the camera in the 3D view. */
-  beginTransform() {
+  /** Starts a two-finger gesture around `point`: on the active model in AR, on the camera in the 3D view. */
+  beginTransform(point) {
     if (this.transform) {
       return;
     }
@@ -223,12 +230,16 @@ export class GestureController {
       : null;
     const isScaleLocked = node !== null && delegate.isScaleLocked(node.modelId);
     this.transform = {node, isScaleLocked, pinchRatio: 1, twistRadians: 0};
+    if (scene.viewMode === '3d') {
+      const hit = this.partPicker.pickDragTarget(point);
+      this.transform.moveOrbit = createOrbitPinch(scene, point, hit);
+    }
     this.updateScene();
   }
 
   /** Each value is the change since the previous call. The twist is clockwise. */
   updateTransform({pinchRatio = 1, twistRadians = 0, deltaX = 0, deltaY = 0}) {
-    const {scene, transform} = this;
+    const {transform} = this;
     // Two fingers on the same point give a ratio of zero, infinity or NaN.
     const sum = Math.log(pinchRatio) + twistRadians + deltaX + deltaY;
     if (!transform || !Number.isFinite(sum)) {
@@ -243,15 +254,8 @@ export class GestureController {
         twistRadians: transform.twistRadians,
       });
       transform.node.setDraft('transform', changes, 0);
-    } else if (scene.viewMode === '3d' && scene.getVisibleNodes().length > 0) {
-      const {frustum, orbit, viewport} = scene.cameraRig;
-      const {radius} = getModelsWorldSphere(scene.getVisibleNodes());
-      const extentPerPoint = (frustum.right - frustum.left) / viewport.width;
-      orbit.zoomView(pinchRatio, radius);
-      orbit.panView(-deltaX * extentPerPoint, deltaY * extentPerPoint);
-      orbit.rotateView(twistRadians, 0);
-      scene.requestFrame();
     }
+    transform.moveOrbit?.({pinchRatio, twistRadians, deltaX, deltaY});
   }
 
   endTransform(isCompleted) {
@@ -278,6 +282,7 @@ export class GestureController {
   }
 
   updateScene() {
+    this.scene.cameraRig.hasAttachment = this.cameraAttachment !== null;
     this.scene.isManipulating = Boolean(
       this.cameraAttachment || this.drag?.node,
     );

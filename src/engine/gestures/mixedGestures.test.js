@@ -20,7 +20,7 @@ const GESTURES = {
     GESTURES.drag(gestures, input);
   },
   transform({controller, drawFrame}, input) {
-    controller.beginTransform();
+    controller.beginTransform(input.point);
     controller.updateTransform(input);
     drawFrame();
     controller.endTransform(input.isCompleted);

@@ -7,7 +7,8 @@ import {clampScale, normalizeDegrees} from '../placement';
 const ROTATION_DEAD_ZONE_RADIANS = MathUtils.degToRad(4);
 const LOG_SCALE_DEAD_ZONE = Math.log(1.08);
 
-function removeDeadZone(value, deadZone) {
+/** Moves `value` towards zero by `deadZone`, and no farther. */
+export function removeDeadZone(value, deadZone) {
   return Math.sign(value) * Math.max(0, Math.abs(value) - deadZone);
 }
 

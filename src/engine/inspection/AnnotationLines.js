@@ -32,11 +32,13 @@ out vec2 capsulePoint;
 out vec2 capsuleSize; // half length, radius
 out vec3 color;
 
-const float MIN_DEPTH = 0.001;
+// A line is cut where it comes this much nearer than its other end.
+const float MIN_DEPTH_RATIO = 0.001;
 
 vec2 projectEnd(vec4 end, vec4 otherEnd) {
-  if (end.w < MIN_DEPTH) {
-    end = mix(end, otherEnd, (MIN_DEPTH - end.w) / (otherEnd.w - end.w));
+  float minDepth = MIN_DEPTH_RATIO * otherEnd.w;
+  if (end.w < minDepth) {
+    end = mix(end, otherEnd, (minDepth - end.w) / (otherEnd.w - end.w));
   }
   return 0.5 * viewportPoints * end.xy / end.w;
 }
@@ -44,7 +46,7 @@ vec2 projectEnd(vec4 end, vec4 otherEnd) {
 void main() {
   vec4 clipStart = projectionMatrix * viewMatrix * vec4(startAndRadius.xyz, 1.0);
   vec4 clipEnd = projectionMatrix * viewMatrix * vec4(endAndColor.xyz, 1.0);
-  if (max(clipStart.w, clipEnd.w) < MIN_DEPTH) {
+  if (max(clipStart.w, clipEnd.w) <= 0.0) {
     gl_Position = vec4(2.0, 2.0, 2.0, 1.0);
     return;
   }

@@ -1,9 +1,25 @@
 import {MathUtils, PerspectiveCamera} from 'three';
 
+import {getFittedFocus} from './getFittedFocus';
 import {Orbit} from './Orbit';
-import {getDepthRange, getOrbitFrustum, setProjection} from './projection';
-import {getContentBounds} from './sceneBounds';
+import {
+  getDepthRange,
+  getOrbitFrustum,
+  getOrbitHalfExtents,
+  getOrthographicDepthRange,
+  setProjection,
+} from './projection';
+import {
+  getContentBounds,
+  getModelsWorldSphere,
+  getSphereExtent,
+  getVisibleExtent,
+} from './sceneBounds';
 import {EASE_DURATION_MS, Tween} from './Tween';
+
+// Picking, dragging and snapping expect rays from one point. From this far away,
+// a ray stays within 0.2 points of the parallel one across all models.
+const RAY_DISTANCE_TO_RADIUS_RATIO = 4000;
 
 function interpolateAreas(start, end, fraction) {
   return Object.fromEntries(
@@ -14,9 +30,21 @@ function interpolateAreas(start, end, fraction) {
   );
 }
 
+/** A string that changes whenever a part of `modelNodes` arrives, moves, hides or shows. */
+function getContentKey(modelNodes) {
+  return modelNodes
+    .map(({batchedModel}) => [
+      batchedModel.id,
+      batchedModel.partChangeCount,
+      batchedModel.matrixWorld.elements,
+    ])
+    .join();
+}
+
 /** Drives one camera from tracking, from the orbit, or from a followed viewpoint. */
 export class CameraRig {
   constructor() {
+    // Its projection matrix is set directly, and can be orthographic.
     this.camera = new PerspectiveCamera();
     // React Three Fiber leaves the projection of a manual camera alone.
     this.camera.manual = true;
@@ -28,11 +56,23 @@ export class CameraRig {
     // From the tracked orientation to the camera's, or null if they are equal.
     this.leadRotation = null;
     this.viewpoint = null;
+    this.isOrbitOrthographic = false;
+    this.hasAttachment = false;
+    // Null in perspective, or else the OrbitFocus with `rayDistanceMeters`.
+    this.orthographicFocus = null;
+    this.fittedContentKey = null;
+    this.modelsRadiusMeters = 1;
+  }
+
+  setViewport(viewport) {
+    this.viewport = viewport;
+    this.invalidateFit();
   }
 
   setUncoveredArea(area) {
     const durationMs = this.uncoveredArea.value ? EASE_DURATION_MS : 0;
     this.uncoveredArea.setTarget(area, durationMs);
+    this.invalidateFit();
   }
 
   getUncoveredArea() {
@@ -41,15 +81,55 @@ export class CameraRig {
   }
 
   get isEasing() {
-    return this.uncoveredArea.isRunning || this.orbit.focus.isRunning;
+    return this.uncoveredArea.isRunning || this.orbit.isEasing;
   }
 
   advanceTime(deltaMs) {
     this.uncoveredArea.advanceTime(deltaMs);
-    this.orbit.focus.advanceTime(deltaMs);
+    this.orbit.advanceTime(deltaMs);
+  }
+
+  invalidateFit() {
+    this.fittedContentKey = null;
+  }
+
+  /**
+   * Fits the orbit to `framedSphere` or, if that is null, to the visible parts,
+   * unless the user has zoomed or panned. Orbiting alone does not refit, or the
+   * magnification would follow the silhouette.
+   */
+  fitContent(modelNodes, framedSphere) {
+    const contentKey = getContentKey(modelNodes);
+    if (contentKey === this.fittedContentKey) {
+      return;
+    }
+    this.fittedContentKey = contentKey;
+    const modelsSphere = getModelsWorldSphere(modelNodes);
+    if (modelsSphere.isEmpty()) {
+      return;
+    }
+    this.modelsRadiusMeters = modelsSphere.radius;
+    if (!this.orbit.isAutoFit) {
+      return;
+    }
+
+    const view = {
+      quaternion: this.orbit.orientation.targetValue,
+      halfExtents: getOrbitHalfExtents(
+        this.uncoveredArea.targetValue ?? this.getUncoveredArea(),
+      ),
+      isOrthographic: this.isOrbitOrthographic,
+    };
+    const fitSphere = sphere =>
+      getFittedFocus(vector => getSphereExtent(sphere, vector), view);
+    const focus = framedSphere
+      ? fitSphere(framedSphere)
+      : getFittedFocus(vector => getVisibleExtent(modelNodes, vector), view);
+    this.orbit.setFittedFocus(focus ?? fitSphere(modelsSphere));
   }
 
   applyTrackedPose() {
+    this.orthographicFocus = null;
     if (!this.trackedCamera) {
       return;
     }
@@ -65,7 +145,7 @@ export class CameraRig {
   }
 
   applyOrbitPose(spaceRoot) {
-    const {camera, viewpoint} = this;
+    const {camera, orbit, viewpoint} = this;
     this.leadRotation = null;
     this.frustum = getOrbitFrustum(this.viewport, this.getUncoveredArea());
     if (viewpoint) {
@@ -74,16 +154,31 @@ export class CameraRig {
         .fromArray(viewpoint.quaternion)
         .premultiply(spaceRoot.quaternion);
     } else {
-      const {position, quaternion} = this.orbit.getPose();
+      const {position, quaternion} = orbit.getPose();
       camera.position.copy(position);
       camera.quaternion.copy(quaternion);
     }
     camera.updateMatrixWorld();
+
+    // Only perspective magnifies what a followed user or a lifted part comes near.
+    const isOrthographic =
+      this.isOrbitOrthographic && !viewpoint && !this.hasAttachment;
+    const rayDistanceMeters =
+      this.modelsRadiusMeters * RAY_DISTANCE_TO_RADIUS_RATIO;
+    this.orthographicFocus = isOrthographic
+      ? {...orbit.focus.value, rayDistanceMeters}
+      : null;
   }
 
-  fitDepthRange(modelNodes) {
-    const {camera, frustum} = this;
-    const viewBounds = getContentBounds(modelNodes, camera.matrixWorldInverse);
-    setProjection(camera, frustum, getDepthRange(viewBounds));
+  /** The near plane stays well in front of what lies `focusDistanceMeters` away. */
+  fitDepthRange(modelNodes, focusDistanceMeters) {
+    const {matrixWorldInverse} = this.camera;
+    const viewBounds = getContentBounds(modelNodes, matrixWorldInverse);
+    setProjection(
+      this,
+      this.orthographicFocus
+        ? getOrthographicDepthRange(viewBounds)
+        : getDepthRange(viewBounds, focusDistanceMeters),
+    );
   }
 }

@@ -16,6 +16,7 @@ import {
 } from './keyframes';
 import {ModelAppearance} from './ModelAppearance';
 import {EASE_DURATION_MS, Tween} from './Tween';
+import {VisibleExtents} from './VisibleExtents';
 
 /**
  * Shows one SceneModel. Its local frame is the model frame before the lift
@@ -54,11 +55,16 @@ export class ModelNode extends Group {
       this.appliedKeyframe = null;
       this.opacity = null;
       this.appearance = new ModelAppearance(batchedModel, partTree);
+      this.visibleExtents = new VisibleExtents(batchedModel);
       this.add(batchedModel);
       batchedModel.addEventListener('change', this.dispatchChange);
     }
     this.appearance.setDecals(decals);
+    const previousChangeCount = batchedModel.partChangeCount;
     this.appearance.setParts(layout, effects);
+    if (batchedModel.partChangeCount !== previousChangeCount) {
+      this.visibleExtents.clearCache();
+    }
     this.storedLayout = layout;
     this.updateLayout(EASE_DURATION_MS);
   }
@@ -138,6 +144,7 @@ export class ModelNode extends Group {
       const transform = partTransforms[partId];
       if (partIndex >= 0 && transform !== previousTransforms[partId]) {
         this.batchedModel.setPartTransform(partIndex, transform ?? null);
+        this.visibleExtents.clearCache();
       }
     }
   }

@@ -1,61 +1,83 @@
 import {Euler, MathUtils, Quaternion, Vector3} from 'three';
 
+import {getHeadingQuaternion} from '../placement';
 import {EASE_DURATION_MS, Tween} from './Tween';
 
-/** Half the 3D view's frustum at unit distance, across the shorter side of the uncovered area. */
-export const ORBIT_HALF_EXTENT = Math.tan(MathUtils.degToRad(16));
+const HOME_AZIMUTH_RADIANS = MathUtils.degToRad(28);
+const HOME_ELEVATION_RADIANS = MathUtils.degToRad(26);
+const MAX_ELEVATION_RADIANS = Math.PI / 2;
+// Nearer to the up axis, the azimuth of a unit vector is rounding noise.
+const POLE_TOLERANCE = 1e-6;
 
-const FIT_DISTANCE_TO_RADIUS_RATIO = 1.04 / ORBIT_HALF_EXTENT;
-const DEFAULT_AZIMUTH_RADIANS = MathUtils.degToRad(28);
-const DEFAULT_ELEVATION_RADIANS = MathUtils.degToRad(26);
-const MAX_ELEVATION_RADIANS = MathUtils.degToRad(89);
-const MIN_DISTANCE_TO_RADIUS_RATIO = 0.05;
-const MAX_DISTANCE_TO_RADIUS_RATIO = 15;
+/**
+ * @typedef {object} OrbitFocus
+ * @property {Vector3} point The world point at the centre of the uncovered area.
+ * @property {number} distanceMeters Sets the magnification at `point`.
+ * @property {number} setbackMeters Moves an orthographic camera farther back, out
+ *   of the models, for participants who follow it in perspective.
+ */
 
 function interpolateFocus(start, end, fraction) {
+  const interpolateField = name =>
+    MathUtils.lerp(start[name], end[name], fraction);
   return {
     point: start.point.clone().lerp(end.point, fraction),
-    distanceMeters: MathUtils.lerp(
-      start.distanceMeters,
-      end.distanceMeters,
-      fraction,
-    ),
+    distanceMeters: interpolateField('distanceMeters'),
+    setbackMeters: interpolateField('setbackMeters'),
   };
 }
 
-/** The pose of the 3D view's camera, which circles a focus point in the world frame. */
+/**
+ * The pose of the 3D view's camera, which circles an OrbitFocus. Azimuth and
+ * elevation are angles in the orbit frame, whose up is +Y and whose front is +Z.
+ */
 export class Orbit {
   constructor() {
     this.focus = new Tween(
-      {point: new Vector3(), distanceMeters: 1},
+      {point: new Vector3(), distanceMeters: 1, setbackMeters: 0},
       interpolateFocus,
+    );
+    this.orientation = new Tween(new Quaternion(), (start, end, fraction) =>
+      start.clone().slerp(end, fraction),
     );
     this.resetView(0);
   }
 
-  /** Returns to the three-quarter view of a model that faces `headingDegrees`. */
-  resetView(headingDegrees) {
-    this.azimuthRadians =
-      MathUtils.degToRad(headingDegrees) + DEFAULT_AZIMUTH_RADIANS;
-    this.elevationRadians = DEFAULT_ELEVATION_RADIANS;
-    this.hasFocus = false;
-    this.isAutoFit = true;
+  get isEasing() {
+    return this.focus.isRunning || this.orientation.isRunning;
   }
 
-  /** Eases until `sphere` fills the view, unless the user has zoomed or panned. */
-  fitSphere({center, radius}) {
-    const distanceMeters = radius * FIT_DISTANCE_TO_RADIUS_RATIO;
-    const target = this.focus.targetValue;
-    const isFitted =
-      target.distanceMeters === distanceMeters && target.point.equals(center);
-    if (!this.isAutoFit || (isFitted && this.hasFocus)) {
-      return;
-    }
-    this.focus.setTarget(
-      {point: center.clone(), distanceMeters},
-      this.hasFocus ? EASE_DURATION_MS : 0,
-    );
-    this.hasFocus = true;
+  advanceTime(deltaMs) {
+    this.focus.advanceTime(deltaMs);
+    this.orientation.advanceTime(deltaMs);
+  }
+
+  /** As `turnHome`, but neither this turn nor the next fit eases. */
+  resetView(headingDegrees) {
+    this.easeDurationMs = 0;
+    this.isAutoFit = true;
+    this.turnHome(headingDegrees);
+  }
+
+  /** Turns to the upright three-quarter view of a space that faces `headingDegrees`. */
+  turnHome(headingDegrees) {
+    this.orbitToWorldQuaternion = getHeadingQuaternion(headingDegrees);
+    this.azimuthRadians = HOME_AZIMUTH_RADIANS;
+    this.elevationRadians = HOME_ELEVATION_RADIANS;
+    this.updateOrientation(this.easeDurationMs);
+  }
+
+  /** Replaces the orbit frame, and turns to look along `worldDirection`. */
+  lookAlong(worldDirection, orbitToWorldQuaternion) {
+    const {x, y, z} = worldDirection
+      .clone()
+      .normalize()
+      .applyQuaternion(orbitToWorldQuaternion.clone().invert());
+    const levelLength = Math.hypot(x, z);
+    this.orbitToWorldQuaternion = orbitToWorldQuaternion;
+    this.azimuthRadians = levelLength < POLE_TOLERANCE ? 0 : Math.atan2(-x, -z);
+    this.elevationRadians = Math.atan2(-y, levelLength);
+    this.updateOrientation(this.easeDurationMs);
   }
 
   rotateView(azimuthDeltaRadians, elevationDeltaRadians) {
@@ -65,50 +87,37 @@ export class Orbit {
       -MAX_ELEVATION_RADIANS,
       MAX_ELEVATION_RADIANS,
     );
+    this.updateOrientation(0);
   }
 
-  lookAlong(worldDirection) {
-    const {x, y, z} = worldDirection;
-    this.azimuthRadians = Math.atan2(-x, -z);
-    this.elevationRadians = Math.atan2(-y, Math.hypot(x, z));
+  updateOrientation(durationMs) {
+    const quaternion = new Quaternion()
+      .setFromEuler(
+        new Euler(-this.elevationRadians, this.azimuthRadians, 0, 'YXZ'),
+      )
+      .premultiply(this.orbitToWorldQuaternion);
+    this.orientation.setTarget(quaternion, durationMs);
   }
 
-  /** Magnifies by `factor`, within limits set by the radius of all models. */
-  zoomView(factor, sceneRadiusMeters) {
-    const {point, distanceMeters} = this.focus.value;
-    this.setManualFocus({
-      point,
-      distanceMeters: MathUtils.clamp(
-        distanceMeters / factor,
-        Math.min(
-          distanceMeters,
-          sceneRadiusMeters * MIN_DISTANCE_TO_RADIUS_RATIO,
-        ),
-        sceneRadiusMeters * MAX_DISTANCE_TO_RADIUS_RATIO,
-      ),
-    });
+  /** Eases to an OrbitFocus that fits the content. */
+  setFittedFocus(focus) {
+    const {point, distanceMeters} = this.focus.targetValue;
+    if (distanceMeters !== focus.distanceMeters || !point.equals(focus.point)) {
+      this.focus.setTarget(focus, this.easeDurationMs);
+    }
+    this.easeDurationMs = EASE_DURATION_MS;
   }
 
-  /** Moves the focus right and up, by distances measured at unit depth. */
-  panView(right, up) {
-    const {point, distanceMeters} = this.focus.value;
-    const translation = new Vector3(right, up, 0)
-      .multiplyScalar(distanceMeters)
-      .applyQuaternion(this.getPose().quaternion);
-    this.setManualFocus({point: translation.add(point), distanceMeters});
-  }
-
-  setManualFocus(focus) {
+  /** Moves the focus at once, and ends automatic fitting. */
+  setManualFocus(point, distanceMeters) {
     this.isAutoFit = false;
-    this.focus.setTarget(focus, 0);
+    this.focus.setTarget({point, distanceMeters, setbackMeters: 0}, 0);
   }
 
   getPose() {
-    const {point, distanceMeters} = this.focus.value;
-    const quaternion = new Quaternion().setFromEuler(
-      new Euler(-this.elevationRadians, this.azimuthRadians, 0, 'YXZ'),
-    );
-    const position = new Vector3(0, 0, distanceMeters)
+    const {point, distanceMeters, setbackMeters} = this.focus.value;
+    const quaternion = this.orientation.value;
+    const position = new Vector3(0, 0, distanceMeters + setbackMeters)
       .applyQuaternion(quaternion)
       .add(point);
     return {position, quaternion};

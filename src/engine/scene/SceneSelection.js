@@ -15,11 +15,10 @@ export class SceneSelection {
     return this.partIndices.length > 0 && Boolean(this.selection.isFramed);
   }
 
-  /** Returns whether the selection, or the geometry under it, has changed. */
   setSelection(selection, node) {
     const batchedModel = node?.batchedModel ?? null;
     if (selection === this.selection && batchedModel === this.batchedModel) {
-      return false;
+      return;
     }
     this.batchedModel?.setSelectedParts([]);
     this.batchedModel?.setXray('framing', false);
@@ -31,7 +30,6 @@ export class SceneSelection {
     this.measuredKeyframe = null;
     batchedModel?.setSelectedParts(this.partIndices);
     batchedModel?.setXray('framing', this.isFramed);
-    return true;
   }
 
   /** Returns the world sphere around the framed parts, or null. */

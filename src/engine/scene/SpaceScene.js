@@ -2,9 +2,9 @@ import {AmbientOcclusion} from '../model';
 import {CameraRig} from './CameraRig';
 import {GroundGrid} from './GroundGrid';
 import {ModelNode} from './ModelNode';
+import {NavigableScene} from './NavigableScene';
 import {PlacementPreview} from './PlacementPreview';
-import {QueryableScene} from './QueryableScene';
-import {getFocusSphere, getRestBounds} from './sceneBounds';
+import {getRestBounds} from './sceneBounds';
 import {SceneSelection} from './SceneSelection';
 import {SpaceRoot} from './SpaceRoot';
 import {SMOOTHING_DURATION_MS} from './Tween';
@@ -32,7 +32,7 @@ const UNTRACKED_OPACITY = 0.3;
  */
 
 /** The models of one space, seen through the tracked camera or in the 3D view. */
-export class SpaceScene extends QueryableScene {
+export class SpaceScene extends NavigableScene {
   constructor() {
     super();
     this.viewMode = 'ar';
@@ -46,6 +46,7 @@ export class SpaceScene extends QueryableScene {
     this.placementPreview = new PlacementPreview(this);
     this.sceneSelection = new SceneSelection();
     this.modelNodes = [];
+    this.activeModelId = null;
     this.detectedPlanes = [];
     this.markedWalls = [];
     this.planes = [];
@@ -58,7 +59,7 @@ export class SpaceScene extends QueryableScene {
   }
 
   setViewport({width, height}) {
-    this.cameraRig.viewport = {width, height};
+    this.cameraRig.setViewport({width, height});
     this.requestFrame();
   }
 
@@ -102,12 +103,6 @@ export class SpaceScene extends QueryableScene {
     this.setMarkedWalls([...this.markedWalls, wall]);
   }
 
-  /** Replaces the orbit with `{position, quaternion}` arrays in the space frame, until null. */
-  setViewpoint(viewpoint) {
-    this.cameraRig.viewpoint = viewpoint;
-    this.requestFrame();
-  }
-
   setOrigin(origin) {
     if (origin === this.spaceRoot.storedOrigin) {
       return;
@@ -147,10 +142,15 @@ export class SpaceScene extends QueryableScene {
   setSelection(selection) {
     const {sceneSelection} = this;
     const wasFramed = sceneSelection.isFramed;
-    const node = this.getModelNode(selection?.modelId);
-    const isChanged = sceneSelection.setSelection(selection, node);
-    if (isChanged && (wasFramed || sceneSelection.isFramed)) {
+    const isNew = selection !== sceneSelection.selection;
+    sceneSelection.setSelection(
+      selection,
+      this.getModelNode(selection?.modelId),
+    );
+    if (isNew && sceneSelection.isFramed) {
       this.fitOrbit();
+    } else if (wasFramed !== sceneSelection.isFramed) {
+      this.cameraRig.invalidateFit();
     }
   }
 
@@ -171,24 +171,6 @@ export class SpaceScene extends QueryableScene {
       changes,
       SMOOTHING_DURATION_MS,
     );
-  }
-
-  /** Undoes zooming and panning in the 3D view. */
-  fitOrbit() {
-    this.cameraRig.orbit.isAutoFit = true;
-    this.requestFrame();
-  }
-
-  /** Turns the 3D view to look along the Vector3 `worldDirection`, and fits it. */
-  lookAlong(worldDirection) {
-    this.cameraRig.orbit.lookAlong(worldDirection);
-    this.fitOrbit();
-  }
-
-  resetOrbit() {
-    const headingDegrees = this.spaceRoot.storedOrigin?.headingDegrees ?? 0;
-    this.cameraRig.orbit.resetView(headingDegrees);
-    this.requestFrame();
   }
 
   getModelNode(modelId) {
@@ -215,8 +197,8 @@ export class SpaceScene extends QueryableScene {
   updateContent(deltaMs) {
     const {cameraRig, modelNodes, placementPreview, spaceRoot} = this;
     const isAr = this.viewMode === 'ar';
-    cameraRig.advanceTime(deltaMs);
     if (isAr) {
+      cameraRig.advanceTime(deltaMs);
       cameraRig.applyTrackedPose();
     }
     placementPreview.updatePlan();
@@ -233,10 +215,13 @@ export class SpaceScene extends QueryableScene {
     spaceRoot.visible = hasProjection && visibleNodes.length > 0;
     this.groundGrid.visible = !isAr;
     if (!isAr) {
-      this.updateOrbit(visibleNodes);
+      this.updateOrbit(visibleNodes, deltaMs);
     }
     this.dispatchEvent({type: 'cameraUpdate', deltaMs});
-    cameraRig.fitDepthRange(visibleNodes);
+    cameraRig.fitDepthRange(
+      visibleNodes,
+      isAr ? Infinity : this.getFocusDistanceMeters(),
+    );
     this.ambientOcclusion.updateView(
       this.camera,
       isAr ? [] : visibleNodes.map(node => node.batchedModel),
@@ -257,13 +242,13 @@ export class SpaceScene extends QueryableScene {
     return {isPreview, opacity: isPreview ? PREVIEW_OPACITY : 1};
   }
 
-  updateOrbit(visibleNodes) {
-    const {orbit} = this.cameraRig;
+  updateOrbit(visibleNodes, deltaMs) {
     if (visibleNodes.length > 0 && !this.isManipulating) {
       const framedSphere = this.sceneSelection.getFramedSphere();
-      orbit.fitSphere(getFocusSphere(visibleNodes, framedSphere));
+      this.cameraRig.fitContent(visibleNodes, framedSphere);
       this.groundGrid.fitBounds(getRestBounds(visibleNodes));
     }
+    this.cameraRig.advanceTime(deltaMs);
     this.cameraRig.applyOrbitPose(this.spaceRoot);
   }
 

@@ -7,8 +7,8 @@ import {
   ShaderMaterial,
 } from 'three';
 
-// The camera's near and far planes enclose only the models. This depth is that
-// of a projection from 1 cm to infinity, so neither plane clips an underlay.
+// The camera's near and far planes enclose only the models. With a constant
+// depth, neither clips an underlay.
 const VERTEX_SHADER = `
   varying vec3 localPoint;
   varying vec3 localNormal;
@@ -17,7 +17,7 @@ const VERTEX_SHADER = `
     localPoint = position;
     localNormal = normal;
     gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
-    gl_Position.z = gl_Position.w - 0.02;
+    gl_Position.z = 0.0;
   }
 `;
 

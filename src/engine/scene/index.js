@@ -1,6 +1,7 @@
 export {IDENTITY_PART_TRANSFORM} from './keyframes';
 export {planMarker} from './planMarker';
-export {getModelsWorldSphere} from './sceneBounds';
+export {getWorldSphere} from './sceneBounds';
 export {RotationPredictor} from './RotationPredictor';
 export {SpaceScene} from './SpaceScene';
 export {EASE_DURATION_MS, SMOOTHING_DURATION_MS, Tween} from './Tween';
+export {findNearestFaceName, projectCubeFaces} from './viewCube';

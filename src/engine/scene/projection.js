@@ -1,18 +1,31 @@
-import {Ray, Vector3} from 'three';
+import {MathUtils, Ray, Vector3} from 'three';
 
-import {ORBIT_HALF_EXTENT} from './Orbit';
-
-// Android gives expo-gl 16 depth bits, so the ratio of far to near is bounded.
+// Half the 3D view's frustum at unit distance, across the shorter side of the uncovered area.
+const ORBIT_HALF_EXTENT = Math.tan(MathUtils.degToRad(16));
+// Bounds the loss of depth precision when the camera is among the models.
 const MAX_FAR_TO_NEAR_RATIO = 200;
+// Overrides that bound when the camera is near a small detail of a large model.
+const MAX_NEAR_TO_FOCUS_RATIO = 0.02;
 const DEPTH_MARGIN_RATIO = 0.05;
 const MIN_FIT_SIDE_POINTS = 160;
 const DEFAULT_DEPTH_RANGE = {near: 0.05, far: 10};
 
+function measureArea({left, top, right, bottom}) {
+  const width = Math.max(right - left, MIN_FIT_SIDE_POINTS);
+  const height = Math.max(bottom - top, MIN_FIT_SIDE_POINTS);
+  const extentPerPoint = (2 * ORBIT_HALF_EXTENT) / Math.min(width, height);
+  return {width, height, extentPerPoint};
+}
+
+/** Returns half the `{x, y}` size of `area` at unit distance from the 3D view's camera. */
+export function getOrbitHalfExtents(area) {
+  const {width, height, extentPerPoint} = measureArea(area);
+  return {x: (width / 2) * extentPerPoint, y: (height / 2) * extentPerPoint};
+}
+
 /** Returns the frustum that centres and fits the orbit's focus in `area` of the viewport. */
 export function getOrbitFrustum({width, height}, area) {
-  const sidePoints = Math.min(area.right - area.left, area.bottom - area.top);
-  const extentPerPoint =
-    (2 * ORBIT_HALF_EXTENT) / Math.max(sidePoints, MIN_FIT_SIDE_POINTS);
+  const {extentPerPoint} = measureArea(area);
   const left = (-(area.left + area.right) / 2) * extentPerPoint;
   const top = ((area.top + area.bottom) / 2) * extentPerPoint;
   return {
@@ -24,65 +37,94 @@ export function getOrbitFrustum({width, height}, area) {
 }
 
 /** Returns near and far distances that enclose `viewBounds`, a Box3 in the camera frame. */
-export function getDepthRange(viewBounds) {
+export function getDepthRange(viewBounds, focusDistanceMeters) {
   if (viewBounds.isEmpty() || viewBounds.min.z >= 0) {
     return DEFAULT_DEPTH_RANGE;
   }
   const far = -viewBounds.min.z * (1 + DEPTH_MARGIN_RATIO);
   const near = -viewBounds.max.z * (1 - DEPTH_MARGIN_RATIO);
-  return {near: Math.max(near, far / MAX_FAR_TO_NEAR_RATIO), far};
+  const minNear = Math.min(
+    far / MAX_FAR_TO_NEAR_RATIO,
+    focusDistanceMeters * MAX_NEAR_TO_FOCUS_RATIO,
+  );
+  return {near: Math.max(near, minNear), far};
+}
+
+/** As getDepthRange, but it also encloses what lies behind the camera. */
+export function getOrthographicDepthRange(viewBounds) {
+  if (viewBounds.isEmpty()) {
+    return DEFAULT_DEPTH_RANGE;
+  }
+  const {min, max} = viewBounds;
+  const marginMeters = (max.z - min.z) * DEPTH_MARGIN_RATIO;
+  return {near: -max.z - marginMeters, far: -min.z + marginMeters};
 }
 
 /** Sets an off-centre projection. `frustum` is measured at unit distance. */
-export function setProjection(camera, frustum, {near, far}) {
+export function setProjection(
+  {camera, frustum, orthographicFocus},
+  {near, far},
+) {
+  const sides = [frustum.left, frustum.right, frustum.top, frustum.bottom].map(
+    side => side * (orthographicFocus?.distanceMeters ?? near),
+  );
   camera.near = near;
   camera.far = far;
-  camera.projectionMatrix.makePerspective(
-    frustum.left * near,
-    frustum.right * near,
-    frustum.top * near,
-    frustum.bottom * near,
-    near,
-    far,
-  );
+  if (orthographicFocus) {
+    camera.projectionMatrix.makeOrthographic(...sides, near, far);
+  } else {
+    camera.projectionMatrix.makePerspective(...sides, near, far);
+  }
   camera.projectionMatrixInverse.copy(camera.projectionMatrix).invert();
 }
 
 /** Returns the world ray through a viewport point, from the pose without extrapolation. */
 export function unprojectPoint(
-  {camera, frustum, viewport, leadRotation},
+  {camera, frustum, viewport, leadRotation, orthographicFocus},
   x,
   y,
 ) {
   const {left, right, top, bottom} = frustum;
+  const origin = new Vector3();
   const direction = new Vector3(
     left + ((right - left) * x) / viewport.width,
     top + ((bottom - top) * y) / viewport.height,
     -1,
-  ).transformDirection(camera.matrixWorld);
-  if (leadRotation) {
-    direction.applyQuaternion(leadRotation.clone().invert());
+  );
+  if (orthographicFocus) {
+    const {distanceMeters, setbackMeters, rayDistanceMeters} =
+      orthographicFocus;
+    origin.setZ(rayDistanceMeters - distanceMeters - setbackMeters);
+    direction.multiplyScalar(distanceMeters).setZ(-rayDistanceMeters);
   }
-  return new Ray(camera.position.clone(), direction);
+  const worldRay = new Ray(origin, direction).applyMatrix4(camera.matrixWorld);
+  if (leadRotation) {
+    worldRay.direction.applyQuaternion(leadRotation.clone().invert());
+  }
+  return worldRay;
 }
 
 /**
- * Returns the viewport point of `worldPoint`. A point behind the camera is not
- * visible, and projects to the side that the camera has to turn towards.
+ * Returns the viewport point of `worldPoint`. In perspective, a point behind the
+ * camera is not visible, and projects to the side that the camera has to turn towards.
  */
-export function projectPoint({camera, frustum, viewport}, worldPoint) {
+export function projectPoint(
+  {camera, frustum, viewport, orthographicFocus},
+  worldPoint,
+) {
   const {left, right, top, bottom} = frustum;
   const viewPoint = new Vector3()
     .copy(worldPoint)
     .applyMatrix4(camera.matrixWorldInverse);
-  const depthMeters = Math.max(-viewPoint.z, 1e-6);
+  const depthMeters =
+    orthographicFocus?.distanceMeters ?? Math.max(-viewPoint.z, 1e-6);
   const xFraction = (viewPoint.x / depthMeters - left) / (right - left);
   const yFraction = (viewPoint.y / depthMeters - top) / (bottom - top);
   return {
     x: xFraction * viewport.width,
     y: yFraction * viewport.height,
     isVisible:
-      viewPoint.z < 0 &&
+      (orthographicFocus !== null || viewPoint.z < 0) &&
       Math.min(xFraction, yFraction) >= 0 &&
       Math.max(xFraction, yFraction) <= 1,
   };

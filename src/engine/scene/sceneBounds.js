@@ -1,9 +1,6 @@
-import {Box3, Matrix4, Sphere} from 'three';
+import {Box3, Matrix4, Sphere, Vector3} from 'three';
 
 const SHADOW_MARGIN_RATIO = 0.12;
-const FOCUS_TO_PART_RADIUS_RATIO = 1.7;
-// The near plane is a fixed fraction of the far one, and would clip a smaller focus.
-const MIN_FOCUS_TO_MODELS_RADIUS_RATIO = 0.01;
 
 /**
  * Returns a box around models, their moved parts and their shadows, in the
@@ -51,15 +48,28 @@ export function getModelsWorldSphere(modelNodes) {
   );
 }
 
-/** Returns the world sphere that the 3D view fits: around `framedSphere`, or all models when it is null. */
-export function getFocusSphere(modelNodes, framedSphere) {
-  const modelsSphere = getModelsWorldSphere(modelNodes);
-  if (!framedSphere) {
-    return modelsSphere;
-  }
-  const radiusMeters = Math.max(
-    framedSphere.radius * FOCUS_TO_PART_RADIUS_RATIO,
-    modelsSphere.radius * MIN_FOCUS_TO_MODELS_RADIUS_RATIO,
+/*
+ * The extent of a shape along a vector is the greatest dot product of that vector
+ * with a point of the shape, or -Infinity if the shape is empty.
+ */
+
+export function getSphereExtent({center, radius}, vector) {
+  return center.dot(vector) + radius * vector.length();
+}
+
+export function getVisibleExtent(modelNodes, worldVector) {
+  return Math.max(
+    ...modelNodes.map(node => node.visibleExtents.getWorldExtent(worldVector)),
   );
-  return new Sphere(framedSphere.center, radiusMeters);
+}
+
+/** Returns the box around the shape that `getExtent(vector)` measures. */
+export function getExtentBounds(getExtent) {
+  const getCorner = sign =>
+    new Vector3(
+      getExtent(new Vector3(sign, 0, 0)),
+      getExtent(new Vector3(0, sign, 0)),
+      getExtent(new Vector3(0, 0, sign)),
+    ).multiplyScalar(sign);
+  return new Box3(getCorner(-1), getCorner(1));
 }

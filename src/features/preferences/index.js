@@ -3,6 +3,8 @@ export {formatLength, formatSize} from './formatLength';
 export {
   preferencesCollections,
   preferencesReducer,
+  projectionChanged,
+  selectProjection,
   selectUnits,
   unitsChanged,
 } from './preferencesSlice';

@@ -4,6 +4,7 @@ export {SessionStatus} from './components/SessionStatus';
 export {useSessionConnection} from './hooks/useSessionConnection';
 export {SessionLayer} from './scene/SessionLayer';
 export {
+  selectFollowedUserId,
   selectMembership,
   selectSessionRole,
   sessionCollections,

@@ -74,3 +74,15 @@ export async function readBrightnesses(page, modelPointsMm) {
     ),
   );
 }
+
+export function openViewMenu(page) {
+  return page.getByRole('button', {name: /^View options: /}).tap();
+}
+
+/** Chooses a view or a projection in the menu under the view cube. */
+export async function chooseViewOption(page, label) {
+  await openViewMenu(page);
+  await getButton(page, label).tap();
+  await getButton(page, label).waitFor({state: 'hidden'});
+  await waitForIdleScene(page);
+}

@@ -1,4 +1,4 @@
-import {createTestScene} from '../../scene/__fixtures__/testScene';
+import {createTestScene, enter3dView} from '../../scene/__fixtures__/testScene';
 import {GestureController} from '../GestureController';
 
 /** `createTestScene` with a controller whose commits change the layout. */
@@ -44,8 +44,8 @@ export async function createTestGestures({
       startDrag(start, deltaX, deltaY);
       controller.endDrag(true);
     },
-    performTransform(changes) {
-      controller.beginTransform();
+    performTransform(changes, point) {
+      controller.beginTransform(point);
       controller.updateTransform(changes);
       controller.endTransform(true);
     },
@@ -55,4 +55,9 @@ export async function createTestGestures({
       return point;
     },
   };
+}
+
+/** `createTestGestures` in the 3D view, with the further option `projection`. */
+export async function createTest3dGestures(options) {
+  return enter3dView(await createTestGestures(options), options);
 }

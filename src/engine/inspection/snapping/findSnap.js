@@ -1,4 +1,3 @@
-import {sortBy} from 'es-toolkit';
 import {hasDiameter} from '../measuring/featureShape';
 import {getCornerShape, getCurveShape, getRoundShape} from './curveShapes';
 import {getFaceShape} from './faceShapes';
@@ -13,6 +12,8 @@ const SNAP_RULES = {
 };
 // Each candidate costs one ray to test its visibility.
 const MAX_CANDIDATE_COUNT = 48;
+// In an orthographic standard view, front and back edges coincide within this.
+const COINCIDENCE_POINTS = 0.25;
 
 /**
  * What a TapQuery selects, as `{view, shape}`, or null. In order of precedence:
@@ -68,8 +69,14 @@ function excludeCurvesOffWall(query, nearCurves) {
     : nearCurves;
 }
 
+function compareCandidates(a, b) {
+  return Math.abs(a.score - b.score) > COINCIDENCE_POINTS
+    ? a.score - b.score
+    : a.view.getWorldDepth(a.point) - b.view.getWorldDepth(b.point);
+}
+
 function findCurveSnap(nearCurves) {
-  const candidates = sortBy(nearCurves.flatMap(listCandidates), ['score']);
+  const candidates = nearCurves.flatMap(listCandidates).sort(compareCandidates);
   for (const candidate of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
     const {view, point, getShape} = candidate;
     const shape = view.isPointVisible(point) && getShape();

@@ -4,11 +4,12 @@ import {CAP_NORMAL, declareVaryings, header} from './declarations';
 import {sectionVertexFunctions} from './sectionFunctions';
 
 export const createVertexShader = defines => /* glsl */ `${header}
-uniform mat4 modelMatrix;
+uniform mat4 modelViewMatrix;
 uniform mat4 projectionMatrix;
 uniform highp sampler2D partRecords;
 uniform mat4 modelToHeightMapMatrix;
 #ifdef WALLS
+  uniform mat4 modelMatrix;
   uniform mat4 wallPlanes;
 #endif
 in vec4 baseColor;
@@ -124,7 +125,7 @@ void main() {
   vec3 explodeOffset = explode * explodeTexel.xyz;
   vec3 modelPoint = vec4(quantizedPoint, 1.0) * rows + explodeOffset;
   float quantizationStep = length(rows[0].xyz);
-  float modelScale = length(modelMatrix[0].xyz);
+  float modelScale = length(modelViewMatrix[0].xyz);
   #ifdef SECTION
     if (pass == PASS_CAPS) {
       vec3 boxSize = readTexel(record, 4).xyz;
@@ -140,8 +141,8 @@ void main() {
     }
   #endif
 
-  vec4 worldPoint = modelMatrix * vec4(modelPoint, 1.0);
-  vec3 viewPoint = (viewMatrix * worldPoint).xyz;
+  // A float32 world point would make a magnified detail of a reduced model jitter.
+  vec3 viewPoint = (modelViewMatrix * vec4(modelPoint, 1.0)).xyz;
   gl_Position = projectionMatrix * vec4(viewPoint, 1.0);
   float halfViewHeight = gl_Position.w / projectionMatrix[1][1];
   vec4 shapeTexel = readTexel(record, 5);
@@ -153,7 +154,7 @@ void main() {
   bool isParallelProjection = projectionMatrix[2][3] == 0.0;
   toCamera = isParallelProjection ? vec3(0.0, 0.0, 1.0) : -viewPoint;
   #ifdef WALLS
-    wallDistances = worldPoint * wallPlanes;
+    wallDistances = (modelMatrix * vec4(modelPoint, 1.0)) * wallPlanes;
   #endif
 
   // The cofactor matrix keeps normals right on mirrored and stretched parts.
@@ -164,7 +165,7 @@ void main() {
   float basisDeterminant = dot(basis[0], cofactors[0]);
   handedness = sign(basisDeterminant);
   vec3 modelNormal = handedness * (partNormal * cofactors);
-  viewNormal = normalize(mat3(viewMatrix) * (mat3(modelMatrix) * modelNormal));
+  viewNormal = normalize(mat3(modelViewMatrix) * modelNormal);
   // A step along the normal keeps a wall from shading itself.
   heightMapPoint = 0.5 + 0.5 * (modelToHeightMapMatrix * vec4(modelPoint, 1.0)).xyz
     + 0.04 * normalize(mat3(modelToHeightMapMatrix) * modelNormal);
@@ -205,7 +206,8 @@ void main() {
     // The far plane stands in for the section plane: unlike a discard, it clips
     // each sample. The near plane then clips none of the faces to be counted.
     if (pass == PASS_CAPS && !isCapCorner) {
-      gl_Position.z = gl_Position.w - 0.25 * modelScale * sectionDistance;
+      float depthPerMeter = isParallelProjection ? -0.5 * projectionMatrix[2][2] : 0.25;
+      gl_Position.z = gl_Position.w - depthPerMeter * modelScale * sectionDistance;
     }
   #endif
 }

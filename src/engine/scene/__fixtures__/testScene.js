@@ -50,6 +50,14 @@ export const STACKED_CUBES = [0.05, 0.15, 0.25].map(z => ({
   position: [0, 0, z],
 }));
 
+/** A 20 m beam, `part0`, with a screw of 2 × 8 mm standing near its end. */
+export const SCREW_ON_BEAM = [
+  {size: [20, 0.2, 0.2]},
+  {size: [0.002, 0.002, 0.008], position: [9.5, 0, 0.104]},
+];
+
+export const PROJECTIONS = ['perspective', 'orthographic'];
+
 function createPartTree(partCount) {
   const partIds = Array.from({length: partCount}, (_, index) => `part${index}`);
   const getPartIndex = partId => partIds.indexOf(partId);
@@ -143,6 +151,7 @@ export async function createTestScene({
     moveCamera,
     getPartWorldPoint,
     getLayout: () => layout,
+    getModel: () => ({layout, ...assets}),
     getPartScreenPoint: partId =>
       scene.projectPoint(
         scene.getPartWorldPoint({
@@ -160,6 +169,19 @@ export async function createTestScene({
       changeLayout({});
     },
   };
+}
+
+/** Switches the result of `createTestScene` to the 3D view, and returns it. */
+export function enter3dView(testScene, {projection = 'perspective'} = {}) {
+  testScene.scene.setViewMode('3d');
+  testScene.scene.setOrbitProjection(projection);
+  testScene.drawUntilIdle();
+  return testScene;
+}
+
+/** `createTestScene` in the 3D view, with the further option `projection`. */
+export async function createTest3dView(options) {
+  return enter3dView(await createTestScene(options), options);
 }
 
 export function expectVectorCloseTo(vector, expected, digitCount = 4) {

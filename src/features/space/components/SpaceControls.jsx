@@ -14,6 +14,7 @@ import {SideDock} from './controls/Dock';
 import {ToolRail} from './controls/ToolRail';
 import {TopBar} from './controls/TopBar';
 import {Notices} from './guidance/Notices';
+import {ViewControls} from './viewCube/ViewControls';
 
 // Keeps the white status bar readable over a bright wall.
 const STATUS_BAR_SCRIM_COLORS = ['rgba(5,6,10,0.45)', 'rgba(5,6,10,0)'];
@@ -42,8 +43,11 @@ function MiddleControls({space, toolsHeight}) {
       <Notices
         model={model}
         isArSupported={space.isArSupported}
-        isTrackingNeeded={isReady && viewMode === 'ar'}
-      />
+        isTrackingNeeded={isReady && viewMode === 'ar'}>
+        {isReady && viewMode === '3d' && (
+          <ViewControls scene={space.scene} availableHeight={height} />
+        )}
+      </Notices>
       {isCompact && hasTools && !layers.isInspecting && (
         <SideDock layers={layers} />
       )}

@@ -1,10 +1,11 @@
 import {useEffect, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
-import {useStore} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 
 import {SpaceScene} from '../../../engine/scene';
 import {useServices} from '../../../services';
 import {originChanged} from '../../models';
+import {selectProjection} from '../../preferences';
 import {connectStore} from '../scene/connectStore';
 import {connectTracking} from '../scene/connectTracking';
 
@@ -13,6 +14,7 @@ export function useSpaceScene(viewMode) {
   const {modelRegistry, screenLock, tracking} = useServices();
   const store = useStore();
   const isMotionReduced = useReducedMotion();
+  const projection = useSelector(selectProjection);
   const [scene] = useState(() => new SpaceScene());
 
   useEffect(() => {
@@ -32,6 +34,10 @@ export function useSpaceScene(viewMode) {
   useEffect(() => {
     scene.setReducedMotion(isMotionReduced);
   }, [isMotionReduced, scene]);
+
+  useEffect(() => {
+    scene.setOrbitProjection(projection);
+  }, [projection, scene]);
 
   useEffect(() => {
     scene.setViewMode(viewMode);

@@ -1,4 +1,4 @@
-import {selectOrigin, selectSelection} from '../../models';
+import {selectActiveModel, selectOrigin, selectSelection} from '../../models';
 import {selectSceneModels} from './selectSceneModels';
 
 /**
@@ -14,6 +14,7 @@ export function connectStore({scene, store, modelRegistry}) {
       .filter(model => model.batchedModel);
     scene.setOrigin(selectOrigin(state));
     scene.setModels(loadedModels);
+    scene.setActiveModelId(selectActiveModel(state)?.id ?? null);
     scene.setSelection(selectSelection(state));
   }
 

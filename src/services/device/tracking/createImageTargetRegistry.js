@@ -1,5 +1,6 @@
 import {ViroARTrackingTargets} from '@reactvision/react-viro';
 import {partition} from 'es-toolkit';
+import {EventEmitter} from 'eventemitter3';
 import {convertImageAnchor} from './viroPayloads';
 
 /**
@@ -9,28 +10,35 @@ import {convertImageAnchor} from './viroPayloads';
  * marker until the session ends.
  */
 export function createImageTargetRegistry() {
-  const subscribers = new Set();
+  // Emits 'change' for the list, and each target's name with its poses.
+  const events = new EventEmitter();
   let targets = [];
   let createdCount = 0;
 
+  function addListener(eventName, listener) {
+    events.on(eventName, listener);
+    return () => {
+      events.off(eventName, listener);
+    };
+  }
+
   function setTargets(nextTargets) {
     targets = nextTargets;
-    subscribers.forEach(subscriber => subscriber());
+    events.emit('change');
   }
 
   function createTarget({uri, widthMeters}) {
     const name = `target-${++createdCount}`;
-    const listeners = new Set();
     ViroARTrackingTargets.createTargets({
       [name]: {source: {uri}, orientation: 'Up', physicalWidth: widthMeters},
     });
     function handleAnchor(anchor) {
       const pose = convertImageAnchor(anchor);
       if (pose) {
-        listeners.forEach(listener => listener(pose));
+        events.emit(name, pose);
       }
     }
-    const target = {name, uri, listeners, handleAnchor};
+    const target = {name, uri, handleAnchor};
     // Append only: iOS can crash when it removes a child inserted mid-list.
     setTargets([...targets, target]);
     return target;
@@ -42,19 +50,16 @@ export function createImageTargetRegistry() {
    * and +Z toward its bottom edge.
    */
   function watchImageTarget(photo, listener) {
-    const {listeners} =
+    const {name} =
       targets.find(target => target.uri === photo.uri) ?? createTarget(photo);
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
+    return addListener(name, listener);
   }
 
   /** For the end of a session. Watched targets carry over to the next one. */
   function deleteUnwatchedTargets() {
     const [watchedTargets, unwatchedTargets] = partition(
       targets,
-      target => target.listeners.size > 0,
+      target => events.listenerCount(target.name) > 0,
     );
     unwatchedTargets.forEach(({name}) =>
       ViroARTrackingTargets.deleteTarget(name),
@@ -66,9 +71,6 @@ export function createImageTargetRegistry() {
     watchImageTarget,
     deleteUnwatchedTargets,
     getTargets: () => targets,
-    subscribe(subscriber) {
-      subscribers.add(subscriber);
-      return () => subscribers.delete(subscriber);
-    },
+    subscribe: listener => addListener('change', listener),
   };
 }

@@ -7,8 +7,8 @@ import {TRACKING_HINTS} from '../../coaching';
 import {SIDE_PANEL_WIDTH} from '../../controlSizes';
 import {useTrackingStatus} from '../../hooks/useTracking';
 
-/** Conditions that last: the session's, lost tracking, a phone without AR, and reduced detail. */
-export function Notices({model, isArSupported, isTrackingNeeded}) {
+/** Conditions that last: the session's, lost tracking, a phone without AR, and reduced detail. `children` follow them. */
+export function Notices({model, isArSupported, isTrackingNeeded, children}) {
   const styles = useStyles();
   const trackingStatus = useTrackingStatus();
   const [dismissedKeys, setDismissedKeys] = useState([]);
@@ -51,6 +51,7 @@ export function Notices({model, isArSupported, isTrackingNeeded}) {
           style={styles.notice}
         />
       ))}
+      {children}
     </ControlView>
   );
 }

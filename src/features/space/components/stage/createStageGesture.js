@@ -36,10 +36,10 @@ function createTransformGestures(controller) {
   let activeCount = 0;
   let isAnyCompleted = false;
 
-  function handleStart() {
+  function handleStart(point) {
     if (activeCount === 0) {
       isAnyCompleted = false;
-      controller.beginTransform();
+      controller.beginTransform(point);
     }
     activeCount += 1;
   }
@@ -54,19 +54,24 @@ function createTransformGestures(controller) {
   }
 
   return [
-    Gesture.Pinch().onChange(event =>
-      controller.updateTransform({pinchRatio: event.scaleChange}),
-    ),
-    Gesture.Rotation().onChange(event =>
-      controller.updateTransform({twistRadians: event.rotationChange}),
-    ),
+    Gesture.Pinch()
+      .onStart(event => handleStart({x: event.focalX, y: event.focalY}))
+      .onChange(event =>
+        controller.updateTransform({pinchRatio: event.scaleChange}),
+      ),
+    Gesture.Rotation()
+      .onStart(event => handleStart({x: event.anchorX, y: event.anchorY}))
+      .onChange(event =>
+        controller.updateTransform({twistRadians: event.rotationChange}),
+      ),
     Gesture.Pan()
       .minPointers(2)
       .averageTouches(true)
+      .onStart(event => handleStart(getPoint(event)))
       .onChange(({changeX, changeY}) =>
         controller.updateTransform({deltaX: changeX, deltaY: changeY}),
       ),
-  ].map(gesture => gesture.onStart(handleStart).onEnd(handleEnd));
+  ].map(gesture => gesture.onEnd(handleEnd));
 }
 
 /** Every handler runs on the JavaScript thread, where the scene lives. */

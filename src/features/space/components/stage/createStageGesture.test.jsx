@@ -56,11 +56,23 @@ test('discards a drag that the system cancels', () => {
 
 test('completes an overlapping pinch and rotation as one transform', () => {
   const {controller, pinch, rotation} = createTestRecognizers();
-  pinch.onStart();
-  rotation.onStart();
+  pinch.onStart({});
+  rotation.onStart({});
   pinch.onEnd({}, true);
   rotation.onEnd({}, false);
   expect(controller.endTransform.mock.calls).toEqual([[true]]);
+});
+
+test.each([
+  ['pinch', {focalX: 30, focalY: 40}],
+  ['rotation', {anchorX: 30, anchorY: 40}],
+])('begins a %s at the point between the fingers', (name, event) => {
+  const recognizers = createTestRecognizers();
+  recognizers[name].onStart(event);
+  expect(recognizers.controller.beginTransform).toHaveBeenCalledWith({
+    x: 30,
+    y: 40,
+  });
 });
 
 test('reports the end of a long press', () => {
