@@ -30,18 +30,11 @@ function ContextPanel({space}) {
     return placement.pinSearch.isSearching && !placement.wallMarking ? (
       <PinSearchPanel search={placement.pinSearch} onViewIn3d={showIn3d} />
     ) : (
-      <>
-        <PreviewScaleChips
-          scene={scene}
-          request={placement.request}
-          scaleControl={space.scaleControl}
-        />
-        <CoachingPanel
-          scene={scene}
-          placement={placement}
-          onViewIn3d={showIn3d}
-        />
-      </>
+      <CoachingPanel
+        scene={scene}
+        placement={placement}
+        onViewIn3d={showIn3d}
+      />
     );
   }
   if (phase === 'loading') {
@@ -110,6 +103,9 @@ export function BottomControls({space, onToolsLayout}) {
           isCompact && styles.sidePanel,
         ]}>
         <ToastSlot />
+        {space.phase === 'placing' && !isCompact && (
+          <PreviewScaleChips space={space} />
+        )}
         <ContextPanel space={space} />
         {hasTools && <StatusChips model={space.model} />}
       </View>

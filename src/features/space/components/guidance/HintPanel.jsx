@@ -2,16 +2,19 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText, FloatingPanel, IconTile} from '../../../../components';
 import {spacing} from '../../../../theme';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 
 const MIN_WIDTH_WITH_ICON = 370;
 
 /** One line of guidance, with `trailing` beside it and `children` below it. */
 export function HintPanel({icon, title, detail, trailing, children}) {
   const {width, fontScale} = useWindowDimensions();
+  const isInSideColumn = useIsCompactHeight();
+  const hasIcon = !isInSideColumn && width / fontScale >= MIN_WIDTH_WITH_ICON;
   return (
     <FloatingPanel style={styles.panel}>
       <View style={styles.row}>
-        {width / fontScale >= MIN_WIDTH_WITH_ICON && <IconTile name={icon} />}
+        {hasIcon && <IconTile name={icon} />}
         <View role="status" aria-live="polite" style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}

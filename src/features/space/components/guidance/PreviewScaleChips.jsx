@@ -8,7 +8,12 @@ import {useDisplayedScale, usePreviewModelId} from '../../hooks/usePreview';
 import {SCALE_CHIPS} from '../../scales';
 
 /** Sets the scale of the previewed model. A layout of several models has no common scale. */
-export function PreviewScaleChips({scene, request, scaleControl}) {
+export function PreviewScaleChips({space, isVertical = false}) {
+  const {
+    placement: {request},
+    scaleControl,
+    scene,
+  } = space;
   const modelId = usePreviewModelId(scene);
   const model = useSelector(state => selectModel(state, modelId));
   const displayedScale = useDisplayedScale(scene, model);
@@ -18,7 +23,10 @@ export function PreviewScaleChips({scene, request, scaleControl}) {
   }
 
   return (
-    <FloatingPanel role="group" aria-label="Preview scale" style={styles.panel}>
+    <FloatingPanel
+      role="group"
+      aria-label="Preview scale"
+      style={[styles.panel, !isVertical && styles.row]}>
       {SCALE_CHIPS.map(({title, scale}) => (
         <Chip
           key={title}
@@ -27,7 +35,7 @@ export function PreviewScaleChips({scene, request, scaleControl}) {
           onPress={() =>
             scaleControl.changeScale(modelId, scale, {isLocked: true})
           }
-          style={styles.chip}
+          style={!isVertical && styles.rowChip}
         />
       ))}
     </FloatingPanel>
@@ -36,10 +44,10 @@ export function PreviewScaleChips({scene, request, scaleControl}) {
 
 const styles = StyleSheet.create({
   panel: {
-    flexDirection: 'row',
     gap: spacing.xs,
     padding: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.panel + spacing.xs,
   },
-  chip: {flex: 1, paddingHorizontal: spacing.xs},
+  row: {flexDirection: 'row'},
+  rowChip: {flex: 1, paddingHorizontal: spacing.xs},
 });

@@ -22,7 +22,7 @@ const CONTEXT_HEIGHT = 112;
 const CAPTIONS = {partsAbove: 'Parts above', partsBehind: 'Parts behind you'};
 
 function getArrowArea({left, top, right, bottom}, hasPortraitControls) {
-  const areaTop = top + EDGE_MARGIN;
+  const areaTop = top + MARKER_SIZE / 2 + spacing.xs;
   const areaBottom =
     bottom - EDGE_MARGIN - (hasPortraitControls ? CONTEXT_HEIGHT : 0);
   return {
