@@ -14,8 +14,8 @@ import {SideDock} from './controls/Dock';
 import {ToolRail} from './controls/ToolRail';
 import {TopBar} from './controls/TopBar';
 import {Notices} from './guidance/Notices';
-import {ViewControls} from './viewCube/ViewControls';
 import {PreviewScaleChips} from './guidance/PreviewScaleChips';
+import {ViewControls} from './viewCube/ViewControls';
 
 // Keeps the white status bar readable over a bright wall.
 const STATUS_BAR_SCRIM_COLORS = ['rgba(5,6,10,0.45)', 'rgba(5,6,10,0)'];
@@ -49,8 +49,6 @@ function MiddleControls({space, toolsHeight}) {
           <ViewControls scene={space.scene} availableHeight={height} />
         )}
       </Notices>
-        isTrackingNeeded={isReady && viewMode === 'ar'}
-      />
       {isCompact && phase === 'placing' && (
         <PreviewScaleChips space={space} isVertical />
       )}
