@@ -53,8 +53,8 @@ export async function startCadServer({
   clientSecret = 'dryfit-dev-secret=',
   redirectUri = 'http://localhost/cad-redirect',
   importDirectory,
+  state = createState(),
 } = {}) {
-  const state = createState();
   const commands = createControlCommands(state);
   if (importDirectory) {
     await importDirectoryFiles(commands, importDirectory);

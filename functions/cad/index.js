@@ -3,6 +3,7 @@ import {createLazyHandler} from '../createLazyHandler.js';
 import {defineCallable} from '../defineCallable.js';
 import {cadClientSecret, linkStateSecret} from '../params.js';
 import {CAD_PROXY_RATE_LIMIT} from '../rateLimit.js';
+import {CAD_PROXY_CPU_COUNT} from './proxySettings.js';
 
 export const startCadLink = defineCallable(
   {secrets: [linkStateSecret]},
@@ -32,7 +33,7 @@ export const refreshCad = defineCallable(
 export const cadProxy = defineCallable(
   {
     memory: '4GiB',
-    cpu: 2,
+    cpu: CAD_PROXY_CPU_COUNT,
     maxInstances: 50,
     rateLimit: CAD_PROXY_RATE_LIMIT,
     concurrency: 4,

@@ -1,11 +1,11 @@
 import {promisify} from 'node:util';
-import {constants} from 'node:zlib';
 import compression from 'compression';
 import {z} from 'zod';
 import {parseRequest} from '../parseRequest.js';
 import {cadCredentialsSchema} from '../shared/cadSchemas.js';
 import {assertResponseSize} from './assertResponseSize.js';
 import {connectOnshape} from './onshape/connectOnshape.js';
+import {BROTLI_OPTIONS} from './proxySettings.js';
 
 // Each is a module in ./operations that exports `parametersSchema` and a
 // function of the same name. It is imported on first use.
@@ -31,10 +31,7 @@ const requestSchema = cadCredentialsSchema.extend({
   parameters: z.looseObject({}),
 });
 
-// iOS asks for brotli, whose default quality of 4 is worse than gzip on geometry.
-const enableCompression = promisify(
-  compression({brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 5}}}),
-);
+const enableCompression = promisify(compression({brotli: BROTLI_OPTIONS}));
 
 /** Handles `cadProxy`: runs one named operation with the caller's CAD token. */
 export async function runOperation({userId, data, rawRequest}) {

@@ -1,15 +1,14 @@
 import {Piscina} from 'piscina';
+import {CAD_PROXY_CPU_COUNT} from '../cad/proxySettings.js';
 import {AppError} from '../shared/AppError.js';
 
-// cadProxy's CPU count.
-const MAX_THREAD_COUNT = 2;
 const IDLE_TIMEOUT_MS = 60_000;
 
 const pool = new Piscina({
   filename: new URL('meshWorker.js', import.meta.url).href,
   // One thread starts with this module, while the first export is downloading.
   minThreads: 1,
-  maxThreads: MAX_THREAD_COUNT,
+  maxThreads: CAD_PROXY_CPU_COUNT,
   idleTimeout: IDLE_TIMEOUT_MS,
 });
 

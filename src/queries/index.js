@@ -13,9 +13,5 @@ export {
 } from './documents';
 export {useElements} from './elements';
 export {usePartDetails} from './partDetails';
-export {
-  retryThumbnails,
-  THUMBNAIL_DIRECTORY,
-  useThumbnailUri,
-} from './thumbnails';
+export {retryThumbnails, useThumbnailUri} from './thumbnails';
 export {useVersionDates, useVersions} from './versions';

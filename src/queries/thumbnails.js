@@ -1,10 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {useServices} from '../services';
+import {THUMBNAIL_DIRECTORY} from '../thumbnailDirectory';
 import {createThumbnailCache} from './thumbnailCache/createThumbnailCache';
-
-/** Holds a directory of thumbnails for each document id. */
-export const THUMBNAIL_DIRECTORY = 'thumbnails';
 
 const THUMBNAIL_QUERY_KEY = ['thumbnail'];
 const UNUSED_QUERY_LIFETIME_MS = 5 * 60_000;

@@ -87,6 +87,7 @@ function generatePart(recordedPart, typicalLengthMeters) {
     partId: instance.partId,
     name: removeInstanceCounter(instance.name ?? 'Part'),
     bodyType,
+    textures: [],
     ...(proportions.kind === 'screw'
       ? FINISHES.blackOxide
       : PART_FINISHES[Math.floor(finishFraction * PART_FINISHES.length)]),

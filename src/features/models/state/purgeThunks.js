@@ -1,4 +1,4 @@
-import {THUMBNAIL_DIRECTORY} from '../../../queries';
+import {THUMBNAIL_DIRECTORY} from '../../../thumbnailDirectory';
 import {invalidateDownloads} from '../loading/downloadsQuery';
 import {cadDataPurged, documentAccessLost} from './layoutsSlice';
 
