@@ -48,8 +48,8 @@ service cloud.firestore {
     function isViewState(value) {
       return value.size() == 6
         && value.explode >= 0 && value.explode <= 1
-        && value.hiddenPartIds is list
-        && value.cadHiddenPartIds is list
+        && (value.hiddenPartIds is list || value.hiddenPartIds is bytes)
+        && (value.cadHiddenPartIds is list || value.cadHiddenPartIds is bytes)
         && value.partTransforms is map
         && (value.section == null
           || ('axis' in value.section
@@ -90,21 +90,33 @@ service cloud.firestore {
     match /spaces/{spaceId} {
       function isSpace(data) {
         return data.keys().hasOnly([
-            'schemaVersion', 'ownerId', 'documentKey', 'anchorId', 'pinned',
-            'isListed', 'updatedAt', 'models'
+            'schemaVersion', 'id', 'ownerId', 'documentKey', 'name', 'anchorId',
+            'pinned', 'arrangementId', 'revision', 'updatedAt', 'models'
           ])
           && data.schemaVersion == 2
-          && isUser(data.ownerId)
+          && isText(data.id, 64)
+          && data.ownerId == request.auth.uid
           && isText(data.documentKey, 200)
+          && isOptionalText(data.name, 60)
           && isOptionalText(data.anchorId, 64)
           && data.pinned is bool
-          && data.isListed is bool
+          && isText(data.arrangementId, 64)
+          && data.revision is int
           && data.updatedAt is timestamp
           && isModelList(data.models);
       }
 
+      // An id is predictable, so another user must not be able to take it first.
+      function hasOwnId() {
+        return spaceId.split('_')[0] == request.auth.uid;
+      }
+
       allow read: if isUser(resource.data.ownerId);
-      allow create, update: if isAbsentOrOwned() && isSpace(request.resource.data);
+      // A transaction reads a document before it creates it.
+      allow get: if isAbsentOrOwned() && hasOwnId();
+      allow create, update: if isAbsentOrOwned()
+        && hasOwnId()
+        && isSpace(request.resource.data);
       allow delete: if isAbsentOrOwned();
     }
 

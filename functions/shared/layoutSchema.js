@@ -5,6 +5,7 @@ import {elementRefSchema} from './cadSchemas.js';
 /** The version of stored spaces and session layouts. firestore.rules repeats it. */
 export const LAYOUT_SCHEMA_VERSION = 2;
 export const MAX_MODEL_COUNT = 4;
+const MAX_SPACE_NAME_LENGTH = 60;
 
 const vectorSchema = z.object({x: z.number(), y: z.number(), z: z.number()});
 const fractionSchema = z.number().min(0).max(1);
@@ -123,33 +124,42 @@ export const EMPTY_SHARED_LAYOUT = {
   models: [],
 };
 
+/** Normalizes a typed name to one trimmed line. An empty one means no name. */
+export const spaceNameSchema = z
+  .string()
+  .overwrite(name => name.replace(/\s+/g, ' ').trim())
+  .max(
+    MAX_SPACE_NAME_LENGTH,
+    `Use at most ${MAX_SPACE_NAME_LENGTH} characters.`,
+  );
+
 /**
  * A saved set of models. Each set of model ids has one space.
  *
  * @typedef {object} Space
  * @property {string} id A UUID. Pins and session memberships refer to it.
  * @property {string} documentKey The sorted document ids, joined by commas.
- * @property {?string} anchorId The anchor of this phone's pin, if any.
- * @property {boolean} pinned Whether `anchorId` is set.
- * @property {boolean} isListed False while CAD names in it are redacted.
- * @property {number} editCount The number of edits made on this phone.
- * @property {number} syncedEditCount The `editCount` that Firestore acknowledged.
- * @property {number} updatedAt Epoch milliseconds of the last edit, on the clock
- *   of the phone that made it.
- * @property {?number} syncedAt The `updatedAt` of the Firestore document that this
- *   phone last wrote or read; null if there is none.
+ * @property {?string} name The user's name for the space.
+ * @property {?string} anchorId The anchor of the last pin made in the space, on
+ *   any phone. It is metadata: only a phone's own pins position models.
+ * @property {string} arrangementId A UUID for the frame of the offsets. It
+ *   changes when a layout from another set replaces the saved one.
+ * @property {?number} revision The number of writes to the Firestore document
+ *   when this phone last merged it; null if it has not.
+ * @property {Object<string, number>} unsentEdits By field key, the number of edits
+ *   that Firestore has not acknowledged. It stays on the phone.
+ * @property {number} updatedAt Epoch milliseconds of the last edit, for display.
  * @property {LayoutEntry[]} models In the order in which they were added.
  */
 export const savedSpaceSchema = z.object({
   id: z.string(),
   documentKey: z.string(),
+  name: spaceNameSchema.nullable(),
   anchorId: z.string().nullable(),
-  pinned: z.boolean(),
-  isListed: z.boolean(),
-  editCount: z.number().int(),
-  syncedEditCount: z.number().int(),
+  arrangementId: z.string(),
+  revision: z.number().int().nullable(),
+  unsentEdits: z.record(z.string(), z.number().int()),
   updatedAt: z.number(),
-  syncedAt: z.number().nullable(),
   models: z.array(layoutEntrySchema).min(1).max(MAX_MODEL_COUNT),
 });
 

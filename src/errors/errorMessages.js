@@ -61,6 +61,8 @@ const MESSAGES_BY_CODE = new Map(
       'Your phone is out of space. Free some up, or remove downloaded models in Settings.',
 
     'space/full': 'Remove a model first.',
+    'space/too-large':
+      'This layout is too large to sync, so it stays on this phone. Show or put back some parts.',
 
     'comment/not-permitted':
       'You don’t have permission to comment on this document in Onshape.',

@@ -1,19 +1,34 @@
+import {identity} from 'es-toolkit/function';
+
 /**
  * Versioned JSON records under one key prefix. Each record has its own key,
- * so a damaged one affects no other. `migrateRecord(value, storedVersion)`
- * converts a value of an earlier version to `schemaVersion`.
+ * so a damaged one affects no other. `migrateRecord(value, storedVersion, context)`
+ * converts a value of an earlier version to `schemaVersion`. `encodeRecord` and
+ * `decodeRecord` convert a value to its stored form and back.
  */
 export function createRecordStorage(
   keyValueStorage,
   keyPrefix,
-  {schemaVersion = 1, migrateRecord} = {},
+  {
+    schemaVersion = 1,
+    migrateRecord,
+    encodeRecord = identity,
+    decodeRecord = identity,
+  } = {},
 ) {
   async function listKeys() {
     const keys = await keyValueStorage.getAllKeys();
     return keys.filter(key => key.startsWith(keyPrefix));
   }
 
-  async function readEntry(key, schema) {
+  function writeRecord(id, value) {
+    return keyValueStorage.setItem(
+      keyPrefix + id,
+      JSON.stringify({schemaVersion, value: encodeRecord(value)}),
+    );
+  }
+
+  async function readEntry(key, schema, context) {
     const {schemaVersion: storedVersion, value} = JSON.parse(
       await keyValueStorage.getItem(key),
     );
@@ -22,19 +37,22 @@ export function createRecordStorage(
         `Record ${key} has schemaVersion ${storedVersion}, above ${schemaVersion}.`,
       );
     }
-    const currentValue =
-      storedVersion === schemaVersion
-        ? value
-        : migrateRecord(value, storedVersion);
-    return [key.slice(keyPrefix.length), schema.parse(currentValue)];
+    const id = key.slice(keyPrefix.length);
+    if (storedVersion === schemaVersion) {
+      return [id, schema.parse(decodeRecord(value))];
+    }
+    const record = schema.parse(migrateRecord(value, storedVersion, context));
+    // `context` can differ at the next start. On a full disk the record still opens.
+    await writeRecord(id, record).catch(() => {});
+    return [id, record];
   }
 
   return {
     /** Resolves to the readable records by id. Unreadable ones stay on disk. */
-    async readRecords(schema) {
+    async readRecords(schema, context) {
       const keys = await listKeys();
       const results = await Promise.allSettled(
-        keys.map(key => readEntry(key, schema)),
+        keys.map(key => readEntry(key, schema, context)),
       );
       return Object.fromEntries(
         results
@@ -43,11 +61,7 @@ export function createRecordStorage(
       );
     },
 
-    writeRecord: (id, value) =>
-      keyValueStorage.setItem(
-        keyPrefix + id,
-        JSON.stringify({schemaVersion, value}),
-      ),
+    writeRecord,
 
     removeRecord: id => keyValueStorage.removeItem(keyPrefix + id),
 

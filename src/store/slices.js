@@ -11,7 +11,7 @@ import {
   modelReducers,
   provisionalCollections,
 } from '../features/models';
-import {pinsCollections, pinsReducer} from '../features/pins';
+import {pinsCollections} from '../features/pins';
 import {
   preferencesCollections,
   preferencesReducer,
@@ -23,7 +23,6 @@ export const rootReducer = combineReducers({
   comments: commentsReducer,
   inspection: inspectionReducer,
   ...modelReducers,
-  pins: pinsReducer,
   preferences: preferencesReducer,
   session: sessionReducer,
 });
@@ -32,6 +31,7 @@ export const persistedCollections = Object.entries({
   annotations: annotationsCollections,
   comments: commentsCollections,
   layouts: layoutsCollections,
+  // After `layouts`, which the migration of pins reads.
   pins: pinsCollections,
   preferences: preferencesCollections,
   provisional: provisionalCollections,

@@ -27,7 +27,10 @@ function createCollectionMirror(storage, {sliceName, field, schema}) {
 
     async restoreInto(state) {
       const slice = state[sliceName];
-      const records = {...slice[field], ...(await storage.readRecords(schema))};
+      const records = {
+        ...slice[field],
+        ...(await storage.readRecords(schema, state)),
+      };
       Object.entries(records).forEach(entry => savedRecords.set(...entry));
       return {...state, [sliceName]: {...slice, [field]: records}};
     },
@@ -42,7 +45,10 @@ function createCollectionMirror(storage, {sliceName, field, schema}) {
   };
 }
 
-/** Restores the store's `collections` and saves each record that changes. */
+/**
+ * Restores the store's `collections` and saves each record that changes. The
+ * context of a migration is the state with the earlier collections restored.
+ */
 export function createStatePersistence({
   keyValueStorage,
   keyPrefix,

@@ -9,17 +9,27 @@ const RECORDS = [version1Records, version2Records].flatMap(Object.entries);
 const SPACE_KEY = 'models/spaces/c7f4e384-8f56-46aa-b492-e4ea2f6115a6';
 const VERSION_1_SPACE = version1Records[SPACE_KEY];
 
+const PIN_KEY = 'pins/pinsByDocumentId/283bb7fa1115d2df231a0f77';
+const MODEL_ID =
+  '283bb7fa1115d2df231a0f77:811aaa16d419556e00056879:bcd54329e3213186a1a5e29f:';
+
 const getKeyPrefix = key => key.slice(0, key.lastIndexOf('/'));
 
-/** Resolves to the value that the store holds after reading `record`. */
-async function restoreRecord(key, record) {
-  const persistence = createStatePersistence({
-    keyValueStorage: createTestStorage({[key]: JSON.stringify(record)}),
+function restoreState(keyValueStorage) {
+  return createStatePersistence({
+    keyValueStorage,
     keyPrefix: '',
     collections: persistedCollections,
-  });
-  const state = await persistence.restoreState(
-    rootReducer(undefined, {type: 'store/opened'}),
+  }).restoreState(rootReducer(undefined, {type: 'store/opened'}));
+}
+
+/** Resolves to the value that the store holds after reading `record`, beside the recorded space. */
+async function restoreRecord(key, record) {
+  const state = await restoreState(
+    createTestStorage({
+      [SPACE_KEY]: JSON.stringify(VERSION_1_SPACE),
+      [key]: JSON.stringify(record),
+    }),
   );
   const {sliceName, field} = persistedCollections.find(
     collection => getStorageName(collection) === getKeyPrefix(key),
@@ -27,7 +37,7 @@ async function restoreRecord(key, record) {
   return state[sliceName][field][key.split('/').at(-1)];
 }
 
-test.each(RECORDS.filter(([, record]) => record !== VERSION_1_SPACE))(
+test.each(RECORDS.filter(([key]) => key !== SPACE_KEY && key !== PIN_KEY))(
   'opens the record %s whole',
   async (key, record) => {
     expect(await restoreRecord(key, record)).toEqual(record.value);
@@ -50,12 +60,17 @@ describe('a version 1 space', () => {
     ] = value.models;
 
     expect(await restoreRecord(SPACE_KEY, VERSION_1_SPACE)).toEqual({
-      ...value,
-      editCount: 1,
-      syncedEditCount: 0,
+      id: value.id,
+      documentKey: value.documentKey,
+      anchorId: value.anchorId,
+      updatedAt: value.updatedAt,
+      name: null,
+      arrangementId: value.id,
+      revision: null,
+      unsentEdits: expect.objectContaining({[`partTransforms/${MODEL_ID}`]: 1}),
       models: [
         {
-          id: '283bb7fa1115d2df231a0f77:811aaa16d419556e00056879:bcd54329e3213186a1a5e29f:',
+          id: MODEL_ID,
           elementRef,
           placement,
           viewState: {
@@ -77,10 +92,40 @@ describe('a version 1 space', () => {
       value: {...value, syncedAt: value.updatedAt},
     };
 
-    expect(await restoreRecord(SPACE_KEY, record)).toMatchObject({
-      editCount: 0,
-      syncedEditCount: 0,
+    expect((await restoreRecord(SPACE_KEY, record)).unsentEdits).toEqual({});
+  });
+
+  test('with 30,000 hidden parts is stored below the 2 MB limit of Android', async () => {
+    const hiddenPartIds = Array.from(
+      {length: 30_000},
+      (_id, index) => `${'MqkIxMf+U5zsgDPLL.'.repeat(4)}${index}`,
+    );
+    const models = [{...value.models[0], hiddenPartIds}];
+    const storage = createTestStorage({
+      [SPACE_KEY]: JSON.stringify({
+        schemaVersion: 1,
+        value: {...value, models},
+      }),
     });
+
+    await restoreState(storage);
+
+    expect(storage.entries.get(SPACE_KEY).length).toBeLessThan(2_000_000);
+    const {layouts} = await restoreState(storage);
+    expect(layouts.spaces[value.id].models[0].viewState.hiddenPartIds).toEqual(
+      hiddenPartIds,
+    );
+  });
+});
+
+test('a version 1 pin opens with the placement from its space', async () => {
+  const {value} = version1Records[PIN_KEY];
+  const [{offset, scale, pivotPoint}] = VERSION_1_SPACE.value.models;
+
+  expect(await restoreRecord(PIN_KEY, version1Records[PIN_KEY])).toMatchObject({
+    ...value,
+    anchorData: value.anchorData.replace(/,"relativeOrigin".*/, '}'),
+    placementsByModelId: {[MODEL_ID]: {offset, scale, pivotPoint}},
   });
 });
 

@@ -1,27 +1,11 @@
-import {toMerged} from 'es-toolkit/object';
-
-import {
-  DEFAULT_PLACEMENT,
-  DEFAULT_VIEW_STATE,
-  LAYOUT_SCHEMA_VERSION,
-} from '../../functions/shared/layoutSchema.js';
-import {createLayoutEntry} from './support/createLayoutEntry.js';
+import {createSpaceDocument} from './support/createSpaceDocument.js';
 import {setUpRulesEnvironment, SIGNED_OUT} from './support/rulesEnvironment.js';
 
 const USER_IDS = [SIGNED_OUT, 'stranger', 'owner'];
 
 const PROFILE = {id: 'owner', displayName: 'Designer', createdAt: new Date()};
 
-const SPACE = {
-  schemaVersion: LAYOUT_SCHEMA_VERSION,
-  ownerId: 'owner',
-  documentKey: 'a'.repeat(24),
-  anchorId: 'anchor-1',
-  pinned: true,
-  isListed: true,
-  updatedAt: new Date(),
-  models: Array(4).fill(createLayoutEntry()),
-};
+const SPACE = createSpaceDocument();
 
 const PIN = {
   schemaVersion: 1,
@@ -39,7 +23,7 @@ const canOwnerWrite = (path, data) =>
 
 describe.each([
   ['users/owner', PROFILE],
-  ['spaces/space-1', SPACE],
+  ['spaces/owner_1', SPACE],
   ['pins/pin-1', PIN],
 ])('%s', (path, data) => {
   test('is created only by its owner', async () => {
@@ -113,7 +97,7 @@ describe.each([
   ['spaces', SPACE],
   ['pins', PIN],
 ])('a document in %s', (collectionName, data) => {
-  const path = `${collectionName}/existing`;
+  const path = `${collectionName}/owner_1`;
   beforeEach(() => rules.seedDocuments({[path]: data}));
 
   test('is found by its owner’s query only', async () => {
@@ -155,47 +139,6 @@ test('a pin refuses anchor data', async () => {
   expect(await canOwnerWrite('pins/pin-1', {...PIN, anchorData: 'photo'})).toBe(
     false,
   );
-});
-
-test('a space refuses a fifth model', async () => {
-  const models = Array(5).fill(createLayoutEntry());
-
-  expect(await canOwnerWrite('spaces/space-1', {...SPACE, models})).toBe(false);
-});
-
-test('a space accepts a model that is not yet loaded or placed', async () => {
-  const models = [
-    {
-      ...createLayoutEntry(),
-      placement: DEFAULT_PLACEMENT,
-      viewState: DEFAULT_VIEW_STATE,
-    },
-  ];
-
-  expect(await canOwnerWrite('spaces/space-1', {...SPACE, models})).toBe(true);
-});
-
-test.each([
-  {placement: {scale: 0.009}},
-  {placement: {scale: 1.01}},
-  {placement: {offset: {x: '0'}}},
-  {placement: {upAxis: 'sideways'}},
-  {placement: {role: 'host'}},
-  {viewState: {explode: -0.1}},
-  {viewState: {hiddenPartIds: 'all'}},
-  {viewState: {section: {axis: 'w'}}},
-  {viewState: {section: {normal: {x: 1, y: 0, z: 0}, offsetMeters: '1'}}},
-  {viewState: {isXray: 'yes'}},
-  {viewState: {role: 'host'}},
-  {id: 1},
-  {role: 'host'},
-])('a space refuses a last model with %j', async overrides => {
-  const models = [
-    ...SPACE.models.slice(1),
-    toMerged(createLayoutEntry(), overrides),
-  ];
-
-  expect(await canOwnerWrite('spaces/space-1', {...SPACE, models})).toBe(false);
 });
 
 describe('server records', () => {

@@ -1,5 +1,11 @@
 export {drawRectifiedPatch} from './drawRectifiedPatch';
+export {estimateAnchorPose} from './estimateAnchorPose';
 export {hasCameraMoved} from './hasCameraMoved';
-export {getRelativeOrigin, recoverOrigin} from './pinOrigin';
+export {
+  alignPlacements,
+  invertPose,
+  isSamePlacement,
+  transformPlacement,
+} from './levelPoses';
 export {scoreDetail} from './scoreDetail';
 export {findSurfacePatch} from './surfacePatch';

@@ -2,6 +2,7 @@ export {getFootprint, getPivotPoint} from './footprint';
 export {
   composePivotMatrix,
   getAxisVector,
+  getHeadingDegrees,
   getHeadingQuaternion,
   getModelToSpaceQuaternion,
   getSurfaceToModelQuaternion,

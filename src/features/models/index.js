@@ -26,11 +26,11 @@ export {
   layoutsCollections,
   originChanged,
   pivotCorrected,
-  placementChanged,
   sharedLayoutEntered,
   sharedLayoutLeft,
   spaceOpened,
   spacePinChanged,
+  spaceRenamed,
   spaceShared,
   viewStateApplied,
 } from './state/layoutsSlice';
@@ -46,7 +46,14 @@ export {
   resetPartTransform,
   setPartVisibility,
 } from './state/partThunks';
+export {anchorFound, pinsReplaced, pinWriteConfirmed} from './state/pinsSlice';
 export {placeBesideOthers} from './state/placeBesideOthers';
+export {
+  attachToAnchor,
+  convertToAnchorFrame,
+  restOnPinnedSurface,
+  updatePlacement,
+} from './state/placementThunks';
 export {purgeCadData, purgeDocument} from './state/purgeThunks';
 export {modelReducers} from './state/reducers';
 export {getInitialScale, isOversize} from './state/scales';
@@ -60,15 +67,24 @@ export {
   selectModels,
   selectOrigin,
   selectRecentSpaces,
+  selectSavedSpaces,
   selectSelection,
   selectSharedLayout,
+  selectUnrestedModelId,
+  selectUploadErrorCodes,
 } from './state/selectors';
 export {
   addElement,
   applySharedLayout,
+  deleteSavedSpace,
+  detachFromAnchor,
   leaveSharedLayout,
   openElement,
   openSavedSpace,
   removeModel,
 } from './state/spaceThunks';
-export {MAX_MODEL_COUNT} from 'dryfit-functions/shared/layoutSchema';
+export {uploadUnsentSpaces} from './sync/syncThunks';
+export {
+  MAX_MODEL_COUNT,
+  spaceNameSchema,
+} from 'dryfit-functions/shared/layoutSchema';

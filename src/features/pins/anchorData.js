@@ -7,11 +7,6 @@ const anchorSchema = z.object({
   // A head-on photo of a square of the surface, relative to the user's files.
   photoPath: z.string(),
   widthMeters: z.number().positive(),
-  // The space origin in the levelled frame of that square.
-  relativeOrigin: z.object({
-    position: z.array(z.number()).length(3),
-    headingDegrees: z.number(),
-  }),
 });
 
 /** Returns the anchor in a pin's `anchorData` JSON, or null if it is damaged. */

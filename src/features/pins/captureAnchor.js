@@ -1,7 +1,7 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 import {
+  estimateAnchorPose,
   findSurfacePatch,
-  getRelativeOrigin,
   hasCameraMoved,
   scoreDetail,
 } from '../../engine/pins';
@@ -34,11 +34,8 @@ async function captureSteadyPhoto(tracking) {
   );
 }
 
-/** Photographs the surface in view, saves it head-on and relates `origin` to it. */
-export async function captureAnchor(
-  {tracking, files, createUuid},
-  {planes, origin},
-) {
+/** Photographs the surface in view, saves it head-on, and resolves to `{anchor, pose, detailRating}`. */
+export async function captureAnchor({tracking, files, createUuid}, planes) {
   const {uri, pose, projection} = await captureSteadyPhoto(tracking);
   const patch = findSurfacePatch({pose, projection, planes});
   if (!patch) {
@@ -57,12 +54,8 @@ export async function captureAnchor(
   const photoPath = `${PHOTO_DIRECTORY}/${id}.jpg`;
   await files.importFile(rectifiedPhoto.uri, photoPath);
   return {
-    anchor: {
-      id,
-      photoPath,
-      widthMeters: patch.widthMeters,
-      relativeOrigin: getRelativeOrigin(origin, patch.pose),
-    },
+    anchor: {id, photoPath, widthMeters: patch.widthMeters},
+    pose: estimateAnchorPose([patch.pose]),
     detailRating: scoreDetail(rectifiedPhoto.pixels, PHOTO_SIZE_PIXELS).rating,
   };
 }

@@ -2,10 +2,6 @@ export {PinButton} from './components/PinButton';
 export {PinSearchPanel} from './components/PinSearchPanel';
 export {usePinSearch} from './hooks/usePinSearch';
 export {usePinSync} from './hooks/usePinSync';
-export {
-  pinsCollections,
-  pinsReducer,
-  selectPinCount,
-  selectPinnedDocumentIds,
-} from './pinsSlice';
+export {pinsCollections} from './pinsCollections';
+export {selectPinCount, selectPinnedDocumentIds} from './pinSelectors';
 export {clearPins} from './pinThunks';

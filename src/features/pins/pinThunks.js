@@ -1,4 +1,12 @@
+import {AppError} from 'dryfit-functions/shared/AppError';
+import {groupBy} from 'es-toolkit/array';
+
 import {
+  anchorFound,
+  convertToAnchorFrame,
+  detachFromAnchor,
+  pinsReplaced,
+  pinWriteConfirmed,
   selectCurrentSpaceId,
   selectModels,
   selectOrigin,
@@ -7,18 +15,11 @@ import {
 import {parseAnchorData, PHOTO_DIRECTORY} from './anchorData';
 import {captureAnchor} from './captureAnchor';
 import {
-  pinsReplaced,
-  pinWriteConfirmed,
+  selectAnchoredDocuments,
   selectPendingWrites,
   selectPinnedDocumentIds,
   selectPinsByDocumentId,
-} from './pinsSlice';
-
-function listOpenDocumentIds(state) {
-  return [
-    ...new Set(selectModels(state).map(model => model.elementRef.documentId)),
-  ];
-}
+} from './pinSelectors';
 
 function removeUnusedPhotos() {
   return async (_dispatch, getState, {files}) => {
@@ -34,17 +35,25 @@ function removeUnusedPhotos() {
   };
 }
 
-/** Swaps the pins of `documentIds` for `pins`. If that cannot be saved, the old pins stay. */
-function replacePins(documentIds, pins) {
+/**
+ * Swaps the pins of `documentIds` for `pins`, which are on `foundAnchor`. No
+ * model moves. If the change cannot be saved, the old pins stay.
+ */
+function replacePins({documentIds, pins = [], foundAnchor}) {
   return async (dispatch, getState, {crashLog, flushState}) => {
+    const oldFoundAnchor = getState().pins.foundAnchor;
     const oldPins = documentIds
       .map(documentId => selectPinsByDocumentId(getState())[documentId])
       .filter(Boolean);
+    dispatch(detachFromAnchor());
     dispatch(pinsReplaced({documentIds, pins}));
+    dispatch(anchorFound(foundAnchor ?? oldFoundAnchor));
     try {
       await flushState();
     } catch (error) {
       dispatch(pinsReplaced({documentIds, pins: oldPins}));
+      // The space can have closed during the write.
+      dispatch(anchorFound(getState().pins.foundAnchor && oldFoundAnchor));
       throw error;
     } finally {
       // A photo that cannot be removed now is removed at the next change.
@@ -60,42 +69,75 @@ function replacePins(documentIds, pins) {
   };
 }
 
+const mapByModelId = (models, getValue) =>
+  Object.fromEntries(
+    models.map(({id, placement}) => [id, getValue(placement)]),
+  );
+
 /**
- * Pins every open document to the surface in view, one of `planes`. Resolves to
- * the photo's detail rating: `good`, `plain` or `repetitive`.
+ * Pins every placed model's document to the surface in view, one of `planes`.
+ * Resolves to the photo's detail rating: `good`, `plain` or `repetitive`.
  */
 export function pinSpace(planes) {
   return async (dispatch, getState, services) => {
-    const state = getState();
-    const spaceId = selectCurrentSpaceId(state);
-    const documentIds = listOpenDocumentIds(state);
-    const {anchor, detailRating} = await captureAnchor(services, {
-      planes,
-      origin: selectOrigin(state),
-    });
+    const spaceId = selectCurrentSpaceId(getState());
+    const {anchor, pose, detailRating} = await captureAnchor(services, planes);
+    const origin = selectOrigin(getState());
+    if (!origin || selectCurrentSpaceId(getState()) !== spaceId) {
+      await dispatch(removeUnusedPhotos());
+      throw new AppError(
+        'pin/camera-moved',
+        `Space ${spaceId} closed or lost its origin during the photo`,
+      );
+    }
+
+    const anchorData = JSON.stringify(anchor);
+    const models = selectModels(getState()).filter(
+      model => model.placement.offset,
+    );
+    const modelsByDocumentId = groupBy(
+      models,
+      model => model.elementRef.documentId,
+    );
+    const documentIds = Object.keys(modelsByDocumentId);
     const pins = documentIds.map(documentId => ({
       id: services.createUuid(),
       ownerId: services.user.id,
       documentId,
-      anchorData: JSON.stringify(anchor),
+      anchorData,
       spaceId,
       createdAt: Date.now(),
+      placementsByModelId: mapByModelId(
+        modelsByDocumentId[documentId],
+        placement => convertToAnchorFrame(placement, origin, pose),
+      ),
     }));
-    await dispatch(replacePins(documentIds, pins));
+    const foundAnchor = {
+      anchorData,
+      pose,
+      substituteModelId: null,
+      pivotsByModelId: mapByModelId(models, placement => placement.pivotPoint),
+    };
+    await dispatch(replacePins({documentIds, pins, foundAnchor}));
     dispatch(spacePinChanged({spaceId, anchorId: anchor.id}));
     return detailRating;
   };
 }
 
+/** Unpins the documents of `selectAnchoredDocuments`. Every other pin stays. */
 export function unpinSpace() {
-  return (dispatch, getState) =>
-    dispatch(replacePins(listOpenDocumentIds(getState()), []));
+  return (dispatch, getState) => {
+    const documentIds = selectAnchoredDocuments(getState()).map(
+      elementRef => elementRef.documentId,
+    );
+    return dispatch(replacePins({documentIds}));
+  };
 }
 
 /** Removes every pin and its photo. Saved layouts stay. */
 export function clearPins() {
   return (dispatch, getState) =>
-    dispatch(replacePins(selectPinnedDocumentIds(getState()), []));
+    dispatch(replacePins({documentIds: selectPinnedDocumentIds(getState())}));
 }
 
 export function sendPendingWrite(write) {

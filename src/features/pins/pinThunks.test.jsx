@@ -1,15 +1,15 @@
 import {createTestPose} from '../../engine/pins/__fixtures__/testSurfaces';
 import {AppError} from '../../errors';
-import {selectRecentSpaces} from '../models';
+import {originChanged, selectRecentSpaces} from '../models';
 import {createCadId} from '../models/__fixtures__/testStore';
 import version1Pin from './__fixtures__/version1/pin.json';
+import {pinsCollections} from './pinsCollections';
 import {
-  pinsCollections,
   selectPinCount,
   selectPinnedDocumentIds,
   selectPinsByDocumentId,
   selectSpaceAnchor,
-} from './pinsSlice';
+} from './pinSelectors';
 import {clearPins, pinSpace, unpinSpace} from './pinThunks';
 import {renderWithPins, TEST_PLANES} from './__fixtures__/testPins';
 
@@ -29,7 +29,6 @@ describe('pinning', () => {
     const {store, pinDocuments} = renderWithPins();
     await pinDocuments('Gear');
     expect(selectRecentSpaces(store.getState())[0]).toMatchObject({
-      pinned: true,
       anchorId: selectSpaceAnchor(store.getState()).id,
     });
   });
@@ -38,7 +37,7 @@ describe('pinning', () => {
     const {store, services, pinDocuments} = renderWithPins();
     jest.spyOn(services.files, 'listFiles').mockRejectedValue(new Error('EIO'));
     await pinDocuments('Gear');
-    expect(selectRecentSpaces(store.getState())[0].pinned).toBe(true);
+    expect(selectPinCount(store.getState())).toBe(1);
   });
 
   test('needs a detected surface', async () => {
@@ -56,6 +55,14 @@ describe('pinning', () => {
     await expect(store.dispatch(pinSpace(TEST_PLANES))).rejects.toMatchObject({
       code: 'pin/no-surface',
     });
+  });
+
+  test('fails when the origin is lost during the photo', async () => {
+    const {store, placeSpace} = renderWithPins();
+    await placeSpace('Gear');
+    const pinning = store.dispatch(pinSpace(TEST_PLANES));
+    store.dispatch(originChanged(null));
+    await expect(pinning).rejects.toMatchObject({code: 'pin/camera-moved'});
   });
 
   test('retakes a shaken photo', async () => {
@@ -126,8 +133,8 @@ describe('removing', () => {
     expect(selectPinCount(store.getState())).toBe(0);
     expect(listPhotoPaths()).toEqual([]);
     expect(
-      selectRecentSpaces(store.getState()).map(space => space.pinned),
-    ).toEqual([false, false]);
+      selectRecentSpaces(store.getState()).map(space => space.anchorId),
+    ).toEqual([null, null]);
   });
 });
 
@@ -141,7 +148,7 @@ test('the first opened of two pinned documents gives the anchor', async () => {
 });
 
 describe('stored pins', () => {
-  const [{schema}] = pinsCollections;
+  const [{schema, migrateRecord}] = pinsCollections;
 
   async function createPin() {
     const {store, pinDocuments} = renderWithPins();
@@ -154,8 +161,13 @@ describe('stored pins', () => {
     expect(schema.parse(JSON.parse(JSON.stringify(pin)))).toEqual(pin);
   });
 
-  test('a pin saved by the first release opens', () => {
-    expect(schema.parse(version1Pin)).toEqual(version1Pin);
+  test('a pin saved by the first release opens without its space', () => {
+    const pin = migrateRecord(version1Pin, 1, {layouts: {spaces: {}}});
+    expect(schema.parse(pin)).toEqual({
+      ...version1Pin,
+      anchorData: version1Pin.anchorData.replace(/,"relativeOrigin".*/, '}'),
+      placementsByModelId: {},
+    });
   });
 
   test('truncated anchorData is rejected', async () => {

@@ -1,6 +1,6 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
-import {purgeCadData} from '../models';
+import {purgeCadData, uploadUnsentSpaces} from '../models';
 import {exitSession} from '../session';
 
 /** The user's data stays under their id, where no other user's app reads it. */
@@ -16,6 +16,7 @@ export function signOutUser() {
 export function unlinkCadAccount() {
   return async (dispatch, _getState, {cad}) => {
     await dispatch(exitSession());
+    await dispatch(uploadUnsentSpaces());
     await cad.removeLink();
     await dispatch(purgeCadData());
   };

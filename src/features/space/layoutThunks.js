@@ -1,16 +1,11 @@
 import {overlayChanged, selectLeaderId} from '../inspection';
-import {placementChanged, resetModel, viewStateApplied} from '../models';
+import {resetModel, updatePlacement, viewStateApplied} from '../models';
 
 // The two models of Compare's overlay are handled as one, through its leader.
 
 export function changePlacement(modelId, placement) {
   return (dispatch, getState) =>
-    dispatch(
-      placementChanged({
-        modelId: selectLeaderId(getState(), modelId),
-        placement,
-      }),
-    );
+    dispatch(updatePlacement(selectLeaderId(getState(), modelId), placement));
 }
 
 export function changeExplode(modelId, explode) {

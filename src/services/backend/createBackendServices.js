@@ -10,7 +10,7 @@ import {createSessionRepository} from './sessionRepository';
 import {createSpaceRepository} from './spaceRepository';
 
 export function createBackendServices({firebase, device}) {
-  const {keyValueStorage, network, secureStorage} = device;
+  const {computeChecksum, keyValueStorage, network, secureStorage} = device;
   const {firebaseAuth, firestore, functions} = firebase;
   const sendCall = createFunctionCaller(functions);
   const events = new EventEmitter();
@@ -46,7 +46,11 @@ export function createBackendServices({firebase, device}) {
       cad: createCadClient({userId, callFunction, secureStorage}),
       pinRepository: createPinRepository({firestore, userId}),
       sessionRepository: createSessionRepository({firestore, userId}),
-      spaceRepository: createSpaceRepository({firestore, userId}),
+      spaceRepository: createSpaceRepository({
+        firestore,
+        userId,
+        computeChecksum,
+      }),
     }),
   };
 }

@@ -12,6 +12,8 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 
+import {decodeLayout, encodeLayout} from './layoutEncoding';
+
 // The rules refuse everything once a session has ended or expired.
 const APP_CODES_BY_SDK_CODE = {
   'permission-denied': 'session/not-found',
@@ -84,17 +86,23 @@ export function createSessionRepository({firestore, userId}) {
       ),
 
     watchLayout: (sessionId, onLayout, onError) =>
-      watchDocument(getLayoutDocument(sessionId), onLayout, onError),
+      watchDocument(
+        getLayoutDocument(sessionId),
+        data => onLayout(decodeLayout(data)),
+        onError,
+      ),
 
     async fetchLayout(sessionId) {
       const snapshot = await getDocFromServer(
         getLayoutDocument(sessionId),
       ).catch(throwAppError);
-      return snapshot.data() ?? EMPTY_SHARED_LAYOUT;
+      return decodeLayout(snapshot.data() ?? EMPTY_SHARED_LAYOUT);
     },
 
     saveLayout: (sessionId, layout) =>
-      setDoc(getLayoutDocument(sessionId), layout).catch(throwAppError),
+      setDoc(getLayoutDocument(sessionId), encodeLayout(layout)).catch(
+        throwAppError,
+      ),
 
     savePose: (sessionId, pose) =>
       setDoc(getDocument(sessionId, 'poses', userId), {

@@ -14,7 +14,6 @@ import {
   createCadId,
   createElementRef,
 } from '../../models/__fixtures__/testStore';
-import {pinsReducer} from '../../pins';
 import {sessionReducer} from '../../session';
 import {TEST_PARAMETERS} from './testParameters';
 
@@ -110,7 +109,6 @@ export function renderBrowsing(
       preloadedState,
       reducers: {
         ...modelReducers,
-        pins: pinsReducer,
         session: sessionReducer,
       },
     },

@@ -1,12 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {openElement} from '../../models';
+import {modelReducers, openElement} from '../../models';
 import {
   createElementRef,
   placeActiveModel,
 } from '../../models/__fixtures__/testStore';
-import {pinsReducer} from '../../pins';
 import {
   createDocument,
   createFailingOperation,
@@ -89,7 +88,7 @@ test('continues past a page that holds only folders', async () => {
 
 test('marks only the pinned document', async () => {
   const pins = {
-    ...pinsReducer(undefined, {type: 'test/started'}),
+    ...modelReducers.pins(undefined, {type: 'test/started'}),
     pinsByDocumentId: {[createDocument('Workbench').documentId]: {}},
   };
   await renderDocuments({preloadedState: {pins}});

@@ -5,6 +5,7 @@ import {createStore} from '../../../store/createStore';
 import {createModelRegistry} from '../loading/createModelRegistry';
 import {placementChanged, viewStateApplied} from '../state/layoutsSlice';
 import {modelLoaded} from '../state/loadStatusSlice';
+import {pinsReplaced} from '../state/pinsSlice';
 import {modelReducers} from '../state/reducers';
 import {selectActiveModel} from '../state/selectors';
 
@@ -83,7 +84,19 @@ export function loadActiveModel(
 
 /** Places the active model at Desk scale, `x` metres from the origin. */
 export function placeActiveModel(store, x) {
-  changeActiveModel(store, {scale: 0.1, offset: {x, y: 0, z: 0}});
+  changeActiveModel(store, {
+    scale: 0.1,
+    offset: {x, y: 0, z: 0},
+    pivotPoint: {x: 0, y: 0, z: 0},
+  });
+}
+
+/** Stores a pin for the active model, without an anchor photo. */
+export function pinActiveModel(store) {
+  const {id, elementRef, placement} = selectActiveModel(store.getState());
+  const {documentId} = elementRef;
+  const pin = {id: 'pin', documentId, placementsByModelId: {[id]: placement}};
+  store.dispatch(pinsReplaced({documentIds: [], pins: [pin]}));
 }
 
 /** A `{getValue, setValue, subscribe}`, such as the network or foreground state. */

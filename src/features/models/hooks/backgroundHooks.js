@@ -1,8 +1,11 @@
 import {useEffect} from 'react';
-import {useStore} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 
+import {useToast} from '../../../components';
+import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
 import {startModelLoading} from '../live/startModelLoading';
+import {selectUploadErrorCodes} from '../state/selectors';
 import {startSpaceSync} from '../sync/startSpaceSync';
 
 function useBackgroundTask(startTask) {
@@ -16,7 +19,18 @@ export function useModelLoading() {
   useBackgroundTask(startModelLoading);
 }
 
-/** While mounted, keeps saved spaces in step with Firestore. */
+const selectHasOversizeSpace = state =>
+  Object.values(selectUploadErrorCodes(state)).includes('space/too-large');
+
+/** While mounted, keeps saved spaces in step with Firestore, and reports one that cannot be. */
 export function useSpaceSync() {
   useBackgroundTask(startSpaceSync);
+  const showToast = useToast();
+  const hasOversizeSpace = useSelector(selectHasOversizeSpace);
+  useEffect(() => {
+    if (hasOversizeSpace) {
+      const message = getErrorMessage({code: 'space/too-large'});
+      showToast({tone: 'warning', message});
+    }
+  }, [hasOversizeSpace, showToast]);
 }

@@ -1,11 +1,14 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
 import {getModelKey} from '../elementRefs';
-import {spacePinChanged} from '../state/layoutsSlice';
 import {checkRequested, retryRequested} from '../state/loadStatusSlice';
-import {selectCurrentSpaceId, selectRecentSpaces} from '../state/selectors';
+import {selectRecentSpaces} from '../state/selectors';
 import {removeModel} from '../state/spaceThunks';
-import {createCadId, createElementRef} from '../__fixtures__/testStore';
+import {
+  createCadId,
+  createElementRef,
+  pinActiveModel,
+} from '../__fixtures__/testStore';
 import {
   GEAR_DRIVE,
   advanceSeconds,
@@ -169,8 +172,7 @@ describe('the cache', () => {
     app = createTestApp({maxSizeBytes: 1});
     const lamp = createElementRef('Lamp');
     await app.openSpace();
-    const spaceId = selectCurrentSpaceId(app.store.getState());
-    app.store.dispatch(spacePinChanged({spaceId, anchorId: 'anchor'}));
+    pinActiveModel(app.store);
     await app.openSpace(createElementRef('Bench'));
     await app.openSpace(lamp);
     const records = await app.services.modelCache.listModels();

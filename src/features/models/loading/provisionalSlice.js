@@ -1,7 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
-import {placementChanged} from '../state/layoutsSlice';
+import {placedAtPin, placementChanged} from '../state/layoutsSlice';
 
 const vectorSchema = z.object({x: z.number(), y: z.number(), z: z.number()});
 
@@ -60,7 +60,9 @@ const provisionalSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(placementChanged, trackPlacementChange),
+    builder
+      .addCase(placementChanged, trackPlacementChange)
+      .addCase(placedAtPin, trackPlacementChange),
   selectors: {
     selectProvisionalPlacement: (state, modelId) => state.placements[modelId],
   },

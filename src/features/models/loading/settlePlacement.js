@@ -6,13 +6,10 @@ import {
   getPivotPoint,
   planSurfaceContact,
 } from '../../../engine/placement';
-import {
-  pivotCorrected,
-  placementChanged,
-  scaleCorrected,
-} from '../state/layoutsSlice';
+import {pivotCorrected, scaleCorrected} from '../state/layoutsSlice';
 import {modelStatusChanged} from '../state/loadStatusSlice';
 import {placeBesideOthers} from '../state/placeBesideOthers';
+import {restOnPinnedSurface, updatePlacement} from '../state/placementThunks';
 import {getInitialScale, isOversize} from '../state/scales';
 import {
   selectCanEditLayout,
@@ -76,7 +73,7 @@ function followGrowth(
     // Placing the model was an edit, which this completes. Opening it was none.
     dispatch(
       placement.offset
-        ? placementChanged({modelId, placement: changes})
+        ? updatePlacement(modelId, changes)
         : scaleCorrected({modelId, scale: changes.scale ?? placement.scale}),
     );
     if (
@@ -114,10 +111,13 @@ export function settlePlacement({modelId, isScaleAutomatic}) {
         restBounds,
       ),
     );
+    if (getState().pins.foundAnchor?.substituteModelId === modelId) {
+      dispatch(restOnPinnedSurface(modelId));
+    }
 
     const settledModel = selectModel(getState(), modelId);
     if (hasOutgrownFullScale(settledModel, provisional)) {
-      dispatch(placementChanged({modelId, placement: {scale: DESK_SCALE}}));
+      dispatch(updatePlacement(modelId, {scale: DESK_SCALE}));
       dispatch(modelStatusChanged({modelId, isFullScaleSuspended: true}));
     }
     if (isPartial) {

@@ -1,6 +1,8 @@
 import {getPivotPoint} from '../../../engine/placement';
 import {advanceSeconds, createTestApp} from '../live/__fixtures__/testApp';
 import {placeBesideOthers} from '../state/placeBesideOthers';
+import {pinsReplaced} from '../state/pinsSlice';
+import {attachToAnchor} from '../state/placementThunks';
 import {selectSharedLayout} from '../state/selectors';
 import {addElement, applySharedLayout} from '../state/spaceThunks';
 import {changeActiveModel, createElementRef} from '../__fixtures__/testStore';
@@ -126,6 +128,21 @@ test('a saved placement is unchanged while its model downloads again', async () 
     missingPartCount: 0,
     placement: SAVED_PLACEMENT,
   });
+});
+
+test('a pin that is found during the download keeps its scale', async () => {
+  await openPartialModel();
+  const {id, elementRef, placement} = app.getModel();
+  const pin = {
+    documentId: elementRef.documentId,
+    anchorData: 'anchor',
+    placementsByModelId: {[id]: {...placement, ...SAVED_PLACEMENT}},
+  };
+  app.store.dispatch(pinsReplaced({documentIds: [], pins: [pin]}));
+  const pose = {position: [0, 0, 0], headingDegrees: 0};
+  app.store.dispatch(attachToAnchor({anchorData: 'anchor', pose}));
+  await advanceSeconds(3);
+  expect(getPlacement().scale).toBe(1);
 });
 
 test("a guest keeps the host's placement", async () => {

@@ -9,12 +9,7 @@ import {z} from 'zod';
 import {createEditReducer} from './createEditReducer';
 import {findEntry, getOpenSpace} from './savedSpaces';
 import {getInitialScale} from './scales';
-import {
-  assignChanges,
-  commitEdit,
-  saveNewSpace,
-  updateListing,
-} from './spaceMutations';
+import {assignChanges, commitEdit, saveNewSpace} from './spaceMutations';
 import {applyCadVisibility, replacePartIds} from './viewStates';
 
 /** Accepts any subset of the fields of `schema`, each with a defined value. */
@@ -39,6 +34,16 @@ function changePlacement(layouts, {modelId, placement}, timestamp) {
   if (entry && assignChanges(entry.placement, placement)) {
     commitEdit(layouts, timestamp);
   }
+}
+
+function changePlacementAtPin(layouts, payload, timestamp) {
+  const {modelId, placement, origin, displayedPlacements} = payload;
+  layouts.origin = origin;
+  for (const [id, displayedPlacement] of Object.entries(displayedPlacements)) {
+    assignChanges(findEditableEntry(layouts, id).placement, displayedPlacement);
+  }
+  assignChanges(findEditableEntry(layouts, modelId).placement, placement);
+  commitEdit(layouts, timestamp);
 }
 
 function applyViewState(layouts, {modelId, viewState, isUndoable}, timestamp) {
@@ -73,6 +78,21 @@ export const entryReducers = {
     z.strictObject({
       modelId: z.string(),
       placement: createChangesSchema(placementSchema),
+    }),
+  ),
+
+  // Takes the place of `placementChanged` while a pin is found. The pins slice
+  // reads `pinUpdate`, whose placement is in the anchor frame.
+  placedAtPin: createEditReducer(
+    changePlacementAtPin,
+    z.strictObject({
+      modelId: z.string(),
+      placement: createChangesSchema(placementSchema),
+      origin: z.looseObject({}),
+      displayedPlacements: z.record(z.string(), placementSchema),
+      pinUpdate: z
+        .strictObject({documentId: z.string(), placement: placementSchema})
+        .nullable(),
     }),
   ),
 
@@ -123,10 +143,7 @@ export function updateLoadedEntry(layouts, {payload, meta}) {
 
   if (space === layouts.draftSpace) {
     saveNewSpace(layouts, meta.timestamp);
-  } else if (space !== layouts.sessionSpace) {
-    updateListing(space);
-    if (hasRenamedParts) {
-      commitEdit(layouts, meta.timestamp);
-    }
+  } else if (space !== layouts.sessionSpace && hasRenamedParts) {
+    commitEdit(layouts, meta.timestamp);
   }
 }

@@ -1,31 +1,25 @@
-import {createSlice, current} from '@reduxjs/toolkit';
+import {createSlice} from '@reduxjs/toolkit';
 import {
   LAYOUT_SCHEMA_VERSION,
   savedSpaceSchema,
 } from 'dryfit-functions/shared/layoutSchema';
 import {z} from 'zod';
 
+import {compressLayout, decompressLayout} from '../../../engine/layouts';
 import {createEditReducer} from './createEditReducer';
 import {entryReducers, updateLoadedEntry} from './entryReducers';
 import {modelLoaded, spaceClosed} from './loadStatusSlice';
 import {migrateSpace} from './migrations';
-import {getOpenSpace} from './savedSpaces';
+import {savedSpaceReducers} from './savedSpaceReducers';
+import {isArranged, isPlaced} from './savedSpaces';
+import {hasUnsentEdits} from './spaceFields';
 import {
+  closeOwnSpace,
   commitEdit,
-  markEdited,
   markRecent,
   openSpace,
-  redactEntries,
-  redactSpace,
   saveNewSpace,
 } from './spaceMutations';
-
-const NO_OPEN_SPACE = {
-  openSpaceId: null,
-  draftSpace: null,
-  sessionSpace: null,
-  undoEntry: null,
-};
 
 /**
  * The only copy of every layout. Only `spaces` and `recencyRanks` are stored.
@@ -34,48 +28,66 @@ const NO_OPEN_SPACE = {
  * @property {Object<string, Space>} spaces The saved spaces by id.
  * @property {Object<string, number>} recencyRanks By space id; the space that this
  *   phone opened, edited or downloaded last has the highest rank.
+ * @property {Object<string, string>} uploadErrorCodes By space id; why its last
+ *   upload failed.
  * @property {?string} openSpaceId The user's own open space.
- * @property {?{id, models}} draftSpace That space while its layout is not a
- *   saved one. Its first edit, or a new set's first load, moves it into `spaces`.
+ * @property {?{id, arrangementId, models}} draftSpace That space while its layout
+ *   is not a saved one. Its first edit, or a new set's first load, saves it.
  * @property {?{models}} sessionSpace The host's layout, which a guest sees instead.
  * @property {?{position, headingDegrees, source}} origin The space frame in the
- *   world frame; null until a tap or a pin sets it.
+ *   world frame; null until a tap sets it. A found pin overrides it: see `selectOrigin`.
  * @property {?object} undoEntry What Undo restores: `{kind: 'viewState', modelId,
  *   viewState}` or `{kind: 'removal', modelId, entry, index, removedAt}`.
  */
 const initialState = {
-  ...NO_OPEN_SPACE,
-  origin: null,
   spaces: {},
   recencyRanks: {},
+  uploadErrorCodes: {},
+  openSpaceId: null,
+  draftSpace: null,
+  sessionSpace: null,
+  origin: null,
+  undoEntry: null,
 };
 
-const isPlaced = entry => entry.placement.offset !== null;
+// If the set has a saved arrangement, only the user's next edit replaces it.
+function changeOpenSet(layouts, {space, origin}, timestamp) {
+  openSpace(layouts, space);
+  layouts.origin = origin;
+  if (isArranged(space) && !isArranged(layouts.spaces[space.id])) {
+    commitEdit(layouts, timestamp);
+  }
+  markRecent(layouts, space.id);
+}
 
-// The remaining models stay where they are. If they have a saved layout as a
-// set, `spaceId`, only the user's next edit replaces it.
-function removeEntry(layouts, {modelId, spaceId}, timestamp) {
-  const previousEntries = current(getOpenSpace(layouts)).models;
-  const index = previousEntries.findIndex(({id}) => id === modelId);
-  const models = previousEntries.filter(({id}) => id !== modelId);
-  const savedSpace = layouts.spaces[layouts.openSpaceId];
-  // A set that was abandoned before it was arranged is not worth listing.
-  if (savedSpace && !savedSpace.models.every(isPlaced)) {
-    redactSpace(savedSpace, timestamp);
+// A set that is left before it was arranged or edited is not worth listing.
+function discardAbandonedSpace({openSpaceId, recencyRanks, spaces}) {
+  const space = spaces[openSpaceId];
+  if (
+    space?.revision === null &&
+    !isArranged(space) &&
+    !hasUnsentEdits(space)
+  ) {
+    delete spaces[openSpaceId];
+    delete recencyRanks[openSpaceId];
   }
-  if (models.length === 0) {
-    Object.assign(layouts, NO_OPEN_SPACE);
+}
+
+function removeEntry(layouts, {entry, index, space, origin}, timestamp) {
+  discardAbandonedSpace(layouts);
+  if (space.models.length === 0) {
+    closeOwnSpace(layouts);
+    layouts.origin = origin;
   } else {
-    openSpace(layouts, {id: spaceId, models});
-    markRecent(layouts, spaceId);
+    changeOpenSet(layouts, {space, origin}, timestamp);
   }
-  if (models.some(isPlaced)) {
+  if (space.models.some(isPlaced)) {
     saveNewSpace(layouts, timestamp);
   }
   layouts.undoEntry = {
     kind: 'removal',
-    modelId,
-    entry: previousEntries[index],
+    modelId: entry.id,
+    entry,
     index,
     removedAt: timestamp,
   };
@@ -87,12 +99,15 @@ const openSpaceReducers = {
     layouts.origin = null;
   },
 
-  modelAdded(layouts, {payload: {space}}) {
-    openSpace(layouts, space);
-    markRecent(layouts, space.id);
-  },
+  modelAdded: createEditReducer(changeOpenSet),
 
   modelRemoved: createEditReducer(removeEntry),
+
+  spaceDetached: createEditReducer((layouts, {space, origin}, timestamp) => {
+    openSpace(layouts, space);
+    layouts.origin = origin;
+    commitEdit(layouts, timestamp);
+  }),
 
   // A host reopens the shared space by id after a restart, so it must be saved.
   spaceShared: createEditReducer((layouts, _payload, timestamp) =>
@@ -123,65 +138,6 @@ const openSpaceReducers = {
   },
 };
 
-const savedSpaceReducers = {
-  spacePinChanged: createEditReducer(
-    (layouts, {spaceId, anchorId}, timestamp) => {
-      if (anchorId !== null && spaceId === layouts.draftSpace?.id) {
-        commitEdit(layouts, timestamp);
-      }
-      const space = layouts.spaces[spaceId];
-      if (space && space.anchorId !== anchorId) {
-        Object.assign(space, {anchorId, pinned: anchorId !== null});
-        markEdited(space, timestamp);
-      }
-    },
-  ),
-
-  spaceUploaded({spaces}, {payload: {id, editCount, updatedAt}}) {
-    spaces[id].syncedEditCount = editCount;
-    spaces[id].syncedAt = updatedAt;
-  },
-
-  // Replaces the local copies. The last of `remoteSpaces` becomes the most recent.
-  spacesDownloaded(layouts, {payload: remoteSpaces}) {
-    for (const remoteSpace of remoteSpaces) {
-      const {id} = remoteSpace;
-      // A pin belongs to the phone that holds its anchor.
-      const {anchorId = null, editCount = 0} = layouts.spaces[id] ?? {};
-      layouts.spaces[id] = {
-        ...remoteSpace,
-        anchorId,
-        pinned: anchorId !== null,
-        editCount,
-        syncedEditCount: editCount,
-      };
-      markRecent(layouts, id);
-      if (layouts.draftSpace?.id === id) {
-        layouts.draftSpace = null;
-      }
-    }
-  },
-
-  documentAccessLost: createEditReducer((layouts, documentId, timestamp) => {
-    Object.values(layouts.spaces)
-      .filter(space => space.documentKey.includes(documentId))
-      .forEach(space => redactSpace(space, timestamp, documentId));
-    if (layouts.draftSpace) {
-      redactEntries(layouts.draftSpace, documentId);
-    }
-    if (layouts.undoEntry?.entry?.elementRef.documentId === documentId) {
-      layouts.undoEntry = null;
-    }
-  }),
-
-  cadDataPurged: createEditReducer((layouts, _payload, timestamp) => {
-    Object.assign(layouts, NO_OPEN_SPACE, {origin: null});
-    Object.values(layouts.spaces).forEach(space =>
-      redactSpace(space, timestamp),
-    );
-  }),
-};
-
 const layoutsSlice = createSlice({
   name: 'layouts',
   initialState,
@@ -204,6 +160,8 @@ export const layoutsCollections = [
     schema: savedSpaceSchema,
     schemaVersion: LAYOUT_SCHEMA_VERSION,
     migrateRecord: migrateSpace,
+    encodeRecord: compressLayout,
+    decodeRecord: decompressLayout,
   },
   {field: 'recencyRanks', schema: z.number()},
 ];
@@ -215,16 +173,21 @@ export const {
   modelRemoved,
   originChanged,
   pivotCorrected,
+  placedAtPin,
   placementChanged,
   scaleCorrected,
   sharedLayoutEntered,
   sharedLayoutLeft,
   sharedLayoutUpdated,
+  spaceDeleted,
+  spaceDetached,
   spaceOpened,
   spacePinChanged,
+  spaceRenamed,
   spacesDownloaded,
   spaceShared,
   spaceUploaded,
+  spaceUploadFailed,
   undoEntryCleared,
   viewStateApplied,
 } = layoutsSlice.actions;

@@ -1,6 +1,7 @@
 import {pick} from 'es-toolkit/object';
 
 import {getModelKey} from '../elementRefs';
+import {listLayoutKeys} from './spaceFields';
 
 // Version 1 had flat entries without X-ray. Only those of a session had an id,
 // which was random, and a section.
@@ -29,16 +30,19 @@ function migrateVersion1Entry(entry) {
   };
 }
 
-/** Converts a space of `schemaVersion`, from storage or Firestore, to the current one. */
-export function migrateSpace(space, schemaVersion) {
-  if (schemaVersion !== 1) {
-    return space;
-  }
+/** Converts a version 1 space, from storage or Firestore, to the current version. */
+export function migrateSpace(space) {
+  const models = space.models.map(migrateVersion1Entry);
+  // Version 1 did not record which fields an unsent edit had changed.
+  const unsentKeys =
+    space.syncedAt === space.updatedAt ? [] : listLayoutKeys(models);
   return {
-    ...space,
-    editCount: space.syncedAt === space.updatedAt ? 0 : 1,
-    syncedEditCount: 0,
-    models: space.models.map(migrateVersion1Entry),
+    ...pick(space, ['id', 'documentKey', 'anchorId', 'updatedAt']),
+    name: null,
+    arrangementId: space.id,
+    revision: null,
+    unsentEdits: Object.fromEntries(unsentKeys.map(key => [key, 1])),
+    models,
   };
 }
 

@@ -1,6 +1,6 @@
 import {planAdjacentPlacement} from '../../../engine/placement';
 import {modelPlacedAdjacent} from '../loading/provisionalSlice';
-import {placementChanged} from './layoutsSlice';
+import {updatePlacement} from './placementThunks';
 import {selectModels} from './selectors';
 
 /** Places the model `modelId` to the right of all other models. */
@@ -20,9 +20,7 @@ export function placeBesideOthers(modelId, overrides) {
         ({id, layout}) => id !== modelId && layout.offset,
       );
       const placement = planAdjacentPlacement({...model, placedModels});
-      dispatch(
-        placementChanged({modelId, placement: {...placement, ...overrides}}),
-      );
+      dispatch(updatePlacement(modelId, {...placement, ...overrides}));
       dispatch(modelPlacedAdjacent(modelId));
     }
   };

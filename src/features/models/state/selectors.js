@@ -1,16 +1,19 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {LAYOUT_SCHEMA_VERSION} from 'dryfit-functions/shared/layoutSchema';
+import {keyBy, uniqBy} from 'es-toolkit/array';
 import {mapValues} from 'es-toolkit/object';
 
 import {INITIAL_LOAD_STATUS} from './loadStatusSlice';
-import {getOpenSpace, includesModels} from './savedSpaces';
+import {applyFoundPin, listPinnedModels} from './pinnedLayout';
+import {getOpenSpace, getSetKey, includesModels, isListed} from './savedSpaces';
+import {hasUnsentEdits} from './spaceFields';
 
 const MAX_RECENT_SPACE_COUNT = 20;
 const HIGHLIGHT_COLOR = '#3ECF8E';
 const NO_ENTRIES = [];
 
-export const selectOrigin = state => state.layouts.origin;
 export const selectSavedSpaces = state => state.layouts.spaces;
+export const selectUploadErrorCodes = state => state.layouts.uploadErrorCodes;
 export const selectUndoEntry = state => state.layouts.undoEntry;
 export const selectLiveStatus = state => state.loadStatus.liveStatus;
 
@@ -21,8 +24,20 @@ export const selectCanEditLayout = state => !state.layouts.sessionSpace;
 export const selectCurrentSpaceId = state =>
   getOpenSpace(state.layouts)?.id ?? null;
 
-export const selectLayoutEntries = state =>
-  getOpenSpace(state.layouts)?.models ?? NO_ENTRIES;
+const selectPinnedLayout = createSelector(
+  [
+    state => getOpenSpace(state.layouts)?.models ?? NO_ENTRIES,
+    state => state.layouts.origin,
+    state => state.pins,
+  ],
+  applyFoundPin,
+);
+
+/** The entries of the open space, with the placements of the found pin. */
+export const selectLayoutEntries = state => selectPinnedLayout(state).entries;
+
+/** The space frame in the world frame, from a tap or the found pin; else null. */
+export const selectOrigin = state => selectPinnedLayout(state).origin;
 
 // Memoized, so that a change to one model keeps the identity of the others.
 const joinModel = weakMapMemoize((entry, {deniedElementRef, ...status}) => ({
@@ -48,6 +63,22 @@ export const selectActiveModel = state =>
   selectModels(state)[0] ??
   null;
 
+/** The id of a loaded model that the found pin positions and that has no pivot for it yet. */
+export function selectUnrestedModelId(state) {
+  const {pins} = state;
+  if (!pins.foundAnchor) {
+    return undefined;
+  }
+  // A partial model keeps its own pinned pivot, but cannot use another element's.
+  const canRest = ({id, sizeMeters, missingPartCount}) =>
+    sizeMeters &&
+    (missingPartCount === 0 || id === pins.foundAnchor.substituteModelId);
+  return listPinnedModels(selectModels(state), pins)
+    .map(({entry}) => entry)
+    .filter(canRest)
+    .find(model => !pins.foundAnchor.pivotsByModelId[model.id])?.id;
+}
+
 /** The Selection, or null. */
 export function selectSelection(state) {
   const {selectedPart} = state.selection;
@@ -63,31 +94,39 @@ export const selectHighlightEffects = createSelector(
     })),
 );
 
-/** Every saved space, the last used first. Those without a rank follow, by date. */
+/** The saved space of each set, the last used first. Those without a rank follow, by date. */
 export const selectSpacesByRecency = createSelector(
   [selectSavedSpaces, state => state.layouts.recencyRanks],
   (spacesById, ranks) =>
-    Object.values(spacesById).sort(
-      (first, second) =>
-        (ranks[second.id] ?? 0) - (ranks[first.id] ?? 0) ||
-        second.updatedAt - first.updatedAt,
+    uniqBy(
+      Object.values(spacesById).sort(
+        (first, second) =>
+          (ranks[second.id] ?? 0) - (ranks[first.id] ?? 0) ||
+          second.updatedAt - first.updatedAt,
+      ),
+      space => getSetKey(space.models),
     ),
+);
+
+/** The spaces that have unsent edits, by id. */
+export const selectUnsentSpaces = createSelector(
+  [selectSpacesByRecency],
+  spaces => keyBy(spaces.filter(hasUnsentEdits), space => space.id),
 );
 
 /**
  * The last used first. A set is built one model at a time, so a space that a
- * more recent one contains is left out.
+ * more recent one contains is left out. A named space is always listed.
  */
 export const selectRecentSpaces = createSelector(
   [selectSpacesByRecency],
   spaces => {
     const recentSpaces = [];
-    for (const space of spaces) {
-      if (
-        recentSpaces.length < MAX_RECENT_SPACE_COUNT &&
-        space.isListed &&
-        !recentSpaces.some(recent => includesModels(recent, space.models))
-      ) {
+    for (const space of spaces.filter(isListed)) {
+      const isOmitted =
+        recentSpaces.length >= MAX_RECENT_SPACE_COUNT ||
+        recentSpaces.some(recent => includesModels(recent, space.models));
+      if (space.name || !isOmitted) {
         recentSpaces.push(space);
       }
     }
@@ -101,11 +140,11 @@ export const selectSharedLayout = createSelector(
   models => ({schemaVersion: LAYOUT_SCHEMA_VERSION, models}),
 );
 
-/** The downloads that eviction must keep: open models and pinned spaces. */
+/** The downloads that eviction must keep: open models and pinned ones. */
 export function selectProtectedModelKeys(state) {
-  const pinnedEntries = Object.values(selectSavedSpaces(state))
-    .filter(space => space.pinned)
-    .flatMap(space => space.models);
-  const entries = [...selectLayoutEntries(state), ...pinnedEntries];
-  return [...new Set(entries.map(entry => entry.id))];
+  const openIds = selectLayoutEntries(state).map(entry => entry.id);
+  const pinnedIds = Object.values(state.pins.pinsByDocumentId).flatMap(pin =>
+    Object.keys(pin.placementsByModelId),
+  );
+  return [...new Set([...openIds, ...pinnedIds])];
 }

@@ -1,26 +1,12 @@
-import {current} from '@reduxjs/toolkit';
+import {current, original} from '@reduxjs/toolkit';
 import {omit} from 'es-toolkit/object';
 import {isEqual} from 'es-toolkit/predicate';
 
 import {getDocumentKey} from '../elementRefs';
+import {findEntry, hasSameLayout, isArranged} from './savedSpaces';
+import {listChangedKeys, listElementRefKeys} from './spaceFields';
 
 // These functions change Immer drafts of the layouts slice.
-
-const REDACTED_FIELDS = {
-  documentName: 'Document',
-  name: 'Model',
-  versionName: null,
-  configurationName: null,
-  microversionId: null,
-};
-
-const NEW_SPACE_FIELDS = {
-  anchorId: null,
-  pinned: false,
-  editCount: 0,
-  syncedEditCount: 0,
-  syncedAt: null,
-};
 
 /** Assigns the `fields` that differ by value, and returns whether any did. */
 export function assignChanges(draft, fields) {
@@ -32,9 +18,11 @@ export function assignChanges(draft, fields) {
   return changes.length > 0;
 }
 
-export function markEdited(space, timestamp) {
-  space.editCount++;
-  space.updatedAt = timestamp;
+export function markEdited(space, fieldKeys, timestamp) {
+  for (const fieldKey of fieldKeys) {
+    space.unsentEdits[fieldKey] = (space.unsentEdits[fieldKey] ?? 0) + 1;
+    space.updatedAt = timestamp;
+  }
 }
 
 /** Moves a saved space to the top of the recent list. This is not an edit. */
@@ -45,51 +33,22 @@ export function markRecent({recencyRanks, spaces}, spaceId) {
   }
 }
 
-function isRedacted({elementRef}) {
-  return Object.entries(REDACTED_FIELDS).every(
-    ([name, value]) => elementRef[name] === value,
-  );
-}
-
-export function updateListing(space) {
-  space.isListed = !space.models.some(isRedacted);
-}
-
-/** Drops the CAD names of the entries from `documentId`, or of all without it. */
-export function redactEntries({models}, documentId) {
-  models
-    .filter(entry => !documentId || entry.elementRef.documentId === documentId)
-    .forEach(entry => Object.assign(entry.elementRef, REDACTED_FIELDS));
-}
-
-/**
- * As `redactEntries`, and takes the saved `space` off the recent list. Its layout
- * applies again if the user regains access and opens the same elements.
- */
-export function redactSpace(space, timestamp, documentId) {
-  const previousSpace = current(space);
-  redactEntries(space, documentId);
-  space.isListed = false;
-  if (!isEqual(current(space), previousSpace)) {
-    markEdited(space, timestamp);
-  }
-}
-
-function hasSameLayout(firstEntries, secondEntries) {
-  const omitNames = entry => omit(entry, ['elementRef']);
-  return isEqual(firstEntries.map(omitNames), secondEntries.map(omitNames));
+export function closeOwnSpace(layouts) {
+  layouts.openSpaceId = null;
+  layouts.draftSpace = null;
+  layouts.undoEntry = null;
 }
 
 /**
  * Opens the saved space `id` if it has the layout of `models`. Otherwise opens
  * `models` as a draft, which leaves every saved space as it is.
  */
-export function openSpace(layouts, {id, models}) {
+export function openSpace(layouts, {id, arrangementId, models}) {
   const savedSpace = layouts.spaces[id];
   const isSaved =
     savedSpace && hasSameLayout(current(savedSpace).models, models);
   layouts.openSpaceId = id;
-  layouts.draftSpace = isSaved ? null : {id, models};
+  layouts.draftSpace = isSaved ? null : {id, arrangementId, models};
   layouts.sessionSpace = null;
   layouts.undoEntry = null;
   if (isSaved) {
@@ -99,32 +58,51 @@ export function openSpace(layouts, {id, models}) {
         omit(models[index].elementRef, ['microversionId']),
       ),
     );
-    updateListing(savedSpace);
     markRecent(layouts, id);
   }
 }
 
 function saveDraft(layouts, timestamp) {
-  const {draftSpace, openSpaceId, spaces} = layouts;
-  spaces[openSpaceId] = {
-    ...(spaces[openSpaceId] ?? NEW_SPACE_FIELDS),
-    ...draftSpace,
-    documentKey: getDocumentKey(
-      draftSpace.models.map(entry => entry.elementRef),
-    ),
+  const {draftSpace, spaces} = current(layouts);
+  const {id, arrangementId, models} = draftSpace;
+  const isRearranged = models.some(
+    entry =>
+      !isEqual(entry.placement, findEntry(spaces[id], entry.id)?.placement),
+  );
+  layouts.spaces[id] ??= {
+    id,
+    documentKey: getDocumentKey(models.map(entry => entry.elementRef)),
+    name: null,
+    anchorId: null,
+    revision: null,
+    unsentEdits: {},
     updatedAt: timestamp,
   };
+  layouts.spaces[id].models = models;
+  if (isRearranged) {
+    layouts.spaces[id].arrangementId = arrangementId;
+  }
   layouts.draftSpace = null;
-  updateListing(spaces[openSpaceId]);
 }
 
-/** Records an edit of the user's open space. A draft becomes the saved space of its id. */
+/**
+ * Marks what the current action has changed in the user's open space as unsent.
+ * A draft becomes the saved space of its id.
+ */
 export function commitEdit(layouts, timestamp) {
+  const {openSpaceId} = layouts;
   if (layouts.draftSpace) {
     saveDraft(layouts, timestamp);
   }
-  markEdited(layouts.spaces[layouts.openSpaceId], timestamp);
-  markRecent(layouts, layouts.openSpaceId);
+  const previousSpace = original(layouts).spaces[openSpaceId];
+  const space = current(layouts).spaces[openSpaceId];
+  const fieldKeys = listChangedKeys(previousSpace, space);
+  // Arranging a set anew lists it again on every phone, if it was deleted.
+  if (isArranged(space) && !isArranged(previousSpace)) {
+    fieldKeys.push(...listElementRefKeys(space.models));
+  }
+  markEdited(layouts.spaces[openSpaceId], fieldKeys, timestamp);
+  markRecent(layouts, openSpaceId);
 }
 
 /**

@@ -1,31 +1,40 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {AppError} from 'dryfit-functions/shared/AppError';
 import {
-  DEFAULT_PLACEMENT,
-  DEFAULT_VIEW_STATE,
   MAX_MODEL_COUNT,
   sharedLayoutSchema,
 } from 'dryfit-functions/shared/layoutSchema';
 
 import {getModelKey} from '../elementRefs';
+import {getAdjustedOrigin} from './getAdjustedOrigin';
 import {
   modelAdded,
   modelRemoved,
   sharedLayoutEntered,
   sharedLayoutLeft,
   sharedLayoutUpdated,
+  spaceDeleted,
+  spaceDetached,
   spaceOpened,
   undoEntryCleared,
   viewStateApplied,
 } from './layoutsSlice';
 import {migrateSharedLayout} from './migrations';
-import {findEntry, findSingleEntry, findSpace} from './savedSpaces';
+import {applyFoundPin} from './pinnedLayout';
+import {
+  createEntry,
+  findEntry,
+  findSingleEntry,
+  findSpace,
+  isArranged,
+} from './savedSpaces';
 import {modelActivated} from './selectionSlice';
 import {
   selectActiveModel,
   selectCanEditLayout,
   selectLayoutEntries,
   selectModel,
+  selectOrigin,
   selectSavedSpaces,
   selectSharedLayout,
   selectSpacesByRecency,
@@ -38,18 +47,14 @@ function assertCanEditLayout(state) {
   }
 }
 
-function createEntry(elementRef, scale = null) {
+/** Returns `models` as a space to open, with the id of their saved space if any. */
+function createDraft(state, models, createUuid) {
+  const savedSpace = findSpace(selectSpacesByRecency(state), models);
   return {
-    id: getModelKey(elementRef),
-    elementRef,
-    placement: {...DEFAULT_PLACEMENT, scale},
-    viewState: DEFAULT_VIEW_STATE,
+    id: savedSpace?.id ?? createUuid(),
+    arrangementId: createUuid(),
+    models,
   };
-}
-
-/** The id of the saved space that holds the models of `entries`, or a new one. */
-function getSpaceId(state, entries, createUuid) {
-  return findSpace(selectSpacesByRecency(state), entries)?.id ?? createUuid();
 }
 
 /** Replaces the open models with one element, in its saved layout if any. */
@@ -59,39 +64,64 @@ export function openElement(elementRef) {
     const newEntry = createEntry(elementRef);
     const savedEntry = findSingleEntry(selectSpacesByRecency(state), newEntry);
     const models = [{...(savedEntry ?? newEntry), elementRef}];
-    dispatch(spaceOpened({id: getSpaceId(state, models, createUuid), models}));
+    dispatch(spaceOpened(createDraft(state, models, createUuid)));
   };
 }
 
+/** Does nothing if the space was discarded, as a host's emptied one can be. */
 export function openSavedSpace(spaceId) {
   return (dispatch, getState) => {
-    dispatch(spaceOpened(selectSavedSpaces(getState())[spaceId]));
+    const space = selectSavedSpaces(getState())[spaceId];
+    if (space) {
+      dispatch(spaceOpened(space));
+    }
   };
 }
 
-function createExtendedSpace(state, elementRef, createUuid) {
+/** Deletes the name and layout of a saved space on every phone. Pins stay. */
+export function deleteSavedSpace(spaceId) {
+  return (dispatch, _getState, {createUuid}) => {
+    dispatch(spaceDeleted({spaceId, arrangementId: createUuid()}));
+  };
+}
+
+/** Saves the layout on screen, so that nothing moves when the found pin is removed. */
+export function detachFromAnchor() {
+  return (dispatch, getState, {createUuid}) => {
+    const state = getState();
+    const entries = selectLayoutEntries(state);
+    if (state.pins.foundAnchor && entries.length > 0) {
+      const space = createDraft(state, entries, createUuid);
+      dispatch(spaceDetached({space, origin: selectOrigin(state)}));
+    }
+  };
+}
+
+/** Returns the `{entries, origin}` of the open models together with `elementRef`. */
+function extendLayout(state, elementRef) {
+  const origin = selectOrigin(state);
   const entries = [
     ...selectLayoutEntries(state),
     createEntry(elementRef, selectActiveModel(state).placement.scale),
   ];
-  const space = findSpace(selectSpacesByRecency(state), entries);
-  const placedEntries =
-    space?.models.filter(entry => entry.placement.offset) ?? [];
-  // It takes two placed models to make an arrangement worth restoring.
-  const savedEntries = placedEntries.length > 1 ? placedEntries : [];
+  const savedSpace = findSpace(selectSpacesByRecency(state), entries);
+  if (!isArranged(savedSpace)) {
+    return applyFoundPin(entries, origin, state.pins);
+  }
+  const savedEntries = entries.map(entry => ({
+    ...findEntry(savedSpace, entry.id),
+    elementRef: entry.elementRef,
+  }));
   return {
-    id: space?.id ?? createUuid(),
-    models: entries.map(entry => ({
-      ...(savedEntries.find(({id}) => id === entry.id) ?? entry),
-      elementRef: entry.elementRef,
-    })),
+    entries: savedEntries,
+    origin: getAdjustedOrigin(origin, entries, savedEntries),
   };
 }
 
 /**
  * Adds an element to the open models, makes it active and returns its model id.
- * A set that was arranged before gets its saved layout; otherwise the open
- * models stay where they are. An element that is already open is not repeated.
+ * A set that was arranged before gets its saved layout around the first model;
+ * otherwise the open models stay where they are. An open element is not repeated.
  */
 export function addElement(elementRef) {
   return (dispatch, getState, {createUuid}) => {
@@ -104,8 +134,9 @@ export function addElement(elementRef) {
     } else if (modelCount === 0) {
       dispatch(openElement(elementRef));
     } else if (modelCount < MAX_MODEL_COUNT) {
-      const space = createExtendedSpace(state, elementRef, createUuid);
-      dispatch(modelAdded({modelId, space}));
+      const {entries, origin} = extendLayout(state, elementRef);
+      const space = createDraft(state, entries, createUuid);
+      dispatch(modelAdded({modelId, space, origin}));
     } else {
       throw new AppError(
         'space/full',
@@ -121,12 +152,18 @@ export function removeModel(modelId) {
   return (dispatch, getState, {createUuid}) => {
     const state = getState();
     assertCanEditLayout(state);
-    if (selectModel(state, modelId)) {
-      const entries = selectLayoutEntries(state).filter(
-        ({id}) => id !== modelId,
+    const entries = selectLayoutEntries(state);
+    const index = entries.findIndex(({id}) => id === modelId);
+    if (index !== -1) {
+      const models = entries.filter(({id}) => id !== modelId);
+      dispatch(
+        modelRemoved({
+          entry: entries[index],
+          index,
+          space: createDraft(state, models, createUuid),
+          origin: selectOrigin(state),
+        }),
       );
-      const spaceId = getSpaceId(state, entries, createUuid);
-      dispatch(modelRemoved({modelId, spaceId}));
     }
   };
 }
@@ -143,8 +180,9 @@ export function undoEdit() {
       const {entry, index} = undoEntry;
       const models = [...selectLayoutEntries(state)];
       models.splice(index, 0, entry);
-      const space = {id: getSpaceId(state, models, createUuid), models};
-      dispatch(modelAdded({modelId: entry.id, space}));
+      const space = createDraft(state, models, createUuid);
+      const origin = selectOrigin(state);
+      dispatch(modelAdded({modelId: entry.id, space, origin}));
     }
     dispatch(undoEntryCleared());
   };

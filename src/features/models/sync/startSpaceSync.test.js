@@ -1,186 +1,169 @@
+import {AppError} from 'dryfit-functions/shared/AppError';
+
+import {selectUploadErrorCodes} from '../state/selectors';
+import {deleteSavedSpace, openElement} from '../state/spaceThunks';
+import {createSpaceServer} from '../__fixtures__/testSpaceServer';
+import {createModelsStore, placeActiveModel} from '../__fixtures__/testStore';
 import {VERSION_1_ENTRY} from '../__fixtures__/version1Layouts';
-import {selectRecentSpaces, selectSavedSpaces} from '../state/selectors';
-import {openElement} from '../state/spaceThunks';
 import {
-  createElementRef,
-  createModelsStore,
-  createObservableValue,
-  placeActiveModel,
-} from '../__fixtures__/testStore';
+  GEAR,
+  listOffsets,
+  startPhone,
+  waitForSync,
+} from './__fixtures__/testSync';
 import {startSpaceSync} from './startSpaceSync';
 
-let remoteSpaces;
+let server;
+let phone;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  remoteSpaces = new Map();
+  server = createSpaceServer();
+  phone = startPhone(server);
 });
 
 afterEach(() => jest.useRealTimers());
 
-function startPhone({spaces, isOnline = true} = {}) {
-  const online = createObservableValue(isOnline);
-  const saveSpace = jest.fn(async space =>
-    remoteSpaces.set(space.id, {...space, schemaVersion: 2}),
-  );
-  const app = createModelsStore({
-    spaces,
-    services: {
-      network: {isOnline: online.getValue, subscribe: online.subscribe},
-      spaceRepository: {
-        saveSpace,
-        listSpaces: async () => [...remoteSpaces.values()],
-      },
-    },
-  });
-  return {store: app.store, online, saveSpace, stopSync: startSpaceSync(app)};
-}
-
-async function placeGear({store}, x) {
-  store.dispatch(openElement(createElementRef('Gear')));
-  placeActiveModel(store, x);
-  await waitForSync();
-}
-
-function restartPhone({store, stopSync}) {
-  stopSync();
-  return startPhone({spaces: selectSavedSpaces(store.getState())});
-}
-
-const waitForSync = () => jest.advanceTimersByTimeAsync(10_000);
-const getOffsets = spaces =>
-  Array.from(spaces, space => space.models[0].placement.offset.x);
-const getLocalOffsets = ({store}) =>
-  getOffsets(selectRecentSpaces(store.getState()));
+const listRemoteOffsets = () => server.listDocuments().flatMap(listOffsets);
+const listErrorCodes = () =>
+  Object.values(selectUploadErrorCodes(phone.store.getState()));
 
 test('sends a run of changes as one write', async () => {
-  const phone = startPhone();
-  phone.store.dispatch(openElement(createElementRef('Gear')));
+  phone.store.dispatch(openElement(GEAR));
   [1, 2, 3].forEach(x => placeActiveModel(phone.store, x));
   await waitForSync();
-  expect(phone.saveSpace).toHaveBeenCalledTimes(1);
-  expect(getOffsets(remoteSpaces.values())).toEqual([3]);
+  expect(server.getWriteCount()).toBe(1);
+  expect(listRemoteOffsets()).toEqual([3]);
 });
 
 test('sends a layout changed offline on reconnecting', async () => {
-  const phone = startPhone({isOnline: false});
-  await placeGear(phone, 1);
-  expect(phone.saveSpace).not.toHaveBeenCalled();
-  phone.online.setValue(true);
-  await waitForSync();
-  expect(getOffsets(remoteSpaces.values())).toEqual([1]);
+  phone.online.setValue(false);
+  await phone.placeModels(1);
+  expect(phone.updateSpace).not.toHaveBeenCalled();
+  await phone.reconnectNetwork();
+  expect(listRemoteOffsets()).toEqual([1]);
 });
 
 test('sends an unacknowledged layout after a restart', async () => {
-  const phone = startPhone();
-  phone.saveSpace.mockReturnValue(new Promise(() => {}));
-  await placeGear(phone, 1);
-  restartPhone(phone);
+  phone.updateSpace.mockReturnValue(new Promise(() => {}));
+  await phone.placeModels(1);
+  phone.restartApp();
   await waitForSync();
-  expect(getOffsets(remoteSpaces.values())).toEqual([1]);
+  expect(listRemoteOffsets()).toEqual([1]);
 });
 
 test('holds later changes until the write in flight settles', async () => {
-  const phone = startPhone();
-  phone.saveSpace.mockImplementationOnce(
-    () => new Promise(resolve => setTimeout(resolve, 35_000)),
-  );
+  const {updateSpace} = server.connectPhone().services.spaceRepository;
+  phone.updateSpace.mockImplementationOnce(async (...parameters) => {
+    await new Promise(resolve => setTimeout(resolve, 35_000));
+    return updateSpace(...parameters);
+  });
   for (const x of [1, 2, 3]) {
-    await placeGear(phone, x);
+    await phone.placeModels(x);
   }
-  await waitForSync();
-  expect(getOffsets(phone.saveSpace.mock.calls.flat())).toEqual([1, 3]);
+  await jest.advanceTimersByTimeAsync(40_000);
+  expect(server.getWriteCount()).toBe(2);
+  expect(listRemoteOffsets()).toEqual([3]);
 });
 
-test('repeats a refused write after a minute', async () => {
-  const phone = startPhone();
-  phone.saveSpace.mockRejectedValueOnce(new Error('permission-denied'));
-  await placeGear(phone, 1);
-  expect(remoteSpaces.size).toBe(0);
-  await jest.advanceTimersByTimeAsync(60_000);
-  expect(getOffsets(remoteSpaces.values())).toEqual([1]);
+test('repeats a refused write', async () => {
+  phone.updateSpace.mockRejectedValueOnce({code: 'permission-denied'});
+  await phone.placeModels(1);
+  expect(listErrorCodes()).toEqual(['permission-denied']);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(listRemoteOffsets()).toEqual([1]);
+});
+
+describe('a layout that is too large', () => {
+  beforeEach(async () => {
+    phone.updateSpace.mockRejectedValueOnce(
+      new AppError('space/too-large', 'The document exceeds 1 MiB.'),
+    );
+    await phone.placeModels(1);
+    await jest.advanceTimersByTimeAsync(600_000);
+  });
+
+  test('is reported and not retried', () => {
+    expect(listErrorCodes()).toEqual(['space/too-large']);
+    expect(phone.updateSpace).toHaveBeenCalledTimes(1);
+  });
+
+  test('is sent again after the next edit', async () => {
+    await phone.changeModel(GEAR, {explode: 0.5});
+    expect(listErrorCodes()).toEqual([]);
+    expect(listRemoteOffsets()).toEqual([1]);
+  });
 });
 
 test('gives a second phone the saved spaces', async () => {
-  await placeGear(startPhone(), 1);
-  const secondPhone = startPhone();
-  await waitForSync();
-  expect(getLocalOffsets(secondPhone)).toEqual([1]);
+  await phone.placeModels(1);
+  expect(startPhone(server).listSpaces().map(listOffsets)).toEqual([[1]]);
 });
 
-describe("another phone's newer layout replaces an unsent older one", () => {
-  let firstPhone;
-
-  beforeEach(async () => {
-    firstPhone = startPhone();
-    await placeGear(firstPhone, 1);
-    firstPhone.online.setValue(false);
-    await placeGear(firstPhone, 2);
-    const secondPhone = startPhone();
-    await waitForSync();
-    await placeGear(secondPhone, 3);
-  });
-
-  test('after a restart', async () => {
-    const restartedPhone = restartPhone(firstPhone);
-    await waitForSync();
-    expect(getLocalOffsets(restartedPhone)).toEqual([3]);
-    expect(getOffsets(remoteSpaces.values())).toEqual([3]);
-  });
-
-  test('on reconnecting', async () => {
-    firstPhone.online.setValue(true);
-    await waitForSync();
-    expect(getLocalOffsets(firstPhone)).toEqual([3]);
-    expect(getOffsets(remoteSpaces.values())).toEqual([3]);
-  });
-});
-
-test('skips a malformed remote space and keeps the others', async () => {
-  await placeGear(startPhone(), 1);
-  remoteSpaces.set('damaged', {
-    id: 'damaged',
-    schemaVersion: 1,
-    updatedAt: 1,
-    models: 'none',
-  });
-  const secondPhone = startPhone();
-  await waitForSync();
-  expect(getLocalOffsets(secondPhone)).toEqual([1]);
-});
-
-test('sends nothing for a space that was only opened', async () => {
-  await placeGear(startPhone(), 1);
-  const secondPhone = startPhone();
-  await waitForSync();
-  secondPhone.store.dispatch(openElement(createElementRef('Gear')));
-  await waitForSync();
-  expect(secondPhone.saveSpace).not.toHaveBeenCalled();
-});
+test.each([1, 2])(
+  'skips a malformed version %d document and keeps the others',
+  async schemaVersion => {
+    await phone.placeModels(1);
+    server.writeDocument('damaged', {schemaVersion, models: 'none'});
+    expect(startPhone(server).listSpaces().map(listOffsets)).toEqual([[1]]);
+  },
+);
 
 test('keeps an offline edit made after the clock was set back', async () => {
-  const phone = startPhone();
-  await placeGear(phone, 1);
+  await phone.placeModels(1);
   phone.online.setValue(false);
   jest.setSystemTime(Date.now() - 3 * 3_600_000);
-  await placeGear(phone, 2);
-  restartPhone(phone);
+  await phone.placeModels(2);
+  phone.restartApp();
   await waitForSync();
-  expect(getOffsets(remoteSpaces.values())).toEqual([2]);
+  expect(listRemoteOffsets()).toEqual([2]);
 });
 
-test('opens a version 1 document', async () => {
-  remoteSpaces.set('space-1', {
-    id: 'space-1',
-    schemaVersion: 1,
-    documentKey: VERSION_1_ENTRY.elementRef.documentId,
-    anchorId: null,
-    pinned: false,
-    isListed: true,
-    updatedAt: 1,
-    models: [VERSION_1_ENTRY],
+test('subscribes again a minute after the listener fails', () => {
+  const app = createModelsStore(server.connectPhone());
+  const watchSpaces = jest.spyOn(app.services.spaceRepository, 'watchSpaces');
+  startSpaceSync(app);
+  const [, reportError] = watchSpaces.mock.lastCall;
+  reportError({code: 'permission-denied'});
+  jest.advanceTimersByTime(60_000);
+  expect(watchSpaces).toHaveBeenCalledTimes(2);
+});
+
+describe('version 1 documents', () => {
+  function writeVersion1Document(id, updatedAt, x) {
+    server.writeDocument(id, {
+      id,
+      schemaVersion: 1,
+      documentKey: GEAR.documentId,
+      anchorId: null,
+      pinned: false,
+      isListed: true,
+      updatedAt,
+      models: [{...VERSION_1_ENTRY, offset: {x, y: 0, z: 0}}],
+    });
+  }
+
+  beforeEach(async () => {
+    phone.online.setValue(false);
+    writeVersion1Document('newer', 2000, 4);
+    writeVersion1Document('older', 1000, 9);
+    await phone.reconnectNetwork();
   });
-  const phone = startPhone();
-  await waitForSync();
-  expect(getLocalOffsets(phone)).toEqual([4]);
+
+  test('open with the newer layout and date of a set', () => {
+    expect(phone.listSpaces().map(listOffsets)).toEqual([[4]]);
+    expect(phone.getSpace().updatedAt).toBe(2000);
+  });
+
+  test('are replaced by one version 2 document', () => {
+    expect(server.listDocuments()).toMatchObject([{schemaVersion: 2}]);
+  });
+
+  test('do not list a deleted space again', async () => {
+    phone.store.dispatch(deleteSavedSpace(phone.getSpace().id));
+    await waitForSync();
+    writeVersion1Document('late', 3000, 5);
+    await waitForSync();
+    expect(phone.listSpaces()).toEqual([]);
+  });
 });

@@ -18,7 +18,6 @@ import {
   createElementRef,
   placeActiveModel,
 } from '../../models/__fixtures__/testStore';
-import {pinsReducer} from '../pinsSlice';
 import {pinSpace} from '../pinThunks';
 
 export const TEST_PLANES = [createTestFloor()];
@@ -54,7 +53,7 @@ export function renderWithPins(
 ) {
   const files = createMemoryFiles();
   const app = renderWithProviders(element ?? <></>, {
-    reducers: {...modelReducers, pins: pinsReducer},
+    reducers: modelReducers,
     preloadedState,
     services: {
       files: {

@@ -3,7 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {RailButton, useToast} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
-import {selectIsSpacePinned, selectSpaceAnchor} from '../pinsSlice';
+import {selectIsSpacePinned, selectSpaceAnchor} from '../pinSelectors';
 import {pinSpace, unpinSpace} from '../pinThunks';
 import {ExistingPinDialog, LowDetailDialog} from './PinDialogs';
 

@@ -1,5 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {selectPinCount, selectSpaceAnchor} from '../pinsSlice';
+import {selectPinCount, selectSpaceAnchor} from '../pinSelectors';
 import {renderWithPins, TEST_PLANES} from '../__fixtures__/testPins';
 import {PinButton} from './PinButton';
 

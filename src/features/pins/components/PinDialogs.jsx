@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {Button, Dialog} from '../../../components';
 import {spacing} from '../../../theme';
 import {usePhotoUri} from '../hooks/usePhotoUri';
-import {selectPinnedModel, selectSpaceAnchor} from '../pinsSlice';
+import {selectAnchoredDocuments, selectSpaceAnchor} from '../pinSelectors';
 import {PinPhoto} from './PinPhoto';
 
 const PROBLEMS_BY_RATING = {
@@ -19,11 +19,14 @@ function SpacePinPhoto() {
 }
 
 export function ExistingPinDialog({onReplace, onUnpin, onClose}) {
-  const documentName = useSelector(selectPinnedModel)?.elementRef.documentName;
+  const names = useSelector(selectAnchoredDocuments).map(
+    elementRef => elementRef.documentName,
+  );
+  const subject = `${names.join(' and ')} ${names.length > 1 ? 'are' : 'is'}`;
   return (
     <Dialog
       title="Replace this pin?"
-      message={`${documentName} is pinned to the spot in this photo. A new pin uses the surface that is in view now.`}
+      message={`${subject} pinned to the spot in this photo. A new pin uses the surface that is in view now.`}
       onClose={onClose}>
       <SpacePinPhoto />
       <Button title="Replace pin" onPress={onReplace} />

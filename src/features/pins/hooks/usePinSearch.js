@@ -1,25 +1,25 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {recoverOrigin} from '../../../engine/pins';
+import {estimateAnchorPose} from '../../../engine/pins';
 import {useServices} from '../../../services';
-import {originChanged, selectOrigin} from '../../models';
-import {selectSpaceAnchor} from '../pinsSlice';
-import {restorePinnedPlacement, savePinnedPlacement} from '../placementThunks';
+import {attachToAnchor, selectOrigin} from '../../models';
+import {selectSpaceAnchor, selectSpaceAnchorData} from '../pinSelectors';
 import {usePhotoUri} from './usePhotoUri';
+import {usePinnedSurfaceContact} from './usePinnedSurfaceContact';
 
 const SEARCH_TIMEOUT_MS = 10_000;
-// The first sighting of an image target is the least accurate.
+// The first detection of an image target is the least accurate.
 const AVERAGING_DURATION_MS = 600;
 
 function watchAnchor({tracking, anchor, photoUri}, onFound) {
-  const sightings = [];
+  const detections = [];
   let timer = null;
   const stopWatching = tracking.watchImageTarget(
     {uri: photoUri, widthMeters: anchor.widthMeters},
     pose => {
-      sightings.push(pose);
+      detections.push(pose);
       timer ??= setTimeout(
-        () => onFound(recoverOrigin(anchor.relativeOrigin, sightings)),
+        () => onFound(estimateAnchorPose(detections)),
         AVERAGING_DURATION_MS,
       );
     },
@@ -31,14 +31,15 @@ function watchAnchor({tracking, anchor, photoUri}, onFound) {
 }
 
 /**
- * Looks for the open space's pin while the space has no origin, and sets the
- * origin on a match. The search outlasts its timeout: only `chooseManualPlacement`
+ * Looks for the open space's pin while the space has no origin, and positions
+ * it on a match. The search outlasts its timeout: only `chooseManualPlacement`
  * gives it up.
  */
 export function usePinSearch({isEnabled}) {
   const {tracking, haptics} = useServices();
   const dispatch = useDispatch();
   const anchor = useSelector(selectSpaceAnchor);
+  const anchorData = useSelector(selectSpaceAnchorData);
   const hasOrigin = useSelector(selectOrigin) !== null;
   const photoUri = usePhotoUri(anchor);
   const [dismissedAnchorId, setDismissedAnchorId] = useState(null);
@@ -48,6 +49,7 @@ export function usePinSearch({isEnabled}) {
     !hasOrigin &&
     anchor !== null &&
     anchor.id !== dismissedAnchorId;
+  usePinnedSurfaceContact();
 
   useEffect(() => {
     if (!isSearching) {
@@ -64,20 +66,16 @@ export function usePinSearch({isEnabled}) {
     if (!isSearching || !photoUri) {
       return;
     }
-    return watchAnchor({tracking, anchor, photoUri}, origin => {
-      dispatch(restorePinnedPlacement());
-      dispatch(originChanged({...origin, source: 'pin'}));
+    return watchAnchor({tracking, anchor, photoUri}, pose => {
+      dispatch(attachToAnchor({anchorData, pose}));
       haptics.playSuccess();
     });
-  }, [isSearching, anchor, photoUri, tracking, haptics, dispatch]);
+  }, [isSearching, anchor, anchorData, photoUri, tracking, haptics, dispatch]);
 
   return {
     isSearching,
     hasTimedOut,
     photoUri,
-    chooseManualPlacement() {
-      dispatch(savePinnedPlacement());
-      setDismissedAnchorId(anchor.id);
-    },
+    chooseManualPlacement: () => setDismissedAnchorId(anchor.id),
   };
 }

@@ -1,9 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Vector3} from 'three';
+import {getSpaceToWorldMatrix} from '../../../engine/placement/layoutMatrix';
 import {
   openElement,
   originChanged,
   selectActiveModel,
   selectOrigin,
+  updatePlacement,
 } from '../../models';
 import {
   createElementRef,
@@ -129,6 +132,16 @@ describe('after a visit on which the model was placed and moved manually', () =>
     await advanceTime(1000);
   }
 
+  function expectWorldPosition({store, getOrigin}, expectedPosition) {
+    const {offset} = selectActiveModel(store.getState()).placement;
+    const position = new Vector3()
+      .copy(offset)
+      .applyMatrix4(getSpaceToWorldMatrix(getOrigin()));
+    expect(position.toArray()).toEqual(
+      expectedPosition.map(value => expect.closeTo(value, 6)),
+    );
+  }
+
   async function moveModelElsewhere() {
     const app = await reopenPinnedDocument();
     await advanceTime(10_000);
@@ -141,16 +154,17 @@ describe('after a visit on which the model was placed and moved manually', () =>
   test('it returns to its pinned placement', async () => {
     const app = await moveModelElsewhere();
     await returnToPin(app);
-    expect(selectActiveModel(app.store.getState()).placement.offset.x).toBe(0);
+    expectWorldPosition(app, [5, -1, 1]);
   });
 
   test('a later move at the pin is kept', async () => {
     const app = await moveModelElsewhere();
     await returnToPin(app);
-    act(() => placeActiveModel(app.store, 0.5));
-    await returnToPin(app);
-    expect(selectActiveModel(app.store.getState()).placement.offset.x).toBe(
-      0.5,
+    const {id, placement} = selectActiveModel(app.store.getState());
+    await app.dispatchAction(
+      updatePlacement(id, {offset: {...placement.offset, y: 0.5}}),
     );
+    await returnToPin(app);
+    expectWorldPosition(app, [5, -0.5, 1]);
   });
 });

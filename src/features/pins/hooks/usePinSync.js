@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {useStore} from 'react-redux';
 import {getBackoffDelayMs, startOutbox} from '../../../outbox';
 import {useServices} from '../../../services';
-import {selectPendingWrites} from '../pinsSlice';
+import {selectPendingWrites} from '../pinSelectors';
 import {sendPendingWrite} from '../pinThunks';
 
 /** While mounted, mirrors pin metadata to Firestore. */

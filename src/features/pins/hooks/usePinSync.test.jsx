@@ -3,7 +3,7 @@ import {
   createCadId,
   createObservableValue,
 } from '../../models/__fixtures__/testStore';
-import {selectPendingWrites} from '../pinsSlice';
+import {selectPendingWrites} from '../pinSelectors';
 import {unpinSpace} from '../pinThunks';
 import {renderWithPins} from '../__fixtures__/testPins';
 import {usePinSync} from './usePinSync';

@@ -6,7 +6,6 @@ import {commentsReducer} from '../../comments';
 import {modelReducers} from '../../models';
 import {createMemoryFiles} from '../../models/__fixtures__/testFiles';
 import {createElementRef} from '../../models/__fixtures__/testStore';
-import {pinsReducer} from '../../pins';
 import {sessionReducer} from '../../session';
 
 function createModelCache() {
@@ -41,7 +40,6 @@ export async function renderSettings(Component, {preloadedState} = {}) {
     reducers: {
       comments: commentsReducer,
       ...modelReducers,
-      pins: pinsReducer,
       session: sessionReducer,
     },
     services: {

@@ -23,7 +23,6 @@ import {
   createObservableValue,
   loadActiveModel,
 } from '../../models/__fixtures__/testStore';
-import {pinsReducer} from '../../pins';
 import {sessionReducer} from '../../session';
 import {SpaceStage} from '../components/stage/SpaceStage';
 import {SpaceScreen} from '../screens/SpaceScreen';
@@ -89,7 +88,6 @@ export async function renderSpace({
         annotations: annotationsReducer,
         inspection: inspectionReducer,
         ...modelReducers,
-        pins: pinsReducer,
         session: sessionReducer,
       },
     },

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {
   applySharedLayout,
   originChanged,
-  placementChanged,
+  updatePlacement,
   selectModels,
   selectSharedLayout,
 } from '../../models';
@@ -71,7 +71,7 @@ describe('a floor keeps a scale that', () => {
   test('was chosen on an earlier visit', async () => {
     const space = await renderFloorPreview();
     await space.dispatchAction(
-      placementChanged({modelId: space.getModel().id, placement: {scale: 0.1}}),
+      updatePlacement(space.getModel().id, {scale: 0.1}),
     );
     await space.tapCenter();
     expect(space.getScale()).toBe(0.1);

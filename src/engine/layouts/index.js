@@ -1,0 +1,6 @@
+export {
+  compressLayout,
+  decompressLayout,
+  decompressPartIds,
+  mapPartIdLists,
+} from './layoutCompression';

@@ -1,0 +1,18 @@
+import {isEqual} from 'es-toolkit/predicate';
+
+import {alignPlacements, transformPlacement} from '../../../engine/pins';
+import {isPlaced} from './savedSpaces';
+
+/**
+ * Returns the origin at which the first placed model of `previousEntries` stays
+ * where it is in the room when `entries`, which may be in another frame, replace them.
+ */
+export function getAdjustedOrigin(origin, previousEntries, entries) {
+  const previousEntry = previousEntries.find(isPlaced);
+  const entry = entries.find(({id}) => id === previousEntry?.id);
+  if (!origin || !entry || isEqual(entry.placement, previousEntry.placement)) {
+    return origin;
+  }
+  const worldPlacement = transformPlacement(previousEntry.placement, origin);
+  return {...origin, ...alignPlacements(entry.placement, worldPlacement)};
+}

@@ -1,0 +1,103 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {sortBy} from 'es-toolkit/array';
+
+import {
+  alignPlacements,
+  invertPose,
+  isSamePlacement,
+  transformPlacement,
+} from '../../../engine/pins';
+import {isPlaced} from './savedSpaces';
+
+// In this file `pins` is the state of the pins slice, with a `foundAnchor`. The
+// memoized functions keep the identity of whatever an action does not change.
+
+const getWorldPlacement = weakMapMemoize((placement, pivotPoint, anchorPose) =>
+  transformPlacement({...placement, pivotPoint}, anchorPose),
+);
+
+const getSpacePlacement = weakMapMemoize((worldPlacement, origin) =>
+  transformPlacement(worldPlacement, invertPose(origin)),
+);
+
+const getAlignedPose = weakMapMemoize(alignPlacements);
+const getPinOrigin = weakMapMemoize(pose => ({...pose, source: 'pin'}));
+
+const replacePlacement = weakMapMemoize((entry, placement) =>
+  isPlaced(entry) && isSamePlacement(entry.placement, placement)
+    ? entry
+    : {...entry, placement},
+);
+
+const clearOffset = weakMapMemoize(entry => ({
+  ...entry,
+  placement: {...entry.placement, offset: null},
+}));
+
+/** The pin of an entry's document, if it is on the found anchor. */
+export function getFoundPin({pinsByDocumentId, foundAnchor}, {elementRef}) {
+  const pin = pinsByDocumentId[elementRef.documentId];
+  return pin?.anchorData === foundAnchor.anchorData ? pin : undefined;
+}
+
+/** The placement that the found pin holds for an entry's model, in the anchor frame. */
+export function getPinnedPlacement(pins, entry) {
+  return getFoundPin(pins, entry)?.placementsByModelId[entry.id];
+}
+
+function getSubstitutePlacement(pins, entry) {
+  const pin = getFoundPin(pins, entry);
+  return pin && entry.id === pins.foundAnchor.substituteModelId
+    ? Object.values(pin.placementsByModelId)[0]
+    : undefined;
+}
+
+/** Returns `{entry, worldPlacement}` for each of `entries` that the found pin positions. */
+export function listPinnedModels(entries, pins) {
+  const {pose, pivotsByModelId} = pins.foundAnchor;
+  const getPlacement = entries.some(entry => getPinnedPlacement(pins, entry))
+    ? getPinnedPlacement
+    : getSubstitutePlacement;
+  return entries.flatMap(entry => {
+    const placement = getPlacement(pins, entry);
+    if (!placement) {
+      return [];
+    }
+    const pivotPoint = pivotsByModelId[entry.id] ?? placement.pivotPoint;
+    const worldPlacement = getWorldPlacement(placement, pivotPoint, pose);
+    return [{entry, worldPlacement}];
+  });
+}
+
+/**
+ * Returns the `{entries, origin}` on screen. While a pin is found, each pinned
+ * model is where the pin holds it, and the origin is such that the other models
+ * keep their saved offsets from one of them. No saved layout changes.
+ */
+export function applyFoundPin(entries, storedOrigin, pins) {
+  if (!pins.foundAnchor) {
+    return {entries, origin: storedOrigin};
+  }
+  const pinnedModels = listPinnedModels(entries, pins);
+  // Sorted, so that the order of opening does not move the other models.
+  const reference = sortBy(pinnedModels, [({entry}) => entry.id]).find(
+    ({entry}) => isPlaced(entry),
+  );
+  const origin = reference
+    ? getPinOrigin(
+        getAlignedPose(reference.entry.placement, reference.worldPlacement),
+      )
+    : (storedOrigin ?? getPinOrigin(pins.foundAnchor.pose));
+  // If the set never placed a pinned model, no offset relates the others to the pin.
+  const hasOffsets = Boolean(reference ?? storedOrigin);
+
+  function applyToEntry(entry) {
+    const pinnedModel = pinnedModels.find(model => model.entry === entry);
+    if (!pinnedModel) {
+      return hasOffsets ? entry : clearOffset(entry);
+    }
+    const placement = getSpacePlacement(pinnedModel.worldPlacement, origin);
+    return replacePlacement(entry, placement);
+  }
+  return {entries: entries.map(applyToEntry), origin};
+}

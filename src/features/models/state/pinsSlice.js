@@ -1,0 +1,113 @@
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+
+import {
+  cadDataPurged,
+  modelRemoved,
+  originChanged,
+  placedAtPin,
+  sharedLayoutEntered,
+  spaceOpened,
+} from './layoutsSlice';
+import {spaceClosed} from './loadStatusSlice';
+
+/**
+ * @typedef {object} Pin
+ * @property {string} id
+ * @property {string} ownerId
+ * @property {string} documentId
+ * @property {string} anchorData Equal for documents that were pinned together.
+ * @property {string} spaceId The space in which the pin was made.
+ * @property {number} createdAt Epoch milliseconds.
+ * @property {Object<string, Placement>} placementsByModelId The document's pinned
+ *   models, in the anchor frame. The first marks the pinned spot.
+ */
+
+/**
+ * The anchor that the camera has found, or just photographed, for the open space.
+ *
+ * @typedef {object} FoundAnchor
+ * @property {string} anchorData
+ * @property {LevelPose} pose The anchor frame in the world frame.
+ * @property {?string} substituteModelId Another element of a pinned document,
+ *   which takes the pinned spot while no pinned model is open.
+ * @property {Object<string, {x, y, z}>} pivotsByModelId The pivots that rest the
+ *   loaded geometry on the surface. They replace those of the pin.
+ */
+
+const initialState = {
+  pinsByDocumentId: {},
+  // By pin id: changes that Firestore has not confirmed. Null `metadata` deletes.
+  pendingWrites: {},
+  // Never stored.
+  foundAnchor: null,
+};
+
+function removePin(state, documentId) {
+  const pin = state.pinsByDocumentId[documentId];
+  if (pin) {
+    state.pendingWrites[pin.id] = {pinId: pin.id, metadata: null};
+    delete state.pinsByDocumentId[documentId];
+  }
+}
+
+const isOriginReset = isAnyOf(
+  cadDataPurged,
+  sharedLayoutEntered,
+  spaceClosed,
+  spaceOpened,
+  action => originChanged.match(action) && action.payload?.source !== 'pin',
+);
+
+const pinsSlice = createSlice({
+  name: 'pins',
+  initialState,
+  reducers: {
+    pinsReplaced(state, {payload: {documentIds, pins}}) {
+      documentIds.forEach(documentId => removePin(state, documentId));
+      for (const pin of pins) {
+        const {id, documentId, spaceId, createdAt} = pin;
+        state.pinsByDocumentId[documentId] = pin;
+        state.pendingWrites[id] = {
+          pinId: id,
+          metadata: {documentId, spaceId, createdAt},
+        };
+      }
+    },
+
+    pinWriteConfirmed(state, {payload: pinId}) {
+      delete state.pendingWrites[pinId];
+    },
+
+    anchorFound(state, {payload: foundAnchor}) {
+      state.foundAnchor = foundAnchor;
+    },
+
+    pinnedPivotChosen({foundAnchor}, {payload: {modelId, pivotPoint}}) {
+      foundAnchor.pivotsByModelId[modelId] = pivotPoint;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(placedAtPin, (state, {payload: {modelId, pinUpdate}}) => {
+        if (pinUpdate) {
+          const {documentId, placement} = pinUpdate;
+          const pin = state.pinsByDocumentId[documentId];
+          pin.placementsByModelId[modelId] = placement;
+          state.foundAnchor.pivotsByModelId[modelId] = placement.pivotPoint;
+        }
+      })
+      // A removal moves none of the remaining models.
+      .addCase(modelRemoved, ({foundAnchor}) => {
+        if (foundAnchor) {
+          foundAnchor.substituteModelId = null;
+        }
+      })
+      .addMatcher(isOriginReset, state => {
+        state.foundAnchor = null;
+      }),
+});
+
+export const pinsReducer = pinsSlice.reducer;
+
+export const {anchorFound, pinnedPivotChosen, pinsReplaced, pinWriteConfirmed} =
+  pinsSlice.actions;

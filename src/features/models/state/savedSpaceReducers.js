@@ -1,0 +1,159 @@
+import {current} from '@reduxjs/toolkit';
+import {spaceNameSchema} from 'dryfit-functions/shared/layoutSchema';
+import {z} from 'zod';
+
+import {createEditReducer} from './createEditReducer';
+import {getAdjustedOrigin} from './getAdjustedOrigin';
+import {
+  createEntry,
+  findEntry,
+  hasSameLayout,
+  isListed,
+  isPlaced,
+  isRedacted,
+  REDACTED_FIELDS,
+} from './savedSpaces';
+import {listElementRefKeys, listLayoutKeys, mergeSpaces} from './spaceFields';
+import {
+  assignChanges,
+  closeOwnSpace,
+  commitEdit,
+  markEdited,
+  markRecent,
+} from './spaceMutations';
+
+/**
+ * Drops the CAD names of the entries from `documentId`, or of all without it.
+ * Returns the keys of the fields that it changed.
+ */
+function redactEntries({models}, documentId) {
+  const entries = models
+    .filter(entry => !documentId || entry.elementRef.documentId === documentId)
+    .filter(entry => !isRedacted(entry));
+  entries.forEach(entry => Object.assign(entry.elementRef, REDACTED_FIELDS));
+  return listElementRefKeys(entries);
+}
+
+function changePin(layouts, {spaceId, anchorId}, timestamp) {
+  if (anchorId !== null && spaceId === layouts.draftSpace?.id) {
+    commitEdit(layouts, timestamp);
+  }
+  const space = layouts.spaces[spaceId];
+  if (space && space.anchorId !== anchorId) {
+    space.anchorId = anchorId;
+    markEdited(space, ['anchorId'], timestamp);
+  }
+}
+
+function renameSpace({spaces}, {spaceId, name}, timestamp) {
+  if (assignChanges(spaces[spaceId], {name: name || null})) {
+    markEdited(spaces[spaceId], ['name'], timestamp);
+  }
+}
+
+// The record stays as a tombstone, without names or layout. It syncs like any
+// edit, and another phone's edit of the layout does not list it again.
+function deleteSpace(layouts, {spaceId, arrangementId}, timestamp) {
+  const space = layouts.spaces[spaceId];
+  const models = space.models.map(({elementRef}) =>
+    createEntry({...elementRef, ...REDACTED_FIELDS}),
+  );
+  Object.assign(space, {name: null, arrangementId, models});
+  markEdited(
+    space,
+    ['name', ...listElementRefKeys(models), ...listLayoutKeys(models)],
+    timestamp,
+  );
+  if (spaceId === layouts.openSpaceId) {
+    closeOwnSpace(layouts);
+  }
+}
+
+// The layout applies again if the user regains access and opens the same elements.
+function redactDocument(layouts, documentId, timestamp) {
+  for (const space of Object.values(layouts.spaces)) {
+    markEdited(space, redactEntries(space, documentId), timestamp);
+  }
+  if (layouts.draftSpace) {
+    redactEntries(layouts.draftSpace, documentId);
+  }
+  if (layouts.undoEntry?.entry?.elementRef.documentId === documentId) {
+    layouts.undoEntry = null;
+  }
+}
+
+/** Shows `space`, the downloaded layout of the user's open space. */
+function showDownloadedSpace(layouts, space) {
+  const {draftSpace, origin, sessionSpace, spaces} = current(layouts);
+  const {id, arrangementId, models} = draftSpace ?? spaces[space.id];
+  const removesModels =
+    !isListed(space) ||
+    models.some(
+      entry => isPlaced(entry) && !isPlaced(findEntry(space, entry.id)),
+    );
+  // A deletion on another phone does not take the models off this screen.
+  layouts.draftSpace = removesModels ? {id, arrangementId, models} : null;
+  if (!removesModels && !sessionSpace) {
+    layouts.origin = getAdjustedOrigin(origin, models, space.models);
+  }
+}
+
+function mergeRemoteSpace(layouts, remoteSpace) {
+  const {id} = remoteSpace;
+  const localSpace = current(layouts).spaces[id];
+  const space = localSpace ? mergeSpaces(localSpace, remoteSpace) : remoteSpace;
+  // The echo of this phone's own upload changes nothing.
+  const hasNewLayout =
+    !localSpace || !hasSameLayout(localSpace.models, space.models);
+  if (id === layouts.openSpaceId && (hasNewLayout || !isListed(space))) {
+    showDownloadedSpace(layouts, space);
+  }
+  layouts.spaces[id] = space;
+  if (hasNewLayout) {
+    markRecent(layouts, id);
+  }
+}
+
+/** The reducers of the layouts slice that change saved spaces, open or not. */
+export const savedSpaceReducers = {
+  spacePinChanged: createEditReducer(changePin),
+
+  spaceRenamed: createEditReducer(
+    renameSpace,
+    z.strictObject({spaceId: z.string(), name: spaceNameSchema}),
+  ),
+
+  spaceDeleted: createEditReducer(deleteSpace),
+
+  documentAccessLost: createEditReducer(redactDocument),
+
+  // Not an edit: Firestore keeps the names, and a null `revision` downloads them again.
+  cadDataPurged(layouts) {
+    closeOwnSpace(layouts);
+    layouts.sessionSpace = null;
+    layouts.origin = null;
+    for (const space of Object.values(layouts.spaces)) {
+      redactEntries(space).forEach(key => delete space.unsentEdits[key]);
+      space.revision = null;
+    }
+  },
+
+  // A field that was edited again during the upload stays unsent.
+  spaceUploaded({spaces, uploadErrorCodes}, {payload: {id, unsentEdits}}) {
+    for (const [fieldKey, editCount] of Object.entries(unsentEdits)) {
+      if (spaces[id].unsentEdits[fieldKey] === editCount) {
+        delete spaces[id].unsentEdits[fieldKey];
+      }
+    }
+    delete uploadErrorCodes[id];
+  },
+
+  spaceUploadFailed({uploadErrorCodes}, {payload: {id, errorCode}}) {
+    uploadErrorCodes[id] = errorCode;
+  },
+
+  // The last of `remoteSpaces` becomes the most recent.
+  spacesDownloaded(layouts, {payload: remoteSpaces}) {
+    remoteSpaces.forEach(space => mergeRemoteSpace(layouts, space));
+  },
+};

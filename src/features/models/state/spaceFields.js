@@ -1,0 +1,96 @@
+import {mapValues} from 'es-toolkit/object';
+import {isEqual} from 'es-toolkit/predicate';
+
+import {createEntry, findEntry} from './savedSpaces';
+
+// A field key names the unit in which edits of a space are merged: `name`,
+// `anchorId`, or a field of one model.
+
+// These fields have a meaning only together with another, so they share its key.
+const PRIMARY_FIELD_NAMES = {
+  pivotPoint: 'offset',
+  surfaceNormal: 'offset',
+  upAxis: 'offset',
+  cadHiddenPartIds: 'hiddenPartIds',
+};
+
+export function getFieldKey(modelId, fieldName) {
+  return `${PRIMARY_FIELD_NAMES[fieldName] ?? fieldName}/${modelId}`;
+}
+
+const getLayoutFields = entry => ({...entry.placement, ...entry.viewState});
+
+/** The keys of every placement and view state field of `entries`. */
+export function listLayoutKeys(entries) {
+  return entries.flatMap(entry =>
+    Object.keys(getLayoutFields(entry)).map(name =>
+      getFieldKey(entry.id, name),
+    ),
+  );
+}
+
+export function listElementRefKeys(entries) {
+  return entries.map(entry => getFieldKey(entry.id, 'elementRef'));
+}
+
+/** The layout keys at which `space` differs from `previousSpace`, or from the defaults without one. */
+export function listChangedKeys(previousSpace, space) {
+  return space.models.flatMap(entry => {
+    const previousFields = getLayoutFields(
+      findEntry(previousSpace, entry.id) ?? createEntry(entry.elementRef),
+    );
+    return Object.entries(getLayoutFields(entry))
+      .filter(([name, value]) => !isEqual(value, previousFields[name]))
+      .map(([name]) => getFieldKey(entry.id, name));
+  });
+}
+
+export function hasUnsentEdits(space) {
+  return Object.keys(space.unsentEdits).length > 0;
+}
+
+/** Returns `localSpace` with the value of `remoteSpace` in each field that has no unsent edit. */
+export function mergeSpaces(localSpace, remoteSpace) {
+  const isUnsent = fieldKey => fieldKey in localSpace.unsentEdits;
+  const getSource = fieldKey => (isUnsent(fieldKey) ? localSpace : remoteSpace);
+  const getSourceEntry = (modelId, fieldName) =>
+    findEntry(getSource(getFieldKey(modelId, fieldName)), modelId);
+
+  const hasUnsentPlacement = localSpace.models.some(({id, placement}) =>
+    Object.keys(placement).some(name => isUnsent(getFieldKey(id, name))),
+  );
+  const arrangement = hasUnsentPlacement ? localSpace : remoteSpace;
+
+  function mergeEntry(entry) {
+    const mergeFields = group =>
+      mapValues(
+        entry[group],
+        (_value, name) => getSourceEntry(entry.id, name)[group][name],
+      );
+    // Offsets from two arrangements are in different frames, so they do not mix.
+    const placement =
+      localSpace.arrangementId === remoteSpace.arrangementId
+        ? mergeFields('placement')
+        : findEntry(arrangement, entry.id).placement;
+    return {
+      id: entry.id,
+      elementRef: getSourceEntry(entry.id, 'elementRef').elementRef,
+      // A phone that has not loaded the model has no scale for it.
+      placement: {
+        ...placement,
+        scale: placement.scale ?? entry.placement.scale,
+      },
+      viewState: mergeFields('viewState'),
+    };
+  }
+
+  return {
+    ...localSpace,
+    name: getSource('name').name,
+    anchorId: getSource('anchorId').anchorId,
+    arrangementId: arrangement.arrangementId,
+    revision: remoteSpace.revision,
+    updatedAt: remoteSpace.updatedAt,
+    models: localSpace.models.map(mergeEntry),
+  };
+}

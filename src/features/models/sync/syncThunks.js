@@ -1,0 +1,107 @@
+import {
+  LAYOUT_SCHEMA_VERSION,
+  savedSpaceSchema,
+} from 'dryfit-functions/shared/layoutSchema';
+import {sortBy} from 'es-toolkit/array';
+import {omit} from 'es-toolkit/object';
+import {withTimeout} from 'es-toolkit/promise';
+
+import {spacesDownloaded, spaceUploaded} from '../state/layoutsSlice';
+import {findSpace, getSetKey} from '../state/savedSpaces';
+import {
+  selectModel,
+  selectSpacesByRecency,
+  selectUnsentSpaces,
+} from '../state/selectors';
+import {mergeSpaces} from '../state/spaceFields';
+import {applyCadVisibility} from '../state/viewStates';
+
+const FINAL_UPLOAD_TIMEOUT_MS = 5000;
+
+/** Returns the Space in a Firestore `document`, unless it is absent, malformed or of another version. */
+function parseSpace(document) {
+  return document?.schemaVersion === LAYOUT_SCHEMA_VERSION
+    ? savedSpaceSchema.safeParse({...document, unsentEdits: {}}).data
+    : undefined;
+}
+
+// Another phone's entry can predate a CAD edit that this phone has loaded.
+function applyLoadedVisibility(state, entry) {
+  const model = selectModel(state, entry.id);
+  if (!model?.sizeMeters) {
+    return entry;
+  }
+  const {cadHiddenPartIds} = model.viewState;
+  const viewState = applyCadVisibility(entry.viewState, cadHiddenPartIds);
+  return {...entry, viewState};
+}
+
+/** Merges the Firestore `documents` that are newer than this phone's copies. */
+export function receiveDocuments(documents) {
+  return (dispatch, getState, {cad}) => {
+    // An upload can settle after unlinking, and must not restore CAD names.
+    if (!cad.getLink()) {
+      return;
+    }
+    const state = getState();
+    const localSpaces = [
+      ...selectSpacesByRecency(state),
+      state.layouts.draftSpace,
+    ].filter(Boolean);
+    const newerSpaces = documents.map(parseSpace).flatMap(space => {
+      const localSpace = space && findSpace(localSpaces, space.models);
+      if (!space || space.revision <= (localSpace?.revision ?? 0)) {
+        return [];
+      }
+      const models = space.models.map(entry =>
+        applyLoadedVisibility(state, entry),
+      );
+      return [{...space, id: (localSpace ?? space).id, models}];
+    });
+    if (newerSpaces.length > 0) {
+      dispatch(spacesDownloaded(sortBy(newerSpaces, ['updatedAt'])));
+    }
+  };
+}
+
+/** Writes the unsent edits of `space` over the latest document of its set. */
+export function uploadSpace(space) {
+  function createNextDocument(document) {
+    const remoteSpace = parseSpace(document);
+    const mergedSpace =
+      remoteSpace && remoteSpace.revision !== space.revision
+        ? mergeSpaces(space, remoteSpace)
+        : space;
+    const revision = Math.max(document?.revision ?? 0, space.revision ?? 0) + 1;
+    return {...omit(mergedSpace, ['updatedAt']), revision};
+  }
+
+  return async (dispatch, _getState, {spaceRepository}) => {
+    const document = await spaceRepository.updateSpace(
+      getSetKey(space.models),
+      createNextDocument,
+    );
+    dispatch(receiveDocuments([{...document, updatedAt: space.updatedAt}]));
+    dispatch(spaceUploaded({id: space.id, unsentEdits: space.unsentEdits}));
+  };
+}
+
+/**
+ * Makes one attempt to upload every unsent edit, and never rejects. Unlinking
+ * removes CAD names from the phone, and only Firestore can give them back.
+ */
+export function uploadUnsentSpaces() {
+  return async (dispatch, getState, {network}) => {
+    const spaces = Object.values(selectUnsentSpaces(getState()));
+    if (network.isOnline()) {
+      await Promise.allSettled(
+        spaces.map(space =>
+          withTimeout(
+            () => dispatch(uploadSpace(space)),
+            FINAL_UPLOAD_TIMEOUT_MS,
+          ),
+        ),
+      );
+    }
+  };
+}
