@@ -88,19 +88,15 @@ service cloud.firestore {
     }
 
     match /spaces/{spaceId} {
+      // Compact, like isPlacement, to leave enough expressions for four models.
       function isSpace(data) {
-        return data.keys().hasOnly([
-            'schemaVersion', 'id', 'ownerId', 'documentKey', 'name', 'anchorId',
-            'pinned', 'arrangementId', 'revision', 'updatedAt', 'models'
-          ])
+        return data.size() == 11
           && data.schemaVersion == 2
-          && isText(data.id, 64)
           && data.ownerId == request.auth.uid
-          && isText(data.documentKey, 200)
-          && isOptionalText(data.name, 60)
-          && isOptionalText(data.anchorId, 64)
+          && (data.id + data.arrangementId + data.documentKey).size() <= 300
+          && (data.name == null || data.name.matches('.{1,60}'))
+          && (data.anchorId == null || data.anchorId.matches('.{1,64}'))
           && data.pinned is bool
-          && isText(data.arrangementId, 64)
           && data.revision is int
           && data.updatedAt is timestamp
           && isModelList(data.models);

@@ -173,8 +173,8 @@ test.describe('Version 1 data', {tag: '@upgrade'}, () => {
     await waitForPinnedPair(page);
     await openSessionSheet(page);
 
-    await expect(page.getByRole('img', {name: /^Code /})).toHaveText(
-      SESSION_CODE,
+    await expect(page.getByRole('img', {name: /^Code /})).toHaveAccessibleName(
+      `Code ${[...SESSION_CODE].join(' ')}`,
     );
     await expect(getButton(page, 'End session')).toBeVisible();
   });

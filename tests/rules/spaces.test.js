@@ -42,12 +42,14 @@ test.each([
   expect(await canOwnerWrite({name})).toBe(isAccepted);
 });
 
+// This write evaluates the most expressions, of which rules allow 1,000.
 test('a space is updated with four models whose lists are all compressed', async () => {
   const entry = createLayoutEntry();
   const bytes = Bytes.fromBase64String('AAAA');
   Object.assign(entry.viewState, {
     hiddenPartIds: bytes,
     cadHiddenPartIds: bytes,
+    section: {normal: {x: 1, y: 0, z: 0}, offsetMeters: 0.1, isFlipped: false},
   });
   await rules.seedDocuments({[PATH]: SPACE});
 
