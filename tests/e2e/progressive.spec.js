@@ -14,7 +14,12 @@ import {
   placeWhileLoading,
   startWithManyStudios,
 } from './support/progressive.js';
-import {getModelRoomBounds, matchNumbers, placeModel} from './support/space.js';
+import {
+  findPartScreenPoint,
+  getModelRoomBounds,
+  matchNumbers,
+  placeModel,
+} from './support/space.js';
 import {openStructure} from './support/structure.js';
 import {moveFingers, sendTouch, tapAt} from './support/touch.js';
 
@@ -72,7 +77,7 @@ test('a part drag survives the arrival of a studio @progressive', async ({
 }) => {
   const {page, releaseBase} = await startWithoutBase(startApp);
   await page.waitForFunction(() => !window.preview.getScene().isFrameRequested);
-  const start = await getMotorScreenPoint(page);
+  const start = await findPartScreenPoint(page, 'Motor');
   await tapAt(page, start);
   await getButton(page, 'Details of Motor').waitFor();
   const middle = {x: start.x, y: start.y - 40};

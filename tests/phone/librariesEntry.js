@@ -1,3 +1,4 @@
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import * as toolkit from 'es-toolkit';
 import {EventEmitter} from 'eventemitter3';
 import pLimit from 'p-limit';
@@ -36,8 +37,33 @@ function abortDelay() {
   return pendingDelay.catch(error => error instanceof AbortError);
 }
 
+async function cancelListener() {
+  const {middleware, startListening} = createListenerMiddleware();
+  const store = configureStore({
+    reducer: () => null,
+    middleware: () => [middleware],
+  });
+  const steps = [];
+  const stopListening = startListening({
+    type: 'started',
+    async effect(_action, {fork}) {
+      steps.push((await fork(() => 'forked').result).value);
+      await fork(async forkApi => {
+        await forkApi.delay(1000).catch(error => steps.push(error.name));
+      }).result;
+      steps.push('finished');
+    },
+  });
+  store.dispatch({type: 'started'});
+  await delay(10);
+  stopListening({cancelActive: true});
+  await delay(10);
+  return steps;
+}
+
 export async function runEntry() {
   return {
+    listenerSteps: await cancelListener(),
     finishedNames: await runLockedTasks(),
     emittedValues: emitEvents(),
     timelyValue: await withTimeout(() => delay(10).then(() => 'timely'), 20),

@@ -18,6 +18,10 @@ test('eventemitter3 calls a listener until it is removed', () => {
   expect(result.emittedValues).toEqual(['subscribed']);
 });
 
+test("the listener middleware cancels a fork with React Native's AbortController", () => {
+  expect(result.listenerSteps).toEqual(['forked', 'TaskAbortError']);
+});
+
 describe('es-toolkit, without DOMException', () => {
   test('withTimeout resolves to a timely result', () => {
     expect(result.timelyValue).toBe('timely');

@@ -1,17 +1,20 @@
 import {formatSize} from '../preferences';
 import {getScaleTitle} from './scales';
 
+/** The size of a model, which is a lower bound while parts are missing. */
+export function formatModelSize({sizeMeters, missingPartCount}, units) {
+  const size = formatSize(sizeMeters, units);
+  return missingPartCount > 0 ? `≥\u00a0${size}` : size;
+}
+
 /** The facts under a model's name, such as `['1:1 Full', '260 × 180 × 141 mm']`. */
-export function getModelSummary(
-  {state, errorCode, placement, sizeMeters},
-  units,
-  scale = placement.scale,
-) {
+export function getModelSummary(model, units, scale = model.placement.scale) {
+  const {state, errorCode, sizeMeters} = model;
   if (state === 'failed') {
     return [errorCode === 'model/empty' ? 'No parts' : 'Not loaded'];
   }
   if (state === 'loading' || !sizeMeters || !scale) {
     return ['Loading'];
   }
-  return [getScaleTitle(scale), formatSize(sizeMeters, units)];
+  return [getScaleTitle(scale), formatModelSize(model, units)];
 }

@@ -189,6 +189,11 @@ function findPartViewportPoint(partName) {
 /** Returns a screen point at which a tap hits a part named `partName`. */
 export async function getPartScreenPoint(page, partName) {
   await waitForIdleScene(page);
+  return findPartScreenPoint(page, partName);
+}
+
+/** As `getPartScreenPoint`, also while parts are arriving. */
+export async function findPartScreenPoint(page, partName) {
   const corner = await getStageCorner(page);
   const {x, y} = await page.evaluate(findPartViewportPoint, partName);
   return {x: corner.x + x, y: corner.y + y};

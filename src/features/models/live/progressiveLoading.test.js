@@ -1,5 +1,6 @@
 import {range} from 'es-toolkit';
 
+import * as slices from '../../../engine/model/runInSlices';
 import {retryRequested} from '../state/loadStatusSlice';
 import {selectionChanged} from '../state/selectionSlice';
 import {selectSelection} from '../state/selectors';
@@ -77,6 +78,15 @@ describe('arriving studios', () => {
       partCount: 3,
       missingPartCount: 2,
     });
+  });
+
+  test('get long slices only until the first is on screen', async () => {
+    const setLongSlicesEnabled = jest.spyOn(slices, 'setLongSlicesEnabled');
+    app.cad.studioDelaysMs = {gears: 1000, frame: 3000};
+    await app.openSpace();
+    expect(setLongSlicesEnabled).toHaveBeenLastCalledWith(true);
+    await advanceSeconds(1);
+    expect(setLongSlicesEnabled).toHaveBeenLastCalledWith(false);
   });
 
   test('keep the selection', async () => {

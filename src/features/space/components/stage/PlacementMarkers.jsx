@@ -6,7 +6,8 @@ import {AppText, FloatingPanel, SceneMarker} from '../../../../components';
 import {FULL_SCALE} from '../../../../engine/placement';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
 import {selectModel} from '../../../models';
-import {formatSize, selectUnits} from '../../../preferences';
+import {selectUnits} from '../../../preferences';
+import {formatModelSize} from '../../getModelSummary';
 import {useDisplayedScale, usePreviewModelId} from '../../hooks/usePreview';
 import {formatScale} from '../../scales';
 
@@ -25,7 +26,7 @@ export function PreviewSizeMarker({scene}) {
     return null;
   }
 
-  const size = formatSize(model.sizeMeters, units);
+  const size = formatModelSize(model, units);
   return (
     <SceneMarker scene={scene} getWorldPoint={getWorldPoint}>
       <FloatingPanel style={styles.size}>
