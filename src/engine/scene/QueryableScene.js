@@ -112,20 +112,12 @@ export class QueryableScene extends OnDemandScene {
    * vector `{x, y, z}` in the model frame. Null if no part is visible.
    */
   getVisibleRange(modelId, {x, y, z}) {
-    const model = this.getBatchedModel(modelId);
-    const direction = new Vector3(x, y, z);
-    const magnitudes = new Vector3(Math.abs(x), Math.abs(y), Math.abs(z));
-    let min = Infinity;
-    let max = -Infinity;
-    for (let partIndex = 0; partIndex < model?.partCount; partIndex++) {
-      const box = model.getPartBounds(partIndex);
-      if (!box.isEmpty() && !model.isPartHidden(partIndex)) {
-        const center = box.getCenter(new Vector3()).dot(direction);
-        const radius = box.getSize(new Vector3()).dot(magnitudes) / 2;
-        min = Math.min(min, center - radius);
-        max = Math.max(max, center + radius);
-      }
+    const extents = this.getModelNode(modelId)?.visibleExtents;
+    if (!extents) {
+      return null;
     }
+    const min = -extents.getModelExtent(new Vector3(-x, -y, -z));
+    const max = extents.getModelExtent(new Vector3(x, y, z));
     return min <= max ? {min, max} : null;
   }
 

@@ -2,3 +2,5 @@
 export const RAIL_WIDTH = 52;
 export const SIDE_DOCK_WIDTH = 72;
 export const SIDE_PANEL_WIDTH = 320;
+// In landscape, the inspection panel has its tabs beside the tool.
+export const INSPECTION_PANEL_WIDTH = 360;

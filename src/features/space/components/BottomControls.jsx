@@ -6,7 +6,11 @@ import {spacing} from '../../../theme';
 import {InspectionPanel} from '../../inspection';
 import {getModelLabel} from '../../models';
 import {PinSearchPanel} from '../../pins';
-import {RAIL_WIDTH, SIDE_PANEL_WIDTH} from '../controlSizes';
+import {
+  INSPECTION_PANEL_WIDTH,
+  RAIL_WIDTH,
+  SIDE_PANEL_WIDTH,
+} from '../controlSizes';
 import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
 import {Dock} from './controls/Dock';
 import {PartCard} from './controls/PartCard';
@@ -111,7 +115,11 @@ export function BottomControls({space, onToolsLayout}) {
       </View>
       <View
         onLayout={onToolsLayout}
-        style={[styles.stack, isCompact && styles.sidePanel]}>
+        style={[
+          styles.stack,
+          isCompact && styles.sidePanel,
+          isSideBySide && styles.inspectionPanel,
+        ]}>
         {hasInspectionPanel && (
           <InspectionPanel
             scene={scene}
@@ -149,4 +157,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   sidePanel: {width: SIDE_PANEL_WIDTH},
+  inspectionPanel: {width: INSPECTION_PANEL_WIDTH},
 });

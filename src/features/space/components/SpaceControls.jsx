@@ -7,7 +7,7 @@ import {useSelector} from 'react-redux';
 import {IconButton} from '../../../components';
 import {spacing} from '../../../theme';
 import {selectSessionRole} from '../../session';
-import {SIDE_PANEL_WIDTH} from '../controlSizes';
+import {INSPECTION_PANEL_WIDTH} from '../controlSizes';
 import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
 import {BottomControls} from './BottomControls';
 import {SideDock} from './controls/Dock';
@@ -120,6 +120,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     pointerEvents: 'box-none',
   },
-  besidePanel: {marginLeft: SIDE_PANEL_WIDTH + spacing.sm},
+  besidePanel: {marginLeft: INSPECTION_PANEL_WIDTH + spacing.sm},
   hidden: {display: 'none'},
 });

@@ -7,7 +7,7 @@ const PANEL_ACTIONS_WIDTH = 3 * TOUCH_TARGET_SIZE - spacing.md;
 const DETAIL_ROW_HEIGHT = 24;
 const NARROW_WINDOW_WIDTH = 380;
 // A longer title would wrap beside those buttons in a narrow panel.
-const MAX_SHORT_TITLE_LENGTH = 15;
+const MAX_SHORT_TITLE_LENGTH = 14;
 
 /** True on a small phone, with large text, and beside the tabs in landscape. */
 function useIsToolNarrow() {
@@ -106,7 +106,12 @@ export function PillButton({title, shortTitle = title, icon, style, ...props}) {
 }
 
 const styles = StyleSheet.create({
-  tool: {gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm},
+  tool: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   header: {paddingHorizontal: spacing.lg, paddingBottom: 2},
   titleRow: {
     justifyContent: 'center',

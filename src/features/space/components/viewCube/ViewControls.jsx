@@ -2,7 +2,7 @@ import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {AppText, Icon, Touchable} from '../../../../components';
+import {AppText, ControlView, Icon, Touchable} from '../../../../components';
 import {useServices} from '../../../../services';
 import {
   lightColors,
@@ -44,7 +44,7 @@ export const ViewControls = memo(function ViewControls({
   }
 
   return (
-    <View
+    <ControlView
       aria-hidden={isHidden}
       onLayout={({nativeEvent: {layout}}) =>
         setBottom(layout.y + layout.height)
@@ -73,7 +73,7 @@ export const ViewControls = memo(function ViewControls({
           onClose={() => setIsMenuOpen(false)}
         />
       )}
-    </View>
+    </ControlView>
   );
 });
 
