@@ -78,7 +78,7 @@ export function summarizeChanges(changes) {
   }
   return {
     title: changedCount
-      ? `${changedCount} changed, ${uncomparedCount} not compared`
+      ? `${changedCount} changed, ${uncomparedCount}\u00A0not\u00A0compared`
       : `${formatCount(uncomparedCount, 'part')} not compared`,
     titleColor: 'warning',
   };

@@ -28,30 +28,41 @@ function createCollisionEffect(clearances, side) {
   return {tints, isXray: tints.some(tint => tint.partIndices.length > 0)};
 }
 
-function createWallAnnotation(wallGap, units) {
+function createWallAnnotation(wallGap, {units, clearColor}) {
   const {plane, gapMeters, worldPoint} = wallGap;
   const wallPoint = worldPoint
     .clone()
     .addScaledVector(plane.normal, -gapMeters);
   return {
     label: formatWallGap(wallGap, units),
-    color: isThroughWall(wallGap) ? darkColors.error : darkColors.positive,
+    color: isThroughWall(wallGap) ? darkColors.error : clearColor,
     anchors: [worldPoint, wallPoint].map(point => ({point: point.toArray()})),
     outlines: [],
   };
 }
 
-function createClearanceAnnotation(clearance, modelId, units) {
+function createClearanceAnnotation(clearance, modelId, {units, clearColor}) {
   return {
     label: formatClearance(clearance, units),
-    color: clearance.isCertain ? darkColors.positive : darkColors.warning,
+    color: clearance.isCertain ? clearColor : darkColors.warning,
     anchors: clearance.points.map(point => ({modelId, point: point.toArray()})),
     outlines: [],
   };
 }
 
 /** The annotations, and the ModelEffects by model id, that show the check of the model `modelId`. */
-export function createFitMarks({modelId, wallGaps, clearances}, units) {
+export function createFitMarks(
+  {modelId, wallGaps, clearances, partCounts},
+  units,
+) {
+  const hasMissingParts = [
+    partCounts,
+    ...clearances.map(clearance => clearance.partCounts),
+  ].some(counts => counts?.missingCount > 0);
+  const style = {
+    units,
+    clearColor: hasMissingParts ? darkColors.warning : darkColors.positive,
+  };
   const otherEffects = clearances.map(clearance => [
     clearance.modelId,
     createCollisionEffect([clearance], 1),
@@ -62,10 +73,10 @@ export function createFitMarks({modelId, wallGaps, clearances}, units) {
   }));
   return {
     annotations: [
-      ...wallGaps.map(wallGap => createWallAnnotation(wallGap, units)),
+      ...wallGaps.map(wallGap => createWallAnnotation(wallGap, style)),
       ...clearances
         .filter(clearance => clearance.points)
-        .map(clearance => createClearanceAnnotation(clearance, modelId, units)),
+        .map(clearance => createClearanceAnnotation(clearance, modelId, style)),
     ],
     effectsByModelId: {
       ...Object.fromEntries(otherEffects),

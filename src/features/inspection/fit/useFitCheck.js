@@ -52,8 +52,9 @@ export function useFitCheck(scene, model, {isAsShown}) {
       modelId: model.id,
       wallGaps: wallGaps ?? [],
       clearances: clearances ?? [],
+      partCounts,
     }),
-    [clearances, model.id, wallGaps],
+    [clearances, model.id, partCounts, wallGaps],
   );
   useEffect(() => {
     dispatch(fitCheckComputed(createFitMarks(findings, units)));

@@ -15,8 +15,8 @@ import {CHANGE_KINDS} from '../../compare/comparison';
 
 const ROW_HEIGHT = TOUCH_TARGET_SIZE;
 // Half a row shows that the list scrolls.
-const MAX_ROW_COUNTS = {short: 2.5, tall: 3.5};
-const MIN_TALL_WINDOW_HEIGHT = 800;
+const MAX_ROW_COUNTS = {short: 1.5, tall: 2.5};
+const MIN_TALL_WINDOW_HEIGHT = 640;
 
 /** The changed parts. A tap frames one, and a second tap lets go of it. */
 export function ChangeList({
