@@ -1,6 +1,7 @@
 /**
  * Runs the generator `steps` and returns its result, or null if it takes more
  * than `maxStepCount` steps. Only steps during which `isCounted()` holds count.
+ * A step that yields a number counts as that many.
  */
 export function* limitSteps(steps, maxStepCount, isCounted = () => true) {
   for (let stepCount = 0; stepCount < maxStepCount;) {
@@ -8,8 +9,8 @@ export function* limitSteps(steps, maxStepCount, isCounted = () => true) {
     if (done) {
       return value;
     }
-    stepCount += isCounted() ? 1 : 0;
-    yield;
+    stepCount += isCounted() ? (value ?? 1) : 0;
+    yield value;
   }
   return null;
 }

@@ -16,6 +16,8 @@ import {searchTriangles} from './searchTriangles';
 export const CONTACT_DEPTH_METERS = 1e-4;
 const COINCIDENCE_TOLERANCE = 2e-5;
 const PROBE_COUNT = 8;
+// A probe within the other part's box takes as long as this many other steps.
+const STEPS_PER_RAY_CAST = 5;
 // A candidate point lies this much deeper than the limit, to be clear of it.
 const CANDIDATE_DEPTH_RATIO = 1.05;
 
@@ -95,17 +97,12 @@ function isProbeInside({center, normal}, part, otherPart, test) {
 export function* hasProbeInside(parts, test) {
   for (let index = 0; index < 2 * PROBE_COUNT; index++) {
     const part = parts[index % 2];
-    if (
-      isProbeInside(
-        getProbe(part, index >> 1),
-        part,
-        parts[1 - (index % 2)],
-        test,
-      )
-    ) {
+    const otherPart = parts[1 - (index % 2)];
+    const probe = getProbe(part, index >> 1);
+    if (isProbeInside(probe, part, otherPart, test)) {
       return true;
     }
-    yield;
+    yield otherPart.box.containsPoint(probe.center) ? STEPS_PER_RAY_CAST : 1;
   }
   return false;
 }
