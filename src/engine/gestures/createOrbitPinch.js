@@ -71,11 +71,11 @@ function findBackdropPoint(scene, {x, y}, boxes) {
  * Starts a two-finger gesture on the 3D view's camera at the viewport `point`, with
  * the part `hit` there or null. Returns `moveOrbit({pinchRatio, twistRadians,
  * deltaX, deltaY})`, which zooms, turns and pans so that what was under the fingers
- * stays under them. Returns null if no part is visible.
+ * stays under them. Returns null if no part is visible or a viewpoint is followed.
  */
 export function createOrbitPinch(scene, point, hit) {
   const boxes = listVisibleBoxes(scene);
-  if (boxes.length === 0) {
+  if (boxes.length === 0 || scene.cameraRig.viewpoint) {
     return null;
   }
   const {camera, frustum, orbit, orthographicFocus, viewport} = scene.cameraRig;

@@ -127,6 +127,17 @@ test.each([
   },
 );
 
+test('a pinch while following leaves the orbit unchanged', async () => {
+  const gestures = await createTest3dGestures();
+  const {scene, drawUntilIdle} = gestures;
+  const position = scene.camera.position.toArray();
+  scene.setViewpoint({position: [0, 0.1, 1], quaternion: [0, 0, 0, 1]});
+  repeatPinch(gestures, {point: CENTER, pinchRatio: 2, count: 1});
+  scene.setViewpoint(null);
+  drawUntilIdle();
+  expectVectorCloseTo(scene.camera.position, position);
+});
+
 test('orbiting keeps the magnification', async () => {
   const {scene, drawUntilIdle, performDrag} = await createTest3dGestures({
     projection: 'orthographic',

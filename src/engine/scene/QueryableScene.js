@@ -63,6 +63,11 @@ export class QueryableScene extends OnDemandScene {
     return unprojectPoint(this.cameraRig, x, y);
   }
 
+  /** The world point that all rays start from. In the orthographic view, it is far behind the camera. */
+  getEyePoint() {
+    return this.getRay(0, 0).origin;
+  }
+
   /** The viewport point `{x, y, isVisible}` of `worldPoint`. */
   projectPoint(worldPoint) {
     return projectPoint(this.cameraRig, worldPoint);

@@ -4,6 +4,8 @@ import {getExtentBounds} from './sceneBounds';
 
 // A fit uses ten directions, and the bounds six.
 const MAX_CACHED_DIRECTION_COUNT = 32;
+// Directions that differ only by rounding share a cache entry.
+const KEY_RESOLUTION = 1e-9;
 
 /**
  * A part's extent along `direction` is linear in the explode value. Returns the
@@ -47,7 +49,7 @@ function listOutermostLines(batchedModel, {x, y, z}) {
 
 /**
  * Measures the boxes of a BatchedModel's visible parts as drawn. A change of the
- * explode value or the model's position visits only the outermost parts.
+ * model's explode value, position or scale visits only the outermost parts.
  */
 export class VisibleExtents {
   constructor(batchedModel) {
@@ -73,20 +75,27 @@ export class VisibleExtents {
   /** As getWorldExtent, in the model frame. */
   getModelExtent(modelVector) {
     const {batchedModel, linesByDirection} = this;
-    const key = modelVector.toArray().join();
+    const direction = modelVector.clone().normalize();
+    const key = direction
+      .clone()
+      .divideScalar(KEY_RESOLUTION)
+      .round()
+      .toArray()
+      .join();
     if (!linesByDirection.has(key)) {
       if (linesByDirection.size === MAX_CACHED_DIRECTION_COUNT) {
         this.clearCache();
       }
-      linesByDirection.set(key, listOutermostLines(batchedModel, modelVector));
+      linesByDirection.set(key, listOutermostLines(batchedModel, direction));
     }
-    return linesByDirection
+    const unitExtent = linesByDirection
       .get(key)
       .reduce(
         (maxExtent, {extent, slope}) =>
           Math.max(maxExtent, extent + slope * batchedModel.explode),
         -Infinity,
       );
+    return unitExtent * modelVector.length();
   }
 
   /** The box around the visible parts in the model frame. It can be empty. */

@@ -60,6 +60,11 @@ test('picking ends within 0.1 points of the silhouette', async () => {
   ).toEqual(['part2', undefined]);
 });
 
+test('the eye is in front of a plane that lies behind the camera', async () => {
+  const {scene} = await createFrontView();
+  expect(scene.getEyePoint().z).toBeGreaterThan(scene.camera.position.z + 100);
+});
+
 test('a tap picks a cut face', async () => {
   const {scene} = await createFrontView({
     layout: {section: {axis: 'y', position: 0.5, isFlipped: true}},

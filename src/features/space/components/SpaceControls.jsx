@@ -41,14 +41,16 @@ function MiddleControls({space, toolsHeight}) {
         isCompact && hasTools && layers.isInspecting && styles.besidePanel,
         layers.sheetName && styles.hidden,
       ]}>
-      <Notices
-        model={model}
-        isArSupported={space.isArSupported}
-        isTrackingNeeded={isReady && viewMode === 'ar'}>
+      <View style={styles.column}>
+        <Notices
+          model={model}
+          isArSupported={space.isArSupported}
+          isTrackingNeeded={isReady && viewMode === 'ar'}
+        />
         {isReady && viewMode === '3d' && (
           <ViewControls scene={space.scene} availableHeight={height} />
         )}
-      </Notices>
+      </View>
       {isCompact && phase === 'placing' && (
         <PreviewScaleChips space={space} isVertical />
       )}
@@ -120,6 +122,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     pointerEvents: 'box-none',
   },
+  column: {flex: 1, pointerEvents: 'box-none'},
   besidePanel: {marginLeft: INSPECTION_PANEL_WIDTH + spacing.sm},
   hidden: {display: 'none'},
 });

@@ -115,7 +115,7 @@ function SectionControls({scene, modelId, section, onViewIn3d}) {
   }
 
   function getCameraPoint(batchedModel) {
-    return batchedModel.worldToLocal(scene.getCamera().position.clone());
+    return batchedModel.worldToLocal(scene.getEyePoint());
   }
 
   /** Cuts through the middle of the framed part, or else of the visible ones. */

@@ -7,8 +7,8 @@ import {TRACKING_HINTS} from '../../coaching';
 import {SIDE_PANEL_WIDTH} from '../../controlSizes';
 import {useTrackingStatus} from '../../hooks/useTracking';
 
-/** Conditions that last: the session's, lost tracking, a phone without AR, and reduced detail. `children` follow them. */
-export function Notices({model, isArSupported, isTrackingNeeded, children}) {
+/** Conditions that last: the session's, lost tracking, a phone without AR, and reduced detail. */
+export function Notices({model, isArSupported, isTrackingNeeded}) {
   const styles = useStyles();
   const trackingStatus = useTrackingStatus();
   const [dismissedKeys, setDismissedKeys] = useState([]);
@@ -51,13 +51,12 @@ export function Notices({model, isArSupported, isTrackingNeeded, children}) {
           style={styles.notice}
         />
       ))}
-      {children}
     </ControlView>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  column: {flex: 1, gap: spacing.sm, pointerEvents: 'box-none'},
+  column: {gap: spacing.sm, pointerEvents: 'box-none'},
   notice: {
     maxWidth: SIDE_PANEL_WIDTH,
     borderWidth: 1,
