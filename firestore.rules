@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied. That covers webhookSubscriptions,
-// joinAttempts and deletedUsers, which only the functions read and write.
+// joinAttempts, deletedUsers and deletionReceipts, which only the functions use.
 service cloud.firestore {
   match /databases/{database}/documents {
     // A deleted user's ID token stays valid for up to an hour.

@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {Timestamp} from 'firebase-admin/firestore';
 import {firestore} from '../admin.js';
 import {AppError} from '../shared/AppError.js';
@@ -7,25 +8,37 @@ const RECORD_LIFETIME_MS = 24 * 3_600_000;
 
 const deletedUsers = firestore.collection('deletedUsers');
 
-/** Makes the rules and the functions refuse `userId`. A TTL policy ends it. */
+function getDeletionReceipt(userId) {
+  const userIdHash = createHash('sha256').update(userId).digest('hex');
+  return firestore.collection('deletionReceipts').doc(userIdHash);
+}
+
+/**
+ * Writes the `deletedUsers` record, for which the rules and the functions refuse
+ * `userId` until a TTL policy removes it, and a permanent receipt without the id.
+ */
 export function markUserDeleted(userId) {
   const expiresAt = Timestamp.fromMillis(Date.now() + RECORD_LIFETIME_MS);
-  return deletedUsers.doc(userId).set({expiresAt});
+  return firestore
+    .batch()
+    .set(deletedUsers.doc(userId), {expiresAt})
+    .set(getDeletionReceipt(userId), {})
+    .commit();
 }
 
-/** Resolves to whether the deletion of `userId` began within the last day. */
-export async function isUserMarkedDeleted(userId) {
-  return (await deletedUsers.doc(userId).get()).exists;
+/** Resolves to whether `markUserDeleted(userId)` has ever run. */
+export async function hasDeletionReceipt(userId) {
+  return (await getDeletionReceipt(userId).get()).exists;
 }
 
-/** Resolves to the ids of the users who are marked as deleted. */
+/** Resolves to the ids of the users whose deletion began within the last day. */
 export async function listDeletedUserIds() {
   return (await deletedUsers.listDocuments()).map(({id}) => id);
 }
 
-/** Rejects with `auth/account-deleted` if `userId` is marked as deleted. */
+/** Rejects with `auth/account-deleted` if `userId` has a `deletedUsers` record. */
 export async function assertUserNotDeleted(userId) {
-  if (await isUserMarkedDeleted(userId)) {
+  if ((await deletedUsers.doc(userId).get()).exists) {
     throw new AppError('auth/account-deleted', `User ${userId} is deleted.`);
   }
 }

@@ -1,7 +1,6 @@
 import {z} from 'zod';
-import {auth} from '../admin.js';
 import {parseRequest} from '../parseRequest.js';
-import {isUserMarkedDeleted} from './deletedUsers.js';
+import {hasDeletionReceipt} from './deletedUsers.js';
 
 const requestSchema = z.object({
   userId: z.string().regex(/^[A-Za-z\d][\w-]{0,127}$/),
@@ -11,12 +10,11 @@ const requestSchema = z.object({
  * Returns `{isDeleted}` for `data.userId`. It needs no sign-in, because Firebase
  * ends a phone's session alike for a deleted account, whose data the phone must
  * erase, and for a changed password, whose data it must keep.
+ *
+ * An unknown id is not deleted: it may belong to another Firebase project, as
+ * after a staging build is installed over a release.
  */
 export async function getAccountStatus({data}) {
   const {userId} = parseRequest(requestSchema, data);
-  const [isMarked, {users}] = await Promise.all([
-    isUserMarkedDeleted(userId),
-    auth.getUsers([{uid: userId}]),
-  ]);
-  return {isDeleted: isMarked || users.length === 0};
+  return {isDeleted: await hasDeletionReceipt(userId)};
 }

@@ -1,4 +1,5 @@
 import {finishAccountDeletions} from '../../functions/account/deleteAccount.js';
+import {markUserDeleted} from '../../functions/account/deletedUsers.js';
 import {auth, firestore} from '../../functions/admin.js';
 import {
   cadControl,
@@ -126,17 +127,24 @@ describe('getAccountStatus, without an ID token', () => {
   test.each([
     ['an active account', () => {}, false],
     ['a disabled account', id => auth.updateUser(id, {disabled: true}), false],
-    [
-      'a deletion in progress',
-      id => firestore.doc(`deletedUsers/${id}`).set({}),
-      true,
-    ],
-    ['a deletion whose record has expired', id => auth.deleteUser(id), true],
+    ['a deletion in progress', markUserDeleted, true],
   ])('classifies %s', async (_title, changeAccount, isDeleted) => {
     const user = await createTestUser();
     await changeAccount(user.id);
 
     expect(await fetchStatus(user.id)).toEqual({isDeleted});
+  });
+
+  test('reports a deletion whose deletedUsers record has expired', async () => {
+    const user = await createTestUser();
+    await user.callFunction('deleteAccount');
+    await firestore.doc(`deletedUsers/${user.id}`).delete();
+
+    expect(await fetchStatus(user.id)).toEqual({isDeleted: true});
+  });
+
+  test('does not report an unknown userId as deleted', async () => {
+    expect(await fetchStatus('userOfAnotherProject')).toEqual({isDeleted: false});
   });
 
   test('rejects a malformed userId', async () => {

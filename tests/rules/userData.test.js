@@ -177,8 +177,8 @@ describe('server records', () => {
   );
 });
 
-describe('deletedUsers', () => {
-  const path = 'deletedUsers/owner';
+describe.each(['deletedUsers', 'deletionReceipts'])('%s', collectionName => {
+  const path = `${collectionName}/owner`;
 
   test('is created by no client', async () => {
     expect(
