@@ -39,6 +39,11 @@ function convertToHttpsError(error) {
   });
 }
 
+// `ip` comes from X-Forwarded-For, in which a client can put another user's id.
+function getCallerKey({auth, rawRequest}) {
+  return auth ? `user:${auth.uid}` : `ip:${rawRequest.ip}`;
+}
+
 /**
  * Defines a callable that needs no sign-in. `handleRequest` receives Firebase's
  * request; an AppError that it throws reaches the client as `details.code`.
@@ -50,7 +55,7 @@ export function definePublicCallable(
   const countCall = createRateLimiter(rateLimit);
   return onCall(options, async request => {
     try {
-      countCall(request.auth?.uid ?? request.rawRequest.ip);
+      countCall(getCallerKey(request));
       return await handleRequest(request);
     } catch (error) {
       throw convertToHttpsError(error);

@@ -1,7 +1,7 @@
 import {LRUCache} from 'lru-cache';
 import {AppError} from './shared/AppError.js';
 
-const MAX_TRACKED_USER_COUNT = 10_000;
+const MAX_TRACKED_CALLER_COUNT = 10_000;
 const RETRY_AFTER_MS = 5000;
 
 export const DEFAULT_RATE_LIMIT = {burstCallCount: 120, callsPerSecond: 1};
@@ -10,15 +10,15 @@ export const DEFAULT_RATE_LIMIT = {burstCallCount: 120, callsPerSecond: 1};
 export const CAD_PROXY_RATE_LIMIT = {burstCallCount: 6000, callsPerSecond: 10};
 
 /**
- * Returns `countCall(userId)`, which throws `request/rate-limited` when the
- * user's token bucket is empty. Each instance has its own buckets, so that a call
- * costs no database write; `maxInstances` bounds their sum.
+ * Returns `countCall(callerKey)`, which throws `request/rate-limited` when the
+ * caller's token bucket is empty. Each instance has its own buckets, so that a
+ * call costs no database write; `maxInstances` bounds their sum.
  */
 export function createRateLimiter({burstCallCount, callsPerSecond}) {
-  const bucketsByUserId = new LRUCache({max: MAX_TRACKED_USER_COUNT});
+  const bucketsByCallerKey = new LRUCache({max: MAX_TRACKED_CALLER_COUNT});
 
-  return function countCall(userId, nowMs = performance.now()) {
-    const bucket = bucketsByUserId.get(userId) ?? {
+  return function countCall(callerKey, nowMs = performance.now()) {
+    const bucket = bucketsByCallerKey.get(callerKey) ?? {
       tokenCount: burstCallCount,
       updatedAtMs: nowMs,
     };
@@ -30,11 +30,11 @@ export function createRateLimiter({burstCallCount, callsPerSecond}) {
     if (tokenCount < 1) {
       throw new AppError(
         'request/rate-limited',
-        `User ${userId} exceeded ${burstCallCount} calls plus ${callsPerSecond} a second.`,
+        `Caller ${callerKey} exceeded ${burstCallCount} calls plus ${callsPerSecond} a second.`,
         {retryAfterMs: RETRY_AFTER_MS},
       );
     }
-    bucketsByUserId.set(userId, {
+    bucketsByCallerKey.set(callerKey, {
       tokenCount: tokenCount - 1,
       updatedAtMs: nowMs,
     });

@@ -3,10 +3,10 @@ import {CAD_PROXY_RATE_LIMIT, createRateLimiter} from './rateLimit.js';
 const TEST_LIMIT = {burstCallCount: 3, callsPerSecond: 2};
 
 /** Returns the errors of `callCount` calls at `nowMs`. */
-function listRefusals(countCall, {callCount, nowMs = 0, userId = 'u1'}) {
+function listRefusals(countCall, {callCount, nowMs = 0, callerKey = 'u1'}) {
   return Array.from({length: callCount}).flatMap(() => {
     try {
-      countCall(userId, nowMs);
+      countCall(callerKey, nowMs);
       return [];
     } catch (error) {
       return [error];
@@ -27,9 +27,9 @@ test('refuses the first call after the burst, with retryAfterMs', () => {
   ]);
 });
 
-test('counts each user separately', () => {
+test('counts each caller separately', () => {
   expect(
-    listRefusals(createExhaustedLimiter(), {callCount: 3, userId: 'u2'}),
+    listRefusals(createExhaustedLimiter(), {callCount: 3, callerKey: 'u2'}),
   ).toEqual([]);
 });
 
