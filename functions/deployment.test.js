@@ -12,6 +12,10 @@ test.each(Object.entries(functions))(
   },
 );
 
+test('a cadProxy instance admits a check during six geometry calls', () => {
+  expect(functions.cadProxy.__endpoint.concurrency).toBeGreaterThan(6);
+});
+
 describe('package-lock.json', () => {
   test('locks exactly the dependencies of package.json', async () => {
     const {dependencies} = await readJsonFile('package.json');

@@ -28,15 +28,16 @@ export const refreshCad = defineCallable(
   createLazyHandler(() => import('./link/refreshCad.js'), 'refreshCad'),
 );
 
-// A geometry call takes up to 1 GiB, which sets the ratio of `memory` to
-// `concurrency`.
+// `concurrency` fits a model's six geometry calls and its checks on one instance,
+// so that none waits for a cold start. `memory` covers two mesh workers of up to
+// 1 GiB each, and the exports of up to 96 MB that are queued for them.
 export const cadProxy = defineCallable(
   {
     memory: '4GiB',
     cpu: CAD_PROXY_CPU_COUNT,
     maxInstances: 50,
     rateLimit: CAD_PROXY_RATE_LIMIT,
-    concurrency: 4,
+    concurrency: 8,
     timeoutSeconds: 300,
   },
   createLazyHandler(() => import('./runOperation.js'), 'runOperation'),
