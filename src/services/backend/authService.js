@@ -15,7 +15,10 @@ import {doc, setDoc} from 'firebase/firestore';
 import {getBackoffDelayMs, startOutbox} from '../../outbox';
 import {
   readSavedUser,
+  readSignUpName,
   readUnsentName,
+  removePendingSignUp,
+  writePendingSignUp,
   writeSavedUser,
   writeUnsentName,
 } from './savedUser';
@@ -95,6 +98,7 @@ export function createAuthService({
     Promise.allSettled([
       writeSavedUser(keyValueStorage, user),
       user && writeUnsentName(keyValueStorage, user.id, unsentName),
+      user && removePendingSignUp(keyValueStorage),
       user && saveUserDocument(user, currentUser.metadata),
     ]);
     unsentNamesByUserId = unsentName ? {[user.id]: unsentName} : {};
@@ -102,12 +106,20 @@ export function createAuthService({
     events.emit('unsentNames');
   }
 
+  async function findUnsentName({uid, displayName, email}) {
+    const unsentName = await readUnsentName(keyValueStorage, uid);
+    if (unsentName || displayName) {
+      return unsentName;
+    }
+    return readSignUpName(keyValueStorage, email);
+  }
+
   /** `initialName` is for an account that has no display name yet. */
   async function restoreCurrentUser(initialName) {
     const {currentUser} = firebaseAuth;
     const unsentName =
       currentUser &&
-      (initialName || (await readUnsentName(keyValueStorage, currentUser.uid)));
+      (initialName || (await findUnsentName(currentUser)));
     if (currentUser === firebaseAuth.currentUser) {
       publishCurrentUser(unsentName);
     }
@@ -134,7 +146,7 @@ export function createAuthService({
   }
 
   // Firebase reports its saved session only after a request, which takes up to
-  // 60 s to fail on a dead connection.
+  // 60 s to fail on an unresponsive connection.
   readSavedUser(keyValueStorage).then(user => {
     if (user && state.isRestoring) {
       publishUser(user);
@@ -175,13 +187,16 @@ export function createAuthService({
       );
     },
 
-    createAccount: ({displayName, email, password}) =>
-      applyTimeout(
+    async createAccount({displayName, email, password}) {
+      // A full disk must not stop a sign-up.
+      await writePendingSignUp(keyValueStorage, {email, displayName}).catch(() => {});
+      await applyTimeout(
         signInWithProfile(
           () => createUserWithEmailAndPassword(firebaseAuth, email, password),
           displayName,
         ),
-      ),
+      );
+    },
 
     /** Apple supplies `displayName` only once, and outside the credential. */
     signInWithPlatform: ({credential, displayName}) =>

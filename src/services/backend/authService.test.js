@@ -163,6 +163,40 @@ describe('when the profile update fails after sign-up', () => {
   });
 });
 
+describe('after a sign-up whose reply is lost', () => {
+  /** Resolves to the storage that the failed request leaves. */
+  async function failSignUp(account = ACCOUNT) {
+    const keyValueStorage = createTestStorage();
+    const auth = createSignedOutService(keyValueStorage);
+    const error = {code: 'auth/network-request-failed'};
+    firebaseAuthSdk.createUserWithEmailAndPassword.mockRejectedValue(error);
+    await expect(auth.createAccount(account)).rejects.toBe(error);
+    return keyValueStorage;
+  }
+
+  test('the first sign-in sends the typed name', async () => {
+    await restartWithSession(await failSignUp(), null);
+    expect(listSentNames()).toEqual(['Ada Byron']);
+  });
+
+  test('an account that has a name keeps it', async () => {
+    const auth = await restartWithSession(await failSignUp(), 'Ada King');
+    expect(auth.getState().user.displayName).toBe('Ada King');
+  });
+
+  test('an account with another email does not get the name', async () => {
+    const storage = await failSignUp({...ACCOUNT, email: 'bob@example.com'});
+    await restartWithSession(storage, null);
+    expect(listSentNames()).toEqual([]);
+  });
+
+  test('a sign-in removes the typed email from the phone', async () => {
+    const storage = await failSignUp({...ACCOUNT, email: 'bob@example.com'});
+    await restartWithSession(storage, 'Ada King');
+    expect([...storage.entries.values()].join()).not.toContain('bob@');
+  });
+});
+
 describe('a changed display name', () => {
   async function createSignedInService(keyValueStorage) {
     const auth = createSignedOutService(keyValueStorage);

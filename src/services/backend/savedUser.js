@@ -2,7 +2,8 @@ import {z} from 'zod';
 
 import {getUserKeyPrefix} from '../userKeys';
 
-const STORAGE_KEY = 'dryfit/signedInUser';
+const SIGNED_IN_USER_KEY = 'dryfit/signedInUser';
+const PENDING_SIGN_UP_KEY = 'dryfit/pendingSignUp';
 const SCHEMA_VERSION = 1;
 
 const recordSchema = z.object({
@@ -19,6 +20,12 @@ const recordSchema = z.object({
 const profileSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   unsentName: z.string().nullable(),
+});
+
+const signUpSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  email: z.string(),
+  displayName: z.string(),
 });
 
 async function readRecord(keyValueStorage, key, schema) {
@@ -41,12 +48,12 @@ function getProfileKey(userId) {
 
 /** Resolves to the user who was last signed in, or null. */
 export async function readSavedUser(keyValueStorage) {
-  const record = await readRecord(keyValueStorage, STORAGE_KEY, recordSchema);
+  const record = await readRecord(keyValueStorage, SIGNED_IN_USER_KEY, recordSchema);
   return record?.user ?? null;
 }
 
 export function writeSavedUser(keyValueStorage, user) {
-  return writeRecord(keyValueStorage, STORAGE_KEY, {user});
+  return writeRecord(keyValueStorage, SIGNED_IN_USER_KEY, {user});
 }
 
 /** Resolves to the display name that Firebase has not confirmed, or null. */
@@ -59,4 +66,19 @@ export async function readUnsentName(keyValueStorage, userId) {
 /** Null is stored too, so that `listStoredUserIds` finds every user of this phone. */
 export function writeUnsentName(keyValueStorage, userId, unsentName) {
   return writeRecord(keyValueStorage, getProfileKey(userId), {unsentName});
+}
+
+/** Stores the typed name before the account has an id, in case the reply is lost. */
+export function writePendingSignUp(keyValueStorage, {email, displayName}) {
+  return writeRecord(keyValueStorage, PENDING_SIGN_UP_KEY, {email, displayName});
+}
+
+/** Resolves to the display name of the pending sign-up of `email`, or null. */
+export async function readSignUpName(keyValueStorage, email) {
+  const record = await readRecord(keyValueStorage, PENDING_SIGN_UP_KEY, signUpSchema);
+  return record && record.email === email ? record.displayName : null;
+}
+
+export function removePendingSignUp(keyValueStorage) {
+  return keyValueStorage.removeItem(PENDING_SIGN_UP_KEY);
 }
