@@ -150,8 +150,11 @@ describe('retrying', () => {
 describe('after a function crash', () => {
   const LEASE_MS = 300_000;
 
-  /** Makes the next send fail and keep its lease for `leaseMs`. */
-  function abandonLease(app, leaseMs) {
+  /** Fails the sends up to `attemptNumber`, which keeps its lease for `leaseMs`. */
+  function abandonLease(app, leaseMs, attemptNumber = 1) {
+    for (let count = 1; count < attemptNumber; count++) {
+      app.postComment.mockRejectedValueOnce(UNREACHABLE);
+    }
     let leaseStartMs;
     app.postComment
       .mockImplementationOnce(async () => {
@@ -176,10 +179,7 @@ describe('after a function crash', () => {
     'in attempt %i, delivers when the lease expires',
     async (attemptNumber, crashTimeMs) => {
       const app = await startApp();
-      for (let count = 1; count < attemptNumber; count++) {
-        app.postComment.mockRejectedValueOnce(UNREACHABLE);
-      }
-      abandonLease(app, LEASE_MS);
+      abandonLease(app, LEASE_MS, attemptNumber);
       await app.writeComment('A');
       await advanceTime(crashTimeMs + LEASE_MS - 1);
       expect(app.getOutbox()).toMatchObject([{syncState: 'pending'}]);
@@ -187,6 +187,29 @@ describe('after a function crash', () => {
       expect(app.getOutbox()).toEqual([]);
     },
   );
+
+  describe('in the last attempt', () => {
+    async function crashLastAttempt() {
+      const app = await startApp();
+      app.queryClient.setQueryData(['comments', documentId], []);
+      abandonLease(app, LEASE_MS, 4);
+      await app.writeComment('A');
+      await advanceTime(ALL_RETRIES_MS);
+      return app;
+    }
+
+    test('invalidates the listing, which may contain the comment', async () => {
+      const {queryClient} = await crashLastAttempt();
+      expect(queryClient.getQueryState(['comments', documentId])).toMatchObject({isInvalidated: true});
+    });
+
+    test('one Retry delivers when the lease expires', async () => {
+      const app = await crashLastAttempt();
+      app.store.dispatch(commentRetried(app.getOutbox()[0].id));
+      await advanceTime(LEASE_MS);
+      expect(app.getOutbox()).toEqual([]);
+    });
+  });
 
   test('delivers within 30 s of a lease that is released early', async () => {
     const app = await startApp();
@@ -198,7 +221,7 @@ describe('after a function crash', () => {
 });
 
 describe('order', () => {
-  test('a pending comment holds back later ones of its document only', async () => {
+  test('a pending comment blocks later ones of its document only', async () => {
     const app = await startApp({A: UNREACHABLE});
     await app.writeComment('A');
     await app.writeComment('B');

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {startOutbox} from '../../../outbox';
-import {postComment} from '../../../queries';
+import {invalidateComments, postComment} from '../../../queries';
 import {
   attemptFailed,
   commentDequeued,
@@ -58,6 +58,9 @@ export function startCommentOutbox({store, services, onFinalFailure}) {
         store.dispatch(attemptFailed({id, errorCode, isFinal}));
       }
       if (isFinal) {
+        // The last attempt may have posted and then crashed. A listing that
+        // contains the comment shows it as saved, so the user does not repeat it.
+        invalidateComments(services.queryClient);
         onFinalFailure();
       }
     },
