@@ -1,12 +1,11 @@
 // The phone's outbox and the server's postComment, joined by a faulty network.
-import {build} from 'esbuild';
 import * as fc from 'fast-check';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {fileURLToPath} from 'node:url';
 
 import {createElementRef} from '../../dev/onshape/controlClient.js';
 import {postComment} from '../../functions/cad/operations/postComment.js';
 import {AppError} from '../../functions/shared/AppError.js';
+import {importAppModule} from './support/importAppModule.js';
 import {cadControl, connectOnshape, createTestUser} from './support/index.js';
 
 const COMMENT_COUNT = 200;
@@ -31,21 +30,6 @@ const plannedCommentArbitrary = fc.record({
   faults: fc.array(fc.constantFrom(...FAULT_NAMES), {maxLength: 3}),
 });
 
-/** App modules use extensionless imports, which Node cannot load directly. */
-async function importTestOutbox() {
-  const rootDirectory = fileURLToPath(new URL('../../', import.meta.url));
-  const outfile = `${rootDirectory}.cache/testOutbox.mjs`;
-  await build({
-    entryPoints: [
-      `${rootDirectory}src/features/comments/outbox/__fixtures__/testOutbox.js`,
-    ],
-    bundle: true,
-    format: 'esm',
-    outfile,
-  });
-  return import(outfile);
-}
-
 async function sendWithFault(user, comment, faultName) {
   const unreachableError = new AppError('network/unreachable', faultName);
   if (faultName === 'requestLost') {
@@ -68,7 +52,7 @@ async function sendWithFault(user, comment, faultName) {
 
 /** Writes the planned comments offline, then runs until the outbox is empty. */
 async function deliverPlan(user, plan) {
-  const {startTestOutbox} = await importTestOutbox();
+  const {startTestOutbox} = await importAppModule('src/features/comments/outbox/__fixtures__/testOutbox.js');
   const faultsById = new Map();
 
   let app = await startTestOutbox(async comment => {
