@@ -6,6 +6,7 @@ import {tokenSchema} from '../../shared/cadSchemas.js';
 import {createStatusError} from '../onshape/createStatusError.js';
 import {parseJsonBody, parseResponse} from '../onshape/parseResponse.js';
 import {sendRequest} from '../onshape/sendRequest.js';
+import {getRedirectUri} from './getRedirectUri.js';
 
 const TIMEOUT_MS = 20_000;
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -29,11 +30,8 @@ const refusalSchema = z.object({
   error_description: z.string().nullish(),
 });
 
-/**
- * Calls the OAuth token endpoint with the form fields of `grant`. Only a
- * refusal of the grant throws `refusalCode`, so an outage never ends a link.
- */
-export async function requestTokens(grant, refusalCode) {
+/** Resolves to the token endpoint's `{tokens}` or `{refusal}` for `grant`. */
+async function postGrant(grant) {
   const url = new URL(`${cadOauthUrl.value()}/token`);
   const {response, bytes} = await sendRequest(url, {
     method: 'POST',
@@ -47,22 +45,46 @@ export async function requestTokens(grant, refusalCode) {
     maxBytes: MAX_BODY_BYTES,
   });
   if (REFUSAL_STATUSES.includes(response.status)) {
-    const refusal = parseResponse(refusalSchema, parseJsonBody(bytes));
-    if (OUTAGE_ERRORS.includes(refusal.error)) {
-      const message = `The token endpoint returned ${refusal.error}.`;
-      logger.error(message);
-      throw new AppError('cad/unavailable', message);
-    }
+    return {refusal: parseResponse(refusalSchema, parseJsonBody(bytes))};
+  }
+  if (!response.ok) {
+    throw createStatusError(response);
+  }
+  return {tokens: parseResponse(tokensSchema, parseJsonBody(bytes))};
+}
+
+async function isOutage({error}) {
+  if (error !== 'unauthorized_client') {
+    return OUTAGE_ERRORS.includes(error);
+  }
+  // Onshape uses this error for a revoked grant and for a wrong client secret.
+  // An invalid code gets it only in the second case, and otherwise invalid_grant.
+  const {refusal} = await postGrant({
+    grant_type: 'authorization_code',
+    code: 'invalid',
+    redirect_uri: getRedirectUri(),
+  });
+  return refusal?.error === error;
+}
+
+/**
+ * Calls the OAuth token endpoint with the form fields of `grant`. Only a
+ * refusal of the grant throws `refusalCode`, so an outage never ends a link.
+ */
+export async function requestTokens(grant, refusalCode) {
+  const {tokens, refusal} = await postGrant(grant);
+  if (refusal && (await isOutage(refusal))) {
+    const message = `The token endpoint returned ${refusal.error}.`;
+    logger.error(message);
+    throw new AppError('cad/unavailable', message);
+  }
+  if (refusal) {
     throw new AppError(
       refusalCode,
       `The ${grant.grant_type} grant was refused with ${refusal.error}.`,
       {providerMessage: getProviderMessage(refusal, grant)},
     );
   }
-  if (!response.ok) {
-    throw createStatusError(response);
-  }
-  const tokens = parseResponse(tokensSchema, parseJsonBody(bytes));
   return {
     accessToken: tokens.access_token,
     refreshToken: tokens.refresh_token,
