@@ -39,7 +39,7 @@ export async function createSession({userId, data}) {
       participantIds: [userId],
       documentIds,
       state: 'open',
-      commentRevision: 0,
+      commentEventCount: 0,
       createdAt: Timestamp.fromMillis(nowMs),
       expiresAt: Timestamp.fromMillis(nowMs + SESSION_LIFETIME_MS),
     };

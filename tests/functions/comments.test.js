@@ -108,7 +108,7 @@ describe('postComment', () => {
       .collection('sessions')
       .where('hostId', '==', author.id)
       .get();
-    expect(docs[0].get('commentRevision')).toBe(1);
+    expect(docs[0].get('commentEventCount')).toBe(1);
   });
 
   test('refuses a user without comment permission', async () => {

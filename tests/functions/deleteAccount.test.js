@@ -18,7 +18,7 @@ async function storeUserData(user) {
   await firestore.collection('comments').add({authorId: user.id});
 }
 
-async function joinWithPose(user, {sessionId, code, documentId}) {
+async function joinWithPoseMessage(user, {sessionId, code, documentId}) {
   await cadControl.shareDocument(documentId, user.cadAccount.id);
   await user.callWithToken('joinSession', {code});
   await firestore.doc(`sessions/${sessionId}/poses/${user.id}`).set({});
@@ -30,7 +30,7 @@ async function createUsersWithData() {
   const otherSession = await createTestSession();
   await storeUserData(session.host);
   await storeUserData(otherSession.host);
-  await joinWithPose(session.host, otherSession);
+  await joinWithPoseMessage(session.host, otherSession);
   return {session, user: session.host, otherUser: otherSession.host};
 }
 
@@ -54,7 +54,7 @@ test('keeps the data of other users', async () => {
 
 test('deletes a hosted session with its guests’ records', async () => {
   const {session, user, otherUser} = await createUsersWithData();
-  await joinWithPose(otherUser, session);
+  await joinWithPoseMessage(otherUser, session);
 
   await user.callFunction('deleteAccount');
 

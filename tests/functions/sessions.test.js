@@ -266,8 +266,8 @@ test('notifyCommentPosted reaches only sessions that show the document', async (
 
   await notifyCommentPosted(session.documentId);
 
-  expect((await readSession(session)).commentRevision).toBe(1);
-  expect((await readSession(otherSession)).commentRevision).toBe(0);
+  expect((await readSession(session)).commentEventCount).toBe(1);
+  expect((await readSession(otherSession)).commentEventCount).toBe(0);
 });
 
 test('a comment written in the CAD system notifies the session', async () => {
@@ -281,5 +281,5 @@ test('a comment written in the CAD system notifies the session', async () => {
     message: 'Thicker, please.',
   });
 
-  expect((await readSession(session)).commentRevision).toBe(1);
+  expect((await readSession(session)).commentEventCount).toBe(1);
 });

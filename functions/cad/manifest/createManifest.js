@@ -22,7 +22,7 @@ function createUniqueList() {
  * A document's microversion changes with an edit in any tab, whereas an
  * element's own changes only with its content, so the key uses the latter. A
  * studio that is referenced by version never changes. `elements` describe only
- * `rootMicroversionId`, and say nothing about a studio at another.
+ * `rootMicroversionId`, and do not apply to a studio at another.
  */
 function computeStudioKey(studio, elements, rootMicroversionId) {
   const {documentId, versionId, microversionId, elementId} = studio;
@@ -30,14 +30,14 @@ function computeStudioKey(studio, elements, rootMicroversionId) {
     microversionId === rootMicroversionId
       ? elements.find(({id}) => id === elementId)
       : null;
-  const revisionId = versionId ?? element?.microversionId ?? microversionId;
-  return computeKey([documentId, elementId, revisionId, studio.configuration]);
+  const stateId = versionId ?? element?.microversionId ?? microversionId;
+  return computeKey([documentId, elementId, stateId, studio.configuration]);
 }
 
 /**
  * Serializes a parsed element of the document `documentId`, whose tabs at the
  * same microversion are `elements`. Returns `{bytes, contentKey}`; the key is
- * equal for two manifests that show the same thing.
+ * equal for two manifests with the same parts, transforms and studio states.
  */
 export function createManifest({documentId, name, elements, structure}) {
   const {microversionId, children, deletedPartNames, unresolvedInstanceNames} =

@@ -3,7 +3,7 @@ import {commentFocused} from './commentsSlice';
 
 /**
  * Selects the part that `comment` is attached to, in the active model if it has
- * the part. Returns 'selected', 'partGone' or 'elementNotLoaded'.
+ * the part. Returns 'selected', 'partNotFound' or 'elementNotLoaded'.
  */
 export function revealAttachedPart(comment, {isFramed}) {
   return (dispatch, getState, {modelRegistry}) => {
@@ -21,7 +21,7 @@ export function revealAttachedPart(comment, {isFramed}) {
       modelRegistry.getAssets(candidate.id).partTree.getNode(partId),
     );
     if (!model) {
-      return loadedModels.length > 0 ? 'partGone' : 'elementNotLoaded';
+      return loadedModels.length > 0 ? 'partNotFound' : 'elementNotLoaded';
     }
     dispatch(commentFocused(id));
     dispatch(

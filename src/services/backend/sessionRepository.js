@@ -59,8 +59,8 @@ export function createSessionRepository({firestore, userId}) {
     watchSession: (sessionId, onSession, onError) =>
       watchDocument(
         getDocument(sessionId),
-        ({documentIds, commentRevision}) =>
-          onSession({documentIds, commentRevision}),
+        ({documentIds, commentEventCount = 0}) =>
+          onSession({documentIds, commentEventCount}),
         onError,
       ),
 
@@ -71,14 +71,14 @@ export function createSessionRepository({firestore, userId}) {
         onError,
       ),
 
-    /** Calls `onPose` with each pose message of another participant. */
-    watchPoses: (sessionId, onPose, onError) =>
+    /** Calls `onPoseMessage` with each pose message of another participant. */
+    watchPoseMessages: (sessionId, onPoseMessage, onError) =>
       watchSnapshots(
         getCollection(sessionId, 'poses'),
         snapshot => {
           for (const change of snapshot.docChanges()) {
             if (change.type !== 'removed' && change.doc.id !== userId) {
-              onPose(change.doc.data());
+              onPoseMessage(change.doc.data());
             }
           }
         },
@@ -104,9 +104,9 @@ export function createSessionRepository({firestore, userId}) {
         throwAppError,
       ),
 
-    savePose: (sessionId, pose) =>
+    savePoseMessage: (sessionId, poseMessage) =>
       setDoc(getDocument(sessionId, 'poses', userId), {
-        ...pose,
+        ...poseMessage,
         sessionId,
         userId,
       }).catch(throwAppError),

@@ -12,7 +12,7 @@ import {
 import {revealAttachedPart} from '../revealAttachedPart';
 
 const MISSING_PART_TEXTS = {
-  partGone: 'is no longer in this model.',
+  partNotFound: 'is no longer in this model.',
   elementNotLoaded: 'is in a tab that isn’t open in this space.',
 };
 

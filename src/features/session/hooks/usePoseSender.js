@@ -27,7 +27,7 @@ export function usePoseSender(scene, sessionId) {
           hasOrigin: selectOrigin(store.getState()) !== null,
           isFollowing: selectFollowedUserId(store.getState()) !== null,
         }),
-      savePose: pose => sessionRepository.savePose(sessionId, pose),
+      savePoseMessage: poseMessage => sessionRepository.savePoseMessage(sessionId, poseMessage),
       onStallChange: isStalled => store.dispatch(stallChanged(isStalled)),
       onError: handleError,
     });

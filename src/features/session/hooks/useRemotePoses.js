@@ -21,7 +21,7 @@ export function useRemotePoses(scene, sessionId) {
 
   useEffect(
     () =>
-      sessionRepository.watchPoses(
+      sessionRepository.watchPoseMessages(
         sessionId,
         pose => {
           remotePoses.receivePose(pose);

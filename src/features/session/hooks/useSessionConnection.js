@@ -10,7 +10,7 @@ import {invalidateComments} from '../../../queries';
 import {useServices} from '../../../services';
 import {selectModels} from '../../models';
 import {
-  selectCommentRevision,
+  selectCommentEventCount,
   selectMembership,
   selectPendingExits,
   selectSessionRole,
@@ -42,13 +42,13 @@ function useExitOutbox() {
 
 function useCommentRefresh() {
   const queryClient = useQueryClient();
-  const commentRevision = useSelector(selectCommentRevision);
+  const commentEventCount = useSelector(selectCommentEventCount);
 
   useEffect(() => {
-    if (commentRevision > 0) {
+    if (commentEventCount > 0) {
       invalidateComments(queryClient);
     }
-  }, [commentRevision, queryClient]);
+  }, [commentEventCount, queryClient]);
 }
 
 /** Space shows only the active model's error, and an added model is not active. */

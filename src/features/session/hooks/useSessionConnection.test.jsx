@@ -77,8 +77,8 @@ describe('a host', () => {
   test('shares no names from a document that left the session and returned', async () => {
     const {emitSession, services} = await renderHost();
 
-    await emitSession({documentIds: ['c'.repeat(24)], commentRevision: 0});
-    await emitSession({documentIds: ['a'.repeat(24)], commentRevision: 0});
+    await emitSession({documentIds: ['c'.repeat(24)], commentEventCount: 0});
+    await emitSession({documentIds: ['a'.repeat(24)], commentEventCount: 0});
     await advanceTime(1000);
 
     expect(getSharedElementRefs(services)).toMatchObject([
@@ -108,7 +108,7 @@ describe('a host', () => {
 
   test('reports an added document to the server', async () => {
     const {dispatchAction, emitSession, services} = await renderHost();
-    await emitSession({documentIds: ['a'.repeat(24)], commentRevision: 0});
+    await emitSession({documentIds: ['a'.repeat(24)], commentEventCount: 0});
 
     await dispatchAction(addElement(createElementRef('c')));
     await advanceTime(0);
@@ -191,7 +191,7 @@ describe('a guest', () => {
     const {emitSession, services} = await renderGuest();
     services.queryClient.setQueryData(['comments', 'document'], []);
 
-    await emitSession({documentIds: [], commentRevision: 1});
+    await emitSession({documentIds: [], commentEventCount: 1});
 
     expect(
       services.queryClient.getQueryState(['comments', 'document']),

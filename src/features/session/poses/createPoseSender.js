@@ -6,11 +6,11 @@ const HEARTBEAT_INTERVAL_MS = 10_000;
 const STALL_TIMEOUT_MS = 8000;
 
 /**
- * Sends `readPose()` through `savePose`: at once, when it has changed after a
+ * Sends `readPose()` through `savePoseMessage`: at once, when it has changed after a
  * `requestSend()`, and as a heartbeat. `onStallChange` reports a write that
  * stays unacknowledged, since Firestore is slow to notice a dead connection.
  */
-export function createPoseSender({readPose, savePose, onStallChange, onError}) {
+export function createPoseSender({readPose, savePoseMessage, onStallChange, onError}) {
   // Null makes the next pose go out whether or not it has changed.
   let sentPose = null;
   let heartbeatTimeoutId;
@@ -44,7 +44,7 @@ export function createPoseSender({readPose, savePose, onStallChange, onError}) {
     heartbeatTimeoutId = setTimeout(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     stallTimeoutId = setTimeout(() => setStalled(true), STALL_TIMEOUT_MS);
     try {
-      await savePose({...pose, sentAt: Date.now()});
+      await savePoseMessage({...pose, sentAt: Date.now()});
     } finally {
       clearStall();
     }

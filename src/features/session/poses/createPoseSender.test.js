@@ -6,7 +6,7 @@ afterEach(() => jest.useRealTimers());
 function startSender() {
   let pointerX = 0;
   const callbacks = {
-    savePose: jest.fn(async () => {}),
+    savePoseMessage: jest.fn(async () => {}),
     onStallChange: jest.fn(),
     onError: jest.fn(),
   };
@@ -24,7 +24,7 @@ function startSender() {
     ...callbacks,
     stopSender: sender.stop,
     getSentXs: () =>
-      callbacks.savePose.mock.calls.map(([pose]) => pose.pointer.x),
+      callbacks.savePoseMessage.mock.calls.map(([pose]) => pose.pointer.x),
 
     /** Moves the pointer by `stepMeters` in each of `frameCount` 10 ms frames. */
     async movePointer(frameCount, stepMeters = 1) {
@@ -39,7 +39,7 @@ function startSender() {
     async cutConnection() {
       await jest.advanceTimersByTimeAsync(100);
       let acknowledgeWrite;
-      callbacks.savePose.mockReturnValueOnce(
+      callbacks.savePoseMessage.mockReturnValueOnce(
         new Promise(resolve => {
           acknowledgeWrite = resolve;
         }),
@@ -53,11 +53,11 @@ function startSender() {
 }
 
 test('sends 15 poses in a second of constant movement', async () => {
-  const {movePointer, savePose} = startSender();
+  const {movePointer, savePoseMessage} = startSender();
 
   await movePointer(100);
 
-  expect(savePose).toHaveBeenCalledTimes(15);
+  expect(savePoseMessage).toHaveBeenCalledTimes(15);
 });
 
 test('sends the final position after a movement ends', async () => {
@@ -79,11 +79,11 @@ test('does not send a movement below half a millimetre', async () => {
 
 test('sends a heartbeat every 10 s while nothing moves', async () => {
   const startMs = Date.now();
-  const {savePose} = startSender();
+  const {savePoseMessage} = startSender();
 
   await jest.advanceTimersByTimeAsync(25_000);
 
-  expect(savePose.mock.calls.map(([{sentAt}]) => sentAt - startMs)).toEqual([
+  expect(savePoseMessage.mock.calls.map(([{sentAt}]) => sentAt - startMs)).toEqual([
     0, 10_000, 20_000,
   ]);
 });
@@ -111,13 +111,13 @@ test('reports a stall until the write is acknowledged', async () => {
 });
 
 test('keeps sending after a refused write', async () => {
-  const {movePointer, savePose, onError} = startSender();
-  savePose.mockRejectedValueOnce(new Error('Refused.'));
+  const {movePointer, savePoseMessage, onError} = startSender();
+  savePoseMessage.mockRejectedValueOnce(new Error('Refused.'));
 
   await movePointer(100);
 
   expect(onError).toHaveBeenCalledTimes(1);
-  expect(savePose).toHaveBeenCalledTimes(15);
+  expect(savePoseMessage).toHaveBeenCalledTimes(15);
 });
 
 test('sends nothing after it is stopped', async () => {

@@ -18,7 +18,7 @@ const membershipSchema = z.object({
 
 const DISCONNECTED_FIELDS = {
   documentIds: null,
-  commentRevision: 0,
+  commentEventCount: 0,
   participants: [],
   presenceByUserId: {},
   followedUserId: null,
@@ -55,8 +55,8 @@ const sessionSlice = createSlice({
       state.memberships[sessionId].sharedSpaceId = spaceId;
     },
 
-    sessionReceived(state, {payload: {documentIds, commentRevision}}) {
-      Object.assign(state, {documentIds, commentRevision});
+    sessionReceived(state, {payload: {documentIds, commentEventCount}}) {
+      Object.assign(state, {documentIds, commentEventCount});
       const membership = findActiveMembership(state);
       if (membership) {
         membership.verifiedDocumentIds = membership.verifiedDocumentIds.filter(
@@ -124,7 +124,7 @@ export const selectPendingExits = createSelector(
 export const selectVerifiedDocumentIds = state =>
   selectMembership(state)?.verifiedDocumentIds;
 
-export const selectCommentRevision = state => state.session.commentRevision;
+export const selectCommentEventCount = state => state.session.commentEventCount;
 export const selectFollowedUserId = state => state.session.followedUserId;
 export const selectIsStalled = state => state.session.isStalled;
 export const selectParticipants = state => state.session.participants;
