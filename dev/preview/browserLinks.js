@@ -1,3 +1,5 @@
+import {EventEmitter} from 'eventemitter3';
+
 const FRAME_STYLE =
   'position:fixed;inset:0;z-index:99999;width:100%;height:100%;border:0;background:#fff';
 
@@ -6,14 +8,14 @@ const FRAME_STYLE =
  * for the app's URL scheme. `?link=<URL>` starts the preview from a link.
  */
 export function createBrowserLinks() {
-  const listeners = new Set();
+  const events = new EventEmitter();
   const frame = document.createElement('iframe');
   frame.title = 'Browser';
   frame.style.cssText = FRAME_STYLE;
 
   function receiveLink(url) {
     frame.remove();
-    listeners.forEach(listener => listener(url));
+    events.emit('link', url);
   }
 
   window.addEventListener('message', ({source, data}) => {
@@ -31,8 +33,8 @@ export function createBrowserLinks() {
       document.body.append(frame);
     },
     subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      events.on('link', listener);
+      return () => events.off('link', listener);
     },
   };
 }

@@ -1,17 +1,13 @@
 // The index holds every document that a listing or a search has returned,
 // newest first. It is what the list shows and searches without a connection.
 
+import {uniqBy} from 'es-toolkit';
+
 const MAX_INDEXED_DOCUMENT_COUNT = 2500;
 
 /** Keeps the first of each id: offsets shift when a document is modified. */
 export function removeDuplicateDocuments(documents) {
-  const documentsById = new Map();
-  for (const document of documents) {
-    if (!documentsById.has(document.documentId)) {
-      documentsById.set(document.documentId, document);
-    }
-  }
-  return [...documentsById.values()];
+  return uniqBy(documents, document => document.documentId);
 }
 
 export function mergeSearchResults(index, documents) {

@@ -1,3 +1,4 @@
+import {TimeoutError, withTimeout} from 'es-toolkit';
 import {Directory, File, Paths} from 'expo-file-system';
 import {GLView} from 'expo-gl';
 import {drawRectifiedPatch} from '../../../engine/pins';
@@ -8,23 +9,17 @@ const PHOTO_DIRECTORY_NAME = 'cameraPhotos';
 // Where GLView.takeSnapshotAsync writes, on both platforms.
 const GL_SNAPSHOT_DIRECTORY_NAME = 'GLView';
 
-function takeScreenshot(navigator) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () =>
-        reject(
-          new Error(
-            `takeScreenshot did not settle in ${SCREENSHOT_TIMEOUT_MS} ms`,
-          ),
-        ),
+async function takeScreenshot(navigator) {
+  const saveToCameraRoll = false;
+  try {
+    return await withTimeout(
+      () => navigator.takeScreenshot(`camera-${Date.now()}`, saveToCameraRoll),
       SCREENSHOT_TIMEOUT_MS,
     );
-    const saveToCameraRoll = false;
-    navigator
-      .takeScreenshot(`camera-${Date.now()}`, saveToCameraRoll)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  } catch (error) {
+    const message = `takeScreenshot did not settle in ${SCREENSHOT_TIMEOUT_MS} ms`;
+    throw error instanceof TimeoutError ? new Error(message) : error;
+  }
 }
 
 /** Viro's own directory differs by platform, and Android never clears it. */
