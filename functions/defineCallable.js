@@ -33,7 +33,7 @@ function convertToHttpsError(error) {
     return new HttpsError(status, error.message, details);
   }
   logger.error('Unexpected error', error);
-  // Without details, a client cannot tell this from an unreachable server.
+  // Without details, a client cannot distinguish this from an unreachable server.
   return new HttpsError('internal', 'Unexpected server error.', {
     code: 'server/internal',
   });

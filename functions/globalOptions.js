@@ -1,4 +1,4 @@
 import {setGlobalOptions} from 'firebase-functions/options';
 
-// Bounds the cost of a flood of requests. A function can set its own value.
+// Bounds the cost of excessive traffic. A function can set its own value.
 setGlobalOptions({maxInstances: 10});

@@ -24,7 +24,7 @@ async function sendCommand(baseUrl, name, commandArguments) {
   const response = await fetch(new URL(`/control/${name}`, baseUrl), {
     method: 'POST',
     headers: {'Content-Type': 'application/json'},
-    // A RegExp has no JSON form, so `pathPattern` travels as its source.
+    // A RegExp has no JSON form, so `pathPattern` is sent as its source.
     body: JSON.stringify(commandArguments, (key, value) =>
       value instanceof RegExp ? value.source : value,
     ),

@@ -4,7 +4,7 @@ import {createRoomScene} from './createRoomScene';
 
 const MAX_PIXEL_RATIO = 2;
 
-/** Draws the room into a canvas that fills `container`, only when asked to. */
+/** Draws the room into a canvas that fills `container`, only on request. */
 export function createRoomRenderer(container, camera) {
   const scene = createRoomScene();
   const renderer = new WebGLRenderer({antialias: true});

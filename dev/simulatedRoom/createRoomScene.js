@@ -255,7 +255,7 @@ function createDesk() {
   ]);
 }
 
-/** Builds what the simulated camera sees, in the room frame. */
+/** Builds the simulated camera's scene, in the room frame. */
 export function createRoomScene() {
   const scene = new Scene().add(
     createFloor(),

@@ -13,7 +13,7 @@ export const EXPO_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** Starts a server that answers 404 to everything, and returns its port. */
+/** Starts a server that responds 404 to every request, and returns its port. */
 async function startNullServer() {
   const server = createServer((request, response) =>
     response.writeHead(404).end(),

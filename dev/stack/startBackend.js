@@ -10,7 +10,7 @@ async function checkBackendReady(host) {
   const urls = getUrls(host);
   try {
     await Promise.all([fetch(urls.cad), fetch(urls.auth)]);
-    // The emulator answers 404 until it has loaded the functions.
+    // The emulator returns 404 until it has loaded the functions.
     return (await fetch(`${urls.functions}/cadProxy`, {method: 'OPTIONS'})).ok;
   } catch {
     return false;

@@ -1,7 +1,7 @@
 import {AppError} from '../shared/AppError.js';
 
 // Cloud Functions drops an uncompressed response above 32 MB, and the client
-// then sees only a network failure. The emulator has no such limit.
+// then receives only a network failure. The emulator has no such limit.
 const MAX_CALLABLE_RESPONSE_BYTES = 32 * 1024 * 1024;
 
 /** Throws `model/too-large` if a callable cannot return `result`. */

@@ -59,6 +59,7 @@ export async function fetchReplies({onshape, userId, documentId}, parent) {
   return replies;
 }
 
+/** Returns the Onshape user id of the client's token. */
 export async function fetchCadUserId(onshape) {
   const body = await onshape.getJson('/users/sessioninfo');
   return parseResponse(z.object({id: z.string()}), body).id;

@@ -10,7 +10,7 @@ test('names the attached part', () => {
   );
 });
 
-test('breaks up mentions and tags in the text and the part name', () => {
+test('escapes mentions and tags in the text and the part name', () => {
   const message = formatCadMessage({
     text: '[~Ada:123] [[~~Bo:4] <b>bold</b>',
     partName: '[~Cy:5]',

@@ -79,6 +79,7 @@ export function finishAttempt(commentId, cadCommentId) {
     .update({cadCommentId, isSending: false});
 }
 
+/** Returns the records of `documentId`, with their times in epoch milliseconds. */
 export async function listDeliveryRecords(documentId) {
   const {docs} = await deliveryRecords
     .where('documentId', '==', documentId)

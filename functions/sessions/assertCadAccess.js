@@ -16,7 +16,7 @@ export async function assertCadAccess(credentials, documentIds) {
       // The original message would disclose the document id.
       throw new AppError(
         'session/no-cad-access',
-        'The CAD account cannot read a document of the session.',
+        `accessToken cannot read one of the session's ${documentIds.length} documentIds.`,
       );
     }
     throw error;

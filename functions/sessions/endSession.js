@@ -10,7 +10,7 @@ export async function endSession({userId, data}) {
   const {sessionId} = parseRequest(requestSchema, data);
   const snapshot = await sessions.doc(sessionId).get();
   if (snapshot.exists) {
-    assertHost(snapshot.data(), userId);
+    assertHost(snapshot, userId);
     await closeSession(snapshot.ref);
   }
 }

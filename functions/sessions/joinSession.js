@@ -20,7 +20,7 @@ function admitGuest({reference, userId, displayName}) {
   const participants = reference.collection('participants');
   return firestore.runTransaction(async transaction => {
     const session = (await transaction.get(reference)).data();
-    assertSessionActive(session);
+    assertSessionActive(session, reference.id);
     if (!session.participantIds.includes(userId)) {
       const {docs} = await transaction.get(participants);
       transaction.create(
@@ -49,7 +49,7 @@ export async function joinSession({userId, data}) {
   const {code, ...credentials} = parseRequest(requestSchema, data);
   return limitJoinAttempts(userId, async () => {
     const [match] = (await queryOpenSession(code).get()).docs;
-    assertSessionActive(match?.data());
+    assertSessionActive(match?.data(), code);
     const [displayName] = await Promise.all([
       fetchDisplayName(userId),
       assertCadAccess(credentials, match.get('documentIds')),

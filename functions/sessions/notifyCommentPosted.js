@@ -8,6 +8,8 @@ export async function notifyCommentPosted(documentId) {
     .where('state', '==', 'open')
     .get();
   await Promise.all(
-    docs.map(({ref}) => ref.update({commentEventCount: FieldValue.increment(1)})),
+    docs.map(({ref}) =>
+      ref.update({commentEventCount: FieldValue.increment(1)}),
+    ),
   );
 }

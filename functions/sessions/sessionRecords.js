@@ -4,9 +4,23 @@ import {AppError} from '../shared/AppError.js';
 
 const SUBCOLLECTION_NAMES = ['layout', 'participants', 'poses'];
 
+/**
+ * A document of `sessions`. Only the functions write it.
+ *
+ * @typedef {object} Session
+ * @property {string} code Six characters, unique among open sessions.
+ * @property {string} hostId
+ * @property {string[]} participantIds The host and guests, whom the rules admit.
+ * @property {string[]} documentIds The CAD documents that a new guest must be able to read.
+ * @property {'open' | 'ended'} state
+ * @property {number} commentEventCount Each increment makes participants refetch comments.
+ * @property {Timestamp} createdAt
+ * @property {Timestamp} expiresAt 8 hours after `createdAt`.
+ */
+
 export const sessions = firestore.collection('sessions');
 
-/** Tells whether a session record exists, has not ended and has not expired. */
+/** Returns whether a session record exists, has not ended and has not expired. */
 export function isSessionActive(session) {
   return session?.state === 'open' && session.expiresAt.toMillis() > Date.now();
 }
@@ -19,26 +33,29 @@ export function queryOpenSession(code) {
     .limit(1);
 }
 
-/** Throws `session/not-found` unless `session` is active. */
-export function assertSessionActive(session) {
+/** Throws `session/not-found` unless the `session` of `idOrCode` is active. */
+export function assertSessionActive(session, idOrCode) {
   if (!isSessionActive(session)) {
     throw new AppError(
       'session/not-found',
-      'The session does not exist, has ended or has expired.',
+      `Session ${idOrCode} does not exist, has ended or has expired.`,
     );
   }
 }
 
-/** Throws `session/not-host` unless `userId` hosts `session`. */
-export function assertHost(session, userId) {
-  if (session.hostId !== userId) {
-    throw new AppError('session/not-host', 'The caller is not the host.');
+/** Throws `session/not-host` unless `userId` hosts the session of `snapshot`. */
+export function assertHost(snapshot, userId) {
+  if (snapshot.get('hostId') !== userId) {
+    throw new AppError(
+      'session/not-host',
+      `User ${userId} is not the host of session ${snapshot.id}.`,
+    );
   }
 }
 
 /**
- * Returns what the app keeps about a session. The expiry is relative, because
- * a phone's clock can be wrong.
+ * Returns the membership of `userId` in `session`. The expiry is relative,
+ * because a phone's clock can be wrong.
  */
 export function createMembership(sessionId, session, userId) {
   return {
@@ -58,7 +75,7 @@ export async function closeSession(reference) {
   }
 }
 
-/** Removes a guest's access, participant record and pose in one commit. */
+/** Removes a guest's access, participant record and pose message in one commit. */
 export async function removeGuest(reference, userId) {
   await firestore
     .batch()

@@ -21,13 +21,13 @@ export async function setSessionDocuments({userId, data}) {
     requestSchema,
     data,
   );
-  const reference = sessions.doc(sessionId);
-  const session = (await reference.get()).data();
-  assertSessionActive(session);
-  assertHost(session, userId);
+  const snapshot = await sessions.doc(sessionId).get();
+  const session = snapshot.data();
+  assertSessionActive(session, sessionId);
+  assertHost(snapshot, userId);
   await assertCadAccess(
     credentials,
     documentIds.filter(documentId => !session.documentIds.includes(documentId)),
   );
-  await reference.update({documentIds});
+  await snapshot.ref.update({documentIds});
 }

@@ -32,6 +32,22 @@ export const revisionSchema = z.object({
   versionId: cadIdSchema.nullable().default(null),
 });
 
+/**
+ * A Part Studio or Assembly in one revision and configuration.
+ *
+ * @typedef {object} ElementRef
+ * @property {string} documentId
+ * @property {string} documentName
+ * @property {string} workspaceId
+ * @property {?string} versionId Null selects the workspace, which is live.
+ * @property {?string} versionName
+ * @property {string} elementId
+ * @property {'partStudio' | 'assembly'} kind
+ * @property {string} name
+ * @property {string} configuration Onshape's encoding; empty for the default.
+ * @property {?string} configurationName
+ * @property {?string} microversionId
+ */
 export const elementRefSchema = revisionSchema.extend({
   documentName: nameSchema,
   versionName: nameSchema.nullable().default(null),

@@ -1,7 +1,31 @@
 import {readContainer, writeContainer} from './binaryContainer.js';
 import {migrateGeometryPackage} from './migrateGeometryPackage.js';
 
-// docs/formats.md describes the package and the fields of a PartGeometry.
+/**
+ * One part's mesh at one detail level. A point in the part's frame, in metres, is
+ * `boundsMin + gridPoint * quantizationStep`.
+ *
+ * @typedef {object} PartGeometry
+ * @property {number} vertexCount
+ * @property {number} triangleCount
+ * @property {number} sourceTriangleCount Before simplification.
+ * @property {number[]} boundsMin In the part's frame, in metres.
+ * @property {number[]} boundsMax
+ * @property {number} quantizationStep Metres for each grid unit.
+ * @property {Uint16Array} vertices Grid x, y, z and the octahedral normal.
+ * @property {Uint16Array | Uint32Array} indices Triangles, in BVH order.
+ * @property {Uint16Array | Uint32Array} edgeIndices Segments of CAD edges, then of curves.
+ * @property {Uint32Array} faceVertexEnds The end vertex index of each CAD face.
+ * @property {Uint32Array} colorRuns Pairs of an end vertex index and an sRGB RGBA colour.
+ * @property {Uint32Array} bvhNodes three-mesh-bvh's serialized root, in grid units.
+ * @property {?object} shapeSignature The input of `findShapeMotion`.
+ * @property {boolean} isTranslucent
+ * @property {boolean} isClosed Whether it encloses a volume.
+ * @property {boolean} isTextured Whether its export has a mesh texture.
+ * @property {boolean} isSingleSided
+ */
+
+// docs/formats.md describes the package.
 const FORMAT = {
   magic: 'DFGP',
   version: 2,
@@ -43,6 +67,7 @@ export function getIndexArrayType(vertexCount) {
   return vertexCount <= 0xffff ? Uint16Array : Uint32Array;
 }
 
+/** Returns the total size of the mesh arrays of a PartGeometry. */
 export function getGeometryByteLength(geometry) {
   return (
     geometry.vertices.byteLength +

@@ -3,6 +3,33 @@ import {createTextColumnReader, encodeTextColumn} from './textColumn.js';
 
 export {ROOT_NODE_ID, createPartTree} from './partTree.js';
 
+/**
+ * The structure of one element at one microversion, without meshes. Nodes and
+ * parts are numbered in preorder. A source is a distinct part, and its index is
+ * the `geometryIndex` of each of its occurrences.
+ *
+ * @typedef {object} Manifest
+ * @property {string} name
+ * @property {string} microversionId
+ * @property {string} contentKey Unchanged by an edit that does not affect the element.
+ * @property {object[]} studios Each has the fields of `studioSchema` and a `studioKey`.
+ * @property {string[]} deletedPartNames Instances whose part was deleted.
+ * @property {string[]} unresolvedInstanceNames Instances without a usable reference.
+ * @property {boolean} hasImageTab Whether the document holds an image.
+ * @property {number} sourceCount
+ * @property {(geometryIndex: number) => {studioIndex: number, partId: string}} getSource
+ * @property {Uint32Array} geometryIndices By part.
+ * @property {Float32Array} partToModelMatrices By part: row-major 3x4, in metres.
+ * @property {Uint32Array} partNodeIndices By part.
+ * @property {Uint32Array} hiddenNodeIndices The nodes that are hidden in CAD.
+ * @property {Int32Array} nodeParentIndices By node; -1 for the root.
+ * @property {Uint32Array} nodePartStarts By node: the first part index at or below it.
+ * @property {Uint32Array} nodePartEnds By node: the exclusive end of that range.
+ * @property {Uint32Array} nodeInstanceNumbers By node: Onshape's `<n>`, or 0.
+ * @property {Uint16Array} nodeInstanceIds A text column, by node.
+ * @property {Uint16Array} nodeNames A text column, by node.
+ */
+
 const FORMAT = {magic: 'DFMF', version: 1};
 
 // For a header without these fields. An unknown document may hold decals.

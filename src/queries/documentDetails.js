@@ -4,7 +4,7 @@ import {useServices} from '../services';
 
 /**
  * Returns the `name` and `canComment` of the document of `elementRef`, if any.
- * Commenting is allowed until Onshape says otherwise, so that it works offline.
+ * `canComment` defaults to true, so that commenting works offline.
  */
 export function useDocumentDetails(elementRef) {
   const {cad} = useServices();

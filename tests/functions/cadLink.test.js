@@ -10,7 +10,7 @@ async function fetchLocation(url, init) {
   return new URL(response.headers.get('location'));
 }
 
-/** Answers the authorization page, and returns both redirects' queries. */
+/** Submits the authorization page, and returns both redirects' queries. */
 async function authorizeUser(user, form = {accountId: user.cadAccount.id}) {
   const {authorizationUrl} = await user.callFunction('startCadLink');
   const providerRedirect = await fetchLocation(authorizationUrl, {

@@ -52,7 +52,9 @@ async function sendWithFault(user, comment, faultName) {
 
 /** Writes the planned comments offline, then runs until the outbox is empty. */
 async function deliverPlan(user, plan) {
-  const {startTestOutbox} = await importAppModule('src/features/comments/outbox/__fixtures__/testOutbox.js');
+  const {startTestOutbox} = await importAppModule(
+    'src/features/comments/outbox/__fixtures__/testOutbox.js',
+  );
   const faultsById = new Map();
 
   let app = await startTestOutbox(async comment => {

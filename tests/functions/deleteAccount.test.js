@@ -144,7 +144,9 @@ describe('getAccountStatus, without an ID token', () => {
   });
 
   test('does not report an unknown userId as deleted', async () => {
-    expect(await fetchStatus('userOfAnotherProject')).toEqual({isDeleted: false});
+    expect(await fetchStatus('userOfAnotherProject')).toEqual({
+      isDeleted: false,
+    });
   });
 
   test('rejects a malformed userId', async () => {

@@ -102,7 +102,7 @@ describe('getThumbnails', () => {
     expect(images).toEqual([image, null, image]);
   });
 
-  test('fails as a whole when the quota is spent', async () => {
+  test('fails as a whole when the quota is exceeded', async () => {
     const {user, workspace} = await createOwner();
     await cadControl.injectFault(user.cadAccount.id, {status: 402});
 

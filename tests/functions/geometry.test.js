@@ -66,7 +66,7 @@ describe('getGeometry', () => {
     );
   });
 
-  test('tells apart equally named parts that are exported without ids', async () => {
+  test('distinguishes equally named parts that are exported without ids', async () => {
     const geometries = await fetchGeometries(
       await openModel('testShapes', 'Unidentified parts'),
     );

@@ -145,7 +145,7 @@ test('a hook that lapsed while the user was away is replaced', async () => {
   expect(await runChecks(viewer)).toBe(editedId);
 });
 
-test('one user gets no answer from another’s record', async () => {
+test('a check never uses another user’s record', async () => {
   const {workspace} = await createSubscribedViewer();
   const stranger = await createTestUser();
 

@@ -22,7 +22,7 @@ async function fetchModel(sample, elementName, options) {
   return {manifest, partTree, parts, names: parts.map(part => part.name)};
 }
 
-test('sorts out hidden, suppressed and deleted instances', async () => {
+test('classifies hidden, suppressed and deleted instances', async () => {
   const {manifest, partTree, parts, names} = await fetchModel(
     'testShapes',
     'Instance states',

@@ -173,7 +173,7 @@ describe('joinSession', () => {
 });
 
 describe('leaveSession', () => {
-  test('removes every trace of the guest from the session', async () => {
+  test('removes every record of the guest from the session', async () => {
     const {guest, request} = await createSessionWithContent();
 
     await guest.callFunction('leaveSession', request);

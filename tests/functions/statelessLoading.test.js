@@ -48,7 +48,11 @@ async function createPhone(loadOperation = importOperation) {
   /** Starts the app on its stored files, and downloads the missing parts. */
   async function openModel(options) {
     services.restartApp();
-    const download = await openGeometryDownload({services, manifest, elementRef});
+    const download = await openGeometryDownload({
+      services,
+      manifest,
+      elementRef,
+    });
     await download.downloadMissing(options);
     const calls = await cadControl.listCalls(accountId);
     return {

@@ -30,7 +30,7 @@ async function loadBody(element, part, faceIds) {
   };
 }
 
-/** Answers with a 307 to the export host, which needs the bearer token again. */
+/** Returns a 307 to the export host, which needs the bearer token again. */
 function redirectToExport(call, partIds) {
   const {state, settings, account, query, headers, fault} = call;
   const target = resolveTarget(call, {
@@ -62,7 +62,7 @@ export function exportPart(call) {
   return redirectToExport(call, call.params.partid);
 }
 
-/** Returns the GLB that a redirect promised. A ticket works once. */
+/** Returns the GLB of a redirect's `ticketId`, which is valid once. */
 export async function redeemExportTicket(state, account, ticketId) {
   const ticket = state.exportTickets.get(ticketId);
   if (ticket?.account !== account) {

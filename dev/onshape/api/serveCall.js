@@ -49,7 +49,7 @@ async function runHandler(handleCall, fault) {
 }
 
 /**
- * Answers one call of `account` with the JSON or Reply that `handleCall`
+ * Responds to one call of `account` with the JSON or Reply that `handleCall`
  * returns, after logging the call and applying the account's latency and fault.
  */
 export async function serveCall(
@@ -61,7 +61,7 @@ export async function serveCall(
   account.calls.push(call);
   const fault = takeFault(account, call) ?? {};
 
-  // With `dropReply` the call takes effect although the client sees a failure.
+  // With `dropReply` the call takes effect although the client receives a failure.
   const isRejected = fault.status && !fault.dropReply;
   const handlerReply = isRejected ? null : await runHandler(handleCall, fault);
   const reply = fault.status

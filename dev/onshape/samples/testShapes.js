@@ -141,7 +141,7 @@ const oddNames = defineAssembly('Odd names', () => [
   }),
 ]);
 
-// Some real exports carry no part ids, and names do not tell these two apart.
+// Some real exports carry no part ids, and these two have the same name.
 const unidentifiedParts = defineStudio(
   'Unidentified parts',
   () => [

@@ -22,7 +22,7 @@ export function injectFault(account, options) {
   });
 }
 
-/** Returns the first fault that matches `call`, and uses up one of its count. */
+/** Returns the first fault that matches `call`, and decrements its `remainingCount`. */
 export function takeFault(account, {method, path}) {
   const fault = account.faults.find(
     candidate =>

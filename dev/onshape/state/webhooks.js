@@ -41,7 +41,7 @@ export function listWebhooks(state, account) {
   );
 }
 
-/** Resolves once every webhook for `event` on `document` has answered. */
+/** Resolves once every webhook for `event` on `document` has responded. */
 export async function announceEvent(state, document, event) {
   const webhooks = [...state.webhooks.values()].filter(
     webhook => webhook.document === document && webhook.events.includes(event),

@@ -46,7 +46,7 @@ export function parseSessionInfo(body) {
 
 /**
  * Returns `parseSessionInfo` for a new `accessToken`, or nulls on any failure:
- * the code or refresh token is already spent, so the tokens must reach the app.
+ * the code or refresh token is already used, so the tokens must reach the app.
  */
 export async function fetchAccount(accessToken) {
   const onshape = connectOnshape({accessToken});

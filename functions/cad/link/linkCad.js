@@ -16,7 +16,7 @@ export async function linkCad({userId, data}) {
   if (claims?.userId !== userId) {
     throw new AppError(
       'cad/link-failed',
-      'The grant is invalid, expired or was issued to another user.',
+      `grant is invalid, has expired or was not issued to user ${userId}.`,
     );
   }
   const tokens = await requestTokens(

@@ -13,7 +13,7 @@ function deriveKey(purpose) {
 }
 
 /**
- * Encrypts `claims` for one `purpose`: 'state' travels to the CAD provider
+ * Encrypts `claims` for one `purpose`: 'state' is sent to the CAD provider
  * and back, and 'grant' carries the authorization code to the app.
  */
 export function encryptLinkToken(purpose, claims) {

@@ -1,5 +1,9 @@
 import {jest} from '@jest/globals';
-import {requestTokens} from './requestTokens.js';
+
+jest.unstable_mockModule('firebase-functions/logger', () => ({
+  error: jest.fn(),
+}));
+const {requestTokens} = await import('./requestTokens.js');
 
 const REFRESH_GRANT = {grant_type: 'refresh_token', refresh_token: 'token'};
 
@@ -20,10 +24,17 @@ test.each([
       refresh_token: 'unauthorized_client',
       authorization_code: invalidCodeError,
     };
-    jest.spyOn(globalThis, 'fetch').mockImplementation(async (_url, {body}) =>
-      Response.json({error: errorsByGrantType[body.get('grant_type')]}, {status: 401}),
-    );
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async (_url, {body}) =>
+        Response.json(
+          {error: errorsByGrantType[body.get('grant_type')]},
+          {status: 401},
+        ),
+      );
 
-    await expect(requestTokens(REFRESH_GRANT, 'cad/link-expired')).rejects.toMatchObject({code});
+    await expect(
+      requestTokens(REFRESH_GRANT, 'cad/link-expired'),
+    ).rejects.toMatchObject({code});
   },
 );

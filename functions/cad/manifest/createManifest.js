@@ -43,7 +43,10 @@ export function createManifest({documentId, name, elements, structure}) {
   const {microversionId, children, deletedPartNames, unresolvedInstanceNames} =
     structure;
   if (children.length === 0) {
-    throw new AppError('model/empty', 'The element has no parts.');
+    throw new AppError(
+      'model/empty',
+      `The element has no parts at microversion ${microversionId}.`,
+    );
   }
   const studios = createUniqueList();
   const sources = createUniqueList();

@@ -25,7 +25,7 @@ test('takes a nested transform as already relative to the root', () => {
   expect([transform[3], transform[7], transform[11]]).toEqual([5, 6, 7]);
 });
 
-test('tells apart two configurations of one sub-assembly', () => {
+test('distinguishes two configurations of one sub-assembly', () => {
   const {children} = parseInstances(
     ['short', 'long'].map(size => ({
       id: `${size} arm`,
@@ -42,7 +42,7 @@ test.each([
   ['a suppressed assembly', {suppressed: true, children: [{id: 'gear'}]}],
   ['an assembly without parts', {children: []}],
   ['a sketch', {type: 'Feature', partId: undefined}],
-])('leaves out %s', (_description, fields) => {
+])('omits %s', (_description, fields) => {
   const structure = parseInstances([{id: 'base'}, {id: 'other', ...fields}]);
   expect(getNames(structure)).toEqual(['base']);
   expect(structure.deletedPartNames).toEqual([]);

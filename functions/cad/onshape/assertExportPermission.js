@@ -7,7 +7,7 @@ const permissionSetSchema = z.array(z.string());
 
 /**
  * Throws `cad/export-not-permitted` if the user can read the document but not
- * export it. An export answers 403 both for that and for a loss of access.
+ * export it. An export returns 403 both for that and for a loss of access.
  */
 export async function assertExportPermission(onshape, documentId) {
   const permissions = parseResponse(

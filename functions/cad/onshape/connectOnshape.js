@@ -3,6 +3,7 @@ import {AppError} from '../../shared/AppError.js';
 import {createOnshapeClient} from './createOnshapeClient.js';
 import {isTrustedUrl} from './isTrustedUrl.js';
 
+/** Returns the origin of CAD_API_URL. */
 export function getDefaultOrigin() {
   return new URL(cadApiUrl.value()).origin;
 }

@@ -114,7 +114,7 @@ test.each([
   await expect(onshape.getJson('/documents')).rejects.toMatchObject({code});
 });
 
-test('a 429 without Retry-After asks for a one-minute wait', async () => {
+test('a 429 without Retry-After has a retryAfterMs of 60,000', async () => {
   const {onshape} = await startApi(response => response.writeHead(429).end());
 
   await expect(onshape.getJson('/documents')).rejects.toMatchObject({
@@ -130,7 +130,7 @@ test('a 200 that is not JSON is cad/unavailable', async () => {
   });
 });
 
-test('a body that is cut short is cad/unavailable', async () => {
+test('a truncated body is cad/unavailable', async () => {
   const {onshape} = await startApi(response => {
     response.writeHead(200, {'Content-Length': 100});
     response.write('glTF', () => response.destroy());

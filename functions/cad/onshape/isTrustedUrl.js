@@ -6,7 +6,7 @@ function matchesOrigin(url, trustedOrigin) {
 }
 
 /**
- * Tells whether `url` (a URL) is on one of `trustedOrigins`. An entry is an
+ * Returns whether `url` (a URL) is on one of `trustedOrigins`. An entry is an
  * exact origin, or `scheme://*.host` for every subdomain of a host.
  */
 export function isTrustedUrl(url, trustedOrigins) {

@@ -6,7 +6,10 @@ export function parseJsonBody(bytes) {
   try {
     return bytes.length === 0 ? null : JSON.parse(bytes.toString());
   } catch {
-    throw new AppError('cad/unavailable', 'The CAD response is not JSON.');
+    throw new AppError(
+      'cad/unavailable',
+      `The CAD response of ${bytes.length} bytes is not JSON.`,
+    );
   }
 }
 

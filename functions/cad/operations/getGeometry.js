@@ -68,7 +68,7 @@ function canSucceedWithFewerParts({code, details}) {
 /**
  * Makes one export of `partIds` from one Part Studio, and keeps nothing of it.
  * Returns `{entries, textures, remainingBatches}`; see `prepareExport`. A batch
- * that is refused, too large or too slow comes back as two remaining halves.
+ * that is refused, too large or too slow is returned as two remaining halves.
  */
 export async function getGeometry({onshape, parameters}) {
   const {studio, partIds} = parameters;

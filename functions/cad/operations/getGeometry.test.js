@@ -77,7 +77,7 @@ test.each([
   ).rejects.toMatchObject({code});
 });
 
-test('answers within 60 s when the export never ends', async () => {
+test('rejects within 60 s when the export never ends', async () => {
   jest.useFakeTimers();
   const result = requestParts(() => new Promise(() => {}));
   jest.advanceTimersByTime(59_000);

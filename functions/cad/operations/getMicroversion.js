@@ -20,7 +20,7 @@ export const parametersSchema = z.object({
 
 /**
  * Returns a workspace's current microversion. While a trusted webhook has
- * announced no change, the caller's own record answers for up to a minute, at
+ * announced no change, the caller's own record is used for up to a minute, at
  * no cost to the CAD API quota. docs/cad-quota.md describes the states.
  */
 export async function getMicroversion({

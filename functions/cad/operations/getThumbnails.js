@@ -34,7 +34,7 @@ async function fetchImage(onshape, thumbnail) {
   try {
     const bytes = await onshape.getBytes(
       `/thumbnails${encodeSubjectPath(thumbnail)}/s/${IMAGE_SIZE}`,
-      // Otherwise a missing thumbnail is answered with a generic image.
+      // Otherwise Onshape returns a generic image for a missing thumbnail.
       {skipDefaultImage: true},
       {accept: 'image/*', maxBytes: MAX_IMAGE_BYTES},
     );

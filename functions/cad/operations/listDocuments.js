@@ -15,7 +15,7 @@ const pageSchema = z.object({
   next: z.url().nullish(),
 });
 
-// A page can be short without being the last, so the item count is no guide.
+// A page can be short without being the last, so only `next` gives the offset.
 function getNextOffset(nextUrl, offset) {
   const nextOffset = Number(new URL(nextUrl).searchParams.get('offset'));
   return nextOffset > offset ? nextOffset : offset + PAGE_SIZE;

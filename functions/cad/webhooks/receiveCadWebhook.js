@@ -62,7 +62,7 @@ async function applyDelivery({event, data, webhookId}) {
   return 200;
 }
 
-/** Handles a webhook delivery, which is only ever a cue to ask Onshape. */
+/** Handles a webhook delivery, which only makes the next check read Onshape. */
 export async function receiveCadWebhook(request, response) {
   response.sendStatus(await applyDelivery(request.body ?? {}));
 }

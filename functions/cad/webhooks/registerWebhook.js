@@ -9,7 +9,7 @@ import {CHANGE_EVENT, COMMENT_EVENT, computeHash} from './subscriptions.js';
 
 const webhookSchema = z.object({id: z.string()});
 
-// Without a webhook every check asks Onshape, which is costly but correct.
+// Without a webhook every check calls Onshape, which is costly but correct.
 function logCadFailure(error) {
   if (!(error instanceof AppError)) {
     throw error;
@@ -21,7 +21,7 @@ async function deleteWebhook(onshape, webhookId) {
   try {
     await onshape.deleteResource(encodePath`/webhooks/${webhookId}`);
   } catch (error) {
-    // A hook that Onshape has dropped is already gone.
+    // Onshape returns 404 for a hook that it has already removed.
     if (error.code !== 'cad/no-access') {
       throw error;
     }

@@ -118,8 +118,7 @@ export function createAuthService({
   async function restoreCurrentUser(initialName) {
     const {currentUser} = firebaseAuth;
     const unsentName =
-      currentUser &&
-      (initialName || (await findUnsentName(currentUser)));
+      currentUser && (initialName || (await findUnsentName(currentUser)));
     if (currentUser === firebaseAuth.currentUser) {
       publishCurrentUser(unsentName);
     }
@@ -189,7 +188,9 @@ export function createAuthService({
 
     async createAccount({displayName, email, password}) {
       // A full disk must not stop a sign-up.
-      await writePendingSignUp(keyValueStorage, {email, displayName}).catch(() => {});
+      await writePendingSignUp(keyValueStorage, {email, displayName}).catch(
+        () => {},
+      );
       await applyTimeout(
         signInWithProfile(
           () => createUserWithEmailAndPassword(firebaseAuth, email, password),

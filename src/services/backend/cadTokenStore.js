@@ -5,6 +5,17 @@ import {z} from 'zod';
 
 const SCHEMA_VERSION = 1;
 
+/**
+ * A user's link to Onshape. `getLink()` exposes only `status` and `accountName`.
+ *
+ * @typedef {object} CadLink
+ * @property {string} accessToken
+ * @property {string} refreshToken Valid for one refresh.
+ * @property {number} expiresAt Of `accessToken`, in epoch milliseconds on the server's clock.
+ * @property {'linked' | 'expired' | 'revoked'} status A refused refresh sets `expired`.
+ * @property {?string} accountName
+ * @property {?string} cadOrigin The account's API origin. While null, each refresh requests it.
+ */
 const linkRecordSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   accessToken: z.string(),
@@ -12,7 +23,6 @@ const linkRecordSchema = z.object({
   expiresAt: z.number(),
   status: z.enum(['linked', 'expired', 'revoked']),
   accountName: z.string().nullable(),
-  // While it is unknown, each refresh asks for it.
   cadOrigin: z.string().nullish(),
 });
 

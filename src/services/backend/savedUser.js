@@ -48,7 +48,11 @@ function getProfileKey(userId) {
 
 /** Resolves to the user who was last signed in, or null. */
 export async function readSavedUser(keyValueStorage) {
-  const record = await readRecord(keyValueStorage, SIGNED_IN_USER_KEY, recordSchema);
+  const record = await readRecord(
+    keyValueStorage,
+    SIGNED_IN_USER_KEY,
+    recordSchema,
+  );
   return record?.user ?? null;
 }
 
@@ -70,12 +74,19 @@ export function writeUnsentName(keyValueStorage, userId, unsentName) {
 
 /** Stores the typed name before the account has an id, in case the reply is lost. */
 export function writePendingSignUp(keyValueStorage, {email, displayName}) {
-  return writeRecord(keyValueStorage, PENDING_SIGN_UP_KEY, {email, displayName});
+  return writeRecord(keyValueStorage, PENDING_SIGN_UP_KEY, {
+    email,
+    displayName,
+  });
 }
 
 /** Resolves to the display name of the pending sign-up of `email`, or null. */
 export async function readSignUpName(keyValueStorage, email) {
-  const record = await readRecord(keyValueStorage, PENDING_SIGN_UP_KEY, signUpSchema);
+  const record = await readRecord(
+    keyValueStorage,
+    PENDING_SIGN_UP_KEY,
+    signUpSchema,
+  );
   return record && record.email === email ? record.displayName : null;
 }
 

@@ -7,8 +7,8 @@ const REVOKE_URL =
 const REVOKE_TIMEOUT_MS = 10_000;
 
 /**
- * Revokes Sign in with Apple, if the current user has it. Apple asks the user to
- * confirm, and returns an authorization code. The Firebase JS SDK can revoke
+ * Revokes Sign in with Apple, if the current user has it. Apple prompts for a
+ * confirmation, and returns an authorization code. The Firebase JS SDK can revoke
  * only an access token, so this sends the request of the Firebase iOS SDK: with
  * the bundle identifier and without `redirectUri`.
  */

@@ -17,7 +17,7 @@ import {
 
 const MIN_ILLUSTRATION_HEIGHT = 130;
 
-/** A hero above a form. The hero gives up its height to the keyboard. */
+/** A hero above a form. The hero shrinks when the keyboard opens. */
 export function AuthLayout({title, subtitle, onBack, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -62,7 +62,7 @@ export function AuthLayout({title, subtitle, onBack, children}) {
   );
 }
 
-/** Takes the hero's spare height, and hides when only a sliver would show. */
+/** Takes the hero's spare height, and is hidden below a minimum height. */
 function HeroIllustration() {
   const styles = useStyles();
   const [hasRoom, setHasRoom] = useState(true);

@@ -21,7 +21,7 @@ test('names the address that the link was sent to', async () => {
   ).toBeOnTheScreen();
 });
 
-test('says when the service is unreachable', async () => {
+test('shows an error when the service is unreachable', async () => {
   requestReset(
     jest.fn().mockRejectedValue({code: 'auth/network-request-failed'}),
   );

@@ -13,7 +13,7 @@ import {radii, spacing} from '../../../theme';
 
 const SKELETON_TEXT_WIDTHS = ['85%', '55%', '70%'];
 
-/** Says why the listed comments may be out of date. */
+/** Shows why the listed comments may be out of date. */
 export function CommentListBanner({query}) {
   const isOnline = useIsOnline();
   if (!isOnline) {
@@ -35,7 +35,7 @@ export function CommentListBanner({query}) {
   ) : null;
 }
 
-/** Takes the list's place while there are no comments to show. */
+/** Replaces the list while there are no comments to show. */
 export function EmptyCommentList({query}) {
   return (
     <ScrollArea contentContainerStyle={styles.emptyContent}>

@@ -114,7 +114,7 @@ describe('the list', () => {
     );
   });
 
-  test('says when there are no comments', async () => {
+  test('shows an empty state without comments', async () => {
     await renderSheet();
     expect(screen.getByText('No comments yet')).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('the list', () => {
   test.each([
     [{partId: 'M2'}, 'Bracket L is no longer in this model.'],
     [{elementId: 'e2'}, 'Bracket L is in a tab that isn’t open in this space.'],
-  ])('tapping a comment with %j says "%s"', async (fields, expectedText) => {
+  ])('tapping a comment with %j shows "%s"', async (fields, expectedText) => {
     await renderSheet({
       comments: [createSavedComment({...BRACKET, ...fields})],
     });
@@ -200,7 +200,7 @@ describe('the composer', () => {
     expect(getOutbox()).toMatchObject([{partId: null, partName: null}]);
   });
 
-  test('gives way to a notice without comment permission', async () => {
+  test('is replaced by a notice without comment permission', async () => {
     await renderSheet({canComment: false});
     expect(screen.getByText(/don’t have permission/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Comment')).toBeNull();

@@ -1,7 +1,7 @@
 import {RETRY_DELAYS_MS} from '../../../outbox';
 
 const PERMANENT_ERROR_CODES = ['comment/not-permitted', 'cad/no-access'];
-// The attempt that holds the lease may be slow, not dead, and finish early.
+// The attempt that holds the lease may still be running, and release it early.
 const LEASE_POLL_INTERVAL_MS = 30_000;
 
 /**

@@ -200,7 +200,9 @@ describe('after a function crash', () => {
 
     test('invalidates the listing, which may contain the comment', async () => {
       const {queryClient} = await crashLastAttempt();
-      expect(queryClient.getQueryState(['comments', documentId])).toMatchObject({isInvalidated: true});
+      expect(queryClient.getQueryState(['comments', documentId])).toMatchObject(
+        {isInvalidated: true},
+      );
     });
 
     test('one Retry delivers when the lease expires', async () => {

@@ -27,7 +27,8 @@ export function usePoseSender(scene, sessionId) {
           hasOrigin: selectOrigin(store.getState()) !== null,
           isFollowing: selectFollowedUserId(store.getState()) !== null,
         }),
-      savePoseMessage: poseMessage => sessionRepository.savePoseMessage(sessionId, poseMessage),
+      savePoseMessage: poseMessage =>
+        sessionRepository.savePoseMessage(sessionId, poseMessage),
       onStallChange: isStalled => store.dispatch(stallChanged(isStalled)),
       onError: handleError,
     });

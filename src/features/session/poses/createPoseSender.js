@@ -10,7 +10,12 @@ const STALL_TIMEOUT_MS = 8000;
  * `requestSend()`, and as a heartbeat. `onStallChange` reports a write that
  * stays unacknowledged, since Firestore is slow to notice a dead connection.
  */
-export function createPoseSender({readPose, savePoseMessage, onStallChange, onError}) {
+export function createPoseSender({
+  readPose,
+  savePoseMessage,
+  onStallChange,
+  onError,
+}) {
   // Null makes the next pose go out whether or not it has changed.
   let sentPose = null;
   let heartbeatTimeoutId;

@@ -83,9 +83,9 @@ test('sends a heartbeat every 10 s while nothing moves', async () => {
 
   await jest.advanceTimersByTimeAsync(25_000);
 
-  expect(savePoseMessage.mock.calls.map(([{sentAt}]) => sentAt - startMs)).toEqual([
-    0, 10_000, 20_000,
-  ]);
+  expect(
+    savePoseMessage.mock.calls.map(([{sentAt}]) => sentAt - startMs),
+  ).toEqual([0, 10_000, 20_000]);
 });
 
 test('skips to the latest pose after an interruption', async () => {

@@ -6,7 +6,7 @@ import {selectMembership} from '../../session';
 import {deleteAccount, signOutUser, unlinkCadAccount} from '../accountThunks';
 import {useConfirmedAction} from './useConfirmedAction';
 
-/** `commentOutcome` says what the action does to comments in the outbox. */
+/** `commentOutcome` describes what the action does to comments in the outbox. */
 function useAccountAction({
   createThunk,
   commentOutcome,

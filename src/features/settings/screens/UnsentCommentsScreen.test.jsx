@@ -43,7 +43,7 @@ describe.each(['pending', 'failed'])('a %s comment', syncState => {
   });
 });
 
-test('says why a comment failed', async () => {
+test('shows why a comment failed', async () => {
   await renderUnsentComment('failed');
   expect(
     screen.getByText(getErrorMessage({code: COMMENT.errorCode})),

@@ -35,7 +35,7 @@ export function ViroCameraView({session, imageTargets, cameraLock, onUnmount}) {
             scene: TrackingScene,
             passProps: {session, imageTargets},
           }}
-          // The default is ReactVision's cloud, whatever the config plugin says.
+          // The default is ReactVision's cloud, regardless of the config plugin.
           provider="none"
           autofocus
           // ARKit's maximum, since an earlier pin's photo stays in the session.

@@ -71,7 +71,7 @@ export function createProjectionSampler({navigator, viewSize, onChange}) {
       projection = medianProjection;
       onChange(projection);
     }
-    // The next frames confirm or outvote a deviating sample.
+    // A deviating sample is an outlier or a change; the next frames decide the median.
     if (!isSameProjection(projection, sample)) {
       nextSampleMs = 0;
     }

@@ -9,7 +9,7 @@ import {ViroCameraView} from './ViroCameraView';
 const SUPPORT_ATTEMPT_COUNT = 15;
 const SUPPORT_RETRY_DELAY_MS = 200;
 
-// Android rejects with ARCore's verdict, which is TRANSIENT while it checks.
+// Android rejects with ARCore's availability, which is TRANSIENT while it checks.
 async function checkSupport() {
   for (let attempt = 0; attempt < SUPPORT_ATTEMPT_COUNT; attempt++) {
     try {

@@ -68,7 +68,7 @@ describe('camera view', () => {
     expect(tracking.getPose() === null).toBe(Platform.OS === 'android');
   });
 
-  test('hands auto-lock to expo-keep-awake, which restores it', () => {
+  test('delegates auto-lock to expo-keep-awake, which restores it', () => {
     useKeepAwake.mockClear();
     mountTracking();
     expect(useKeepAwake).toHaveBeenCalled();
@@ -183,12 +183,12 @@ describe('support', () => {
   }
 
   test.each([true, false])(
-    "resolves to the platform's final verdict, %s",
+    "resolves to the platform's final availability, %s",
     async isSupported => {
       setSupport(isSupported);
-      const verdict = mountTracking().checkSupport();
+      const availability = mountTracking().checkSupport();
       await advanceTime(1000);
-      await expect(verdict).resolves.toBe(isSupported);
+      await expect(availability).resolves.toBe(isSupported);
     },
   );
 });

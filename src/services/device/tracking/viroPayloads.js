@@ -5,7 +5,7 @@ import {Euler, MathUtils, Matrix4, Quaternion, Vector3} from 'three';
 const STATE_NORMAL = 3;
 const STATUSES_BY_REASON = {2: 'tooFast', 3: 'lowDetail', 4: 'tooDark'};
 
-/** `hasTracked` tells start-up from relocalisation, which Viro reports alike. */
+/** `hasTracked` separates start-up from relocalisation, which Viro reports alike. */
 export function convertTrackingState({state, reason, hasTracked}) {
   if (state === STATE_NORMAL) {
     return 'normal';
@@ -34,7 +34,7 @@ function convertRotation(rotationDegrees) {
   return new Quaternion().setFromEuler(new Euler(x, y, z, 'ZYX'));
 }
 
-/** Returns null for a pose that ARCore remembers but does not see. iOS sends no `trackingMethod`. */
+/** Returns null for ARCore's last known pose. iOS sends no `trackingMethod`. */
 export function convertImageAnchor({
   position,
   rotation,
