@@ -74,7 +74,8 @@ test('three checks complete while a part of 360,000 triangles is being built', a
       userId: user.id,
       parameters: {documentId, workspaceId},
     });
-  // The first check also connects to Firestore and registers the webhook.
+  // The first check also connects to Firestore. Without FUNCTIONS_URL it gets no
+  // webhook, so every check calls the CAD server.
   await runCheck();
   const bytes = await createExportBytes([
     {partId: 'A', geometry: new SphereGeometry(1, 600, 300)},

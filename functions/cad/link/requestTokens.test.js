@@ -1,9 +1,5 @@
 import {jest} from '@jest/globals';
-
-jest.unstable_mockModule('firebase-functions/logger', () => ({
-  error: jest.fn(),
-}));
-const {requestTokens} = await import('./requestTokens.js');
+import {requestTokens} from './requestTokens.js';
 
 const REFRESH_GRANT = {grant_type: 'refresh_token', refresh_token: 'token'};
 
