@@ -1,6 +1,7 @@
 import {expect, getButton, test} from './support/fixtures.js';
 import {
   controlRoom,
+  getStageCorner,
   openModelList,
   openPanel,
   startWithPlacedModel,
@@ -33,7 +34,8 @@ function listOverlappingControls(page, box) {
 /** Returns the screen rectangle around the first model's bounding box. */
 async function getModelScreenBox(page) {
   await waitForIdleScene(page);
-  return page.evaluate(() => {
+  const stageCorner = await getStageCorner(page);
+  return page.evaluate(offset => {
     const scene = window.preview.getScene();
     const {restBounds, matrixWorld} = scene.getBatchedModel(
       scene.getModelIds()[0],
@@ -49,11 +51,11 @@ async function getModelScreenBox(page) {
       ),
     );
     const [[x, width], [y, height]] = ['x', 'y'].map(axis => {
-      const values = corners.map(corner => corner[axis]);
+      const values = corners.map(corner => offset[axis] + corner[axis]);
       return [Math.min(...values), Math.max(...values) - Math.min(...values)];
     });
     return {x, y, width, height};
-  });
+  }, stageCorner);
 }
 
 async function expectUnobstructiveToast(page, message) {
@@ -82,7 +84,7 @@ test('a toast covers no control or warning, and ends with Space', async ({
 
   await openModelList(page);
   await getButton(page, 'Remove Gear drive').tap();
-  await expect(page.getByText('Gear drive is removed.')).toBeVisible();
+  await expectUnobstructiveToast(page, 'Gear drive is removed.');
   await getButton(page, 'Back').tap();
   await expect(page.getByText('Gear drive is removed.')).toHaveCount(0, {
     timeout: 3000,
@@ -105,9 +107,8 @@ test('in landscape no control covers the model', async ({startApp}) => {
   );
   await expectUncoveredModel();
 
-  await getButton(page, 'View in 3D').tap();
-  await expectUncoveredModel();
-
-  await getButton(page, 'Tools').tap();
-  await expectUncoveredModel();
+  for (const buttonName of ['Tools', 'View in 3D', 'Close tools']) {
+    await getButton(page, buttonName).tap();
+    await expectUncoveredModel();
+  }
 });

@@ -117,7 +117,7 @@ export async function addModel(page, documentName, elementName = documentName) {
 }
 
 // The stage slides aside for a sheet, so its corner is not always the screen's.
-async function getStageCorner(page) {
+export async function getStageCorner(page) {
   const stage = page.getByRole('img', {name: /^(Room|3D) view$/});
   await (await stage.elementHandle()).waitForElementState('stable');
   return stage.boundingBox();

@@ -25,9 +25,16 @@ function getFocusFraction(scene, modelId) {
 
 /**
  * Tells `scene` which part of it the controls leave uncovered. Returns the
- * `{x, y}` shift in points that keeps the active model beside an open sheet.
+ * `{x, y}` shift in points that keeps the active model beside an open sheet,
+ * or in landscape beside the tools. The 3D view needs none for the tools.
  */
-export function useStageLayout({scene, isSheetOpen, toolsSize}) {
+export function useStageLayout({
+  scene,
+  viewMode,
+  isSheetOpen,
+  isInspecting,
+  toolsSize,
+}) {
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sheet = useSheetLayout();
@@ -57,8 +64,10 @@ export function useStageLayout({scene, isSheetOpen, toolsSize}) {
   } else if (isCompact) {
     const leftWidth =
       toolsSize.height > 0 ? toolsSize.width : SIDE_CONTROLS_WIDTH;
+    const rightWidth = isInspecting ? RAIL_WIDTH : SIDE_CONTROLS_WIDTH;
     left = Math.max(insets.left, spacing.md) + leftWidth;
-    right = width - Math.max(insets.right, spacing.md) - SIDE_CONTROLS_WIDTH;
+    right = width - Math.max(insets.right, spacing.md) - rightWidth;
+    x = isInspecting && viewMode === 'ar' ? (left + right - width) / 2 : 0;
   } else {
     bottom -= toolsSize.height;
   }

@@ -53,6 +53,7 @@ function SpaceContent({onBack}) {
         viewMode={space.viewMode}
         cameraAccess={space.cameraAccess}
         isSheetOpen={layers.sheetName !== null}
+        isInspecting={space.hasTools && layers.isInspecting}
         toolsSize={toolsSize}>
         <InspectionLayer scene={scene} />
         <FailedPartMarkers scene={scene} />

@@ -1,14 +1,21 @@
+import {LinearGradient} from 'expo-linear-gradient';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {useServices} from '../../../../services';
-import {MOTION_DURATION_MS} from '../../../../theme';
+import {darkColors, MOTION_DURATION_MS} from '../../../../theme';
 import {useStageLayout} from '../../hooks/useStageLayout';
 import {GestureSurface} from './GestureSurface';
 import {LocatorMarker} from './LocatorMarker';
 import {PinchReadout} from './PinchReadout';
 import {SceneCanvas} from './SceneCanvas';
 import {StudioBackdrop} from './StudioBackdrop';
+
+const EDGE_FADE = {
+  colors: [darkColors.card, `${darkColors.card}00`],
+  start: {x: 0, y: 0},
+  end: {x: 1, y: 0},
+};
 
 /**
  * The camera image, the models and `children` that mark points on them. They
@@ -21,13 +28,16 @@ export function SpaceStage({
   viewMode,
   cameraAccess,
   isSheetOpen,
+  isInspecting,
   toolsSize,
   children,
 }) {
   const {CameraView} = useServices().tracking;
   const {x: shiftX, y: shiftY} = useStageLayout({
     scene,
+    viewMode,
     isSheetOpen,
+    isInspecting,
     toolsSize,
   });
   const shiftStyle = useAnimatedStyle(() => ({
@@ -40,6 +50,8 @@ export function SpaceStage({
   return (
     <Animated.View style={[StyleSheet.absoluteFill, shiftStyle]}>
       {cameraAccess === 'granted' && <CameraView />}
+      {/* A shifted image ends under a translucent panel. */}
+      {shiftX > 0 && <LinearGradient {...EDGE_FADE} style={styles.edgeFade} />}
       {viewMode === '3d' && <StudioBackdrop />}
       {/* Under iOS's permission alert, a new canvas would block JavaScript. */}
       {cameraAccess !== 'checking' && <SceneCanvas scene={scene} />}
@@ -53,3 +65,7 @@ export function SpaceStage({
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  edgeFade: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 160},
+});
