@@ -7,54 +7,57 @@ import {
   startWithPlacedModel,
   waitForIdleScene,
 } from './support/space.js';
+import {getDevToolsSession} from './support/touch.js';
 
 const SMALL_PORTRAIT = {width: 320, height: 568};
 const LANDSCAPE = {width: 844, height: 390};
+const LANDSCAPE_INSETS = {left: 47, right: 47, bottom: 21};
 
-/** Returns the names of the buttons, sliders and alerts that overlap `box`. */
-function listOverlappingControls(page, box) {
+/** Returns the names of the buttons, sliders and alerts that overlap one of `boxes`. */
+function listOverlappingControls(page, boxes) {
   return page
     .getByRole('button')
     .or(page.getByRole('slider'))
     .or(page.getByRole('alert'))
     .evaluateAll(
-      (elements, {x, y, width, height}) =>
+      (elements, screenBoxes) =>
         elements
           .filter(element => {
             const {left, top, right, bottom} = element.getBoundingClientRect();
-            return (
-              left < x + width && right > x && top < y + height && bottom > y
+            return screenBoxes.some(
+              ({x, y, width, height}) =>
+                left < x + width && right > x && top < y + height && bottom > y,
             );
           })
           .map(element => element.ariaLabel ?? element.textContent),
-      box,
+      boxes,
     );
 }
 
-/** Returns the screen rectangle around the first model's bounding box. */
-async function getModelScreenBox(page) {
-  await waitForIdleScene(page);
+/** Returns the screen rectangle around each part of the first model. */
+async function listPartScreenBoxes(page) {
   const stageCorner = await getStageCorner(page);
+  await waitForIdleScene(page);
   return page.evaluate(offset => {
     const scene = window.preview.getScene();
-    const {restBounds, matrixWorld} = scene.getBatchedModel(
-      scene.getModelIds()[0],
-    );
-    const {min, max} = restBounds;
-    const corners = [min.x, max.x].flatMap(x =>
-      [min.y, max.y].flatMap(y =>
-        [min.z, max.z].map(z =>
-          scene.projectPoint(
-            min.clone().set(x, y, z).applyMatrix4(matrixWorld),
+    const model = scene.getBatchedModel(scene.getModelIds()[0]);
+    return Array.from({length: model.partCount}, (_value, partIndex) => {
+      const {min, max} = model.getPartBounds(partIndex);
+      const corners = [min.x, max.x]
+        .flatMap(x =>
+          [min.y, max.y].flatMap(y =>
+            [min.z, max.z].map(z => min.clone().set(x, y, z)),
           ),
-        ),
-      ),
-    );
-    const [[x, width], [y, height]] = ['x', 'y'].map(axis => {
-      const values = corners.map(corner => offset[axis] + corner[axis]);
-      return [Math.min(...values), Math.max(...values) - Math.min(...values)];
+        )
+        .map(corner =>
+          scene.projectPoint(corner.applyMatrix4(model.matrixWorld)),
+        );
+      const [[x, width], [y, height]] = ['x', 'y'].map(axis => {
+        const values = corners.map(corner => offset[axis] + corner[axis]);
+        return [Math.min(...values), Math.max(...values) - Math.min(...values)];
+      });
+      return {x, y, width, height};
     });
-    return {x, y, width, height};
   }, stageCorner);
 }
 
@@ -62,7 +65,9 @@ async function expectUnobstructiveToast(page, message) {
   const toast = page.getByRole('alert').filter({hasText: message});
   await expect(toast).toBeInViewport({ratio: 1});
   await expect
-    .poll(async () => listOverlappingControls(page, await toast.boundingBox()))
+    .poll(async () =>
+      listOverlappingControls(page, [await toast.boundingBox()]),
+    )
     .toEqual([expect.stringContaining(message), 'Undo']);
 }
 
@@ -96,10 +101,14 @@ test('in landscape no control covers the model', async ({startApp}) => {
   const expectUncoveredModel = () =>
     expect
       .poll(async () =>
-        listOverlappingControls(page, await getModelScreenBox(page)),
+        listOverlappingControls(page, await listPartScreenBoxes(page)),
       )
       .toEqual([]);
 
+  const session = await getDevToolsSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: LANDSCAPE_INSETS,
+  });
   await page.setViewportSize(LANDSCAPE);
   await page.waitForFunction(
     width => window.preview.getScene().getViewport().width === width,

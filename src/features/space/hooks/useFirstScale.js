@@ -1,8 +1,17 @@
+import {delay} from 'es-toolkit';
 import {useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 
-import {getInitialScale, selectModel, selectModels} from '../../models';
+import {
+  getInitialScale,
+  isOversize,
+  selectModel,
+  selectModels,
+} from '../../models';
 import {changePlacement} from '../layoutThunks';
+
+// The question opens under the finger, where a double tap would answer it.
+const CONFIRMATION_DELAY_MS = 400;
 
 const selectIsSpaceUnplaced = state =>
   selectModels(state).every(({placement}) => !placement.offset);
@@ -46,7 +55,10 @@ export function useFirstScale({pendingRequest, viewMode, scaleControl}) {
   /** Applies the scale of a placement plan, once the rest of it is stored. */
   async function commitPlanScale({modelId, scale}) {
     setAutoPlacedModelId(null);
-    if (scale) {
+    if (scale && isOversize(selectModel(getState(), modelId).sizeMeters)) {
+      await delay(CONFIRMATION_DELAY_MS);
+    }
+    if (scale && selectModel(getState(), modelId)) {
       await scaleControl.changeScale(modelId, scale, {isLocked: true});
     }
     if (isSpaceUnplaced) {

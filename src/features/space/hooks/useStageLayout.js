@@ -64,10 +64,11 @@ export function useStageLayout({
   } else if (isCompact) {
     const leftWidth =
       toolsSize.height > 0 ? toolsSize.width : SIDE_CONTROLS_WIDTH;
-    const rightWidth = isInspecting ? RAIL_WIDTH : SIDE_CONTROLS_WIDTH;
+    const isShifted = isInspecting && viewMode === 'ar';
+    const rightWidth = isShifted ? RAIL_WIDTH : SIDE_CONTROLS_WIDTH;
     left = Math.max(insets.left, spacing.md) + leftWidth;
     right = width - Math.max(insets.right, spacing.md) - rightWidth;
-    x = isInspecting && viewMode === 'ar' ? (left + right - width) / 2 : 0;
+    x = isShifted ? (left + right - width) / 2 : 0;
   } else {
     bottom -= toolsSize.height;
   }
