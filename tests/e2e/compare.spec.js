@@ -5,7 +5,7 @@ import {
 import {expect, getButton, restartApp, test} from './support/fixtures.js';
 import {getReadout} from './support/inspection.js';
 import {matchNumbers, placeModel, waitForIdleScene} from './support/space.js';
-import {waitForStoredRecord} from './support/';
+import {waitForStoredRecord} from './support/storedData.js';
 
 test.describe('Compare', {tag: '@inspection'}, () => {
   test('two versions list exactly their four changed parts', async ({

@@ -16,6 +16,7 @@ import {
   matchNumbers,
   placeModel,
 } from './support/space.js';
+import {waitForStoredRecord} from './support/storedData.js';
 
 async function getRelativePose(page) {
   const first = await getModelRoomBounds(page, 0);
@@ -44,14 +45,6 @@ async function fetchStoredScales(user) {
       model =>
         model.mapValue.fields.placement.mapValue.fields.scale.doubleValue,
     );
-}
-
-/** Waits until the phone's storage holds a record that matches `pattern`. */
-function waitForStoredRecord(page, pattern) {
-  return page.waitForFunction(
-    regExp => Object.values(localStorage).some(text => regExp.test(text)),
-    pattern,
-  );
 }
 
 test('two models reopen with their saved offsets @acceptance-05', async ({

@@ -2,7 +2,6 @@ import {uniq} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {getFeatureOutline} from '../../engine/inspection';
-import {darkColors} from '../../theme';
 import {selectUnits} from '../preferences';
 import {selectFocusedId} from './annotationsSlice';
 import {selectFitAnnotations} from './inspectionSlice';

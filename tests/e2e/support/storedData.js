@@ -55,3 +55,11 @@ export async function readCadTokens(page, user) {
   const {accessToken, refreshToken} = JSON.parse(json);
   return [accessToken, refreshToken];
 }
+
+/** Waits until the phone's storage holds a record that matches `pattern`. */
+export function waitForStoredRecord(page, pattern) {
+  return page.waitForFunction(
+    regExp => Object.values(localStorage).some(text => regExp.test(text)),
+    pattern,
+  );
+}

@@ -14,7 +14,7 @@ import {visitNearPairs} from './visitNearPairs';
 
 // The first overlap decides the verdict, and further ones only colour parts. This
 // many steps take about a second on Hermes.
-const MAX_LISTING_STEP_COUNT = 35_000;
+const MAX_LISTING_STEP_COUNT = 28_000;
 const MAX_CURVED_STEP_COUNT = 30_000;
 const PARTS_PER_STEP = 200;
 

@@ -99,10 +99,10 @@ export function* hasProbeInside(parts, test) {
     const part = parts[index % 2];
     const otherPart = parts[1 - (index % 2)];
     const probe = getProbe(part, index >> 1);
+    yield otherPart.box.containsPoint(probe.center) ? STEPS_PER_RAY_CAST : 1;
     if (isProbeInside(probe, part, otherPart, test)) {
       return true;
     }
-    yield otherPart.box.containsPoint(probe.center) ? STEPS_PER_RAY_CAST : 1;
   }
   return false;
 }
