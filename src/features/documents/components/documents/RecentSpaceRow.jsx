@@ -27,7 +27,9 @@ export function RecentSpaceRow({space, nowMs, onOpen, onOpenMenu}) {
   const errorCode = useSelector(selectUploadErrorCodes)[space.id];
   const title = getSpaceTitle(space);
   const documentNames = listDocumentNames(space.models).join(', ');
-  const subtitle = `${documentNames} · ${formatRelativeTime(space.updatedAt, nowMs)}`;
+  const timeText = formatRelativeTime(space.updatedAt, nowMs);
+  // No-break spaces keep the time on one line.
+  const subtitle = `${documentNames} · ${timeText.replace(/ /g, '\u00A0')}`;
   const isPinned = space.models.some(({elementRef}) =>
     pinnedDocumentIds.includes(elementRef.documentId),
   );

@@ -71,7 +71,6 @@ export function SpaceMenuDialog({space, onClose}) {
           name="name"
           label="Name"
           autoFocus
-          selectTextOnFocus
           enterKeyHint="done"
           onSubmitEditing={saveName}
         />
