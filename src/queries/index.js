@@ -15,3 +15,4 @@ export {useElements} from './elements';
 export {usePartDetails} from './partDetails';
 export {retryThumbnails, useThumbnailUri} from './thumbnails';
 export {useVersionDates, useVersions} from './versions';
+export {usePinPhotoUri} from './pinPhotos';

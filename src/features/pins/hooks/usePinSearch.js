@@ -4,7 +4,7 @@ import {estimateAnchorPose} from '../../../engine/pins';
 import {useServices} from '../../../services';
 import {attachToAnchor, selectOrigin} from '../../models';
 import {selectSpaceAnchor, selectSpaceAnchorData} from '../pinSelectors';
-import {usePhotoUri} from './usePhotoUri';
+import {usePinPhotoUri} from '../../../queries';
 import {usePinnedSurfaceContact} from './usePinnedSurfaceContact';
 
 const SEARCH_TIMEOUT_MS = 10_000;
@@ -41,7 +41,7 @@ export function usePinSearch({isEnabled}) {
   const anchor = useSelector(selectSpaceAnchor);
   const anchorData = useSelector(selectSpaceAnchorData);
   const hasOrigin = useSelector(selectOrigin) !== null;
-  const photoUri = usePhotoUri(anchor);
+  const photoUri = usePinPhotoUri(anchor);
   const [dismissedAnchorId, setDismissedAnchorId] = useState(null);
   const [hasTimedOut, setHasTimedOut] = useState(false);
   const isSearching =

@@ -1,8 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
-import {useServices} from '../../../services';
+import {useServices} from '../services';
 
 /** The URI of an anchor's photo: undefined until known, null if the file is gone. */
-export function usePhotoUri(anchor) {
+export function usePinPhotoUri(anchor) {
   const {files} = useServices();
   const photoPath = anchor?.photoPath;
   return useQuery({
