@@ -3,6 +3,7 @@ import {sortBy} from 'es-toolkit';
 import {
   cadDataPurged,
   documentAccessLost,
+  modelsDiscarded,
   selectCanEditLayout,
   sharedLayoutEntered,
   sharedLayoutLeft,
@@ -55,6 +56,9 @@ const annotationsSlice = createSlice({
     builder
       .addCase(documentAccessLost, (state, {payload}) =>
         removeMeasurements(state, ({documentId}) => documentId === payload),
+      )
+      .addCase(modelsDiscarded, (state, {payload: modelIds}) =>
+        removeMeasurements(state, ({modelId}) => modelIds.includes(modelId)),
       )
       .addCase(cadDataPurged, () => initialState)
       .addMatcher(

@@ -20,6 +20,7 @@ export {
   selectIsDetailPending,
 } from './loading/partRequests';
 export {provisionalCollections} from './loading/provisionalSlice';
+export {modelsDiscarded} from './state/discardDeletedModels';
 export {
   cadDataPurged,
   documentAccessLost,

@@ -3,14 +3,17 @@ import {
   addElement,
   applySharedLayout,
   cadDataPurged,
+  deleteSavedSpace,
   documentAccessLost,
   leaveSharedLayout,
   removeModel,
+  selectCurrentSpaceId,
   selectSharedLayout,
 } from '../../models';
 import {
   createCadId,
   createElementRef,
+  placeActiveModel,
 } from '../../models/__fixtures__/testStore';
 import {
   BLOCK,
@@ -89,6 +92,29 @@ test('measurements persist while another model is added and removed', async () =
   dispatchAction(removeModel(getModels()[1].id));
 
   expect(listLabelTexts()).toHaveLength(2);
+});
+
+test('deleting the space deletes measurements from before a model was added', async () => {
+  const {dispatchAction, listStored, store} = await measureBothParts();
+  dispatchAction(addElement(createElementRef('Vise')));
+  act(() => placeActiveModel(store, 1));
+
+  dispatchAction(deleteSavedSpace(selectCurrentSpaceId(store.getState())));
+
+  expect(listStored()).toEqual([]);
+});
+
+test('deleting a space keeps the measurements of a model in another recent one', async () => {
+  const {dispatchAction, getModels, listStored, store} =
+    await measureBothParts();
+  dispatchAction(addElement(createElementRef('Vise')));
+  act(() => placeActiveModel(store, 1));
+  const pairId = selectCurrentSpaceId(store.getState());
+  dispatchAction(removeModel(getModels()[1].id));
+
+  dispatchAction(deleteSavedSpace(pairId));
+
+  expect(listStored()).toHaveLength(2);
 });
 
 test.each([

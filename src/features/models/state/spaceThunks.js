@@ -6,6 +6,7 @@ import {
 } from 'dryfit-functions/shared/layoutSchema';
 
 import {getModelKey} from '../elementRefs';
+import {discardDeletedModels} from './discardDeletedModels';
 import {getAdjustedOrigin} from './getAdjustedOrigin';
 import {
   modelAdded,
@@ -80,8 +81,10 @@ export function openSavedSpace(spaceId) {
 
 /** Deletes the name and layout of a saved space on every phone. Pins stay. */
 export function deleteSavedSpace(spaceId) {
-  return (dispatch, _getState, {createUuid}) => {
+  return (dispatch, getState, {createUuid}) => {
+    const previousState = getState();
     dispatch(spaceDeleted({spaceId, arrangementId: createUuid()}));
+    dispatch(discardDeletedModels(previousState));
   };
 }
 

@@ -6,6 +6,7 @@ import {sortBy} from 'es-toolkit/array';
 import {omit} from 'es-toolkit/object';
 import {withTimeout} from 'es-toolkit/promise';
 
+import {discardDeletedModels} from '../state/discardDeletedModels';
 import {spacesDownloaded, spaceUploaded} from '../state/layoutsSlice';
 import {findSpace, getSetKey} from '../state/savedSpaces';
 import {
@@ -60,6 +61,7 @@ export function receiveDocuments(documents) {
     });
     if (newerSpaces.length > 0) {
       dispatch(spacesDownloaded(sortBy(newerSpaces, ['updatedAt'])));
+      dispatch(discardDeletedModels(state));
     }
   };
 }

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {createBoxGeometry} from '../../../../engine/model/__fixtures__/testModels';
-import {selectionChanged} from '../../../models';
+import {selectionChanged, selectIsDetailPending} from '../../../models';
 import {
   BLOCK,
   listLabelTexts,
@@ -95,6 +95,20 @@ test('a value on a simplified part is approximate until full detail arrives', as
   await inspection.loadParts(inspection.modelId, [BLOCK]);
 
   expect(screen.getAllByText('40.0 mm')).toHaveLength(2);
+});
+
+test('measuring a simplified part requests its full detail', async () => {
+  const inspection = await openTool('Measure', {
+    models: [{parts: [SIMPLIFIED_BLOCK]}],
+  });
+  const {modelId, modelRegistry, store} = inspection;
+  const assets = {...modelRegistry.getAssets(modelId), isDetailReduced: true};
+  act(() => modelRegistry.setAssets(modelId, assets));
+  expect(selectIsDetailPending(store.getState(), modelId)).toBe(false);
+
+  tapPartPoint(inspection, LONG_EDGE);
+
+  expect(selectIsDetailPending(store.getState(), modelId)).toBe(true);
 });
 
 test('opening the tool keeps a part framed', async () => {
