@@ -10,7 +10,7 @@ import {
   setProjection,
 } from './projection';
 import {
-  getContentBounds,
+  getContentDepths,
   getModelsWorldSphere,
   getSphereExtent,
   getVisibleExtent,
@@ -173,12 +173,12 @@ export class CameraRig {
   /** The near plane stays well in front of what lies `focusDistanceMeters` away. */
   fitDepthRange(modelNodes, focusDistanceMeters) {
     const {matrixWorldInverse} = this.camera;
-    const viewBounds = getContentBounds(modelNodes, matrixWorldInverse);
+    const depths = getContentDepths(modelNodes, matrixWorldInverse);
     setProjection(
       this,
       this.orthographicFocus
-        ? getOrthographicDepthRange(viewBounds)
-        : getDepthRange(viewBounds, focusDistanceMeters),
+        ? getOrthographicDepthRange(depths)
+        : getDepthRange(depths, focusDistanceMeters),
     );
   }
 }

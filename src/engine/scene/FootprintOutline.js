@@ -34,6 +34,7 @@ export class FootprintOutline extends UnderlayMesh {
     margin.value = Math.max(widthMeters, depthMeters) * MARGIN_TO_SIZE_RATIO;
     const padding = 2 * margin.value;
     this.scale.set(widthMeters / 2 + padding, 1, depthMeters / 2 + padding);
+    this.updateMatrix();
   }
 
   /** The middle of the edge that faces the user, or faces down on a wall. */

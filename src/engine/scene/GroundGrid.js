@@ -44,6 +44,7 @@ export class GroundGrid extends UnderlayMesh {
     const cellMeters = 2 ** Math.round(Math.log2(modelRadiusMeters / 5));
     this.position.lerpVectors(min, max, 0.5).setY(min.y);
     this.scale.setScalar(radiusMeters);
+    this.updateMatrix();
 
     const {centerInCells, radiusInCells} = this.material.uniforms;
     centerInCells.value

@@ -38,6 +38,7 @@ export class ModelNode extends Group {
     this.contactShadow = new ContactShadow();
     this.footprintOutline = new FootprintOutline();
     this.footprint = new Group().add(this.contactShadow, this.footprintOutline);
+    this.footprint.matrixAutoUpdate = false;
     this.add(this.footprint);
     this.dispatchChange = () => this.dispatchEvent({type: 'change'});
   }
@@ -56,6 +57,7 @@ export class ModelNode extends Group {
       this.opacity = null;
       this.appearance = new ModelAppearance(batchedModel, partTree);
       this.visibleExtents = new VisibleExtents(batchedModel);
+      batchedModel.matrixAutoUpdate = false;
       this.add(batchedModel);
       batchedModel.addEventListener('change', this.dispatchChange);
     }
@@ -155,6 +157,7 @@ export class ModelNode extends Group {
     this.footprintOutline.setFootprint(widthMeters, depthMeters);
     footprint.position.copy(getPivotPoint(restBounds, upAxis));
     footprint.quaternion.copy(getSurfaceToModelQuaternion(upAxis));
+    footprint.updateMatrix();
     this.contactShadow.setModel(this.batchedModel);
   }
 
@@ -166,6 +169,7 @@ export class ModelNode extends Group {
       .dot(upVector);
     const liftMeters = Math.max(0, penetrationMeters);
     this.batchedModel.position.copy(upVector).multiplyScalar(liftMeters);
+    this.batchedModel.updateMatrix();
   }
 
   /** Returns the present centre of a part, about which it rotates, in the model frame. */

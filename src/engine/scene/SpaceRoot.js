@@ -21,10 +21,12 @@ function interpolateOriginPoses(start, end, fraction) {
 export class SpaceRoot extends Group {
   constructor() {
     super();
+    this.matrixAutoUpdate = false;
     this.storedOrigin = null;
     this.previewOrigin = null;
     this.origin = null;
     this.pose = new Tween(createOriginPose(null), interpolateOriginPoses);
+    this.appliedPose = null;
   }
 
   setOrigin(origin) {
@@ -54,7 +56,12 @@ export class SpaceRoot extends Group {
 
   advanceTime(deltaMs) {
     this.pose.advanceTime(deltaMs);
-    this.position.copy(this.pose.value.position);
-    this.quaternion.copy(this.pose.value.quaternion);
+    if (this.pose.value !== this.appliedPose) {
+      this.appliedPose = this.pose.value;
+      this.position.copy(this.appliedPose.position);
+      this.quaternion.copy(this.appliedPose.quaternion);
+      this.updateMatrix();
+      this.updateMatrixWorld();
+    }
   }
 }

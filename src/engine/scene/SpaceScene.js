@@ -35,6 +35,8 @@ const UNTRACKED_OPACITY = 0.3;
 export class SpaceScene extends NavigableScene {
   constructor() {
     super();
+    // Matrices are composed when they change, which most frames do not need.
+    this.matrixAutoUpdate = false;
     this.viewMode = 'ar';
     this.cameraRig = new CameraRig();
     this.camera = this.cameraRig.camera;
@@ -207,7 +209,6 @@ export class SpaceScene extends NavigableScene {
       node.advanceTime(deltaMs);
       node.setFading(this.getFading(node));
     }
-    spaceRoot.updateMatrixWorld();
 
     const visibleNodes = this.getVisibleNodes();
     // After the phone rotates, tracking has no projection until it measures one.

@@ -54,6 +54,7 @@ export class UnderlayMesh extends Mesh {
     super(geometry, material);
     this.renderOrder = -100;
     this.frustumCulled = false;
+    this.matrixAutoUpdate = false;
   }
 
   dispose() {

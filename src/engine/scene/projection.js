@@ -36,13 +36,13 @@ export function getOrbitFrustum({width, height}, area) {
   };
 }
 
-/** Returns near and far distances that enclose `viewBounds`, a Box3 in the camera frame. */
-export function getDepthRange(viewBounds, focusDistanceMeters) {
-  if (viewBounds.isEmpty() || viewBounds.min.z >= 0) {
+/** Returns near and far distances that enclose `depths`, a result of getContentDepths. */
+export function getDepthRange(depths, focusDistanceMeters) {
+  if (depths.far <= 0) {
     return DEFAULT_DEPTH_RANGE;
   }
-  const far = -viewBounds.min.z * (1 + DEPTH_MARGIN_RATIO);
-  const near = -viewBounds.max.z * (1 - DEPTH_MARGIN_RATIO);
+  const far = depths.far * (1 + DEPTH_MARGIN_RATIO);
+  const near = depths.near * (1 - DEPTH_MARGIN_RATIO);
   const minNear = Math.min(
     far / MAX_FAR_TO_NEAR_RATIO,
     focusDistanceMeters * MAX_NEAR_TO_FOCUS_RATIO,
@@ -51,13 +51,12 @@ export function getDepthRange(viewBounds, focusDistanceMeters) {
 }
 
 /** As getDepthRange, but it also encloses what lies behind the camera. */
-export function getOrthographicDepthRange(viewBounds) {
-  if (viewBounds.isEmpty()) {
+export function getOrthographicDepthRange({near, far}) {
+  if (far < near) {
     return DEFAULT_DEPTH_RANGE;
   }
-  const {min, max} = viewBounds;
-  const marginMeters = (max.z - min.z) * DEPTH_MARGIN_RATIO;
-  return {near: -max.z - marginMeters, far: -min.z + marginMeters};
+  const marginMeters = (far - near) * DEPTH_MARGIN_RATIO;
+  return {near: near - marginMeters, far: far + marginMeters};
 }
 
 /** Sets an off-centre projection. `frustum` is measured at unit distance. */

@@ -2,27 +2,42 @@ import {Box3, Matrix4, Sphere, Vector3} from 'three';
 
 const SHADOW_MARGIN_RATIO = 0.12;
 
+const localToViewMatrix = new Matrix4();
+const drawnBounds = new Box3();
+
 /**
- * Returns a box around models, their moved parts and their shadows, in the
- * frame that `worldToTargetMatrix` leads to.
+ * Returns the `{near, far}` depths of models, their moved parts and their shadows.
+ * `far` is -Infinity without any. It runs in every frame, so it transforms no corners.
  */
-export function getContentBounds(modelNodes, worldToTargetMatrix) {
-  const bounds = new Box3();
-  const addBox = (box, {matrixWorld}) => {
-    const matrix = new Matrix4().multiplyMatrices(
-      worldToTargetMatrix,
+export function getContentDepths(modelNodes, worldToViewMatrix) {
+  const depths = {near: Infinity, far: -Infinity};
+  function addBox({min, max}, {matrixWorld}, marginMeters) {
+    const {elements} = localToViewMatrix.multiplyMatrices(
+      worldToViewMatrix,
       matrixWorld,
     );
-    bounds.union(box.applyMatrix4(matrix));
-  };
-  for (const node of modelNodes) {
-    const {batchedModel, restBounds} = node;
-    const shadowMarginMeters =
-      restBounds.min.distanceTo(restBounds.max) * SHADOW_MARGIN_RATIO;
-    addBox(batchedModel.getDrawnBounds(), batchedModel);
-    addBox(restBounds.clone().expandByScalar(shadowMarginMeters), node);
+    const x = elements[2];
+    const y = elements[6];
+    const z = elements[10];
+    const center =
+      -(x * (min.x + max.x) + y * (min.y + max.y) + z * (min.z + max.z)) / 2 -
+      elements[14];
+    const radius =
+      Math.abs(x) * ((max.x - min.x) / 2 + marginMeters) +
+      Math.abs(y) * ((max.y - min.y) / 2 + marginMeters) +
+      Math.abs(z) * ((max.z - min.z) / 2 + marginMeters);
+    depths.near = Math.min(depths.near, center - radius);
+    depths.far = Math.max(depths.far, center + radius);
   }
-  return bounds;
+  modelNodes.forEach(node => {
+    const {batchedModel, restBounds} = node;
+    if (!restBounds.isEmpty()) {
+      const diagonalMeters = restBounds.min.distanceTo(restBounds.max);
+      addBox(batchedModel.getDrawnBounds(drawnBounds), batchedModel, 0);
+      addBox(restBounds, node, diagonalMeters * SHADOW_MARGIN_RATIO);
+    }
+  });
+  return depths;
 }
 
 /** Returns a box around unexploded models, in the space frame. */
