@@ -12,6 +12,7 @@ import {useIsCompactHeight} from './useIsCompactHeight';
 
 const TOP_BAR_HEIGHT = 56;
 const SIDE_CONTROLS_WIDTH = SIDE_DOCK_WIDTH + spacing.sm + RAIL_WIDTH;
+const VIEW_CUBE_WIDTH = 96;
 
 /** How far down the viewport a model is in AR, from 0 to 1, or else 0.5. */
 function getFocusFraction(scene, modelId) {
@@ -68,6 +69,8 @@ export function useStageLayout({
     const rightWidth = isShifted ? RAIL_WIDTH : SIDE_CONTROLS_WIDTH;
     left = Math.max(insets.left, spacing.md) + leftWidth;
     right = width - Math.max(insets.right, spacing.md) - rightWidth;
+    // The cube stands beside the dock, or in its place while the tools are open.
+    right -= viewMode === '3d' && !isInspecting ? VIEW_CUBE_WIDTH : 0;
     x = isShifted ? (left + right - width) / 2 : 0;
   } else {
     bottom -= toolsSize.height;
