@@ -41,9 +41,38 @@ function stringifyAsAscii(value) {
   );
 }
 
+/** The bytes that `array` takes as a chunk of a container's array. */
+export function getPaddedByteLength(array) {
+  return (array.byteLength + 3) & ~3;
+}
+
+function describeArray(array) {
+  if (!Array.isArray(array)) {
+    const {length, byteLength} = array;
+    return {typeName: array[Symbol.toStringTag], length, byteLength};
+  }
+  const length = array.reduce(
+    (sum, chunk) => sum + getPaddedByteLength(chunk),
+    0,
+  );
+  return {typeName: 'Uint8Array', length, byteLength: length};
+}
+
+function copyChunks(chunks, bytes, firstByteOffset) {
+  let byteOffset = firstByteOffset;
+  for (const chunk of chunks) {
+    bytes.set(
+      new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.byteLength),
+      byteOffset,
+    );
+    byteOffset += getPaddedByteLength(chunk);
+  }
+}
+
 /**
  * Serializes a JSON `header` and named typed `arrays`. `magic` is four ASCII
- * characters that name the format.
+ * characters that name the format. A list of typed arrays is stored as one
+ * Uint8Array of those chunks, each padded to 4 bytes.
  */
 export function writeContainer({magic, version, header, arrays}) {
   if (magic.length !== MAGIC_BYTES) {
@@ -52,8 +81,9 @@ export function writeContainer({magic, version, header, arrays}) {
   let dataBytes = 0;
   const layout = Object.entries(arrays).map(([name, array]) => {
     const byteOffset = dataBytes;
-    dataBytes = alignOffset(byteOffset + array.byteLength);
-    return [name, array[Symbol.toStringTag], byteOffset, array.length];
+    const {typeName, length, byteLength} = describeArray(array);
+    dataBytes = alignOffset(byteOffset + byteLength);
+    return [name, typeName, byteOffset, length];
   });
   const json = encodeAscii(stringifyAsAscii({header, layout}));
   const dataStart = alignOffset(PREAMBLE_BYTES + json.length);
@@ -62,11 +92,8 @@ export function writeContainer({magic, version, header, arrays}) {
   bytes.set(encodeAscii(magic));
   new Uint32Array(bytes.buffer).set([version, bytes.length, json.length], 1);
   bytes.set(json, PREAMBLE_BYTES);
-  for (const [name, typeName, byteOffset, length] of layout) {
-    const ArrayType = ARRAY_TYPES[typeName];
-    new ArrayType(bytes.buffer, dataStart + byteOffset, length).set(
-      arrays[name],
-    );
+  for (const [name, , byteOffset] of layout) {
+    copyChunks([arrays[name]].flat(), bytes, dataStart + byteOffset);
   }
   return bytes;
 }

@@ -1,4 +1,8 @@
-import {readContainer, writeContainer} from './binaryContainer.js';
+import {
+  getPaddedByteLength,
+  readContainer,
+  writeContainer,
+} from './binaryContainer.js';
 import {migrateGeometryPackage} from './migrateGeometryPackage.js';
 
 /**
@@ -79,25 +83,6 @@ export function getGeometryByteLength(geometry) {
   );
 }
 
-function getPaddedByteLength(array) {
-  return (array.byteLength + 3) & ~3;
-}
-
-function concatenatePadded(arrays) {
-  const bytes = new Uint8Array(
-    arrays.reduce((total, array) => total + getPaddedByteLength(array), 0),
-  );
-  let byteOffset = 0;
-  for (const array of arrays) {
-    bytes.set(
-      new Uint8Array(array.buffer, array.byteOffset, array.byteLength),
-      byteOffset,
-    );
-    byteOffset += getPaddedByteLength(array);
-  }
-  return bytes;
-}
-
 /**
  * Serializes `[{key, detailLevel, geometry}]`. `geometry` is a PartGeometry, or
  * null for a part whose export holds no usable geometry.
@@ -144,14 +129,10 @@ export function writeGeometryPackage(entries) {
       geometries,
       geometry => geometry.shapeSignature?.faceShapes.length ?? 0,
     ),
-    faceShapes: concatenatePadded(
-      signatures.map(signature => signature.faceShapes),
-    ),
+    faceShapes: signatures.map(signature => signature.faceShapes),
   };
   for (const field of ARRAY_FIELDS) {
-    arrays[field] = concatenatePadded(
-      geometries.map(geometry => geometry[field]),
-    );
+    arrays[field] = geometries.map(geometry => geometry[field]);
   }
   const header = {
     keys: parts.map(part => part.key),
