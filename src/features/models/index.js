@@ -17,7 +17,6 @@ export {
   requestFullDetail,
   requestRemainingDecals,
   selectIsDecalCheckPending,
-  selectIsDetailPending,
 } from './loading/partRequests';
 export {provisionalCollections} from './loading/provisionalSlice';
 export {modelsDiscarded} from './state/discardDeletedModels';
@@ -39,7 +38,6 @@ export {
   modelLoaded,
   modelStatusChanged,
   retryRequested as retryModel,
-  selectMissingPartCount,
 } from './state/loadStatusSlice';
 export {
   isolatePart,

@@ -96,7 +96,7 @@ test.each([
   ]);
 });
 
-test('pauses more often to index a larger tree', () => {
+test('yields more often to index a larger tree', () => {
   const children = Array.from({length: 5000}, (_, index) => ({
     name: `Roller ${index}`,
   }));

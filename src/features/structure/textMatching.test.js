@@ -17,7 +17,7 @@ test.each([
   ).toBe(expected);
 });
 
-test('the segments always spell the original text', () => {
+test('the segments concatenate to the original text', () => {
   fc.assert(
     fc.property(fc.string({unit: 'grapheme'}), label => {
       const segments = splitByMatches(label, [...label].slice(1, 3).join(''));

@@ -1,6 +1,8 @@
 import {MAX_CACHE_BYTES} from 'dryfit-functions/shared/limits';
+import {noop, sumBy} from 'es-toolkit';
 import pLimit from 'p-limit';
 import {FILE_DIRECTORY} from './cachePaths';
+import {createCallDeduplicator} from './createCallDeduplicator';
 import {
   readModelRecords,
   removeModelRecord,
@@ -11,7 +13,7 @@ import {
 const UNLISTED_FILE_RETENTION_MS = 10 * 60_000;
 
 function sumSizeBytes(entries) {
-  return entries.reduce((total, entry) => total + entry.sizeBytes, 0);
+  return sumBy(entries, entry => entry.sizeBytes);
 }
 
 function sortOldestFirst(items) {
@@ -106,8 +108,11 @@ export function createModelCache({
     return files.readBytes(path);
   }
 
-  /** Stores `content`, which is bytes or base64, and returns its bytes. */
-  async function writeFile(path, content, tags = []) {
+  /**
+   * Stores `content`, which is bytes or base64, and returns its bytes. Until a
+   * record lists the file, `pendingDocumentId` names the download that needs it.
+   */
+  async function writeFile(path, content, {tags = [], pendingDocumentId} = {}) {
     const bytes = await (typeof content === 'string'
       ? writeBase64(path, content)
       : files.writeBytes(path, content).then(() => content));
@@ -116,6 +121,7 @@ export function createModelCache({
       sizeBytes: bytes.length,
       checksum: await computeChecksum(bytes),
       tags,
+      pendingDocumentId,
       lastUsedAt: Date.now(),
     });
     return bytes;
@@ -147,15 +153,8 @@ export function createModelCache({
       .map(entry => entry.path);
   }
 
-  /** Lists `filePaths`, and then the earlier files for which `isRetained(path)` holds. */
-  async function recordModel(
-    modelKey,
-    {elementRef, filePaths, isRetained = () => false},
-  ) {
-    const earlierPaths = findModel(modelKey)?.filePaths ?? [];
-    const entries = [
-      ...new Set([...filePaths, ...earlierPaths.filter(isRetained)]),
-    ]
+  async function writeRecord(modelKey, elementRef, filePaths) {
+    const entries = [...new Set(filePaths)]
       .filter(path => entriesByPath.has(path))
       .map(path => {
         const {sizeBytes, checksum, tags} = entriesByPath.get(path);
@@ -171,6 +170,23 @@ export function createModelCache({
     };
     await writeModelRecord(files, record);
     recordsByKey.set(modelKey, record);
+    entries.forEach(
+      ({path}) => delete entriesByPath.get(path).pendingDocumentId,
+    );
+  }
+
+  /**
+   * Lists `filePaths`, and then the earlier files for which `isRetained(path)`
+   * holds. Does nothing once the first path, the manifest, has been purged.
+   */
+  async function recordModel(
+    modelKey,
+    {elementRef, filePaths, isRetained = () => false},
+  ) {
+    if (entriesByPath.has(filePaths[0])) {
+      const retainedPaths = listRecordedPaths(modelKey).filter(isRetained);
+      await writeRecord(modelKey, elementRef, [...filePaths, ...retainedPaths]);
+    }
   }
 
   /**
@@ -182,12 +198,15 @@ export function createModelCache({
     if (!entriesByPath.has(manifestPath)) {
       return;
     }
-    await writeFile(file.path, file.content, file.tags);
-    const earlierPaths = findModel(modelKey)?.filePaths ?? [];
-    const filePaths = [...earlierPaths, manifestPath, file.path];
+    await writeFile(file.path, file.content, {tags: file.tags});
+    const filePaths = [...listRecordedPaths(modelKey), manifestPath, file.path];
     // The file is usable without its record. The model's final record reports
     // a disk that is still full.
-    await recordModel(modelKey, {elementRef, filePaths}).catch(() => {});
+    await writeRecord(modelKey, elementRef, filePaths).catch(noop);
+  }
+
+  function listRecordedPaths(modelKey) {
+    return findModel(modelKey)?.filePaths ?? [];
   }
 
   function findModel(modelKey) {
@@ -221,10 +240,10 @@ export function createModelCache({
     for (const entry of sortOldestFirst(
       filterUnlisted(entriesByPath.values()),
     )) {
-      if (entry.lastUsedAt > expiryTime && !isOverCapacity()) {
-        break;
+      const isExpired = entry.lastUsedAt <= expiryTime;
+      if (isExpired || (!entry.pendingDocumentId && isOverCapacity())) {
+        await removeFiles([entry]);
       }
-      await removeFiles([entry]);
     }
     const protectedKeys = new Set(protectedModelKeys);
     for (const {modelKey} of sortOldestFirst(recordsByKey.values())) {
@@ -238,14 +257,21 @@ export function createModelCache({
   }
 
   // Unlisted files go too, because they can hold earlier states of the models.
-  async function purgeModels(isPurged) {
-    for (const {modelKey} of [...recordsByKey.values()].filter(isPurged)) {
-      await removeModel(modelKey);
+  async function purgeDocuments(isPurged) {
+    for (const {modelKey, elementRef} of [...recordsByKey.values()]) {
+      if (isPurged(elementRef.documentId)) {
+        await removeModel(modelKey);
+      }
     }
-    await removeFiles(filterUnlisted(entriesByPath.values()));
+    await removeFiles(
+      filterUnlisted(entriesByPath.values()).filter(
+        entry => !entry.pendingDocumentId || isPurged(entry.pendingDocumentId),
+      ),
+    );
   }
 
   return {
+    deduplicateCall: createCallDeduplicator(),
     writeFile: serializeOperation(writeFile),
     readFile: serializeOperation(readFile),
     readFiles: serializeOperation(paths => Promise.all(paths.map(readFile))),
@@ -258,8 +284,8 @@ export function createModelCache({
     evictModels: serializeOperation(evictModels),
     removeModel: serializeOperation(removeModel),
     removeDocument: serializeOperation(documentId =>
-      purgeModels(record => record.elementRef.documentId === documentId),
+      purgeDocuments(candidateId => candidateId === documentId),
     ),
-    clearCache: serializeOperation(() => purgeModels(() => true)),
+    clearCache: serializeOperation(() => purgeDocuments(() => true)),
   };
 }

@@ -124,6 +124,16 @@ describe('evictModels', () => {
     expect(listFileNames(files)).toEqual(['new']);
   });
 
+  test('keeps a pending manifest above the cap', async () => {
+    const {files, cache} = openCache();
+    await addModels(cache, ['a', 'b', 'c']);
+    await cache.writeFile(getCachePath('new'), FILE_BASE64, {
+      pendingDocumentId: 'document',
+    });
+    await cache.evictModels([]);
+    expect(listFileNames(files)).toEqual(['b', 'c', 'new']);
+  });
+
   test('removes the file of a download that a restart interrupted', async () => {
     const {files, cache} = openCache();
     await cache.writeFile(getCachePath('new'), FILE_BASE64);
@@ -143,8 +153,8 @@ describe('evictModels', () => {
   test('stays within the cap through 200 updates without evicting another model', async () => {
     const {files, cache} = openCache();
     await addModel(cache, 'other');
-    for (let revision = 1; revision <= 200; revision++) {
-      await addModel(cache, 'open', {fileNames: [`open-${revision}`]});
+    for (let editNumber = 1; editNumber <= 200; editNumber++) {
+      await addModel(cache, 'open', {fileNames: [`open-${editNumber}`]});
       await cache.evictModels(['open']);
     }
     expect(listFileNames(files)).toEqual(['other', 'open-199', 'open-200']);
@@ -166,6 +176,16 @@ test("removeDocument removes the document's current and earlier files", async ()
   await addModel(cache, 'b');
   await cache.removeDocument('removed');
   expect(listFileNames(files)).toEqual(['b']);
+});
+
+test('recordModel writes no record for a purged manifest', async () => {
+  const {files, cache} = openCache();
+  const elementRef = {documentId: 'removed'};
+  const path = getCachePath('a');
+  await cache.writeFile(path, FILE_BASE64, {pendingDocumentId: 'removed'});
+  await cache.removeDocument('removed');
+  await cache.recordModel('a', {elementRef, filePaths: [path]});
+  expect(files.buffersByPath.size).toBe(0);
 });
 
 test('clearCache leaves no file and no record', async () => {

@@ -11,16 +11,22 @@ import {selectActiveModel} from '../state/selectors';
 
 // More would cover the model and take its touches. Structure lists every part.
 const MAX_MARKER_COUNT = 8;
+// Bounds the search for distinct origins, which runs during a render.
+const MAX_CANDIDATE_COUNT = 64;
 // Without geometry, only the origin of a part is known.
 const PART_ORIGIN = [0, 0, 0];
+// A manifest's matrices have 3 rows of 4 values.
+const MATRIX_STRIDE = 12;
+const TRANSLATION_OFFSETS = [3, 7, 11];
 
 /** Parts that were modelled in place share an origin, and so share a marker. */
 function listMarkedParts({manifest, partTree, failedPartIndices}) {
   const getOriginKey = partIndex =>
-    [3, 7, 11]
-      .map(offset => manifest.partToModelMatrices[partIndex * 12 + offset])
-      .join();
-  return uniqBy(failedPartIndices.slice(0, MAX_MARKER_COUNT ** 2), getOriginKey)
+    TRANSLATION_OFFSETS.map(
+      offset =>
+        manifest.partToModelMatrices[partIndex * MATRIX_STRIDE + offset],
+    ).join();
+  return uniqBy(failedPartIndices.slice(0, MAX_CANDIDATE_COUNT), getOriginKey)
     .slice(0, MAX_MARKER_COUNT)
     .map(partIndex => partTree.getNode(partTree.getPartId(partIndex)));
 }

@@ -13,7 +13,7 @@ const selectIsOffline = state =>
 export function PartCountChip({model}) {
   const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
-  const {id, missingPartCount, isStreaming, retryAt} = model;
+  const {id, missingPartCount, isStreaming, hasFailedRequests, retryAt} = model;
   if (missingPartCount === 0) {
     return null;
   }
@@ -27,7 +27,7 @@ export function PartCountChip({model}) {
       />
     );
   }
-  if (isStreaming) {
+  if (isStreaming && !hasFailedRequests) {
     return (
       <StatusChip icon="progress-download" iconColor="link" title={countText} />
     );
@@ -41,7 +41,9 @@ export function PartCountChip({model}) {
       />
     );
   }
-  const title = `${formatCount(missingPartCount, 'part')} missing`;
+  const title = isStreaming
+    ? countText
+    : `${formatCount(missingPartCount, 'part')} missing`;
   return (
     <StatusChip
       icon="alert-outline"

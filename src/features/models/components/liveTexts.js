@@ -33,7 +33,8 @@ export function formatLoadedParts({partCount, missingPartCount}) {
   return `${loadedCount} of ${formatCount(partCount, 'part')}`;
 }
 
-function getCauseText({state, errorCode, retryAt, isStreaming, elementRef}) {
+function getCauseText(model) {
+  const {state, errorCode, retryAt, isStreaming, elementRef} = model;
   if (retryAt) {
     const time = format(retryAt, 'p').replace(' ', NO_BREAK_SPACE);
     return `Onshape has asked Dryfit to wait. Updates resume at ${time}.`;
@@ -43,6 +44,9 @@ function getCauseText({state, errorCode, retryAt, isStreaming, elementRef}) {
   }
   if (errorCode) {
     return getErrorMessage({code: errorCode});
+  }
+  if (model.hasFailedRequests) {
+    return 'Some didn’t download, and others are on their way.';
   }
   if (state === 'ready') {
     return elementRef.versionId ? 'A version never changes.' : 'Up to date.';

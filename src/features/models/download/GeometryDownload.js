@@ -7,6 +7,7 @@ import {runInSlices} from '../../../engine/model';
 import {
   createGeometryPackage,
   listUsefulEntries,
+  splitEntries,
 } from './createGeometryPackage';
 import {DetailTable} from './DetailTable';
 import {PackageFiles} from './PackageFiles';
@@ -21,7 +22,7 @@ function needsFullDetail({detailLevel, geometry}) {
 }
 
 /**
- * The geometry of one revision of a model, as far as it is cached or downloaded.
+ * The geometry of one manifest, as far as it is cached or downloaded.
  * A "geometry index" is a distinct part's index in the manifest's sources.
  */
 class GeometryDownload {
@@ -41,11 +42,6 @@ class GeometryDownload {
     return {loadedPartCount, partCount};
   }
 
-  /** Lists the geometry indices that have failed or not yet arrived. */
-  listMissingIndices() {
-    return this.table.listMissingIndices();
-  }
-
   /** Lists the geometry files in use, for the model's cache record. */
   listFilePaths() {
     return [...this.usedPaths];
@@ -62,7 +58,7 @@ class GeometryDownload {
   /**
    * Downloads the missing parts, so a further call retries only what failed.
    * Calls `onArrival({studioIndex, geometryIndices})` once parts are stored, and
-   * `onFailure` with the same fields and `error`. Resolves to those failures.
+   * `onFailure` as `runRequests` does. Resolves to the failures.
    */
   downloadMissing(options = {}) {
     const {table} = this;
@@ -162,15 +158,15 @@ class GeometryDownload {
     geometryIndices,
     {isFullDetail = false, onArrival, onFailure, signal},
   ) {
-    const {table} = this;
-    const {services, manifest, sources} = this.packageFiles;
+    const {packageFiles, table} = this;
+    const {manifest, sources} = packageFiles;
     let pendingCount = geometryIndices.length;
 
-    function getParameters({studioIndex, geometryIndices: indices}) {
+    function sendCall({studioIndex, geometryIndices: indices}) {
       table.assertMemoryLimit();
       const {triangleShare, triangleAllowances} = table.getBudget(indices);
       const isLastRequest = indices.length === pendingCount;
-      return {
+      return packageFiles.callStudioOperation('getGeometry', {
         studio: manifest.studios[studioIndex],
         partIds: indices.map(index => sources[index].partId),
         // A part without instances fits any budget.
@@ -179,7 +175,7 @@ class GeometryDownload {
         ),
         triangleShare: isLastRequest ? triangleAllowances[0] : triangleShare,
         triangleAllowances,
-      };
+      });
     }
 
     const handleResponse = async ({studioIndex}, response) => {
@@ -207,16 +203,14 @@ class GeometryDownload {
       isFirstDownload: this.isFirstDownload && table.loadedPartCount === 0,
     });
     return runRequests(requests, {
-      cad: services.cad,
-      operation: 'getGeometry',
-      getParameters,
+      sendCall,
       handleResponse,
       onFailure,
       signal,
     });
   }
 
-  /** Stores a response as one cache file. Resolves to its geometry indices. */
+  /** Stores a response in the cache. Resolves to its geometry indices. */
   async storeResponse(studioIndex, {entries, textures}, isFullDetail) {
     const {packageFiles} = this;
     if (entries.length === 0) {
@@ -239,16 +233,19 @@ class GeometryDownload {
         key: packageFiles.sources[geometryIndex].key,
       };
     });
-    const bytes = await runInSlices(
-      createGeometryPackage(
-        isFullDetail
-          ? indexedEntries
-          : listUsefulEntries(indexedEntries, this.table),
-      ),
-    );
-    const path = await packageFiles.addPackage('geometry', studioIndex, bytes);
-    const readEntries = () => readGeometryPackage(bytes);
-    await runInSlices(this.addPackages([{path, readEntries}], false));
+    const usefulEntries = isFullDetail
+      ? indexedEntries
+      : listUsefulEntries(indexedEntries, this.table);
+    for (const packageEntries of splitEntries(usefulEntries)) {
+      const bytes = await runInSlices(createGeometryPackage(packageEntries));
+      const path = await packageFiles.addPackage(
+        'geometry',
+        studioIndex,
+        bytes,
+      );
+      const readEntries = () => readGeometryPackage(bytes);
+      await runInSlices(this.addPackages([{path, readEntries}], false));
+    }
     return [...new Set(indexedEntries.map(entry => entry.geometryIndex))];
   }
 }

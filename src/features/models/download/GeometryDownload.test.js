@@ -7,6 +7,7 @@ import {
   openModel,
   restartAfterOpening,
 } from './__fixtures__/testDownloads';
+import {TEST_OPERATIONS} from './__fixtures__/testOperations';
 
 const THREE_STUDIOS = {'a:1': 1, 'b:1': 2, 'c:1': 4};
 
@@ -98,6 +99,25 @@ describe('a first open', () => {
     expect(triangleCounts).toEqual([100, 100]);
   });
 
+  test('stores a large response as several packages', async () => {
+    const response = TEST_OPERATIONS.getGeometry({
+      partIds: ['0', '1', '2'],
+      instanceCounts: [0],
+      triangleShare: 0,
+      triangleAllowances: [0],
+    });
+    for (const {geometry} of response.entries) {
+      geometry.text = geometry.text.padEnd(1_400_000);
+    }
+    services.interceptRequest = () => response;
+    const {download, triangleCounts} = await openModel(
+      services,
+      createParts('a', 3),
+    );
+    expect(download.listFilePaths()).toHaveLength(2);
+    expect(triangleCounts).toEqual([100, 100, 100]);
+  });
+
   test('exports once for two simultaneous calls', async () => {
     const download = await openDownload(services, {'a:1': 1});
     await Promise.all([download.downloadMissing(), download.downloadMissing()]);
@@ -129,7 +149,7 @@ describe('a failing studio', () => {
     services.interceptRequest = () => null;
     await download.downloadMissing();
     expect(services.requests.slice(3)).toEqual([['b:1']]);
-    expect(download.listMissingIndices()).toEqual([]);
+    expect(download.table.listMissingIndices()).toEqual([]);
   });
 
   test('is not cached', async () => {

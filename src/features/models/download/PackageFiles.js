@@ -1,10 +1,14 @@
 import {getGeometryKey} from 'dryfit-functions/shared/geometryPackage';
+import {STUDIO_DEADLINE_MS} from 'dryfit-functions/shared/limits';
 import {processEach} from '../../../engine/model';
 import {getCachePath} from '../cache/cachePaths';
 import {getModelKey} from '../elementRefs';
 import {getManifestPath} from '../loading/manifestFiles';
 
 export const PARTS_PER_STEP = 250;
+
+// The server's deadline, plus time to transfer the response on a slow network.
+const REQUEST_TIMEOUT_MS = STUDIO_DEADLINE_MS + 120_000;
 
 // An unreadable file has no entries, so its parts are downloaded again.
 function parsePackage(bytes, readPackage) {
@@ -19,7 +23,7 @@ function parsePackage(bytes, readPackage) {
 }
 
 /**
- * The cached packages of one revision of a model. A package's `kind` is
+ * The cached packages of one manifest. A package's `kind` is
  * 'geometry', 'textures' or 'decals', and its file is tagged with its studio.
  */
 export class PackageFiles {
@@ -68,6 +72,20 @@ export class PackageFiles {
       path,
       readEntries: () => parsePackage(contents[index], readPackage),
     }));
+  }
+
+  /**
+   * Calls `operation` for one studio, or joins the call in flight for the same
+   * parts: another model's, or this model's from before it was reopened.
+   */
+  callStudioOperation(operation, parameters) {
+    const {cad, modelCache} = this.services;
+    const {studio, partIds, instanceCounts} = parameters;
+    const parts = partIds?.map((id, index) => [id, instanceCounts?.[index]]);
+    const key = JSON.stringify([this.getTag(operation, studio), parts?.sort()]);
+    return modelCache.deduplicateCall(key, () =>
+      cad.callOperation(operation, parameters, {timeoutMs: REQUEST_TIMEOUT_MS}),
+    );
   }
 
   addFile(file) {

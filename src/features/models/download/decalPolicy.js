@@ -9,7 +9,7 @@ export function canHaveDecals(studio) {
 }
 
 /**
- * Lists the indices of the studios that are checked for decals unasked: all of
+ * Lists the indices of the studios that are checked for decals by default: all of
  * a small model's, and of a larger one's only those in the opened document, if
  * that holds an image tab.
  */

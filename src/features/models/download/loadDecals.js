@@ -85,47 +85,51 @@ async function readCachedDecals({packageFiles, table}, signal) {
   };
 }
 
-/** Projects one part's `mappings` onto its full mesh, as a package entry. */
-async function createEntry(download, geometryIndex, mappings) {
+function isProjectable({mapping, imageName}) {
+  return Boolean(mapping && imageName);
+}
+
+/** Projects one part's `mappings` onto its finest mesh, as a package entry. */
+async function createEntry({packageFiles, table}, geometryIndex, mappings) {
+  const geometry = table.getFinestGeometry(geometryIndex);
   const decals = [];
-  for (const {mapping, faceBox, imageName} of mappings) {
-    if (mapping && imageName) {
-      const [geometry] = await download.loadFullDetail([geometryIndex]);
-      const overlay = await runInSlices(
-        projectDecal(geometry, mapping, faceBox),
-      );
-      if (overlay) {
-        decals.push({...overlay, imageName});
-      }
+  for (const {mapping, faceBox, imageName} of mappings.filter(isProjectable)) {
+    const overlay = await runInSlices(projectDecal(geometry, mapping, faceBox));
+    if (overlay) {
+      decals.push({...overlay, imageName});
     }
   }
-  const {key} = download.packageFiles.sources[geometryIndex];
+  const {key} = packageFiles.sources[geometryIndex];
   return {key, decals, missingCount: mappings.length - decals.length};
 }
 
 function downloadDecals(download, requests, signal) {
   const {packageFiles} = download;
-  const {services, manifest, elementRef, sources} = packageFiles;
+  const {manifest, elementRef, sources} = packageFiles;
   const {documentId, workspaceId, versionId} = elementRef;
   return runRequests(requests, {
-    cad: services.cad,
-    operation: 'getDecals',
     signal,
-    getParameters: ({studioIndex, geometryIndices}) => ({
-      revision: {documentId, workspaceId, versionId},
-      studio: manifest.studios[studioIndex],
-      partIds:
-        geometryIndices.length <= MAX_REQUEST_PART_COUNT
-          ? geometryIndices.map(index => sources[index].partId)
-          : null,
-    }),
+    sendCall: ({studioIndex, geometryIndices}) =>
+      packageFiles.callStudioOperation('getDecals', {
+        revision: {documentId, workspaceId, versionId},
+        studio: manifest.studios[studioIndex],
+        partIds:
+          geometryIndices.length <= MAX_REQUEST_PART_COUNT
+            ? geometryIndices.map(index => sources[index].partId)
+            : null,
+      }),
     async handleResponse({studioIndex, geometryIndices}, {mappings, images}) {
+      const listMappings = index =>
+        mappings.filter(({partId}) => partId === sources[index].partId);
+      // A mapping's surface matches only the full mesh. One export covers all parts.
+      await download.loadFullDetail(
+        geometryIndices.filter(index =>
+          listMappings(index).some(isProjectable),
+        ),
+      );
       const entries = [];
       for (const index of geometryIndices) {
-        const partMappings = mappings.filter(
-          ({partId}) => partId === sources[index].partId,
-        );
-        entries.push(await createEntry(download, index, partMappings));
+        entries.push(await createEntry(download, index, listMappings(index)));
       }
       await packageFiles.addImages(images);
       await packageFiles.addPackage(

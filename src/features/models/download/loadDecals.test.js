@@ -82,6 +82,13 @@ test("returns the other studios' decals and the error when one fails", async () 
   });
 });
 
+test("exports the full detail of a studio's reduced parts with decals once", async () => {
+  const parts = {'a:labelled': 10_000, 'a:labelled2': 10_000};
+  await loadDecals(await openGeometry(parts));
+  const [, ...exportRequests] = services.requests;
+  expect(exportRequests).toEqual([Object.keys(parts)]);
+});
+
 test('checks every studio of a model with 16', async () => {
   await loadDecals(await openGeometry({'linked:1': 1, ...createStudios(15)}));
   expect(services.requests).toHaveLength(16);

@@ -105,13 +105,13 @@ describe('on a plane', () => {
     );
   });
 
-  test('leaves the opposite face bare', () => {
+  test('excludes the opposite face', () => {
     expect(
       sampleUv(projectOnCubes([0]), [0.25, 0.4, -2], [0, 0, 1]),
     ).toBeNull();
   });
 
-  test('leaves a coplanar face outside faceBox bare', () => {
+  test('excludes a coplanar face outside faceBox', () => {
     const faceBox = {
       minCorner: {x: -0.5, y: -0.5, z: 0.5},
       maxCorner: {x: 0.5, y: 0.5, z: 0.5},

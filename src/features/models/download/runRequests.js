@@ -1,12 +1,11 @@
-import {STUDIO_DEADLINE_MS} from 'dryfit-functions/shared/limits';
 import {delay} from 'es-toolkit';
 import pLimit from 'p-limit';
 import {assertNotAborted} from '../../../engine/model';
 
 export const CONCURRENT_REQUEST_COUNT = 6;
 
-// The server's deadline, plus time to transfer the response on a slow network.
-const REQUEST_TIMEOUT_MS = STUDIO_DEADLINE_MS + 120_000;
+// Repeated requests have their own limit, so that they wait for no other studio.
+const CONCURRENT_REPEAT_COUNT = 2;
 const SERVER_ERROR_RETRY_DELAYS_MS = [500, 1500];
 
 // After one of these, a request for any other studio would fail too.
@@ -25,22 +24,25 @@ function isServerError({code, details}) {
 }
 
 /**
- * Calls `operation` for each of `requests` (`{studioIndex, geometryIndices}`),
+ * Calls `sendCall` for each of `requests` (`{studioIndex, geometryIndices}`),
  * six at once and in order. Resolves to the failed requests, each with `error`.
  *
- * `getParameters(request)` runs just before each call. `handleResponse(request,
- * response)` runs for one response at a time, and may resolve to more requests.
+ * `handleResponse(request, response)` runs for one response at a time, and may
+ * resolve to more requests. `onFailure(failure)` also gets `failure.repeatRequest`,
+ * which adds the request to this run again, and does nothing once the run has ended.
  *
  * Once `signal` is aborted no call starts. Calls in flight are still handled,
  * because their CAD quota is spent, and then it rejects with an AbortError.
  */
 export async function runRequests(
   requests,
-  {cad, operation, getParameters, handleResponse, onFailure, signal},
+  {sendCall, handleResponse, onFailure, signal},
 ) {
   const limitCalls = pLimit(CONCURRENT_REQUEST_COUNT);
   const limitHandling = pLimit(1);
-  const failures = [];
+  const limitRepeats = pLimit(CONCURRENT_REPEAT_COUNT);
+  const failuresByRequest = new Map();
+  const pendingRuns = new Set();
   let haltingError = null;
   let unreachableCount = 0;
 
@@ -62,11 +64,7 @@ export async function runRequests(
       throw haltingError;
     }
     try {
-      const response = await cad
-        .callOperation(operation, getParameters(request), {
-          timeoutMs: REQUEST_TIMEOUT_MS,
-        })
-        .catch(trackError);
+      const response = await sendCall(request).catch(trackError);
       unreachableCount = 0;
       return response;
     } catch (error) {
@@ -79,22 +77,42 @@ export async function runRequests(
     }
   }
 
-  async function runRequest(request) {
+  async function runRequest(request, enqueueCall) {
     try {
-      const response = await limitCalls(() => sendRequest(request));
+      const response = await enqueueCall(() => sendRequest(request));
       const nextRequests = await limitHandling(() =>
         handleResponse(request, response).catch(trackError),
       );
-      await Promise.all((nextRequests ?? []).map(runRequest));
+      await startRequests(nextRequests ?? [], enqueueCall);
     } catch (error) {
       if (!signal?.aborted) {
-        failures.push({...request, error});
-        onFailure?.(failures.at(-1));
+        const failure = {...request, error};
+        failuresByRequest.set(request, failure);
+        onFailure?.({...failure, repeatRequest: () => repeatRequest(request)});
       }
     }
   }
 
-  await Promise.all(requests.map(runRequest));
+  async function startRequests(newRequests, enqueueCall) {
+    const run = Promise.all(
+      newRequests.map(request => runRequest(request, enqueueCall)),
+    );
+    pendingRuns.add(run);
+    await run;
+    pendingRuns.delete(run);
+  }
+
+  async function repeatRequest(request) {
+    if (pendingRuns.size > 0) {
+      failuresByRequest.delete(request);
+      await startRequests([request], limitRepeats);
+    }
+  }
+
+  await startRequests(requests, limitCalls);
+  while (pendingRuns.size > 0) {
+    await Promise.all([...pendingRuns]);
+  }
   assertNotAborted(signal);
-  return failures;
+  return [...failuresByRequest.values()];
 }

@@ -8,7 +8,7 @@ import {processEach} from '../../../engine/model';
 import {estimateMemoryBytes} from './DetailTable';
 import {PARTS_PER_STEP} from './PackageFiles';
 
-// The last resort, until a coarser level of the part has been downloaded.
+// A part that exceeds the budget is omitted until a coarser level is downloaded.
 const OMITTED_ENTRY = {detailLevel: MAX_DETAIL_LEVEL + 1, geometry: null};
 
 function isWithinBudget(triangleCount, memoryBytes) {

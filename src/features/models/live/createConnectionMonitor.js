@@ -4,8 +4,8 @@ const HEALTHY_INTERVAL_MS = 15_000;
 const RECOVERY_INTERVAL_MS = 5000;
 
 /**
- * Judges Firestore by how long one read takes, because the SDK needs up to a
- * minute to notice a dead connection. Calls `onStatus` with 'responsive',
+ * Classifies Firestore's read latency, because the SDK needs up to a minute
+ * to detect a lost connection. Calls `onStatus` with 'responsive',
  * 'slow' or 'unreachable'.
  */
 export function createConnectionMonitor({spaceRepository, onStatus}) {

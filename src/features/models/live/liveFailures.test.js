@@ -94,7 +94,7 @@ describe('failed updates', () => {
     expect(await runChecks(1)).toEqual(['live']);
   });
 
-  test('wait for a long Retry-After, and say until when', async () => {
+  test('wait for a long Retry-After, and report its end', async () => {
     const retryAfterMs = 450_000;
     app.cad.failures.getGeometry = {code: 'cad/rate-limited', retryAfterMs};
     await runChecks(1);
@@ -153,7 +153,7 @@ describe('an unshared document', () => {
     expect(selectRecentSpaces(app.store.getState())).toEqual([]);
   });
 
-  test('is not brought back by a download in flight', async () => {
+  test('is not restored by a download in flight', async () => {
     const {failures} = app.cad;
     app.cad.failures = {};
     app.cad.delaysMs.getGeometry = [7000];
@@ -180,7 +180,7 @@ describe('an unshared document', () => {
   });
 });
 
-test('a deleted workspace keeps its model, and asks for the document once', async () => {
+test('a deleted workspace keeps its model, and requests the document once', async () => {
   app.cad.failures.getMicroversion = NO_ACCESS;
   expect(await runChecks(3)).toEqual(['stale', 'stale', 'stale']);
   expect(app.getWidthMeters()).toBeCloseTo(0.2);
@@ -201,7 +201,7 @@ describe('Firestore', () => {
     expect(await runChecks(2)).toEqual(['updating', 'live']);
   });
 
-  test('shows Stale and pauses checks while it does not answer', async () => {
+  test('shows Stale and pauses checks while it is unreachable', async () => {
     await delayReads(3_600_000);
     await advanceSeconds(15);
     const checkCount = countCalls('getMicroversion');
@@ -209,7 +209,7 @@ describe('Firestore', () => {
     expect(countCalls('getMicroversion')).toBe(checkCount);
   });
 
-  test('resumes live updates when it answers again', async () => {
+  test('resumes live updates when it is reachable again', async () => {
     const {probeConnection} = app.services.spaceRepository;
     probeConnection.mockRejectedValue(new Error('unavailable'));
     await advanceSeconds(15);

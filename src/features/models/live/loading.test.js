@@ -190,7 +190,7 @@ describe('a disk that is too full for the cache record', () => {
       .mockRejectedValue(new AppError('storage/full', 'ENOSPC'));
   }
 
-  test('is reported, with the new revision on screen', async () => {
+  test('is reported, with the edited model on screen', async () => {
     await app.openSpace();
     fillDisk();
     app.cad.applyEdit({base: {widthMeters: 0.3}});

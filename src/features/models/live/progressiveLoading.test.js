@@ -32,9 +32,6 @@ afterEach(() => {
   expect(app.services.crashLog.recordError).not.toHaveBeenCalled();
 });
 
-const listExportedParts = () =>
-  app.cad.listCalls('getGeometry').flatMap(call => call.partIds);
-
 /** Returns an array that collects `[elapsedMs, shownPartCount]` of each build. */
 function recordBuilds() {
   const startMs = Date.now();
@@ -123,7 +120,7 @@ describe('a failing studio', () => {
 
   test('is attempted three times for a 5xx, and leaves the rest on screen', async () => {
     await openWithFailure(SERVER_ERROR);
-    expect(listExportedParts().filter(id => id === 'gear')).toHaveLength(3);
+    expect(app.listExportedParts().filter(id => id === 'gear')).toHaveLength(3);
     expect(app.listShownParts()).toEqual(['base', 'rib']);
   });
 
@@ -151,7 +148,7 @@ describe('a failing studio', () => {
     app.cad.studioFailures = {};
     app.cad.calls.length = 0;
     await advanceSeconds(5);
-    expect(listExportedParts()).toEqual(['gear']);
+    expect(app.listExportedParts()).toEqual(['gear']);
     expect(app.listShownParts()).toEqual(['base', 'rib', 'gear']);
     expect(app.getLiveState()).toBe('live');
   });
@@ -162,7 +159,7 @@ describe('a failing studio', () => {
       await openWithFailure(NOT_FOUND, elementRef);
       app.cad.studioFailures = {};
       await app.openSpace(elementRef);
-      expect(listExportedParts()).toEqual(['gear']);
+      expect(app.listExportedParts()).toEqual(['gear']);
       expect(app.getLiveState()).toBe('live');
     },
   );
@@ -192,7 +189,7 @@ describe('a failing studio', () => {
       app.store.dispatch(retryRequested(app.getModel().id)),
     );
     await advanceSeconds(0);
-    expect([listExportedParts(), app.getLiveState()]).toEqual([
+    expect([app.listExportedParts(), app.getLiveState()]).toEqual([
       ['gear'],
       'live',
     ]);
@@ -212,9 +209,9 @@ describe('a failing studio', () => {
     app.cad.studioFailures = {};
     app.cad.calls.length = 0;
     await advanceSeconds(57);
-    expect(listExportedParts()).toEqual([]);
+    expect(app.listExportedParts()).toEqual([]);
     await advanceSeconds(1);
-    expect([listExportedParts(), app.getLiveState()]).toEqual([
+    expect([app.listExportedParts(), app.getLiveState()]).toEqual([
       ['gear'],
       'live',
     ]);
@@ -230,7 +227,7 @@ describe('a download that is killed', () => {
 
   test('resumes without repeating an export', async () => {
     await app.openSpace();
-    expect(listExportedParts()).toEqual(['base', 'rib']);
+    expect(app.listExportedParts()).toEqual(['base', 'rib']);
     expect(app.getLiveState()).toBe('live');
   });
 
@@ -282,6 +279,6 @@ describe('an update of two studios', () => {
     await app.openSpace();
     app.online.setValue(true);
     await advanceSeconds(0);
-    expect(listExportedParts()).toEqual(['gear']);
+    expect(app.listExportedParts()).toEqual(['gear']);
   });
 });

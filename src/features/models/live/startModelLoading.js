@@ -19,7 +19,7 @@ import {isDisconnected} from './liveState';
 const MIN_MANUAL_CHECK_MS = 500;
 
 /**
- * Loads the store's open models and keeps them in step with CAD while the app is
+ * Loads the store's open models and synchronizes them with CAD while the app is
  * in the foreground. `store` needs the listener middleware. Returns a function
  * that stops and disposes of the models.
  */
@@ -52,8 +52,8 @@ export function startModelLoading({store, services}) {
       checker.discardRequests();
       broadcastEvent('disconnected', needsChecks);
     } else if (appState.isForeground()) {
-      // A version has no check results, which are what repeat a failed load.
-      broadcastEvent('ticked', ({isVersion}) => isVersion);
+      // Each check result starts the work that is due; other models need a tick.
+      broadcastEvent('ticked', loadState => !needsChecks(loadState));
       await checker.checkWorkspaces();
     }
   }

@@ -1,7 +1,7 @@
 import {EventEmitter} from 'eventemitter3';
 
 /**
- * What the store cannot hold of a loaded model.
+ * The non-serializable data of a loaded model.
  *
  * @typedef {object} ModelAssets
  * @property {ModelContent} content What they were built from.
@@ -10,7 +10,7 @@ import {EventEmitter} from 'eventemitter3';
  * @property {BatchedModel} batchedModel
  * @property {boolean} isDetailReduced
  * @property {object[]} decals Each has its `texture`.
- * @property {object[]} notes Parts and decals that the model goes without.
+ * @property {object[]} notes The parts and decals that cannot be shown.
  * @property {number[]} missingPartIndices The parts that have not arrived.
  * @property {number[]} failedPartIndices Those of them whose download has failed.
  * @property {number[]} uncheckedStudioIndices The studios that are checked for
@@ -41,7 +41,7 @@ export function createModelRegistry() {
 
   /**
    * To be called after a frame. three deletes a shader program with its last
-   * material, so a model that went before its successor was drawn would cost a link.
+   * material, so disposing of a build before the next is drawn would relink it.
    */
   function disposeReplacedAssets() {
     replacedAssetsByModelId.forEach(assets => disposeAssets(assets));

@@ -10,16 +10,17 @@ const MIN_REBUILD_INTERVAL_MS = 500;
 const INTERVAL_TO_BUILD_RATIO = 4;
 
 /**
- * Downloads what `content` lacks, and calls `onChange` after each studio that
- * arrives or fails. Resolves to the error that decides the next attempt, or null.
+ * Downloads what `content` lacks, with the options of `downloadMissing`. Resolves
+ * to the error that decides the next attempt, or null.
  */
-export async function downloadParts(content, {signal, onChange = noop}) {
+export async function downloadParts(content, {onFailure = noop, ...options}) {
   const failures = await content.download.downloadMissing({
-    signal,
-    onArrival: onChange,
-    onFailure({geometryIndices}) {
-      geometryIndices.forEach(index => content.failedIndices.add(index));
-      onChange();
+    ...options,
+    onFailure(failure) {
+      failure.geometryIndices.forEach(index =>
+        content.failedIndices.add(index),
+      );
+      onFailure(failure);
     },
   });
   const errors = failures.map(failure => failure.error);
@@ -42,7 +43,7 @@ function createThrottledRebuild(context, content, {signal, delay}) {
   return function requestRebuild() {
     const {loadedPartCount, partCount} = content.download.getProgress();
     if (enqueueRebuild.pendingCount === 0 && loadedPartCount < partCount) {
-      // The final build meets the same error, and reports it.
+      // The final build throws the same error, and reports it.
       enqueueRebuild(rebuildModel).catch(noop);
     }
   };
@@ -53,12 +54,22 @@ function createThrottledRebuild(context, content, {signal, delay}) {
  * cancels a running rebuild, so that the caller's final build does not wait.
  */
 export async function streamParts(context, content) {
-  const {value, error} = await context.fork(forkApi =>
-    downloadParts(content, {
+  content.repeatableFailures = [];
+  const {value, error} = await context.fork(forkApi => {
+    const requestRebuild = createThrottledRebuild(context, content, forkApi);
+    return downloadParts(content, {
       signal: forkApi.signal,
-      onChange: createThrottledRebuild(context, content, forkApi),
-    }),
-  ).result;
+      onArrival: requestRebuild,
+      onFailure(failure) {
+        // A halted download fails hundreds of requests in one task.
+        if (content.repeatableFailures.length === 0) {
+          context.sendEvent({type: 'requestFailed', error: failure.error});
+        }
+        content.repeatableFailures.push(failure);
+        requestRebuild();
+      },
+    });
+  }).result;
   if (error) {
     throw error;
   }

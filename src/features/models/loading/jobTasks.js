@@ -2,11 +2,7 @@ import {assertNotAborted, runInSlices} from '../../../engine/model';
 import {listDecalStudios} from '../download/decalPolicy';
 import {loadDecals} from '../download/loadDecals';
 import {getModelKey} from '../elementRefs';
-import {
-  liveStatusChanged,
-  modelStatusChanged,
-  selectLoadState,
-} from '../state/loadStatusSlice';
+import {liveStatusChanged, selectLoadState} from '../state/loadStatusSlice';
 import {purgeDocument} from '../state/purgeThunks';
 import {selectProtectedModelKeys} from '../state/selectors';
 import {invalidateDownloads} from './downloadsQuery';
@@ -14,21 +10,13 @@ import {getManifestPath} from './manifestFiles';
 import {refreshShownContent} from './showContent';
 
 /** Removes the model's document from the phone if the user can no longer read it. */
-async function checkAccess(context) {
-  const {store, services, modelId, elementRef, sendEvent, signal} = context;
-  const {documentId} = elementRef;
+async function checkAccess({store, services, elementRef: {documentId}}) {
   try {
     await services.cad.callOperation('getDocument', {documentId});
     store.dispatch(liveStatusChanged({checkedAt: Date.now()}));
   } catch (error) {
     if (error.code !== 'cad/no-access') {
       throw error;
-    }
-    if (!signal.aborted) {
-      sendEvent({type: 'accessLost', error});
-      store.dispatch(
-        modelStatusChanged({modelId, deniedElementRef: elementRef}),
-      );
     }
     await store.dispatch(purgeDocument(documentId));
   }
@@ -103,9 +91,21 @@ async function loadDetail(context) {
   }
 }
 
+/** Repeats the failed requests of a download whose other studios still stream. */
+async function repeatFailedRequests({services, modelId}) {
+  const {content} = services.modelRegistry.getAssets(modelId);
+  const failures = content.repeatableFailures.splice(0);
+  await Promise.all(failures.map(failure => failure.repeatRequest()));
+  const [newFailure] = content.repeatableFailures;
+  if (newFailure) {
+    throw newFailure.error;
+  }
+}
+
 /** The task of each Job of a LoadState. It takes a TaskContext. */
 export const JOB_TASKS = {
   access: checkAccess,
   completion: completeContent,
   detail: loadDetail,
+  retry: repeatFailedRequests,
 };

@@ -33,7 +33,7 @@ const {OPENING, STREAMING, CURRENT, READING, UPDATING, FAILED} = LoadStatus;
  * @property {string[]} coveredMicroversionIds The model is at least as new as these.
  * @property {?Failure} checkFailure
  * @property {?Failure} loadFailure
- * @property {{access: Job, completion: Job, detail: Job}} jobs
+ * @property {{access: Job, completion: Job, detail: Job, retry: Job}} jobs
  * @property {string[]} decalStudioIds Checked for decals, beyond the default policy.
  * @property {string[]} detailPartIds Drawn at full detail, the last requested first.
  */
@@ -45,7 +45,12 @@ export const INITIAL_LOAD_STATE = {
   coveredMicroversionIds: [],
   checkFailure: null,
   loadFailure: null,
-  jobs: {access: IDLE_JOB, completion: IDLE_JOB, detail: IDLE_JOB},
+  jobs: {
+    access: IDLE_JOB,
+    completion: IDLE_JOB,
+    detail: IDLE_JOB,
+    retry: IDLE_JOB,
+  },
   decalStudioIds: [],
   detailPartIds: [],
 };
@@ -87,17 +92,31 @@ export function getModelState(loadState) {
   return status === CURRENT || status === READING ? 'ready' : 'updating';
 }
 
+function findReportedFailure(loadState) {
+  const {status, loadFailure} = loadState;
+  if (status === FAILED) {
+    return loadFailure;
+  }
+  return status === OPENING ? null : findStaleCause(loadState);
+}
+
+function hasFailedRequests({status, jobs: {retry}}) {
+  return (
+    status === STREAMING &&
+    retry.status === 'idle' &&
+    retry.failure !== null &&
+    retry.failure.rateLimitEndsAt === null
+  );
+}
+
 /** Returns the fields of a ModelStatus that follow from `loadState`. */
 export function describeLoadState(loadState) {
-  const {status, loadFailure} = loadState;
-  const failure =
-    status === FAILED
-      ? loadFailure
-      : status !== OPENING && findStaleCause(loadState);
+  const failure = findReportedFailure(loadState);
   return {
     state: getModelState(loadState),
-    errorCode: failure ? failure.code : null,
-    retryAt: failure ? failure.rateLimitEndsAt : null,
-    isStreaming: status === STREAMING,
+    errorCode: failure?.code ?? null,
+    retryAt: failure?.rateLimitEndsAt ?? null,
+    isStreaming: loadState.status === STREAMING,
+    hasFailedRequests: hasFailedRequests(loadState),
   };
 }

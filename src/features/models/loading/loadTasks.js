@@ -14,6 +14,10 @@ function getAssets({services, modelId}) {
   return services.modelRegistry.getAssets(modelId);
 }
 
+function hasMissingParts(context) {
+  return getAssets(context).missingPartIndices.length > 0;
+}
+
 function getLoadState({store, modelId}) {
   return selectLoadState(store.getState(), modelId);
 }
@@ -32,8 +36,7 @@ async function showDownload(context, content, downloadError) {
       )
     );
   }
-  const isComplete = getAssets(context).missingPartIndices.length === 0;
-  return isComplete ? null : downloadError;
+  return hasMissingParts(context) ? downloadError : null;
 }
 
 async function streamContent(context, content) {
@@ -104,8 +107,8 @@ async function updateModel(context) {
   const {manifest, microversionId} = await downloadLatestManifest(context);
   slowReadTimer.cancel();
   if (!manifest) {
-    const isComplete = getAssets(context).missingPartIndices.length === 0;
-    return {microversionId, ...(!isComplete && (await resumeModel(context)))};
+    const result = hasMissingParts(context) ? await resumeModel(context) : {};
+    return {...result, microversionId};
   }
   sendEvent({type: 'updateDetected'});
   const content = await openContent(context, manifest, {

@@ -47,6 +47,7 @@ export async function downloadManifest(
     (await services.modelCache.writeFile(
       getManifestPath(response),
       response.manifest,
+      {pendingDocumentId: elementRef.documentId},
     ));
   return {
     microversionId: response.microversionId,

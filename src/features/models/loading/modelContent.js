@@ -12,6 +12,8 @@ import {openGeometryDownload} from '../download/GeometryDownload';
  * @property {object} partTree
  * @property {GeometryDownload} download
  * @property {Set<number>} failedIndices The geometry indices of failed requests.
+ * @property {object[]} repeatableFailures The running stream's failures, as
+ *   `runRequests` reports them, whose requests have not been repeated.
  * @property {?object} decalResult The last result of `loadDecals`.
  * @property {string[]} decalStudioIds The studios that had decals before the update.
  * @property {Set<string>} earlierPaths The files of earlier manifests, which leave
@@ -46,6 +48,7 @@ export async function openContent(
     partTree: createPartTree(manifest),
     download,
     failedIndices: new Set(),
+    repeatableFailures: [],
     decalResult: null,
     decalStudioIds: previousContent ? listDecalStudioIds(previousContent) : [],
     earlierPaths: new Set(record?.filePaths),

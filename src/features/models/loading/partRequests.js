@@ -4,24 +4,16 @@ import {getStudioId} from '../download/decalPolicy';
 import {loadEventOccurred, selectLoadState} from '../state/loadStatusSlice';
 import {selectModel, selectSelection} from '../state/selectors';
 
-// Full detail costs an export for each studio, so a large assembly goes without.
+// Full detail costs an export for each studio, so a larger node stays reduced.
 const MAX_VIEWED_PART_COUNT = 50;
-
-function isJobPending(state, modelId, jobName) {
-  const job = selectLoadState(state, modelId)?.jobs[jobName];
-  return job !== undefined && job.status !== 'idle';
-}
-
-/** True from `requestFullDetail` until the parts are rebuilt or their download fails. */
-export const selectIsDetailPending = (state, modelId) =>
-  isJobPending(state, modelId, 'detail');
 
 /** True from `requestRemainingDecals` until the check ends. `assets` are the model's. */
 export function selectIsDecalCheckPending(state, modelId, assets) {
-  if (!isJobPending(state, modelId, 'completion')) {
+  const loadState = selectLoadState(state, modelId);
+  if (!loadState || loadState.jobs.completion.status === 'idle') {
     return false;
   }
-  const requestedIds = new Set(selectLoadState(state, modelId).decalStudioIds);
+  const requestedIds = new Set(loadState.decalStudioIds);
   return assets.uncheckedStudioIndices.every(index =>
     requestedIds.has(getStudioId(assets.manifest.studios[index])),
   );

@@ -1,7 +1,13 @@
 import {mapValues, union} from 'es-toolkit';
 
-import {addFailure, canRetry, skipBackoff} from './failurePolicy';
-import {finishJob, retryJobIfDue, scheduleJob, startJob} from './jobStates';
+import {addFailure, canRetry, isTransient, skipBackoff} from './failurePolicy';
+import {
+  IDLE_JOB,
+  finishJob,
+  retryJobIfDue,
+  scheduleJob,
+  startJob,
+} from './jobStates';
 import {
   INITIAL_LOAD_STATE,
   LoadStatus,
@@ -9,7 +15,7 @@ import {
   isLoadRunning,
 } from './loadState';
 
-export const MAX_DETAIL_PART_COUNT = 200;
+const MAX_DETAIL_PART_COUNT = 200;
 
 const {OPENING, STREAMING, INCOMPLETE, CURRENT} = LoadStatus;
 const {READING, UPDATING, OUTDATED, FAILED} = LoadStatus;
@@ -59,12 +65,20 @@ function hasNewerEdit({checkedMicroversionId, coveredMicroversionIds}) {
   );
 }
 
+/** A failed update stays due, even if a delayed check reports the older microversion. */
+function needsUpdate(state) {
+  return (
+    hasNewerEdit(state) ||
+    (state.status === OUTDATED && state.loadFailure !== null)
+  );
+}
+
 /** Returns the status of the load that an idle model needs, or null. */
 function findDueStatus(state) {
   if (state.status === FAILED) {
     return OPENING;
   }
-  if (hasNewerEdit(state)) {
+  if (needsUpdate(state)) {
     return state.status === CURRENT ? READING : UPDATING;
   }
   return state.status === INCOMPLETE ? STREAMING : null;
@@ -78,6 +92,10 @@ function startDueLoad(state) {
 
 /** Starts the load and the jobs that are due and whose backoff has ended. */
 function startDueWork(state, {timestamp}) {
+  // Jobs work on the model on screen.
+  if (state.status === OPENING) {
+    return state;
+  }
   return {
     ...(canRetry(state.loadFailure, timestamp) ? startDueLoad(state) : state),
     jobs: mapValues(state.jobs, job => retryJobIfDue(job, timestamp)),
@@ -86,11 +104,27 @@ function startDueWork(state, {timestamp}) {
 
 function skipBackoffs(state) {
   const {status, loadFailure, jobs} = state;
+  const needsRetry = status === FAILED && loadFailure.retryAt === Infinity;
   return {
     ...state,
-    loadFailure: status === FAILED ? loadFailure : skipBackoff(loadFailure),
+    loadFailure: needsRetry ? loadFailure : skipBackoff(loadFailure),
     jobs: mapValues(jobs, job => ({...job, failure: skipBackoff(job.failure)})),
   };
+}
+
+/** Parts that arrive disprove the earlier failures. */
+function applyShownParts(state, {hasNewParts}) {
+  return state.status === OPENING || (state.status === STREAMING && hasNewParts)
+    ? {...state, status: STREAMING, checkFailure: null, loadFailure: null}
+    : state;
+}
+
+/** Starts the backoff of the `retry` job, from where that of the load has reached. */
+function applyRequestFailure(state, event) {
+  const failure =
+    state.jobs.retry.failure ??
+    addFailure(state.loadFailure, {...event, isStale: true});
+  return updateJob(state, 'retry', job => ({...job, failure}));
 }
 
 function finishLoad(previous, event) {
@@ -103,6 +137,7 @@ function finishLoad(previous, event) {
         coveredMicroversionIds: [triggerMicroversionId, microversionId],
       }
     : previous;
+  state = updateJob(state, 'retry', () => IDLE_JOB);
   state = scheduleJobIf(isChanged, state, 'completion');
   state = scheduleJobIf(isChanged && detailPartIds.length > 0, state, 'detail');
   // A version has no checks, which are what reveal an unshared document.
@@ -124,7 +159,11 @@ function failLoad(state, event) {
   if (isUpdate && code !== 'model/empty') {
     return {...recordFailure(state, 'loadFailure', event), status: OUTDATED};
   }
-  // With nothing on screen, only an offline open is repeated without a Retry.
+  if (isTransient(event.error)) {
+    const failureEvent = {...event, isStale: true};
+    return unloadModel(recordFailure(state, 'loadFailure', failureEvent));
+  }
+  // An offline open is repeated on reconnecting; any other needs Retry or an edit.
   const retryAt = code === 'model/not-downloaded' ? 0 : Infinity;
   return unloadModel(recordFailure(state, 'loadFailure', event, {retryAt}));
 }
@@ -150,7 +189,7 @@ function applyCheckResult(previous, event) {
   }
   if (status === CURRENT || status === OUTDATED) {
     const wasReady = getModelState(previous) === 'ready';
-    state.status = wasReady || !hasNewerEdit(state) ? CURRENT : OUTDATED;
+    state.status = wasReady || !needsUpdate(state) ? CURRENT : OUTDATED;
   }
   return startDueWork(state, event);
 }
@@ -170,8 +209,8 @@ function retryNow(state, event) {
 const REDUCERS_BY_EVENT_TYPE = {
   opened: (_state, {isVersion}) => ({...INITIAL_LOAD_STATE, isVersion}),
 
-  partsShown: state =>
-    state.status === OPENING ? {...state, status: STREAMING} : state,
+  partsShown: applyShownParts,
+  requestFailed: applyRequestFailure,
 
   // The manifest differs, or reading it is slow.
   updateDetected: state =>
@@ -201,7 +240,6 @@ const REDUCERS_BY_EVENT_TYPE = {
 
   ticked: startDueWork,
   resumed: skipBackoffs,
-
   retryRequested: retryNow,
 
   jobStarted: (state, {jobName}) => updateJob(state, jobName, startJob),
@@ -215,9 +253,6 @@ const REDUCERS_BY_EVENT_TYPE = {
       {...state, decalStudioIds: union(state.decalStudioIds, studioIds)},
       'completion',
     ),
-
-  // The cache record must list every file that the model has downloaded.
-  filesAdded: state => updateJob(state, 'completion', scheduleJob),
 
   detailRequested(state, {partIds}) {
     const knownIds = new Set(state.detailPartIds);

@@ -13,6 +13,7 @@ const ERROR = {code: 'cad/unavailable'};
 const SHOWN = {type: 'partsShown'};
 const FINISHED = {type: 'loadFinished', microversionId: 'm1'};
 const FAILED = {type: 'loadFailed', error: ERROR};
+const REFUSED = {type: 'loadFailed', error: {code: 'model/too-large'}};
 const UNCHANGED = {type: 'checkSucceeded', microversionId: 'm1'};
 const EDITED = {type: 'checkSucceeded', microversionId: 'm2'};
 const PARTLY_FINISHED = {...FINISHED, error: ERROR};
@@ -42,9 +43,15 @@ test.each([
   ['a check after a cached open', [SHOWN, CACHED, UNCHANGED], 'current'],
   ['an edit', [SHOWN, FINISHED, EDITED], 'reading'],
   ['a failed update', [SHOWN, FINISHED, EDITED, FAILED], 'outdated'],
-  ['a check after a failed open', [FAILED, UNCHANGED], 'failed'],
-  ['an edit after a failed open', [FAILED, UNCHANGED, EDITED], 'opening'],
-  ['Retry after a failed open', [FAILED, RETRY], 'opening'],
+  [
+    'a delayed check after a failed update',
+    [SHOWN, FINISHED, EDITED, FAILED, UNCHANGED],
+    'updating',
+  ],
+  ['a check after a failed open', [FAILED, UNCHANGED], 'opening'],
+  ['a check after a refused open', [REFUSED, UNCHANGED], 'failed'],
+  ['an edit after a refused open', [REFUSED, UNCHANGED, EDITED], 'opening'],
+  ['Retry after a refused open', [REFUSED, RETRY], 'opening'],
 ])('the status after %s', (_title, events, expectedStatus) => {
   expect(events.reduce(applyEvent, INITIAL_LOAD_STATE).status).toBe(
     expectedStatus,

@@ -88,13 +88,14 @@ function swapAssets(
   services.modelRegistry.setAssets(modelId, assets);
   const previousMissingCount =
     shownAssets?.missingPartIndices.length ?? Infinity;
-  if (assets.missingPartIndices.length < previousMissingCount) {
+  const hasNewParts = assets.missingPartIndices.length < previousMissingCount;
+  if (hasNewParts) {
     store.dispatch(settlePlacement({modelId, isScaleAutomatic}));
   }
   if (changedIndices.length > 0) {
     store.dispatch(highlightStarted({modelId, partIndices: changedIndices}));
   }
-  sendEvent({type: 'partsShown'});
+  sendEvent({type: 'partsShown', hasNewParts});
 }
 
 async function buildAndSwap(context, requestedContent) {

@@ -3,11 +3,13 @@ import {AppError} from 'dryfit-functions/shared/AppError';
 import {delay} from 'es-toolkit';
 import pLimit from 'p-limit';
 
+import {documentAccessLost} from '../state/layoutsSlice';
 import {
   highlightEnded,
   highlightStarted,
   loadEventOccurred,
   modelFailed,
+  modelStatusChanged,
   modelUnloaded,
   selectLoadState,
 } from '../state/loadStatusSlice';
@@ -155,6 +157,23 @@ function createFailureListener({services, modelId}) {
   };
 }
 
+/** Unloads the model when its document is purged, whichever model found the denial. */
+function createAccessListener({modelId, elementRef, sendEvent}) {
+  const {documentId} = elementRef;
+  return {
+    predicate: action =>
+      documentAccessLost.match(action) && action.payload === documentId,
+    effect(_action, {dispatch}) {
+      const message = `Document ${documentId} is not readable.`;
+      sendEvent({
+        type: 'accessLost',
+        error: new AppError('cad/no-access', message),
+      });
+      dispatch(modelStatusChanged({modelId, deniedElementRef: elementRef}));
+    },
+  };
+}
+
 function createHighlightListener({modelId}) {
   return {
     predicate: action =>
@@ -168,7 +187,7 @@ function createHighlightListener({modelId}) {
   };
 }
 
-/** Requests the decals and the full detail of the parts that the user singles out. */
+/** Requests the decals and the full detail of selected, framed or isolated parts. */
 function createViewListener({modelId}) {
   const selectHiddenPartIds = state =>
     selectModel(state, modelId)?.viewState.hiddenPartIds;
@@ -210,6 +229,7 @@ export function startModelEffects({store, services, model, requestCheck}) {
     createLoadListener(context, requestCheck),
     ...Object.keys(JOB_TASKS).map(name => createJobListener(context, name)),
     createFailureListener(context),
+    createAccessListener(context),
     createHighlightListener(context),
     createViewListener(context),
   ].map(listener => store.dispatch(addListener(listener)));

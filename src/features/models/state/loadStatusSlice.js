@@ -13,14 +13,16 @@ const EMPTY_SUMMARY = {
 };
 
 /**
- * What screens show of one open model's geometry. Never stored. It is apart from
- * the LoadState, so that a check without news renders nothing.
+ * What screens show of one open model's geometry. Never stored. It is separate from
+ * the LoadState, so that a check that finds no edit causes no render.
  *
  * @typedef {object} ModelStatus
  * @property {'loading'|'ready'|'updating'|'stale'|'failed'} state
  * @property {?string} errorCode The cause of 'stale' or 'failed'.
  * @property {?number} retryAt Epoch milliseconds at which a rate limit ends.
  * @property {boolean} isStreaming Whether the missing parts are being downloaded.
+ * @property {boolean} hasFailedRequests Whether that download has failed requests,
+ *   which Retry repeats.
  * @property {?string} meshUri The cache path of the loaded manifest.
  * @property {?number[]} sizeMeters The size of the loaded parts along CAD X, Y and Z.
  * @property {number} partCount
@@ -113,10 +115,6 @@ const loadStatusSlice = createSlice({
   selectors: {
     /** The LoadState, or undefined for a model that is not being loaded. */
     selectLoadState: (state, modelId) => state.loadStatesByModelId[modelId],
-
-    /** The parts themselves are the `missingPartIndices` of the ModelAssets. */
-    selectMissingPartCount: (state, modelId) =>
-      state.statusByModelId[modelId]?.missingPartCount ?? 0,
   },
 });
 
@@ -135,8 +133,7 @@ export const {
   spaceClosed,
 } = loadStatusSlice.actions;
 
-export const {selectLoadState, selectMissingPartCount} =
-  loadStatusSlice.selectors;
+export const {selectLoadState} = loadStatusSlice.selectors;
 
 /** Repeats whatever has failed of a model, without its backoff. */
 export function retryRequested(modelId) {

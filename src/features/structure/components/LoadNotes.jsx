@@ -6,24 +6,22 @@ import {getModelStatusText, retryModel} from '../../models';
 import {formatNotes} from '../structureText';
 import {DecalCheckRow} from './DecalCheckRow';
 
-/** What `model` goes without, above its tree. */
+/** Reports the missing parts and decals of `model`, above its tree. */
 export function LoadNotes({model, assets}) {
   const dispatch = useDispatch();
   const retryAction = {
     title: 'Retry',
+    isLoading: model.isStreaming && !model.hasFailedRequests,
     onPress: () => dispatch(retryModel(model.id)),
   };
+  const hasFailure = model.hasFailedRequests || Boolean(model.errorCode);
   return (
     <View style={styles.notes}>
-      {model.missingPartCount > 0 && model.errorCode && (
+      {model.missingPartCount > 0 && hasFailure && (
         <Banner
           tone="warning"
           message={getModelStatusText(model)}
-          action={
-            model.retryAt
-              ? null
-              : {...retryAction, isLoading: model.isStreaming}
-          }
+          action={model.retryAt ? null : retryAction}
           style={styles.note}
         />
       )}

@@ -61,7 +61,7 @@ test('counts the matching parts', async () => {
   expect(screen.getByText('2 of 6 parts')).toBeOnTheScreen();
 });
 
-test('says when nothing matches', async () => {
+test('shows an empty state when nothing matches', async () => {
   await renderSheet();
   enterSearchText('flux');
   expect(screen.getByText('Nothing named “flux”')).toBeOnTheScreen();
@@ -184,6 +184,17 @@ test('offers Retry for a failed model', async () => {
   );
   pressButtons('Retry');
   expect(selectActiveModel(store.getState()).state).toBe('loading');
+});
+
+test('enables Retry for failed parts while others download', async () => {
+  const {store, modelId} = await renderSheet();
+  const status = {partCount: 6, missingPartCount: 2, isStreaming: true};
+  act(() =>
+    store.dispatch(
+      modelStatusChanged({modelId, ...status, hasFailedRequests: true}),
+    ),
+  );
+  expect(queryButton('Retry')).not.toBeBusy();
 });
 
 test('distinguishes a failed part from one that is downloading', async () => {

@@ -36,7 +36,7 @@ export function StructureTree({
     }
   }
 
-  // A row that the user pressed stays under their finger.
+  // Scrolling would move a pressed row away from the touch.
   const handleSelectionChange = useEffectEvent(() => {
     if (selectedNodeId !== pressedNodeIdRef.current) {
       scrollToSelection();
@@ -140,5 +140,4 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
   },
   searchField: {flex: 1},
-  notes: {marginHorizontal: spacing.lg, marginVertical: spacing.md},
 });

@@ -97,6 +97,7 @@ export const TEST_OPERATIONS = {
     const mapping = createPlaneMapping(BOX.boundsMax[2]);
     const mappings = [
       {partId: 'labelled', mapping, imageName: 'label.png'},
+      {partId: 'labelled2', mapping, imageName: 'label.png'},
       {partId: 'missing', mapping, imageName: null},
       {partId: 'missing', mapping: null, imageName: null},
     ];
