@@ -14,11 +14,15 @@ import {
   connectOnshape,
   countCadCalls,
   createTestUser,
+  urls,
 } from './support/index.js';
 
 const {AppError, createTestPhone, selectLiveStatus} = await importAppModule(
   'tests/functions/support/phoneLoader.js',
 );
+
+// The first check registers a webhook, which counts as a CAD call.
+process.env.FUNCTIONS_URL = urls.functions;
 
 const MODULES = {
   getDecals,

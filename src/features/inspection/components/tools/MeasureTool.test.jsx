@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {createBoxGeometry} from '../../../../engine/model/__fixtures__/testModels';
-import {selectionChanged, selectIsDetailPending} from '../../../models';
+import {selectionChanged} from '../../../models';
 import {
   BLOCK,
   listLabelTexts,
@@ -104,11 +104,13 @@ test('measuring a simplified part requests its full detail', async () => {
   const {modelId, modelRegistry, store} = inspection;
   const assets = {...modelRegistry.getAssets(modelId), isDetailReduced: true};
   act(() => modelRegistry.setAssets(modelId, assets));
-  expect(selectIsDetailPending(store.getState(), modelId)).toBe(false);
+  const listDetailPartIds = () =>
+    store.getState().loadStatus.loadStatesByModelId[modelId]?.detailPartIds;
+  expect(listDetailPartIds()).toBeUndefined();
 
   tapPartPoint(inspection, LONG_EDGE);
 
-  expect(selectIsDetailPending(store.getState(), modelId)).toBe(true);
+  expect(listDetailPartIds()).toHaveLength(1);
 });
 
 test('opening the tool keeps a part framed', async () => {
