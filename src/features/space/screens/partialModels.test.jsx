@@ -1,10 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {
-  modelStatusChanged,
-  originChanged,
-  placementChanged,
-} from '../../models';
+import {modelStatusChanged, originChanged, updatePlacement} from '../../models';
 import {pressButton, renderPlacedModel} from '../__fixtures__/testSpaceScreen';
 
 jest.mock('@react-three/fiber/native', () => ({Canvas: () => null}));
@@ -35,9 +31,7 @@ test.each([
   '"%s" gives a model that grew past 5 m the scale %d',
   async (label, expectedScale) => {
     const {dispatchAction, getModel, loadModel} = await renderPlacedModel();
-    await dispatchAction(
-      placementChanged({modelId: getModel().id, placement: {scale: 0.1}}),
-    );
+    await dispatchAction(updatePlacement(getModel().id, {scale: 0.1}));
     await loadModel({lengthMeters: 8, isFullScaleSuspended: true});
     await pressButton(label);
     expect(getModel()).toMatchObject({
