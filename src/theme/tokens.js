@@ -3,6 +3,8 @@ const sharedColors = {
   onPrimary: '#1A0F05',
   comment: '#7555EE',
   onComment: '#FFFFFF',
+  changedPart: '#2FD8F0',
+  movedPart: '#6699FF',
   floatingPanel: 'rgba(10,12,18,0.8)',
   floatingBorder: 'rgba(255,255,255,0.1)',
   scrim: 'rgba(5,6,10,0.6)',

@@ -13,6 +13,7 @@ const TEXT_TOKENS = [
   'error',
 ];
 const SURFACE_TOKENS = ['background', 'card', 'inset'];
+const RESERVED_TOKENS = ['primary', 'comment', 'positive', 'error'];
 
 // WCAG 2 relative luminance. Color converts sRGB to linear values.
 function getLuminance(hexColor) {
@@ -44,13 +45,27 @@ function getHueDistanceDegrees(...hexColors) {
   return 180 - Math.abs(Math.abs(first - second) - 180);
 }
 
-test.each(['primary', 'comment', 'positive', 'error'])(
+test.each(RESERVED_TOKENS)(
   'no participant colour is within 25° of the hue of %s',
   token => {
     const similarColors = PARTICIPANT_COLORS.filter(
       color => getHueDistanceDegrees(color, darkColors[token]) < 25,
     );
     expect(similarColors).toEqual([]);
+  },
+);
+
+test.each(['changedPart', 'movedPart'])(
+  '%s is at least 25° from the hue of every other meaning',
+  token => {
+    const similarTokens = [
+      ...RESERVED_TOKENS,
+      'changedPart',
+      'movedPart',
+    ].filter(
+      other => getHueDistanceDegrees(darkColors[other], darkColors[token]) < 25,
+    );
+    expect(similarTokens).toEqual([token]);
   },
 );
 

@@ -9,12 +9,19 @@ import {
   selectComparison,
 } from '../inspectionSlice';
 
-// None is orange, which is the selection's colour.
 export const CHANGE_KINDS = {
   added: {title: 'Added', icon: 'plus-circle', color: darkColors.positive},
   removed: {title: 'Removed', icon: 'minus-circle', color: darkColors.error},
-  moved: {title: 'Moved', icon: 'arrow-right-circle', color: '#6CB0FF'},
-  reshaped: {title: 'Reshaped', icon: 'pencil-circle', color: '#C69BFF'},
+  moved: {
+    title: 'Moved',
+    icon: 'arrow-right-circle',
+    color: darkColors.movedPart,
+  },
+  reshaped: {
+    title: 'Reshaped',
+    icon: 'pencil-circle',
+    color: darkColors.changedPart,
+  },
   uncompared: {
     title: 'Not compared',
     icon: 'help-circle',

@@ -3,13 +3,13 @@ import {LAYOUT_SCHEMA_VERSION} from 'dryfit-functions/shared/layoutSchema';
 import {keyBy, uniqBy} from 'es-toolkit/array';
 import {mapValues} from 'es-toolkit/object';
 
+import {darkColors} from '../../../theme/tokens';
 import {INITIAL_LOAD_STATUS} from './loadStatusSlice';
 import {applyFoundPin, listPinnedModels} from './pinnedLayout';
 import {getOpenSpace, getSetKey, includesModels, isListed} from './savedSpaces';
 import {hasUnsentEdits} from './spaceFields';
 
 const MAX_RECENT_SPACE_COUNT = 20;
-const HIGHLIGHT_COLOR = '#3ECF8E';
 const NO_ENTRIES = [];
 
 export const selectSavedSpaces = state => state.layouts.spaces;
@@ -90,7 +90,7 @@ export const selectHighlightEffects = createSelector(
   [state => state.loadStatus.highlightsByModelId],
   highlights =>
     mapValues(highlights, partIndices => ({
-      tints: [{color: HIGHLIGHT_COLOR, partIndices}],
+      tints: [{color: darkColors.changedPart, partIndices}],
     })),
 );
 
