@@ -24,7 +24,9 @@ export function getParticipantRow(page, displayName) {
 /** Starts a session from the open Session sheet, and returns its code. */
 export async function startSession(page) {
   await getButton(page, 'Start session').tap();
-  return page.getByRole('img', {name: /^Code /}).textContent();
+  // The tiles' text also holds the captions of O and I.
+  const tiles = page.getByRole('img', {name: /^Code /});
+  return (await tiles.getAttribute('aria-label')).replace(/^Code| /g, '');
 }
 
 /** Submits `code` in the open join form. */
