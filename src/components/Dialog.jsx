@@ -1,6 +1,5 @@
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -9,20 +8,17 @@ import {
 
 import {createThemedStyles, radii, spacing} from '../theme';
 import {AppText} from './AppText';
+import {ModalLayer} from './ModalLayer';
 import {SheetContext} from './SheetContext';
 
 /** A modal card that is open while mounted. `children` end with its buttons. */
 export function Dialog({title, message, onClose, children}) {
   const styles = useStyles();
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+    <ModalLayer
+      label={title}
+      contentKey={`${title} ${message}`}
+      onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           aria-hidden
@@ -47,7 +43,7 @@ export function Dialog({title, message, onClose, children}) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,4 +1,4 @@
-/** What to tell the user for each tracking status that is a fault. */
+/** The hint for each degraded tracking status. */
 export const TRACKING_HINTS = {
   tooDark: {
     icon: 'lightbulb-on-outline',

@@ -7,7 +7,7 @@ export function formatModelSize({sizeMeters, missingPartCount}, units) {
   return missingPartCount > 0 ? `≥\u00a0${size}` : size;
 }
 
-/** The facts under a model's name, such as `['1:1 Full', '260 × 180 × 141 mm']`. */
+/** The subtitle segments of a model, such as `['1:1 Full', '260 × 180 × 141 mm']`. */
 export function getModelSummary(model, units, scale = model.placement.scale) {
   const {state, errorCode, sizeMeters} = model;
   if (state === 'failed') {

@@ -1,5 +1,5 @@
 /**
- * Returns what the screen is busy with, which decides its controls:
+ * Returns the screen's phase, which selects its controls:
  * `noModels`, `cameraDenied`, `arUnavailable`, `failed`, `placing`, `loading` or
  * `ready`.
  */

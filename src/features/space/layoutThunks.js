@@ -1,11 +1,28 @@
 import {overlayChanged, selectLeaderId} from '../inspection';
-import {resetModel, updatePlacement, viewStateApplied} from '../models';
+import {
+  resetModel,
+  selectModel,
+  selectModels,
+  updatePlacement,
+  viewStateApplied,
+} from '../models';
 
 // The two models of Compare's overlay are handled as one, through its leader.
 
 export function changePlacement(modelId, placement) {
   return (dispatch, getState) =>
     dispatch(updatePlacement(selectLeaderId(getState(), modelId), placement));
+}
+
+export function copyScaleToUnplacedModels(sourceModelId) {
+  return (dispatch, getState) => {
+    const scale = selectModel(getState(), sourceModelId)?.placement.scale;
+    for (const {id, placement} of selectModels(getState())) {
+      if (scale && !placement.offset) {
+        dispatch(changePlacement(id, {scale}));
+      }
+    }
+  };
 }
 
 export function changeExplode(modelId, explode) {

@@ -11,8 +11,8 @@ function getSharedOrientation(models) {
 }
 
 /**
- * Returns what awaits a tap, in the form that PlacementPreview takes, with the
- * `surfaceOrientation` that it needs. Returns null when nothing does.
+ * Returns the pending PlacementPreview request, with the `surfaceOrientation`
+ * that it needs, or null if everything is placed.
  */
 export function getPlacementRequest({
   models,

@@ -5,7 +5,7 @@ import {getErrorMessage} from '../../../errors';
 import {useIsOnline} from '../../../services';
 import {spacing} from '../../../theme';
 
-/** Says why the saved data below it may be out of date. */
+/** The offline or error banner above cached data. */
 export function StaleDataBanner({error, offlineMessage, onRetry}) {
   const isOnline = useIsOnline();
   if (!isOnline) {
@@ -31,7 +31,7 @@ export function StaleDataBanner({error, offlineMessage, onRetry}) {
   );
 }
 
-/** Replaces data that is not there: offline, failed, or else `children`. */
+/** For a query without data, renders the offline state, the error, or else `children`. */
 export function MissingDataState({subject, error, onRetry, children}) {
   const isOnline = useIsOnline();
   if (!isOnline) {

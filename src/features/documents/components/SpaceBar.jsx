@@ -11,7 +11,7 @@ import {
 } from '../../../theme';
 import {MAX_MODEL_COUNT, selectModels} from '../../models';
 
-/** Counts the open models, and leads back to them. */
+/** A button with the count of open models. It renders nothing at zero. */
 export function SpaceBar({onPress}) {
   const {isDark} = useTheme();
   const modelCount = useSelector(state => selectModels(state).length);

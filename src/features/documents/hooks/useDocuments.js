@@ -14,8 +14,8 @@ const PAGE_SIZE = 20;
 const SEARCH_DELAY_MS = 350;
 
 /**
- * The user's documents that match `typedText`. Until the CAD system answers,
- * and whenever it cannot, they come from the index saved on the phone.
+ * The user's documents that match `typedText`. While the query is pending,
+ * failed or offline, they come from the stored document index.
  */
 export function useDocuments(typedText, {isActive}) {
   const {queryClient} = useServices();

@@ -12,8 +12,8 @@ import {sortElementRefs} from '../listItems';
 import {createElementRef} from '../revisions';
 
 /**
- * `elementRefs` is in display order, and undefined until the listing is known.
- * A document that turns out to be deleted or unshared is purged from the phone.
+ * `elementRefs` is in display order, and undefined until the query has data.
+ * A deleted or unshared document is purged from local storage.
  */
 export function useElementRefs(document, revision, {isActive}) {
   const {documentId} = document;

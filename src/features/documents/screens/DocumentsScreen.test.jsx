@@ -109,7 +109,7 @@ test('reopens a recent space with all of its models', async () => {
 });
 
 describe('search', () => {
-  test('asks the CAD system once for a burst of keystrokes', async () => {
+  test('sends one request for a burst of keystrokes', async () => {
     const {cad} = await renderDocuments({documentNames: MANY_NAMES});
     ['J', 'Jig 19', ' JIG 1999 '].forEach(typeSearchText);
 
@@ -120,7 +120,7 @@ describe('search', () => {
     ]);
   });
 
-  test('says when nothing matches', async () => {
+  test('shows the empty state when nothing matches', async () => {
     await renderDocuments();
     typeSearchText('turbine');
     expect(await screen.findByText('No results')).toBeOnTheScreen();

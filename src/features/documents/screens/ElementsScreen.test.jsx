@@ -37,7 +37,7 @@ test('lists Assemblies before Part Studios', async () => {
   expect(secondRow).toHaveTextContent('BracketsPart Studio');
 });
 
-test('says when a document has no Part Studio or Assembly', async () => {
+test('shows the empty state for a document without models', async () => {
   renderElements({operations: {listElements: () => ({elements: []})}});
   expect(await screen.findByText('No models here')).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ describe('space', () => {
     expect(listOpenRefs()).toMatchObject([{name: 'Motor'}, {name: 'Brackets'}]);
   });
 
-  test('the bar counts the open models and leads to them', async () => {
+  test('the bar with the model count navigates to Space', async () => {
     const {navigation, openModels} = renderElements();
     openModels(['Motor']);
     await pressButtons('1 of 4 models in your space');
@@ -115,7 +115,7 @@ describe('offline', () => {
     expect(listOpenRefs()).toHaveLength(1);
   });
 
-  test('explains why another element does not open', async () => {
+  test('shows a toast for an element that is not downloaded', async () => {
     await renderOffline();
     await pressButtons('Open Brackets');
     expect(screen.getByText(/isn’t on your phone yet/)).toBeOnTheScreen();
@@ -183,7 +183,7 @@ describe('versions and configurations', () => {
     expect(listOpenRefs()).toEqual([]);
   });
 
-  test('says when an element has no configurations', async () => {
+  test('shows the empty state for an element without inputs', async () => {
     renderElements({operations: {getConfiguration: () => ({parameters: []})}});
     await pressButtons('Configurations');
     expect(await screen.findByText('No configurations')).toBeOnTheScreen();

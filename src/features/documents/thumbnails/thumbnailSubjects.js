@@ -14,7 +14,7 @@ export function getElementSubject(elementRef) {
   return {documentId, workspaceId, versionId, elementId, changeKey};
 }
 
-/** A stored ElementRef may be out of date, so any saved image will do. */
+/** A stored ElementRef can be stale, so its null `changeKey` matches any cached image. */
 export function getSavedElementSubject(elementRef) {
   return {...getElementSubject(elementRef), changeKey: null};
 }

@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useRef} from 'react';
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {G, Image, Line, Rect, Svg, Text} from 'react-native-svg';
 import {
@@ -8,6 +8,7 @@ import {
   Banner,
   Button,
   FloatingPanel,
+  ModalLayer,
   StudioGradient,
 } from '../../../components';
 import {getErrorMessage} from '../../../errors';
@@ -36,14 +37,10 @@ export function SnapshotPreview({
   });
 
   return (
-    <Modal
-      aria-label="Snapshot preview"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
+    <ModalLayer
+      label="Snapshot preview"
       supportedOrientations={[width > height ? 'landscape' : 'portrait']}
-      onRequestClose={onClose}>
+      onClose={onClose}>
       <View style={styles.picture}>
         <Svg ref={svgRef} width={width} height={height} style={styles.svg}>
           <StudioGradient />
@@ -95,7 +92,7 @@ export function SnapshotPreview({
           </View>
         </FloatingPanel>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

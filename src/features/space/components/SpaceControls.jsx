@@ -8,6 +8,7 @@ import {IconButton} from '../../../components';
 import {spacing} from '../../../theme';
 import {selectSessionRole} from '../../session';
 import {INSPECTION_PANEL_WIDTH} from '../controlSizes';
+import {useControlInsets} from '../hooks/useControlInsets';
 import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
 import {BottomControls} from './BottomControls';
 import {SideDock} from './controls/Dock';
@@ -74,23 +75,18 @@ function MiddleControls({space, toolsHeight}) {
 
 /** Everything that floats over the scene, inside the safe area. */
 export function SpaceControls({space, toolsHeight, onBack, onToolsLayout}) {
-  const insets = useSafeAreaInsets();
-  const bounds = {
-    top: Math.max(insets.top + spacing.xs, spacing.md),
-    bottom: Math.max(insets.bottom, spacing.md),
-    left: Math.max(insets.left, spacing.md),
-    right: Math.max(insets.right, spacing.md),
-  };
+  const statusBarHeight = useSafeAreaInsets().top;
+  const controlInsets = useControlInsets();
 
   return (
     <>
       {space.viewMode === 'ar' && (
         <LinearGradient
           colors={STATUS_BAR_SCRIM_COLORS}
-          style={[styles.statusBarScrim, {height: insets.top * 2}]}
+          style={[styles.statusBarScrim, {height: statusBarHeight * 2}]}
         />
       )}
-      <View style={[styles.controls, bounds]}>
+      <View style={[styles.controls, controlInsets]}>
         <TopBar
           scene={space.scene}
           model={space.model}

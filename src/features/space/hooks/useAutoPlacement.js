@@ -14,7 +14,7 @@ const selectUnplacedModelId = state =>
       !model.placement.offset && model.sizeMeters && model.state !== 'failed',
   )?.id;
 
-/** The 3D view has no surface to tap, so it stands each new model beside the others. */
+/** The 3D view has no surface to tap, so it places each new model beside the others. */
 export function useAutoPlacement({isEnabled}) {
   const dispatch = useDispatch();
   const canEditLayout = useSelector(selectCanEditLayout);

@@ -41,13 +41,13 @@ export function useGestureController({scene, placement, scaleControl}) {
     dispatch(selectionChanged(selection));
   }
 
-  function commitChanges(modelId, {partTransforms, scale, ...placement}) {
+  function commitChanges(modelId, {partTransforms, scale, ...changes}) {
     setHasUsedGesture(true);
     dispatch(modelActivated(modelId));
     dispatch(
       partTransforms
         ? viewStateApplied({modelId, viewState: {partTransforms}})
-        : changePlacement(modelId, placement),
+        : changePlacement(modelId, changes),
     );
     if (
       scale &&
@@ -57,7 +57,7 @@ export function useGestureController({scene, placement, scaleControl}) {
     }
   }
 
-  function explainScaleLock() {
+  function showScaleLockToast() {
     const {id} = selectActiveModel(getState());
     showToast({
       icon: 'lock',
@@ -87,7 +87,7 @@ export function useGestureController({scene, placement, scaleControl}) {
       onSurfaceTap: placement.handleSurfaceTap,
       onSelect: selectHit,
       onCommit: commitChanges,
-      onLockedPinch: explainScaleLock,
+      onLockedPinch: showScaleLockToast,
       onAttachmentChange: handleAttachmentChange,
     });
   });

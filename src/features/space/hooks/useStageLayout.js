@@ -1,20 +1,19 @@
 import {useEffect, useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {MathUtils} from 'three';
 
 import {useSheetLayout} from '../../../components';
-import {radii, spacing} from '../../../theme';
+import {radii, spacing, TOUCH_TARGET_SIZE} from '../../../theme';
 import {selectActiveModel} from '../../models';
-import {RAIL_WIDTH, SIDE_DOCK_WIDTH} from '../controlSizes';
+import {RAIL_WIDTH, SIDE_DOCK_WIDTH, VIEW_CUBE_WIDTH} from '../controlSizes';
+import {useControlInsets} from './useControlInsets';
 import {useIsCompactHeight} from './useIsCompactHeight';
 
-const TOP_BAR_HEIGHT = 56;
+const TOP_BAR_HEIGHT = TOUCH_TARGET_SIZE + spacing.sm;
 const SIDE_CONTROLS_WIDTH = SIDE_DOCK_WIDTH + spacing.sm + RAIL_WIDTH;
-const VIEW_CUBE_WIDTH = 96;
 
-/** How far down the viewport a model is in AR, from 0 to 1, or else 0.5. */
+/** The vertical position of a model in the AR viewport, from 0 to 1, or else 0.5. */
 function getFocusFraction(scene, modelId) {
   const sphere = scene.getModelSphere(modelId);
   if (scene.getViewMode() !== 'ar' || !sphere) {
@@ -24,10 +23,16 @@ function getFocusFraction(scene, modelId) {
   return isVisible ? y / scene.getViewport().height : 0.5;
 }
 
+/** The width in points of the controls on the right of a landscape phone. */
+function getRightControlsWidth({viewMode, isInspecting}) {
+  const width = isInspecting ? RAIL_WIDTH : SIDE_CONTROLS_WIDTH;
+  return viewMode === '3d' ? width + spacing.sm + VIEW_CUBE_WIDTH : width;
+}
+
 /**
- * Tells `scene` which part of it the controls leave uncovered. Returns the
+ * Sets the area of `scene` that the controls leave uncovered. Returns the
  * `{x, y}` shift in points that keeps the active model beside an open sheet,
- * or in landscape beside the tools. The 3D view needs none for the tools.
+ * or in landscape AR beside an open panel. The 3D view refits for a panel instead.
  */
 export function useStageLayout({
   scene,
@@ -37,7 +42,7 @@ export function useStageLayout({
   toolsSize,
 }) {
   const {width, height} = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const insets = useControlInsets();
   const sheet = useSheetLayout();
   const isCompact = useIsCompactHeight();
   const modelId = useSelector(state => selectActiveModel(state)?.id);
@@ -46,14 +51,15 @@ export function useStageLayout({
     [isSheetOpen, modelId, scene],
   );
   const top = insets.top + TOP_BAR_HEIGHT;
-  let right = width - insets.right;
-  let left = insets.left;
+  let right = width;
+  let left = 0;
   let bottom = height - insets.bottom;
   let x = 0;
   let y = 0;
 
   if (isSheetOpen && sheet.isLandscape) {
     left = sheet.width;
+    right -= insets.right;
     x = (left + right - width) / 2;
   } else if (isSheetOpen) {
     bottom = height - sheet.height;
@@ -63,15 +69,10 @@ export function useStageLayout({
       0,
     );
   } else if (isCompact) {
-    const leftWidth =
-      toolsSize.height > 0 ? toolsSize.width : SIDE_CONTROLS_WIDTH;
-    const isShifted = isInspecting && viewMode === 'ar';
-    const rightWidth = isShifted ? RAIL_WIDTH : SIDE_CONTROLS_WIDTH;
-    left = Math.max(insets.left, spacing.md) + leftWidth;
-    right = width - Math.max(insets.right, spacing.md) - rightWidth;
-    // The cube stands beside the dock, or in its place while the tools are open.
-    right -= viewMode === '3d' && !isInspecting ? VIEW_CUBE_WIDTH : 0;
-    x = isShifted ? (left + right - width) / 2 : 0;
+    const hasPanel = toolsSize.height > 0;
+    left = insets.left + (hasPanel ? toolsSize.width : SIDE_CONTROLS_WIDTH);
+    right -= insets.right + getRightControlsWidth({viewMode, isInspecting});
+    x = hasPanel && viewMode === 'ar' ? (left + right - width) / 2 : 0;
   } else {
     bottom -= toolsSize.height;
   }

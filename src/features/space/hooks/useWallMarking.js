@@ -4,7 +4,7 @@ import {useToast} from '../../../components';
 import {createMarkedWall, raycastFloor} from '../../../engine/placement';
 import {useServices} from '../../../services';
 
-/** Marks an undetected wall with two taps. `wallMarking` is `{startPoint}` meanwhile. */
+/** Marks an undetected wall with two taps. `wallMarking` is `{startPoint}`, or null when idle. */
 export function useWallMarking(scene) {
   const {createUuid, haptics} = useServices();
   const showToast = useToast();

@@ -23,7 +23,7 @@ jest.mock('../../models', () => ({
 }));
 
 describe('the camera', () => {
-  test('is requested when the user has not been asked', async () => {
+  test('is requested while its permission is undetermined', async () => {
     const {services} = await renderSpace({cameraStatus: 'undetermined'});
     expect(services.permissions.requestCamera).toHaveBeenCalledTimes(1);
   });
@@ -74,7 +74,7 @@ describe('coaching', () => {
     ['tooDark', 'Too dark'],
     ['tooFast', 'Too fast'],
     ['lowDetail', 'No surface in view'],
-  ])('for the status %s says "%s"', async (status, title) => {
+  ])('for the status %s shows "%s"', async (status, title) => {
     const {drawFrame, publishTracking} = await renderSpace();
     await drawFrame(() => publishTracking('status', status));
     expect(screen.getByText(title)).toBeVisible();
@@ -120,13 +120,13 @@ describe('a design that grows below its surface', () => {
 });
 
 describe('notices', () => {
-  test('say that tracking is lost', async () => {
+  test('include lost tracking', async () => {
     const {drawFrame, publishTracking} = await renderPlacedModel();
     await drawFrame(() => publishTracking('status', 'tooDark'));
     expect(screen.getByText('Tracking lost. Turn on a light.')).toBeVisible();
   });
 
-  test('say that detail is reduced', async () => {
+  test('include reduced detail', async () => {
     await renderPlacedModel({isDetailReduced: true});
     expect(screen.getByText(/^Detail is reduced/)).toBeVisible();
   });
@@ -218,7 +218,7 @@ describe('the model list', () => {
     expect(getModel().placement.offset).toBe(offset);
   });
 
-  test('refuses a fifth model', async () => {
+  test('rejects a fifth model', async () => {
     const {addModel} = await openModelList();
     for (const name of ['Second', 'Third', 'Fourth']) {
       await addModel(name);
@@ -237,7 +237,7 @@ describe('a guest', () => {
     return space;
   }
 
-  test('places their own origin and leaves the layout alone', async () => {
+  test('places their own origin without changing the layout', async () => {
     const {store, getModel, tapCenter} = await renderGuest();
     const model = getModel();
     await tapCenter();

@@ -42,7 +42,7 @@ async function renderMovedLid() {
 }
 
 describe('the 1:1 lock', () => {
-  test('explains itself after a pinch', async () => {
+  test('shows a toast after a pinch', async () => {
     await pinchModel(await renderPlacedModel(), 0.5);
     expect(screen.getByText('The scale is locked at 1:1.')).toBeVisible();
   });
@@ -57,8 +57,8 @@ describe('the 1:1 lock', () => {
   });
 });
 
-describe('the question above 5 m', () => {
-  test('comes before a pinch reaches 1:1', async () => {
+describe('the confirmation above 5 m', () => {
+  test('opens before a pinch reaches 1:1', async () => {
     const space = await renderPlacedModel({lengthMeters: 6, isOnDesk: true});
     await pinchModel(space, 20);
     expect(screen.getByText('Place at full size?')).toBeVisible();
@@ -77,7 +77,7 @@ describe('the question above 5 m', () => {
     expect(screen.getByText('Place at full size?')).toBeVisible();
   });
 
-  test('is not asked for exactly 5 m', async () => {
+  test('does not open for exactly 5 m', async () => {
     const {getModel} = await renderPlacedModel({
       lengthMeters: 5,
       isOnDesk: true,
@@ -115,7 +115,7 @@ test('Explode is disabled for a single part', async () => {
 });
 
 describe('a selected part', () => {
-  test('gives a haptic tick', async () => {
+  test('plays the selection haptic', async () => {
     const {services} = await renderSelectedLid();
     expect(services.haptics.playSelection).toHaveBeenCalledTimes(1);
   });

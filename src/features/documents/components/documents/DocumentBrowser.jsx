@@ -123,7 +123,7 @@ export function DocumentBrowser({
   );
 }
 
-/** What follows the cards: more to come, their count, or why there are none. */
+/** Skeletons for the next page, the document count, or an empty state. */
 function ListFooter({listing, columnCount, searchText}) {
   const {documents, error, hasMore, isOnline, refreshDocuments} = listing;
 

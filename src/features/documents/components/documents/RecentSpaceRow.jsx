@@ -1,13 +1,18 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {AppText, Icon, IconButton, Touchable} from '../../../../components';
+import {
+  AppText,
+  Icon,
+  IconButton,
+  Touchable,
+  useIsNarrowLayout,
+} from '../../../../components';
 import {getErrorMessage} from '../../../../errors';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
 import {selectUploadErrorCodes} from '../../../models';
 import {selectPinnedDocumentIds} from '../../../pins';
 import {formatRelativeTime} from '../../formatRelativeTime';
-import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {ModelThumbnail} from '../../thumbnails/Thumbnail';
 import {getSpaceTitle, listDocumentNames} from './spaceLabels';
 

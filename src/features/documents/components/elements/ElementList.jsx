@@ -16,7 +16,7 @@ import {
 import {SectionedList} from '../SectionedList';
 import {ElementRow} from './ElementRow';
 
-/** `elementRefs` is undefined until the listing is known. */
+/** `elementRefs` is undefined until the query has data. */
 export function ElementList({
   elementRefs,
   error,

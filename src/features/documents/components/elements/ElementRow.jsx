@@ -1,8 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, Button, Icon, Touchable} from '../../../../components';
+import {
+  AppText,
+  Button,
+  Icon,
+  Touchable,
+  useIsNarrowLayout,
+} from '../../../../components';
 import {spacing} from '../../../../theme';
-import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {Thumbnail} from '../../thumbnails/Thumbnail';
 import {getElementSubject} from '../../thumbnails/thumbnailSubjects';
 

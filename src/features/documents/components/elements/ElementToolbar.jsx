@@ -1,8 +1,12 @@
 import {View} from 'react-native';
 
-import {AppText, Icon, Touchable} from '../../../../components';
+import {
+  AppText,
+  Icon,
+  Touchable,
+  useIsNarrowLayout,
+} from '../../../../components';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
-import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {describeRevision} from '../../revisions';
 
 /** Each button opens its panel in place of the element list, or closes it. */

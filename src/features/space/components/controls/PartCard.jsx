@@ -171,6 +171,7 @@ const styles = StyleSheet.create({
     flex: 1,
     paddingLeft: spacing.lg,
     paddingVertical: 10,
+    // An assembly has no details, but its name must not look disabled.
     opacity: 1,
   },
   nameRow: {flexDirection: 'row', alignItems: 'center', gap: 6},

@@ -21,7 +21,7 @@ export function ToolRail({space, availableHeight}) {
 
   function handleReset() {
     controller.releaseAttachment();
-    controller.scene.fitOrbit();
+    scene.fitOrbit();
     dispatch(resetDisplayedModel(model.id));
     showUndoToast(model.id, {
       icon: 'restore',

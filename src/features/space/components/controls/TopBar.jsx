@@ -17,21 +17,21 @@ import {useDisplayedScale} from '../../hooks/usePreview';
 
 const MAX_FONT_SCALE = 1.3;
 
-/** A fact that does not fit wraps out of view, because a truncated size would mislead. */
+/** A segment that does not fit wraps out of view, because a truncated size would mislead. */
 function SummaryLine({summary}) {
   const {fontScale} = useWindowDimensions();
   const height =
     typography.label.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <View style={[styles.summary, {height}]}>
-      {summary.map((fact, index) => (
+      {summary.map((segment, index) => (
         <AppText
-          key={fact}
+          key={segment}
           variant="label"
           color="secondaryLabel"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.fact}>
-          {index > 0 ? ` · ${fact}` : fact}
+          style={styles.segment}>
+          {index > 0 ? ` · ${segment}` : segment}
         </AppText>
       ))}
     </View>
@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
   text: {flex: 1},
   name: {lineHeight: 19},
   summary: {flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden'},
-  fact: {fontWeight: '400'},
+  segment: {fontWeight: '400'},
   badge: {marginLeft: 'auto'},
 });

@@ -1,16 +1,19 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {AppText, FloatingPanel, IconTile} from '../../../../components';
+import {
+  AppText,
+  FloatingPanel,
+  IconTile,
+  useIsNarrowLayout,
+} from '../../../../components';
 import {spacing} from '../../../../theme';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 
-const MIN_WIDTH_WITH_ICON = 370;
-
 /** One line of guidance, with `trailing` beside it and `children` below it. */
 export function HintPanel({icon, title, detail, trailing, children}) {
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const isInSideColumn = useIsCompactHeight();
-  const hasIcon = !isInSideColumn && width / fontScale >= MIN_WIDTH_WITH_ICON;
+  const hasIcon = !isInSideColumn && !isNarrow;
   return (
     <FloatingPanel style={styles.panel}>
       <View style={styles.row}>

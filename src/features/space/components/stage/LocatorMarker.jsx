@@ -48,7 +48,7 @@ function describeMarker({shape, subject}, modelLabel) {
 function useMarker({scene, modelId, hasPortraitControls}) {
   const [shape, setShape] = useState(null);
   const [subject, setSubject] = useState(null);
-  const pose = useSharedValue({x: 0, y: 0, angleRadians: 0});
+  const screenTransform = useSharedValue({x: 0, y: 0, angleRadians: 0});
 
   useEffect(() => {
     scene.requestFrame();
@@ -57,14 +57,14 @@ function useMarker({scene, modelId, hasPortraitControls}) {
       const arrowArea = getArrowArea(uncoveredArea, hasPortraitControls);
       const marker = planMarker(scene, {modelId, arrowArea});
       if (marker) {
-        pose.set(marker);
+        screenTransform.set(marker);
         setSubject(marker.subject);
       }
       setShape(marker?.shape ?? null);
     });
-  }, [hasPortraitControls, modelId, pose, scene]);
+  }, [hasPortraitControls, modelId, screenTransform, scene]);
 
-  return {shape, subject, pose};
+  return {shape, subject, screenTransform};
 }
 
 /** A ring around what is too small to see, or an arrow towards what is out of view. */
@@ -72,16 +72,21 @@ export function LocatorMarker({scene, isSheetOpen}) {
   const styles = useStyles();
   const model = useSelector(selectActiveModel);
   const isCompact = useIsCompactHeight();
-  const {pose, ...marker} = useMarker({
+  const {screenTransform, ...marker} = useMarker({
     scene,
     modelId: model?.id,
     hasPortraitControls: !isSheetOpen && !isCompact,
   });
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: pose.get().x}, {translateY: pose.get().y}],
+    transform: [
+      {translateX: screenTransform.get().x},
+      {translateY: screenTransform.get().y},
+    ],
   }));
   const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{rotate: `${pose.get().angleRadians.toFixed(3)}rad`}],
+    transform: [
+      {rotate: `${screenTransform.get().angleRadians.toFixed(3)}rad`},
+    ],
   }));
   if (!marker.shape || !model) {
     return null;

@@ -1,14 +1,14 @@
-import {Modal, Pressable, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {Chip, FloatingPanel} from '../../../../components';
+import {Chip, FloatingPanel, ModalLayer} from '../../../../components';
 import {
   createThemedStyles,
   spacing,
   TOUCH_TARGET_SIZE,
 } from '../../../../theme';
 import {projectionChanged, selectProjection} from '../../../preferences';
+import {useControlInsets} from '../../hooks/useControlInsets';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 import {PROJECTION_TITLES, VIEW_TITLES} from './viewTitles';
 
@@ -16,15 +16,14 @@ import {PROJECTION_TITLES, VIEW_TITLES} from './viewTitles';
 export function ViewMenu({scene, onSelectView, onClose}) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const insets = useSafeAreaInsets();
+  const insets = useControlInsets();
   const isCompact = useIsCompactHeight();
   const selectedProjection = useSelector(selectProjection);
   const position = {
     alignSelf: isCompact ? 'flex-end' : 'flex-start',
-    marginTop:
-      Math.max(insets.top, spacing.sm) + TOUCH_TARGET_SIZE + spacing.lg,
-    marginLeft: Math.max(insets.left, spacing.md),
-    marginRight: Math.max(insets.right, spacing.md),
+    marginTop: insets.top + TOUCH_TARGET_SIZE + spacing.md,
+    marginLeft: insets.left,
+    marginRight: insets.right,
   };
 
   const createHandler = applyChoice => () => {
@@ -33,14 +32,7 @@ export function ViewMenu({scene, onSelectView, onClose}) {
   };
 
   return (
-    <Modal
-      aria-label="View options"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+    <ModalLayer label="View options" onClose={onClose}>
       <Pressable
         role="button"
         aria-label="Close view options"
@@ -86,7 +78,7 @@ export function ViewMenu({scene, onSelectView, onClose}) {
           ))}
         </View>
       </FloatingPanel>
-    </Modal>
+    </ModalLayer>
   );
 }
 

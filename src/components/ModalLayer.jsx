@@ -1,0 +1,48 @@
+import {useEffect, useState} from 'react';
+import {Modal, Pressable, StyleSheet} from 'react-native';
+
+// A little over the double-tap timeout, which is 300 ms on Android.
+const TOUCH_BLOCK_DURATION_MS = 400;
+
+/** Takes every touch for a moment after it mounts. */
+function TouchBlocker() {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timerId = setTimeout(
+      () => setIsActive(false),
+      TOUCH_BLOCK_DURATION_MS,
+    );
+    return () => clearTimeout(timerId);
+  }, []);
+  return (
+    isActive && (
+      <Pressable
+        aria-hidden
+        focusable={false}
+        style={StyleSheet.absoluteFill}
+      />
+    )
+  );
+}
+
+/**
+ * A transparent full-screen Modal that is open while mounted. It can open under
+ * the finger, so it ignores the second tap of a double tap: on opening, and
+ * whenever `contentKey` changes. Other props are Modal's.
+ */
+export function ModalLayer({label, contentKey, onClose, children, ...props}) {
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+      {...props}>
+      {children}
+      <TouchBlocker key={contentKey} />
+    </Modal>
+  );
+}
