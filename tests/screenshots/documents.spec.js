@@ -111,6 +111,11 @@ test('Browsing with an open space', async ({startApp}) => {
   await page.getByRole('region').locator('img').first().waitFor();
   await captureScreen(page, 'model-picker-elements', {hasLandscape: true});
 
+  await setOffline(page, true);
+  await getButton(page, 'Open Workbench').tap();
+  await captureScreen(page, 'model-picker-toast');
+  await setOffline(page, false);
+
   await getButton(page, 'Add Workbench to space').tap();
   await navigateBack(page);
   await captureScreen(page, 'elements-open-space');

@@ -5,7 +5,9 @@ import {
   setOffline,
   test,
 } from '../e2e/support/fixtures.js';
+import {openTool} from '../e2e/support/inspection.js';
 import {
+  closeSessionSheet,
   getParticipantRow,
   openSessionSheet,
   startHostAndGuest,
@@ -66,6 +68,13 @@ test('a session of three', async ({startApp}) => {
   await getButton(page, 'End session').tap();
   await captureScreen(page, 'session-end-question');
   await getButton(page, 'Cancel').tap();
+
+  await closeSessionSheet(page);
+  await openTool(page, 'Section');
+  await getButton(page, 'Section on Z').tap();
+  await openTool(guest.page, 'Section');
+  await captureScreen(guest.page, 'session-section', {hasLandscape: true});
+  await getButton(guest.page, 'Close tools').tap();
 
   await openSessionSheet(guest.page);
   await getButton(guest.page, 'Follow Designer').tap();

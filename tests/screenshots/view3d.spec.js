@@ -1,5 +1,5 @@
 import {getButton, test} from '../e2e/support/fixtures.js';
-import {waitForIdleScene} from '../e2e/support/space.js';
+import {selectPart, waitForIdleScene} from '../e2e/support/space.js';
 import {
   chooseViewOption,
   openViewMenu,
@@ -16,6 +16,8 @@ async function captureView(page, name) {
 test('the view cube', async ({startApp}) => {
   const page = await startIn3dView(startApp, {sample: 'gearDrive'});
   await captureView(page, 'home');
+  await selectPart(page, 'Bracket L');
+  await captureView(page, 'selected');
   await openViewMenu(page);
   await captureView(page, 'menu');
   await getButton(page, 'Orthographic').tap();
