@@ -97,7 +97,7 @@ service cloud.firestore {
           && (data.name == null || data.name.matches('.{1,60}'))
           && (data.anchorId == null || data.anchorId.matches('.{1,64}'))
           && data.pinned is bool
-          && data.revision is int
+          && data.writeCount is int
           && data.updatedAt is timestamp
           && isModelList(data.models);
       }
@@ -176,7 +176,7 @@ service cloud.firestore {
             && (quaternion[0] + quaternion[1] + quaternion[2] + quaternion[3]) is number;
         }
 
-        function isPose(data) {
+        function isPoseMessage(data) {
           return data.keys().hasOnly([
               'sessionId', 'userId', 'modelId', 'partId', 'pointer',
               'viewpoint', 'sentAt'
@@ -193,7 +193,7 @@ service cloud.firestore {
 
         allow read: if isActiveParticipant(getSession());
         allow create, update: if isUser(userId)
-          && isPose(request.resource.data)
+          && isPoseMessage(request.resource.data)
           && isActiveParticipant(getSession());
       }
 

@@ -144,7 +144,7 @@ export const spaceNameSchema = z
  *   any phone. It is metadata: only a phone's own pins position models.
  * @property {string} arrangementId A UUID for the frame of the offsets. It
  *   changes when a layout from another set replaces the saved one.
- * @property {?number} revision The number of writes to the Firestore document
+ * @property {?number} writeCount The number of writes to the Firestore document
  *   when this phone last merged it; null if it has not.
  * @property {Object<string, number>} unsentEdits By field key, the number of edits
  *   that Firestore has not acknowledged. It stays on the phone.
@@ -157,7 +157,7 @@ export const savedSpaceSchema = z.object({
   name: spaceNameSchema.nullable(),
   anchorId: z.string().nullable(),
   arrangementId: z.string(),
-  revision: z.number().int().nullable(),
+  writeCount: z.number().int().nullable(),
   unsentEdits: z.record(z.string(), z.number().int()),
   updatedAt: z.number(),
   models: z.array(layoutEntrySchema).min(1).max(MAX_MODEL_COUNT),

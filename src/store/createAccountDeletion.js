@@ -89,7 +89,7 @@ export function createAccountDeletion(services) {
         userId === getSignedInUserId() && pendingUserIds.includes(userId);
       if (status === 'deleted') {
         await eraseAccount(userId);
-        // Another user of this phone must not learn of it.
+        // The outcome must not be shown to another user of this phone.
         const latestUserId =
           getSignedInUserId() ?? latestScope?.services.user.id ?? userId;
         if (latestUserId === userId) {

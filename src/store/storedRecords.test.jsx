@@ -66,7 +66,7 @@ describe('a version 1 space', () => {
       updatedAt: value.updatedAt,
       name: null,
       arrangementId: value.id,
-      revision: null,
+      writeCount: null,
       unsentEdits: expect.objectContaining({[`partTransforms/${MODEL_ID}`]: 1}),
       models: [
         {

@@ -37,7 +37,7 @@ export function createCoalescingSender({sendLatest, minIntervalMs, onError}) {
       }
     },
 
-    stop() {
+    stopSending() {
       isStopped = true;
     },
   };

@@ -24,7 +24,7 @@ const STORED_FIELD_NAMES = [
   'name',
   'anchorId',
   'arrangementId',
-  'revision',
+  'writeCount',
   'models',
 ];
 

@@ -12,7 +12,7 @@ export function createSpaceDocument() {
     anchorId: 'anchor-1',
     pinned: true,
     arrangementId: 'arrangement-1',
-    revision: 1,
+    writeCount: 1,
     updatedAt: new Date(),
     models: Array(4).fill(createLayoutEntry()),
   };

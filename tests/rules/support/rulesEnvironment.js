@@ -34,7 +34,7 @@ export function setUpRulesEnvironment() {
     return clientsByUserId.get(userId);
   }
 
-  /** Tells whether the rules let `userId` make `sendRequest(firestore)`. */
+  /** Whether the rules let `userId` make `sendRequest(firestore)`. */
   async function isAllowed(userId, sendRequest) {
     try {
       await sendRequest(getClient(userId));

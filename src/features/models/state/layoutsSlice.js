@@ -64,7 +64,7 @@ function changeOpenSet(layouts, {space, origin}, timestamp) {
 function discardAbandonedSpace({openSpaceId, recencyRanks, spaces}) {
   const space = spaces[openSpaceId];
   if (
-    space?.revision === null &&
+    space?.writeCount === null &&
     !isArranged(space) &&
     !hasUnsentEdits(space)
   ) {

@@ -40,7 +40,7 @@ export function migrateSpace(space) {
     ...pick(space, ['id', 'documentKey', 'anchorId', 'updatedAt']),
     name: null,
     arrangementId: space.id,
-    revision: null,
+    writeCount: null,
     unsentEdits: Object.fromEntries(unsentKeys.map(key => [key, 1])),
     models,
   };

@@ -127,14 +127,14 @@ export const savedSpaceReducers = {
 
   documentAccessLost: createEditReducer(redactDocument),
 
-  // Not an edit: Firestore keeps the names, and a null `revision` downloads them again.
+  // Not an edit: Firestore keeps the names, and a null `writeCount` downloads them again.
   cadDataPurged(layouts) {
     closeOwnSpace(layouts);
     layouts.sessionSpace = null;
     layouts.origin = null;
     for (const space of Object.values(layouts.spaces)) {
       redactEntries(space).forEach(key => delete space.unsentEdits[key]);
-      space.revision = null;
+      space.writeCount = null;
     }
   },
 

@@ -89,7 +89,7 @@ export function mergeSpaces(localSpace, remoteSpace) {
     name: getSource('name').name,
     anchorId: getSource('anchorId').anchorId,
     arrangementId: arrangement.arrangementId,
-    revision: remoteSpace.revision,
+    writeCount: remoteSpace.writeCount,
     updatedAt: remoteSpace.updatedAt,
     models: localSpace.models.map(mergeEntry),
   };

@@ -74,7 +74,7 @@ function saveDraft(layouts, timestamp) {
     documentKey: getDocumentKey(models.map(entry => entry.elementRef)),
     name: null,
     anchorId: null,
-    revision: null,
+    writeCount: null,
     unsentEdits: {},
     updatedAt: timestamp,
   };

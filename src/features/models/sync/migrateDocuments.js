@@ -27,7 +27,7 @@ export async function migrateDocuments(documents, spaceRepository) {
   for (const [setKey, copies] of Object.entries(spacesBySetKey)) {
     await spaceRepository.updateSpace(
       setKey,
-      document => document ?? {...copies.at(-1), revision: 1},
+      document => document ?? {...copies.at(-1), writeCount: 1},
     );
     await Promise.all(copies.map(({id}) => spaceRepository.deleteDocument(id)));
   }

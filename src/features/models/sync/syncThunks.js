@@ -51,7 +51,7 @@ export function receiveDocuments(documents) {
     ].filter(Boolean);
     const newerSpaces = documents.map(parseSpace).flatMap(space => {
       const localSpace = space && findSpace(localSpaces, space.models);
-      if (!space || space.revision <= (localSpace?.revision ?? 0)) {
+      if (!space || space.writeCount <= (localSpace?.writeCount ?? 0)) {
         return [];
       }
       const models = space.models.map(entry =>
@@ -71,11 +71,12 @@ export function uploadSpace(space) {
   function createNextDocument(document) {
     const remoteSpace = parseSpace(document);
     const mergedSpace =
-      remoteSpace && remoteSpace.revision !== space.revision
+      remoteSpace && remoteSpace.writeCount !== space.writeCount
         ? mergeSpaces(space, remoteSpace)
         : space;
-    const revision = Math.max(document?.revision ?? 0, space.revision ?? 0) + 1;
-    return {...omit(mergedSpace, ['updatedAt']), revision};
+    const writeCount =
+      Math.max(document?.writeCount ?? 0, space.writeCount ?? 0) + 1;
+    return {...omit(mergedSpace, ['updatedAt']), writeCount};
   }
 
   return async (dispatch, _getState, {spaceRepository}) => {

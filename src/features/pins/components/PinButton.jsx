@@ -14,19 +14,19 @@ export function PinButton({scene}) {
   const showToast = useToast();
   const hasPin = useSelector(selectSpaceAnchor) !== null;
   const isSpacePinned = useSelector(selectIsSpacePinned);
-  const [isBusy, setIsBusy] = useState(false);
+  const [isActionInFlight, setIsActionInFlight] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const [lowDetailRating, setLowDetailRating] = useState(null);
 
   async function runAction(action) {
     setIsConfirming(false);
-    setIsBusy(true);
+    setIsActionInFlight(true);
     try {
       await action();
     } catch (error) {
       showToast({message: getErrorMessage(error), tone: 'error'});
     }
-    setIsBusy(false);
+    setIsActionInFlight(false);
   }
 
   async function createPin() {
@@ -56,8 +56,8 @@ export function PinButton({scene}) {
         icon={hasPin ? 'pin' : 'pin-outline'}
         title="Pin"
         isSelected={isSpacePinned}
-        aria-busy={isBusy}
-        disabled={isBusy}
+        aria-busy={isActionInFlight}
+        disabled={isActionInFlight}
         onPress={() => (hasPin ? setIsConfirming(true) : runAction(createPin))}
       />
       {isConfirming && (

@@ -29,13 +29,13 @@ test('pins with one tap', async () => {
   ).toBeOnTheScreen();
 });
 
-test('says what to do when no surface is in view', async () => {
+test('shows an error when no surface is in view', async () => {
   await renderPlacedSpace({planes: []});
   await pressButtons('Pin');
   expect(await screen.findByText(/Point at the surface/)).toBeOnTheScreen();
 });
 
-test('pins a plain surface and says how to make it findable', async () => {
+test('pins a plain surface and shows the remedy', async () => {
   const {store} = await renderPlacedSpace({getGray: () => 200});
   await pressButtons('Pin');
   expect(await screen.findByText(/too plain.*Put a book/)).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {estimateAnchorPose} from '../../../engine/pins';
+import {usePinPhotoUri} from '../../../queries';
 import {useServices} from '../../../services';
 import {attachToAnchor, selectOrigin} from '../../models';
 import {selectSpaceAnchor, selectSpaceAnchorData} from '../pinSelectors';
-import {usePinPhotoUri} from '../../../queries';
 import {usePinnedSurfaceContact} from './usePinnedSurfaceContact';
 
 const SEARCH_TIMEOUT_MS = 10_000;
@@ -33,7 +33,7 @@ function watchAnchor({tracking, anchor, photoUri}, onFound) {
 /**
  * Looks for the open space's pin while the space has no origin, and positions
  * it on a match. The search outlasts its timeout: only `chooseManualPlacement`
- * gives it up.
+ * cancels it.
  */
 export function usePinSearch({isEnabled}) {
   const {tracking, haptics} = useServices();

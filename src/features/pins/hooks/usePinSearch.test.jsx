@@ -17,7 +17,7 @@ import {renderWithPins} from '../__fixtures__/testPins';
 import {usePinSearch} from './usePinSearch';
 
 // The pinned patch, in a world that is shifted and turned by 90 degrees.
-const SIGHTING = {
+const DETECTION = {
   position: [5, -1, 2],
   quaternion: [0, Math.SQRT1_2, 0, Math.SQRT1_2],
 };
@@ -46,8 +46,8 @@ async function reopenPinnedDocument({isEnabled, isPhotoMissing} = {}) {
     ...app,
     targetListeners,
     getOrigin: () => selectOrigin(app.store.getState()),
-    reportSighting: () =>
-      targetListeners.forEach(listener => listener(SIGHTING)),
+    reportDetection: () =>
+      targetListeners.forEach(listener => listener(DETECTION)),
   };
 }
 
@@ -60,9 +60,9 @@ test('shows the photo as a hint', async () => {
   ).toBeOnTheScreen();
 });
 
-test('sets the origin from a sighting', async () => {
-  const {reportSighting, getOrigin} = await reopenPinnedDocument();
-  reportSighting();
+test('sets the origin from a detection', async () => {
+  const {reportDetection, getOrigin} = await reopenPinnedDocument();
+  reportDetection();
   await advanceTime(1000);
   expect(getOrigin()).toEqual({
     position: [5, -1, 1].map(value => expect.closeTo(value, 6)),
@@ -80,9 +80,9 @@ test('offers manual placement after exactly 10 s', async () => {
 });
 
 test('keeps looking after the timeout', async () => {
-  const {reportSighting, getOrigin} = await reopenPinnedDocument();
+  const {reportDetection, getOrigin} = await reopenPinnedDocument();
   await advanceTime(30_000);
-  reportSighting();
+  reportDetection();
   await advanceTime(1000);
   expect(getOrigin().source).toBe('pin');
 });
@@ -96,18 +96,18 @@ test('"Place manually" ends the search', async () => {
 });
 
 test('a late match never moves a manual placement', async () => {
-  const {reportSighting, dispatchAction, getOrigin} =
+  const {reportDetection, dispatchAction, getOrigin} =
     await reopenPinnedDocument();
-  reportSighting();
+  reportDetection();
   await dispatchAction(originChanged(MANUAL_ORIGIN));
   await advanceTime(1000);
   expect(getOrigin()).toEqual(MANUAL_ORIGIN);
 });
 
 test('searches again when the world resets', async () => {
-  const {reportSighting, dispatchAction} = await reopenPinnedDocument();
+  const {reportDetection, dispatchAction} = await reopenPinnedDocument();
   await advanceTime(20_000);
-  reportSighting();
+  reportDetection();
   await advanceTime(1000);
   await dispatchAction(originChanged(null));
   expect(screen.getByText('Looking for your pin')).toBeOnTheScreen();
@@ -128,7 +128,7 @@ describe('after a visit on which the model was placed and moved manually', () =>
     await app.dispatchAction(openElement(createElementRef('Gear')));
     app.rerender(<PinSearch key={Date.now()} />);
     await advanceTime(0);
-    app.reportSighting();
+    app.reportDetection();
     await advanceTime(1000);
   }
 

@@ -35,7 +35,7 @@ export function JoinSessionButton({onJoined, onLinkReceived}) {
     resumeCommand.mutate(undefined, {
       onSuccess: () => onJoined(),
       onError: error => {
-        // useSessionConnection says that the session has ended or expired.
+        // useSessionConnection reports that the session has ended or expired.
         if (error.code !== 'session/not-found') {
           showToast({tone: 'error', message: getErrorMessage(error)});
         }
@@ -54,7 +54,7 @@ export function JoinSessionButton({onJoined, onLinkReceived}) {
     }
   });
 
-  // A link that started the app is delivered by the effect above, and wins.
+  // A link that started the app is delivered by the effect above, and has priority.
   const rejoinAtStart = useEffectEvent(() => {
     if (membership && !hasReceivedLinkRef.current) {
       rejoinSession();

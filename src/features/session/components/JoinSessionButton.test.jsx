@@ -100,7 +100,7 @@ test('does not rejoin a saved session when another link started the app', async 
   expect(onJoined).not.toHaveBeenCalled();
 });
 
-test('asks before a link ends the current session', async () => {
+test('requires a confirmation before a link ends the current session', async () => {
   const {callWithToken} = await renderHostWithLink();
 
   expect(

@@ -25,7 +25,7 @@ export function ParticipantRow({participant, onFollow}) {
   const isSelf = useServices().user.id === userId;
   const {isAway, modelId, partId} =
     useSelector(state => selectPresence(state, userId)) ?? {};
-  // The name comes from this user's own copy of the model, never from the pose.
+  // The name comes from this user's own copy of the model, never from the pose message.
   const partName = useModelAssets(modelId)?.partTree.getNode(partId)?.name;
 
   return (

@@ -31,7 +31,7 @@ test('shows the code of a started session', async () => {
   expect(screen.getByLabelText('Code K 7 M 2 Q X')).toBeOnTheScreen();
 });
 
-test('says why a session did not start', async () => {
+test('shows the error of a failed start', async () => {
   const {services} = await renderSheet();
   services.cad.callWithToken.mockRejectedValue({code: 'cad/unavailable'});
 
@@ -74,7 +74,7 @@ test('marks a silent participant as away', async () => {
   expect(screen.getByText('Away')).toBeOnTheScreen();
 });
 
-test('Follow asks for the 3D view', async () => {
+test('Follow requests the 3D view', async () => {
   const {onFollow} = await renderHostedSession();
 
   await pressButton('Follow Supplier');

@@ -11,7 +11,7 @@ import {
   selectParticipants,
 } from '../state/sessionSlice';
 
-/** Says over the scene that the session is paused, or who is being followed. */
+/** Shows over the scene that the session is paused, or who is being followed. */
 export function SessionStatus() {
   const dispatch = useDispatch();
   const isShowingSession = useSelector(selectIsShowingSession);

@@ -2,14 +2,14 @@ import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Quaternion, Vector3} from 'three';
 
-import {SmoothedTransform} from '../poses/SmoothedTransform';
+import {SmoothedTransform} from '../poseMessages/SmoothedTransform';
 import {followedUserChanged, selectFollowedUserId} from '../state/sessionSlice';
 
 /**
  * Moves the 3D view's camera with the followed participant. Following stops
  * when the user returns to AR or leaves the Space screen.
  */
-export function useFollowedViewpoint(scene, remotePoses) {
+export function useFollowedViewpoint(scene, poseMessageCache) {
   const dispatch = useDispatch();
   const followedUserId = useSelector(selectFollowedUserId);
 
@@ -38,7 +38,7 @@ export function useFollowedViewpoint(scene, remotePoses) {
 
     const unsubscribe = scene.subscribeToFrames(() => {
       hasEntered3dView ||= scene.getViewMode() === '3d';
-      const viewpoint = remotePoses.getPose(followedUserId)?.viewpoint;
+      const viewpoint = poseMessageCache.getMessage(followedUserId)?.viewpoint;
       if (hasEntered3dView && scene.getViewMode() === 'ar') {
         dispatch(followedUserChanged(null));
       } else if (
@@ -53,7 +53,7 @@ export function useFollowedViewpoint(scene, remotePoses) {
       unsubscribe();
       scene.setViewpoint(null);
     };
-  }, [dispatch, followedUserId, remotePoses, scene]);
+  }, [dispatch, followedUserId, poseMessageCache, scene]);
 
   useEffect(
     () => () => {

@@ -67,7 +67,7 @@ function useLayoutSender(sessionId) {
     const unsubscribe = store.subscribe(sendChangedLayout);
     return () => {
       unsubscribe();
-      sender.stop();
+      sender.stopSending();
     };
   }, [sessionId, sessionRepository, showToast, store, verifiedDocumentIds]);
 }

@@ -73,11 +73,7 @@ function useAccessWarning() {
 
 /** Keeps the user's session running on every screen. Mount it once. */
 export function useSessionConnection() {
-  const {
-    sessionId = null,
-
-    expiresAt,
-  } = useSelector(selectMembership) ?? {};
+  const {sessionId = null, expiresAt} = useSelector(selectMembership) ?? {};
   const role = useSelector(selectSessionRole);
 
   useSessionLifecycle({sessionId, expiresAt});

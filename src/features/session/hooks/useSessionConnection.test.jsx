@@ -52,7 +52,7 @@ describe('a host', () => {
     ]);
   });
 
-  test('is told when a change cannot be shared', async () => {
+  test('sees a toast when a change cannot be shared', async () => {
     const {changeModel, services} = await renderHost();
     services.sessionRepository.saveLayout.mockRejectedValue(new Error());
 
@@ -178,7 +178,7 @@ describe('a guest', () => {
     ]);
   });
 
-  test('who opens a model of their own is not pulled back', async () => {
+  test('who opens a model of their own keeps it open', async () => {
     const {emitLayout, openModel, store} = await renderGuest();
     await openModel();
 
@@ -198,7 +198,7 @@ describe('a guest', () => {
     ).toMatchObject({isInvalidated: true});
   });
 
-  test('is told when the session ends', async () => {
+  test('sees a toast when the session ends', async () => {
     const {emitSessionEnd, store} = await renderGuest();
 
     await emitSessionEnd();
@@ -207,7 +207,7 @@ describe('a guest', () => {
     expect(selectMembership(store.getState())).toBeNull();
   });
 
-  test('is told when the session expires', async () => {
+  test('sees a toast when the session expires', async () => {
     const {store} = await renderGuest();
 
     await advanceTime(SESSION_LIFETIME_MS);

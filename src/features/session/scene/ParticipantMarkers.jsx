@@ -17,23 +17,24 @@ const MAX_NAME_WIDTH = 124;
 const MIN_VIEWPOINT_DISTANCE_METERS = 0.15;
 
 /** Shows what one participant points at and where they stand. */
-export function ParticipantMarkers({scene, remotePoses, participant}) {
+export function ParticipantMarkers({scene, poseMessageCache, participant}) {
   const {userId} = participant;
   const isAway = useSelector(state => selectPresence(state, userId)?.isAway);
   const isFollowed = useSelector(selectFollowedUserId) === userId;
   const hasOrigin = useSelector(selectOrigin) !== null;
 
   const getPointerPoint = useCallback(() => {
-    const {modelId, partId, pointer} = remotePoses.getPose(userId) ?? {};
+    const {modelId, partId, pointer} =
+      poseMessageCache.getMessage(userId) ?? {};
     if (!pointer) {
       return null;
     }
     const partPoint = [pointer.x, pointer.y, pointer.z];
     return scene.getPartWorldPoint({modelId, partId, partPoint}, new Vector3());
-  }, [remotePoses, scene, userId]);
+  }, [poseMessageCache, scene, userId]);
 
   const getViewpointPoint = useCallback(() => {
-    const viewpoint = remotePoses.getPose(userId)?.viewpoint;
+    const viewpoint = poseMessageCache.getMessage(userId)?.viewpoint;
     if (!viewpoint || (scene.getViewMode() === 'ar' && !hasOrigin)) {
       return null;
     }
@@ -42,7 +43,7 @@ export function ParticipantMarkers({scene, remotePoses, participant}) {
     );
     const distanceMeters = worldPoint.distanceTo(scene.getCamera().position);
     return distanceMeters > MIN_VIEWPOINT_DISTANCE_METERS ? worldPoint : null;
-  }, [hasOrigin, remotePoses, scene, userId]);
+  }, [hasOrigin, poseMessageCache, scene, userId]);
 
   return (
     <>

@@ -2,13 +2,13 @@ import {useSelector} from 'react-redux';
 
 import {useServices} from '../../../services';
 import {useFollowedViewpoint} from '../hooks/useFollowedViewpoint';
-import {usePoseSender} from '../hooks/usePoseSender';
-import {useRemotePoses} from '../hooks/useRemotePoses';
+import {usePoseMessageSender} from '../hooks/usePoseMessageSender';
+import {usePoseMessageCache} from '../hooks/usePoseMessageCache';
 import {selectIsShowingSession} from '../state/layoutSelectors';
 import {selectMembership, selectParticipants} from '../state/sessionSlice';
 import {ParticipantMarkers} from './ParticipantMarkers';
 
-/** Exchanges poses with a session and draws the others over `scene`. */
+/** Exchanges pose messages with a session and draws the others over `scene`. */
 export function SessionLayer({scene}) {
   const sessionId = useSelector(selectMembership)?.sessionId;
   const isShowingSession = useSelector(selectIsShowingSession);
@@ -20,9 +20,9 @@ export function SessionLayer({scene}) {
 function ConnectedLayer({scene, sessionId}) {
   const {user} = useServices();
   const participants = useSelector(selectParticipants);
-  const remotePoses = useRemotePoses(scene, sessionId);
-  usePoseSender(scene, sessionId);
-  useFollowedViewpoint(scene, remotePoses);
+  const poseMessageCache = usePoseMessageCache(scene, sessionId);
+  usePoseMessageSender(scene, sessionId);
+  useFollowedViewpoint(scene, poseMessageCache);
 
   return participants
     .filter(({userId}) => userId !== user.id)
@@ -30,7 +30,7 @@ function ConnectedLayer({scene, sessionId}) {
       <ParticipantMarkers
         key={participant.userId}
         scene={scene}
-        remotePoses={remotePoses}
+        poseMessageCache={poseMessageCache}
         participant={participant}
       />
     ));

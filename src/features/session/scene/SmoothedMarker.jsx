@@ -1,7 +1,7 @@
 import {useCallback, useState} from 'react';
 
 import {SceneMarker} from '../../../components';
-import {SmoothedTransform} from '../poses/SmoothedTransform';
+import {SmoothedTransform} from '../poseMessages/SmoothedTransform';
 
 /** A SceneMarker that eases towards `getTargetPoint()` instead of jumping. */
 export function SmoothedMarker({scene, getTargetPoint, children}) {
@@ -10,7 +10,7 @@ export function SmoothedMarker({scene, getTargetPoint, children}) {
   const getWorldPoint = useCallback(() => {
     const position = getTargetPoint();
     if (!position) {
-      smoothed.reset();
+      smoothed.resetEasing();
       return null;
     }
     smoothed.moveTowards({position}, performance.now());

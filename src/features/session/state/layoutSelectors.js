@@ -21,7 +21,7 @@ export function selectShareableSpaceId(state) {
   return hasScale ? selectCurrentSpaceId(state) : null;
 }
 
-/** Tells whether the user is in a session and the open models are its models. */
+/** Whether the user is in a session and the open models are its models. */
 export function selectIsShowingSession(state) {
   const role = selectSessionRole(state);
   if (role === null) {

@@ -1,18 +1,28 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
+/**
+ * This phone's participation in one session.
+ *
+ * @typedef {object} Membership
+ * @property {string} sessionId
+ * @property {string} code
+ * @property {'host'|'guest'} role The account's role on the server, which only
+ *   `sendExit` reads. This phone's role is `selectSessionRole`.
+ * @property {number} expiresAt Epoch milliseconds on this phone's clock.
+ * @property {?string} sharedSpaceId The space that this phone shares; null on a
+ *   phone that joined by code.
+ * @property {string[]} verifiedDocumentIds The documents that the session has held
+ *   since this phone started it. The server has checked every guest's access to them.
+ * @property {boolean} hasExited True from the exit until the server acknowledges it.
+ */
 const membershipSchema = z.object({
   sessionId: z.string(),
   code: z.string(),
   role: z.enum(['host', 'guest']),
-  // On this phone's clock.
   expiresAt: z.number(),
-  // The space that this phone shares; null on a phone that joined by code.
   sharedSpaceId: z.string().nullable(),
-  // The documents that the session has held since this phone started it. The
-  // server has checked every guest's CAD access to them.
   verifiedDocumentIds: z.array(z.string()),
-  // True from the user's exit until the server has acknowledged it.
   hasExited: z.boolean(),
 });
 

@@ -29,8 +29,8 @@ function hasViewpointChanged(previous, next) {
   );
 }
 
-/** Tells whether `next` differs from `previous` by enough to be sent. */
-export function hasPoseChanged(previous, next) {
+/** Whether `next` differs from `previous` by enough to be sent. */
+export function hasPoseMessageChanged(previous, next) {
   return (
     previous.modelId !== next.modelId ||
     previous.partId !== next.partId ||

@@ -1,4 +1,4 @@
-import {createPoseSender} from './createPoseSender';
+import {createPoseMessageSender} from './createPoseMessageSender';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -10,9 +10,9 @@ function startSender() {
     onStallChange: jest.fn(),
     onError: jest.fn(),
   };
-  const sender = createPoseSender({
+  const sender = createPoseMessageSender({
     ...callbacks,
-    readPose: () => ({
+    readMessage: () => ({
       modelId: 'model',
       partId: 'part',
       pointer: {x: pointerX, y: 0, z: 0},
@@ -22,9 +22,11 @@ function startSender() {
 
   return {
     ...callbacks,
-    stopSender: sender.stop,
+    stopSender: sender.stopSending,
     getSentXs: () =>
-      callbacks.savePoseMessage.mock.calls.map(([pose]) => pose.pointer.x),
+      callbacks.savePoseMessage.mock.calls.map(
+        ([poseMessage]) => poseMessage.pointer.x,
+      ),
 
     /** Moves the pointer by `stepMeters` in each of `frameCount` 10 ms frames. */
     async movePointer(frameCount, stepMeters = 1) {
@@ -52,7 +54,7 @@ function startSender() {
   };
 }
 
-test('sends 15 poses in a second of constant movement', async () => {
+test('sends 15 pose messages in a second of constant movement', async () => {
   const {movePointer, savePoseMessage} = startSender();
 
   await movePointer(100);
@@ -88,7 +90,7 @@ test('sends a heartbeat every 10 s while nothing moves', async () => {
   ).toEqual([0, 10_000, 20_000]);
 });
 
-test('skips to the latest pose after an interruption', async () => {
+test('skips to the latest pose message after an interruption', async () => {
   const {cutConnection, movePointer, getSentXs} = startSender();
   const restoreConnection = await cutConnection();
 

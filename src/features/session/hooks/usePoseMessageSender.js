@@ -3,13 +3,13 @@ import {useStore} from 'react-redux';
 
 import {useIsForeground, useIsOnline, useServices} from '../../../services';
 import {selectOrigin} from '../../models';
-import {createPoseSender} from '../poses/createPoseSender';
-import {readScenePose} from '../poses/readScenePose';
+import {createPoseMessageSender} from '../poseMessages/createPoseMessageSender';
+import {readPoseMessage} from '../poseMessages/readPoseMessage';
 import {selectFollowedUserId, stallChanged} from '../state/sessionSlice';
 import {useSessionErrorHandler} from './useSessionErrorHandler';
 
 /** Sends this user's pointer and viewpoint while online and in the foreground. */
-export function usePoseSender(scene, sessionId) {
+export function usePoseMessageSender(scene, sessionId) {
   const store = useStore();
   const {sessionRepository} = useServices();
   const isForeground = useIsForeground();
@@ -21,9 +21,9 @@ export function usePoseSender(scene, sessionId) {
     if (!canSend) {
       return;
     }
-    const sender = createPoseSender({
-      readPose: () =>
-        readScenePose(scene, {
+    const sender = createPoseMessageSender({
+      readMessage: () =>
+        readPoseMessage(scene, {
           hasOrigin: selectOrigin(store.getState()) !== null,
           isFollowing: selectFollowedUserId(store.getState()) !== null,
         }),
@@ -35,7 +35,7 @@ export function usePoseSender(scene, sessionId) {
     const unsubscribe = scene.subscribeToFrames(sender.requestSend);
     return () => {
       unsubscribe();
-      sender.stop();
+      sender.stopSending();
     };
   }, [canSend, handleError, scene, sessionId, sessionRepository, store]);
 }

@@ -1,6 +1,6 @@
 import {Group, PerspectiveCamera, Vector3} from 'three';
 
-import {readScenePose} from './readScenePose';
+import {readPoseMessage} from './readPoseMessage';
 
 const PLACED = {hasOrigin: true, isFollowing: false};
 
@@ -31,7 +31,7 @@ function createScene({touchPoint = null} = {}) {
 const matchApproximately = values => values.map(value => expect.closeTo(value));
 
 test('points with the screen centre', () => {
-  expect(readScenePose(createScene(), PLACED).pointer).toEqual({
+  expect(readPoseMessage(createScene(), PLACED).pointer).toEqual({
     x: 200,
     y: 400,
     z: 0,
@@ -41,11 +41,11 @@ test('points with the screen centre', () => {
 test('points with a held finger instead of the screen centre', () => {
   const scene = createScene({touchPoint: {x: 30, y: 50}});
 
-  expect(readScenePose(scene, PLACED).pointer).toEqual({x: 30, y: 50, z: 0});
+  expect(readPoseMessage(scene, PLACED).pointer).toEqual({x: 30, y: 50, z: 0});
 });
 
 test('gives the viewpoint in the space frame', () => {
-  expect(readScenePose(createScene(), PLACED).viewpoint).toEqual({
+  expect(readPoseMessage(createScene(), PLACED).viewpoint).toEqual({
     position: matchApproximately([0, 1, 2]),
     quaternion: matchApproximately([0, 0, 0, 1]),
   });
@@ -55,7 +55,7 @@ test.each([{hasOrigin: false}, {isFollowing: true}])(
   'has no pointer or viewpoint with %j',
   overrides => {
     expect(
-      readScenePose(createScene(), {...PLACED, ...overrides}),
+      readPoseMessage(createScene(), {...PLACED, ...overrides}),
     ).toMatchObject({pointer: null, viewpoint: null});
   },
 );

@@ -1,23 +1,23 @@
 import {createCoalescingSender} from '../createCoalescingSender';
-import {hasPoseChanged} from './hasPoseChanged';
+import {hasPoseMessageChanged} from './hasPoseMessageChanged';
 
-const MAX_POSES_PER_SECOND = 15;
+const MAX_MESSAGES_PER_SECOND = 15;
 const HEARTBEAT_INTERVAL_MS = 10_000;
 const STALL_TIMEOUT_MS = 8000;
 
 /**
- * Sends `readPose()` through `savePoseMessage`: at once, when it has changed after a
+ * Sends `readMessage()` through `savePoseMessage`: at once, when it has changed after a
  * `requestSend()`, and as a heartbeat. `onStallChange` reports a write that
  * stays unacknowledged, since Firestore is slow to notice a dead connection.
  */
-export function createPoseSender({
-  readPose,
+export function createPoseMessageSender({
+  readMessage,
   savePoseMessage,
   onStallChange,
   onError,
 }) {
-  // Null makes the next pose go out whether or not it has changed.
-  let sentPose = null;
+  // Null makes the next pose message go out whether or not it has changed.
+  let sentMessage = null;
   let heartbeatTimeoutId;
   let stallTimeoutId;
   let isStalled = false;
@@ -35,21 +35,21 @@ export function createPoseSender({
   }
 
   function sendHeartbeat() {
-    sentPose = null;
+    sentMessage = null;
     sender.requestSend();
   }
 
   async function sendLatest() {
-    const pose = readPose();
-    if (sentPose && !hasPoseChanged(sentPose, pose)) {
+    const poseMessage = readMessage();
+    if (sentMessage && !hasPoseMessageChanged(sentMessage, poseMessage)) {
       return;
     }
-    sentPose = pose;
+    sentMessage = poseMessage;
     clearTimeout(heartbeatTimeoutId);
     heartbeatTimeoutId = setTimeout(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     stallTimeoutId = setTimeout(() => setStalled(true), STALL_TIMEOUT_MS);
     try {
-      await savePoseMessage({...pose, sentAt: Date.now()});
+      await savePoseMessage({...poseMessage, sentAt: Date.now()});
     } finally {
       clearStall();
     }
@@ -57,15 +57,15 @@ export function createPoseSender({
 
   const sender = createCoalescingSender({
     sendLatest,
-    minIntervalMs: Math.ceil(1000 / MAX_POSES_PER_SECOND),
+    minIntervalMs: Math.ceil(1000 / MAX_MESSAGES_PER_SECOND),
     onError,
   });
   sender.requestSend();
 
   return {
     requestSend: sender.requestSend,
-    stop() {
-      sender.stop();
+    stopSending() {
+      sender.stopSending();
       clearTimeout(heartbeatTimeoutId);
       clearStall();
     },

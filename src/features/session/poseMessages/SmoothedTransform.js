@@ -1,6 +1,6 @@
 import {Quaternion, Vector3} from 'three';
 
-// About the interval between two poses, so that the steps blend into a motion.
+// About the interval between two pose messages, so that the steps blend into a motion.
 const TIME_CONSTANT_MS = 70;
 const FIRST_STEP_MS = 16;
 const SETTLED_DISTANCE_METERS = 0.0001;
@@ -16,7 +16,7 @@ export class SmoothedTransform {
   updatedAtMs = null;
 
   /** Makes the next target apply without easing. */
-  reset() {
+  resetEasing() {
     this.isMoving = false;
     this.updatedAtMs = null;
   }

@@ -3,33 +3,33 @@ import {useEffect, useState} from 'react';
 import {useStore} from 'react-redux';
 
 import {useServices} from '../../../services';
-import {createRemotePoses} from '../poses/createRemotePoses';
+import {createPoseMessageCache} from '../poseMessages/createPoseMessageCache';
 import {presenceChanged, selectParticipants} from '../state/sessionSlice';
 import {useSessionErrorHandler} from './useSessionErrorHandler';
 
 const PRESENCE_INTERVAL_MS = 500;
 
 /**
- * Receives the others' poses. A pose redraws the scene without a React render;
- * only a change of presence or pointed part reaches the store.
+ * Receives the other participants' pose messages. Each redraws the scene without a
+ * React render; only a change of presence or pointed part reaches the store.
  */
-export function useRemotePoses(scene, sessionId) {
+export function usePoseMessageCache(scene, sessionId) {
   const store = useStore();
   const {sessionRepository, user} = useServices();
   const handleError = useSessionErrorHandler();
-  const [remotePoses] = useState(createRemotePoses);
+  const [poseMessageCache] = useState(createPoseMessageCache);
 
   useEffect(
     () =>
       sessionRepository.watchPoseMessages(
         sessionId,
-        pose => {
-          remotePoses.receivePose(pose);
+        poseMessage => {
+          poseMessageCache.receiveMessage(poseMessage);
           scene.requestFrame();
         },
         handleError,
       ),
-    [handleError, remotePoses, scene, sessionId, sessionRepository],
+    [handleError, poseMessageCache, scene, sessionId, sessionRepository],
   );
 
   useEffect(() => {
@@ -37,7 +37,7 @@ export function useRemotePoses(scene, sessionId) {
     const intervalId = setInterval(() => {
       const entries = selectParticipants(store.getState())
         .filter(({userId}) => userId !== user.id)
-        .map(({userId}) => [userId, remotePoses.getPresence(userId)]);
+        .map(({userId}) => [userId, poseMessageCache.getPresence(userId)]);
       const next = replaceEqualDeep(
         presenceByUserId,
         Object.fromEntries(entries),
@@ -48,7 +48,7 @@ export function useRemotePoses(scene, sessionId) {
       }
     }, PRESENCE_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [remotePoses, store, user.id]);
+  }, [poseMessageCache, store, user.id]);
 
-  return remotePoses;
+  return poseMessageCache;
 }

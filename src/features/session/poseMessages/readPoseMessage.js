@@ -1,5 +1,16 @@
 import {Quaternion, Vector3} from 'three';
 
+/**
+ * A participant's pointer and camera, in frames that every room shares. Sending
+ * adds `sessionId`, `userId` and `sentAt`.
+ *
+ * @typedef {object} PoseMessage
+ * @property {?string} modelId
+ * @property {?string} partId The part under the pointer.
+ * @property {?{x, y, z}} pointer In the part frame.
+ * @property {?{position, quaternion}} viewpoint The camera's pose in the space frame.
+ */
+
 const NO_POINTER = {modelId: null, partId: null, pointer: null};
 
 function readPointer(scene, screenPoint) {
@@ -22,11 +33,8 @@ function readViewpoint(scene) {
   return {position: position.toArray(), quaternion: quaternion.toArray()};
 }
 
-/**
- * Returns this user's pose in frames that every room shares: `pointer` in the
- * part's frame and `viewpoint` in the space frame.
- */
-export function readScenePose(scene, {hasOrigin, isFollowing}) {
+/** Returns this user's PoseMessage. */
+export function readPoseMessage(scene, {hasOrigin, isFollowing}) {
   if (scene.getViewMode() === 'ar' && !hasOrigin) {
     return {...NO_POINTER, viewpoint: null};
   }
