@@ -3,7 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useConfirm, useToast} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {addElement, openElement, openSavedSpace} from '../../models';
-import {exitSession, selectMembership} from '../../session';
+import {exitSession, selectSessionRole} from '../../session';
 
 const CONFIRMATIONS_BY_ROLE = {
   guest: {
@@ -23,7 +23,7 @@ export function useSpaceActions(onSpaceChanged) {
   const dispatch = useDispatch();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
-  const role = useSelector(selectMembership)?.role;
+  const role = useSelector(selectSessionRole);
 
   function changeSpace(thunk) {
     try {

@@ -74,13 +74,17 @@ describe('space', () => {
   });
 
   test.each([
-    ['guest', 'Leave and open'],
-    ['host', 'Open for everyone'],
+    ['guest', 'Leave and open', null],
+    ['host', 'Open for everyone', 'space-1'],
   ])(
     'asks a %s before replacing the session’s models',
-    async (role, confirmLabel) => {
+    async (role, confirmLabel, sharedSpaceId) => {
       const {listOpenRefs, store} = renderElements();
-      act(() => store.dispatch(sessionEntered({sessionId: 'session-1', role})));
+      act(() =>
+        store.dispatch(
+          sessionEntered({sessionId: 'session-1', role, sharedSpaceId}),
+        ),
+      );
 
       await pressButtons('Open Brackets');
       expect(listOpenRefs()).toEqual([]);

@@ -6,7 +6,7 @@ import {getErrorMessage} from '../../../errors';
 import {useIncomingLink} from '../../../services';
 import {createThemedStyles} from '../../../theme';
 import {useSessionCommand} from '../hooks/useSessionCommand';
-import {selectMembership} from '../state/sessionSlice';
+import {selectMembership, selectSessionRole} from '../state/sessionSlice';
 import {resumeSession} from '../state/sessionThunks';
 import {JoinForm} from './JoinForm';
 
@@ -25,6 +25,7 @@ export function JoinSessionButton({onJoined, onLinkReceived}) {
   const styles = useStyles();
   const showToast = useToast();
   const membership = useSelector(selectMembership);
+  const role = useSelector(selectSessionRole);
   const resumeCommand = useSessionCommand(resumeSession);
   // The props of the dialog's form, or null while the dialog is closed.
   const [formProps, setFormProps] = useState(null);
@@ -96,11 +97,8 @@ export function JoinSessionButton({onJoined, onLinkReceived}) {
           title="Join a session"
           message="Enter the code from the host. You’ll see their models in your own room."
           onClose={closeDialog}>
-          {membership && (
-            <Banner
-              tone="warning"
-              message={EXIT_WARNINGS_BY_ROLE[membership.role]}
-            />
+          {role && (
+            <Banner tone="warning" message={EXIT_WARNINGS_BY_ROLE[role]} />
           )}
           <JoinForm
             key={formProps.initialCode}

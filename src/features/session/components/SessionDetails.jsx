@@ -17,7 +17,7 @@ import {spacing} from '../../../theme';
 import {useIsPaused} from '../hooks/useIsPaused';
 import {useSessionCommand} from '../hooks/useSessionCommand';
 import {selectIsShowingSession} from '../state/layoutSelectors';
-import {selectParticipants} from '../state/sessionSlice';
+import {selectParticipants, selectSessionRole} from '../state/sessionSlice';
 import {exitSession, resumeSession} from '../state/sessionThunks';
 import {ParticipantRow} from './ParticipantRow';
 import {SessionCode} from './SessionCode';
@@ -37,12 +37,12 @@ function formatParticipantCount(count) {
 }
 
 /** The sheet's content during a session. */
-export function SessionDetails({membership, onFollow}) {
-  const {code, role, sharedSpaceId} = membership;
+export function SessionDetails({code, onFollow}) {
   const dispatch = useDispatch();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
   const {sharing} = useServices();
+  const role = useSelector(selectSessionRole);
   const participants = useSelector(selectParticipants);
   const isShowingSession = useSelector(selectIsShowingSession);
   const isPaused = useIsPaused();
@@ -69,7 +69,7 @@ export function SessionDetails({membership, onFollow}) {
             style={styles.banner}
           />
         )}
-        {!isShowingSession && sharedSpaceId === null && <RejoinBanner />}
+        {!isShowingSession && role === 'guest' && <RejoinBanner />}
         <SessionCode code={code} />
         <View style={styles.listHeader}>
           <SectionLabel style={styles.count}>

@@ -24,7 +24,7 @@ export function SessionSheet({onClose, onFollow}) {
       detail={membership && <Countdown expiresAt={membership.expiresAt} />}
       onClose={onClose}>
       {membership ? (
-        <SessionDetails membership={membership} onFollow={handleFollow} />
+        <SessionDetails code={membership.code} onFollow={handleFollow} />
       ) : (
         <SessionStart onJoined={onClose} />
       )}

@@ -108,3 +108,14 @@ test('offers a guest Leave instead of End', async () => {
   expect(screen.getByRole('button', {name: 'Leave session'})).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'End session'})).toBeNull();
 });
+
+test("the host's second phone leaves without ending the session", async () => {
+  const {services, store} = await renderSession(<SessionSheet />, {
+    membership: {role: 'host', sharedSpaceId: null},
+  });
+
+  await pressButton('Leave session');
+
+  expect(services.callFunction).not.toHaveBeenCalled();
+  expect(store.getState().session.memberships).toEqual({});
+});

@@ -118,12 +118,16 @@ export const selectMembership = state =>
   findActiveMembership(state.session) ?? null;
 
 /**
- * This phone's part in a session: 'host' if it shares its layout, 'guest' if it
- * receives one, or null. A host's second phone that joined by code is a guest.
+ * 'host' if this phone shares its layout, 'guest' if it receives one. A host's
+ * second phone that joined by code is a guest.
  */
+export const getSessionRole = ({sharedSpaceId}) =>
+  sharedSpaceId === null ? 'guest' : 'host';
+
+/** The `getSessionRole` of the session that the user is in, or null. */
 export function selectSessionRole(state) {
   const membership = selectMembership(state);
-  return membership && (membership.sharedSpaceId === null ? 'guest' : 'host');
+  return membership && getSessionRole(membership);
 }
 
 export const selectPendingExits = createSelector(

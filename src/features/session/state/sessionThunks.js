@@ -10,6 +10,7 @@ import {
 import {selectIsShowingSession, selectOpenDocumentIds} from './layoutSelectors';
 import {
   exitAcknowledged,
+  getSessionRole,
   selectMembership,
   selectPendingExits,
   selectSessionRole,
@@ -49,7 +50,7 @@ function getActiveMembership(state) {
   if (!membership || membership.expiresAt <= Date.now()) {
     throw new AppError(
       'session/not-found',
-      'The session has ended or expired.',
+      `No active session: expiresAt is ${membership?.expiresAt}.`,
     );
   }
   return membership;
@@ -98,13 +99,22 @@ export function joinSession(code) {
   };
 }
 
+/** Null for a host's second phone, where either function would end the session. */
+function getExitFunctionName(membership) {
+  if (getSessionRole(membership) === 'host') {
+    return 'endSession';
+  }
+  return membership.role === 'guest' ? 'leaveSession' : null;
+}
+
 /** Reports the exit from `membership` to the server. */
 export function sendExit(membership) {
   return async (dispatch, _getState, {callFunction}) => {
-    const {sessionId, role} = membership;
-    if (!exitRequestsByMembership.has(membership)) {
+    const {sessionId} = membership;
+    const functionName = getExitFunctionName(membership);
+    if (functionName && !exitRequestsByMembership.has(membership)) {
       const request = callFunction(
-        role === 'host' ? 'endSession' : 'leaveSession',
+        functionName,
         {sessionId},
         {timeoutMs: EXIT_TIMEOUT_MS},
       ).finally(() => exitRequestsByMembership.delete(membership));

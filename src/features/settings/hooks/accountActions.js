@@ -2,7 +2,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {selectUnsentCommentCount} from '../../comments';
 import {formatCount} from '../../preferences';
-import {selectMembership} from '../../session';
+import {selectSessionRole} from '../../session';
 import {deleteAccount, signOutUser, unlinkCadAccount} from '../accountThunks';
 import {useConfirmedAction} from './useConfirmedAction';
 
@@ -15,7 +15,7 @@ function useAccountAction({
 }) {
   const dispatch = useDispatch();
   const unsentCount = useSelector(selectUnsentCommentCount);
-  const isHosting = useSelector(selectMembership)?.role === 'host';
+  const isHosting = useSelector(selectSessionRole) === 'host';
   const paragraphs = [
     unsentCount > 0 &&
       `You have ${formatCount(unsentCount, 'unsent comment')}, which ${commentOutcome}.`,
