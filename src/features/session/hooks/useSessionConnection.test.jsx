@@ -74,6 +74,20 @@ describe('a host', () => {
     ]);
   });
 
+  test.each(['versionName', 'configurationName'])(
+    'shares no %s from a document that is added later',
+    async fieldName => {
+      const {dispatchAction, services} = await renderHost();
+
+      await dispatchAction(
+        addElement({...createElementRef('c'), [fieldName]: 'Acme quote'}),
+      );
+      await advanceTime(1000);
+
+      expect(getSharedElementRefs(services)[1][fieldName]).not.toMatch(/Acme/);
+    },
+  );
+
   test('shares no names from a document that left the session and returned', async () => {
     const {emitSession, services} = await renderHost();
 
