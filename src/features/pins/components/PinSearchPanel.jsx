@@ -30,6 +30,10 @@ export function PinSearchPanel({search, onViewIn3d}) {
   }
   const {title, message} = getGuidance(search);
   const isPhotoMissing = search.photoUri === null;
+  const manualButtonProps =
+    search.hasTimedOut || isPhotoMissing
+      ? {icon: 'gesture-tap'}
+      : {variant: 'plain', isCompact: true, style: styles.manualLink};
 
   return (
     <FloatingPanel style={styles.panel}>
@@ -57,13 +61,11 @@ export function PinSearchPanel({search, onViewIn3d}) {
           />
         </View>
       </View>
-      {(search.hasTimedOut || isPhotoMissing) && (
-        <Button
-          title="Place manually"
-          icon="gesture-tap"
-          onPress={search.chooseManualPlacement}
-        />
-      )}
+      <Button
+        title="Place manually"
+        onPress={search.chooseManualPlacement}
+        {...manualButtonProps}
+      />
     </FloatingPanel>
   );
 }
@@ -75,4 +77,6 @@ const styles = StyleSheet.create({
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   title: {flexShrink: 1},
   viewButton: {alignSelf: 'flex-start', marginTop: spacing.xs},
+  // Its touch target is taller than its text, and needs no further spacing.
+  manualLink: {alignSelf: 'center', marginVertical: -spacing.sm},
 });

@@ -22,6 +22,8 @@ const DETECTION = {
   quaternion: [0, Math.SQRT1_2, 0, Math.SQRT1_2],
 };
 const MANUAL_ORIGIN = {position: [9, 9, 9], headingDegrees: 0, source: 'tap'};
+const LINK_STYLE = {minHeight: 44};
+const MAIN_BUTTON_STYLE = {minHeight: 52};
 
 function PinSearch({isEnabled = true}) {
   return <PinSearchPanel search={usePinSearch({isEnabled})} />;
@@ -71,15 +73,20 @@ test('sets the origin from a detection', async () => {
   });
 });
 
-test('offers manual placement after exactly 10 s', async () => {
+test('offers manual placement as a link at once', async () => {
   await reopenPinnedDocument();
-  await advanceTime(9999);
-  expect(queryManualButton()).toBeNull();
-  await advanceTime(1);
-  expect(queryManualButton()).toBeOnTheScreen();
+  expect(queryManualButton()).toHaveStyle(LINK_STYLE);
 });
 
-test('keeps looking after the timeout', async () => {
+test('makes manual placement the main button after exactly 10 s', async () => {
+  await reopenPinnedDocument();
+  await advanceTime(9999);
+  expect(queryManualButton()).toHaveStyle(LINK_STYLE);
+  await advanceTime(1);
+  expect(queryManualButton()).toHaveStyle(MAIN_BUTTON_STYLE);
+});
+
+test('continues the search after the timeout', async () => {
   const {reportDetection, getOrigin} = await reopenPinnedDocument();
   await advanceTime(30_000);
   reportDetection();
@@ -113,9 +120,9 @@ test('searches again when the world resets', async () => {
   expect(screen.getByText('Looking for your pin')).toBeOnTheScreen();
 });
 
-test('offers manual placement at once when the photo is gone', async () => {
+test('makes manual placement the main button at once when the photo is gone', async () => {
   await reopenPinnedDocument({isPhotoMissing: true});
-  expect(queryManualButton()).toBeOnTheScreen();
+  expect(queryManualButton()).toHaveStyle(MAIN_BUTTON_STYLE);
 });
 
 test('registers no image target while disabled', async () => {
