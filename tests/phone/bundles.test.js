@@ -59,6 +59,12 @@ describe.each(['android', 'ios'])('the %s bundle', platform => {
     expect(copies).toHaveLength(1);
   });
 
+  test("holds fflate's browser build, which needs no Node module", () => {
+    expect(
+      sourcePaths.filter(source => source.includes('node_modules/fflate/')),
+    ).toEqual([expect.stringMatching(/\/browser\.c?js$/)]);
+  });
+
   test('holds no library that needs WebAssembly', () => {
     const pattern = /meshoptimizer|draco3d|opencascade/;
     expect(sourcePaths.filter(source => pattern.test(source))).toEqual([]);

@@ -2,6 +2,10 @@ import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import * as toolkit from 'es-toolkit';
 import {EventEmitter} from 'eventemitter3';
 import pLimit from 'p-limit';
+import {
+  compressLayout,
+  decompressPartIds,
+} from '../../src/engine/layouts/index.js';
 
 // Metro evaluates every module of a package. The copy makes esbuild keep them too.
 const {AbortError, chunk, delay, keyBy, TimeoutError, union, withTimeout} = {
@@ -61,8 +65,16 @@ async function cancelListener() {
   return steps;
 }
 
-export async function runEntry() {
+function compressList(hiddenPartIds) {
+  const viewState = {hiddenPartIds, cadHiddenPartIds: []};
+  const {models} = compressLayout({models: [{viewState}]});
+  return models[0].viewState.hiddenPartIds;
+}
+
+export async function runEntry({partIds, deflatedPartIds}) {
   return {
+    deflatedPartIds: compressList(partIds),
+    inflatedPartIds: decompressPartIds(deflatedPartIds),
     listenerSteps: await cancelListener(),
     finishedNames: await runLockedTasks(),
     emittedValues: emitEvents(),

@@ -1,12 +1,21 @@
+import {randomUUID} from 'node:crypto';
 import {fileURLToPath} from 'node:url';
+import {deflateRawSync, inflateRawSync} from 'node:zlib';
 import {runOnHermes} from '../../bench/hermes/runOnHermes.js';
+
+const PART_IDS = Array.from({length: 2000}, () => randomUUID());
 
 let result;
 
 beforeAll(async () => {
   result = await runOnHermes({
     entryPath: fileURLToPath(new URL('librariesEntry.js', import.meta.url)),
-    inputs: {},
+    inputs: {
+      partIds: PART_IDS,
+      deflatedPartIds: deflateRawSync(JSON.stringify(PART_IDS)).toString(
+        'base64',
+      ),
+    },
   });
 });
 
@@ -37,5 +46,16 @@ describe('es-toolkit, without DOMException', () => {
 
   test('chunk, keyBy and union return their documented results', () => {
     expect(result.arrayResults).toEqual([[[1, 2], [3]], {a: 'ab'}, [1, 2, 3]]);
+  });
+});
+
+describe('fflate', () => {
+  test('deflates a list that zlib inflates', () => {
+    const bytes = Buffer.from(result.deflatedPartIds, 'base64');
+    expect(JSON.parse(inflateRawSync(bytes))).toEqual(PART_IDS);
+  });
+
+  test('inflates a list that zlib deflated', () => {
+    expect(result.inflatedPartIds).toEqual(PART_IDS);
   });
 });

@@ -1,5 +1,7 @@
 import {memoize} from 'es-toolkit/function';
-import {deflateSync, inflateSync, strFromU8, strToU8} from 'fflate';
+import {deflateSync, strFromU8, strToU8} from 'fflate';
+
+import {inflateWithLimit} from './inflateWithLimit';
 
 // The ids of 30,000 nested parts take over 2 MB. Firestore limits a document to
 // 1 MiB, and AsyncStorage on Android cannot read a record above 2 MB.
@@ -14,9 +16,13 @@ const compressPartIds = memoize(
   {cache: new WeakMap()},
 );
 
-/** Returns the ids of a list that `compressLayout` compressed. Throws if it is damaged. */
-export function decompressPartIds(base64) {
-  return JSON.parse(strFromU8(inflateSync(strToU8(atob(base64), true))));
+/**
+ * Returns the ids of a list that `compressLayout` compressed. Throws if it is
+ * damaged, or if its JSON exceeds `maxByteCount`.
+ */
+export function decompressPartIds(base64, maxByteCount = Infinity) {
+  const bytes = strToU8(atob(base64), true);
+  return JSON.parse(strFromU8(inflateWithLimit(bytes, maxByteCount)));
 }
 
 /** Returns `layout`, which has `models`, with each list of part ids converted. */

@@ -1,4 +1,3 @@
-import {cloneDeepWith} from 'es-toolkit/object';
 import {Bytes} from 'firebase/firestore';
 
 import {
@@ -7,6 +6,9 @@ import {
   mapPartIdLists,
 } from '../../engine/layouts';
 
+// The ids of 50,000 parts, the limit for a model, nested 17 levels deep.
+const MAX_LIST_BYTES = 16_000_000;
+
 /** Returns `layout` as Firestore stores it, with long lists of part ids as deflated bytes. */
 export function encodeLayout(layout) {
   return mapPartIdLists(compressLayout(layout), list =>
@@ -14,18 +16,20 @@ export function encodeLayout(layout) {
   );
 }
 
-function decodeList(bytes) {
-  try {
-    return decompressPartIds(bytes.toBase64());
-  } catch {
-    return null;
-  }
+function decodeList(list) {
+  return list instanceof Bytes
+    ? decompressPartIds(list.toBase64(), MAX_LIST_BYTES)
+    : list;
 }
 
-/** Inverts `encodeLayout` on unvalidated `data`. A damaged list becomes null, which the schema rejects. */
+/**
+ * Inverts `encodeLayout` on unvalidated `data`. Data of another shape, or with a
+ * damaged or oversize list, is returned unchanged, for the caller to validate.
+ */
 export function decodeLayout(data) {
-  const models = cloneDeepWith(data.models, value =>
-    value instanceof Bytes ? decodeList(value) : undefined,
-  );
-  return {...data, models};
+  try {
+    return mapPartIdLists(data, decodeList);
+  } catch {
+    return data;
+  }
 }
