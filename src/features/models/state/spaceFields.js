@@ -1,10 +1,11 @@
-import {mapValues} from 'es-toolkit/object';
+import {union} from 'es-toolkit/array';
+import {mapValues, omitBy, pickBy} from 'es-toolkit/object';
 import {isEqual} from 'es-toolkit/predicate';
 
 import {createEntry, findEntry} from './savedSpaces';
 
 // A field key names the unit in which edits of a space are merged: `name`,
-// `anchorId`, or a field of one model.
+// `anchorId`, a field of one model, or the transform of one part.
 
 // These fields have a meaning only together with another, so they share its key.
 const PRIMARY_FIELD_NAMES = {
@@ -14,8 +15,12 @@ const PRIMARY_FIELD_NAMES = {
   cadHiddenPartIds: 'hiddenPartIds',
 };
 
-export function getFieldKey(modelId, fieldName) {
+function getFieldKey(modelId, fieldName) {
   return `${PRIMARY_FIELD_NAMES[fieldName] ?? fieldName}/${modelId}`;
+}
+
+function getPartKey(modelId, partId) {
+  return `${getFieldKey(modelId, 'partTransforms')}/${partId}`;
 }
 
 const getLayoutFields = entry => ({...entry.placement, ...entry.viewState});
@@ -33,15 +38,26 @@ export function listElementRefKeys(entries) {
   return entries.map(entry => getFieldKey(entry.id, 'elementRef'));
 }
 
+function listChangedNames(previous, next) {
+  return union(Object.keys(previous), Object.keys(next)).filter(
+    name => !isEqual(previous[name], next[name]),
+  );
+}
+
 /** The layout keys at which `space` differs from `previousSpace`, or from the defaults without one. */
 export function listChangedKeys(previousSpace, space) {
   return space.models.flatMap(entry => {
     const previousFields = getLayoutFields(
       findEntry(previousSpace, entry.id) ?? createEntry(entry.elementRef),
     );
-    return Object.entries(getLayoutFields(entry))
-      .filter(([name, value]) => !isEqual(value, previousFields[name]))
-      .map(([name]) => getFieldKey(entry.id, name));
+    const fields = getLayoutFields(entry);
+    return listChangedNames(previousFields, fields).flatMap(name =>
+      name === 'partTransforms'
+        ? listChangedNames(previousFields[name], fields[name]).map(partId =>
+            getPartKey(entry.id, partId),
+          )
+        : getFieldKey(entry.id, name),
+    );
   });
 }
 
@@ -60,6 +76,16 @@ export function mergeSpaces(localSpace, remoteSpace) {
     Object.keys(placement).some(name => isUnsent(getFieldKey(id, name))),
   );
   const arrangement = hasUnsentPlacement ? localSpace : remoteSpace;
+
+  function mergePartTransforms({id, viewState}) {
+    const isPartUnsent = (_transform, partId) =>
+      isUnsent(getPartKey(id, partId));
+    const {partTransforms} = getSourceEntry(id, 'partTransforms').viewState;
+    return {
+      ...omitBy(partTransforms, isPartUnsent),
+      ...pickBy(viewState.partTransforms, isPartUnsent),
+    };
+  }
 
   function mergeEntry(entry) {
     const mergeFields = group =>
@@ -80,7 +106,10 @@ export function mergeSpaces(localSpace, remoteSpace) {
         ...placement,
         scale: placement.scale ?? entry.placement.scale,
       },
-      viewState: mergeFields('viewState'),
+      viewState: {
+        ...mergeFields('viewState'),
+        partTransforms: mergePartTransforms(entry),
+      },
     };
   }
 

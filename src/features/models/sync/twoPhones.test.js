@@ -22,6 +22,7 @@ import {
 import {uploadUnsentSpaces} from './syncThunks';
 
 const THREE_HOURS_MS = 3 * 3_600_000;
+const TRANSFORM = {translation: [1, 0, 0], rotation: [0, 0, 0, 1]};
 
 let first;
 let second;
@@ -35,6 +36,8 @@ afterEach(() => jest.useRealTimers());
 
 const createOffset = x => ({offset: {x, y: 0, z: 0}});
 const listOpenModels = phone => selectModels(phone.store.getState());
+const listMovedPartIds = phone =>
+  Object.keys(listOpenModels(phone)[0].viewState.partTransforms).sort();
 const listPairs = phone =>
   phone.listSpaces().filter(space => space.models.length === 2);
 
@@ -43,7 +46,7 @@ describe('a running phone', () => {
     const viewState = {
       explode: 0.5,
       hiddenPartIds: ['lid'],
-      partTransforms: {base: {translation: [1, 0, 0], rotation: [0, 0, 0, 1]}},
+      partTransforms: {base: TRANSFORM},
     };
     first.store.dispatch(openElement(GEAR));
     await first.changeModel(GEAR, viewState);
@@ -115,6 +118,26 @@ describe('concurrent edits', () => {
       placement: {scale: 0.25},
       viewState: {explode: 0.5, hiddenPartIds: ['lid']},
     });
+  });
+
+  test('of different parts both survive', async () => {
+    await first.changeModel(GEAR, {partTransforms: {lid: TRANSFORM}});
+    await second.changeModel(GEAR, {partTransforms: {base: TRANSFORM}});
+    await first.reconnectNetwork();
+    expect(listMovedPartIds(first)).toEqual(['base', 'lid']);
+    expect(listMovedPartIds(second)).toEqual(['base', 'lid']);
+  });
+
+  test('that reset one part and move another both survive', async () => {
+    await first.changeModel(GEAR, {partTransforms: {lid: TRANSFORM}});
+    await first.reconnectNetwork();
+    first.online.setValue(false);
+    await first.changeModel(GEAR, {partTransforms: {}});
+    await second.changeModel(GEAR, {
+      partTransforms: {lid: TRANSFORM, base: TRANSFORM},
+    });
+    await first.reconnectNetwork();
+    expect(listMovedPartIds(second)).toEqual(['base']);
   });
 
   test('that first arrange one set give one space with one whole arrangement', async () => {
