@@ -139,13 +139,18 @@ export const savedSpaceReducers = {
   },
 
   // A field that was edited again during the upload stays unsent.
-  spaceUploaded({spaces, uploadErrorCodes}, {payload: {id, unsentEdits}}) {
+  spaceUploaded({spaces, uploadErrorCodes}, {payload}) {
+    const {id, unsentEdits, writeCount} = payload;
+    delete uploadErrorCodes[id];
+    // A later write was merged without these fields, so they are sent again.
+    if (spaces[id].writeCount > writeCount) {
+      return;
+    }
     for (const [fieldKey, editCount] of Object.entries(unsentEdits)) {
       if (spaces[id].unsentEdits[fieldKey] === editCount) {
         delete spaces[id].unsentEdits[fieldKey];
       }
     }
-    delete uploadErrorCodes[id];
   },
 
   spaceUploadFailed({uploadErrorCodes}, {payload: {id, errorCode}}) {

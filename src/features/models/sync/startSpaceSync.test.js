@@ -66,6 +66,20 @@ test('holds later changes until the write in flight settles', async () => {
   expect(listRemoteOffsets()).toEqual([3]);
 });
 
+test("converges when another phone's write arrives before the acknowledgement", async () => {
+  await phone.placeModels(1);
+  const {updateSpace} = server.connectPhone().services.spaceRepository;
+  phone.updateSpace.mockImplementationOnce(async (...parameters) => {
+    const document = await updateSpace(...parameters);
+    await new Promise(resolve => setTimeout(resolve, 10_000));
+    return document;
+  });
+  await phone.placeModels(2);
+  await startPhone(server).placeModels(3);
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(listRemoteOffsets()).toEqual(listOffsets(phone.getSpace()));
+});
+
 test('repeats a refused write', async () => {
   phone.updateSpace.mockRejectedValueOnce({code: 'permission-denied'});
   await phone.placeModels(1);

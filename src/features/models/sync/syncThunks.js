@@ -85,7 +85,8 @@ export function uploadSpace(space) {
       createNextDocument,
     );
     dispatch(receiveDocuments([{...document, updatedAt: space.updatedAt}]));
-    dispatch(spaceUploaded({id: space.id, unsentEdits: space.unsentEdits}));
+    const {id, unsentEdits} = space;
+    dispatch(spaceUploaded({id, unsentEdits, writeCount: document.writeCount}));
   };
 }
 
