@@ -219,6 +219,7 @@ describe('a version 1 pin', () => {
     id,
     documentKey: '',
     anchorId: null,
+    isListed: true,
     updatedAt,
     syncedAt: updatedAt,
     models,

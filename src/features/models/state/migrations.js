@@ -1,7 +1,11 @@
 import {pick} from 'es-toolkit/object';
 
 import {getModelKey} from '../elementRefs';
-import {listLayoutKeys} from './spaceFields';
+import {REDACTED_FIELDS} from './savedSpaces';
+import {listChangedKeys, listPlacementKeys} from './spaceFields';
+
+/** The `writeCount` of a Firestore document that has just been migrated. */
+export const MIGRATED_WRITE_COUNT = 1;
 
 // Version 1 had flat entries without X-ray. Only those of a session had an id,
 // which was random, and a section.
@@ -30,17 +34,37 @@ function migrateVersion1Entry(entry) {
   };
 }
 
-/** Converts a version 1 space, from storage or Firestore, to the current version. */
+// Version 1 kept the `microversionId` of an unlisted space's entries.
+function redactEntry(entry) {
+  return {...entry, elementRef: {...entry.elementRef, ...REDACTED_FIELDS}};
+}
+
+// Version 1 did not record which fields were unsent, and counted opening as an edit.
+// A view state's default values are left out, so that they clear no other phone's edit.
+function listUnsentKeys({anchorId}, models) {
+  const layoutKeys = [
+    ...listPlacementKeys(models),
+    ...listChangedKeys(null, {models}),
+  ];
+  return anchorId ? [...layoutKeys, 'anchorId'] : layoutKeys;
+}
+
+/**
+ * Converts a version 1 space, from storage or Firestore, to the current version.
+ * An unsent one replaces its migrated document whole, or merges with a later one.
+ */
 export function migrateSpace(space) {
-  const models = space.models.map(migrateVersion1Entry);
-  // Version 1 did not record which fields an unsent edit had changed.
-  const unsentKeys =
-    space.syncedAt === space.updatedAt ? [] : listLayoutKeys(models);
+  const entries = space.models.map(migrateVersion1Entry);
+  const models = space.isListed ? entries : entries.map(redactEntry);
+  const isUnsent = space.syncedAt !== space.updatedAt;
+  const unsentKeys = isUnsent ? listUnsentKeys(space, models) : [];
+  const replacesDocument =
+    isUnsent && space.isListed && space.syncedAt !== null;
   return {
     ...pick(space, ['id', 'documentKey', 'anchorId', 'updatedAt']),
     name: null,
     arrangementId: space.id,
-    writeCount: null,
+    writeCount: replacesDocument ? MIGRATED_WRITE_COUNT : null,
     unsentEdits: Object.fromEntries(unsentKeys.map(key => [key, 1])),
     models,
   };

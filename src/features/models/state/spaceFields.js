@@ -34,6 +34,12 @@ export function listLayoutKeys(entries) {
   );
 }
 
+export function listPlacementKeys(entries) {
+  return entries.flatMap(({id, placement}) =>
+    Object.keys(placement).map(name => getFieldKey(id, name)),
+  );
+}
+
 export function listElementRefKeys(entries) {
   return entries.map(entry => getFieldKey(entry.id, 'elementRef'));
 }
@@ -72,8 +78,8 @@ export function mergeSpaces(localSpace, remoteSpace) {
   const getSourceEntry = (modelId, fieldName) =>
     findEntry(getSource(getFieldKey(modelId, fieldName)), modelId);
 
-  const hasUnsentPlacement = localSpace.models.some(({id, placement}) =>
-    Object.keys(placement).some(name => isUnsent(getFieldKey(id, name))),
+  const hasUnsentPlacement = listPlacementKeys(localSpace.models).some(
+    isUnsent,
   );
   const arrangement = hasUnsentPlacement ? localSpace : remoteSpace;
 

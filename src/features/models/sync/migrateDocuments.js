@@ -1,7 +1,7 @@
 import {savedSpaceSchema} from 'dryfit-functions/shared/layoutSchema';
 import {groupBy, sortBy} from 'es-toolkit/array';
 
-import {migrateSpace} from '../state/migrations';
+import {MIGRATED_WRITE_COUNT, migrateSpace} from '../state/migrations';
 import {getSetKey} from '../state/savedSpaces';
 
 function parseVersion1Space(document) {
@@ -27,7 +27,8 @@ export async function migrateDocuments(documents, spaceRepository) {
   for (const [setKey, copies] of Object.entries(spacesBySetKey)) {
     await spaceRepository.updateSpace(
       setKey,
-      document => document ?? {...copies.at(-1), writeCount: 1},
+      document =>
+        document ?? {...copies.at(-1), writeCount: MIGRATED_WRITE_COUNT},
     );
     await Promise.all(copies.map(({id}) => spaceRepository.deleteDocument(id)));
   }
