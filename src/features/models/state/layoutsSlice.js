@@ -11,7 +11,7 @@ import {entryReducers, updateLoadedEntry} from './entryReducers';
 import {modelLoaded, spaceClosed} from './loadStatusSlice';
 import {migrateSpace} from './migrations';
 import {savedSpaceReducers} from './savedSpaceReducers';
-import {isArranged, isPlaced} from './savedSpaces';
+import {isArranged, isFullyRedacted, isPlaced} from './savedSpaces';
 import {hasUnsentEdits} from './spaceFields';
 import {
   closeOwnSpace,
@@ -57,7 +57,9 @@ function changeOpenSet(layouts, {space, origin}, timestamp) {
   if (isArranged(space) && !isArranged(layouts.spaces[space.id])) {
     commitEdit(layouts, timestamp);
   }
-  markRecent(layouts, space.id);
+  if (!isFullyRedacted(layouts.spaces[space.id])) {
+    markRecent(layouts, space.id);
+  }
 }
 
 // A set that is left before it was arranged or edited is not worth listing.

@@ -8,6 +8,7 @@ import {
   createEntry,
   findEntry,
   hasSameLayout,
+  isFullyRedacted,
   isListed,
   isPlaced,
   isRedacted,
@@ -109,7 +110,9 @@ function mergeRemoteSpace(layouts, remoteSpace) {
     showDownloadedSpace(layouts, space);
   }
   layouts.spaces[id] = space;
-  if (hasNewLayout) {
+  // A deletion keeps its rank, so that it omits no further space from the list.
+  const isDeletion = localSpace && isFullyRedacted(space);
+  if (hasNewLayout && !isDeletion) {
     markRecent(layouts, id);
   }
 }

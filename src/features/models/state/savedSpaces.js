@@ -55,6 +55,10 @@ export function isRedacted({elementRef}) {
 /** A space is not listed once deletion, unlinking or a loss of access has redacted it. */
 export const isListed = space => !space.models.some(isRedacted);
 
+/** Whether `space` exists and has no CAD name, as after its deletion. */
+export const isFullyRedacted = space =>
+  space?.models.every(isRedacted) ?? false;
+
 export function hasSameLayout(firstEntries, secondEntries) {
   const omitNames = entry => omit(entry, ['elementRef']);
   return isEqual(firstEntries.map(omitNames), secondEntries.map(omitNames));

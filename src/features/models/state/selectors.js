@@ -6,7 +6,13 @@ import {mapValues} from 'es-toolkit/object';
 import {darkColors} from '../../../theme/tokens';
 import {INITIAL_LOAD_STATUS} from './loadStatusSlice';
 import {applyFoundPin, listPinnedModels} from './pinnedLayout';
-import {getOpenSpace, getSetKey, includesModels, isListed} from './savedSpaces';
+import {
+  getOpenSpace,
+  getSetKey,
+  includesModels,
+  isFullyRedacted,
+  isListed,
+} from './savedSpaces';
 import {hasUnsentEdits} from './spaceFields';
 
 const MAX_RECENT_SPACE_COUNT = 20;
@@ -116,17 +122,23 @@ export const selectUnsentSpaces = createSelector(
 
 /**
  * The last used first. A set is built one model at a time, so a space that a
- * more recent one contains is left out. A named space is always listed.
+ * more recent one contains is left out, also if that one is deleted. A named
+ * space is always listed.
  */
 export const selectRecentSpaces = createSelector(
   [selectSpacesByRecency],
   spaces => {
     const recentSpaces = [];
-    for (const space of spaces.filter(isListed)) {
+    const deletedSpaces = [];
+    for (const space of spaces) {
+      const containsSpace = other => includesModels(other, space.models);
       const isOmitted =
         recentSpaces.length >= MAX_RECENT_SPACE_COUNT ||
-        recentSpaces.some(recent => includesModels(recent, space.models));
-      if (space.name || !isOmitted) {
+        recentSpaces.some(containsSpace) ||
+        deletedSpaces.some(containsSpace);
+      if (isFullyRedacted(space)) {
+        deletedSpaces.push(space);
+      } else if (isListed(space) && (space.name || !isOmitted)) {
         recentSpaces.push(space);
       }
     }
