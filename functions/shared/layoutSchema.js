@@ -148,6 +148,8 @@ export const spaceNameSchema = z
  *   when this phone last merged it; null if it has not.
  * @property {Object<string, number>} unsentEdits By field key, the number of edits
  *   that Firestore has not acknowledged. It stays on the phone.
+ * @property {boolean} isAwaitingNames Whether unlinking removed CAD names that
+ *   Firestore lacks, so that they must be read from CAD. It stays on the phone.
  * @property {number} updatedAt Epoch milliseconds of the last edit, for display.
  * @property {LayoutEntry[]} models In the order in which they were added.
  */
@@ -159,6 +161,7 @@ export const savedSpaceSchema = z.object({
   arrangementId: z.string(),
   writeCount: z.number().int().nullable(),
   unsentEdits: z.record(z.string(), z.number().int()),
+  isAwaitingNames: z.boolean().default(false),
   updatedAt: z.number(),
   models: z.array(layoutEntrySchema).min(1).max(MAX_MODEL_COUNT),
 });

@@ -11,6 +11,7 @@ export {
   useDocumentIndex,
   useDocumentPages,
 } from './documents';
+export {fetchElementNames} from './elementNames';
 export {useElements} from './elements';
 export {usePartDetails} from './partDetails';
 export {retryThumbnails, useThumbnailUri} from './thumbnails';

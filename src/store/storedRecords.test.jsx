@@ -67,6 +67,7 @@ describe('a version 1 space', () => {
       name: null,
       arrangementId: value.id,
       writeCount: 1,
+      isAwaitingNames: false,
       unsentEdits: expect.objectContaining({[`hiddenPartIds/${MODEL_ID}`]: 1}),
       models: [
         {

@@ -40,6 +40,8 @@ const checkCounts = {pinnedPose: 0, offset: 0, noChange: 0};
 
 // advanceTimersByTimeAsync waits for a real timer, which is slow over 9,000 steps.
 async function waitForSync() {
+  // After relinking, a fetch of CAD names can precede the upload's timer.
+  await flushPromises();
   jest.advanceTimersByTime(STEP_DURATION_MS);
   await flushPromises();
 }

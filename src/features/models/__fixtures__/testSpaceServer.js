@@ -1,6 +1,27 @@
 import {omit} from 'es-toolkit/object';
 
-import {createObservableValue} from './testStore';
+import {createCadId, createObservableValue} from './testStore';
+
+const CAD_NAMES = ['Gear', 'Shaft', 'Bench', 'Bracket'];
+
+/** Serves the names of each `createElementRef` that uses only `CAD_NAMES`. */
+async function callOperation(operation, {documentId}) {
+  const responsesByOperation = {
+    getDocument: {
+      documentId,
+      workspaceId: createCadId('Main'),
+      name: CAD_NAMES.find(name => createCadId(name) === documentId),
+    },
+    listElements: {
+      elements: CAD_NAMES.map(name => ({elementId: createCadId(name), name})),
+    },
+    listVersions: {
+      workspaces: [],
+      versions: [{id: createCadId('V1'), name: 'V1'}],
+    },
+  };
+  return responsesByOperation[operation];
+}
 
 /** One user's `spaces` collection in memory. A document's id is its set key. */
 export function createSpaceServer() {
@@ -37,7 +58,7 @@ export function createSpaceServer() {
     const document = {
       schemaVersion: 2,
       updatedAt: writeCount,
-      ...omit(space, ['unsentEdits']),
+      ...omit(space, ['unsentEdits', 'isAwaitingNames']),
     };
     writeDocument(setKey, document);
     return document;
@@ -48,7 +69,7 @@ export function createSpaceServer() {
     const online = createObservableValue(true);
     const link = createObservableValue({status: 'linked'});
     const services = {
-      cad: {getLink: link.getValue, subscribe: link.subscribe},
+      cad: {getLink: link.getValue, subscribe: link.subscribe, callOperation},
       network: {isOnline: online.getValue, subscribe: online.subscribe},
       spaceRepository: {
         updateSpace,

@@ -183,6 +183,7 @@ export const {
   sharedLayoutUpdated,
   spaceDeleted,
   spaceDetached,
+  spaceNamesFetched,
   spaceOpened,
   spacePinChanged,
   spaceRenamed,

@@ -1,5 +1,6 @@
 import {current} from '@reduxjs/toolkit';
 import {spaceNameSchema} from 'dryfit-functions/shared/layoutSchema';
+import {omit} from 'es-toolkit/object';
 import {z} from 'zod';
 
 import {createEditReducer} from './createEditReducer';
@@ -14,7 +15,12 @@ import {
   isRedacted,
   REDACTED_FIELDS,
 } from './savedSpaces';
-import {listElementRefKeys, listLayoutKeys, mergeSpaces} from './spaceFields';
+import {
+  hasUnsentNames,
+  listElementRefKeys,
+  listLayoutKeys,
+  mergeSpaces,
+} from './spaceFields';
 import {
   assignChanges,
   closeOwnSpace,
@@ -59,7 +65,12 @@ function deleteSpace(layouts, {spaceId, arrangementId}, timestamp) {
   const models = space.models.map(({elementRef}) =>
     createEntry({...elementRef, ...REDACTED_FIELDS}),
   );
-  Object.assign(space, {name: null, arrangementId, models});
+  Object.assign(space, {
+    name: null,
+    isAwaitingNames: false,
+    arrangementId,
+    models,
+  });
   markEdited(
     space,
     ['name', ...listElementRefKeys(models), ...listLayoutKeys(models)],
@@ -81,6 +92,27 @@ function redactDocument(layouts, documentId, timestamp) {
   if (layouts.undoEntry?.entry?.elementRef.documentId === documentId) {
     layouts.undoEntry = null;
   }
+}
+
+// Not an edit: Firestore keeps its names, and a null `writeCount` downloads them again.
+function purgeNames(space) {
+  const hasRemoteNames = space.writeCount !== null && !hasUnsentNames(space);
+  space.isAwaitingNames ||= isListed(space) && !hasRemoteNames;
+  space.writeCount = null;
+  const fieldKeys = redactEntries(space);
+  if (!space.isAwaitingNames) {
+    space.unsentEdits = omit(space.unsentEdits, fieldKeys);
+  }
+}
+
+// A model without names stays redacted, but only on this phone.
+function restoreNames(space, namesByModelId) {
+  for (const {id, elementRef} of space.models.filter(isRedacted)) {
+    Object.assign(elementRef, namesByModelId[id]);
+  }
+  const redactedKeys = listElementRefKeys(space.models.filter(isRedacted));
+  space.unsentEdits = omit(space.unsentEdits, redactedKeys);
+  space.isAwaitingNames = false;
 }
 
 /** Shows `space`, the downloaded layout of the user's open space. */
@@ -130,14 +162,16 @@ export const savedSpaceReducers = {
 
   documentAccessLost: createEditReducer(redactDocument),
 
-  // Not an edit: Firestore keeps the names, and a null `writeCount` downloads them again.
   cadDataPurged(layouts) {
     closeOwnSpace(layouts);
     layouts.sessionSpace = null;
     layouts.origin = null;
-    for (const space of Object.values(layouts.spaces)) {
-      redactEntries(space).forEach(key => delete space.unsentEdits[key]);
-      space.writeCount = null;
+    Object.values(layouts.spaces).forEach(purgeNames);
+  },
+
+  spaceNamesFetched({spaces}, {payload: {id, namesByModelId}}) {
+    if (spaces[id]?.isAwaitingNames) {
+      restoreNames(spaces[id], namesByModelId);
     }
   },
 

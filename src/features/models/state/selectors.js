@@ -1,7 +1,7 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {LAYOUT_SCHEMA_VERSION} from 'dryfit-functions/shared/layoutSchema';
 import {keyBy, uniqBy} from 'es-toolkit/array';
-import {mapValues} from 'es-toolkit/object';
+import {mapValues, pickBy} from 'es-toolkit/object';
 
 import {darkColors} from '../../../theme/tokens';
 import {INITIAL_LOAD_STATUS} from './loadStatusSlice';
@@ -114,10 +114,20 @@ export const selectSpacesByRecency = createSelector(
     ),
 );
 
-/** The spaces that have unsent edits, by id. */
+/** The spaces whose CAD names must be fetched, by id. */
+export const selectSpacesAwaitingNames = createSelector(
+  [selectSavedSpaces],
+  spaces => pickBy(spaces, space => space.isAwaitingNames),
+);
+
+/** The spaces to upload, by id. One that awaits its names is held back. */
 export const selectUnsentSpaces = createSelector(
   [selectSpacesByRecency],
-  spaces => keyBy(spaces.filter(hasUnsentEdits), space => space.id),
+  spaces =>
+    keyBy(
+      spaces.filter(space => hasUnsentEdits(space) && !space.isAwaitingNames),
+      space => space.id,
+    ),
 );
 
 /**

@@ -71,6 +71,10 @@ export function hasUnsentEdits(space) {
   return Object.keys(space.unsentEdits).length > 0;
 }
 
+export function hasUnsentNames({models, unsentEdits}) {
+  return listElementRefKeys(models).some(fieldKey => fieldKey in unsentEdits);
+}
+
 /** Returns `localSpace` with the value of `remoteSpace` in each field that has no unsent edit. */
 export function mergeSpaces(localSpace, remoteSpace) {
   const isUnsent = fieldKey => fieldKey in localSpace.unsentEdits;
@@ -125,6 +129,7 @@ export function mergeSpaces(localSpace, remoteSpace) {
     anchorId: getSource('anchorId').anchorId,
     arrangementId: arrangement.arrangementId,
     writeCount: remoteSpace.writeCount,
+    isAwaitingNames: localSpace.isAwaitingNames && hasUnsentNames(localSpace),
     updatedAt: remoteSpace.updatedAt,
     models: localSpace.models.map(mergeEntry),
   };

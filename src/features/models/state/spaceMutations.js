@@ -76,6 +76,7 @@ function saveDraft(layouts, timestamp) {
     anchorId: null,
     writeCount: null,
     unsentEdits: {},
+    isAwaitingNames: false,
     updatedAt: timestamp,
   };
   layouts.spaces[id].models = models;

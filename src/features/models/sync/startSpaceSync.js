@@ -1,8 +1,11 @@
 import {getBackoffDelayMs, startOutbox} from '../../../outbox';
 import {spaceUploadFailed} from '../state/layoutsSlice';
-import {selectUnsentSpaces} from '../state/selectors';
+import {
+  selectSpacesAwaitingNames,
+  selectUnsentSpaces,
+} from '../state/selectors';
 import {migrateDocuments} from './migrateDocuments';
-import {receiveDocuments, uploadSpace} from './syncThunks';
+import {fetchSpaceNames, receiveDocuments, uploadSpace} from './syncThunks';
 
 const UPLOAD_DEBOUNCE_MS = 2000;
 const RESUBSCRIBE_DELAY_MS = 60_000;
@@ -22,6 +25,16 @@ function startUploads(store, {network}) {
       store.dispatch(
         spaceUploadFailed({id: entry.id, errorCode: error.code ?? 'unknown'}),
       ),
+  });
+}
+
+function startNameFetches(store, {network}) {
+  return startOutbox({
+    store,
+    connection: network,
+    selectEntries: selectSpacesAwaitingNames,
+    sendEntry: space => store.dispatch(fetchSpaceNames(space)),
+    getRetryDelayMs: getBackoffDelayMs,
   });
 }
 
@@ -74,6 +87,7 @@ export function startSpaceSync({store, services}) {
     } else if (stopFunctions.length === 0) {
       stopFunctions = [
         startDownloads(store, services),
+        startNameFetches(store, services),
         startUploads(store, services),
       ];
     }

@@ -6,9 +6,14 @@ import {sortBy} from 'es-toolkit/array';
 import {omit} from 'es-toolkit/object';
 import {withTimeout} from 'es-toolkit/promise';
 
+import {fetchElementNames} from '../../../queries';
 import {discardDeletedModels} from '../state/discardDeletedModels';
-import {spacesDownloaded, spaceUploaded} from '../state/layoutsSlice';
-import {findSpace, getSetKey} from '../state/savedSpaces';
+import {
+  spaceNamesFetched,
+  spacesDownloaded,
+  spaceUploaded,
+} from '../state/layoutsSlice';
+import {findSpace, getSetKey, isRedacted} from '../state/savedSpaces';
 import {
   selectModel,
   selectSpacesByRecency,
@@ -91,8 +96,8 @@ export function uploadSpace(space) {
 }
 
 /**
- * Makes one attempt to upload every unsent edit, and never rejects. Unlinking
- * removes CAD names from the phone, and only Firestore can give them back.
+ * Makes one attempt to upload every unsent edit, and never rejects. It precedes
+ * unlinking, which stops the sync.
  */
 export function uploadUnsentSpaces() {
   return async (dispatch, getState, {network}) => {
@@ -106,6 +111,23 @@ export function uploadUnsentSpaces() {
           ),
         ),
       );
+    }
+  };
+}
+
+/** Reads from CAD the names that unlinking removed from `space`. */
+export function fetchSpaceNames({id, models}) {
+  return async (dispatch, _getState, services) => {
+    const namesByModelId = {};
+    for (const entry of models.filter(isRedacted)) {
+      namesByModelId[entry.id] = await fetchElementNames(
+        services,
+        entry.elementRef,
+      );
+    }
+    // The user can unlink again during the requests.
+    if (services.cad.getLink()) {
+      dispatch(spaceNamesFetched({id, namesByModelId}));
     }
   };
 }

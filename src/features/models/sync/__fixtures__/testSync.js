@@ -32,6 +32,7 @@ export function startPhone(server, {spaces, isOnline = true} = {}) {
     online,
     link,
     updateSpace,
+    callOperation: jest.spyOn(services.cad, 'callOperation'),
     listSpaces: () => selectRecentSpaces(store.getState()),
     getSpace: () => selectRecentSpaces(store.getState())[0],
 
