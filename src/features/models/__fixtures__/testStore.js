@@ -68,7 +68,7 @@ export function changeActiveModel(store, changes) {
 /** Dispatches what the loader does once it has built the active model. */
 export function loadActiveModel(
   store,
-  {cadHiddenPartIds = [], ...summary} = {},
+  {cadHiddenPartIds = [], newPartIds = {}, ...summary} = {},
 ) {
   const {id: modelId, elementRef} = selectActiveModel(store.getState());
   store.dispatch(
@@ -76,7 +76,7 @@ export function loadActiveModel(
       modelId,
       elementRef,
       summary: {sizeMeters: [0.1, 0.1, 0.1], ...summary},
-      newPartIds: {},
+      newPartIds,
       cadHiddenPartIds,
     }),
   );

@@ -3,13 +3,18 @@ import {
   placementSchema,
   viewStateSchema,
 } from 'dryfit-functions/shared/layoutSchema';
-import {pick} from 'es-toolkit/object';
 import {z} from 'zod';
 
 import {createEditReducer} from './createEditReducer';
 import {findEntry, getOpenSpace} from './savedSpaces';
 import {getInitialScale} from './scales';
-import {assignChanges, commitEdit, saveNewSpace} from './spaceMutations';
+import {listChangedKeys, listChangedNames} from './spaceFields';
+import {
+  assignChanges,
+  commitEdit,
+  markEdited,
+  saveNewSpace,
+} from './spaceMutations';
 import {applyCadVisibility, replacePartIds} from './viewStates';
 
 /** Accepts any subset of the fields of `schema`, each with a defined value. */
@@ -61,11 +66,11 @@ function applyViewState(layouts, {modelId, viewState, isUndoable}, timestamp) {
     return;
   }
   if (isUndoable) {
-    const fieldNames = [...Object.keys(viewState), 'cadHiddenPartIds'];
     layouts.undoEntry = {
       kind: 'viewState',
       modelId,
-      viewState: pick(previous, fieldNames),
+      entry: {...current(entry), viewState: previous},
+      fieldNames: [...listChangedNames(previous, next), 'cadHiddenPartIds'],
     };
   }
   commitEdit(layouts, timestamp);
@@ -120,19 +125,41 @@ export const entryReducers = {
 };
 
 /**
- * Reduces `modelLoaded`: updates an entry from CAD. Only renamed part ids count
- * as an edit, because another phone cannot derive them without the old geometry.
+ * Replaces a model's part ids in every layout that holds it. This is an edit,
+ * because `newPartIds` cannot be derived again without the old geometry.
  */
+function renameParts(layouts, {modelId, newPartIds}, timestamp) {
+  function renameEntryParts(entry) {
+    if (entry?.id === modelId) {
+      const {viewState} = entry;
+      assignChanges(viewState, replacePartIds(current(viewState), newPartIds));
+    }
+  }
+
+  for (const space of Object.values(layouts.spaces)) {
+    const previousSpace = current(space);
+    space.models.forEach(renameEntryParts);
+    markEdited(
+      space,
+      listChangedKeys(previousSpace, current(space)),
+      timestamp,
+    );
+  }
+  layouts.draftSpace?.models.forEach(renameEntryParts);
+  layouts.sessionSpace?.models.forEach(renameEntryParts);
+  renameEntryParts(layouts.undoEntry?.entry);
+}
+
+/** Reduces `modelLoaded`: updates an entry from CAD. */
 export function updateLoadedEntry(layouts, {payload, meta}) {
   const {modelId, summary, elementRef, newPartIds, cadHiddenPartIds} = payload;
   const space = getOpenSpace(layouts);
   const entry = findEntry(space, modelId);
   const {placement, viewState} = entry;
   assignChanges(entry.elementRef, elementRef);
-  const hasRenamedParts = assignChanges(
-    viewState,
-    replacePartIds(current(viewState), newPartIds),
-  );
+  if (Object.keys(newPartIds).length > 0) {
+    renameParts(layouts, payload, meta.timestamp);
+  }
   assignChanges(
     viewState,
     applyCadVisibility(current(viewState), cadHiddenPartIds),
@@ -143,7 +170,5 @@ export function updateLoadedEntry(layouts, {payload, meta}) {
 
   if (space === layouts.draftSpace) {
     saveNewSpace(layouts, meta.timestamp);
-  } else if (space !== layouts.sessionSpace && hasRenamedParts) {
-    commitEdit(layouts, meta.timestamp);
   }
 }

@@ -22,6 +22,18 @@ import {
 } from './spaceMutations';
 
 /**
+ * The last undoable edit of the open space.
+ *
+ * @typedef {object} UndoEntry
+ * @property {'viewState'|'removal'} kind
+ * @property {string} modelId
+ * @property {LayoutEntry} entry The model's entry before the edit.
+ * @property {string[]} [fieldNames] The view state fields that Undo restores.
+ * @property {number} [index] The index that a removed entry had.
+ * @property {number} [removedAt] Epoch milliseconds of a removal.
+ */
+
+/**
  * The only copy of every layout. Only `spaces` and `recencyRanks` are stored.
  *
  * @typedef {object} LayoutsState
@@ -36,8 +48,7 @@ import {
  * @property {?{models}} sessionSpace The host's layout, which a guest sees instead.
  * @property {?{position, headingDegrees, source}} origin The space frame in the
  *   world frame; null until a tap sets it. A found pin overrides it: see `selectOrigin`.
- * @property {?object} undoEntry What Undo restores: `{kind: 'viewState', modelId,
- *   viewState}` or `{kind: 'removal', modelId, entry, index, removedAt}`.
+ * @property {?UndoEntry} undoEntry
  */
 const initialState = {
   spaces: {},

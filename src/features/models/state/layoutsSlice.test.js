@@ -71,6 +71,14 @@ test('a section and X-ray persist across a restart', () => {
   expect(restartWithGear().viewState).toMatchObject(viewState);
 });
 
+test('a part renamed in CAD stays hidden in a space that was not open', () => {
+  changeActiveModel(store, {hiddenPartIds: ['base']});
+  store.dispatch(openElement(BENCH));
+  store.dispatch(addElement(GEAR));
+  loadActiveModel(store, {newPartIds: {base: 'plate'}});
+  expect(restartWithGear().viewState.hiddenPartIds).toEqual(['plate']);
+});
+
 test.each([
   [{scale: 2}, /scale/],
   [{offset: {x: NaN, y: 0, z: 0}}, /offset/],

@@ -4,7 +4,7 @@ import {omit} from 'es-toolkit/object';
 import {z} from 'zod';
 
 import {createEditReducer} from './createEditReducer';
-import {getAdjustedOrigin} from './getAdjustedOrigin';
+import {getAdjustedOrigin, getAdjustedPlacement} from './frameAdjustment';
 import {
   createEntry,
   findEntry,
@@ -89,7 +89,7 @@ function redactDocument(layouts, documentId, timestamp) {
   if (layouts.draftSpace) {
     redactEntries(layouts.draftSpace, documentId);
   }
-  if (layouts.undoEntry?.entry?.elementRef.documentId === documentId) {
+  if (layouts.undoEntry?.entry.elementRef.documentId === documentId) {
     layouts.undoEntry = null;
   }
 }
@@ -117,7 +117,8 @@ function restoreNames(space, namesByModelId) {
 
 /** Shows `space`, the downloaded layout of the user's open space. */
 function showDownloadedSpace(layouts, space) {
-  const {draftSpace, origin, sessionSpace, spaces} = current(layouts);
+  const {draftSpace, origin, sessionSpace, spaces, undoEntry} =
+    current(layouts);
   const {id, arrangementId, models} = draftSpace ?? spaces[space.id];
   const removesModels =
     !isListed(space) ||
@@ -126,8 +127,16 @@ function showDownloadedSpace(layouts, space) {
     );
   // A deletion on another phone does not take the models off this screen.
   layouts.draftSpace = removesModels ? {id, arrangementId, models} : null;
-  if (!removesModels && !sessionSpace) {
-    layouts.origin = getAdjustedOrigin(origin, models, space.models);
+  if (removesModels || sessionSpace) {
+    return;
+  }
+  layouts.origin = getAdjustedOrigin(origin, models, space.models);
+  if (undoEntry && isPlaced(undoEntry.entry)) {
+    layouts.undoEntry.entry.placement = getAdjustedPlacement(
+      undoEntry.entry.placement,
+      models,
+      space.models,
+    );
   }
 }
 

@@ -44,7 +44,8 @@ export function listElementRefKeys(entries) {
   return entries.map(entry => getFieldKey(entry.id, 'elementRef'));
 }
 
-function listChangedNames(previous, next) {
+/** The names of the properties at which two objects differ by value. */
+export function listChangedNames(previous, next) {
   return union(Object.keys(previous), Object.keys(next)).filter(
     name => !isEqual(previous[name], next[name]),
   );

@@ -4,10 +4,11 @@ import {
   MAX_MODEL_COUNT,
   sharedLayoutSchema,
 } from 'dryfit-functions/shared/layoutSchema';
+import {pick} from 'es-toolkit/object';
 
 import {getModelKey} from '../elementRefs';
 import {discardDeletedModels} from './discardDeletedModels';
-import {getAdjustedOrigin} from './getAdjustedOrigin';
+import {getAdjustedOrigin} from './frameAdjustment';
 import {
   modelAdded,
   modelRemoved,
@@ -177,7 +178,8 @@ export function undoEdit() {
     const state = getState();
     const undoEntry = selectUndoEntry(state);
     if (undoEntry?.kind === 'viewState') {
-      const {modelId, viewState} = undoEntry;
+      const {modelId, entry, fieldNames} = undoEntry;
+      const viewState = pick(entry.viewState, fieldNames);
       dispatch(viewStateApplied({modelId, viewState}));
     } else if (undoEntry?.kind === 'removal') {
       const {entry, index} = undoEntry;

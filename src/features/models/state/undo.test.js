@@ -77,6 +77,15 @@ describe('reset', () => {
     expect(getModel().viewState).toMatchObject(VIEW_STATE);
   });
 
+  test('is undone with the new id of a part that CAD has renamed since', () => {
+    loadActiveModel(store, {
+      cadHiddenPartIds: ['motor'],
+      newPartIds: {base: 'plate'},
+    });
+    store.dispatch(undoEdit());
+    expect(getModel().viewState.hiddenPartIds).toEqual(['plate']);
+  });
+
   test('is undone without showing a part that CAD has hidden since', () => {
     loadActiveModel(store, {cadHiddenPartIds: ['motor', 'lid']});
     store.dispatch(undoEdit());

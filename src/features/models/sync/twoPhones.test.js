@@ -1,10 +1,12 @@
 import {originChanged, spaceRenamed} from '../state/layoutsSlice';
+import {resetModel} from '../state/partThunks';
 import {selectModels, selectOrigin} from '../state/selectors';
 import {
   addElement,
   deleteSavedSpace,
   openElement,
   removeModel,
+  undoEdit,
 } from '../state/spaceThunks';
 import {createSpaceServer} from '../__fixtures__/testSpaceServer';
 import {loadActiveModel, placeActiveModel} from '../__fixtures__/testStore';
@@ -80,6 +82,26 @@ describe('a running phone', () => {
     first.store.dispatch(removeModel(listOpenModels(first)[1].id));
     await waitForSync();
     expect(first.listSpaces().map(listOffsets)).toEqual([[1], [1, 3]]);
+  });
+});
+
+describe("Undo after the other phone's edit", () => {
+  test('keeps a field that the reset did not change', async () => {
+    await first.changeModel(GEAR, {explode: 0.5});
+    first.store.dispatch(resetModel(listOpenModels(first)[0].id));
+    await second.changeModel(GEAR, {isXray: true});
+    first.store.dispatch(undoEdit());
+    expect(listOpenModels(first)[0].viewState).toMatchObject({
+      explode: 0.5,
+      isXray: true,
+    });
+  });
+
+  test('restores a removed model at its offset from the remaining one', async () => {
+    first.store.dispatch(removeModel(listOpenModels(first)[1].id));
+    await second.placeModels(5);
+    first.store.dispatch(undoEdit());
+    expect(listOffsets({models: listOpenModels(first)})).toEqual([5, 6]);
   });
 });
 

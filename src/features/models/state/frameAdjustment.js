@@ -1,7 +1,13 @@
 import {isEqual} from 'es-toolkit/predicate';
 
-import {alignPlacements, transformPlacement} from '../../../engine/pins';
+import {
+  alignPlacements,
+  invertPose,
+  transformPlacement,
+} from '../../../engine/pins';
 import {isPlaced} from './savedSpaces';
+
+const IDENTITY_POSE = {position: [0, 0, 0], headingDegrees: 0};
 
 /**
  * Returns the origin at which the first placed model of `previousEntries` stays
@@ -15,4 +21,12 @@ export function getAdjustedOrigin(origin, previousEntries, entries) {
   }
   const worldPlacement = transformPlacement(previousEntry.placement, origin);
   return {...origin, ...alignPlacements(entry.placement, worldPlacement)};
+}
+
+/** Converts `placement` from the frame of `previousEntries` to that of `entries`. */
+export function getAdjustedPlacement(placement, previousEntries, entries) {
+  const pose = getAdjustedOrigin(IDENTITY_POSE, previousEntries, entries);
+  return pose === IDENTITY_POSE
+    ? placement
+    : transformPlacement(placement, invertPose(pose));
 }
