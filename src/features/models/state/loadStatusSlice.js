@@ -28,8 +28,8 @@ const EMPTY_SUMMARY = {
  * @property {number} partCount
  * @property {number} missingPartCount Those that have failed or not yet arrived.
  * @property {boolean} isDetailReduced Whether any part was simplified.
- * @property {boolean} isFullScaleSuspended Whether arriving parts have taken the
- *   model past 5 m, so that its 1:1 awaits the user's confirmation.
+ * @property {boolean} isFullScaleSuspended Whether the model has turned out to
+ *   exceed 5 m, so that its 1:1 awaits the user's confirmation.
  * @property {?object} deniedElementRef Names the model on screen after a loss of
  *   access has redacted its layout entry.
  */

@@ -7,6 +7,7 @@ import {
   isSamePlacement,
   transformPlacement,
 } from '../../../engine/pins';
+import {DESK_SCALE} from '../../../engine/placement';
 import {isPlaced} from './savedSpaces';
 
 // In this file `pins` is the state of the pins slice, with a `foundAnchor`. The
@@ -34,6 +35,11 @@ const clearOffset = weakMapMemoize(entry => ({
   placement: {...entry.placement, offset: null},
 }));
 
+const reduceScale = weakMapMemoize(placement => ({
+  ...placement,
+  scale: DESK_SCALE,
+}));
+
 /** The pin of an entry's document, if it is on the found anchor. */
 export function getFoundPin({pinsByDocumentId, foundAnchor}, {elementRef}) {
   const pin = pinsByDocumentId[elementRef.documentId];
@@ -47,9 +53,12 @@ export function getPinnedPlacement(pins, entry) {
 
 function getSubstitutePlacement(pins, entry) {
   const pin = getFoundPin(pins, entry);
-  return pin && entry.id === pins.foundAnchor.substituteModelId
-    ? Object.values(pin.placementsByModelId)[0]
-    : undefined;
+  const {substituteModelId, isSubstituteReduced} = pins.foundAnchor;
+  if (!pin || entry.id !== substituteModelId) {
+    return undefined;
+  }
+  const [placement] = Object.values(pin.placementsByModelId);
+  return placement && isSubstituteReduced ? reduceScale(placement) : placement;
 }
 
 /** Returns `{entry, worldPlacement}` for each of `entries` that the found pin positions. */

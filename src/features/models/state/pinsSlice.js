@@ -30,6 +30,8 @@ import {spaceClosed} from './loadStatusSlice';
  * @property {LevelPose} pose The anchor frame in the world frame.
  * @property {?string} substituteModelId Another element of a pinned document,
  *   which takes the pinned spot while no pinned model is open.
+ * @property {boolean} [isSubstituteReduced] Whether that element is shown at 1:10,
+ *   because it exceeds 5 m and the user has not confirmed the pinned 1:1.
  * @property {Object<string, {x, y, z}>} pivotsByModelId The pivots that rest the
  *   loaded geometry on the surface. They replace those of the pin.
  */
@@ -85,6 +87,10 @@ const pinsSlice = createSlice({
     pinnedPivotChosen({foundAnchor}, {payload: {modelId, pivotPoint}}) {
       foundAnchor.pivotsByModelId[modelId] = pivotPoint;
     },
+
+    substituteReduced({foundAnchor}) {
+      foundAnchor.isSubstituteReduced = true;
+    },
   },
   extraReducers: builder =>
     builder
@@ -109,5 +115,10 @@ const pinsSlice = createSlice({
 
 export const pinsReducer = pinsSlice.reducer;
 
-export const {anchorFound, pinnedPivotChosen, pinsReplaced, pinWriteConfirmed} =
-  pinsSlice.actions;
+export const {
+  anchorFound,
+  pinnedPivotChosen,
+  pinsReplaced,
+  pinWriteConfirmed,
+  substituteReduced,
+} = pinsSlice.actions;

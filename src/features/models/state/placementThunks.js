@@ -1,16 +1,22 @@
 import {isEqual} from 'es-toolkit/predicate';
 
 import {invertPose, transformPlacement} from '../../../engine/pins';
-import {getPivotPoint, planSurfaceContact} from '../../../engine/placement';
+import {
+  FULL_SCALE,
+  getPivotPoint,
+  planSurfaceContact,
+} from '../../../engine/placement';
 import {provisionalPlacementEnded} from '../loading/provisionalSlice';
 import {placedAtPin, placementChanged} from './layoutsSlice';
+import {modelStatusChanged} from './loadStatusSlice';
 import {
   getFoundPin,
   getPinnedPlacement,
   listPinnedModels,
 } from './pinnedLayout';
-import {anchorFound, pinnedPivotChosen} from './pinsSlice';
+import {anchorFound, pinnedPivotChosen, substituteReduced} from './pinsSlice';
 import {getOpenSpace, isPlaced} from './savedSpaces';
+import {isOversize} from './scales';
 import {selectLayoutEntries, selectModel, selectOrigin} from './selectors';
 
 /** Converts `placement` from the space frame to the frame of an anchor. */
@@ -87,6 +93,19 @@ export function attachToAnchor({anchorData, pose}) {
   };
 }
 
+/** Whether `model` exceeds 5 m and takes a 1:1 from another element's pin. */
+function isOversizeSubstitute(state, model) {
+  const {pins} = state;
+  return (
+    model.placement.scale === FULL_SCALE &&
+    isOversize(model.sizeMeters) &&
+    !getPinnedPlacement(pins, model) &&
+    listPinnedModels(selectLayoutEntries(state), pins).some(
+      ({entry}) => entry.id === model.id,
+    )
+  );
+}
+
 /**
  * Rests a loaded model on the surface of the found pin. The pin's pivot belongs
  * to another element, or to a design that may have grown or shrunk since.
@@ -106,5 +125,9 @@ export function restOnPinnedSurface(modelId) {
           .pivotPoint
       : getPivotPoint(restBounds, placement.upAxis);
     dispatch(pinnedPivotChosen({modelId, pivotPoint}));
+    if (isOversizeSubstitute(state, model)) {
+      dispatch(substituteReduced());
+      dispatch(modelStatusChanged({modelId, isFullScaleSuspended: true}));
+    }
   };
 }

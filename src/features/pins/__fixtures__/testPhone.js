@@ -46,6 +46,7 @@ export class TestPhone {
     this.storage = createTestStorage(storedRecords);
     this.anchorPosesById = new Map();
     this.sessionCount = 0;
+    this.loadedSizeMeters = [0.2, 0.2, 0.2];
     this.services = {
       ...services,
       clearQueries() {},
@@ -151,7 +152,7 @@ export class TestPhone {
           models.modelLoaded({
             modelId: id,
             elementRef: ELEMENT_REFS[getName(id)],
-            summary: {state: 'ready', sizeMeters: [0.2, 0.2, 0.2]},
+            summary: {state: 'ready', sizeMeters: this.loadedSizeMeters},
             newPartIds: {},
             cadHiddenPartIds: [],
           }),
