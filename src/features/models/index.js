@@ -61,6 +61,7 @@ export {
   selectActiveModel,
   selectCanEditLayout,
   selectCurrentSpaceId,
+  selectFoundAnchor,
   selectHighlightEffects,
   selectModel,
   selectModels,
@@ -76,11 +77,11 @@ export {
   addElement,
   applySharedLayout,
   deleteSavedSpace,
-  detachFromAnchor,
   leaveSharedLayout,
   openElement,
   openSavedSpace,
   removeModel,
+  saveDisplayedLayout,
 } from './state/spaceThunks';
 export {uploadUnsentSpaces} from './sync/syncThunks';
 export {

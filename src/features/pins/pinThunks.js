@@ -4,10 +4,11 @@ import {groupBy} from 'es-toolkit/array';
 import {
   anchorFound,
   convertToAnchorFrame,
-  detachFromAnchor,
   pinsReplaced,
   pinWriteConfirmed,
+  saveDisplayedLayout,
   selectCurrentSpaceId,
+  selectFoundAnchor,
   selectModels,
   selectOrigin,
   spacePinChanged,
@@ -41,11 +42,11 @@ function removeUnusedPhotos() {
  */
 function replacePins({documentIds, pins = [], foundAnchor}) {
   return async (dispatch, getState, {crashLog, flushState}) => {
-    const oldFoundAnchor = getState().pins.foundAnchor;
+    const oldFoundAnchor = selectFoundAnchor(getState());
     const oldPins = documentIds
       .map(documentId => selectPinsByDocumentId(getState())[documentId])
       .filter(Boolean);
-    dispatch(detachFromAnchor());
+    dispatch(saveDisplayedLayout());
     dispatch(pinsReplaced({documentIds, pins}));
     dispatch(anchorFound(foundAnchor ?? oldFoundAnchor));
     try {
@@ -53,7 +54,7 @@ function replacePins({documentIds, pins = [], foundAnchor}) {
     } catch (error) {
       dispatch(pinsReplaced({documentIds, pins: oldPins}));
       // The space can have closed during the write.
-      dispatch(anchorFound(getState().pins.foundAnchor && oldFoundAnchor));
+      dispatch(anchorFound(selectFoundAnchor(getState()) && oldFoundAnchor));
       throw error;
     } finally {
       // A photo that cannot be removed now is removed at the next change.

@@ -116,11 +116,14 @@ const openSpaceReducers = {
 
   modelRemoved: createEditReducer(removeEntry),
 
-  spaceDetached: createEditReducer((layouts, {space, origin}, timestamp) => {
-    openSpace(layouts, space);
-    layouts.origin = origin;
-    commitEdit(layouts, timestamp);
-  }),
+  displayedLayoutSaved: createEditReducer(
+    (layouts, {space, origin}, timestamp) => {
+      const {undoEntry} = layouts;
+      openSpace(layouts, space);
+      Object.assign(layouts, {origin, undoEntry});
+      commitEdit(layouts, timestamp);
+    },
+  ),
 
   // A host reopens the shared space by id after a restart, so it must be saved.
   spaceShared: createEditReducer((layouts, _payload, timestamp) =>
@@ -181,6 +184,7 @@ export const layoutsCollections = [
 
 export const {
   cadDataPurged,
+  displayedLayoutSaved,
   documentAccessLost,
   modelAdded,
   modelRemoved,
@@ -193,7 +197,6 @@ export const {
   sharedLayoutLeft,
   sharedLayoutUpdated,
   spaceDeleted,
-  spaceDetached,
   spaceNamesFetched,
   spaceOpened,
   spacePinChanged,

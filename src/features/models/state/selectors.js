@@ -21,6 +21,7 @@ const NO_ENTRIES = [];
 export const selectSavedSpaces = state => state.layouts.spaces;
 export const selectUploadErrorCodes = state => state.layouts.uploadErrorCodes;
 export const selectUndoEntry = state => state.layouts.undoEntry;
+export const selectFoundAnchor = state => state.pins.foundAnchor;
 export const selectLiveStatus = state => state.loadStatus.liveStatus;
 
 /** False while the open layout is the one that a session's host shares. */

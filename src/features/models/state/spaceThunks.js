@@ -16,7 +16,7 @@ import {
   sharedLayoutLeft,
   sharedLayoutUpdated,
   spaceDeleted,
-  spaceDetached,
+  displayedLayoutSaved,
   spaceOpened,
   undoEntryCleared,
   viewStateApplied,
@@ -89,14 +89,14 @@ export function deleteSavedSpace(spaceId) {
   };
 }
 
-/** Saves the layout on screen, so that nothing moves when the found pin is removed. */
-export function detachFromAnchor() {
+/** Saves the layout on screen, so that nothing moves when the found pin is removed or lost. */
+export function saveDisplayedLayout() {
   return (dispatch, getState, {createUuid}) => {
     const state = getState();
     const entries = selectLayoutEntries(state);
     if (state.pins.foundAnchor && entries.length > 0) {
       const space = createDraft(state, entries, createUuid);
-      dispatch(spaceDetached({space, origin: selectOrigin(state)}));
+      dispatch(displayedLayoutSaved({space, origin: selectOrigin(state)}));
     }
   };
 }

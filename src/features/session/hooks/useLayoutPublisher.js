@@ -4,7 +4,12 @@ import {shallowEqual, useDispatch, useSelector, useStore} from 'react-redux';
 
 import {useToast} from '../../../components';
 import {useServices} from '../../../services';
-import {selectSharedLayout, spaceShared} from '../../models';
+import {
+  saveDisplayedLayout,
+  selectFoundAnchor,
+  selectSharedLayout,
+  spaceShared,
+} from '../../models';
 import {createCoalescingSender} from '../createCoalescingSender';
 import {
   selectOpenDocumentIds,
@@ -101,6 +106,7 @@ function useDocumentSync(sessionId) {
 export function useLayoutPublisher(sessionId) {
   const dispatch = useDispatch();
   const spaceId = useSelector(selectShareableSpaceId);
+  const foundAnchor = useSelector(selectFoundAnchor);
 
   useLayoutSender(sessionId);
   useDocumentSync(sessionId);
@@ -111,4 +117,11 @@ export function useLayoutPublisher(sessionId) {
       dispatch(sharedSpaceChanged({sessionId, spaceId}));
     }
   }, [dispatch, sessionId, spaceId]);
+
+  // The guests' models must not move when the host's tracking loses the pin.
+  useEffect(() => {
+    if (sessionId && foundAnchor) {
+      dispatch(saveDisplayedLayout());
+    }
+  }, [dispatch, foundAnchor, sessionId]);
 }
