@@ -18,7 +18,7 @@ const LAYOUT = sharedLayoutSchema.parse({
 
 const rules = setUpRulesEnvironment();
 
-function createPose(userId, overrides) {
+function createPoseMessage(userId, overrides) {
   return {
     sessionId: 'session-1',
     userId,
@@ -45,7 +45,7 @@ function seedSession(overrides) {
     [`${SESSION_PATH}/participants/guest`]: {role: 'guest'},
     // A leftover record must not count as membership.
     [`${SESSION_PATH}/participants/formerGuest`]: {role: 'guest'},
-    [`${SESSION_PATH}/poses/guest`]: createPose('guest'),
+    [`${SESSION_PATH}/poses/guest`]: createPoseMessage('guest'),
     [`${SESSION_PATH}/layout/current`]: LAYOUT,
   });
 }
@@ -59,7 +59,8 @@ function listAllowedUsers(sendRequest) {
 
 const getParticipant = (session, id) =>
   session.collection('participants').doc(id);
-const getPose = (session, id) => session.collection('poses').doc(id);
+const getPoseMessageDocument = (session, id) =>
+  session.collection('poses').doc(id);
 const getLayout = session => session.collection('layout').doc('current');
 
 const ALLOWED_REQUESTS = [
@@ -70,20 +71,22 @@ const ALLOWED_REQUESTS = [
     session => session.collection('participants').get(),
   ],
   [
-    'listing poses',
+    'listing pose messages',
     PARTICIPANT_IDS,
     session => session.collection('poses').get(),
   ],
   ['reading the layout', PARTICIPANT_IDS, session => getLayout(session).get()],
   [
-    'writing one’s own pose',
+    'writing one’s own pose message',
     PARTICIPANT_IDS,
-    (session, id) => getPose(session, id).set(createPose(id)),
+    (session, id) =>
+      getPoseMessageDocument(session, id).set(createPoseMessage(id)),
   ],
   [
-    'writing the guest’s pose',
+    'writing the guest’s pose message',
     ['guest'],
-    session => getPose(session, 'guest').set(createPose('guest')),
+    session =>
+      getPoseMessageDocument(session, 'guest').set(createPoseMessage('guest')),
   ],
   [
     'updating one’s own presence',
@@ -125,7 +128,7 @@ describe('in an open session', () => {
           .get(),
     ],
     [
-      'lists poses across sessions',
+      'lists pose messages across sessions',
       session => session.firestore.collectionGroup('poses').get(),
     ],
     ['creates a session', (session, id) => session.parent.add({hostId: id})],
@@ -155,7 +158,10 @@ describe('in an open session', () => {
       'deletes a participant',
       session => getParticipant(session, 'guest').delete(),
     ],
-    ['deletes a pose', session => getPose(session, 'guest').delete()],
+    [
+      'deletes a pose message',
+      session => getPoseMessageDocument(session, 'guest').delete(),
+    ],
     [
       'adds a field to the layout',
       session => getLayout(session).set({...LAYOUT, plan: 'pro'}),
@@ -175,8 +181,8 @@ describe('in an open session', () => {
     expect(await listAllowedUsers(sendRequest)).toEqual([]);
   });
 
-  test('a pose can have no pointer and no viewpoint', async () => {
-    const pose = createPose('guest', {
+  test('a pose message can have no pointer and no viewpoint', async () => {
+    const poseMessage = createPoseMessage('guest', {
       modelId: null,
       partId: null,
       pointer: null,
@@ -184,7 +190,9 @@ describe('in an open session', () => {
     });
 
     expect(
-      await listAllowedUsers(session => getPose(session, 'guest').set(pose)),
+      await listAllowedUsers(session =>
+        getPoseMessageDocument(session, 'guest').set(poseMessage),
+      ),
     ).toEqual(['guest']);
   });
 
@@ -194,11 +202,13 @@ describe('in an open session', () => {
     {pointer: {x: 'a', y: 'b', z: 'c'}},
     {viewpoint: {position: [0, 0], quaternion: [0, 0, 0, 1]}},
     {sentAt: 'now'},
-  ])('a pose with %j is refused', async overrides => {
-    const pose = createPose('guest', overrides);
+  ])('a pose message with %j is refused', async overrides => {
+    const poseMessage = createPoseMessage('guest', overrides);
 
     expect(
-      await listAllowedUsers(session => getPose(session, 'guest').set(pose)),
+      await listAllowedUsers(session =>
+        getPoseMessageDocument(session, 'guest').set(poseMessage),
+      ),
     ).toEqual([]);
   });
 });
@@ -232,10 +242,10 @@ describe.each([
     ]);
   });
 
-  test('cannot write a pose', async () => {
+  test('cannot write a pose message', async () => {
     expect(
       await listAllowedUsers((session, userId) =>
-        session.collection('poses').doc(userId).set(createPose(userId)),
+        session.collection('poses').doc(userId).set(createPoseMessage(userId)),
       ),
     ).toEqual([otherUserId]);
   });

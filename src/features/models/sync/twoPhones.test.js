@@ -89,6 +89,7 @@ describe("Undo after the other phone's edit", () => {
   test('keeps a field that the reset did not change', async () => {
     await first.changeModel(GEAR, {explode: 0.5});
     first.store.dispatch(resetModel(listOpenModels(first)[0].id));
+    await waitForSync();
     await second.changeModel(GEAR, {isXray: true});
     first.store.dispatch(undoEdit());
     expect(listOpenModels(first)[0].viewState).toMatchObject({
