@@ -16,6 +16,8 @@ export function createRecordStorage(
     decodeRecord = identity,
   } = {},
 ) {
+  const unsavedMigrationIds = new Set();
+
   async function listKeys() {
     const keys = await keyValueStorage.getAllKeys();
     return keys.filter(key => key.startsWith(keyPrefix));
@@ -43,7 +45,7 @@ export function createRecordStorage(
     }
     const record = schema.parse(migrateRecord(value, storedVersion, context));
     // `context` can differ at the next start. On a full disk the record still opens.
-    await writeRecord(id, record).catch(() => {});
+    await writeRecord(id, record).catch(() => unsavedMigrationIds.add(id));
     return [id, record];
   }
 
@@ -60,6 +62,9 @@ export function createRecordStorage(
           .map(result => result.value),
       );
     },
+
+    /** Whether `readRecords` migrated the record but failed to write it back. */
+    isMigrationUnsaved: id => unsavedMigrationIds.has(id),
 
     writeRecord,
 

@@ -31,7 +31,10 @@ function createCollectionMirror(storage, {sliceName, field, schema}) {
         ...slice[field],
         ...(await storage.readRecords(schema, state)),
       };
-      Object.entries(records).forEach(entry => savedRecords.set(...entry));
+      for (const [id, record] of Object.entries(records)) {
+        // Null differs from every record, so the next flush writes it.
+        savedRecords.set(id, storage.isMigrationUnsaved(id) ? null : record);
+      }
       return {...state, [sliceName]: {...slice, [field]: records}};
     },
 

@@ -15,13 +15,18 @@ const MODEL_ID =
 
 const getKeyPrefix = key => key.slice(0, key.lastIndexOf('/'));
 
-function restoreState(keyValueStorage) {
+const INITIAL_STATE = rootReducer(undefined, {type: 'store/opened'});
+
+function createPersistence(keyValueStorage) {
   return createStatePersistence({
     keyValueStorage,
     keyPrefix: '',
     collections: persistedCollections,
-  }).restoreState(rootReducer(undefined, {type: 'store/opened'}));
+  });
 }
+
+const restoreState = keyValueStorage =>
+  createPersistence(keyValueStorage).restoreState(INITIAL_STATE);
 
 /** Resolves to the value that the store holds after reading `record`, beside the recorded space. */
 async function restoreRecord(key, record) {
@@ -127,6 +132,39 @@ test('a version 1 pin opens with the placement from its space', async () => {
     ...value,
     anchorData: value.anchorData.replace(/,"relativeOrigin".*/, '}'),
     placementsByModelId: {[MODEL_ID]: {offset, scale, pivotPoint}},
+  });
+});
+
+describe('an interrupted migration', () => {
+  const VERSION_1_PIN_JSON = JSON.stringify(version1Records[PIN_KEY]);
+  let storage;
+
+  beforeEach(() => {
+    storage = createTestStorage({
+      [SPACE_KEY]: JSON.stringify(VERSION_1_SPACE),
+      [PIN_KEY]: VERSION_1_PIN_JSON,
+    });
+  });
+
+  test('gives the same pin after a restart that followed the space', async () => {
+    const {pins} = await restoreState(storage);
+    storage.entries.set(PIN_KEY, VERSION_1_PIN_JSON);
+
+    expect((await restoreState(storage)).pins).toEqual(pins);
+  });
+
+  test('is saved by the first flush after a full disk', async () => {
+    const setItem = jest
+      .spyOn(storage, 'setItem')
+      .mockRejectedValue(new Error('SQLITE_FULL'));
+    const persistence = createPersistence(storage);
+    const state = await persistence.restoreState(INITIAL_STATE);
+    persistence.watchStore({getState: () => state, subscribe: jest.fn()});
+    setItem.mockRestore();
+
+    await persistence.flushState();
+
+    expect(JSON.parse(storage.entries.get(PIN_KEY)).schemaVersion).toBe(2);
   });
 });
 
