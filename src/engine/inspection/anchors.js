@@ -27,6 +27,7 @@ export function getAnchorToWorldMatrix(scene, {modelId, partIndex}) {
     .premultiply(model.matrixWorld);
 }
 
+/** The world point of `anchor`, or null as for getAnchorToWorldMatrix. */
 export function getAnchorWorldPoint(scene, anchor) {
   const matrix = getAnchorToWorldMatrix(scene, anchor);
   return matrix && new Vector3().fromArray(anchor.point).applyMatrix4(matrix);

@@ -18,6 +18,7 @@ const FIT_TOLERANCE_RATIO = 4;
 const KERNEL_TOLERANCE_METERS = 2e-6;
 // The smallest usual draft angle.
 const MIN_DESIGNED_TILT_RADIANS = MathUtils.degToRad(0.5);
+const FLOAT64_TOLERANCE = 1e-9;
 
 /** The residual above which vertices are not on a fitted curve or surface. */
 export function getFitTolerance(coordinateErrorMeters) {
@@ -66,4 +67,15 @@ export function alignToPartAxis(fit) {
     angleRadians <= errorRadians &&
     angleRadians + errorRadians < MIN_DESIGNED_TILT_RADIANS;
   return isAligned ? {...fit, direction: axis, tiltErrors: []} : null;
+}
+
+/**
+ * As alignToPartAxis, for a line or plane through vertices. Equal coordinates
+ * round to one grid value, so a difference of a single step shows a real tilt.
+ */
+export function alignToGridAxis(fit) {
+  const {direction} = fit;
+  const isExact =
+    direction.clone().round().distanceTo(direction) < FLOAT64_TOLERANCE;
+  return isExact ? alignToPartAxis(fit) : null;
 }

@@ -1,10 +1,8 @@
-import {alignToPartAxis} from './fitErrors';
-
 /** The fit of a line whose `start` and `end` are each within `errorMeters` of it. */
 export function fitLine(start, end, errorMeters) {
   const lengthMeters = start.distanceTo(end);
   const direction = end.clone().sub(start).normalize();
-  const line = {
+  return {
     origin: start.clone().lerp(end, 0.5),
     direction,
     lengthMeters,
@@ -15,5 +13,4 @@ export function fitLine(start, end, errorMeters) {
       direction.clone().multiplyScalar((2 * errorMeters) / lengthMeters),
     ],
   };
-  return alignToPartAxis(line) ?? line;
 }

@@ -1,6 +1,6 @@
 import {maxBy} from 'es-toolkit';
 import {boundUnknowns} from './boundUnknowns';
-import {alignToPartAxis, getFitTolerance, getVertexError} from './fitErrors';
+import {alignToGridAxis, getFitTolerance, getVertexError} from './fitErrors';
 import {getAxialOffset, getRadialOffset, samplePoints} from './pointSets';
 import {solveLeastSquares} from './solveLeastSquares';
 
@@ -52,5 +52,5 @@ export function fitPlane(points, coordinateErrorMeters) {
     offsetErrorMeters: heightError + errors.misfit,
     tiltErrors: [u.multiplyScalar(slopeErrorU), v.multiplyScalar(slopeErrorV)],
   };
-  return alignToPartAxis(plane) ?? plane;
+  return alignToGridAxis(plane) ?? plane;
 }

@@ -1,6 +1,7 @@
 export {fitCircle, measureSweep, MIN_CIRCLE_POINT_COUNT} from './fitCircle';
 export {fitCylinder, fitCylinderAlong} from './fitCylinder';
 export {
+  alignToGridAxis,
   alignToPartAxis,
   getDirectionError,
   getFitTolerance,

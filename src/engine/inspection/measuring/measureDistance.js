@@ -70,12 +70,27 @@ export function measureSkewDistance(first, second) {
         getPositionError(shape, ends[index]) +
         FLOAT32_EPSILON * ends[index].distanceTo(shape.origin),
     ),
-    turnErrorMeters:
-      sumBy(shapes, shape => getOffsetTurnError(shape, offset)) /
-      normal.length(),
+    turnErrorMeters: getSkewTurnError(first, second, offset),
     ends,
     isBeyondWalls,
   });
+}
+
+/** How far the tilts of two skew lines can move their `offset` along one CAD axis. */
+function getSkewTurnError(first, second, offset) {
+  const normal = first.direction.clone().cross(second.direction);
+  // A line's tilt turns `offset` about the other line.
+  const getShift = (line, otherLine) =>
+    otherLine.direction
+      .clone()
+      .cross(normal)
+      .multiplyScalar(getOffsetTurnError(line, offset) / normal.lengthSq());
+  const shifts = [getShift(first, second), getShift(second, first)];
+  return Math.max(
+    ...['x', 'y', 'z'].map(axis =>
+      sumBy(shifts, shift => Math.abs(shift[axis])),
+    ),
+  );
 }
 
 /** The point nearest to `point` on the plane, line or point of `shape`. */

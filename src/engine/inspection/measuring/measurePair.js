@@ -73,7 +73,8 @@ function measureAngle(first, second, errorRadians) {
 /** Two edges lead with their angle. An axis leads with its distance, if it has one. */
 function measureCrossingLines(first, second, angle) {
   const distance = measureSkewDistance(first, second);
-  if (isZeroLength(distance)) {
+  // Nearly parallel lines meet so far away that only their angle is known.
+  if (isZeroLength(distance) || distance.lengthMeters <= distance.errorBound) {
     return angle;
   }
   return isAxis(first) || isAxis(second)

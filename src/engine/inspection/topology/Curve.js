@@ -1,7 +1,8 @@
 import {once, sumBy} from 'es-toolkit';
-import {Box3, Vector3} from 'three';
+import {Box3, MathUtils, Vector3} from 'three';
 import {CHORD_ERROR_METERS} from '../accuracy';
 import {
+  alignToGridAxis,
   fitCircle,
   fitLine,
   getFitTolerance,
@@ -11,6 +12,8 @@ import {
 } from '../fitting';
 
 const MAX_SAMPLE_COUNT = 256;
+// The export's curves turn by about 6° at each vertex.
+const MAX_EXPORTED_TURN_RADIANS = MathUtils.degToRad(10.5);
 
 /**
  * A polyline in the part frame, from corner to corner or closed. `listFaces`
@@ -65,15 +68,30 @@ export class Curve {
       face.isBentBetween(...this.ends),
     );
     const {offsetErrorMeters} = this.getCorner(0);
-    return fitLine(
+    const line = fitLine(
       ...this.ends,
       offsetErrorMeters + (isChord ? CHORD_ERROR_METERS : 0),
     );
+    return alignToGridAxis(line) ?? line;
   }
 
   /** The fit of a circle, or null if the curve is neither a circle nor an arc. */
   computeCircle() {
-    return fitCircle(this.samples, this.coordinateErrorMeters);
+    const circle = fitCircle(this.samples, this.coordinateErrorMeters);
+    if (circle && this.canBePolygon()) {
+      circle.sizeErrorMeters = circle.radiusMeters;
+    }
+    return circle;
+  }
+
+  /** On a flat sheet, no curved face tells a coarse circle from a regular polygon. */
+  canBePolygon() {
+    const [a, b, c] = this.points;
+    return (
+      c !== undefined &&
+      b.clone().sub(a).angleTo(c.clone().sub(b)) > MAX_EXPORTED_TURN_RADIANS &&
+      !this.listFaces().some(face => face.isCurved)
+    );
   }
 
   /**

@@ -1,5 +1,6 @@
 import {CHORD_ERROR_METERS} from '../accuracy';
 import {
+  alignToPartAxis,
   fitLine,
   getAcuteAngle,
   getAxialOffset,
@@ -92,8 +93,9 @@ export class CutCurve extends Curve {
       this.getLinePoint(0).offsetErrorMeters,
       this.getLinePoint(1).offsetErrorMeters,
     );
+    const line = fitLine(start.origin, end.origin, errorMeters);
     return {
-      ...fitLine(start.origin, end.origin, errorMeters),
+      ...(alignToPartAxis(line) ?? line),
       sizeErrorMeters: start.offsetErrorMeters + end.offsetErrorMeters,
     };
   }

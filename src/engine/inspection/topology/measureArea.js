@@ -153,6 +153,9 @@ function listSideCorrections(face) {
     }
   });
 
+  const bulgeErrorRatio = face.listCurves().some(curve => curve.canBePolygon())
+    ? 1
+    : BULGE_ERROR_RATIO;
   return sides.map(({startIndex, endIndex, length, direction}) => {
     const curvatures = [startIndex, endIndex]
       .filter(index => curvatureByVertex.has(index))
@@ -166,7 +169,7 @@ function listSideCorrections(face) {
     return {
       bulgeArea,
       errorArea:
-        length * sideErrorMeters + BULGE_ERROR_RATIO * Math.abs(bulgeArea),
+        length * sideErrorMeters + bulgeErrorRatio * Math.abs(bulgeArea),
     };
   });
 }
