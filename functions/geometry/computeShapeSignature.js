@@ -2,6 +2,9 @@ import {Matrix3, Vector3} from 'three';
 import {FACE_SHAPE_UNIT_METERS} from '../shared/geometryPackage.js';
 import {findPrincipalAxes} from './findPrincipalAxes.js';
 
+// Float32 rounding decides the direction of a much smaller face.
+const MIN_ORIENTED_RADIUS_METERS = 0.0005;
+
 /** The integrals of 1, p and p * transpose(p) over a surface. */
 class SurfaceIntegrals {
   area = 0;
@@ -79,14 +82,34 @@ function integrateFaces(primitives, {triangleFaces, faceCount}, origin) {
   return {faces: faces.filter(face => face.area > 0), volume};
 }
 
+function getTrace(elements) {
+  return elements[0] + elements[4] + elements[8];
+}
+
 function describeFace(face, partCentroid) {
-  const {elements} = face.getCovariance();
-  const variance = Math.max(elements[0] + elements[4] + elements[8], 0);
+  const variance = Math.max(getTrace(face.getCovariance().elements), 0);
   return [
     ...face.getCentroid().sub(partCentroid).toArray(),
     Math.sqrt(variance),
     Math.sqrt(face.area),
   ].map(meters => Math.round(meters / FACE_SHAPE_UNIT_METERS));
+}
+
+/**
+ * The sum of the faces' covariance matrices, each scaled to a trace of about 1. A
+ * cross hole that turns about its shaft changes this, and none of the `faceShapes`.
+ */
+function sumFaceOrientations(faces) {
+  const sums = new Array(9).fill(0);
+  for (const face of faces) {
+    const {elements} = face.getCovariance();
+    const scale = getTrace(elements) + MIN_ORIENTED_RADIUS_METERS ** 2;
+    elements.forEach((value, index) => {
+      sums[index] += value / scale;
+    });
+  }
+  // Adding 0 turns -0 into 0, as JSON does.
+  return sums.map(sum => Math.round(sum * 100) / 100 + 0);
 }
 
 /**
@@ -113,6 +136,7 @@ export function computeShapeSignature(
     centroid: centroid.clone().add(origin).toArray(),
     principalMoments: principalAxes.map(({moment}) => Math.max(moment, 0)),
     principalAxes: principalAxes.map(({axis}) => axis),
+    faceOrientations: sumFaceOrientations(faces),
     faceShapes: new Int32Array(
       faces.flatMap(face => describeFace(face, centroid)),
     ),

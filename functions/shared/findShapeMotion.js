@@ -1,4 +1,4 @@
-import {Matrix4, Quaternion, Vector3} from 'three';
+import {Matrix3, Matrix4, Quaternion, Vector3} from 'three';
 import {FACE_SHAPE_STRIDE, FACE_SHAPE_UNIT_METERS} from './geometryPackage.js';
 
 // Above the effect of another tessellation, and below a 0.25 mm radius change.
@@ -6,6 +6,9 @@ const TOLERANCE_METERS = 0.0001;
 const AREA_ROOT_TOLERANCE_RATIO = 0.001;
 // A face nearer than this to the centroid or to an axis gives no direction.
 const MIN_ANCHOR_DISTANCE_METERS = 0.0005;
+// A quarter turn of one elongated face changes `faceOrientations` by up to 1.
+const ORIENTATION_TOLERANCE = 0.05;
+const ORIENTATION_TOLERANCE_PER_FACE = 0.002;
 
 function listFaces({faceShapes}) {
   const values = Array.from(
@@ -145,11 +148,26 @@ function areMomentsAligned(previous, next, rotation) {
   });
 }
 
+function areOrientationsAligned(previous, next, rotation) {
+  const faceCount = previous.faceShapes.length / FACE_SHAPE_STRIDE;
+  const tolerance =
+    ORIENTATION_TOLERANCE + faceCount * ORIENTATION_TOLERANCE_PER_FACE;
+  const basis = new Matrix3().setFromMatrix4(rotation);
+  const {elements} = new Matrix3()
+    .fromArray(previous.faceOrientations)
+    .premultiply(basis)
+    .multiply(basis.clone().transpose());
+  return elements.every(
+    (value, index) =>
+      Math.abs(value - next.faceOrientations[index]) <= tolerance,
+  );
+}
+
 /**
  * Compares two shape signatures. Returns the rigid Matrix4 that takes the
  * `previous` shape to the `next` in the part's frame, or null if any face
- * differs by more than 0.1 mm. A mirror image is another shape. Of the motions
- * that fit a symmetric part, it returns the one nearest to `preferredRotation`.
+ * differs by more than 0.1 mm or has turned. A mirror image is another shape. Of the
+ * motions that fit a symmetric part, it returns the one nearest to `preferredRotation`.
  */
 export function findShapeMotion(
   previous,
@@ -170,6 +188,7 @@ export function findShapeMotion(
   )) {
     if (
       areMomentsAligned(previous, next, rotation) &&
+      areOrientationsAligned(previous, next, rotation) &&
       areFacesAligned(faces, rotation)
     ) {
       const centroid = new Vector3(...previous.centroid).applyMatrix4(rotation);

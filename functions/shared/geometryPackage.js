@@ -37,7 +37,7 @@ const FORMAT = {
 };
 const FRAME_STRIDE = 7;
 const COUNT_STRIDE = 7;
-const SIGNATURE_STRIDE = 17;
+const SIGNATURE_STRIDE = 26;
 const TRANSLUCENT_FLAG = 1;
 const CLOSED_FLAG = 2;
 const TEXTURED_FLAG = 4;
@@ -123,6 +123,7 @@ export function writeGeometryPackage(entries) {
         ...signature.centroid,
         ...signature.principalMoments,
         ...signature.principalAxes.flat(),
+        ...signature.faceOrientations,
       ]),
     ),
     faceShapeLengths: Uint32Array.from(
@@ -172,6 +173,9 @@ function createSignatureReader({signatures, faceShapes}) {
         readVector(signatures, offset + 11),
         readVector(signatures, offset + 14),
       ],
+      faceOrientations: Array.from(
+        signatures.subarray(offset + 17, offset + 26),
+      ),
       faceShapes: readFaceShapes(Int32Array, faceShapeLength),
     };
   };

@@ -6,7 +6,8 @@ export function hasSameSignature(
   return (
     Boolean(first && second) &&
     first.areaSquareMeters === second.areaSquareMeters &&
-    first.centroid.every((value, axis) => value === second.centroid[axis]) &&
+    hasSameValues(first.centroid, second.centroid) &&
+    hasSameValues(first.faceOrientations, second.faceOrientations) &&
     first.faceShapes.length === second.faceShapes.length &&
     hasSameValues(first.faceShapes, second.faceShapes)
   );

@@ -1,6 +1,8 @@
 export {getAnchorsMidpoint} from './anchors';
 export {AnnotationLines} from './AnnotationLines';
-export {compareParts, compareRevisions} from './comparing/compareParts';
+export {compareParts, compareModels} from './comparing/compareParts';
+export {getPartSize} from './comparing/hasSameMesh';
+export {countCheckedParts} from './clearance/listCheckedParts';
 export {measureClearance} from './clearance/measureClearance';
 export {measureWallGaps} from './clearance/measureWallGaps';
 export {measureFeatures} from './measuring/measureFeatures';
@@ -18,4 +20,3 @@ export {
 } from './sectionPlane';
 export {refineFeature, snapToFeature} from './snapping/snapToFeature';
 export {subscribeToPartChanges} from './subscribeToPartChanges';
-export {countCheckedParts} from './clearance/listCheckedParts';

@@ -3,7 +3,7 @@ import {
   FACE_SHAPE_UNIT_METERS,
 } from 'dryfit-functions/shared/geometryPackage';
 import {MathUtils, Vector3} from 'three';
-import {CHORD_ERROR_METERS} from '../accuracy';
+import {CHORD_ERROR_METERS, MAX_ANGLE_ERROR_DEGREES} from '../accuracy';
 import {getPartSize} from './hasSameMesh';
 
 // Float32 positions change a volume by up to about its area times this.
@@ -29,8 +29,8 @@ export function getRotationDegrees({elements: e}) {
 }
 
 /**
- * The `{distanceMeters, angleDegrees}` by which the centre of `geometry` moves, and the
- * part turns, between two part-to-model matrices.
+ * The `distanceMeters` by which the centre of `geometry` moves between two part-to-model
+ * matrices, and the `angleDegrees` by which the part turns. That is 0 if it `isMirrored`.
  */
 export function measureMotion(
   {shapeSignature, boundsMin, boundsMax},
@@ -40,15 +40,23 @@ export function measureMotion(
   const center = shapeSignature
     ? new Vector3(...shapeSignature.centroid)
     : new Vector3(...boundsMin).lerp(new Vector3(...boundsMax), 0.5);
+  const motion = previousMatrix.clone().invert().multiply(nextMatrix);
+  const isMirrored = motion.determinant() < 0;
   return {
     distanceMeters: center
       .clone()
       .applyMatrix4(previousMatrix)
       .distanceTo(center.applyMatrix4(nextMatrix)),
-    angleDegrees: getRotationDegrees(
-      previousMatrix.clone().invert().multiply(nextMatrix),
-    ),
+    angleDegrees: isMirrored ? 0 : getRotationDegrees(motion),
+    isMirrored,
   };
+}
+
+/** Whether a part is too narrow for its rounded face centroids to give its rotation. */
+export function isStudioAngleApproximate({shapeSignature}) {
+  const leverMeters = Math.sqrt(shapeSignature.principalMoments[1]);
+  const errorDegrees = MathUtils.radToDeg(FACE_SHAPE_UNIT_METERS / leverMeters);
+  return errorDegrees > MAX_ANGLE_ERROR_DEGREES;
 }
 
 /** Whether flat faces bound the part at both ends of an axis. A curved one can pass its mesh. */

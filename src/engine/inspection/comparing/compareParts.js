@@ -12,12 +12,12 @@ import {compareShapes} from './compareShapes';
  */
 
 /**
- * A generator for runInSlices that lists the PartChanges between two revisions, each
+ * A generator for runInSlices that lists the PartChanges between two models, each
  * `{batchedModel, partTree}`. Parts are matched by id.
  * - `renamedIds` maps ids of `previous` to ids of `next`.
  * - `fullGeometries` maps a drawn PartGeometry to a replacement with a signature.
  */
-export function* compareRevisions(
+export function* compareModels(
   previous,
   next,
   {renamedIds = {}, fullGeometries} = {},
@@ -67,8 +67,8 @@ export function* compareRevisions(
   return changes;
 }
 
-/** As compareRevisions, with only the parts that have changed or appear to. */
+/** As compareModels, with only the parts that have changed or appear to. */
 export function* compareParts(previous, next, renamedIds) {
-  const changes = yield* compareRevisions(previous, next, {renamedIds});
+  const changes = yield* compareModels(previous, next, {renamedIds});
   return changes.filter(change => change.kind);
 }

@@ -5,26 +5,22 @@ import {
   createTestModel,
   createTubeGeometry,
 } from '../../model/__fixtures__/testModels';
-import {compareRevisions} from './compareParts';
+import {compareModels} from './compareParts';
+import {createTestAssets} from '../__fixtures__/testAssets';
 import {createPrismGeometry, listArcPoints} from '../__fixtures__/testProfiles';
 
-async function createRevision(partsById) {
-  const ids = Object.keys(partsById);
-  return {
-    batchedModel: await createTestModel(Object.values(partsById)),
-    partTree: {
-      prepareIds: () => [],
-      getPartId: index => ids[index],
-      getPartIndex: id => ids.indexOf(id),
-    },
-  };
+async function createAssets(partsById) {
+  return createTestAssets(
+    await createTestModel(Object.values(partsById)),
+    Object.keys(partsById),
+  );
 }
 
 async function listChanges(previousParts, nextParts, renamedIds) {
-  const revisions = await Promise.all(
-    [previousParts, nextParts].map(createRevision),
+  const models = await Promise.all(
+    [previousParts, nextParts].map(createAssets),
   );
-  return runInSlices(compareRevisions(...revisions, {renamedIds}));
+  return runInSlices(compareModels(...models, {renamedIds}));
 }
 
 function createTube(innerDiameter) {
@@ -64,6 +60,15 @@ test('lists a part that a mate has moved', async () => {
   ).toMatchObject([{kind: 'moved'}]);
 });
 
+test('lists two swapped instances as moved', async () => {
+  const [left, right] = [{}, {position: [2, 0, 0]}];
+  const move = {kind: 'moved', amount: {distanceMeters: expect.closeTo(2, 6)}};
+
+  expect(
+    await listChanges({a: left, b: right}, {a: right, b: left}),
+  ).toMatchObject([move, move]);
+});
+
 test('lists a part that has moved within its Part Studio', async () => {
   const box = createBoxGeometry();
   const geometry = {
@@ -78,7 +83,7 @@ test('lists a part that has moved within its Part Studio', async () => {
   ]);
 });
 
-test('does not take the rounding of moved vertices for a new shape', async () => {
+test('lists a moved part as moved although its vertices round differently', async () => {
   const createDisc = center => ({
     geometry: createPrismGeometry(
       [
@@ -136,6 +141,7 @@ test('measures how far a mate has moved a part', async () => {
   expect(amount).toEqual({
     distanceMeters: expect.closeTo(0.02, 6),
     angleDegrees: 0,
+    isMirrored: false,
   });
 });
 

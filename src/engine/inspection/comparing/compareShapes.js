@@ -4,16 +4,20 @@ import {isSimplified} from '../accuracy';
 import {hasSameSignature} from '../hasSameSignature';
 import {
   getRotationDegrees,
+  isStudioAngleApproximate,
   measureMotion,
   measureReshaping,
 } from './changeAmounts';
 import {hasSameMesh, hasSameSize} from './hasSameMesh';
+import {hasStationaryFaces} from './hasStationaryFaces';
 
 // Onshape's mate solver repeats a position only to about this precision.
 const MATRIX_TOLERANCE = 2e-6;
 // Another tessellation of one shape shifts its centroid by less.
 const MIN_STUDIO_MOVE_METERS = 5e-5;
 const MIN_ROTATION_DEGREES = 0.01;
+// A smaller rotation can leave the faces near its axis in place, within rounding.
+const MIN_SYMMETRY_DEGREES = 10;
 const MIN_VOLUME_CHANGE_RATIO = 1e-4;
 
 function hasSameMatrix(previous, next) {
@@ -42,10 +46,25 @@ function isSlightlyResized(previous, next, motion) {
   );
 }
 
+/**
+ * As findShapeMotion. A hole that moves to its mirror position gives a rotated copy of
+ * a symmetric plate, but the other faces stay, so that counts as another shape.
+ */
+function findSignatureMotion(previous, next, preferredRotation) {
+  const motion = findShapeMotion(previous, next, preferredRotation);
+  const isRotation = matrix =>
+    matrix && getRotationDegrees(matrix) >= MIN_SYMMETRY_DEGREES;
+  if (!isRotation(motion) || !hasStationaryFaces(previous, next)) {
+    return motion;
+  }
+  const smallestMotion = findShapeMotion(previous, next);
+  return isRotation(smallestMotion) ? null : smallestMotion;
+}
+
 /** The motion of a shape within its Part Studio, or null if the shape has changed. */
 function* findStudioMotion(previous, next, preferredRotation) {
   if (previous.shapeSignature && next.shapeSignature) {
-    const motion = findShapeMotion(
+    const motion = findSignatureMotion(
       previous.shapeSignature,
       next.shapeSignature,
       preferredRotation,
@@ -60,7 +79,7 @@ function* findStudioMotion(previous, next, preferredRotation) {
     : null;
 }
 
-/** What is known of two geometries, which all their instances share. */
+/** The cached comparison of two geometries, which all their instances share. */
 function getCacheEntry(motionCache, previous, next) {
   if (motionCache.get(previous)?.next !== next) {
     const isUnchanged = previous === next || hasSameSignature(previous, next);
@@ -80,7 +99,7 @@ function needsSignature(geometries, motion) {
 }
 
 /**
- * A generator that compares one part in two revisions, each `{batchedModel, partIndex,
+ * A generator that compares one part in two models, each `{batchedModel, partIndex,
  * geometry}`. Returns the `kind`, `amount` and `uncertainty` of its PartChange, or null
  * if it is unchanged. `motionCache` is a Map that the calls of one comparison share.
  */
@@ -124,13 +143,16 @@ export function* compareShapes(previous, next, motionCache) {
   }
   const motion = motionsByRotation[key];
   const change = motion
-    ? describeMotion(
-        measureMotion(
+    ? describeMotion({
+        ...measureMotion(
           previous.geometry,
           previousMatrix,
           nextMatrix.multiply(motion),
         ),
-      )
+        isAngleApproximate:
+          getRotationDegrees(motion) >= MIN_ROTATION_DEGREES &&
+          isStudioAngleApproximate(previous.geometry),
+      })
     : {kind: 'reshaped', amount: measureReshaping(...geometries)};
   return needsSignature(geometries, motion)
     ? {kind: change?.kind ?? null, uncertainty: 'unsigned'}

@@ -8,6 +8,7 @@ export function getPartSize({boundsMin, boundsMax}) {
   return boundsMax.map((max, axis) => max - boundsMin[axis]);
 }
 
+/** Whether the boxes of two PartGeometries have equal sides. */
 export function hasSameSize(first, second) {
   const secondSize = getPartSize(second);
   return getPartSize(first).every(

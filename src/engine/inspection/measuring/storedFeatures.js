@@ -36,7 +36,7 @@ function computeShapeHash({shapeSignature, boundsMin, boundsMax}) {
   if (!shapeSignature) {
     return null;
   }
-  const {faceShapes} = shapeSignature;
+  const {faceShapes, faceOrientations} = shapeSignature;
   const faceHashes = Int32Array.from(
     range(0, faceShapes.length, FACE_SHAPE_STRIDE),
     start => hashIntegers(faceShapes.slice(start, start + FACE_SHAPE_STRIDE)),
@@ -44,7 +44,8 @@ function computeShapeHash({shapeSignature, boundsMin, boundsMax}) {
   const bounds = [...boundsMin, ...boundsMax].map(meters =>
     Math.round(meters / FACE_SHAPE_UNIT_METERS),
   );
-  return hashIntegers([...bounds, ...faceHashes.sort()]);
+  const orientations = faceOrientations.map(value => Math.round(value * 100));
+  return hashIntegers([...bounds, ...orientations, ...faceHashes.sort()]);
 }
 
 function getPartSource(manifest, partIndex) {

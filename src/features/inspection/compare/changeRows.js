@@ -1,4 +1,4 @@
-import {compareRevisions} from '../../../engine/inspection';
+import {compareModels} from '../../../engine/inspection';
 import {processEach} from '../../../engine/model';
 import {CHANGE_KINDS} from './comparison';
 
@@ -20,10 +20,10 @@ function* addRepeatedNames({partTree}, repeatedNames) {
 /**
  * A generator that returns the PartChanges between two ModelAssets in the order of
  * CHANGE_KINDS, each with its `partId` and `name`. An uncertain one has the kind
- * 'uncompared'. `options` are those of compareRevisions.
+ * 'uncompared'. `options` are those of compareModels.
  */
 export function* listChangeRows(previous, next, options) {
-  const changes = yield* compareRevisions(previous, next, options);
+  const changes = yield* compareModels(previous, next, options);
   const repeatedNames = new Set();
   yield* addRepeatedNames(previous, repeatedNames);
   yield* addRepeatedNames(next, repeatedNames);

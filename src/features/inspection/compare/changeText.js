@@ -15,12 +15,16 @@ function roundLength(meters, units) {
   return parseFloat(formatLength(meters, units));
 }
 
-function describeMotion({distanceMeters, angleDegrees}, units) {
+function describeMotion(amount, units) {
+  const {distanceMeters, angleDegrees, isAngleApproximate, isMirrored} = amount;
+  const angle = isAngleApproximate
+    ? `≈ ${Number(angleDegrees.toFixed(angleDegrees < 1 ? 1 : 0))}`
+    : Number(angleDegrees.toFixed(1));
   const distance = roundLength(distanceMeters, units);
   const phrases = [
     distance > 0 && `moved ${distance} ${units}`,
-    angleDegrees >= MIN_SHOWN_ANGLE_DEGREES &&
-      `rotated ${Number(angleDegrees.toFixed(1))}°`,
+    angleDegrees >= MIN_SHOWN_ANGLE_DEGREES && `rotated ${angle}°`,
+    isMirrored && 'mirrored',
   ];
   return phrases.filter(Boolean).join(', ') || 'moved slightly';
 }

@@ -1,8 +1,8 @@
 import {describeChange} from './changeText';
 
-const createMove = (distanceMeters, angleDegrees) => ({
+const createMove = (distanceMeters, angleDegrees, flags) => ({
   kind: 'moved',
-  amount: {distanceMeters, angleDegrees},
+  amount: {distanceMeters, angleDegrees, ...flags},
 });
 const createSide = (previousMeters, nextMeters, isApproximate = false) => ({
   previousMeters,
@@ -19,6 +19,8 @@ test.each([
   ['moved 0.5 in', createMove(0.0127, 0), 'in'],
   ['rotated 90°', createMove(1e-7, 90.0001), 'mm'],
   ['moved 2.5 mm, rotated 22.5°', createMove(0.0025, 22.5), 'mm'],
+  ['rotated ≈ 37°', createMove(0, 37.2, {isAngleApproximate: true}), 'mm'],
+  ['moved 20 mm, mirrored', createMove(0.02, 0, {isMirrored: true}), 'mm'],
   ['moved slightly', createMove(1e-5, 0), 'mm'],
   ['300 → 260 mm', createReshaping([createSide(0.3, 0.26)], -1e-4), 'mm'],
   ['12 → 10.25 in', createReshaping([createSide(0.3048, 0.26035)]), 'in'],
