@@ -1,21 +1,24 @@
 import {processEach} from '../../model';
 import {CHORD_ERROR_METERS, isSimplified} from '../accuracy';
+import {visitNearPairs} from '../proximity/visitNearPairs';
 import {limitSteps} from './limitSteps';
 import {
   areCoincident,
   CONTACT_DEPTH_METERS,
+  createDeepTest,
   createTest,
   hasCadOverlap,
   hasOverlap,
   hasProbeInside,
   hasSurfaceInside,
 } from './partOverlap';
-import {visitNearPairs} from './visitNearPairs';
 
 // The first overlap decides the verdict, and further ones only colour parts. This
 // many steps take about a second on Hermes.
 const MAX_LISTING_STEP_COUNT = 28_000;
 const MAX_CURVED_STEP_COUNT = 30_000;
+// Further shallow overlaps beside a collision are only suspected.
+const MAX_CAD_TEST_COUNT = 12;
 const PARTS_PER_STEP = 200;
 
 /** Equal for a part and its counterpart in a copy or another version of its model. */
@@ -39,6 +42,7 @@ export class CollisionSearch {
     this.suspectedParts = new Set();
     // False if the search ended at a step limit, so that it may have missed overlaps.
     this.isComplete = true;
+    this.cadTestCount = 0;
   }
 
   hasFindings() {
@@ -143,10 +147,17 @@ export class CollisionSearch {
     if (parts.some(part => isSimplified(part.geometry))) {
       return null;
     }
-    // Only the overlap that decides the verdict is worth the cost of curved surfaces.
-    return (
-      this.collidingParts.size > 0 ||
-      (yield* limitSteps(hasCadOverlap(parts), MAX_CURVED_STEP_COUNT))
-    );
+    const deepTest = createDeepTest(parts);
+    if (yield* hasProbeInside(parts, deepTest)) {
+      return true;
+    }
+    if (
+      this.collidingParts.size > 0 &&
+      this.cadTestCount >= MAX_CAD_TEST_COUNT
+    ) {
+      return (yield* hasSurfaceInside(parts, deepTest)) || null;
+    }
+    this.cadTestCount++;
+    return yield* limitSteps(hasCadOverlap(parts), MAX_CURVED_STEP_COUNT);
   }
 }

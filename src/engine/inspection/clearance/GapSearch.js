@@ -1,10 +1,10 @@
 import {sumBy} from 'es-toolkit';
 import {Vector3} from 'three';
 import {CHORD_ERROR_METERS, getCoordinateError} from '../accuracy';
-import {FACET_TOLERANCE_METERS} from './listFacets';
-import {MeshNode} from './MeshNode';
-import {searchTriangles} from './searchTriangles';
-import {visitNearPairs} from './visitNearPairs';
+import {FACET_TOLERANCE_METERS} from '../proximity/listFacets';
+import {MeshNode} from '../proximity/MeshNode';
+import {searchTriangles} from '../proximity/searchTriangles';
+import {visitNearPairs} from '../proximity/visitNearPairs';
 
 // A search skips geometry that could shorten the gap by less than its tolerance.
 const MESH_TOLERANCE_METERS = 4e-5;

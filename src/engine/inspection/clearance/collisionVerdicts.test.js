@@ -100,6 +100,22 @@ describe.each(Object.entries(ARRANGEMENTS))('%s', (_, createParts) => {
   });
 });
 
+test.each([
+  ['omits an exact Ø160 fit', 0, [0]],
+  ['lists a Ø160 fit that overlaps by 0.2 mm', 0.0002, [0, 1]],
+])('%s beside a deep collision', async (_, depth, expectedIndices) => {
+  const block = {size: CUBE_SIZE, position: [1, 0, 0]};
+  const models = await Promise.all(
+    ARRANGEMENTS['a shaft and a Ø160 hole'](depth).map(part =>
+      createTestModel([block, part]),
+    ),
+  );
+
+  const {collidingIndices} = await runInSlices(measureClearance(...models));
+
+  expect(collidingIndices).toEqual([expectedIndices, expectedIndices]);
+});
+
 test('reports 0.25 mm around a Ø19.5 shaft in a Ø20 hole', async () => {
   expect(
     await measurePair(ARRANGEMENTS['a shaft and a Ø20 hole'](-0.00025)),

@@ -1,5 +1,5 @@
 import {processEach} from '../../model';
-import {PlacedPart} from './PlacedPart';
+import {PlacedPart} from '../proximity/PlacedPart';
 
 const PARTS_PER_STEP = 100;
 

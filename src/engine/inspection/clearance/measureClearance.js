@@ -1,13 +1,13 @@
 import {Matrix4} from 'three';
 import {isSimplified, MAX_LENGTH_ERROR_METERS} from '../accuracy';
-import {BoxNode} from './BoxNode';
+import {BoxNode} from '../proximity/BoxNode';
+import {getBoxDistance} from '../proximity/distanceBounds';
+import {visitNearPairs} from '../proximity/visitNearPairs';
 import {CollisionSearch} from './CollisionSearch';
-import {getBoxDistance} from './distanceBounds';
 import {GapSearch} from './GapSearch';
 import {limitSteps} from './limitSteps';
 import {listCheckedParts} from './listCheckedParts';
 import {CONTACT_DEPTH_METERS} from './partOverlap';
-import {visitNearPairs} from './visitNearPairs';
 
 // Thousands of equally near curved faces would take longer to fit than a user waits.
 const MAX_REFINEMENT_STEP_COUNT = 8000;

@@ -1,7 +1,7 @@
 import {Box3, Plane, Vector3} from 'three';
 import {findOutermostVertex, getVertexPoint} from '../../model';
 import {isSimplified} from '../accuracy';
-import {getMinPlaneDistance} from './distanceBounds';
+import {getMinPlaneDistance} from '../proximity/distanceBounds';
 import {listCheckedParts} from './listCheckedParts';
 
 // Tracking detects only a patch of a wall, so a wall counts this far beyond it.

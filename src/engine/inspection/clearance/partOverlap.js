@@ -2,9 +2,9 @@ import {minBy} from 'es-toolkit';
 import {CHORD_ERROR_METERS, getCoordinateError} from '../accuracy';
 import {sampleIndices} from '../fitting';
 import {hasSameSignature} from '../hasSameSignature';
-import {MeshNode} from './MeshNode';
+import {MeshNode} from '../proximity/MeshNode';
+import {searchTriangles} from '../proximity/searchTriangles';
 import {areCrossing, findPointBehind} from './penetration';
-import {searchTriangles} from './searchTriangles';
 
 /*
  * Two PlacedParts overlap if a point of one is deeper inside the other than the
@@ -23,7 +23,10 @@ const CANDIDATE_DEPTH_RATIO = 1.05;
 
 const probesByPart = new WeakMap();
 
-/** On parts over 3 m, quantization alone can make touching faces overlap by the contact depth. */
+/**
+ * The `test` for two parts. Over 3 m its depth grows, because quantization alone
+ * can then make touching faces overlap by the contact depth.
+ */
 export function createTest(parts, {isCurved = false} = {}) {
   const errorMeters =
     getCoordinateError(parts[0].geometry) +
@@ -32,6 +35,12 @@ export function createTest(parts, {isCurved = false} = {}) {
     depthMeters: Math.max(CONTACT_DEPTH_METERS, 2 * errorMeters),
     isCurved,
   };
+}
+
+/** A `test` on the meshes, at a depth that tessellation cannot explain. */
+export function createDeepTest(parts) {
+  const {depthMeters} = createTest(parts);
+  return {depthMeters: depthMeters + 2 * CHORD_ERROR_METERS, isCurved: false};
 }
 
 /** Whether the parts are one shape in one pose. This also holds for sheets, and at any detail. */
@@ -185,14 +194,9 @@ export function* hasOverlap(parts, test) {
  */
 export function* hasCadOverlap(parts) {
   const curvedTest = createTest(parts, {isCurved: true});
-  const deepTest = {
-    depthMeters: curvedTest.depthMeters + 2 * CHORD_ERROR_METERS,
-    isCurved: false,
-  };
   return (
-    (yield* hasProbeInside(parts, deepTest)) ||
     (yield* hasProbeInside(parts, curvedTest)) ||
-    (yield* hasSurfaceInside(parts, deepTest)) ||
+    (yield* hasSurfaceInside(parts, createDeepTest(parts))) ||
     (yield* hasSurfaceInside(parts, curvedTest))
   );
 }

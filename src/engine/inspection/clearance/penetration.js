@@ -1,5 +1,5 @@
-// Triangles that meet at less than 30° can be two tessellations of one surface.
-const MAX_CROSSING_COSINE = Math.cos(Math.PI / 6);
+// Triangles that meet at less than 30° can be two tessellations of one curved surface.
+const MIN_SHALLOW_COSINE = Math.cos(Math.PI / 6);
 
 function getHeight({normal, constant}, point) {
   return normal.dot(point) + constant;
@@ -45,18 +45,21 @@ export function findPointBehind(triangle, other, depthMeters) {
 
 /** Whether two PartTriangles cross so far that no move of `depthMeters` separates them. */
 export function areCrossing(first, second, depthMeters) {
+  const firstNormal = first.getPlane().normal;
+  const secondNormal = second.getPlane().normal;
+  const isShallow =
+    Math.abs(firstNormal.dot(secondNormal)) > MIN_SHALLOW_COSINE;
+  const minOverlapMeters =
+    depthMeters + (isShallow ? first.getMaxBulge() + second.getMaxBulge() : 0);
   const isOverlapDeep = axis => {
     const firstExtent = first.getExtent(axis);
     const secondExtent = second.getExtent(axis);
     return (
-      firstExtent.max - secondExtent.min > depthMeters &&
-      secondExtent.max - firstExtent.min > depthMeters
+      firstExtent.max - secondExtent.min > minOverlapMeters &&
+      secondExtent.max - firstExtent.min > minOverlapMeters
     );
   };
-  const firstNormal = first.getPlane().normal;
-  const secondNormal = second.getPlane().normal;
   return (
-    Math.abs(firstNormal.dot(secondNormal)) < MAX_CROSSING_COSINE &&
     isOverlapDeep(firstNormal) &&
     isOverlapDeep(secondNormal) &&
     listSideAxes(first, second).every(isOverlapDeep)

@@ -1,3 +1,4 @@
+/** The smallest distance between two boxes; 0 if they overlap. */
 export function getBoxDistance(first, second) {
   const x = Math.max(0, first.min.x - second.max.x, second.min.x - first.max.x);
   const y = Math.max(0, first.min.y - second.max.y, second.min.y - first.max.y);

@@ -1,4 +1,4 @@
-// Reads `bvhNodes`, which docs/formats.md describes. A node is named by its offset:
+// Reads `bvhNodes`, which docs/formats.md describes. A node is identified by its offset:
 // six floats of bounds in grid steps, and then two words. three-mesh-bvh's own
 // traversals cannot pause between frames, and copy each node's box.
 const NODE_STRIDE = 8;
@@ -13,14 +13,17 @@ export function getNodeBounds({bvhNodes}) {
   );
 }
 
+/** Whether the node at `offset` holds triangles instead of two children. */
 export function isLeafNode({bvhNodes}, offset) {
   return bvhNodes[offset + 7] >>> 16 === LEAF_FLAG;
 }
 
+/** The offset of an inner node's first child. */
 export function getLeftChild(offset) {
   return offset + NODE_STRIDE;
 }
 
+/** The offset of an inner node's second child. */
 export function getRightChild({bvhNodes}, offset) {
   return offset + bvhNodes[offset + 6] * NODE_STRIDE;
 }
