@@ -72,8 +72,8 @@ function measureKernelGap(parts, shaftPose) {
     .setFromMatrixPosition(shaftPose)
     .multiplyScalar(1000);
   return queryKernel(
-    parts.map(part => part.design),
-    {clearancePose: shaftPose.elements},
+    parts,
+    {shaftPose: shaftPose.elements},
     (plate, shaft) =>
       measureDistanceBetween(
         plate,
@@ -84,7 +84,7 @@ function measureKernelGap(parts, shaftPose) {
   );
 }
 
-async function takeReading(seed) {
+async function measureScene(seed) {
   const random = new Random(FIRST_SEED + seed);
   const parts = [
     await loadKernelPart(generateDesign(2 * seed)),
@@ -117,7 +117,7 @@ async function takeReading(seed) {
 
 beforeAll(async () => {
   for (const seed of range(DESIGN_COUNT / 2)) {
-    readings.push(await takeReading(seed));
+    readings.push(await measureScene(seed));
   }
 }, 600_000);
 

@@ -41,22 +41,16 @@ function moveDesign(design, random) {
   };
 }
 
-async function buildRevision(partsById, matricesById, detailLevel) {
+async function buildAssets(partsById, matricesById, detailLevel) {
   const ids = Object.keys(partsById);
-  return {
-    batchedModel: await buildModel(
-      ids.map(id => ({
-        ...partsById[id],
-        partToModelMatrix: matricesById[id],
-        detailLevel,
-      })),
-    ),
-    partTree: {
-      prepareIds: () => [],
-      getPartId: index => ids[index],
-      getPartIndex: id => ids.indexOf(id),
-    },
-  };
+  const model = await buildModel(
+    ids.map(id => ({
+      ...partsById[id],
+      partToModelMatrix: matricesById[id],
+      detailLevel,
+    })),
+  );
+  return engine.createTestAssets(model, ids);
 }
 
 async function compareAssembly(seed) {
@@ -82,10 +76,10 @@ async function compareAssembly(seed) {
   const nextLevel = random.drawBoolean()
     ? level
     : random.drawItem(BUILT_DETAIL_LEVELS);
-  const previous = await buildRevision(previousParts, matrices, level);
-  const next = await buildRevision(nextParts, matrices, nextLevel);
+  const previous = await buildAssets(previousParts, matrices, level);
+  const next = await buildAssets(nextParts, matrices, nextLevel);
   const changes = await engine.runInSlices(
-    engine.compareRevisions(previous, next),
+    engine.compareModels(previous, next),
   );
   const getId = ({previousIndex, nextIndex}) =>
     previous.partTree.getPartId(previousIndex) ??

@@ -3,39 +3,24 @@ import {
   drillHoles,
   extrudeDrawing,
 } from '../../dev/onshape/samples/shapes/basicShapes.js';
-import {
-  loadKernel,
-  meshSolid,
-} from '../../dev/onshape/samples/shapes/defineShape.js';
-import {buildModel} from './support/buildModel.js';
 import {engine} from './support/engine.js';
-import {expectFromAnyAngle} from './support/expectFromAnyAngle.js';
+import {
+  createExactLength,
+  expectFromAnyAngle,
+} from './support/expectFromAnyAngle.js';
 import {loadSample} from './support/loadSample.js';
+import {loadSolid} from './support/loadSolid.js';
 
 // Lengths in this file are millimetres in the part frame.
 
 const FRONT = [0, -1, 0];
 const RIGHT = [1, 0, 0];
 
-async function loadSolid(buildSolid) {
-  await loadKernel();
-  const mesh = meshSolid(buildSolid(), {
-    tolerance: 0.12,
-    angularTolerance: 0.4,
-  });
-  return {model: await buildModel([mesh])};
-}
-
 async function loadSectionedTube(section) {
   const sample = await loadSample('testShapes', 'Tube');
   const {model} = sample;
   model.setSectionPlane(engine.getSectionPlane(section, model.restBounds));
   return sample;
-}
-
-function createExactLength(quantity, millimeters) {
-  const lengthMeters = expect.closeTo(millimeters / 1000, 4);
-  return {quantity, lengthMeters, isApproximate: false};
 }
 
 function createComponents(...millimeters) {

@@ -9,17 +9,17 @@ import {
 } from '../../../functions/shared/geometryPackage.js';
 import {engine} from './engine.js';
 
-const MATERIAL = {color: [0.6, 0.6, 0.6, 1]};
+const DEFAULT_COLOR = [0.6, 0.6, 0.6, 1];
 
 /**
- * Resolves with the PartGeometry of each of `parts` (`{faces, detailLevel?}`) as the
- * phone reads it: exported in the synchronous layout, built and packed by the server.
+ * Resolves with the PartGeometry of each of `parts` as the phone reads it: exported
+ * in the synchronous layout, built and packed by the server.
  */
-export async function buildGeometries(parts) {
-  const bodies = parts.map(({faces}, index) => ({
+async function buildGeometries(parts) {
+  const bodies = parts.map(({faces, color = DEFAULT_COLOR}, index) => ({
     name: `Part ${index}`,
     partId: `J${index}`,
-    faces: faces.map(face => ({material: MATERIAL, ...face})),
+    faces: faces.map(face => ({material: {color}, ...face})),
   }));
   const partIds = bodies.map(body => body.partId);
   const exportedParts = await readExportedParts(writeGlb(bodies), partIds);
@@ -37,7 +37,7 @@ export async function buildGeometries(parts) {
   );
 }
 
-/** Resolves with a BatchedModel of `parts`: `{faces, partToModelMatrix?, detailLevel?}`. */
+/** Resolves with a BatchedModel of `parts`: `{faces, partToModelMatrix?, detailLevel?, color?}`. */
 export async function buildModel(parts) {
   return engine.createBatchedModel({
     geometries: await buildGeometries(parts),

@@ -39,3 +39,9 @@ export function expectFromAnyAngle(sample, targets, expected) {
     expect(engine.measureFeatures(features)).toMatchObject(expected);
   });
 }
+
+/** The expected fields of a length without ≈. */
+export function createExactLength(quantity, millimeters) {
+  const lengthMeters = expect.closeTo(millimeters / 1000, 4);
+  return {quantity, lengthMeters, isApproximate: false};
+}

@@ -29,7 +29,7 @@ function drawSeparatePose(random, parts) {
  */
 export async function generateScene(
   seed,
-  {drawShaftPose = drawSeparatePose, detailLevel} = {},
+  {drawShaftPose = drawSeparatePose} = {},
 ) {
   const random = new Random(DESIGN_COUNT + seed);
   const kernelParts = [
@@ -43,7 +43,6 @@ export async function generateScene(
   ];
   const parts = kernelParts.map((part, index) => ({
     ...part,
-    detailLevel,
     partToModelMatrix: part.designToPartMatrix
       .clone()
       .invert()

@@ -1,4 +1,5 @@
 import {deserialize, serialize} from 'node:v8';
+import {deserializeShape} from 'replicad';
 import {MathUtils, Matrix4, Vector3} from 'three';
 import {getCachedBytes} from '../../../../dev/onshape/diskCache.js';
 import {hashSources} from '../../../../dev/onshape/hashSources.js';
@@ -13,29 +14,41 @@ import {buildSolid} from './solids.js';
 
 const SOURCE_HASH = hashSources(import.meta.url);
 
-/**
- * Resolves with `computeResult(...solids)` for the replicad solids of `designs`.
- * The result is cached on disk under `designs` and `cacheKey`, which must identify
- * the computation and its other inputs.
- */
-export async function queryKernel(designs, cacheKey, computeResult) {
-  const fileName = `${deriveId(SOURCE_HASH, designs, cacheKey)}.oracle`;
+/** Caches `computeResult()` on disk. `cacheKey` must identify it and all its inputs. */
+async function getKernelResult(cacheKey, computeResult) {
+  const fileName = `${deriveId(SOURCE_HASH, ...cacheKey)}.oracle`;
   const bytes = await getCachedBytes(fileName, async () => {
     await loadKernel();
-    return serialize(computeResult(...designs.map(buildSolid)));
+    return serialize(computeResult());
   });
   return deserialize(bytes);
 }
 
 /**
- * Resolves with `{design, faces, entities, volumeCubicMeters, designToPartMatrix}`:
- * the kernel's mesh and exact geometry (see listEntities) in the part frame.
+ * Resolves with `computeResult(...solids)` for the replicad solids of kernel `parts`.
+ * The result is cached under `queryKey`, which must identify the computation and its
+ * other inputs. Reading a solid costs a twentieth of building it.
+ */
+export function queryKernel(parts, queryKey, computeResult) {
+  return getKernelResult([parts.map(part => part.design), queryKey], () =>
+    computeResult(...parts.map(part => deserializeShape(part.brepText))),
+  );
+}
+
+/**
+ * Resolves with `{design, faces, entities, volumeCubicMeters, brepText,
+ * designToPartMatrix}`: the kernel's mesh and exact geometry (see listEntities) in
+ * the part frame.
  */
 export async function loadKernelPart(design) {
-  const part = await queryKernel([design], 'part', solid => ({
-    ...meshSolid(solid, design.meshOptions),
-    entities: listEntities(solid),
-  }));
+  const part = await getKernelResult([[design], 'part'], () => {
+    const solid = buildSolid(design);
+    return {
+      brepText: solid.serialize(),
+      ...meshSolid(solid, design.meshOptions),
+      entities: listEntities(solid),
+    };
+  });
   const {axis, angleDegrees, translation} = design.studioPose;
   return {
     ...part,
