@@ -9,7 +9,7 @@ const RADIANS_PER_POINT = 0.012;
 
 /**
  * Keeps a part, or the whole model when `partId` is null, in front of the
- * camera. It writes only a draft, so the stored layout stays as it was.
+ * camera. It writes only a draft, so the stored layout is unchanged.
  */
 export class CameraAttachment {
   constructor({scene, node, partId}) {
@@ -91,7 +91,7 @@ export class CameraAttachment {
       .normalize();
   }
 
-  /** Returns the layout changes that show the attachment at the camera's present pose. */
+  /** Returns the layout changes that show the attachment at the camera's current pose. */
   getChanges() {
     const {node, partId, scene} = this;
     const parent = partId === null ? scene.spaceRoot : node.batchedModel;

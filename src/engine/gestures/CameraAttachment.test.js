@@ -35,7 +35,7 @@ describe('a long press', () => {
     ).toEqual(SCREEN_CENTER);
   });
 
-  test('lets a drag turn the part about its centre', async () => {
+  test('lets a drag rotate the part about its centre', async () => {
     const {performDrag, getPartScreenPoint, getPartWorldPoint} =
       await attachPart();
     const center = getPartWorldPoint('part2').toArray();
@@ -45,7 +45,7 @@ describe('a long press', () => {
     expectVectorCloseTo(getPartWorldPoint('part2'), center);
   });
 
-  test('can leave the part where it is', async () => {
+  test('commits the part transform with keepsTransform', async () => {
     const {controller, drawUntilIdle, getPartWorldPoint} = await attachPart();
     const attachedPoint = getPartWorldPoint('part2').toArray();
     controller.releaseAttachment({keepsTransform: true});

@@ -10,11 +10,11 @@ const ORBIT_RADIANS_PER_POINT = 0.008;
 const PINCH_SLOP_POINTS = 44;
 
 /**
- * Turns recognised touches into changes of a SpaceScene. A gesture writes
+ * Converts recognised touches to changes of a SpaceScene. A gesture writes
  * drafts while it runs and calls `delegate` once when it ends. Points are
  * `{x, y}` in the viewport.
  *
- * `delegate` answers `canEditLayout()`, `canAttachModel()`,
+ * `delegate` implements `canEditLayout()`, `canAttachModel()`,
  * `getActiveModelId()` and `isScaleLocked(modelId)`, and receives
  * `onSurfaceTap(point)`, `onSelect(hit|null)`, `onCommit(modelId, changes)`,
  * `onLockedPinch()` and `onAttachmentChange({modelId, partId}|null)`.
@@ -28,7 +28,7 @@ export class GestureController {
     this.drag = null;
     this.transform = null;
     this.cameraAttachment = null;
-    // The point of a running long press that has lifted nothing.
+    // The point of a running long press that has attached nothing.
     this.pendingTapPoint = null;
     scene.addEventListener('cameraUpdate', ({deltaMs}) => {
       this.updateAttachment(deltaMs);
@@ -91,7 +91,7 @@ export class GestureController {
     delegate.onAttachmentChange({modelId, partId});
   }
 
-  /** A completed long press that lifted nothing and moved nothing is a tap. */
+  /** A completed long press that attached nothing and moved nothing is a tap. */
   endLongPress(isCompleted) {
     const point = this.pendingTapPoint;
     this.pendingTapPoint = null;

@@ -98,7 +98,7 @@ describe('a drag', () => {
     expect(delegate.onCommit).toHaveBeenCalledTimes(1);
   });
 
-  test('returns the part when it is cancelled', async () => {
+  test('restores the part transform when it is cancelled', async () => {
     const gestures = await createTestGestures();
     const restPoint = gestures.getPartWorldPoint('part2');
     gestures.startDrag(gestures.selectPart('part2'), 80, 0);
@@ -107,7 +107,7 @@ describe('a drag', () => {
     expect(gestures.getPartWorldPoint('part2')).toEqual(restPoint);
   });
 
-  test('keeps the model where it is when a second finger follows', async () => {
+  test('is committed when a second finger follows', async () => {
     const gestures = await createTestGestures();
     gestures.startDrag(gestures.getPartScreenPoint('part0'), 120, 0);
     const draggedPoint = gestures.getPartWorldPoint('part0').toArray();
@@ -198,7 +198,7 @@ describe('two fingers', () => {
     expect(getLayout().rotationY).toBeCloseTo(-90, -1);
   });
 
-  test('keep the scale exact through the slight pinch in a twist', async () => {
+  test('keep the scale exact for a pinch inside the dead zone', async () => {
     const {performTransform, getLayout} = await createTestGestures({
       layout: {scale: 0.1},
     });

@@ -18,7 +18,7 @@ function tiltTowardsViewer(normal, viewDirection) {
 
 /**
  * Returns `getTranslation(worldRay)`: the movement perpendicular to `normal` of
- * a point grabbed `distanceMeters` along `startRay`. It is zero for `startRay`
+ * the point `distanceMeters` along `startRay`. It is zero for `startRay`
  * and stays bounded at and above the horizon.
  */
 export function createDragPlane({startRay, distanceMeters, normal}) {

@@ -4,7 +4,7 @@ import {MathUtils, Sphere, Vector3} from 'three';
 import {getWorldSphere} from '../scene';
 import {removeDeadZone} from './twoFingerTransform';
 
-// Fingers that pinch also twist, which would spoil a standard view.
+// Fingers that pinch also twist, which would rotate a standard view.
 const TWIST_DEAD_ZONE_RADIANS = MathUtils.degToRad(12);
 // In the model frame. From here, about 2 mm span the screen.
 const MIN_DISTANCE_METERS = 0.003;
@@ -39,7 +39,7 @@ function getDistanceLimits(boxes) {
 
 /** The point at which `worldRay` passes nearest to `boxes`, by alternating projection. */
 function findNearestRayPoint(worldRay, boxes, startPoint) {
-  const approaches = boxes.map(({node: {batchedModel}, bounds}) => {
+  const candidates = boxes.map(({node: {batchedModel}, bounds}) => {
     const rayPoint = startPoint.clone();
     const boxPoint = new Vector3();
     const worldToModelMatrix = batchedModel.matrixWorld.clone().invert();
@@ -53,7 +53,7 @@ function findNearestRayPoint(worldRay, boxes, startPoint) {
     }
     return {rayPoint, gapMeters: rayPoint.distanceTo(boxPoint)};
   });
-  return minBy(approaches, approach => approach.gapMeters).rayPoint;
+  return minBy(candidates, candidate => candidate.gapMeters).rayPoint;
 }
 
 /** The world point under a viewport point that misses the models, at the depth of the nearest. */

@@ -95,7 +95,7 @@ test('a pinch beside the far end of a beam magnifies that end by its ratio', asy
   expect(getHeight() / startHeight).toBeCloseTo(10, 0);
 });
 
-test('a slight twist keeps a standard view', async () => {
+test('a twist inside the dead zone keeps a standard view', async () => {
   const {scene, drawUntilIdle, performTransform} = await createTest3dGestures();
   scene.showStandardView('front');
   drawUntilIdle();

@@ -9,7 +9,7 @@ async function pressWhilePlacing() {
   return gestures;
 }
 
-test('a press that lifts nothing is a tap', async () => {
+test('a press that attaches nothing is a tap', async () => {
   const {controller, delegate} = await pressWhilePlacing();
   controller.endLongPress(true);
   expect(delegate.onSurfaceTap.mock.calls).toEqual([[POINT]]);
@@ -26,7 +26,7 @@ test.each([
   expect(delegate.onSurfaceTap).not.toHaveBeenCalled();
 });
 
-test('a press that lifts the model is not a tap', async () => {
+test('a press that attaches the model is not a tap', async () => {
   const {controller, delegate, getPartScreenPoint} = await createTestGestures();
   controller.handleLongPress(getPartScreenPoint('part0'));
   controller.releaseAttachment();

@@ -17,7 +17,7 @@ async function dragModelWithTool(toolDrag) {
   return {delegate, startPoint};
 }
 
-test('a drag that the tool takes goes to it instead of the model', async () => {
+test('a drag goes to the tool instead of the model if createDrag returns a handler', async () => {
   const toolDrag = {updateDrag: jest.fn(), endDrag: jest.fn()};
   const {delegate, startPoint} = await dragModelWithTool(toolDrag);
   expect(toolDrag.updateDrag).toHaveBeenLastCalledWith({
@@ -28,7 +28,7 @@ test('a drag that the tool takes goes to it instead of the model', async () => {
   expect(delegate.onCommit).not.toHaveBeenCalled();
 });
 
-test('a drag that the tool declines slides the model', async () => {
+test('a drag slides the model if createDrag returns null', async () => {
   const {delegate} = await dragModelWithTool(null);
   expect(delegate.onCommit).toHaveBeenCalledTimes(1);
 });

@@ -3,7 +3,7 @@ import {MathUtils} from 'three';
 import {clampScale, normalizeDegrees} from '../placement';
 
 // Fingers that pinch also twist a little, and the reverse. These dead zones
-// keep the unintended component exactly as it was.
+// leave the unintended component unchanged.
 const ROTATION_DEAD_ZONE_RADIANS = MathUtils.degToRad(4);
 const LOG_SCALE_DEAD_ZONE = Math.log(1.08);
 

@@ -2,7 +2,7 @@ import {BufferGeometry, Camera, Mesh} from 'three';
 
 import {createVariantMaterials} from '../model';
 
-// A link occupies the GL thread, so frames need room between two.
+// A link occupies the GL thread, so frames are drawn between two links.
 const COMPILE_INTERVAL_MS = 150;
 
 /**

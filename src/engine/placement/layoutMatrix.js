@@ -30,10 +30,12 @@ export function getAxisVector(axisName) {
   return new Vector3().fromArray(AXIS_VECTORS[axisName]);
 }
 
+/** Whether the unit vector `normal` is within 30° of horizontal. */
 export function isWallNormal(normal) {
   return Math.abs(normal.y) < 0.5;
 }
 
+/** Returns the rotation by `headingDegrees` about +Y. */
 export function getHeadingQuaternion(headingDegrees) {
   const angleRadians = MathUtils.degToRad(headingDegrees);
   return new Quaternion().setFromAxisAngle(UP, angleRadians);
@@ -62,6 +64,7 @@ function getSurfaceQuaternion(normal) {
   return createBasisQuaternion(levelNormal, DOWN);
 }
 
+/** Returns the orientation of a model in the space frame, from the fields of its Placement. */
 export function getModelToSpaceQuaternion({surfaceNormal, rotationY, upAxis}) {
   return getSurfaceQuaternion(surfaceNormal)
     .multiply(getHeadingQuaternion(rotationY))
@@ -89,7 +92,7 @@ export function getModelToSpaceMatrix(layout, target = new Matrix4()) {
   return composePivotMatrix({position, quaternion, scale, pivotPoint}, target);
 }
 
-/** A null `origin` gives the identity. */
+/** Returns the matrix of the space frame. A null `origin` gives the identity. */
 export function getSpaceToWorldMatrix(origin, target = new Matrix4()) {
   if (!origin) {
     return target.identity();

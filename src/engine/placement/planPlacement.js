@@ -35,7 +35,7 @@ export function getViewerHeadingDegrees(cameraQuaternion) {
 }
 
 /**
- * Rests one model on the surface at `hit`, facing the viewer. Returns the
+ * Places one model on the surface at `hit`, facing the viewer. Returns the
  * layout `changes`, and the `origin`, which is created at `hit` when null.
  */
 export function planModelPlacement({
@@ -86,7 +86,7 @@ export function planOriginPlacement({layout, hit, viewerHeadingDegrees}) {
 }
 
 /**
- * Returns the layout changes that stand a model to the right of
+ * Returns the layout changes that place a model to the right of
  * `placedModels` (`{layout, restBounds}` each), for the 3D view.
  */
 export function planAdjacentPlacement({layout, restBounds, placedModels}) {
@@ -112,7 +112,7 @@ export function planAdjacentPlacement({layout, restBounds, placedModels}) {
   return {offset, rotationY: 0, surfaceNormal, upAxis, pivotPoint};
 }
 
-/** Returns the layout changes that undo floating or sinking after a CAD edit, or null. */
+/** Returns the layout changes that restore surface contact after a CAD edit, or null. */
 export function planSurfaceContact({layout, restBounds}) {
   const correction = new Vector3()
     .subVectors(getPivotPoint(restBounds, layout.upAxis), layout.pivotPoint)

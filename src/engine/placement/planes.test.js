@@ -45,7 +45,7 @@ describe('raycastPlanes', () => {
     expectVectorCloseTo(hit.point, [0, 0.7, 0.5]);
   });
 
-  test('passes beside the outline of the desk', () => {
+  test('misses the desk outside its outline', () => {
     const hit = raycastPlanes(aimRay([3, 0, 0]), [FLOOR, createSquare(0.7)]);
     expectVectorCloseTo(hit.point, [3, 0, 0]);
   });
@@ -72,7 +72,7 @@ test('raycastFloor extends the lowest plane beyond its outline', () => {
 });
 
 describe('createMarkedWall', () => {
-  test('rises from the line between the two points', () => {
+  test('contains the vertical above the line between the two points', () => {
     const wall = markWall([-3, 0, 0], [-3, 0, 1]);
     const hit = raycastPlanes(aimRay([-3, 1.4, 0.5]), [wall]);
     expectVectorCloseTo(hit.point, [-3, 1.4, 0.5]);
