@@ -9,6 +9,11 @@ import {
 } from './support/fixtures.js';
 import {moveCamera} from './support/modelView.js';
 import {aimAtSurface, placeModel} from './support/space.js';
+import {
+  chooseViewOption,
+  locateModelPoints,
+  startIn3dView,
+} from './support/studioView.js';
 
 // From here, no edge of the bracket on the desk follows the pixel grid.
 const OBLIQUE_VIEW = {position: [-2.03, 0.98, 0.74], target: [-2, 0.8, 0.48]};
@@ -91,6 +96,32 @@ for (const glContext of ['ios', 'android']) {
     });
   });
 }
+
+test(
+  'a snapshot keeps the orthographic projection',
+  {tag: '@rendering'},
+  async ({startApp}) => {
+    const page = await startIn3dView(startApp, {
+      elementName: 'Tapped hole',
+      glContext: 'android',
+    });
+    await chooseViewOption(page, 'Orthographic');
+    await chooseViewOption(page, 'Front view');
+    const {data, width} = await captureCanvas(page);
+    const pixelsPerPoint = width / page.viewportSize().width;
+    // Beside a back edge of the block. In perspective, its front would cover both.
+    const points = await locateModelPoints(page, [
+      [19, 20, 12],
+      [21, 20, 12],
+    ]);
+    const alphas = points.map(({screenPoint}) => {
+      const x = Math.round(screenPoint.x * pixelsPerPoint);
+      const y = Math.round(screenPoint.y * pixelsPerPoint);
+      return data[(y * width + x) * 4 + 3];
+    });
+    expect(alphas).toEqual([255, 0]);
+  },
+);
 
 test(
   'the Android context has no samples and 16 depth bits',

@@ -3,6 +3,7 @@ import {expect, getButton, test} from './support/fixtures.js';
 import {openTool} from './support/inspection.js';
 import {selectPart} from './support/space.js';
 import {
+  chooseViewOption,
   readBrightnesses,
   readColors,
   setViewpoint,
@@ -140,18 +141,42 @@ test.describe('changes of appearance', {tag: '@rendering'}, () => {
     expect((await readShadowDepths(page)).ring).toBeLessThan(5);
   });
 
-  test('X-ray shows an edge behind a face', async ({startApp}) => {
-    const page = await startIn3dView(startApp, {elementName: 'Corner'});
-    await openTool(page, 'X-ray');
-    await setViewpoint(page, [-100, -350, 120], [70, 0, 40]);
+  test('the nearer pane dominates in the orthographic view', async ({
+    startApp,
+  }) => {
+    const page = await startIn3dView(startApp, {elementName: 'Panes'});
+    await chooseViewOption(page, 'Orthographic');
+    async function readRedExcess(viewLabel) {
+      await chooseViewOption(page, viewLabel);
+      const [[red, , blue]] = await readColors(page, [[0, 0, 50]]);
+      return red - blue;
+    }
 
-    // Across the back wall's far vertical edge.
-    const colors = await readColors(
-      page,
-      range(-10, 10).map(index => [80 + 0.2 * index, 10, 40]),
-    );
-
-    const greens = colors.map(color => color[1]);
-    expect(greens[0] - Math.min(...greens)).toBeGreaterThan(35);
+    expect(await readRedExcess('Front view')).toBeGreaterThan(60);
+    expect(await readRedExcess('Back view')).toBeLessThan(-60);
   });
+
+  for (const triangleCount of [24, 1_000_000]) {
+    test(`the X-ray for ${triangleCount} triangles shows an edge behind a face`, async ({
+      startApp,
+    }) => {
+      const page = await startIn3dView(startApp, {elementName: 'Corner'});
+      // The count alone selects the method, and software GL is slow on a real one.
+      await page.evaluate(count => {
+        const scene = window.preview.getScene();
+        scene.getBatchedModel(scene.getModelIds()[0]).triangleCount = count;
+      }, triangleCount);
+      await openTool(page, 'X-ray');
+      await setViewpoint(page, [-100, -350, 120], [70, 0, 40]);
+
+      // Across the back wall's far vertical edge.
+      const colors = await readColors(
+        page,
+        range(-10, 10).map(index => [80 + 0.2 * index, 10, 40]),
+      );
+
+      const greens = colors.map(color => color[1]);
+      expect(greens[0] - Math.min(...greens)).toBeGreaterThan(35);
+    });
+  }
 });

@@ -93,14 +93,26 @@ export async function runEntry({tubeCount}) {
 
   const callCounts = {};
   const parameters = [];
+  const undefinedArgumentCalls = [];
   const renderer = createRenderer({
     onCall(methodName, args) {
       callCounts[methodName] = (callCounts[methodName] ?? 0) + 1;
+      if (args.includes(undefined)) {
+        undefinedArgumentCalls.push(methodName);
+      }
       if (methodName === 'getParameter') {
         parameters.push(args[0]);
       }
     },
   });
   const drawCallCounts = renderEveryMode(model, renderer);
-  return {hit, measurement, gapMeters, drawCallCounts, callCounts, parameters};
+  return {
+    hit,
+    measurement,
+    gapMeters,
+    drawCallCounts,
+    callCounts,
+    parameters,
+    undefinedArgumentCalls,
+  };
 }

@@ -59,6 +59,11 @@ test('reads no GL parameter that expo-gl lacks', async () => {
   ).toEqual([]);
 });
 
+// The context has only expo-gl's constants, so any other one is undefined.
+test('passes no GL constant that expo-gl lacks', () => {
+  expect(result.undefinedArgumentCalls).toEqual([]);
+});
+
 test.each(['Buffer', 'Program', 'VertexArray'])(
   'deletes every %s that it created',
   kind => {

@@ -1,4 +1,5 @@
 import {Box3, Group, Matrix4, Vector3} from 'three';
+import {chooseXrayMode} from './chooseXrayMode';
 import {createDecalMeshes} from './createDecalMeshes';
 import {createMoveMatrix} from './createMoveMatrix';
 import {disposeDrawObject} from './drawObject';
@@ -9,13 +10,14 @@ import {PartMaterials} from './PartMaterials';
 import {PartFlag, readBox} from './PartTable';
 import {pickPart, pickParts} from './pickPart';
 import {RenderPasses} from './RenderPasses';
+import {XrayMode} from './shaders/declarations';
 
 const offset = new Vector3();
 const partBox = new Box3();
 
 /**
  * A CAD model in a few draw calls; see createBatchedModel. Its local frame is
- * the model frame: CAD axes, metres. "Rest" is the pose in CAD, without explode
+ * the model frame: CAD axes, metres. "At rest" means as in CAD, without explode
  * and manual moves. Every setter dispatches the event 'change'.
  */
 export class BatchedModel extends Group {
@@ -34,12 +36,12 @@ export class BatchedModel extends Group {
     this.partChangeCount = 0;
     // Increments whenever the section or X-ray changes.
     this.styleChangeCount = 0;
-    this.hiddenLayers = new Map();
     this.cadHiddenPartIndices = cadHiddenPartIndices;
     this.shownCadHiddenIndices = cadHiddenPartIndices;
     this.hasSelection = false;
     this.xrayReasons = new Set();
-    this.tintLayers = new Map();
+    this.xrayMode = XrayMode.OFF;
+    this.hasTints = false;
     this.decalMeshes = [];
     this.decalTextures = new Set();
     this.queryExplodedBounds = null;
@@ -165,13 +167,9 @@ export class BatchedModel extends Group {
     this.dispatchChange();
   }
 
-  /** A part is hidden while the `partIndices` of any layer hold it. */
-  setHiddenParts(partIndices, layerName = 'layout') {
-    this.hiddenLayers.set(layerName, Array.from(partIndices));
-    this.partTable.setFlag(
-      PartFlag.HIDDEN,
-      Array.from(this.hiddenLayers.values()).flat(),
-    );
+  /** Hides the parts in `partIndices`, and shows all others. */
+  setHiddenParts(partIndices) {
+    this.partTable.setFlag(PartFlag.HIDDEN, partIndices);
     this.shownCadHiddenIndices = this.cadHiddenPartIndices.filter(
       partIndex => !this.isPartHidden(partIndex),
     );
@@ -200,24 +198,14 @@ export class BatchedModel extends Group {
     this.updatePasses();
   }
 
-  /**
-   * Colours parts by a Map of part index to '#rrggbb'; null removes the layer.
-   * Where layers overlap, the one set last wins.
-   */
-  setPartTints(layerName, tints) {
-    this.tintLayers.delete(layerName);
-    if (tints) {
-      this.tintLayers.set(layerName, tints);
-    }
-    const tintedIndices = [];
-    this.tintLayers.forEach(layer =>
-      layer.forEach((hexColor, partIndex) => {
-        this.partTable.setTint(partIndex, hexColor);
-        tintedIndices.push(partIndex);
-      }),
+  /** Replaces the tints with a Map of part index to '#rrggbb'. */
+  setPartTints(colorsByPartIndex) {
+    colorsByPartIndex.forEach((hexColor, partIndex) =>
+      this.partTable.setTint(partIndex, hexColor),
     );
-    this.partTable.setFlag(PartFlag.TINTED, tintedIndices);
-    this.dispatchChange();
+    this.partTable.setFlag(PartFlag.TINTED, [...colorsByPartIndex.keys()]);
+    this.hasTints = colorsByPartIndex.size > 0;
+    this.updatePasses();
   }
 
   /** Fades the model as one layer against what is behind the canvas. */
@@ -240,7 +228,7 @@ export class BatchedModel extends Group {
     this.dispatchChange();
   }
 
-  /** Replaces the decals. The model disposes each `texture` when done with it. */
+  /** Replaces the decals. The model disposes of each `texture` that it drops. */
   setDecals(decals) {
     const textures = new Set(decals.map(decal => decal.texture));
     this.decalMeshes.forEach(disposeDrawObject);
@@ -283,13 +271,22 @@ export class BatchedModel extends Group {
   }
 
   updatePasses() {
-    const {isXray, hasSelection} = this;
-    if (isXray !== this.materials.isXray) {
-      this.materials.setXray(isXray);
+    const xrayMode = chooseXrayMode(this);
+    if (xrayMode !== this.xrayMode) {
+      this.xrayMode = xrayMode;
+      this.materials.setXrayMode(xrayMode);
       this.styleChangeCount++;
     }
-    const hasSection = this.sectionPlane !== null;
-    this.renderPasses.updatePasses({isXray, hasSelection, hasSection});
+    this.renderPasses.updatePasses({
+      xrayMode,
+      hasSelection: this.hasSelection,
+      hasSection: this.sectionPlane !== null,
+    });
+    this.dispatchChange();
+  }
+
+  dispatchStyleChange() {
+    this.styleChangeCount++;
     this.dispatchChange();
   }
 

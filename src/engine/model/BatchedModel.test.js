@@ -30,7 +30,7 @@ test('explodes a part away from the centre by 1.5 of its diagonals', async () =>
   expect(getPartPosition(model, 2)).toEqual([110 + 0.5 * 1.5 * 7, 0, 0]);
 });
 
-test('leaves a part at the centre in place when exploding', async () => {
+test('gives a part at the centre no explode offset', async () => {
   const model = await createRowOfThree();
 
   model.setExplode(1);
@@ -90,7 +90,7 @@ test('gives exploded bounds that equal the union of the parts', async () => {
   await fc.assert(property, {seed: 1});
 });
 
-test('turns a moved part about its own centre', async () => {
+test('rotates a moved part about its own centre', async () => {
   const model = await createRowOfThree();
 
   model.setPartTransform(2, {
@@ -114,7 +114,7 @@ test('adds explode to a manual move', async () => {
   expect(getPartPosition(model, 2)).toEqual([120.5, 5, 0]);
 });
 
-test('puts a moved part back exactly', async () => {
+test('restores the rest matrix exactly for a null transform', async () => {
   const model = await createRowOfThree();
 
   model.setPartTransform(0, {
@@ -134,12 +134,11 @@ test('includes a moved part in the drawn bounds', async () => {
   expect(model.getDrawnBounds().max.z).toBeCloseTo(53);
 });
 
-test('keeps a part hidden while any layer hides it', async () => {
+test('replaces the set of hidden parts', async () => {
   const model = await createRowOfThree();
 
   model.setHiddenParts([0, 1]);
-  model.setHiddenParts([1], 'comparison');
-  model.setHiddenParts([]);
+  model.setHiddenParts([1]);
 
   expect([0, 1, 2].map(index => model.isPartHidden(index))).toEqual([
     false,
@@ -155,5 +154,5 @@ test('stays in X-ray until its last reason ends', async () => {
   model.setXray('inspection', true);
   model.setXray('framing', false);
 
-  expect(model.materials.isXray).toBe(true);
+  expect(model.isXray).toBe(true);
 });

@@ -14,8 +14,10 @@ const BLUR_RATIO = 0.18;
 const MIN_HEIGHT_RATIO = 0.6;
 // Keeps the lowest and highest faces inside the map's depth range.
 const HEIGHT_MARGIN_RATIO = 0.005;
-// After the grid and before every model.
+// After the underlays and before every model.
 const RENDER_ORDER = -1;
+// The mean number of triangles that the map may add to each frame of an animation.
+const TRIANGLES_PER_FRAME = 100_000;
 
 const vertexShader = /* glsl */ `
 uniform mat4 modelViewMatrix;
@@ -77,18 +79,22 @@ export class ContactShadow extends Mesh {
     this.model = null;
     this.mapRenderer = null;
     this.mapChangeCount = null;
-    this.isUpdateDue = false;
+    this.frameChangeCount = null;
+    this.staleFrameCount = 0;
   }
 
   /** Call it again when the model's pose relative to the surface has changed. */
   setModel(model) {
     this.model = model;
+    // A rebuilt model would otherwise be unshaded for one frame.
+    this.heightMap.applyToModel(model);
     this.mapChangeCount = null;
   }
 
   /**
-   * The map is drawn one frame after a change. A model's first frame therefore
-   * does not wait for it, and an animation draws it in every second frame.
+   * The map is drawn one frame after a change, so a model's first frame does not
+   * wait for it. An animation draws it in every second frame, or less often for a
+   * model of many triangles.
    */
   onBeforeRender(renderer) {
     const {model} = this;
@@ -99,12 +105,17 @@ export class ContactShadow extends Mesh {
     ) {
       return;
     }
-    if (this.isUpdateDue) {
+    const isAnimating = model.shapeChangeCount !== this.frameChangeCount;
+    const isWithinBudget =
+      model.triangleCount <= (this.staleFrameCount + 1) * TRIANGLES_PER_FRAME;
+    this.frameChangeCount = model.shapeChangeCount;
+    if (this.staleFrameCount > 0 && (isWithinBudget || !isAnimating)) {
+      this.staleFrameCount = 0;
       this.updateMap(renderer);
     } else {
+      this.staleFrameCount++;
       model.dispatchChange();
     }
-    this.isUpdateDue = !this.isUpdateDue;
   }
 
   updateMap(renderer) {

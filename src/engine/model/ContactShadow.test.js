@@ -92,3 +92,48 @@ test('has no area while no part has geometry', async () => {
     0,
   );
 });
+
+test('gives its map to a rebuilt model before the first frame', async () => {
+  const {shadow, drawFrames} = await createShadow();
+  drawFrames(2);
+  const rebuiltModel = await createTestModel();
+
+  shadow.setModel(rebuiltModel);
+
+  const {heightMap} = rebuiltModel.children[0].material.uniforms;
+  expect(heightMap.value).toBe(shadow.heightMap.texture);
+});
+
+describe('during an animation', () => {
+  async function explodeModel({triangleCount, frameCount}) {
+    const {model, drawFrames} = await createShadow();
+    model.triangleCount = triangleCount;
+    let mapCount = 0;
+    for (let i = 0; i < frameCount; i++) {
+      model.setExplode(i / frameCount);
+      mapCount += Number(drawFrames(1));
+    }
+    return {mapCount, drawFrames};
+  }
+
+  test.each([
+    [50_000, 10],
+    [1_000_000, 2],
+  ])(
+    'draws the map of %d triangles %d times in 20 frames',
+    async (triangleCount, expectedCount) => {
+      const {mapCount} = await explodeModel({triangleCount, frameCount: 20});
+
+      expect(mapCount).toBe(expectedCount);
+    },
+  );
+
+  test('draws the map one frame after the last change', async () => {
+    const {drawFrames} = await explodeModel({
+      triangleCount: 1_000_000,
+      frameCount: 3,
+    });
+
+    expect(drawFrames(1)).toBe(true);
+  });
+});

@@ -42,6 +42,7 @@ export class HeightMap {
   constructor() {
     this.target = createTarget();
     this.blurTarget = createTarget();
+    this.modelToMapMatrix = null;
     this.blurPass = new ScreenPass({
       fragmentShader: blurShader,
       uniforms: {sourceImage: {value: null}, radiusUv: {value: new Vector2()}},
@@ -67,7 +68,8 @@ export class HeightMap {
       .makeOrthographic(min.x, max.x, max.z, min.z, min.y, max.y)
       .multiply(new Matrix4().makeRotationX(-Math.PI / 2))
       .multiply(modelToSurfaceMatrix);
-    model.materials.setHeightMap(this.texture, casters.matrixWorld);
+    this.modelToMapMatrix = casters.matrixWorld;
+    this.applyToModel(model);
 
     const {target, blurTarget} = this;
     const frameTarget = renderer.getRenderTarget();
@@ -76,6 +78,13 @@ export class HeightMap {
     this.blurImage(renderer, target, blurTarget, [blurMeters / size.x, 0]);
     this.blurImage(renderer, blurTarget, target, [0, blurMeters / size.z]);
     renderer.setRenderTarget(frameTarget);
+  }
+
+  /** Gives the map to the lighting of `model`, if one has been drawn. */
+  applyToModel(model) {
+    if (this.modelToMapMatrix) {
+      model.materials.setHeightMap(this.texture, this.modelToMapMatrix);
+    }
   }
 
   blurImage(renderer, sourceTarget, outputTarget, radiusUv) {

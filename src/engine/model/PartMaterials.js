@@ -25,7 +25,7 @@ const Z_AXIS = new Vector3(0, 0, 1);
 // A pass that is not listed blends, and writes no depth.
 const PASS_PARAMETERS = {
   [ShaderPass.OPAQUE]: {transparent: false, depthWrite: true},
-  [ShaderPass.NEAREST_LAYER_DEPTH]: {colorWrite: false, depthWrite: true},
+  [ShaderPass.NEAREST_LAYER]: {depthWrite: true},
   [ShaderPass.HEIGHTS]: {blending: CustomBlending, blendEquation: MaxEquation},
   // See createCapIndex.
   [ShaderPass.CAPS]: {
@@ -135,12 +135,8 @@ export class PartMaterials {
     this.uniforms.appearance.value.y = opacity;
   }
 
-  get isXray() {
-    return this.uniforms.appearance.value.z === 1;
-  }
-
-  setXray(isXray) {
-    this.uniforms.appearance.value.z = Number(isXray);
+  setXrayMode(xrayMode) {
+    this.uniforms.appearance.value.z = xrayMode;
   }
 
   setHeightMap(texture, modelToHeightMapMatrix) {

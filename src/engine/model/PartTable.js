@@ -7,7 +7,7 @@ import {getPartVolume, getWallThickness} from './partGeometry';
  *   3    offset at full explode (xyz), PartFlag bits (w)
  *   4    size of the geometry in quantized units (xyz), tint as 0xRRGGBB (w)
  *   5    wall thickness in metres (x), rank by volume from 1 (y), number of
- *        edge segments (z)
+ *        edge segments (z), instance count of the batch that starts here (w)
  * Records are ordered by geometry, so the instances of a draw call read
  * consecutive records.
  */
@@ -29,6 +29,7 @@ const TINT_OFFSET = 19;
 const THICKNESS_OFFSET = 20;
 const VOLUME_RANK_OFFSET = 21;
 const EDGE_COUNT_OFFSET = 22;
+const INSTANCE_COUNT_OFFSET = 23;
 
 const EXPLODE_DIAGONALS = 1.5;
 // A part this near the model's centre, relative to its own diagonal, stays:
@@ -95,7 +96,7 @@ export class PartTable {
   }
 
   /** Fills the records and rest boxes of the parts from `start` to `end`. */
-  writeRestPoses(start, end) {
+  writeRestRecords(start, end) {
     const {records, restBoxes, restMatrices, recordIndices} = this;
     for (let partIndex = start; partIndex < end; partIndex++) {
       const geometry = this.getGeometry(partIndex);
@@ -185,6 +186,11 @@ export class PartTable {
         }
       });
     this.texture.needsUpdate = true;
+  }
+
+  setInstanceCount(firstRecord, instanceCount) {
+    const offset = firstRecord * RECORD_STRIDE + INSTANCE_COUNT_OFFSET;
+    this.records[offset] = instanceCount;
   }
 
   setMatrix(partIndex, quantizedToModelMatrix) {

@@ -3,14 +3,12 @@ import {createCapIndex} from './createCapIndex';
 import {createDrawObject, disposeDrawObject} from './drawObject';
 import {needsLayerOrder} from './needsLayerOrder';
 import {PartFlag} from './PartTable';
-import {ShaderPass} from './shaders/declarations';
+import {runInSlices} from './runInSlices';
+import {ShaderPass, XrayMode} from './shaders/declarations';
 
-// All translucent faces are drawn faintly, then the nearest one of each pixel
-// over them. Unlike sorting, that costs no JavaScript as the camera moves, and
-// holds for instanced, nested and intersecting parts.
-const LAYER_PASSES = [
+const BLENDED_PASSES = [
+  ShaderPass.TRANSLUCENT,
   ShaderPass.ALL_LAYERS,
-  ShaderPass.NEAREST_LAYER_DEPTH,
   ShaderPass.NEAREST_LAYER,
 ];
 
@@ -26,50 +24,93 @@ export class RenderPasses {
     this.passes = new Map();
     this.hasLayerOrder = needsLayerOrder(partTable.geometries);
     this.heightCasters = null;
+    this.capsPromise = null;
+    this.state = null;
   }
 
-  updatePasses({isXray, hasSelection, hasSection}) {
-    const isLayered = this.hasLayerOrder && !isXray;
+  /** `state` is `{xrayMode, hasSelection, hasSection}`. */
+  updatePasses(state) {
+    this.state = state;
+    const isXray = state.xrayMode !== XrayMode.OFF;
+    const blendedPasses = this.listBlendedPasses();
     this.batches.forEach(batch => {
       const {ranges} = batch;
-      const selectedRanges = hasSelection ? this.listSelectedRanges(batch) : [];
+      const selectedRanges = state.hasSelection
+        ? this.listSelectedRanges(batch)
+        : [];
       const opaqueRanges = isXray ? selectedRanges : ranges;
       const blendedRanges = isXray ? ranges : batch.translucentRanges;
       this.setRanges(ShaderPass.OPAQUE, batch, opaqueRanges);
       this.setRanges(ShaderPass.EDGES, batch, ranges);
-      this.setRanges(
-        ShaderPass.TRANSLUCENT,
-        batch,
-        isLayered ? [] : blendedRanges,
-      );
-      LAYER_PASSES.forEach(pass =>
-        this.setRanges(pass, batch, isLayered ? blendedRanges : []),
+      BLENDED_PASSES.forEach(pass =>
+        this.setRanges(
+          pass,
+          batch,
+          blendedPasses.includes(pass) ? blendedRanges : [],
+        ),
       );
       this.setRanges(ShaderPass.SELECTION, batch, selectedRanges);
       this.setRanges(ShaderPass.SELECTION_EDGES, batch, selectedRanges);
     });
-    this.updateCaps({isXray, hasSection});
-    // The selection is drawn again where opaque parts cover it. In X-ray none
-    // does, and it is drawn again over the translucent layers instead.
+    if (state.hasSection) {
+      this.capsPromise ??= runInSlices(this.buildCaps());
+    }
+    this.updateCaps();
+    this.updateDepthState();
+  }
+
+  /**
+   * Layers draw all translucent faces faintly, then the nearest one of each pixel
+   * over them. Unlike sorting, that costs no JavaScript as the camera moves, and
+   * holds for nested and intersecting parts.
+   */
+  listBlendedPasses() {
+    const {xrayMode} = this.state;
+    if (xrayMode === XrayMode.NEAREST_FACES) {
+      return [ShaderPass.NEAREST_LAYER];
+    }
+    return xrayMode === XrayMode.OFF && this.hasLayerOrder
+      ? [ShaderPass.ALL_LAYERS, ShaderPass.NEAREST_LAYER]
+      : [ShaderPass.TRANSLUCENT];
+  }
+
+  updateDepthState() {
+    const {xrayMode} = this.state;
+    this.passes.get(ShaderPass.EDGES)?.material.setValues({
+      depthWrite: xrayMode === XrayMode.NEAREST_FACES,
+    });
+    // The selection is drawn again where other faces cover it. Where those write
+    // no depth, it is drawn again over them instead.
     [ShaderPass.SELECTION, ShaderPass.SELECTION_EDGES].forEach(pass =>
       this.passes.get(pass)?.material.setValues({
-        depthFunc: isXray ? LessEqualDepth : GreaterDepth,
+        depthFunc:
+          xrayMode === XrayMode.ALL_FACES ? LessEqualDepth : GreaterDepth,
       }),
     );
   }
 
-  updateCaps({isXray, hasSection}) {
-    if (hasSection && !this.passes.has(ShaderPass.CAPS)) {
-      this.partTable.writeVolumeRanks();
-      this.batches.forEach(batch =>
-        this.parent.add(
-          this.createObject(ShaderPass.CAPS, batch, createCapIndex(batch)),
-        ),
-      );
+  *buildCaps() {
+    const capIndices = new Map();
+    for (const batch of this.batches) {
+      capIndices.set(batch, yield* createCapIndex(batch));
     }
+    this.partTable.writeVolumeRanks();
+    // `batches` is empty if the model was disposed of between two slices.
+    this.batches.forEach(batch =>
+      this.parent.add(
+        this.createObject(ShaderPass.CAPS, batch, capIndices.get(batch)),
+      ),
+    );
+    this.updateCaps();
+    this.parent.dispatchStyleChange();
+  }
+
+  updateCaps() {
+    const {hasSection, xrayMode} = this.state;
+    const transparent = xrayMode === XrayMode.ALL_FACES;
     this.passes.get(ShaderPass.CAPS)?.objects.forEach(object => {
       object.visible = hasSection && object.geometry.index.count > 0;
-      object.material.setValues({transparent: isXray, depthWrite: !isXray});
+      object.material.setValues({transparent, depthWrite: !transparent});
     });
   }
 

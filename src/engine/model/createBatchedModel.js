@@ -25,7 +25,7 @@ function* buildModel(source) {
   const {partCount, geometries, partCounts} = partTable;
   yield;
   yield* processInChunks(partCount, PARTS_PER_STEP, (start, end) =>
-    partTable.writeRestPoses(start, end),
+    partTable.writeRestRecords(start, end),
   );
   const restBounds = yield* computeRestBounds(partTable);
   const center = restBounds.getCenter(new Vector3());

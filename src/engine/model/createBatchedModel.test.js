@@ -69,7 +69,7 @@ test('draws the faces and edges of many small parts in two calls', async () => {
   expect(listDrawCalls(model)).toHaveLength(2);
 });
 
-test('puts the merged vertices where their parts are', async () => {
+test('transforms merged vertices by the matrices of their parts', async () => {
   const geometry = createBoxGeometry([1, 1, 1]);
   const model = await createTestModel([
     {geometry, position: [5, 0, 0]},
@@ -187,7 +187,7 @@ test('bounds a rotated part by its surface, not by its rotated box', async () =>
   ]);
 });
 
-test('leaves a failed part out of the bounds', async () => {
+test('excludes a failed part from the bounds', async () => {
   const model = await createTestModel([
     {},
     {geometry: null, position: [9, 9, 9]},

@@ -9,17 +9,20 @@ const CAP_VERTICES = new Uint16Array(
 );
 const CAP_INDICES = [0, 1, 2, 2, 1, 3, 4, 5, 6, 6, 5, 7];
 export const CAP_VERTEX_COUNT = CAP_VERTICES.length / 4;
+// A smaller batch does not yield, so its first cut is never drawn without caps.
+const RANGES_PER_STEP = 256;
+const INDICES_PER_STEP = 1_000_000;
 
 /**
- * Returns the indices that fill the cuts of all solids in `batch` in one draw
- * call, and writes the vertices of the caps. Every fragment of that call inverts
- * the stencil, and GL draws primitives in order. For each solid:
+ * A generator that returns the indices that fill the cuts of all solids in `batch`
+ * in one draw call, and writes the vertices of the caps. Every fragment of that
+ * call inverts the stencil, and GL draws primitives in order. For each solid:
  * 1. Its faces, invisible. A pixel that shows its cut has an odd number of them
  *    behind the plane, so the stencil is now set there.
  * 2. Its cap: a quad on the plane, visible where the stencil is set.
  * 3. The quad and the faces again, invisible, which clears the stencil.
  */
-export function createCapIndex({ranges, attributes, triangleIndex}) {
+export function* createCapIndex({ranges, attributes, triangleIndex}) {
   const solidRanges = ranges.filter(range => range.geometry.isClosed);
   const indices = new triangleIndex.array.constructor(
     solidRanges.reduce(
@@ -32,7 +35,9 @@ export function createCapIndex({ranges, attributes, triangleIndex}) {
   const colors = new Uint32Array(baseColor.array.buffer);
   let vertexStart = ranges[ranges.length - 1].vertexEnd;
   let offset = 0;
-  solidRanges.forEach(range => {
+  let nextYieldOffset = INDICES_PER_STEP;
+  for (let rangeIndex = 0; rangeIndex < solidRanges.length; rangeIndex++) {
+    const range = solidRanges[rangeIndex];
     const faces = triangleIndex.array.subarray(
       range.indexStart,
       range.indexEnd,
@@ -50,7 +55,12 @@ export function createCapIndex({ranges, attributes, triangleIndex}) {
     colors.fill(getMainColor(range.geometry), vertexStart, vertexEnd);
     firstRecord.array.fill(range.firstRecord, vertexStart, vertexEnd);
     vertexStart = vertexEnd;
-  });
+    if (offset >= nextYieldOffset || (rangeIndex + 1) % RANGES_PER_STEP === 0) {
+      nextYieldOffset = offset + INDICES_PER_STEP;
+      yield;
+    }
+  }
+  // Uploaded whole: expo-gl's bufferSubData ignores the range of its source.
   Object.values(attributes).forEach(attribute => {
     attribute.needsUpdate = true;
   });

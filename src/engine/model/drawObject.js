@@ -8,7 +8,6 @@ const DRAW_ORDER = [
   ShaderPass.CAPS,
   ShaderPass.ALL_LAYERS,
   ShaderPass.EDGES,
-  ShaderPass.NEAREST_LAYER_DEPTH,
   ShaderPass.NEAREST_LAYER,
   ShaderPass.SELECTION,
   ShaderPass.SELECTION_EDGES,
@@ -27,11 +26,13 @@ export function createDrawObject(
   Object.keys(attributes).forEach(name =>
     geometry.setAttribute(name, attributes[name]),
   );
-  geometry.instanceCount = instanceCount;
+  const pass = material.uniforms.pass.value;
+  // The vertex shader draws the first half of that pass as a depth prepass.
+  geometry.instanceCount =
+    pass === ShaderPass.NEAREST_LAYER ? 2 * instanceCount : instanceCount;
   // three sorts by this sphere, and cannot compute it from packed vertices.
   geometry.boundingSphere = new Sphere(modelCenter);
   const object = new ObjectClass(geometry, material);
-  const pass = material.uniforms.pass.value;
   object.renderOrder = DRAW_ORDER.indexOf(pass);
   if (pass === ShaderPass.OPAQUE || pass === ShaderPass.CAPS) {
     object.layers.enable(OCCLUDER_LAYER);
@@ -46,6 +47,7 @@ export function createDrawObject(
   return object;
 }
 
+/** Removes `object` from its parent, and disposes of its geometry and material. */
 export function disposeDrawObject(object) {
   object.removeFromParent();
   object.geometry.dispose();

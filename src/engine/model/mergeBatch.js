@@ -28,6 +28,7 @@ export function* mergeBatch({instanceCount, copies}, partTable) {
     vertices.set(geometry.vertices, vertexStart * 4);
     firstRecords.fill(firstRecord, vertexStart, ranges[i].vertexEnd);
     fillColors(colors, geometry.colorRuns, vertexStart);
+    partTable.setInstanceCount(firstRecord, instanceCount);
   });
   const indices = new IndexArray(indexEnd);
   yield* concatenateIndices(ranges, 'indices', indices);

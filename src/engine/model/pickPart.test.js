@@ -66,7 +66,7 @@ test('passes through a hidden part', async () => {
   expect(model.pickPart(createDownwardRay(0.1, 0.2)).partIndex).toBe(0);
 });
 
-test('picks a part where explode has put it', async () => {
+test('picks a part at its exploded position', async () => {
   const model = await createTestModel([
     {position: [-2, 0, 0]},
     {position: [2, 0, 0]},
@@ -79,7 +79,7 @@ test('picks a part where explode has put it', async () => {
   ).toBe(1);
 });
 
-test('picks a part where it has been moved', async () => {
+test('picks a part at its moved position', async () => {
   const model = await createStackOfTwo();
 
   model.setPartTransform(0, {translation: [7, 0, 0], rotation: [0, 0, 0, 1]});

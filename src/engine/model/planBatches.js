@@ -14,9 +14,9 @@ const COMMON_INSTANCE_COUNTS = [2, 4, 8, 16, 64];
  * A generator that distributes the parts over a few batches. A batch holds
  * copies of geometries and is drawn `instanceCount` times, so each copy stands
  * for that many parts: with batches of 4 and 1 instances, nine screws are two
- * copies in the first and one in the second. Batches that are left over go to
+ * copies in the first and one in the second. Unused batches go to
  * the heaviest geometries, whose indices then need no offset. Translucent parts
- * that need three passes all go into the batch of one instance.
+ * that need a layer order all go into the batch of one instance.
  *
  * `partCounts[geometryIndex]` is the number of parts with that geometry.
  * Returns `[{instanceCount, copies: [{geometryIndex, firstInstance}]}]`.

@@ -1,7 +1,7 @@
 import {delay} from 'es-toolkit';
 
 const SLICE_DURATION_MS = 10;
-// A run's first slice shares its task with whatever the caller did before it.
+// A run's first slice shares its task with the caller's preceding work.
 const FIRST_SLICE_DURATION_MS = 4;
 // Each pause between slices waits for a display frame, so slices are longer while
 // no model has to follow the camera.
@@ -24,7 +24,7 @@ function getDeadlineMs(durationMs) {
   return Date.now() + Math.max(durationMs, minSliceDurationMs);
 }
 
-/** React Native's AbortSignal has no `throwIfAborted`. */
+/** Throws an AbortError if `signal` is aborted. React Native's AbortSignal has no `throwIfAborted`. */
 export function assertNotAborted(signal) {
   if (signal?.aborted) {
     throw Object.assign(new Error('signal was aborted.'), {name: 'AbortError'});

@@ -104,6 +104,6 @@ export class ModelAppearance {
         colorsByPartIndex.set(partIndex, color);
       }
     }
-    batchedModel.setPartTints('appearance', colorsByPartIndex);
+    batchedModel.setPartTints(colorsByPartIndex);
   }
 }

@@ -60,7 +60,7 @@ export async function readColors(page, modelPointsMm) {
   return points.map(({screenPoint}) => readPixel(screenPoint));
 }
 
-/** Resolves to the median green value around each model point, which ignores grid lines. */
+/** Resolves to the median green value around each model point, which ignores edges. */
 export async function readBrightnesses(page, modelPointsMm) {
   const readPixel = await captureScreenPixels(page);
   const points = await locateModelPoints(page, modelPointsMm);

@@ -17,18 +17,25 @@ export const ShaderPass = {
   SELECTION: 4,
   DECALS: 5,
   // Faces without lighting.
-  NEAREST_LAYER_DEPTH: 6,
-  HEIGHTS: 7,
-  CAPS: 8,
+  HEIGHTS: 6,
+  CAPS: 7,
   // Lines.
-  EDGES: 9,
-  SELECTION_EDGES: 10,
+  EDGES: 8,
+  SELECTION_EDGES: 9,
+};
+export const XrayMode = {
+  OFF: 0,
+  // Every face and edge blends.
+  ALL_FACES: 1,
+  // Only the nearest faces blend, over the edges behind them.
+  NEAREST_FACES: 2,
 };
 // Marks the corners of a cap. No octahedral normal has a component of -128.
 export const CAP_NORMAL = 0x0080;
 export const WRAP_MODES = ['none', 'clamp', 'repeat', 'mirror'];
 export const ALPHA_MODES = ['OPAQUE', 'MASK', 'BLEND'];
 
+/** Returns GLSL that declares `PREFIX_NAME` for each `[name, value]` of `entries`. */
 export function declareConstants(prefix, entries) {
   return entries
     .map(
@@ -43,17 +50,19 @@ precision highp float;
 precision highp int;
 ${declareConstants('PASS', Object.entries(ShaderPass))}
 ${declareConstants('FLAG', Object.entries(PartFlag))}
+${declareConstants('XRAY', Object.entries(XrayMode))}
 const vec3 OUTLINE_COLOR = vec3(1.0, 0.93, 0.84);
 uniform int pass;
 // One vector, because each uniform costs JavaScript time in every frame.
 uniform vec4 appearance;
 #define explode appearance.x
 #define opacity appearance.y
-#define xray appearance.z
+#define xrayMode int(appearance.z)
 #define xrayDensity appearance.w
 uniform mat4 viewMatrix;
 `;
 
+/** `direction` is 'in' or 'out'. OpenGL ES 3.0 guarantees only these 15 varyings. */
 export const declareVaryings = direction => /* glsl */ `
 ${direction} mediump vec4 color;
 ${direction} mediump vec3 viewNormal;

@@ -3,6 +3,7 @@ import {declareVaryings, header} from './declarations';
 import {lightingFunctions} from './lightingFunctions';
 import {sectionFragmentFunctions} from './sectionFunctions';
 
+/** Returns the GLSL of every pass, for the variant that `defines` selects. */
 export const createFragmentShader = defines => /* glsl */ `${header}
 ${declareVaryings('in')}
 out mediump vec4 fragmentColor;
@@ -13,14 +14,18 @@ ${lightingFunctions}
 ${defines.DECAL ? decalFunctions : ''}
 ${defines.SECTION ? sectionFragmentFunctions : ''}
 
+// The alpha of layerCount equal layers.
+float compoundAlpha(float alpha, float layerCount) {
+  return 1.0 - pow(max(1.0 - alpha, 1e-4), layerCount);
+}
+
 float getFaceAlpha(float alpha, float grazing, bool isOutside) {
-  if (pass == PASS_ALL_LAYERS || pass == PASS_NEAREST_LAYER) {
-    return 1.0 - pow(max(1.0 - alpha, 1e-4), pass == PASS_ALL_LAYERS ? 0.3 : 0.8);
-  }
-  // X-ray is clear where a face points at the camera, and dense on silhouettes.
-  if (pass == PASS_TRANSLUCENT) {
-    float pathLength = mix(1.0, 0.6 + alpha + 2.5 * grazing * grazing * grazing, xray);
-    alpha = 1.0 - pow(max(1.0 - alpha, 1e-4), pathLength);
+  bool isBlended = pass >= PASS_TRANSLUCENT && pass <= PASS_NEAREST_LAYER;
+  if (isBlended && xrayMode != XRAY_OFF) {
+    // X-ray is clear where a face points at the camera, and dense on silhouettes.
+    alpha = compoundAlpha(alpha, 0.6 + alpha + 2.5 * grazing * grazing * grazing);
+  } else if (isBlended && pass != PASS_TRANSLUCENT) {
+    alpha = compoundAlpha(alpha, pass == PASS_ALL_LAYERS ? 0.3 : 0.8);
   }
   bool isFaint = !isOutside && (pass == PASS_TRANSLUCENT || pass == PASS_SELECTION);
   return isFaint ? 0.45 * alpha : alpha;
@@ -39,7 +44,7 @@ void main() {
   #endif
   bool isOutside = gl_FrontFacing == (handedness > 0.0);
   vec3 shaded = surface.rgb;
-  if (pass <= PASS_DECALS) {
+  if (pass <= PASS_DECALS && surface.a > 0.0) {
     vec3 normal = normalize(isOutside ? viewNormal : -viewNormal);
     vec3 viewDirection = normalize(toCamera);
     float grazing = 1.0 - clamp(dot(normal, viewDirection), 0.0, 1.0);
@@ -49,7 +54,7 @@ void main() {
 
   #ifdef SECTION
     shaded = applySection(shaded, surface.rgb);
-    if (pass == PASS_CAPS) surface.a = mix(1.0, 0.7, xray) * step(0.5, capRank);
+    if (pass == PASS_CAPS) surface.a = (xrayMode == XRAY_ALL_FACES ? 0.7 : 1.0) * step(0.5, capRank);
   #endif
   #ifdef SINGLE_SIDED
     bool isCulled = pass < PASS_HEIGHTS && !isOutside && hasBackFace < 0.5;

@@ -3,6 +3,7 @@ import {RECORDS_PER_ROW, TEXELS_PER_RECORD} from '../PartTable';
 import {CAP_NORMAL, declareVaryings, header} from './declarations';
 import {sectionVertexFunctions} from './sectionFunctions';
 
+/** Returns the GLSL of every pass, for the variant that `defines` selects. */
 export const createVertexShader = defines => /* glsl */ `${header}
 uniform mat4 modelViewMatrix;
 uniform mat4 projectionMatrix;
@@ -25,6 +26,7 @@ in float firstRecord;
 ${declareVaryings('out')}
 
 const vec3 SELECTION_COLOR = vec3(1.0, 0.541, 0.239);
+const vec3 COVERED_SELECTION_ALPHAS = vec3(0.38, 0.85, 0.6); // by XrayMode
 // X-ray has pale faces behind dark edges, which then show on any background.
 const vec3 XRAY_FACE_COLOR = vec3(0.8, 0.9, 1.0);
 const vec3 XRAY_EDGE_COLOR = vec3(0.0, 0.03, 0.12);
@@ -50,8 +52,9 @@ vec3 decodeOctahedralNormal(float bits) {
 vec4 getSurfaceColor(int record, int flags) {
   vec4 surface = baseColor;
   float value = max(surface.r, max(surface.g, surface.b));
-  surface.rgb = mix(surface.rgb, XRAY_FACE_COLOR, xray * mix(0.75, 0.12, value));
-  float xrayAlpha = 0.26 * sqrt(xrayDensity);
+  bool isXray = xrayMode != XRAY_OFF;
+  surface.rgb = mix(surface.rgb, XRAY_FACE_COLOR, isXray ? mix(0.9, 0.2, value) : 0.0);
+  float xrayAlpha = xrayMode == XRAY_NEAREST_FACES ? 0.5 : 0.34 * sqrt(xrayDensity);
   if ((flags & FLAG_TINTED) != 0) {
     ivec3 tint = ivec3(readTexel(record, 4).w) >> ivec3(16, 8, 0) & 255;
     surface.rgb = mix(surface.rgb, vec3(tint) / 255.0, 0.92);
@@ -63,7 +66,7 @@ vec4 getSurfaceColor(int record, int flags) {
     float amount = pass == PASS_DECALS ? 0.3 : 1.0;
     return vec4(mix(surface.rgb, SELECTION_COLOR, amount), max(surface.a, 0.7));
   }
-  return vec4(surface.rgb, min(surface.a, mix(1.0, xrayAlpha, xray)));
+  return vec4(surface.rgb, isXray ? min(surface.a, xrayAlpha) : surface.a);
 }
 
 // Edges fade where they are dense on screen and would blacken their part.
@@ -73,7 +76,7 @@ vec4 getEdgeColor(vec3 albedo, float screenSpacing) {
   return vec4(isNearlyBlack ? albedo * 0.5 + 0.42 : albedo * 0.22, alpha);
 }
 
-// In X-ray the edges of all parts overlap, so they need more room and are paler
+// In X-ray the edges of all parts overlap, so they need wider spacing and are paler
 // in a large assembly. They fade with depth, which separates front from back.
 vec4 getXrayEdgeColor(vec3 albedo, float screenSpacing, float depthFraction) {
   float clarity = screenSpacing * pow(xrayDensity, 1.3) / CLEAR_EDGE_SPACING_RATIO;
@@ -82,6 +85,14 @@ vec4 getXrayEdgeColor(vec3 albedo, float screenSpacing, float depthFraction) {
     albedo * mix(0.3, 0.16, xrayDensity) + XRAY_EDGE_COLOR,
     clamp(clarity, 0.2 * xrayDensity * xrayDensity, 1.0) * depthFade
   );
+}
+
+// These edges write depth, so only the nearest shows in a pixel. They fade to the
+// colour of their faces instead of to transparent, which would leave gaps in those.
+vec4 getNearestXrayEdgeColor(vec3 albedo, float screenSpacing, float depthFraction) {
+  float clarity = mix(0.4, 1.0, smoothstep(0.0, CLEAR_EDGE_SPACING_RATIO, 2.0 * screenSpacing));
+  float depthFade = mix(1.0, 0.55, smoothstep(0.35, 0.75, depthFraction));
+  return vec4(mix(albedo, 0.16 * albedo + XRAY_EDGE_COLOR, clarity * depthFade), 0.9);
 }
 
 // Rasterization cannot order faces that are a fraction of a pixel apart. Each
@@ -96,6 +107,14 @@ ${defines.SECTION ? sectionVertexFunctions : ''}
 
 void main() {
   int record = int(firstRecord) + gl_InstanceID;
+  // This pass has each instance twice, and GL draws instances in order: the first
+  // half only writes depth, so that the second blends only the nearest face.
+  bool isDepthOnly = false;
+  if (pass == PASS_NEAREST_LAYER) {
+    int instanceCount = int(readTexel(int(firstRecord), 5).w);
+    isDepthOnly = gl_InstanceID < instanceCount;
+    record -= isDepthOnly ? 0 : instanceCount;
+  }
   vec4 explodeTexel = readTexel(record, 3);
   int flags = int(explodeTexel.w);
   bool isSelected = (flags & FLAG_SELECTED) != 0;
@@ -106,7 +125,6 @@ void main() {
   bool isSkipped = (flags & FLAG_HIDDEN) != 0
     || (pass == PASS_OPAQUE && !isOpaque)
     || (pass >= PASS_TRANSLUCENT && pass <= PASS_NEAREST_LAYER && isOpaque)
-    || (pass == PASS_NEAREST_LAYER_DEPTH && isOpaque)
     || (isSelectionPass && !isSelected);
   if (isSkipped) {
     gl_Position = OUTSIDE_CLIP_VOLUME;
@@ -183,13 +201,17 @@ void main() {
     float depthFraction = 0.5 * (gl_Position.z + gl_Position.w) / farClipW;
     if (isSelected) {
       color = vec4(OUTLINE_COLOR, pass == PASS_EDGES ? 1.0 : 0.3);
-    } else if (xray > 0.5) {
+    } else if (xrayMode == XRAY_NEAREST_FACES) {
+      color = getNearestXrayEdgeColor(color.rgb, screenSpacing, depthFraction);
+    } else if (xrayMode == XRAY_ALL_FACES) {
       color = getXrayEdgeColor(color.rgb, screenSpacing, depthFraction);
     } else {
       color = getEdgeColor(color.rgb, screenSpacing);
     }
   } else if (pass == PASS_SELECTION) {
-    color.a = mix(0.38, 0.85, xray);
+    color.a = COVERED_SELECTION_ALPHAS[xrayMode];
+  } else if (isDepthOnly) {
+    color.a = 0.0;
   }
 
   #ifdef DECAL
