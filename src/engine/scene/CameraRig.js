@@ -10,10 +10,10 @@ import {
   setProjection,
 } from './projection';
 import {
+  createFitExtentQuery,
   getContentDepths,
   getModelsWorldSphere,
   getSphereExtent,
-  getVisibleExtent,
 } from './sceneBounds';
 import {EASE_DURATION_MS, Tween} from './Tween';
 
@@ -30,10 +30,11 @@ function interpolateAreas(start, end, fraction) {
   );
 }
 
-/** A string that changes whenever a part of `modelNodes` arrives, moves, hides or shows. */
+/** A string that changes whenever the fitted shape of `modelNodes` does. */
 function getContentKey(modelNodes) {
   return modelNodes
-    .map(({batchedModel}) => [
+    .map(({batchedModel, isFitClipped}) => [
+      isFitClipped,
       batchedModel.id,
       batchedModel.partChangeCount,
       batchedModel.matrixWorld.elements,
@@ -100,7 +101,10 @@ export class CameraRig {
    */
   fitContent(modelNodes, framedSphere) {
     const contentKey = getContentKey(modelNodes);
-    if (contentKey === this.fittedContentKey) {
+    if (
+      contentKey === this.fittedContentKey ||
+      modelNodes.some(node => node.isFitDeferred)
+    ) {
       return;
     }
     this.fittedContentKey = contentKey;
@@ -124,7 +128,7 @@ export class CameraRig {
       getFittedFocus(vector => getSphereExtent(sphere, vector), view);
     const focus = framedSphere
       ? fitSphere(framedSphere)
-      : getFittedFocus(vector => getVisibleExtent(modelNodes, vector), view);
+      : getFittedFocus(createFitExtentQuery(modelNodes), view);
     this.orbit.setFittedFocus(focus ?? fitSphere(modelsSphere));
   }
 
@@ -160,7 +164,7 @@ export class CameraRig {
     }
     camera.updateMatrixWorld();
 
-    // Only perspective magnifies what a followed user or a lifted part comes near.
+    // Only perspective magnifies what a followed user or an attached part comes near.
     const isOrthographic =
       this.isOrbitOrthographic && !viewpoint && !this.hasAttachment;
     const rayDistanceMeters =

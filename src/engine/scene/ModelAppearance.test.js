@@ -9,7 +9,7 @@ async function createEffectScene(layout) {
   return {scene, batchedModel, setModel};
 }
 
-test('a later tint covers an earlier one', async () => {
+test('a later tint overrides an earlier one', async () => {
   const {batchedModel, setModel} = await createEffectScene();
   const setPartTints = jest.spyOn(batchedModel, 'setPartTints');
   setModel({
@@ -25,7 +25,7 @@ test('a later tint covers an earlier one', async () => {
   ]);
 });
 
-test('the end of an effect leaves the view state in force', async () => {
+test('removing an effect preserves the view state', async () => {
   const {batchedModel, setModel} = await createEffectScene({
     hiddenPartIds: ['part0'],
     isXray: true,

@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit/predicate';
 import {Box3, Group, Vector3} from 'three';
 
 import {ContactShadow} from '../model';
@@ -18,6 +19,9 @@ import {ModelAppearance} from './ModelAppearance';
 import {EASE_DURATION_MS, Tween} from './Tween';
 import {VisibleExtents} from './VisibleExtents';
 
+// Measuring this many parts for the 3D view's fit takes about 1 ms on Hermes.
+const MAX_PARTS_MEASURED_PER_FRAME = 500;
+
 /**
  * Shows one SceneModel. Its local frame is the model frame before the lift
  * that keeps exploded parts above the surface. It dispatches `'change'` when it
@@ -34,6 +38,7 @@ export class ModelNode extends Group {
     this.tween = new Tween(null, interpolateKeyframes);
     this.appliedKeyframe = null;
     this.explodedBounds = new Box3();
+    this.hasSectionChangedSinceFit = false;
 
     this.contactShadow = new ContactShadow();
     this.footprintOutline = new FootprintOutline();
@@ -45,6 +50,26 @@ export class ModelNode extends Group {
 
   get restBounds() {
     return this.batchedModel.restBounds;
+  }
+
+  /**
+   * Whether the 3D view fits only what the section retains. Once the section
+   * changes it fits the whole model, so that the camera does not follow the slider.
+   */
+  get isFitClipped() {
+    return Boolean(this.layout.section) && !this.hasSectionChangedSinceFit;
+  }
+
+  /** Whether a fit in each frame of the running animation would visit too many parts. */
+  get isFitDeferred() {
+    const {isRunning, startValue, targetValue} = this.tween;
+    return (
+      isRunning &&
+      this.batchedModel.partCount > MAX_PARTS_MEASURED_PER_FRAME &&
+      (this.isFitClipped ||
+        startValue.partTransforms !== targetValue.partTransforms ||
+        !startValue.quaternion.equals(targetValue.quaternion))
+    );
   }
 
   setModel({layout, batchedModel, partTree, decals, effects = []}) {
@@ -85,7 +110,11 @@ export class ModelNode extends Group {
 
   updateLayout(durationMs) {
     const drafts = Object.values(this.drafts);
-    this.layout = Object.assign({}, this.storedLayout, ...drafts);
+    const layout = Object.assign({}, this.storedLayout, ...drafts);
+    if (this.layout && !isEqual(layout.section, this.layout.section)) {
+      this.hasSectionChangedSinceFit = true;
+    }
+    this.layout = layout;
     this.visible = this.layout.offset !== null;
     this.appearance.setSection(this.layout.section);
     const previousKeyframe = this.tween.targetValue;
@@ -172,7 +201,7 @@ export class ModelNode extends Group {
     this.batchedModel.updateMatrix();
   }
 
-  /** Returns the present centre of a part, about which it rotates, in the model frame. */
+  /** Returns the current centre of a part, about which it rotates, in the model frame. */
   getPartCenter(partIndex, target = new Vector3()) {
     return this.batchedModel.getPartBounds(partIndex).getCenter(target);
   }

@@ -7,7 +7,7 @@ import {STANDARD_VIEWS} from './standardViews';
 const ORBIT_TO_MODEL_QUATERNION = getSurfaceToModelQuaternion('+z');
 
 /**
- * The methods that direct the 3D view's camera. SpaceScene extends this class and
+ * The methods that control the 3D view's camera. SpaceScene extends this class and
  * owns the fields.
  */
 export class NavigableScene extends QueryableScene {
@@ -32,8 +32,11 @@ export class NavigableScene extends QueryableScene {
     this.requestFrame();
   }
 
-  /** Undoes zooming and panning. */
+  /** Undoes zooming and panning, and fits what the sections retain. */
   fitOrbit() {
+    for (const node of this.modelNodes) {
+      node.hasSectionChangedSinceFit = false;
+    }
     this.cameraRig.orbit.isAutoFit = true;
     this.cameraRig.invalidateFit();
     this.requestFrame();
@@ -58,7 +61,7 @@ export class NavigableScene extends QueryableScene {
 
   /** Turns to the view that the 3D view opens with, and fits. */
   showHomeView() {
-    this.cameraRig.orbit.turnHome(this.getSpaceHeadingDegrees());
+    this.cameraRig.orbit.rotateToHome(this.getSpaceHeadingDegrees());
     this.fitOrbit();
   }
 

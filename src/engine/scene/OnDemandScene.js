@@ -4,7 +4,7 @@ import {Scene} from 'three';
 const FIRST_FRAME_DELTA_MS = 1000 / 60;
 
 /**
- * A scene that is drawn only when it asks. A subclass implements
+ * A scene that is drawn only on request. A subclass implements
  * `updateContent(deltaMs)`, which returns whether it needs another frame.
  */
 export class OnDemandScene extends Scene {

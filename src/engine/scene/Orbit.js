@@ -52,15 +52,15 @@ export class Orbit {
     this.orientation.advanceTime(deltaMs);
   }
 
-  /** As `turnHome`, but neither this turn nor the next fit eases. */
+  /** As `rotateToHome`, but neither this turn nor the next fit eases. */
   resetView(headingDegrees) {
     this.easeDurationMs = 0;
     this.isAutoFit = true;
-    this.turnHome(headingDegrees);
+    this.rotateToHome(headingDegrees);
   }
 
   /** Turns to the upright three-quarter view of a space that faces `headingDegrees`. */
-  turnHome(headingDegrees) {
+  rotateToHome(headingDegrees) {
     this.orbitToWorldQuaternion = getHeadingQuaternion(headingDegrees);
     this.azimuthRadians = HOME_AZIMUTH_RADIANS;
     this.elevationRadians = HOME_ELEVATION_RADIANS;

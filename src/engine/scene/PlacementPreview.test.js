@@ -21,7 +21,7 @@ describe('the placement preview', () => {
       {offset: null, pivotPoint: null},
     );
 
-  test('stands where the camera aims', async () => {
+  test('is centred on the hit of the camera axis', async () => {
     const {moveCamera, drawUntilIdle, getWorldBounds} =
       await createModelPreview();
     moveCamera([2, 1, 3], [2, 0, 1]);
@@ -82,7 +82,7 @@ describe('the placement preview', () => {
     expectVectorCloseTo(new Vector3(...origin.position), [-0.4, 0, 0]);
   });
 
-  test('offers no wall to a layout that stands on a floor', async () => {
+  test('returns no plan on a wall for a floor layout', async () => {
     const {scene, moveCamera, drawUntilIdle} = await createPreview({
       kind: 'origin',
     });

@@ -1,10 +1,8 @@
 import {AmbientOcclusion} from '../model';
 import {CameraRig} from './CameraRig';
-import {GroundGrid} from './GroundGrid';
 import {ModelNode} from './ModelNode';
 import {NavigableScene} from './NavigableScene';
 import {PlacementPreview} from './PlacementPreview';
-import {getRestBounds} from './sceneBounds';
 import {SceneSelection} from './SceneSelection';
 import {SpaceRoot} from './SpaceRoot';
 import {SMOOTHING_DURATION_MS} from './Tween';
@@ -22,7 +20,7 @@ const UNTRACKED_OPACITY = 0.3;
  */
 
 /**
- * Takes touches in place of selection while it is active.
+ * Receives touches instead of the selection while it is active.
  *
  * @typedef {object} Tool
  * @property {function} handleTap Receives the viewport point of each tap.
@@ -41,7 +39,6 @@ export class SpaceScene extends NavigableScene {
     this.cameraRig = new CameraRig();
     this.camera = this.cameraRig.camera;
     this.spaceRoot = new SpaceRoot();
-    this.groundGrid = new GroundGrid();
     this.ambientOcclusion = new AmbientOcclusion();
     this.ambientOcclusion.addEventListener('change', () => this.requestFrame());
     this.add(this.ambientOcclusion);
@@ -56,7 +53,6 @@ export class SpaceScene extends NavigableScene {
     this.isManipulating = false;
     this.touchPoint = null;
     this.activeTool = null;
-    this.spaceRoot.add(this.groundGrid);
     this.add(this.spaceRoot, this.placementPreview.surfaceDots);
   }
 
@@ -179,7 +175,7 @@ export class SpaceScene extends NavigableScene {
     return this.modelNodes.find(node => node.modelId === modelId) ?? null;
   }
 
-  /** Returns the models that stand in view, without the placement preview. */
+  /** Returns the visible nodes, without the placement preview. */
   getPlacedNodes() {
     return this.getVisibleNodes().filter(
       node => !this.placementPreview.includesModel(node.modelId),
@@ -214,7 +210,6 @@ export class SpaceScene extends NavigableScene {
     // After the phone rotates, tracking has no projection until it measures one.
     const hasProjection = !isAr || Boolean(cameraRig.trackedCamera);
     spaceRoot.visible = hasProjection && visibleNodes.length > 0;
-    this.groundGrid.visible = !isAr;
     if (!isAr) {
       this.updateOrbit(visibleNodes, deltaMs);
     }
@@ -247,7 +242,6 @@ export class SpaceScene extends NavigableScene {
     if (visibleNodes.length > 0 && !this.isManipulating) {
       const framedSphere = this.sceneSelection.getFramedSphere();
       this.cameraRig.fitContent(visibleNodes, framedSphere);
-      this.groundGrid.fitBounds(getRestBounds(visibleNodes));
     }
     this.cameraRig.advanceTime(deltaMs);
     this.cameraRig.applyOrbitPose(this.spaceRoot);
@@ -255,7 +249,6 @@ export class SpaceScene extends NavigableScene {
 
   dispose() {
     this.setModels([]);
-    this.groundGrid.dispose();
     this.ambientOcclusion.dispose();
     this.placementPreview.surfaceDots.dispose();
   }

@@ -14,7 +14,7 @@ fc.configureGlobal({seed: 20270109});
 const createNumbers = (min, max) => fc.double({min, max, noNaN: true});
 
 describe('frames', () => {
-  test('a layout that did not change requests none', async () => {
+  test('an unchanged layout requests no frame', async () => {
     const {scene, changeLayout} = await createTestScene();
     changeLayout({progress: 1});
     expect(scene.isFrameRequested).toBe(false);
@@ -35,7 +35,7 @@ describe('frames', () => {
 });
 
 describe('explode', () => {
-  test('never sinks a part into the surface', async () => {
+  test('keeps the lowest part on the surface', async () => {
     const {changeLayout, drawFrame, getWorldBounds} = await createTestScene();
     fc.assert(
       fc.property(createNumbers(0, 1), explode => {
@@ -72,7 +72,7 @@ describe('a geometry swap', () => {
     expectVectorCloseTo(getPartWorldPoint('part2'), [0, 0.25, 0]);
   });
 
-  test('keeps a moved part where it was', async () => {
+  test('preserves the transform of a moved part', async () => {
     const transform = {translation: [0.3, 0, 0], rotation: [0, 0, 0, 1]};
     const {swapParts, getPartWorldPoint} = await createTestScene({
       layout: {partTransforms: {part2: transform}},
@@ -206,7 +206,7 @@ describe('getEdgeArrow', () => {
     expect(getEdgeArrow({x: 390, y: 10, isVisible: true}, AREA)).toBeNull();
   });
 
-  test('points right at a point behind the right shoulder', async () => {
+  test('points right at a point behind and to the right of the camera', async () => {
     const {scene, moveCamera, drawFrame} = await createTestScene();
     moveCamera([0, 1, 0], [0, 1, -1]);
     drawFrame();

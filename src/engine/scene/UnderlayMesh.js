@@ -22,15 +22,13 @@ const VERTEX_SHADER = `
 `;
 
 /**
- * A pattern on a surface, drawn before every model. `alphaShader` defines
- * `float getAlpha()`, and `color` is sRGB in 0..1. The default geometry spans -1
- * to 1 in the XZ plane.
+ * A white pattern on a surface, drawn before every model. `alphaShader` defines
+ * `float getAlpha()`. The default geometry spans -1 to 1 in the XZ plane.
  */
 export class UnderlayMesh extends Mesh {
   constructor({
     alphaShader,
     uniforms,
-    color = [1, 1, 1],
     geometry = new PlaneGeometry(2, 2).rotateX(-Math.PI / 2),
   }) {
     const material = new ShaderMaterial({
@@ -41,7 +39,7 @@ export class UnderlayMesh extends Mesh {
         varying vec3 localNormal;
         ${alphaShader}
         void main() {
-          gl_FragColor = vec4(${color.join()}, 1.0) * getAlpha();
+          gl_FragColor = vec4(getAlpha());
         }
       `,
       // Blending without `transparent` keeps the mesh in the opaque pass.

@@ -1,5 +1,3 @@
-import {Matrix3, Vector3} from 'three';
-
 import {getExtentBounds} from './sceneBounds';
 
 // A fit uses ten directions, and the bounds six.
@@ -62,17 +60,7 @@ export class VisibleExtents {
     this.linesByDirection.clear();
   }
 
-  /** The greatest dot product of `worldVector` with a visible world point, or -Infinity. */
-  getWorldExtent(worldVector) {
-    const {matrixWorld} = this.batchedModel;
-    const modelVector = worldVector
-      .clone()
-      .applyMatrix3(new Matrix3().setFromMatrix4(matrixWorld).transpose());
-    const origin = new Vector3().setFromMatrixPosition(matrixWorld);
-    return this.getModelExtent(modelVector) + origin.dot(worldVector);
-  }
-
-  /** As getWorldExtent, in the model frame. */
+  /** The greatest dot product of `modelVector` with a visible point, or -Infinity. */
   getModelExtent(modelVector) {
     const {batchedModel, linesByDirection} = this;
     const direction = modelVector.clone().normalize();

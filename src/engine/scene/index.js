@@ -3,5 +3,5 @@ export {planMarker} from './planMarker';
 export {getWorldSphere} from './sceneBounds';
 export {RotationPredictor} from './RotationPredictor';
 export {SpaceScene} from './SpaceScene';
-export {EASE_DURATION_MS, SMOOTHING_DURATION_MS, Tween} from './Tween';
+export {EASE_DURATION_MS, Tween} from './Tween';
 export {findNearestFaceName, projectCubeFaces} from './viewCube';

@@ -20,6 +20,7 @@ export function createKeyframe(layout) {
   };
 }
 
+/** Compares `partTransforms` by identity, and the other fields by value. */
 export function isSameKeyframe(first, second) {
   return (
     first.position.equals(second.position) &&
@@ -62,10 +63,14 @@ function interpolatePartTransforms(start, end, fraction) {
   );
 }
 
+/** Returns the keyframe at `fraction`, from 0 to 1. The scale changes geometrically. */
 export function interpolateKeyframes(start, end, fraction) {
   return {
     position: start.position.clone().lerp(end.position, fraction),
-    quaternion: start.quaternion.clone().slerp(end.quaternion, fraction),
+    // Interpolating equal orientations would change them by rounding.
+    quaternion: start.quaternion.equals(end.quaternion)
+      ? end.quaternion
+      : start.quaternion.clone().slerp(end.quaternion, fraction),
     pivotPoint: start.pivotPoint.clone().lerp(end.pivotPoint, fraction),
     upAxis: end.upAxis,
     scale: start.scale * (end.scale / start.scale) ** fraction,

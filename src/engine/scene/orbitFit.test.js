@@ -1,7 +1,10 @@
+import {range} from 'es-toolkit';
 import {Box2, Vector3} from 'three';
 
+import {createBoxGeometry} from '../model/__fixtures__/testModels';
 import {
   createTest3dView,
+  expectVectorCloseTo,
   PROJECTIONS,
   SCREW_ON_BEAM,
   STACKED_CUBES,
@@ -139,4 +142,78 @@ test('a followed viewpoint 2 cm from a 20 m beam is not clipped', async () => {
   });
   drawUntilIdle();
   expect(scene.camera.near).toBeLessThan(0.01);
+});
+
+describe('a section', () => {
+  const createSectionAtZ = offsetMeters => ({
+    normal: {x: 0, y: 0, z: 1},
+    offsetMeters,
+    isFlipped: false,
+  });
+
+  test.each(PROJECTIONS)(
+    'limits a requested %s fit to the retained parts',
+    async projection => {
+      const view = await createTest3dView({projection});
+      view.changeLayout({section: createSectionAtZ(0.1)});
+      view.scene.fitOrbit();
+      expect(getFillRatio(view, [0])).toBeCloseTo(FILL_RATIO);
+    },
+  );
+
+  test('centres the fit on the retained corner of an obliquely cut part', async () => {
+    // Retains x + y < -0.5 of a unit cube, where both are from -0.5 to 0.
+    const section = {
+      normal: {x: Math.SQRT1_2, y: Math.SQRT1_2, z: 0},
+      offsetMeters: -0.5 * Math.SQRT1_2,
+      isFlipped: false,
+    };
+    const {scene} = await createTest3dView({parts: [{}], layout: {section}});
+    const {point} = scene.cameraRig.orbit.focus.value;
+    expectVectorCloseTo(point, [-0.25, 0.5, 0.25]);
+  });
+
+  test('returns the fit to the whole model when its slider moves', async () => {
+    const view = await createTest3dView({
+      layout: {section: createSectionAtZ(0.1)},
+    });
+    view.scene.setSliderDraft('model', {section: createSectionAtZ(0.15)});
+    expect(getFillRatio(view, ALL_PART_INDICES)).toBeCloseTo(FILL_RATIO);
+  });
+
+  test('keeps the model in view if it removes every part', async () => {
+    const view = await createTest3dView({
+      layout: {section: createSectionAtZ(-1), offset: {x: 9, y: 0, z: 0}},
+    });
+    expect(getFillRatio(view, ALL_PART_INDICES)).toBeLessThan(1);
+  });
+});
+
+describe('a model of 600 parts', () => {
+  const MOVE = {translation: [0, 0, 900], rotation: [0, 0, 0, 1]};
+
+  async function animateLayout(changes) {
+    const geometry = createBoxGeometry();
+    const view = await createTest3dView({
+      parts: range(600).map(x => ({geometry, position: [x, 0, 0]})),
+    });
+    const setFocus = jest.spyOn(view.scene.cameraRig.orbit, 'setFittedFocus');
+    view.changeLayout(changes);
+    view.drawUntilIdle();
+    return {view, fitCount: setFocus.mock.calls.length};
+  }
+
+  test.each([
+    ['rotation', {rotationY: 70}],
+    ['part transform', {partTransforms: {part0: MOVE}}],
+  ])('is fitted once, after its %s has eased', async (_name, changes) => {
+    const {view, fitCount} = await animateLayout(changes);
+    expect(fitCount).toBe(1);
+    expect(getFillRatio(view, range(600))).toBeCloseTo(FILL_RATIO);
+  });
+
+  test('is fitted in each frame while it explodes', async () => {
+    const {fitCount} = await animateLayout({explode: 1});
+    expect(fitCount).toBeGreaterThan(10);
+  });
 });

@@ -138,7 +138,7 @@ test.each([
       scene.setViewpoint({position: [0, 0, 1], quaternion: [0, 0, 0, 1]}),
   ],
   [
-    'while a model is lifted',
+    'while a model is attached to the camera',
     ({controller}) => controller.handleLongPress({x: 200, y: 400}),
   ],
 ])('the projection is perspective %s', async (_name, changeState) => {

@@ -65,7 +65,7 @@ function classifyPartCenter(camera, worldPoint, viewPoint) {
 }
 
 /** Of the parts above or behind the view, finds the one that the smallest turn reveals. */
-function findStrayPart(camera, partCenters, modelToWorldMatrix) {
+function findOffscreenPart(camera, partCenters, modelToWorldMatrix) {
   const worldPoint = new Vector3();
   const viewPoint = new Vector3();
   let nearest = null;
@@ -130,9 +130,14 @@ export function planMarker(scene, {modelId, arrowArea}) {
   if (isAr && !isBoxInView(camera, bounds, matrixWorld)) {
     return planArrow(scene, 'model', sphere.center, arrowArea);
   }
-  const strayPart =
-    isAr && explode > 0 && findStrayPart(camera, partCenters, matrixWorld);
-  return strayPart
-    ? planArrow(scene, strayPart.subject, strayPart.worldPoint, arrowArea)
+  const offscreenPart =
+    isAr && explode > 0 && findOffscreenPart(camera, partCenters, matrixWorld);
+  return offscreenPart
+    ? planArrow(
+        scene,
+        offscreenPart.subject,
+        offscreenPart.worldPoint,
+        arrowArea,
+      )
     : planRing(scene, 'model', sphere);
 }

@@ -105,7 +105,7 @@ export function unprojectPoint(
 
 /**
  * Returns the viewport point of `worldPoint`. In perspective, a point behind the
- * camera is not visible, and projects to the side that the camera has to turn towards.
+ * camera is not visible, and projects to the side on which it lies.
  */
 export function projectPoint(
   {camera, frustum, viewport, orthographicFocus},

@@ -1,4 +1,6 @@
-import {Box3, Matrix4, Sphere, Vector3} from 'three';
+import {Box3, Matrix3, Matrix4, Sphere, Vector3} from 'three';
+
+import {clipPartBoxes, getBoxesExtent} from './clipPartBoxes';
 
 const SHADOW_MARGIN_RATIO = 0.12;
 
@@ -40,15 +42,6 @@ export function getContentDepths(modelNodes, worldToViewMatrix) {
   return depths;
 }
 
-/** Returns a box around unexploded models, in the space frame. */
-export function getRestBounds(modelNodes) {
-  return modelNodes.reduce(
-    (bounds, node) =>
-      bounds.union(node.restBounds.clone().applyMatrix4(node.matrix)),
-    new Box3(),
-  );
-}
-
 /** Returns the world sphere around a box in the model frame of `node`. */
 export function getWorldSphere(node, modelBounds) {
   return modelBounds
@@ -56,6 +49,7 @@ export function getWorldSphere(node, modelBounds) {
     .applyMatrix4(node.batchedModel.matrixWorld);
 }
 
+/** Returns the world sphere around the exploded models of `modelNodes`. */
 export function getModelsWorldSphere(modelNodes) {
   return modelNodes.reduce(
     (sphere, node) => sphere.union(getWorldSphere(node, node.explodedBounds)),
@@ -68,14 +62,30 @@ export function getModelsWorldSphere(modelNodes) {
  * with a point of the shape, or -Infinity if the shape is empty.
  */
 
+/** Returns the extent of a Sphere along `vector`. */
 export function getSphereExtent({center, radius}, vector) {
   return center.dot(vector) + radius * vector.length();
 }
 
-export function getVisibleExtent(modelNodes, worldVector) {
-  return Math.max(
-    ...modelNodes.map(node => node.visibleExtents.getWorldExtent(worldVector)),
-  );
+/** Returns `getExtent(worldVector)` for what the 3D view fits of `modelNodes`. */
+export function createFitExtentQuery(modelNodes) {
+  const queries = modelNodes.map(createNodeExtentQuery);
+  return worldVector =>
+    Math.max(...queries.map(getExtent => getExtent(worldVector)));
+}
+
+function createNodeExtentQuery({batchedModel, isFitClipped, visibleExtents}) {
+  const {matrixWorld} = batchedModel;
+  const transposedBasis = new Matrix3().setFromMatrix4(matrixWorld).transpose();
+  const origin = new Vector3().setFromMatrixPosition(matrixWorld);
+  const clippedBoxes = isFitClipped ? clipPartBoxes(batchedModel) : null;
+  return worldVector => {
+    const modelVector = worldVector.clone().applyMatrix3(transposedBasis);
+    const modelExtent = clippedBoxes
+      ? getBoxesExtent(clippedBoxes, modelVector)
+      : visibleExtents.getModelExtent(modelVector);
+    return modelExtent + origin.dot(worldVector);
+  };
 }
 
 /** Returns the box around the shape that `getExtent(vector)` measures. */

@@ -109,7 +109,9 @@ export async function createTestScene({
     let frameCount = 0;
     while (scene.isFrameRequested) {
       if (++frameCount > 100) {
-        throw new Error('The scene never became idle.');
+        throw new Error(
+          'scene.isFrameRequested is still true after 100 frames.',
+        );
       }
       drawFrame();
     }
