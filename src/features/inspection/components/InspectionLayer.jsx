@@ -53,7 +53,7 @@ function useAnnotationLines(scene, annotations) {
   }, [annotations, lines, scene]);
 }
 
-/** Keeps the measurements in step with the loaded geometry, and reports those it removes. */
+/** Synchronizes the measurements with the loaded geometry, and reports those it removes. */
 function useMeasurementReconciliation() {
   const dispatch = useDispatch();
   const showToast = useToast();

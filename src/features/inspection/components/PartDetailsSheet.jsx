@@ -10,6 +10,7 @@ import {
   Sheet,
   Skeleton,
 } from '../../../components';
+import {getPartSize} from '../../../engine/inspection';
 import {getErrorMessage} from '../../../errors';
 import {usePartDetails} from '../../../queries';
 import {spacing} from '../../../theme';
@@ -17,7 +18,7 @@ import {selectSelection, useModelAssets} from '../../models';
 import {formatSize, selectUnits} from '../../preferences';
 import {formatMass} from '../formatMass';
 
-/** The selected part's size, and what CAD knows about it. It follows the selection. */
+/** The selected part's size, and its CAD properties. It follows the selection. */
 export function PartDetailsSheet({onClose}) {
   const selection = useSelector(selectSelection);
   const assets = useModelAssets(selection?.modelId);
@@ -48,9 +49,7 @@ function PartDetails({assets: {manifest, batchedModel}, partIndex}) {
     partIndex,
   );
   const geometry = batchedModel.getPartGeometry(partIndex);
-  const sizeMeters =
-    geometry &&
-    [0, 1, 2].map(axis => geometry.boundsMax[axis] - geometry.boundsMin[axis]);
+  const sizeMeters = geometry && getPartSize(geometry);
   const cadRowProps = {
     isLoading: isFetching,
     missingText: data ? 'Not set in CAD' : 'Not available',

@@ -67,7 +67,7 @@ export function listClearanceRows({model, otherModels, clearances}, units) {
   });
 }
 
-/** States which of the model's parts were checked, and in what pose. */
+/** States which of the model's parts were checked, and in which arrangement. */
 export function listScopeRows(
   {checkedCount, missingCount, hiddenCount},
   {isAsShown},

@@ -78,7 +78,7 @@ function findProgress({clearances, isMeasuring}, units) {
     : null;
 }
 
-function findDoubt({
+function findUncertainty({
   wallGaps,
   clearances,
   partCounts,
@@ -122,7 +122,7 @@ function describeSmallestGap(check, units) {
 }
 
 /**
- * The finding that matters most, as ToolLayout's header, or null if there is nothing to
+ * The highest-priority finding, as ToolLayout's header, or null if there is nothing to
  * check against. `fitCheck` is the result of useFitCheck, with the `unloadedModelCount`.
  */
 export function getFitVerdict(fitCheck, units) {
@@ -137,5 +137,5 @@ export function getFitVerdict(fitCheck, units) {
   if (verdict || check.wallGaps.length + check.clearances.length === 0) {
     return verdict;
   }
-  return findDoubt(check) ?? describeSmallestGap(check, units);
+  return findUncertainty(check) ?? describeSmallestGap(check, units);
 }

@@ -73,7 +73,7 @@ export function useFitCheck(scene, model, {isAsShown}) {
   };
 }
 
-function isWorthFullDetail({isPartial, isCertain, gapMeters, reducedIndices}) {
+function needsFullDetail({isPartial, isCertain, gapMeters, reducedIndices}) {
   const isCheap = reducedIndices.flat().length <= MAX_GEOMETRIES_PER_REQUEST;
   return (
     !isPartial &&
@@ -87,7 +87,7 @@ function listDetailRequests({modelId, wallGaps, clearances}) {
       modelId,
       partIndices: wallGap.reducedIndices,
     })),
-    ...clearances.filter(isWorthFullDetail).flatMap(clearance => [
+    ...clearances.filter(needsFullDetail).flatMap(clearance => [
       {modelId, partIndices: clearance.reducedIndices[0]},
       {modelId: clearance.modelId, partIndices: clearance.reducedIndices[1]},
     ]),

@@ -18,7 +18,7 @@ const ROW_HEIGHT = TOUCH_TARGET_SIZE;
 const MAX_ROW_COUNTS = {short: 1.5, tall: 2.5};
 const MIN_TALL_WINDOW_HEIGHT = 640;
 
-/** The changed parts. A tap frames one, and a second tap lets go of it. */
+/** The changed parts. A tap frames one, and a second tap deselects it. */
 export function ChangeList({
   comparison: {changes, previousModelId, nextModelId},
 }) {

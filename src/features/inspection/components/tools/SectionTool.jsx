@@ -25,7 +25,7 @@ import {formatOffset} from '../../measurementText';
 import {SectionSlider} from './SectionSlider';
 import {ControlRow, DetailRows, PillButton, ToolLayout} from './ToolLayout';
 
-const FEATURE_CUTS = [
+const SECTION_ACTIONS = [
   {
     title: 'Through this hole',
     shortTitle: 'Through hole',
@@ -102,7 +102,7 @@ function SectionControls({scene, modelId, section, onViewIn3d}) {
   const openId = useSelector(selectOpenId);
   const measuredFeature = useEvaluations().find(({id}) => id === openId)
     ?.features[0];
-  // Null, or the `{cut, header}` of the FEATURE_CUTS entry that awaits a tap.
+  // Null, or the `{cut, header}` of the SECTION_ACTIONS entry that awaits a tap.
   const [request, setRequest] = useState(null);
   const sectionAxis = section && findNormalAxis(section.normal);
 
@@ -198,7 +198,7 @@ function SectionControls({scene, modelId, section, onViewIn3d}) {
         />
       </ControlRow>
       <ControlRow>
-        {FEATURE_CUTS.map(cut => (
+        {SECTION_ACTIONS.map(cut => (
           <PillButton
             key={cut.title}
             title={cut.title}
