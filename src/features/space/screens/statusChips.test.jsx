@@ -50,6 +50,21 @@ describe.each([
   });
 });
 
+test.each([
+  ['1 hidden', {hiddenPartIds: ['Lid']}],
+  ['Section', {section: FULL_SECTION}],
+])(
+  'the chip "%s" is absent while Fit check draws the whole model',
+  async (title, viewState) => {
+    await renderViewState(viewState);
+    await pressButton('Tools');
+    const name = new RegExp(`^${title}\\. `);
+    expect(screen.getByLabelText(name)).toBeVisible();
+    await pressButton('Fit check');
+    expect(screen.queryByLabelText(name)).toBeNull();
+  },
+);
+
 test('Undo hides the parts that a chip has shown', async () => {
   const {getModel} = await renderViewState({hiddenPartIds: ['Lid']});
   await pressButton('1 hidden. Show');

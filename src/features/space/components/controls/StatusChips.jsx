@@ -4,7 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {StatusChip} from '../../../../components';
 import {spacing} from '../../../../theme';
-import {selectDisplayedModels} from '../../../inspection';
+import {selectDrawnModels} from '../../../inspection';
 import {
   getModelLabel,
   PartCountChip,
@@ -91,7 +91,7 @@ function ModelChips({model, isActive}) {
  * than the active `model` carry their model's name. Empty, it has no height.
  */
 export function StatusChips({model: activeModel}) {
-  const models = useSelector(selectDisplayedModels);
+  const models = useSelector(selectDrawnModels);
   return (
     <View style={styles.row}>
       <PartCountChip model={activeModel} />
