@@ -21,7 +21,7 @@ function alignOffset(byteOffset) {
 }
 
 function encodeAscii(text) {
-  return Uint8Array.from(text, character => character.charCodeAt(0));
+  return new TextEncoder().encode(text);
 }
 
 function decodeAscii(bytes) {

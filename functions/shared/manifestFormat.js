@@ -38,6 +38,14 @@ const HEADER_DEFAULTS = {unresolvedInstanceNames: [], hasImageTab: true};
 /** Values per part in `partToModelMatrices`: a row-major 3x4 matrix. */
 const MATRIX_LENGTH = 12;
 
+function packTransforms(parts) {
+  const matrices = new Float32Array(parts.length * MATRIX_LENGTH);
+  parts.forEach(({transform}, partIndex) =>
+    matrices.set(transform.slice(0, MATRIX_LENGTH), partIndex * MATRIX_LENGTH),
+  );
+  return matrices;
+}
+
 /**
  * Flattens a tree in preorder. Parts are numbered in the same order, so the
  * parts below any node are one range of part indices.
@@ -69,9 +77,7 @@ function createTreeColumns(rootNode) {
   const parts = partNodeIndices.map(nodeIndex => nodes[nodeIndex]);
   return {
     geometryIndices: Uint32Array.from(parts, part => part.geometryIndex),
-    partToModelMatrices: Float32Array.from(
-      parts.flatMap(part => part.transform.slice(0, MATRIX_LENGTH)),
-    ),
+    partToModelMatrices: packTransforms(parts),
     partNodeIndices: Uint32Array.from(partNodeIndices),
     hiddenNodeIndices: Uint32Array.from(hiddenNodeIndices),
     nodeParentIndices: Int32Array.from(parentIndices),

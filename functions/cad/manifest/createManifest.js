@@ -51,12 +51,19 @@ export function createManifest({documentId, name, elements, structure}) {
   const studios = createUniqueList();
   const sources = createUniqueList();
 
-  function indexSources({studio, partId, ...node}) {
+  function indexSources(node) {
     if (node.children) {
       return {...node, children: node.children.map(indexSources)};
     }
-    const studioIndex = studios.addValue(studio);
-    return {...node, geometryIndex: sources.addValue({studioIndex, partId})};
+    const studioIndex = studios.addValue(node.studio);
+    return {
+      instanceId: node.instanceId,
+      isHidden: node.isHidden,
+      name: node.name,
+      instanceNumber: node.instanceNumber,
+      transform: node.transform,
+      geometryIndex: sources.addValue({studioIndex, partId: node.partId}),
+    };
   }
 
   const rootNode = indexSources({name, children});

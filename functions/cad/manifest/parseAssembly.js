@@ -35,13 +35,20 @@ const assemblySchema = referenceSchema.extend({
   ),
 });
 
+// z.array(z.number()) would allocate a result for each number.
+const transformSchema = z.custom(
+  value =>
+    Array.isArray(value) && value.length === 16 && value.every(Number.isFinite),
+  'Expected an array of 16 finite numbers',
+);
+
 const definitionSchema = z.object({
   rootAssembly: assemblySchema.extend({
     documentMicroversion: z.string(),
     occurrences: createListSchema(
       z.object({
         path: z.array(z.string()),
-        transform: z.array(z.number()).length(16),
+        transform: transformSchema,
         hidden: z.boolean().nullish(),
       }),
     ),
@@ -56,6 +63,10 @@ function getAssemblyKey(reference) {
     reference.elementId,
     reference.fullConfiguration,
   ]);
+}
+
+function getPathKey(instanceIds) {
+  return instanceIds.join('\0');
 }
 
 /** Splits "Bracket L <2>" into the name and Onshape's instance counter. */
@@ -99,7 +110,7 @@ export function parseAssembly(body) {
   );
   const occurrencesByPath = new Map(
     rootAssembly.occurrences.map(occurrence => [
-      JSON.stringify(occurrence.path),
+      getPathKey(occurrence.path),
       occurrence,
     ]),
   );
@@ -108,35 +119,31 @@ export function parseAssembly(body) {
   let partCount = 0;
 
   function createNode(instance, path) {
-    const occurrence = occurrencesByPath.get(JSON.stringify(path));
+    const occurrence = occurrencesByPath.get(getPathKey(path));
     if (instance.suppressed || !occurrence) {
       return null;
     }
-    const node = {
-      instanceId: instance.id,
-      isHidden: Boolean(occurrence.hidden),
-      ...parseInstanceName(instance.name),
-    };
+    const {name, instanceNumber} = parseInstanceName(instance.name);
+    const isHidden = Boolean(occurrence.hidden);
+    const node = {instanceId: instance.id, isHidden, name, instanceNumber};
     if (isDeleted(instance)) {
-      deletedPartNames.push(node.name);
+      deletedPartNames.push(name);
       return null;
+    }
+    const {type, partId} = instance;
+    if (type === 'Part' && hasStudioIds(instance)) {
+      assertPartCount(++partCount);
+      // V8 extends an object several times faster than it extends a spread copy.
+      return Object.assign(node, {
+        studio: getStudio(instance),
+        partId,
+        transform: occurrence.transform,
+      });
     }
     const assembly = assembliesByKey.get(getAssemblyKey(instance));
-    if (
-      (instance.type === 'Part' && !hasStudioIds(instance)) ||
-      (instance.type === 'Assembly' && !assembly)
-    ) {
-      unresolvedInstanceNames.push(node.name);
+    if (type === 'Part' || (type === 'Assembly' && !assembly)) {
+      unresolvedInstanceNames.push(name);
       return null;
-    }
-    if (instance.type === 'Part') {
-      assertPartCount(++partCount);
-      return {
-        ...node,
-        studio: getStudio(instance),
-        partId: instance.partId,
-        transform: occurrence.transform,
-      };
     }
     assertAssemblyDepth(path.length);
     const children = assembly ? createChildren(assembly, path) : [];
