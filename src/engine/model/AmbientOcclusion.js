@@ -122,8 +122,9 @@ export class AmbientOcclusion extends Object3D {
     renderer.getSize(sizePixels).multiplyScalar(pixelsPerPoint).ceil();
     depthTarget.setSize(sizePixels.x, sizePixels.y);
     visibilityTarget.setSize(sizePixels.x, sizePixels.y);
-    visibilityPass.uniforms.clipToViewMatrix.value =
-      camera.projectionMatrixInverse;
+    visibilityPass.uniforms.clipToViewMatrix.value = camera.projectionMatrix
+      .clone()
+      .invert();
     visibilityPass.uniforms.radiusPixels.value = RADIUS_POINTS * pixelsPerPoint;
 
     const frameTarget = renderer.getRenderTarget();

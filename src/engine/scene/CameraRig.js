@@ -49,6 +49,8 @@ export class CameraRig {
     this.camera = new PerspectiveCamera();
     // React Three Fiber leaves the projection of a manual camera alone.
     this.camera.manual = true;
+    // See updateCameraMatrices.
+    this.camera.matrixWorldAutoUpdate = false;
     this.viewport = {width: 1, height: 1};
     this.uncoveredArea = new Tween(null, interpolateAreas);
     this.frustum = getOrbitFrustum(this.viewport, this.getUncoveredArea());
@@ -145,7 +147,7 @@ export class CameraRig {
     if (leadRotation) {
       this.camera.quaternion.premultiply(leadRotation);
     }
-    this.camera.updateMatrixWorld();
+    this.updateCameraMatrices();
   }
 
   applyOrbitPose(spaceRoot) {
@@ -162,7 +164,7 @@ export class CameraRig {
       camera.position.copy(position);
       camera.quaternion.copy(quaternion);
     }
-    camera.updateMatrixWorld();
+    this.updateCameraMatrices();
 
     // Only perspective magnifies what a followed user or an attached part comes near.
     const isOrthographic =
@@ -172,6 +174,14 @@ export class CameraRig {
     this.orthographicFocus = isOrthographic
       ? {...orbit.focus.value, rayDistanceMeters}
       : null;
+  }
+
+  /** Replaces three's update, which decomposes the matrix and would run twice a frame. */
+  updateCameraMatrices() {
+    const {matrixWorld, matrixWorldInverse, position, quaternion, scale} =
+      this.camera;
+    matrixWorld.compose(position, quaternion, scale);
+    matrixWorldInverse.copy(matrixWorld).invert();
   }
 
   /** The near plane stays well in front of what lies `focusDistanceMeters` away. */

@@ -23,8 +23,10 @@ export class PlacementPreview {
     this.scene = scene;
     this.request = null;
     this.plan = null;
+    this.appliedRequest = null;
     this.highestCameraY = -Infinity;
     this.surfaceDots = new SurfaceDots();
+    this.surfaceDots.visible = false;
   }
 
   setRequest(request) {
@@ -109,11 +111,15 @@ export class PlacementPreview {
 
   updatePlan() {
     const {scene} = this;
-    const {width, height} = scene.getViewport();
     // Without a pose, the next one can be in a new world frame.
     const cameraY = scene.cameraRig.trackedCamera?.pose.position[1] ?? null;
     this.highestCameraY =
       cameraY === null ? -Infinity : Math.max(this.highestCameraY, cameraY);
+    if (!this.request && !this.appliedRequest) {
+      return;
+    }
+    this.appliedRequest = this.request;
+    const {width, height} = scene.getViewport();
     const plan = this.planPlacement(width / 2, height / 2);
     this.plan = plan;
 

@@ -59,22 +59,40 @@ export function getOrthographicDepthRange({near, far}) {
   return {near: near - marginMeters, far: far + marginMeters};
 }
 
-/** Sets an off-centre projection. `frustum` is measured at unit distance. */
+/**
+ * Sets an off-centre projection. `frustum` is measured at unit distance. It runs in
+ * every frame, and does not update `projectionMatrixInverse`.
+ */
 export function setProjection(
   {camera, frustum, orthographicFocus},
   {near, far},
 ) {
-  const sides = [frustum.left, frustum.right, frustum.top, frustum.bottom].map(
-    side => side * (orthographicFocus?.distanceMeters ?? near),
-  );
+  const distanceMeters = orthographicFocus?.distanceMeters ?? near;
+  const left = frustum.left * distanceMeters;
+  const right = frustum.right * distanceMeters;
+  const top = frustum.top * distanceMeters;
+  const bottom = frustum.bottom * distanceMeters;
   camera.near = near;
   camera.far = far;
   if (orthographicFocus) {
-    camera.projectionMatrix.makeOrthographic(...sides, near, far);
+    camera.projectionMatrix.makeOrthographic(
+      left,
+      right,
+      top,
+      bottom,
+      near,
+      far,
+    );
   } else {
-    camera.projectionMatrix.makePerspective(...sides, near, far);
+    camera.projectionMatrix.makePerspective(
+      left,
+      right,
+      top,
+      bottom,
+      near,
+      far,
+    );
   }
-  camera.projectionMatrixInverse.copy(camera.projectionMatrix).invert();
 }
 
 /** Returns the world ray through a viewport point, from the pose without extrapolation. */
