@@ -9,7 +9,8 @@ import {VERTEX_STRIDE} from '../shared/geometryPackage.js';
 import {buildPartMesh} from './buildPartMesh.js';
 
 // SAH saves a pick about a sixth of its triangle tests, but builds over three
-// times slower, and the heaviest part decides when a model is complete.
+// times slower. Heavy parts and the simplified levels of a large model do without
+// it, because they decide when a model is complete.
 const MAX_SAH_TRIANGLE_COUNT = 20_000;
 
 const BVH_OPTIONS = {
@@ -62,6 +63,11 @@ function roundNodeBounds(nodeBuffer) {
   return new Uint32Array(nodeBuffer);
 }
 
+function chooseSplitStrategy({triangleCount, sourceTriangleCount}) {
+  const isSimplified = triangleCount < sourceTriangleCount;
+  return isSimplified || triangleCount > MAX_SAH_TRIANGLE_COUNT ? CENTER : SAH;
+}
+
 /** Completes a part mesh with a serialized BVH and the matching index order. */
 export function attachBvh(mesh) {
   if (mesh.triangleCount === 0) {
@@ -74,7 +80,7 @@ export function attachBvh(mesh) {
       new InterleavedBufferAttribute(vertexBuffer, 3, 0),
     )
     .setIndex(new BufferAttribute(mesh.indices, 1));
-  const strategy = mesh.triangleCount <= MAX_SAH_TRIANGLE_COUNT ? SAH : CENTER;
+  const strategy = chooseSplitStrategy(mesh);
   const bvh = new MeshBVH(geometry, {...BVH_OPTIONS, strategy});
   const {roots} = MeshBVH.serialize(bvh, {cloneBuffers: false});
   return {

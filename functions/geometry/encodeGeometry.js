@@ -11,12 +11,15 @@ import {
 const MAX_DIGIT_COUNT = 7;
 
 function encodeColumn({values, offset, stride}) {
-  const codes = Buffer.allocUnsafe((values.length / stride) * MAX_DIGIT_COUNT);
+  // `values` has too many array types for V8 to inline an access, so each is made once.
+  const valueCount = values.length;
+  const codes = Buffer.allocUnsafe((valueCount / stride) * MAX_DIGIT_COUNT);
   let length = 0;
   let previous = 0;
-  for (let index = offset; index < values.length; index += stride) {
-    let difference = values[index] - previous;
-    previous = values[index];
+  for (let index = offset; index < valueCount; index += stride) {
+    const value = values[index];
+    let difference = value - previous;
+    previous = value;
     while (Math.abs(difference) > MAX_FINAL_DIGIT) {
       const quotient = Math.floor(difference / RADIX);
       codes[length++] = FIRST_LOW_DIGIT_CODE + difference - quotient * RADIX;
