@@ -30,10 +30,13 @@ export function* mergeBatch({instanceCount, copies}, partTable) {
     fillColors(colors, geometry.colorRuns, vertexStart);
     partTable.setInstanceCount(firstRecord, instanceCount);
   });
-  const indices = new IndexArray(indexEnd);
-  yield* concatenateIndices(ranges, 'indices', indices);
-  const edgeIndices = new IndexArray(edgeEnd);
-  yield* concatenateIndices(ranges, 'edgeIndices', edgeIndices);
+  const indices = yield* mergeIndices(ranges, 'indices', IndexArray, indexEnd);
+  const edgeIndices = yield* mergeIndices(
+    ranges,
+    'edgeIndices',
+    IndexArray,
+    edgeEnd,
+  );
 
   return {
     instanceCount,
@@ -94,22 +97,23 @@ function fillColors(colors, colorRuns, vertexStart) {
   }
 }
 
-function* concatenateIndices(ranges, field, target) {
-  target.set(ranges[0].geometry[field]);
-  let targetStart = ranges[0].geometry[field].length;
+/** Returns the `field` arrays of `ranges` as one. A single array is not copied. */
+function* mergeIndices(ranges, field, IndexArray, indexCount) {
+  const firstSource = ranges[0].geometry[field];
+  if (ranges.length === 1 && firstSource instanceof IndexArray) {
+    return firstSource;
+  }
+  const target = new IndexArray(indexCount);
+  target.set(firstSource);
+  let targetStart = firstSource.length;
   let nextYieldOffset = 0;
   for (let i = 1; i < ranges.length; i++) {
     const source = ranges[i].geometry[field];
+    const copyChunk =
+      source instanceof Uint16Array ? copyIndexPairs : copyIndices;
     for (let start = 0; start < source.length; start += INDICES_PER_STEP) {
       const end = Math.min(start + INDICES_PER_STEP, source.length);
-      copyIndices(
-        source,
-        target,
-        targetStart,
-        ranges[i].vertexStart,
-        start,
-        end,
-      );
+      copyChunk(source, target, targetStart, ranges[i].vertexStart, start, end);
       if (targetStart + end >= nextYieldOffset) {
         nextYieldOffset = targetStart + end + INDICES_PER_STEP;
         yield;
@@ -117,6 +121,7 @@ function* concatenateIndices(ranges, field, target) {
     }
     targetStart += source.length;
   }
+  return target;
 }
 
 /**
@@ -134,4 +139,22 @@ export function copyIndices(
   for (let i = start; i < end; i++) {
     target[targetStart + i] = source[i] + vertexOffset;
   }
+}
+
+/**
+ * As copyIndices, for a Uint16Array that is 4-byte aligned at `start`. Element
+ * accesses dominate the loop on Hermes, so it reads two indices with each.
+ */
+function copyIndexPairs(source, target, targetStart, vertexOffset, start, end) {
+  const pairCount = Math.floor((end - start) / 2);
+  const byteOffset = source.byteOffset + start * source.BYTES_PER_ELEMENT;
+  const pairs = new Uint32Array(source.buffer, byteOffset, pairCount);
+  let targetOffset = targetStart + start;
+  for (let i = 0; i < pairCount; i++, targetOffset += 2) {
+    const pair = pairs[i];
+    target[targetOffset] = (pair & 0xffff) + vertexOffset;
+    target[targetOffset + 1] = (pair >>> 16) + vertexOffset;
+  }
+  // The last of an odd number of indices is in no pair.
+  target[targetStart + end - 1] = source[end - 1] + vertexOffset;
 }
