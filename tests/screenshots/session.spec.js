@@ -44,6 +44,12 @@ test('starting a session', async ({startApp}) => {
   await captureScreen(page, 'session-start-failed');
 
   await cadControl.clearFaults(cadAccount.id);
+  // A random code rarely has both of the letters that get a caption.
+  await page.route(/createSession/, async route => {
+    const response = await route.fetch();
+    const {result} = await response.json();
+    await route.fulfill({response, json: {result: {...result, code: 'BO7NI2'}}});
+  });
   await startSession(page);
   await getParticipantRow(page, 'Designer').waitFor();
   await captureScreen(page, 'session-alone');

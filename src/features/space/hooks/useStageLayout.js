@@ -6,7 +6,12 @@ import {MathUtils} from 'three';
 import {useSheetLayout} from '../../../components';
 import {radii, spacing, TOUCH_TARGET_SIZE} from '../../../theme';
 import {selectActiveModel} from '../../models';
-import {RAIL_WIDTH, SIDE_DOCK_WIDTH, VIEW_CUBE_WIDTH} from '../controlSizes';
+import {
+  PART_CARD_HEIGHT,
+  RAIL_WIDTH,
+  SIDE_DOCK_WIDTH,
+  VIEW_CUBE_WIDTH,
+} from '../controlSizes';
 import {useControlInsets} from './useControlInsets';
 import {useIsCompactHeight} from './useIsCompactHeight';
 
@@ -24,8 +29,8 @@ function getFocusFraction(scene, modelId) {
 }
 
 /** The width in points of the controls on the right of a landscape phone. */
-function getRightControlsWidth({viewMode, isInspecting}) {
-  const width = isInspecting ? RAIL_WIDTH : SIDE_CONTROLS_WIDTH;
+function getRightControlsWidth({viewMode, panelName}) {
+  const width = panelName === 'tools' ? RAIL_WIDTH : SIDE_CONTROLS_WIDTH;
   return viewMode === '3d' ? width + spacing.sm + VIEW_CUBE_WIDTH : width;
 }
 
@@ -38,7 +43,7 @@ export function useStageLayout({
   scene,
   viewMode,
   isSheetOpen,
-  isInspecting,
+  panelName,
   toolsSize,
 }) {
   const {width, height} = useWindowDimensions();
@@ -71,10 +76,13 @@ export function useStageLayout({
   } else if (isCompact) {
     const hasPanel = toolsSize.height > 0;
     left = insets.left + (hasPanel ? toolsSize.width : SIDE_CONTROLS_WIDTH);
-    right -= insets.right + getRightControlsWidth({viewMode, isInspecting});
+    right -= insets.right + getRightControlsWidth({viewMode, panelName});
     x = hasPanel && viewMode === 'ar' ? (left + right - width) / 2 : 0;
   } else {
-    bottom -= toolsSize.height;
+    // The card's room is reserved, because a refit on selection would move the
+    // model from under the finger. Without a panel, the fit's margin holds the card.
+    const hasCardRoom = viewMode === '3d' && panelName && panelName !== 'tools';
+    bottom -= toolsSize.height + (hasCardRoom ? PART_CARD_HEIGHT : 0);
   }
 
   useEffect(() => {

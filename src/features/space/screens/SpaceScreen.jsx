@@ -53,7 +53,7 @@ function SpaceContent({onBack}) {
         viewMode={space.viewMode}
         cameraAccess={space.cameraAccess}
         isSheetOpen={layers.sheetName !== null}
-        isInspecting={space.hasTools && layers.isInspecting}
+        panelName={space.hasTools ? layers.panelName : null}
         toolsSize={toolsSize}>
         <InspectionLayer scene={scene} />
         <FailedPartMarkers scene={scene} />

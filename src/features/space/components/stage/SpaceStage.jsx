@@ -28,7 +28,7 @@ export function SpaceStage({
   viewMode,
   cameraAccess,
   isSheetOpen,
-  isInspecting,
+  panelName,
   toolsSize,
   children,
 }) {
@@ -37,7 +37,7 @@ export function SpaceStage({
     scene,
     viewMode,
     isSheetOpen,
-    isInspecting,
+    panelName,
     toolsSize,
   });
   const shiftStyle = useAnimatedStyle(() => ({
