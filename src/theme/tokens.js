@@ -4,7 +4,7 @@ const sharedColors = {
   comment: '#7555EE',
   onComment: '#FFFFFF',
   changedPart: '#2FD8F0',
-  movedPart: '#6699FF',
+  movedPart: '#3D94FF',
   floatingPanel: 'rgba(10,12,18,0.8)',
   floatingBorder: 'rgba(255,255,255,0.1)',
   scrim: 'rgba(5,6,10,0.6)',

@@ -93,6 +93,11 @@ function planRing(scene, subject, {center, radius}) {
     : null;
 }
 
+function isPointUncovered(scene, worldPoint) {
+  const screenPoint = scene.projectPoint(worldPoint);
+  return !getEdgeArrow(screenPoint, scene.getUncoveredArea());
+}
+
 function planArrow(scene, subject, targetPoint, arrowArea) {
   const arrow = getEdgeArrow(scene.projectPoint(targetPoint), arrowArea);
   return arrow && {shape: 'arrow', subject, ...arrow};
@@ -112,9 +117,9 @@ export function planMarker(scene, {modelId, arrowArea}) {
     return null;
   }
   if (framedSphere) {
-    const arrow =
-      isAr && planArrow(scene, 'selection', framedSphere.center, arrowArea);
-    return arrow || planRing(scene, 'selection', framedSphere);
+    return isAr && !isPointUncovered(scene, framedSphere.center)
+      ? planArrow(scene, 'selection', framedSphere.center, arrowArea)
+      : planRing(scene, 'selection', framedSphere);
   }
 
   const camera = scene.getCamera();

@@ -73,6 +73,12 @@ describe('an arrow', () => {
     });
   });
 
+  test('is omitted for a framed part that is visible outside arrowArea', async () => {
+    const {scene} = await createFramedScene('part1');
+    const arrowArea = {...ARROW_AREA, bottom: 200};
+    expect(planMarker(scene, {modelId: 'model', arrowArea})).toBeNull();
+  });
+
   test('points right to a model when the camera turns left', async () => {
     const marker = await getMarkerFromViewpoint(
       {},

@@ -1,3 +1,5 @@
+import {sumBy} from 'es-toolkit';
+
 import {listControlBounds} from '../../../components';
 import {getAnchorsMidpoint} from '../../../engine/inspection';
 import {layoutLabels} from './layoutLabels';
@@ -10,8 +12,9 @@ export const LABEL_STYLE = {
   fontSize: 16,
   inkColor: '#0B0D12',
 };
-// The layout needs a label's size before it renders. This is the width of a digit.
-const CHARACTER_WIDTH = 0.52 * LABEL_STYLE.fontSize;
+// The layout needs a label's size before it renders, so its width is estimated.
+const DIGIT_WIDTH = 0.52 * LABEL_STYLE.fontSize;
+const NARROW_CHARACTERS = ' .,ilt';
 
 /**
  * The result of layoutLabels for `annotations` in the present frame of `scene`, with
@@ -35,6 +38,14 @@ export function layoutSceneLabels(scene, annotations, previousLayout) {
   });
 }
 
+function getCharacterWidth(character) {
+  if (NARROW_CHARACTERS.includes(character)) {
+    return 0.55 * DIGIT_WIDTH;
+  }
+  return character === 'm' ? 1.45 * DIGIT_WIDTH : DIGIT_WIDTH;
+}
+
 export function getLabelWidth(text) {
-  return Math.ceil(text.length * CHARACTER_WIDTH) + 2 * LABEL_STYLE.paddingX;
+  const textWidth = sumBy([...text], getCharacterWidth);
+  return Math.ceil(textWidth) + 2 * LABEL_STYLE.paddingX;
 }
