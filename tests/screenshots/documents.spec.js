@@ -12,7 +12,7 @@ import {
   setOffline,
   test,
 } from '../e2e/support/fixtures.js';
-import {openModelList, placeModel} from '../e2e/support/space.js';
+import {openModelList, placeModel, waitForSheet} from '../e2e/support/space.js';
 import {captureScreen} from './captureScreen.js';
 
 const SAMPLES = ['gearDrive', 'workbench', 'wallBracket', 'conveyor'];
@@ -111,11 +111,6 @@ test('Browsing with an open space', async ({startApp}) => {
   await page.getByRole('region').locator('img').first().waitFor();
   await captureScreen(page, 'model-picker-elements', {hasLandscape: true});
 
-  await setOffline(page, true);
-  await getButton(page, 'Open Workbench').tap();
-  await captureScreen(page, 'model-picker-toast');
-  await setOffline(page, false);
-
   await getButton(page, 'Add Workbench to space').tap();
   await navigateBack(page);
   await captureScreen(page, 'elements-open-space');
@@ -126,4 +121,12 @@ test('Browsing with an open space', async ({startApp}) => {
   await captureScreen(page, 'documents-offline');
   await getButton(page, 'Open Gear drive').tap();
   await captureScreen(page, 'elements-offline');
+
+  await getButton(page, '2 of 4 models in your space').tap();
+  await openModelList(page);
+  await getButton(page, 'Add a model').tap();
+  await waitForSheet(page, 'Add a model sheet');
+  await getButton(page, 'Open Gear drive').tap();
+  await getButton(page, 'Open Output stage').tap();
+  await captureScreen(page, 'model-picker-toast');
 });

@@ -48,7 +48,10 @@ test('starting a session', async ({startApp}) => {
   await page.route(/createSession/, async route => {
     const response = await route.fetch();
     const {result} = await response.json();
-    await route.fulfill({response, json: {result: {...result, code: 'BO7NI2'}}});
+    await route.fulfill({
+      response,
+      json: {result: {...result, code: 'BO7NI2'}},
+    });
   });
   await startSession(page);
   await getParticipantRow(page, 'Designer').waitFor();
