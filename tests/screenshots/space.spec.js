@@ -141,12 +141,13 @@ test('chips, toasts and markers', async ({startApp}) => {
   const {page} = await startApp({samples: ['gearDrive']});
   await openElement(page, 'Gear drive');
   await placeModel(page, 'desk');
-  await selectPart(page, 'Bracket L');
+  await selectPart(page, 'Controller');
   await getButton(page, 'Isolate').tap();
   await controlRoom(page, 'setCamera', {
     position: [2.6, 1.55, 4.2],
     target: [-2, 0.74, 0.48],
   });
+  await page.getByRole('img', {name: 'too small to see'}).waitFor();
   await captureSpace(page, 'tiny-part');
 
   await controlRoom(page, 'lookAt', 'desk');
