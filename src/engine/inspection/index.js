@@ -1,5 +1,6 @@
 export {getAnchorsMidpoint} from './anchors';
 export {AnnotationLines} from './AnnotationLines';
+export {isPartSizeApproximate} from './comparing/changeAmounts';
 export {compareParts, compareModels} from './comparing/compareParts';
 export {getPartSize} from './comparing/hasSameMesh';
 export {countCheckedParts} from './clearance/listCheckedParts';

@@ -74,6 +74,11 @@ function hasFlatEnds({shapeSignature, boundsMin, boundsMax}, axis) {
   return hasFaceAt(boundsMin[axis]) && hasFaceAt(boundsMax[axis]);
 }
 
+/** Whether a side of `getPartSize` can be shorter than the CAD part's. */
+export function isPartSizeApproximate(geometry) {
+  return ![0, 1, 2].every(axis => hasFlatEnds(geometry, axis));
+}
+
 function getVolumeChange({shapeSignature: previous}, {shapeSignature: next}) {
   if (!previous?.volumeCubicMeters || !next?.volumeCubicMeters) {
     return 0;

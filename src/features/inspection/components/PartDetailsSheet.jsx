@@ -10,7 +10,7 @@ import {
   Sheet,
   Skeleton,
 } from '../../../components';
-import {getPartSize} from '../../../engine/inspection';
+import {getPartSize, isPartSizeApproximate} from '../../../engine/inspection';
 import {getErrorMessage} from '../../../errors';
 import {usePartDetails} from '../../../queries';
 import {spacing} from '../../../theme';
@@ -42,6 +42,11 @@ export function PartDetailsSheet({onClose}) {
   );
 }
 
+function formatPartSize(geometry, units) {
+  const text = formatSize(getPartSize(geometry), units);
+  return isPartSizeApproximate(geometry) ? `≈ ${text}` : text;
+}
+
 function PartDetails({assets: {manifest, batchedModel}, partIndex}) {
   const units = useSelector(selectUnits);
   const {data, error, isFetching, isPaused, refetch} = usePartDetails(
@@ -49,7 +54,6 @@ function PartDetails({assets: {manifest, batchedModel}, partIndex}) {
     partIndex,
   );
   const geometry = batchedModel.getPartGeometry(partIndex);
-  const sizeMeters = geometry && getPartSize(geometry);
   const cadRowProps = {
     isLoading: isFetching,
     missingText: data ? 'Not set in CAD' : 'Not available',
@@ -74,7 +78,7 @@ function PartDetails({assets: {manifest, batchedModel}, partIndex}) {
         <DetailRow
           icon="ruler-square"
           title="Size"
-          value={sizeMeters && formatSize(sizeMeters, units)}
+          value={geometry && formatPartSize(geometry, units)}
           missingText="Not available"
         />
         <DetailRow
