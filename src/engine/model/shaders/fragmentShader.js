@@ -9,6 +9,8 @@ ${declareVaryings('in')}
 out mediump vec4 fragmentColor;
 
 const vec3 WALL_TINT = vec3(1.0, 0.2, 0.2);
+// Of the depth range, across one pixel.
+const float MAX_EDGE_DEPTH_SLOPE = 0.02;
 
 ${lightingFunctions}
 ${defines.DECAL ? decalFunctions : ''}
@@ -50,6 +52,11 @@ void main() {
     float grazing = 1.0 - clamp(dot(normal, viewDirection), 0.0, 1.0);
     shaded = shadeSurface(shaded, normal, viewDirection, grazing);
     surface.a = getFaceAlpha(surface.a, grazing, isOutside);
+  }
+  // A segment far shorter than a pixel can get a steep depth slope. Multisampling
+  // extrapolates it, which would show a hidden edge through the face before it.
+  if (pass >= PASS_EDGES) {
+    surface.a *= float(fwidth(gl_FragCoord.z) < MAX_EDGE_DEPTH_SLOPE);
   }
 
   #ifdef SECTION
