@@ -1,9 +1,17 @@
-import {cadControl, expect, getButton} from './support/fixtures.js';
+import {pauseClock} from './support/clock.js';
+import {
+  cadControl,
+  expect,
+  getButton,
+  openElement,
+  restartApp,
+} from './support/fixtures.js';
 import {getBadge, test, waitForDecals} from './support/live.js';
 import {
   getModelRoomBounds,
   getPartRoomPoint,
   matchNumbers,
+  placeModel,
 } from './support/space.js';
 
 /** Returns a function that lists each text that the badge has shown since. */
@@ -61,6 +69,28 @@ test('a changed dimension appears with the placement unchanged @acceptance-04', 
   expect(badgeTexts.slice(-2)).toEqual(['Updating', 'Live']);
   expect(await getLengthMeters(page)).toBeCloseTo(0.34, 3);
   expect(await getFixedPoints()).toEqual(matchNumbers(pointsBefore, 4));
+});
+
+test('a changed dimension is Live within 10 s on a fake clock @acceptance-04', async ({
+  startApp,
+}) => {
+  const {page, cadAccount} = await startApp({samples: ['gearDrive']});
+  await page.clock.install();
+  await restartApp(page);
+  await openElement(page, 'Gear drive');
+  await placeModel(page);
+  await waitForDecals(page);
+  await expect(getBadge(page, 'Live')).toBeVisible();
+  const advanceClockUntil = await pauseClock(page);
+
+  const {documentId} = cadAccount.documents.gearDrive;
+  await cadControl.setParameter(documentId, 'baseLength', 340);
+  const isUpdated = async () =>
+    (await page.getByLabel(/^Models: .*340 ×/).isVisible()) &&
+    getBadge(page, 'Live').isVisible();
+  await advanceClockUntil(isUpdated, {timeoutMs: 10_000});
+
+  expect(await isUpdated()).toBe(true);
 });
 
 test('an edit downloads only its Part Studio', async ({gearDrive}) => {
