@@ -2,6 +2,9 @@ import {Gesture} from 'react-native-gesture-handler';
 
 const TOUCH_SLOP_POINTS = 10;
 const LONG_PRESS_DURATION_MS = 500;
+// The long press cancels the tap. With equal durations, a release between their
+// two timers would be neither.
+const MAX_TAP_DURATION_MS = 10 * LONG_PRESS_DURATION_MS;
 
 const getPoint = ({x, y}) => ({x, y});
 
@@ -79,7 +82,7 @@ export function createStageGesture(controller) {
   const [tap, ...otherGestures] = [
     Gesture.Tap()
       .maxDistance(TOUCH_SLOP_POINTS)
-      .maxDuration(LONG_PRESS_DURATION_MS)
+      .maxDuration(MAX_TAP_DURATION_MS)
       .onStart(event => controller.handleTap(getPoint(event))),
     Gesture.LongPress()
       .maxDistance(TOUCH_SLOP_POINTS)
