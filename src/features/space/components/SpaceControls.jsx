@@ -22,6 +22,8 @@ import {ViewControls} from './viewCube/ViewControls';
 const STATUS_BAR_SCRIM_COLORS = ['rgba(5,6,10,0.45)', 'rgba(5,6,10,0)'];
 // Above a panel of this share of the screen's height, the model needs the full width.
 const TALL_PANEL_FRACTION = 1 / 3;
+// On a shorter screen, the model is fitted where the cube is while a dock panel is open.
+const SHORT_SCREEN_HEIGHT = 640;
 
 /** The notices and the rail, in the height that the bottom controls leave. */
 function MiddleControls({space, toolsHeight}) {
@@ -33,6 +35,9 @@ function MiddleControls({space, toolsHeight}) {
   const isReady = phase === 'ready';
   const hasTallPanel =
     !isCompact && toolsHeight > screenHeight * TALL_PANEL_FRACTION;
+  const hasDockPanel = layers.panelName !== null && !layers.isInspecting;
+  const hasCubeRoom =
+    isCompact || !hasDockPanel || screenHeight >= SHORT_SCREEN_HEIGHT;
 
   return (
     <View
@@ -48,7 +53,7 @@ function MiddleControls({space, toolsHeight}) {
           isArSupported={space.isArSupported}
           isTrackingNeeded={isReady && viewMode === 'ar'}
         />
-        {isReady && viewMode === '3d' && (
+        {isReady && viewMode === '3d' && hasCubeRoom && (
           <ViewControls scene={space.scene} availableHeight={height} />
         )}
       </View>
