@@ -1,6 +1,7 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {StatusBar} from 'expo-status-bar';
 
+import {InspectionPanel} from '../../inspection';
 import {applySharedLayout, removeModel, selectSharedLayout} from '../../models';
 import {pressButton, renderPlacedModel} from '../__fixtures__/testSpaceScreen';
 import {BottomControls} from '../components/BottomControls';
@@ -65,9 +66,9 @@ describe('the rail', () => {
   test('is hidden only while a panel is tall', async () => {
     await renderPlacedModel();
     await pressButton('Tools');
-    reportHeight(screen.getByLabelText('Inspection tools'), 600);
+    reportHeight(screen.UNSAFE_getByType(InspectionPanel), 600);
     expect(screen.queryByLabelText('Reset')).toBeNull();
-    reportHeight(screen.getByLabelText('Inspection tools'), 200);
+    reportHeight(screen.UNSAFE_getByType(InspectionPanel), 200);
     expect(screen.getByLabelText('Reset')).toBeVisible();
   });
 
