@@ -1,3 +1,4 @@
+import {TimeoutError, withTimeout} from 'es-toolkit';
 import {z} from 'zod';
 import {AppError} from '../shared/AppError.js';
 import {createBoundedArraySchema} from '../shared/boundedSchemas.js';
@@ -24,18 +25,18 @@ export const manifestStudioSchema = studioSchema.extend({
  */
 export async function runWithDeadline(runCall) {
   const controller = new AbortController();
-  let timer;
-  const deadline = new Promise((resolve, reject) => {
-    timer = setTimeout(() => {
-      const message = `The studio was not ready in ${STUDIO_DEADLINE_MS} ms.`;
-      reject(new AppError('cad/unavailable', message, {isTimeout: true}));
-      controller.abort();
-    }, STUDIO_DEADLINE_MS);
-  });
   try {
-    return await Promise.race([runCall(controller.signal), deadline]);
-  } finally {
-    clearTimeout(timer);
+    return await withTimeout(
+      () => runCall(controller.signal),
+      STUDIO_DEADLINE_MS,
+    );
+  } catch (error) {
+    if (!(error instanceof TimeoutError)) {
+      throw error;
+    }
+    controller.abort();
+    const message = `The studio was not ready in ${STUDIO_DEADLINE_MS} ms.`;
+    throw new AppError('cad/unavailable', message, {isTimeout: true});
   }
 }
 
