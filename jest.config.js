@@ -65,6 +65,9 @@ function createPhoneProject(platform, testPatterns) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Screen tests grow a worker's heap, and freeing a large one outlasts the
+  // 500 ms that Jest allows a worker to exit.
+  workerIdleMemoryLimit: '300MB',
   projects: [
     createProject('logic', 'ios', ['{src,dev}/**/*.test.js']),
     createPhoneProject('ios', ['{src,dev}/**/*.test.jsx']),
