@@ -42,9 +42,9 @@ function spawnChild(command, args, options) {
   return child.on('exit', () => runningChildren.delete(child));
 }
 
-/** Starts a child process whose exit stops all the others. */
+/** Starts and returns a child process whose exit stops all the others. */
 export function startProcess(command, args, options) {
-  spawnChild(command, args, options).on('exit', exitCode =>
+  return spawnChild(command, args, options).on('exit', exitCode =>
     stopAndExit(exitCode ?? 1),
   );
 }

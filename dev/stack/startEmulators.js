@@ -1,5 +1,6 @@
 import {readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import {createInterface} from 'node:readline';
 
 import {getUrls, PROJECT_ID} from './addresses.js';
 import {CAD_CLIENT, LINK_STATE_SECRET} from './credentials.js';
@@ -7,6 +8,9 @@ import {createLoopbackEnvironment} from './loopbackEnvironment.js';
 import {ROOT_DIRECTORY, startProcess} from './processes.js';
 
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
+// The CLI prints these for every call or runtime process, at any verbosity.
+const ROUTINE_LOG_PATTERN =
+  /Callable request verification passed|Loaded environment variables/;
 
 function writeDotenvFile(fileName, variables) {
   const lines = Object.entries(variables).map(
@@ -51,7 +55,7 @@ async function writeFirebaseConfig(host) {
 
 export async function startEmulators({host, appRedirectUrl}) {
   await writeFunctionParameters({host, appRedirectUrl});
-  startProcess(
+  const {stdout} = startProcess(
     'firebase',
     [
       'emulators:start',
@@ -62,9 +66,14 @@ export async function startEmulators({host, appRedirectUrl}) {
     ],
     {
       env: await createLoopbackEnvironment(),
-      stdio: ['ignore', 'inherit', 'inherit'],
+      stdio: ['ignore', 'pipe', 'inherit'],
       // A second SIGINT, from the terminal, would skip the clean shutdown.
       detached: true,
     },
   );
+  createInterface({input: stdout}).on('line', line => {
+    if (!ROUTINE_LOG_PATTERN.test(line)) {
+      console.log(line);
+    }
+  });
 }
