@@ -25,9 +25,13 @@ import {
 } from '../e2e/support/touch.js';
 import {captureScreen} from './captureScreen.js';
 
+function captureSpaceNow(page, name) {
+  return captureScreen(page, `space-${name}`, {hasLandscape: true});
+}
+
 async function captureSpace(page, name) {
   await waitForIdleScene(page);
-  await captureScreen(page, `space-${name}`, {hasLandscape: true});
+  await captureSpaceNow(page, name);
 }
 
 async function framePart(page, name) {
@@ -73,11 +77,11 @@ test('coaching', async ({startApp}) => {
   });
   await controlRoom(page, 'setStatus', 'initializing');
   await openElement(page, cadAccount.documents.wallBracket.name);
-  await captureSpace(page, 'scanning');
+  await captureSpaceNow(page, 'scanning');
   await controlRoom(page, 'setStatus', 'tooDark');
-  await captureSpace(page, 'too-dark');
+  await captureSpaceNow(page, 'too-dark');
   await getButton(page, 'View in 3D').tap();
-  await captureSpace(page, '3d-loading');
+  await captureSpaceNow(page, '3d-loading');
   releaseDownload();
   await getButton(page, 'View in the room').tap();
 
