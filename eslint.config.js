@@ -5,7 +5,7 @@ const globals = require('globals');
 // A feature imports only features of an earlier layer, through their index.js.
 const FEATURE_LAYERS = [
   ['preferences', 'account'],
-  ['cadLink'],
+  ['cadLink', 'quantityFields'],
   ['models'],
   ['pins', 'comments', 'structure', 'inspection'],
   ['session'],

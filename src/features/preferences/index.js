@@ -1,6 +1,11 @@
 export {formatCount} from './formatCount';
 export {formatLength, formatSize} from './formatLength';
 export {
+  formatQuantity,
+  formatTypedNumber,
+  parseQuantity,
+} from './parseQuantity';
+export {
   preferencesCollections,
   preferencesReducer,
   projectionChanged,
@@ -8,3 +13,5 @@ export {
   selectUnits,
   unitsChanged,
 } from './preferencesSlice';
+export {createQuantitySchema, formatRange} from './quantitySchema';
+export {UNITS} from './units';

@@ -1,0 +1,3 @@
+export {LengthField} from './LengthField';
+export {QuantityField} from './QuantityField';
+export {QuantityInput} from './QuantityInput';
