@@ -1,5 +1,6 @@
 import {omit} from 'es-toolkit';
 import {expandAssembly} from '../model/expandAssembly.js';
+import {formatFeatures} from './assemblyFeatures.js';
 import {resolveTarget} from './resolveTarget.js';
 
 function formatReference(target) {
@@ -38,7 +39,7 @@ function formatOccurrence({instance, path, transform}) {
     // Onshape's matrices are row-major and three's are column-major.
     transform: transform.clone().transpose().toArray(),
     hidden: instance.isHidden,
-    fixed: false,
+    fixed: instance.isFixed,
   };
 }
 
@@ -74,7 +75,7 @@ export function getAssemblyDefinition(call) {
   if (target.element.recording) {
     return formatRecording(target.element.recording, call.query);
   }
-  const {includeNonSolids, excludeSuppressed} = call.query;
+  const {includeMateFeatures, includeNonSolids, excludeSuppressed} = call.query;
   const {assemblies, occurrences} = expandAssembly(call.state, target);
 
   function isListed({part, isSuppressed}) {
@@ -89,6 +90,7 @@ export function getAssemblyDefinition(call) {
     ...formatReference(assembly.target),
     instances: assembly.instances.filter(isListed).map(formatInstance),
     patterns: [],
+    ...(includeMateFeatures === 'true' && {features: formatFeatures(assembly)}),
   }));
   return {
     rootAssembly: {

@@ -41,6 +41,7 @@ function listInstances(state, target) {
       source,
       part,
       isAssembly,
+      isFixed: definition.isFixed ?? false,
       isHidden: definition.isHidden ?? false,
       isSuppressed: definition.isSuppressed ?? false,
       transform: getInstanceTransform(definition, part),
@@ -51,7 +52,8 @@ function listInstances(state, target) {
 /**
  * Expands an assembly target. `assemblies` lists the root and then each distinct
  * sub-assembly with its instances; `occurrences` lists every path through them,
- * with its transform relative to the root.
+ * with its transform relative to the root. An instance of a sub-assembly has its
+ * entry of `assemblies` as `assembly`.
  */
 export function expandAssembly(state, rootTarget) {
   const assemblies = new Map();
@@ -70,9 +72,10 @@ export function expandAssembly(state, rootTarget) {
       };
       occurrences.push(occurrence);
       if (instance.isAssembly && !instance.isSuppressed) {
-        visitAssembly(instance.source, occurrence);
+        instance.assembly = visitAssembly(instance.source, occurrence);
       }
     }
+    return assemblies.get(key);
   }
 
   visitAssembly(rootTarget, {path: [], transform: new Matrix4()});

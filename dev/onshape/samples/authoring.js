@@ -11,6 +11,7 @@ export function defineStudio(name, defineParts, options) {
   return {type: 'PARTSTUDIO', name, defineParts, ...options};
 }
 
+/** `options.defineFeatures(values)` returns the features of mates.js. */
 export function defineAssembly(name, defineInstances, options) {
   return {type: 'ASSEMBLY', name, defineInstances, ...options};
 }
@@ -33,6 +34,10 @@ export function placePart(studioName, partKey, position, anglesDegrees) {
     partKey,
     transform: createTransform(position, anglesDegrees),
   };
+}
+
+export function fixInstance(instance) {
+  return {...instance, isFixed: true};
 }
 
 export function placeAssembly(elementName, position, anglesDegrees) {

@@ -1,11 +1,19 @@
 import {
+  createTransform,
   defineAssembly,
   defineStudio,
+  fixInstance,
   listCorners,
   placeAssembly,
   placePart,
 } from './authoring.js';
 import {FINISHES} from './finishes.js';
+import {
+  defineFastenedMate,
+  defineMateGroup,
+  defineSliderMate,
+  listInstanceNames,
+} from './mates.js';
 import {
   buildBlock,
   buildCylinder,
@@ -17,6 +25,12 @@ import {COARSE_MESH, defineShape} from './shapes/defineShape.js';
 const LEG_Y = 320;
 const LEG_WIDTH = 60;
 const PEG_HOLE_COLUMN_COUNT = 15;
+const DRAWERS = [
+  {name: 'Bottom drawer', z: 12},
+  {name: 'Middle drawer', z: 188},
+  {name: 'Top drawer', z: 364},
+];
+const DRAWER_TRAVEL = 450;
 
 function getLegX(length) {
   return length / 2 - 100;
@@ -109,42 +123,88 @@ const drawerParts = defineStudio('Drawer parts', () => [
   },
 ]);
 
-const frame = defineAssembly('Frame', ({length}) => {
-  const legX = getLegX(length);
-  return [
-    ...listCorners(legX, LEG_Y).flatMap(xy => [
-      placePart('Frame parts', 'Leg', [...xy, 20]),
-      placePart('Frame parts', 'Levelling foot', [...xy, 0]),
-    ]),
-    ...[170, 800].flatMap(z =>
-      [-1, 1].flatMap(side => [
-        placePart('Frame parts', 'Long rail', [0, side * LEG_Y, z]),
-        placePart('Frame parts', 'Short rail', [side * legX, 0, z]),
-      ]),
+const defineFrameMates = () => [
+  defineMateGroup('Weldment', [
+    'Shelf',
+    ...['Leg', 'Levelling foot', 'Long rail', 'Short rail'].flatMap(name =>
+      listInstanceNames(name, 4),
     ),
-    placePart('Frame parts', 'Shelf', [0, 0, 230]),
-  ];
-});
-
-const drawerUnit = defineAssembly('Drawer unit', () => [
-  placePart('Drawer parts', 'Cabinet', [0, 0, 0]),
-  ...[12, 188, 364].flatMap(z => [
-    placePart('Drawer parts', 'Drawer front', [0, -292, z]),
-    placePart('Drawer parts', 'Drawer handle', [0, -304, z + 110], [90, 0, 0]),
   ]),
-]);
+];
 
-const mainAssembly = defineAssembly('Workbench', ({length}) => {
-  const legX = getLegX(length);
-  return [
-    placePart('Worktop', 'Worktop', [0, 0, 860]),
-    placeAssembly('Frame', [0, 0, 0]),
-    placeAssembly('Drawer unit', [legX - 330, -30, 250]),
-    placePart('Frame parts', 'Upright', [-legX, 345, 900]),
-    placePart('Frame parts', 'Upright', [legX, 345, 900]),
-    placePart('Tool panel', 'Tool panel', [0, 351, 1295], [90, 0, 0]),
-  ];
-});
+const defineDrawerMates = () =>
+  DRAWERS.flatMap(({name, z}, index) => {
+    const front = `Drawer front <${index + 1}>`;
+    return [
+      defineSliderMate(name, [front, 'Cabinet'], {
+        connector: createTransform([0, -280, z], [90, 0, 0]),
+        limits: [0, DRAWER_TRAVEL],
+      }),
+      defineFastenedMate(`Drawer handle <${index + 1}>`, front),
+    ];
+  });
+
+const defineMainMates = () => [
+  defineFastenedMate('Frame/Leg', 'Worktop'),
+  defineFastenedMate('Drawer unit/Cabinet', 'Frame/Shelf'),
+  defineFastenedMate('Upright <1>', 'Worktop'),
+  defineFastenedMate('Upright <2>', 'Worktop'),
+  defineFastenedMate('Tool panel', 'Upright <1>'),
+];
+
+const frame = defineAssembly(
+  'Frame',
+  ({length}) => {
+    const legX = getLegX(length);
+    return [
+      ...listCorners(legX, LEG_Y).flatMap(xy => [
+        placePart('Frame parts', 'Leg', [...xy, 20]),
+        placePart('Frame parts', 'Levelling foot', [...xy, 0]),
+      ]),
+      ...[170, 800].flatMap(z =>
+        [-1, 1].flatMap(side => [
+          placePart('Frame parts', 'Long rail', [0, side * LEG_Y, z]),
+          placePart('Frame parts', 'Short rail', [side * legX, 0, z]),
+        ]),
+      ),
+      placePart('Frame parts', 'Shelf', [0, 0, 230]),
+    ];
+  },
+  {defineFeatures: defineFrameMates},
+);
+
+const drawerUnit = defineAssembly(
+  'Drawer unit',
+  () => [
+    placePart('Drawer parts', 'Cabinet', [0, 0, 0]),
+    ...DRAWERS.flatMap(({z}) => [
+      placePart('Drawer parts', 'Drawer front', [0, -292, z]),
+      placePart(
+        'Drawer parts',
+        'Drawer handle',
+        [0, -304, z + 110],
+        [90, 0, 0],
+      ),
+    ]),
+  ],
+  {defineFeatures: defineDrawerMates},
+);
+
+const mainAssembly = defineAssembly(
+  'Workbench',
+  ({length}) => {
+    const legX = getLegX(length);
+    return [
+      fixInstance(placePart('Worktop', 'Worktop', [0, 0, 860])),
+      placeAssembly('Frame', [0, 0, 0]),
+      placeAssembly('Drawer unit', [legX - 330, -30, 250]),
+      placePart('Frame parts', 'Upright', [-legX, 345, 900]),
+      placePart('Frame parts', 'Upright', [legX, 345, 900]),
+      placePart('Tool panel', 'Tool panel', [0, 351, 1295], [90, 0, 0]),
+    ];
+  },
+  {defineFeatures: defineMainMates},
+);
 
 export const workbench = {
   name: 'Workbench',
