@@ -18,6 +18,8 @@ const FAR_METERS = 20;
 const SCAN_STEP_COUNT = 4;
 const SCAN_STEP_MS = 200;
 const DETECTION_INTERVAL_MS = 150;
+// As on a phone, the ceiling is detected only once the camera has pointed up.
+const MIN_CEILING_VIEW_Y = 0.3;
 
 /**
  * Returns `tracking`, the same interface as the phone's Viro adapter, and
@@ -31,6 +33,7 @@ export function createSimulatedRoom() {
   let forcedStatus = null;
   let isSupported = true;
   let roomPose = null;
+  let isCeilingDetected = false;
   const {camera, setPanSpeed, updateCamera, updateFrameTimer} =
     createHandheldCamera({
       getSetting,
@@ -38,6 +41,7 @@ export function createSimulatedRoom() {
       onPose(pose) {
         roomPose = pose;
         publishCamera();
+        detectCeiling();
       },
     });
   subscribeToSetting('tremorDegrees', updateFrameTimer);
@@ -53,14 +57,26 @@ export function createSimulatedRoom() {
     publishValue('status', status);
   }
 
+  function detectCeiling() {
+    const viewY = camera.getWorldDirection(new Vector3()).y;
+    if (!isCeilingDetected && scanStep > 0 && viewY > MIN_CEILING_VIEW_Y) {
+      isCeilingDetected = true;
+      publishPlanes();
+    }
+  }
+
   function publishPlanes() {
-    const planes = Object.entries(SURFACES).map(([name, {normal}]) => {
+    const surfaces = Object.entries(SURFACES).filter(
+      ([name]) => name !== 'ceiling' || isCeilingDetected,
+    );
+    const planes = surfaces.map(([name, {kind, normal}]) => {
       const outline = getSurfaceOutline(name, scanStep / SCAN_STEP_COUNT).map(
         worldFrame.convertPointToWorld,
       );
       return {
         id: name,
-        orientation: normal[1] === 1 ? 'horizontal' : 'vertical',
+        kind,
+        orientation: kind === 'wall' ? 'vertical' : 'horizontal',
         center: outline[0].map((value, axis) => (value + outline[2][axis]) / 2),
         normal: worldFrame.convertDirectionToWorld(normal),
         outline,
@@ -119,6 +135,7 @@ export function createSimulatedRoom() {
       scanStep += 1;
       publishCamera();
       publishPlanes();
+      detectCeiling();
       if (scanStep === SCAN_STEP_COUNT) {
         clearInterval(scanTimer);
       }
@@ -132,6 +149,7 @@ export function createSimulatedRoom() {
       renderer.dispose();
       renderer = null;
       scanStep = 0;
+      isCeilingDetected = false;
       resetValues();
     };
   }

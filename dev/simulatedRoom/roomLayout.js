@@ -7,7 +7,16 @@ export const ROOM_SIZE = {width: 8, height: 2.8, depth: 7};
  * right-handed basis, and `size` is the extent along `right` and `up`.
  */
 export const SURFACES = {
+  ceiling: {
+    kind: 'ceiling',
+    center: [0, ROOM_SIZE.height, ROOM_SIZE.depth / 2],
+    size: [ROOM_SIZE.width, ROOM_SIZE.depth],
+    right: [1, 0, 0],
+    up: [0, 0, 1],
+    normal: [0, -1, 0],
+  },
   desk: {
+    kind: 'table',
     center: [-2, 0.74, 0.47],
     size: [1.6, 0.9],
     right: [1, 0, 0],
@@ -15,6 +24,7 @@ export const SURFACES = {
     normal: [0, 1, 0],
   },
   floor: {
+    kind: 'floor',
     center: [0, 0, ROOM_SIZE.depth / 2],
     size: [ROOM_SIZE.width, ROOM_SIZE.depth],
     right: [1, 0, 0],
@@ -22,6 +32,7 @@ export const SURFACES = {
     normal: [0, 1, 0],
   },
   wall: {
+    kind: 'wall',
     center: [0, ROOM_SIZE.height / 2, 0],
     size: [ROOM_SIZE.width, ROOM_SIZE.height],
     right: [1, 0, 0],
@@ -32,6 +43,7 @@ export const SURFACES = {
 
 /** A camera for each surface. `target` lies on it, at the screen's centre. */
 export const VIEWPOINTS = {
+  ceiling: {position: [0.8, 1.55, 4.2], target: [0.8, ROOM_SIZE.height, 2]},
   desk: {position: [-1.77, 1.14, 1.05], target: [-2, 0.74, 0.48]},
   floor: {position: [2.6, 1.55, 4.2], target: [0.8, 0, 0.9]},
   wall: {position: [3.15, 1.55, 0.85], target: [2.9, 1.4, 0]},

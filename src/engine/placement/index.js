@@ -9,12 +9,7 @@ export {
   isWallNormal,
   serializeVector,
 } from './layoutMatrix';
-export {
-  createMarkedWall,
-  isDeskHit,
-  raycastFloor,
-  raycastPlanes,
-} from './planes';
+export {createMarkedWall, raycastFloor, raycastPlanes} from './planes';
 export {
   getViewerHeadingDegrees,
   normalizeDegrees,

@@ -4,10 +4,6 @@ const MAX_HIT_DISTANCE_METERS = 15;
 const MIN_WALL_SPAN_METERS = 0.15;
 const WALL_MARGIN_METERS = 1.5;
 const WALL_HEIGHT_METERS = 2.5;
-// A step or a duplicate plane is lower than this, and a coffee table is higher.
-const MIN_DESK_HEIGHT_METERS = 0.3;
-// A phone is at least this far above the floor, even in the hand of a seated user.
-const MIN_PHONE_HEIGHT_METERS = 0.95;
 
 const createVector = array => new Vector3().fromArray(array);
 
@@ -67,12 +63,12 @@ export function raycastPlanes(worldRay, planes) {
 }
 
 /**
- * Like `raycastPlanes` on horizontal planes, but the lowest one is unbounded,
+ * Like `raycastPlanes` on upward planes, but the lowest one is unbounded,
  * because a detected floor seldom reaches the foot of a wall.
  */
 export function raycastFloor(worldRay, planes) {
   const floors = planes
-    .filter(plane => plane.orientation === 'horizontal')
+    .filter(plane => plane.normal[1] > 0)
     .sort((first, second) => first.center[1] - second.center[1]);
   if (floors.length === 0) {
     return null;
@@ -80,23 +76,6 @@ export function raycastFloor(worldRay, planes) {
   return (
     raycastPlanes(worldRay, floors) ??
     intersectUnboundedPlane(worldRay, floors[0])
-  );
-}
-
-/**
- * Whether `hit` is on furniture, rather than on a floor or a wall. ARCore does not
- * classify planes, so this compares its height with the other planes and with
- * `highestCameraY`, the highest world Y that the camera has had.
- */
-export function isDeskHit({plane, point}, planes, highestCameraY) {
-  const isAboveAnotherPlane = planes.some(
-    ({orientation, center}) =>
-      orientation === 'horizontal' &&
-      point.y - center[1] >= MIN_DESK_HEIGHT_METERS,
-  );
-  const isNearPhone = highestCameraY - point.y < MIN_PHONE_HEIGHT_METERS;
-  return (
-    plane.orientation === 'horizontal' && (isAboveAnotherPlane || isNearPhone)
   );
 }
 
@@ -127,6 +106,7 @@ export function createMarkedWall({id, startPoint, endPoint, viewerPosition}) {
       .toArray();
   return {
     id,
+    kind: 'wall',
     orientation: 'vertical',
     center: getWallPoint(0, WALL_HEIGHT_METERS / 2),
     normal: normal.toArray(),

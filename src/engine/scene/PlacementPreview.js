@@ -1,7 +1,6 @@
 import {
   FULL_SCALE,
   getViewerHeadingDegrees,
-  isDeskHit,
   isWallNormal,
   planModelPlacement,
   planOriginPlacement,
@@ -24,7 +23,6 @@ export class PlacementPreview {
     this.request = null;
     this.plan = null;
     this.appliedRequest = null;
-    this.highestCameraY = -Infinity;
     this.surfaceDots = new SurfaceDots();
     this.surfaceDots.visible = false;
   }
@@ -66,7 +64,7 @@ export class PlacementPreview {
     const isFullScale =
       plan &&
       plan.modelId === request.surfaceScaledModelId &&
-      !isDeskHit(hit, scene.getPlanes(), this.highestCameraY);
+      hit.plane.kind !== 'table';
     return isFullScale ? {...plan, scale: FULL_SCALE} : plan;
   }
 
@@ -111,10 +109,6 @@ export class PlacementPreview {
 
   updatePlan() {
     const {scene} = this;
-    // Without a pose, the next one can be in a new world frame.
-    const cameraY = scene.cameraRig.trackedCamera?.pose.position[1] ?? null;
-    this.highestCameraY =
-      cameraY === null ? -Infinity : Math.max(this.highestCameraY, cameraY);
     if (!this.request && !this.appliedRequest) {
       return;
     }

@@ -36,7 +36,12 @@ export class QueryableScene extends OnDemandScene {
 
   /** The detected surfaces and marked walls, in the world frame. */
   getPlanes() {
-    return this.planes;
+    return this.room.planes;
+  }
+
+  /** `{planes, boxes}`: getPlanes and the MarkedBoxes. A change replaces the object. */
+  getRoom() {
+    return this.room;
   }
 
   /** The `{x, y}` of the finger that is down, or null. */

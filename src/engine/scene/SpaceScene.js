@@ -47,8 +47,8 @@ export class SpaceScene extends NavigableScene {
     this.modelNodes = [];
     this.activeModelId = null;
     this.detectedPlanes = [];
-    this.markedWalls = [];
-    this.planes = [];
+    this.roomMarks = {walls: [], boxes: []};
+    this.room = {planes: [], boxes: []};
     this.isTrackingLost = false;
     this.isManipulating = false;
     this.touchPoint = null;
@@ -86,19 +86,24 @@ export class SpaceScene extends NavigableScene {
 
   setPlanes(detectedPlanes) {
     this.detectedPlanes = detectedPlanes;
-    this.planes = [...detectedPlanes, ...this.markedWalls];
+    const {walls, boxes} = this.roomMarks;
+    this.room = {planes: [...detectedPlanes, ...walls], boxes};
     if (this.viewMode === 'ar') {
       this.requestFrame();
     }
   }
 
-  setMarkedWalls(markedWalls) {
-    this.markedWalls = markedWalls;
-    this.setPlanes(this.detectedPlanes);
+  /** `roomMarks` is `{walls, boxes}`: planes and MarkedBoxes in the world frame. */
+  setRoomMarks(roomMarks) {
+    if (roomMarks !== this.roomMarks) {
+      this.roomMarks = roomMarks;
+      this.setPlanes(this.detectedPlanes);
+    }
   }
 
   addMarkedWall(wall) {
-    this.setMarkedWalls([...this.markedWalls, wall]);
+    const {walls, boxes} = this.roomMarks;
+    this.setRoomMarks({walls: [...walls, wall], boxes});
   }
 
   setOrigin(origin) {

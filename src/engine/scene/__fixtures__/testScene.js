@@ -13,6 +13,7 @@ export const FRAME_DURATION_MS = 1000 / 60;
 
 export const FLOOR = {
   id: 'floor',
+  kind: 'floor',
   orientation: 'horizontal',
   center: [0, 0, 0],
   normal: [0, 1, 0],
@@ -27,12 +28,23 @@ export const FLOOR = {
 export const DESK = {
   ...FLOOR,
   id: 'desk',
+  kind: 'table',
   center: [0, 0.74, 0],
   outline: FLOOR.outline.map(([x, , z]) => [x / 5, 0.74, z / 5]),
 };
 
+export const CEILING = {
+  ...FLOOR,
+  id: 'ceiling',
+  kind: 'ceiling',
+  center: [0, 2.4, 0],
+  normal: [0, -1, 0],
+  outline: FLOOR.outline.map(([x, , z]) => [x, 2.4, z]),
+};
+
 export const WALL = {
   id: 'wall',
+  kind: 'wall',
   orientation: 'vertical',
   center: [0, 1, -2],
   normal: [0, 0, 1],

@@ -1,3 +1,4 @@
+import {classifyPlanes} from './classifyPlanes';
 import {convertPlaneAnchor} from './viroPayloads';
 
 // Anchors can update on every frame, and each publication rebuilds geometry.
@@ -10,13 +11,14 @@ export function createPlaneRegistry(onChange) {
   const anchorsById = new Map();
   const removalTimersById = new Map();
   let publishTimer = null;
+  // The world frame starts at the camera.
+  let highestCameraY = 0;
 
   function schedulePublication() {
     publishTimer ??= setTimeout(() => {
       publishTimer = null;
-      onChange(
-        Array.from(anchorsById.values(), convertPlaneAnchor).filter(Boolean),
-      );
+      const planes = Array.from(anchorsById.values(), convertPlaneAnchor);
+      onChange(classifyPlanes(planes, highestCameraY));
     }, PUBLISH_DELAY_MS);
   }
 
@@ -41,6 +43,12 @@ export function createPlaneRegistry(onChange) {
       anchorsById.set(anchor.anchorId, anchor);
       schedulePublication();
     },
+    recordCameraY(cameraY) {
+      if (cameraY > highestCameraY && anchorsById.size > 0) {
+        schedulePublication();
+      }
+      highestCameraY = Math.max(highestCameraY, cameraY);
+    },
     /** Viro documents that a removal event may carry no anchor. */
     removeAnchor(anchor) {
       const anchorId = anchor?.anchorId;
@@ -53,10 +61,14 @@ export function createPlaneRegistry(onChange) {
     /** Leaves out the planes whose removal is delayed. */
     listPlaneIds: () =>
       [...anchorsById.keys()].filter(id => !removalTimersById.has(id)),
-    applyRemovals: () => [...removalTimersById.keys()].forEach(deleteAnchor),
+    restartWorld() {
+      [...removalTimersById.keys()].forEach(deleteAnchor);
+      highestCameraY = 0;
+    },
     clearAnchors() {
       [...anchorsById.keys()].forEach(cancelRemoval);
       anchorsById.clear();
+      highestCameraY = 0;
       clearTimeout(publishTimer);
       publishTimer = null;
     },

@@ -16,7 +16,8 @@ const INITIAL_VALUES = {
  * - pose: `{position, quaternion}` of the camera, the last reliable one. A change
  *   to null means that the world frame has restarted
  * - projection: `{left, right, top, bottom}` of the frustum at unit distance
- * - planes: `{id, orientation, center, normal, outline}[]`
+ * - planes: `{id, kind, orientation, center, normal, outline}[]`, where `kind` is
+ *   floor | table | wall | ceiling
  */
 export function createTrackingState() {
   const values = {...INITIAL_VALUES};

@@ -46,7 +46,7 @@ export function createViroSession() {
   }
 
   function handleWorldRestart() {
-    planeRegistry.applyRemovals();
+    planeRegistry.restartWorld();
     publishValue('pose', null);
   }
 
@@ -83,6 +83,7 @@ export function createViroSession() {
     if (!pose) {
       return;
     }
+    planeRegistry.recordCameraY(pose.position[1]);
     // iOS sends a pose for each display frame, also without a new camera frame.
     if (!isEqual(pose, reader.getPose())) {
       publishValue('pose', pose);

@@ -21,6 +21,7 @@ describe('planes', () => {
     expect(tracking.getPlanes()).toEqual([
       matchApproximately({
         id: 'plane-1',
+        kind: 'floor',
         orientation: 'horizontal',
         center: [2, -1, -1],
         normal: [0, 1, 0],
@@ -62,14 +63,27 @@ describe('planes', () => {
     expect(tracking.getPlanes()).toHaveLength(1);
   });
 
-  test('ignores a ceiling', async () => {
+  test('points the normal of a ceiling down', async () => {
     const tracking = await startTracking();
     const ceiling = Platform.select({
       ios: {classification: 'Ceiling'},
       android: {alignment: 'HorizontalDownward'},
     });
     await emitAnchor('Found', createPlaneAnchor(ceiling));
-    expect(tracking.getPlanes()).toEqual([]);
+    expect(tracking.getPlanes()).toMatchObject([
+      {kind: 'ceiling', normal: [0, -1, 0]},
+    ]);
+  });
+
+  test("trusts ARKit's 'Floor', but not the one that Viro gives every upward plane on Android", async () => {
+    const tracking = await startTracking();
+    await emitAnchor(
+      'Found',
+      createPlaneAnchor({classification: 'Floor', position: [0, -0.5, 0]}),
+    );
+    expect(tracking.getPlanes()[0].kind).toBe(
+      Platform.select({ios: 'floor', android: 'table'}),
+    );
   });
 
   test('ignores an image anchor', async () => {

@@ -60,15 +60,26 @@ function getLocalOutline({vertices = [], width, height}) {
   ];
 }
 
-/** Returns null for a ceiling. */
-export function convertPlaneAnchor(anchor) {
-  const {anchorId, alignment, classification} = anchor;
-  const isCeiling =
-    alignment === 'HorizontalDownward' || classification === 'Ceiling';
-  if (isCeiling) {
-    return null;
-  }
+const KINDS_BY_ALIGNMENT = {Vertical: 'wall', HorizontalDownward: 'ceiling'};
+const KINDS_BY_ARKIT_CLASS = {
+  Ceiling: 'ceiling',
+  Floor: 'floor',
+  Seat: 'table',
+  Table: 'table',
+};
 
+// Only iOS sends 'Horizontal'. On Android, Viro labels every upward plane 'Floor'.
+function getPlaneKind({alignment, classification}) {
+  const kind =
+    alignment === 'Horizontal'
+      ? KINDS_BY_ARKIT_CLASS[classification]
+      : KINDS_BY_ALIGNMENT[alignment];
+  return kind ?? null;
+}
+
+/** The plane's `kind` is null if the platform has not classified it. */
+export function convertPlaneAnchor(anchor) {
+  const {anchorId, alignment} = anchor;
   const position = new Vector3(...anchor.position);
   const quaternion = convertRotation(anchor.rotation);
   const outline = getLocalOutline(anchor).map(vertex =>
@@ -85,6 +96,7 @@ export function convertPlaneAnchor(anchor) {
   }
   return {
     id: anchorId,
+    kind: getPlaneKind(anchor),
     orientation: isVertical ? 'vertical' : 'horizontal',
     center: center.toArray(),
     normal: normal.toArray(),

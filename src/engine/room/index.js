@@ -1,0 +1,1 @@
+export {createMarkedBox} from './markedBox';
