@@ -36,21 +36,25 @@ service cloud.firestore {
 
     // Each function reads every field of its map, so a size check excludes others.
     function isPlacement(value) {
-      return value.size() == 6
+      return value.size() == 7
         && (value.scale == null || (value.scale >= 0.01 && value.scale <= 1))
         && (value.offset == null || isVector(value.offset))
         && value.rotationY is number
         && value.upAxis.matches('[+-][xyz]')
         && value.surfaceNormal is map
-        && (value.pivotPoint == null || value.pivotPoint is map);
+        && 'pivotPoint' in value
+        && 'parentModelId' in value;
     }
 
     function isViewState(value) {
-      return value.size() == 6
+      return value.size() == 9
         && value.explode >= 0 && value.explode <= 1
+        && value.explodeStyle is string
         && (value.hiddenPartIds is list || value.hiddenPartIds is bytes)
-        && (value.cadHiddenPartIds is list || value.cadHiddenPartIds is bytes)
+        && 'cadHiddenPartIds' in value
         && value.partTransforms is map
+        && value.mateValues is map
+        && 'fixedPartId' in value
         && (value.section == null
           || ('axis' in value.section
             ? value.section.axis.matches('[xyz]')
@@ -91,7 +95,7 @@ service cloud.firestore {
       // Compact, like isPlacement, to leave enough expressions for four models.
       function isSpace(data) {
         return data.size() == 11
-          && data.schemaVersion == 2
+          && data.schemaVersion == 3
           && data.ownerId == request.auth.uid
           && (data.id + data.arrangementId + data.documentKey).size() <= 300
           && (data.name == null || data.name.matches('.{1,60}'))
@@ -201,7 +205,7 @@ service cloud.firestore {
         allow get: if isActiveParticipant(getSession());
         allow create, update: if isActiveHost(getSession())
           && request.resource.data.keys().hasOnly(['schemaVersion', 'models'])
-          && request.resource.data.schemaVersion == 2
+          && request.resource.data.schemaVersion == 3
           && isModelList(request.resource.data.models);
       }
     }

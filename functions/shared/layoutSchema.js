@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {elementRefSchema} from './cadSchemas.js';
 
 /** The version of stored spaces and session layouts. firestore.rules repeats it. */
-export const LAYOUT_SCHEMA_VERSION = 2;
+export const LAYOUT_SCHEMA_VERSION = 3;
 export const MAX_MODEL_COUNT = 4;
 const MAX_SPACE_NAME_LENGTH = 60;
 
@@ -23,6 +23,7 @@ const fractionSchema = z.number().min(0).max(1);
  *   the space frame.
  * @property {?{x, y, z}} pivotPoint The point that touches the surface, in the
  *   model frame. It is fixed at placement, so a CAD edit shifts nothing.
+ * @property {?string} parentModelId The model on which this one is mounted.
  */
 export const placementSchema = z.object({
   scale: z.number().min(0.01).max(1).nullable(),
@@ -31,6 +32,7 @@ export const placementSchema = z.object({
   upAxis: z.enum(['+x', '-x', '+y', '-y', '+z', '-z']),
   surfaceNormal: vectorSchema,
   pivotPoint: vectorSchema.nullable(),
+  parentModelId: z.string().nullable(),
 });
 
 /**
@@ -67,16 +69,22 @@ const relativeSectionSchema = z.object({
  *
  * @typedef {object} ViewState
  * @property {number} explode From 0 (assembled) to 1.
+ * @property {string} explodeStyle 'radial', 'assembly', or 'cad:' and the id of an
+ *   exploded view.
  * @property {string[]} hiddenPartIds An assembly's id covers its whole subtree.
  * @property {string[]} cadHiddenPartIds The ids that CAD hid when `hiddenPartIds`
  *   was last updated, which distinguishes the user's choices from CAD's.
  * @property {Object<string, {translation, rotation}>} partTransforms Manual moves
  *   by part id, in the model frame: metres, and a quaternion about the part's centre.
+ * @property {Object<string, number[]>} mateValues The mechanism's pose by mate id;
+ *   empty in the pose that CAD has.
+ * @property {?string} fixedPartId The part that the user chose to hold still.
  * @property {?(Section|RelativeSection)} section
  * @property {boolean} isXray Whether every unselected part is translucent.
  */
 export const viewStateSchema = z.object({
   explode: fractionSchema,
+  explodeStyle: z.string().regex(/^(radial|assembly|cad:.{1,100})$/),
   hiddenPartIds: z.array(z.string()),
   cadHiddenPartIds: z.array(z.string()),
   partTransforms: z.record(
@@ -86,6 +94,8 @@ export const viewStateSchema = z.object({
       rotation: z.array(z.number()).length(4),
     }),
   ),
+  mateValues: z.record(z.string(), z.array(z.number())),
+  fixedPartId: z.string().nullable(),
   section: z.union([sectionSchema, relativeSectionSchema]).nullable(),
   isXray: z.boolean(),
 });
@@ -173,13 +183,17 @@ export const DEFAULT_PLACEMENT = {
   upAxis: '+z',
   surfaceNormal: {x: 0, y: 1, z: 0},
   pivotPoint: null,
+  parentModelId: null,
 };
 
 export const DEFAULT_VIEW_STATE = {
   explode: 0,
+  explodeStyle: 'radial',
   hiddenPartIds: [],
   cadHiddenPartIds: [],
   partTransforms: {},
+  mateValues: {},
+  fixedPartId: null,
   section: null,
   isXray: false,
 };

@@ -3,8 +3,8 @@ import {identity} from 'es-toolkit/function';
 /**
  * Versioned JSON records under one key prefix. Each record has its own key,
  * so a damaged one affects no other. `migrateRecord(value, storedVersion, context)`
- * converts a value of an earlier version to `schemaVersion`. `encodeRecord` and
- * `decodeRecord` convert a value to its stored form and back.
+ * converts a stored value of an earlier version to `schemaVersion`. `encodeRecord`
+ * and `decodeRecord` convert a value to its stored form and back.
  */
 export function createRecordStorage(
   keyValueStorage,
@@ -43,7 +43,9 @@ export function createRecordStorage(
     if (storedVersion === schemaVersion) {
       return [id, schema.parse(decodeRecord(value))];
     }
-    const record = schema.parse(migrateRecord(value, storedVersion, context));
+    const record = schema.parse(
+      decodeRecord(migrateRecord(value, storedVersion, context)),
+    );
     // `context` can differ at the next start. On a full disk the record still opens.
     await writeRecord(id, record).catch(() => unsavedMigrationIds.add(id));
     return [id, record];

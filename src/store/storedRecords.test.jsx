@@ -1,6 +1,8 @@
 // The fixtures are what released apps wrote. Never edit one: add a migration.
 import version1Records from './__fixtures__/version1/records.json';
+import version2LayoutRecords from './__fixtures__/version2/layoutRecords.json';
 import version2Records from './__fixtures__/version2/records.json';
+import {compressLayout} from '../engine/layouts';
 import {persistedCollections, rootReducer} from './slices';
 import {createStatePersistence, getStorageName} from './statePersistence';
 import {createTestStorage} from './__fixtures__/testStorage';
@@ -12,6 +14,12 @@ const VERSION_1_SPACE = version1Records[SPACE_KEY];
 const PIN_KEY = 'pins/pinsByDocumentId/283bb7fa1115d2df231a0f77';
 const MODEL_ID =
   '283bb7fa1115d2df231a0f77:811aaa16d419556e00056879:bcd54329e3213186a1a5e29f:';
+
+const VERSION_3_VIEW_FIELDS = {
+  explodeStyle: 'radial',
+  mateValues: {},
+  fixedPartId: null,
+};
 
 const getKeyPrefix = key => key.slice(0, key.lastIndexOf('/'));
 
@@ -78,8 +86,9 @@ describe('a version 1 space', () => {
         {
           id: MODEL_ID,
           elementRef,
-          placement,
+          placement: {...placement, parentModelId: null},
           viewState: {
+            ...VERSION_3_VIEW_FIELDS,
             explode,
             hiddenPartIds,
             cadHiddenPartIds,
@@ -135,6 +144,47 @@ test('a version 1 pin opens with the placement from its space', async () => {
   });
 });
 
+describe('a version 2 space', () => {
+  const record = version2LayoutRecords[SPACE_KEY];
+  const [entry] = record.value.models;
+
+  test('opens whole', async () => {
+    expect(await restoreRecord(SPACE_KEY, record)).toEqual({
+      ...record.value,
+      models: [
+        {
+          ...entry,
+          placement: {...entry.placement, parentModelId: null},
+          viewState: {...entry.viewState, ...VERSION_3_VIEW_FIELDS},
+        },
+      ],
+    });
+  });
+
+  test('keeps a compressed list of hidden parts', async () => {
+    const hiddenPartIds = Array.from(
+      {length: 300},
+      (_id, index) => `M${index}`,
+    );
+    const models = [{...entry, viewState: {...entry.viewState, hiddenPartIds}}];
+    const value = compressLayout({...record.value, models});
+
+    const space = await restoreRecord(SPACE_KEY, {...record, value});
+
+    expect(space.models[0].viewState.hiddenPartIds).toEqual(hiddenPartIds);
+  });
+});
+
+test('a version 2 pin opens whole', async () => {
+  const record = version2LayoutRecords[PIN_KEY];
+  const placement = record.value.placementsByModelId[MODEL_ID];
+
+  expect(await restoreRecord(PIN_KEY, record)).toEqual({
+    ...record.value,
+    placementsByModelId: {[MODEL_ID]: {...placement, parentModelId: null}},
+  });
+});
+
 describe('an interrupted migration', () => {
   const VERSION_1_PIN_JSON = JSON.stringify(version1Records[PIN_KEY]);
   let storage;
@@ -164,7 +214,7 @@ describe('an interrupted migration', () => {
 
     await persistence.flushState();
 
-    expect(JSON.parse(storage.entries.get(PIN_KEY)).schemaVersion).toBe(2);
+    expect(JSON.parse(storage.entries.get(PIN_KEY)).schemaVersion).toBe(3);
   });
 });
 

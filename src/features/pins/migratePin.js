@@ -1,4 +1,5 @@
 import {sortBy} from 'es-toolkit/array';
+import {mapValues} from 'es-toolkit/object';
 
 import {transformPlacement} from '../../engine/pins';
 import {selectSavedSpaces} from '../models';
@@ -18,7 +19,7 @@ function wasShownAtPin({id, models, updatedAt}, pin) {
  * the origin of every space as `relativeOrigin`, and in `savedPlacements` what
  * a manual placement had since replaced in a space.
  */
-export function migratePin(version1Pin, _storedVersion, state) {
+function migrateVersion1Pin(version1Pin, state) {
   const {savedPlacements = {}, ...pin} = version1Pin;
   const {relativeOrigin, ...anchor} = JSON.parse(pin.anchorData);
   // Oldest first, so that a model's latest placement stays.
@@ -41,4 +42,20 @@ export function migratePin(version1Pin, _storedVersion, state) {
     anchorData: JSON.stringify(anchor),
     placementsByModelId: Object.fromEntries(placements),
   };
+}
+
+function migrateVersion2Pin(pin) {
+  return {
+    ...pin,
+    placementsByModelId: mapValues(pin.placementsByModelId, placement => ({
+      ...placement,
+      parentModelId: null,
+    })),
+  };
+}
+
+export function migratePin(pin, storedVersion, state) {
+  return storedVersion === 1
+    ? migrateVersion1Pin(pin, state)
+    : migrateVersion2Pin(pin);
 }

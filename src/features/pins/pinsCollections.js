@@ -30,7 +30,7 @@ export const pinsCollections = [
   {
     field: 'pinsByDocumentId',
     schema: pinSchema,
-    schemaVersion: 2,
+    schemaVersion: 3,
     migrateRecord: migratePin,
   },
   {field: 'pendingWrites', schema: pendingWriteSchema},

@@ -22,14 +22,18 @@ export function createLayoutEntry() {
       upAxis: '+z',
       surfaceNormal: {x: 0, y: 1, z: 0},
       pivotPoint: {x: 0.13, y: 0.09, z: 0},
+      parentModelId: 'parent-model',
     },
     viewState: {
       explode: 0.5,
+      explodeStyle: 'assembly',
       hiddenPartIds: ['M8NY/j+2'],
       cadHiddenPartIds: [],
       partTransforms: {
         'M8NY/j+2.Mgl9': {translation: [0, 0, 0.1], rotation: [0, 0, 0, 1]},
       },
+      mateValues: {'M8NY/j+2.MhQx': [0.45]},
+      fixedPartId: 'M8NY/j+2.Mgl9',
       section: {
         normal: {x: 0.6, y: 0.8, z: 0},
         offsetMeters: 0.1,

@@ -1,3 +1,8 @@
+import {
+  DEFAULT_PLACEMENT,
+  DEFAULT_VIEW_STATE,
+  LAYOUT_SCHEMA_VERSION,
+} from 'dryfit-functions/shared/layoutSchema';
 import {pick} from 'es-toolkit/object';
 
 import {getModelKey} from '../elementRefs';
@@ -7,10 +12,19 @@ import {listChangedKeys, listPlacementKeys} from './spaceFields';
 /** The `writeCount` of a Firestore document that has just been migrated. */
 export const MIGRATED_WRITE_COUNT = 1;
 
+// Version 2 had no mounting, explode style or mechanism pose.
+function migrateVersion2Entry(entry) {
+  return {
+    ...entry,
+    placement: {...DEFAULT_PLACEMENT, ...entry.placement},
+    viewState: {...DEFAULT_VIEW_STATE, ...entry.viewState},
+  };
+}
+
 // Version 1 had flat entries without X-ray. Only those of a session had an id,
 // which was random, and a section.
 function migrateVersion1Entry(entry) {
-  return {
+  return migrateVersion2Entry({
     id: getModelKey(entry.elementRef),
     elementRef: entry.elementRef,
     placement: pick(entry, [
@@ -31,7 +45,7 @@ function migrateVersion1Entry(entry) {
       section: entry.section ?? null,
       isXray: false,
     },
-  };
+  });
 }
 
 // Version 1 kept the `microversionId` of an unlisted space's entries.
@@ -49,11 +63,8 @@ function listUnsentKeys({anchorId}, models) {
   return anchorId ? [...layoutKeys, 'anchorId'] : layoutKeys;
 }
 
-/**
- * Converts a version 1 space, from storage or Firestore, to the current version.
- * An unsent one replaces its migrated document whole, or merges with a later one.
- */
-export function migrateSpace(space) {
+// An unsent space replaces its migrated document whole, or merges with a later one.
+function migrateVersion1Space(space) {
   const entries = space.models.map(migrateVersion1Entry);
   const models = space.isListed ? entries : entries.map(redactEntry);
   const isUnsent = space.syncedAt !== space.updatedAt;
@@ -70,9 +81,30 @@ export function migrateSpace(space) {
   };
 }
 
+/** Converts a space of `storedVersion`, from storage or Firestore, to the current version. */
+export function migrateSpace(space, storedVersion) {
+  return storedVersion === 1
+    ? migrateVersion1Space(space)
+    : {...space, models: space.models.map(migrateVersion2Entry)};
+}
+
+/** Converts a version 2 Firestore document of a space or session. Any other value is unchanged. */
+export function migrateLayoutDocument(document) {
+  return document?.schemaVersion === 2 && Array.isArray(document.models)
+    ? {
+        ...document,
+        schemaVersion: LAYOUT_SCHEMA_VERSION,
+        models: document.models.map(migrateVersion2Entry),
+      }
+    : document;
+}
+
 /** Converts a session's layout to the current version. Version 1 has no `schemaVersion`. */
 export function migrateSharedLayout(layout) {
   return layout.schemaVersion === undefined
-    ? {schemaVersion: 2, models: layout.models.map(migrateVersion1Entry)}
-    : layout;
+    ? {
+        schemaVersion: LAYOUT_SCHEMA_VERSION,
+        models: layout.models.map(migrateVersion1Entry),
+      }
+    : migrateLayoutDocument(layout);
 }

@@ -9,10 +9,12 @@ import {createEntry, findEntry} from './savedSpaces';
 
 // These fields have a meaning only together with another, so they share its key.
 const PRIMARY_FIELD_NAMES = {
+  parentModelId: 'offset',
   pivotPoint: 'offset',
   surfaceNormal: 'offset',
   upAxis: 'offset',
   cadHiddenPartIds: 'hiddenPartIds',
+  fixedPartId: 'mateValues',
 };
 
 function getFieldKey(modelId, fieldName) {

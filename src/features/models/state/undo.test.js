@@ -54,6 +54,9 @@ describe('reset', () => {
   test('restores the view state that the model has in CAD', () => {
     expect(getModel().viewState).toEqual({
       explode: 0,
+      explodeStyle: 'radial',
+      mateValues: {},
+      fixedPartId: null,
       hiddenPartIds: ['motor'],
       cadHiddenPartIds: ['motor'],
       partTransforms: {},

@@ -1,12 +1,16 @@
 import {savedSpaceSchema} from 'dryfit-functions/shared/layoutSchema';
 import {groupBy, sortBy} from 'es-toolkit/array';
 
-import {MIGRATED_WRITE_COUNT, migrateSpace} from '../state/migrations';
+import {
+  MIGRATED_WRITE_COUNT,
+  migrateLayoutDocument,
+  migrateSpace,
+} from '../state/migrations';
 import {getSetKey} from '../state/savedSpaces';
 
 function parseVersion1Space(document) {
   try {
-    return savedSpaceSchema.parse(migrateSpace(document));
+    return savedSpaceSchema.parse(migrateSpace(document, 1));
   } catch {
     return null;
   }
@@ -28,7 +32,10 @@ export async function migrateDocuments(documents, spaceRepository) {
     await spaceRepository.updateSpace(
       setKey,
       document =>
-        document ?? {...copies.at(-1), writeCount: MIGRATED_WRITE_COUNT},
+        migrateLayoutDocument(document) ?? {
+          ...copies.at(-1),
+          writeCount: MIGRATED_WRITE_COUNT,
+        },
     );
     await Promise.all(copies.map(({id}) => spaceRepository.deleteDocument(id)));
   }

@@ -13,6 +13,7 @@ import {
   spacesDownloaded,
   spaceUploaded,
 } from '../state/layoutsSlice';
+import {migrateLayoutDocument} from '../state/migrations';
 import {findSpace, getSetKey, isRedacted} from '../state/savedSpaces';
 import {
   selectModel,
@@ -24,8 +25,9 @@ import {applyCadVisibility} from '../state/viewStates';
 
 const FINAL_UPLOAD_TIMEOUT_MS = 5000;
 
-/** Returns the Space in a Firestore `document`, unless it is absent, malformed or of another version. */
-function parseSpace(document) {
+/** Returns the Space in a Firestore document, unless it is absent, malformed or of an unknown version. */
+function parseSpace(storedDocument) {
+  const document = migrateLayoutDocument(storedDocument);
   return document?.schemaVersion === LAYOUT_SCHEMA_VERSION
     ? savedSpaceSchema.safeParse({...document, unsentEdits: {}}).data
     : undefined;

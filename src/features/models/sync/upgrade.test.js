@@ -40,7 +40,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 async function upgradePhone(version1Space, options) {
-  const space = savedSpaceSchema.parse(migrateSpace(version1Space));
+  const space = savedSpaceSchema.parse(migrateSpace(version1Space, 1));
   const phone = startPhone(server, {spaces: {[space.id]: space}, ...options});
   await waitForSync();
   return phone;
