@@ -59,6 +59,7 @@ export class CameraRig {
     // From the tracked orientation to the camera's, or null if they are equal.
     this.leadRotation = null;
     this.viewpoint = null;
+    this.pendingModelCamera = null;
     this.isOrbitOrthographic = false;
     this.hasAttachment = false;
     // Null in perspective, or else the OrbitFocus with `rayDistanceMeters`.

@@ -1,6 +1,11 @@
 import {Quaternion} from 'three';
 
 import {getAxisVector, getSurfaceToModelQuaternion} from '../placement';
+import {
+  applyModelCamera,
+  createOrbitModelCamera,
+  createRayModelCamera,
+} from './modelCamera';
 import {QueryableScene} from './QueryableScene';
 import {STANDARD_VIEWS} from './standardViews';
 
@@ -71,6 +76,53 @@ export class NavigableScene extends QueryableScene {
     this.fitOrbit();
   }
 
+  /** The present camera as a ModelCamera of `modelId`, or null if that model is not in view. */
+  getModelCamera(modelId) {
+    const node = this.getPlacedNode(modelId);
+    const {orbit, viewpoint} = this.cameraRig;
+    if (!node) {
+      return null;
+    }
+    if (this.viewMode === '3d' && !viewpoint) {
+      const isFitted = orbit.isAutoFit && !this.getFramedSphere();
+      return createOrbitModelCamera(node, orbit, {isFitted});
+    }
+    const center = this.getUncoveredCenter();
+    const worldRay = this.getRay(...center);
+    const sphere = this.getModelSphere(modelId);
+    const sphereDistanceMeters = worldRay.intersectsSphere(sphere)
+      ? worldRay.origin.distanceTo(sphere.center)
+      : null;
+    return createRayModelCamera(
+      node,
+      worldRay,
+      this.pickPart(...center)?.distanceMeters ?? sphereDistanceMeters,
+    );
+  }
+
+  /** Eases to a ModelCamera in the 3D view's next frame, so in the room it is deferred. */
+  showModelCamera(modelCamera) {
+    this.cameraRig.pendingModelCamera = modelCamera;
+    this.requestFrame();
+  }
+
+  applyPendingModelCamera() {
+    const {orbit, pendingModelCamera} = this.cameraRig;
+    const node =
+      pendingModelCamera && this.getPlacedNode(pendingModelCamera.modelId);
+    this.cameraRig.pendingModelCamera = null;
+    if (node) {
+      this.fitOrbit();
+      applyModelCamera(orbit, node, pendingModelCamera);
+    }
+  }
+
+  /** The viewport point `[x, y]` in the middle of the uncovered area. */
+  getUncoveredCenter() {
+    const {left, top, right, bottom} = this.getUncoveredArea();
+    return [(left + right) / 2, (top + bottom) / 2];
+  }
+
   getSpaceHeadingDegrees() {
     return this.spaceRoot.storedOrigin?.headingDegrees ?? 0;
   }
@@ -98,8 +150,7 @@ export class NavigableScene extends QueryableScene {
     if (!viewpoint) {
       return orbit.focus.value.distanceMeters;
     }
-    const {left, top, right, bottom} = this.getUncoveredArea();
-    const hit = this.pickPart((left + right) / 2, (top + bottom) / 2);
+    const hit = this.pickPart(...this.getUncoveredCenter());
     return hit?.distanceMeters || Infinity;
   }
 }

@@ -80,6 +80,25 @@ export class Orbit {
     this.updateOrientation(this.easeDurationMs);
   }
 
+  /**
+   * Replaces the orbit frame, and eases to the world `quaternion` without its roll.
+   * `focus` is an OrbitFocus, or null for automatic fitting.
+   */
+  showPose({quaternion, orbitToWorldQuaternion, focus}) {
+    const {x, y} = new Euler().setFromQuaternion(
+      orbitToWorldQuaternion.clone().invert().multiply(quaternion),
+      'YXZ',
+    );
+    this.orbitToWorldQuaternion = orbitToWorldQuaternion;
+    this.azimuthRadians = y;
+    this.elevationRadians = -x;
+    this.updateOrientation(this.easeDurationMs);
+    this.isAutoFit = focus === null;
+    if (focus) {
+      this.setFittedFocus(focus);
+    }
+  }
+
   rotateView(azimuthDeltaRadians, elevationDeltaRadians) {
     this.azimuthRadians += azimuthDeltaRadians;
     this.elevationRadians = MathUtils.clamp(

@@ -244,6 +244,7 @@ export class SpaceScene extends NavigableScene {
   }
 
   updateOrbit(visibleNodes, deltaMs) {
+    this.applyPendingModelCamera();
     if (visibleNodes.length > 0 && !this.isManipulating) {
       const framedSphere = this.sceneSelection.getFramedSphere();
       this.cameraRig.fitContent(visibleNodes, framedSphere);
