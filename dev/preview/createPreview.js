@@ -6,6 +6,7 @@ import {initializeFirebase} from '../../src/services/backend/initializeFirebase'
 import {createServices} from '../../src/services/createServices';
 import {appState} from '../../src/services/device/appState';
 import {computeChecksum, createUuid} from '../../src/services/device/crypto';
+import {images} from '../../src/services/device/images';
 import {connectEmulators, createEmulatorSignIn} from '../emulatorClient';
 import {createSimulatedRoom} from '../simulatedRoom';
 import {FIREBASE_OPTIONS, LOOPBACK_HOST} from '../stack/addresses';
@@ -43,6 +44,7 @@ export function createPreview() {
     createFileStore: createBrowserFileStore,
     createUuid,
     graphics: browserGraphics,
+    images,
     keyValueStorage: AsyncStorage,
     links,
     platformSignIn: createEmulatorSignIn(getSetting('signInProvider')),

@@ -61,6 +61,13 @@ export function createSystemStandIns(events) {
       playImpact: () => recordEvent('playImpact'),
       playSuccess: () => recordEvent('playSuccess'),
     },
+    printing: {
+      // A web page cannot write a PDF, so the file holds the HTML.
+      async savePdf(html, page) {
+        recordEvent('savePdf', {html, page});
+        return URL.createObjectURL(new Blob([html], {type: 'text/html'}));
+      },
+    },
     sharing: {
       shareText: text => recordEvent('shareText', {text}),
       async copyText(text) {

@@ -12,11 +12,13 @@ import {createContext, use} from 'react';
  * @property {() => string} createUuid A random UUID.
  * @property {object} graphics Loads textures and saves GL snapshots.
  * @property {object} haptics `playSelection`, `playImpact` and `playSuccess`.
+ * @property {object} images `saveJpeg`, which scales and crops a picture.
  * @property {object} keyValueStorage AsyncStorage's interface.
  * @property {object} links Opens and creates URLs, and reports incoming ones.
  * @property {object} network `isOnline()` and `subscribe`.
  * @property {object} permissions The camera permission, and `openSettings`.
  * @property {object} platformSignIn Apple's or Google's credential.
+ * @property {object} printing `savePdf`, which renders HTML.
  * @property {object} screenLock `preventSleep()`, which returns its inverse.
  * @property {object} secureStorage Keychain or Keystore, for the CAD tokens.
  * @property {object} sharing `shareText`, `shareFile` and `copyText`.

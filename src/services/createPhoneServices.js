@@ -7,8 +7,10 @@ import {appState} from './device/appState';
 import {computeChecksum, createUuid} from './device/crypto';
 import {createFileStore} from './device/fileStore';
 import {graphics} from './device/graphics';
+import {images} from './device/images';
 import {createNetwork} from './device/network';
 import {createPlatformSignIn} from './device/platformSignIn';
+import {printing} from './device/printing';
 import * as systemServices from './device/systemServices';
 import {createViroTracking} from './device/tracking';
 
@@ -35,12 +37,14 @@ export function createPhoneServices({firebase, googleWebClientId}) {
     createFileStore,
     createUuid,
     graphics,
+    images,
     keyValueStorage: AsyncStorage,
     network: createNetwork(),
     platformSignIn: createPlatformSignIn({
       firebaseAuth: firebase.firebaseAuth,
       googleWebClientId,
     }),
+    printing,
     tracking: createViroTracking(),
   };
   const services = createServices({device, firebase});
