@@ -19,6 +19,11 @@ export {
   selectIsDecalCheckPending,
 } from './loading/partRequests';
 export {provisionalCollections} from './loading/provisionalSlice';
+export {
+  formatModelSize,
+  getDefaultSpaceTitle,
+  getSpaceTitle,
+} from './modelText';
 export {modelsDiscarded} from './state/discardDeletedModels';
 export {
   cadDataPurged,

@@ -1,11 +1,5 @@
-import {formatSize} from '../preferences';
+import {formatModelSize} from '../models';
 import {getScaleTitle} from './scales';
-
-/** The size of a model, which is a lower bound while parts are missing. */
-export function formatModelSize({sizeMeters, missingPartCount}, units) {
-  const size = formatSize(sizeMeters, units);
-  return missingPartCount > 0 ? `≥\u00a0${size}` : size;
-}
 
 /** The subtitle segments of a model, such as `['1:1 Full', '260 × 180 × 141 mm']`. */
 export function getModelSummary(model, units, scale = model.placement.scale) {

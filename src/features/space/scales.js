@@ -4,6 +4,7 @@ import {
   MIN_SCALE,
   QUARTER_SCALE,
 } from '../../engine/placement';
+import {formatScale, getScaleRatio} from '../preferences';
 
 export const SCALE_CHIPS = [
   {title: 'Desk 1:10', scale: DESK_SCALE},
@@ -13,18 +14,12 @@ export const SCALE_CHIPS = [
 
 const CHIP_SNAP_RATIO = 0.04;
 
-const getRoundedRatio = scale => Number((1 / scale).toPrecision(3));
-
 /** Returns the nearby chip's scale, or else the scale that `formatScale` shows. */
 export function snapScale(scale) {
   const chip = SCALE_CHIPS.find(
     candidate => Math.abs(scale / candidate.scale - 1) < CHIP_SNAP_RATIO,
   );
-  return chip?.scale ?? 1 / getRoundedRatio(scale);
-}
-
-export function formatScale(scale) {
-  return `1:${getRoundedRatio(scale)}`;
+  return chip?.scale ?? 1 / getScaleRatio(scale);
 }
 
 export function getScaleTitle(scale) {

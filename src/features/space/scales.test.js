@@ -1,8 +1,5 @@
-import {
-  convertFractionToScale,
-  convertScaleToFraction,
-  formatScale,
-} from './scales';
+import {formatScale} from '../preferences';
+import {convertFractionToScale, convertScaleToFraction} from './scales';
 
 test.each([
   [0, 0.01],

@@ -10,11 +10,11 @@ import {
 } from '../../../../components';
 import {getErrorMessage} from '../../../../errors';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
-import {selectUploadErrorCodes} from '../../../models';
+import {getSpaceTitle, selectUploadErrorCodes} from '../../../models';
 import {selectPinnedDocumentIds} from '../../../pins';
 import {formatRelativeTime} from '../../formatRelativeTime';
 import {ModelThumbnail} from '../../thumbnails/Thumbnail';
-import {getSpaceTitle, listDocumentNames} from './spaceLabels';
+import {listDocumentNames} from './spaceLabels';
 
 const THUMBNAIL_WIDTH = 56;
 const STACK_WIDTH = 88;

@@ -6,10 +6,16 @@ import {useDispatch, useSelector} from 'react-redux';
 import {z} from 'zod';
 
 import {Button, Dialog, FormTextField, useToast} from '../../../../components';
-import {deleteSavedSpace, spaceNameSchema, spaceRenamed} from '../../../models';
+import {
+  deleteSavedSpace,
+  getDefaultSpaceTitle,
+  getSpaceTitle,
+  spaceNameSchema,
+  spaceRenamed,
+} from '../../../models';
 import {selectPinnedDocumentIds} from '../../../pins';
 import {selectMembership} from '../../../session';
-import {getDefaultTitle, getSpaceTitle, listDocumentNames} from './spaceLabels';
+import {listDocumentNames} from './spaceLabels';
 
 const nameResolver = zodResolver(z.object({name: spaceNameSchema}));
 
@@ -63,7 +69,7 @@ export function SpaceMenuDialog({space, onClose}) {
     return (
       <Dialog
         title="Rename space"
-        message={`Without a name it is listed as ${getDefaultTitle(space)}.`}
+        message={`Without a name it is listed as ${getDefaultSpaceTitle(space)}.`}
         // A tap outside the dialog does not discard a typed name.
         onClose={isDirty ? Keyboard.dismiss : onClose}>
         <FormTextField

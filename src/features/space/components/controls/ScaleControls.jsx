@@ -4,10 +4,10 @@ import {Chip, Icon, Slider, Touchable} from '../../../../components';
 import {FULL_SCALE} from '../../../../engine/placement';
 import {spacing} from '../../../../theme';
 import {useSliderDraft} from '../../../models';
+import {formatScale} from '../../../preferences';
 import {
   convertFractionToScale,
   convertScaleToFraction,
-  formatScale,
   SCALE_CHIPS,
 } from '../../scales';
 

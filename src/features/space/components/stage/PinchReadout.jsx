@@ -7,7 +7,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {createThemedStyles, fonts, radii} from '../../../../theme';
-import {formatScale, snapScale} from '../../scales';
+import {formatScale} from '../../../preferences';
+import {snapScale} from '../../scales';
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 

@@ -5,11 +5,9 @@ import {useSelector} from 'react-redux';
 import {AppText, FloatingPanel, SceneMarker} from '../../../../components';
 import {FULL_SCALE} from '../../../../engine/placement';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
-import {selectModel} from '../../../models';
-import {selectUnits} from '../../../preferences';
-import {formatModelSize} from '../../getModelSummary';
+import {formatModelSize, selectModel} from '../../../models';
+import {formatScale, selectUnits} from '../../../preferences';
 import {useDisplayedScale, usePreviewModelId} from '../../hooks/usePreview';
-import {formatScale} from '../../scales';
 
 /** The size of the previewed model, at the front of its footprint. */
 export function PreviewSizeMarker({scene}) {
