@@ -8,7 +8,7 @@ import {
   test,
 } from './support/fixtures.js';
 import {moveCamera} from './support/modelView.js';
-import {aimAtSurface, placeModel} from './support/space.js';
+import {aimAtSurface, placeModel, waitForIdleScene} from './support/space.js';
 import {
   chooseViewOption,
   locateModelPoints,
@@ -17,6 +17,8 @@ import {
 
 // From here, no edge of the bracket on the desk follows the pixel grid.
 const OBLIQUE_VIEW = {position: [-2.03, 0.98, 0.74], target: [-2, 0.8, 0.48]};
+// No control or toast reaches into it.
+const MODEL_AREA = {x: 80, y: 300, width: 220, height: 240};
 
 async function openBracket(startApp, glContext) {
   const {page, cadAccount} = await startApp({samples: ['wallBracket']});
@@ -78,6 +80,26 @@ for (const glContext of ['ios', 'android']) {
       expect(getRoughness(yValues)).toBeLessThan(
         0.6 * getRoughness(aliasedYValues),
       );
+    });
+
+    test('a replayed frame equals a rendered one', async ({startApp}) => {
+      const page = await openBracket(startApp, glContext);
+      await placeModel(page);
+      const getContentVersion = () =>
+        page.evaluate(() => window.preview.getScene().contentVersion);
+      await moveCamera(page, OBLIQUE_VIEW);
+      const contentVersion = await getContentVersion();
+      for (const x of [-2.1, -2, -1.9, -1.8]) {
+        await moveCamera(page, {...OBLIQUE_VIEW, position: [x, 1, 0.8]});
+      }
+      const replayedImage = await page.screenshot({clip: MODEL_AREA});
+      expect(await getContentVersion()).toBe(contentVersion);
+
+      await page.evaluate(() => window.preview.getScene().requestFrame());
+      await waitForIdleScene(page);
+
+      const renderedImage = await page.screenshot({clip: MODEL_AREA});
+      expect(replayedImage.equals(renderedImage)).toBe(true);
     });
 
     test('a snapshot does not darken a translucent model', async ({

@@ -47,7 +47,7 @@ export class GestureController {
 
   setTouchPoint(point) {
     this.scene.touchPoint = point;
-    this.scene.requestFrame();
+    this.scene.requestCameraFrame();
   }
 
   handleTap({x, y}) {
@@ -185,7 +185,7 @@ export class GestureController {
         deltaY * ORBIT_RADIANS_PER_POINT,
       );
     }
-    scene.requestFrame();
+    scene.requestCameraFrame();
   }
 
   applyDrag() {

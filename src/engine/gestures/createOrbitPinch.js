@@ -109,6 +109,6 @@ export function createOrbitPinch(scene, point, hit) {
       .applyQuaternion(orbit.orientation.value)
       .add(anchorPoint);
     orbit.setManualFocus(focusPoint, distanceMeters);
-    scene.requestFrame();
+    scene.requestCameraFrame();
   };
 }

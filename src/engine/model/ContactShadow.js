@@ -1,6 +1,7 @@
 import {
   CustomBlending,
   GLSL3,
+  Matrix4,
   Mesh,
   OneFactor,
   PlaneGeometry,
@@ -8,6 +9,7 @@ import {
   Vector3,
 } from 'three';
 import {HeightMap} from './HeightMap';
+import {viewMatrixDeclarations} from './ViewUniforms';
 
 // Of the model's size: the widest penumbra, and the least height of the map.
 const BLUR_RATIO = 0.18;
@@ -20,14 +22,14 @@ const RENDER_ORDER = -1;
 const TRIANGLES_PER_FRAME = 100_000;
 
 const vertexShader = /* glsl */ `
-uniform mat4 modelViewMatrix;
-uniform mat4 projectionMatrix;
+${viewMatrixDeclarations}
+uniform mat4 shadowToModelMatrix;
 in vec3 position;
 out vec2 mapUv;
 
 void main() {
   mapUv = position.xz + 0.5;
-  gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
+  gl_Position = projectionMatrix * modelViewMatrix * shadowToModelMatrix * vec4(position, 1.0);
   // The near and far planes enclose only the models and would clip the penumbra.
   gl_Position.z = 0.0;
 }
@@ -65,7 +67,10 @@ export class ContactShadow extends Mesh {
         glslVersion: GLSL3,
         vertexShader,
         fragmentShader,
-        uniforms: {heightMap: {value: heightMap.texture}},
+        uniforms: {
+          heightMap: {value: heightMap.texture},
+          shadowToModelMatrix: {value: new Matrix4()},
+        },
         // Blending without `transparent` keeps the mesh in the opaque pass.
         blending: CustomBlending,
         blendSrc: OneFactor,
@@ -86,9 +91,18 @@ export class ContactShadow extends Mesh {
   /** Call it again when the model's pose relative to the surface has changed. */
   setModel(model) {
     this.model = model;
+    Object.assign(this.material.uniforms, model.materials.view.uniforms);
     // A rebuilt model would otherwise be unshaded for one frame.
     this.heightMap.applyToModel(model);
     this.mapChangeCount = null;
+  }
+
+  onBeforeRender(renderer) {
+    this.updateMapIfDue(renderer);
+    this.material.uniforms.shadowToModelMatrix.value
+      .copy(this.model.matrixWorld)
+      .invert()
+      .multiply(this.matrixWorld);
   }
 
   /**
@@ -96,7 +110,7 @@ export class ContactShadow extends Mesh {
    * wait for it. An animation draws it in every second frame, or less often for a
    * model of many triangles.
    */
-  onBeforeRender(renderer) {
+  updateMapIfDue(renderer) {
     const {model} = this;
     // A new renderer has a new GL context, in which the map is empty.
     if (

@@ -27,7 +27,7 @@ void main() {
 }
 `;
 
-// Its matrices are the identity: the casters' own matrix leads to clip space.
+// Its matrices are the identity: `modelToMapMatrix` leads to clip space.
 const camera = new Camera();
 
 function createTarget() {
@@ -63,18 +63,17 @@ export class HeightMap {
   ) {
     const {min, max} = surfaceBounds;
     const size = surfaceBounds.getSize(new Vector3());
-    const casters = model.renderPasses.getHeightCasters();
-    casters.matrixWorld
+    this.modelToMapMatrix = new Matrix4()
       .makeOrthographic(min.x, max.x, max.z, min.z, min.y, max.y)
       .multiply(new Matrix4().makeRotationX(-Math.PI / 2))
       .multiply(modelToSurfaceMatrix);
-    this.modelToMapMatrix = casters.matrixWorld;
+    model.materials.heightMapView.setCamera(camera, this.modelToMapMatrix);
     this.applyToModel(model);
 
     const {target, blurTarget} = this;
     const frameTarget = renderer.getRenderTarget();
     renderer.setRenderTarget(target);
-    renderer.render(casters, camera);
+    renderer.render(model.renderPasses.getHeightCasters(), camera);
     this.blurImage(renderer, target, blurTarget, [blurMeters / size.x, 0]);
     this.blurImage(renderer, blurTarget, target, [0, blurMeters / size.z]);
     renderer.setRenderTarget(frameTarget);

@@ -11,12 +11,14 @@ import {
   NotEqualStencilFunc,
   Quaternion,
   RawShaderMaterial,
+  Vector2,
   Vector3,
   Vector4,
 } from 'three';
 import {ShaderPass} from './shaders/declarations';
 import {getShaderSources} from './shaders/getShaderSources';
 import {DEPTH_PER_RANK} from './shaders/sectionFunctions';
+import {ViewUniforms} from './ViewUniforms';
 
 const EDGE_WIDTH_POINTS = 0.6;
 const MAX_WALL_COUNT = 4;
@@ -57,13 +59,16 @@ export class PartMaterials {
     this.materials = new Set();
     this.hasSection = false;
     this.hasWalls = false;
+    this.view = new ViewUniforms();
+    this.heightMapView = new ViewUniforms();
     this.uniforms = {
+      ...this.view.uniforms,
       partRecords: {value: texture},
       appearance: {value: new Vector4(0, 1, 0, getXrayDensity(partCount))},
       wallPlanes: {value: new Matrix4().multiplyScalar(0)},
       sectionPlane: {value: new Vector4()},
       sectionAxes: {value: new Matrix3()},
-      sectionDepth: {value: new Vector3()},
+      viewportPixels: {value: new Vector2()},
       pixelsPerPoint: {value: 1},
     };
     // Only lit passes get these: three visits each uniform of each material.
@@ -79,8 +84,11 @@ export class PartMaterials {
       uniforms: {
         ...this.uniforms,
         ...(pass <= ShaderPass.DECALS && this.lightingUniforms),
-        // GL forbids drawing into a texture that the program can sample.
-        ...(pass === ShaderPass.HEIGHTS && {heightMap: {value: null}}),
+        ...(pass === ShaderPass.HEIGHTS && {
+          ...this.heightMapView.uniforms,
+          // GL forbids drawing into a texture that the program can sample.
+          heightMap: {value: null},
+        }),
         ...extraUniforms,
         pass: {value: pass},
       },
@@ -102,7 +110,9 @@ export class PartMaterials {
           (renderer.getRenderTarget() ? renderer.getPixelRatio() : 1);
       }
       if (this.hasSection) {
-        this.updateSectionView(renderer, camera, object.modelViewMatrix);
+        const {width, height} = renderer.getCurrentViewport(viewport);
+        this.uniforms.viewportPixels.value.set(width, height);
+        this.uniforms.pixelsPerPoint.value = renderer.getPixelRatio();
       }
     };
     material.addEventListener('dispose', () => this.materials.delete(material));
@@ -125,6 +135,13 @@ export class PartMaterials {
       pass !== ShaderPass.DECALS &&
       pass < ShaderPass.HEIGHTS;
     material.needsUpdate = true;
+  }
+
+  setCamera(camera, modelToWorldMatrix) {
+    this.view.setCamera(camera, modelToWorldMatrix);
+    if (this.hasSection) {
+      this.updateSectionDepth(camera);
+    }
   }
 
   setExplode(explode) {
@@ -165,20 +182,17 @@ export class PartMaterials {
    * All caps take their depth from one function of the pixel, because the depths
    * that separate quads interpolate differ by more than a rank.
    */
-  updateSectionView(renderer, camera, modelViewMatrix) {
-    const {sectionPlane, sectionDepth, pixelsPerPoint} = this.uniforms;
-    matrix.multiplyMatrices(camera.projectionMatrix, modelViewMatrix);
+  updateSectionDepth(camera) {
+    matrix.multiplyMatrices(camera.projectionMatrix, this.view.modelViewMatrix);
     clipPlane
-      .copy(sectionPlane.value)
+      .copy(this.uniforms.sectionPlane.value)
       .applyMatrix4(matrix.invert().transpose());
     const {x, y, w} = clipPlane.divideScalar(-clipPlane.z || Number.EPSILON);
-    const {width, height} = renderer.getCurrentViewport(viewport);
-    sectionDepth.value.set(
-      x / width,
-      y / height,
+    this.view.setSectionDepth(
+      x,
+      y,
       (1 + w - x - y) / 2 - (this.partCount + 1) * DEPTH_PER_RANK,
     );
-    pixelsPerPoint.value = renderer.getPixelRatio();
   }
 
   /** Each plane is one column of the uniform; a column of zeros tints nothing. */

@@ -34,7 +34,7 @@ export class NavigableScene extends QueryableScene {
   /** Replaces the orbit with `{position, quaternion}` arrays in the space frame, until null. */
   setViewpoint(viewpoint) {
     this.cameraRig.viewpoint = viewpoint;
-    this.requestFrame();
+    this.requestCameraFrame();
   }
 
   /** Undoes zooming and panning, and fits what the sections retain. */

@@ -13,6 +13,8 @@ export class OnDemandScene extends Scene {
     this.canvas = null;
     this.frameEvents = new EventEmitter();
     this.pendingFrameCount = 1;
+    // Increments whenever anything but the camera may have changed.
+    this.contentVersion = 0;
     this.isUpdating = false;
     this.isMotionReduced = false;
     this.previousFrameMs = null;
@@ -46,11 +48,18 @@ export class OnDemandScene extends Scene {
   }
 
   requestFrames(frameCount) {
+    this.contentVersion++;
     this.pendingFrameCount = Math.max(this.pendingFrameCount, frameCount);
     this.canvas?.requestFrame();
   }
 
-  /** Requests a frame that does not wait for the next display frame. */
+  /** Requests a frame without a change of content, so that it can be a replay. */
+  requestCameraFrame() {
+    this.pendingFrameCount = Math.max(this.pendingFrameCount, 1);
+    this.canvas?.requestFrame();
+  }
+
+  /** As requestCameraFrame, but it does not wait for the next display frame. */
   requestPoseFrame() {
     this.pendingFrameCount = Math.max(this.pendingFrameCount, 1);
     this.canvas?.requestPoseFrame();
@@ -58,6 +67,7 @@ export class OnDemandScene extends Scene {
 
   /** Requests a frame, unless the one being prepared will show the change. */
   invalidateContent() {
+    this.contentVersion++;
     if (!this.isUpdating) {
       this.requestFrame();
     }

@@ -214,7 +214,11 @@ export class SpaceScene extends NavigableScene {
     const visibleNodes = this.getVisibleNodes();
     // After the phone rotates, tracking has no projection until it measures one.
     const hasProjection = !isAr || Boolean(cameraRig.trackedCamera);
-    spaceRoot.visible = hasProjection && visibleNodes.length > 0;
+    const isSpaceVisible = hasProjection && visibleNodes.length > 0;
+    if (isSpaceVisible !== spaceRoot.visible) {
+      spaceRoot.visible = isSpaceVisible;
+      this.invalidateContent();
+    }
     if (!isAr) {
       this.updateOrbit(visibleNodes, deltaMs);
     }
@@ -233,6 +237,23 @@ export class SpaceScene extends NavigableScene {
       modelNodes.some(node => node.tween.isRunning) ||
       cameraRig.isEasing
     );
+  }
+
+  /**
+   * Writes `camera` to the models' ViewUniforms. Other objects read three's camera
+   * uniforms, so no frame is replayed while one of them is visible.
+   */
+  prepareDraw(camera) {
+    const {children, placementPreview, spaceRoot} = this;
+    this.modelNodes.forEach(({batchedModel}) =>
+      batchedModel.materials.setCamera(camera, batchedModel.matrixWorld),
+    );
+    if (
+      placementPreview.request ||
+      children.some(child => child.visible && child !== spaceRoot)
+    ) {
+      this.contentVersion++;
+    }
   }
 
   getFading(node) {

@@ -59,7 +59,6 @@ uniform vec4 appearance;
 #define opacity appearance.y
 #define xrayMode int(appearance.z)
 #define xrayDensity appearance.w
-uniform mat4 viewMatrix;
 `;
 
 /** `direction` is 'in' or 'out'. OpenGL ES 3.0 guarantees only these 15 varyings. */

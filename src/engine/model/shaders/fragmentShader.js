@@ -1,3 +1,4 @@
+import {viewVectorDeclarations} from '../ViewUniforms';
 import {decalFunctions} from './decalFunctions';
 import {declareVaryings, header} from './declarations';
 import {lightingFunctions} from './lightingFunctions';
@@ -5,6 +6,7 @@ import {sectionFragmentFunctions} from './sectionFunctions';
 
 /** Returns the GLSL of every pass, for the variant that `defines` selects. */
 export const createFragmentShader = defines => /* glsl */ `${header}
+${viewVectorDeclarations}
 ${declareVaryings('in')}
 out mediump vec4 fragmentColor;
 

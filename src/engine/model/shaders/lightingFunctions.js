@@ -36,7 +36,7 @@ float getSkyVisibility(float normalElevation) {
 }
 
 vec3 shadeSurface(vec3 albedo, vec3 normal, vec3 viewDirection, float grazing) {
-  vec3 up = viewMatrix[1].xyz;
+  vec3 up = viewUpVector;
   vec3 toKeyLight = normalize(0.8 * up + KEY_LIGHT_OFFSET);
   float radiance = getStudioRadiance(reflect(-viewDirection, normal), up, toKeyLight);
   float irradiance = 0.36 + 0.14 * dot(normal, up)

@@ -30,7 +30,7 @@ vec2 getHatch(vec3 modelPoint, int record, float thickness) {
 `;
 
 export const sectionFragmentFunctions = /* glsl */ `
-uniform vec3 sectionDepth; // of rank 0, as a linear function of gl_FragCoord
+uniform vec2 viewportPixels;
 uniform float pixelsPerPoint;
 
 const float MIN_SPACING_POINTS = 4.0;
@@ -65,7 +65,7 @@ vec3 shadeCap(vec3 albedo) {
 
 // Returns the colour of the fragment, and writes its depth or discards it.
 vec3 applySection(vec3 shaded, vec3 albedo) {
-  float planeDepth = dot(sectionDepth, vec3(gl_FragCoord.xy, 1.0));
+  float planeDepth = dot(sectionDepth, vec3(gl_FragCoord.xy / viewportPixels, 1.0)); // of rank 0
   if (pass == PASS_CAPS) {
     gl_FragDepth = capRank < 0.5 ? 1.0 : planeDepth + round(capRank) * ${DEPTH_PER_RANK};
     return shadeCap(albedo);

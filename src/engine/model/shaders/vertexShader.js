@@ -1,12 +1,12 @@
 import {CURVE_NORMAL} from 'dryfit-functions/shared/geometryPackage';
 import {RECORDS_PER_ROW, TEXELS_PER_RECORD} from '../PartTable';
+import {viewMatrixDeclarations} from '../ViewUniforms';
 import {CAP_NORMAL, declareVaryings, header} from './declarations';
 import {sectionVertexFunctions} from './sectionFunctions';
 
 /** Returns the GLSL of every pass, for the variant that `defines` selects. */
 export const createVertexShader = defines => /* glsl */ `${header}
-uniform mat4 modelViewMatrix;
-uniform mat4 projectionMatrix;
+${viewMatrixDeclarations}
 uniform highp sampler2D partRecords;
 uniform mat4 modelToHeightMapMatrix;
 #ifdef WALLS

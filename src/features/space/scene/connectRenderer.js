@@ -19,7 +19,7 @@ function waitForQueuedFrames(gl) {
 
 /** Draws the frames and snapshots that `scene` requests. Returns the function that disconnects it. */
 export function connectRenderer({scene, renderer, appState, graphics}) {
-  const gl = renderer.getContext();
+  const {gl} = renderer;
   const frameRenderer = new FrameRenderer(renderer);
   const scheduler = new FrameScheduler(presentFrame);
   const precompiler = new ShaderPrecompiler(renderer);

@@ -1,8 +1,8 @@
 import {Canvas, useThree} from '@react-three/fiber/native';
 import {memo, useEffect, useLayoutEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {WebGLRenderer} from 'three';
 
+import {RecordingRenderer} from '../../../../engine/output';
 import {useIsActive, useServices} from '../../../../services';
 import {connectRenderer} from '../../scene/connectRenderer';
 
@@ -10,7 +10,7 @@ import {connectRenderer} from '../../scene/connectRenderer';
 // in the foreground. Each follows its cause within a few frames.
 const BUFFER_RESET_FRAME_COUNT = 12;
 
-class MultipassRenderer extends WebGLRenderer {
+class MultipassRenderer extends RecordingRenderer {
   constructor(parameters) {
     super(parameters);
     this.renderWithoutPresenting = this.render;

@@ -1,6 +1,7 @@
 import {Canvas} from '@react-three/fiber/native';
 import {act, screen} from '@testing-library/react-native';
 import {GLView} from 'expo-gl';
+import {readFileSync} from 'node:fs';
 import {PixelRatio, Platform, View} from 'react-native';
 import {Plane} from 'three';
 
@@ -27,9 +28,26 @@ const GL_PARAMETERS = {
   VIEWPORT: [0, 0, 0, 0],
 };
 
+/** Returns the names that one of expo-gl's definition files declares. */
+function readGlNames(fileName) {
+  const source = readFileSync(
+    `node_modules/expo-gl/common/${fileName}`,
+    'utf8',
+  );
+  return Array.from(source.matchAll(/^\w+\((\w+)\)/gm), ([, name]) => name);
+}
+
 /** A context whose constants are their own names and whose methods are mocks. */
 function createGlMock() {
-  const members = {
+  return {
+    ...Object.fromEntries([
+      ...readGlNames('EXWebGLConstants.def').map(name => [name, name]),
+      ...readGlNames('EXWebGLMethods.def').map(name => [
+        name,
+        jest.fn(() => ({})),
+      ]),
+    ]),
+    getContextAttributes: () => ({alpha: true}),
     getParameter: name => GL_PARAMETERS[name] ?? 4096,
     getExtension: () => null,
     getProgramInfoLog: () => '',
@@ -40,14 +58,6 @@ function createGlMock() {
     getUniformLocation: (_program, name) => name,
     getShaderPrecisionFormat: () => ({precision: 23}),
   };
-  return new Proxy(members, {
-    get(_members, name) {
-      members[name] ??= /^[A-Z]/.test(String(name))
-        ? name
-        : jest.fn(() => ({}));
-      return members[name];
-    },
-  });
 }
 
 async function drawFrames(applyChange) {
