@@ -42,3 +42,6 @@ export const MAX_MODEL_GEOMETRY_BYTES = 80 * MEGABYTE;
 
 /** Downloaded models on the phone's disk, for each user. */
 export const MAX_CACHE_BYTES = 500 * MEGABYTE;
+
+/** A space that lists this many views saves no further snapshot. */
+export const MAX_VIEW_COUNT = 50;

@@ -1,3 +1,5 @@
+import {MAX_VIEW_COUNT} from 'dryfit-functions/shared/limits';
+
 const UNREACHABLE = 'Can’t reach Dryfit. Check your connection and try again.';
 const WRONG_CREDENTIALS = 'That email and password don’t match an account.';
 const SIGN_IN_AGAIN = 'Your sign-in has expired. Sign out, then sign in again.';
@@ -63,6 +65,7 @@ const MESSAGES_BY_CODE = new Map(
     'space/full': 'Remove a model first.',
     'space/too-large':
       'This layout is too large to sync, so it stays on this phone. Show or put back some parts.',
+    'space/too-many-views': `A space keeps up to ${MAX_VIEW_COUNT} views. Delete one first.`,
 
     'comment/not-permitted':
       'You don’t have permission to comment on this document in Onshape.',

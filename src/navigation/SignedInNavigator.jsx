@@ -14,6 +14,7 @@ import {
   useSignOut,
 } from '../features/settings';
 import {SpaceScreen} from '../features/space';
+import {usePictureCleanup} from '../features/views';
 import {AppStack, Stack} from './AppStack';
 
 export function SignedInNavigator() {
@@ -58,6 +59,7 @@ function BackgroundTasks() {
   usePinSync();
   useCommentOutbox();
   useSessionConnection();
+  usePictureCleanup();
   return null;
 }
 

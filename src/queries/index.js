@@ -13,7 +13,8 @@ export {
 } from './documents';
 export {fetchElementNames} from './elementNames';
 export {useElements} from './elements';
+export {useFileUri} from './files';
+export {fetchOpenComments} from './openComments';
 export {usePartDetails} from './partDetails';
 export {retryThumbnails, useThumbnailUri} from './thumbnails';
 export {useVersionDates, useVersions} from './versions';
-export {usePinPhotoUri} from './pinPhotos';

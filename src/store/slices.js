@@ -17,6 +17,7 @@ import {
   preferencesReducer,
 } from '../features/preferences';
 import {sessionCollections, sessionReducer} from '../features/session';
+import {viewsCollections, viewsReducer} from '../features/views';
 
 export const rootReducer = combineReducers({
   annotations: annotationsReducer,
@@ -25,6 +26,7 @@ export const rootReducer = combineReducers({
   ...modelReducers,
   preferences: preferencesReducer,
   session: sessionReducer,
+  views: viewsReducer,
 });
 
 export const persistedCollections = Object.entries({
@@ -36,6 +38,7 @@ export const persistedCollections = Object.entries({
   preferences: preferencesCollections,
   provisional: provisionalCollections,
   session: sessionCollections,
+  views: viewsCollections,
 }).flatMap(([sliceName, collections]) =>
   collections.map(collection => ({sliceName, ...collection})),
 );

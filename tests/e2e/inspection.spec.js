@@ -9,14 +9,16 @@ import {
   aimCamera,
   captureScreenPixels,
   convertPartToScreen,
-  createPixelReader,
 } from './support/modelView.js';
 import {selectPart} from './support/space.js';
+import {readSharedPicture} from './support/views.js';
 
 // On the 50 × 30 × 6 mm plate.
 const SHORT_EDGE_POINT = [25, 0, 6];
 const HOLE_CENTER_POINT = [0, 0, 6];
 const TOP_FACE_POINT = [-15, -8, 6];
+// A snapshot starts 32 points above the lower edge of the top bar's area.
+const SNAPSHOT_TOP_POINTS = 103 - 32;
 
 function getColorDistance(first, second) {
   return Math.hypot(...first.map((value, channel) => value - second[channel]));
@@ -36,14 +38,15 @@ function listScreenPoints(page, partPointsMm) {
   );
 }
 
-async function readSharedPicture(page) {
-  const share = await page.waitForFunction(() =>
-    window.preview.events.find(({type}) => type === 'shareFile'),
-  );
-  const base64 = await share.evaluate(async ({uri}) =>
-    (await (await fetch(uri)).bytes()).toBase64(),
-  );
-  return createPixelReader(Buffer.from(base64, 'base64'));
+/** Returns `readPixel({x, y})`, in screen points, for the picture in the share sheet. */
+async function createSharedPixelReader(page) {
+  const {data, width} = await readSharedPicture(page);
+  const pixelsPerPoint = width / page.viewportSize().width;
+  return ({x, y}) => {
+    const row = Math.round((y - SNAPSHOT_TOP_POINTS) * pixelsPerPoint);
+    const offset = (row * width + Math.round(x * pixelsPerPoint)) * 4;
+    return [...data.subarray(offset, offset + 3)];
+  };
 }
 
 test.describe('inspection tools', {tag: '@inspection'}, () => {
@@ -123,7 +126,7 @@ test.describe('inspection tools', {tag: '@inspection'}, () => {
     await getButton(page, 'Snapshot').tap();
     await getButton(page, 'Share').tap();
 
-    const readSharedPixel = await readSharedPicture(page);
+    const readSharedPixel = await createSharedPixelReader(page);
     const distances = points.map(point =>
       getColorDistance(readSharedPixel(point), readScreenPixel(point)),
     );

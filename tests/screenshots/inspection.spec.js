@@ -16,7 +16,7 @@ function captureTool(page, name) {
   return captureScreen(page, `inspection-${name}`, {hasLandscape: true});
 }
 
-test('measure and snapshot', async ({startApp}) => {
+test('measure', async ({startApp}) => {
   const page = await startWithTestShape(startApp, 'Plate');
   await openTool(page, 'Measure');
   await aimCamera(page, PLATE_VIEW);
@@ -27,9 +27,6 @@ test('measure and snapshot', async ({startApp}) => {
   await captureTool(page, 'measure');
   await getButton(page, '2 measurements').tap();
   await captureTool(page, 'measure-list');
-  await getButton(page, 'Snapshot').tap();
-  await getButton(page, 'Share').waitFor();
-  await captureScreen(page, 'inspection-snapshot');
 });
 
 test('shaft distance and a section through a hole', async ({startApp}) => {

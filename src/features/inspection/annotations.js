@@ -5,6 +5,7 @@ import {getFeatureOutline} from '../../engine/inspection';
 import {selectUnits} from '../preferences';
 import {selectFocusedId} from './annotationsSlice';
 import {selectFitAnnotations} from './inspectionSlice';
+import {evaluateDrawnMeasurements} from './measure/evaluateMeasurements';
 import {useEvaluations} from './measure/useEvaluations';
 import {formatMeasurement} from './measurementText';
 
@@ -17,7 +18,7 @@ const MAX_DRAWN_MEASUREMENT_COUNT = 8;
  * In order of priority: Fit check's, the focused measurement, then the newest.
  */
 export function useAnnotations() {
-  const evaluations = useEvaluations();
+  const evaluations = useEvaluations(evaluateDrawnMeasurements);
   const focusedId = useSelector(selectFocusedId);
   const fitAnnotations = useSelector(selectFitAnnotations);
   const units = useSelector(selectUnits);

@@ -1,4 +1,6 @@
+export {useAnnotations} from './annotations';
 export {annotationsCollections, annotationsReducer} from './annotationsSlice';
+export {captureReadings} from './captureReadings';
 export {InspectionLayer} from './components/InspectionLayer';
 export {InspectionPanel} from './components/InspectionPanel';
 export {PartDetailsSheet} from './components/PartDetailsSheet';
@@ -16,4 +18,9 @@ export {
   overlayChanged,
   selectFitEffects,
   selectPendingOverlay,
+  viewMeasurementsChanged,
 } from './inspectionSlice';
+export {layoutSceneLabels} from './labels/layoutSceneLabels';
+export {SvgLabels} from './labels/SvgLabels';
+export {evaluateMeasurement} from './measure/evaluateMeasurements';
+export {measurementSchema} from './measure/measurementSchema';

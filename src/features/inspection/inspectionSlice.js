@@ -17,6 +17,10 @@ const initialState = {
   fitScope: null,
   // Fit check's annotations, and its ModelEffects by model id.
   fitMarks: NO_FIT_MARKS,
+  // Fit check's present text, `{modelName, title, color, detail, rows}`, for a view.
+  fitResult: null,
+  // The Measurements of the shown view, drawn in place of the user's own; else null.
+  viewMeasurements: null,
 };
 
 const inspectionSlice = createSlice({
@@ -55,9 +59,16 @@ const inspectionSlice = createSlice({
     fitCheckComputed(state, {payload: fitMarks}) {
       state.fitMarks = fitMarks;
     },
+    fitResultChanged(state, {payload: fitResult}) {
+      state.fitResult = fitResult;
+    },
     fitCheckEnded(state) {
+      state.fitResult = null;
       state.fitScope = null;
       state.fitMarks = NO_FIT_MARKS;
+    },
+    viewMeasurementsChanged(state, {payload: measurements}) {
+      state.viewMeasurements = measurements;
     },
     inspectionReset: () => initialState,
   },
@@ -81,6 +92,8 @@ const inspectionSlice = createSlice({
     selectXrayOverrides: state => state.xrayOverrides,
     selectComparison: state => state.comparison,
     selectFitAnnotations: state => state.fitMarks.annotations,
+    selectFitResult: state => state.fitResult,
+    selectViewMeasurements: state => state.viewMeasurements,
     selectFitScope: state => state.fitScope,
     selectPendingOverlay: state => state.pendingOverlay,
     selectFitEffects: state => state.fitMarks.effectsByModelId,
@@ -95,11 +108,13 @@ export const {
   comparisonStarted,
   fitCheckComputed,
   fitCheckEnded,
+  fitResultChanged,
   fitScopeChanged,
   inspectionReset,
   overlayChanged,
   pendingOverlayChanged,
   toolSelected,
+  viewMeasurementsChanged,
   xrayOverridden,
 } = inspectionSlice.actions;
 
@@ -107,8 +122,10 @@ export const {
   selectComparison,
   selectFitAnnotations,
   selectFitEffects,
+  selectFitResult,
   selectFitScope,
   selectPendingOverlay,
   selectToolName,
+  selectViewMeasurements,
   selectXrayOverrides,
 } = inspectionSlice.selectors;

@@ -1,4 +1,4 @@
-import {upperFirst} from 'es-toolkit';
+import {uniq, upperFirst} from 'es-toolkit';
 import {formatLength} from '../preferences';
 import {formatArea} from './formatArea';
 
@@ -118,4 +118,11 @@ export function listMeasurementRows({details}, units) {
       value: formatMeasurement(reading, units),
     }))
     .filter(row => row.label !== '');
+}
+
+/** The names of a Measurement's parts. `partTree` is undefined until its model loads. */
+export function formatPartNames({features}, partTree) {
+  return uniq(
+    features.flatMap(({partId}) => partTree?.getNode(partId)?.name ?? []),
+  ).join(' · ');
 }

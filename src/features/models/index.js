@@ -4,7 +4,11 @@ export {LiveBadge} from './components/LiveBadge';
 export {formatLoadedParts, getModelStatusText} from './components/liveTexts';
 export {PartCountChip} from './components/PartCountChip';
 export {getModelKey, getModelLabel} from './elementRefs';
-export {useModelLoading, useSpaceSync} from './hooks/backgroundHooks';
+export {
+  useBackgroundTask,
+  useModelLoading,
+  useSpaceSync,
+} from './hooks/backgroundHooks';
 export {useModelRemoval, useUndoToast} from './hooks/undoHooks';
 export {useDownloadedModels} from './hooks/useDownloadedModels';
 export {useModelAssets} from './hooks/useModelAssets';
@@ -24,11 +28,13 @@ export {
   getDefaultSpaceTitle,
   getSpaceTitle,
 } from './modelText';
-export {modelsDiscarded} from './state/discardDeletedModels';
+export {modelsDiscarded, spacesDiscarded} from './state/discardDeletedModels';
 export {
   cadDataPurged,
   documentAccessLost,
   layoutsCollections,
+  modelAdded,
+  modelRemoved,
   originChanged,
   pivotCorrected,
   sharedLayoutEntered,
@@ -88,6 +94,7 @@ export {
   removeModel,
   saveDisplayedLayout,
 } from './state/spaceThunks';
+export {replacePartIds} from './state/viewStates';
 export {uploadUnsentSpaces} from './sync/syncThunks';
 export {
   MAX_MODEL_COUNT,

@@ -15,6 +15,7 @@ import {
   createElementRef,
 } from '../../models/__fixtures__/testStore';
 import {sessionReducer} from '../../session';
+import {viewsReducer} from '../../views';
 import {TEST_PARAMETERS} from './testParameters';
 
 export function createDocument(name) {
@@ -110,6 +111,7 @@ export function renderBrowsing(
       reducers: {
         ...modelReducers,
         session: sessionReducer,
+        views: viewsReducer,
       },
     },
   );

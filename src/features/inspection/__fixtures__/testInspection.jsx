@@ -61,7 +61,7 @@ export function pressButton(name) {
  */
 export async function renderInspection(
   renderContent,
-  {models = [{parts: [BLOCK]}], services} = {},
+  {models = [{parts: [BLOCK]}], services, reducers} = {},
 ) {
   const scene = new SpaceScene();
   scene.setViewport({width: 400, height: 800});
@@ -73,6 +73,7 @@ export async function renderInspection(
       ...modelReducers,
       annotations: annotationsReducer,
       inspection: inspectionReducer,
+      ...reducers,
     },
     services: {modelRegistry, ...services},
   });

@@ -10,7 +10,6 @@ import {
   toolSelected,
 } from '../inspectionSlice';
 import {useEvaluations} from '../measure/useEvaluations';
-import {SnapshotButton} from './SnapshotButton';
 import {CompareTool} from './tools/CompareTool';
 import {FitTool} from './tools/FitTool';
 import {MeasureTool} from './tools/MeasureTool';
@@ -26,6 +25,7 @@ const TOOLS = {
 /** The inspection tools, in the dock's place. They act on the active model. */
 export function InspectionPanel({
   scene,
+  snapshotButton,
   onClose,
   onAddVersion,
   onRequestFullScale,
@@ -70,7 +70,7 @@ export function InspectionPanel({
           isActive={isXray}
           onPress={() => dispatch(changeXray(model.id, !isXray))}
         />
-        <SnapshotButton scene={scene} />
+        {snapshotButton}
         <IconButton
           icon="close"
           label="Close tools"

@@ -2,6 +2,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import {measureFeatures, restoreFeature} from '../../../engine/inspection';
 import {selectModel} from '../../models';
 import {selectMeasurements} from '../annotationsSlice';
+import {selectViewMeasurements} from '../inspectionSlice';
 
 /**
  * A Measurement on the geometry that is loaded now.
@@ -30,10 +31,9 @@ export const evaluateMeasurement = weakMapMemoize((measurement, assets) => {
 
 const createMemoizedList = weakMapMemoize((...items) => items);
 
-/** The Evaluations on the open models, oldest first. Equal lists are identical. */
-export function evaluateMeasurements(state, modelRegistry) {
+function evaluateOnOpenModels(measurements, state, modelRegistry) {
   return createMemoizedList(
-    ...selectMeasurements(state)
+    ...measurements
       .filter(({modelId}) => selectModel(state, modelId))
       .map(measurement =>
         evaluateMeasurement(
@@ -42,6 +42,18 @@ export function evaluateMeasurements(state, modelRegistry) {
         ),
       ),
   );
+}
+
+/** The Evaluations on the open models, oldest first. Equal lists are identical. */
+export function evaluateMeasurements(state, modelRegistry) {
+  return evaluateOnOpenModels(selectMeasurements(state), state, modelRegistry);
+}
+
+/** As evaluateMeasurements, but those of a view while it is shown. */
+export function evaluateDrawnMeasurements(state, modelRegistry) {
+  const measurements =
+    selectViewMeasurements(state) ?? selectMeasurements(state);
+  return evaluateOnOpenModels(measurements, state, modelRegistry);
 }
 
 /** The Evaluation in the headline: that of `focusedId`, or else the latest current one. */

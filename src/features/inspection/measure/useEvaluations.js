@@ -3,8 +3,8 @@ import {useStore} from 'react-redux';
 import {useServices} from '../../../services';
 import {evaluateMeasurements} from './evaluateMeasurements';
 
-/** The result of evaluateMeasurements, which follows the store and the loaded geometry. */
-export function useEvaluations() {
+/** The result of `listEvaluations`, which follows the store and the loaded geometry. */
+export function useEvaluations(listEvaluations = evaluateMeasurements) {
   const store = useStore();
   const {modelRegistry} = useServices();
   const subscribeToSources = useCallback(
@@ -19,6 +19,6 @@ export function useEvaluations() {
     [modelRegistry, store],
   );
   return useSyncExternalStore(subscribeToSources, () =>
-    evaluateMeasurements(store.getState(), modelRegistry),
+    listEvaluations(store.getState(), modelRegistry),
   );
 }

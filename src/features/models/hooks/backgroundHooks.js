@@ -8,7 +8,8 @@ import {startModelLoading} from '../live/startModelLoading';
 import {selectUploadErrorCodes} from '../state/selectors';
 import {startSpaceSync} from '../sync/startSpaceSync';
 
-function useBackgroundTask(startTask) {
+/** Runs `startTask({store, services})`, which returns its stop function, while mounted. */
+export function useBackgroundTask(startTask) {
   const store = useStore();
   const services = useServices();
   useEffect(() => startTask({store, services}), [startTask, store, services]);

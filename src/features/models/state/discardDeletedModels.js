@@ -1,7 +1,7 @@
 import {createAction} from '@reduxjs/toolkit';
 import {differenceBy} from 'es-toolkit/array';
 
-import {isListed, isRedacted} from './savedSpaces';
+import {isFullyRedacted, isListed, isRedacted} from './savedSpaces';
 import {
   selectCanEditLayout,
   selectLayoutEntries,
@@ -12,9 +12,29 @@ import {
 /** Its payload is a list of model ids. Other slices delete what they store for them. */
 export const modelsDiscarded = createAction('layouts/modelsDiscarded');
 
+/** Its payload has the `deletedIds` of spaces, and the `retainedIds` of the listed or open ones. */
+export const spacesDiscarded = createAction('layouts/spacesDiscarded');
+
+function discardDeletedSpaces(previousState) {
+  return (dispatch, getState) => {
+    const {openSpaceId, spaces} = getState().layouts;
+    const deletedIds = Object.values(selectSavedSpaces(previousState))
+      .filter(space => isListed(space) && isFullyRedacted(spaces[space.id]))
+      .map(({id}) => id);
+    const retainedIds = selectRecentSpaces(previousState)
+      .map(({id}) => id)
+      .filter(id => !deletedIds.includes(id))
+      .concat(openSpaceId ?? []);
+    if (deletedIds.length > 0) {
+      dispatch(spacesDiscarded({deletedIds, retainedIds}));
+    }
+  };
+}
+
 /**
- * Dispatches `modelsDiscarded` for the spaces deleted since `previousState`. A model
- * is exempt while it is open, or in another space of the recent list.
+ * Dispatches `spacesDiscarded` and `modelsDiscarded` for the spaces deleted since
+ * `previousState`. A model is exempt while it is open, or in another space of the
+ * recent list.
  */
 export function discardDeletedModels(previousState) {
   return (dispatch, getState) => {
@@ -29,6 +49,7 @@ export function discardDeletedModels(previousState) {
       .concat(selectCanEditLayout(state) ? selectLayoutEntries(state) : [])
       .filter(entry => !isRedacted(entry));
     const entries = differenceBy(deletedEntries, retainedEntries, ({id}) => id);
+    dispatch(discardDeletedSpaces(previousState));
     if (entries.length > 0) {
       dispatch(modelsDiscarded(entries.map(({id}) => id)));
     }

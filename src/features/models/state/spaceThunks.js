@@ -34,6 +34,7 @@ import {modelActivated} from './selectionSlice';
 import {
   selectActiveModel,
   selectCanEditLayout,
+  selectCurrentSpaceId,
   selectLayoutEntries,
   selectModel,
   selectOrigin,
@@ -140,7 +141,8 @@ export function addElement(elementRef) {
     } else if (modelCount < MAX_MODEL_COUNT) {
       const {entries, origin} = extendLayout(state, elementRef);
       const space = createDraft(state, entries, createUuid);
-      dispatch(modelAdded({modelId, space, origin}));
+      const previousSpaceId = selectCurrentSpaceId(state);
+      dispatch(modelAdded({modelId, space, previousSpaceId, origin}));
     } else {
       throw new AppError(
         'space/full',
@@ -165,6 +167,7 @@ export function removeModel(modelId) {
           entry: entries[index],
           index,
           space: createDraft(state, models, createUuid),
+          previousSpaceId: selectCurrentSpaceId(state),
           origin: selectOrigin(state),
         }),
       );
@@ -187,7 +190,8 @@ export function undoEdit() {
       models.splice(index, 0, entry);
       const space = createDraft(state, models, createUuid);
       const origin = selectOrigin(state);
-      dispatch(modelAdded({modelId: entry.id, space, origin}));
+      const previousSpaceId = selectCurrentSpaceId(state);
+      dispatch(modelAdded({modelId: entry.id, space, previousSpaceId, origin}));
     }
     dispatch(undoEntryCleared());
   };

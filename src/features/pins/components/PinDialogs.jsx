@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, Dialog} from '../../../components';
 import {spacing} from '../../../theme';
-import {usePinPhotoUri} from '../../../queries';
+import {useFileUri} from '../../../queries';
 import {selectAnchoredDocuments, selectSpaceAnchor} from '../pinSelectors';
 import {PinPhoto} from './PinPhoto';
 
@@ -14,7 +14,7 @@ const REMEDY =
   'Put a book or a printed picture next to the model, leave it there, and pin again.';
 
 function SpacePinPhoto() {
-  const uri = usePinPhotoUri(useSelector(selectSpaceAnchor));
+  const uri = useFileUri(useSelector(selectSpaceAnchor)?.photoPath);
   return <PinPhoto uri={uri} size={132} style={styles.photo} />;
 }
 

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {estimateAnchorPose} from '../../../engine/pins';
-import {usePinPhotoUri} from '../../../queries';
+import {useFileUri} from '../../../queries';
 import {useServices} from '../../../services';
 import {attachToAnchor, selectOrigin} from '../../models';
 import {selectSpaceAnchor, selectSpaceAnchorData} from '../pinSelectors';
@@ -41,7 +41,7 @@ export function usePinSearch({isEnabled}) {
   const anchor = useSelector(selectSpaceAnchor);
   const anchorData = useSelector(selectSpaceAnchorData);
   const hasOrigin = useSelector(selectOrigin) !== null;
-  const photoUri = usePinPhotoUri(anchor);
+  const photoUri = useFileUri(anchor?.photoPath);
   const [dismissedAnchorId, setDismissedAnchorId] = useState(null);
   const [hasTimedOut, setHasTimedOut] = useState(false);
   const isSearching =

@@ -53,7 +53,7 @@ export function useUnlinkAction() {
     createThunk: unlinkCadAccount,
     title: 'Unlink Onshape?',
     message:
-      'Your documents and downloaded models are removed from this phone. Nothing changes in Onshape.',
+      'Your documents, downloaded models, measurements and views are removed from this phone. Nothing changes in Onshape.',
     confirmTitle: 'Unlink',
     commentOutcome: 'won’t reach Onshape until you link it again',
     successMessage: 'Onshape is unlinked.',

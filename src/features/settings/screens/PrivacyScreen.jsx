@@ -12,7 +12,7 @@ const ROWS_BY_SECTION = {
       icon: 'cellphone-lock',
       title: 'On this phone',
       subtitle:
-        'Your Onshape link, in the phone’s secure storage. Also your document list, downloaded models, comments and the photos that find your pins.',
+        'Your Onshape link, in the phone’s secure storage. Also your document list, downloaded models, comments, views with their pictures, and the photos that find your pins.',
     },
     {
       icon: 'cloud-outline',

@@ -24,6 +24,7 @@ import {
   loadActiveModel,
 } from '../../models/__fixtures__/testStore';
 import {sessionReducer} from '../../session';
+import {viewsReducer} from '../../views';
 import {SpaceStage} from '../components/stage/SpaceStage';
 import {SpaceScreen} from '../screens/SpaceScreen';
 
@@ -89,6 +90,7 @@ export async function renderSpace({
         inspection: inspectionReducer,
         ...modelReducers,
         session: sessionReducer,
+        views: viewsReducer,
       },
     },
   );

@@ -6,6 +6,7 @@ import {spacing} from '../../../theme';
 import {InspectionPanel} from '../../inspection';
 import {getModelLabel} from '../../models';
 import {PinSearchPanel} from '../../pins';
+import {SnapshotButton, ViewStepper} from '../../views';
 import {
   INSPECTION_PANEL_WIDTH,
   RAIL_WIDTH,
@@ -65,6 +66,15 @@ function ContextPanel({space}) {
   if (layers.isInspecting) {
     return null;
   }
+  if (!selection && !layers.panelName && space.viewNavigation.shownView) {
+    return (
+      <ViewStepper
+        navigation={space.viewNavigation}
+        viewMode={space.viewMode}
+        onOpenList={() => layers.openSheet('views')}
+      />
+    );
+  }
   if (!selection) {
     const isAtRest = !space.hasUsedGesture && !layers.panelName;
     return space.viewMode === 'ar' && isAtRest && <GestureHints />;
@@ -123,6 +133,7 @@ export function BottomControls({space, onToolsLayout}) {
         {hasInspectionPanel && (
           <InspectionPanel
             scene={scene}
+            snapshotButton={<SnapshotButton scene={scene} />}
             onAddVersion={layers.openVersionPicker}
             onRequestFullScale={modelId =>
               scaleControl.changeScale(modelId, FULL_SCALE, {isLocked: true})

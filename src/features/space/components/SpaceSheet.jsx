@@ -5,6 +5,7 @@ import {ModelPickerSheet} from '../../documents';
 import {overlayAddedVersion, PartDetailsSheet} from '../../inspection';
 import {SessionSheet} from '../../session';
 import {StructureSheet} from '../../structure';
+import {ViewsSheet} from '../../views';
 import {ModelListSheet} from './ModelListSheet';
 
 /** The one sheet that is open over the scene. */
@@ -55,6 +56,15 @@ export function SpaceSheet({space}) {
     case 'session':
       return (
         <SessionSheet onClose={onClose} onFollow={() => setViewMode('3d')} />
+      );
+    case 'views':
+      return (
+        <ViewsSheet
+          scene={space.scene}
+          shownView={space.viewNavigation.shownView}
+          onShowView={space.viewNavigation.showView}
+          onClose={onClose}
+        />
       );
     case 'partDetails':
       return <PartDetailsSheet onClose={onClose} />;

@@ -4,6 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useBackButton} from '../../../services';
 import {selectDisplayedActiveModel} from '../../inspection';
 import {selectionChanged, selectSelection, useModelLoading} from '../../models';
+import {useViewNavigation} from '../../views';
 import {getSpacePhase} from '../getSpacePhase';
 import {useCameraAccess} from './useCameraAccess';
 import {useGestureController} from './useGestureController';
@@ -29,6 +30,11 @@ export function useSpace() {
 
   const scene = useSpaceScene(viewMode);
   const layers = useLayers();
+  const viewNavigation = useViewNavigation({
+    scene,
+    setViewMode,
+    isInspecting: layers.isInspecting,
+  });
   const scaleControl = useScaleControl();
   const placement = usePlacement({
     scene,
@@ -55,7 +61,10 @@ export function useSpace() {
     if (layers.panelName) {
       return layers.closePanel;
     }
-    return selection && (() => dispatch(selectionChanged(null)));
+    if (selection) {
+      return () => dispatch(selectionChanged(null));
+    }
+    return viewNavigation.shownView && viewNavigation.closeView;
   }
   useBackButton(getTopLayerDismissal());
 
@@ -77,6 +86,7 @@ export function useSpace() {
     hasUsedGesture,
     viewMode,
     setViewMode,
+    viewNavigation,
     cameraAccess,
     hasCamera,
     isArSupported,

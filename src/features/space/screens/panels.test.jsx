@@ -59,7 +59,7 @@ describe('the rail', () => {
     await renderPlacedModel();
     const rail = within(screen.UNSAFE_getByType(ToolRail));
     expect(rail.getAllByText(/^\w+$/).map(text => text.props.children)).toEqual(
-      ['3D', 'Pin', 'Tools', 'Reset'],
+      ['3D', 'Pin', 'Tools', 'Views', 'Reset'],
     );
   });
 

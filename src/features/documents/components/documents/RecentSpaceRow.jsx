@@ -12,6 +12,8 @@ import {getErrorMessage} from '../../../../errors';
 import {createThemedStyles, radii, spacing} from '../../../../theme';
 import {getSpaceTitle, selectUploadErrorCodes} from '../../../models';
 import {selectPinnedDocumentIds} from '../../../pins';
+import {formatCount} from '../../../preferences';
+import {selectViewCount} from '../../../views';
 import {formatRelativeTime} from '../../formatRelativeTime';
 import {ModelThumbnail} from '../../thumbnails/Thumbnail';
 import {listDocumentNames} from './spaceLabels';
@@ -32,9 +34,15 @@ export function RecentSpaceRow({space, nowMs, onOpen, onOpenMenu}) {
   const errorCode = useSelector(selectUploadErrorCodes)[space.id];
   const title = getSpaceTitle(space);
   const documentNames = listDocumentNames(space.models).join(', ');
-  const timeText = formatRelativeTime(space.updatedAt, nowMs);
-  // No-break spaces keep the time on one line.
-  const subtitle = `${documentNames} · ${timeText.replace(/ /g, '\u00A0')}`;
+  const viewCount = useSelector(state => selectViewCount(state, space.id));
+  // No-break spaces keep each of these on one line.
+  const details = [
+    viewCount > 0 && formatCount(viewCount, 'view'),
+    formatRelativeTime(space.updatedAt, nowMs),
+  ]
+    .filter(Boolean)
+    .map(text => text.replace(/ /g, '\u00A0'));
+  const subtitle = [documentNames, ...details].join(' · ');
   const isPinned = space.models.some(({elementRef}) =>
     pinnedDocumentIds.includes(elementRef.documentId),
   );

@@ -21,7 +21,7 @@ const nameResolver = zodResolver(z.object({name: spaceNameSchema}));
 
 function getDeletionMessage(space, pinnedDocumentIds) {
   const message =
-    'Its layout and measurements are deleted from all your phones. Nothing changes in Onshape.';
+    'Its layout, measurements and views are deleted from all your phones. Nothing changes in Onshape.';
   const pinnedNames = listDocumentNames(
     space.models.filter(({elementRef}) =>
       pinnedDocumentIds.includes(elementRef.documentId),

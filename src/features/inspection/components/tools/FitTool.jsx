@@ -11,6 +11,7 @@ import {
 } from '../../fit/fitRows';
 import {getFitVerdict} from '../../fit/fitVerdict';
 import {useFitCheck} from '../../fit/useFitCheck';
+import {useFitResultPublisher} from '../../fit/useFitResultPublisher';
 import {useFitScope} from '../../fit/useFitScope';
 import {ControlRow, DetailRows, PillButton, ToolLayout} from './ToolLayout';
 
@@ -18,6 +19,8 @@ const SCOPES = {
   whole: {title: 'Whole model', icon: 'cube-outline'},
   shown: {title: 'As arranged', icon: 'eye-outline'},
 };
+
+const NO_VERDICT = {title: 'No verdict', detail: 'Nothing to check against'};
 
 /** What to do next while there is no wall or model to measure against. */
 function getGuidance({scale}, {canMeasureWalls}) {
@@ -56,6 +59,7 @@ export function FitTool({scene, model, onRequestFullScale}) {
     ...(partCounts ? listScopeRows(partCounts, {isAsShown}) : []),
     ...listSizeRows(model, units),
   ];
+  useFitResultPublisher(model, verdict ?? NO_VERDICT, rows);
 
   return (
     <ToolLayout {...(verdict ?? getGuidance(model.placement, fitCheck))}>

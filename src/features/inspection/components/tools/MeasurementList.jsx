@@ -1,4 +1,3 @@
-import {uniq} from 'es-toolkit';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppText, IconButton, Touchable, useToast} from '../../../../components';
@@ -10,7 +9,11 @@ import {
   focusMeasurement,
   restoreMeasurements,
 } from '../../measure/measurementThunks';
-import {describeMeasurement, formatMeasurement} from '../../measurementText';
+import {
+  describeMeasurement,
+  formatMeasurement,
+  formatPartNames,
+} from '../../measurementText';
 import {ControlRow, PillButton, ToolLayout} from './ToolLayout';
 
 const SHORT_WINDOW_HEIGHT = 700;
@@ -88,11 +91,7 @@ function MeasurementRow({evaluation, onPress, onDelete}) {
   const {measurement, result} = evaluation;
   const units = useSelector(selectUnits);
   const partTree = useModelAssets(measurement.modelId)?.partTree;
-  const partNames = uniq(
-    measurement.features.flatMap(
-      ({partId}) => partTree?.getNode(partId)?.name ?? [],
-    ),
-  ).join(' · ');
+  const partNames = formatPartNames(measurement, partTree);
   const value = result ? formatMeasurement(result, units) : 'No value';
   const description = result
     ? describeMeasurement(result)

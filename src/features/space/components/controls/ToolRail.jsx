@@ -50,6 +50,11 @@ export function ToolRail({space, availableHeight}) {
         isSelected={layers.isInspecting}
         onPress={() => layers.togglePanel('tools')}
       />
+      <RailButton
+        icon="camera-outline"
+        title="Views"
+        onPress={() => layers.openSheet('views')}
+      />
       {canEditLayout && (
         <RailButton icon="restore" title="Reset" onPress={handleReset} />
       )}

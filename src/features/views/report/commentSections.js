@@ -1,0 +1,32 @@
+import {format} from 'date-fns';
+import {uniqBy} from 'es-toolkit';
+
+import {fetchOpenComments} from '../../../queries';
+
+/** A Comment as an entry of a Report's section. */
+export function createCommentEntry({authorName, createdAt, partName, text}) {
+  return {
+    title: authorName ?? 'Onshape user',
+    detail: [format(createdAt, 'd MMM yyyy'), partName]
+      .filter(Boolean)
+      .join(' · '),
+    text,
+  };
+}
+
+/** Resolves to a Report's section of open comments for each document of `models`. */
+export function fetchCommentSections(models) {
+  const documents = uniqBy(
+    models.map(({elementRef}) => elementRef),
+    ({documentId}) => documentId,
+  );
+  return (_dispatch, _getState, services) =>
+    Promise.all(
+      documents.map(async ({documentId, documentName}) => ({
+        title: `Open comments on ${documentName}`,
+        entries: (await fetchOpenComments(services, documentId)).map(
+          createCommentEntry,
+        ),
+      })),
+    );
+}
