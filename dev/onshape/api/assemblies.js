@@ -1,5 +1,6 @@
 import {omit} from 'es-toolkit';
 import {expandAssembly} from '../model/expandAssembly.js';
+import {applyExplodedView, listExplodedViews} from '../model/explodedViews.js';
 import {formatFeatures} from './assemblyFeatures.js';
 import {resolveTarget} from './resolveTarget.js';
 
@@ -70,6 +71,11 @@ function formatRecording({definition}, query) {
   };
 }
 
+export function getExplodedViews(call) {
+  const target = resolveTarget(call, {type: 'ASSEMBLY'});
+  return listExplodedViews(target).map(({id, name}) => ({id, name}));
+}
+
 export function getAssemblyDefinition(call) {
   const target = resolveTarget(call, {type: 'ASSEMBLY'});
   if (target.element.recording) {
@@ -77,6 +83,9 @@ export function getAssemblyDefinition(call) {
   }
   const {includeMateFeatures, includeNonSolids, excludeSuppressed} = call.query;
   const {assemblies, occurrences} = expandAssembly(call.state, target);
+  if (call.query.explodedViewId) {
+    applyExplodedView({assemblies, occurrences}, call.query.explodedViewId);
+  }
 
   function isListed({part, isSuppressed}) {
     const isNonSolid = part !== undefined && part.bodyType !== 'solid';

@@ -30,7 +30,10 @@ function formatMate(assembly, mate) {
   };
 }
 
-function formatGroup(assembly, {paths}) {
+function formatGroup(
+  assembly,
+  {paths = assembly.instances.map(({name}) => name)},
+) {
   return {
     occurrences: paths.map(path => ({
       occurrence: findOccurrence(assembly, path).path,

@@ -46,6 +46,7 @@ test.each([
   ['gearDrive', {}, 15],
   ['gearDrive', {controllerOffset: 20, handleCount: 1, riserCount: 0}, 15],
   ['workbench', {length: 3000}, 11],
+  ['robotArm', {upperArmLength: 500}, 16],
 ])('every mate of %s with %j holds at rest', async (key, values, mateCount) => {
   const mates = listMates(await fetchDefinition(key, values));
 

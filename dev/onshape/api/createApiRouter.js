@@ -1,7 +1,7 @@
 import express from 'express';
 import {HttpError} from '../HttpError.js';
 import {findGrantByHeader} from '../state/grants.js';
-import {getAssemblyDefinition} from './assemblies.js';
+import {getAssemblyDefinition, getExplodedViews} from './assemblies.js';
 import {getBodyDetails} from './bodyDetails.js';
 import {createComment, listComments} from './comments.js';
 import {
@@ -48,6 +48,7 @@ const ROUTES = [
   ],
   ['get', `/blobelements/${ELEMENT}`, getBlob],
   ['get', `/assemblies/${ELEMENT}`, getAssemblyDefinition],
+  ['get', `/assemblies/${ELEMENT}/explodedviews`, getExplodedViews],
   ['get', `/parts/${ELEMENT}`, listStudioParts],
   ['get', `/parts/${ELEMENT}/partid/:partid/gltf`, exportPart],
   ['get', `/parts/${ELEMENT}/partid/:partid/massproperties`, getMassProperties],

@@ -13,6 +13,7 @@ function createFinish(hexColor, material) {
 export const FINISHES = {
   aluminum: createFinish('#b9c0cc', ALUMINUM),
   brightAluminum: createFinish('#d9dde5', ALUMINUM),
+  whiteAluminum: createFinish('#eceef2', ALUMINUM),
   blueAnodized: createFinish('#2a6fd6', ALUMINUM),
   brass: createFinish('#d39e1e', BRASS),
   steel: createFinish('#c4c8d0', STEEL),

@@ -1,6 +1,7 @@
 import {conveyor} from './conveyor.js';
 import {gearDrive} from './gearDrive.js';
 import {renderingShapes} from './renderingShapes.js';
+import {robotArm} from './robotArm/index.js';
 import {testShapes} from './testShapes.js';
 import {wallBracket} from './wallBracket.js';
 import {workbench} from './workbench.js';
@@ -10,6 +11,7 @@ export const SAMPLES = {
   workbench,
   wallBracket,
   conveyor,
+  robotArm,
   testShapes,
   renderingShapes,
 };

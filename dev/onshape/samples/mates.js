@@ -46,9 +46,15 @@ export function defineSliderMate(name, paths, {connector, limits}) {
   });
 }
 
+/** Without `paths`, the group holds every instance of its assembly. */
 export function defineMateGroup(name, paths) {
   return {featureType: 'mateGroup', name, paths};
 }
+
+/** The options of an assembly whose instances move as one body. */
+export const RIGID_ASSEMBLY = {
+  defineFeatures: () => [defineMateGroup('Group 1')],
+};
 
 /**
  * The second mate turns `ratio` times as far as the first; `ratio` is signed.
