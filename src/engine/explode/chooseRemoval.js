@@ -1,0 +1,147 @@
+import {maxBy, minBy} from 'es-toolkit/array';
+import {CONTACT_TOLERANCE_METERS} from './OrientedBox';
+
+// A centroid that is this far off centre, in half sizes, marks a heavier end.
+const MIN_IMBALANCE = 0.08;
+// Factors on the exit distance of a direction that would pass through material.
+const TIP_FIRST_PENALTY = 100;
+const CLOSED_END_PENALTY = 20;
+const SIDE_WALL_PENALTY = 4;
+// Of two equal directions, the one towards the home view wins: up, front or right.
+const PREFERRED_DIRECTION = {x: 0.01, y: -0.02, z: 0.04};
+// A turned part that is not this much wider than a ring is its shaft or its screw.
+const MIN_HOUSING_WIDTH_RATIO = 1.3;
+
+/** Returns how `component` meets `neighbor`, or null if their boxes are apart. */
+export function findContact({box}, neighbor) {
+  const axes = [...box.axes, ...neighbor.box.axes];
+  const depths = axes.map(axis => box.getPenetration(neighbor.box, axis));
+  const minDepth = Math.min(...depths);
+  if (minDepth < -CONTACT_TOLERANCE_METERS) {
+    return null;
+  }
+  return {
+    neighbor,
+    // Null if the boxes overlap.
+    faceNormal:
+      minDepth < CONTACT_TOLERANCE_METERS
+        ? axes[depths.indexOf(minDepth)]
+        : null,
+    isEnclosed: neighbor.box.axes.every(
+      (axis, index) =>
+        depths[3 + index] > 2 * box.getRadius(axis) + CONTACT_TOLERANCE_METERS,
+    ),
+  };
+}
+
+function getImbalance({box, centroidOffset}, direction) {
+  return (
+    centroidOffset.dot(direction) /
+    (box.getRadius(direction) + CONTACT_TOLERANCE_METERS)
+  );
+}
+
+function getPenalty(component, host, direction) {
+  const isScrew = component.axis && component.widthMeters < host.widthMeters;
+  const headImbalance = isScrew ? getImbalance(component, direction) : 0;
+  if (Math.abs(headImbalance) > MIN_IMBALANCE) {
+    return headImbalance > 0 ? 1 : TIP_FIRST_PENALTY;
+  }
+  const recessDepth =
+    host.box.getExtent(direction) - component.box.getExtent(direction);
+  const hostImbalance = getImbalance(host, direction);
+  if (
+    recessDepth < CONTACT_TOLERANCE_METERS ||
+    hostImbalance < -MIN_IMBALANCE
+  ) {
+    return 1;
+  }
+  return hostImbalance > MIN_IMBALANCE ? CLOSED_END_PENALTY : SIDE_WALL_PENALTY;
+}
+
+function chooseDirection(component, host, axes) {
+  return minBy(
+    axes.flatMap(axis => [axis, axis.clone().negate()]),
+    direction => {
+      const distance = component.box.getExitDistance(host.box, direction);
+      return distance < CONTACT_TOLERANCE_METERS
+        ? distance
+        : distance *
+            getPenalty(component, host, direction) *
+            (1 - direction.dot(PREFERRED_DIRECTION));
+    },
+  );
+}
+
+function isOnAxis({box, widthMeters}, host) {
+  const radialOffset = box.center
+    .clone()
+    .sub(host.box.center)
+    .projectOnPlane(host.axis);
+  return radialOffset.length() < widthMeters / 2;
+}
+
+/** Returns the direction in which `component` leaves a `host` that it need not touch. */
+export function chooseFreeDirection(component, host) {
+  return chooseDirection(component, host, [
+    ...component.box.axes,
+    ...host.box.axes,
+  ]);
+}
+
+/** Slides `component` out of the `neighbors` whose boxes overlap its own. */
+function chooseExtraction(component, neighbors) {
+  const largest = maxBy(neighbors, ({size}) => size);
+  const axis =
+    component.axis ??
+    (largest.axis && isOnAxis(component, largest) && largest.axis);
+  const direction = axis
+    ? chooseDirection(component, largest, [axis])
+    : chooseFreeDirection(component, largest);
+  // A nut stays with the plate and does not follow its bolt.
+  const hosts = neighbors.filter(
+    neighbor =>
+      neighbor === largest ||
+      !neighbor.axis ||
+      neighbor.widthMeters > MIN_HOUSING_WIDTH_RATIO * component.widthMeters,
+  );
+  return {host: maxBy(hosts, ({box}) => box.getExtent(direction)), direction};
+}
+
+function getContactArea({box}, {neighbor}) {
+  const [, width, length] = box.axes
+    .map((axis, index) =>
+      Math.min(
+        box.getPenetration(neighbor.box, axis),
+        2 * box.halfSizes[index],
+        2 * neighbor.box.getRadius(axis),
+      ),
+    )
+    .sort((a, b) => a - b);
+  return width * length;
+}
+
+/**
+ * Returns `{host, direction}`: the neighbour that `component` is mounted on, of
+ * its `contacts` with larger components, and the unit vector that takes it off.
+ */
+export function chooseRemoval(component, contacts) {
+  const faceContacts = contacts.filter(contact => contact.faceNormal);
+  const crossedNeighbors = contacts
+    .filter(contact => !contact.faceNormal && !contact.isEnclosed)
+    .map(contact => contact.neighbor);
+  if (
+    crossedNeighbors.length > 0 &&
+    (component.axis || faceContacts.length === 0)
+  ) {
+    return chooseExtraction(component, crossedNeighbors);
+  }
+  if (faceContacts.length > 0) {
+    const {neighbor: host, faceNormal} = maxBy(faceContacts, contact =>
+      getContactArea(component, contact),
+    );
+    return {host, direction: chooseDirection(component, host, [faceNormal])};
+  }
+  const innermostContact = minBy(contacts, ({neighbor}) => neighbor.size);
+  return chooseExtraction(component, [innermostContact.neighbor]);
+}

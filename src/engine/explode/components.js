@@ -1,0 +1,126 @@
+import {Vector3} from 'three';
+import {OrientedBox} from './OrientedBox';
+
+// Two principal moments are equal if they differ by less than this part of their
+// difference from the third.
+const MAX_MOMENT_DIFFERENCE_RATIO = 0.02;
+const MIN_ALIGNED_COSINE = 0.998;
+
+/**
+ * A child of an assembly: a part or a whole subassembly, in the model frame.
+ *
+ * @typedef {object} Component
+ * @property {OrientedBox} box Around it while it is assembled.
+ * @property {number} size A quarter of the box's area. Equal parts have equal sizes.
+ * @property {number} widthMeters The box's middle side.
+ * @property {number} lengthMeters The box's longest side.
+ * @property {?Vector3} axis The axis of a turned part, such as a screw or a ring.
+ * @property {Vector3} centroidOffset From the box's centre. It points to the head
+ *   of a screw, and to the closed end of a housing.
+ * @property {number} basePartIndex The part that stays as the component comes apart.
+ * @property {Vector3} basePoint The centre of that part.
+ * @property {ShapeNode} assembledShape The boxes of its parts.
+ * @property {?ShapeNode} explodedShape Those of a subassembly that is taken apart.
+ */
+
+function createComponent(box, fields) {
+  const [height, width, length] = [...box.halfSizes].sort((a, b) => a - b);
+  const size = 2 * (height * width + width * length + length * height);
+  return {
+    box,
+    size: Number(size.toPrecision(4)),
+    widthMeters: 2 * width,
+    lengthMeters: 2 * length,
+    ...fields,
+  };
+}
+
+/** The principal axis about which the other two moments are equal, or null. */
+function findSymmetryAxis({principalMoments, principalAxes}) {
+  const index = principalMoments.findIndex((moment, axisIndex) => {
+    const first = principalMoments[(axisIndex + 1) % 3];
+    const second = principalMoments[(axisIndex + 2) % 3];
+    const contrast = Math.min(first, Math.abs(moment - first));
+    return (
+      contrast > MAX_MOMENT_DIFFERENCE_RATIO * first &&
+      Math.abs(first - second) < MAX_MOMENT_DIFFERENCE_RATIO * contrast
+    );
+  });
+  if (index < 0) {
+    return null;
+  }
+  // Tessellation tilts the axis slightly away from the one that it was drawn on.
+  const isAligned = principalAxes[index].some(
+    value => Math.abs(value) > MIN_ALIGNED_COSINE,
+  );
+  const axis = new Vector3().fromArray(principalAxes[index]);
+  return isAligned ? axis.round() : axis;
+}
+
+/**
+ * Returns the Component of a part. It uses only the fields of `geometry` that all
+ * detail levels share, so every phone gets the same one.
+ */
+export function createPartComponent(partIndex, geometry, partToModelMatrix) {
+  const {boundsMin, boundsMax, shapeSignature} = geometry;
+  const axes = [new Vector3(), new Vector3(), new Vector3()];
+  partToModelMatrix.extractBasis(axes[0], axes[1], axes[2]);
+  const center = new Vector3()
+    .fromArray(boundsMin)
+    .lerp(new Vector3().fromArray(boundsMax), 0.5)
+    .applyMatrix4(partToModelMatrix);
+  const halfSizes = axes.map(
+    (_, index) => (boundsMax[index] - boundsMin[index]) / 2,
+  );
+  const partAxis = shapeSignature && findSymmetryAxis(shapeSignature);
+  const box = new OrientedBox(center, axes, halfSizes);
+  return createComponent(box, {
+    axis: partAxis?.transformDirection(partToModelMatrix) ?? null,
+    centroidOffset: shapeSignature
+      ? new Vector3()
+          .fromArray(shapeSignature.centroid)
+          .applyMatrix4(partToModelMatrix)
+          .sub(center)
+      : new Vector3(),
+    basePartIndex: partIndex,
+    basePoint: center,
+    assembledShape: box,
+    explodedShape: null,
+  });
+}
+
+/** A generator that returns the box around `components`, aligned with the first. */
+export function* encloseComponents(components) {
+  const {axes} = components[0].box;
+  const lows = [Infinity, Infinity, Infinity];
+  const highs = [-Infinity, -Infinity, -Infinity];
+  for (const {box} of components) {
+    axes.forEach((axis, index) => {
+      const position = box.center.dot(axis);
+      const radius = box.getRadius(axis);
+      lows[index] = Math.min(lows[index], position - radius);
+      highs[index] = Math.max(highs[index], position + radius);
+    });
+    yield;
+  }
+  const center = new Vector3();
+  axes.forEach((axis, index) =>
+    center.addScaledVector(axis, (lows[index] + highs[index]) / 2),
+  );
+  return new OrientedBox(
+    center,
+    axes,
+    highs.map((high, index) => (high - lows[index]) / 2),
+  );
+}
+
+/** Returns the Component of an assembly that comes apart around `base`. */
+export function createAssemblyComponent(box, base, shapes) {
+  return createComponent(box, {
+    axis: null,
+    centroidOffset: new Vector3(),
+    basePartIndex: base.basePartIndex,
+    basePoint: base.basePoint,
+    ...shapes,
+  });
+}

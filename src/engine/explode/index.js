@@ -1,0 +1,1 @@
+export {planAssemblyExplode} from './planAssemblyExplode';

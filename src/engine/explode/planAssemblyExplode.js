@@ -1,0 +1,91 @@
+import {Vector3} from 'three';
+import {processEach} from '../model';
+import {createPartComponent} from './components';
+import {separateComponents} from './separateComponents';
+
+const NODES_PER_STEP = 250;
+const NO_OFFSET = new Vector3();
+
+/**
+ * Takes each assembly apart, innermost first. Returns each node's offset from its
+ * parent, the trails, and the index of the outermost assembly that comes apart.
+ */
+function* separateAssemblies(nodes, createPart) {
+  const componentsByParent = new Map();
+  const nodeIndicesByComponent = new Map();
+  const offsetsByNode = new Map();
+  const trails = [];
+  const assemblyIndices = [];
+  for (let index = nodes.length - 1; index >= 0; index--) {
+    const {kind, parentIndex, partStart} = nodes[index];
+    const children = componentsByParent.get(index) ?? [];
+    let component = kind === 'part' ? createPart(partStart) : children[0];
+    if (children.length > 1) {
+      const {mounts, assembly} = yield* separateComponents(children.reverse());
+      yield* processEach(mounts.length - 1, NODES_PER_STEP, mountIndex => {
+        const {component: child, host, offset} = mounts[mountIndex + 1];
+        offsetsByNode.set(nodeIndicesByComponent.get(child), offset);
+        trails.push({
+          modelPoint: child.basePoint,
+          partIndex: child.basePartIndex,
+          hostPartIndex: host.component.basePartIndex,
+        });
+      });
+      assemblyIndices.push(index);
+      component = assembly;
+    }
+    if (component) {
+      const siblings = componentsByParent.get(parentIndex) ?? [];
+      siblings.push(component);
+      componentsByParent.set(parentIndex, siblings);
+      nodeIndicesByComponent.set(component, index);
+    }
+    yield;
+  }
+  return {offsetsByNode, trails, assemblyIndices};
+}
+
+/**
+ * A generator for runInSlices that returns the ExplodePlan of the style By
+ * assembly. The top level has come apart at 50%, and every level at 100%, where no
+ * two parts' boxes touch. A part that is hidden in CAD stays with its assembly.
+ */
+export function* planAssemblyExplode(batchedModel, partTree) {
+  const {partCount, partTable} = batchedModel;
+  yield* partTree.prepareNodes();
+  const nodes = partTree.getNodes();
+  const {offsetsByNode, trails, assemblyIndices} = yield* separateAssemblies(
+    nodes,
+    partIndex => {
+      const geometry = batchedModel.getPartGeometry(partIndex);
+      return geometry?.vertexCount && !partTable.boundsExclusionFlags[partIndex]
+        ? createPartComponent(
+            partIndex,
+            geometry,
+            batchedModel.getPartRestMatrix(partIndex),
+          )
+        : null;
+    },
+  );
+
+  const topIndex = assemblyIndices.at(-1);
+  const topLevelShare = assemblyIndices.length > 1 ? 1 : 0.5;
+  const halfwayOffsets = new Float32Array(partCount * 3);
+  const fullOffsets = new Float32Array(partCount * 3);
+  const totals = [];
+  yield* processEach(nodes.length, NODES_PER_STEP, index => {
+    const {kind, parentIndex, partStart} = nodes[index];
+    const parent = totals[parentIndex] ?? {halfway: NO_OFFSET, full: NO_OFFSET};
+    const full = parent.full.clone().add(offsetsByNode.get(index) ?? NO_OFFSET);
+    const halfway =
+      parentIndex === topIndex
+        ? full.clone().multiplyScalar(topLevelShare)
+        : parent.halfway;
+    totals.push({halfway, full});
+    if (kind === 'part') {
+      halfway.toArray(halfwayOffsets, partStart * 3);
+      full.toArray(fullOffsets, partStart * 3);
+    }
+  });
+  return {halfwayOffsets, fullOffsets, trails, rotations: []};
+}
