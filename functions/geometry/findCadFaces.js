@@ -1,4 +1,4 @@
-import {DisjointSets} from './DisjointSets.js';
+import {DisjointSets} from '../shared/DisjointSets.js';
 import {computeDotProduct} from './generateNormals.js';
 import {getNextCorner, NO_TWIN, pairHalfEdges} from './pairHalfEdges.js';
 

@@ -1,4 +1,4 @@
-import {DisjointSets} from './DisjointSets.js';
+import {DisjointSets} from '../shared/DisjointSets.js';
 import {getNextCorner, pairHalfEdges} from './pairHalfEdges.js';
 
 const SMOOTH_COSINE = Math.cos((40 * Math.PI) / 180);

@@ -1,5 +1,5 @@
 import {Vector3} from 'three';
-import {DisjointSets} from './DisjointSets.js';
+import {DisjointSets} from '../shared/DisjointSets.js';
 import {getNextCorner} from './pairHalfEdges.js';
 
 // The widest crack in a recorded export is 0.009 mm.

@@ -1,4 +1,6 @@
 import {readContainer, writeContainer} from './binaryContainer.js';
+import {NO_MATES, createMateColumns} from './mateFormat.js';
+import {migrateManifest} from './migrateManifest.js';
 import {createTextColumnReader, encodeTextColumn} from './textColumn.js';
 
 export {ROOT_NODE_ID, createPartTree} from './partTree.js';
@@ -16,6 +18,8 @@ export {ROOT_NODE_ID, createPartTree} from './partTree.js';
  * @property {string[]} deletedPartNames Instances whose part was deleted.
  * @property {string[]} unresolvedInstanceNames Instances without a usable reference.
  * @property {boolean} hasImageTab Whether the document holds an image.
+ * @property {boolean} areMatesKnown False if it was stored without its mates.
+ *   `readMateData` decodes them.
  * @property {number} sourceCount
  * @property {(geometryIndex: number) => {studioIndex: number, partId: string}} getSource
  * @property {Uint32Array} geometryIndices By part.
@@ -30,7 +34,7 @@ export {ROOT_NODE_ID, createPartTree} from './partTree.js';
  * @property {Uint16Array} nodeNames A text column, by node.
  */
 
-const FORMAT = {magic: 'DFMF', version: 1};
+const FORMAT = {magic: 'DFMF', version: 2, migrations: {1: migrateManifest}};
 
 // For a header without these fields. An unknown document may hold decals.
 const HEADER_DEFAULTS = {unresolvedInstanceNames: [], hasImageTab: true};
@@ -108,6 +112,7 @@ export function writeManifest({
   deletedPartNames,
   unresolvedInstanceNames,
   hasImageTab,
+  mateData = NO_MATES,
 }) {
   return writeContainer({
     ...FORMAT,
@@ -119,9 +124,11 @@ export function writeManifest({
       deletedPartNames,
       unresolvedInstanceNames,
       hasImageTab,
+      areMatesKnown: true,
     },
     arrays: {
       ...createTreeColumns(rootNode),
+      ...createMateColumns(mateData),
       sourceStudioIndices: Uint32Array.from(
         sources,
         source => source.studioIndex,

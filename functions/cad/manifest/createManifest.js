@@ -37,7 +37,7 @@ function computeStudioKey(studio, elements, rootMicroversionId) {
 /**
  * Serializes a parsed element of the document `documentId`, whose tabs at the
  * same microversion are `elements`. Returns `{bytes, contentKey}`; the key is
- * equal for two manifests with the same parts, transforms and studio states.
+ * equal for two manifests with the same parts, transforms, mates and studio states.
  */
 export function createManifest({documentId, name, elements, structure}) {
   const {microversionId, children, deletedPartNames, unresolvedInstanceNames} =
@@ -72,6 +72,7 @@ export function createManifest({documentId, name, elements, structure}) {
     sources: sources.values,
     deletedPartNames,
     unresolvedInstanceNames,
+    mateData: structure.mateData,
     hasImageTab: elements.some(({dataType}) => dataType?.startsWith('image/')),
   };
   const studioKeys = studios.values.map(studio =>

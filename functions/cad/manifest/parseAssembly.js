@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {parseResponse} from '../onshape/parseResponse.js';
 import {assertAssemblyDepth, assertPartCount} from './assertLimits.js';
+import {ROOT_OCCURRENCE_ID, joinIds} from './mates/occurrenceIds.js';
+import {parseMates} from './mates/parseMates.js';
 
 const INSTANCE_NUMBER_PATTERN = / <(\d{1,9})>$/;
 
@@ -33,6 +35,9 @@ const assemblySchema = referenceSchema.extend({
       status: z.string().nullish(),
     }),
   ),
+  // parseFeatures validates these.
+  features: z.unknown().optional(),
+  patterns: z.unknown().optional(),
 });
 
 // z.array(z.number()) would allocate a result for each number.
@@ -50,6 +55,7 @@ const definitionSchema = z.object({
         path: z.array(z.string()),
         transform: transformSchema,
         hidden: z.boolean().nullish(),
+        fixed: z.boolean().nullish(),
       }),
     ),
   }),
@@ -63,10 +69,6 @@ function getAssemblyKey(reference) {
     reference.elementId,
     reference.fullConfiguration,
   ]);
-}
-
-function getPathKey(instanceIds) {
-  return instanceIds.join('\0');
 }
 
 /** Splits "Bracket L <2>" into the name and Onshape's instance counter. */
@@ -97,7 +99,7 @@ function getStudio(instance) {
 
 /**
  * Converts an assembly definition to `{microversionId, children,
- * deletedPartNames, unresolvedInstanceNames}`. A part node has its `studio`,
+ * deletedPartNames, unresolvedInstanceNames, mateData}`. A part node has its `studio`,
  * `partId` and a `transform` relative to the root. A part without studio ids and
  * a subassembly without a definition are unresolved. Suppressed instances,
  * sketches and assemblies without parts are left out. Onshape lists pattern
@@ -108,18 +110,20 @@ export function parseAssembly(body) {
   const assembliesByKey = new Map(
     subAssemblies.map(assembly => [getAssemblyKey(assembly), assembly]),
   );
-  const occurrencesByPath = new Map(
+  const occurrencesById = new Map(
     rootAssembly.occurrences.map(occurrence => [
-      getPathKey(occurrence.path),
+      joinIds(ROOT_OCCURRENCE_ID, occurrence.path),
       occurrence,
     ]),
   );
+  const findAssembly = instance =>
+    assembliesByKey.get(getAssemblyKey(instance));
   const deletedPartNames = [];
   const unresolvedInstanceNames = [];
   let partCount = 0;
 
   function createNode(instance, path) {
-    const occurrence = occurrencesByPath.get(getPathKey(path));
+    const occurrence = occurrencesById.get(joinIds(ROOT_OCCURRENCE_ID, path));
     if (instance.suppressed || !occurrence) {
       return null;
     }
@@ -140,7 +144,7 @@ export function parseAssembly(body) {
         transform: occurrence.transform,
       });
     }
-    const assembly = assembliesByKey.get(getAssemblyKey(instance));
+    const assembly = findAssembly(instance);
     if (type === 'Part' || (type === 'Assembly' && !assembly)) {
       unresolvedInstanceNames.push(name);
       return null;
@@ -156,9 +160,14 @@ export function parseAssembly(body) {
       .filter(Boolean);
   }
 
+  const children = createChildren(rootAssembly, []);
   return {
     microversionId: rootAssembly.documentMicroversion,
-    children: createChildren(rootAssembly, []),
+    children,
+    mateData: parseMates(
+      {rootAssembly, occurrencesById, findAssembly},
+      children,
+    ),
     deletedPartNames,
     unresolvedInstanceNames,
   };

@@ -31,6 +31,7 @@ async function fetchDefinition(onshape, elementRef) {
   const body = await onshape.getJson(`/assemblies${path}`, {
     configuration,
     includeNonSolids: true,
+    includeMateFeatures: true,
   });
   return parseAssembly(body);
 }

@@ -104,7 +104,11 @@ describe('an assembly', () => {
     });
     expect(requests[0]).toEqual({
       path: `/assemblies/d/${DOCUMENT_ID}/v/${VERSION_ID}/e/${ASSEMBLY_ID}`,
-      query: {configuration: 'size=large', includeNonSolids: true},
+      query: {
+        configuration: 'size=large',
+        includeNonSolids: true,
+        includeMateFeatures: true,
+      },
     });
   });
 

@@ -1,12 +1,11 @@
 import {Box3, Group, Matrix4, Vector3} from 'three';
 import {chooseXrayMode} from './chooseXrayMode';
 import {createDecalMeshes} from './createDecalMeshes';
-import {createMoveMatrix} from './createMoveMatrix';
 import {disposeDrawObject} from './drawObject';
 import {countTriangles} from './mergeBatch';
 import {createExplodedBoundsQuery} from './modelBounds';
-import {getDequantizationMatrix} from './partGeometry';
 import {PartMaterials} from './PartMaterials';
+import {PartPoses} from './PartPoses';
 import {PartFlag, readBox} from './PartTable';
 import {pickPart, pickParts} from './pickPart';
 import {RenderPasses} from './RenderPasses';
@@ -17,8 +16,8 @@ const partBox = new Box3();
 
 /**
  * A CAD model in a few draw calls; see createBatchedModel. Its local frame is
- * the model frame: CAD axes, metres. "At rest" means as in CAD, without explode
- * and manual moves. Every setter dispatches the event 'change'.
+ * the model frame: CAD axes, metres. "At rest" means as in CAD. A part is posed by
+ * its mechanism, then moved by hand, then exploded. Every setter dispatches the event 'change'.
  */
 export class BatchedModel extends Group {
   constructor({partTable, batches, restBounds, cadHiddenPartIndices = []}) {
@@ -29,9 +28,8 @@ export class BatchedModel extends Group {
     this.triangleCount = countTriangles(batches);
     this.explode = 0;
     this.sectionPlane = null;
-    // As partTable.restBoxes, but after manual moves.
-    this.partBoxes = partTable.restBoxes.slice();
-    this.movedPartMatrices = new Map();
+    this.partPoses = new PartPoses(partTable);
+    this.partBoxes = this.partPoses.boxes;
     // Increments whenever a part moves, hides or shows.
     this.partChangeCount = 0;
     // Increments whenever the section or X-ray changes.
@@ -70,20 +68,13 @@ export class BatchedModel extends Group {
     return this.partTable.getGeometry(partIndex);
   }
 
-  getPartRestMatrix(partIndex, target = new Matrix4()) {
-    const {restMatrices} = this.partTable;
-    const {elements} = target.identity();
-    for (let i = 0; i < 12; i++) {
-      elements[i] = restMatrices[partIndex * 12 + i];
-    }
-    return target.transpose();
+  getPartRestMatrix(partIndex, target) {
+    return this.partPoses.getRestMatrix(partIndex, target);
   }
 
   /** The part-to-model matrix as drawn: moved and exploded. */
   getPartMatrix(partIndex, target = new Matrix4()) {
-    const {elements} = this.movedPartMatrices.has(partIndex)
-      ? target.copy(this.movedPartMatrices.get(partIndex))
-      : this.getPartRestMatrix(partIndex, target);
+    const {elements} = this.partPoses.getMovedMatrix(partIndex, target);
     this.getExplodeOffset(partIndex, offset);
     elements[12] += offset.x;
     elements[13] += offset.y;
@@ -108,7 +99,7 @@ export class BatchedModel extends Group {
     );
   }
 
-  /** The model's box at the current explode value, without manual moves. */
+  /** The model's box at the current explode value, without the pose and manual moves. */
   getExplodedBounds(target = new Box3()) {
     if (this.explode === 0) {
       return target.copy(this.restBounds);
@@ -124,8 +115,10 @@ export class BatchedModel extends Group {
   getDrawnBounds(target = new Box3()) {
     const addPart = partIndex =>
       target.union(this.getPartBounds(partIndex, partBox));
-    this.getExplodedBounds(target);
-    this.movedPartMatrices.forEach((matrix, partIndex) => addPart(partIndex));
+    this.getExplodedBounds(target).union(
+      this.partPoses.getBounds(this.explode),
+    );
+    this.partPoses.transforms.forEach((_, partIndex) => addPart(partIndex));
     this.shownCadHiddenIndices.forEach(addPart);
     return target;
   }
@@ -142,29 +135,19 @@ export class BatchedModel extends Group {
    * part's centre), or back to rest for null.
    */
   setPartTransform(partIndex, transform) {
-    const geometry = this.getPartGeometry(partIndex);
-    if (!geometry) {
-      return;
+    if (this.getPartGeometry(partIndex)) {
+      this.partPoses.setTransform(partIndex, transform);
+      this.partChangeCount++;
+      this.dispatchChange();
     }
-    const matrix = this.getPartRestMatrix(partIndex);
-    this.getPartRestBounds(partIndex, partBox);
-    this.movedPartMatrices.delete(partIndex);
-    if (transform) {
-      const moveMatrix = createMoveMatrix(transform, partBox.getCenter(offset));
-      partBox.applyMatrix4(moveMatrix);
-      this.movedPartMatrices.set(
-        partIndex,
-        matrix.premultiply(moveMatrix).clone(),
-      );
+  }
+
+  /** Poses the parts by a MechanismPose, or returns them to rest for null. */
+  setMechanismPose(pose) {
+    if (this.partPoses.setMechanismPose(pose)) {
+      this.partChangeCount++;
+      this.dispatchChange();
     }
-    this.partChangeCount++;
-    partBox.min.toArray(this.partBoxes, partIndex * 6);
-    partBox.max.toArray(this.partBoxes, partIndex * 6 + 3);
-    this.partTable.setMatrix(
-      partIndex,
-      matrix.multiply(getDequantizationMatrix(geometry)),
-    );
-    this.dispatchChange();
   }
 
   /** Hides the parts in `partIndices`, and shows all others. */

@@ -1,6 +1,7 @@
 import {isEqual} from 'es-toolkit/predicate';
 import {Box3, Group, Vector3} from 'three';
 
+import {resolveMovedPose} from '../kinematics';
 import {ContactShadow} from '../model';
 import {
   composePivotMatrix,
@@ -60,9 +61,18 @@ export class ModelNode extends Group {
     return Boolean(this.layout.section) && !this.hasSectionChangedSinceFit;
   }
 
-  /** Whether a fit in each frame of the running animation would visit too many parts. */
+  /**
+   * Whether a fit in each frame of the running animation would visit too many parts,
+   * or make the camera follow a moving mechanism.
+   */
   get isFitDeferred() {
     const {isRunning, startValue, targetValue} = this.tween;
+    if (
+      this.layout.mateValues !== this.storedLayout.mateValues ||
+      (isRunning && startValue.mechanismPose !== targetValue.mechanismPose)
+    ) {
+      return true;
+    }
     return (
       isRunning &&
       this.batchedModel.partCount > MAX_PARTS_MEASURED_PER_FRAME &&
@@ -72,12 +82,13 @@ export class ModelNode extends Group {
     );
   }
 
-  setModel({layout, batchedModel, partTree, decals, effects = []}) {
+  setModel({layout, batchedModel, partTree, manifest, decals, effects = []}) {
     const isSwapped = batchedModel !== this.batchedModel;
     if (isSwapped) {
       this.detachBatchedModel();
       this.batchedModel = batchedModel;
       this.partTree = partTree;
+      this.manifest = manifest;
       this.appliedKeyframe = null;
       this.opacity = null;
       this.appearance = new ModelAppearance(batchedModel, partTree);
@@ -118,7 +129,9 @@ export class ModelNode extends Group {
     this.visible = this.layout.offset !== null;
     this.appearance.setSection(this.layout.section);
     const previousKeyframe = this.tween.targetValue;
-    const keyframe = this.visible ? createKeyframe(this.layout) : null;
+    const keyframe = this.visible
+      ? createKeyframe(layout, resolveMovedPose(this, layout))
+      : null;
     const canEase = Boolean(keyframe && previousKeyframe);
     if (
       canEase
@@ -157,6 +170,10 @@ export class ModelNode extends Group {
     if (keyframe.explode !== previousKeyframe?.explode) {
       this.batchedModel.setExplode(keyframe.explode);
       this.batchedModel.getExplodedBounds(this.explodedBounds);
+    }
+    if (keyframe.mechanismPose !== previousKeyframe?.mechanismPose) {
+      this.batchedModel.setMechanismPose(keyframe.mechanismPose);
+      this.visibleExtents.clearCache();
     }
     this.applyPartTransforms(
       keyframe.partTransforms,

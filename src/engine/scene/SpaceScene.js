@@ -15,6 +15,7 @@ const UNTRACKED_OPACITY = 0.3;
  * @property {object} layout `id`, and the fields of a Placement and a ViewState.
  * @property {BatchedModel} batchedModel
  * @property {object} partTree
+ * @property {object} manifest
  * @property {object[]} [decals]
  * @property {ModelEffect[]} [effects]
  */

@@ -1,5 +1,6 @@
 import {MathUtils, Quaternion, Vector3} from 'three';
 
+import {interpolatePoses} from '../kinematics';
 import {getModelToSpaceQuaternion} from '../placement';
 
 export const IDENTITY_PART_TRANSFORM = {
@@ -8,8 +9,9 @@ export const IDENTITY_PART_TRANSFORM = {
 };
 
 /** Returns the values of a placed model's layout that ease. Its pose is in the space frame. */
-export function createKeyframe(layout) {
+export function createKeyframe(layout, mechanismPose = null) {
   return {
+    mechanismPose,
     position: new Vector3().copy(layout.offset),
     quaternion: layout.quaternion ?? getModelToSpaceQuaternion(layout),
     pivotPoint: new Vector3().copy(layout.pivotPoint),
@@ -20,7 +22,7 @@ export function createKeyframe(layout) {
   };
 }
 
-/** Compares `partTransforms` by identity, and the other fields by value. */
+/** Compares `partTransforms` and `mechanismPose` by identity, and the other fields by value. */
 export function isSameKeyframe(first, second) {
   return (
     first.position.equals(second.position) &&
@@ -28,6 +30,7 @@ export function isSameKeyframe(first, second) {
     first.pivotPoint.equals(second.pivotPoint) &&
     first.upAxis === second.upAxis &&
     first.scale === second.scale &&
+    first.mechanismPose === second.mechanismPose &&
     first.explode === second.explode &&
     first.partTransforms === second.partTransforms
   );
@@ -73,6 +76,11 @@ export function interpolateKeyframes(start, end, fraction) {
       : start.quaternion.clone().slerp(end.quaternion, fraction),
     pivotPoint: start.pivotPoint.clone().lerp(end.pivotPoint, fraction),
     upAxis: end.upAxis,
+    mechanismPose: interpolatePoses(
+      start.mechanismPose,
+      end.mechanismPose,
+      fraction,
+    ),
     scale: start.scale * (end.scale / start.scale) ** fraction,
     explode: start.explode + (end.explode - start.explode) * fraction,
     partTransforms: interpolatePartTransforms(

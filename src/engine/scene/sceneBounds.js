@@ -49,12 +49,13 @@ export function getWorldSphere(node, modelBounds) {
     .applyMatrix4(node.batchedModel.matrixWorld);
 }
 
-/** Returns the world sphere around the exploded models of `modelNodes`. */
+/** Returns the world sphere around the exploded and posed models of `modelNodes`. */
 export function getModelsWorldSphere(modelNodes) {
-  return modelNodes.reduce(
-    (sphere, node) => sphere.union(getWorldSphere(node, node.explodedBounds)),
-    new Sphere(),
-  );
+  return modelNodes.reduce((sphere, node) => {
+    const {partPoses, explode} = node.batchedModel;
+    const bounds = partPoses.getBounds(explode).union(node.explodedBounds);
+    return sphere.union(getWorldSphere(node, bounds));
+  }, new Sphere());
 }
 
 /*

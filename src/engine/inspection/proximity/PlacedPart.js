@@ -16,7 +16,7 @@ export class PlacedPart {
     this.box = transformBox(
       isAsShown
         ? model.getPartBounds(partIndex)
-        : model.getPartRestBounds(partIndex),
+        : model.partPoses.getPosedBounds(partIndex),
       modelToTargetMatrix,
     );
     this.frame = null;
@@ -29,7 +29,7 @@ export class PlacedPart {
       const fromPart = (
         isAsShown
           ? model.getPartMatrix(this.partIndex)
-          : model.getPartRestMatrix(this.partIndex)
+          : model.partPoses.getPosedMatrix(this.partIndex)
       ).premultiply(modelToTargetMatrix);
       const fromGrid = getDequantizationMatrix(this.geometry).premultiply(
         fromPart,

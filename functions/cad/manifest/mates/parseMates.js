@@ -1,0 +1,135 @@
+import {memoize} from 'es-toolkit';
+// The whole of three.js would slow the function's cold start.
+import {Matrix4} from 'three/src/math/Matrix4.js';
+import {NO_MATES} from '../../../shared/mateFormat.js';
+import {linkPatternCopies} from './linkPatternCopies.js';
+import {ROOT_OCCURRENCE_ID, joinIds} from './occurrenceIds.js';
+import {parseFeatures} from './parseFeatures.js';
+
+/*
+ * A link is `{ids, mate}`: two occurrences, and the movable mate between them or
+ * null if they are rigid.
+ */
+
+function createConnectorMatrix({xAxis, yAxis, zAxis, origin}) {
+  const columns = [xAxis, 0, yAxis, 0, zAxis, 0, origin, 1];
+  return new Matrix4().fromArray(columns.flat());
+}
+
+function createLinks({paths, motion}, ownerId, {isActive, getMatrix}) {
+  const ids = paths.map(path => joinIds(ownerId, path)).filter(isActive);
+  if (!motion || ids.length < 2) {
+    return ids.slice(1).map(id => ({ids: [ids[0], id], mate: null}));
+  }
+  const {featureId, connectors, ...fields} = motion;
+  const frames = connectors.map((connector, index) =>
+    getMatrix(ids[index]).multiply(createConnectorMatrix(connector)),
+  );
+  const id = joinIds(ownerId, [featureId]);
+  return [{ids, mate: {...fields, id, ownerId, frames, seedMateId: null}}];
+}
+
+/** Returns the `{links, relations, heldNames}` of every assembly occurrence. */
+function expandFeatures({rootAssembly, occurrencesById, findAssembly}) {
+  const getFeatures = memoize(parseFeatures);
+  const activeIds = new Set([ROOT_OCCURRENCE_ID]);
+  const relations = [];
+  const isActive = id => activeIds.has(id);
+
+  function getMatrix(id) {
+    if (id === ROOT_OCCURRENCE_ID) {
+      return new Matrix4();
+    }
+    return isActive(id)
+      ? new Matrix4(...occurrencesById.get(id).transform)
+      : null;
+  }
+
+  function expandInstance(instance, ownerId) {
+    const id = joinIds(ownerId, [instance.id]);
+    if (instance.suppressed || !occurrencesById.has(id)) {
+      return [];
+    }
+    activeIds.add(id);
+    const assembly = instance.type === 'Assembly' && findAssembly(instance);
+    const links = assembly ? expandAssembly(assembly, id) : [];
+    return ownerId === ROOT_OCCURRENCE_ID && occurrencesById.get(id).fixed
+      ? [...links, {ids: [ownerId, id], mate: null}]
+      : links;
+  }
+
+  function expandAssembly(assembly, ownerId) {
+    const innerLinks = assembly.instances.flatMap(instance =>
+      expandInstance(instance, ownerId),
+    );
+    const features = getFeatures(assembly);
+    const ownLinks = features.mates.flatMap(mate =>
+      createLinks(mate, ownerId, {isActive, getMatrix}),
+    );
+    for (const {name, type, ratio, mates} of features.relations) {
+      const mateIds = mates.map(({occurrence, featureId}) =>
+        joinIds(ownerId, [...occurrence, featureId]),
+      );
+      relations.push({name, type, ratio, mateIds});
+    }
+    return linkPatternCopies([...ownLinks, ...innerLinks], {
+      patterns: features.patterns,
+      ownerId,
+      getMatrix,
+    });
+  }
+
+  const links = expandAssembly(rootAssembly, ROOT_OCCURRENCE_ID);
+  const heldNames = [...getFeatures.cache.values()]
+    .flatMap(features => [...features.mates, ...features.relations])
+    .filter(feature => feature.isHeld)
+    .map(feature => feature.name);
+  return {links, relations, heldNames};
+}
+
+/** Numbers the nodes in preorder, and then any other occurrence when first seen. */
+function createIndexLookup(rootChildren) {
+  const indicesById = new Map();
+  function getIndex(id) {
+    if (!indicesById.has(id)) {
+      indicesById.set(id, indicesById.size);
+    }
+    return indicesById.get(id);
+  }
+  function visitNode(id, children = []) {
+    getIndex(id);
+    for (const child of children) {
+      visitNode(joinIds(id, [child.instanceId]), child.children);
+    }
+  }
+  visitNode(ROOT_OCCURRENCE_ID, rootChildren);
+  return getIndex;
+}
+
+/**
+ * Returns the MateData of a parsed `definition`, which is `{rootAssembly,
+ * occurrencesById, findAssembly}`. `rootChildren` are the manifest's nodes.
+ */
+export function parseMates(definition, rootChildren) {
+  const {links, relations, heldNames} = expandFeatures(definition);
+  const movableLinks = links.filter(link => link.mate);
+  if (movableLinks.length === 0) {
+    return {...NO_MATES, heldNames};
+  }
+  const getIndex = createIndexLookup(rootChildren);
+  return {
+    rigidPairs: links.flatMap(({ids, mate}) => (mate ? [] : ids.map(getIndex))),
+    mates: movableLinks.map(({ids, mate: {frames, ...fields}}) => ({
+      ...fields,
+      occurrenceIndices: ids.map(getIndex),
+    })),
+    frames: movableLinks.flatMap(({mate}) =>
+      mate.frames.flatMap(frame => frame.elements),
+    ),
+    relations,
+    fixedIndices: [...definition.occurrencesById]
+      .filter(([, {fixed, path}]) => fixed && path.length > 1)
+      .map(([id]) => getIndex(id)),
+    heldNames,
+  };
+}

@@ -1,0 +1,107 @@
+import {CholeskyDecomposition, Matrix} from 'ml-matrix';
+
+// Relative to a variable's own stiffness, this holds it at a given value.
+const PIN_STIFFNESS = 1e12;
+
+function getDotProduct(first, second) {
+  let sum = 0;
+  for (let index = first.length - 1; index >= 0; index--) {
+    sum += first[index] * second[index];
+  }
+  return sum;
+}
+
+/** The normal equations of one Gauss-Newton step in some of the variables. */
+export class LeastSquares {
+  constructor(variableIndices) {
+    this.variableIndices = variableIndices;
+    this.rows = variableIndices.map(() => variableIndices.map(() => 0));
+    this.rightSide = variableIndices.map(() => 0);
+  }
+
+  /**
+   * Adds the equations `residual + sum(rates * change) = 0`, with one term for each
+   * `{variableIndex, rates}` of `columns`. `residual` and `rates` are lists.
+   */
+  addEquations({columns, residual}, weight = 1) {
+    const {rows, rightSide, variableIndices} = this;
+    const indices = columns.map(column =>
+      variableIndices.indexOf(column.variableIndex),
+    );
+    for (let first = 0; first < columns.length; first++) {
+      const {rates} = columns[first];
+      const row = indices[first];
+      rightSide[row] -= weight * getDotProduct(rates, residual);
+      rows[row][row] += weight * getDotProduct(rates, rates);
+      for (let second = 0; second < first; second++) {
+        const product = weight * getDotProduct(rates, columns[second].rates);
+        rows[row][indices[second]] += product;
+        rows[indices[second]][row] += product;
+      }
+    }
+  }
+
+  /** Penalizes the square of a variable's change. */
+  addDamping(variableIndex, damping) {
+    const index = this.variableIndices.indexOf(variableIndex);
+    this.rows[index][index] += damping;
+  }
+
+  decompose(pinnedIndices = []) {
+    const matrix = new Matrix(this.rows);
+    for (const index of pinnedIndices) {
+      matrix.set(index, index, this.rows[index][index] * PIN_STIFFNESS);
+    }
+    return new CholeskyDecomposition(matrix);
+  }
+
+  solveStep(startValues, pins) {
+    const rightSide = Matrix.columnVector(this.rightSide);
+    pins.forEach((value, index) => {
+      const stiffness = this.rows[index][index] * PIN_STIFFNESS;
+      rightSide.set(index, 0, stiffness * (value - startValues[index]));
+    });
+    const changes = this.decompose([...pins.keys()]).solve(rightSide);
+    return startValues.map(
+      (value, index) => pins.get(index) ?? value + changes.get(index, 0),
+    );
+  }
+
+  /**
+   * Adds the step to `values`. `targets` maps the index of each driven variable to
+   * its value. Another variable stops at its `{min, max}` in `limits`.
+   */
+  applyStep(values, limits, targets = new Map()) {
+    const {variableIndices} = this;
+    const startValues = variableIndices.map(index => values[index]);
+    const pins = new Map();
+    targets.forEach((value, variableIndex) =>
+      pins.set(variableIndices.indexOf(variableIndex), value),
+    );
+    const clampValue = (value, index) => {
+      const {min, max} = limits[variableIndices[index]];
+      return Math.max(min, Math.min(max, value));
+    };
+    for (;;) {
+      const endValues = this.solveStep(startValues, pins);
+      const excesses = endValues.map((value, index) =>
+        pins.has(index) ? 0 : Math.abs(value - clampValue(value, index)),
+      );
+      const largestExcess = Math.max(...excesses);
+      if (!(largestExcess > 0)) {
+        variableIndices.forEach((variableIndex, index) => {
+          values[variableIndex] = endValues[index];
+        });
+        return;
+      }
+      const index = excesses.indexOf(largestExcess);
+      pins.set(index, clampValue(endValues[index], index));
+    }
+  }
+
+  /** The variables whose column is, within `tolerance`, a combination of earlier ones. */
+  listDependentVariables(tolerance) {
+    const pivots = this.decompose().lowerTriangularMatrix.diag();
+    return this.variableIndices.filter((_, index) => pivots[index] < tolerance);
+  }
+}

@@ -1,0 +1,120 @@
+import {DisjointSets} from 'dryfit-functions/shared/DisjointSets';
+import {readMateData} from 'dryfit-functions/shared/mateFormat';
+import {groupBy, minBy} from 'es-toolkit/array';
+import {attachLooseParts} from './attachLooseParts';
+import {createLinkage} from './createLinkage';
+import {createMates} from './createMates';
+import {findMobility, findProbeValues} from './findMobility';
+import {listCouplings} from './variables';
+
+/**
+ * One value that the user can drive.
+ *
+ * @typedef {object} Joint
+ * @property {string} id Equal in every manifest that has the mate.
+ * @property {object} mate Its `name`, `type` and `ownerId` describe the joint.
+ * @property {object} axis A Coordinate with its `variableIndex` and `ratio`.
+ * @property {object} edge Its `bodyIndices` are the two bodies that the mate joins.
+ */
+
+const mechanismsByManifest = new WeakMap();
+
+function createBodySets({rigidPairs, mates, fixedIndices}, nodeCount) {
+  const lastIndex = [
+    rigidPairs,
+    mates.flatMap(mate => mate.occurrenceIndices),
+    fixedIndices,
+  ].reduce(
+    (largest, indices) => indices.reduce((a, b) => Math.max(a, b), largest),
+    nodeCount - 1,
+  );
+  const bodySets = new DisjointSets(lastIndex + 1);
+  for (let index = 0; index < rigidPairs.length; index += 2) {
+    bodySets.mergeSets(rigidPairs[index], rigidPairs[index + 1]);
+  }
+  return bodySets;
+}
+
+/**
+ * Of several mates between two bodies, the one with the fewest freedoms names the
+ * joint. A pattern's copies have none of their own.
+ */
+function listJoints(edges) {
+  const edgesByBodyPair = groupBy(edges, ({bodyIndices: [a, b]}) =>
+    [Math.min(a, b), Math.max(a, b)].join(),
+  );
+  return Object.values(edgesByBodyPair)
+    .map(group => minBy(group, edge => edge.mate.coordinates.length))
+    .filter(edge => !edge.mate.seedMateId)
+    .flatMap(edge =>
+      edge.axes.map(axis => ({
+        id: `${edge.mate.key}:${axis.name}`,
+        mate: edge.mate,
+        axis,
+        edge,
+      })),
+    );
+}
+
+/**
+ * The rigid bodies of a manifest and the mates that let them move. It depends on
+ * nothing else, so it is equal on every phone. Body 0 holds the parts that CAD fixes.
+ */
+class Mechanism {
+  constructor(manifest) {
+    const {nodeParentIndices, partNodeIndices} = manifest;
+    const mateData = readMateData(manifest);
+    this.mates = createMates(mateData);
+    const relations = listCouplings(this.mates, mateData.relations);
+    const bodySets = createBodySets(mateData, nodeParentIndices.length);
+    attachLooseParts(bodySets, this.mates, nodeParentIndices);
+    const {edges, variables, oversizedMates} = findMobility(
+      this.mates,
+      relations,
+      bodySets,
+    );
+
+    const {labels, setCount} = bodySets.labelSets();
+    this.partBodyIndices = partNodeIndices.map(index => labels[index]);
+    this.bodyPartIndices = Array.from({length: setCount}, () => []);
+    this.partBodyIndices.forEach((bodyIndex, partIndex) =>
+      this.bodyPartIndices[bodyIndex].push(partIndex),
+    );
+    this.nestedFixedBodyIndices = mateData.fixedIndices.map(i => labels[i]);
+    this.variables = variables;
+    this.edges = edges.map(edge => ({
+      ...edge,
+      bodyIndices: edge.bodyIndices.map(index => labels[index]),
+    }));
+    Object.assign(this, createLinkage(this.edges, variables));
+    this.clustersByVariable = new Map(
+      this.clusters.flatMap(cluster =>
+        cluster.variableIndices.map(index => [index, cluster]),
+      ),
+    );
+    this.inputsByCluster = new Map();
+    this.joints = listJoints(this.edges);
+    this.heldMateNames = [
+      ...mateData.heldNames,
+      ...relations.heldNames,
+      ...oversizedMates.map(mate => mate.name),
+    ];
+  }
+
+  /** The variables that determine the others of `cluster`, away from any dead centre. */
+  listInputs(cluster) {
+    if (!this.inputsByCluster.has(cluster)) {
+      const values = findProbeValues(cluster, 1) ?? this.variables.map(() => 0);
+      this.inputsByCluster.set(cluster, cluster.listInputs(values));
+    }
+    return this.inputsByCluster.get(cluster);
+  }
+}
+
+/** Returns the Mechanism of a manifest, which is built on the first call. */
+export function getMechanism(manifest) {
+  if (!mechanismsByManifest.has(manifest)) {
+    mechanismsByManifest.set(manifest, new Mechanism(manifest));
+  }
+  return mechanismsByManifest.get(manifest);
+}
