@@ -3,13 +3,13 @@ import {Matrix4, Vector3} from 'three';
 /*
  * An anchor is `{modelId, partIndex, point}`: a point in the model frame at rest
  * that travels with its part. Without `partIndex` it travels with the model, and
- * without `modelId` it is a world point.
+ * without `modelId` it is a world point, which the 3D view omits if it `isInRoom`.
  */
 
 /** Null while the anchor's model is not in view or its part is hidden. */
-export function getAnchorToWorldMatrix(scene, {modelId, partIndex}) {
+export function getAnchorToWorldMatrix(scene, {modelId, partIndex, isInRoom}) {
   if (modelId === undefined) {
-    return new Matrix4();
+    return isInRoom && scene.getViewMode() !== 'ar' ? null : new Matrix4();
   }
   if (!scene.getModelIds().includes(modelId)) {
     return null;

@@ -6,6 +6,7 @@ export {
   invertPose,
   isSamePlacement,
   transformPlacement,
+  transformPoint,
 } from './levelPoses';
 export {scoreDetail} from './scoreDetail';
 export {findSurfacePatch} from './surfacePatch';

@@ -38,6 +38,13 @@ export function invertPose({position, headingDegrees}) {
   };
 }
 
+/** Converts `[x, y, z]` from the frame of a LevelPose to its parent frame. */
+export function transformPoint(point, {position, headingDegrees}) {
+  return rotateVector(new Vector3(...point), headingDegrees)
+    .add(new Vector3(...position))
+    .toArray();
+}
+
 /** Converts the Placement of a placed model from the frame of a LevelPose to its parent frame. */
 export function transformPlacement(placement, {position, headingDegrees}) {
   const {offset, rotationY, surfaceNormal} = placement;

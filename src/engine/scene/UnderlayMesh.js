@@ -1,4 +1,5 @@
 import {
+  Color,
   CustomBlending,
   DoubleSide,
   Mesh,
@@ -22,24 +23,26 @@ const VERTEX_SHADER = `
 `;
 
 /**
- * A white pattern on a surface, drawn before every model. `alphaShader` defines
+ * A pattern of one `color` on a surface, drawn before every model. `alphaShader` defines
  * `float getAlpha()`. The default geometry spans -1 to 1 in the XZ plane.
  */
 export class UnderlayMesh extends Mesh {
   constructor({
     alphaShader,
     uniforms,
+    color = new Color(),
     geometry = new PlaneGeometry(2, 2).rotateX(-Math.PI / 2),
   }) {
     const material = new ShaderMaterial({
-      uniforms,
+      uniforms: {...uniforms, patternColor: {value: color}},
       vertexShader: VERTEX_SHADER,
       fragmentShader: `
+        uniform vec3 patternColor;
         varying vec3 localPoint;
         varying vec3 localNormal;
         ${alphaShader}
         void main() {
-          gl_FragColor = vec4(getAlpha());
+          gl_FragColor = vec4(patternColor, 1.0) * getAlpha();
         }
       `,
       // Blending without `transparent` keeps the mesh in the opaque pass.

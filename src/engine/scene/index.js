@@ -5,3 +5,4 @@ export {RotationPredictor} from './RotationPredictor';
 export {SpaceScene} from './SpaceScene';
 export {EASE_DURATION_MS, Tween} from './Tween';
 export {findNearestFaceName, projectCubeFaces} from './viewCube';
+export {SurfaceHighlights} from './SurfaceHighlights';

@@ -1,8 +1,8 @@
 import {Box3, Plane, Vector3} from 'three';
-import {findOutermostVertex, getVertexPoint} from '../../model';
 import {isSimplified} from '../accuracy';
 import {getMinPlaneDistance} from '../proximity/distanceBounds';
 import {listCheckedParts} from './listCheckedParts';
+import {findNearestPoint, listReducedIndices} from './planeQueries';
 
 // Tracking detects only a patch of a wall, so a wall counts this far beyond it.
 const WALL_EXTENSION_METERS = 1.5;
@@ -13,7 +13,7 @@ const SAME_WALL_DISTANCE_METERS = 0.08;
  * A generator for runInSlices that measures from `model` to each wall beside it
  * among the tracked `planes`. `options` are those of listCheckedParts. Returns,
  * nearest first, a list of:
- * - `wallId` and `plane`
+ * - `wallId`, `plane`, and the `name` of a marked wall
  * - `worldPoint`: the model's point nearest the wall
  * - `gapMeters`: negative where that point is behind the wall
  * - `reducedIndices`: the simplified parts on which the sign of the gap depends
@@ -29,7 +29,7 @@ export function* measureWallGaps(model, planes, options) {
     new Box3(),
   );
   const gaps = [];
-  for (const {id, orientation, center, normal, outline} of planes) {
+  for (const {id, name, orientation, center, normal, outline} of planes) {
     const plane = new Plane().setFromNormalAndCoplanarPoint(
       new Vector3().fromArray(normal),
       new Vector3().fromArray(center),
@@ -39,13 +39,19 @@ export function* measureWallGaps(model, planes, options) {
       parts.length > 0 &&
       facesBox(plane, outline, worldBounds)
     ) {
-      const {part, ...nearest} = yield* findNearestPoint(parts, plane);
-      const isThroughWall =
-        nearest.gapMeters < 0 && !isSimplified(part.geometry);
+      const {part, point, gapMeters} = yield* findNearestPoint(parts, plane);
+      const isThroughWall = gapMeters < 0 && !isSimplified(part.geometry);
       const reducedIndices = isThroughWall
         ? []
         : listReducedIndices(parts, plane);
-      gaps.push({wallId: id, plane, ...nearest, reducedIndices});
+      gaps.push({
+        wallId: id,
+        name,
+        plane,
+        worldPoint: point,
+        gapMeters,
+        reducedIndices,
+      });
     }
   }
   return gaps
@@ -76,53 +82,6 @@ function facesBox(plane, outline, box) {
     getMinPlaneDistance(plane.clone().negate(), box) < 0 &&
     ![-1, 1].some(isPastEnd)
   );
-}
-
-function* findNearestPoint(parts, plane) {
-  const candidates = parts
-    .map(part => ({part, minDistance: getMinPlaneDistance(plane, part.box)}))
-    .sort((a, b) => a.minDistance - b.minDistance);
-  let nearest = {gapMeters: Infinity, worldPoint: null};
-  for (const {part, minDistance} of candidates) {
-    if (minDistance >= nearest.gapMeters) {
-      break;
-    }
-    yield;
-    const matrix = part.getFrame().fromPart;
-    const [x, y, z, origin] = [0, 1, 2, 3].map(column =>
-      new Vector3().setFromMatrixColumn(matrix, column),
-    );
-    const {normal} = plane;
-    const towardsWall = new Vector3(
-      x.dot(normal),
-      y.dot(normal),
-      z.dot(normal),
-    ).negate();
-    const minExtent = plane.distanceToPoint(origin) - nearest.gapMeters;
-    const vertex = findOutermostVertex(part.geometry, towardsWall, minExtent);
-    if (vertex) {
-      const worldPoint = getVertexPoint(
-        part.geometry,
-        vertex.vertexIndex,
-      ).applyMatrix4(matrix);
-      nearest = {
-        part,
-        gapMeters: plane.distanceToPoint(worldPoint),
-        worldPoint,
-      };
-    }
-  }
-  return nearest;
-}
-
-/** A part's box is the same at every detail level. */
-function listReducedIndices(parts, plane) {
-  return parts
-    .filter(
-      ({geometry, box}) =>
-        isSimplified(geometry) && getMinPlaneDistance(plane, box) < 0,
-    )
-    .map(part => part.partIndex);
 }
 
 function isSameWall(first, second) {
