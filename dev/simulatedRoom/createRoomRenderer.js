@@ -20,6 +20,12 @@ export function createRoomRenderer(container, camera) {
     return canvas;
   }
 
+  function findCenterHit() {
+    const raycaster = new Raycaster();
+    raycaster.setFromCamera(new Vector2(), camera);
+    return raycaster.intersectObject(scene)[0];
+  }
+
   return {
     setSize: (width, height) => renderer.setSize(width, height),
     getScreenRect: () => canvas.getBoundingClientRect(),
@@ -32,11 +38,8 @@ export function createRoomRenderer(container, camera) {
       return readGrayImage(drawFrame(), width >> 1, height >> 1);
     },
     /** Metres to what is at the screen's centre. */
-    getFocusDistance() {
-      const raycaster = new Raycaster();
-      raycaster.setFromCamera(new Vector2(), camera);
-      return raycaster.intersectObject(scene)[0]?.distance ?? 1;
-    },
+    getFocusDistance: () => findCenterHit()?.distance ?? 1,
+    findCenterHit,
     dispose() {
       cancelAnimationFrame(frameId);
       renderer.dispose();

@@ -195,6 +195,23 @@ export function createSimulatedRoom() {
     return () => clearInterval(timer);
   }
 
+  /** Like Viro with a depth sensor, it reports only when the camera moves. */
+  function watchCenterHits(listener) {
+    return reader.subscribe('pose', () => {
+      const roomPoint = renderer?.findCenterHit()?.point.toArray();
+      listener(
+        roomPoint
+          ? [
+              {
+                source: 'depth',
+                point: worldFrame.convertPointToWorld(roomPoint),
+              },
+            ]
+          : [],
+      );
+    });
+  }
+
   lookAt('desk');
 
   const tracking = {
@@ -207,6 +224,7 @@ export function createSimulatedRoom() {
       projection: reader.getProjection(),
     }),
     rectifyPhoto,
+    watchCenterHits,
     watchImageTarget,
   };
 

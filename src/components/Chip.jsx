@@ -3,14 +3,23 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
-export function Chip({title, icon, isSelected = false, style, ...props}) {
+/** `isPrimary` gives a main action the colours of a selected chip. */
+export function Chip({
+  title,
+  icon,
+  isSelected = false,
+  isPrimary = false,
+  style,
+  ...props
+}) {
   const styles = useStyles();
-  const color = isSelected ? 'onPrimary' : 'label';
+  const isFilled = isSelected || isPrimary;
+  const color = isFilled ? 'onPrimary' : 'label';
   return (
     <Touchable
       aria-label={title}
       aria-selected={isSelected}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, isFilled && styles.filled, style]}
       {...props}>
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText
@@ -37,6 +46,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.fill,
   },
-  selected: {backgroundColor: colors.primary},
+  filled: {backgroundColor: colors.primary},
   title: {flexShrink: 1, fontSize: 14},
 }));

@@ -8,6 +8,9 @@ export {
 export {
   findHeightAtRay,
   findRoomPoint,
+  getLevelDistance,
+  getPointDistance,
+  intersectUprightPlane,
   ROOM_TOLERANCE_METERS,
 } from './roomPoints';
 export {shrinkPrism} from './shrinkPrism';

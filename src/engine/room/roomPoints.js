@@ -1,5 +1,5 @@
 import {minBy} from 'es-toolkit/array';
-import {Vector3} from 'three';
+import {Plane, Vector3} from 'three';
 
 import {raycastPlanes} from '../placement';
 
@@ -45,4 +45,22 @@ export function findHeightAtRay(worldRay, {outline}, maxHeightMeters) {
     return {distanceSq, heightMeters: point.y - base.y};
   });
   return minBy(approaches, ({distanceSq}) => distanceSq).heightMeters;
+}
+
+/** The distance between two `[x, y, z]`. */
+export function getPointDistance(first, second) {
+  return new Vector3(...first).distanceTo(new Vector3(...second));
+}
+
+/** As getPointDistance, seen from above. */
+export function getLevelDistance(first, second) {
+  return Math.hypot(second[0] - first[0], second[2] - first[2]);
+}
+
+/** Where `worldRay` meets the vertical plane through two points, as an array, or null. */
+export function intersectUprightPlane(worldRay, points) {
+  const [first, second] = points.map(point => new Vector3(...point));
+  const above = first.clone().setY(first.y + 1);
+  const plane = new Plane().setFromCoplanarPoints(first, second, above);
+  return worldRay.intersectPlane(plane, new Vector3())?.toArray() ?? null;
 }

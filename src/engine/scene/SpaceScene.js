@@ -102,11 +102,6 @@ export class SpaceScene extends NavigableScene {
     }
   }
 
-  addMarkedWall(wall) {
-    const {walls, boxes} = this.roomMarks;
-    this.setRoomMarks({walls: [...walls, wall], boxes});
-  }
-
   setOrigin(origin) {
     if (origin === this.spaceRoot.storedOrigin) {
       return;

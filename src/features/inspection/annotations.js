@@ -4,10 +4,16 @@ import {useSelector} from 'react-redux';
 import {getFeatureOutline} from '../../engine/inspection';
 import {selectUnits} from '../preferences';
 import {selectFocusedId} from './annotationsSlice';
-import {selectFitAnnotations} from './inspectionSlice';
 import {evaluateDrawnMeasurements} from './measure/evaluateMeasurements';
+import {
+  selectFitAnnotations,
+  selectRoomDraft,
+  selectRoomReadings,
+} from './inspectionSlice';
 import {useEvaluations} from './measure/useEvaluations';
 import {formatMeasurement} from './measurementText';
+import {createLineAnnotation} from './room/roomAnnotations';
+import {formatReading} from './room/roomText';
 
 const DIMENSION_COLOR = '#FFFFFF';
 // More would hide the model. The list reaches the others.
@@ -15,22 +21,39 @@ const MAX_DRAWN_MEASUREMENT_COUNT = 8;
 
 /**
  * All that is drawn over the models, as AnnotationLines takes it, each with a `label`.
- * In order of priority: Fit check's, the focused measurement, then the newest.
+ * In order of priority: what is being marked, Fit check's, the focused measurement,
+ * the newest, and the room's distances.
  */
 export function useAnnotations() {
   const evaluations = useEvaluations(evaluateDrawnMeasurements);
   const focusedId = useSelector(selectFocusedId);
   const fitAnnotations = useSelector(selectFitAnnotations);
+  const roomDraft = useSelector(selectRoomDraft);
+  const roomReadings = useSelector(selectRoomReadings);
   const units = useSelector(selectUnits);
   return useMemo(
     () => [
+      ...(roomDraft?.annotations ?? []),
       ...fitAnnotations,
       ...listDrawnEvaluations(evaluations, focusedId).map(evaluation =>
         createMeasurementAnnotation(evaluation, units),
       ),
+      ...listDistanceAnnotations(roomReadings, units),
     ],
-    [evaluations, fitAnnotations, focusedId, units],
+    [evaluations, fitAnnotations, focusedId, roomDraft, roomReadings, units],
   );
+}
+
+function listDistanceAnnotations(roomReadings, units) {
+  return roomReadings
+    .filter(({problem}) => !problem)
+    .slice(-MAX_DRAWN_MEASUREMENT_COUNT)
+    .reverse()
+    .map(reading =>
+      createLineAnnotation(reading.anchors, {
+        label: formatReading(reading, units),
+      }),
+    );
 }
 
 function listDrawnEvaluations(evaluations, focusedId) {

@@ -1,9 +1,11 @@
 import {createSelector, createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {sortBy} from 'es-toolkit';
 import {
+  anchorFound,
   cadDataPurged,
   documentAccessLost,
   modelsDiscarded,
+  pinsSaved,
   selectCanEditLayout,
   sharedLayoutEntered,
   sharedLayoutLeft,
@@ -11,6 +13,16 @@ import {
 } from '../models';
 import {inspectionReset} from './inspectionSlice';
 import {measurementSchema} from './measure/measurementSchema';
+import {
+  attachMarks,
+  detachOpenings,
+  INITIAL_ROOM_STATE,
+  removeModelDistances,
+  removeOpenings,
+  removeUnpinnedRooms,
+  roomReducers,
+} from './room/roomReducers';
+import {openingSchema, pinnedRoomSchema} from './room/roomSchemas';
 
 const UNSTORED_STATE = {
   // A guest's Measurements, and one that has no value until its second tap.
@@ -22,7 +34,11 @@ const UNSTORED_STATE = {
 };
 
 // Adding or removing a model opens another space, so a Measurement names its model.
-const initialState = {measurements: {}, ...UNSTORED_STATE};
+const initialState = {
+  measurements: {},
+  ...UNSTORED_STATE,
+  ...INITIAL_ROOM_STATE,
+};
 
 function removeMeasurements(state, isRemoved) {
   for (const collection of [state.measurements, state.temporaryMeasurements]) {
@@ -32,10 +48,17 @@ function removeMeasurements(state, isRemoved) {
   }
 }
 
+/** Removes all that holds a model's geometry: Measurements, and distances to the room. */
+function removeMeasuredFeatures(state, isRemoved) {
+  removeMeasurements(state, isRemoved);
+  removeModelDistances(state, isRemoved);
+}
+
 const annotationsSlice = createSlice({
   name: 'annotations',
   initialState,
   reducers: {
+    ...roomReducers,
     measurementSaved(state, {payload: measurement}) {
       const {id, isTemporary} = measurement;
       const {measurements, temporaryMeasurements} = state;
@@ -55,14 +78,26 @@ const annotationsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(documentAccessLost, (state, {payload}) =>
-        removeMeasurements(state, ({documentId}) => documentId === payload),
+        removeMeasuredFeatures(state, ({documentId}) => documentId === payload),
       )
-      .addCase(modelsDiscarded, (state, {payload: modelIds}) =>
-        removeMeasurements(state, ({modelId}) => modelIds.includes(modelId)),
+      .addCase(modelsDiscarded, (state, {payload: modelIds}) => {
+        removeMeasuredFeatures(state, ({modelId}) =>
+          modelIds.includes(modelId),
+        );
+        detachOpenings(state, modelIds);
+      })
+      .addCase(cadDataPurged, state =>
+        removeMeasuredFeatures(state, () => true),
       )
-      .addCase(cadDataPurged, () => initialState)
+      .addCase(anchorFound, attachMarks)
+      .addCase(pinsSaved, removeUnpinnedRooms)
+      .addCase(spaceOpened, roomReducers.worldFrameLost)
+      .addCase(sharedLayoutLeft, state =>
+        removeOpenings(state, opening => opening.isTemporary),
+      )
       .addMatcher(
         isAnyOf(
+          cadDataPurged,
           inspectionReset,
           sharedLayoutEntered,
           sharedLayoutLeft,
@@ -82,10 +117,20 @@ export const annotationsReducer = annotationsSlice.reducer;
 
 export const annotationsCollections = [
   {field: 'measurements', schema: measurementSchema},
+  {field: 'openings', schema: openingSchema},
+  {field: 'pinnedRooms', schema: pinnedRoomSchema},
 ];
 
-export const {measurementFocused, measurementSaved, measurementsRemoved} =
-  annotationsSlice.actions;
+export const {
+  measurementFocused,
+  measurementSaved,
+  measurementsRemoved,
+  openingRemoved,
+  openingSaved,
+  roomMarkRemoved,
+  roomMarkSaved,
+  worldFrameLost,
+} = annotationsSlice.actions;
 
 export const {selectFocusedId, selectOpenId} = annotationsSlice.selectors;
 

@@ -1,5 +1,9 @@
 export {useAnnotations} from './annotations';
-export {annotationsCollections, annotationsReducer} from './annotationsSlice';
+export {
+  annotationsCollections,
+  annotationsReducer,
+  worldFrameLost,
+} from './annotationsSlice';
 export {captureReadings} from './captureReadings';
 export {InspectionLayer} from './components/InspectionLayer';
 export {InspectionPanel} from './components/InspectionPanel';
@@ -24,3 +28,5 @@ export {layoutSceneLabels} from './labels/layoutSceneLabels';
 export {SvgLabels} from './labels/SvgLabels';
 export {evaluateMeasurement} from './measure/evaluateMeasurements';
 export {measurementSchema} from './measure/measurementSchema';
+export {selectMarkedRoom} from './room/roomSelectors';
+export {markWall} from './room/roomThunks';

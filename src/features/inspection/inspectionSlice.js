@@ -21,6 +21,11 @@ const initialState = {
   fitResult: null,
   // The Measurements of the shown view, drawn in place of the user's own; else null.
   viewMeasurements: null,
+  // What is being marked in the room, or null: its `annotations`, and a `reticleStatus`
+  // of 'searching' or 'found' if it uses the reticle.
+  roomDraft: null,
+  // A RoomReading for each distance in the room, oldest first.
+  roomReadings: [],
 };
 
 const inspectionSlice = createSlice({
@@ -62,6 +67,12 @@ const inspectionSlice = createSlice({
     fitResultChanged(state, {payload: fitResult}) {
       state.fitResult = fitResult;
     },
+    roomDraftChanged(state, {payload: roomDraft}) {
+      state.roomDraft = roomDraft;
+    },
+    roomReadingsComputed(state, {payload: roomReadings}) {
+      state.roomReadings = roomReadings;
+    },
     fitCheckEnded(state) {
       state.fitResult = null;
       state.fitScope = null;
@@ -94,6 +105,8 @@ const inspectionSlice = createSlice({
     selectFitAnnotations: state => state.fitMarks.annotations,
     selectFitResult: state => state.fitResult,
     selectViewMeasurements: state => state.viewMeasurements,
+    selectRoomDraft: state => state.roomDraft,
+    selectRoomReadings: state => state.roomReadings,
     selectFitScope: state => state.fitScope,
     selectPendingOverlay: state => state.pendingOverlay,
     selectFitEffects: state => state.fitMarks.effectsByModelId,
@@ -113,6 +126,8 @@ export const {
   inspectionReset,
   overlayChanged,
   pendingOverlayChanged,
+  roomDraftChanged,
+  roomReadingsComputed,
   toolSelected,
   viewMeasurementsChanged,
   xrayOverridden,
@@ -125,6 +140,8 @@ export const {
   selectFitResult,
   selectFitScope,
   selectPendingOverlay,
+  selectRoomDraft,
+  selectRoomReadings,
   selectToolName,
   selectViewMeasurements,
   selectXrayOverrides,

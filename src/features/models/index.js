@@ -56,7 +56,12 @@ export {
   resetPartTransform,
   setPartVisibility,
 } from './state/partThunks';
-export {anchorFound, pinsReplaced, pinWriteConfirmed} from './state/pinsSlice';
+export {
+  anchorFound,
+  pinsReplaced,
+  pinsSaved,
+  pinWriteConfirmed,
+} from './state/pinsSlice';
 export {placeBesideOthers} from './state/placeBesideOthers';
 export {
   attachToAnchor,

@@ -5,6 +5,7 @@ import {
   anchorFound,
   convertToAnchorFrame,
   pinsReplaced,
+  pinsSaved,
   pinWriteConfirmed,
   saveDisplayedLayout,
   selectCurrentSpaceId,
@@ -57,6 +58,7 @@ function replacePins({documentIds, pins = [], foundAnchor}) {
       dispatch(anchorFound(selectFoundAnchor(getState()) && oldFoundAnchor));
       throw error;
     } finally {
+      dispatch(pinsSaved(Object.values(selectPinsByDocumentId(getState()))));
       // A photo that cannot be removed now is removed at the next change.
       await dispatch(removeUnusedPhotos()).catch(crashLog.recordError);
     }

@@ -28,13 +28,13 @@ async function placeSquarely(page, surfaceName, target, cameraOffset) {
 }
 
 /** Opens Fit check on a full-size bench whose back is `gapMeters` from the wall. */
-export async function startWithBench(startApp, gapMeters) {
+export async function startWithBench(startApp, gapMeters, centerX = 0.8) {
   const {page} = await startApp({samples: ['workbench']});
   await openElement(page, 'Workbench');
   await placeSquarely(
     page,
     'floor',
-    [0.8, 0, gapMeters + BENCH_DEPTH_METERS / 2],
+    [centerX, 0, gapMeters + BENCH_DEPTH_METERS / 2],
     [0, 1.5, 2],
   );
   await openTool(page, 'Fit check');

@@ -13,7 +13,7 @@ const SAME_WALL_DISTANCE_METERS = 0.08;
  * A generator for runInSlices that measures from `model` to each wall beside it
  * among the tracked `planes`. `options` are those of listCheckedParts. Returns,
  * nearest first, a list of:
- * - `wallId`, `plane`, and the `name` of a marked wall
+ * - `wallId`, `plane`, `outline`, and the `name` of a marked wall
  * - `worldPoint`: the model's point nearest the wall
  * - `gapMeters`: negative where that point is behind the wall
  * - `reducedIndices`: the simplified parts on which the sign of the gap depends
@@ -48,6 +48,7 @@ export function* measureWallGaps(model, planes, options) {
         wallId: id,
         name,
         plane,
+        outline,
         worldPoint: point,
         gapMeters,
         reducedIndices,

@@ -5,18 +5,24 @@ import {
   AnnotationLines,
   subscribeToPartChanges,
 } from '../../../engine/inspection';
+import {SurfaceHighlights} from '../../../engine/scene';
 import {useAnnotations} from '../annotations';
 import {useComparison} from '../compare/useComparison';
 import {inspectionReset} from '../inspectionSlice';
 import {AnnotationLabels} from '../labels/AnnotationLabels';
 import {reconcileMeasurements} from '../measure/measurementThunks';
 import {useEvaluations} from '../measure/useEvaluations';
+import {useIsRoomView} from '../room/roomHooks';
+import {useRoomReadings} from '../room/useRoomReadings';
+import {Reticle} from './room/Reticle';
 
 /** Shows what the tools have set, also while their panel is closed. */
 export function InspectionLayer({scene}) {
   const dispatch = useDispatch();
   const annotations = useAnnotations();
   useAnnotationLines(scene, annotations);
+  useSurfaceHighlights(scene, annotations);
+  useRoomReadings(scene);
   useMeasurementReconciliation();
   useComparison();
 
@@ -27,7 +33,29 @@ export function InspectionLayer({scene}) {
     [dispatch],
   );
 
-  return <AnnotationLabels scene={scene} annotations={annotations} />;
+  return (
+    <>
+      <AnnotationLabels scene={scene} annotations={annotations} />
+      <Reticle />
+    </>
+  );
+}
+
+function useSurfaceHighlights(scene, annotations) {
+  const [highlights] = useState(() => new SurfaceHighlights());
+  const isRoomView = useIsRoomView(scene);
+
+  useEffect(() => {
+    scene.add(highlights);
+    return () => highlights.dispose();
+  }, [highlights, scene]);
+
+  useEffect(() => {
+    highlights.setHighlights(
+      annotations.filter(({polygons}) => isRoomView && polygons),
+    );
+    scene.requestFrame();
+  }, [annotations, highlights, isRoomView, scene]);
 }
 
 function useAnnotationLines(scene, annotations) {

@@ -1,10 +1,7 @@
+import {ROOM_TOLERANCE_METERS} from '../../../engine/room';
 import {darkColors} from '../../../theme';
-import {
-  formatClearance,
-  formatWallGap,
-  isThroughWall,
-  WALL_TOLERANCE_METERS,
-} from './fitText';
+import {formatClearance} from './fitText';
+import {listRoomAnnotations} from './roomFitMarks';
 
 const COLLISION_COLOR = '#FF4D4A';
 
@@ -28,19 +25,6 @@ function createCollisionEffect(clearances, side) {
   return {tints, isXray: tints.some(tint => tint.partIndices.length > 0)};
 }
 
-function createWallAnnotation(wallGap, {units, clearColor}) {
-  const {plane, gapMeters, worldPoint} = wallGap;
-  const wallPoint = worldPoint
-    .clone()
-    .addScaledVector(plane.normal, -gapMeters);
-  return {
-    label: formatWallGap(wallGap, units),
-    color: isThroughWall(wallGap) ? darkColors.error : clearColor,
-    anchors: [worldPoint, wallPoint].map(point => ({point: point.toArray()})),
-    outlines: [],
-  };
-}
-
 function createClearanceAnnotation(clearance, modelId, {units, clearColor}) {
   return {
     label: formatClearance(clearance, units),
@@ -51,10 +35,8 @@ function createClearanceAnnotation(clearance, modelId, {units, clearColor}) {
 }
 
 /** The annotations, and the ModelEffects by model id, that show the check of the model `modelId`. */
-export function createFitMarks(
-  {modelId, wallGaps, clearances, partCounts},
-  units,
-) {
+export function createFitMarks(findings, units) {
+  const {modelId, wallGaps, clearances, partCounts} = findings;
   const hasMissingParts = [
     partCounts,
     ...clearances.map(clearance => clearance.partCounts),
@@ -69,11 +51,11 @@ export function createFitMarks(
   ]);
   const wallPlanes = wallGaps.map(({plane}) => ({
     normal: plane.normal.toArray(),
-    constant: plane.constant + WALL_TOLERANCE_METERS,
+    constant: plane.constant + ROOM_TOLERANCE_METERS,
   }));
   return {
     annotations: [
-      ...wallGaps.map(wallGap => createWallAnnotation(wallGap, style)),
+      ...listRoomAnnotations(findings, {units, hasMissingParts}),
       ...clearances
         .filter(clearance => clearance.points)
         .map(clearance => createClearanceAnnotation(clearance, modelId, style)),

@@ -1,27 +1,89 @@
+import {ROOM_TOLERANCE_METERS} from '../../../engine/room';
 import {getModelLabel} from '../../models';
 import {formatCount, formatSize} from '../../preferences';
-import {formatClearance, formatWallGap, isThroughWall} from './fitText';
+import {
+  describeObstacleGap,
+  formatClearance,
+  formatWallGap,
+  isThroughWall,
+} from './fitText';
+import {describeOpening, formatOpeningSize} from './passageText';
 
 // The rows of Fit check, as DetailRows takes them.
+
+const WALL_NAMES = {
+  left: 'Left wall',
+  right: 'Right wall',
+  ahead: 'Wall ahead',
+  behind: 'Wall behind you',
+};
+const TABLE_NAMES = {
+  left: 'Table on the left',
+  right: 'Table on the right',
+  ahead: 'Table behind it',
+  behind: 'Table in front',
+};
 
 /** A row for each wall, named by where it is for someone at `camera`. */
 export function listWallRows(wallGaps, camera, units) {
   return wallGaps.map(wallGap => ({
     key: wallGap.wallId,
-    title: getWallName(wallGap.plane.normal, camera),
+    title:
+      wallGap.name ??
+      WALL_NAMES[getSide(wallGap.plane.normal.clone().negate(), camera)],
     value: formatWallGap(wallGap, units),
     color: isThroughWall(wallGap) ? 'error' : 'label',
   }));
 }
 
-function getWallName(normal, {matrixWorld: {elements}}) {
+/** Where a world direction points for someone at `camera`. */
+function getSide({x, z}, {matrixWorld: {elements}}) {
   const [rightX, , rightZ] = elements;
-  const rightward = normal.x * rightX + normal.z * rightZ;
-  const backward = normal.z * rightX - normal.x * rightZ;
+  const rightward = x * rightX + z * rightZ;
+  const backward = z * rightX - x * rightZ;
   if (Math.abs(rightward) > Math.abs(backward)) {
-    return rightward > 0 ? 'Left wall' : 'Right wall';
+    return rightward > 0 ? 'right' : 'left';
   }
-  return backward > 0 ? 'Wall ahead' : 'Wall behind you';
+  return backward > 0 ? 'behind' : 'ahead';
+}
+
+function getObstacleName(
+  {obstacle: {kind, name}, points: [start, end]},
+  camera,
+) {
+  if (kind !== 'table') {
+    return name ?? 'Ceiling';
+  }
+  const offset = end.clone().sub(start);
+  const isBeside = Math.hypot(offset.x, offset.z) > ROOM_TOLERANCE_METERS;
+  return isBeside ? TABLE_NAMES[getSide(offset, camera)] : 'Table';
+}
+
+/** A row for each ObstacleGap. A table is named by where it is from the model. */
+export function listObstacleRows(obstacleGaps, camera, units) {
+  return obstacleGaps.map(gap => ({
+    key: gap.obstacle.id,
+    title: getObstacleName(gap, camera),
+    ...describeObstacleGap(gap, units),
+  }));
+}
+
+/** For each opening, a row with its result and one with its margin. */
+export function listOpeningRows(fitCheck, units) {
+  return fitCheck.openings.flatMap(opening => {
+    const {title, titleColor, marginRow} = describeOpening(
+      opening,
+      fitCheck,
+      units,
+    );
+    const row = {
+      key: opening.id,
+      title: `${opening.name}, ${formatOpeningSize(opening, units)}`,
+      value: title,
+      color: titleColor,
+    };
+    return marginRow ? [row, {...marginRow, key: `${opening.id}/margin`}] : row;
+  });
 }
 
 function describeClearance(clearance, units) {

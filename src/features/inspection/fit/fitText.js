@@ -1,25 +1,40 @@
+import {ROOM_TOLERANCE_METERS} from '../../../engine/room';
 import {formatLength} from '../../preferences';
-
-// Tracking is good to about this, so a smaller gap or overlap is contact with the wall.
-export const WALL_TOLERANCE_METERS = 0.01;
-
-const WALL_GAP_UNITS = {
-  mm: {name: 'cm', meters: 0.01, step: 1},
-  in: {name: 'in', meters: 0.0254, step: 0.5},
-};
-
-/** The size of a wall gap, to the digits that tracking gives: "5 cm" or "2.5 in". */
-export function formatWallDistance(gapMeters, units) {
-  const {name, meters, step} = WALL_GAP_UNITS[units];
-  return `${Math.round(Math.abs(gapMeters) / meters / step) * step} ${name}`;
-}
+import {formatEstimate} from '../room/roomText';
 
 export function isThroughWall({gapMeters}) {
-  return gapMeters <= -WALL_TOLERANCE_METERS;
+  return gapMeters <= -ROOM_TOLERANCE_METERS;
 }
 
 export function formatWallGap(wallGap, units) {
-  return `≈ ${formatWallDistance(wallGap.gapMeters, units)}${isThroughWall(wallGap) ? ' into the wall' : ''}`;
+  return `${formatEstimate(wallGap.gapMeters, units)}${isThroughWall(wallGap) ? ' into the wall' : ''}`;
+}
+
+/** An Obstacle within a sentence: "the table", or the name of a marked box. */
+export function getObstacleNoun({kind, name}) {
+  return name ?? `the ${kind}`;
+}
+
+/** The `value` and `color` of an ObstacleGap's row. */
+export function describeObstacleGap(obstacleGap, units) {
+  const {obstacle, status, gapMeters, reducedIndices} = obstacleGap;
+  const isCeiling = obstacle.kind === 'ceiling';
+  const gapText = formatEstimate(gapMeters, units);
+  switch (status) {
+    case 'colliding':
+      return reducedIndices.length > 0
+        ? {value: 'May collide', color: 'warning'}
+        : {value: 'Collides', color: 'error'};
+    case 'inEnvelope':
+      return {
+        value: isCeiling ? 'Lower than the model' : `${gapText} under its top`,
+        color: 'warning',
+      };
+    case 'supporting':
+      return {value: isCeiling ? 'Hangs from it' : 'Stands on it'};
+    default:
+      return {value: gapText};
+  }
 }
 
 /** The gap of a Clearance. */

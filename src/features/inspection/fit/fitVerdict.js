@@ -1,11 +1,14 @@
 import {minBy, sumBy} from 'es-toolkit';
+import {ROOM_TOLERANCE_METERS} from '../../../engine/room';
 import {formatCount} from '../../preferences';
+import {formatRoomLength} from '../room/roomText';
+import {formatClearance} from './fitText';
 import {
-  formatClearance,
-  formatWallDistance,
-  isThroughWall,
-  WALL_TOLERANCE_METERS,
-} from './fitText';
+  findOpeningVerdict,
+  findRoomCollision,
+  findUnseenVolume,
+  listRoomGaps,
+} from './roomVerdicts';
 
 // A smaller gap reads as 0.0 mm.
 const MIN_GAP_METERS = 5e-5;
@@ -28,16 +31,25 @@ function countParts(clearances, name) {
   );
 }
 
-function describeChecked({wallGaps, clearances}) {
+function describeChecked({wallGaps, obstacleGaps, clearances, openings}) {
+  const countObstacles = kind =>
+    obstacleGaps.filter(({obstacle}) => obstacle.kind === kind).length;
   const subjects = [
-    wallGaps.length > 0 && formatCount(wallGaps.length, 'wall'),
-    clearances.length > 0 && formatCount(clearances.length, 'other model'),
-  ];
-  return `Checked: ${subjects.filter(Boolean).join(', ')}${wallGaps.length > 0 ? ' · estimate' : ''}`;
+    [wallGaps.length, 'wall'],
+    [countObstacles('table'), 'table'],
+    [countObstacles('ceiling'), 'ceiling'],
+    [countObstacles('box'), 'obstacle'],
+    [clearances.length, 'other model'],
+    [openings.length, 'opening'],
+  ]
+    .filter(([count]) => count > 0)
+    .map(([count, noun]) => formatCount(count, noun));
+  const isEstimate = wallGaps.length + obstacleGaps.length > 0;
+  return `Checked: ${subjects.join(', ')}${isEstimate ? ' · estimate' : ''}`;
 }
 
 function findFailure(check, units) {
-  const {wallGaps, clearances} = check;
+  const {clearances} = check;
   const collidingCount = countParts(clearances, 'collidingIndices');
   if (collidingCount > 0) {
     const isPartial = clearances.some(clearance => clearance.isPartial);
@@ -53,16 +65,10 @@ function findFailure(check, units) {
         : `${hasMore ? 'At least ' : ''}${text}, shown in red`,
     };
   }
-  const wallGap = wallGaps.find(
-    gap => isThroughWall(gap) && gap.reducedIndices.length === 0,
-  );
-  return (
-    wallGap && {
-      title: `${formatWallDistance(wallGap.gapMeters, units)} into the wall`,
-      titleColor: 'error',
-      detail: describeChecked(check),
-    }
-  );
+  const title = findRoomCollision(check, units);
+  return title
+    ? {title, titleColor: 'error', detail: describeChecked(check)}
+    : findOpeningVerdict(check, 'failing', units);
 }
 
 /** Nothing is reported as clear while a search can still find a collision. */
@@ -80,6 +86,7 @@ function findProgress({clearances, isMeasuring}, units) {
 
 function findUncertainty({
   wallGaps,
+  obstacleGaps,
   clearances,
   partCounts,
   unloadedModelCount,
@@ -90,7 +97,7 @@ function findUncertainty({
     sumBy(clearances, clearance => clearance.partCounts.missingCount);
   const isUncertain =
     clearances.some(clearance => !clearance.isCertain) ||
-    wallGaps.some(gap => gap.reducedIndices.length > 0);
+    [...wallGaps, ...obstacleGaps].some(gap => gap.reducedIndices.length > 0);
   const detail = [
     missingCount > 0 &&
       `${formatCount(missingCount, 'part')} not loaded, so not checked`,
@@ -102,16 +109,21 @@ function findUncertainty({
 }
 
 function describeSmallestGap(check, units) {
-  const wallGapMeters = check.wallGaps[0]?.gapMeters ?? Infinity;
+  const roomGap = minBy(listRoomGaps(check), gap => gap.gapMeters);
+  const roomGapMeters = roomGap?.gapMeters ?? Infinity;
   const nearest = minBy(check.clearances, clearance => clearance.gapMeters);
   const verdict = {titleColor: 'positive', detail: describeChecked(check)};
-  if (wallGapMeters < WALL_TOLERANCE_METERS) {
-    return {...verdict, title: 'Right at the wall', titleColor: 'warning'};
-  }
-  if (!nearest || wallGapMeters < nearest.gapMeters) {
+  if (roomGapMeters < ROOM_TOLERANCE_METERS) {
     return {
       ...verdict,
-      title: `Fits, with ${formatWallDistance(wallGapMeters, units)} to spare`,
+      title: `Right at ${roomGap.noun}`,
+      titleColor: 'warning',
+    };
+  }
+  if (!nearest || roomGapMeters < nearest.gapMeters) {
+    return {
+      ...verdict,
+      title: `Fits, with ${formatRoomLength(roomGapMeters, units)} to spare`,
     };
   }
   const title =
@@ -126,16 +138,31 @@ function describeSmallestGap(check, units) {
  * check against. `fitCheck` is the result of useFitCheck, with the `unloadedModelCount`.
  */
 export function getFitVerdict(fitCheck, units) {
-  const {wallGaps, clearances, canMeasureWalls} = fitCheck;
+  const {wallGaps, obstacleGaps, clearances, openings, passages} = fitCheck;
   const check = {
     ...fitCheck,
     wallGaps: wallGaps ?? [],
+    obstacleGaps: obstacleGaps ?? [],
     clearances: clearances ?? [],
-    isMeasuring: !clearances || (canMeasureWalls && !wallGaps),
+    isMeasuring:
+      !clearances ||
+      (fitCheck.canMeasureRoom && !wallGaps) ||
+      (openings.length > 0 && !passages),
   };
   const verdict = findFailure(check, units) ?? findProgress(check, units);
-  if (verdict || check.wallGaps.length + check.clearances.length === 0) {
+  if (verdict) {
     return verdict;
   }
-  return findUncertainty(check) ?? describeSmallestGap(check, units);
+  const uncertainOpening = findOpeningVerdict(check, 'uncertain', units);
+  if (listRoomGaps(check).length + check.clearances.length === 0) {
+    return (
+      uncertainOpening ?? findOpeningVerdict(check, 'passing', units) ?? null
+    );
+  }
+  return (
+    findUncertainty(check) ??
+    findUnseenVolume(check, units) ??
+    uncertainOpening ??
+    describeSmallestGap(check, units)
+  );
 }

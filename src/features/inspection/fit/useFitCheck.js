@@ -3,9 +3,11 @@ import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {
   countCheckedParts,
   measureClearance,
+  measureObstacleGaps,
   measureWallGaps,
 } from '../../../engine/inspection';
 import {FULL_SCALE} from '../../../engine/placement';
+import {listObstacles} from '../../../engine/room';
 import {selectOrigin, useModelAssets} from '../../models';
 import {selectUnits} from '../../preferences';
 import {selectDisplayedModels} from '../displaySelectors';
@@ -15,17 +17,20 @@ import {
 } from '../hooks/useFullGeometries';
 import {useSceneComputation} from '../hooks/useSceneComputation';
 import {fitCheckComputed} from '../inspectionSlice';
+import {selectMarkedRoom, selectOpenings} from '../room/roomSelectors';
 import {createFitMarks} from './fitMarks';
+import {usePassages} from './usePassages';
 
 // Full detail can cost CAD exports, which a certain gap above this is not worth.
 const MAX_REFINED_GAP_METERS = 0.05;
 
 /**
- * Measures `model` against the walls and against the other models at its scale, and marks
- * the results in the scene. Returns:
- * - `wallGaps`: null until measured, and always unless `canMeasureWalls`
+ * Measures `model` against the room, the openings and the other models at its scale, and
+ * marks the results in the scene. Returns:
+ * - `wallGaps` and `obstacleGaps`: null until measured, and always unless `canMeasureRoom`
  * - `clearances`: null until measured; each has the other model's `modelId` and `partCounts`
  * - `partCounts`: those of `model` (see countCheckedParts); null until measured
+ * - `openings`, their `passages` (see usePassages), and the `options` of that check
  * - `detailStatus`: the `status` of useFullGeometries
  */
 export function useFitCheck(scene, model, {isAsShown}) {
@@ -33,17 +38,21 @@ export function useFitCheck(scene, model, {isAsShown}) {
   const units = useSelector(selectUnits);
   const isInRoom = useSelector(state => selectOrigin(state) !== null);
   const batchedModel = useModelAssets(model.id)?.batchedModel;
-  const canMeasureWalls = isInRoom && model.placement.scale === FULL_SCALE;
+  const canMeasureRoom = isInRoom && model.placement.scale === FULL_SCALE;
   const {fullGeometries, requestParts, status} = useFullGeometries();
   const options = useMemo(
     () => ({isAsShown, fullGeometries}),
     [fullGeometries, isAsShown],
   );
-  const wallGaps = useWallGaps(
-    scene,
-    canMeasureWalls ? batchedModel : null,
-    options,
-  );
+  const {boxes} = useSelector(selectMarkedRoom);
+  const {wallGaps = null, obstacleGaps = null} =
+    useRoomGaps(
+      scene,
+      {model, batchedModel: canMeasureRoom ? batchedModel : null, boxes},
+      options,
+    ) ?? {};
+  const openings = useSelector(selectOpenings);
+  const passages = usePassages(scene, {model, openings}, options);
   const {clearances = null, partCounts = null} =
     useClearances(scene, {model, batchedModel}, options) ?? {};
 
@@ -51,10 +60,13 @@ export function useFitCheck(scene, model, {isAsShown}) {
     () => ({
       modelId: model.id,
       wallGaps: wallGaps ?? [],
+      obstacleGaps: obstacleGaps ?? [],
+      boxes,
+      passages: passages ?? [],
       clearances: clearances ?? [],
       partCounts,
     }),
-    [clearances, model.id, partCounts, wallGaps],
+    [boxes, clearances, model.id, obstacleGaps, partCounts, passages, wallGaps],
   );
   useEffect(() => {
     dispatch(fitCheckComputed(createFitMarks(findings, units)));
@@ -66,9 +78,13 @@ export function useFitCheck(scene, model, {isAsShown}) {
 
   return {
     wallGaps,
+    obstacleGaps,
+    openings,
+    passages,
+    options,
     clearances,
     partCounts,
-    canMeasureWalls,
+    canMeasureRoom,
     detailStatus: status,
   };
 }
@@ -81,11 +97,17 @@ function needsFullDetail({isPartial, isCertain, gapMeters, reducedIndices}) {
   );
 }
 
-function listDetailRequests({modelId, wallGaps, clearances}) {
+function listDetailRequests({
+  modelId,
+  wallGaps,
+  obstacleGaps,
+  passages,
+  clearances,
+}) {
   return [
-    ...wallGaps.map(wallGap => ({
+    ...[...wallGaps, ...obstacleGaps, ...passages].map(finding => ({
       modelId,
-      partIndices: wallGap.reducedIndices,
+      partIndices: finding.reducedIndices,
     })),
     ...clearances.filter(needsFullDetail).flatMap(clearance => [
       {modelId, partIndices: clearance.reducedIndices[0]},
@@ -99,20 +121,31 @@ function isAssembling(batchedModel, {isAsShown}) {
   return !isAsShown && batchedModel.explode > 0;
 }
 
-function useWallGaps(scene, batchedModel, options) {
+function useRoomGaps(scene, {model, batchedModel, boxes}, options) {
+  const isHanging = model.placement.surfaceNormal.y < -0.5;
   const createSteps = useCallback(
-    () => measureWalls(scene, batchedModel, options),
-    [batchedModel, options, scene],
+    () =>
+      measureRoomGaps(
+        batchedModel,
+        {planes: scene.getPlanes(), boxes},
+        {...options, isHanging},
+      ),
+    [batchedModel, boxes, isHanging, options, scene],
   );
   return useSceneComputation(scene, batchedModel ? createSteps : null, {
     readsPlanes: true,
   });
 }
 
-function* measureWalls(scene, batchedModel, options) {
-  return isAssembling(batchedModel, options)
-    ? null
-    : yield* measureWallGaps(batchedModel, scene.getPlanes(), options);
+function* measureRoomGaps(batchedModel, room, options) {
+  if (isAssembling(batchedModel, options)) {
+    return null;
+  }
+  const obstacles = listObstacles(room);
+  return {
+    wallGaps: yield* measureWallGaps(batchedModel, room.planes, options),
+    obstacleGaps: yield* measureObstacleGaps(batchedModel, obstacles, options),
+  };
 }
 
 function useClearances(scene, {model, batchedModel}, options) {

@@ -1,4 +1,4 @@
-import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {createAction, createSlice, isAnyOf} from '@reduxjs/toolkit';
 
 import {
   cadDataPurged,
@@ -112,6 +112,9 @@ const pinsSlice = createSlice({
         state.foundAnchor = null;
       }),
 });
+
+/** Follows each change of the pins, once it cannot be rolled back. Its payload lists every Pin. */
+export const pinsSaved = createAction('pins/pinsSaved');
 
 export const pinsReducer = pinsSlice.reducer;
 

@@ -4,6 +4,7 @@ import {useSelector, useStore} from 'react-redux';
 
 import {SpaceScene} from '../../../engine/scene';
 import {useServices} from '../../../services';
+import {worldFrameLost} from '../../inspection';
 import {originChanged} from '../../models';
 import {selectProjection} from '../../preferences';
 import {connectStore} from '../scene/connectStore';
@@ -22,11 +23,15 @@ export function useSpaceScene(viewMode) {
     const disconnectTracking = connectTracking({
       scene,
       tracking,
-      onWorldReset: () => store.dispatch(originChanged(null)),
+      onWorldReset: () => {
+        store.dispatch(worldFrameLost());
+        store.dispatch(originChanged(null));
+      },
     });
     return () => {
       disconnectStore();
       disconnectTracking();
+      store.dispatch(worldFrameLost());
       scene.dispose();
     };
   }, [modelRegistry, scene, store, tracking]);

@@ -1,27 +1,24 @@
 import {useState} from 'react';
+import {useDispatch} from 'react-redux';
 
 import {useToast} from '../../../components';
-import {createMarkedWall, raycastFloor} from '../../../engine/placement';
+import {raycastFloor} from '../../../engine/placement';
 import {useServices} from '../../../services';
+import {markWall} from '../../inspection';
 
 /** Marks an undetected wall with two taps. `wallMarking` is `{startPoint}`, or null when idle. */
 export function useWallMarking(scene) {
-  const {createUuid, haptics} = useServices();
+  const dispatch = useDispatch();
+  const {haptics} = useServices();
   const showToast = useToast();
   const [wallMarking, setWallMarking] = useState(null);
 
   function finishWall(endPoint) {
-    const wall = createMarkedWall({
-      id: createUuid(),
-      startPoint: wallMarking.startPoint,
-      endPoint,
-      viewerPosition: scene.getCamera().position,
-    });
-    if (!wall) {
+    const footPoints = [wallMarking.startPoint.toArray(), endPoint.toArray()];
+    if (!dispatch(markWall(footPoints, scene.getCamera()))) {
       showToast({message: 'Tap further from the first point.'});
       return;
     }
-    scene.addMarkedWall(wall);
     setWallMarking(null);
     haptics.playSuccess();
     showToast({message: 'Wall marked.', tone: 'positive'});

@@ -1,3 +1,4 @@
+import {selectMarkedRoom} from '../../inspection';
 import {selectActiveModel, selectOrigin, selectSelection} from '../../models';
 import {selectSceneModels} from './selectSceneModels';
 
@@ -13,6 +14,7 @@ export function connectStore({scene, store, modelRegistry}) {
       .map(model => ({...model, ...modelRegistry.getAssets(model.layout.id)}))
       .filter(model => model.batchedModel);
     scene.setOrigin(selectOrigin(state));
+    scene.setRoomMarks(selectMarkedRoom(state));
     scene.setModels(loadedModels);
     scene.setActiveModelId(selectActiveModel(state)?.id ?? null);
     scene.setSelection(selectSelection(state));

@@ -36,7 +36,6 @@ export function connectTracking({scene, tracking, onWorldReset}) {
       poseTimer = setTimeout(handlePoseTimeout, POSE_TIMEOUT_MS);
     } else {
       predictor.clearHistory();
-      scene.setRoomMarks({walls: [], boxes: []});
       onWorldReset();
     }
     updateCamera();

@@ -13,7 +13,13 @@ import {
 import {PixelRatio, StyleSheet, View} from 'react-native';
 
 /** Shows the camera image and draws nothing else. */
-export function ViroCameraView({session, imageTargets, cameraLock, onUnmount}) {
+export function ViroCameraView({
+  session,
+  imageTargets,
+  centerHits,
+  cameraLock,
+  onUnmount,
+}) {
   const [hasLock, setHasLock] = useState(false);
   useEffect(() => cameraLock.acquireLock(() => setHasLock(true)), [cameraLock]);
   useEffect(() => onUnmount, [onUnmount]);
@@ -33,11 +39,13 @@ export function ViroCameraView({session, imageTargets, cameraLock, onUnmount}) {
         <ViroARSceneNavigator
           initialScene={{
             scene: TrackingScene,
-            passProps: {session, imageTargets},
+            passProps: {session, imageTargets, centerHits},
           }}
           // The default is ReactVision's cloud, regardless of the config plugin.
           provider="none"
           autofocus
+          // For hits on objects that are not planes. Changing it would pause ARCore.
+          depthEnabled
           // ARKit's maximum, since an earlier pin's photo stays in the session.
           numberOfTrackedImages={4}
           hdrEnabled={false}
@@ -52,10 +60,14 @@ export function ViroCameraView({session, imageTargets, cameraLock, onUnmount}) {
 
 // The session follows the scene, not the navigator: after another screen has
 // covered it on Android, Viro remounts the scene with a new world origin.
-function TrackingScene({arSceneNavigator, session, imageTargets}) {
+function TrackingScene({arSceneNavigator, session, imageTargets, centerHits}) {
   const targets = useSyncExternalStore(
     imageTargets.subscribe,
     imageTargets.getTargets,
+  );
+  const handleCenterHits = useSyncExternalStore(
+    centerHits.subscribe,
+    centerHits.getHandler,
   );
   useLayoutEffect(() => {
     session.startSession(arSceneNavigator);
@@ -64,7 +76,7 @@ function TrackingScene({arSceneNavigator, session, imageTargets}) {
   useEffect(() => imageTargets.deleteUnwatchedTargets, [imageTargets]);
 
   return (
-    <ViroARScene {...session.sceneProps}>
+    <ViroARScene {...session.sceneProps} onCameraARHitTest={handleCenterHits}>
       {targets.map(({name, handleAnchor}) => (
         <ViroARImageMarker
           key={name}

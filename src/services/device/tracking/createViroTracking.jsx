@@ -1,6 +1,7 @@
 import {isARSupportedOnDevice} from '@reactvision/react-viro';
 import {delay} from 'es-toolkit';
 import {createCameraLock} from './createCameraLock';
+import {createCenterHitRegistry} from './createCenterHitRegistry';
 import {createImageTargetRegistry} from './createImageTargetRegistry';
 import {createPhotoCapture, deletePhotos} from './createPhotoCapture';
 import {createViroSession} from './createViroSession';
@@ -28,6 +29,7 @@ async function checkSupport() {
 export function createViroTracking() {
   const session = createViroSession();
   const imageTargets = createImageTargetRegistry();
+  const centerHits = createCenterHitRegistry();
   const cameraLock = createCameraLock();
   const {capturePhoto, rectifyPhoto} = createPhotoCapture(session);
   // A process that was killed in AR never unmounted its camera view.
@@ -40,12 +42,14 @@ export function createViroTracking() {
       <ViroCameraView
         session={session}
         imageTargets={imageTargets}
+        centerHits={centerHits}
         cameraLock={cameraLock}
         onUnmount={deletePhotos}
       />
     ),
     capturePhoto,
     rectifyPhoto,
+    watchCenterHits: centerHits.watchCenterHits,
     watchImageTarget: imageTargets.watchImageTarget,
   };
 }

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {FULL_SCALE} from '../../../../engine/placement';
 import {selectCanEditLayout} from '../../../models';
@@ -5,6 +6,8 @@ import {selectUnits} from '../../../preferences';
 import {selectDisplayedModels} from '../../displaySelectors';
 import {
   listClearanceRows,
+  listObstacleRows,
+  listOpeningRows,
   listScopeRows,
   listSizeRows,
   listWallRows,
@@ -13,6 +16,9 @@ import {getFitVerdict} from '../../fit/fitVerdict';
 import {useFitCheck} from '../../fit/useFitCheck';
 import {useFitResultPublisher} from '../../fit/useFitResultPublisher';
 import {useFitScope} from '../../fit/useFitScope';
+import {selectWorldFrameNumber} from '../../room/roomSelectors';
+import {ObstaclePanel} from '../room/ObstaclePanel';
+import {OpeningPanel} from '../room/OpeningPanel';
 import {ControlRow, DetailRows, PillButton, ToolLayout} from './ToolLayout';
 
 const SCOPES = {
@@ -22,12 +28,17 @@ const SCOPES = {
 
 const NO_VERDICT = {title: 'No verdict', detail: 'Nothing to check against'};
 
-/** What to do next while there is no wall or model to measure against. */
-function getGuidance({scale}, {canMeasureWalls}) {
-  if (canMeasureWalls) {
+const PANELS = {
+  obstacle: {title: 'Obstacle', icon: 'plus', Panel: ObstaclePanel},
+  opening: {title: 'Opening', icon: 'door', Panel: OpeningPanel},
+};
+
+/** What to do next while there is nothing to measure against. */
+function getGuidance({scale}, {canMeasureRoom}) {
+  if (canMeasureRoom) {
     return {
       title: 'No wall found yet',
-      detail: 'Point the phone at a wall near the model',
+      detail: 'Point the phone at a wall near the model, or mark an obstacle',
     };
   }
   return {
@@ -48,18 +59,35 @@ export function FitTool({scene, model, onRequestFullScale}) {
   const {scope, isRearranged, setScope} = useFitScope();
   const isAsShown = isRearranged && scope === 'shown';
   const fitCheck = useFitCheck(scene, model, {isAsShown});
-  const {wallGaps, clearances, partCounts} = fitCheck;
+  const {wallGaps, obstacleGaps, clearances, partCounts} = fitCheck;
+  const worldFrameNumber = useSelector(selectWorldFrameNumber);
+  const [panelName, setPanelName] = useState(null);
   const unloadedModelCount = otherModels.filter(
     other => !other.sizeMeters,
   ).length;
   const verdict = getFitVerdict({...fitCheck, unloadedModelCount}, units);
   const rows = [
     ...listWallRows(wallGaps ?? [], scene.getCamera(), units),
+    ...listObstacleRows(obstacleGaps ?? [], scene.getCamera(), units),
     ...listClearanceRows({model, otherModels, clearances}, units),
+    ...listOpeningRows(fitCheck, units),
     ...(partCounts ? listScopeRows(partCounts, {isAsShown}) : []),
     ...listSizeRows(model, units),
   ];
   useFitResultPublisher(model, verdict ?? NO_VERDICT, rows);
+
+  if (panelName) {
+    const {Panel} = PANELS[panelName];
+    return (
+      <Panel
+        key={worldFrameNumber}
+        scene={scene}
+        model={model}
+        fitCheck={fitCheck}
+        onClose={() => setPanelName(null)}
+      />
+    );
+  }
 
   return (
     <ToolLayout {...(verdict ?? getGuidance(model.placement, fitCheck))}>
@@ -85,6 +113,16 @@ export function FitTool({scene, model, onRequestFullScale}) {
           />
         </ControlRow>
       )}
+      <ControlRow>
+        {Object.entries(PANELS).map(([name, {title, icon}]) => (
+          <PillButton
+            key={name}
+            title={title}
+            icon={icon}
+            onPress={() => setPanelName(name)}
+          />
+        ))}
+      </ControlRow>
     </ToolLayout>
   );
 }

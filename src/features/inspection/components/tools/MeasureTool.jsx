@@ -17,6 +17,9 @@ import {
   formatMeasurement,
   listMeasurementRows,
 } from '../../measurementText';
+import {useIsRoomView} from '../../room/roomHooks';
+import {selectWorldFrameNumber} from '../../room/roomSelectors';
+import {RoomMeasurePanel} from '../room/RoomMeasurePanel';
 import {MeasurementList} from './MeasurementList';
 import {ControlRow, DetailRows, PillButton, ToolLayout} from './ToolLayout';
 
@@ -56,7 +59,33 @@ function getReadout(evaluation, isOpen, units) {
   };
 }
 
-export function MeasureTool({scene}) {
+export function MeasureTool({scene, onRequestFullScale}) {
+  const dispatch = useDispatch();
+  const isRoomView = useIsRoomView(scene);
+  const worldFrameNumber = useSelector(selectWorldFrameNumber);
+  const [isMeasuringRoom, setIsMeasuringRoom] = useState(false);
+
+  function startMeasuringRoom() {
+    dispatch(focusMeasurement(null));
+    setIsMeasuringRoom(true);
+  }
+
+  return isMeasuringRoom && isRoomView ? (
+    <RoomMeasurePanel
+      key={worldFrameNumber}
+      scene={scene}
+      onRequestFullScale={onRequestFullScale}
+      onClose={() => setIsMeasuringRoom(false)}
+    />
+  ) : (
+    <ModelMeasurePanel
+      scene={scene}
+      onMeasureRoom={isRoomView ? startMeasuringRoom : null}
+    />
+  );
+}
+
+function ModelMeasurePanel({scene, onMeasureRoom}) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const units = useSelector(selectUnits);
@@ -91,13 +120,16 @@ export function MeasureTool({scene}) {
   }
 
   const {rows, ...header} = getReadout(evaluation, isOpen, units);
+  const countText = formatCount(listedEvaluations.length, 'measurement');
+  const shortCountText = `List (${listedEvaluations.length})`;
   return (
     <ToolLayout {...header}>
       <DetailRows rows={rows} minRowCount={2} />
       <ControlRow>
         <PillButton
-          title={formatCount(listedEvaluations.length, 'measurement')}
-          shortTitle={`List (${listedEvaluations.length})`}
+          title={onMeasureRoom ? shortCountText : countText}
+          shortTitle={shortCountText}
+          aria-label={countText}
           icon="format-list-bulleted"
           disabled={listedEvaluations.length === 0}
           onPress={() => setIsListVisible(true)}
@@ -123,6 +155,14 @@ export function MeasureTool({scene}) {
           }
           onPress={() => dispatch(unitsChanged(units === 'mm' ? 'in' : 'mm'))}
         />
+        {onMeasureRoom && (
+          <PillButton
+            title="Room"
+            aria-label="Measure the room"
+            icon="crosshairs"
+            onPress={onMeasureRoom}
+          />
+        )}
       </ControlRow>
     </ToolLayout>
   );

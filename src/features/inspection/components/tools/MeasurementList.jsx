@@ -1,7 +1,5 @@
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {AppText, IconButton, Touchable, useToast} from '../../../../components';
-import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
+import {IconButton, useToast} from '../../../../components';
 import {selectCanEditLayout, useModelAssets} from '../../../models';
 import {formatCount, selectUnits} from '../../../preferences';
 import {measurementsRemoved} from '../../annotationsSlice';
@@ -14,18 +12,14 @@ import {
   formatMeasurement,
   formatPartNames,
 } from '../../measurementText';
+import {SavedList, SavedRow} from './SavedList';
 import {ControlRow, PillButton, ToolLayout} from './ToolLayout';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 /** The Evaluations of the open space, newest first. A tap puts one in the headline. */
 export function MeasurementList({evaluations, onClose}) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const canEditLayout = useSelector(selectCanEditLayout);
-  // Half a row shows that the list scrolls.
-  const maxRowCount =
-    useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 2.5 : 3.5;
 
   function deleteMeasurements(deletedEvaluations) {
     const measurements = deletedEvaluations.map(({measurement}) => measurement);
@@ -56,10 +50,7 @@ export function MeasurementList({evaluations, onClose}) {
           ? 'Saved with this space, on this phone'
           : 'Kept until you leave the session'
       }>
-      <ScrollView
-        role="list"
-        aria-label="Measurements"
-        style={{maxHeight: maxRowCount * TOUCH_TARGET_SIZE}}>
+      <SavedList label="Measurements">
         {[...evaluations].reverse().map(evaluation => (
           <MeasurementRow
             key={evaluation.id}
@@ -68,7 +59,7 @@ export function MeasurementList({evaluations, onClose}) {
             onDelete={() => deleteMeasurements([evaluation])}
           />
         ))}
-      </ScrollView>
+      </SavedList>
       <ControlRow>
         <PillButton
           title="Back"
@@ -96,46 +87,20 @@ function MeasurementRow({evaluation, onPress, onDelete}) {
   const description = result
     ? describeMeasurement(result)
     : 'Its part is not loaded';
-  const textProps = {numberOfLines: 1, maxFontSizeMultiplier: 1.2};
 
   return (
-    <View role="listitem" style={styles.row}>
-      <Touchable
-        aria-label={`${value}, ${description}, ${partNames}`}
-        disabled={!result}
-        onPress={onPress}
-        style={styles.summary}>
-        <View style={styles.names}>
-          <AppText {...textProps} variant="secondary">
-            {description}
-          </AppText>
-          <AppText {...textProps} variant="label" color="secondaryLabel">
-            {partNames}
-          </AppText>
-        </View>
-        <AppText {...textProps} variant="readout">
-          {value}
-        </AppText>
-      </Touchable>
+    <SavedRow
+      title={description}
+      subtitle={partNames}
+      value={value}
+      disabled={!result}
+      onPress={onPress}>
       <IconButton
         icon="trash-can-outline"
         label={`Delete ${value}`}
         color="secondaryLabel"
         onPress={onDelete}
       />
-    </View>
+    </SavedRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs},
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: TOUCH_TARGET_SIZE,
-    paddingLeft: spacing.lg,
-  },
-  names: {flex: 1},
-});

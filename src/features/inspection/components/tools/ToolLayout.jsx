@@ -91,6 +91,11 @@ export function ControlRow({style, ...props}) {
   return <View style={[styles.controlRow, style]} {...props} />;
 }
 
+/** Insets a tool's typed fields to line up with its title. */
+export function FieldGroup({children}) {
+  return <View style={styles.fieldGroup}>{children}</View>;
+}
+
 /** A Chip that shares a ControlRow's width. A narrow panel shows `shortTitle`, and no icon. */
 export function PillButton({title, shortTitle = title, icon, style, ...props}) {
   const isNarrow = useIsToolNarrow();
@@ -134,6 +139,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
+    paddingBottom: 2,
+  },
+  fieldGroup: {
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
     paddingBottom: 2,
   },
   pill: {flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs},

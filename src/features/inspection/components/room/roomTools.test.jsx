@@ -1,0 +1,139 @@
+import {act, screen} from '@testing-library/react-native';
+import {
+  CEILING,
+  DESK,
+  FLOOR,
+} from '../../../../engine/scene/__fixtures__/testScene';
+import {originChanged} from '../../../models';
+import {openTool, pressButton} from '../../__fixtures__/testInspection';
+import {worldFrameLost} from '../../annotationsSlice';
+import {captureReadings} from '../../captureReadings';
+import {selectFitResult} from '../../inspectionSlice';
+import {selectRoomMarks} from '../../room/roomSelectors';
+import {addRoomMark, saveOpening} from '../../room/roomThunks';
+
+const CRATE = {name: 'Crate', size: [1, 0.6, 0.5]};
+const BOX_MARK = {
+  kind: 'box',
+  points: [
+    [0.8, 0, -1],
+    [2, 0, -1],
+    [2, 0, 1],
+  ],
+  heightMeters: 1,
+};
+
+/** Opens Fit check on a crate at `position` in a room with `planes`, after `actions`. */
+async function openCrate({
+  position = [0, 0, 0],
+  planes = [],
+  actions = [],
+  layout,
+}) {
+  const inspection = await openTool('Fit check', {
+    models: [{parts: [CRATE], layout}],
+  });
+  const {scene, store, settleScene} = inspection;
+  scene.setPlanes([FLOOR, ...planes]);
+  act(() => {
+    store.dispatch(originChanged({position, headingDegrees: 0, source: 'tap'}));
+    actions.forEach(action => store.dispatch(action));
+  });
+  await settleScene();
+  await settleScene();
+  return inspection;
+}
+
+function addDoor(widthMeters, isWidthEstimated = false) {
+  return saveOpening({
+    widthMeters,
+    heightMeters: 2,
+    isWidthEstimated,
+    isHeightEstimated: false,
+  });
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test.each([
+  [
+    'Fits, with 38 cm to spare',
+    'positive',
+    {planes: [DESK], position: [1.88, 0, 0]},
+  ],
+  ['Hits the table', 'error', {planes: [DESK], position: [0, 0.5, 0]}],
+  ['Under the table', 'warning', {planes: [DESK]}],
+  ['Hits the ceiling', 'error', {planes: [CEILING], position: [0, 2, 0]}],
+  [
+    'Fits, with 116 cm to spare',
+    'positive',
+    {planes: [DESK, CEILING], position: [0, 0.74, 0]},
+  ],
+  [
+    'Right at Obstacle 1',
+    'warning',
+    {actions: [addRoomMark(BOX_MARK)], position: [0.3, 0, 0]},
+  ],
+  ['Passes end first', 'positive', {actions: [addDoor(0.61)]}],
+  ['Passes on its side', 'positive', {actions: [addDoor(0.51)]}],
+  ['Not sure it passes', 'warning', {actions: [addDoor(0.51, true)]}],
+  ['Does not pass', 'error', {actions: [addDoor(0.4)], planes: [CEILING]}],
+  ['Does not pass', 'error', {actions: [addDoor(0.4)], layout: {scale: 0.1}}],
+])('reports "%s" as %s', async (title, color, options) => {
+  const {store} = await openCrate(options);
+
+  expect(selectFitResult(store.getState())).toMatchObject({title, color});
+});
+
+test('gives no verdict with only the table that carries the model', async () => {
+  const {store} = await openCrate({planes: [DESK], position: [0, 0.74, 0]});
+
+  expect(screen.getByLabelText('Table: Stands on it')).toBeOnTheScreen();
+  expect(selectFitResult(store.getState()).title).toBe('No verdict');
+});
+
+test('lists every kind of thing that it checked', async () => {
+  await openCrate({
+    planes: [DESK, CEILING],
+    position: [-2, 0, 0],
+    actions: [addRoomMark(BOX_MARK), addDoor(1)],
+  });
+
+  expect(
+    screen.getByText(
+      'Checked: 1 table, 1 ceiling, 1 obstacle, 1 opening · estimate',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['restores a deleted obstacle', [], 1],
+  [
+    'does not restore an obstacle into a new world frame',
+    [worldFrameLost()],
+    0,
+  ],
+])('%s', async (_, actions, expectedCount) => {
+  const {store} = await openCrate({actions: [addRoomMark(BOX_MARK)]});
+  pressButton('Obstacle');
+  pressButton('Delete Obstacle 1');
+  act(() => actions.forEach(action => store.dispatch(action)));
+
+  pressButton('Restore');
+
+  expect(selectRoomMarks(store.getState())).toHaveLength(expectedCount);
+});
+
+test('gives a view each distance in whole centimetres', async () => {
+  const points = [
+    [0, 0, 0],
+    [0.3, 0.403, 0],
+  ];
+  const {store} = await openCrate({
+    actions: [addRoomMark({kind: 'distance', points})],
+  });
+
+  expect(store.dispatch(captureReadings()).measurementRows).toMatchObject([
+    {title: 'Distance 1', value: '≈ 50 cm'},
+  ]);
+});

@@ -1,0 +1,65 @@
+import {formatRoomLength} from '../room/roomText';
+import {getObstacleNoun, isThroughWall} from './fitText';
+import {describeOpening, formatOpeningSize} from './passageText';
+
+// The findings of getFitVerdict that concern the room. Each returns undefined for none.
+
+const isCertain = gap => gap.reducedIndices.length === 0;
+
+/** The title for a certain collision with an obstacle or a wall. */
+export function findRoomCollision({obstacleGaps, wallGaps}, units) {
+  const obstacleGap = obstacleGaps.find(
+    gap => gap.status === 'colliding' && isCertain(gap),
+  );
+  if (obstacleGap) {
+    return `Hits ${getObstacleNoun(obstacleGap.obstacle)}`;
+  }
+  const wallGap = wallGaps.find(gap => isThroughWall(gap) && isCertain(gap));
+  return (
+    wallGap && `${formatRoomLength(wallGap.gapMeters, units)} into the wall`
+  );
+}
+
+/** The verdict for a model that is where the camera has not seen an obstacle's extent. */
+export function findUnseenVolume({obstacleGaps}, units) {
+  const gap = obstacleGaps.find(({status}) => status === 'inEnvelope');
+  if (gap?.obstacle.kind === 'ceiling') {
+    return {
+      title: 'May hit the ceiling',
+      titleColor: 'warning',
+      detail: 'Point the phone at the ceiling above the model',
+    };
+  }
+  return (
+    gap && {
+      title: 'Under the table',
+      titleColor: 'warning',
+      detail: `Clears its top by ${formatRoomLength(gap.gapMeters, units)}. Its legs and drawers are not detected`,
+    }
+  );
+}
+
+/** The verdict of the first opening whose result has this `status`. */
+export function findOpeningVerdict(check, status, units) {
+  const [verdict] = check.openings.flatMap(opening => {
+    const result = describeOpening(opening, check, units);
+    const detail = `${opening.name}, ${formatOpeningSize(opening, units)} · ${result.detail}`;
+    return result.status === status
+      ? {title: result.title, titleColor: result.titleColor, detail}
+      : [];
+  });
+  return verdict;
+}
+
+/** `{noun, gapMeters}` for each wall and obstacle that does not carry the model. */
+export function listRoomGaps({wallGaps, obstacleGaps}) {
+  return [
+    ...wallGaps.map(({gapMeters}) => ({noun: 'the wall', gapMeters})),
+    ...obstacleGaps
+      .filter(({status}) => status !== 'supporting')
+      .map(({obstacle, gapMeters}) => ({
+        noun: getObstacleNoun(obstacle),
+        gapMeters,
+      })),
+  ];
+}

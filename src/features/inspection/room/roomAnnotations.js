@@ -1,0 +1,36 @@
+import {getBoxPrism, getPrismRing} from '../../../engine/room';
+
+// Builders of the annotations that lie in the room. The 3D view omits them.
+
+export const MARK_COLOR = '#FFFFFF';
+
+export function createRoomAnchor(point) {
+  return {point, isInRoom: true};
+}
+
+/** A line through `anchors`, with a dot on each. */
+export function createLineAnnotation(
+  anchors,
+  {label, color = MARK_COLOR} = {},
+) {
+  return {label, color, anchors, outlines: []};
+}
+
+/** Outlines and fills convex world `polygons`. */
+export function createSurfaceAnnotation(polygons, color) {
+  const paths = polygons.map(polygon => [...polygon, polygon[0]]);
+  return {color, anchors: [], outlines: [{isInRoom: true, paths}], polygons};
+}
+
+/** Outlines and fills the top and sides of a MarkedBox. */
+export function createBoxAnnotation(box, color) {
+  const prism = getBoxPrism(box);
+  const [base, top] = [prism.minY, prism.maxY].map(y => getPrismRing(prism, y));
+  const sides = base.map((corner, index) => [
+    corner,
+    top[index],
+    top.at(index - 1),
+    base.at(index - 1),
+  ]);
+  return createSurfaceAnnotation([top, ...sides], color);
+}
