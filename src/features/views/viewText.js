@@ -1,4 +1,26 @@
+import {difference} from 'es-toolkit';
+
 import {formatCount} from '../preferences';
+
+const DISTORTION_CHECKS = {
+  Exploded: ({explode}) => explode > 0,
+  Sectioned: ({section}) => section !== null,
+  'X-ray': ({isXray}) => isXray,
+  'Parts hidden': ({hiddenPartIds, cadHiddenPartIds}) =>
+    difference(hiddenPartIds, cadHiddenPartIds).length > 0,
+  'Parts moved': ({partTransforms, mateValues}) =>
+    Object.keys({...partTransforms, ...mateValues}).length > 0,
+};
+
+/** How a view differs from the design, such as "Exploded · Parts hidden", or "". */
+export function describeDistortions({models}) {
+  return Object.entries(DISTORTION_CHECKS)
+    .filter(([_title, isPresent]) =>
+      models.some(({viewState}) => isPresent(viewState)),
+    )
+    .map(([title]) => title)
+    .join(' · ');
+}
 
 /** What a view holds, such as "Fit check · 2 measurements". */
 export function describeView({viewMode, fitResult, measurementRows}) {

@@ -34,6 +34,7 @@ export function useSpace() {
     scene,
     setViewMode,
     isInspecting: layers.isInspecting,
+    closePanel: layers.closePanel,
   });
   const scaleControl = useScaleControl();
   const placement = usePlacement({

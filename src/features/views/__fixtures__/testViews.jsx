@@ -113,9 +113,11 @@ export function createViewsStore() {
 
 function ViewsHarness({scene}) {
   const [isInspecting, setIsInspecting] = useState(true);
+  const closePanel = () => setIsInspecting(false);
   const navigation = useViewNavigation({
     scene,
     isInspecting,
+    closePanel,
     setViewMode(viewMode) {
       if (viewMode !== scene.getViewMode()) {
         scene.setViewMode(viewMode);
@@ -123,13 +125,15 @@ function ViewsHarness({scene}) {
     },
   });
   if (isInspecting) {
-    return (
-      <InspectionPanel scene={scene} onClose={() => setIsInspecting(false)} />
-    );
+    return <InspectionPanel scene={scene} onClose={closePanel} />;
   }
   return (
     <>
-      <ViewsSheet scene={scene} onShowView={navigation.showView} />
+      <ViewsSheet
+        scene={scene}
+        onShowView={navigation.showView}
+        onClose={() => setIsInspecting(true)}
+      />
       {navigation.shownView && (
         <ViewStepper navigation={navigation} viewMode="3d" />
       )}
@@ -143,7 +147,7 @@ export const PIN = {
   position: [0.08, 0, 0],
 };
 
-/** A real scene with Measure open. "Close tools" replaces it with the Views sheet. */
+/** A real scene with Measure open. Closing the tools opens the Views sheet, and the reverse. */
 export async function renderViews({
   models = [{parts: [BLOCK, PIN]}],
   services: overrides,

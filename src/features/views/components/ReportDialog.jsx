@@ -24,7 +24,9 @@ function describeContents(models, views) {
 export function ReportDialog({onClose}) {
   const dispatch = useDispatch();
   const title = useSelector(selectOpenSpaceTitle);
-  const models = useSelector(selectModels);
+  const models = useSelector(selectModels).filter(
+    model => !model.deniedElementRef,
+  );
   const views = useSelector(selectOpenViews);
   // Comments are often internal, and a report goes to a customer.
   const [includesComments, setIncludesComments] = useState(false);

@@ -10,7 +10,7 @@ import {
 import {spacing, TOUCH_TARGET_SIZE} from '../../../theme';
 import {selectOpenViews} from '../viewSelectors';
 
-const TEXT_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: 1.3};
+const TEXT_PROPS = {numberOfLines: 2, maxFontSizeMultiplier: 1.3};
 
 /**
  * Steps through the views, from the shown one of `navigation`, a result of
@@ -23,7 +23,6 @@ export function ViewStepper({navigation, viewMode, onOpenList}) {
   const index = views.indexOf(shownView);
   const stepText = `Step ${index + 1} of ${views.length}`;
   const getStepProps = view => ({
-    variant: 'inset',
     disabled: !view,
     onPress: () => showView({...view, viewMode}),
   });
@@ -48,11 +47,7 @@ export function ViewStepper({navigation, viewMode, onOpenList}) {
           {stepText}
         </AppText>
         {fitResult && (
-          <AppText
-            {...TEXT_PROPS}
-            numberOfLines={2}
-            variant="label"
-            color={fitResult.color}>
+          <AppText {...TEXT_PROPS} variant="label" color={fitResult.color}>
             {`When saved: ${fitResult.title}`}
           </AppText>
         )}
@@ -75,7 +70,6 @@ const styles = StyleSheet.create({
   panel: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     padding: spacing.xs,
   },
   summary: {flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE},

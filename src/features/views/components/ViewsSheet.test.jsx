@@ -50,7 +50,11 @@ async function renderSavedViews(...viewStates) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.spyOn(NativeModules.RNSVGSvgViewModule, 'toDataURL').mockImplementation((_handle, _options, callback) => callback('iVBORw0KGgo'));
+  jest
+    .spyOn(NativeModules.RNSVGSvgViewModule, 'toDataURL')
+    .mockImplementation((_handle, _options, callback) =>
+      callback('iVBORw0KGgo'),
+    );
 });
 
 describe('Snapshot', () => {
@@ -163,19 +167,25 @@ describe('restoring a view', () => {
     expect(app.getViewState().explode).toBe(0.7);
   });
 
-  test('draws its measurements, and the user’s own once it closes', async () => {
-    const app = await renderViews();
-    tapPartPoint(app, LONG_EDGE);
-    await app.takeSnapshot();
-    act(() => app.store.dispatch(undoTap()));
-    tapPartPoint(app, SHORT_EDGE);
+  test.each([
+    ['it closes', 'Close view'],
+    ['the tools open', 'Close Views'],
+  ])(
+    'draws its measurements, and the user’s own once %s',
+    async (_name, label) => {
+      const app = await renderViews();
+      tapPartPoint(app, LONG_EDGE);
+      await app.takeSnapshot();
+      act(() => app.store.dispatch(undoTap()));
+      tapPartPoint(app, SHORT_EDGE);
 
-    await pressButtons('Close tools', 'Show View 1');
-    expect(listLabelTexts()).toEqual(['40.0 mm']);
+      await pressButtons('Close tools', 'Show View 1');
+      expect(listLabelTexts()).toEqual(['40.0 mm']);
 
-    await pressButtons('Close view');
-    expect(listLabelTexts()).toEqual(['30.0 mm']);
-  });
+      await pressButtons(label);
+      expect(listLabelTexts()).toEqual(['30.0 mm']);
+    },
+  );
 });
 
 describe('a view after a CAD edit', () => {

@@ -9,9 +9,15 @@ import {selectOpenViews} from '../viewSelectors';
 
 /**
  * Returns `{shownView, showView, closeView}`. While a view is shown, its measurements
- * are drawn in place of the user's own, except while the tools are open.
+ * are drawn in place of the user's own. Opening the tools closes the view, and the
+ * reverse, because they act on the user's own.
  */
-export function useViewNavigation({scene, setViewMode, isInspecting}) {
+export function useViewNavigation({
+  scene,
+  setViewMode,
+  isInspecting,
+  closePanel,
+}) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const {restoredId, restoreScene, endRestoration} = useSceneRestoration(
@@ -21,14 +27,17 @@ export function useViewNavigation({scene, setViewMode, isInspecting}) {
   const shownView = useSelector(
     state => selectOpenViews(state).find(({id}) => id === restoredId) ?? null,
   );
-  const measurements =
-    shownView && !isInspecting ? shownView.measurements : null;
+  const measurements = shownView?.measurements ?? null;
+  if (isInspecting && restoredId) {
+    endRestoration();
+  }
 
   useEffect(() => {
     dispatch(viewMeasurementsChanged(measurements));
   }, [dispatch, measurements]);
 
   function showView(view) {
+    closePanel();
     const undoRestoration = restoreScene(view.id, view);
     const changes = dispatch(listDesignChanges(view));
     const action = {title: 'Undo', onPress: undoRestoration};

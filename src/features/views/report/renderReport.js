@@ -2,11 +2,12 @@ import {format} from 'date-fns';
 
 import {formatModelSize} from '../../models';
 import {listCaptionLines} from '../../snapshots';
+import {describeDistortions} from '../viewText';
 import {html} from './html';
 import {renderStyles} from './renderStyles';
 
 // Beside the picture, more rows would make a block too tall to keep on one page.
-const MAX_SIDE_ROW_COUNT = 12;
+const MAX_SIDE_ROW_COUNT = 9;
 
 function renderModel(model, units) {
   const {name, documentName, versionId, versionName} = model.elementRef;
@@ -84,6 +85,7 @@ function renderView(view, index, models) {
   const isLong = listRows(view).length > MAX_SIDE_ROW_COUNT;
   const notes = [
     ...listCaptionLines(view),
+    describeDistortions(view),
     predatesEdit(view, models) && 'The document was edited after this view.',
   ].filter(Boolean);
   // WebKit ignores `break-after`, so the heading is inside the first view's block.
@@ -92,13 +94,9 @@ function renderView(view, index, models) {
       ${index === 0 && html`<h2>Views</h2>`}
       <h3><span class="number">${index + 1}</span> ${name}</h3>
       <div class="columns">
-        <figure>
-          ${pictureUri && html`<img src="${pictureUri}" alt="${name}" />`}
-          <figcaption class="detail">
-            ${notes.map(note => html`<p>${note}</p>`)}
-          </figcaption>
-        </figure>
+        ${pictureUri && html`<figure><img src="${pictureUri}" alt="${name}" /></figure>`}
         <div class="readings">
+          ${notes.map(note => html`<p class="detail">${note}</p>`)}
           ${fitResult && renderFitResult(fitResult)}
           ${!isLong && renderMeasurements(measurementRows)}
         </div>

@@ -90,7 +90,6 @@ export function renderStyles({margin}) {
     section + section {
       margin-top: 22px;
     }
-    figcaption,
     .note {
       margin-top: 6px;
     }
@@ -106,12 +105,12 @@ export function renderStyles({margin}) {
     }
     figure {
       flex: none;
-      width: 46%;
+      max-width: 50%;
     }
     img {
       display: block;
       max-width: 100%;
-      max-height: 390px;
+      max-height: 380px;
       border: 1px solid ${colors.divider};
       border-radius: 8px;
     }

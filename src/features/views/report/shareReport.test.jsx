@@ -1,6 +1,9 @@
+import {DEFAULT_VIEW_STATE} from 'dryfit-functions/shared/layoutSchema';
 import {range, sumBy} from 'es-toolkit';
 
+import {selectModels} from '../../models';
 import {
+  changeActiveModel,
   createCadId,
   createElementRef,
 } from '../../models/__fixtures__/testStore';
@@ -49,7 +52,7 @@ test('escapes every text field', async () => {
   const view = {
     name: text,
     createdAt: 0,
-    models: [{elementRef, scale: 1}],
+    models: [{elementRef, scale: 1, viewState: DEFAULT_VIEW_STATE}],
     measurementRows: [row],
     fitResult: {...row, modelName: text, rows: [row]},
   };
@@ -72,6 +75,32 @@ test('lists a view whose picture file is missing', async () => {
 
   expect(getText(await printReport(app))).toContain('1 Front');
 });
+
+test('notes how a view differs from the design', async () => {
+  const app = createViewsStore();
+  changeActiveModel(app.store, {explode: 0.5, hiddenPartIds: ['Lid']});
+  await app.addView('Front');
+
+  expect(await printReport(app)).toContain('>Exploded · Parts hidden<');
+});
+
+test.each([
+  [true, createCadId('Edit')],
+  [false, null],
+])(
+  'marks a view as older than an edit: %s',
+  async (expected, microversionId) => {
+    const app = createViewsStore();
+    await app.addView('Front');
+    const [{id, elementRef}] = selectModels(app.store.getState());
+
+    const html = await printReport(app, {
+      models: [{id, elementRef: {...elementRef, microversionId}}],
+    });
+
+    expect(html.includes('edited after this view')).toBe(expected);
+  },
+);
 
 test('scales 50 pictures to 20 megapixels in total', async () => {
   const app = createViewsStore();
