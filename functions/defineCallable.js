@@ -12,6 +12,8 @@ const STATUS_BY_ERROR_CODE = {
   'cad/quota-exceeded': 'resource-exhausted',
   'cad/rate-limited': 'resource-exhausted',
   'cad/unavailable': 'unavailable',
+  'cad/write-access-required': 'permission-denied',
+  'comment/deleted': 'not-found',
   'comment/lease-held': 'aborted',
   'request/invalid': 'invalid-argument',
   'request/rate-limited': 'resource-exhausted',

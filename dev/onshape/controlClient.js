@@ -17,7 +17,10 @@ const COMMAND_NAMES = [
   'listWebhooks',
   'dropWebhooks',
   'listComments',
+  'listCommentEvents',
   'addComment',
+  'setCommentResolution',
+  'deleteComment',
 ];
 
 async function sendCommand(baseUrl, name, commandArguments) {

@@ -2,7 +2,13 @@ import {importFile} from './importFiles.js';
 import {getElementId} from './model/elements.js';
 import {importRecording} from './recordings/importRecording.js';
 import {createAccount, getAccount} from './state/accounts.js';
-import {addComment} from './state/comments.js';
+import {
+  addComment,
+  deleteComment,
+  getComment,
+  setAttachment,
+  setResolution,
+} from './state/comments.js';
 import {
   getDocument,
   listReadableDocuments,
@@ -55,8 +61,8 @@ export function createControlCommands(state) {
     getAccount: accountId =>
       describeAccount(state, getAccount(state, accountId)),
 
-    issueTokens(accountId) {
-      const grant = createGrant(state, getAccount(state, accountId));
+    issueTokens(accountId, scopes) {
+      const grant = createGrant(state, getAccount(state, accountId), scopes);
       const {accessToken, refreshToken, expiresAt} = grant;
       return {accessToken, refreshToken, expiresAt};
     },
@@ -139,10 +145,23 @@ export function createControlCommands(state) {
 
     listComments: documentId => getDocument(state, documentId).comments,
 
-    async addComment(documentId, {accountId, ...fields}) {
+    listCommentEvents: documentId =>
+      getDocument(state, documentId).commentEvents,
+
+    setCommentResolution(commentId, isResolved) {
+      const target = getComment(state, commentId);
+      setResolution(target, target.document.owner, isResolved);
+    },
+
+    deleteComment: commentId => deleteComment(getComment(state, commentId)),
+
+    async addComment(documentId, {accountId, attachment, ...fields}) {
       const document = getDocument(state, documentId);
       const author = accountId ? getAccount(state, accountId) : document.owner;
       const comment = addComment(document, author, fields);
+      if (attachment) {
+        setAttachment({document, comment}, attachment);
+      }
       await announceEvent(state, document, COMMENT_EVENT);
       return comment;
     },

@@ -10,6 +10,7 @@ import {
   createGrant,
   findGrantByRefreshToken,
   issueCode,
+  REGISTERED_SCOPES,
   rotateTokens,
 } from './state/grants.js';
 
@@ -35,7 +36,7 @@ function findCodeExchange(state, {code, redirect_uri: redirectUri}) {
     account: issued.account,
     issueGrant() {
       state.authorizationCodes.delete(code);
-      return createGrant(state, issued.account);
+      return createGrant(state, issued.account, issued.scopes);
     },
   };
 }
@@ -63,12 +64,17 @@ export function createOAuthRouter(state, settings) {
     client_id: z.literal(settings.clientId),
     redirect_uri: z.literal(settings.redirectUri).optional(),
     state: z.string().optional(),
+    scope: z
+      .string()
+      .transform(text => text.split(' '))
+      .pipe(z.array(z.enum(REGISTERED_SCOPES)))
+      .default(REGISTERED_SCOPES),
   });
   const router = express.Router().use(express.urlencoded());
 
   router.get('/authorize', (request, response) => {
-    parseInput(authorizationQuerySchema, request.query);
-    response.send(renderAuthorizationPage([...state.accounts.values()]));
+    const {scope} = parseInput(authorizationQuerySchema, request.query);
+    response.send(renderAuthorizationPage([...state.accounts.values()], scope));
   });
 
   router.post('/authorize', (request, response) => {
@@ -76,7 +82,11 @@ export function createOAuthRouter(state, settings) {
     const url = new URL(settings.redirectUri);
     if (request.body?.accountId) {
       const account = getAccount(state, request.body.accountId);
-      const code = issueCode(state, {account, redirectUri: query.redirect_uri});
+      const code = issueCode(state, {
+        account,
+        redirectUri: query.redirect_uri,
+        scopes: query.scope,
+      });
       url.searchParams.set('code', code);
     } else {
       url.searchParams.set('error', 'access_denied');

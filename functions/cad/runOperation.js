@@ -10,7 +10,9 @@ import {BROTLI_OPTIONS} from './proxySettings.js';
 // Each is a module in ./operations that exports `parametersSchema` and a
 // function of the same name. It is imported on first use.
 const OPERATION_NAMES = [
+  'attachCommentPicture',
   'encodeConfiguration',
+  'getCommentPicture',
   'getConfiguration',
   'getDecals',
   'getDocument',
@@ -22,8 +24,10 @@ const OPERATION_NAMES = [
   'listComments',
   'listDocuments',
   'listElements',
+  'listReplies',
   'listVersions',
   'postComment',
+  'setThreadResolution',
 ];
 
 const requestSchema = cadCredentialsSchema.extend({

@@ -1,94 +1,99 @@
-import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
+import {encodePath} from '../cad/encodePath.js';
 import {parseResponse, timestampSchema} from '../cad/onshape/parseResponse.js';
+import {getDocument} from '../cad/operations/getDocument.js';
 import {AppError} from '../shared/AppError.js';
+import {attachmentSchema} from '../shared/commentSchemas.js';
 
 const PAGE_SIZE = 200;
 const REPLIES_FILTER = 1;
-const ELEMENT_REJECTION_STATUSES = [400, 404];
+const RESOLVED_STATE = 1;
 
-const cadCommentSchema = z.object({
-  id: z.string(),
-  message: z
-    .string()
-    .nullish()
-    .transform(message => message ?? ''),
-  createdAt: timestampSchema,
-  user: z.object({id: z.string(), name: z.string().nullish()}).nullish(),
-  parentId: z.string().nullish(),
-  replyCount: z.number().nullish(),
-});
+const userSchema = z.object({id: z.string(), name: z.string().nullish()});
+
+// An attachment that is absent or is not a picture becomes null.
+const cadAttachmentSchema = z
+  .object({id: z.string(), fileName: z.string()})
+  .transform(({id, fileName}) => ({
+    id,
+    extension: fileName.split('.').at(-1).toLowerCase(),
+  }))
+  .pipe(attachmentSchema)
+  .catch(null);
+
+export const cadCommentSchema = z
+  .object({
+    id: z.string(),
+    documentId: z.string().nullish(),
+    message: z
+      .string()
+      .nullish()
+      .transform(message => message ?? ''),
+    createdAt: timestampSchema,
+    user: userSchema.nullish(),
+    replyCount: z.number().nullish(),
+    attachment: cadAttachmentSchema.default(null),
+    state: z.number().nullish(),
+    canResolveOrReopen: z.boolean().nullish(),
+    resolvedAt: timestampSchema.nullish(),
+    resolvedBy: userSchema.nullish(),
+    reopenedAt: timestampSchema.nullish(),
+  })
+  // `resolvedAt` stays set after a reopening.
+  .transform(({state, ...comment}) => ({
+    ...comment,
+    isResolved: state === RESOLVED_STATE,
+  }));
 
 const pageSchema = z.object({
   items: z.array(cadCommentSchema),
   next: z.string().nullish(),
 });
 
-// Each thread costs a CAD call, and a session refetches after every comment.
-const repliesCache = new LRUCache({max: 5000, ttl: 10 * 60_000});
-
-async function fetchAllPages(onshape, query) {
+/**
+ * Returns the replies in `cadThreadId` or, if that is null, the first comment of
+ * each of the document's threads. Both are oldest first.
+ */
+export async function fetchCadComments({onshape, documentId}, cadThreadId) {
   const comments = [];
   let page;
   do {
-    const paging = {offset: comments.length, limit: PAGE_SIZE};
-    const body = await onshape.getJson('/comments', {...query, ...paging});
+    const body = await onshape.getJson('/comments', {
+      did: documentId,
+      ...(cadThreadId && {pid: cadThreadId, filter: REPLIES_FILTER}),
+      offset: comments.length,
+      limit: PAGE_SIZE,
+    });
     page = parseResponse(pageSchema, body);
     comments.push(...page.items);
   } while (page.next && page.items.length > 0);
   return comments;
 }
 
-/** Returns a document's comments without their replies, oldest first. */
-export function fetchTopLevelComments(onshape, documentId) {
-  return fetchAllPages(onshape, {did: documentId});
-}
-
-/** Returns the replies to `parent`, from a cache while their count is the same. */
-export async function fetchReplies({onshape, userId, documentId}, parent) {
-  if (!parent.replyCount) {
-    return [];
+/** Returns one comment of `documentId`, or throws `comment/deleted`. */
+export async function fetchCadComment({onshape, documentId}, cadCommentId) {
+  const body = await onshape
+    .getJson(encodePath`/comments/${cadCommentId}`)
+    .catch(async error => {
+      if (error.code !== 'cad/no-access') {
+        throw error;
+      }
+      // Throws `cad/no-access` if the refusal concerns the whole document.
+      await getDocument({onshape, parameters: {documentId}});
+      throw new AppError('comment/deleted', error.message);
+    });
+  const comment = parseResponse(cadCommentSchema, body);
+  if (comment.documentId && comment.documentId !== documentId) {
+    throw new AppError(
+      'request/invalid',
+      `Comment ${cadCommentId} is not in document ${documentId}.`,
+    );
   }
-  const cacheKey = [userId, parent.id, parent.replyCount].join();
-  let replies = repliesCache.get(cacheKey);
-  if (!replies) {
-    const query = {did: documentId, pid: parent.id, filter: REPLIES_FILTER};
-    replies = await fetchAllPages(onshape, query);
-    repliesCache.set(cacheKey, replies);
-  }
-  return replies;
+  return comment;
 }
 
 /** Returns the Onshape user id of the client's token. */
 export async function fetchCadUserId(onshape) {
   const body = await onshape.getJson('/users/sessioninfo');
   return parseResponse(z.object({id: z.string()}), body).id;
-}
-
-/**
- * Posts `message` on the element, or on the document if Onshape rejects the
- * element, as it may have been deleted. Returns the CAD comment's id.
- */
-export async function createCadComment(onshape, target, message) {
-  const {documentId, workspaceId, versionId, elementId} = target;
-  try {
-    const body = await onshape.postJson('/comments', {
-      documentId,
-      objectId: documentId,
-      ...(versionId ? {versionId} : {workspaceId}),
-      elementId,
-      message,
-    });
-    return parseResponse(cadCommentSchema.pick({id: true}), body).id;
-  } catch (error) {
-    const status = error.details?.status;
-    if (elementId && ELEMENT_REJECTION_STATUSES.includes(status)) {
-      const documentTarget = {documentId, workspaceId, versionId};
-      return createCadComment(onshape, documentTarget, message);
-    }
-    if (status === 403) {
-      throw new AppError('comment/not-permitted', error.message);
-    }
-    throw error;
-  }
 }

@@ -1,16 +1,17 @@
-import {fetchCadUserId, fetchTopLevelComments} from './cadComments.js';
+import {fetchCadComments, fetchCadUserId} from './cadComments.js';
 import {listDeliveryRecords} from './deliveryRecords.js';
 import {matchDeliveryRecords} from './matchDeliveryRecords.js';
 
 /**
- * Returns a document's top-level CAD comments, each with its delivery `record`
+ * Returns the result of `fetchCadComments`, each comment with its delivery `record`
  * if the app posted it. Onshape authorizes the listing before any record is read.
  */
-export async function fetchCommentsWithRecords({onshape, userId, documentId}) {
-  const cadComments = await fetchTopLevelComments(onshape, documentId);
+export async function fetchCommentsWithRecords(context, cadThreadId) {
+  const {onshape, userId, documentId} = context;
+  const cadComments = await fetchCadComments(context, cadThreadId);
   const recordsByCadId = await matchDeliveryRecords({
     cadComments,
-    records: await listDeliveryRecords(documentId),
+    records: await listDeliveryRecords(documentId, cadThreadId),
     userId,
     getCadUserId: () => fetchCadUserId(onshape),
   });

@@ -5,8 +5,8 @@ const MAX_CLOCK_SKEW_MS = 60_000;
 
 /**
  * Returns a Map from CAD comment id to delivery record. Onshape has no
- * idempotency key, so a record of `userId` whose reply was lost is matched to
- * an unclaimed comment with the same author and message. The latest attempt
+ * idempotency key, so a record of `userId` whose response was lost is matched to an
+ * unclaimed comment with the same author and any of its messages. The latest attempt
  * chooses first, so an abandoned one cannot take the comment of a running one.
  *
  * Read `cadComments` before `records`, so that no comment lacks its record.
@@ -28,11 +28,12 @@ export async function matchDeliveryRecords({
 
   let cadUserId;
   for (const record of unconfirmedRecords) {
+    const hashes = [record.messageHash, ...(record.editHashes ?? [])];
     const candidates = cadComments.filter(
       ({id, createdAt, message}) =>
         !recordsByCadId.has(id) &&
         createdAt >= record.createdAt - MAX_CLOCK_SKEW_MS &&
-        hashCadMessage(message) === record.messageHash,
+        hashes.includes(hashCadMessage(message)),
     );
     if (candidates.length > 0) {
       cadUserId ??= await getCadUserId();

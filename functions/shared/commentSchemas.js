@@ -1,8 +1,9 @@
 import {z} from 'zod';
 import {createBoundedArraySchema} from './boundedSchemas.js';
-import {cadIdSchema, revisionSchema} from './cadSchemas.js';
+import {cadIdSchema, elementRefSchema, revisionSchema} from './cadSchemas.js';
 
 export const MAX_COMMENT_LENGTH = 2000;
+export const MAX_PICTURE_BYTES = 6_000_000;
 
 /** Its messages are shown under the comment field. */
 export const commentTextSchema = z
@@ -11,11 +12,27 @@ export const commentTextSchema = z
   .min(1, 'Write a comment first.')
   .max(MAX_COMMENT_LENGTH, 'This is too long to send. Shorten it first.');
 
+/** Onshape's id of a comment or an attachment, whose format is undocumented. */
+export const opaqueIdSchema = z.string().regex(/^[\w-]{1,64}$/);
+
+/** Onshape's id of a thread's first comment, or the UUID under which the caller posted it. */
+export const threadIdSchema = opaqueIdSchema;
+
+/** The picture of a comment in Onshape. */
+export const attachmentSchema = z.object({
+  id: opaqueIdSchema,
+  extension: z.enum(['jpg', 'jpeg', 'png', 'gif']),
+});
+
 /** A comment as `postComment` takes it. The client's `id` makes it idempotent. */
 export const newCommentSchema = revisionSchema.extend({
   id: z.uuid(),
+  // Null starts a thread.
+  threadId: threadIdSchema.nullable().default(null),
   elementId: cadIdSchema,
+  elementKind: elementRefSchema.shape.kind.nullable().default(null),
   text: commentTextSchema,
+  // A part or a subassembly.
   partId: z.string().min(1).max(4096).nullable(),
   partName: z.string().max(1024).nullable(),
   // In the part's frame, in metres. Null marks the part's centre.
@@ -23,4 +40,12 @@ export const newCommentSchema = revisionSchema.extend({
     minLength: 3,
     maxLength: 3,
   }).nullable(),
+});
+
+/** Resolves or reopens a thread. The client's `id` makes it idempotent. */
+export const resolutionChangeSchema = z.object({
+  id: z.uuid(),
+  documentId: cadIdSchema,
+  threadId: threadIdSchema,
+  isResolved: z.boolean(),
 });

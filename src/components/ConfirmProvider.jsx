@@ -45,7 +45,7 @@ export function ConfirmProvider({children}) {
 
 /**
  * Returns `requestConfirmation({title, message, confirmTitle, cancelTitle,
- * isDestructive})`, which resolves to whether the user confirmed.
+ * isDestructive, scheme})`, which resolves to whether the user confirmed.
  */
 export function useConfirm() {
   const setRequests = use(ConfirmContext);
@@ -53,7 +53,10 @@ export function useConfirm() {
   return useCallback(
     options =>
       new Promise(resolve => {
-        setRequests(queue => [...queue, {...options, scheme, resolve}]);
+        setRequests(queue => [
+          ...queue,
+          {...options, scheme: options.scheme ?? scheme, resolve},
+        ]);
       }),
     [scheme, setRequests],
   );

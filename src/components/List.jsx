@@ -4,6 +4,7 @@ import {use} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
 import {SheetContext} from './SheetContext';
+import {getSheetRefreshProps} from './useRefreshControl';
 
 /** A FlashList that fills the remaining height of a screen or a Sheet. */
 export function List(props) {
@@ -19,5 +20,11 @@ export function List(props) {
 
 function SheetFlashList(props) {
   const ScrollComponent = useBottomSheetScrollableCreator();
-  return <FlashList renderScrollComponent={ScrollComponent} {...props} />;
+  return (
+    <FlashList
+      renderScrollComponent={ScrollComponent}
+      overrideProps={getSheetRefreshProps(props.refreshControl)}
+      {...props}
+    />
+  );
 }

@@ -39,3 +39,4 @@ export {ToastProvider, ToastScope, ToastSlot, useToast} from './ToastProvider';
 export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
 export {useIsNarrowLayout} from './useIsNarrowLayout';
+export {useRefreshControl} from './useRefreshControl';

@@ -33,6 +33,8 @@ const MESSAGES_BY_CODE = new Map(
     'auth/weak-password': 'Choose a stronger password.',
     'auth/wrong-password': WRONG_CREDENTIALS,
 
+    'cad/account-mismatch':
+      'That was a different Onshape account. Allow access with the account that is linked to Dryfit.',
     'cad/bad-request': 'Onshape didn’t accept the request.',
     'cad/export-not-permitted':
       'You can view this document in Onshape, but Dryfit also needs its Export permission. Ask the owner to allow Export for you.',
@@ -46,6 +48,8 @@ const MESSAGES_BY_CODE = new Map(
     'cad/rate-limited': 'Onshape has asked Dryfit to wait. Try again later.',
     'cad/token-expired': 'Onshape didn’t accept your link. Try again.',
     'cad/unavailable': 'Onshape isn’t responding. Try again in a moment.',
+    'cad/write-access-required':
+      'Dryfit needs write access in Onshape for this.',
 
     'model/corrupt-export':
       'Onshape sent a damaged copy of this model. Try again.',
@@ -67,8 +71,13 @@ const MESSAGES_BY_CODE = new Map(
       'This layout is too large to sync, so it stays on this phone. Show or put back some parts.',
     'space/too-many-views': `A space keeps up to ${MAX_VIEW_COUNT} views. Delete one first.`,
 
+    'comment/deleted':
+      'The comment that this belongs to was deleted in Onshape.',
     'comment/not-permitted':
       'You don’t have permission to comment on this document in Onshape.',
+    'comment/picture-unreadable': 'Its file is missing or damaged.',
+    'comment/resolve-not-permitted':
+      'Onshape doesn’t allow you to resolve or reopen this comment.',
 
     'session/full': 'This session is full.',
     'session/no-cad-access':

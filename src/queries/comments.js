@@ -1,69 +1,90 @@
 import {useQuery} from '@tanstack/react-query';
-import {newCommentSchema} from 'dryfit-functions/shared/commentSchemas';
 
 import {useServices} from '../services';
 
-const COMMENTS_KEY = 'comments';
+export const COMMENTS_KEY = 'comments';
+// Outside COMMENTS_KEY, because refetching replies costs a CAD call for each thread.
+const REPLIES_KEY = 'commentReplies';
+// Only an edit takes this long to show: a listing reveals a new reply by its count.
+const REPLIES_STALE_TIME_MS = 10 * 60_000;
 
-function getCommentsQueryKey(documentId) {
-  return [COMMENTS_KEY, documentId];
+export function getThreadsQueryKey(documentId) {
+  return [COMMENTS_KEY, documentId, 'threads'];
 }
 
-/** Queries a document's comments in Onshape. `onListed` gets each new listing. */
-export function useSavedComments(documentId, {staleTimeMs, onListed}) {
-  const {cad} = useServices();
+export function getRepliesQueryKey(documentId, cadThreadId) {
+  return [REPLIES_KEY, documentId, cadThreadId];
+}
+
+function invalidateChangedReplies(queryClient, documentId, threads) {
+  const replyCountsById = new Map(
+    threads.map(thread => [thread.cadCommentId, thread.replyCount]),
+  );
+  queryClient.invalidateQueries({
+    queryKey: [REPLIES_KEY, documentId],
+    predicate: ({queryKey, state: {data: replies}}) =>
+      replies !== undefined &&
+      replies.length !== replyCountsById.get(queryKey.at(-1)),
+  });
+}
+
+/** Resolves to a document's threads in Onshape, open and resolved, oldest first. */
+export async function fetchSavedThreads({cad, queryClient}, documentId) {
+  const {comments} = await cad.callOperation('listComments', {documentId});
+  invalidateChangedReplies(queryClient, documentId, comments);
+  return comments;
+}
+
+/** Queries a document's threads, without replies. `onListed` gets each new listing. */
+export function useSavedThreads(documentId, {staleTimeMs, onListed}) {
+  const services = useServices();
   return useQuery({
-    queryKey: getCommentsQueryKey(documentId),
+    queryKey: getThreadsQueryKey(documentId),
     async queryFn() {
-      const {comments} = await cad.callOperation('listComments', {documentId});
-      onListed(comments);
-      return comments;
+      const threads = await fetchSavedThreads(services, documentId);
+      onListed(threads);
+      return threads;
     },
     staleTime: staleTimeMs,
     meta: {isPersisted: true},
   });
 }
 
-/** Refetches the comments that are on screen, and marks the others stale. */
+/** Queries the replies in a thread. It sends no request until `isEnabled`. */
+export function useSavedReplies(
+  documentId,
+  cadThreadId,
+  {isEnabled, onListed},
+) {
+  const {cad} = useServices();
+  return useQuery({
+    queryKey: getRepliesQueryKey(documentId, cadThreadId),
+    async queryFn() {
+      const parameters = {documentId, cadThreadId};
+      const {comments} = await cad.callOperation('listReplies', parameters);
+      onListed(comments);
+      return comments;
+    },
+    enabled: isEnabled,
+    staleTime: REPLIES_STALE_TIME_MS,
+    meta: {isPersisted: true},
+  });
+}
+
+export function getCachedThreads(queryClient, documentId) {
+  return queryClient.getQueryData(getThreadsQueryKey(documentId)) ?? [];
+}
+
+/** Refetches the threads that are on screen, and marks the others stale. */
 export function invalidateComments(queryClient) {
   return queryClient.invalidateQueries({queryKey: [COMMENTS_KEY]});
 }
 
-/** Adds a delivered comment to the cached listing, which costs no CAD call. */
-function cacheSavedComment(queryClient, comment) {
-  const queryKey = getCommentsQueryKey(comment.documentId);
-  const queryState = queryClient.getQueryState(queryKey);
-  queryClient.setQueryData(
-    queryKey,
-    (comments = []) =>
-      comments.some(({id}) => id === comment.id)
-        ? comments
-        : [...comments, comment],
-    {
-      updatedAt: queryState?.isInvalidated
-        ? 0
-        : (queryState?.dataUpdatedAt ?? 0),
-    },
+/** Refetches a document's threads and the replies that are on screen. */
+export function refreshComments(queryClient, documentId) {
+  return Promise.all(
+    [COMMENTS_KEY, REPLIES_KEY].map(key =>
+      queryClient.invalidateQueries({queryKey: [key, documentId]}),
+    ),
   );
-  // A listing that started before the delivery would drop the comment again,
-  // and one that failed would now pass for complete.
-  if (
-    queryState?.fetchStatus === 'fetching' ||
-    queryState?.status === 'error'
-  ) {
-    queryClient.invalidateQueries({queryKey});
-  }
-}
-
-/** Posts an outbox entry and caches it. Repeating the call posts nothing more. */
-export async function postComment({cad, queryClient}, entry) {
-  const comment = newCommentSchema.parse(entry);
-  const {cadCommentId} = await cad.callOperation('postComment', comment);
-  const {authorName, createdAt} = entry;
-  cacheSavedComment(queryClient, {
-    ...comment,
-    authorName,
-    createdAt,
-    cadCommentId,
-  });
 }

@@ -1,4 +1,18 @@
-export {invalidateComments, postComment, useSavedComments} from './comments';
+export {useCommentPicture} from './commentPictures';
+export {
+  fetchSavedThreads,
+  getCachedThreads,
+  invalidateComments,
+  refreshComments,
+  useSavedReplies,
+  useSavedThreads,
+} from './comments';
+export {
+  attachCommentPicture,
+  clearCommentRateLimits,
+  postComment,
+  setThreadResolution,
+} from './commentWrites';
 export {
   useConfigurationEncoding,
   useConfigurationParameters,
@@ -14,7 +28,7 @@ export {
 export {fetchElementNames} from './elementNames';
 export {useElements} from './elements';
 export {useFileUri} from './files';
-export {fetchOpenComments} from './openComments';
+export {migrateCommentListings} from './migrateCommentListings';
 export {usePartDetails} from './partDetails';
 export {retryThumbnails, useThumbnailUri} from './thumbnails';
 export {useVersionDates, useVersions} from './versions';

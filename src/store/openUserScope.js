@@ -1,4 +1,5 @@
 import {createModelCache, createModelRegistry} from '../features/models';
+import {migrateCommentListings} from '../queries';
 import {getUserKeyPrefix} from '../services/userKeys';
 import {createQueryClient} from './createQueryClient';
 import {createStore} from './createStore';
@@ -37,6 +38,7 @@ export async function openUserScope({
     }),
     backend.cad.restoreLink(),
   ]);
+  migrateCommentListings(queryClient);
 
   const services = {
     ...appServices,

@@ -24,6 +24,19 @@ const VERSION_3_VIEW_FIELDS = {
   fixedPartId: null,
 };
 
+const ADDED_FIELDS_BY_PREFIX = {
+  'comments/drafts': {threadId: null, picturePath: null},
+  'comments/outbox': {
+    type: 'comment',
+    threadId: null,
+    elementKind: null,
+    documentName: null,
+    picturePath: null,
+    editDraftText: null,
+    isEdited: false,
+  },
+};
+
 const getKeyPrefix = key => key.slice(0, key.lastIndexOf('/'));
 
 const INITIAL_STATE = rootReducer(undefined, {type: 'store/opened'});
@@ -56,7 +69,10 @@ async function restoreRecord(key, record) {
 test.each(RECORDS.filter(([key]) => key !== SPACE_KEY && key !== PIN_KEY))(
   'opens the record %s whole',
   async (key, record) => {
-    expect(await restoreRecord(key, record)).toEqual(record.value);
+    const addedFields = ADDED_FIELDS_BY_PREFIX[getKeyPrefix(key)];
+    expect(await restoreRecord(key, record)).toEqual(
+      addedFields ? {...addedFields, ...record.value} : record.value,
+    );
   },
 );
 

@@ -83,7 +83,9 @@ test('a marker sits where the part was tapped and opens its comment', async ({
   await expect.poll(measureMarkerOffset).toBeLessThan(3);
 
   await marker.tap();
-  await expect(getCommentRow(page, 'Too thin.')).toContainText('1 · Bracket L');
+  await expect(
+    getButton(getCommentRow(page, 'Too thin.'), 'Show Bracket L'),
+  ).toHaveText('1Bracket L');
 });
 
 test('during a session, a comment made in Onshape appears in the open sheet', async ({

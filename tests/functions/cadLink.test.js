@@ -11,14 +11,19 @@ async function fetchLocation(url, init) {
 }
 
 /** Submits the authorization page, and returns both redirects' queries. */
-async function authorizeUser(user, form = {accountId: user.cadAccount.id}) {
-  const {authorizationUrl} = await user.callFunction('startCadLink');
+async function authorizeUser(
+  user,
+  form = {accountId: user.cadAccount.id},
+  startData = {},
+) {
+  const {authorizationUrl} = await user.callFunction('startCadLink', startData);
   const providerRedirect = await fetchLocation(authorizationUrl, {
     method: 'POST',
     body: new URLSearchParams(form),
   });
   const appRedirect = await fetchLocation(providerRedirect);
   return {
+    scope: new URL(authorizationUrl).searchParams.get('scope'),
     providerQuery: Object.fromEntries(providerRedirect.searchParams),
     appQuery: Object.fromEntries(appRedirect.searchParams),
   };
@@ -195,5 +200,35 @@ describe('refreshing', () => {
     await expect(
       user.callFunction('refreshCad', user.tokens),
     ).rejects.toMatchObject({code: 'cad/unavailable'});
+  });
+});
+
+describe('write access', () => {
+  function authorizeWrites(user, accountId = user.cadAccount.id) {
+    const {accessToken} = user.tokens;
+    return authorizeUser(user, {accountId}, {isWriteAccess: true, accessToken});
+  }
+
+  test('is not requested for a first link', async () => {
+    const {scope} = await authorizeUser(await createTestUser());
+    expect(scope).toBe('OAuth2Read OAuth2ReadPII');
+  });
+
+  test('is requested in addition to the read scopes', async () => {
+    const user = await createTestUser();
+    const {scope, appQuery} = await authorizeWrites(user);
+    expect(scope).toBe('OAuth2Read OAuth2ReadPII OAuth2Write');
+    expect(await user.callFunction('linkCad', appQuery)).toMatchObject({
+      accountName: 'Designer',
+    });
+  });
+
+  test('is refused from another CAD account of the same name', async () => {
+    const user = await createTestUser();
+    const {id} = await cadControl.createAccount({name: 'Designer'});
+    const {appQuery} = await authorizeWrites(user, id);
+    await expect(user.callFunction('linkCad', appQuery)).rejects.toMatchObject({
+      code: 'cad/account-mismatch',
+    });
   });
 });

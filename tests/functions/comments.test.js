@@ -1,52 +1,14 @@
 import {randomUUID} from 'node:crypto';
 
-import {createElementRef} from '../../dev/onshape/controlClient.js';
+import {REGISTERED_SCOPES} from '../../dev/onshape/state/grants.js';
 import {firestore} from '../../functions/admin.js';
+import {BRACKET, createReview, expectRejection} from './support/comments.js';
 import {
   cadControl,
   countCadCalls,
   createInvitedUser,
   createTestUser,
 } from './support/index.js';
-
-const BRACKET = {
-  partId: 'M8/+.Mq',
-  partName: 'Bracket L',
-  partPoint: [0, 0, 1],
-};
-
-async function createReview() {
-  const author = await createTestUser({samples: ['gearDrive']});
-  const elementRef = createElementRef(author.documents.gearDrive);
-  const {documentId} = elementRef;
-  return {
-    author,
-    documentId,
-    postComment: (fields, user = author) =>
-      user.callOperation('postComment', {
-        ...elementRef,
-        id: randomUUID(),
-        text: 'Too thin',
-        partId: null,
-        partName: null,
-        partPoint: null,
-        ...fields,
-      }),
-    listComments: async (user = author) =>
-      (await user.callOperation('listComments', {documentId})).comments,
-    listCadComments: () => cadControl.listComments(documentId),
-    injectPostFault: fault =>
-      cadControl.injectFault(author.cadAccount.id, {
-        method: 'POST',
-        count: 1,
-        ...fault,
-      }),
-  };
-}
-
-function expectRejection(promise, code) {
-  return expect(promise).rejects.toMatchObject({code});
-}
 
 describe('postComment', () => {
   test('names the attached part in the CAD comment', async () => {
@@ -91,6 +53,45 @@ describe('postComment', () => {
     const {postComment, listCadComments} = await createReview();
     await postComment({elementId: 'e'.repeat(24)});
     expect(await listCadComments()).toMatchObject([{elementId: null}]);
+  });
+
+  test('edits the comment whose response was lost', async () => {
+    const {postComment, listCadComments, injectPostFault} = await createReview({
+      scopes: REGISTERED_SCOPES,
+    });
+    const id = randomUUID();
+    await injectPostFault({dropReply: true});
+    await expectRejection(postComment({id}), 'cad/unavailable');
+    await postComment({id, text: 'Too thick'});
+    expect(await listCadComments()).toMatchObject([{message: 'Too thick'}]);
+  });
+
+  test.each([
+    ['assembly', 'M8/+.Mq'],
+    ['partStudio', null],
+  ])(
+    'in an element of kind %s, sends the point and the occurrence %s',
+    async (elementKind, elementOccurrence) => {
+      const {postComment, listCadComments} = await createReview();
+      await postComment({...BRACKET, elementKind});
+      expect(await listCadComments()).toMatchObject([
+        {elementOccurrence, coordinates: {x: 0, y: 0, z: 1}},
+      ]);
+    },
+  );
+
+  test('keeps the element but drops the anchors after status 400', async () => {
+    const {postComment, listCadComments, injectPostFault} =
+      await createReview();
+    await injectPostFault({status: 400});
+    await postComment({...BRACKET, elementKind: 'assembly'});
+    expect(await listCadComments()).toMatchObject([
+      {
+        elementId: expect.any(String),
+        elementOccurrence: null,
+        coordinates: null,
+      },
+    ]);
   });
 
   test('posts on the version that is being viewed', async () => {
@@ -187,7 +188,7 @@ describe('listComments', () => {
     );
   });
 
-  test('lists a reply under its comment', async () => {
+  test('counts the replies of each comment', async () => {
     const {documentId, listComments} = await createReview();
     const parent = await cadControl.addComment(documentId, {message: 'First'});
     await cadControl.addComment(documentId, {message: 'Second'});
@@ -196,17 +197,17 @@ describe('listComments', () => {
       parentId: parent.id,
     });
     expect(await listComments()).toMatchObject([
-      {text: 'First', isReply: false},
-      {text: 'Re', isReply: true},
-      {text: 'Second', isReply: false},
+      {text: 'First', replyCount: 1},
+      {text: 'Second', replyCount: 0},
     ]);
   });
 
-  test('lists 1,000 comments in order with 5 CAD calls', async () => {
+  test('lists 1,000 answered comments in order with 5 CAD calls', async () => {
     const {author, documentId, listComments} = await createReview();
     const messages = Array.from({length: 1000}, (_value, index) => `#${index}`);
     for (const message of messages) {
-      await cadControl.addComment(documentId, {message});
+      const {id} = await cadControl.addComment(documentId, {message});
+      await cadControl.addComment(documentId, {message: 'Re', parentId: id});
     }
     let comments;
     const callCount = await countCadCalls(author, async () => {

@@ -3,7 +3,16 @@ import {HttpError} from '../HttpError.js';
 import {findGrantByHeader} from '../state/grants.js';
 import {getAssemblyDefinition, getExplodedViews} from './assemblies.js';
 import {getBodyDetails} from './bodyDetails.js';
-import {createComment, listComments} from './comments.js';
+import {
+  addAttachment,
+  createComment,
+  getAttachment,
+  getCommentInfo,
+  listComments,
+  reopenComment,
+  resolveComment,
+  updateComment,
+} from './comments.js';
 import {
   getCurrentMicroversion,
   getDocumentInfo,
@@ -59,6 +68,12 @@ const ROUTES = [
   ['get', `/thumbnails/${ELEMENT}/s/:size`, getElementThumbnail],
   ['get', '/comments', listComments],
   ['post', '/comments', createComment],
+  ['get', '/comments/:cid', getCommentInfo],
+  ['post', '/comments/:cid', updateComment],
+  ['post', '/comments/:cid/resolve', resolveComment],
+  ['post', '/comments/:cid/reopen', reopenComment],
+  ['post', '/comments/:cid/attachment', addAttachment],
+  ['get', '/comments/:cid/attachment/:fdid.:ext', getAttachment],
   ['post', '/webhooks', createWebhook],
   ['delete', '/webhooks/:webhookid', deleteWebhook],
 ];
@@ -77,7 +92,10 @@ export function authenticateRequest(state, request) {
  * `sessioninfo`, a token works only on its account's own host.
  */
 export function createApiRouter(state, settings, {isEnterpriseHost}) {
-  const router = express.Router().use(express.json());
+  const router = express
+    .Router()
+    .use(express.json())
+    .use(express.raw({type: 'multipart/form-data', limit: '10mb'}));
   for (const [method, routePath, handleCall] of ROUTES) {
     router[method](routePath, (request, response) => {
       const account = authenticateRequest(state, request);
@@ -88,9 +106,10 @@ export function createApiRouter(state, settings, {isEnterpriseHost}) {
         throw new HttpError(401, 'The token belongs to another host.');
       }
       const {path, params, query, body, headers} = request;
+      const {scopes} = findGrantByHeader(state, headers.authorization);
       const call = {state, settings, account, params, query, body, headers};
       return serveCall({account, path, request, response}, fault =>
-        handleCall({...call, fault}),
+        handleCall({...call, scopes, fault}),
       );
     });
   }

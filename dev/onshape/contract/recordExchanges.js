@@ -13,7 +13,10 @@ export async function recordExchanges(apiUrl, runCalls) {
         method,
         path: url.slice(apiUrl.length),
         queryEntries: [...searchParams],
-        requestJson: options.body && JSON.parse(options.body),
+        requestJson:
+          typeof options.body === 'string'
+            ? JSON.parse(options.body)
+            : undefined,
         status: response.status,
         responseJson: isJson ? await response.clone().json() : undefined,
       });

@@ -3,7 +3,9 @@ import {readdir} from 'node:fs/promises';
 import {createOnshapeClient} from '../../../functions/cad/onshape/createOnshapeClient.js';
 import {getSubscriptionReference} from '../../../functions/cad/webhooks/subscriptions.js';
 import {readManifest} from '../../../functions/shared/manifestFormat.js';
+import {createPictureBase64} from '../__fixtures__/createPictureBase64.js';
 import {createCadControl, createElementRef} from '../controlClient.js';
+import {REGISTERED_SCOPES} from '../state/grants.js';
 import {listStudioRequests} from './listStudioRequests.js';
 
 const OPERATIONS_DIRECTORY = new URL(
@@ -62,19 +64,31 @@ async function exchangeComments({runOperation, control, documents, accountId}) {
     ...createElementRef(documents.gearDrive),
     id: randomUUID(),
     text: 'Can this go to 10 mm plate?',
-    partId: null,
-    partName: null,
-    partPoint: null,
+    elementKind: 'assembly',
+    partId: 'M1.M2',
+    partName: 'Bracket L',
+    partPoint: [0, 0, 0.01],
   };
   await control.injectFault(accountId, {dropReply: true, count: 1});
   const {cadCommentId} = await runOperation('postComment', comment).catch(() =>
     runOperation('postComment', comment),
   );
-  await runOperation('postComment', {...comment, id: randomUUID()});
-  await control.addComment(comment.documentId, {
-    message: 'Yes.',
-    parentId: cadCommentId,
+  const thread = {...comment, threadId: cadCommentId};
+  await runOperation('postComment', {...comment, text: 'Can this go to 12?'});
+  await runOperation('postComment', {...thread, id: randomUUID()});
+  for (const isResolved of [true, false]) {
+    await runOperation('setThreadResolution', {
+      ...thread,
+      id: randomUUID(),
+      isResolved,
+    });
+  }
+  const {attachment} = await runOperation('attachCommentPicture', {
+    ...comment,
+    pictureBase64: createPictureBase64(),
   });
+  await runOperation('getCommentPicture', {cadCommentId, attachment});
+  await runOperation('listReplies', {...comment, cadThreadId: cadCommentId});
   await runOperation('listComments', comment);
 }
 
@@ -107,7 +121,8 @@ export async function runProductionCalls(server) {
   const onshape = createOnshapeClient({
     apiUrl: server.apiUrl,
     trustedOrigins: [server.exportUrl],
-    accessToken: (await control.issueTokens(accountId)).accessToken,
+    accessToken: (await control.issueTokens(accountId, REGISTERED_SCOPES))
+      .accessToken,
   });
   const operationNames = new Set();
 

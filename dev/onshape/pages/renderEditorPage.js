@@ -1,3 +1,4 @@
+import {COMMENT_STATES} from '../state/comments.js';
 import {escapeHtml, renderPage} from './renderPage.js';
 
 function renderParameter(document, name, {label, min, max}) {
@@ -10,9 +11,16 @@ function renderParameter(document, name, {label, min, max}) {
   </form>`;
 }
 
-function renderComment({authorName, message, createdAt, parentId}) {
+function renderComment(comment) {
+  const {authorName, message, createdAt, parentId, attachment, state} = comment;
   const time = new Date(createdAt).toLocaleString();
-  const detail = parentId ? `replied ${time}` : time;
+  const detail = [
+    parentId ? `replied ${time}` : time,
+    attachment && 'with a picture',
+    state === COMMENT_STATES.resolved && 'resolved',
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return `<p class="comment"><b>${escapeHtml(authorName)}</b> <small>${detail}</small>\n${escapeHtml(message)}</p>`;
 }
 

@@ -19,6 +19,7 @@ export function createAccount(
     fillerDocumentCount = 0,
     isEnterprise = false,
     omitsWebhookData = false,
+    needsWriteScopeToComment = false,
   },
 ) {
   const unknownKey = samples.find(key => !Object.hasOwn(SAMPLES, key));
@@ -33,6 +34,7 @@ export function createAccount(
     name: name ?? `User ${id}`,
     isEnterprise,
     omitsWebhookData,
+    needsWriteScopeToComment,
     latency: parseLatency(),
     faults: [],
     calls: [],

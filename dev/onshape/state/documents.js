@@ -35,6 +35,7 @@ export function createDocument(state, {owner, key, design}) {
     permissions: new Map([[owner.id, OWNER_PERMISSIONS]]),
     microversions: new Map(),
     comments: [],
+    commentEvents: [],
   };
   const defaultValues = Object.fromEntries(
     Object.entries(parameters).map(([name, {value}]) => [name, value]),

@@ -2,11 +2,14 @@ import {createSecret} from '../ids.js';
 
 const CODE_LIFETIME_MS = 60_000;
 export const ACCESS_TOKEN_LIFETIME_SECONDS = 3600;
+export const WRITE_SCOPE = 'OAuth2Write';
+const READ_SCOPES = ['OAuth2Read', 'OAuth2ReadPII'];
+export const REGISTERED_SCOPES = [...READ_SCOPES, WRITE_SCOPE];
 
-export function issueCode(state, {account, redirectUri}) {
+export function issueCode(state, {account, redirectUri, scopes}) {
   const code = createSecret();
   const expiresAt = Date.now() + CODE_LIFETIME_MS;
-  state.authorizationCodes.set(code, {account, redirectUri, expiresAt});
+  state.authorizationCodes.set(code, {account, redirectUri, scopes, expiresAt});
   return code;
 }
 
@@ -19,8 +22,8 @@ export function rotateTokens(grant) {
   });
 }
 
-export function createGrant(state, account) {
-  const grant = rotateTokens({account});
+export function createGrant(state, account, scopes) {
+  const grant = rotateTokens({account, scopes: scopes ?? READ_SCOPES});
   state.grants.add(grant);
   return grant;
 }

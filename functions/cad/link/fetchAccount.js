@@ -61,3 +61,12 @@ export async function fetchAccount(accessToken) {
     return {accountName: null, cadOrigin: null};
   }
 }
+
+/** Returns a key that is equal for two tokens of one user in one enterprise. */
+export async function fetchAccountKey(accessToken) {
+  const body = await connectOnshape({accessToken}).getJson(
+    '/users/sessioninfo',
+  );
+  const {cadOrigin} = parseSessionInfo(body);
+  return `${body.id}@${cadOrigin}`;
+}

@@ -19,7 +19,8 @@ async function createAppQuery({state, code, error, error_description}) {
       message: String(message).slice(0, MAX_MESSAGE_LENGTH),
     };
   }
-  const grant = await encryptLinkToken('grant', {userId: claims.userId, code});
+  const {userId, accountKey} = claims;
+  const grant = await encryptLinkToken('grant', {userId, accountKey, code});
   return {grant};
 }
 

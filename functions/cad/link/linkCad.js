@@ -2,12 +2,22 @@ import {z} from 'zod';
 import {parseRequest} from '../../parseRequest.js';
 import {AppError} from '../../shared/AppError.js';
 import {tokenSchema} from '../../shared/cadSchemas.js';
-import {fetchAccount} from './fetchAccount.js';
+import {fetchAccount, fetchAccountKey} from './fetchAccount.js';
 import {getRedirectUri} from './getRedirectUri.js';
 import {decryptLinkToken} from './linkTokens.js';
 import {requestTokens} from './requestTokens.js';
 
 const requestSchema = z.object({grant: tokenSchema});
+
+/** Unsent comments and cached documents must not pass to another CAD account. */
+async function assertSameAccount(accessToken, expectedKey) {
+  if ((await fetchAccountKey(accessToken)) !== expectedKey) {
+    throw new AppError(
+      'cad/account-mismatch',
+      'The CAD account that granted the write scope is not the linked one.',
+    );
+  }
+}
 
 /** Exchanges the `grant` from forwardCadRedirect for the caller's CAD tokens. */
 export async function linkCad({userId, data}) {
@@ -27,5 +37,8 @@ export async function linkCad({userId, data}) {
     },
     'cad/link-failed',
   );
+  if (claims.accountKey) {
+    await assertSameAccount(tokens.accessToken, claims.accountKey);
+  }
   return {...tokens, ...(await fetchAccount(tokens.accessToken))};
 }

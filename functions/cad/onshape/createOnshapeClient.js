@@ -62,11 +62,11 @@ export function createOnshapeClient({apiUrl, trustedOrigins, accessToken}) {
     return fetchBytes(new URL(location, url), options, redirectCount + 1);
   }
 
-  async function fetchJson(method, url, body) {
+  async function fetchJson(method, url, {body, headers} = {}) {
     const bytes = await fetchBytes(url, {
       method,
-      headers: {Accept: JSON_TYPE, ...(body && {'Content-Type': JSON_TYPE})},
-      body: JSON.stringify(body),
+      headers: {Accept: JSON_TYPE, ...headers},
+      body,
       timeoutMs: JSON_TIMEOUT_MS,
       maxBytes: DEFAULT_MAX_BYTES,
     });
@@ -108,7 +108,12 @@ export function createOnshapeClient({apiUrl, trustedOrigins, accessToken}) {
   return {
     getJson,
     postJson: (path, body, query) =>
-      fetchJson('POST', createUrl(apiUrl, path, query), body),
+      fetchJson('POST', createUrl(apiUrl, path, query), {
+        body: JSON.stringify(body),
+        headers: {'Content-Type': JSON_TYPE},
+      }),
+    postForm: (path, formData) =>
+      fetchJson('POST', createUrl(apiUrl, path), {body: formData}),
     deleteResource: path => fetchJson('DELETE', createUrl(apiUrl, path)),
     getBytes,
   };

@@ -1,35 +1,56 @@
-import {createCadComment} from '../../comments/cadComments.js';
+import {fetchCadComment} from '../../comments/cadComments.js';
+import {
+  createCadComment,
+  updateCadMessage,
+} from '../../comments/cadCommentWrites.js';
 import {formatCadMessage, hashCadMessage} from '../../comments/cadMessage.js';
-import {finishAttempt, startAttempt} from '../../comments/deliveryRecords.js';
+import {
+  finishAttempt,
+  readCadThreadId,
+  startAttempt,
+} from '../../comments/deliveryRecords.js';
 import {fetchCommentsWithRecords} from '../../comments/fetchCommentsWithRecords.js';
 import {notifyCommentPosted} from '../../sessions/notifyCommentPosted.js';
 
 export {newCommentSchema as parametersSchema} from '../../shared/commentSchemas.js';
 
-/** Returns the CAD id of `comment` if an attempt arrived and lost its reply. */
-async function findEarlierDelivery({onshape, userId, comment}) {
-  const {id, documentId} = comment;
-  const comments = await fetchCommentsWithRecords({
-    onshape,
-    userId,
-    documentId,
-  });
-  return comments.find(({record}) => record?.id === id)?.id ?? null;
+/** Throws `comment/deleted` for a deleted thread, where a reply would be invisible. */
+async function fetchCadThreadId(context, threadId) {
+  const cadThreadId = await readCadThreadId(context, threadId);
+  return (await fetchCadComment(context, cadThreadId)).id;
 }
 
-async function deliverComment({onshape, userId, comment}) {
+/** Returns the CAD id of `comment` if an attempt arrived and lost its response. */
+async function findEarlierDelivery(context, {comment, cadThreadId}) {
+  const comments = await fetchCommentsWithRecords(context, cadThreadId);
+  return comments.find(({record}) => record?.id === comment.id)?.id ?? null;
+}
+
+async function applyEdit(context, cadCommentId, {message, messageHash}) {
+  const cadComment = await fetchCadComment(context, cadCommentId);
+  if (hashCadMessage(cadComment.message) !== messageHash) {
+    await updateCadMessage(context, cadCommentId, message);
+  }
+}
+
+async function deliverComment(context, comment, cadThreadId) {
   const message = formatCadMessage(comment);
   const messageHash = hashCadMessage(message);
-  const attempt = await startAttempt({userId, comment, messageHash});
-  if (attempt.cadCommentId) {
-    return attempt.cadCommentId;
+  const delivery = {comment, cadThreadId, message, messageHash};
+  const attempt = await startAttempt(context, delivery);
+  let {cadCommentId} = attempt;
+  if (attempt.isComplete) {
+    return cadCommentId;
   }
-  let cadCommentId = null;
   try {
     if (attempt.isRetry) {
-      cadCommentId = await findEarlierDelivery({onshape, userId, comment});
+      cadCommentId ??= await findEarlierDelivery(context, delivery);
     }
-    cadCommentId ??= await createCadComment(onshape, comment, message);
+    if (!cadCommentId) {
+      cadCommentId = await createCadComment(context, delivery);
+    } else if (attempt.isEdited) {
+      await applyEdit(context, cadCommentId, delivery);
+    }
     return cadCommentId;
   } finally {
     await finishAttempt(comment.id, cadCommentId);
@@ -37,11 +58,14 @@ async function deliverComment({onshape, userId, comment}) {
 }
 
 /**
- * Posts a comment to its CAD document and returns `{cadCommentId}`. Repeating
- * the call with the same `id` after any failure does not post it again.
+ * Posts a comment or a reply and returns `{cadCommentId, cadThreadId}`. Repeating the
+ * call with the same `id` does not post it again; a different `text` edits it.
  */
 export async function postComment({onshape, userId, parameters: comment}) {
-  const cadCommentId = await deliverComment({onshape, userId, comment});
-  await notifyCommentPosted(comment.documentId);
-  return {cadCommentId};
+  const {documentId, threadId} = comment;
+  const context = {onshape, userId, documentId};
+  const cadThreadId = threadId && (await fetchCadThreadId(context, threadId));
+  const cadCommentId = await deliverComment(context, comment, cadThreadId);
+  await notifyCommentPosted(documentId);
+  return {cadCommentId, cadThreadId};
 }

@@ -95,11 +95,16 @@ export class QueryableScene extends OnDemandScene {
     return nearestHit;
   }
 
-  /** A null `partPoint` gives the centre. Returns null for a hidden or missing part. */
+  /**
+   * A null `partPoint` gives the centre, and a subassembly's id selects its first visible
+   * part. Returns null for a hidden or missing part.
+   */
   getPartWorldPoint({modelId, partId, partPoint}, target = new Vector3()) {
     const node = this.getPlacedNode(modelId);
-    const partIndex = node?.partTree.getPartIndex(partId) ?? -1;
-    if (partIndex < 0 || node.batchedModel.isPartHidden(partIndex)) {
+    const partIndex = node?.partTree
+      .getPartIndices(partId)
+      .find(index => !node.batchedModel.isPartHidden(index));
+    if (partIndex === undefined) {
       return null;
     }
     if (partPoint) {

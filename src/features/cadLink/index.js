@@ -1,2 +1,6 @@
 export {useCadLink} from './hooks/useCadLink';
+export {
+  useWriteAccessRedirect,
+  useWriteAccessRequest,
+} from './hooks/writeAccess';
 export {LinkCadScreen} from './screens/LinkCadScreen';

@@ -1,27 +1,13 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
-import {newCommentSchema} from 'dryfit-functions/shared/commentSchemas';
-import {z} from 'zod';
+import {isEqual} from 'es-toolkit';
 
-const outboxEntrySchema = newCommentSchema.extend({
-  authorId: z.string(),
-  authorName: z.string().nullable(),
-  createdAt: z.number(),
-  // Orders the outbox even if the phone's clock changes.
-  sequenceNumber: z.number(),
-  syncState: z.enum(['pending', 'failed']),
-  attemptCount: z.number(),
-  errorCode: z.string().nullable(),
-});
-
-export const commentsCollections = [
-  {field: 'outbox', schema: outboxEntrySchema},
-  {field: 'drafts', schema: z.object({text: z.string()})},
-];
+import {EMPTY_DRAFT} from './storedRecords';
+import {isInThread} from './threadIds';
 
 const UNATTEMPTED = {syncState: 'pending', attemptCount: 0, errorCode: null};
 
 const initialState = {
-  // By comment id.
+  // Comments, pictures and resolutions, by id.
   outbox: {},
   // By document id.
   drafts: {},
@@ -30,21 +16,78 @@ const initialState = {
   focusedCommentId: null,
 };
 
-function getDraftText({drafts}, documentId) {
-  return drafts[documentId]?.text ?? '';
+export function needsWriteAccess(entry) {
+  return entry.errorCode === 'cad/write-access-required';
 }
 
-function setDraftText({drafts}, documentId, text) {
-  if (text === '') {
-    delete drafts[documentId];
+function getDraft({drafts}, documentId) {
+  return drafts[documentId] ?? EMPTY_DRAFT;
+}
+
+function updateDraft(state, documentId, changes) {
+  const draft = {...getDraft(state, documentId), ...changes};
+  if (isEqual(draft, EMPTY_DRAFT)) {
+    delete state.drafts[documentId];
   } else {
-    drafts[documentId] = {text};
+    state.drafts[documentId] = draft;
   }
 }
 
-function retryIfFailed({outbox}, commentId) {
-  if (outbox[commentId]?.syncState === 'failed') {
-    Object.assign(outbox[commentId], UNATTEMPTED);
+function appendEntry({outbox}, entry) {
+  const usedNumbers = Object.values(outbox).map(
+    ({sequenceNumber}) => sequenceNumber,
+  );
+  const sequenceNumber = Math.max(0, ...usedNumbers) + 1;
+  outbox[entry.id] = {...entry, ...UNATTEMPTED, sequenceNumber};
+}
+
+/** Leaves out an entry that the composer is editing, whose text is not final. */
+function listFailedEntries({outbox}) {
+  return Object.values(outbox).filter(
+    ({syncState, editDraftText = null}) =>
+      syncState === 'failed' && editDraftText === null,
+  );
+}
+
+function listResolutionEntries({outbox}) {
+  return Object.values(outbox).filter(({type}) => type === 'resolution');
+}
+
+/** A retry of a failed resolution would undo a later one of the same thread. */
+function removeSupersededResolutions(state) {
+  const entries = listResolutionEntries(state);
+  for (const {id, threadId, sequenceNumber, syncState} of entries) {
+    const isSuperseded = entries.some(
+      other =>
+        other.threadId === threadId && other.sequenceNumber > sequenceNumber,
+    );
+    if (syncState === 'failed' && isSuperseded) {
+      delete state.outbox[id];
+    }
+  }
+}
+
+/** Later entries use Onshape's id, and all entries of a thread must use the same. */
+function assignCadThreadId({outbox}, {id, cadCommentId}) {
+  for (const entry of Object.values(outbox)) {
+    if (entry.threadId === id) {
+      entry.threadId = cadCommentId;
+    }
+  }
+}
+
+/** Whether `comment`, from a listing, shows that `entry` has taken effect. */
+function isConfirmedBy(entry, comment) {
+  switch (entry.type) {
+    case 'resolution':
+      return (
+        isInThread(entry, comment) &&
+        entry.isResolved === Boolean(comment.resolution)
+      );
+    case 'picture':
+      return entry.id === comment.id && Boolean(comment.attachment);
+    default:
+      return entry.id === comment.id && !entry.isEdited;
   }
 }
 
@@ -52,25 +95,23 @@ const commentsSlice = createSlice({
   name: 'comments',
   initialState,
   reducers: {
-    draftChanged(state, {payload: {documentId, text}}) {
-      setDraftText(state, documentId, text);
+    /** Takes `documentId` and any of `text`, `threadId` and `picturePath`. */
+    draftChanged(state, {payload: {documentId, ...changes}}) {
+      updateDraft(state, documentId, changes);
     },
 
-    submitStarted(state, {payload: comment}) {
-      const usedNumbers = Object.values(state.outbox).map(
-        entry => entry.sequenceNumber,
-      );
-      const sequenceNumber = Math.max(0, ...usedNumbers) + 1;
-      state.outbox[comment.id] = {...comment, ...UNATTEMPTED, sequenceNumber};
-      state.submittingId = comment.id;
+    submitStarted(state, {payload: entry}) {
+      appendEntry(state, entry);
+      state.submittingId = entry.id;
     },
 
     submitSucceeded(state, {payload: {documentId, draftText}}) {
       // What was typed during the write stays in the draft.
-      const text = getDraftText(state, documentId);
-      if (text.startsWith(draftText)) {
-        setDraftText(state, documentId, text.slice(draftText.length));
-      }
+      const {text} = getDraft(state, documentId);
+      updateDraft(state, documentId, {
+        ...EMPTY_DRAFT,
+        text: text.startsWith(draftText) ? text.slice(draftText.length) : text,
+      });
       state.submittingId = null;
     },
 
@@ -79,34 +120,96 @@ const commentsSlice = createSlice({
       state.submittingId = null;
     },
 
+    resolutionQueued(state, {payload: entry}) {
+      appendEntry(state, entry);
+      removeSupersededResolutions(state);
+    },
+
     attemptFailed(state, {payload: {id, errorCode, isFinal}}) {
       const entry = state.outbox[id];
       if (entry) {
         entry.attemptCount += 1;
         entry.errorCode = errorCode;
         entry.syncState = isFinal ? 'failed' : 'pending';
+        removeSupersededResolutions(state);
       }
     },
 
-    commentRetried(state, {payload: commentId}) {
-      retryIfFailed(state, commentId);
+    /** The entry stays, in its position, if it has a picture to upload. */
+    textDelivered(state, {payload: {id, cadCommentId, cadThreadId}}) {
+      const entry = state.outbox[id];
+      assignCadThreadId(state, {id, cadCommentId});
+      if (entry?.picturePath) {
+        const cadIds = {cadCommentId, threadId: cadThreadId};
+        Object.assign(entry, UNATTEMPTED, cadIds, {type: 'picture'});
+      } else {
+        delete state.outbox[id];
+      }
     },
 
-    /** A failed comment that Onshape lists did arrive; a retry confirms it. */
-    commentsListed(state, {payload: commentIds}) {
-      commentIds.forEach(commentId => retryIfFailed(state, commentId));
+    entriesRemoved(state, {payload: entryIds}) {
+      entryIds.forEach(id => delete state.outbox[id]);
     },
 
-    commentDequeued(state, {payload: commentId}) {
-      delete state.outbox[commentId];
+    entryRetried(state, {payload: entryId}) {
+      const entry = state.outbox[entryId];
+      if (entry) {
+        Object.assign(entry, UNATTEMPTED, {editDraftText: null});
+      }
     },
 
-    commentMovedToDraft(state, {payload: commentId}) {
-      const entry = state.outbox[commentId];
-      if (entry?.syncState === 'failed') {
-        const texts = [entry.text, getDraftText(state, entry.documentId)];
-        setDraftText(state, entry.documentId, texts.filter(Boolean).join('\n'));
-        delete state.outbox[commentId];
+    writeAccessGranted(state) {
+      listFailedEntries(state)
+        .filter(needsWriteAccess)
+        .forEach(entry => Object.assign(entry, UNATTEMPTED));
+    },
+
+    /** A failed entry may have arrived, with only its response lost. */
+    commentsListed(state, {payload: comments}) {
+      for (const entry of listFailedEntries(state)) {
+        if (!comments.some(comment => isConfirmedBy(entry, comment))) {
+          continue;
+        }
+        if (entry.type === 'comment') {
+          // The retry completes the server's delivery record.
+          Object.assign(entry, UNATTEMPTED);
+        } else {
+          delete state.outbox[entry.id];
+        }
+      }
+    },
+
+    /** Starts or continues the edit of a failed comment. A null `text` cancels it. */
+    editDraftChanged(state, {payload: {id, text}}) {
+      if (state.outbox[id]?.syncState === 'failed') {
+        state.outbox[id].editDraftText = text;
+      }
+    },
+
+    /** Keeps the id, so that a comment which did arrive is edited, not repeated. */
+    editSubmitted(state, {payload: entryId}) {
+      const entry = state.outbox[entryId];
+      if (entry?.editDraftText) {
+        Object.assign(entry, UNATTEMPTED, {
+          text: entry.editDraftText.trim(),
+          editDraftText: null,
+          isEdited: true,
+        });
+      }
+    },
+
+    /** Makes a reply whose thread is deleted the first comment of a new thread. */
+    replyDetached(state, {payload: {id, newId}}) {
+      const entry = state.outbox[id];
+      if (entry) {
+        appendEntry(state, {
+          ...entry,
+          id: newId,
+          type: 'comment',
+          threadId: null,
+          cadCommentId: null,
+        });
+        delete state.outbox[id];
       }
     },
 
@@ -120,18 +223,23 @@ export const commentsReducer = commentsSlice.reducer;
 
 export const {
   attemptFailed,
-  commentDequeued,
   commentFocused,
-  commentMovedToDraft,
-  commentRetried,
   commentsListed,
   draftChanged,
+  editDraftChanged,
+  editSubmitted,
+  entriesRemoved,
+  entryRetried,
+  replyDetached,
+  resolutionQueued,
   submitFailed,
   submitStarted,
   submitSucceeded,
+  textDelivered,
+  writeAccessGranted,
 } = commentsSlice.actions;
 
-/** Pending and failed comments of every document, in the order written. */
+/** Pending and failed entries of every document, in the order written. */
 export const selectOutbox = createSelector(
   [state => state.comments.outbox],
   outbox =>
@@ -144,5 +252,22 @@ export const selectUnsentCommentCount = state => selectOutbox(state).length;
 export const selectSubmittingId = state => state.comments.submittingId;
 export const selectFocusedCommentId = state => state.comments.focusedCommentId;
 
-export const selectDraftText = (state, documentId) =>
-  getDraftText(state.comments, documentId);
+export const selectDraft = (state, documentId) =>
+  getDraft(state.comments, documentId);
+
+/** The entry that the composer of `documentId` is editing, if any. */
+export const selectEntryInEdit = (state, documentId) =>
+  selectOutbox(state).find(
+    entry =>
+      entry.documentId === documentId &&
+      entry.type === 'comment' &&
+      entry.editDraftText !== null,
+  );
+
+/** Whether `entry` is in a thread whose first comment has failed. */
+export function isBlockedByThread(entry, outbox) {
+  return outbox.some(
+    ({id, type, syncState}) =>
+      id === entry.threadId && type === 'comment' && syncState === 'failed',
+  );
+}

@@ -80,6 +80,7 @@ export function createCadClient({userId, callFunction, secureStorage}) {
   return {
     callOperation,
     callWithToken,
+    clearRateLimit: operation => rateLimitsByOperation.delete(operation),
     getLink: tokenStore.getLink,
     removeLink: tokenStore.removeLink,
     restoreLink: tokenStore.restoreLink,
@@ -87,6 +88,14 @@ export function createCadClient({userId, callFunction, secureStorage}) {
 
     async requestAuthorizationUrl() {
       const {authorizationUrl} = await callFunction('startCadLink', {});
+      return authorizationUrl;
+    },
+
+    /** The URL requests the write scope too, which only the linked account can grant. */
+    async requestWriteAuthorizationUrl() {
+      const {authorizationUrl} = await callWithToken('startCadLink', {
+        isWriteAccess: true,
+      });
       return authorizationUrl;
     },
 

@@ -68,9 +68,9 @@ export function signIn(page, user) {
   );
 }
 
-export async function storeCadLink(page, user, cadAccount) {
+export async function storeCadLink(page, user, cadAccount, scopes) {
   const link = {
-    ...(await cadControl.issueTokens(cadAccount.id)),
+    ...(await cadControl.issueTokens(cadAccount.id, scopes)),
     schemaVersion: 1,
     status: 'linked',
     accountName: cadAccount.name,
@@ -113,6 +113,7 @@ export const test = baseTest.extend({
         name = 'Designer',
         samples = [],
         isLinked = true,
+        scopes,
         ...options
       } = {}) => {
         const [page, user, cadAccount] = await Promise.all([
@@ -121,7 +122,7 @@ export const test = baseTest.extend({
           cadControl.createAccount({name, samples, ...options}),
         ]);
         if (isLinked) {
-          await storeCadLink(page, user, cadAccount);
+          await storeCadLink(page, user, cadAccount, scopes);
         }
         await signIn(page, user);
         const title = isLinked ? 'Documents' : 'Link your Onshape account';

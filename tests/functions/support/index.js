@@ -39,14 +39,18 @@ async function fetchIdToken({email, password}) {
 }
 
 /** Creates a signed-in user who has linked a new CAD account of their own. */
-export async function createTestUser({name = 'Designer', ...cadOptions} = {}) {
+export async function createTestUser({
+  name = 'Designer',
+  scopes,
+  ...cadOptions
+} = {}) {
   const [login, cadAccount] = await Promise.all([
     createLogin({displayName: name, email: `${randomUUID()}@example.com`}),
     cadControl.createAccount({name, ...cadOptions}),
   ]);
   const [idToken, tokens] = await Promise.all([
     fetchIdToken(login),
-    cadControl.issueTokens(cadAccount.id),
+    cadControl.issueTokens(cadAccount.id, scopes),
   ]);
   const {accessToken} = tokens;
   const callWithToken = (functionName, data) =>

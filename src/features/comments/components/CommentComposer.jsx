@@ -1,111 +1,109 @@
-import {
-  commentTextSchema,
-  MAX_COMMENT_LENGTH,
-} from 'dryfit-functions/shared/commentSchemas';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {AppText, IconButton, TextField, Toggle} from '../../../components';
-import {getErrorMessage} from '../../../errors';
-import {createThemedStyles, spacing} from '../../../theme';
-import {draftChanged, selectDraftText} from '../commentsSlice';
+import {IconButton, Toggle, useConfirm} from '../../../components';
+import {draftChanged, selectDraft} from '../commentsSlice';
 import {useSelectedPart} from '../hooks/useSelectedPart';
 import {submitDraft} from '../outbox/submitDraft';
+import {isInThread} from '../threadIds';
+import {CommentPicture} from './CommentPicture';
+import {ComposerLayout} from './ComposerLayout';
 
-const MAX_VISIBLE_LINE_COUNT = 4;
-const COUNT_FORMAT = new Intl.NumberFormat('en');
+const REMOVE_PICTURE_CONFIRMATION = {
+  title: 'Remove this picture?',
+  message: 'It is deleted. Your text stays.',
+  confirmTitle: 'Remove',
+  isDestructive: true,
+};
 
-export function CommentComposer({elementRef}) {
-  const styles = useStyles();
+/** Writes the document's draft: a new thread, or a reply in one of `threads`. */
+export function CommentComposer({
+  elementRef,
+  threads,
+  inputRef,
+  onThreadStart,
+}) {
   const dispatch = useDispatch();
+  const requestConfirmation = useConfirm();
   const {documentId} = elementRef;
-  const draftText = useSelector(state => selectDraftText(state, documentId));
+  const draft = useSelector(state => selectDraft(state, documentId));
   const selectedPart = useSelectedPart();
   const [isAttaching, setIsAttaching] = useState(true);
-  const [submitError, setSubmitError] = useState(null);
 
-  const attachment = isAttaching ? selectedPart : null;
-  const characterCount = draftText.trim().length;
-  const isTooLong = characterCount > MAX_COMMENT_LENGTH;
-  const textError =
-    commentTextSchema.safeParse(draftText).error?.issues[0].message;
+  // If its thread is deleted or discarded, the draft starts a new one.
+  const thread = threads.find(candidate => isInThread(draft, candidate));
+  const attachedPart = isAttaching && !thread ? selectedPart : null;
+  const changeDraft = changes =>
+    dispatch(draftChanged({documentId, ...changes}));
 
-  function handleTextChange(text) {
-    setSubmitError(null);
-    dispatch(draftChanged({documentId, text}));
+  function sendDraft() {
+    if (!thread) {
+      onThreadStart();
+    }
+    return dispatch(submitDraft({elementRef, attachedPart, thread}));
   }
 
-  function handleSend() {
-    setSubmitError(textError);
-    if (!textError) {
-      dispatch(submitDraft({elementRef, attachment})).catch(error =>
-        setSubmitError(getErrorMessage(error)),
-      );
+  async function removePicture() {
+    if (await requestConfirmation(REMOVE_PICTURE_CONFIRMATION)) {
+      changeDraft({picturePath: null});
     }
   }
 
+  const contextProps = thread
+    ? {
+        title: `Reply to ${thread.authorName ?? 'Onshape user'}`,
+        detail: thread.text,
+        placeholder: 'Add a reply',
+        control: (
+          <IconButton
+            icon="close"
+            label="Cancel reply"
+            color="secondaryLabel"
+            onPress={() => changeDraft({threadId: null})}
+          />
+        ),
+      }
+    : {
+        title: 'Attach selected part',
+        detail: selectedPart?.partName ?? 'None selected',
+        control: (
+          <Toggle
+            label="Attach selected part"
+            value={attachedPart !== null}
+            disabled={selectedPart === null}
+            onValueChange={setIsAttaching}
+          />
+        ),
+      };
+  const pictureProps = draft.picturePath && {
+    leading: (
+      <CommentPicture
+        documentId={documentId}
+        comment={draft}
+        style={styles.picture}
+      />
+    ),
+    trailing: (
+      <IconButton
+        icon="image-remove-outline"
+        label="Remove picture"
+        color="secondaryLabel"
+        onPress={removePicture}
+      />
+    ),
+  };
+
   return (
-    <View style={styles.composer}>
-      <View style={styles.attachRow}>
-        <AppText numberOfLines={1} style={styles.fill}>
-          Attach selected part
-          <AppText variant="secondary" color="secondaryLabel">
-            {` · ${selectedPart?.partName ?? 'None selected'}`}
-          </AppText>
-        </AppText>
-        <Toggle
-          label="Attach selected part"
-          value={attachment !== null}
-          disabled={selectedPart === null}
-          onValueChange={setIsAttaching}
-        />
-      </View>
-      <View style={styles.inputRow}>
-        <TextField
-          label="Comment"
-          placeholder="Add a comment"
-          multiline
-          rows={draftText === '' ? 1 : MAX_VISIBLE_LINE_COUNT}
-          value={draftText}
-          error={isTooLong ? textError : submitError}
-          onChangeText={handleTextChange}
-          style={styles.fill}
-          inputStyle={styles.input}
-        />
-        <IconButton
-          icon="arrow-up"
-          label="Send comment"
-          variant="primary"
-          onPress={handleSend}
-          style={styles.sendButton}
-        />
-      </View>
-      {characterCount > 0 && (
-        <AppText
-          variant="label"
-          color={isTooLong ? 'error' : 'secondaryLabel'}
-          style={styles.counter}>
-          {[characterCount, MAX_COMMENT_LENGTH]
-            .map(count => COUNT_FORMAT.format(count))
-            .join(' / ')}
-        </AppText>
-      )}
-    </View>
+    <ComposerLayout
+      ref={inputRef}
+      text={draft.text}
+      onTextChange={text => changeDraft({text})}
+      onSend={sendDraft}
+      {...contextProps}
+      {...pictureProps}
+    />
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  composer: {
-    marginHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.divider,
-  },
-  attachRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  inputRow: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
-  fill: {flex: 1},
-  input: {maxHeight: 108},
-  sendButton: {marginTop: 3},
-  counter: {marginTop: spacing.xs, marginLeft: spacing.xs},
-}));
+const styles = StyleSheet.create({picture: {width: 50, height: 50}});

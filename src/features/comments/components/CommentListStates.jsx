@@ -13,6 +13,19 @@ import {radii, spacing} from '../../../theme';
 
 const SKELETON_TEXT_WIDTHS = ['85%', '55%', '70%'];
 
+const EMPTY_LIST_STATES = {
+  open: {
+    icon: 'check-circle-outline',
+    title: 'No open comments',
+    message: 'Everything here is resolved.',
+  },
+  resolved: {
+    icon: 'comment-check-outline',
+    title: 'No resolved comments',
+    message: 'Resolve a comment once it’s settled.',
+  },
+};
+
 /** Shows why the listed comments may be out of date. */
 export function CommentListBanner({query}) {
   const isOnline = useIsOnline();
@@ -35,11 +48,17 @@ export function CommentListBanner({query}) {
   ) : null;
 }
 
-/** Replaces the list while there are no comments to show. */
-export function EmptyCommentList({query}) {
+/** Replaces an empty list. `emptyListName` is null if the other list is empty too. */
+export function EmptyCommentList({query, emptyListName, refreshControl}) {
   return (
-    <ScrollArea contentContainerStyle={styles.emptyContent}>
-      <EmptyContent query={query} />
+    <ScrollArea
+      contentContainerStyle={styles.emptyContent}
+      refreshControl={refreshControl}>
+      {emptyListName ? (
+        <EmptyState isCompact {...EMPTY_LIST_STATES[emptyListName]} />
+      ) : (
+        <EmptyContent query={query} />
+      )}
     </ScrollArea>
   );
 }

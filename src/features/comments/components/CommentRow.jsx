@@ -1,16 +1,17 @@
 import {PARTICIPANT_COLORS} from 'dryfit-functions/shared/participantColors';
-import {memo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {AppText, Avatar, Icon, Touchable} from '../../../components';
-import {createThemedStyles, radii, spacing} from '../../../theme';
+import {AppText, Avatar, Touchable} from '../../../components';
+import {spacing} from '../../../theme';
+import {useCadLink} from '../../cadLink';
 import {formatCommentTime} from '../formatCommentTime';
-import {FailureActions} from './FailureActions';
+import {CommentPicture} from './CommentPicture';
+import {DeliveryNotice} from './DeliveryNotice';
+import {PartChip} from './PartChip';
 import {SyncBadge} from './SyncBadge';
 
-const AVATAR_SIZE = 32;
+const AVATAR_SIZE = 30;
 const REPLY_AVATAR_SIZE = 24;
-const TEXT_INDENT = AVATAR_SIZE + spacing.md;
 // The first colour is Avatar's default, which the user's own comments have.
 const AUTHOR_COLORS = PARTICIPANT_COLORS.slice(1);
 
@@ -22,119 +23,96 @@ function getAuthorColor(authorName) {
   return AUTHOR_COLORS[codeSum % AUTHOR_COLORS.length];
 }
 
-export const CommentRow = memo(function CommentRow({
+/**
+ * A comment or a reply, with `children` indented under it. `onPress` is for a comment
+ * with an attached part.
+ */
+export function CommentRow({
+  documentId,
   comment,
-  isOwn,
-  isFocused,
-  canEdit,
-  actions,
+  isReply = false,
+  isVisible,
+  canCompose,
+  onPress,
+  children,
 }) {
-  const styles = useStyles();
+  const isOwn = useCadLink()?.accountName === comment.authorName;
   const authorName = comment.authorName ?? 'Onshape user';
-  const hasPart = comment.partId !== null;
-  const content = (
+  const {text, outboxEntry, partName} = comment;
+  const hasPicture = Boolean(comment.picturePath ?? comment.attachment);
+  const isInEdit = typeof outboxEntry?.editDraftText === 'string';
+  const message = (
     <>
-      <Avatar
-        name={authorName}
-        color={isOwn ? undefined : getAuthorColor(authorName)}
-        size={comment.isReply ? REPLY_AVATAR_SIZE : AVATAR_SIZE}
-      />
-      <View style={styles.body}>
-        <CommentHeader comment={comment} authorName={authorName} />
-        <AppText>{comment.text}</AppText>
-        {hasPart && <PartTag comment={comment} />}
+      <View style={styles.header}>
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.author}>
+          {authorName}
+        </AppText>
+        <AppText variant="secondary" color="secondaryLabel" style={styles.time}>
+          {formatCommentTime(comment.createdAt)}
+        </AppText>
+        {(!isReply || outboxEntry) && <SyncBadge entry={outboxEntry} />}
       </View>
+      {text !== '' && <AppText>{text}</AppText>}
     </>
   );
 
   return (
-    <View
-      role="listitem"
-      style={[
-        styles.row,
-        comment.isReply && styles.reply,
-        isFocused && styles.focused,
-      ]}>
-      {hasPart ? (
-        <Touchable
-          accessibilityHint={`Selects ${comment.partName}`}
-          onPress={() => actions.showPart(comment)}
-          style={styles.content}>
-          {content}
-        </Touchable>
-      ) : (
-        <View accessible style={styles.content}>
-          {content}
-        </View>
-      )}
-      {comment.syncState === 'failed' && (
-        <FailureActions
-          comment={comment}
-          canEdit={canEdit}
-          actions={actions}
-          style={styles.failure}
-        />
-      )}
-    </View>
-  );
-});
-
-function CommentHeader({comment, authorName}) {
-  const styles = useStyles();
-  return (
-    <View style={styles.header}>
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.truncated}>
-        {authorName}
-      </AppText>
-      <AppText variant="secondary" color="secondaryLabel" style={styles.time}>
-        {formatCommentTime(comment.createdAt)}
-      </AppText>
-      <SyncBadge syncState={comment.syncState} />
+    <View style={[styles.row, isReply && styles.reply]}>
+      <Avatar
+        name={authorName}
+        color={isOwn ? undefined : getAuthorColor(authorName)}
+        size={isReply ? REPLY_AVATAR_SIZE : AVATAR_SIZE}
+      />
+      <View style={styles.body}>
+        {onPress ? (
+          <Touchable
+            accessibilityHint={`Selects ${partName}`}
+            onPress={onPress}>
+            {message}
+          </Touchable>
+        ) : (
+          <View accessible>{message}</View>
+        )}
+        {(hasPicture || onPress) && (
+          <View style={styles.attachments}>
+            {hasPicture && (
+              <CommentPicture
+                // The list reuses a row for another comment.
+                key={comment.id}
+                documentId={documentId}
+                comment={comment}
+                isVisible={isVisible}
+              />
+            )}
+            {onPress && <PartChip thread={comment} onPress={onPress} />}
+          </View>
+        )}
+        {outboxEntry && !isInEdit && (
+          <DeliveryNotice entry={outboxEntry} canEdit={canCompose} />
+        )}
+        {children}
+      </View>
     </View>
   );
 }
 
-function PartTag({comment}) {
-  const styles = useStyles();
-  return (
-    <View style={styles.partTag}>
-      <Icon name="cube-outline" size={16} color="onComment" />
-      <AppText
-        variant="secondary"
-        color="onComment"
-        numberOfLines={1}
-        style={[styles.truncated, styles.partName]}>
-        {comment.markerNumber} · {comment.partName}
-      </AppText>
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(colors => ({
-  row: {
-    marginHorizontal: spacing.sm,
-    padding: spacing.sm,
-    borderRadius: radii.field,
-  },
-  reply: {marginLeft: spacing.sm + TEXT_INDENT},
-  focused: {backgroundColor: colors.inset},
-  content: {flexDirection: 'row', gap: spacing.md},
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 10},
+  reply: {gap: spacing.sm, marginTop: spacing.sm},
   body: {flex: 1},
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  truncated: {flexShrink: 1},
-  time: {flexGrow: 1, flexShrink: 0, marginHorizontal: spacing.xs},
-  partTag: {
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
-    gap: 6,
-    maxWidth: '100%',
-    marginTop: 6,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.comment,
+    gap: spacing.xs,
+    marginBottom: 2,
   },
-  partName: {fontWeight: '600'},
-  failure: {marginLeft: TEXT_INDENT},
-}));
+  author: {flexShrink: 1},
+  time: {flexGrow: 1, flexShrink: 0, marginHorizontal: spacing.xs},
+  attachments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    marginTop: 6,
+  },
+});

@@ -1,17 +1,28 @@
-import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
+import {partition} from 'es-toolkit';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
 
-import {Banner, Sheet} from '../../../components';
+import {Banner, Chip, Sheet, useRefreshControl} from '../../../components';
 import {getErrorMessage} from '../../../errors';
-import {useDocumentDetails} from '../../../queries';
-import {spacing} from '../../../theme';
+import {refreshComments, useDocumentDetails} from '../../../queries';
+import {useServices} from '../../../services';
+import {createThemedStyles, spacing} from '../../../theme';
 import {selectActiveModel} from '../../models';
-import {useComments} from '../hooks/useComments';
+import {
+  commentFocused,
+  selectEntryInEdit,
+  selectFocusedCommentId,
+} from '../commentsSlice';
+import {useThreads} from '../hooks/useThreads';
 import {CommentComposer} from './CommentComposer';
-import {CommentList} from './CommentList';
 import {CommentListBanner, EmptyCommentList} from './CommentListStates';
+import {EditComposer} from './EditComposer';
+import {ThreadList} from './ThreadList';
 
-/** The comments of the active model's document. */
+const LIST_TITLES = {open: 'Open', resolved: 'Resolved'};
+
+/** The threads of the active model's document. */
 export function CommentsSheet({onClose}) {
   const elementRef = useSelector(state => selectActiveModel(state)?.elementRef);
   const {name, canComment} = useDocumentDetails(elementRef);
@@ -28,22 +39,86 @@ export function CommentsSheet({onClose}) {
   );
 }
 
+/** Returns `[listName, showList]`. A tap on a marker switches to the open threads. */
+function useListName(openThreads) {
+  const dispatch = useDispatch();
+  const focusedId = useSelector(selectFocusedCommentId);
+  const [listName, setListName] = useState('open');
+  if (listName !== 'open' && openThreads.some(({id}) => id === focusedId)) {
+    setListName('open');
+  }
+
+  useEffect(() => () => dispatch(commentFocused(null)), [dispatch]);
+
+  function showList(name) {
+    dispatch(commentFocused(null));
+    setListName(name);
+  }
+  return [listName, showList];
+}
+
 function DocumentComments({elementRef, canComment}) {
+  const styles = useStyles();
+  const {queryClient} = useServices();
   const {documentId} = elementRef;
-  const {comments, query} = useComments(documentId, {staleTimeMs: 0});
+  const inputRef = useRef(null);
+  const {threads, query} = useThreads(documentId, {staleTimeMs: 0});
+  const threadsByList = useMemo(() => {
+    const [open, resolved] = partition(threads, thread => !thread.resolution);
+    return {open, resolved};
+  }, [threads]);
+  const [listName, showList] = useListName(threadsByList.open);
+  const entryInEdit = useSelector(state =>
+    selectEntryInEdit(state, documentId),
+  );
+  const refreshControl = useRefreshControl(() =>
+    refreshComments(queryClient, documentId),
+  );
+
   return (
     <>
-      {comments.length > 0 ? (
+      {threads.length > 0 && (
+        <View style={styles.tabs}>
+          {Object.entries(LIST_TITLES).map(([name, title]) => (
+            <Chip
+              key={name}
+              title={`${title} ${threadsByList[name].length}`}
+              isSelected={name === listName}
+              onPress={() => showList(name)}
+              style={[styles.tab, name === listName && styles.selectedTab]}
+            />
+          ))}
+        </View>
+      )}
+      {threadsByList[listName].length > 0 ? (
         <>
           <CommentListBanner query={query} />
-          <CommentList comments={comments} canComment={canComment} />
+          <ThreadList
+            key={listName}
+            elementRef={elementRef}
+            threads={threadsByList[listName]}
+            canCompose={canComment && !entryInEdit}
+            inputRef={inputRef}
+            refreshControl={refreshControl}
+          />
         </>
       ) : (
-        <EmptyCommentList query={query} />
+        <EmptyCommentList
+          query={query}
+          emptyListName={threads.length > 0 ? listName : null}
+          refreshControl={refreshControl}
+        />
       )}
-      {canComment ? (
-        <CommentComposer elementRef={elementRef} />
-      ) : (
+      {entryInEdit && <EditComposer entry={entryInEdit} />}
+      {!entryInEdit && canComment && (
+        <CommentComposer
+          elementRef={elementRef}
+          threads={threads}
+          inputRef={inputRef}
+          onThreadStart={() => showList('open')}
+        />
+      )}
+      {!canComment && (
         <Banner
           icon="lock-outline"
           message={getErrorMessage({code: 'comment/not-permitted'})}
@@ -54,6 +129,15 @@ function DocumentComments({elementRef, canComment}) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
+  tabs: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  tab: {paddingHorizontal: spacing.lg},
+  selectedTab: {backgroundColor: colors.label},
   permissionBanner: {marginHorizontal: spacing.lg, marginVertical: spacing.sm},
-});
+}));

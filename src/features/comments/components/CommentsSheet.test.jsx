@@ -1,103 +1,18 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {AppError} from 'dryfit-functions/shared/AppError';
-import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
 
-import {renderWithProviders} from '../../../__fixtures__/testProviders';
+import {selectSelection} from '../../models';
 import {
-  createModelRegistry,
-  modelReducers,
-  openElement,
-  selectActiveModel,
-  selectionChanged,
-  selectSelection,
-} from '../../models';
-import {createTestManifest} from '../../models/__fixtures__/testManifests';
-import {createElementRef} from '../../models/__fixtures__/testStore';
-import {attemptFailed, commentsReducer, selectOutbox} from '../commentsSlice';
-import {CommentsSheet} from './CommentsSheet';
-
-const ELEMENT_REF = createElementRef('Gear drive');
-const LINK = {status: 'linked', accountName: 'Designer'};
-const BRACKET = {partId: 'M1', partName: 'Bracket L', partPoint: [0, 0, 0.05]};
-const SHEET = <CommentsSheet onClose={() => {}} />;
-
-function createSavedComment(fields) {
-  return {
-    id: 'cad-1',
-    authorName: 'Supplier',
-    text: 'We stock 10 mm.',
-    createdAt: new Date().setHours(10, 42),
-    elementId: ELEMENT_REF.elementId,
-    partId: null,
-    ...fields,
-  };
-}
-
-const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(10));
-
-async function renderSheet({
-  comments = [],
-  canComment = true,
-  documentName = 'Gear drive',
-  listComments = async () => ({comments}),
-} = {}) {
-  const operations = {
-    listComments,
-    getDocument: async () => ({name: documentName, canComment}),
-  };
-  const modelRegistry = createModelRegistry();
-  const {store, services} = renderWithProviders(SHEET, {
-    reducers: {comments: commentsReducer, ...modelReducers},
-    services: {
-      modelRegistry,
-      createUuid: () => crypto.randomUUID(),
-      cad: {
-        getLink: () => LINK,
-        subscribe: () => () => {},
-        callOperation: name => operations[name](),
-      },
-    },
-  });
-  act(() => store.dispatch(openElement(ELEMENT_REF)));
-  const modelId = selectActiveModel(store.getState()).id;
-  const manifest = createTestManifest([{id: 'M1', name: 'Bracket L'}]);
-  act(() =>
-    modelRegistry.setAssets(modelId, {partTree: createPartTree(manifest)}),
-  );
-  await flushUpdates();
-  return {
-    store,
-    getOutbox: () => selectOutbox(store.getState()),
-    revokeCommentPermission() {
-      operations.getDocument = async () => ({canComment: false});
-      services.queryClient.invalidateQueries();
-      return flushUpdates();
-    },
-    selectBracket: () =>
-      act(() => store.dispatch(selectionChanged({modelId, ...BRACKET}))),
-  };
-}
-
-const getField = () => screen.getByLabelText('Comment');
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await flushUpdates();
-}
-
-function sendComment(text) {
-  fireEvent.changeText(getField(), text);
-  return pressButton('Send comment');
-}
-
-async function renderFailedComment() {
-  const sheet = await renderSheet();
-  await sendComment('Too thin');
-  const [{id}] = sheet.getOutbox();
-  const failure = {id, errorCode: 'cad/unavailable', isFinal: true};
-  act(() => sheet.store.dispatch(attemptFailed(failure)));
-  return sheet;
-}
+  BRACKET,
+  createSavedComment,
+  flushUpdates,
+  getField,
+  pressButton,
+  renderFailedComment,
+  renderSheet,
+  sendComment,
+  SHEET,
+} from './__fixtures__/testCommentsSheet';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -110,7 +25,10 @@ describe('the list', () => {
   test('shows the author, time, state, text and part of a comment', async () => {
     await renderSheet({comments: [createSavedComment(BRACKET)]});
     expect(screen.getByRole('button', {name: /Supplier/})).toHaveTextContent(
-      /Supplier10:42.*SavedWe stock 10 mm\..*1 · Bracket L/,
+      /Supplier10:42.*SavedWe stock 10 mm\./,
+    );
+    expect(screen.getByLabelText('Show Bracket L')).toHaveTextContent(
+      '1Bracket L',
     );
   });
 
@@ -214,11 +132,31 @@ describe('a failed comment', () => {
     expect(screen.getByText('Pending')).toBeOnTheScreen();
   });
 
-  test('joins the current draft after Edit', async () => {
+  test('keeps its id through Edit and Send', async () => {
     const {getOutbox} = await renderFailedComment();
+    const [{id}] = getOutbox();
+    await pressButton('Edit');
+    expect(getField()).toHaveDisplayValue('Too thin');
+    await sendComment('Too thick');
+    expect(getOutbox()).toMatchObject([
+      {id, text: 'Too thick', syncState: 'pending'},
+    ]);
+  });
+
+  test('leaves the current draft unchanged through Edit', async () => {
+    await renderFailedComment();
     fireEvent.changeText(getField(), 'Also too short');
     await pressButton('Edit');
-    expect(getField().props.value).toBe('Too thin\nAlso too short');
+    await pressButton('Cancel editing');
+    expect(getField()).toHaveDisplayValue('Also too short');
+  });
+
+  test('is discarded together with its replies', async () => {
+    const {getOutbox} = await renderFailedComment();
+    await pressButton('Reply');
+    await sendComment('By 2 mm');
+    await pressButton('Discard');
+    await pressButton('Discard all');
     expect(getOutbox()).toEqual([]);
   });
 

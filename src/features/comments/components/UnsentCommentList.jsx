@@ -1,15 +1,22 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {AppText, Button, Card, EmptyState} from '../../../components';
-import {getErrorMessage} from '../../../errors';
+import {AppText, Card, EmptyState} from '../../../components';
+import {
+  findIndexedDocument,
+  getCachedThreads,
+  useDocumentDetails,
+} from '../../../queries';
+import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
 import {selectOutbox} from '../commentsSlice';
 import {formatCommentTime} from '../formatCommentTime';
-import {useCommentActions} from '../hooks/useCommentActions';
+import {isInThread} from '../threadIds';
+import {CommentPicture} from './CommentPicture';
+import {DeliveryNotice} from './DeliveryNotice';
 import {SyncBadge} from './SyncBadge';
 
-/** The whole outbox, including comments on documents that no longer open. */
+/** The whole outbox, including entries of documents that no longer open. */
 export function UnsentCommentList() {
   const outbox = useSelector(selectOutbox);
   if (outbox.length === 0) {
@@ -26,70 +33,84 @@ export function UnsentCommentList() {
       <AppText variant="secondary" color="secondaryLabel">
         These stay on this phone until they reach Onshape or you discard them.
       </AppText>
-      {outbox.map(comment => (
-        <UnsentCommentCard key={comment.id} comment={comment} />
+      {outbox.map(entry => (
+        <UnsentEntryCard key={entry.id} entry={entry} />
       ))}
     </View>
   );
 }
 
-function UnsentCommentCard({comment}) {
-  const {copyComment, discardComment, retryComment} = useCommentActions();
-  const {createdAt, errorCode, partName, syncState, text} = comment;
-  const hasFailed = syncState === 'failed';
+function useDocumentName({documentId, documentName}) {
+  const {queryClient} = useServices();
+  const {name} = useDocumentDetails({documentId, documentName});
+  return (
+    name ||
+    (findIndexedDocument(queryClient, documentId)?.name ?? 'Onshape document')
+  );
+}
+
+function UnsentEntryCard({entry}) {
+  const {type, documentId, createdAt, partName, threadId, picturePath} = entry;
+  const documentName = useDocumentName(entry);
+  const isResolution = type === 'resolution';
+  const details = [
+    formatCommentTime(createdAt),
+    !isResolution && threadId && 'Reply',
+    partName,
+  ];
   return (
     <Card role="listitem" style={styles.card}>
       <View style={styles.header}>
-        <AppText
-          variant="secondary"
-          color="secondaryLabel"
-          numberOfLines={1}
-          style={styles.context}>
-          {[formatCommentTime(createdAt), partName].filter(Boolean).join(' · ')}
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          {documentName}
         </AppText>
-        <SyncBadge syncState={syncState} />
+        <SyncBadge entry={entry} />
       </View>
-      <AppText selectable>{text}</AppText>
-      {hasFailed && (
-        <AppText variant="secondary" color="error">
-          {getErrorMessage({code: errorCode})}
-        </AppText>
+      <AppText
+        variant="secondary"
+        color="secondaryLabel"
+        numberOfLines={1}
+        style={styles.details}>
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+      {isResolution ? (
+        <ResolutionText entry={entry} />
+      ) : (
+        <AppText selectable>{entry.text}</AppText>
       )}
-      <View style={styles.buttons}>
-        {hasFailed && (
-          <Button
-            title="Retry"
-            variant="tinted"
-            isCompact
-            onPress={() => retryComment(comment)}
-          />
-        )}
-        <Button
-          title="Copy"
-          variant="secondary"
-          isCompact
-          onPress={() => copyComment(comment)}
+      {Boolean(picturePath) && (
+        <CommentPicture
+          documentId={documentId}
+          comment={entry}
+          style={styles.picture}
         />
-        <Button
-          title="Discard"
-          variant="destructive"
-          isCompact
-          onPress={() => discardComment(comment)}
-        />
-      </View>
+      )}
+      <DeliveryNotice entry={entry} isStandalone />
     </Card>
+  );
+}
+
+/** The thread's text can be a colleague's, so the entry does not store it. */
+function ResolutionText({entry}) {
+  const {queryClient} = useServices();
+  const outbox = useSelector(selectOutbox);
+  const thread = [
+    ...outbox,
+    ...getCachedThreads(queryClient, entry.documentId),
+  ].find(candidate => isInThread(entry, candidate));
+  return (
+    <AppText numberOfLines={2}>
+      {entry.isResolved ? 'Resolve ' : 'Reopen '}
+      {thread ? `“${thread.text}”` : 'a comment'}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
   list: {gap: spacing.md},
-  card: {gap: spacing.sm, padding: 14},
+  card: {padding: 14},
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  context: {flex: 1},
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.xs,
-  },
+  title: {flex: 1},
+  details: {marginBottom: spacing.sm},
+  picture: {marginTop: spacing.sm},
 });

@@ -1,11 +1,11 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
 import {createElementRef} from '../../models/__fixtures__/testStore';
-import {commentRetried} from '../commentsSlice';
+import {entryRetried} from '../commentsSlice';
 import {startTestOutbox} from './__fixtures__/testOutbox';
 
 const GEAR_DRIVE = createElementRef('Gear drive');
-const QUERY_KEY = ['comments', GEAR_DRIVE.documentId];
+const QUERY_KEY = ['comments', GEAR_DRIVE.documentId, 'threads'];
 const UNREACHABLE = new AppError('network/unreachable', 'No route');
 const LEASE_MS = 300_000;
 const LAST_ATTEMPT_TIME_MS = 155_000;
@@ -65,7 +65,7 @@ describe('after a crash in the last attempt', () => {
   test('one Retry delivers when the lease expires', async () => {
     const app = await writeCrashingComment({attemptNumber: 4});
     await jest.advanceTimersByTimeAsync(LAST_ATTEMPT_TIME_MS);
-    app.store.dispatch(commentRetried(app.getOutbox()[0].id));
+    app.store.dispatch(entryRetried(app.getOutbox()[0].id));
     await jest.advanceTimersByTimeAsync(LEASE_MS);
     expect(app.getOutbox()).toEqual([]);
   });

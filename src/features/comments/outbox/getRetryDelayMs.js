@@ -1,6 +1,13 @@
 import {RETRY_DELAYS_MS} from '../../../outbox';
 
-const PERMANENT_ERROR_CODES = ['comment/not-permitted', 'cad/no-access'];
+const PERMANENT_ERROR_CODES = [
+  'cad/no-access',
+  'cad/write-access-required',
+  'comment/deleted',
+  'comment/not-permitted',
+  'comment/picture-unreadable',
+  'comment/resolve-not-permitted',
+];
 // The attempt that holds the lease may still be running, and release it early.
 const LEASE_POLL_INTERVAL_MS = 30_000;
 

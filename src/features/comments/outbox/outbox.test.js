@@ -2,10 +2,10 @@ import {AppError} from 'dryfit-functions/shared/AppError';
 
 import {createElementRef} from '../../models/__fixtures__/testStore';
 import {
-  commentRetried,
   commentsListed,
   draftChanged,
-  selectDraftText,
+  entryRetried,
+  selectDraft,
 } from '../commentsSlice';
 import {startTestOutbox} from './__fixtures__/testOutbox';
 
@@ -33,7 +33,7 @@ async function startApp(errorsByText = {}) {
 }
 
 const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
-const getDraftText = app => selectDraftText(app.store.getState(), documentId);
+const getDraftText = app => selectDraft(app.store.getState(), documentId).text;
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -74,7 +74,7 @@ describe('submitting', () => {
     const app = await startApp();
     await app.writeComment('Yes');
     expect(
-      app.queryClient.getQueryState(['comments', documentId]),
+      app.queryClient.getQueryState(['comments', documentId, 'threads']),
     ).toMatchObject({
       data: [{text: 'Yes', authorName: 'Ada', cadCommentId: 'cad-1'}],
       dataUpdatedAt: 0,
@@ -131,8 +131,8 @@ describe('retrying', () => {
   });
 
   test.each([
-    ['Retry', id => commentRetried(id)],
-    ['finding it in Onshape', id => commentsListed([id])],
+    ['Retry', id => entryRetried(id)],
+    ['finding it in Onshape', id => commentsListed([{id}])],
   ])(
     '%s resends a failed comment under its id',
     async (_title, createAction) => {
@@ -142,7 +142,7 @@ describe('retrying', () => {
       const [{id}] = app.getOutbox();
       app.postComment.mockClear();
       app.store.dispatch(createAction(id));
-      expect(app.postComment.mock.calls).toMatchObject([[{id}]]);
+      expect(app.postComment.mock.calls).toMatchObject([[{id}, 'postComment']]);
     },
   );
 });

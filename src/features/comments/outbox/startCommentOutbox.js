@@ -1,26 +1,39 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {startOutbox} from '../../../outbox';
-import {invalidateComments, postComment} from '../../../queries';
+import {
+  attachCommentPicture,
+  invalidateComments,
+  postComment,
+  setThreadResolution,
+} from '../../../queries';
 import {
   attemptFailed,
-  commentDequeued,
+  entriesRemoved,
+  isBlockedByThread,
   selectOutbox,
   selectSubmittingId,
+  textDelivered,
 } from '../commentsSlice';
 import {getRetryDelayMs, isLeaseError} from './getRetryDelayMs';
+import {watchPictureFiles} from './watchPictureFiles';
 
-/** Each document's oldest pending comment. A failed one blocks nothing. */
-const selectNextComments = createSelector(
+/** Each document's oldest pending entry. A failed comment blocks only its own thread. */
+const selectNextEntries = createSelector(
   [selectOutbox, selectSubmittingId],
   (outbox, submittingId) => {
-    const commentsByDocumentId = {};
-    for (const comment of outbox) {
-      if (comment.syncState === 'pending' && comment.id !== submittingId) {
-        commentsByDocumentId[comment.documentId] ??= comment;
+    const entriesByDocumentId = {};
+    for (const entry of outbox) {
+      if (
+        !entriesByDocumentId[entry.documentId] &&
+        entry.syncState === 'pending' &&
+        entry.id !== submittingId &&
+        !isBlockedByThread(entry, outbox)
+      ) {
+        entriesByDocumentId[entry.documentId] = entry;
       }
     }
-    return commentsByDocumentId;
+    return entriesByDocumentId;
   },
 );
 
@@ -38,31 +51,66 @@ function createCadConnection({cad, network}) {
   };
 }
 
+/** A deleted thread needs no resolution, so that is not a failure. */
+async function sendResolution(services, entry) {
+  try {
+    await setThreadResolution(services, entry);
+  } catch (error) {
+    if (error.code !== 'comment/deleted') {
+      throw error;
+    }
+    invalidateComments(services.queryClient);
+  }
+}
+
+/** Resolves to the action that records the delivery. */
+async function deliverEntry(services, entry) {
+  switch (entry.type) {
+    case 'resolution':
+      await sendResolution(services, entry);
+      return entriesRemoved([entry.id]);
+    case 'picture':
+      await attachCommentPicture(services, entry);
+      return entriesRemoved([entry.id]);
+    default:
+      return textDelivered({
+        id: entry.id,
+        ...(await postComment(services, entry)),
+      });
+  }
+}
+
 /**
- * Sends pending comments, in order within each document, until the returned
- * function is called. `onFinalFailure` runs when a comment has no retry left.
+ * Sends pending entries, in order within each document, until the returned function
+ * is called. `onFinalFailure` receives an entry that has no retry left.
  */
 export function startCommentOutbox({store, services, onFinalFailure}) {
-  return startOutbox({
+  const stopWatchingFiles = watchPictureFiles(store, services);
+  const stopOutbox = startOutbox({
     store,
     connection: createCadConnection(services),
-    selectEntries: selectNextComments,
-    async sendEntry(comment) {
-      await postComment(services, comment);
-      store.dispatch(commentDequeued(comment.id));
-    },
+    selectEntries: selectNextEntries,
+    sendEntry: async entry =>
+      store.dispatch(await deliverEntry(services, entry)),
     getRetryDelayMs,
     onFailure({entry: {id}, error, isFinal}) {
       if (!isLeaseError(error)) {
         const errorCode = error.code ?? null;
         store.dispatch(attemptFailed({id, errorCode, isFinal}));
       }
-      if (isFinal) {
+      const entry = selectOutbox(store.getState()).find(
+        candidate => candidate.id === id,
+      );
+      if (entry?.syncState === 'failed') {
         // The last attempt may have posted and then crashed. A listing that
         // contains the comment shows it as saved, so the user does not repeat it.
         invalidateComments(services.queryClient);
-        onFinalFailure();
+        onFinalFailure(entry);
       }
     },
   });
+  return () => {
+    stopOutbox();
+    stopWatchingFiles();
+  };
 }

@@ -1,48 +1,54 @@
 import {newCommentSchema} from 'dryfit-functions/shared/commentSchemas';
 
 import {
-  selectDraftText,
+  selectDraft,
   selectSubmittingId,
   submitFailed,
   submitStarted,
   submitSucceeded,
 } from '../commentsSlice';
+import {getThreadId} from '../threadIds';
+import {createEntryFields} from './createEntryFields';
 
-const NO_ATTACHMENT = {partId: null, partName: null, partPoint: null};
+const NO_PART = {partId: null, partName: null, partPoint: null};
 
 /**
- * Moves a document's draft into the outbox. The draft clears only once the
- * outbox is on disk; if the write fails, the thunk rejects and the draft stays.
+ * Moves a document's draft into the outbox: as a reply in `thread`, or else as a new
+ * thread on `attachedPart`, if any. The draft clears only once the outbox is on disk;
+ * if the write fails, the thunk rejects and the draft stays.
  */
-export function submitDraft({elementRef, attachment}) {
+export function submitDraft({elementRef, attachedPart, thread}) {
   return async (dispatch, getState, services) => {
-    const {auth, cad, createUuid, flushState, user} = services;
     if (selectSubmittingId(getState())) {
       return;
     }
     const {documentId} = elementRef;
-    const draftText = selectDraftText(getState(), documentId);
+    const {text, picturePath} = selectDraft(getState(), documentId);
+    const entryFields = createEntryFields(services, elementRef);
     const comment = newCommentSchema.parse({
       ...elementRef,
-      ...(attachment ?? NO_ATTACHMENT),
-      id: createUuid(),
-      text: draftText,
+      ...(attachedPart ?? NO_PART),
+      id: entryFields.id,
+      threadId: thread && getThreadId(thread),
+      elementKind: elementRef.kind,
+      text,
     });
     dispatch(
       submitStarted({
+        ...entryFields,
         ...comment,
-        authorId: user.id,
-        authorName:
-          cad.getLink()?.accountName ?? auth.getState().user.displayName,
-        createdAt: Date.now(),
+        type: 'comment',
+        picturePath,
+        editDraftText: null,
+        isEdited: false,
       }),
     );
     try {
-      await flushState();
+      await services.flushState();
     } catch (error) {
       dispatch(submitFailed());
       throw error;
     }
-    dispatch(submitSucceeded({documentId, draftText}));
+    dispatch(submitSucceeded({documentId, draftText: text}));
   };
 }

@@ -6,7 +6,7 @@ import {AppText, SceneMarker, Touchable} from '../../../components';
 import {createThemedStyles, radii, spacing} from '../../../theme';
 import {selectActiveModel} from '../../models';
 import {selectFocusedCommentId} from '../commentsSlice';
-import {useComments} from '../hooks/useComments';
+import {useThreads} from '../hooks/useThreads';
 import {revealAttachedPart} from '../revealAttachedPart';
 import {listMarkedComments} from './listMarkedComments';
 
@@ -28,10 +28,10 @@ export function CommentMarkers({scene, onPress}) {
 }
 
 function ModelMarkers({elementRef: {documentId, elementId}, ...markerProps}) {
-  const {comments} = useComments(documentId, {staleTimeMs: STALE_TIME_MS});
+  const {threads} = useThreads(documentId, {staleTimeMs: STALE_TIME_MS});
   const markedComments = useMemo(
-    () => listMarkedComments(comments, elementId),
-    [comments, elementId],
+    () => listMarkedComments(threads, elementId),
+    [threads, elementId],
   );
   return markedComments.map(comment => (
     <CommentMarker key={comment.id} comment={comment} {...markerProps} />

@@ -32,3 +32,7 @@ test('marks the newest 20 of 1,000 comments', () => {
     Array.from({length: 20}, (_value, index) => 980 + index),
   );
 });
+
+test('does not mark a resolved thread', () => {
+  expect(listMarkedIds([{}, {resolution: {resolvedAt: 1}}])).toEqual([0]);
+});

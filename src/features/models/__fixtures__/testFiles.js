@@ -5,11 +5,13 @@ export async function computeChecksum(bytes) {
 }
 
 /** The `files` service in memory. `buffersByPath` is its content. */
-export function createMemoryFiles() {
-  const buffersByPath = new Map();
+export function createMemoryFiles(initialBuffersByPath = []) {
+  const buffersByPath = new Map(initialBuffersByPath);
   return {
     buffersByPath,
     getUri: async path => `memory://${path}`,
+    hasFile: async path => buffersByPath.has(path),
+    readBase64: async path => buffersByPath.get(path).toString('base64'),
     readBytes: async path => Uint8Array.from(buffersByPath.get(path)),
     readText: async path => buffersByPath.get(path).toString(),
     removePath: async path => buffersByPath.delete(path),

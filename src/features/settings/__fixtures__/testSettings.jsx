@@ -46,6 +46,7 @@ export async function renderSettings(Component, {preloadedState} = {}) {
       accountDeletion: {deleteAccount: jest.fn()},
       cad: {
         callOperation: () => new Promise(() => {}),
+        clearRateLimit() {},
         getLink: () => link,
         removeLink: jest.fn(),
         subscribe: () => () => {},

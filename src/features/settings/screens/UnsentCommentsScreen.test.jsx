@@ -10,6 +10,8 @@ import {UnsentCommentsScreen} from './UnsentCommentsScreen';
 
 const COMMENT = {
   id: 'comment-1',
+  type: 'comment',
+  documentName: 'Gear drive',
   text: 'The bore is too tight.',
   partName: 'Housing',
   createdAt: 0,
@@ -41,6 +43,11 @@ describe.each(['pending', 'failed'])('a %s comment', syncState => {
     await confirmAction('Discard', 'Cancel');
     expect(screen.getByText(COMMENT.text)).toBeOnTheScreen();
   });
+});
+
+test('names the document', async () => {
+  await renderUnsentComment('pending');
+  expect(screen.getByText('Gear drive')).toBeOnTheScreen();
 });
 
 test('shows why a comment failed', async () => {

@@ -1,7 +1,7 @@
 import {format} from 'date-fns';
 import {uniqBy} from 'es-toolkit';
 
-import {fetchOpenComments} from '../../../queries';
+import {fetchThreads} from '../../comments';
 
 /** A Comment as an entry of a Report's section. */
 export function createCommentEntry({authorName, createdAt, partName, text}) {
@@ -20,13 +20,13 @@ export function fetchCommentSections(models) {
     models.map(({elementRef}) => elementRef),
     ({documentId}) => documentId,
   );
-  return (_dispatch, _getState, services) =>
+  return dispatch =>
     Promise.all(
       documents.map(async ({documentId, documentName}) => ({
         title: `Open comments on ${documentName}`,
-        entries: (await fetchOpenComments(services, documentId)).map(
-          createCommentEntry,
-        ),
+        entries: (await dispatch(fetchThreads(documentId)))
+          .filter(thread => !thread.resolution)
+          .map(createCommentEntry),
       })),
     );
 }

@@ -3,21 +3,29 @@ import {QueryClient} from '@tanstack/react-query';
 
 import {createStatePersistence} from '../../../../store/statePersistence';
 import {createTestStorage} from '../../../../store/__fixtures__/testStorage';
+import {createMemoryFiles} from '../../../models/__fixtures__/testFiles';
 import {createObservableValue} from '../../../models/__fixtures__/testStore';
 import {
-  commentsCollections,
   commentsReducer,
   draftChanged,
+  editDraftChanged,
+  editSubmitted,
   selectOutbox,
 } from '../../commentsSlice';
+import {commentsCollections} from '../../storedRecords';
+import {queueResolution} from '../queueResolution';
 import {startCommentOutbox} from '../startCommentOutbox';
 import {submitDraft} from '../submitDraft';
 
 /**
  * Starts the real slice, persistence and outbox on in-memory storage.
- * `postComment(comment)` takes the server's place.
+ * `handleRequest(parameters, operation)` takes the server's place.
  */
-export async function startTestOutbox(postComment, storedEntries = {}) {
+export async function startTestOutbox(
+  handleRequest,
+  {storedEntries = {}, storedFiles, onFinalFailure} = {},
+) {
+  const files = createMemoryFiles(storedFiles);
   const storage = createTestStorage(storedEntries);
   const connectivity = createObservableValue(true);
   const link = createObservableValue({status: 'linked', accountName: 'Ada'});
@@ -33,6 +41,8 @@ export async function startTestOutbox(postComment, storedEntries = {}) {
     user: {id: 'user-1'},
     auth: {getState: () => ({user: {displayName: 'Designer'}})},
     createUuid: () => crypto.randomUUID(),
+    crashLog: {recordError() {}},
+    files,
     flushState: persistence.flushState,
     network: {
       isOnline: connectivity.getValue,
@@ -44,7 +54,8 @@ export async function startTestOutbox(postComment, storedEntries = {}) {
     cad: {
       getLink: link.getValue,
       subscribe: link.subscribe,
-      callOperation: (_operation, comment) => postComment(comment),
+      callOperation: (operation, parameters) =>
+        handleRequest(parameters, operation),
     },
   };
   const reducer = combineReducers({comments: commentsReducer});
@@ -63,14 +74,16 @@ export async function startTestOutbox(postComment, storedEntries = {}) {
   const stopOutbox = startCommentOutbox({
     store,
     services,
-    onFinalFailure() {
+    onFinalFailure(entry) {
       failureCount += 1;
+      onFinalFailure?.(entry);
     },
   });
 
   return {
     store,
     storage,
+    files,
     stopOutbox,
     queryClient: services.queryClient,
     setOnline: connectivity.setValue,
@@ -78,16 +91,34 @@ export async function startTestOutbox(postComment, storedEntries = {}) {
     getFailureCount: () => failureCount,
     getOutbox: () => selectOutbox(store.getState()),
 
-    writeComment(text, elementRef) {
-      store.dispatch(draftChanged({documentId: elementRef.documentId, text}));
-      return store.dispatch(submitDraft({elementRef}));
+    /** Resolves to the new outbox entry. With `thread`, it is a reply. */
+    async writeComment(text, elementRef, {thread, picturePath = null} = {}) {
+      const {documentId} = elementRef;
+      store.dispatch(draftChanged({documentId, text, picturePath}));
+      const pendingSubmit = store.dispatch(submitDraft({elementRef, thread}));
+      const entry = selectOutbox(store.getState()).at(-1);
+      await pendingSubmit;
+      return entry;
+    },
+
+    editComment(id, text) {
+      store.dispatch(editDraftChanged({id, text}));
+      store.dispatch(editSubmitted(id));
+    },
+
+    setResolved(elementRef, thread, isResolved) {
+      store.dispatch(queueResolution({elementRef, thread, isResolved}));
     },
 
     /** Kills the app, losing unfinished writes, and resolves to its next run. */
     restartApp() {
       stopOutbox();
       stopSaving();
-      return startTestOutbox(postComment, Object.fromEntries(storage.entries));
+      return startTestOutbox(handleRequest, {
+        storedEntries: Object.fromEntries(storage.entries),
+        storedFiles: files.buffersByPath,
+        onFinalFailure,
+      });
     },
   };
 }

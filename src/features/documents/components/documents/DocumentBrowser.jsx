@@ -8,13 +8,13 @@ import {
   List,
   SearchField,
   SectionLabel,
+  useRefreshControl,
 } from '../../../../components';
 import {spacing} from '../../../../theme';
 import {selectPinnedDocumentIds} from '../../../pins';
 import {formatCount} from '../../../preferences';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useDocuments} from '../../hooks/useDocuments';
-import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {
   EmptyListState,
   MissingDataState,

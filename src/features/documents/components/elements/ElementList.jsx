@@ -1,11 +1,15 @@
 import {StyleSheet} from 'react-native';
 
-import {ScrollArea, Skeleton, useToast} from '../../../../components';
+import {
+  ScrollArea,
+  Skeleton,
+  useToast,
+  useRefreshControl,
+} from '../../../../components';
 import {getErrorMessage} from '../../../../errors';
 import {useIsOnline} from '../../../../services';
 import {radii, spacing} from '../../../../theme';
 import {getModelKey, useDownloadedModels} from '../../../models';
-import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {createElementItems} from '../../listItems';
 import {
   EmptyListState,

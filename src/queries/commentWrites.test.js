@@ -1,6 +1,7 @@
 import {QueryClient} from '@tanstack/react-query';
 
-import {postComment} from './comments';
+import {getThreadsQueryKey} from './comments';
+import {postComment} from './commentWrites';
 
 const COMMENT = {
   id: '6aae768d-5b6d-45a7-8cd3-698573dc5234',
@@ -13,7 +14,7 @@ const COMMENT = {
   partName: null,
   partPoint: null,
 };
-const queryKey = ['comments', COMMENT.documentId];
+const queryKey = getThreadsQueryKey(COMMENT.documentId);
 const cad = {callOperation: async () => ({cadCommentId: 'cad-2'})};
 
 /** Returns the state of a listing made by `queryFn`, after one delivery. */

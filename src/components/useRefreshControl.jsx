@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {RefreshControl} from 'react-native';
 
-import {useIsOnline} from '../../../services';
-import {useTheme} from '../../../theme';
+import {useIsOnline} from '../services';
+import {useTheme} from '../theme';
 
 /** Returns a list's `refreshControl`, which spins until `refreshData` settles. */
 export function useRefreshControl(refreshData) {
@@ -26,4 +26,10 @@ export function useRefreshControl(refreshData) {
       progressBackgroundColor={colors.card}
     />
   );
+}
+
+/** On Android a sheet's scroll view ignores `refreshControl`, and reads these props. */
+export function getSheetRefreshProps(refreshControl) {
+  const {refreshing, onRefresh} = refreshControl?.props ?? {};
+  return {refreshing, onRefresh};
 }

@@ -1,0 +1,20 @@
+/** Returns a comment that the phone wrote in the form that `listComments` gives it. */
+export function convertToListedComment(comment) {
+  const {id, cadCommentId = null, authorName, text, createdAt} = comment;
+  const {elementId, partId, partName, partPoint} = comment;
+  return {
+    id,
+    cadCommentId,
+    authorName,
+    text,
+    createdAt,
+    attachment: null,
+    elementId,
+    partId,
+    partName,
+    partPoint,
+    replyCount: 0,
+    resolution: null,
+    canResolve: true,
+  };
+}

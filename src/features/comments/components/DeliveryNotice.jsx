@@ -1,0 +1,112 @@
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {AppText, Button} from '../../../components';
+import {getErrorMessage} from '../../../errors';
+import {useIsOnline} from '../../../services';
+import {spacing} from '../../../theme';
+import {
+  isBlockedByThread,
+  needsWriteAccess,
+  selectOutbox,
+} from '../commentsSlice';
+import {useEntryActions} from '../hooks/useEntryActions';
+
+const BLOCKED_TEXT = 'This is sent once its comment has reached Onshape.';
+const RATE_LIMIT_TEXT =
+  'Onshape has asked Dryfit to wait. This will be sent automatically.';
+
+function formatReason({type, syncState, errorCode}) {
+  const reason =
+    syncState === 'pending' && errorCode === 'cad/rate-limited'
+      ? RATE_LIMIT_TEXT
+      : getErrorMessage({code: errorCode});
+  return type === 'picture' ? `The picture isn’t sent yet. ${reason}` : reason;
+}
+
+function getMainAction(entry, actions) {
+  if (entry.syncState === 'pending') {
+    return {title: 'Send now', onPress: actions.retryEntry};
+  }
+  if (needsWriteAccess(entry)) {
+    return {title: 'Allow', onPress: actions.allowWriteAccess};
+  }
+  if (entry.errorCode === 'comment/deleted') {
+    return {title: 'Send as new', onPress: actions.sendAsNewThread};
+  }
+  return {title: 'Retry', onPress: actions.retryEntry};
+}
+
+/**
+ * Why an outbox entry is delayed or has failed, and what to do with it. `canEdit`
+ * requires a free composer. `isStandalone` offers Copy and Discard in every state.
+ */
+export function DeliveryNotice({entry, canEdit = false, isStandalone = false}) {
+  const actions = useEntryActions(entry);
+  const isOnline = useIsOnline();
+  const isBlocked = useSelector(state =>
+    isBlockedByThread(entry, selectOutbox(state)),
+  );
+  const hasFailed = entry.syncState === 'failed';
+  const hasReason = hasFailed || (entry.attemptCount > 0 && isOnline);
+  const hasText = entry.type === 'comment';
+  const isError = hasFailed && !needsWriteAccess(entry);
+
+  return (
+    <>
+      {(hasReason || isBlocked) && (
+        <AppText
+          variant="secondary"
+          color={isError ? 'error' : 'secondaryLabel'}
+          style={styles.reason}>
+          {isBlocked ? BLOCKED_TEXT : formatReason(entry)}
+        </AppText>
+      )}
+      {(hasReason || isStandalone) && (
+        <View style={styles.buttons}>
+          {hasReason && (
+            <Button
+              variant="tinted"
+              isCompact
+              {...getMainAction(entry, actions)}
+            />
+          )}
+          {canEdit && hasFailed && hasText && (
+            <Button
+              title="Edit"
+              variant="secondary"
+              isCompact
+              onPress={actions.editText}
+            />
+          )}
+          {isStandalone && hasText && (
+            <Button
+              title="Copy"
+              variant="secondary"
+              isCompact
+              onPress={actions.copyText}
+            />
+          )}
+          {(hasFailed || isStandalone) && (
+            <Button
+              title="Discard"
+              variant="destructive"
+              isCompact
+              onPress={actions.discardEntry}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: {marginTop: spacing.xs},
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+});

@@ -1,0 +1,60 @@
+import {throttle} from 'es-toolkit';
+import {useMemo} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {useToast} from '../../../components';
+import {draftChanged} from '../commentsSlice';
+import {queueResolution} from '../outbox/queueResolution';
+import {revealAttachedPart} from '../revealAttachedPart';
+import {getThreadId} from '../threadIds';
+
+// The thread leaves its list, so the second tap of a double tap hits the next one.
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
+const MISSING_PART_TEXTS = {
+  partNotFound: 'is no longer in this model.',
+  elementNotLoaded: 'is in a tab that isn’t open in this space.',
+};
+
+/** Returns what a row can do with its thread. The object keeps its identity. */
+export function useThreadActions(elementRef, inputRef) {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+
+  return useMemo(() => {
+    function toggleResolution(thread) {
+      const isResolved = thread.resolution === null;
+      const change = {elementRef, thread, isResolved};
+      dispatch(queueResolution(change));
+      showToast({
+        message: `Moved to ${isResolved ? 'Resolved' : 'Open'}.`,
+        icon: isResolved ? 'check' : 'restore',
+        action: {
+          title: 'Undo',
+          onPress: () =>
+            dispatch(queueResolution({...change, isResolved: !isResolved})),
+        },
+      });
+    }
+
+    return {
+      showPart(thread) {
+        const outcome = dispatch(revealAttachedPart(thread, {isFramed: true}));
+        if (outcome !== 'selected') {
+          const message = `${thread.partName} ${MISSING_PART_TEXTS[outcome]}`;
+          showToast({message});
+        }
+      },
+
+      startReply(thread) {
+        const {documentId} = elementRef;
+        dispatch(draftChanged({documentId, threadId: getThreadId(thread)}));
+        inputRef.current?.focus();
+      },
+
+      toggleResolution: throttle(toggleResolution, DOUBLE_TAP_TIMEOUT_MS, {
+        edges: ['leading'],
+      }),
+    };
+  }, [dispatch, elementRef, inputRef, showToast]);
+}
