@@ -1,5 +1,4 @@
 import {mean, range, sumBy, windowed} from 'es-toolkit';
-import {PNG} from 'pngjs';
 
 import {
   expect,
@@ -7,7 +6,7 @@ import {
   setPreviewSetting,
   test,
 } from './support/fixtures.js';
-import {moveCamera} from './support/modelView.js';
+import {captureCanvas, moveCamera} from './support/modelView.js';
 import {aimAtSurface, placeModel, waitForIdleScene} from './support/space.js';
 import {
   chooseViewOption,
@@ -25,15 +24,6 @@ async function openBracket(startApp, glContext) {
   await setPreviewSetting(page, 'glContext', glContext);
   await openElement(page, cadAccount.documents.wallBracket.name);
   return page;
-}
-
-/** Resolves to the decoded snapshot of the canvas, without the room. */
-async function captureCanvas(page) {
-  const bytes = await page.evaluate(async () => {
-    const uri = await window.preview.getScene().captureImage();
-    return [...new Uint8Array(await (await fetch(uri)).arrayBuffer())];
-  });
-  return PNG.sync.read(Buffer.from(bytes));
 }
 
 /** Returns the y of the model's upper silhouette in each pixel column, to a fraction of a pixel. */

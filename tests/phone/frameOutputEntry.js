@@ -7,7 +7,10 @@ import {
   RecordingRenderer,
   ShaderPrecompiler,
 } from '../../src/engine/output/index.js';
-import {createTestScene} from '../../src/engine/scene/__fixtures__/testScene.js';
+import {
+  createTestScene,
+  DESK,
+} from '../../src/engine/scene/__fixtures__/testScene.js';
 
 const glObjects = [];
 
@@ -51,13 +54,14 @@ export async function runEntry() {
     frameRenderer.drawFrame(scene, scene.getCamera());
   }
 
-  /** Draws one new camera pose twice: as a replay, then through three. */
+  /** Draws a new camera pose and room twice: as a replay, then through three. */
   function compareFrames() {
     for (let i = 0; i < 10; i++) {
       moveCamera([0, 0.6, 1], [0, 0, 0]);
       drawFrame();
     }
     moveCamera([0.7, 0.2, 0.4], [0, 0.1, 0]);
+    scene.setPlanes([...scene.getPlanes(), DESK]);
     const firstRenderIndex = renderer.info.render.frame;
     const replayedCalls = listCalls(drawFrame);
     const renderCount = renderer.info.render.frame - firstRenderIndex;

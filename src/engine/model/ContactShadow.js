@@ -9,7 +9,8 @@ import {
   Vector3,
 } from 'three';
 import {HeightMap} from './HeightMap';
-import {viewMatrixDeclarations} from './ViewUniforms';
+import {roomFunctions} from './shaders/roomFunctions';
+import {viewMatrixDeclarations, viewVectorDeclarations} from './ViewUniforms';
 
 // Of the model's size: the widest penumbra, and the least height of the map.
 const BLUR_RATIO = 0.18;
@@ -23,12 +24,15 @@ const TRIANGLES_PER_FRAME = 100_000;
 
 const vertexShader = /* glsl */ `
 ${viewMatrixDeclarations}
+uniform mat4 modelMatrix;
 uniform mat4 shadowToModelMatrix;
 in vec3 position;
 out vec2 mapUv;
+out vec3 worldPoint;
 
 void main() {
   mapUv = position.xz + 0.5;
+  worldPoint = (modelMatrix * vec4(position, 1.0)).xyz;
   gl_Position = projectionMatrix * modelViewMatrix * shadowToModelMatrix * vec4(position, 1.0);
   // The near and far planes enclose only the models and would clip the penumbra.
   gl_Position.z = 0.0;
@@ -37,16 +41,22 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 precision highp float;
+${viewVectorDeclarations}
 uniform mediump sampler2D heightMap;
 in vec2 mapUv;
+in vec3 worldPoint;
 out vec4 fragmentColor;
 
 const vec3 SHADOW_COLOR = vec3(0.02, 0.025, 0.06);
 const vec3 OPACITIES = vec3(0.5, 0.34, 0.26); // contact, outline, ambient
 
+${roomFunctions}
+
 void main() {
   vec3 light = 1.0 - OPACITIES * texture(heightMap, mapUv).gba;
   fragmentColor = vec4(SHADOW_COLOR, 1.0) * (1.0 - light.x * light.y * light.z);
+  // A shadow behind a table would appear to lie on top of it.
+  fragmentColor *= 1.0 - getRoomEffects(worldPoint).x;
 }
 `;
 
@@ -91,7 +101,12 @@ export class ContactShadow extends Mesh {
   /** Call it again when the model's pose relative to the surface has changed. */
   setModel(model) {
     this.model = model;
-    Object.assign(this.material.uniforms, model.materials.view.uniforms);
+    const {roomSolids, viewMatrices, viewVectors} = model.materials.uniforms;
+    Object.assign(this.material.uniforms, {
+      roomSolids,
+      viewMatrices,
+      viewVectors,
+    });
     // A rebuilt model would otherwise be unshaded for one frame.
     this.heightMap.applyToModel(model);
     this.mapChangeCount = null;

@@ -17,8 +17,10 @@ import {
 } from 'three';
 import {ShaderPass} from './shaders/declarations';
 import {getShaderSources} from './shaders/getShaderSources';
+import {MAX_SOLID_COUNT, VALUES_PER_SOLID} from './shaders/roomFunctions';
 import {DEPTH_PER_RANK} from './shaders/sectionFunctions';
 import {ViewUniforms} from './ViewUniforms';
+import {writeRoomSolids} from './writeRoomSolids';
 
 const EDGE_WIDTH_POINTS = 0.6;
 const MAX_WALL_COUNT = 4;
@@ -58,13 +60,13 @@ export class PartMaterials {
     this.partCount = partCount;
     this.materials = new Set();
     this.hasSection = false;
-    this.hasWalls = false;
     this.view = new ViewUniforms();
     this.heightMapView = new ViewUniforms();
     this.uniforms = {
       ...this.view.uniforms,
       partRecords: {value: texture},
       appearance: {value: new Vector4(0, 1, 0, getXrayDensity(partCount))},
+      roomSolids: {value: new Float32Array(MAX_SOLID_COUNT * VALUES_PER_SOLID)},
       wallPlanes: {value: new Matrix4().multiplyScalar(0)},
       sectionPlane: {value: new Vector4()},
       sectionAxes: {value: new Matrix3()},
@@ -125,7 +127,6 @@ export class PartMaterials {
     const pass = material.uniforms.pass.value;
     material.defines = {
       SECTION: this.hasSection,
-      WALLS: this.hasWalls,
       SINGLE_SIDED: this.hasSingleSidedParts,
       DECAL: pass === ShaderPass.DECALS,
     };
@@ -203,10 +204,10 @@ export class PartMaterials {
       plane.normal.toArray(elements, column * 4);
       elements[column * 4 + 3] = plane.constant;
     });
-    const hasWalls = worldPlanes.length > 0;
-    if (hasWalls !== this.hasWalls) {
-      this.hasWalls = hasWalls;
-      this.materials.forEach(material => this.selectVariant(material));
-    }
+  }
+
+  /** As with ViewUniforms, a replayed frame reads the new values. */
+  setRoomSolids(solids) {
+    writeRoomSolids(solids, this.uniforms.roomSolids.value);
   }
 }

@@ -8,13 +8,10 @@ import {ShaderPass} from './shaders/declarations';
  */
 export function* createVariantMaterials() {
   for (const pass of [ShaderPass.OPAQUE, ShaderPass.DECALS]) {
-    for (const wallPlanes of [[], [new Plane()]]) {
-      for (const sectionPlane of [null, new Plane()]) {
-        const materials = new PartMaterials({geometries: []});
-        materials.setSectionPlane(sectionPlane);
-        materials.setWallPlanes(wallPlanes);
-        yield materials.createMaterial(pass);
-      }
+    for (const sectionPlane of [null, new Plane()]) {
+      const materials = new PartMaterials({geometries: []});
+      materials.setSectionPlane(sectionPlane);
+      yield materials.createMaterial(pass);
     }
   }
 }

@@ -16,3 +16,4 @@ export {
   runInSlices,
   setLongSlicesEnabled,
 } from './runInSlices';
+export {MAX_SIDE_COUNT} from './shaders/roomFunctions';

@@ -1,4 +1,4 @@
-import {Mesh} from 'three';
+import {Group, Mesh} from 'three';
 
 import {createTestRenderer} from '../model/__fixtures__/testRenderer';
 import {createTestScene, enter3dView} from '../scene/__fixtures__/testScene';
@@ -47,6 +47,14 @@ test('replays the frame for a new viewpoint in the 3D view', async () => {
   const {scene, drawFrame} = await createRecordedScene({is3d: true});
 
   scene.setViewpoint({position: [0, 0, 2], quaternion: [0, 0, 0, 1]});
+
+  expect(drawFrame()).toBe('replayed');
+});
+
+test('replays the frame beside an empty overlay', async () => {
+  const {scene, drawFrame} = await createRecordedScene();
+
+  scene.add(new Group());
 
   expect(drawFrame()).toBe('replayed');
 });

@@ -17,6 +17,7 @@ import {
   isSameKeyframe,
 } from './keyframes';
 import {ModelAppearance} from './ModelAppearance';
+import {RoomOcclusion} from './RoomOcclusion';
 import {EASE_DURATION_MS, Tween} from './Tween';
 import {VisibleExtents} from './VisibleExtents';
 
@@ -93,6 +94,7 @@ export class ModelNode extends Group {
       this.opacity = null;
       this.appearance = new ModelAppearance(batchedModel, partTree);
       this.visibleExtents = new VisibleExtents(batchedModel);
+      this.roomOcclusion = new RoomOcclusion(this);
       batchedModel.matrixAutoUpdate = false;
       this.add(batchedModel);
       batchedModel.addEventListener('change', this.dispatchChange);
@@ -151,6 +153,13 @@ export class ModelNode extends Group {
     this.opacity = opacity;
     this.footprintOutline.visible = isPreview;
     this.contactShadow.visible = opacity === 1 && !this.layout.quaternion;
+  }
+
+  /** Updates the uniforms that a replayed frame also reads. */
+  prepareDraw(camera, room) {
+    const {materials, matrixWorld} = this.batchedModel;
+    materials.setCamera(camera, matrixWorld);
+    this.roomOcclusion.setRoom(room);
   }
 
   advanceTime(deltaMs) {

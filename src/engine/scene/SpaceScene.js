@@ -30,6 +30,9 @@ const UNTRACKED_OPACITY = 0.3;
  *   to let it move a model or the camera.
  */
 
+const isDrawn = ({visible, material, children}) =>
+  visible && (Boolean(material) || children.some(isDrawn));
+
 /** The models of one space, seen through the tracked camera or in the 3D view. */
 export class SpaceScene extends NavigableScene {
   constructor() {
@@ -90,7 +93,7 @@ export class SpaceScene extends NavigableScene {
     const {walls, boxes} = this.roomMarks;
     this.room = {planes: [...detectedPlanes, ...walls], boxes};
     if (this.viewMode === 'ar') {
-      this.requestFrame();
+      this.requestCameraFrame();
     }
   }
 
@@ -236,17 +239,16 @@ export class SpaceScene extends NavigableScene {
   }
 
   /**
-   * Writes `camera` to the models' ViewUniforms. Other objects read three's camera
-   * uniforms, so no frame is replayed while one of them is visible.
+   * Gives `camera` and the room to the models. Other objects read three's camera
+   * uniforms, so no frame is replayed while one of them is drawn.
    */
   prepareDraw(camera) {
     const {children, placementPreview, spaceRoot} = this;
-    this.modelNodes.forEach(({batchedModel}) =>
-      batchedModel.materials.setCamera(camera, batchedModel.matrixWorld),
-    );
+    const room = this.viewMode === 'ar' ? this.room : null;
+    this.modelNodes.forEach(node => node.prepareDraw(camera, room));
     if (
       placementPreview.request ||
-      children.some(child => child.visible && child !== spaceRoot)
+      children.some(child => child !== spaceRoot && isDrawn(child))
     ) {
       this.contentVersion++;
     }

@@ -15,7 +15,7 @@ import {tapAt} from './touch.js';
 const BENCH_DEPTH_METERS = 0.75;
 
 /** Places the waiting model square to the room, from a camera at `cameraOffset`. */
-async function placeSquarely(page, surfaceName, target, cameraOffset) {
+export async function placeSquarely(page, surfaceName, target, cameraOffset) {
   await aimAtSurface(page, surfaceName);
   await moveCamera(page, {
     position: target.map((value, axis) => value + cameraOffset[axis]),

@@ -63,3 +63,12 @@ export async function captureScreenPixels(page) {
   await waitForIdleScene(page);
   return createPixelReader(await page.screenshot({scale: 'css'}));
 }
+
+/** Resolves to the decoded snapshot of the canvas, without the room. */
+export async function captureCanvas(page) {
+  const bytes = await page.evaluate(async () => {
+    const uri = await window.preview.getScene().captureImage();
+    return [...new Uint8Array(await (await fetch(uri)).arrayBuffer())];
+  });
+  return PNG.sync.read(Buffer.from(bytes));
+}

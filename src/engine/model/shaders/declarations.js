@@ -67,13 +67,11 @@ ${direction} mediump vec4 color;
 ${direction} mediump vec3 viewNormal;
 ${direction} vec3 toCamera;
 ${direction} vec3 heightMapPoint;
+centroid ${direction} vec3 worldPoint;
 ${direction} mediump float outlineStrength;
 ${direction} mediump float handedness;
 #ifdef SINGLE_SIDED
   ${direction} mediump float hasBackFace;
-#endif
-#ifdef WALLS
-  ${direction} vec4 wallDistances;
 #endif
 #ifdef SECTION
   ${direction} float sectionDistance;

@@ -2,19 +2,23 @@ import {viewVectorDeclarations} from '../ViewUniforms';
 import {decalFunctions} from './decalFunctions';
 import {declareVaryings, header} from './declarations';
 import {lightingFunctions} from './lightingFunctions';
+import {roomFunctions} from './roomFunctions';
 import {sectionFragmentFunctions} from './sectionFunctions';
 
 /** Returns the GLSL of every pass, for the variant that `defines` selects. */
 export const createFragmentShader = defines => /* glsl */ `${header}
 ${viewVectorDeclarations}
+uniform mat4 wallPlanes;
 ${declareVaryings('in')}
 out mediump vec4 fragmentColor;
 
-const vec3 WALL_TINT = vec3(1.0, 0.2, 0.2);
+const vec3 PENETRATION_TINT = vec3(1.0, 0.2, 0.2);
+const float OCCLUDED_OPACITY = 0.25;
 // Of the depth range, across one pixel.
 const float MAX_EDGE_DEPTH_SLOPE = 0.02;
 
 ${lightingFunctions}
+${roomFunctions}
 ${defines.DECAL ? decalFunctions : ''}
 ${defines.SECTION ? sectionFragmentFunctions : ''}
 
@@ -39,6 +43,15 @@ float getFaceAlpha(float alpha, float grazing, bool isOutside) {
 vec4 encodeHeight(float height, float alpha) {
   vec3 shadows = exp(-height * vec3(24.0, 3.0, 0.6));
   return vec4(step(0.998, alpha) * height, alpha * shadows);
+}
+
+// Returns the premultiplied colour: tinted inside the room's solids, and dimmed behind them.
+vec4 applyRoom(vec3 shaded) {
+  vec2 effects = getRoomEffects(worldPoint);
+  bool isBehindWall = any(lessThan(vec4(worldPoint, 1.0) * wallPlanes, vec4(0.0)));
+  float penetration = max(effects.y, float(isBehindWall));
+  return vec4(mix(shaded, PENETRATION_TINT, 0.72 * penetration), 1.0)
+    * mix(1.0, OCCLUDED_OPACITY, effects.x * (1.0 - penetration));
 }
 
 void main() {
@@ -69,13 +82,8 @@ void main() {
     bool isCulled = pass < PASS_HEIGHTS && !isOutside && hasBackFace < 0.5;
     if (isCulled) discard;
   #endif
-  #ifdef WALLS
-    if (any(lessThan(wallDistances, vec4(0.0)))) {
-      shaded = mix(shaded, WALL_TINT, 0.72);
-    }
-  #endif
   fragmentColor = pass == PASS_HEIGHTS
     ? encodeHeight(gl_FragCoord.z, surface.a)
-    : vec4(shaded, 1.0) * surface.a * opacity;
+    : applyRoom(shaded) * surface.a * opacity;
 }
 `;

@@ -9,10 +9,7 @@ export const createVertexShader = defines => /* glsl */ `${header}
 ${viewMatrixDeclarations}
 uniform highp sampler2D partRecords;
 uniform mat4 modelToHeightMapMatrix;
-#ifdef WALLS
-  uniform mat4 modelMatrix;
-  uniform mat4 wallPlanes;
-#endif
+uniform mat4 modelMatrix;
 in vec4 baseColor;
 in float firstRecord;
 #ifdef DECAL
@@ -171,9 +168,7 @@ void main() {
   ));
   bool isParallelProjection = projectionMatrix[2][3] == 0.0;
   toCamera = isParallelProjection ? vec3(0.0, 0.0, 1.0) : -viewPoint;
-  #ifdef WALLS
-    wallDistances = (modelMatrix * vec4(modelPoint, 1.0)) * wallPlanes;
-  #endif
+  worldPoint = (modelMatrix * vec4(modelPoint, 1.0)).xyz;
 
   // The cofactor matrix keeps normals right on mirrored and stretched parts.
   mat3 basis = mat3(rows) / quantizationStep;
