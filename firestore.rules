@@ -156,7 +156,7 @@ service cloud.firestore {
       }
 
       function isActiveHost(session) {
-        return isActiveParticipant(session) && isUser(session.hostId);
+        return isActiveParticipant(session) && request.auth.uid == session.hostId;
       }
 
       allow get: if isActiveParticipant(resource.data);
@@ -169,44 +169,124 @@ service cloud.firestore {
           && isActiveParticipant(getSession());
       }
 
+      function isViewpoint(value) {
+        let position = value.position;
+        let quaternion = value.quaternion;
+        return value.size() == 2
+          && position.size() == 3
+          && (position[0] + position[1] + position[2]) is number
+          && quaternion.size() == 4
+          && (quaternion[0] + quaternion[1] + quaternion[2] + quaternion[3]) is number;
+      }
+
+      // Three CAD ids, the document's first, and a configuration of up to 8,192 characters.
+      function isModelId(value, documentIds) {
+        return isText(value, 8300) && value.split(':')[0] in documentIds;
+      }
+
+      function isPoseMessage(data, documentIds) {
+        return data.keys().hasOnly([
+            'sessionId', 'userId', 'modelId', 'partId', 'pointer', 'viewpoint',
+            'followedUserId', 'invitationId', 'sentAt', 'savedAt'
+          ])
+          && data.sessionId == sessionId
+          && data.userId == request.auth.uid
+          && (data.modelId == null || isModelId(data.modelId, documentIds))
+          && isOptionalText(data.partId, 4096)
+          && (data.pointer == null || isVector(data.pointer))
+          && (data.viewpoint == null || isViewpoint(data.viewpoint))
+          && isOptionalText(data.followedUserId, 128)
+          && isOptionalText(data.invitationId, 64)
+          && data.sentAt is number
+          && data.savedAt == request.time;
+      }
+
+      function isSelection(value, documentIds) {
+        return value.size() == 2
+          && isModelId(value.modelId, documentIds)
+          && value.partIds is list && value.partIds.size() <= 500;
+      }
+
+      function isAnnotationMessage(data, documentIds) {
+        return data.size() == 4
+          && data.schemaVersion == 1
+          && data.documentIds.hasOnly(documentIds)
+          && (data.selection == null || isSelection(data.selection, documentIds))
+          && data.measurements is list && data.measurements.size() <= 8;
+      }
+
+      function canWriteDrafts(data) {
+        return isActiveHost(getSession())
+          && data.size() == 1
+          && data.json is string;
+      }
+
+      // A phone that another has taken over from can still have a write queued.
+      function canWriteLayout(data, session) {
+        return isActiveHost(session)
+          && data.keys().hasOnly([
+            'schemaVersion', 'models', 'hostEpoch', 'relocationCount',
+            'restrictedDocumentIds'
+          ])
+          && data.schemaVersion == 3
+          && data.hostEpoch == session.get('hostEpoch', 0)
+          && isModelList(data.models);
+      }
+
       match /poses/{userId} {
-        function isViewpoint(value) {
-          let position = value.position;
-          let quaternion = value.quaternion;
-          return value.size() == 2
-            && position.size() == 3
-            && (position[0] + position[1] + position[2]) is number
-            && quaternion.size() == 4
-            && (quaternion[0] + quaternion[1] + quaternion[2] + quaternion[3]) is number;
-        }
-
-        function isPoseMessage(data) {
-          return data.keys().hasOnly([
-              'sessionId', 'userId', 'modelId', 'partId', 'pointer',
-              'viewpoint', 'sentAt'
-            ])
-            && data.sessionId == sessionId
-            && data.userId == userId
-            // Three CAD ids and a configuration of up to 8,192 characters.
-            && isOptionalText(data.modelId, 8300)
-            && isOptionalText(data.partId, 4096)
-            && (data.pointer == null || isVector(data.pointer))
-            && (data.viewpoint == null || isViewpoint(data.viewpoint))
-            && data.sentAt is number;
-        }
-
         allow read: if isActiveParticipant(getSession());
         allow create, update: if isUser(userId)
-          && isPoseMessage(request.resource.data)
-          && isActiveParticipant(getSession());
+          && isActiveParticipant(getSession())
+          && isPoseMessage(request.resource.data, getSession().documentIds);
+      }
+
+      match /annotations/{userId} {
+        allow read: if isActiveParticipant(getSession());
+        allow create, update: if isUser(userId)
+          && isActiveParticipant(getSession())
+          && isAnnotationMessage(request.resource.data, getSession().documentIds);
       }
 
       match /layout/current {
         allow get: if isActiveParticipant(getSession());
-        allow create, update: if isActiveHost(getSession())
-          && request.resource.data.keys().hasOnly(['schemaVersion', 'models'])
-          && request.resource.data.schemaVersion == 3
-          && isModelList(request.resource.data.models);
+        allow create, update: if canWriteLayout(request.resource.data, getSession());
+      }
+
+      match /layout/drafts {
+        allow get: if isActiveParticipant(getSession());
+        allow create, update: if canWriteDrafts(request.resource.data);
+      }
+
+      // The same documents, for a CAD document that not every participant can read.
+      match /documents/{documentId} {
+        function isReader(session) {
+          return isActiveParticipant(session)
+            && documentId in session.readableIdsByUserId[request.auth.uid];
+        }
+
+        match /poses/{userId} {
+          allow read: if isReader(getSession());
+          allow create, update: if isUser(userId)
+            && isReader(getSession())
+            && isPoseMessage(request.resource.data, [documentId]);
+        }
+
+        match /annotations/{userId} {
+          allow read: if isReader(getSession());
+          allow create, update: if isUser(userId)
+            && isReader(getSession())
+            && isAnnotationMessage(request.resource.data, [documentId]);
+        }
+
+        match /layout/current {
+          allow get: if isReader(getSession());
+          allow create, update: if canWriteLayout(request.resource.data, getSession());
+        }
+
+        match /layout/drafts {
+          allow get: if isReader(getSession());
+          allow create, update: if canWriteDrafts(request.resource.data);
+        }
       }
     }
   }

@@ -1,6 +1,6 @@
 import {onSchedule} from 'firebase-functions/scheduler';
 import {createLazyHandler} from '../createLazyHandler.js';
-import {defineCallable} from '../defineCallable.js';
+import {defineCallable, definePublicCallable} from '../defineCallable.js';
 
 function createHandler(name) {
   return createLazyHandler(() => import(`./${name}.js`), name);
@@ -14,6 +14,21 @@ export const endSession = defineCallable({}, createHandler('endSession'));
 export const setSessionDocuments = defineCallable(
   {},
   createHandler('setSessionDocuments'),
+);
+
+export const verifySessionAccess = defineCallable(
+  {},
+  createHandler('verifySessionAccess'),
+);
+
+export const takeOverSession = defineCallable(
+  {},
+  createHandler('takeOverSession'),
+);
+
+export const endSessionByToken = definePublicCallable(
+  {},
+  createHandler('endSessionByToken'),
 );
 
 export const deleteExpiredSessions = onSchedule(

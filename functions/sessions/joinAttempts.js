@@ -38,13 +38,13 @@ function revertAttempt(reference, expiresAt) {
 }
 
 /**
- * Runs `attemptJoin`, or throws `session/too-many-attempts` at the limit of
+ * Runs `findSession`, or throws `session/too-many-attempts` at the limit of
  * failures. An attempt counts while it runs, so concurrent ones are limited too.
  */
-export async function limitJoinAttempts(userId, attemptJoin) {
+export async function limitJoinAttempts(userId, findSession) {
   const reference = firestore.collection('joinAttempts').doc(userId);
   const expiresAt = await recordAttempt(reference);
-  const membership = await attemptJoin();
+  const session = await findSession();
   await revertAttempt(reference, expiresAt);
-  return membership;
+  return session;
 }

@@ -1,16 +1,37 @@
+import {firestore} from '../admin.js';
 import {parseRequest} from '../parseRequest.js';
 import {cadCredentialsSchema} from '../shared/cadSchemas.js';
 import {
   sessionDocumentIdsSchema,
   sessionIdSchema,
 } from '../shared/sessionSchemas.js';
-import {assertCadAccess} from './assertCadAccess.js';
+import {assertCadAccess} from './cadAccess.js';
+import {deleteDocumentContent} from './deleteDocumentContent.js';
 import {assertHost, assertSessionActive, sessions} from './sessionRecords.js';
 
 const requestSchema = cadCredentialsSchema.extend({
   sessionId: sessionIdSchema,
   documentIds: sessionDocumentIdsSchema,
 });
+
+/** Guests keep their access to the documents that stay. Returns the ids of those that leave. */
+function saveDocumentIds(reference, documentIds) {
+  return firestore.runTransaction(async transaction => {
+    const session = (await transaction.get(reference)).data();
+    assertSessionActive(session, reference.id);
+    const entries = Object.entries(session.readableIdsByUserId ?? {}).map(
+      ([userId, ids]) => [userId, ids.filter(id => documentIds.includes(id))],
+    );
+    transaction.update(reference, {
+      documentIds,
+      readableIdsByUserId: {
+        ...Object.fromEntries(entries),
+        [session.hostId]: documentIds,
+      },
+    });
+    return session.documentIds.filter(id => !documentIds.includes(id));
+  });
+}
 
 /**
  * Records which documents the host now shows. They decide who can join and
@@ -29,5 +50,8 @@ export async function setSessionDocuments({userId, data}) {
     credentials,
     documentIds.filter(documentId => !session.documentIds.includes(documentId)),
   );
-  await snapshot.ref.update({documentIds});
+  const removedIds = await saveDocumentIds(snapshot.ref, documentIds);
+  if (removedIds.length > 0) {
+    await deleteDocumentContent(snapshot.ref, removedIds);
+  }
 }

@@ -4,6 +4,7 @@ import {
   SignInScreen,
   useAuthUser,
 } from '../features/account';
+import {useSignedOutEnds} from '../features/session';
 import {useAccountDeletion, UserScopeProvider} from '../store';
 import {AppStack, Stack} from './AppStack';
 import {SignedInNavigator} from './SignedInNavigator';
@@ -11,6 +12,7 @@ import {SignedInNavigator} from './SignedInNavigator';
 export function RootNavigator() {
   const {user, isRestoring} = useAuthUser();
   const accountDeletion = useAccountDeletion();
+  useSignedOutEnds(user?.id);
 
   if (isRestoring) {
     return null;

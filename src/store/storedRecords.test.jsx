@@ -15,6 +15,7 @@ const SPACE_KEY = 'models/spaces/c7f4e384-8f56-46aa-b492-e4ea2f6115a6';
 const VERSION_1_SPACE = version1Records[SPACE_KEY];
 
 const PIN_KEY = 'pins/pinsByDocumentId/283bb7fa1115d2df231a0f77';
+const MEMBERSHIP_KEY = 'session/memberships/Q7tD6nqHKtBlvqzdnKeC';
 const MODEL_ID =
   '283bb7fa1115d2df231a0f77:811aaa16d419556e00056879:bcd54329e3213186a1a5e29f:';
 
@@ -66,15 +67,27 @@ async function restoreRecord(key, record) {
   return state[sliceName][field][key.split('/').at(-1)];
 }
 
-test.each(RECORDS.filter(([key]) => key !== SPACE_KEY && key !== PIN_KEY))(
-  'opens the record %s whole',
-  async (key, record) => {
-    const addedFields = ADDED_FIELDS_BY_PREFIX[getKeyPrefix(key)];
-    expect(await restoreRecord(key, record)).toEqual(
-      addedFields ? {...addedFields, ...record.value} : record.value,
-    );
-  },
-);
+test.each(
+  RECORDS.filter(
+    ([key]) => ![SPACE_KEY, PIN_KEY, MEMBERSHIP_KEY].includes(key),
+  ),
+)('opens the record %s whole', async (key, record) => {
+  const addedFields = ADDED_FIELDS_BY_PREFIX[getKeyPrefix(key)];
+  expect(await restoreRecord(key, record)).toEqual(
+    addedFields ? {...addedFields, ...record.value} : record.value,
+  );
+});
+
+test('opens a version 1 membership whole', async () => {
+  const record = version1Records[MEMBERSHIP_KEY];
+  const {verifiedDocumentIds, ...fields} = record.value;
+
+  expect(await restoreRecord(MEMBERSHIP_KEY, record)).toMatchObject({
+    ...fields,
+    hostEpoch: 0,
+    reviewedDocumentIds: verifiedDocumentIds,
+  });
+});
 
 describe('a version 1 space', () => {
   const {value} = VERSION_1_SPACE;

@@ -7,9 +7,12 @@ import {
   setOffline,
   test,
 } from './support/fixtures.js';
+import {openTool} from './support/inspection.js';
 import {
   getParticipantRow,
   getPointer,
+  measureCameraDistance,
+  measureExplodedDiagonal,
   openSessionSheet,
   startHost,
   startHostAndGuest,
@@ -70,14 +73,11 @@ async function expectSharedPointer(sender, receiver, partName) {
   await liftFinger();
 }
 
-/** Returns the diagonal of the first model as it is exploded now, in metres. */
-function measureExplodedDiagonal(page) {
-  return page.evaluate(() => {
-    const scene = window.preview.getScene();
-    const model = scene.getBatchedModel(scene.getModelIds()[0]);
-    const {min, max} = model.getExplodedBounds(model.restBounds.clone());
-    return min.distanceTo(max);
-  });
+/** A host's held finger lifts the model, unless a tool is open. */
+async function expectHostPointer(host, guest, partName) {
+  await openTool(host.page, 'Measure');
+  await expectSharedPointer(host, guest, partName);
+  await getButton(host.page, 'Close tools').tap();
 }
 
 /** Explodes the model by 25%, and returns its new diagonal. */
@@ -92,15 +92,6 @@ async function explodeModel(page) {
   return measureExplodedDiagonal(page);
 }
 
-/** Returns the camera's position in the first model's own frame. */
-function getCameraModelPoint(page) {
-  return page.evaluate(() => {
-    const scene = window.preview.getScene();
-    const model = scene.getBatchedModel(scene.getModelIds()[0]);
-    return model.worldToLocal(scene.camera.position.clone()).toArray();
-  });
-}
-
 test('host and guest see each other’s pointer on the same spot @acceptance-10', async ({
   startApp,
 }) => {
@@ -112,7 +103,7 @@ test('host and guest see each other’s pointer on the same spot @acceptance-10'
   );
   expect(worldOrigins[0]).not.toEqual(worldOrigins[1]);
 
-  await expectSharedPointer(host, guest, 'Bracket L');
+  await expectHostPointer(host, guest, 'Bracket L');
   await expectSharedPointer(guest, host, 'Controller');
 });
 
@@ -144,12 +135,7 @@ test('Follow shows the model from the other person’s viewpoint', async ({
   );
 
   await expect
-    .poll(async () =>
-      measureDistance(
-        await getCameraModelPoint(host.page),
-        await getCameraModelPoint(guest.page),
-      ),
-    )
+    .poll(() => measureCameraDistance(host.page, guest.page))
     .toBeLessThan(0.01);
 });
 
@@ -188,7 +174,7 @@ test('host and guest rejoin after a restart', async ({startApp}) => {
     await placeModel(page);
   }
 
-  await expectSharedPointer(host, guest, 'Bracket L');
+  await expectHostPointer(host, guest, 'Bracket L');
 });
 
 test('a guest is told when the host ends the session', async ({startApp}) => {

@@ -36,11 +36,17 @@ function joinSession(user, code) {
   return user.callWithToken('joinSession', {code});
 }
 
-/** Returns a session with a guest, that guest's pose and a layout. */
+/** Returns a session with a guest, that guest's poses and annotations, and a layout. */
 async function createSessionWithContent() {
   const session = await createTestSession();
   const guest = await createGuest(session);
-  await firestore.doc(`${getSessionPath(session)}/poses/${guest.id}`).set({});
+  for (const channelPath of ['', '/documents/added']) {
+    for (const name of ['annotations', 'poses']) {
+      await firestore
+        .doc(`${getSessionPath(session)}${channelPath}/${name}/${guest.id}`)
+        .set({});
+    }
+  }
   await firestore.doc(`${getSessionPath(session)}/layout/current`).set({});
   return {...session, guest, request: {sessionId: session.sessionId}};
 }

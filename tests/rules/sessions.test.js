@@ -1,46 +1,21 @@
 import {serverTimestamp} from 'firebase/firestore';
 
-import {
-  LAYOUT_SCHEMA_VERSION,
-  sharedLayoutSchema,
-} from '../../functions/shared/layoutSchema.js';
 import {createLayoutEntry} from './support/createLayoutEntry.js';
-import {setUpRulesEnvironment, SIGNED_OUT} from './support/rulesEnvironment.js';
-
-const USER_IDS = [SIGNED_OUT, 'stranger', 'formerGuest', 'guest', 'host'];
-const PARTICIPANT_IDS = ['guest', 'host'];
-const SESSION_PATH = 'sessions/session-1';
-
-const LAYOUT = sharedLayoutSchema.parse({
-  schemaVersion: LAYOUT_SCHEMA_VERSION,
-  models: Array(4).fill(createLayoutEntry()),
-});
+import {setUpRulesEnvironment} from './support/rulesEnvironment.js';
+import {
+  createPoseMessage,
+  createSessionRecord,
+  LAYOUT,
+  PARTICIPANT_IDS,
+  SESSION_PATH,
+  USER_IDS,
+} from './support/sessionMessages.js';
 
 const rules = setUpRulesEnvironment();
 
-function createPoseMessage(userId, overrides) {
-  return {
-    sessionId: 'session-1',
-    userId,
-    modelId: LAYOUT.models[0].id,
-    partId: 'M8NY/j+2.Mgl9',
-    pointer: {x: 0.01, y: 0, z: 0.02},
-    viewpoint: {position: [0, 0.4, 0.6], quaternion: [0, 0, 0, 1]},
-    sentAt: 1_800_000_000_000,
-    ...overrides,
-  };
-}
-
 function seedSession(overrides) {
   return rules.seedDocuments({
-    [SESSION_PATH]: {
-      code: 'K7M2QX',
-      hostId: 'host',
-      participantIds: PARTICIPANT_IDS,
-      state: 'open',
-      expiresAt: new Date(Date.now() + 3_600_000),
-      ...overrides,
-    },
+    [SESSION_PATH]: createSessionRecord(overrides),
     [`${SESSION_PATH}/participants/host`]: {role: 'host'},
     [`${SESSION_PATH}/participants/guest`]: {role: 'guest'},
     // A leftover record must not count as membership.
@@ -170,6 +145,7 @@ describe('in an open session', () => {
       'shares a fifth model',
       session =>
         getLayout(session).set({
+          ...LAYOUT,
           models: [...LAYOUT.models, createLayoutEntry()],
         }),
     ],
@@ -202,6 +178,8 @@ describe('in an open session', () => {
     {pointer: {x: 'a', y: 'b', z: 'c'}},
     {viewpoint: {position: [0, 0], quaternion: [0, 0, 0, 1]}},
     {sentAt: 'now'},
+    {savedAt: new Date('2100-01-01')},
+    {modelId: 'other:workspace:element:'},
   ])('a pose message with %j is refused', async overrides => {
     const poseMessage = createPoseMessage('guest', overrides);
 

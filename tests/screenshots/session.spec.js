@@ -1,3 +1,4 @@
+import {navigateBack} from '../e2e/support/account.js';
 import {
   cadControl,
   getButton,
@@ -5,7 +6,7 @@ import {
   setOffline,
   test,
 } from '../e2e/support/fixtures.js';
-import {openTool} from '../e2e/support/inspection.js';
+import {measureShafts, openTool} from '../e2e/support/inspection.js';
 import {
   closeSessionSheet,
   getParticipantRow,
@@ -14,7 +15,12 @@ import {
   startSession,
   submitCode,
 } from '../e2e/support/session.js';
-import {placeModel} from '../e2e/support/space.js';
+import {
+  addModel,
+  controlRoom,
+  placeModel,
+  selectPart,
+} from '../e2e/support/space.js';
 import {createGuest} from '../functions/support/index.js';
 import {captureScreen} from './captureScreen.js';
 
@@ -97,4 +103,44 @@ test('a session of three', async ({startApp}) => {
 
   await getButton(guest.page, 'Back').tap();
   await captureScreen(guest.page, 'session-rejoin');
+});
+
+test('a shared review', async ({startApp}) => {
+  const {host, guest} = await startHostAndGuest(startApp);
+  await openTool(host.page, 'Measure');
+  await measureShafts(host.page);
+  await getButton(host.page, 'Close tools').tap();
+  await controlRoom(host.page, 'lookAt', 'desk');
+  await selectPart(host.page, 'Controller');
+  await guest.page.getByLabel('Designer selected Controller').waitFor();
+  await captureScreen(guest.page, 'session-annotations', {hasLandscape: true});
+
+  await getButton(host.page, 'Look at this').tap();
+  await getButton(guest.page, 'Follow').waitFor();
+  await captureScreen(guest.page, 'session-invitation');
+
+  await openSessionSheet(guest.page);
+  await getButton(guest.page, 'Follow Designer').tap();
+  await host.page.getByText('1 following').waitFor();
+  await captureScreen(host.page, 'session-followed');
+
+  await addModel(host.page, 'Wall bracket');
+  await openSessionSheet(guest.page);
+  await getButton(guest.page, 'Retry').waitFor();
+  await captureScreen(guest.page, 'session-no-access');
+});
+
+test('a session whose model is replaced', async ({startApp}) => {
+  const {host, guest} = await startHostAndGuest(startApp);
+  await navigateBack(host.page, 2);
+  await openElement(host.page, 'Wall bracket');
+  await getButton(host.page, 'Open for everyone').tap();
+  await getButton(guest.page, 'Retry').waitFor();
+  await captureScreen(guest.page, 'session-no-access-empty');
+
+  const {documentId} = host.cadAccount.documents.wallBracket;
+  await cadControl.shareDocument(documentId, guest.cadAccount.id);
+  await getButton(guest.page, 'Retry').tap();
+  await guest.page.getByText('Waiting for the host').waitFor();
+  await captureScreen(guest.page, 'session-waiting');
 });

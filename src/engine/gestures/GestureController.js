@@ -14,7 +14,7 @@ const PINCH_SLOP_POINTS = 44;
  * drafts while it runs and calls `delegate` once when it ends. Points are
  * `{x, y}` in the viewport.
  *
- * `delegate` implements `canEditLayout()`, `canAttachModel()`,
+ * `delegate` implements `canEditLayout()`,
  * `getActiveModelId()` and `isScaleLocked(modelId)`, and receives
  * `onSurfaceTap(point)`, `onSelect(hit|null)`, `onCommit(modelId, changes)`,
  * `onLockedPinch()` and `onAttachmentChange({modelId, partId}|null)`.
@@ -75,7 +75,7 @@ export class GestureController {
       this.canManipulate && !this.cameraAttachment && !scene.activeTool;
     const hit = canAttach && this.partPicker.pickDragTarget(point);
     const hasSelection = scene.sceneSelection.selection !== null;
-    if (!hit || !(hasSelection || delegate.canAttachModel())) {
+    if (!hit) {
       this.pendingTapPoint = point;
       return;
     }

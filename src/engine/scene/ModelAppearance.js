@@ -11,7 +11,8 @@ const NO_DECALS = [];
  *
  * @typedef {object} ModelEffect
  * @property {{color, partIndices}[]} tints '#rrggbb' colours. Null `partIndices`
- *   means every part, and a later tint covers an earlier one.
+ *   means every part, and a later tint covers an earlier one. A tint can instead have
+ *   the `partIds` of parts and assemblies.
  * @property {number[]} isolatedPartIndices Hides every other part.
  * @property {boolean} isXray Makes every unselected part translucent.
  * @property {{normal, constant}[]} wallPlanes Tints what lies behind these planes
@@ -99,8 +100,11 @@ export class ModelAppearance {
   tintParts(tints) {
     const {batchedModel} = this;
     const colorsByPartIndex = new Map();
-    for (const {color, partIndices} of tints) {
-      for (const partIndex of partIndices ?? range(batchedModel.partCount)) {
+    for (const {color, partIds, partIndices} of tints) {
+      const indices = partIds
+        ? this.partTree.collectPartIndices(partIds)
+        : partIndices;
+      for (const partIndex of indices ?? range(batchedModel.partCount)) {
         colorsByPartIndex.set(partIndex, color);
       }
     }

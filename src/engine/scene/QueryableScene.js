@@ -1,3 +1,4 @@
+import {omit} from 'es-toolkit/object';
 import {Matrix4, Vector3} from 'three';
 
 import {OnDemandScene} from './OnDemandScene';
@@ -146,6 +147,19 @@ export class QueryableScene extends OnDemandScene {
     const node = this.modelNodes.find(({drafts}) => drafts.transform);
     const isScaling = node && node.layout.scale !== node.storedLayout.scale;
     return isScaling ? node.layout.scale : null;
+  }
+
+  /** The layout fields that running gestures and sliders override, by model id. */
+  getDrafts() {
+    return Object.fromEntries(
+      this.getPlacedNodes().flatMap(({modelId, drafts}) => {
+        // Every scene derives a mounted model's draft from that of its parent.
+        const values = Object.values(omit(drafts, ['mount'])).filter(Boolean);
+        return values.length > 0
+          ? [[modelId, Object.assign({}, ...values)]]
+          : [];
+      }),
+    );
   }
 
   /** The id of the model that the placement preview shows, or null. */

@@ -1,3 +1,5 @@
+import {Quaternion} from 'three';
+
 import {AmbientOcclusion} from '../model';
 import {CameraRig} from './CameraRig';
 import {ModelNode} from './ModelNode';
@@ -170,6 +172,18 @@ export class SpaceScene extends NavigableScene {
   setSliderDraft(modelId, changes) {
     this.getModelNode(modelId)?.setDraft(
       'slider',
+      changes,
+      SMOOTHING_DURATION_MS,
+    );
+  }
+
+  /** Shows one of another scene's `getDrafts()`, parsed from JSON, until it is null. */
+  setRemoteDraft(modelId, draft) {
+    const changes = draft?.quaternion
+      ? {...draft, quaternion: new Quaternion(...draft.quaternion)}
+      : draft;
+    this.getModelNode(modelId)?.setDraft(
+      'remote',
       changes,
       SMOOTHING_DURATION_MS,
     );

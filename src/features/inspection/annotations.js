@@ -10,6 +10,7 @@ import {
   selectRoomDraft,
   selectRoomReadings,
 } from './inspectionSlice';
+import {evaluateRemoteMeasurements} from './measure/sharedMeasurements';
 import {useEvaluations} from './measure/useEvaluations';
 import {formatMeasurement} from './measurementText';
 import {createLineAnnotation} from './room/roomAnnotations';
@@ -22,10 +23,11 @@ const MAX_DRAWN_MEASUREMENT_COUNT = 8;
 /**
  * All that is drawn over the models, as AnnotationLines takes it, each with a `label`.
  * In order of priority: what is being marked, Fit check's, the focused measurement,
- * the newest, and the room's distances.
+ * the newest, the room's distances, and the measurements of other participants.
  */
 export function useAnnotations() {
   const evaluations = useEvaluations(evaluateDrawnMeasurements);
+  const remoteEvaluations = useEvaluations(evaluateRemoteMeasurements);
   const focusedId = useSelector(selectFocusedId);
   const fitAnnotations = useSelector(selectFitAnnotations);
   const roomDraft = useSelector(selectRoomDraft);
@@ -39,8 +41,20 @@ export function useAnnotations() {
         createMeasurementAnnotation(evaluation, units),
       ),
       ...listDistanceAnnotations(roomReadings, units),
+      ...remoteEvaluations.map(evaluation => ({
+        ...createMeasurementAnnotation(evaluation, units),
+        color: evaluation.color,
+      })),
     ],
-    [evaluations, fitAnnotations, focusedId, roomDraft, roomReadings, units],
+    [
+      evaluations,
+      fitAnnotations,
+      focusedId,
+      remoteEvaluations,
+      roomDraft,
+      roomReadings,
+      units,
+    ],
   );
 }
 

@@ -36,6 +36,8 @@ const UNSTORED_STATE = {
 // Adding or removing a model opens another space, so a Measurement names its model.
 const initialState = {
   measurements: {},
+  // Those of a session's other participants, each as `{measurement, color}`.
+  remoteMeasurements: [],
   ...UNSTORED_STATE,
   ...INITIAL_ROOM_STATE,
 };
@@ -70,6 +72,9 @@ const annotationsSlice = createSlice({
     measurementFocused(state, {payload: {id, isOpen = false}}) {
       state.focusedId = id;
       state.openId = isOpen ? id : null;
+    },
+    remoteMeasurementsChanged(state, {payload: entries}) {
+      state.remoteMeasurements = entries;
     },
     measurementsRemoved(state, {payload: ids}) {
       removeMeasurements(state, ({id}) => ids.includes(id));
@@ -127,6 +132,7 @@ export const {
   measurementsRemoved,
   openingRemoved,
   openingSaved,
+  remoteMeasurementsChanged,
   roomMarkRemoved,
   roomMarkSaved,
   worldFrameLost,

@@ -2,6 +2,7 @@ export {useAnnotations} from './annotations';
 export {
   annotationsCollections,
   annotationsReducer,
+  remoteMeasurementsChanged,
   worldFrameLost,
 } from './annotationsSlice';
 export {captureReadings} from './captureReadings';
@@ -28,5 +29,6 @@ export {layoutSceneLabels} from './labels/layoutSceneLabels';
 export {SvgLabels} from './labels/SvgLabels';
 export {evaluateMeasurement} from './measure/evaluateMeasurements';
 export {measurementSchema} from './measure/measurementSchema';
+export {selectShareableMeasurements} from './measure/sharedMeasurements';
 export {selectMarkedRoom} from './room/roomSelectors';
 export {markWall} from './room/roomThunks';

@@ -37,6 +37,8 @@ export {
   modelRemoved,
   originChanged,
   pivotCorrected,
+  placedAtPin,
+  placementChanged,
   sharedLayoutEntered,
   sharedLayoutLeft,
   spaceOpened,

@@ -2,11 +2,15 @@ import {delay} from 'es-toolkit';
 
 /**
  * Calls `sendLatest` after each `requestSend()`, with one call in flight and at
- * least `minIntervalMs` between the starts of two calls. Requests made
+ * least `getMinIntervalMs()` between the starts of two calls. Requests made
  * meanwhile merge into one, so a slow link lowers the rate instead of building
  * a queue. `sendLatest` is async and reads the value to send when it runs.
  */
-export function createCoalescingSender({sendLatest, minIntervalMs, onError}) {
+export function createCoalescingSender({
+  sendLatest,
+  getMinIntervalMs,
+  onError,
+}) {
   let isRequested = false;
   let isSending = false;
   let isStopped = false;
@@ -23,7 +27,7 @@ export function createCoalescingSender({sendLatest, minIntervalMs, onError}) {
       isRequested = false;
       await Promise.all([
         sendLatest().catch(reportError),
-        delay(minIntervalMs),
+        delay(getMinIntervalMs()),
       ]);
     }
     isSending = false;

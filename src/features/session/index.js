@@ -1,13 +1,22 @@
+export {selectRemoteSelectionEffects} from './annotations/annotationSelectors';
+export {AccessBanner} from './components/AccessBanner';
 export {JoinSessionButton} from './components/JoinSessionButton';
 export {SessionSheet} from './components/SessionSheet';
 export {SessionStatus} from './components/SessionStatus';
 export {useSessionConnection} from './hooks/useSessionConnection';
+export {useSignedOutEnds} from './hooks/useSignedOutEnds';
+export {PENDING_END_MESSAGE} from './pendingEndMessage';
 export {SessionLayer} from './scene/SessionLayer';
 export {
   selectFollowedUserId,
+  selectIsSecondHostPhone,
   selectMembership,
   selectSessionRole,
   sessionCollections,
   sessionReducer,
 } from './state/sessionSlice';
-export {exitSession} from './state/sessionThunks';
+export {
+  exitSession,
+  exitSessionForSignOut,
+  takeOverSession,
+} from './state/sessionThunks';

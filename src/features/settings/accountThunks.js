@@ -1,15 +1,19 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 
 import {purgeCadData, uploadUnsentSpaces} from '../models';
-import {exitSession} from '../session';
+import {exitSession, exitSessionForSignOut} from '../session';
 
-/** The user's data stays under their id, where no other user's app reads it. */
+/**
+ * The user's data stays under their id, where no other user's app reads it.
+ * Resolves to the result of `exitSession`.
+ */
 export function signOutUser() {
   return async (dispatch, _getState, {auth, crashLog}) => {
-    await dispatch(exitSession());
+    const exitResult = await dispatch(exitSessionForSignOut());
     // The crash log is the one file that is not under a user's id.
     await crashLog.clearEntries();
     await auth.signOut();
+    return exitResult;
   };
 }
 

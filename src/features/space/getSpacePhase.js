@@ -1,7 +1,7 @@
 /**
  * Returns the screen's phase, which selects its controls:
- * `noModels`, `cameraDenied`, `arUnavailable`, `failed`, `placing`, `loading` or
- * `ready`.
+ * `noModels`, `cameraDenied`, `arUnavailable`, `failed`, `placing`, `loading`,
+ * `awaitingHost` or `ready`.
  */
 export function getSpacePhase({
   model,
@@ -9,6 +9,7 @@ export function getSpacePhase({
   cameraAccess,
   isArUnavailable,
   placementRequest,
+  canEditLayout,
 }) {
   if (!model) {
     return 'noModels';
@@ -25,5 +26,8 @@ export function getSpacePhase({
   if (placementRequest) {
     return 'placing';
   }
-  return model.state === 'loading' ? 'loading' : 'ready';
+  if (model.state === 'loading') {
+    return 'loading';
+  }
+  return canEditLayout || model.placement.offset ? 'ready' : 'awaitingHost';
 }

@@ -10,6 +10,7 @@ import {
   serverTimestamp,
   setDoc,
   updateDoc,
+  writeBatch,
 } from 'firebase/firestore';
 
 import {decodeLayout, encodeLayout} from './layoutEncoding';
@@ -38,13 +39,59 @@ function convertParticipant(snapshot) {
 }
 
 /**
+ * A session record, as one participant needs it.
+ *
+ * @typedef {object} SessionRecord
+ * @property {string[]} documentIds
+ * @property {string[]} readableDocumentIds Those that this user is verified to read.
+ * @property {string[]} commonDocumentIds Those that every participant is verified to read.
+ * @property {number} hostEpoch
+ * @property {number} commentEventCount
+ * @property {number} createdAt Epoch milliseconds on the server's clock.
+ * @property {number} expiresAt Likewise.
+ */
+function convertSession(data, userId) {
+  const {documentIds, participantIds, readableIdsByUserId = {}} = data;
+  const listReadableIds = userIds =>
+    documentIds.filter(documentId =>
+      userIds.every(id => readableIdsByUserId[id]?.includes(documentId)),
+    );
+  return {
+    documentIds,
+    readableDocumentIds: listReadableIds([userId]),
+    commonDocumentIds: listReadableIds(participantIds),
+    hostEpoch: data.hostEpoch ?? 0,
+    commentEventCount: data.commentEventCount ?? 0,
+    createdAt: data.createdAt.toMillis(),
+    expiresAt: data.expiresAt.toMillis(),
+  };
+}
+
+function convertPoseMessage(snapshot) {
+  const {savedAt, ...poseMessage} = snapshot.data();
+  return {...poseMessage, savedAt: savedAt?.toMillis() ?? 0};
+}
+
+function getChannelPath({sessionId, restrictedDocumentId}) {
+  return restrictedDocumentId
+    ? `${sessionId}/documents/${restrictedDocumentId}`
+    : sessionId;
+}
+
+/**
  * Reads and writes a session as `userId`. Each `watch` function returns its
  * unsubscribe function. A write does not settle while Firestore is unreachable.
+ * `channel` is `{sessionId, restrictedDocumentId}`.
  */
 export function createSessionRepository({firestore, userId}) {
   const getDocument = (...path) => doc(firestore, 'sessions', ...path);
   const getCollection = (...path) => collection(firestore, 'sessions', ...path);
-  const getLayoutDocument = id => getDocument(id, 'layout', 'current');
+  const getChannelDocument = (channel, ...path) =>
+    getDocument(getChannelPath(channel), ...path);
+  const getLayoutDocument = channel =>
+    getChannelDocument(channel, 'layout', 'current');
+  const getDraftsDocument = channel =>
+    getChannelDocument(channel, 'layout', 'drafts');
 
   function watchDocument(reference, onData, onError) {
     return watchSnapshots(
@@ -59,8 +106,7 @@ export function createSessionRepository({firestore, userId}) {
     watchSession: (sessionId, onSession, onError) =>
       watchDocument(
         getDocument(sessionId),
-        ({documentIds, commentEventCount = 0}) =>
-          onSession({documentIds, commentEventCount}),
+        data => onSession(convertSession(data, userId)),
         onError,
       ),
 
@@ -72,44 +118,77 @@ export function createSessionRepository({firestore, userId}) {
       ),
 
     /** Calls `onPoseMessage` with each pose message of another participant. */
-    watchPoseMessages: (sessionId, onPoseMessage, onError) =>
+    watchPoseMessages: (channel, onPoseMessage, onError) =>
       watchSnapshots(
-        getCollection(sessionId, 'poses'),
+        getCollection(getChannelPath(channel), 'poses'),
         snapshot => {
           for (const change of snapshot.docChanges()) {
             if (change.type !== 'removed' && change.doc.id !== userId) {
-              onPoseMessage(change.doc.data());
+              onPoseMessage(convertPoseMessage(change.doc));
             }
           }
         },
         onError,
       ),
 
-    watchLayout: (sessionId, onLayout, onError) =>
+    /** Calls `onAnnotations` with the `{userId, data}` of every participant. */
+    watchAnnotations: (channel, onAnnotations, onError) =>
+      watchSnapshots(
+        getCollection(getChannelPath(channel), 'annotations'),
+        ({docs}) =>
+          onAnnotations(
+            docs.map(snapshot => ({
+              userId: snapshot.id,
+              data: snapshot.data(),
+            })),
+          ),
+        onError,
+      ),
+
+    watchLayout: (channel, onLayout, onError) =>
       watchDocument(
-        getLayoutDocument(sessionId),
+        getLayoutDocument(channel),
         data => onLayout(decodeLayout(data)),
         onError,
       ),
 
+    watchDrafts: (channel, onDrafts, onError) =>
+      watchDocument(getDraftsDocument(channel), onDrafts, onError),
+
+    /** Resolves to the layout of the common channel. */
     async fetchLayout(sessionId) {
       const snapshot = await getDocFromServer(
-        getLayoutDocument(sessionId),
+        getLayoutDocument({sessionId}),
       ).catch(throwAppError);
       return decodeLayout(snapshot.data() ?? EMPTY_SHARED_LAYOUT);
     },
 
-    saveLayout: (sessionId, layout) =>
-      setDoc(getLayoutDocument(sessionId), encodeLayout(layout)).catch(
+    saveLayout: (channel, layout) =>
+      setDoc(getLayoutDocument(channel), encodeLayout(layout)).catch(
         throwAppError,
       ),
 
-    savePoseMessage: (sessionId, poseMessage) =>
-      setDoc(getDocument(sessionId, 'poses', userId), {
-        ...poseMessage,
-        sessionId,
-        userId,
-      }).catch(throwAppError),
+    saveDrafts: (channel, message) =>
+      setDoc(getDraftsDocument(channel), message).catch(throwAppError),
+
+    saveAnnotations: (channel, message) =>
+      setDoc(getChannelDocument(channel, 'annotations', userId), message).catch(
+        throwAppError,
+      ),
+
+    /** Saves each `{channel, poseMessage}` in one commit, so with one `savedAt`. */
+    savePoseMessages(writes) {
+      const batch = writeBatch(firestore);
+      for (const {channel, poseMessage} of writes) {
+        batch.set(getChannelDocument(channel, 'poses', userId), {
+          ...poseMessage,
+          sessionId: channel.sessionId,
+          userId,
+          savedAt: serverTimestamp(),
+        });
+      }
+      return batch.commit().catch(throwAppError);
+    },
 
     updateLastSeen: sessionId =>
       updateDoc(getDocument(sessionId, 'participants', userId), {

@@ -1,8 +1,10 @@
 import {cadControl, getButton, openElement} from './fixtures.js';
 import {placeModel, waitForSheet} from './space.js';
 
+export const DESK_HEIGHT_METERS = 0.74;
+
 // Away from where the host places, so that the two views differ.
-const GUEST_ROOM_POINT = [-1.97, 0.74, 0.44];
+const GUEST_ROOM_POINT = [-1.97, DESK_HEIGHT_METERS, 0.44];
 
 export async function openSessionSheet(page) {
   await page.getByLabel('Session', {exact: true}).tap();
@@ -62,4 +64,29 @@ export async function startHostAndGuest(startApp) {
   await submitCode(guest.page, host.code);
   await placeModel(guest.page, 'desk', GUEST_ROOM_POINT);
   return {host, guest};
+}
+
+/** Returns the diagonal of the first model as it is exploded now, in metres. */
+export function measureExplodedDiagonal(page) {
+  return page.evaluate(() => {
+    const scene = window.preview.getScene();
+    const model = scene.getBatchedModel(scene.getModelIds()[0]);
+    const {min, max} = model.getExplodedBounds(model.restBounds.clone());
+    return min.distanceTo(max);
+  });
+}
+
+/** Returns the camera's position in the first model's own frame. */
+function getCameraModelPoint(page) {
+  return page.evaluate(() => {
+    const scene = window.preview.getScene();
+    const model = scene.getBatchedModel(scene.getModelIds()[0]);
+    return model.worldToLocal(scene.camera.position.clone()).toArray();
+  });
+}
+
+/** Returns the distance between two pages' cameras in the model frame, in metres. */
+export async function measureCameraDistance(...pages) {
+  const [first, second] = await Promise.all(pages.map(getCameraModelPoint));
+  return Math.hypot(...first.map((value, axis) => value - second[axis]));
 }

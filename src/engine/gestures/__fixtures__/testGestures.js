@@ -11,7 +11,6 @@ export async function createTestGestures({
   const controller = new GestureController(scene);
   const delegate = {
     canEditLayout: () => true,
-    canAttachModel: () => true,
     getActiveModelId: () => 'model',
     isScaleLocked: () => false,
     onSurfaceTap: jest.fn(),

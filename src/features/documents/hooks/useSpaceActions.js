@@ -3,7 +3,12 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useConfirm, useToast} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {addElement, openElement, openSavedSpace} from '../../models';
-import {exitSession, selectSessionRole} from '../../session';
+import {
+  exitSession,
+  selectIsSecondHostPhone,
+  selectMembership,
+  takeOverSession,
+} from '../../session';
 
 const CONFIRMATIONS_BY_ROLE = {
   guest: {
@@ -23,13 +28,18 @@ export function useSpaceActions(onSpaceChanged) {
   const dispatch = useDispatch();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
-  const role = useSelector(selectSessionRole);
+  const role = useSelector(selectMembership)?.role;
+  const isSecondHostPhone = useSelector(selectIsSecondHostPhone);
+
+  function showError(error) {
+    showToast({tone: 'warning', message: getErrorMessage(error)});
+  }
 
   function changeSpace(thunk) {
     try {
       dispatch(thunk);
     } catch (error) {
-      showToast({tone: 'warning', message: getErrorMessage(error)});
+      showError(error);
       return;
     }
     onSpaceChanged();
@@ -37,6 +47,10 @@ export function useSpaceActions(onSpaceChanged) {
 
   async function replaceSpace(thunk) {
     if (role && !(await requestConfirmation(CONFIRMATIONS_BY_ROLE[role]))) {
+      return;
+    }
+    if (isSecondHostPhone) {
+      dispatch(takeOverSession(thunk)).then(onSpaceChanged, showError);
       return;
     }
     if (role === 'guest') {

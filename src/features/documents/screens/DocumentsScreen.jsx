@@ -33,10 +33,7 @@ export function DocumentsScreen({navigation}) {
   return (
     <Screen edges={['top']} maxWidth={MAX_GRID_WIDTH}>
       <ScreenHeader title="Documents">
-        <JoinSessionButton
-          onJoined={showSpace}
-          onLinkReceived={() => navigation.popTo('Documents')}
-        />
+        <JoinSessionButton isActive={isFocused} onJoined={showSpace} />
         <IconButton
           icon="cog-outline"
           label="Settings"

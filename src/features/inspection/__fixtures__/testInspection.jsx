@@ -20,6 +20,7 @@ import {
   createElementRef,
   loadActiveModel,
 } from '../../models/__fixtures__/testStore';
+import {sessionReducer} from '../../session';
 import {connectStore} from '../../space/scene/connectStore';
 import {annotationsReducer} from '../annotationsSlice';
 import {InspectionLayer} from '../components/InspectionLayer';
@@ -73,6 +74,7 @@ export async function renderInspection(
       ...modelReducers,
       annotations: annotationsReducer,
       inspection: inspectionReducer,
+      session: sessionReducer,
       ...reducers,
     },
     services: {modelRegistry, ...services},

@@ -49,10 +49,13 @@ export function evaluateMeasurements(state, modelRegistry) {
   return evaluateOnOpenModels(selectMeasurements(state), state, modelRegistry);
 }
 
-/** As evaluateMeasurements, but those of a view while it is shown. */
+/** The user's Measurements, or those of a view while it is shown. */
+export const selectDrawnMeasurements = state =>
+  selectViewMeasurements(state) ?? selectMeasurements(state);
+
+/** As evaluateMeasurements, for selectDrawnMeasurements. */
 export function evaluateDrawnMeasurements(state, modelRegistry) {
-  const measurements =
-    selectViewMeasurements(state) ?? selectMeasurements(state);
+  const measurements = selectDrawnMeasurements(state);
   return evaluateOnOpenModels(measurements, state, modelRegistry);
 }
 

@@ -214,7 +214,7 @@ export function applySharedLayout(layout) {
     const state = getState();
     const {models} = parseSharedLayout(layout);
     const openLayout = selectSharedLayout(state);
-    // An open model keeps its names, since the host's may be redacted.
+    // An open model keeps the names and the microversion that this phone has loaded.
     const entries = models.map(entry => ({
       ...entry,
       elementRef: (findEntry(openLayout, entry.id) ?? entry).elementRef,

@@ -3,6 +3,7 @@ import {toMerged} from 'es-toolkit/object';
 
 import {createLinkQueue} from '../../../services/linkQueue';
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
+import {annotationsReducer, inspectionReducer} from '../../inspection';
 import {
   createModelRegistry,
   getModelKey,
@@ -15,6 +16,7 @@ import {
   createModelsStore,
 } from '../../models/__fixtures__/testStore';
 import {sessionReducer, useSessionConnection} from '..';
+import {MEMBERSHIP_DEFAULTS} from '../state/membershipSchema';
 
 export const SESSION_ID = 'session-1';
 export const SESSION_LIFETIME_MS = 8 * 3_600_000;
@@ -33,26 +35,76 @@ export function createElementRef(idCharacter = 'a') {
   };
 }
 
+export const SELF = {
+  userId: 'user-1',
+  displayName: 'Supplier',
+  color: '#F5DC51',
+  role: 'guest',
+};
+export const HOST = {
+  userId: 'user-2',
+  displayName: 'Designer',
+  color: '#6FB1FF',
+  role: 'host',
+};
+export const OTHER_GUEST = {
+  userId: 'user-3',
+  displayName: 'Machinist',
+  color: '#FF8FD0',
+  role: 'guest',
+};
+
+const listDocumentIds = idCharacters =>
+  [...idCharacters].map(character => character.repeat(24));
+
+/** Returns a SessionRecord. Each character of a list, as in 'ab', names a document. */
+function createSessionRecord({
+  documents,
+  readable = documents,
+  common = readable,
+  ...fields
+}) {
+  return {
+    documentIds: listDocumentIds(documents),
+    readableDocumentIds: listDocumentIds(readable),
+    commonDocumentIds: listDocumentIds(common),
+    hostEpoch: 0,
+    commentEventCount: 0,
+    ...fields,
+  };
+}
+
 export const HOST_MODEL_ID = getModelKey(createElementRef('b'));
 
 /** Returns what a host shares after opening one model, with `overrides` on it. */
-export function createHostLayout(overrides = {}) {
+export function createHostLayout(overrides = {}, idCharacter = 'b') {
   const {store} = createModelsStore();
-  store.dispatch(openElement(createElementRef('b')));
+  store.dispatch(openElement(createElementRef(idCharacter)));
   const layout = selectSharedLayout(store.getState());
   return {...layout, models: [toMerged(layout.models[0], overrides)]};
 }
 
 /** Records the arguments of each live subscription, for `notifyAll`. */
-function createChannel() {
+function createEmitter() {
   const subscriptions = new Set();
   return {
     subscribe(...subscription) {
       subscriptions.add(subscription);
       return () => subscriptions.delete(subscription);
     },
-    notifyAll: notifyOne => act(async () => subscriptions.forEach(notifyOne)),
+    notifyAll: notifyOne =>
+      act(async () => [...subscriptions].forEach(notifyOne)),
   };
+}
+
+/** Returns the function that delivers `data` in the common channel, or in a restricted one. */
+function createChannelEmitter(emitter) {
+  return (data, restrictedDocumentId = null) =>
+    emitter.notifyAll(([channel, onData]) => {
+      if (channel.restrictedDocumentId === restrictedDocumentId) {
+        onData(data);
+      }
+    });
 }
 
 function createSessionState(membership) {
@@ -61,11 +113,11 @@ function createSessionState(membership) {
     return state;
   }
   const record = {
+    ...MEMBERSHIP_DEFAULTS,
     sessionId: SESSION_ID,
     code: 'K7M2QX',
     expiresAt: Date.now() + SESSION_LIFETIME_MS,
     sharedSpaceId: null,
-    verifiedDocumentIds: [],
     hasExited: false,
     ...membership,
   };
@@ -82,25 +134,48 @@ function SessionConnection() {
  * `membership` stands for a record saved before a restart, and `initialUrl` for
  * the link that started the app.
  */
-export async function renderSession(element, {membership, initialUrl} = {}) {
-  const [session, participants, layout, network, links] = Array.from(
-    {length: 5},
-    createChannel,
-  );
+export async function renderSession(
+  element,
+  {membership, initialUrl, startsOffline = false} = {},
+) {
+  const [
+    session,
+    participants,
+    layout,
+    poses,
+    annotations,
+    drafts,
+    network,
+    links,
+  ] = Array.from({length: 8}, createEmitter);
   const linkQueue = createLinkQueue({
     getInitialUrl: async () => initialUrl,
     subscribe: links.subscribe,
   });
   await advanceTime(0);
-  let isOnline = true;
+  let isOnline = !startsOffline;
+  let role = membership?.role;
+  const createdAt = Date.now();
+  const createRecord = fields =>
+    createSessionRecord({
+      documents: role === 'host' ? 'a' : 'b',
+      createdAt,
+      expiresAt: createdAt + SESSION_LIFETIME_MS,
+      ...fields,
+    });
   const services = {
     cad: {
-      callWithToken: jest.fn(async functionName => ({
-        sessionId: SESSION_ID,
-        code: 'K7M2QX',
-        role: functionName === 'createSession' ? 'host' : 'guest',
-        remainingMs: SESSION_LIFETIME_MS,
-      })),
+      callWithToken: jest.fn(async functionName => {
+        role =
+          {createSession: 'host', joinSession: 'guest'}[functionName] ?? role;
+        return {
+          sessionId: SESSION_ID,
+          code: 'K7M2QX',
+          role,
+          hostEpoch: 0,
+          remainingMs: SESSION_LIFETIME_MS,
+        };
+      }),
     },
     callFunction: jest.fn(async () => null),
     linkQueue,
@@ -108,12 +183,27 @@ export async function renderSession(element, {membership, initialUrl} = {}) {
     modelRegistry: createModelRegistry(),
     network: {isOnline: () => isOnline, subscribe: network.subscribe},
     sessionRepository: {
-      fetchLayout: jest.fn(async () => createHostLayout()),
+      fetchLayout: jest.fn(async () =>
+        isOnline
+          ? createHostLayout()
+          : Promise.reject({code: 'network/unreachable'}),
+      ),
+      saveAnnotations: jest.fn(async () => {}),
+      saveDrafts: jest.fn(async () => {}),
       saveLayout: jest.fn(async () => {}),
+      savePoseMessages: jest.fn(async () => {}),
       updateLastSeen: async () => {},
+      watchAnnotations: annotations.subscribe,
+      watchDrafts: drafts.subscribe,
       watchLayout: layout.subscribe,
       watchParticipants: participants.subscribe,
-      watchSession: session.subscribe,
+      watchPoseMessages: poses.subscribe,
+      watchSession(sessionId, onRecord, onError) {
+        if (isOnline) {
+          onRecord(createRecord());
+        }
+        return session.subscribe(sessionId, onRecord, onError);
+      },
     },
     sharing: {copyText: jest.fn(), shareText: jest.fn()},
   };
@@ -124,7 +214,12 @@ export async function renderSession(element, {membership, initialUrl} = {}) {
     </>,
     {
       services,
-      reducers: {...modelReducers, session: sessionReducer},
+      reducers: {
+        ...modelReducers,
+        annotations: annotationsReducer,
+        inspection: inspectionReducer,
+        session: sessionReducer,
+      },
       preloadedState: {session: createSessionState(membership)},
     },
   );
@@ -147,10 +242,14 @@ export async function renderSession(element, {membership, initialUrl} = {}) {
       return network.notifyAll(([listener]) => listener(value));
     },
     emitLink: url => links.notifyAll(([onUrl]) => onUrl(url)),
-    emitLayout: data => layout.notifyAll(([, onData]) => onData(data)),
+    emitAnnotations: createChannelEmitter(annotations),
+    emitDrafts: createChannelEmitter(drafts),
+    emitLayout: createChannelEmitter(layout),
+    emitPoseMessage: createChannelEmitter(poses),
     emitParticipants: data =>
       participants.notifyAll(([, onData]) => onData(data)),
-    emitSession: data => session.notifyAll(([, onData]) => onData(data)),
+    emitSession: fields =>
+      session.notifyAll(([, onData]) => onData(createRecord(fields))),
     emitSessionEnd: () =>
       session.notifyAll(([, , onError]) =>
         onError({code: 'session/not-found'}),

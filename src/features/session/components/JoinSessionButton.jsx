@@ -1,57 +1,43 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 
-import {Banner, Button, Dialog, useToast} from '../../../components';
-import {getErrorMessage} from '../../../errors';
+import {Banner, Button, Dialog} from '../../../components';
 import {useIncomingLink} from '../../../services';
 import {createThemedStyles} from '../../../theme';
-import {useSessionCommand} from '../hooks/useSessionCommand';
+import {
+  EXIT_WARNINGS_BY_ROLE,
+  useBackgroundJoin,
+} from '../hooks/useBackgroundJoin';
+import {useRejoin} from '../hooks/useRejoin';
 import {selectMembership, selectSessionRole} from '../state/sessionSlice';
-import {resumeSession} from '../state/sessionThunks';
 import {JoinForm} from './JoinForm';
-
-const EXIT_WARNINGS_BY_ROLE = {
-  host: 'Joining ends the session that you are hosting.',
-  guest: 'Joining takes you out of your current session.',
-};
 
 /**
  * The way into a session from outside the Space screen: by code, by link, or
  * back to the current session, which it also rejoins when the app starts.
- * `onJoined` is called once the session's models are in the store.
- * `onLinkReceived` must uncover this screen, or iOS does not present the dialog.
+ * `onJoined` is called once the session's models are in the store. `isActive` is
+ * false while another screen covers this one, when iOS would not present the dialog.
  */
-export function JoinSessionButton({onJoined, onLinkReceived}) {
+export function JoinSessionButton({isActive, onJoined}) {
   const styles = useStyles();
-  const showToast = useToast();
   const membership = useSelector(selectMembership);
   const role = useSelector(selectSessionRole);
-  const resumeCommand = useSessionCommand(resumeSession);
+  const {rejoinSession, isRejoining} = useRejoin({isActive, onJoined});
+  const joinInBackground = useBackgroundJoin(onJoined);
   // The props of the dialog's form, or null while the dialog is closed.
   const [formProps, setFormProps] = useState(null);
   const hasReceivedLinkRef = useRef(false);
   const closeDialog = () => setFormProps(null);
-
-  function rejoinSession() {
-    resumeCommand.mutate(undefined, {
-      onSuccess: () => onJoined(),
-      onError: error => {
-        // useSessionConnection reports that the session has ended or expired.
-        if (error.code !== 'session/not-found') {
-          showToast({tone: 'error', message: getErrorMessage(error)});
-        }
-      },
-    });
-  }
 
   useIncomingLink('join', ({code}) => {
     hasReceivedLinkRef.current = true;
     const initialCode = String(code ?? '');
     if (initialCode === membership?.code) {
       rejoinSession();
-    } else {
-      onLinkReceived();
+    } else if (isActive) {
       setFormProps({initialCode, submitsOnMount: !membership});
+    } else {
+      joinInBackground(initialCode);
     }
   });
 
@@ -78,7 +64,7 @@ export function JoinSessionButton({onJoined, onLinkReceived}) {
           aria-label="Rejoin session"
           icon="account-multiple-outline"
           isCompact
-          isLoading={resumeCommand.isPending}
+          isLoading={isRejoining}
           onPress={rejoinSession}
         />
       ) : (

@@ -13,8 +13,8 @@ import {JoinSessionButton} from './JoinSessionButton';
 
 jest.useFakeTimers();
 
-async function renderButton(options) {
-  const props = {onJoined: jest.fn(), onLinkReceived: jest.fn()};
+async function renderButton({isActive = true, ...options} = {}) {
+  const props = {isActive, onJoined: jest.fn()};
   const view = await renderSession(<JoinSessionButton {...props} />, options);
   return {...view, ...props, callWithToken: view.services.cad.callWithToken};
 }
@@ -84,10 +84,77 @@ test('joins from a link without a tap', async () => {
   expect(onJoined).toHaveBeenCalledTimes(1);
 });
 
-test('reports a link that opens the dialog', async () => {
-  const {onLinkReceived} = await renderHostWithLink();
+describe('a link that arrives on another screen', () => {
+  async function openLink(linkCode, prepareView = () => {}) {
+    const view = await renderButton({isActive: false});
+    await view.openModel();
+    await prepareView(view);
+    await view.emitLink(`dryfit://join?code=${linkCode}`);
+    await advanceTime(10);
+    return view;
+  }
 
-  expect(onLinkReceived).toHaveBeenCalledTimes(1);
+  test('joins its session', async () => {
+    const {onJoined, store} = await openLink('K7M2QX');
+
+    expect(selectModels(store.getState())).toMatchObject([{id: HOST_MODEL_ID}]);
+    expect(onJoined).toHaveBeenCalledTimes(1);
+  });
+
+  test.each(['ZZZZZZ', 'K7'])(
+    'keeps the open space if no session has the code %s',
+    async linkCode => {
+      const {onJoined, store} = await openLink(linkCode, ({callWithToken}) => {
+        callWithToken.mockRejectedValue({code: 'session/not-found'});
+      });
+
+      expect(screen.getByText('Session not found.')).toBeOnTheScreen();
+      expect(selectModels(store.getState())).toMatchObject([
+        {elementRef: {documentId: 'a'.repeat(24)}},
+      ]);
+      expect(onJoined).not.toHaveBeenCalled();
+    },
+  );
+
+  test('needs a confirmation before it ends the current session', async () => {
+    const {callWithToken} = await openLink('ZZZZZZ', view =>
+      view.dispatchAction(startSession()),
+    );
+
+    expect(screen.getByText('Join another session?')).toBeOnTheScreen();
+    expect(callWithToken).not.toHaveBeenCalledWith(
+      'joinSession',
+      expect.anything(),
+    );
+  });
+});
+
+describe('a guest who restarts offline', () => {
+  async function reconnectGuest(options) {
+    const view = await renderButton({
+      membership: {role: 'guest'},
+      startsOffline: true,
+      ...options,
+    });
+    await advanceTime(10);
+    await view.setOnline(true);
+    await view.emitSession();
+    await advanceTime(10);
+    return view;
+  }
+
+  test('rejoins on reconnecting', async () => {
+    const {onJoined, store} = await reconnectGuest();
+
+    expect(selectModels(store.getState())).toMatchObject([{id: HOST_MODEL_ID}]);
+    expect(onJoined).toHaveBeenCalledTimes(1);
+  });
+
+  test('stays on another screen that they have opened since', async () => {
+    const {onJoined} = await reconnectGuest({isActive: false});
+
+    expect(onJoined).not.toHaveBeenCalled();
+  });
 });
 
 test('does not rejoin a saved session when another link started the app', async () => {

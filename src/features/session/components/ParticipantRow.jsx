@@ -5,14 +5,25 @@ import {Avatar, Button, ListRow} from '../../../components';
 import {useServices} from '../../../services';
 import {useModelAssets} from '../../models';
 import {awayStyle} from '../awayStyle';
+import {selectLeaderUserId} from '../state/followSelectors';
 import {
   followedUserChanged,
   selectFollowedUserId,
+  selectParticipant,
   selectPresence,
 } from '../state/sessionSlice';
 
-function formatStatus({role, isAway, partName}) {
-  const activity = isAway ? 'Away' : partName && `Pointing at ${partName}`;
+function formatActivity({isAway, followedName, partName}) {
+  if (isAway) {
+    return 'Away';
+  }
+  if (followedName) {
+    return `Following ${followedName}`;
+  }
+  return partName && `Pointing at ${partName}`;
+}
+
+function formatStatus(role, activity) {
   if (role === 'host') {
     return activity ? `Host · ${activity}` : 'Host';
   }
@@ -22,9 +33,18 @@ function formatStatus({role, isAway, partName}) {
 /** One participant. Another's row offers Follow when `onFollow` is given. */
 export function ParticipantRow({participant, onFollow}) {
   const {userId, displayName, color, role} = participant;
-  const isSelf = useServices().user.id === userId;
-  const {isAway, modelId, partId} =
+  const {user} = useServices();
+  const isSelf = user.id === userId;
+  const {isAway, modelId, partId, followedUserId} =
     useSelector(state => selectPresence(state, userId)) ?? {};
+  const followedName = useSelector(state =>
+    followedUserId === user.id
+      ? 'you'
+      : selectParticipant(state, followedUserId)?.displayName,
+  );
+  const isLedByUser = useSelector(
+    state => selectLeaderUserId(state, userId) === user.id,
+  );
   // The name comes from this user's own copy of the model, never from the pose message.
   const partName = useModelAssets(modelId)?.partTree.getNode(partId)?.name;
 
@@ -32,7 +52,10 @@ export function ParticipantRow({participant, onFollow}) {
     <ListRow
       role="listitem"
       title={isSelf ? `${displayName} (you)` : displayName}
-      subtitle={formatStatus({role, isAway, partName})}
+      subtitle={formatStatus(
+        role,
+        formatActivity({isAway, followedName, partName}),
+      )}
       color={isAway ? 'secondaryLabel' : 'label'}
       leading={
         <View style={isAway && awayStyle}>
@@ -40,7 +63,7 @@ export function ParticipantRow({participant, onFollow}) {
         </View>
       }
       trailing={
-        !isSelf &&
+        !isLedByUser &&
         onFollow && (
           <FollowButton participant={participant} onFollow={onFollow} />
         )

@@ -16,9 +16,11 @@ import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
 import {useIsPaused} from '../hooks/useIsPaused';
 import {useSessionCommand} from '../hooks/useSessionCommand';
+import {PENDING_END_MESSAGE} from '../pendingEndMessage';
 import {selectIsShowingSession} from '../state/layoutSelectors';
 import {selectParticipants, selectSessionRole} from '../state/sessionSlice';
 import {exitSession, resumeSession} from '../state/sessionThunks';
+import {AccessBanner} from './AccessBanner';
 import {ParticipantRow} from './ParticipantRow';
 import {SessionCode} from './SessionCode';
 
@@ -52,9 +54,16 @@ export function SessionDetails({code, onFollow}) {
     showToast({tone: 'positive', message: 'Code copied.'});
   }
 
-  async function confirmExit() {
-    if (role === 'guest' || (await requestConfirmation(END_CONFIRMATION))) {
-      dispatch(exitSession());
+  async function confirmEnd() {
+    const confirmation = isPaused
+      ? {...END_CONFIRMATION, message: `You’re offline. ${PENDING_END_MESSAGE}`}
+      : END_CONFIRMATION;
+    if (!(await requestConfirmation(confirmation))) {
+      return;
+    }
+    const {isEndPending} = await dispatch(exitSession());
+    if (isEndPending) {
+      showToast({icon: 'cloud-off-outline', message: PENDING_END_MESSAGE});
     }
   }
 
@@ -70,6 +79,7 @@ export function SessionDetails({code, onFollow}) {
           />
         )}
         {!isShowingSession && role === 'guest' && <RejoinBanner />}
+        <AccessBanner style={styles.banner} />
         <SessionCode code={code} />
         <View style={styles.listHeader}>
           <SectionLabel style={styles.count}>
@@ -107,7 +117,7 @@ export function SessionDetails({code, onFollow}) {
       <Button
         title={role === 'host' ? 'End session' : 'Leave session'}
         variant="destructive"
-        onPress={confirmExit}
+        onPress={role === 'host' ? confirmEnd : () => dispatch(exitSession())}
         style={styles.exitButton}
       />
     </>

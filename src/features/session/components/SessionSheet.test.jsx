@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {presenceChanged, selectFollowedUserId} from '../state/sessionSlice';
 import {pressButton, renderSession} from '../__fixtures__/testSession';
@@ -29,6 +29,16 @@ test('shows the code of a started session', async () => {
   await renderHostedSession();
 
   expect(screen.getByLabelText('Code K 7 M 2 Q X')).toBeOnTheScreen();
+});
+
+test('a double tap on Start session sends one request', async () => {
+  const {services} = await renderSheet();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Start session'}));
+  await pressButton('Start session');
+
+  expect(services.cad.callWithToken).toHaveBeenCalledTimes(1);
+  expect(services.callFunction).not.toHaveBeenCalled();
 });
 
 test('shows the error of a failed start', async () => {
@@ -100,6 +110,35 @@ test('ends the session only after a confirmation', async () => {
   await pressButton('End for everyone');
 
   expect(services.callFunction.mock.calls[0][0]).toBe('endSession');
+});
+
+test('an offline End is reported as pending, and sent on reconnecting', async () => {
+  const {services, setOnline} = await renderHostedSession();
+  await setOnline(false);
+  services.callFunction.mockRejectedValueOnce({code: 'network/unreachable'});
+  await pressButton('End session');
+  await pressButton('End for everyone');
+  expect(
+    screen.getByText(
+      'The session ends for everyone when this phone is back online.',
+    ),
+  ).toBeOnTheScreen();
+  services.callFunction.mockClear();
+
+  await setOnline(true);
+
+  expect(services.callFunction.mock.calls[0][0]).toBe('endSession');
+});
+
+test('offers no Follow for a participant who follows this user', async () => {
+  const {dispatchAction} = await renderHostedSession();
+
+  await dispatchAction(
+    presenceChanged({[GUEST.userId]: {followedUserId: HOST.userId}}),
+  );
+
+  expect(screen.getByText('Following you')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Follow Supplier'})).toBeNull();
 });
 
 test('offers a guest Leave instead of End', async () => {

@@ -10,16 +10,21 @@ import {
   selectFollowedUserId,
   selectParticipants,
 } from '../state/sessionSlice';
+import {LookAtThisButton} from './LookAtThisButton';
 
-/** Shows over the scene that the session is paused, or who is being followed. */
-export function SessionStatus() {
+/**
+ * Shows over the scene that the session is paused, or who is being followed. Otherwise
+ * it offers "Look at this", if `hasView`: a model is placed and on screen.
+ */
+export function SessionStatus({hasView}) {
   const dispatch = useDispatch();
   const isShowingSession = useSelector(selectIsShowingSession);
   const isPaused = useIsPaused();
   const followedUserId = useSelector(selectFollowedUserId);
-  const followed = useSelector(selectParticipants).find(
-    ({userId}) => userId === followedUserId,
-  );
+  const participants = useSelector(selectParticipants);
+  const followed = participants.find(({userId}) => userId === followedUserId);
+  const canInvite =
+    hasView && isShowingSession && !isPaused && participants.length > 1;
 
   return (
     <>
@@ -30,6 +35,7 @@ export function SessionStatus() {
           text="Session paused"
         />
       )}
+      {canInvite && !followed && <LookAtThisButton />}
       {followed && (
         <StatusPill
           icon="eye-outline"

@@ -2,19 +2,29 @@ import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Quaternion, Vector3} from 'three';
 
+import {useServices} from '../../../services';
 import {SmoothedTransform} from '../poseMessages/SmoothedTransform';
+import {selectLeaderUserId} from '../state/followSelectors';
 import {followedUserChanged, selectFollowedUserId} from '../state/sessionSlice';
 
 /**
- * Moves the 3D view's camera with the followed participant. Following stops
- * when the user returns to AR or leaves the Space screen.
+ * Moves the 3D view's camera with the followed participant, or with whomever they
+ * follow. Following stops when the user returns to AR or leaves the Space screen,
+ * and when it leads back to this user.
  */
 export function useFollowedViewpoint(scene, poseMessageCache) {
   const dispatch = useDispatch();
-  const followedUserId = useSelector(selectFollowedUserId);
+  const {user} = useServices();
+  const leaderId = useSelector(state =>
+    selectLeaderUserId(state, selectFollowedUserId(state)),
+  );
 
   useEffect(() => {
-    if (followedUserId === null) {
+    if (leaderId === null) {
+      return;
+    }
+    if (leaderId === user.id) {
+      dispatch(followedUserChanged(null));
       return;
     }
     const smoothed = new SmoothedTransform();
@@ -38,7 +48,7 @@ export function useFollowedViewpoint(scene, poseMessageCache) {
 
     const unsubscribe = scene.subscribeToFrames(() => {
       hasEntered3dView ||= scene.getViewMode() === '3d';
-      const viewpoint = poseMessageCache.getMessage(followedUserId)?.viewpoint;
+      const viewpoint = poseMessageCache.getMessage(leaderId)?.viewpoint;
       if (hasEntered3dView && scene.getViewMode() === 'ar') {
         dispatch(followedUserChanged(null));
       } else if (
@@ -53,7 +63,7 @@ export function useFollowedViewpoint(scene, poseMessageCache) {
       unsubscribe();
       scene.setViewpoint(null);
     };
-  }, [dispatch, followedUserId, poseMessageCache, scene]);
+  }, [dispatch, leaderId, poseMessageCache, scene, user.id]);
 
   useEffect(
     () => () => {

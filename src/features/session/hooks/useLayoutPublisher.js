@@ -1,3 +1,4 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {shallowEqual, useDispatch, useSelector, useStore} from 'react-redux';
@@ -10,87 +11,99 @@ import {
   selectSharedLayout,
   spaceShared,
 } from '../../models';
-import {createCoalescingSender} from '../createCoalescingSender';
+import {selectChannels} from '../channels/channelSelectors';
+import {createChannelPublisher} from '../channels/createChannelPublisher';
+import {createLayoutMessage} from '../layout/layoutMessages';
+import {shouldRetryCall} from '../shouldRetryCall';
 import {
   selectOpenDocumentIds,
   selectShareableSpaceId,
 } from '../state/layoutSelectors';
-import {redactModelNames} from '../state/redactModelNames';
 import {
-  selectSessionDocumentIds,
-  selectVerifiedDocumentIds,
+  selectMembership,
+  selectRelocationCount,
+  selectSessionRecord,
+  selectSessionRole,
   sharedSpaceChanged,
 } from '../state/sessionSlice';
-import {useSessionErrorHandler} from './useSessionErrorHandler';
 
 const MIN_LAYOUT_INTERVAL_MS = 200;
-const MAX_RETRY_COUNT = 10;
+
+const FAILURE_TOAST = {
+  tone: 'error',
+  message: 'Your last change couldn’t be shared with the session.',
+};
+
+const selectLayoutUpdate = createSelector(
+  [
+    selectSharedLayout,
+    state => selectMembership(state).hostEpoch,
+    selectRelocationCount,
+  ],
+  (layout, hostEpoch, relocationCount) => ({
+    layout,
+    hostEpoch,
+    relocationCount,
+  }),
+);
 
 function useLayoutSender(sessionId) {
   const store = useStore();
   const showToast = useToast();
   const {sessionRepository} = useServices();
-  const verifiedDocumentIds = useSelector(
-    selectVerifiedDocumentIds,
-    shallowEqual,
-  );
+  const channels = useSelector(selectChannels);
 
   useEffect(() => {
     if (!sessionId) {
       return;
     }
-    let latestLayout = null;
-    const sender = createCoalescingSender({
-      sendLatest: async () =>
-        sessionRepository.saveLayout(
-          sessionId,
-          redactModelNames(latestLayout, verifiedDocumentIds),
-        ),
+    let hasPublished = false;
+    const publisher = createChannelPublisher({
+      channels,
+      createMessage: createLayoutMessage,
+      saveMessage: sessionRepository.saveLayout,
       minIntervalMs: MIN_LAYOUT_INTERVAL_MS,
-      onError: () =>
-        showToast({
-          tone: 'error',
-          message: 'Your last change couldn’t be shared with the session.',
-        }),
+      onError: () => showToast(FAILURE_TOAST),
     });
 
-    function sendChangedLayout() {
+    function publishLayout() {
       const state = store.getState();
-      const layout = selectSharedLayout(state);
       // A restarted host has no models either, but has not removed them.
       const hasRemovedAllModels =
-        latestLayout !== null && layout.models.length === 0;
+        hasPublished && selectSharedLayout(state).models.length === 0;
       const canShare =
         hasRemovedAllModels || selectShareableSpaceId(state) !== null;
-      if (canShare && layout !== latestLayout) {
-        latestLayout = layout;
-        sender.requestSend();
+      if (canShare && selectSessionRole(state) === 'host') {
+        hasPublished = true;
+        publisher.publishValue(selectLayoutUpdate(state));
       }
     }
 
-    sendChangedLayout();
-    const unsubscribe = store.subscribe(sendChangedLayout);
+    publishLayout();
+    const unsubscribe = store.subscribe(publishLayout);
     return () => {
       unsubscribe();
-      sender.stopSending();
+      publisher.stopPublishing();
     };
-  }, [sessionId, sessionRepository, showToast, store, verifiedDocumentIds]);
+  }, [channels, sessionId, sessionRepository, showToast, store]);
 }
 
 function useDocumentSync(sessionId) {
+  const showToast = useToast();
   const {cad} = useServices();
   const openDocumentIds = useSelector(selectOpenDocumentIds, shallowEqual);
-  const sessionDocumentIds = useSelector(
-    selectSessionDocumentIds,
-    shallowEqual,
-  );
+  const sessionDocumentIds = useSelector(selectSessionRecord)?.documentIds;
   const {mutate: setDocuments} = useMutation({
     mutationFn: request => cad.callWithToken('setSessionDocuments', request),
     // Mutations of one scope run in order, so the last list wins.
     scope: {id: 'sessionDocuments'},
-    retry: (failureCount, {code}) =>
-      failureCount < MAX_RETRY_COUNT && !code.startsWith('session/'),
-    onError: useSessionErrorHandler(),
+    retry: shouldRetryCall,
+    onError({code}) {
+      // useSessionLifecycle reports that the session has ended.
+      if (code !== 'session/not-found') {
+        showToast(FAILURE_TOAST);
+      }
+    },
   });
 
   useEffect(() => {

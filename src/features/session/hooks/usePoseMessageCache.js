@@ -1,10 +1,15 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
-import {useStore} from 'react-redux';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useSelector, useStore} from 'react-redux';
 
 import {useServices} from '../../../services';
+import {selectChannels} from '../channels/channelSelectors';
 import {createPoseMessageCache} from '../poseMessages/createPoseMessageCache';
-import {presenceChanged, selectParticipants} from '../state/sessionSlice';
+import {
+  presenceChanged,
+  selectClockOffsetMs,
+  selectParticipants,
+} from '../state/sessionSlice';
 import {useSessionErrorHandler} from './useSessionErrorHandler';
 
 const PRESENCE_INTERVAL_MS = 500;
@@ -12,25 +17,39 @@ const PRESENCE_INTERVAL_MS = 500;
 /**
  * Receives the other participants' pose messages. Each redraws the scene without a
  * React render; only a change of presence or pointed part reaches the store.
+ * `onInvitation` receives the id of a user who has just tapped "Look at this".
  */
-export function usePoseMessageCache(scene, sessionId) {
+export function usePoseMessageCache(scene, onInvitation) {
   const store = useStore();
   const {sessionRepository, user} = useServices();
+  const channels = useSelector(selectChannels);
+  const clockOffsetMs = useSelector(selectClockOffsetMs);
   const handleError = useSessionErrorHandler();
   const [poseMessageCache] = useState(createPoseMessageCache);
 
-  useEffect(
-    () =>
+  const receiveMessage = useEffectEvent(poseMessage => {
+    const {userId} = poseMessage;
+    const previous = poseMessageCache.getMessage(userId);
+    poseMessageCache.receiveMessage(poseMessage, clockOffsetMs);
+    scene.requestFrame();
+    const {invitationId} = poseMessageCache.getMessage(userId);
+    const isNewInvitation =
+      previous && invitationId && invitationId !== previous.invitationId;
+    if (isNewInvitation && !poseMessageCache.getPresence(userId).isAway) {
+      onInvitation(userId);
+    }
+  });
+
+  useEffect(() => {
+    const unsubscribers = channels.map(channel =>
       sessionRepository.watchPoseMessages(
-        sessionId,
-        poseMessage => {
-          poseMessageCache.receiveMessage(poseMessage);
-          scene.requestFrame();
-        },
+        channel,
+        poseMessage => receiveMessage(poseMessage),
         handleError,
       ),
-    [handleError, poseMessageCache, scene, sessionId, sessionRepository],
-  );
+    );
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  }, [channels, handleError, sessionRepository]);
 
   useEffect(() => {
     let presenceByUserId = null;

@@ -1,20 +1,29 @@
 import {useEffect} from 'react';
-import {useStore} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 
 import {useIsForeground, useIsOnline, useServices} from '../../../services';
 import {selectOrigin} from '../../models';
+import {selectChannels} from '../channels/channelSelectors';
 import {createPoseMessageSender} from '../poseMessages/createPoseMessageSender';
-import {readPoseMessage} from '../poseMessages/readPoseMessage';
-import {selectFollowedUserId, stallChanged} from '../state/sessionSlice';
+import {listPoseWrites} from '../poseMessages/listPoseWrites';
+import {readPoseSample} from '../poseMessages/readPoseSample';
+import {
+  selectFollowedUserId,
+  selectInvitationId,
+  stallChanged,
+} from '../state/sessionSlice';
 import {useSessionErrorHandler} from './useSessionErrorHandler';
 
 /** Sends this user's pointer and viewpoint while online and in the foreground. */
-export function usePoseMessageSender(scene, sessionId) {
+export function usePoseMessageSender(scene) {
   const store = useStore();
   const {sessionRepository} = useServices();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
-  const canSend = isForeground && isOnline;
+  const channels = useSelector(selectChannels);
+  const followedUserId = useSelector(selectFollowedUserId);
+  const invitationId = useSelector(selectInvitationId);
+  const canSend = isForeground && isOnline && channels.length > 0;
   const handleError = useSessionErrorHandler();
 
   useEffect(() => {
@@ -22,13 +31,16 @@ export function usePoseMessageSender(scene, sessionId) {
       return;
     }
     const sender = createPoseMessageSender({
-      readMessage: () =>
-        readPoseMessage(scene, {
+      readSample: () =>
+        readPoseSample(scene, {
           hasOrigin: selectOrigin(store.getState()) !== null,
-          isFollowing: selectFollowedUserId(store.getState()) !== null,
+          followedUserId: selectFollowedUserId(store.getState()),
+          invitationId: selectInvitationId(store.getState()),
         }),
       savePoseMessage: poseMessage =>
-        sessionRepository.savePoseMessage(sessionId, poseMessage),
+        sessionRepository.savePoseMessages(
+          listPoseWrites(poseMessage, channels),
+        ),
       onStallChange: isStalled => store.dispatch(stallChanged(isStalled)),
       onError: handleError,
     });
@@ -37,5 +49,10 @@ export function usePoseMessageSender(scene, sessionId) {
       unsubscribe();
       sender.stopSending();
     };
-  }, [canSend, handleError, scene, sessionId, sessionRepository, store]);
+  }, [canSend, channels, handleError, scene, sessionRepository, store]);
+
+  // Poses are sampled on frames, and these two change nothing in the scene.
+  useEffect(() => {
+    scene.requestFrame();
+  }, [followedUserId, invitationId, scene]);
 }

@@ -3,8 +3,8 @@ import {useDispatch} from 'react-redux';
 
 import {useToast} from '../../../components';
 import {useIsForeground, useServices} from '../../../services';
-import {participantsReceived, sessionReceived} from '../state/sessionSlice';
-import {exitSession} from '../state/sessionThunks';
+import {participantsReceived} from '../state/sessionSlice';
+import {exitSession, receiveSessionRecord} from '../state/sessionThunks';
 import {useSessionErrorHandler} from './useSessionErrorHandler';
 
 // The server's expiry precedes this phone's by the latency of one response.
@@ -29,11 +29,21 @@ export function useSessionLifecycle({sessionId, expiresAt}) {
     });
   });
 
+  const handleRecord = useEffectEvent((id, record) => {
+    const {hasStoppedHosting} = dispatch(receiveSessionRecord(id, record));
+    if (hasStoppedHosting) {
+      showToast({
+        icon: 'cellphone',
+        message: 'Your other phone now hosts the session.',
+      });
+    }
+  });
+
   useEffect(() => {
     if (sessionId) {
       return sessionRepository.watchSession(
         sessionId,
-        session => dispatch(sessionReceived(session)),
+        record => handleRecord(sessionId, record),
         error =>
           error.code === 'session/not-found' ? handleEnd() : handleError(error),
       );

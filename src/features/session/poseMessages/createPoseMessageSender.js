@@ -1,23 +1,30 @@
 import {createCoalescingSender} from '../createCoalescingSender';
-import {hasPoseMessageChanged} from './hasPoseMessageChanged';
+import {hasPoseMessageChanged, isDeliberateChange} from './poseChanges';
 
-const MAX_MESSAGES_PER_SECOND = 15;
+const TOUCH_INTERVAL_MS = Math.ceil(1000 / 15);
+const DEFAULT_INTERVAL_MS = 1000 / 5;
+// A movement ends inside the tolerance for tremor, so one more message corrects it.
+const SETTLE_DELAY_MS = 500;
 const HEARTBEAT_INTERVAL_MS = 10_000;
 const STALL_TIMEOUT_MS = 8000;
 
 /**
- * Sends `readMessage()` through `savePoseMessage`: at once, when it has changed after a
- * `requestSend()`, and as a heartbeat. `onStallChange` reports a write that
- * stays unacknowledged, since Firestore is slow to notice a dead connection.
+ * Sends the message of `readSample()` through `savePoseMessage`: at once, when the user
+ * has changed it after a `requestSend()`, and as a heartbeat. It sends at most 15 a
+ * second under a finger, and otherwise 5. `onStallChange` reports a write that stays
+ * unacknowledged, since Firestore is slow to notice a dead connection.
  */
 export function createPoseMessageSender({
-  readMessage,
+  readSample,
   savePoseMessage,
   onStallChange,
   onError,
 }) {
   // Null makes the next pose message go out whether or not it has changed.
-  let sentMessage = null;
+  let sentSample = null;
+  let isTouching = false;
+  let hasSettled = false;
+  let settleTimeoutId;
   let heartbeatTimeoutId;
   let stallTimeoutId;
   let isStalled = false;
@@ -35,29 +42,52 @@ export function createPoseMessageSender({
   }
 
   function sendHeartbeat() {
-    sentMessage = null;
+    sentSample = null;
     sender.requestSend();
   }
 
-  async function sendLatest() {
-    const poseMessage = readMessage();
-    if (sentMessage && !hasPoseMessageChanged(sentMessage, poseMessage)) {
-      return;
-    }
-    sentMessage = poseMessage;
+  function sendSettledPose() {
+    hasSettled = true;
+    sender.requestSend();
+  }
+
+  async function sendSample(sample) {
+    sentSample = sample;
     clearTimeout(heartbeatTimeoutId);
     heartbeatTimeoutId = setTimeout(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     stallTimeoutId = setTimeout(() => setStalled(true), STALL_TIMEOUT_MS);
     try {
-      await savePoseMessage({...poseMessage, sentAt: Date.now()});
+      await savePoseMessage({...sample.message, sentAt: Date.now()});
     } finally {
       clearStall();
     }
   }
 
+  async function sendLatest() {
+    const sample = readSample();
+    const isCorrectionDue = hasSettled;
+    hasSettled = false;
+    isTouching = sample.touchPoint !== null;
+    if (!sentSample) {
+      return sendSample(sample);
+    }
+    if (!hasPoseMessageChanged(sentSample.message, sample.message)) {
+      return;
+    }
+    if (isDeliberateChange(sentSample, sample)) {
+      clearTimeout(settleTimeoutId);
+      settleTimeoutId = setTimeout(sendSettledPose, SETTLE_DELAY_MS);
+      return sendSample(sample);
+    }
+    if (isCorrectionDue) {
+      return sendSample(sample);
+    }
+  }
+
   const sender = createCoalescingSender({
     sendLatest,
-    minIntervalMs: Math.ceil(1000 / MAX_MESSAGES_PER_SECOND),
+    getMinIntervalMs: () =>
+      isTouching ? TOUCH_INTERVAL_MS : DEFAULT_INTERVAL_MS,
     onError,
   });
   sender.requestSend();
@@ -66,6 +96,7 @@ export function createPoseMessageSender({
     requestSend: sender.requestSend,
     stopSending() {
       sender.stopSending();
+      clearTimeout(settleTimeoutId);
       clearTimeout(heartbeatTimeoutId);
       clearStall();
     },

@@ -3,7 +3,8 @@ import {createPoseMessageSender} from './createPoseMessageSender';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function startSender() {
+/** A handheld camera moves with the pointer; otherwise a finger points in the 3D view. */
+function startSender({isHandheld = false} = {}) {
   let pointerX = 0;
   const callbacks = {
     savePoseMessage: jest.fn(async () => {}),
@@ -12,11 +13,17 @@ function startSender() {
   };
   const sender = createPoseMessageSender({
     ...callbacks,
-    readMessage: () => ({
-      modelId: 'model',
-      partId: 'part',
-      pointer: {x: pointerX, y: 0, z: 0},
-      viewpoint: null,
+    readSample: () => ({
+      message: {
+        modelId: 'model',
+        partId: 'part',
+        pointer: {x: pointerX, y: 0, z: 0},
+        viewpoint: isHandheld
+          ? {position: [pointerX, 0, 1], quaternion: [0, 0, 0, 1]}
+          : null,
+      },
+      touchPoint: isHandheld ? null : {x: 0, y: 0},
+      isHandheld,
     }),
   });
 
@@ -54,12 +61,40 @@ function startSender() {
   };
 }
 
-test('sends 15 pose messages in a second of constant movement', async () => {
+test('sends 15 pose messages in a second under a moving finger', async () => {
   const {movePointer, savePoseMessage} = startSender();
 
   await movePointer(100);
 
   expect(savePoseMessage).toHaveBeenCalledTimes(15);
+});
+
+test('sends 5 pose messages in a second without a finger', async () => {
+  const {movePointer, savePoseMessage} = startSender({isHandheld: true});
+
+  await movePointer(99);
+
+  expect(savePoseMessage).toHaveBeenCalledTimes(5);
+});
+
+test('sends nothing for a handheld camera that oscillates by 10 mm', async () => {
+  const {movePointer, getSentXs} = startSender({isHandheld: true});
+
+  for (let cycle = 0; cycle < 10; cycle++) {
+    await movePointer(25, 0.0004);
+    await movePointer(25, -0.0004);
+  }
+
+  expect(getSentXs()).toEqual([0]);
+});
+
+test('sends the resting position of a handheld camera after a movement', async () => {
+  const {movePointer, getSentXs} = startSender({isHandheld: true});
+
+  await movePointer(25, 0.002);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(getSentXs().at(-1)).toBeCloseTo(0.05, 6);
 });
 
 test('sends the final position after a movement ends', async () => {

@@ -1,39 +1,53 @@
-import {createSelector, createSlice} from '@reduxjs/toolkit';
-import {z} from 'zod';
+import {createSelector, createSlice, isAnyOf, original} from '@reduxjs/toolkit';
+import {replaceEqualDeep} from '@tanstack/react-query';
+import {difference, intersection, pick, union, unionBy} from 'es-toolkit';
 
-/**
- * This phone's participation in one session.
- *
- * @typedef {object} Membership
- * @property {string} sessionId
- * @property {string} code
- * @property {'host'|'guest'} role The account's role on the server, which only
- *   `sendExit` reads. This phone's role is `selectSessionRole`.
- * @property {number} expiresAt Epoch milliseconds on this phone's clock.
- * @property {?string} sharedSpaceId The space that this phone shares; null on a
- *   phone that joined by code.
- * @property {string[]} verifiedDocumentIds The documents that the session has held
- *   since this phone started it. The server has checked every guest's access to them.
- * @property {boolean} hasExited True from the exit until the server acknowledges it.
- */
-const membershipSchema = z.object({
-  sessionId: z.string(),
-  code: z.string(),
-  role: z.enum(['host', 'guest']),
-  expiresAt: z.number(),
-  sharedSpaceId: z.string().nullable(),
-  verifiedDocumentIds: z.array(z.string()),
-  hasExited: z.boolean(),
-});
+import {
+  anchorFound,
+  cadDataPurged,
+  modelAdded,
+  placedAtPin,
+  placementChanged,
+  spaceOpened,
+} from '../../models';
+import {
+  MEMBERSHIP_DEFAULTS,
+  membershipSchema,
+  migrateMembership,
+} from './membershipSchema';
 
 const DISCONNECTED_FIELDS = {
-  documentIds: null,
-  commentEventCount: 0,
+  // The repository's SessionRecord.
+  record: null,
+  deniedDocumentIds: [],
   participants: [],
   presenceByUserId: {},
+  // Each is `{participant, modelId, partIds}`.
+  remoteSelections: [],
   followedUserId: null,
+  // Identifies this user's latest "Look at this".
+  invitationId: null,
   isStalled: false,
 };
+
+const initialState = {
+  memberships: {},
+  // The `{sessionId, startedAt, attendees, reviewedDocumentIds}` of the last one left.
+  exitedSession: null,
+  // Counts the changes of placement that are about the room, not about the models.
+  relocationCount: 0,
+  ...DISCONNECTED_FIELDS,
+};
+
+// Placing sets a surface, and moving does not. The other actions can change the space frame.
+const isRelocation = isAnyOf(
+  anchorFound,
+  modelAdded,
+  spaceOpened,
+  action =>
+    isAnyOf(placementChanged, placedAtPin)(action) &&
+    'surfaceNormal' in action.payload.placement,
+);
 
 function findActiveMembership(state) {
   return Object.values(state.memberships).find(({hasExited}) => !hasExited);
@@ -41,17 +55,26 @@ function findActiveMembership(state) {
 
 const sessionSlice = createSlice({
   name: 'session',
-  initialState: {memberships: {}, ...DISCONNECTED_FIELDS},
+  initialState,
   reducers: {
     sessionEntered(state, {payload: membership}) {
       state.memberships[membership.sessionId] = {
+        ...MEMBERSHIP_DEFAULTS,
+        ...state.memberships[membership.sessionId],
         ...membership,
         hasExited: false,
       };
     },
 
     sessionExited(state, {payload: sessionId}) {
-      state.memberships[sessionId].hasExited = true;
+      const membership = state.memberships[sessionId];
+      membership.hasExited = true;
+      state.exitedSession = pick(membership, [
+        'sessionId',
+        'startedAt',
+        'attendees',
+        'reviewedDocumentIds',
+      ]);
       Object.assign(state, DISCONNECTED_FIELDS);
     },
 
@@ -65,14 +88,30 @@ const sessionSlice = createSlice({
       state.memberships[sessionId].sharedSpaceId = spaceId;
     },
 
-    sessionReceived(state, {payload: {documentIds, commentEventCount}}) {
-      Object.assign(state, {documentIds, commentEventCount});
+    sessionReceived(state, {payload: {sessionId, record}}) {
       const membership = findActiveMembership(state);
-      if (membership) {
-        membership.verifiedDocumentIds = membership.verifiedDocumentIds.filter(
-          documentId => documentIds.includes(documentId),
-        );
+      if (membership?.sessionId !== sessionId) {
+        return;
       }
+      const {documentIds} = record;
+      // Unchanged lists keep their identity, so no listener restarts.
+      state.record = replaceEqualDeep(original(state).record, record);
+      state.deniedDocumentIds = intersection(
+        state.deniedDocumentIds,
+        documentIds,
+      );
+      membership.startedAt = record.createdAt;
+      membership.reviewedDocumentIds = union(
+        membership.reviewedDocumentIds,
+        documentIds,
+      );
+    },
+
+    accessVerified(state, {payload: {documentIds, deniedDocumentIds}}) {
+      state.deniedDocumentIds = [
+        ...difference(state.deniedDocumentIds, documentIds),
+        ...deniedDocumentIds,
+      ];
     },
 
     participantsReceived(state, {payload: participants}) {
@@ -80,32 +119,64 @@ const sessionSlice = createSlice({
       if (!participants.some(({userId}) => userId === state.followedUserId)) {
         state.followedUserId = null;
       }
+      const membership = findActiveMembership(state);
+      if (membership) {
+        membership.attendees = unionBy(
+          membership.attendees,
+          participants,
+          ({userId}) => userId,
+        );
+      }
     },
 
     presenceChanged(state, {payload: presenceByUserId}) {
       state.presenceByUserId = presenceByUserId;
     },
 
+    remoteSelectionsChanged(state, {payload: selections}) {
+      state.remoteSelections = selections;
+    },
+
     followedUserChanged(state, {payload: userId}) {
       state.followedUserId = userId;
+    },
+
+    invitationSent(state, {payload: invitationId}) {
+      state.invitationId = invitationId;
     },
 
     stallChanged(state, {payload: isStalled}) {
       state.isStalled = isStalled;
     },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(cadDataPurged, state => {
+        state.exitedSession = null;
+      })
+      .addMatcher(isRelocation, state => {
+        state.relocationCount += 1;
+      }),
 });
 
 export const sessionReducer = sessionSlice.reducer;
 export const sessionCollections = [
-  {field: 'memberships', schema: membershipSchema},
+  {
+    field: 'memberships',
+    schema: membershipSchema,
+    schemaVersion: 2,
+    migrateRecord: migrateMembership,
+  },
 ];
 
 export const {
+  accessVerified,
   exitAcknowledged,
   followedUserChanged,
+  invitationSent,
   participantsReceived,
   presenceChanged,
+  remoteSelectionsChanged,
   sessionEntered,
   sessionExited,
   sessionReceived,
@@ -119,7 +190,7 @@ export const selectMembership = state =>
 
 /**
  * 'host' if this phone shares its layout, 'guest' if it receives one. A host's
- * second phone that joined by code is a guest.
+ * second phone that joined by code is a guest until it takes over.
  */
 export const getSessionRole = ({sharedSpaceId}) =>
   sharedSpaceId === null ? 'guest' : 'host';
@@ -130,20 +201,44 @@ export function selectSessionRole(state) {
   return membership && getSessionRole(membership);
 }
 
+/** Whether the user hosts the session from another phone. */
+export const selectIsSecondHostPhone = state =>
+  selectSessionRole(state) === 'guest' &&
+  selectMembership(state).role === 'host';
+
 export const selectPendingExits = createSelector(
   [state => state.session.memberships],
   memberships => Object.values(memberships).filter(({hasExited}) => hasExited),
 );
 
-export const selectVerifiedDocumentIds = state =>
-  selectMembership(state)?.verifiedDocumentIds;
-
-export const selectCommentEventCount = state => state.session.commentEventCount;
+export const selectDeniedDocumentIds = state => state.session.deniedDocumentIds;
 export const selectFollowedUserId = state => state.session.followedUserId;
+export const selectInvitationId = state => state.session.invitationId;
 export const selectIsStalled = state => state.session.isStalled;
 export const selectParticipants = state => state.session.participants;
-export const selectSessionDocumentIds = state => state.session.documentIds;
+export const selectRelocationCount = state => state.session.relocationCount;
+export const selectRemoteSelections = state => state.session.remoteSelections;
 
-/** `{isAway, modelId, partId}` of another participant, or undefined. */
+/** Null until Firestore has delivered it, so also while offline after a restart. */
+export const selectSessionRecord = state => state.session.record;
+
+export const selectCommentEventCount = state =>
+  selectSessionRecord(state)?.commentEventCount ?? 0;
+
+/** How far the server's clock is ahead of this phone's; 0 without the session record. */
+export function selectClockOffsetMs(state) {
+  const record = selectSessionRecord(state);
+  return record ? record.expiresAt - selectMembership(state).expiresAt : 0;
+}
+
+export const selectParticipant = (state, userId) =>
+  selectParticipants(state).find(participant => participant.userId === userId);
+
+/** `{isAway, modelId, partId, followedUserId}` of another participant, or undefined. */
 export const selectPresence = (state, userId) =>
   state.session.presenceByUserId[userId];
+
+export function selectIsHostAway(state) {
+  const host = selectParticipants(state).find(({role}) => role === 'host');
+  return selectPresence(state, host?.userId)?.isAway ?? false;
+}

@@ -6,9 +6,12 @@ import {
   leaveSharedLayout,
   openSavedSpace,
   selectCurrentSpaceId,
+  selectSharedLayout,
 } from '../../models';
+import {saveSignedOutEnd} from '../signedOutEnds';
 import {selectIsShowingSession, selectOpenDocumentIds} from './layoutSelectors';
 import {
+  accessVerified,
   exitAcknowledged,
   getSessionRole,
   selectMembership,
@@ -16,6 +19,8 @@ import {
   selectSessionRole,
   sessionEntered,
   sessionExited,
+  sessionReceived,
+  sharedSpaceChanged,
 } from './sessionSlice';
 
 const EXIT_TIMEOUT_MS = 10_000;
@@ -24,24 +29,37 @@ const EXIT_TIMEOUT_MS = 10_000;
 // second one could reach the server after the user has joined again.
 const exitRequestsByMembership = new WeakMap();
 
+// Both taps of a double tap arrive before the button is disabled.
+const startRequestsByCadClient = new WeakMap();
+
 function enterSession({remainingMs, ...membership}) {
   return sessionEntered({...membership, expiresAt: Date.now() + remainingMs});
 }
 
-/** Starts a session that shares the open models. */
-export function startSession() {
+function createSession() {
   return async (dispatch, getState, {cad}) => {
-    const spaceId = selectCurrentSpaceId(getState());
+    const sharedSpaceId = selectCurrentSpaceId(getState());
     const documentIds = selectOpenDocumentIds(getState());
+    // The server would otherwise return a session that the user has just ended.
+    await dispatch(sendPendingExits());
     const response = await cad.callWithToken('createSession', {documentIds});
-    dispatch(exitSession());
-    dispatch(
-      enterSession({
-        ...response,
-        sharedSpaceId: spaceId,
-        verifiedDocumentIds: documentIds,
-      }),
-    );
+    if (selectMembership(getState())?.sessionId !== response.sessionId) {
+      dispatch(exitSession());
+    }
+    dispatch(enterSession({...response, sharedSpaceId}));
+  };
+}
+
+/** Starts a session that shares the open models. Concurrent calls share one request. */
+export function startSession() {
+  return (dispatch, _getState, {cad}) => {
+    if (!startRequestsByCadClient.has(cad)) {
+      const request = dispatch(createSession()).finally(() =>
+        startRequestsByCadClient.delete(cad),
+      );
+      startRequestsByCadClient.set(cad, request);
+    }
+    return startRequestsByCadClient.get(cad);
   };
 }
 
@@ -93,9 +111,50 @@ export function joinSession(code) {
       .catch(() => EMPTY_SHARED_LAYOUT);
     dispatch(exitSession());
     dispatch(applySharedLayout(layout));
-    dispatch(
-      enterSession({...response, sharedSpaceId: null, verifiedDocumentIds: []}),
-    );
+    dispatch(enterSession({...response, sharedSpaceId: null}));
+  };
+}
+
+/** Makes a host's second phone the hosting one, with the space that `openSpace` opens. */
+export function takeOverSession(openSpace) {
+  return async (dispatch, getState, {callFunction}) => {
+    const {sessionId} = getActiveMembership(getState());
+    const response = await callFunction('takeOverSession', {sessionId});
+    dispatch(openSpace);
+    const sharedSpaceId = selectCurrentSpaceId(getState());
+    dispatch(enterSession({...response, sharedSpaceId}));
+  };
+}
+
+/** Stores a SessionRecord. A hosting phone becomes a guest if another has taken over. */
+export function receiveSessionRecord(sessionId, record) {
+  return (dispatch, getState) => {
+    const membership = selectMembership(getState());
+    const hasStoppedHosting =
+      membership?.sessionId === sessionId &&
+      getSessionRole(membership) === 'host' &&
+      membership.hostEpoch < record.hostEpoch;
+    if (hasStoppedHosting) {
+      dispatch(sharedSpaceChanged({sessionId, spaceId: null}));
+      dispatch(applySharedLayout(selectSharedLayout(getState())));
+    }
+    dispatch(sessionReceived({sessionId, record}));
+    return {hasStoppedHosting};
+  };
+}
+
+/** Has the server check this user's CAD access. Resolves to the denied `documentIds`. */
+export function verifyAccess(documentIds) {
+  return async (dispatch, getState, {cad}) => {
+    const {sessionId} = getActiveMembership(getState());
+    const {deniedDocumentIds} = await cad.callWithToken('verifySessionAccess', {
+      sessionId,
+      documentIds,
+    });
+    if (getActiveMembership(getState()).sessionId === sessionId) {
+      dispatch(accessVerified({documentIds, deniedDocumentIds}));
+    }
+    return deniedDocumentIds;
   };
 }
 
@@ -135,9 +194,16 @@ function sendPendingExits() {
     );
 }
 
+function listPendingEnds(state) {
+  return selectPendingExits(state).filter(
+    membership => getSessionRole(membership) === 'host',
+  );
+}
+
 /**
  * Leaves the current session at once, also offline; a host's exit ends it. The
- * promise resolves when the server has answered or timed out, and never rejects.
+ * promise resolves to `{isEndPending}` when the server has answered or timed out,
+ * and never rejects.
  */
 export function exitSession() {
   return async (dispatch, getState) => {
@@ -147,5 +213,19 @@ export function exitSession() {
       dispatch(leaveSharedLayout());
       await dispatch(sendPendingExits());
     }
+    return {isEndPending: listPendingEnds(getState()).length > 0};
+  };
+}
+
+/** As `exitSession`, and a pending end is delivered although nobody is signed in. */
+export function exitSessionForSignOut() {
+  return async (dispatch, getState, {keyValueStorage}) => {
+    const result = await dispatch(exitSession());
+    await Promise.all(
+      listPendingEnds(getState())
+        .filter(({endToken}) => endToken)
+        .map(membership => saveSignedOutEnd(keyValueStorage, membership)),
+    );
+    return result;
   };
 }

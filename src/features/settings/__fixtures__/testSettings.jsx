@@ -27,7 +27,10 @@ function createModelCache() {
 }
 
 /** Renders a Settings screen for a linked user with two downloads and one crash. */
-export async function renderSettings(Component, {preloadedState} = {}) {
+export async function renderSettings(
+  Component,
+  {preloadedState, services: overrides} = {},
+) {
   const link = {status: 'linked', accountName: 'Ada'};
   const crashLog = createCrashLog({files: createMemoryFiles()});
   const error = new RangeError('partIndex is 17');
@@ -58,6 +61,7 @@ export async function renderSettings(Component, {preloadedState} = {}) {
       modelCache: createModelCache(),
       platformSignIn: {revokeAuthorization: jest.fn(async () => {})},
       sharing: {copyText: jest.fn(async () => {}), shareFile: jest.fn()},
+      ...overrides,
     },
   });
   return {...services, store};

@@ -1,8 +1,10 @@
 import {useDispatch, useSelector} from 'react-redux';
 
+import {useToast} from '../../../components';
+import {useIsOnline} from '../../../services';
 import {selectUnsentCommentCount} from '../../comments';
 import {formatCount} from '../../preferences';
-import {selectSessionRole} from '../../session';
+import {PENDING_END_MESSAGE, selectSessionRole} from '../../session';
 import {deleteAccount, signOutUser, unlinkCadAccount} from '../accountThunks';
 import {useConfirmedAction} from './useConfirmedAction';
 
@@ -16,19 +18,34 @@ function useAccountAction({
   const dispatch = useDispatch();
   const unsentCount = useSelector(selectUnsentCommentCount);
   const isHosting = useSelector(selectSessionRole) === 'host';
+  const showToast = useToast();
+  const endWarning = useIsOnline()
+    ? 'The session that you host will end for everyone.'
+    : PENDING_END_MESSAGE;
   const paragraphs = [
     unsentCount > 0 &&
       `You have ${formatCount(unsentCount, 'unsent comment')}, which ${commentOutcome}.`,
-    isHosting && 'The session that you host will end for everyone.',
+    isHosting && endWarning,
     confirmation.message,
   ];
+
+  async function performAction() {
+    const result = await dispatch(createThunk());
+    if (result?.isEndPending) {
+      showToast({
+        icon: 'cloud-off-outline',
+        message: PENDING_END_MESSAGE,
+        outlivesScreen: true,
+      });
+    }
+  }
 
   return useConfirmedAction({
     confirmation: {
       ...confirmation,
       message: paragraphs.filter(Boolean).join('\n\n'),
     },
-    performAction: () => dispatch(createThunk()),
+    performAction,
     successMessage,
     closesScreen: true,
   });

@@ -32,7 +32,7 @@ const ROWS_BY_SECTION = {
       icon: 'camera-outline',
       title: 'The picture stays on this phone',
       subtitle:
-        'People in a session see where you point and stand, never your room. A snapshot leaves only when you share it.',
+        'People in a session see where you point and stand, and what you select and measure on a model, never your room. A snapshot leaves only when you share it.',
     },
     {
       icon: 'android',

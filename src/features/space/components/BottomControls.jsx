@@ -52,6 +52,15 @@ function ContextPanel({space}) {
       </HintPanel>
     );
   }
+  if (phase === 'awaitingHost') {
+    return (
+      <HintPanel
+        icon="account-clock-outline"
+        title="Waiting for the host"
+        detail={`They haven’t placed ${getModelLabel(model.elementRef)} yet`}
+      />
+    );
+  }
   if (phase !== 'ready') {
     return null;
   }

@@ -50,6 +50,7 @@ function MiddleControls({space, toolsHeight}) {
       <View style={styles.column}>
         <Notices
           model={model}
+          isReady={isReady}
           isArSupported={space.isArSupported}
           isTrackingNeeded={isReady && viewMode === 'ar'}
         />

@@ -12,7 +12,6 @@ import {
   selectionChanged,
   viewStateApplied,
 } from '../../models';
-import {selectSessionRole} from '../../session';
 import {changePlacement} from '../layoutThunks';
 import {snapScale} from '../scales';
 
@@ -79,8 +78,6 @@ export function useGestureController({scene, placement, scaleControl}) {
   useLayoutEffect(() => {
     controller.setDelegate({
       canEditLayout: () => selectCanEditLayout(getState()),
-      // In a session, a finger that rests on the model points at it.
-      canAttachModel: () => selectSessionRole(getState()) === null,
       getActiveModelId: () => selectActiveModel(getState())?.id,
       isScaleLocked: modelId =>
         scaleControl.isScaleLocked(selectDisplayedModel(getState(), modelId)),

@@ -3,7 +3,12 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {useBackButton} from '../../../services';
 import {selectDisplayedActiveModel} from '../../inspection';
-import {selectionChanged, selectSelection, useModelLoading} from '../../models';
+import {
+  selectCanEditLayout,
+  selectionChanged,
+  selectSelection,
+  useModelLoading,
+} from '../../models';
 import {useViewNavigation} from '../../views';
 import {getSpacePhase} from '../getSpacePhase';
 import {useCameraAccess} from './useCameraAccess';
@@ -20,6 +25,7 @@ export function useSpace() {
   const dispatch = useDispatch();
   const model = useSelector(selectDisplayedActiveModel);
   const selection = useSelector(selectSelection);
+  const canEditLayout = useSelector(selectCanEditLayout);
 
   const cameraAccess = useCameraAccess();
   const hasCamera = cameraAccess === 'granted';
@@ -75,6 +81,7 @@ export function useSpace() {
     cameraAccess,
     isArUnavailable,
     placementRequest: placement.request,
+    canEditLayout,
   });
   return {
     phase,

@@ -6,6 +6,7 @@ import {
   selectFitEffects,
 } from '../../inspection';
 import {selectHighlightEffects} from '../../models';
+import {selectRemoteSelectionEffects} from '../../session';
 
 /**
  * The `layout` and `effects` of each SceneModel. Every input after the first
@@ -14,6 +15,7 @@ import {selectHighlightEffects} from '../../models';
 export const selectSceneModels = createSelector(
   [
     selectDrawnModels,
+    selectRemoteSelectionEffects,
     selectComparisonEffects,
     selectHighlightEffects,
     selectFitEffects,

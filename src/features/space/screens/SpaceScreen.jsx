@@ -61,7 +61,7 @@ function SpaceContent({onBack}) {
           scene={scene}
           onPress={() => layers.openSheet('comments')}
         />
-        <SessionLayer scene={scene} />
+        <SessionLayer scene={scene} onFollow={() => space.setViewMode('3d')} />
         <PreviewSizeMarker scene={scene} />
         {wallStartPoint && (
           <WallPointMarker scene={scene} worldPoint={wallStartPoint} />

@@ -269,6 +269,16 @@ describe('a guest', () => {
     expect(screen.getByLabelText('Models: Gearbox, Loading')).toBeVisible();
   });
 
+  test('sees a prompt to wait until the host has placed the model', async () => {
+    const {dispatchAction, detectFloor, loadModel, store} = await renderSpace();
+    await detectFloor();
+    await loadModel();
+    await dispatchAction(
+      applySharedLayout(selectSharedLayout(store.getState())),
+    );
+    expect(screen.getByText('Waiting for the host')).toBeVisible();
+  });
+
   test('returns to Documents when the session ends', async () => {
     const {dispatchAction, navigation} = await renderGuest();
     await dispatchAction(leaveSharedLayout());

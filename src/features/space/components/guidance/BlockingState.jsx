@@ -11,6 +11,7 @@ import {
   selectCanEditLayout,
   useModelRemoval,
 } from '../../../models';
+import {AccessBanner} from '../../../session';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 
 const DEFAULT_FAILURE = {
@@ -109,6 +110,7 @@ function NoModels({isCompact, onAddModel}) {
       {canEditLayout && (
         <Button title="Add a model" icon="plus" onPress={onAddModel} />
       )}
+      <AccessBanner />
     </EmptyState>
   );
 }

@@ -4,7 +4,6 @@ import {useSelector} from 'react-redux';
 import {AppText, FloatingPanel, Icon} from '../../../../components';
 import {spacing} from '../../../../theme';
 import {selectCanEditLayout, selectRecentSpaces} from '../../../models';
-import {selectMembership} from '../../../session';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 
 const MAX_HINTED_SPACE_COUNT = 2;
@@ -24,7 +23,7 @@ function selectHints(state) {
     return GUEST_HINTS;
   }
   const isNewUser = selectRecentSpaces(state).length <= MAX_HINTED_SPACE_COUNT;
-  return isNewUser && selectMembership(state) === null ? HINTS : null;
+  return isNewUser ? HINTS : null;
 }
 
 /** Names the gestures in a user's first spaces, and explains their absence to a guest. */

@@ -8,7 +8,7 @@ import {SIDE_PANEL_WIDTH} from '../../controlSizes';
 import {useTrackingStatus} from '../../hooks/useTracking';
 
 /** Conditions that last: the session's, lost tracking, a phone without AR, and reduced detail. */
-export function Notices({model, isArSupported, isTrackingNeeded}) {
+export function Notices({model, isReady, isArSupported, isTrackingNeeded}) {
   const styles = useStyles();
   const trackingStatus = useTrackingStatus();
   const [dismissedKeys, setDismissedKeys] = useState([]);
@@ -31,7 +31,7 @@ export function Notices({model, isArSupported, isTrackingNeeded}) {
 
   return (
     <ControlView style={styles.column}>
-      <SessionStatus />
+      <SessionStatus hasView={isReady} />
       {isTrackingNeeded && trackingStatus !== 'normal' && (
         <Banner
           tone="warning"

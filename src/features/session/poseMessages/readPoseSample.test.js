@@ -1,8 +1,10 @@
 import {Group, PerspectiveCamera, Vector3} from 'three';
 
-import {readPoseMessage} from './readPoseMessage';
+import {readPoseSample} from './readPoseSample';
 
-const PLACED = {hasOrigin: true, isFollowing: false};
+const PLACED = {hasOrigin: true, followedUserId: null, invitationId: null};
+
+const readPoseMessage = (...args) => readPoseSample(...args).message;
 
 /** The space is 5 m from the world origin, turned 90°; a pick echoes its point. */
 function createScene({touchPoint = null} = {}) {
@@ -51,7 +53,7 @@ test('gives the viewpoint in the space frame', () => {
   });
 });
 
-test.each([{hasOrigin: false}, {isFollowing: true}])(
+test.each([{hasOrigin: false}, {followedUserId: 'host'}])(
   'has no pointer or viewpoint with %j',
   overrides => {
     expect(

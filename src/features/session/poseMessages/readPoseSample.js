@@ -9,9 +9,18 @@ import {Quaternion, Vector3} from 'three';
  * @property {?string} partId The part under the pointer.
  * @property {?{x, y, z}} pointer In the part frame.
  * @property {?{position, quaternion}} viewpoint The camera's pose in the space frame.
+ * @property {?string} followedUserId Whose view this user sees instead of their own.
+ * @property {?string} invitationId A new value is a "Look at this".
  */
 
-const NO_POINTER = {modelId: null, partId: null, pointer: null};
+/**
+ * @typedef {object} PoseSample
+ * @property {PoseMessage} message
+ * @property {?{x, y}} touchPoint The finger that is down.
+ * @property {boolean} isHandheld Whether the camera moves with a hand, and so trembles.
+ */
+
+export const NO_POINTER = {modelId: null, partId: null, pointer: null};
 
 function readPointer(scene, screenPoint) {
   const hit = screenPoint && scene.pickPart(screenPoint.x, screenPoint.y);
@@ -33,19 +42,31 @@ function readViewpoint(scene) {
   return {position: position.toArray(), quaternion: quaternion.toArray()};
 }
 
-/** Returns this user's PoseMessage. */
-export function readPoseMessage(scene, {hasOrigin, isFollowing}) {
+function readPose(scene, {hasOrigin, followedUserId}) {
   if (scene.getViewMode() === 'ar' && !hasOrigin) {
     return {...NO_POINTER, viewpoint: null};
   }
   const touchPoint = scene.getTouchPoint();
   // A follower's viewpoint and screen centre are those of the followed user.
-  if (isFollowing) {
+  if (followedUserId !== null) {
     return {...readPointer(scene, touchPoint), viewpoint: null};
   }
   const {width, height} = scene.getViewport();
   return {
     ...readPointer(scene, touchPoint ?? {x: width / 2, y: height / 2}),
     viewpoint: readViewpoint(scene),
+  };
+}
+
+/** Returns this user's PoseSample. */
+export function readPoseSample(
+  scene,
+  {hasOrigin, followedUserId, invitationId},
+) {
+  const pose = readPose(scene, {hasOrigin, followedUserId});
+  return {
+    message: {...pose, followedUserId, invitationId},
+    touchPoint: scene.getTouchPoint(),
+    isHandheld: scene.getViewMode() === 'ar',
   };
 }

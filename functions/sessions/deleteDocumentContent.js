@@ -1,0 +1,38 @@
+import {GrpcStatus} from 'firebase-admin/firestore';
+import {firestore} from '../admin.js';
+
+const DOCUMENT_ID_READERS = {
+  annotations: ({documentIds}) => documentIds,
+  layout: ({models = []}) => models.map(entry => entry.elementRef.documentId),
+  poses: ({modelId}) => [modelId?.split(':')[0]],
+};
+
+/** A record that its owner has replaced since `snapshot` is kept. */
+async function deleteIfUnchanged(snapshot) {
+  try {
+    await snapshot.ref.delete({lastUpdateTime: snapshot.updateTime});
+  } catch (error) {
+    if (error.code !== GrpcStatus.FAILED_PRECONDITION) {
+      throw error;
+    }
+  }
+}
+
+/**
+ * Deletes what a session holds about CAD documents that have left it. A later guest
+ * needs no access to them, and an owner who is offline cannot remove their records.
+ */
+export async function deleteDocumentContent(reference, documentIds) {
+  for (const [name, listIds] of Object.entries(DOCUMENT_ID_READERS)) {
+    const {docs} = await reference.collection(name).get();
+    const outdatedSnapshots = docs.filter(snapshot =>
+      listIds(snapshot.data()).some(id => documentIds.includes(id)),
+    );
+    await Promise.all(outdatedSnapshots.map(deleteIfUnchanged));
+  }
+  for (const documentId of documentIds) {
+    await firestore.recursiveDelete(
+      reference.collection('documents').doc(documentId),
+    );
+  }
+}

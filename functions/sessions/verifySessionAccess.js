@@ -1,0 +1,42 @@
+import {firestore} from '../admin.js';
+import {parseRequest} from '../parseRequest.js';
+import {cadCredentialsSchema} from '../shared/cadSchemas.js';
+import {
+  sessionDocumentIdsSchema,
+  sessionIdSchema,
+} from '../shared/sessionSchemas.js';
+import {listReadableDocumentIds} from './cadAccess.js';
+import {assertParticipant, sessions} from './sessionRecords.js';
+
+const requestSchema = cadCredentialsSchema.extend({
+  sessionId: sessionIdSchema,
+  documentIds: sessionDocumentIdsSchema,
+});
+
+/**
+ * Records which of `documentIds` a participant's CAD account can read, which the
+ * rules then enforce. Returns the others as `deniedDocumentIds`.
+ */
+export async function verifySessionAccess({userId, data}) {
+  const {sessionId, documentIds, ...credentials} = parseRequest(
+    requestSchema,
+    data,
+  );
+  const readableIds = await listReadableDocumentIds(credentials, documentIds);
+  const reference = sessions.doc(sessionId);
+  await firestore.runTransaction(async transaction => {
+    const session = (await transaction.get(reference)).data();
+    assertParticipant(session, sessionId, userId);
+    const {readableIdsByUserId = {}} = session;
+    const previousIds = readableIdsByUserId[userId] ?? [];
+    const nextIds = session.documentIds.filter(id =>
+      (documentIds.includes(id) ? readableIds : previousIds).includes(id),
+    );
+    transaction.update(reference, {
+      readableIdsByUserId: {...readableIdsByUserId, [userId]: nextIds},
+    });
+  });
+  return {
+    deniedDocumentIds: documentIds.filter(id => !readableIds.includes(id)),
+  };
+}

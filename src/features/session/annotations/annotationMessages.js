@@ -1,0 +1,88 @@
+import {createBoundedArraySchema} from 'dryfit-functions/shared/boundedSchemas';
+import {memoize, uniq} from 'es-toolkit';
+import {z} from 'zod';
+
+import {measurementSchema} from '../../inspection';
+import {carriesModel, getDocumentId} from '../channels/carriesModel';
+
+// firestore.rules repeats the version and both counts.
+const SCHEMA_VERSION = 1;
+const MAX_PART_COUNT = 500;
+const MAX_MEASUREMENT_COUNT = 8;
+// Half of a Firestore document. The outline of a perforated face can exceed it.
+const MAX_MEASUREMENT_BYTES = 500_000;
+
+/**
+ * What one participant has selected and measured. It holds features, not values.
+ *
+ * @typedef {object} AnnotationMessage
+ * @property {string[]} documentIds The CAD documents that it is about.
+ * @property {?{modelId: string, partIds: string[]}} selection
+ * @property {string[]} measurements Each is a Measurement as JSON.
+ */
+const messageSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  selection: z
+    .object({
+      modelId: z.string(),
+      partIds: createBoundedArraySchema(z.string(), {
+        minLength: 1,
+        maxLength: MAX_PART_COUNT,
+      }),
+    })
+    .nullable(),
+  measurements: createBoundedArraySchema(
+    z
+      .string()
+      .transform(json => JSON.parse(json))
+      .pipe(measurementSchema),
+    {maxLength: MAX_MEASUREMENT_COUNT},
+  ),
+});
+
+const serializeMeasurement = memoize(
+  measurement => JSON.stringify(measurement),
+  {cache: new WeakMap()},
+);
+
+function listFittingMeasurements(measurements) {
+  const fitting = [];
+  let byteCount = 0;
+  for (const measurement of measurements.slice(0, MAX_MEASUREMENT_COUNT)) {
+    const {length} = serializeMeasurement(measurement);
+    if (byteCount + length <= MAX_MEASUREMENT_BYTES) {
+      byteCount += length;
+      fitting.push(measurement);
+    }
+  }
+  return fitting;
+}
+
+/** Returns the AnnotationMessage for `channel`. The first of `measurements` have priority. */
+export function createAnnotationMessage({selection, measurements}, channel) {
+  const isCarried = ({modelId}) => carriesModel(channel, modelId);
+  const sharedSelection =
+    selection && isCarried(selection)
+      ? {...selection, partIds: selection.partIds.slice(0, MAX_PART_COUNT)}
+      : null;
+  const sharedMeasurements = listFittingMeasurements(
+    measurements.filter(isCarried),
+  );
+  const documentIds = [sharedSelection, ...sharedMeasurements]
+    .filter(Boolean)
+    .map(({modelId}) => getDocumentId(modelId));
+  return {
+    schemaVersion: SCHEMA_VERSION,
+    documentIds: uniq(documentIds),
+    selection: sharedSelection,
+    measurements: sharedMeasurements.map(measurement =>
+      serializeMeasurement(measurement),
+    ),
+  };
+}
+
+/** Returns the `{selection, measurements}` of a message. Throws if it is invalid. */
+export function parseAnnotationMessage(message) {
+  const {selection, measurements} = messageSchema.parse(message);
+  return {selection, measurements};
+}

@@ -1,0 +1,76 @@
+import {range} from 'es-toolkit';
+
+import {
+  createAnnotationMessage,
+  parseAnnotationMessage,
+} from './annotationMessages';
+
+const CHANNEL = {documentIds: ['document']};
+const MODEL_ID = 'document:workspace:element:';
+
+function createMeasurement(id, coordinates = [0, 0, 0]) {
+  const shape = {
+    kind: 'point',
+    origin: [0, 0, 0],
+    point: [0, 0, 0],
+    paths: [{coordinates}],
+    tiltErrors: [Infinity],
+  };
+  return {
+    id: String(id),
+    sequenceNumber: 1,
+    modelId: MODEL_ID,
+    documentId: 'document',
+    elementKind: 'assembly',
+    isTemporary: true,
+    features: [
+      {
+        partId: 'part',
+        cadPartId: 'JHD',
+        studioKey: 'studio',
+        shapeHash: 1,
+        shape,
+        reducedTap: null,
+      },
+    ],
+  };
+}
+
+function transmitAnnotations({selection = null, measurements = []}) {
+  return parseAnnotationMessage(
+    createAnnotationMessage({selection, measurements}, CHANNEL),
+  );
+}
+
+test('a measurement arrives unchanged, with its unbounded errors', () => {
+  const measurements = [createMeasurement(1)];
+
+  expect(transmitAnnotations({measurements}).measurements).toEqual(
+    measurements,
+  );
+});
+
+test('a selection is limited to 500 parts', () => {
+  const selection = {modelId: MODEL_ID, partIds: range(501).map(String)};
+
+  expect(transmitAnnotations({selection}).selection.partIds).toHaveLength(500);
+});
+
+test('the first 8 measurements are sent', () => {
+  const measurements = range(9).map(id => createMeasurement(id));
+
+  expect(transmitAnnotations({measurements}).measurements).toEqual(
+    measurements.slice(0, 8),
+  );
+});
+
+test('an oversize measurement does not block the others', () => {
+  const measurements = [
+    createMeasurement(1, range(120_000)),
+    createMeasurement(2),
+  ];
+
+  expect(transmitAnnotations({measurements}).measurements).toMatchObject([
+    {id: '2'},
+  ]);
+});

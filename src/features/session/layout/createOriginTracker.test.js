@@ -1,0 +1,131 @@
+import {DEFAULT_PLACEMENT} from 'dryfit-functions/shared/layoutSchema';
+import {Box3, Vector3} from 'three';
+
+import {transformPlacement} from '../../../engine/pins';
+import {expectVectorCloseTo} from '../../../engine/scene/__fixtures__/testScene';
+import {createOriginTracker} from './createOriginTracker';
+
+// 0.2 m wide and deep, and 0.4 m tall.
+const REST_BOUNDS = new Box3(
+  new Vector3(-0.1, -0.1, 0),
+  new Vector3(0.1, 0.1, 0.4),
+);
+const ORIGIN = {position: [2, 0.7, 1], headingDegrees: 0, source: 'tap'};
+const ON_DESK = {
+  ...DEFAULT_PLACEMENT,
+  scale: 1,
+  offset: {x: 0, y: 0, z: 0},
+  pivotPoint: {x: 0, y: 0, z: 0},
+};
+const ON_FLOOR = {...ON_DESK, offset: {x: 4.9, y: -0.74, z: 1}, rotationY: 40};
+const ON_WALL = {
+  ...ON_DESK,
+  upAxis: '-y',
+  surfaceNormal: {x: 0, y: 0, z: 1},
+  pivotPoint: {x: 0, y: 0.1, z: 0.2},
+};
+const ON_FAR_WALL = {
+  ...ON_WALL,
+  offset: {x: 3, y: 1, z: -2},
+  surfaceNormal: {x: 1, y: 0, z: 0},
+};
+
+/** A guest who has placed the models of `initialPlacements`, by id, at ORIGIN. */
+function createGuest(initialPlacements) {
+  const getNextOrigin = createOriginTracker(modelId =>
+    modelId in initialPlacements ? REST_BOUNDS : undefined,
+  );
+  let origin = null;
+  let entries = [];
+
+  function receiveLayout(placements, relocationCount) {
+    const previousEntries = entries;
+    entries = Object.entries(placements).map(([id, placement]) => ({
+      id,
+      placement,
+    }));
+    origin = getNextOrigin({
+      origin,
+      previousEntries,
+      entries,
+      getRelocationCount: () => relocationCount,
+    });
+  }
+
+  receiveLayout(initialPlacements, 0);
+  origin = ORIGIN;
+  return {
+    receiveLayout,
+    getOrigin: () => origin,
+    getWorldPlacement: () => transformPlacement(entries[0].placement, origin),
+  };
+}
+
+test('follows a slide', () => {
+  const guest = createGuest({gear: ON_DESK});
+
+  guest.receiveLayout({gear: {...ON_DESK, offset: {x: 0.3, y: 0, z: 0}}}, 0);
+
+  expect(guest.getOrigin()).toBe(ORIGIN);
+});
+
+test('keeps a model that the host places again where it is', () => {
+  const guest = createGuest({gear: ON_DESK});
+
+  guest.receiveLayout({gear: ON_FLOOR}, 1);
+
+  expectVectorCloseTo(guest.getWorldPlacement().offset, [2, 0.7, 1]);
+  expect(guest.getWorldPlacement().rotationY).toBeCloseTo(0);
+});
+
+test('rests a model that the host moves to a wall on the guest’s desk', () => {
+  const guest = createGuest({gear: ON_DESK});
+
+  guest.receiveLayout({gear: ON_FAR_WALL}, 1);
+
+  expectVectorCloseTo(guest.getWorldPlacement().offset, [2, 0.9, 1]);
+});
+
+test('returns a model from the host’s wall to the guest’s desk', () => {
+  const guest = createGuest({gear: ON_DESK});
+  guest.receiveLayout({gear: ON_FAR_WALL}, 1);
+
+  guest.receiveLayout({gear: ON_FLOOR}, 2);
+
+  expectVectorCloseTo(guest.getWorldPlacement().offset, [2, 0.7, 1]);
+});
+
+test('keeps a model that the host moves to the floor in front of the guest’s wall', () => {
+  const guest = createGuest({gear: ON_WALL});
+
+  guest.receiveLayout({gear: ON_FLOOR}, 1);
+
+  expectVectorCloseTo(guest.getWorldPlacement().offset, [2, 0.7, 1.1]);
+});
+
+test('puts a model that replaces the shared one in its position', () => {
+  const guest = createGuest({gear: ON_DESK});
+  guest.receiveLayout({}, 1);
+  guest.receiveLayout({lamp: DEFAULT_PLACEMENT}, 1);
+
+  guest.receiveLayout({lamp: ON_FLOOR}, 2);
+
+  expectVectorCloseTo(guest.getWorldPlacement().offset, [2, 0.7, 1]);
+});
+
+test('clears the origin for an unloaded model on another kind of surface', () => {
+  const guest = createGuest({gear: ON_DESK});
+
+  guest.receiveLayout({lamp: ON_FAR_WALL}, 1);
+
+  expect(guest.getOrigin()).toBeNull();
+});
+
+test('keeps one model still when the host places the other again', () => {
+  const lamp = {...ON_DESK, offset: {x: 0.5, y: 0, z: 0}};
+  const guest = createGuest({gear: ON_DESK, lamp});
+
+  guest.receiveLayout({gear: ON_FLOOR, lamp}, 1);
+
+  expect(guest.getOrigin()).toBe(ORIGIN);
+});
