@@ -107,6 +107,7 @@ const APPEARANCE_SETTERS = [
   'setDecals',
   'setDraft',
   'setExplode',
+  'setExplodePlan',
   'setHiddenParts',
   'setOpacity',
   'setPartTints',

@@ -25,6 +25,14 @@ export function encodeRevisionPath({documentId, workspaceId, versionId}) {
     : encodePath`/d/${documentId}/w/${workspaceId}`;
 }
 
+/** Returns the path of an assembly's definition in its workspace or version. */
+export function encodeAssemblyPath(assemblyRef) {
+  return (
+    `/assemblies${encodeRevisionPath(assemblyRef)}` +
+    encodePath`/e/${assemblyRef.elementId}`
+  );
+}
+
 /** Returns `/d/{did}/{v|m}/{id}/e/{eid}` for a studio of a manifest. */
 export function encodeStudioPath(studio) {
   const {documentId, versionId, microversionId, elementId} = studio;

@@ -3,7 +3,7 @@ import {createTextColumnReader} from './textColumn.js';
 export const ROOT_NODE_ID = 'root';
 
 // Onshape's instance ids are base64, so they contain "/" and "+" but no ".".
-const PATH_SEPARATOR = '.';
+export const PATH_SEPARATOR = '.';
 
 /** Converts between a manifest's node indices and occurrence paths, lazily. */
 export class NodeIdIndex {

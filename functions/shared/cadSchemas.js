@@ -32,6 +32,15 @@ export const revisionSchema = z.object({
   versionId: cadIdSchema.nullable().default(null),
 });
 
+/** The fields of an ElementRef that identify an assembly. */
+export const assemblyRefSchema = revisionSchema.extend({
+  elementId: cadIdSchema,
+  configuration: configurationSchema.default(''),
+});
+
+/** It can contain `/` and `+`. */
+export const explodedViewIdSchema = z.string().min(1).max(100);
+
 /**
  * A Part Studio or Assembly in one revision and configuration.
  *

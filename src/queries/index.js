@@ -27,6 +27,7 @@ export {
 } from './documents';
 export {fetchElementNames} from './elementNames';
 export {useElements} from './elements';
+export {useExplodedViewList} from './explodedViews';
 export {useFileUri} from './files';
 export {migrateCommentListings} from './migrateCommentListings';
 export {usePartDetails} from './partDetails';

@@ -45,6 +45,15 @@ async function downloadModel({runOperation}, elementRef) {
   }
 }
 
+async function readExplodedView({runOperation, documents}) {
+  const elementRef = createElementRef(documents.robotArm);
+  const {views} = await runOperation('listExplodedViews', elementRef);
+  await runOperation('getExplodedView', {
+    ...elementRef,
+    explodedViewId: views[0].id,
+  });
+}
+
 /** Registers a webhook, then ages its record so that the next check replaces it. */
 async function replaceWebhook({runOperation, control, documents, accountId}) {
   const {documentId, workspaceId} = documents.gearDrive;
@@ -116,7 +125,7 @@ async function assertAllOperationsRan(operationNames) {
 export async function runProductionCalls(server) {
   const control = createCadControl(server.url);
   const {id: accountId, documents} = await control.createAccount({
-    samples: ['gearDrive', 'wallBracket', 'testShapes'],
+    samples: ['gearDrive', 'wallBracket', 'testShapes', 'robotArm'],
   });
   const onshape = createOnshapeClient({
     apiUrl: server.apiUrl,
@@ -137,6 +146,7 @@ export async function runProductionCalls(server) {
   const {gearDrive, testShapes} = documents;
   await readEnterpriseSession(server, control);
   await browseDocuments(client);
+  await readExplodedView(client);
   for (const elementRef of [
     createElementRef(gearDrive),
     createElementRef(gearDrive, 'Base', {versionName: 'V1'}),

@@ -89,6 +89,14 @@ export function chooseFreeDirection(component, host) {
   ]);
 }
 
+/** A nut or a washer stays with its plate, and does not follow the bolt through it. */
+function isShaftOf(component, neighbor) {
+  return (
+    neighbor.axis !== null &&
+    neighbor.widthMeters < MIN_HOUSING_WIDTH_RATIO * component.widthMeters
+  );
+}
+
 /** Slides `component` out of the `neighbors` whose boxes overlap its own. */
 function chooseExtraction(component, neighbors) {
   const largest = maxBy(neighbors, ({size}) => size);
@@ -98,12 +106,8 @@ function chooseExtraction(component, neighbors) {
   const direction = axis
     ? chooseDirection(component, largest, [axis])
     : chooseFreeDirection(component, largest);
-  // A nut stays with the plate and does not follow its bolt.
   const hosts = neighbors.filter(
-    neighbor =>
-      neighbor === largest ||
-      !neighbor.axis ||
-      neighbor.widthMeters > MIN_HOUSING_WIDTH_RATIO * component.widthMeters,
+    neighbor => neighbor === largest || !isShaftOf(component, neighbor),
   );
   return {host: maxBy(hosts, ({box}) => box.getExtent(direction)), direction};
 }
@@ -130,10 +134,10 @@ export function chooseRemoval(component, contacts) {
   const crossedNeighbors = contacts
     .filter(contact => !contact.faceNormal && !contact.isEnclosed)
     .map(contact => contact.neighbor);
-  if (
-    crossedNeighbors.length > 0 &&
-    (component.axis || faceContacts.length === 0)
-  ) {
+  const isInBore =
+    component.axis &&
+    crossedNeighbors.some(neighbor => !isShaftOf(component, neighbor));
+  if (isInBore || (crossedNeighbors.length > 0 && faceContacts.length === 0)) {
     return chooseExtraction(component, crossedNeighbors);
   }
   if (faceContacts.length > 0) {

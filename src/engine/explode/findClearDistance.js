@@ -17,6 +17,14 @@ const MIN_SPEED = 1e-9;
  * @property {Vector3} [offset] Translates the children.
  */
 
+export function translateShape(shape, offset) {
+  return {
+    bounds: shape.bounds.clone().translate(offset),
+    children: [shape],
+    offset,
+  };
+}
+
 /** The distances, within a range, at which a moving shape overlaps a stationary one. */
 class OverlapInterval {
   resetRange(start, end) {

@@ -1,1 +1,3 @@
+export {ExplodeStyle, getExplodedViewId, getViewStyle} from './explodeStyles';
 export {planAssemblyExplode} from './planAssemblyExplode';
+export {planExplodedView} from './planExplodedView';

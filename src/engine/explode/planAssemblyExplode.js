@@ -1,5 +1,5 @@
 import {Vector3} from 'three';
-import {processEach} from '../model';
+import {createStillPlan, processEach} from '../model';
 import {createPartComponent} from './components';
 import {separateComponents} from './separateComponents';
 
@@ -14,7 +14,7 @@ function* separateAssemblies(nodes, createPart) {
   const componentsByParent = new Map();
   const nodeIndicesByComponent = new Map();
   const offsetsByNode = new Map();
-  const trails = [];
+  const trails = {modelPoints: [], partIndices: []};
   const assemblyIndices = [];
   for (let index = nodes.length - 1; index >= 0; index--) {
     const {kind, parentIndex, partStart} = nodes[index];
@@ -25,11 +25,11 @@ function* separateAssemblies(nodes, createPart) {
       yield* processEach(mounts.length - 1, NODES_PER_STEP, mountIndex => {
         const {component: child, host, offset} = mounts[mountIndex + 1];
         offsetsByNode.set(nodeIndicesByComponent.get(child), offset);
-        trails.push({
-          modelPoint: child.basePoint,
-          partIndex: child.basePartIndex,
-          hostPartIndex: host.component.basePartIndex,
-        });
+        trails.modelPoints.push(...child.basePoint.toArray());
+        trails.partIndices.push(
+          host.component.basePartIndex,
+          child.basePartIndex,
+        );
       });
       assemblyIndices.push(index);
       component = assembly;
@@ -49,8 +49,9 @@ function* separateAssemblies(nodes, createPart) {
  * A generator for runInSlices that returns the ExplodePlan of the style By
  * assembly. The top level has come apart at 50%, and every level at 100%, where no
  * two parts' boxes touch. A part that is hidden in CAD stays with its assembly.
+ * `getPoseMatrix(partIndex)` is a part's motion from rest in its mechanism.
  */
-export function* planAssemblyExplode(batchedModel, partTree) {
+export function* planAssemblyExplode({batchedModel, partTree, getPoseMatrix}) {
   const {partCount, partTable} = batchedModel;
   yield* partTree.prepareNodes();
   const nodes = partTree.getNodes();
@@ -62,7 +63,9 @@ export function* planAssemblyExplode(batchedModel, partTree) {
         ? createPartComponent(
             partIndex,
             geometry,
-            batchedModel.getPartRestMatrix(partIndex),
+            batchedModel
+              .getPartRestMatrix(partIndex)
+              .premultiply(getPoseMatrix(partIndex)),
           )
         : null;
     },
@@ -70,8 +73,7 @@ export function* planAssemblyExplode(batchedModel, partTree) {
 
   const topIndex = assemblyIndices.at(-1);
   const topLevelShare = assemblyIndices.length > 1 ? 1 : 0.5;
-  const halfwayOffsets = new Float32Array(partCount * 3);
-  const fullOffsets = new Float32Array(partCount * 3);
+  const plan = {...createStillPlan(partCount), trails};
   const totals = [];
   yield* processEach(nodes.length, NODES_PER_STEP, index => {
     const {kind, parentIndex, partStart} = nodes[index];
@@ -83,9 +85,9 @@ export function* planAssemblyExplode(batchedModel, partTree) {
         : parent.halfway;
     totals.push({halfway, full});
     if (kind === 'part') {
-      halfway.toArray(halfwayOffsets, partStart * 3);
-      full.toArray(fullOffsets, partStart * 3);
+      halfway.toArray(plan.halfwayOffsets, partStart * 3);
+      full.toArray(plan.fullOffsets, partStart * 3);
     }
   });
-  return {halfwayOffsets, fullOffsets, trails, rotations: []};
+  return plan;
 }

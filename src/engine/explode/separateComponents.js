@@ -2,7 +2,8 @@ import {Vector3} from 'three';
 import {BoxTree} from './BoxTree';
 import {chooseFreeDirection, chooseRemoval, findContact} from './chooseRemoval';
 import {createAssemblyComponent, encloseComponents} from './components';
-import {findClearDistance, hasShapeContact} from './findClearDistance';
+import {hasShapeContact, translateShape} from './findClearDistance';
+import {findGuestOffset} from './findGuestOffset';
 import {CONTACT_TOLERANCE_METERS} from './OrientedBox';
 import {sortInSteps} from './sortInSteps';
 
@@ -152,17 +153,10 @@ function* placeGuests({component, guests}, assemblyLengthMeters) {
       box.getExtent(guest.direction),
   );
   for (const guest of sortedGuests) {
-    const {direction, offset} = guest;
-    const distance = yield* findClearDistance(guest.shape, placedShapes.root, {
-      direction,
-      gapMeters: getGapMeters(guest.component, assemblyLengthMeters),
-    });
-    offset.addScaledVector(direction, distance);
-    placedShapes.insertEntry({
-      bounds: guest.shape.bounds.clone().translate(offset),
-      children: [guest.shape],
-      offset: offset.clone(),
-    });
+    const gapMeters = getGapMeters(guest.component, assemblyLengthMeters);
+    const offset = yield* findGuestOffset(guest, placedShapes.root, gapMeters);
+    guest.offset.copy(offset);
+    placedShapes.insertEntry(translateShape(guest.shape, offset));
     yield;
   }
   return placedShapes.root;

@@ -2,6 +2,8 @@ import {Box3, Group, Matrix4, Vector3} from 'three';
 import {chooseXrayMode} from './chooseXrayMode';
 import {createDecalMeshes} from './createDecalMeshes';
 import {disposeDrawObject} from './drawObject';
+import {readExplodeOffset} from './explodePlan';
+import {ExplodeTrails} from './ExplodeTrails';
 import {countTriangles} from './mergeBatch';
 import {createExplodedBoundsQuery} from './modelBounds';
 import {PartMaterials} from './PartMaterials';
@@ -20,13 +22,22 @@ const partBox = new Box3();
  * its mechanism, then moved by hand, then exploded. Every setter dispatches the event 'change'.
  */
 export class BatchedModel extends Group {
-  constructor({partTable, batches, restBounds, cadHiddenPartIndices = []}) {
+  constructor({
+    partTable,
+    batches,
+    restBounds,
+    radialPlan,
+    cadHiddenPartIndices = [],
+  }) {
     super();
     this.partTable = partTable;
     this.restBounds = restBounds;
     this.partCount = partTable.partCount;
     this.triangleCount = countTriangles(batches);
     this.explode = 0;
+    this.radialPlan = radialPlan;
+    this.explodePlan = radialPlan;
+    this.explodeTrails = new ExplodeTrails(this);
     this.sectionPlane = null;
     this.partPoses = new PartPoses(partTable);
     this.partBoxes = this.partPoses.boxes;
@@ -83,9 +94,7 @@ export class BatchedModel extends Group {
   }
 
   getExplodeOffset(partIndex, target) {
-    return target
-      .fromArray(this.partTable.explodeOffsets, partIndex * 3)
-      .multiplyScalar(this.explode);
+    return readExplodeOffset(this.explodePlan, partIndex, this.explode, target);
   }
 
   getPartRestBounds(partIndex, target = new Box3()) {
@@ -104,10 +113,7 @@ export class BatchedModel extends Group {
     if (this.explode === 0) {
       return target.copy(this.restBounds);
     }
-    this.queryExplodedBounds ??= createExplodedBoundsQuery(
-      this.partTable,
-      this.restBounds,
-    );
+    this.queryExplodedBounds ??= createExplodedBoundsQuery(this);
     return this.queryExplodedBounds(this.explode, target);
   }
 
@@ -115,9 +121,7 @@ export class BatchedModel extends Group {
   getDrawnBounds(target = new Box3()) {
     const addPart = partIndex =>
       target.union(this.getPartBounds(partIndex, partBox));
-    this.getExplodedBounds(target).union(
-      this.partPoses.getBounds(this.explode),
-    );
+    this.getExplodedBounds(target).union(this.partPoses.getBounds(this));
     this.partPoses.transforms.forEach((_, partIndex) => addPart(partIndex));
     this.shownCadHiddenIndices.forEach(addPart);
     return target;
@@ -126,8 +130,16 @@ export class BatchedModel extends Group {
   setExplode(explode) {
     this.explode = explode;
     this.materials.setExplode(explode);
+    this.explodeTrails.updateMesh();
     this.partChangeCount++;
     this.dispatchChange();
+  }
+
+  setExplodePlan(explodePlan) {
+    this.explodePlan = explodePlan;
+    this.partTable.writeExplodeOffsets(explodePlan);
+    this.queryExplodedBounds = null;
+    this.setExplode(this.explode);
   }
 
   /**
@@ -248,6 +260,7 @@ export class BatchedModel extends Group {
 
   dispose() {
     this.setDecals([]);
+    this.explodeTrails.dispose();
     this.renderPasses.dispose();
     this.partTable.texture.dispose();
     super.dispose();

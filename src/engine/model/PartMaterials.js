@@ -172,6 +172,9 @@ export class PartMaterials {
       this.uniforms.sectionAxes.value.setFromMatrix4(
         matrix.makeRotationFromQuaternion(rotation),
       );
+    } else {
+      // Trail lines have no variant without a section. This plane removes nothing.
+      this.uniforms.sectionPlane.value.set(0, 0, 0, 1);
     }
     if (this.hasSection !== Boolean(plane)) {
       this.hasSection = Boolean(plane);

@@ -1,5 +1,6 @@
 import {Box3, Matrix4, Vector3} from 'three';
 import {createMoveMatrix} from './createMoveMatrix';
+import {readExplodeOffset} from './explodePlan';
 import {getDequantizationMatrix} from './partGeometry';
 import {TEXELS_PER_RECORD, readBox} from './PartTable';
 
@@ -107,8 +108,8 @@ export class PartPoses {
   }
 
   /** A box around the parts that are posed away from rest, at the value `explode`. */
-  getBounds(explode) {
-    const {boxes, partTable} = this;
+  getBounds({explode, explodePlan}) {
+    const {boxes} = this;
     const bounds = new Box3();
     this.bodies.forEach(body => {
       if (body.matrix === IDENTITY_MATRIX) {
@@ -117,9 +118,9 @@ export class PartPoses {
       bounds.union(body.bounds);
       for (const {boxOffset} of explode > 0 ? body.parts : []) {
         const partIndex = boxOffset / 6;
-        offset.fromArray(partTable.explodeOffsets, partIndex * 3);
+        readExplodeOffset(explodePlan, partIndex, explode, offset);
         readBox(boxes, partIndex, partBox);
-        bounds.union(partBox.translate(offset.multiplyScalar(explode)));
+        bounds.union(partBox.translate(offset));
       }
     });
     return bounds;

@@ -2,16 +2,17 @@ import {DataTexture, FloatType, RGBAFormat} from 'three';
 import {getPartVolume, getWallThickness} from './partGeometry';
 
 /*
- * Each part has one record of six texels in a float texture:
+ * Each part has one record of seven texels in a float texture:
  *   0-2  rows of the matrix from quantized coordinates to the model frame
  *   3    offset at full explode (xyz), PartFlag bits (w)
  *   4    size of the geometry in quantized units (xyz), tint as 0xRRGGBB (w)
  *   5    wall thickness in metres (x), rank by volume from 1 (y), number of
  *        edge segments (z), instance count of the batch that starts here (w)
+ *   6    offset at half explode (xyz)
  * Records are ordered by geometry, so the instances of a draw call read
  * consecutive records.
  */
-export const TEXELS_PER_RECORD = 6;
+export const TEXELS_PER_RECORD = 7;
 export const RECORDS_PER_ROW = 128;
 export const PartFlag = {
   HIDDEN: 1,
@@ -30,11 +31,7 @@ const THICKNESS_OFFSET = 20;
 const VOLUME_RANK_OFFSET = 21;
 const EDGE_COUNT_OFFSET = 22;
 const INSTANCE_COUNT_OFFSET = 23;
-
-const EXPLODE_DIAGONALS = 1.5;
-// A part this near the model's centre, relative to its own diagonal, stays:
-// its direction from the centre would be rounding noise.
-const CENTERED_RATIO = 1e-4;
+const HALFWAY_EXPLODE_OFFSET = 24;
 
 /** Per-part data in flat arrays, and its copy for the vertex shader. */
 export class PartTable {
@@ -51,7 +48,6 @@ export class PartTable {
     this.restMatrices = partToModelMatrices;
     // Six numbers a part: minimum and maximum corner in the model frame.
     this.restBoxes = new Float64Array(partCount * 6);
-    this.explodeOffsets = new Float64Array(partCount * 3);
     // 1 for each part that the model's rest and exploded bounds leave out.
     this.boundsExclusionFlags =
       this.createBoundsExclusionFlags(cadHiddenPartIndices);
@@ -146,28 +142,23 @@ export class PartTable {
     }
   }
 
-  /** offset = normalize(partCenter - modelCenter) * 1.5 * partDiagonal */
-  writeExplodeOffsets(start, end, modelCenter) {
-    const {records, restBoxes, explodeOffsets, recordIndices} = this;
+  /** Copies the offsets of an ExplodePlan for the parts from `start` to `end`. */
+  writeExplodeOffsets(
+    {halfwayOffsets, fullOffsets},
+    start = 0,
+    end = this.partCount,
+  ) {
+    const {records, recordIndices} = this;
     for (let partIndex = start; partIndex < end; partIndex++) {
-      const box = partIndex * 6;
-      const sizeX = restBoxes[box + 3] - restBoxes[box];
-      const sizeY = restBoxes[box + 4] - restBoxes[box + 1];
-      const sizeZ = restBoxes[box + 5] - restBoxes[box + 2];
-      const x = restBoxes[box] + sizeX / 2 - modelCenter.x;
-      const y = restBoxes[box + 1] + sizeY / 2 - modelCenter.y;
-      const z = restBoxes[box + 2] + sizeZ / 2 - modelCenter.z;
-      const diagonal = Math.hypot(sizeX, sizeY, sizeZ);
-      const distance = Math.hypot(x, y, z);
-      if (distance > diagonal * CENTERED_RATIO) {
-        const factor = (EXPLODE_DIAGONALS * diagonal) / distance;
-        const target =
-          recordIndices[partIndex] * RECORD_STRIDE + EXPLODE_OFFSET;
-        records[target] = explodeOffsets[partIndex * 3] = x * factor;
-        records[target + 1] = explodeOffsets[partIndex * 3 + 1] = y * factor;
-        records[target + 2] = explodeOffsets[partIndex * 3 + 2] = z * factor;
+      const source = partIndex * 3;
+      const full = recordIndices[partIndex] * RECORD_STRIDE + EXPLODE_OFFSET;
+      const halfway = full - EXPLODE_OFFSET + HALFWAY_EXPLODE_OFFSET;
+      for (let axis = 0; axis < 3; axis++) {
+        records[full + axis] = fullOffsets[source + axis];
+        records[halfway + axis] = halfwayOffsets[source + axis];
       }
     }
+    this.texture.needsUpdate = true;
   }
 
   /** Ranks the parts in the order of compareVolumes. Only caps read the ranks. */

@@ -1,5 +1,6 @@
 import {Vector3} from 'three';
 import {BatchedModel} from './BatchedModel';
+import {planRadialExplode} from './explodePlan';
 import {mergeBatch} from './mergeBatch';
 import {computeRestBounds} from './modelBounds';
 import {PartTable} from './PartTable';
@@ -29,8 +30,9 @@ function* buildModel(source) {
   );
   const restBounds = yield* computeRestBounds(partTable);
   const center = restBounds.getCenter(new Vector3());
+  const radialPlan = yield* planRadialExplode(partTable, center);
   yield* processInChunks(partCount, PARTS_PER_STEP, (start, end) =>
-    partTable.writeExplodeOffsets(start, end, center),
+    partTable.writeExplodeOffsets(radialPlan, start, end),
   );
   const batches = [];
   for (const plan of yield* planBatches(geometries, partCounts)) {
@@ -42,6 +44,7 @@ function* buildModel(source) {
     partTable,
     batches,
     restBounds,
+    radialPlan,
     cadHiddenPartIndices,
   });
 }

@@ -1,6 +1,13 @@
 export {AmbientOcclusion} from './AmbientOcclusion';
 export {ContactShadow} from './ContactShadow';
 export {createBatchedModel} from './createBatchedModel';
+export {createMoveMatrix} from './createMoveMatrix';
+export {createExplodedExtentQuery} from './explodedExtent';
+export {
+  createStillPlan,
+  getExplodeWeights,
+  setStraightOffset,
+} from './explodePlan';
 export {listRayCandidates} from './listRayCandidates';
 export {createVariantMaterials} from './createVariantMaterials';
 export {

@@ -1,3 +1,5 @@
+import {getExplodeWeights} from './explodePlan';
+
 // Quantization can move a vertex just outside its part's box.
 const BOX_MARGIN_METERS = 1e-4;
 
@@ -7,7 +9,8 @@ const BOX_MARGIN_METERS = 1e-4;
  */
 export function listRayCandidates(model, modelRay, {near, far}) {
   const {explode, partCount, partBoxes: boxes} = model;
-  const offsets = model.partTable.explodeOffsets;
+  const {halfwayOffsets: halfway, fullOffsets: full} = model.explodePlan;
+  const {halfwayWeight, fullWeight} = getExplodeWeights(explode);
   const {origin, direction} = modelRay;
   const inverseX = 1 / (direction.x || Number.EPSILON);
   const inverseY = 1 / (direction.y || Number.EPSILON);
@@ -23,9 +26,16 @@ export function listRayCandidates(model, modelRay, {near, far}) {
   let {x, y, z} = origin;
   for (let partIndex = 0; partIndex < partCount; partIndex++) {
     if (explode !== 0) {
-      x = origin.x - explode * offsets[partIndex * 3];
-      y = origin.y - explode * offsets[partIndex * 3 + 1];
-      z = origin.z - explode * offsets[partIndex * 3 + 2];
+      const start = partIndex * 3;
+      x = origin.x - halfwayWeight * halfway[start] - fullWeight * full[start];
+      y =
+        origin.y -
+        halfwayWeight * halfway[start + 1] -
+        fullWeight * full[start + 1];
+      z =
+        origin.z -
+        halfwayWeight * halfway[start + 2] -
+        fullWeight * full[start + 2];
     }
     const box = partIndex * 6;
     const nearX = (boxes[box + entryX] - x) * inverseX;

@@ -1,4 +1,5 @@
 import {Box3, Vector3} from 'three';
+import {createExplodedExtentQuery} from './explodedExtent';
 import {EXTENT_TOLERANCE_METERS, findOutermostVertex} from './partGeometry';
 
 // The six sides of a box, in the order of PartTable.restBoxes. An extent is a
@@ -80,54 +81,29 @@ function searchPartExtent(partTable, partIndex, {axis, sign}, minExtent) {
   return vertex ? vertex.extent + originExtent : minExtent;
 }
 
-/**
- * Returns `getBounds(explode, target)`. Each part's extent is linear in
- * `explode`, so only the few parts that can be outermost are kept, and moving
- * the slider does not visit the others.
- */
-export function createExplodedBoundsQuery(partTable, restBounds) {
-  const linesBySide = SIDES.map(side =>
-    listOutermostLines(partTable, restBounds, side),
+/** Returns `getBounds(explode, target)` for the parts at rest under an ExplodePlan. */
+export function createExplodedBoundsQuery({
+  partTable,
+  restBounds,
+  explodePlan,
+}) {
+  const extentQueries = SIDES.map(({axis, sign}) =>
+    createExplodedExtentQuery(
+      {
+        boxes: partTable.restBoxes,
+        explodePlan,
+        isExcluded: partIndex => partTable.boundsExclusionFlags[partIndex],
+        maxRestExtent:
+          sign * restBounds[sign < 0 ? 'min' : 'max'].getComponent(axis),
+      },
+      new Vector3().setComponent(axis, sign),
+    ),
   );
   return (explode, target) =>
     setBoxFromExtents(
       target,
-      linesBySide.map(lines =>
-        lines.reduce(
-          (extent, line) =>
-            Math.max(extent, line.extent + line.slope * explode),
-          -Infinity,
-        ),
-      ),
+      extentQueries.map(getExtent => getExtent(explode)),
     );
-}
-
-function listOutermostLines(partTable, restBounds, {boxOffset, axis, sign}) {
-  const {partCount, restBoxes, explodeOffsets, boundsExclusionFlags} =
-    partTable;
-  const corner = sign < 0 ? restBounds.min : restBounds.max;
-  const restExtent = sign * corner.getComponent(axis);
-  // A line matters only if no other is as far out both at rest and exploded.
-  const lines = [];
-  let outermost = {extent: -Infinity, slope: 0, explodedExtent: -Infinity};
-  for (let partIndex = 0; partIndex < partCount; partIndex++) {
-    if (boundsExclusionFlags[partIndex]) {
-      continue;
-    }
-    const boxExtent = sign * restBoxes[partIndex * 6 + boxOffset];
-    const extent = boxExtent < restExtent ? boxExtent : restExtent;
-    const slope = sign * explodeOffsets[partIndex * 3 + axis];
-    const explodedExtent = extent + slope;
-    if (explodedExtent > outermost.explodedExtent) {
-      outermost = {extent, slope, explodedExtent};
-      lines.push(outermost);
-    } else if (extent > outermost.extent) {
-      lines.push({extent, slope, explodedExtent});
-    }
-  }
-  return lines.filter(
-    line => line === outermost || line.extent > outermost.extent,
-  );
 }
 
 function setBoxFromExtents(box, extents) {

@@ -17,6 +17,7 @@ import {
   isSameKeyframe,
 } from './keyframes';
 import {ModelAppearance} from './ModelAppearance';
+import {ModelExplode} from './ModelExplode';
 import {RoomOcclusion} from './RoomOcclusion';
 import {EASE_DURATION_MS, Tween} from './Tween';
 import {VisibleExtents} from './VisibleExtents';
@@ -39,6 +40,11 @@ export class ModelNode extends Group {
     this.drafts = {};
     this.tween = new Tween(null, interpolateKeyframes);
     this.appliedKeyframe = null;
+    this.appliedPartTransforms = {};
+    this.modelExplode = new ModelExplode(() => {
+      this.applyKeyframe();
+      this.dispatchChange();
+    });
     this.explodedBounds = new Box3();
     this.hasSectionChangedSinceFit = false;
 
@@ -52,6 +58,10 @@ export class ModelNode extends Group {
 
   get restBounds() {
     return this.batchedModel.restBounds;
+  }
+
+  get isEasing() {
+    return this.tween.isRunning || this.modelExplode.tween.isRunning;
   }
 
   /**
@@ -83,7 +93,15 @@ export class ModelNode extends Group {
     );
   }
 
-  setModel({layout, batchedModel, partTree, manifest, decals, effects = []}) {
+  setModel(model) {
+    const {
+      layout,
+      batchedModel,
+      partTree,
+      manifest,
+      decals,
+      effects = [],
+    } = model;
     const isSwapped = batchedModel !== this.batchedModel;
     if (isSwapped) {
       this.detachBatchedModel();
@@ -91,6 +109,7 @@ export class ModelNode extends Group {
       this.partTree = partTree;
       this.manifest = manifest;
       this.appliedKeyframe = null;
+      this.appliedPartTransforms = {};
       this.opacity = null;
       this.appearance = new ModelAppearance(batchedModel, partTree);
       this.visibleExtents = new VisibleExtents(batchedModel);
@@ -105,6 +124,7 @@ export class ModelNode extends Group {
     if (batchedModel.partChangeCount !== previousChangeCount) {
       this.visibleExtents.clearCache();
     }
+    this.modelExplode.setModel(model);
     this.storedLayout = layout;
     this.updateLayout(EASE_DURATION_MS);
   }
@@ -143,6 +163,9 @@ export class ModelNode extends Group {
       this.tween.setTarget(keyframe, canEase ? durationMs : 0);
       this.dispatchChange();
     }
+    if (layout.explode > 0) {
+      this.modelExplode.updatePlan();
+    }
     this.applyKeyframe();
   }
 
@@ -164,30 +187,34 @@ export class ModelNode extends Group {
 
   advanceTime(deltaMs) {
     this.tween.advanceTime(deltaMs);
+    this.modelExplode.tween.advanceTime(deltaMs);
     this.applyKeyframe();
   }
 
   applyKeyframe() {
     const keyframe = this.tween.value;
     const previousKeyframe = this.appliedKeyframe;
-    if (!keyframe || keyframe === previousKeyframe) {
+    const {plan} = this.modelExplode;
+    const isPlanNew = plan !== this.batchedModel.explodePlan;
+    if (!keyframe || (keyframe === previousKeyframe && !isPlanNew)) {
       return;
     }
     this.appliedKeyframe = keyframe;
 
     composePivotMatrix(keyframe, this.matrix);
-    if (keyframe.explode !== previousKeyframe?.explode) {
+    if (isPlanNew) {
+      this.batchedModel.setExplodePlan(plan);
+      this.visibleExtents.clearCache();
+    }
+    if (isPlanNew || keyframe.explode !== previousKeyframe?.explode) {
       this.batchedModel.setExplode(keyframe.explode);
-      this.batchedModel.getExplodedBounds(this.explodedBounds);
+      this.modelExplode.getBounds(this.explodedBounds);
     }
     if (keyframe.mechanismPose !== previousKeyframe?.mechanismPose) {
       this.batchedModel.setMechanismPose(keyframe.mechanismPose);
       this.visibleExtents.clearCache();
     }
-    this.applyPartTransforms(
-      keyframe.partTransforms,
-      previousKeyframe?.partTransforms ?? {},
-    );
+    this.applyPartTransforms(this.modelExplode.addRotations(keyframe));
     if (keyframe.upAxis !== previousKeyframe?.upAxis) {
       this.updateFootprint(keyframe);
     }
@@ -195,7 +222,9 @@ export class ModelNode extends Group {
     this.updateMatrixWorld(true);
   }
 
-  applyPartTransforms(partTransforms, previousTransforms) {
+  applyPartTransforms(partTransforms) {
+    const previousTransforms = this.appliedPartTransforms;
+    this.appliedPartTransforms = partTransforms;
     for (const partId in {...previousTransforms, ...partTransforms}) {
       const partIndex = this.partTree.getPartIndex(partId);
       const transform = partTransforms[partId];
@@ -216,13 +245,26 @@ export class ModelNode extends Group {
     this.contactShadow.setModel(this.batchedModel);
   }
 
-  updateLift({upAxis}) {
+  updateLift({upAxis, explode}) {
+    const {partPoses, explodePlan} = this.batchedModel;
     const upVector = getAxisVector(upAxis);
-    const penetrationMeters = this.footprint.position
-      .clone()
-      .sub(getPivotPoint(this.explodedBounds, upAxis))
-      .dot(upVector);
-    const liftMeters = Math.max(0, penetrationMeters);
+    const getDepthMeters = bounds =>
+      this.footprint.position
+        .clone()
+        .sub(getPivotPoint(bounds, upAxis))
+        .dot(upVector);
+    const getPosedDepthMeters = value =>
+      getDepthMeters(
+        partPoses
+          .getBounds({explode: value, explodePlan})
+          .union(this.restBounds),
+      );
+    const liftMeters = Math.max(
+      0,
+      getDepthMeters(this.explodedBounds),
+      // A mechanism may reach below the surface; only what explode adds is lifted.
+      explode > 0 ? getPosedDepthMeters(explode) - getPosedDepthMeters(0) : 0,
+    );
     this.batchedModel.position.copy(upVector).multiplyScalar(liftMeters);
     this.batchedModel.updateMatrix();
   }
@@ -239,6 +281,7 @@ export class ModelNode extends Group {
 
   /** Leaves the BatchedModel to its owner. */
   dispose() {
+    this.modelExplode.cancelPlanning();
     this.detachBatchedModel();
     this.contactShadow.dispose();
     this.footprintOutline.dispose();

@@ -20,6 +20,7 @@ const UNTRACKED_OPACITY = 0.3;
  * @property {object} manifest
  * @property {object[]} [decals]
  * @property {ModelEffect[]} [effects]
+ * @property {?LoadedView} [loadedView] Needed for the style of an exploded view.
  */
 
 /**
@@ -247,7 +248,7 @@ export class SpaceScene extends NavigableScene {
 
     return (
       spaceRoot.pose.isRunning ||
-      modelNodes.some(node => node.tween.isRunning) ||
+      modelNodes.some(node => node.isEasing) ||
       cameraRig.isEasing
     );
   }

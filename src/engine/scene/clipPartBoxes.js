@@ -1,10 +1,14 @@
+import {getExplodeWeights} from '../model';
+
 /**
  * Returns the boxes around what the section of `batchedModel` retains of each
  * visible part's box as drawn. A box is six numbers: its minimum and maximum
  * corner in the model frame.
  */
 export function clipPartBoxes(batchedModel) {
-  const {explode, partBoxes, partCount, partTable, sectionPlane} = batchedModel;
+  const {explode, partBoxes, partCount, sectionPlane} = batchedModel;
+  const {halfwayOffsets, fullOffsets} = batchedModel.explodePlan;
+  const {halfwayWeight, fullWeight} = getExplodeWeights(explode);
   const normal = sectionPlane.normal.toArray();
   const clippedBoxes = [];
   const min = [0, 0, 0];
@@ -13,7 +17,9 @@ export function clipPartBoxes(batchedModel) {
     // Of the corner that is farthest on the retained side. Not positive for an empty box.
     let distanceMeters = sectionPlane.constant;
     for (let axis = 0; axis < 3; axis++) {
-      const offset = explode * partTable.explodeOffsets[partIndex * 3 + axis];
+      const offset =
+        halfwayWeight * halfwayOffsets[partIndex * 3 + axis] +
+        fullWeight * fullOffsets[partIndex * 3 + axis];
       min[axis] = partBoxes[partIndex * 6 + axis] + offset;
       max[axis] = partBoxes[partIndex * 6 + axis + 3] + offset;
       distanceMeters += normal[axis] * (normal[axis] > 0 ? max : min)[axis];

@@ -50,7 +50,7 @@ function interpolatePartTransform(start, end, fraction) {
   };
 }
 
-function interpolatePartTransforms(start, end, fraction) {
+export function interpolatePartTransforms(start, end, fraction) {
   if (start === end) {
     return end;
   }

@@ -52,8 +52,10 @@ export function getWorldSphere(node, modelBounds) {
 /** Returns the world sphere around the exploded and posed models of `modelNodes`. */
 export function getModelsWorldSphere(modelNodes) {
   return modelNodes.reduce((sphere, node) => {
-    const {partPoses, explode} = node.batchedModel;
-    const bounds = partPoses.getBounds(explode).union(node.explodedBounds);
+    const {batchedModel} = node;
+    const bounds = batchedModel.partPoses
+      .getBounds(batchedModel)
+      .union(node.explodedBounds);
     return sphere.union(getWorldSphere(node, bounds));
   }, new Sphere());
 }

@@ -18,7 +18,11 @@ function applyOverlay(models, overlay) {
       ? {
           ...model,
           placement: leader.placement,
-          viewState: {...model.viewState, explode: leader.viewState.explode},
+          viewState: {
+            ...model.viewState,
+            explode: leader.viewState.explode,
+            explodeStyle: leader.viewState.explodeStyle,
+          },
         }
       : model,
   );

@@ -5,6 +5,11 @@ export {formatLoadedParts, getModelStatusText} from './components/liveTexts';
 export {PartCountChip} from './components/PartCountChip';
 export {getModelKey, getModelLabel} from './elementRefs';
 export {
+  useExplodedView,
+  useModelExplodedViews,
+} from './explodedViews/explodedViewHooks';
+export {ExplodedViewLoaders} from './explodedViews/ExplodedViewLoaders';
+export {
   useBackgroundTask,
   useModelLoading,
   useSpaceSync,

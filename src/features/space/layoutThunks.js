@@ -35,6 +35,17 @@ export function changeExplode(modelId, explode) {
     );
 }
 
+/** Also explodes an assembled model, so that the choice has a visible effect. */
+export function changeExplodeStyle(modelId, explodeStyle) {
+  return (dispatch, getState) => {
+    const leaderId = selectLeaderId(getState(), modelId);
+    const explode = selectModel(getState(), leaderId).viewState.explode || 1;
+    dispatch(
+      viewStateApplied({modelId: leaderId, viewState: {explodeStyle, explode}}),
+    );
+  };
+}
+
 /** Also takes a follower out of its overlay, where it would keep the leader's explode. */
 export function resetDisplayedModel(modelId) {
   return (dispatch, getState) => {

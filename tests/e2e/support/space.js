@@ -18,6 +18,7 @@ export async function waitForIdleScene(page) {
     return (
       scene?.canvas &&
       !scene.isFrameRequested &&
+      !scene.modelNodes.some(node => node.modelExplode.planning) &&
       !scene.ambientOcclusion.isPending
     );
   });

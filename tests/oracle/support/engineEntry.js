@@ -1,5 +1,5 @@
 // What the oracle tests use of the app. engine.js bundles it for Node.
-export {planAssemblyExplode} from '../../../src/engine/explode/index.js';
+export {explodeByAssembly} from '../../../src/engine/explode/__fixtures__/testAssemblies.js';
 export * from '../../../src/engine/inspection/index.js';
 export {createTestAssets} from '../../../src/engine/inspection/__fixtures__/testAssets.js';
 export {createTestScene} from '../../../src/engine/inspection/__fixtures__/testScene.js';

@@ -1,13 +1,13 @@
 import {CURVE_NORMAL} from 'dryfit-functions/shared/geometryPackage';
-import {RECORDS_PER_ROW, TEXELS_PER_RECORD} from '../PartTable';
 import {viewMatrixDeclarations} from '../ViewUniforms';
 import {CAP_NORMAL, declareVaryings, header} from './declarations';
+import {recordFunctions} from './recordFunctions';
 import {sectionVertexFunctions} from './sectionFunctions';
 
 /** Returns the GLSL of every pass, for the variant that `defines` selects. */
 export const createVertexShader = defines => /* glsl */ `${header}
 ${viewMatrixDeclarations}
-uniform highp sampler2D partRecords;
+${recordFunctions}
 uniform mat4 modelToHeightMapMatrix;
 uniform mat4 modelMatrix;
 in vec4 baseColor;
@@ -27,17 +27,11 @@ const vec3 COVERED_SELECTION_ALPHAS = vec3(0.38, 0.85, 0.6); // by XrayMode
 // X-ray has pale faces behind dark edges, which then show on any background.
 const vec3 XRAY_FACE_COLOR = vec3(0.8, 0.9, 1.0);
 const vec3 XRAY_EDGE_COLOR = vec3(0.0, 0.03, 0.12);
-const vec4 OUTSIDE_CLIP_VOLUME = vec4(2.0, 2.0, 2.0, 1.0);
 // Of half the view's height: about half a point.
 const float MAX_DEPTH_BIAS_RATIO = 0.0012;
 const float DEPTH_BIAS_PER_THICKNESS = 0.3;
 // Of half the view's height: edges this far apart have their full strength.
 const float CLEAR_EDGE_SPACING_RATIO = 0.009;
-
-vec4 readTexel(int record, int texel) {
-  int column = record % ${RECORDS_PER_ROW} * ${TEXELS_PER_RECORD} + texel;
-  return texelFetch(partRecords, ivec2(column, record / ${RECORDS_PER_ROW}), 0);
-}
 
 vec3 decodeOctahedralNormal(float bits) {
   vec2 bytes = vec2(int(bits) & 255, int(bits) >> 8);
@@ -137,7 +131,7 @@ void main() {
     vec3 partNormal = decodeOctahedralNormal(packedVertex.w);
   #endif
   mat3x4 rows = mat3x4(readTexel(record, 0), readTexel(record, 1), readTexel(record, 2));
-  vec3 explodeOffset = explode * explodeTexel.xyz;
+  vec3 explodeOffset = getExplodeOffset(record, explodeTexel.xyz);
   vec3 modelPoint = vec4(quantizedPoint, 1.0) * rows + explodeOffset;
   float quantizationStep = length(rows[0].xyz);
   float modelScale = length(modelViewMatrix[0].xyz);

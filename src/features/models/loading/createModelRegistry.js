@@ -17,6 +17,15 @@ import {EventEmitter} from 'eventemitter3';
  *   decals only on request, and have not been.
  */
 
+/**
+ * The outcome of loading the exploded view that a model's style names.
+ *
+ * @typedef {object} LoadedView
+ * @property {string} explodeStyle
+ * @property {?ExplodedView} explodedView Null if it is deleted or out of reach; the
+ *   model then explodes radially.
+ */
+
 /** Disposes of the GPU resources of `assets` that `retainedAssets` does not share. */
 export function disposeAssets({batchedModel, decals}, retainedAssets) {
   if (batchedModel !== retainedAssets?.batchedModel) {
@@ -29,10 +38,11 @@ export function disposeAssets({batchedModel, decals}, retainedAssets) {
   }
 }
 
-/** Holds the ModelAssets of each open model, and disposes of them. */
+/** Holds the ModelAssets and the LoadedView of each open model. */
 export function createModelRegistry() {
   const assetsByModelId = new Map();
   const replacedAssetsByModelId = new Map();
+  const loadedViewsByModelId = new Map();
   const events = new EventEmitter();
 
   function getAssets(modelId) {
@@ -73,6 +83,11 @@ export function createModelRegistry() {
     }
   }
 
+  function setLoadedView(modelId, loadedView) {
+    loadedViewsByModelId.set(modelId, loadedView);
+    events.emit('change');
+  }
+
   function addListener(listener) {
     events.on('change', listener);
     return () => events.off('change', listener);
@@ -81,6 +96,8 @@ export function createModelRegistry() {
   return {
     getAssets,
     setAssets,
+    getLoadedView: modelId => loadedViewsByModelId.get(modelId) ?? null,
+    setLoadedView,
     disposeReplacedAssets,
     isEmpty: () => assetsByModelId.size === 0,
     subscribe: addListener,

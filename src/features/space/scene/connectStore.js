@@ -11,7 +11,11 @@ export function connectStore({scene, store, modelRegistry}) {
   function updateScene() {
     const state = store.getState();
     const loadedModels = selectSceneModels(state)
-      .map(model => ({...model, ...modelRegistry.getAssets(model.layout.id)}))
+      .map(model => ({
+        ...model,
+        ...modelRegistry.getAssets(model.layout.id),
+        loadedView: modelRegistry.getLoadedView(model.layout.id),
+      }))
       .filter(model => model.batchedModel);
     scene.setOrigin(selectOrigin(state));
     scene.setRoomMarks(selectMarkedRoom(state));

@@ -5,8 +5,12 @@ import {useSelector} from 'react-redux';
 
 import {darkColors, ThemeProvider} from '../../../theme';
 import {CommentMarkers} from '../../comments';
-import {InspectionLayer} from '../../inspection';
-import {FailedPartMarkers, selectCanEditLayout} from '../../models';
+import {InspectionLayer, selectDrawnModels} from '../../inspection';
+import {
+  ExplodedViewLoaders,
+  FailedPartMarkers,
+  selectCanEditLayout,
+} from '../../models';
 import {SessionLayer} from '../../session';
 import {
   BlockingState,
@@ -38,6 +42,7 @@ function useGuestExit(navigation) {
 function SpaceContent({onBack}) {
   const space = useSpace();
   const {layers, placement, scene} = space;
+  const drawnModels = useSelector(selectDrawnModels);
   const hasSurface = useHasSurface();
   const [toolsSize, setToolsSize] = useState({width: 0, height: 0});
   const wallStartPoint = placement.wallMarking?.startPoint;
@@ -47,6 +52,7 @@ function SpaceContent({onBack}) {
   return (
     <View style={styles.screen}>
       <StatusBar style={isBackdropLight ? 'dark' : 'light'} />
+      <ExplodedViewLoaders models={drawnModels} />
       <SpaceStage
         scene={scene}
         controller={space.controller}

@@ -5,6 +5,7 @@ import {AppText, Slider} from '../../../../components';
 import {spacing} from '../../../../theme';
 import {useSliderDraft} from '../../../models';
 import {changeExplode} from '../../layoutThunks';
+import {ExplodeStyleChips} from './ExplodeStyleChips';
 
 const getPercent = fraction => Math.round(fraction * 100);
 
@@ -22,6 +23,7 @@ export function ExplodeControls({scene, model}) {
 
   return (
     <>
+      {!isSinglePart && <ExplodeStyleChips model={model} />}
       <Slider
         label="Explode"
         value={model.viewState.explode}

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {StatusChip} from '../../../../components';
+import {getExplodedViewId} from '../../../../engine/explode';
 import {spacing} from '../../../../theme';
 import {selectDrawnModels} from '../../../inspection';
 import {
@@ -13,6 +14,7 @@ import {
   useUndoToast,
   viewStateApplied,
 } from '../../../models';
+import {ExplodedViewChip} from './ExplodedViewChip';
 
 /** A guest sees the state, but cannot clear it. */
 function ClearableChip({title, icon, clearLabel, onClear}) {
@@ -66,6 +68,10 @@ function ModelChips({model, isActive}) {
           }
         />
       )}
+      {getExplodedViewId(viewState.explodeStyle) !== null &&
+        viewState.explode > 0 && (
+          <ExplodedViewChip model={model} titleSuffix={suffix} />
+        )}
       {viewState.section && (
         <ClearableChip
           title={`Section${suffix}`}

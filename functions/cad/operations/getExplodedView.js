@@ -1,0 +1,33 @@
+import {
+  assemblyRefSchema,
+  explodedViewIdSchema,
+} from '../../shared/cadSchemas.js';
+import {writeExplodedView} from '../../shared/explodedViewFormat.js';
+import {PATH_SEPARATOR} from '../../shared/NodeIdIndex.js';
+import {encodeAssemblyPath} from '../encodePath.js';
+import {parseAssembly} from '../manifest/parseAssembly.js';
+
+export const parametersSchema = assemblyRefSchema.extend({
+  explodedViewId: explodedViewIdSchema,
+});
+
+function listParts(nodes, idPrefix = '') {
+  return nodes.flatMap(({instanceId, children, transform}) =>
+    children
+      ? listParts(children, idPrefix + instanceId + PATH_SEPARATOR)
+      : {partId: idPrefix + instanceId, transform},
+  );
+}
+
+/** Returns the latest state of one exploded view as `explodedView`, in base64. */
+export async function getExplodedView({onshape, parameters}) {
+  const {configuration, explodedViewId} = parameters;
+  const body = await onshape.getJson(encodeAssemblyPath(parameters), {
+    configuration,
+    explodedViewId,
+    includeNonSolids: true,
+  });
+  const {microversionId, children} = parseAssembly(body);
+  const bytes = writeExplodedView({microversionId, parts: listParts(children)});
+  return {explodedView: Buffer.from(bytes).toString('base64')};
+}

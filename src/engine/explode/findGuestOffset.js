@@ -1,0 +1,54 @@
+import {findClearDistance, translateShape} from './findClearDistance';
+
+const MAX_SIDEWAYS_COSINE = 0.5;
+// A sidestep must be this much shorter than the straight path that it replaces.
+const SIDESTEP_PENALTY = 1.5;
+
+/** The directions across that of `guest` in which it lies to one side of its host. */
+function listSideDirections({component: {box}, host, direction}) {
+  const centerOffset = box.center.clone().sub(host.component.box.center);
+  return box.axes
+    .filter(axis => Math.abs(axis.dot(direction)) < MAX_SIDEWAYS_COSINE)
+    .flatMap(axis => [axis, axis.clone().negate()])
+    .filter(side => centerOffset.dot(side) > box.getRadius(side) / 2);
+}
+
+/**
+ * A generator that returns the offset from its host at which the Mount `guest` is
+ * clear of `placedShape`. It is along the guest's direction, unless a neighbour
+ * would push a subassembly far out, as one leg of a robot would the other. It then
+ * clears only the host that way, and steps aside. A part never leaves its axis.
+ */
+export function* findGuestOffset(guest, placedShape, gapMeters) {
+  const {component, host, shape, direction} = guest;
+  const motion = {direction, gapMeters};
+  const distance = yield* findClearDistance(shape, placedShape, motion);
+  let offset = direction.clone().multiplyScalar(distance);
+  if (
+    !component.explodedShape ||
+    distance < gapMeters + component.lengthMeters
+  ) {
+    return offset;
+  }
+
+  const {explodedShape, assembledShape} = host.component;
+  const hostDistance = yield* findClearDistance(
+    shape,
+    explodedShape ?? assembledShape,
+    motion,
+  );
+  const hostOffset = direction.clone().multiplyScalar(hostDistance);
+  let leastCost = distance - hostDistance;
+  for (const side of listSideDirections(guest)) {
+    const sideDistance = yield* findClearDistance(
+      translateShape(shape, hostOffset),
+      placedShape,
+      {direction: side, gapMeters},
+    );
+    if (SIDESTEP_PENALTY * sideDistance < leastCost) {
+      leastCost = SIDESTEP_PENALTY * sideDistance;
+      offset = hostOffset.clone().addScaledVector(side, sideDistance);
+    }
+  }
+  return offset;
+}

@@ -1,0 +1,111 @@
+import {useRef} from 'react';
+import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
+import {useDispatch} from 'react-redux';
+
+import {AppText, Chip} from '../../../../components';
+import {ExplodeStyle, getViewStyle} from '../../../../engine/explode';
+import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
+import {useModelExplodedViews} from '../../../models';
+import {changeExplodeStyle} from '../../layoutThunks';
+
+const BUILT_IN_OPTIONS = [
+  {explodeStyle: ExplodeStyle.RADIAL, title: 'Radial'},
+  {explodeStyle: ExplodeStyle.ASSEMBLY, title: 'By assembly'},
+];
+
+/** Ends the row while the list of CAD's exploded views is missing or has failed. */
+function ListStatus({query}) {
+  if (query.isError && !query.isFetching) {
+    return (
+      <Chip
+        title="Retry views"
+        aria-label="Onshape’s exploded views didn’t load. Retry"
+        icon="refresh"
+        onPress={() => query.refetch()}
+      />
+    );
+  }
+  if (query.data) {
+    return null;
+  }
+  if (query.isPaused) {
+    return (
+      <AppText
+        variant="caption"
+        color="secondaryLabel"
+        maxFontSizeMultiplier={1.2}
+        style={styles.status}>
+        {'Onshape’s views\nneed a connection'}
+      </AppText>
+    );
+  }
+  return (
+    query.isFetching && (
+      <ActivityIndicator
+        aria-label="Looking for exploded views"
+        style={styles.status}
+      />
+    )
+  );
+}
+
+/** A scrolling row of the two built-in styles and the model's exploded views. */
+export function ExplodeStyleChips({model}) {
+  const dispatch = useDispatch();
+  const scrollerRef = useRef(null);
+  const listQuery = useModelExplodedViews(model);
+  const viewOptions = (listQuery.data?.views ?? []).map(({id, name}) => ({
+    explodeStyle: getViewStyle(id),
+    title: name,
+    icon: 'cube-outline',
+  }));
+
+  function scrollToChip({nativeEvent: {layout}}) {
+    scrollerRef.current?.scrollTo({x: layout.x - TOUCH_TARGET_SIZE});
+  }
+
+  return (
+    <ScrollView
+      ref={scrollerRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}>
+      {[...BUILT_IN_OPTIONS, ...viewOptions].map(option => {
+        const {explodeStyle, title, icon} = option;
+        const isSelected = explodeStyle === model.viewState.explodeStyle;
+        return (
+          <Chip
+            key={explodeStyle}
+            title={title}
+            icon={icon}
+            isSelected={isSelected}
+            onPress={() => dispatch(changeExplodeStyle(model.id, explodeStyle))}
+            onLayout={
+              isSelected && viewOptions.includes(option)
+                ? scrollToChip
+                : undefined
+            }
+            style={styles.chip}
+          />
+        );
+      })}
+      <ListStatus query={listQuery} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The row scrolls to the edges of the dock, under its padding.
+  scroller: {flexGrow: 0, marginHorizontal: -spacing.md},
+  chips: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingTop: 6,
+    paddingBottom: 2,
+  },
+  chip: {flexGrow: 1, maxWidth: 240},
+  status: {paddingHorizontal: spacing.sm},
+});
