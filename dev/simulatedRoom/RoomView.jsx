@@ -5,7 +5,7 @@ const HINT = [
   'Simulated room',
   'W A S D Q E move · arrows turn',
   'Right-drag walks around',
-  '1 desk · 2 floor · 3 wall',
+  '1 desk · 2 floor · 3 wall · 4 ceiling',
 ].join('\n');
 
 /** `startSession(container)` draws into the DOM element and returns its cleanup. */

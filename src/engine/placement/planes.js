@@ -63,19 +63,17 @@ export function raycastPlanes(worldRay, planes) {
 }
 
 /**
- * Like `raycastPlanes` on upward planes, but the lowest one is unbounded,
+ * Like `raycastPlanes` on upward planes, but the lowest floor is unbounded,
  * because a detected floor seldom reaches the foot of a wall.
  */
 export function raycastFloor(worldRay, planes) {
-  const floors = planes
+  const upwardPlanes = planes
     .filter(plane => plane.normal[1] > 0)
     .sort((first, second) => first.center[1] - second.center[1]);
-  if (floors.length === 0) {
-    return null;
-  }
+  const lowestFloor = upwardPlanes.find(plane => plane.kind !== 'table');
   return (
-    raycastPlanes(worldRay, floors) ??
-    intersectUnboundedPlane(worldRay, floors[0])
+    raycastPlanes(worldRay, upwardPlanes) ??
+    (lowestFloor ? intersectUnboundedPlane(worldRay, lowestFloor) : null)
   );
 }
 

@@ -3,6 +3,7 @@ import {getPrismRing} from '../../../engine/room';
 import {darkColors} from '../../../theme';
 import {
   createBoxAnnotation,
+  createFillAnnotation,
   createLineAnnotation,
   createRoomAnchor,
   createSurfaceAnnotation,
@@ -59,11 +60,11 @@ export function listRoomAnnotations(
   const getSurfaceColor = finding =>
     finding ? getColor(finding, darkColors.positive) : MARK_COLOR;
   // Walls and ceilings fill the screen, so only one that decides the verdict is coloured.
+  // It has no outline, which would be drawn across the model.
   const nearest = minBy(findings, finding => finding.gapMeters);
-  const highlightedPlanes = findings.filter(
+  const backdrops = findings.filter(
     finding =>
-      finding.kind === 'table' ||
-      (finding.kind !== 'box' && (finding === nearest || finding.colorName)),
+      ['wall', 'ceiling'].includes(finding.kind) && (finding === nearest || finding.colorName),
   );
   return [
     ...findings.map(finding =>
@@ -72,9 +73,8 @@ export function listRoomAnnotations(
         {label: finding.label, color: getColor(finding, MARK_COLOR)},
       ),
     ),
-    ...highlightedPlanes.map(finding =>
-      createSurfaceAnnotation([finding.outline], getSurfaceColor(finding)),
-    ),
+    ...backdrops.map(finding => createFillAnnotation([finding.outline], getSurfaceColor(finding))),
+    ...findings.filter(({kind}) => kind === 'table').map(finding => createSurfaceAnnotation([finding.outline], getSurfaceColor(finding))),
     ...boxes.map(box =>
       createBoxAnnotation(
         box,

@@ -16,10 +16,15 @@ export function createLineAnnotation(
   return {label, color, anchors, outlines: []};
 }
 
-/** Outlines and fills convex world `polygons`. */
+/** Fills convex world `polygons` with translucent colour. */
+export function createFillAnnotation(polygons, color) {
+  return {color, anchors: [], outlines: [], polygons};
+}
+
+/** As createFillAnnotation, with outlines. */
 export function createSurfaceAnnotation(polygons, color) {
   const paths = polygons.map(polygon => [...polygon, polygon[0]]);
-  return {color, anchors: [], outlines: [{isInRoom: true, paths}], polygons};
+  return {...createFillAnnotation(polygons, color), outlines: [{isInRoom: true, paths}]};
 }
 
 /** Outlines and fills the top and sides of a MarkedBox. */
