@@ -15,7 +15,12 @@ const KEY_AXES = {
   pitch: ['ArrowDown', 'ArrowUp'],
 };
 const MOVEMENT_KEYS = Object.values(KEY_AXES).flat();
-const SURFACE_NAMES_BY_KEY = {Digit1: 'desk', Digit2: 'floor', Digit3: 'wall', Digit4: 'ceiling'};
+const SURFACE_NAMES_BY_KEY = {
+  Digit1: 'desk',
+  Digit2: 'floor',
+  Digit3: 'wall',
+  Digit4: 'ceiling',
+};
 const RIGHT_BUTTON_MASK = 2;
 
 function rotateCamera({rotation}, yawRadians, pitchRadians) {

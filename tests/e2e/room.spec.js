@@ -161,9 +161,7 @@ test.describe('The room', {tag: '@site'}, () => {
     await expect(getDetailRow(page, 'Vertical')).toContainText('≈ 90 cm');
   });
 
-  test('a point on the worktop is measured to the wall', async ({
-    startApp,
-  }) => {
+  test('a point on the worktop is measured to the wall', async ({startApp}) => {
     const page = await startWithBench(startApp, WALL_GAP_METERS);
     await startMeasuringRoom(page);
     const position = [2.4, 1.5, 1.6];

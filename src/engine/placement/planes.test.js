@@ -71,6 +71,11 @@ test('raycastFloor extends the lowest plane beyond its outline', () => {
   expectVectorCloseTo(hit.point, [4, 0, 0]);
 });
 
+test('raycastFloor does not extend a table', () => {
+  const table = {...createSquare(0.7), kind: 'table'};
+  expect(raycastFloor(aimRay([4, 0, 0]), [table])).toBeNull();
+});
+
 describe('createMarkedWall', () => {
   test('contains the vertical above the line between the two points', () => {
     const wall = markWall([-3, 0, 0], [-3, 0, 1]);

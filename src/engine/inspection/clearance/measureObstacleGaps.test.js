@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import {Matrix4} from 'three';
 import {runInSlices} from '../../model';
 import {
+  createBoxGeometry,
   createTestModel,
   createTubeGeometry,
 } from '../../model/__fixtures__/testModels';
@@ -124,6 +125,17 @@ test.each([
   expect(await listGaps([{size, position: [0, 0.5, 0]}], {boxes})).toEqual([
     matchGap('colliding', 0),
   ]);
+});
+
+test('lists a simplified part on which a collision depends', async () => {
+  const geometry = {...createBoxGeometry([1, 2, 1]), sourceTriangleCount: 999};
+  const obstacles = listObstacles({planes: [DESK], boxes: []});
+
+  const [gap] = await runInSlices(
+    measureObstacleGaps(await createTestModel([{geometry}]), obstacles),
+  );
+
+  expect(gap.reducedIndices).toEqual([0]);
 });
 
 test('matches the closed form for two cuboids at any common heading', async () => {

@@ -1,6 +1,9 @@
+import {range} from 'es-toolkit';
+import * as fc from 'fast-check';
 import {Euler, Matrix4, Vector3} from 'three';
 import {runInSlices} from '../../model';
 import {
+  createBoxGeometry,
   createTestModel,
   createTubeGeometry,
 } from '../../model/__fixtures__/testModels';
@@ -120,4 +123,75 @@ test('fails a drum whose diameter and length exceed the width', async () => {
   const {marginMeters} = await measurePassage([{geometry}], DOOR);
 
   expect(marginMeters).toBeCloseTo(-0.09, 3);
+});
+
+test.each([
+  ['reaches the frame', 0.5, [0]],
+  ['is clear of the frame', 0, []],
+])(
+  'lists the simplified parts needed when their box %s',
+  async (_, headingRadians, expectedIndices) => {
+    const geometry = {
+      ...createBoxGeometry([2, 0.7, 1]),
+      sourceTriangleCount: 999,
+    };
+
+    const passage = await measurePassage(
+      rotateParts([{geometry}], [0, 0, headingRadians]),
+      DOOR,
+    );
+
+    expect(passage.reducedIndices).toEqual(expectedIndices);
+  },
+);
+
+/** The extent of axis-aligned cuboids along a unit vector. */
+function getCuboidsExtent(parts, direction) {
+  const ends = parts.flatMap(({size, position}) => {
+    const center = direction.dot(new Vector3(...position));
+    const radius =
+      new Vector3(...direction.toArray().map(Math.abs)).dot(
+        new Vector3(...size),
+      ) / 2;
+    return [center - radius, center + radius];
+  });
+  return Math.max(...ends) - Math.min(...ends);
+}
+
+test('is at least as good as a grid search over attitudes, for random shapes', async () => {
+  const door = [0.3, 0.6];
+  const createVectors = (min, max) =>
+    fc.array(
+      fc.integer({min, max}).map(centimeters => centimeters / 100),
+      {minLength: 3, maxLength: 3},
+    );
+  const shapes = fc.array(
+    fc.record({size: createVectors(31, 150), position: createVectors(-60, 60)}),
+    {minLength: 2, maxLength: 4},
+  );
+  const angles = range(18).map(index => (index * Math.PI) / 18);
+  const rotations = angles.flatMap(x =>
+    angles.flatMap(y => angles.map(z => new Euler(x, y, z))),
+  );
+
+  const property = fc.asyncProperty(shapes, async parts => {
+    const margins = rotations.map(rotation =>
+      Math.min(
+        ...door.map(
+          (limit, axis) =>
+            limit -
+            getCuboidsExtent(
+              parts,
+              new Vector3().setComponent(axis, 1).applyEuler(rotation),
+            ),
+        ),
+      ),
+    );
+
+    const {marginMeters} = await measurePassage(parts, door);
+
+    expect(marginMeters).toBeGreaterThan(Math.max(...margins) - 3e-4);
+  });
+
+  await fc.assert(property, {seed: 1, numRuns: 6});
 });

@@ -64,7 +64,8 @@ export function listRoomAnnotations(
   const nearest = minBy(findings, finding => finding.gapMeters);
   const backdrops = findings.filter(
     finding =>
-      ['wall', 'ceiling'].includes(finding.kind) && (finding === nearest || finding.colorName),
+      ['wall', 'ceiling'].includes(finding.kind) &&
+      (finding === nearest || finding.colorName),
   );
   return [
     ...findings.map(finding =>
@@ -73,8 +74,14 @@ export function listRoomAnnotations(
         {label: finding.label, color: getColor(finding, MARK_COLOR)},
       ),
     ),
-    ...backdrops.map(finding => createFillAnnotation([finding.outline], getSurfaceColor(finding))),
-    ...findings.filter(({kind}) => kind === 'table').map(finding => createSurfaceAnnotation([finding.outline], getSurfaceColor(finding))),
+    ...backdrops.map(finding =>
+      createFillAnnotation([finding.outline], getSurfaceColor(finding)),
+    ),
+    ...findings
+      .filter(({kind}) => kind === 'table')
+      .map(finding =>
+        createSurfaceAnnotation([finding.outline], getSurfaceColor(finding)),
+      ),
     ...boxes.map(box =>
       createBoxAnnotation(
         box,

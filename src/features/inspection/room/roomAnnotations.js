@@ -24,7 +24,10 @@ export function createFillAnnotation(polygons, color) {
 /** As createFillAnnotation, with outlines. */
 export function createSurfaceAnnotation(polygons, color) {
   const paths = polygons.map(polygon => [...polygon, polygon[0]]);
-  return {...createFillAnnotation(polygons, color), outlines: [{isInRoom: true, paths}]};
+  return {
+    ...createFillAnnotation(polygons, color),
+    outlines: [{isInRoom: true, paths}],
+  };
 }
 
 /** Outlines and fills the top and sides of a MarkedBox. */

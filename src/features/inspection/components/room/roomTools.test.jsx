@@ -1,16 +1,18 @@
 import {act, screen} from '@testing-library/react-native';
+import {snapToFeature} from '../../../../engine/inspection';
 import {
   CEILING,
   DESK,
   FLOOR,
 } from '../../../../engine/scene/__fixtures__/testScene';
 import {originChanged} from '../../../models';
+import {changeActiveModel} from '../../../models/__fixtures__/testStore';
 import {openTool, pressButton} from '../../__fixtures__/testInspection';
 import {worldFrameLost} from '../../annotationsSlice';
 import {captureReadings} from '../../captureReadings';
-import {selectFitResult} from '../../inspectionSlice';
+import {selectFitResult, selectRoomReadings} from '../../inspectionSlice';
 import {selectRoomMarks} from '../../room/roomSelectors';
-import {addRoomMark, saveOpening} from '../../room/roomThunks';
+import {addRoomMark, createModelEnd, saveOpening} from '../../room/roomThunks';
 
 const CRATE = {name: 'Crate', size: [1, 0.6, 0.5]};
 const BOX_MARK = {
@@ -136,4 +138,56 @@ test('gives a view each distance in whole centimetres', async () => {
   expect(store.dispatch(captureReadings()).measurementRows).toMatchObject([
     {title: 'Distance 1', value: '≈ 50 cm'},
   ]);
+});
+
+describe('a distance from the top of a crate to a point 1 m above it', () => {
+  async function markModelDistance() {
+    const inspection = await openCrate({});
+    const {scene, store, modelId} = inspection;
+    const topCenter = scene.getPartWorldPoint({
+      modelId,
+      partId: 'Crate',
+      partPoint: [0, 0, 0.25],
+    });
+    const modelEnd = store.dispatch(
+      createModelEnd(snapToFeature(scene, scene.projectPoint(topCenter))),
+    );
+    act(() =>
+      store.dispatch(
+        addRoomMark({kind: 'modelDistance', points: [[0, 1.5, 0]], modelEnd}),
+      ),
+    );
+    return {
+      ...inspection,
+      getReading: () => selectRoomReadings(store.getState())[0],
+    };
+  }
+
+  test('follows the crate when it moves', async () => {
+    const {store, settleScene, getReading} = await markModelDistance();
+
+    act(() => changeActiveModel(store, {offset: {x: 0.75, y: 0, z: 0}}));
+    await settleScene();
+
+    expect(getReading().lengthMeters).toBeCloseTo(1.25);
+  });
+
+  test('has no value at another scale', async () => {
+    const {store, settleScene, getReading} = await markModelDistance();
+
+    act(() => changeActiveModel(store, {scale: 0.5}));
+    await settleScene();
+
+    expect(getReading().problem).toBe('scaled');
+  });
+
+  test('has no value once the crate is reshaped in CAD', async () => {
+    const {modelId, loadParts, settleScene, getReading} =
+      await markModelDistance();
+
+    await loadParts(modelId, [{...CRATE, size: [1, 0.6, 0.7]}]);
+    await settleScene();
+
+    expect(getReading().problem).toBe('outdated');
+  });
 });

@@ -28,6 +28,8 @@ const SCOPES = {
 
 const NO_VERDICT = {title: 'No verdict', detail: 'Nothing to check against'};
 
+const SHORT_LIST_LIMITS = {minRowCount: 2.5, maxRowCount: 2.5};
+
 const PANELS = {
   obstacle: {title: 'Obstacle', icon: 'plus', Panel: ObstaclePanel},
   opening: {title: 'Opening', icon: 'door', Panel: OpeningPanel},
@@ -46,7 +48,7 @@ function getGuidance({scale}, {canMeasureRoom}) {
     detail:
       scale === FULL_SCALE
         ? 'Place it in the room to check walls'
-        : 'Walls are checked at full size',
+        : 'The room is checked at full size',
   };
 }
 
@@ -89,9 +91,13 @@ export function FitTool({scene, model, onRequestFullScale}) {
     );
   }
 
+  const offersFullScale = canEditLayout && model.placement.scale !== FULL_SCALE;
+  // Further rows of buttons take their height from the list, which scrolls.
+  const rowLimits =
+    isRearranged || offersFullScale ? SHORT_LIST_LIMITS : {minRowCount: 3};
   return (
     <ToolLayout {...(verdict ?? getGuidance(model.placement, fitCheck))}>
-      <DetailRows rows={rows} minRowCount={3} />
+      <DetailRows rows={rows} {...rowLimits} />
       {isRearranged && (
         <ControlRow>
           {Object.entries(SCOPES).map(([name, labelProps]) => (
@@ -104,7 +110,7 @@ export function FitTool({scene, model, onRequestFullScale}) {
           ))}
         </ControlRow>
       )}
-      {canEditLayout && model.placement.scale !== FULL_SCALE && (
+      {offersFullScale && (
         <ControlRow>
           <PillButton
             title="Check walls at 1:1"
