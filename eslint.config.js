@@ -109,6 +109,7 @@ const APPEARANCE_SETTERS = [
   'setExplode',
   'setExplodePlan',
   'setHiddenParts',
+  'setMechanismPose',
   'setOpacity',
   'setPartTints',
   'setPartTransform',

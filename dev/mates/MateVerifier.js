@@ -1,7 +1,9 @@
 // Judges part transforms against a definition. It shares no code with the solver.
-import {isEqual} from 'es-toolkit';
+import {isEqual, sumBy} from 'es-toolkit';
 import {MathUtils, Matrix4, Quaternion, Vector3} from 'three';
+import {countRestFreedoms} from './countRestFreedoms.js';
 import {listFreeMates} from './listFreeMates.js';
+import {createEquation, measureMate} from './mateEquations.js';
 import {readDefinition} from './readDefinition.js';
 
 const TOLERANCE_METERS = 0.05e-3;
@@ -22,39 +24,12 @@ const LIMIT_PREFIXES = {
   translationZ: 'limitZ',
   rotationZ: 'limitAxialZ',
 };
-const RELATED_VALUE_NAMES = {
-  GEAR: ['rotationZ', 'rotationZ'],
-  LINEAR: ['translationZ', 'translationZ'],
-  RACK_AND_PINION: ['rotationZ', 'translationZ'],
-};
 
 const isAngle = name => !name.startsWith('translation');
 const getTolerance = name =>
   isAngle(name) ? TOLERANCE_RADIANS : TOLERANCE_METERS;
 const wrapAngle = angle =>
   angle - TURN_RADIANS * Math.round(angle / TURN_RADIANS);
-
-/** A mate's first connector as seen from its second, or null if an end has no transform. */
-function measureMate({ends}, matrices) {
-  if (!ends.every(({id}) => matrices.has(id))) {
-    return null;
-  }
-  const [first, second] = ends.map(({id, connector}) =>
-    matrices.get(id).clone().multiply(connector),
-  );
-  const matrix = second.invert().multiply(first);
-  const {elements} = matrix;
-  const zAxis = new Vector3().setFromMatrixColumn(matrix, 2);
-  return {
-    translationX: elements[12],
-    translationY: elements[13],
-    translationZ: elements[14],
-    rotationZ: Math.atan2(elements[1], elements[0]),
-    tilt: zAxis.angleTo(new Vector3(0, 0, 1)),
-    zAxis,
-    quaternion: new Quaternion().setFromRotationMatrix(matrix).normalize(),
-  };
-}
 
 export class MateVerifier {
   /** A subassembly's mate is locked if Onshape's `mateValues` omit that subassembly. */
@@ -83,6 +58,9 @@ export class MateVerifier {
       return {...mate, freedoms, rest, state: rest};
     });
     this.matesById = new Map(this.mates.map(mate => [mate.id, mate]));
+    this.equations = relations.flatMap(
+      relation => createEquation(relation, this.matesById) ?? [],
+    );
     this.movedMates = new Set();
     this.violations = new Map();
     this.errorMeters = 0;
@@ -144,13 +122,19 @@ export class MateVerifier {
     }
   }
 
-  /** Checks that each mate that nothing can restrain has moved in some pose. */
+  /** Checks that something has moved if it can, and so has each unrestrained mate. */
   verifyMobility(partMatrices) {
     const matrices = this.completeMatrices(partMatrices);
     for (const mate of listFreeMates(this)) {
       if (measureMate(mate, matrices) && !this.movedMates.has(mate)) {
         this.violations.set(mate.id, `mate "${mate.name}" never moved`);
       }
+    }
+    if (this.movedMates.size === 0 && countRestFreedoms(this) > 0) {
+      this.violations.set(
+        'mobility',
+        'the mates leave freedom, but none moved',
+      );
     }
   }
 
@@ -223,24 +207,13 @@ export class MateVerifier {
     this.recordError(subject, 'tilt', Math.max(excessTilt, 0));
   }
 
-  verifyRelation(relation) {
-    const {name, relationType, relationRatio, relationLength} = relation;
-    const valueNames = RELATED_VALUE_NAMES[relationType];
-    const mates = relation.mateIds.map(id => this.matesById.get(id));
-    if (!valueNames || mates.length !== 2 || !mates.every(Boolean)) {
-      return;
-    }
-    const isRack = relationType === 'RACK_AND_PINION';
-    if (isRack && mates[1].mateType === 'REVOLUTE') {
-      mates.reverse();
-    }
-    const [first, second] = mates.map(
-      ({state, rest}, index) =>
-        state[valueNames[index]] - rest[valueNames[index]],
+  verifyRelation({name, terms}) {
+    const error = sumBy(
+      terms,
+      ({mate, valueName, factor}) =>
+        factor * (mate.state[valueName] - mate.rest[valueName]),
     );
-    const ratio = isRack ? relationLength / TURN_RADIANS : relationRatio;
-    const expected = (relation.reverseDirection ? 1 : -1) * ratio * first;
-    this.recordError(`relation "${name}"`, valueNames[1], second - expected);
+    this.recordError(`relation "${name}"`, terms[1].valueName, error);
   }
 
   /**
@@ -263,6 +236,6 @@ export class MateVerifier {
         }
       }
     }
-    this.relations.forEach(relation => this.verifyRelation(relation));
+    this.equations.forEach(equation => this.verifyRelation(equation));
   }
 }

@@ -26,6 +26,7 @@ const OPERATION_NAMES = [
   'listDocuments',
   'listElements',
   'listExplodedViews',
+  'listMateOwners',
   'listReplies',
   'listVersions',
   'postComment',

@@ -76,9 +76,9 @@ const relativeSectionSchema = z.object({
  *   was last updated, which distinguishes the user's choices from CAD's.
  * @property {Object<string, {translation, rotation}>} partTransforms Manual moves
  *   by part id, in the model frame: metres, and a quaternion about the part's centre.
- * @property {Object<string, number[]>} mateValues The mechanism's pose by mate id;
- *   empty in the pose that CAD has.
- * @property {?string} fixedPartId The part that the user chose to hold still.
+ * @property {Object<string, number[]>} mateValues The values of each mate that has
+ *   moved, by its id and type; empty in the pose that CAD has.
+ * @property {?string} fixedPartId The part that stays still, unless it is CAD's fixed one.
  * @property {?(Section|RelativeSection)} section
  * @property {boolean} isXray Whether every unselected part is translucent.
  */

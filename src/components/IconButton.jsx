@@ -5,6 +5,7 @@ import {Touchable} from './Touchable';
 /** A round button. `label` is what a screen reader says. */
 export function IconButton({
   icon,
+  iconSize,
   label,
   variant = 'plain',
   color = variant === 'primary' ? 'onPrimary' : 'label',
@@ -19,7 +20,7 @@ export function IconButton({
       aria-selected={isActive}
       style={[styles.button, styles[variant], style]}
       {...props}>
-      <Icon name={icon} color={isActive ? 'primary' : color} />
+      <Icon name={icon} size={iconSize} color={isActive ? 'primary' : color} />
     </Touchable>
   );
 }

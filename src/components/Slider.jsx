@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useImperativeHandle} from 'react';
 import {TextInput, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -26,9 +26,11 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 /**
  * A slider from 0 to 1 with a readout. A drag calls `onChange` on every move
  * without rendering, then `onCommit` once. The thumb returns to `value` when
- * `onCommit` resolves to false.
+ * `onCommit` resolves to false. `ref.current.showValue(fraction, text)` shows a value
+ * that something else is changing, also without rendering.
  */
 export function Slider({
+  ref,
   label,
   value,
   formatValue,
@@ -46,6 +48,10 @@ export function Slider({
   useEffect(() => {
     displayed.set({fraction: value, text: valueText});
   }, [displayed, value, valueText]);
+
+  useImperativeHandle(ref, () => ({
+    showValue: (fraction, text) => displayed.set({fraction, text}),
+  }));
 
   function getFraction(event) {
     return clamp((event.x - THUMB_SIZE / 2) / trackWidth.get(), 0, 1);

@@ -29,6 +29,7 @@ export {fetchElementNames} from './elementNames';
 export {useElements} from './elements';
 export {useExplodedViewList} from './explodedViews';
 export {useFileUri} from './files';
+export {useMateOwners} from './mateOwners';
 export {migrateCommentListings} from './migrateCommentListings';
 export {usePartDetails} from './partDetails';
 export {retryThumbnails, useThumbnailUri} from './thumbnails';

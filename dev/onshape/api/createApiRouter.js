@@ -28,6 +28,7 @@ import {
   listElements,
 } from './elements.js';
 import {exportPart, exportStudio} from './exports.js';
+import {getMateValues} from './mateValues.js';
 import {getMassProperties, getPartMetadata, listStudioParts} from './parts.js';
 import {serveCall} from './serveCall.js';
 import {getDocumentThumbnail, getElementThumbnail} from './thumbnails.js';
@@ -58,6 +59,7 @@ const ROUTES = [
   ['get', `/blobelements/${ELEMENT}`, getBlob],
   ['get', `/assemblies/${ELEMENT}`, getAssemblyDefinition],
   ['get', `/assemblies/${ELEMENT}/explodedviews`, getExplodedViews],
+  ['get', `/assemblies/${ELEMENT}/matevalues`, getMateValues],
   ['get', `/parts/${ELEMENT}`, listStudioParts],
   ['get', `/parts/${ELEMENT}/partid/:partid/gltf`, exportPart],
   ['get', `/parts/${ELEMENT}/partid/:partid/massproperties`, getMassProperties],

@@ -159,6 +159,7 @@ export async function runProductionCalls(server) {
     await downloadModel(client, elementRef);
   }
   await exchangeComments(client);
+  await runOperation('listMateOwners', createElementRef(gearDrive));
   await replaceWebhook(client);
   await assertAllOperationsRan(operationNames);
 }

@@ -1,1 +1,3 @@
+export {createDragPlane} from './createDragPlane';
 export {GestureController} from './GestureController';
+export {PartPicker} from './PartPicker';

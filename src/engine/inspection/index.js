@@ -8,7 +8,7 @@ export {measureClearance} from './clearance/measureClearance';
 export {measureObstacleGaps} from './clearance/measureObstacleGaps';
 export {measureWallGaps} from './clearance/measureWallGaps';
 export {measureFeatures} from './measuring/measureFeatures';
-export {getFeatureOutline} from './measuring/modelShapes';
+export {getFeatureOutline, poseFeature} from './measuring/modelShapes';
 export {restoreFeature, storeFeature} from './measuring/storedFeatures';
 export {measurePassages} from './passage/measurePassages';
 export {

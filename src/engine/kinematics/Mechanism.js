@@ -61,26 +61,16 @@ function listJoints(edges) {
  * nothing else, so it is equal on every phone. Body 0 holds the parts that CAD fixes.
  */
 class Mechanism {
-  constructor(manifest) {
-    const {nodeParentIndices, partNodeIndices} = manifest;
-    const mateData = readMateData(manifest);
-    this.mates = createMates(mateData);
-    const relations = listCouplings(this.mates, mateData.relations);
-    const bodySets = createBodySets(mateData, nodeParentIndices.length);
-    attachLooseParts(bodySets, this.mates, nodeParentIndices);
-    const {edges, variables, oversizedMates} = findMobility(
-      this.mates,
-      relations,
-      bodySets,
-    );
-
+  constructor({partNodeIndices}, analysis) {
+    const {mates, bodySets, edges, variables, fixedIndices} = analysis;
+    this.mates = mates;
     const {labels, setCount} = bodySets.labelSets();
     this.partBodyIndices = partNodeIndices.map(index => labels[index]);
     this.bodyPartIndices = Array.from({length: setCount}, () => []);
     this.partBodyIndices.forEach((bodyIndex, partIndex) =>
       this.bodyPartIndices[bodyIndex].push(partIndex),
     );
-    this.nestedFixedBodyIndices = mateData.fixedIndices.map(i => labels[i]);
+    this.nestedFixedBodyIndices = fixedIndices.map(index => labels[index]);
     this.variables = variables;
     this.edges = edges.map(edge => ({
       ...edge,
@@ -94,11 +84,7 @@ class Mechanism {
     );
     this.inputsByCluster = new Map();
     this.joints = listJoints(this.edges);
-    this.heldMateNames = [
-      ...mateData.heldNames,
-      ...relations.heldNames,
-      ...oversizedMates.map(mate => mate.name),
-    ];
+    this.heldMateNames = analysis.heldMateNames;
   }
 
   /** The variables that determine the others of `cluster`, away from any dead centre. */
@@ -111,10 +97,53 @@ class Mechanism {
   }
 }
 
-/** Returns the Mechanism of a manifest, which is built on the first call. */
-export function getMechanism(manifest) {
-  if (!mechanismsByManifest.has(manifest)) {
-    mechanismsByManifest.set(manifest, new Mechanism(manifest));
+/** A generator for `runInSlices`, after which `getMechanism` does no work. */
+export function* prepareMechanism(manifest) {
+  if (isMechanismPrepared(manifest)) {
+    return;
   }
+  const mateData = readMateData(manifest);
+  yield;
+  const mates = createMates(mateData);
+  const relations = listCouplings(mates, mateData.relations);
+  yield;
+  const {nodeParentIndices} = manifest;
+  const bodySets = createBodySets(mateData, nodeParentIndices.length);
+  attachLooseParts(bodySets, mates, nodeParentIndices);
+  yield;
+  const {edges, variables, oversizedMates} = yield* findMobility(
+    mates,
+    relations,
+    bodySets,
+  );
+  const heldMateNames = [
+    ...mateData.heldNames,
+    ...relations.heldNames,
+    ...oversizedMates.map(mate => mate.name),
+  ];
+  // Another run can have finished first, and its Mechanism can be in use.
+  if (!isMechanismPrepared(manifest)) {
+    const {fixedIndices} = mateData;
+    mechanismsByManifest.set(
+      manifest,
+      new Mechanism(manifest, {
+        mates,
+        bodySets,
+        edges,
+        variables,
+        fixedIndices,
+        heldMateNames,
+      }),
+    );
+  }
+}
+
+export function isMechanismPrepared(manifest) {
+  return mechanismsByManifest.has(manifest);
+}
+
+/** Returns the Mechanism of a manifest, and builds it in one task if it is not prepared. */
+export function getMechanism(manifest) {
+  Array.from(prepareMechanism(manifest));
   return mechanismsByManifest.get(manifest);
 }

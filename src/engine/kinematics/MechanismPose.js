@@ -8,6 +8,8 @@ import {writeMateValues} from './mateValues';
 // A slide of this many lengths of its loop counts as endless.
 const ENDLESS_LENGTH_COUNT = 10;
 
+const restTravelsByJoint = new WeakMap();
+
 /**
  * One position of a Mechanism, in which every mate holds. It is immutable: each
  * method that moves it returns another. Points and matrices are in the model frame.
@@ -93,6 +95,17 @@ export class MechanismPose {
     return {min: findEnd(-1), max: findEnd(1)};
   }
 
+  /** `findTravel` from rest and without locks, which is computed once for each joint. */
+  findRestTravel(joint) {
+    if (!restTravelsByJoint.has(joint)) {
+      const {mechanism, grounding} = this;
+      const values = this.values.map(() => 0);
+      const restPose = new MechanismPose({mechanism, grounding, values});
+      restTravelsByJoint.set(joint, restPose.findTravel(joint));
+    }
+    return restTravelsByJoint.get(joint);
+  }
+
   /** The axes from the still body to a part. Empty if no joint moves that part. */
   findPartChain(partIndex) {
     const {forest} = this.grounding;
@@ -155,6 +168,12 @@ export class MechanismPose {
     });
     this.bodyMatrices = matrices;
     return matrices;
+  }
+
+  /** The motion of a part from rest. For reading only. */
+  getPartMotion(partIndex) {
+    const bodyIndex = this.mechanism.partBodyIndices[partIndex];
+    return this.getBodyMatrices().get(bodyIndex) ?? new Matrix4();
   }
 
   /** Returns the `mateValues` of a view state. */

@@ -5,7 +5,6 @@ const MAX_ATTEMPT_COUNT = 3;
 const MAX_TURN_RADIANS = 0.35;
 // A step that gains less than this ends the frame's work.
 const MIN_GAIN_METERS = 1e-6;
-const SUFFICIENT_ERROR_RATIO = 0.1;
 // A finger gives no depth. This small weight keeps a slider that is seen end-on near.
 const DEPTH_WEIGHT = 0.05;
 const MIN_LEVER_METERS = 1e-3;
@@ -77,8 +76,7 @@ export function dragPoint(drag, startValues) {
   const {chain, clusters, limits} = drag;
   const axes = [chain, ...clusters.map(cluster => cluster.axes)].flat();
   const variableIndices = [...new Set(axes.map(axis => axis.variableIndex))];
-  const startError = measureError(drag, startValues);
-  let error = startError;
+  let error = measureError(drag, startValues);
   let stepValues = null;
   let fraction = 1;
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
@@ -104,7 +102,7 @@ export function dragPoint(drag, startValues) {
     }
     error = nextError;
     stepValues = null;
-    if (error.meters < startError.meters * SUFFICIENT_ERROR_RATIO) {
+    if (fraction === 1) {
       break;
     }
   }

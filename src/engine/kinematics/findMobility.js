@@ -96,7 +96,7 @@ class MobilityAnalysis {
     return this.mergeBodies() ? this.createSettledEdges(couplings) : graph;
   }
 
-  probeLoops({edges, variables}) {
+  *probeLoops({edges, variables}) {
     const limits = variables.map(() => NO_LIMITS);
     const rigidIndices = new Set();
     const oversizedIndices = new Set();
@@ -106,6 +106,7 @@ class MobilityAnalysis {
       } else {
         listRigidVariables(cluster).forEach(index => rigidIndices.add(index));
       }
+      yield;
     }
     for (const {mate, axes} of edges) {
       const isOversized = axis => oversizedIndices.has(axis.variableIndex);
@@ -124,7 +125,7 @@ class MobilityAnalysis {
    * Most loops are several mates between the same two bodies, such as a planar and
    * two cylindrical ones. Merging those first keeps the remaining clusters small.
    */
-  probeBodyPairs() {
+  *probeBodyPairs() {
     const probedCountsByMate = new Map();
     do {
       const groups = groupBy(this.mates, mate =>
@@ -135,7 +136,7 @@ class MobilityAnalysis {
       for (const mates of Object.values(groups)) {
         if (mates.length > (probedCountsByMate.get(mates[0]) ?? 1)) {
           probedCountsByMate.set(mates[0], mates.length);
-          this.probeLoops(this.createEdges(mates, []));
+          yield* this.probeLoops(this.createEdges(mates, []));
         }
       }
     } while (this.mergeBodies());
@@ -143,15 +144,15 @@ class MobilityAnalysis {
 }
 
 /**
- * Finds what can move, and merges the rest in `bodySets`, a DisjointSets of
+ * A generator that finds what can move, and merges the rest in `bodySets`, a DisjointSets of
  * occurrences. Returns the movable `edges` between its roots, their `variables`, and
  * the `oversizedMates`, which are held rigid because their cluster is too large.
  */
-export function findMobility(mates, {couplings, heldCoordinates}, bodySets) {
+export function* findMobility(mates, {couplings, heldCoordinates}, bodySets) {
   const analysis = new MobilityAnalysis(mates, heldCoordinates, bodySets);
   analysis.createSettledEdges(couplings);
-  analysis.probeBodyPairs();
-  analysis.probeLoops(analysis.createSettledEdges(couplings));
+  yield* analysis.probeBodyPairs();
+  yield* analysis.probeLoops(analysis.createSettledEdges(couplings));
   return {
     ...analysis.createSettledEdges(couplings),
     oversizedMates: analysis.oversizedMates,

@@ -1,5 +1,5 @@
 export {createLockTest, isLockable} from './createLockTest';
 export {TURN_RADIANS} from './createMates';
-export {getMechanism} from './Mechanism';
+export {getMechanism, isMechanismPrepared, prepareMechanism} from './Mechanism';
 export {interpolatePoses} from './MechanismPose';
 export {resolveMovedPose, resolvePose, serializePose} from './modelPoses';

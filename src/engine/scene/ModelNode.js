@@ -15,6 +15,7 @@ import {
   createKeyframe,
   interpolateKeyframes,
   isSameKeyframe,
+  replaceShownPose,
 } from './keyframes';
 import {ModelAppearance} from './ModelAppearance';
 import {ModelExplode} from './ModelExplode';
@@ -72,6 +73,10 @@ export class ModelNode extends Group {
     return Boolean(this.layout.section) && !this.hasSectionChangedSinceFit;
   }
 
+  get hasPoseDraft() {
+    return this.layout.mateValues !== this.storedLayout.mateValues;
+  }
+
   /**
    * Whether a fit in each frame of the running animation would visit too many parts,
    * or make the camera follow a moving mechanism.
@@ -79,7 +84,7 @@ export class ModelNode extends Group {
   get isFitDeferred() {
     const {isRunning, startValue, targetValue} = this.tween;
     if (
-      this.layout.mateValues !== this.storedLayout.mateValues ||
+      this.hasPoseDraft ||
       (isRunning && startValue.mechanismPose !== targetValue.mechanismPose)
     ) {
       return true;
@@ -108,6 +113,7 @@ export class ModelNode extends Group {
       this.batchedModel = batchedModel;
       this.partTree = partTree;
       this.manifest = manifest;
+      replaceShownPose(this);
       this.appliedKeyframe = null;
       this.appliedPartTransforms = {};
       this.opacity = null;

@@ -1,6 +1,7 @@
 import {omit} from 'es-toolkit/object';
 import {Matrix4, Vector3} from 'three';
 
+import {resolvePose} from '../kinematics';
 import {OnDemandScene} from './OnDemandScene';
 import {projectPoint, unprojectPoint} from './projection';
 import {getModelsWorldSphere} from './sceneBounds';
@@ -62,6 +63,17 @@ export class QueryableScene extends OnDemandScene {
 
   getPartTree(modelId) {
     return this.getModelNode(modelId)?.partTree ?? null;
+  }
+
+  /** The MechanismPose that a model shows or eases to, or null. It builds the Mechanism. */
+  getMechanismPose(modelId) {
+    const node = this.getModelNode(modelId);
+    return node && resolvePose(node, node.layout);
+  }
+
+  /** Whether a drag, a slider or Play is moving a mechanism. */
+  isMechanismMoving() {
+    return this.modelNodes.some(node => node.hasPoseDraft);
   }
 
   /** The world ray through a viewport point. */

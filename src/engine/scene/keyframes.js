@@ -1,6 +1,6 @@
 import {MathUtils, Quaternion, Vector3} from 'three';
 
-import {interpolatePoses} from '../kinematics';
+import {interpolatePoses, resolveMovedPose} from '../kinematics';
 import {getModelToSpaceQuaternion} from '../placement';
 
 export const IDENTITY_PART_TRANSFORM = {
@@ -34,6 +34,15 @@ export function isSameKeyframe(first, second) {
     first.explode === second.explode &&
     first.partTransforms === second.partTransforms
   );
+}
+
+/** A pose belongs to one manifest, so a ModelNode's new model cannot ease from the old one's. */
+export function replaceShownPose(node) {
+  const {value} = node.tween;
+  if (value?.mechanismPose) {
+    const mechanismPose = resolveMovedPose(node, node.layout);
+    node.tween.setTarget({...value, mechanismPose}, 0);
+  }
 }
 
 function interpolatePartTransform(start, end, fraction) {

@@ -22,6 +22,8 @@ function applyOverlay(models, overlay) {
             ...model.viewState,
             explode: leader.viewState.explode,
             explodeStyle: leader.viewState.explodeStyle,
+            mateValues: leader.viewState.mateValues,
+            fixedPartId: leader.viewState.fixedPartId,
           },
         }
       : model,
@@ -47,7 +49,7 @@ export const selectDisplayedActiveModel = state =>
   selectDisplayedModel(state, selectActiveModel(state)?.id);
 
 /**
- * The id of the model whose placement and explode `modelId` is drawn with, and
+ * The id of the model whose placement, explode and pose `modelId` is drawn with, and
  * which therefore takes its edits of them. Outside an overlay it is `modelId`.
  */
 export function selectLeaderId(state, modelId) {

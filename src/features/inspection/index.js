@@ -30,5 +30,6 @@ export {SvgLabels} from './labels/SvgLabels';
 export {evaluateMeasurement} from './measure/evaluateMeasurements';
 export {measurementSchema} from './measure/measurementSchema';
 export {selectShareableMeasurements} from './measure/sharedMeasurements';
+export {useIsPosed} from './motion/motionHooks';
 export {selectMarkedRoom} from './room/roomSelectors';
 export {markWall} from './room/roomThunks';

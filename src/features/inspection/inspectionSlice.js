@@ -5,6 +5,8 @@ const NO_FIT_MARKS = {annotations: [], effectsByModelId: {}};
 
 const initialState = {
   toolName: 'measure',
+  // The joint of the active model that the Motion tool shows; null while it is closed.
+  activeJointId: null,
   // A guest's own choice of X-ray by model id; null or absent to follow the host's.
   xrayOverrides: {},
   // `{previousModelId, nextModelId, overlay, changes}`. `changes` is null until
@@ -34,6 +36,9 @@ const inspectionSlice = createSlice({
   reducers: {
     toolSelected(state, {payload: toolName}) {
       state.toolName = toolName;
+    },
+    activeJointChanged(state, {payload: jointId}) {
+      state.activeJointId = jointId;
     },
     xrayOverridden(state, {payload: {modelId, isXray}}) {
       state.xrayOverrides[modelId] = isXray;
@@ -99,6 +104,7 @@ const inspectionSlice = createSlice({
       },
     ),
   selectors: {
+    selectActiveJointId: state => state.activeJointId,
     selectToolName: state => state.toolName,
     selectXrayOverrides: state => state.xrayOverrides,
     selectComparison: state => state.comparison,
@@ -116,6 +122,7 @@ const inspectionSlice = createSlice({
 export const inspectionReducer = inspectionSlice.reducer;
 
 export const {
+  activeJointChanged,
   comparisonComputed,
   comparisonEnded,
   comparisonStarted,
@@ -134,6 +141,7 @@ export const {
 } = inspectionSlice.actions;
 
 export const {
+  selectActiveJointId,
   selectComparison,
   selectFitAnnotations,
   selectFitEffects,

@@ -153,11 +153,13 @@ function hasCenter(shape) {
 
 /** The centre of the tapped rim of `shape`, as a point shape. */
 function getCenter(shape) {
-  const {modelId, partIndex, point, centerErrorMeters} = shape;
+  const {modelId, partIndex, poseToRestMatrix, point, centerErrorMeters} =
+    shape;
   return {
     kind: 'center',
     modelId,
     partIndex,
+    poseToRestMatrix,
     point,
     origin: point,
     offsetErrorMeters: Math.hypot(

@@ -17,8 +17,8 @@ export function serializeDefinition(definition) {
   });
 }
 
-/** The assets of `resolvePose` for a definition, with no geometry loaded. */
-export function createTestAssets(definition) {
+/** The assets of `resolvePose` for a definition. `sizes` holds box sizes by part index. */
+export function createTestAssets(definition, sizes = []) {
   const manifest = readManifest(serializeDefinition(definition).bytes);
   const partTable = new PartTable({
     geometries: new Array(manifest.sourceCount).fill(null),
@@ -30,7 +30,8 @@ export function createTestAssets(definition) {
     partTree: createPartTree(manifest),
     batchedModel: {
       partPoses: new PartPoses(partTable),
-      getPartGeometry: partIndex => partTable.getGeometry(partIndex),
+      getPartGeometry: partIndex =>
+        sizes[partIndex] && {boundsMin: [0, 0, 0], boundsMax: sizes[partIndex]},
     },
   };
 }

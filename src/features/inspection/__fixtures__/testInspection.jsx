@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
 import {Vector3} from 'three';
+import {createTestAssets} from '../../../engine/kinematics/__fixtures__/testAssets';
 import {createTestModel} from '../../../engine/model/__fixtures__/testModels';
 import {getPivotPoint} from '../../../engine/placement';
 import {SpaceScene} from '../../../engine/scene';
@@ -58,7 +59,8 @@ export function pressButton(name) {
 /**
  * Renders `renderContent(scene)` beside the InspectionLayer, over a real scene
  * in the 3D view. Each of `models` has `parts`, and may have `elementRef` fields,
- * `layout` changes and a `content`. The test must use fake timers.
+ * `layout` changes, a `content` and the assembly `definition` of its parts.
+ * The test must use fake timers.
  */
 export async function renderInspection(
   renderContent,
@@ -82,13 +84,15 @@ export async function renderInspection(
 
   connectStore({scene, store, modelRegistry});
 
-  async function loadParts(modelId, parts, content) {
+  async function loadParts(modelId, parts, content, definition) {
     const [batchedModel] = await Promise.all([
       createTestModel(parts),
       jest.advanceTimersByTimeAsync(100),
     ]);
-    const manifest = createTestManifest(parts);
-    act(() =>
+    const manifest = definition
+      ? createTestAssets(definition).manifest
+      : createTestManifest(parts);
+    await act(async () =>
       modelRegistry.setAssets(modelId, {
         batchedModel,
         manifest,
@@ -110,7 +114,7 @@ export async function renderInspection(
 
   for (const [
     index,
-    {parts, elementRef, layout, content},
+    {parts, elementRef, layout, content, definition},
   ] of models.entries()) {
     const showElement = index === 0 ? openElement : addElement;
     store.dispatch(showElement(createElementRef('Jig', elementRef)));
@@ -118,6 +122,7 @@ export async function renderInspection(
       selectActiveModel(store.getState()).id,
       parts,
       content,
+      definition,
     );
     loadActiveModel(store, {
       sizeMeters: restBounds.getSize(new Vector3()).toArray(),

@@ -12,8 +12,10 @@ import {inspectionReset} from '../inspectionSlice';
 import {AnnotationLabels} from '../labels/AnnotationLabels';
 import {reconcileMeasurements} from '../measure/measurementThunks';
 import {useEvaluations} from '../measure/useEvaluations';
+import {useIsMechanismMoving} from '../motion/motionHooks';
 import {useIsRoomView} from '../room/roomHooks';
 import {useRoomReadings} from '../room/useRoomReadings';
+import {JointIndicator} from './JointIndicator';
 import {Reticle} from './room/Reticle';
 
 /** Shows what the tools have set, also while their panel is closed. */
@@ -25,6 +27,7 @@ export function InspectionLayer({scene}) {
   useRoomReadings(scene);
   useMeasurementReconciliation();
   useComparison();
+  const isMechanismMoving = useIsMechanismMoving(scene);
 
   useEffect(
     () => () => {
@@ -35,7 +38,11 @@ export function InspectionLayer({scene}) {
 
   return (
     <>
-      <AnnotationLabels scene={scene} annotations={annotations} />
+      {/* A value is computed again only when the motion ends. */}
+      {!isMechanismMoving && (
+        <AnnotationLabels scene={scene} annotations={annotations} />
+      )}
+      <JointIndicator scene={scene} />
       <Reticle />
     </>
   );

@@ -10,14 +10,17 @@ import {
   toolSelected,
 } from '../inspectionSlice';
 import {useEvaluations} from '../measure/useEvaluations';
+import {useIsPosed} from '../motion/motionHooks';
 import {CompareTool} from './tools/CompareTool';
 import {FitTool} from './tools/FitTool';
 import {MeasureTool} from './tools/MeasureTool';
+import {MotionTool} from './tools/MotionTool';
 import {SectionTool} from './tools/SectionTool';
 
 const TOOLS = {
   measure: {title: 'Measure', icon: 'tape-measure', Tool: MeasureTool},
   section: {title: 'Section', icon: 'box-cutter', Tool: SectionTool},
+  motion: {title: 'Motion', icon: 'cog-sync-outline', Tool: MotionTool},
   compare: {title: 'Compare', icon: 'compare', Tool: CompareTool},
   fit: {title: 'Fit check', icon: 'arrow-collapse-horizontal', Tool: FitTool},
 };
@@ -39,6 +42,7 @@ export function InspectionPanel({
   const isInUse = {
     measure: useEvaluations().length > 0,
     section: Boolean(model?.viewState.section),
+    motion: useIsPosed(model),
     compare: useSelector(selectComparison) !== null,
   };
   if (!model) {

@@ -1,7 +1,13 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {measureFeatures, restoreFeature} from '../../../engine/inspection';
+import {
+  measureFeatures,
+  poseFeature,
+  restoreFeature,
+} from '../../../engine/inspection';
+import {resolveMovedPose} from '../../../engine/kinematics';
 import {selectModel} from '../../models';
 import {selectMeasurements} from '../annotationsSlice';
+import {selectDisplayedModel} from '../displaySelectors';
 import {selectViewMeasurements} from '../inspectionSlice';
 
 /**
@@ -15,19 +21,30 @@ import {selectViewMeasurements} from '../inspectionSlice';
  * @property {?object} result As of measureFeatures.
  */
 
-/** The Evaluation of `measurement`. `assets` are its model's, or null before it loads. */
-export const evaluateMeasurement = weakMapMemoize((measurement, assets) => {
-  const restorations = measurement.features.map(stored =>
-    assets ? restoreFeature(stored, assets, measurement) : {status: 'pending'},
-  );
-  const status = ['outdated', 'pending', 'current'].find(candidate =>
-    restorations.some(restoration => restoration.status === candidate),
-  );
-  const isCurrent = status === 'current';
-  const features = isCurrent ? restorations.map(({feature}) => feature) : [];
-  const result = isCurrent ? measureFeatures(features) : null;
-  return {id: measurement.id, measurement, status, features, result};
-});
+/**
+ * The Evaluation of `measurement`. `assets` are its model's, or null before it loads.
+ * Without a MechanismPose `pose`, the parts are at rest.
+ */
+export const evaluateMeasurement = weakMapMemoize(
+  (measurement, assets, pose) => {
+    const restorations = measurement.features.map(stored =>
+      assets
+        ? restoreFeature(stored, assets, measurement)
+        : {status: 'pending'},
+    );
+    const status = ['outdated', 'pending', 'current'].find(candidate =>
+      restorations.some(restoration => restoration.status === candidate),
+    );
+    const isCurrent = status === 'current';
+    const features = isCurrent
+      ? restorations.map(({feature}) =>
+          pose ? poseFeature(feature, pose) : feature,
+        )
+      : [];
+    const result = isCurrent ? measureFeatures(features) : null;
+    return {id: measurement.id, measurement, status, features, result};
+  },
+);
 
 const createMemoizedList = weakMapMemoize((...items) => items);
 
@@ -35,12 +52,12 @@ function evaluateOnOpenModels(measurements, state, modelRegistry) {
   return createMemoizedList(
     ...measurements
       .filter(({modelId}) => selectModel(state, modelId))
-      .map(measurement =>
-        evaluateMeasurement(
-          measurement,
-          modelRegistry.getAssets(measurement.modelId),
-        ),
-      ),
+      .map(measurement => {
+        const {viewState} = selectDisplayedModel(state, measurement.modelId);
+        const assets = modelRegistry.getAssets(measurement.modelId);
+        const pose = assets && resolveMovedPose(assets, viewState);
+        return evaluateMeasurement(measurement, assets, pose);
+      }),
   );
 }
 

@@ -33,6 +33,8 @@ const {OPENING, STREAMING, CURRENT, READING, UPDATING, FAILED} = LoadStatus;
  * @property {string[]} coveredMicroversionIds The model is at least as new as these.
  * @property {?Failure} checkFailure
  * @property {?Failure} loadFailure
+ * @property {boolean} areMatesMissing The cached manifest must be read again for them.
+ * @property {?Failure} matesFailure Of that read, which does not make the model stale.
  * @property {{access: Job, completion: Job, detail: Job, retry: Job}} jobs
  * @property {string[]} decalStudioIds Checked for decals, beyond the default policy.
  * @property {string[]} detailPartIds Drawn at full detail, the last requested first.
@@ -45,6 +47,8 @@ export const INITIAL_LOAD_STATE = {
   coveredMicroversionIds: [],
   checkFailure: null,
   loadFailure: null,
+  areMatesMissing: false,
+  matesFailure: null,
   jobs: {
     access: IDLE_JOB,
     completion: IDLE_JOB,

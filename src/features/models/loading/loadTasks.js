@@ -89,6 +89,8 @@ async function openModel(context) {
   return {
     microversionId: content.manifest.microversionId,
     isFromCache: true,
+    areMatesMissing:
+      context.elementRef.kind === 'assembly' && !content.manifest.areMatesKnown,
     error: await streamContent(context, content),
   };
 }

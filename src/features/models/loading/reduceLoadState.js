@@ -14,6 +14,7 @@ import {
   getModelState,
   isLoadRunning,
 } from './loadState';
+import {startDueMatesRead} from './startDueMatesRead';
 
 const MAX_DETAIL_PART_COUNT = 200;
 
@@ -96,8 +97,12 @@ function startDueWork(state, {timestamp}) {
   if (state.status === OPENING) {
     return state;
   }
+  const isLoadAllowed = canRetry(state.loadFailure, timestamp);
   return {
-    ...(canRetry(state.loadFailure, timestamp) ? startDueLoad(state) : state),
+    ...startDueMatesRead(
+      isLoadAllowed ? startDueLoad(state) : state,
+      timestamp,
+    ),
     jobs: mapValues(state.jobs, job => retryJobIfDue(job, timestamp)),
   };
 }
@@ -108,6 +113,7 @@ function skipBackoffs(state) {
   return {
     ...state,
     loadFailure: needsRetry ? loadFailure : skipBackoff(loadFailure),
+    matesFailure: skipBackoff(state.matesFailure),
     jobs: mapValues(jobs, job => ({...job, failure: skipBackoff(job.failure)})),
   };
 }
@@ -135,6 +141,7 @@ function finishLoad(previous, event) {
     ? {
         ...previous,
         coveredMicroversionIds: [triggerMicroversionId, microversionId],
+        areMatesMissing: Boolean(event.areMatesMissing),
       }
     : previous;
   state = updateJob(state, 'retry', () => IDLE_JOB);
@@ -156,6 +163,14 @@ function finishLoad(previous, event) {
 function failLoad(state, event) {
   const {code} = event.error;
   const isUpdate = state.status === READING || state.status === UPDATING;
+  const isMatesRead =
+    isUpdate &&
+    state.areMatesMissing &&
+    !state.loadFailure &&
+    !hasNewerEdit(state);
+  if (isMatesRead) {
+    return {...recordFailure(state, 'matesFailure', event), status: CURRENT};
+  }
   if (isUpdate && code !== 'model/empty') {
     return {...recordFailure(state, 'loadFailure', event), status: OUTDATED};
   }

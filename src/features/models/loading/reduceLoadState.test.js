@@ -97,3 +97,36 @@ test('after any history, one check and one load of a new edit give ready', () =>
     {seed: 1, numRuns: 500},
   );
 });
+
+describe('a cached manifest without mates', () => {
+  const OPENED = [SHOWN, {...CACHED, areMatesMissing: true}];
+  const VERSION = {type: 'opened', isVersion: true};
+  const TICKED = {type: 'ticked'};
+  const reduceEvents = events => events.reduce(applyEvent, INITIAL_LOAD_STATE);
+
+  test.each([
+    ['an unchanged workspace', [...OPENED, UNCHANGED]],
+    ['a version', [VERSION, ...OPENED, TICKED]],
+    [
+      'a version whose first read failed',
+      [VERSION, ...OPENED, TICKED, FAILED, TICKED],
+    ],
+  ])('is read again for %s', (_title, events) => {
+    expect(reduceEvents(events).status).toBe('reading');
+  });
+
+  test('is read only once', () => {
+    expect(
+      reduceEvents([...OPENED, UNCHANGED, FINISHED, UNCHANGED]).status,
+    ).toBe('current');
+  });
+
+  test('stays ready while that read fails', () => {
+    const attempts = Array(4).fill([TICKED, FAILED]).flat();
+
+    const state = reduceEvents([VERSION, ...OPENED, ...attempts, TICKED]);
+
+    expect(state.status).toBe('current');
+    expect(describeLoadState(state).state).toBe('ready');
+  });
+});

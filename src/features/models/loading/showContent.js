@@ -1,5 +1,9 @@
 import {Vector3} from 'three';
 
+import {
+  isMechanismPrepared,
+  prepareMechanism,
+} from '../../../engine/kinematics';
 import {assertNotAborted, runInSlices} from '../../../engine/model';
 import {
   highlightStarted,
@@ -26,8 +30,19 @@ function hasPartState({store, modelId}, {manifest}) {
   );
 }
 
+function needsMechanism({store, modelId}, shownAssets) {
+  const {mateValues} = selectModel(store.getState(), modelId).viewState;
+  return (
+    Object.keys(mateValues).length > 0 ||
+    (shownAssets && isMechanismPrepared(shownAssets.manifest))
+  );
+}
+
 /** A generator for runInSlices that returns the result of `compareAssets`. */
 function* prepareSwap(context, shownAssets, assets) {
+  if (needsMechanism(context, shownAssets)) {
+    yield* prepareMechanism(assets.manifest);
+  }
   if (shownAssets && shownAssets.content !== assets.content) {
     return yield* compareAssets(shownAssets, assets, context.elementRef.kind);
   }

@@ -5,7 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {StatusChip} from '../../../../components';
 import {getExplodedViewId} from '../../../../engine/explode';
 import {spacing} from '../../../../theme';
-import {selectDrawnModels} from '../../../inspection';
+import {selectDrawnModels, useIsPosed} from '../../../inspection';
 import {
   getModelLabel,
   PartCountChip,
@@ -46,6 +46,7 @@ function ModelChips({model, isActive}) {
   const dispatch = useDispatch();
   const showUndoToast = useUndoToast();
   const hiddenPartCount = useHiddenPartCount(model);
+  const isPosed = useIsPosed(model);
   const suffix = isActive ? '' : ` · ${getModelLabel(elementRef)}`;
 
   function clearState(changes, message) {
@@ -72,6 +73,19 @@ function ModelChips({model, isActive}) {
         viewState.explode > 0 && (
           <ExplodedViewChip model={model} titleSuffix={suffix} />
         )}
+      {isPosed && (
+        <ClearableChip
+          title={`Joints moved${suffix}`}
+          icon="cog-sync-outline"
+          clearLabel="Put back"
+          onClear={() =>
+            clearState(
+              {mateValues: {}, fixedPartId: null},
+              'The joints are back as in Onshape.',
+            )
+          }
+        />
+      )}
       {viewState.section && (
         <ClearableChip
           title={`Section${suffix}`}

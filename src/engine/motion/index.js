@@ -1,0 +1,4 @@
+export {createJointArrow} from './createJointArrow';
+export {getJointRange, getRangeFraction} from './jointRanges';
+export {listJoints} from './listJoints';
+export {MotionController} from './MotionController';

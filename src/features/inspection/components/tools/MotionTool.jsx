@@ -1,0 +1,240 @@
+import {useEffect, useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {AppText} from '../../../../components';
+import {getMechanism, resolvePose} from '../../../../engine/kinematics';
+import {listJoints} from '../../../../engine/motion';
+import {useIsOnline, useServices} from '../../../../services';
+import {spacing} from '../../../../theme';
+import {
+  selectCanEditLayout,
+  selectionChanged,
+  selectSelection,
+  useModelAssets,
+  viewStateApplied,
+} from '../../../models';
+import {selectLeaderId} from '../../displaySelectors';
+import {activeJointChanged} from '../../inspectionSlice';
+import {getJointName, listMotionNotes} from '../../motion/jointText';
+import {
+  useIsMechanismPrepared,
+  useLockTest,
+  useMotionController,
+} from '../../motion/motionHooks';
+import {JointList} from './JointList';
+import {ControlRow, PillButton, ToolLayout} from './ToolLayout';
+
+const FIXED_PART_PROMPT = {
+  title: 'Tap a part',
+  detail: 'It stays still, and the rest moves around it',
+};
+const FIXED_PART_MISMATCH = {
+  ...FIXED_PART_PROMPT,
+  detail: 'No joint of this model leads to that. Try another part',
+};
+
+export function MotionTool({scene, model}) {
+  const assets = useModelAssets(model.id);
+  const isOnline = useIsOnline();
+  const isPrepared = useIsMechanismPrepared(assets?.manifest);
+
+  if (model.elementRef.kind === 'partStudio') {
+    return (
+      <ToolLayout
+        title="Nothing to move"
+        detail="A Part Studio has no mates. Open an assembly of these parts to move them"
+      />
+    );
+  }
+  if (assets && !assets.manifest.areMatesKnown) {
+    return (
+      <ToolLayout
+        title="Mates not loaded"
+        detail={
+          isOnline
+            ? 'Waiting for Onshape to send them'
+            : 'They download when you are back online'
+        }
+      />
+    );
+  }
+  if (!isPrepared) {
+    return <ToolLayout title="Motion" detail="Reading the mates…" />;
+  }
+  const {joints, heldMateNames} = getMechanism(assets.manifest);
+  if (joints.length === 0) {
+    return (
+      <ToolLayout
+        title="Nothing to move"
+        detail="No mate lets a part move. Add one in Onshape, such as a revolute or a slider">
+        <MotionNotes heldMateNames={heldMateNames} />
+      </ToolLayout>
+    );
+  }
+  return (
+    <MotionControls
+      key={model.id}
+      scene={scene}
+      model={model}
+      assets={assets}
+    />
+  );
+}
+
+function MotionControls({scene, model, assets}) {
+  const {id: modelId, elementRef, missingPartCount} = model;
+  const {mateValues, fixedPartId} = model.viewState;
+  const {manifest, partTree} = assets;
+  const dispatch = useDispatch();
+  const {haptics} = useServices();
+  const canEditLayout = useSelector(selectCanEditLayout);
+  const leaderId = useSelector(state => selectLeaderId(state, modelId));
+  const selection = useSelector(selectSelection);
+  // The last part that was tapped or dragged, and any joint that was touched since.
+  const [focus, setFocus] = useState({partId: selection?.partId});
+  // The header while a tap chooses the fixed part, or null.
+  const [prompt, setPrompt] = useState(null);
+
+  const mechanism = getMechanism(manifest);
+  const isMateLocked = useLockTest(elementRef, mechanism);
+  const pose = useMemo(
+    () =>
+      resolvePose(assets, {mateValues, fixedPartId}).lockMates(isMateLocked),
+    [assets, fixedPartId, isMateLocked, mateValues],
+  );
+  const joints = useMemo(
+    () => listJoints(pose, partTree.getPartIndex(focus.partId)),
+    [focus.partId, partTree, pose],
+  );
+  const activeJoint = joints.find(({id}) => id === focus.jointId) ?? joints[0];
+  const activeJointId = activeJoint?.id ?? null;
+
+  function applyViewState(viewState) {
+    dispatch(viewStateApplied({modelId: leaderId, viewState}));
+  }
+
+  function fixPart(hit) {
+    const bodyIndex =
+      hit?.modelId === modelId && mechanism.partBodyIndices[hit.partIndex];
+    const hasJoints = pose.grounding.forest.has(bodyIndex);
+    setPrompt(hasJoints ? null : FIXED_PART_MISMATCH);
+    if (hasJoints) {
+      applyViewState({fixedPartId: hit.partId});
+    }
+  }
+
+  function selectPart(hit) {
+    setFocus({partId: hit?.partId});
+    dispatch(
+      selectionChanged(
+        hit && {
+          modelId: hit.modelId,
+          partId: hit.partId,
+          partPoint: hit.partPoint.toArray(),
+        },
+      ),
+    );
+  }
+
+  const {controller, playingJointId} = useMotionController(scene, modelId, {
+    canEditLayout: () => canEditLayout,
+    isMateLocked,
+    onCommit: applyViewState,
+    onGrab: partId => setFocus({partId}),
+    onTap(hit) {
+      if (hit) {
+        haptics.playSelection();
+      }
+      (prompt ? fixPart : selectPart)(hit);
+    },
+  });
+
+  useEffect(() => {
+    dispatch(activeJointChanged(activeJointId));
+    return () => {
+      dispatch(activeJointChanged(null));
+    };
+  }, [activeJointId, dispatch]);
+
+  // A live update has removed or locked the joint.
+  useEffect(() => {
+    if (playingJointId && !joints.some(({id}) => id === playingJointId)) {
+      controller.commitMotion();
+    }
+  }, [controller, joints, playingJointId]);
+
+  function togglePrompt() {
+    controller.commitMotion();
+    setPrompt(prompt ? null : FIXED_PART_PROMPT);
+  }
+
+  return (
+    <ToolLayout {...(prompt ?? getHeader(activeJoint, canEditLayout))}>
+      <JointList
+        key={focus.partId}
+        motion={{scene, modelId, assets, pose, controller}}
+        joints={joints}
+        playingJointId={playingJointId}
+        isDisabled={!canEditLayout}
+        onActivate={jointId =>
+          jointId !== activeJointId && setFocus({...focus, jointId})
+        }
+      />
+      <MotionNotes
+        heldMateNames={mechanism.heldMateNames}
+        lockedCount={mechanism.joints.length - joints.length}
+        missingPartCount={missingPartCount}
+      />
+      {canEditLayout && activeJoint && (
+        <ControlRow>
+          <PillButton
+            title={`Fixed: ${getFixedName(pose, partTree)}`}
+            icon="anchor"
+            isSelected={prompt !== null}
+            onPress={togglePrompt}
+          />
+        </ControlRow>
+      )}
+    </ToolLayout>
+  );
+}
+
+function getHeader(activeJoint, canEditLayout) {
+  if (!activeJoint) {
+    return {
+      title: 'Nothing to move',
+      detail: 'Unlock a subassembly in Onshape to move it',
+    };
+  }
+  return {
+    title: getJointName(activeJoint),
+    detail: canEditLayout
+      ? 'Drag a part, or a slider'
+      : 'The host moves it for everyone',
+  };
+}
+
+function getFixedName({grounding}, partTree) {
+  const [{partIndex}] = grounding.stillBodies;
+  return partIndex < 0
+    ? 'Origin'
+    : partTree.getNode(partTree.getPartId(partIndex)).name;
+}
+
+function MotionNotes(counts) {
+  return listMotionNotes(counts).map(note => (
+    <AppText
+      key={note}
+      variant="secondary"
+      color="warning"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.3}
+      style={styles.note}>
+      {note}
+    </AppText>
+  ));
+}
+
+const styles = StyleSheet.create({
+  note: {paddingHorizontal: spacing.lg, paddingBottom: 2},
+});
