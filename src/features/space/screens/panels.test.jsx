@@ -72,10 +72,18 @@ describe('the rail', () => {
     expect(screen.getByLabelText('Reset')).toBeVisible();
   });
 
-  test('is hidden when it would reach the bottom controls', async () => {
+  test('ends above the bottom controls', async () => {
     await renderPlacedModel();
-    reportHeight(screen.getByLabelText('Reset'), 200);
     reportHeight(screen.UNSAFE_getByType(ToolRail), 190);
+    const rail = screen.UNSAFE_root.find(
+      ({type, props}) => type === 'View' && props.role === 'toolbar',
+    );
+    expect(rail).toHaveStyle({maxHeight: 190});
+  });
+
+  test('is hidden without room for three buttons', async () => {
+    await renderPlacedModel();
+    reportHeight(screen.UNSAFE_getByType(ToolRail), 140);
     expect(screen.queryByLabelText('Reset')).toBeNull();
   });
 });

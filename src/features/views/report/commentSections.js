@@ -4,10 +4,16 @@ import {uniqBy} from 'es-toolkit';
 import {fetchThreads} from '../../comments';
 
 /** A Comment as an entry of a Report's section. */
-export function createCommentEntry({authorName, createdAt, partName, text}) {
+export function createCommentEntry(comment) {
+  const {authorName, createdAt, partName, replyCount, text} = comment;
+  const replies = `${replyCount} ${replyCount === 1 ? 'reply' : 'replies'}`;
   return {
     title: authorName ?? 'Onshape user',
-    detail: [format(createdAt, 'd MMM yyyy'), partName]
+    detail: [
+      format(createdAt, 'd MMM yyyy'),
+      partName,
+      replyCount > 0 && replies,
+    ]
       .filter(Boolean)
       .join(' · '),
     text,

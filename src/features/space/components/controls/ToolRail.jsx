@@ -1,5 +1,4 @@
-import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {FloatingPanel, RailButton} from '../../../../components';
@@ -9,14 +8,16 @@ import {PinButton} from '../../../pins';
 import {RAIL_WIDTH} from '../../controlSizes';
 import {resetDisplayedModel} from '../../layoutThunks';
 
-/** While it exceeds `availableHeight` it is hidden, but stays mounted to be measured. */
+// Three buttons.
+const MIN_RAIL_HEIGHT = 154;
+
+/** It scrolls within `availableHeight`, and is hidden if that is too small. */
 export function ToolRail({space, availableHeight}) {
   const {controller, isArSupported, layers, model, scene, viewMode} = space;
   const dispatch = useDispatch();
   const showUndoToast = useUndoToast();
   const canEditLayout = useSelector(selectCanEditLayout);
-  const [height, setHeight] = useState(0);
-  const isHidden = height >= availableHeight;
+  const isHidden = availableHeight < MIN_RAIL_HEIGHT;
   const isAr = viewMode === 'ar';
 
   function handleReset() {
@@ -33,36 +34,43 @@ export function ToolRail({space, availableHeight}) {
     <FloatingPanel
       role="toolbar"
       aria-hidden={isHidden}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.rail, isHidden && styles.hidden]}>
-      {isArSupported && (
+      style={[
+        styles.rail,
+        isHidden ? styles.hidden : {maxHeight: availableHeight},
+      ]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.buttons}>
+        {isArSupported && (
+          <RailButton
+            icon={isAr ? 'cube-outline' : 'cube-scan'}
+            title={isAr ? '3D' : 'Room'}
+            aria-label={isAr ? 'View in 3D' : 'View in the room'}
+            onPress={() => space.setViewMode(isAr ? '3d' : 'ar')}
+          />
+        )}
+        {isAr && canEditLayout && <PinButton scene={scene} />}
         <RailButton
-          icon={isAr ? 'cube-outline' : 'cube-scan'}
-          title={isAr ? '3D' : 'Room'}
-          aria-label={isAr ? 'View in 3D' : 'View in the room'}
-          onPress={() => space.setViewMode(isAr ? '3d' : 'ar')}
+          icon="ruler"
+          title="Tools"
+          isSelected={layers.isInspecting}
+          onPress={() => layers.togglePanel('tools')}
         />
-      )}
-      {isAr && canEditLayout && <PinButton scene={scene} />}
-      <RailButton
-        icon="ruler"
-        title="Tools"
-        isSelected={layers.isInspecting}
-        onPress={() => layers.togglePanel('tools')}
-      />
-      <RailButton
-        icon="camera-outline"
-        title="Views"
-        onPress={() => layers.openSheet('views')}
-      />
-      {canEditLayout && (
-        <RailButton icon="restore" title="Reset" onPress={handleReset} />
-      )}
+        <RailButton
+          icon="camera-outline"
+          title="Views"
+          onPress={() => layers.openSheet('views')}
+        />
+        {canEditLayout && (
+          <RailButton icon="restore" title="Reset" onPress={handleReset} />
+        )}
+      </ScrollView>
     </FloatingPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: {width: RAIL_WIDTH, paddingVertical: spacing.xs},
-  hidden: {opacity: 0, pointerEvents: 'none'},
+  rail: {width: RAIL_WIDTH, overflow: 'hidden'},
+  buttons: {paddingVertical: spacing.xs},
+  hidden: {height: 0, opacity: 0, pointerEvents: 'none'},
 });
