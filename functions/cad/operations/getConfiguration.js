@@ -38,15 +38,19 @@ const SCHEMA_BY_PARAMETER_TYPE = {
     .object({defaultValue: z.string()})
     .transform(fields => ({kind: 'string', ...fields})),
   'BTMConfigurationParameterQuantity-1826': z
-    .object({rangeAndDefault: rangeSchema})
-    .transform(({rangeAndDefault}) => ({kind: 'quantity', ...rangeAndDefault})),
+    .object({rangeAndDefault: rangeSchema, quantityType: z.string().optional()})
+    .transform(({rangeAndDefault, quantityType}) => ({
+      kind: 'quantity',
+      isInteger: quantityType === 'INTEGER',
+      ...rangeAndDefault,
+    })),
 };
 
 /**
  * Returns an element's configuration inputs as `{id, name, kind,
  * defaultValue}`. An enum adds `options`; a quantity adds `minValue`,
- * `maxValue` and `units`. An input that Onshape never shows is left out, and
- * one that depends on other inputs adds `visibility`.
+ * `maxValue`, `units` and `isInteger`. An input that Onshape never shows is left
+ * out, and one that depends on other inputs adds `visibility`.
  */
 export async function getConfiguration({onshape, parameters}) {
   const body = await onshape.getJson(

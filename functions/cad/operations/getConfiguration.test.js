@@ -42,6 +42,22 @@ test.each([
       minValue: 1,
       maxValue: 9,
       units: 'inch',
+      isInteger: false,
+    },
+  ],
+  [
+    'BTMConfigurationParameterQuantity-1826',
+    {
+      quantityType: 'INTEGER',
+      rangeAndDefault: {defaultValue: 2, minValue: 1, maxValue: 9},
+    },
+    {
+      kind: 'quantity',
+      defaultValue: 2,
+      minValue: 1,
+      maxValue: 9,
+      units: '',
+      isInteger: true,
     },
   ],
 ])('converts a %s', async (btType, fields, expected) => {

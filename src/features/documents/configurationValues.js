@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {createQuantitySchema, formatTypedNumber} from '../preferences';
 import {listVisibilityFlags} from './configurationVisibility';
 
 // Form values are an array parallel to the element's configuration parameters.
@@ -14,49 +15,18 @@ const UNIT_SYMBOLS = {
   radian: 'rad',
   yard: 'yd',
 };
-const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const MAX_TEXT_LENGTH = 200;
 const MAX_NAME_LENGTH = 200;
 
-export function getUnitSymbol({units}) {
-  return UNIT_SYMBOLS[units] ?? units;
-}
-
-function formatQuantity(value, parameter) {
-  return `${value} ${getUnitSymbol(parameter)}`.trim();
-}
-
-export function formatRange(parameter) {
-  return `${parameter.minValue} to ${formatQuantity(parameter.maxValue, parameter)}`;
-}
-
-/** Accepts a decimal comma, surrounding spaces and the parameter's own unit. */
-function createQuantitySchema(parameter) {
-  const error = `Enter a number from ${formatRange(parameter)}.`;
-  const symbol = getUnitSymbol(parameter);
-  return z
-    .string()
-    .trim()
-    .toLowerCase()
-    .overwrite(text =>
-      text.endsWith(symbol)
-        ? text.slice(0, text.length - symbol.length).trim()
-        : text,
-    )
-    .regex(DECIMAL_PATTERN, error)
-    .transform(text => Number(text.replace(',', '.')))
-    .pipe(
-      z
-        .number(error)
-        .min(parameter.minValue, error)
-        .max(parameter.maxValue, error),
-    );
+/** The range of a quantity parameter, as createQuantitySchema takes it. */
+export function getQuantityRange({units, minValue, maxValue, isInteger}) {
+  return {unit: UNIT_SYMBOLS[units] ?? units, minValue, maxValue, isInteger};
 }
 
 function createValueSchema(parameter) {
   switch (parameter.kind) {
     case 'quantity':
-      return createQuantitySchema(parameter);
+      return createQuantitySchema(getQuantityRange(parameter));
     case 'boolean':
       return z.boolean();
     default:
@@ -82,7 +52,7 @@ export function createFormSchema(parameters) {
 export function getDefaultFormValues(parameters) {
   return {
     values: parameters.map(({kind, defaultValue}) =>
-      kind === 'quantity' ? String(defaultValue) : defaultValue,
+      kind === 'quantity' ? formatTypedNumber(defaultValue) : defaultValue,
     ),
   };
 }
@@ -94,7 +64,7 @@ function formatValue(parameter, value) {
     case 'boolean':
       return `${parameter.name} ${value ? 'on' : 'off'}`;
     case 'quantity':
-      return `${parameter.name} ${formatQuantity(value, parameter)}`;
+      return `${parameter.name} ${value} ${getQuantityRange(parameter).unit}`.trim();
     default:
       return `${parameter.name} “${value}”`;
   }

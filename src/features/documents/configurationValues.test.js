@@ -11,7 +11,7 @@ function parseLength(text) {
   return createFormSchema([TEST_PARAMETERS.length]).safeParse({values: [text]});
 }
 
-test.each(['120.5', '120,5', ' 120.50 ', '120.5mm', '120.5 MM'])(
+test.each(['120.5', '120,5', ' 120.50 ', '120.5mm', '120.5 MM', '12.05 cm'])(
   'reads "%s" as 120.5',
   text => {
     expect(parseLength(text).data).toEqual({values: [120.5]});
@@ -26,6 +26,18 @@ test.each(['', 'long', '120 in', '1.2.3', '49', '501', '-100'])(
     );
   },
 );
+
+test('rejects 2.5 for a count', () => {
+  const count = {
+    ...TEST_PARAMETERS.length,
+    units: '',
+    minValue: 1,
+    maxValue: 8,
+    isInteger: true,
+  };
+  const {error} = createFormSchema([count]).safeParse({values: ['2.5']});
+  expect(error.issues[0].message).toBe('Enter a whole number from 1 to 8.');
+});
 
 test('describes the default values as the unnamed default configuration', () => {
   const {values} = createFormSchema(PARAMETERS).parse(

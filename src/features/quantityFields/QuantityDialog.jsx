@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useController, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {z} from 'zod';
 
@@ -10,11 +10,10 @@ import {QuantityInput} from './QuantityInput';
 
 /** Takes one typed quantity within `range` (see createQuantitySchema), above the keyboard. */
 export function QuantityDialog({label, hint, value, range, onSubmit, onClose}) {
-  const {control, handleSubmit} = useForm({
+  const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(z.object({quantity: createQuantitySchema(range)})),
     defaultValues: {quantity: value === null ? '' : formatTypedNumber(value)},
   });
-  const {field, fieldState} = useController({control, name: 'quantity'});
 
   const submitQuantity = handleSubmit(({quantity}) => {
     onSubmit(quantity);
@@ -26,17 +25,16 @@ export function QuantityDialog({label, hint, value, range, onSubmit, onClose}) {
       title={label}
       message={hint}
       // A tap outside the dialog does not discard a typed value.
-      onClose={fieldState.isDirty ? Keyboard.dismiss : onClose}>
+      onClose={formState.isDirty ? Keyboard.dismiss : onClose}>
       <QuantityInput
+        control={control}
+        name="quantity"
         label={label}
         placeholder="0"
         unit={range.unit}
-        value={field.value}
-        error={fieldState.error?.message}
         autoFocus
         enterKeyHint="done"
         submitBehavior="submit"
-        onChangeText={field.onChange}
         onSubmitEditing={submitQuantity}
       />
       <View style={styles.actions}>

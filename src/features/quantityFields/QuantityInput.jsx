@@ -1,16 +1,19 @@
+import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 
-import {AppText, TextField} from '../../components';
+import {AppText, FormTextField} from '../../components';
 import {formatQuantity, formatTypedNumber, parseQuantity} from '../preferences';
 
-/** A TextField for a quantity in `unit`. Beside text that is not a plain number it shows the parsed value. */
-export function QuantityInput({unit, value: text, ...props}) {
+/** A FormTextField for a quantity in `unit`. Beside text that is not a plain number it shows the parsed value. */
+export function QuantityInput({control, name, unit, ...props}) {
+  const text = useWatch({control, name});
   const value = parseQuantity(text, unit);
   const isConverted =
     value !== null && formatTypedNumber(value) !== text.trim();
   return (
-    <TextField
-      value={text}
+    <FormTextField
+      control={control}
+      name={name}
       // The decimal keypad has no letters, slash, quotes or minus sign. Android
       // has no such keyboard type, and shows its full keyboard.
       keyboardType="numbers-and-punctuation"

@@ -9,7 +9,9 @@ import {
   Toggle,
 } from '../../../../components';
 import {spacing} from '../../../../theme';
-import {formatRange, getUnitSymbol} from '../../configurationValues';
+import {formatRange} from '../../../preferences';
+import {QuantityInput} from '../../../quantityFields';
+import {getQuantityRange} from '../../configurationValues';
 
 const FIELDS_BY_KIND = {
   boolean: BooleanField,
@@ -56,20 +58,13 @@ function EnumField({parameter, ...controllerProps}) {
 }
 
 function QuantityField({parameter, ...controllerProps}) {
+  const range = getQuantityRange(parameter);
   return (
     <LabelledField label={parameter.name}>
-      <FormTextField
+      <QuantityInput
         label={parameter.name}
-        placeholder={formatRange(parameter)}
-        // The iOS decimal keypad has no minus sign.
-        inputMode={parameter.minValue < 0 ? 'text' : 'decimal'}
-        autoCorrect={false}
-        selectTextOnFocus
-        trailing={
-          <AppText color="secondaryLabel" style={styles.unit}>
-            {getUnitSymbol(parameter)}
-          </AppText>
-        }
+        placeholder={formatRange(range)}
+        unit={range.unit}
         {...controllerProps}
       />
     </LabelledField>
@@ -102,5 +97,4 @@ const styles = StyleSheet.create({
   toggleRow: {paddingVertical: 6},
   options: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   option: {maxWidth: '100%', paddingHorizontal: spacing.lg},
-  unit: {paddingRight: 14},
 });
