@@ -23,7 +23,10 @@ const fractionSchema = z.number().min(0).max(1);
  *   the space frame.
  * @property {?{x, y, z}} pivotPoint The point that touches the surface, in the
  *   model frame. It is fixed at placement, so a CAD edit shifts nothing.
- * @property {?string} parentModelId The model on which this one is mounted.
+ * @property {number} elevationMeters How far `offset` is from the supporting surface,
+ *   along `surfaceNormal`.
+ * @property {?string} parentModelId The model on which this one is mounted. It is
+ *   ignored while that model is not placed in the same space.
  */
 export const placementSchema = z.object({
   scale: z.number().min(0.01).max(1).nullable(),
@@ -32,6 +35,7 @@ export const placementSchema = z.object({
   upAxis: z.enum(['+x', '-x', '+y', '-y', '+z', '-z']),
   surfaceNormal: vectorSchema,
   pivotPoint: vectorSchema.nullable(),
+  elevationMeters: z.number(),
   parentModelId: z.string().nullable(),
 });
 
@@ -183,6 +187,7 @@ export const DEFAULT_PLACEMENT = {
   upAxis: '+z',
   surfaceNormal: {x: 0, y: 1, z: 0},
   pivotPoint: null,
+  elevationMeters: 0,
   parentModelId: null,
 };
 

@@ -118,7 +118,7 @@ describe('a version 1 space', () => {
         {
           id: MODEL_ID,
           elementRef,
-          placement: {...placement, parentModelId: null},
+          placement: {...placement, elevationMeters: 0, parentModelId: null},
           viewState: {
             ...VERSION_3_VIEW_FIELDS,
             explode,
@@ -186,7 +186,11 @@ describe('a version 2 space', () => {
       models: [
         {
           ...entry,
-          placement: {...entry.placement, parentModelId: null},
+          placement: {
+            ...entry.placement,
+            elevationMeters: 0,
+            parentModelId: null,
+          },
           viewState: {...entry.viewState, ...VERSION_3_VIEW_FIELDS},
         },
       ],
@@ -213,7 +217,9 @@ test('a version 2 pin opens whole', async () => {
 
   expect(await restoreRecord(PIN_KEY, record)).toEqual({
     ...record.value,
-    placementsByModelId: {[MODEL_ID]: {...placement, parentModelId: null}},
+    placementsByModelId: {
+      [MODEL_ID]: {...placement, elevationMeters: 0, parentModelId: null},
+    },
   });
 });
 

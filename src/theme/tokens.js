@@ -5,6 +5,8 @@ const sharedColors = {
   onComment: '#FFFFFF',
   changedPart: '#2FD8F0',
   movedPart: '#3D94FF',
+  referenceWall: '#5CABFF',
+  referenceWallFoot: '#66B2FF',
   floatingPanel: 'rgba(10,12,18,0.8)',
   floatingBorder: 'rgba(255,255,255,0.1)',
   scrim: 'rgba(5,6,10,0.6)',

@@ -3,7 +3,7 @@ import {createOrbitPinch} from './createOrbitPinch';
 import {createModelDrag, createPartDrag} from './drags';
 import {FitTapDetector} from './FitTapDetector';
 import {PartPicker} from './PartPicker';
-import {getScaleFactor, getTransformChanges} from './twoFingerTransform';
+import {getScaleFactor, planTransform} from './twoFingerTransform';
 
 const ORBIT_RADIANS_PER_POINT = 0.008;
 // The first finger of a pinch can move this far before the second is down.
@@ -17,7 +17,7 @@ const PINCH_SLOP_POINTS = 44;
  * `delegate` implements `canEditLayout()`,
  * `getActiveModelId()` and `isScaleLocked(modelId)`, and receives
  * `onSurfaceTap(point)`, `onSelect(hit|null)`, `onCommit(modelId, changes)`,
- * `onLockedPinch()` and `onAttachmentChange({modelId, partId}|null)`.
+ * `onLockedPinch()`, `onDetent()` and `onAttachmentChange({modelId, partId}|null)`.
  */
 export class GestureController {
   constructor(scene) {
@@ -239,7 +239,7 @@ export class GestureController {
 
   /** Each value is the change since the previous call. The twist is clockwise. */
   updateTransform({pinchRatio = 1, twistRadians = 0, deltaX = 0, deltaY = 0}) {
-    const {transform} = this;
+    const {scene, transform} = this;
     // Two fingers on the same point give a ratio of zero, infinity or NaN.
     const sum = Math.log(pinchRatio) + twistRadians + deltaX + deltaY;
     if (!transform || !Number.isFinite(sum)) {
@@ -249,10 +249,14 @@ export class GestureController {
     transform.twistRadians += twistRadians;
 
     if (transform.node) {
-      const changes = getTransformChanges(transform.node.storedLayout, {
+      const {changes, twist} = planTransform(scene, transform.node, {
         pinchRatio: transform.isScaleLocked ? 1 : transform.pinchRatio,
         twistRadians: transform.twistRadians,
       });
+      if (twist?.isAtDetent && !scene.twist?.isAtDetent) {
+        this.delegate.onDetent();
+      }
+      scene.twist = twist;
       transform.node.setDraft('transform', changes, 0);
     }
     transform.moveOrbit?.({pinchRatio, twistRadians, deltaX, deltaY});
@@ -264,6 +268,7 @@ export class GestureController {
       return;
     }
     this.transform = null;
+    this.scene.twist = null;
     this.closeDraft(transform.node, 'transform', isCompleted);
     if (transform.isScaleLocked && getScaleFactor(transform.pinchRatio) !== 1) {
       this.delegate.onLockedPinch();

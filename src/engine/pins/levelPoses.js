@@ -3,7 +3,7 @@ import {Vector3} from 'three';
 import {
   getHeadingDegrees,
   getHeadingQuaternion,
-  isWallNormal,
+  isLevelNormal,
   normalizeDegrees,
   serializeVector,
 } from '../placement';
@@ -23,9 +23,9 @@ function rotateVector(vector, headingDegrees) {
 }
 
 function getPlacementHeadingDegrees({surfaceNormal, rotationY}) {
-  return isWallNormal(surfaceNormal)
-    ? getHeadingDegrees(surfaceNormal)
-    : rotationY;
+  return isLevelNormal(surfaceNormal)
+    ? rotationY * surfaceNormal.y
+    : getHeadingDegrees(surfaceNormal);
 }
 
 /** Returns the LevelPose of the parent frame in the frame of a LevelPose. */
@@ -48,13 +48,17 @@ export function transformPoint(point, {position, headingDegrees}) {
 /** Converts the Placement of a placed model from the frame of a LevelPose to its parent frame. */
 export function transformPlacement(placement, {position, headingDegrees}) {
   const {offset, rotationY, surfaceNormal} = placement;
-  const orientation = isWallNormal(surfaceNormal)
+  const orientation = isLevelNormal(surfaceNormal)
     ? {
+        rotationY: normalizeDegrees(
+          rotationY + headingDegrees * surfaceNormal.y,
+        ),
+      }
+    : {
         surfaceNormal: serializeVector(
           rotateVector(surfaceNormal, headingDegrees),
         ),
-      }
-    : {rotationY: normalizeDegrees(rotationY + headingDegrees)};
+      };
   return {
     ...placement,
     ...orientation,
@@ -84,6 +88,8 @@ export function isSamePlacement(first, second) {
   return (
     first.scale === second.scale &&
     first.upAxis === second.upAxis &&
+    first.parentModelId === second.parentModelId &&
+    Math.abs(first.elevationMeters - second.elevationMeters) < TOLERANCE &&
     Math.abs(normalizeDegrees(first.rotationY - second.rotationY)) <
       TOLERANCE &&
     ['offset', 'surfaceNormal', 'pivotPoint'].every(

@@ -138,7 +138,11 @@ export function findSurfacePatch({pose, projection, planes}) {
       .applyMatrix3(camera.photoToWorldMatrix)
       .normalize();
     const hit = raycastPlanes(new Ray(camera.position, direction), planes);
-    if (!hit || -direction.dot(hit.normal) < MIN_ELEVATION_SINE) {
+    if (
+      !hit ||
+      hit.plane.kind === 'ceiling' ||
+      -direction.dot(hit.normal) < MIN_ELEVATION_SINE
+    ) {
       continue;
     }
     const patch = fitPatch(camera, planes, hit);

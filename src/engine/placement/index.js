@@ -4,18 +4,33 @@ export {
   getAxisVector,
   getHeadingDegrees,
   getHeadingQuaternion,
+  getModelToSpaceMatrix,
   getModelToSpaceQuaternion,
+  getSpaceToWorldMatrix,
+  getSurfaceKind,
   getSurfaceToModelQuaternion,
+  isLevelNormal,
   isWallNormal,
   serializeVector,
+  snapNormal,
 } from './layoutMatrix';
+export {
+  clearInvalidParent,
+  findParentEntry,
+  findRootEntry,
+  getMountedScale,
+  isInMountCycle,
+  listMountedEntries,
+  listSupportedEntries,
+  moveWithParent,
+  planMountedEntries,
+} from './mounting';
 export {createMarkedWall, raycastFloor, raycastPlanes} from './planes';
 export {
   getViewerHeadingDegrees,
   normalizeDegrees,
   planAdjacentPlacement,
   planModelPlacement,
-  planNextUpAxis,
   planOriginPlacement,
   planSurfaceContact,
 } from './planPlacement';
@@ -26,3 +41,9 @@ export {
   MIN_SCALE,
   QUARTER_SCALE,
 } from './scaleLimits';
+export {
+  addWallAngle,
+  findReferenceWall,
+  getWallAngleDegrees,
+  roundToRightAngle,
+} from './wallAngle';

@@ -1,9 +1,8 @@
 import {MathUtils, Matrix4, Quaternion, Vector3} from 'three';
 
 // The surface frame has +Y along the surface normal. Its +Z points at the user
-// on a floor and down on a wall.
+// on a floor or ceiling, and downhill on any other surface.
 const UP = new Vector3(0, 1, 0);
-const DOWN = new Vector3(0, -1, 0);
 
 const AXIS_VECTORS = {
   '+x': [1, 0, 0],
@@ -35,6 +34,27 @@ export function isWallNormal(normal) {
   return Math.abs(normal.y) < 0.5;
 }
 
+/** Whether the unit vector `normal` points exactly up or down. */
+export function isLevelNormal({x, z}) {
+  return x === 0 && z === 0;
+}
+
+/** Classifies a surface by its unit `normal` as 'floor', 'wall' or 'ceiling'. */
+export function getSurfaceKind(normal) {
+  if (isWallNormal(normal)) {
+    return 'wall';
+  }
+  return normal.y > 0 ? 'floor' : 'ceiling';
+}
+
+/** Makes the unit vector `normal` exactly vertical or horizontal, if it is within `tolerance` of that. */
+export function snapNormal(normal, tolerance) {
+  if (Math.hypot(normal.x, normal.z) < tolerance) {
+    return normal.set(0, Math.sign(normal.y), 0);
+  }
+  return Math.abs(normal.y) < tolerance ? normal.setY(0).normalize() : normal;
+}
+
 /** Returns the rotation by `headingDegrees` about +Y. */
 export function getHeadingQuaternion(headingDegrees) {
   const angleRadians = MathUtils.degToRad(headingDegrees);
@@ -55,13 +75,19 @@ export function getSurfaceToModelQuaternion(upAxis) {
   return createBasisQuaternion(getAxisVector(upAxis), getAxisVector(frontAxis));
 }
 
-/** Returns the orientation of a surface, levelled against gravity. */
-function getSurfaceQuaternion(normal) {
-  if (!isWallNormal(normal)) {
-    return new Quaternion();
-  }
-  const levelNormal = new Vector3(normal.x, 0, normal.z).normalize();
-  return createBasisQuaternion(levelNormal, DOWN);
+function getSurfaceQuaternion({x, y, z}) {
+  const normal = new Vector3(x, y, z).normalize();
+  const zAxis = isLevelNormal(normal)
+    ? new Vector3(0, 0, 1)
+    : new Vector3().crossVectors(UP, normal).cross(normal).normalize();
+  return createBasisQuaternion(normal, zAxis);
+}
+
+/** Returns the `rotationY` that points a model's front along `direction`, on a surface with `normal`. */
+export function getSurfaceRotationDegrees(normal, direction) {
+  return getHeadingDegrees(
+    direction.clone().applyQuaternion(getSurfaceQuaternion(normal).invert()),
+  );
 }
 
 /** Returns the orientation of a model in the space frame, from the fields of its Placement. */

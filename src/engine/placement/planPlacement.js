@@ -6,20 +6,33 @@ import {
   getHeadingQuaternion,
   getModelToSpaceMatrix,
   getSpaceToWorldMatrix,
+  getSurfaceKind,
+  getSurfaceRotationDegrees,
   isWallNormal,
   serializeVector,
 } from './layoutMatrix';
 
-const UP_AXIS_CYCLE = ['+z', '-y', '-z', '+y', '+x', '-x'];
 const GAP_TO_WIDTH_RATIO = 0.2;
 const CONTACT_TOLERANCE_METERS = 1e-4;
 
-// The bottom of a model touches a floor, and its back touches a wall.
-const getDefaultUpAxis = normal => (isWallNormal(normal) ? '-y' : '+z');
+// The bottom of a model touches a floor, its back a wall, and its top a ceiling.
+const DEFAULT_UP_AXES = {floor: '+z', wall: '-y', ceiling: '-z'};
+
+const getDefaultUpAxis = normal => DEFAULT_UP_AXES[getSurfaceKind(normal)];
 
 function chooseUpAxis({upAxis, surfaceNormal}, nextNormal) {
   const isDefault = upAxis === getDefaultUpAxis(surfaceNormal);
   return isDefault ? getDefaultUpAxis(nextNormal) : upAxis;
+}
+
+/** A tracked plane is levelled against gravity. A model's face keeps its slope. */
+function getHitNormal({normal, modelId}) {
+  if (modelId) {
+    return normal.clone();
+  }
+  return isWallNormal(normal)
+    ? normal.clone().setY(0)
+    : new Vector3(0, Math.sign(normal.y), 0);
 }
 
 /** Wraps an angle into -180 to 180. */
@@ -27,16 +40,19 @@ export function normalizeDegrees(angleDegrees) {
   return angleDegrees - 360 * Math.round(angleDegrees / 360);
 }
 
-/** Returns the heading that faces a camera. It is stable when the camera looks straight down. */
+/** Returns the heading that faces a camera. It is stable when the camera looks straight down or up. */
 export function getViewerHeadingDegrees(cameraQuaternion) {
+  const isLookingUp =
+    new Vector3(0, 0, -1).applyQuaternion(cameraQuaternion).y > 0;
   return getHeadingDegrees(
-    new Vector3(0, -1, 1).applyQuaternion(cameraQuaternion),
+    new Vector3(0, isLookingUp ? 1 : -1, 1).applyQuaternion(cameraQuaternion),
   );
 }
 
 /**
  * Places one model on the surface at `hit`, facing the viewer. Returns the
- * layout `changes`, and the `origin`, which is created at `hit` when null.
+ * layout `changes`, and the `origin`, which is created at `hit` when null. A hit
+ * with a `modelId` mounts the model on that one.
  */
 export function planModelPlacement({
   layout,
@@ -54,29 +70,34 @@ export function planModelPlacement({
     source: 'tap',
   };
   const worldToSpaceMatrix = getSpaceToWorldMatrix(nextOrigin).invert();
-  const surfaceNormal = isWall
-    ? hit.normal.clone().setY(0).transformDirection(worldToSpaceMatrix)
-    : new Vector3(0, 1, 0);
+  const surfaceNormal =
+    getHitNormal(hit).transformDirection(worldToSpaceMatrix);
+  const viewerDirection = new Vector3(0, 0, 1).applyQuaternion(
+    getHeadingQuaternion(viewerHeadingDegrees - nextOrigin.headingDegrees),
+  );
   const upAxis = chooseUpAxis(layout, surfaceNormal);
   const changes = {
     offset: serializeVector(hit.point.clone().applyMatrix4(worldToSpaceMatrix)),
     rotationY: isWall
       ? 0
-      : normalizeDegrees(viewerHeadingDegrees - nextOrigin.headingDegrees),
+      : getSurfaceRotationDegrees(surfaceNormal, viewerDirection),
     surfaceNormal: serializeVector(surfaceNormal),
     upAxis,
     pivotPoint: getPivotPoint(restBounds, upAxis),
+    elevationMeters: 0,
+    parentModelId: hit.modelId ?? null,
   };
   return {origin: nextOrigin, changes};
 }
 
-/** Returns the origin that puts the placed model `layout` at `hit` and changes no offset. */
+/** Returns the origin that puts the surface of the placed model `layout` at `hit`, and changes no offset. */
 export function planOriginPlacement({layout, hit, viewerHeadingDegrees}) {
   const headingDegrees = isWallNormal(hit.normal)
     ? getHeadingDegrees(hit.normal) - getHeadingDegrees(layout.surfaceNormal)
     : viewerHeadingDegrees;
   const worldOffset = new Vector3()
     .copy(layout.offset)
+    .addScaledVector(layout.surfaceNormal, -layout.elevationMeters)
     .applyQuaternion(getHeadingQuaternion(headingDegrees));
   return {
     position: hit.point.clone().sub(worldOffset).toArray(),
@@ -109,7 +130,15 @@ export function planAdjacentPlacement({layout, restBounds, placedModels}) {
     offset.z = (min.z + max.z) / 2;
   }
   const pivotPoint = getPivotPoint(restBounds, upAxis);
-  return {offset, rotationY: 0, surfaceNormal, upAxis, pivotPoint};
+  return {
+    offset,
+    rotationY: 0,
+    surfaceNormal,
+    upAxis,
+    pivotPoint,
+    elevationMeters: 0,
+    parentModelId: null,
+  };
 }
 
 /** Returns the layout changes that restore surface contact after a CAD edit, or null. */
@@ -121,11 +150,4 @@ export function planSurfaceContact({layout, restBounds}) {
     return null;
   }
   return {pivotPoint: serializeVector(correction.add(layout.pivotPoint))};
-}
-
-/** Returns the layout changes that put the next of the six sides on the surface. */
-export function planNextUpAxis({layout, restBounds}) {
-  const nextIndex = UP_AXIS_CYCLE.indexOf(layout.upAxis) + 1;
-  const upAxis = UP_AXIS_CYCLE[nextIndex % UP_AXIS_CYCLE.length];
-  return {upAxis, pivotPoint: getPivotPoint(restBounds, upAxis)};
 }

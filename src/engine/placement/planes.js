@@ -23,7 +23,7 @@ function isInsideOutline(point, outline, normal) {
 function intersectUnboundedPlane(ray, plane) {
   const normal = createVector(plane.normal);
   const isFacingRay = normal.dot(ray.direction) < 0;
-  if (plane.orientation === 'horizontal' && !(isFacingRay && normal.y > 0)) {
+  if (plane.orientation === 'horizontal' && !isFacingRay) {
     return null;
   }
   if (!isFacingRay) {
@@ -45,7 +45,7 @@ function intersectUnboundedPlane(ray, plane) {
 
 /**
  * Returns the nearest `{plane, point, normal, distanceMeters}` inside the
- * outline of a tracked plane, or null. Ceilings and undersides are ignored.
+ * outline of a tracked plane, or null. The back of a horizontal plane is ignored.
  */
 export function raycastPlanes(worldRay, planes) {
   let nearestHit = null;

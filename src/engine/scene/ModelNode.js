@@ -181,7 +181,10 @@ export class ModelNode extends Group {
     }
     this.opacity = opacity;
     this.footprintOutline.visible = isPreview;
-    this.contactShadow.visible = opacity === 1 && !this.layout.quaternion;
+    // The shadow is drawn under every model, so it can only lie on a surface of the room.
+    const {elevationMeters, parentModelId, quaternion} = this.layout;
+    this.contactShadow.visible =
+      opacity === 1 && !(quaternion || parentModelId || elevationMeters > 0);
   }
 
   /** Updates the uniforms that a replayed frame also reads. */

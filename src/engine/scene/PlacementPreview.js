@@ -1,17 +1,25 @@
 import {
   FULL_SCALE,
+  getFootprint,
+  getSurfaceKind,
   getViewerHeadingDegrees,
-  isWallNormal,
+  listMountedEntries,
+  listSupportedEntries,
   planModelPlacement,
   planOriginPlacement,
   raycastPlanes,
 } from '../placement';
+import {pickMountingFace} from '../position';
+import {listNodeEntries} from './mountedNodes';
 import {SurfaceDots} from './SurfaceDots';
 import {SMOOTHING_DURATION_MS} from './Tween';
 
+// The preview would jump between smaller faces, such as a gear's teeth.
+const MIN_FACE_TO_FOOTPRINT_RATIO = 0.25;
+
 /**
  * Shows what a tap at the centre of the screen would place. `request` is null or
- * - `{kind: 'model', modelId}`: one model,
+ * - `{kind: 'model', modelId}`: one model, on a surface or on another model's face,
  * - `{kind: 'origin', canChangeSurface}`: all placed models, offsets unchanged,
  * - `{kind: 'surfaces'}`: nothing but the dots on detected surfaces.
  *
@@ -34,7 +42,17 @@ export class PlacementPreview {
   }
 
   includesModel(modelId) {
-    return this.request?.kind === 'origin' || this.request?.modelId === modelId;
+    const {request, scene} = this;
+    if (request?.kind !== 'model') {
+      return request?.kind === 'origin';
+    }
+    return (
+      request.modelId === modelId ||
+      listMountedEntries(
+        listNodeEntries(scene.modelNodes),
+        request.modelId,
+      ).some(({id}) => id === modelId)
+    );
   }
 
   /**
@@ -56,7 +74,7 @@ export class PlacementPreview {
     if (!request || !isTracking) {
       return null;
     }
-    const hit = raycastPlanes(scene.getRay(x, y), scene.getPlanes());
+    const hit = this.pickSurface(scene.getRay(x, y));
     if (!hit) {
       return null;
     }
@@ -64,8 +82,27 @@ export class PlacementPreview {
     const isFullScale =
       plan &&
       plan.modelId === request.surfaceScaledModelId &&
-      hit.plane.kind !== 'table';
+      hit.plane?.kind !== 'table';
     return isFullScale ? {...plan, scale: FULL_SCALE} : plan;
+  }
+
+  /** The nearest tracked plane on `worldRay`, or a nearer face that can hold the model. */
+  pickSurface(worldRay) {
+    const {request, scene} = this;
+    const planeHit = raycastPlanes(worldRay, scene.getPlanes());
+    const node = scene.getModelNode(request.modelId);
+    if (!node) {
+      return planeHit;
+    }
+    const {scale, upAxis} = node.storedLayout;
+    const {widthMeters, depthMeters} = getFootprint(node.restBounds, upAxis);
+    const faceHit = pickMountingFace(
+      scene.getPlacedNodes(),
+      worldRay,
+      Math.min(widthMeters, depthMeters) * scale * MIN_FACE_TO_FOOTPRINT_RATIO,
+    );
+    const planeDistanceMeters = planeHit?.distanceMeters ?? Infinity;
+    return faceHit?.distanceMeters < planeDistanceMeters ? faceHit : planeHit;
   }
 
   planAtHit(hit) {
@@ -89,21 +126,20 @@ export class PlacementPreview {
   }
 
   planOrigin(target) {
-    const placedNodes = this.scene.modelNodes.filter(
-      node => node.storedLayout.offset,
+    const entries = listSupportedEntries(
+      listNodeEntries(this.scene.modelNodes),
     );
-    const anchorNode = placedNodes.find(
-      node =>
-        isWallNormal(node.storedLayout.surfaceNormal) ===
-        isWallNormal(target.hit.normal),
+    const anchor = entries.find(
+      ({placement}) =>
+        getSurfaceKind(placement.surfaceNormal) ===
+        getSurfaceKind(target.hit.normal),
     );
-    if (anchorNode) {
-      const {modelId, storedLayout: layout} = anchorNode;
-      const origin = planOriginPlacement({layout, ...target});
-      return {modelId, origin, changes: null};
+    if (anchor) {
+      const origin = planOriginPlacement({layout: anchor.placement, ...target});
+      return {modelId: anchor.id, origin, changes: null};
     }
-    return this.request.canChangeSurface && placedNodes.length === 1
-      ? this.planModel(placedNodes[0], null, target)
+    return this.request.canChangeSurface && entries.length === 1
+      ? this.planModel(entries[0].node, null, target)
       : null;
   }
 

@@ -174,6 +174,16 @@ export class QueryableScene extends OnDemandScene {
     );
   }
 
+  /** The angle in degrees that a running twist has given a model, or null. */
+  getTwistDegrees() {
+    return this.twist?.angleDegrees ?? null;
+  }
+
+  /** Whether the placement preview is on a face of another model. */
+  isPreviewMounted() {
+    return Boolean(this.placementPreview.plan?.changes?.parentModelId);
+  }
+
   /** The id of the model that the placement preview shows, or null. */
   getPreviewModelId() {
     return this.placementPreview.plan?.modelId ?? null;

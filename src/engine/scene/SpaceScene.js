@@ -3,6 +3,7 @@ import {Quaternion} from 'three';
 import {AmbientOcclusion} from '../model';
 import {CameraRig} from './CameraRig';
 import {ModelNode} from './ModelNode';
+import {updateMountedNodes} from './mountedNodes';
 import {NavigableScene} from './NavigableScene';
 import {PlacementPreview} from './PlacementPreview';
 import {SceneSelection} from './SceneSelection';
@@ -59,6 +60,7 @@ export class SpaceScene extends NavigableScene {
     this.isTrackingLost = false;
     this.isManipulating = false;
     this.touchPoint = null;
+    this.twist = null;
     this.activeTool = null;
     this.add(this.spaceRoot, this.placementPreview.surfaceDots);
   }
@@ -237,6 +239,7 @@ export class SpaceScene extends NavigableScene {
       this.updateOrbit(visibleNodes, deltaMs);
     }
     this.dispatchEvent({type: 'cameraUpdate', deltaMs});
+    updateMountedNodes(modelNodes);
     cameraRig.fitDepthRange(
       visibleNodes,
       isAr ? Infinity : this.getFocusDistanceMeters(),

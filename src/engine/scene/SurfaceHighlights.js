@@ -9,7 +9,8 @@ import {
 
 import {UnderlayMesh} from './UnderlayMesh';
 
-const ALPHA_SHADER = 'float getAlpha() { return 0.22; }';
+const DEFAULT_OPACITY = 0.22;
+const ALPHA_SHADER = 'uniform float alpha; float getAlpha() { return alpha; }';
 
 function createFanGeometry(polygons) {
   const positions = polygons.flatMap(([first, ...others]) =>
@@ -28,7 +29,10 @@ export class SurfaceHighlights extends Group {
     this.meshesByColor = new Map();
   }
 
-  /** Each highlight has a '#rrggbb' `color`, and `polygons`: convex, in the world frame. */
+  /**
+   * Each highlight has a '#rrggbb' `color`, an optional `opacity` for that colour, and
+   * `polygons`: convex, in the world frame.
+   */
   setHighlights(highlights) {
     for (const mesh of this.children) {
       mesh.visible = false;
@@ -40,6 +44,7 @@ export class SurfaceHighlights extends Group {
       mesh.geometry = createFanGeometry(
         group.flatMap(highlight => highlight.polygons),
       );
+      mesh.material.uniforms.alpha.value = group[0].opacity ?? DEFAULT_OPACITY;
       mesh.visible = true;
     }
   }
@@ -47,7 +52,7 @@ export class SurfaceHighlights extends Group {
   createMesh(color) {
     const mesh = new UnderlayMesh({
       alphaShader: ALPHA_SHADER,
-      uniforms: {},
+      uniforms: {alpha: {value: DEFAULT_OPACITY}},
       // An underlay is written without colour conversion.
       color: new Color().setStyle(color, LinearSRGBColorSpace),
     });

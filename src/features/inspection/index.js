@@ -18,6 +18,7 @@ export {
 } from './displaySelectors';
 export {overlayAddedVersion} from './compare/comparison';
 export {selectDrawnModels} from './fit/fitSelectors';
+export {useSurfaceHighlights} from './hooks/useSurfaceHighlights';
 export {
   inspectionReducer,
   overlayChanged,

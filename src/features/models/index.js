@@ -85,6 +85,7 @@ export {
   selectCanEditLayout,
   selectCurrentSpaceId,
   selectFoundAnchor,
+  selectHasFoundPin,
   selectHighlightEffects,
   selectModel,
   selectModels,

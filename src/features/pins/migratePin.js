@@ -49,6 +49,7 @@ function migrateVersion2Pin(pin) {
     ...pin,
     placementsByModelId: mapValues(pin.placementsByModelId, placement => ({
       ...placement,
+      elevationMeters: 0,
       parentModelId: null,
     })),
   };

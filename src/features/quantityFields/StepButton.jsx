@@ -8,13 +8,16 @@ const REPEAT_INTERVAL_MS = 120;
 export function StepButton({disabled, onStep, ...props}) {
   const [isHeld, setIsHeld] = useState(false);
   const repeatStep = useEffectEvent(onStep);
+  if (isHeld && disabled) {
+    setIsHeld(false);
+  }
 
   useEffect(() => {
-    if (isHeld && !disabled) {
+    if (isHeld) {
       const intervalId = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
       return () => clearInterval(intervalId);
     }
-  }, [isHeld, disabled]);
+  }, [isHeld]);
 
   return (
     <IconButton

@@ -34,6 +34,11 @@ const HINTS = {
     detail: 'Surface found',
   },
   tap: {icon: 'gesture-tap', title: 'Tap to place', detail: 'Surface found'},
+  mount: {
+    icon: 'gesture-tap',
+    title: 'Tap to place',
+    detail: 'It will move with the model it’s on',
+  },
   wallStart: {
     icon: 'wall',
     title: 'Tap the foot of the wall',
@@ -47,12 +52,16 @@ const HINTS = {
 };
 
 const AIM_HINTS = {
-  any: {title: 'Aim at a surface', detail: 'A floor, a desk or a wall'},
-  horizontal: {
+  any: {
+    title: 'Aim at a surface',
+    detail: 'A floor, desk, wall, ceiling or model',
+  },
+  floor: {
     title: 'Aim at a floor or desk',
     detail: 'This layout needs one',
   },
-  vertical: {title: 'Aim at a wall', detail: 'This layout needs one'},
+  wall: {title: 'Aim at a wall', detail: 'This layout needs one'},
+  ceiling: {title: 'Aim at the ceiling', detail: 'This layout hangs from one'},
 };
 
 /** Returns the `{icon, title, detail}` that leads the user to the next step of placing. */
@@ -60,8 +69,9 @@ export function getCoachingHint({
   trackingStatus,
   hasSurface,
   hasPreview,
+  isMounting,
   isLoading,
-  surfaceOrientation,
+  surfaceKind,
   wallMarking,
 }) {
   if (trackingStatus in TRACKING_HINTS) {
@@ -74,10 +84,10 @@ export function getCoachingHint({
     return wallMarking.startPoint ? HINTS.wallEnd : HINTS.wallStart;
   }
   if (hasPreview) {
-    return HINTS.tap;
+    return isMounting ? HINTS.mount : HINTS.tap;
   }
   if (isLoading) {
     return HINTS.download;
   }
-  return {icon: 'crosshairs', ...AIM_HINTS[surfaceOrientation]};
+  return {icon: 'crosshairs', ...AIM_HINTS[surfaceKind]};
 }

@@ -1,4 +1,7 @@
+import {spacing, TOUCH_TARGET_SIZE} from '../../theme';
+
 // In points. The stage keeps the model and its markers clear of these controls.
+export const TOP_BAR_HEIGHT = TOUCH_TARGET_SIZE + spacing.sm;
 export const RAIL_WIDTH = 52;
 export const SIDE_DOCK_WIDTH = 72;
 export const VIEW_CUBE_WIDTH = 96;

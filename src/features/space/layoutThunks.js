@@ -10,8 +10,13 @@ import {
 // The two models of Compare's overlay are handled as one, through its leader.
 
 export function changePlacement(modelId, placement) {
-  return (dispatch, getState) =>
-    dispatch(updatePlacement(selectLeaderId(getState(), modelId), placement));
+  return (dispatch, getState) => {
+    const getLeaderId = id => selectLeaderId(getState(), id);
+    const changes = placement.parentModelId
+      ? {...placement, parentModelId: getLeaderId(placement.parentModelId)}
+      : placement;
+    dispatch(updatePlacement(getLeaderId(modelId), changes));
+  };
 }
 
 export function copyScaleToUnplacedModels(sourceModelId) {

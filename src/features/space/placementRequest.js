@@ -1,17 +1,18 @@
-import {isWallNormal} from '../../engine/placement';
+import {uniq} from 'es-toolkit';
 
-function getSharedOrientation(models) {
-  const wallCount = models.filter(model =>
-    isWallNormal(model.placement.surfaceNormal),
-  ).length;
-  if (wallCount === 0) {
-    return 'horizontal';
-  }
-  return wallCount === models.length ? 'vertical' : 'any';
+import {getSurfaceKind, listSupportedEntries} from '../../engine/placement';
+
+function getSharedSurfaceKind(models) {
+  const kinds = uniq(
+    listSupportedEntries(models).map(({placement}) =>
+      getSurfaceKind(placement.surfaceNormal),
+    ),
+  );
+  return kinds.length === 1 ? kinds[0] : 'any';
 }
 
 /**
- * Returns the pending PlacementPreview request, with the `surfaceOrientation`
+ * Returns the pending PlacementPreview request, with the `surfaceKind`
  * that it needs, or null if everything is placed.
  */
 export function getPlacementRequest({
@@ -24,15 +25,15 @@ export function getPlacementRequest({
   const placedModels = usableModels.filter(model => model.placement.offset);
   if (!origin && placedModels.length > 0) {
     const canChangeSurface = canEditLayout && models.length === 1;
-    const surfaceOrientation = canChangeSurface
+    const surfaceKind = canChangeSurface
       ? 'any'
-      : getSharedOrientation(placedModels);
-    return {kind: 'origin', canChangeSurface, surfaceOrientation};
+      : getSharedSurfaceKind(placedModels);
+    return {kind: 'origin', canChangeSurface, surfaceKind};
   }
   const model =
     usableModels.find(({id}) => id === relocatedModelId) ??
     usableModels.find(({placement}) => !placement.offset);
   return canEditLayout && model
-    ? {kind: 'model', modelId: model.id, surfaceOrientation: 'any'}
+    ? {kind: 'model', modelId: model.id, surfaceKind: 'any'}
     : null;
 }

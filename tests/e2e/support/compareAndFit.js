@@ -10,7 +10,7 @@ import {
   waitForSheet,
 } from './space.js';
 import {openStructure} from './structure.js';
-import {tapAt} from './touch.js';
+import {dragFinger, tapAt} from './touch.js';
 
 const BENCH_DEPTH_METERS = 0.75;
 
@@ -48,9 +48,21 @@ export async function startWithTwoBlocks(startApp, offsetMm) {
   const cameraOffset = [0, 0.14, 0.2];
   await openElement(page, 'Test shapes', 'Block');
   await placeSquarely(page, 'desk', [-2, 0.74, 0.5], cameraOffset);
-  const target = await convertPartToRoom(page, [offsetMm, 0, 0]);
+  // A tap on the first cube would mount the second, so an overlap takes a drag.
+  const tappedOffsetMm = Math.max(offsetMm, 30);
+  const target = await convertPartToRoom(page, [tappedOffsetMm, 0, 0]);
+  const dragPoints = await Promise.all(
+    [tappedOffsetMm, offsetMm].map(x => convertPartToRoom(page, [x, 0, 10])),
+  );
   await addModel(page, 'Test shapes', 'Small block');
   await placeSquarely(page, 'desk', target, cameraOffset);
+  if (offsetMm < tappedOffsetMm) {
+    await dragFinger(
+      page,
+      await getRoomScreenPoint(page, dragPoints[0]),
+      await getRoomScreenPoint(page, dragPoints[1]),
+    );
+  }
   await openTool(page, 'Fit check');
   return page;
 }

@@ -22,6 +22,7 @@ export function createLayoutEntry() {
       upAxis: '+z',
       surfaceNormal: {x: 0, y: 1, z: 0},
       pivotPoint: {x: 0.13, y: 0.09, z: 0},
+      elevationMeters: 0.2,
       parentModelId: 'parent-model',
     },
     viewState: {

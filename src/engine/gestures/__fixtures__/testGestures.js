@@ -17,6 +17,7 @@ export async function createTestGestures({
     onSelect: jest.fn(hit => scene.setSelection(hit)),
     onCommit: jest.fn((_modelId, changes) => changeLayout(changes)),
     onLockedPinch: jest.fn(),
+    onDetent: jest.fn(),
     onAttachmentChange: jest.fn(),
     ...overrides,
   };

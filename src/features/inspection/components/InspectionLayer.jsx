@@ -1,13 +1,13 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useToast} from '../../../components';
 import {
   AnnotationLines,
   subscribeToPartChanges,
 } from '../../../engine/inspection';
-import {SurfaceHighlights} from '../../../engine/scene';
 import {useAnnotations} from '../annotations';
 import {useComparison} from '../compare/useComparison';
+import {useSurfaceHighlights} from '../hooks/useSurfaceHighlights';
 import {inspectionReset} from '../inspectionSlice';
 import {AnnotationLabels} from '../labels/AnnotationLabels';
 import {reconcileMeasurements} from '../measure/measurementThunks';
@@ -23,7 +23,7 @@ export function InspectionLayer({scene}) {
   const dispatch = useDispatch();
   const annotations = useAnnotations();
   useAnnotationLines(scene, annotations);
-  useSurfaceHighlights(scene, annotations);
+  useAnnotationHighlights(scene, annotations);
   useRoomReadings(scene);
   useMeasurementReconciliation();
   useComparison();
@@ -48,21 +48,13 @@ export function InspectionLayer({scene}) {
   );
 }
 
-function useSurfaceHighlights(scene, annotations) {
-  const [highlights] = useState(() => new SurfaceHighlights());
+function useAnnotationHighlights(scene, annotations) {
   const isRoomView = useIsRoomView(scene);
-
-  useEffect(() => {
-    scene.add(highlights);
-    return () => highlights.dispose();
-  }, [highlights, scene]);
-
-  useEffect(() => {
-    highlights.setHighlights(
-      annotations.filter(({polygons}) => isRoomView && polygons),
-    );
-    scene.requestFrame();
-  }, [annotations, highlights, isRoomView, scene]);
+  const highlights = useMemo(
+    () => annotations.filter(({polygons}) => isRoomView && polygons),
+    [annotations, isRoomView],
+  );
+  useSurfaceHighlights(scene, highlights);
 }
 
 function useAnnotationLines(scene, annotations) {

@@ -31,6 +31,7 @@ export function InspectionPanel({
   snapshotButton,
   onClose,
   onAddVersion,
+  onOpenPosition,
   onRequestFullScale,
   onViewIn3d,
 }) {
@@ -63,6 +64,7 @@ export function InspectionPanel({
           scene={scene}
           model={model}
           onAddVersion={onAddVersion}
+          onOpenPosition={onOpenPosition}
           onRequestFullScale={onRequestFullScale}
           onViewIn3d={onViewIn3d}
         />

@@ -111,7 +111,11 @@ function findUncertainty({
 function describeSmallestGap(check, units) {
   const roomGap = minBy(listRoomGaps(check), gap => gap.gapMeters);
   const roomGapMeters = roomGap?.gapMeters ?? Infinity;
-  const nearest = minBy(check.clearances, clearance => clearance.gapMeters);
+  // The contact of a mount is intended, so it does not hide a gap to the room.
+  const clearances = check.clearances.filter(
+    ({modelId}) => !roomGap || !check.mountedModelIds.includes(modelId),
+  );
+  const nearest = minBy(clearances, clearance => clearance.gapMeters);
   const verdict = {titleColor: 'positive', detail: describeChecked(check)};
   if (roomGapMeters < ROOM_TOLERANCE_METERS) {
     return {
@@ -135,7 +139,8 @@ function describeSmallestGap(check, units) {
 
 /**
  * The highest-priority finding, as ToolLayout's header, or null if there is nothing to
- * check against. `fitCheck` is the result of useFitCheck, with the `unloadedModelCount`.
+ * check against. `fitCheck` is the result of useFitCheck, with the `unloadedModelCount`
+ * and the `mountedModelIds` of the model's parent and children.
  */
 export function getFitVerdict(fitCheck, units) {
   const {wallGaps, obstacleGaps, clearances, openings, passages} = fitCheck;

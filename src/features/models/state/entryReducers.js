@@ -3,12 +3,18 @@ import {
   placementSchema,
   viewStateSchema,
 } from 'dryfit-functions/shared/layoutSchema';
+import {isEqual} from 'es-toolkit/predicate';
 import {z} from 'zod';
 
+import {planMountedEntries} from '../../../engine/placement';
 import {createEditReducer} from './createEditReducer';
 import {findEntry, getOpenSpace} from './savedSpaces';
 import {getInitialScale} from './scales';
-import {listChangedKeys, listChangedNames} from './spaceFields';
+import {
+  listChangedKeys,
+  listChangedNames,
+  listPlacementKeys,
+} from './spaceFields';
 import {
   assignChanges,
   commitEdit,
@@ -34,11 +40,32 @@ function findEditableEntry(layouts, modelId) {
     : findEntry(getOpenSpace(layouts), modelId);
 }
 
+/** Assigns `changes` to an entry's placement, and moves the models mounted on it. Returns those. */
+function assignPlacement(layouts, entry, changes) {
+  const mountedEntries = planMountedEntries(
+    current(getOpenSpace(layouts)).models,
+    entry.id,
+    {...current(entry.placement), ...changes},
+  );
+  assignChanges(entry.placement, changes);
+  for (const {id, placement} of mountedEntries) {
+    assignChanges(findEditableEntry(layouts, id).placement, placement);
+  }
+  return mountedEntries.filter(({placement}) => placement.parentModelId);
+}
+
 function changePlacement(layouts, {modelId, placement}, timestamp) {
   const entry = findEditableEntry(layouts, modelId);
-  if (entry && assignChanges(entry.placement, placement)) {
-    commitEdit(layouts, timestamp);
+  const previous = entry && current(entry.placement);
+  if (!entry || isEqual({...previous, ...placement}, previous)) {
+    return;
   }
+  const mountedEntries = assignPlacement(layouts, entry, placement);
+  // A draft's mounts are themselves unsent.
+  const derivedKeys = layouts.draftSpace
+    ? []
+    : listPlacementKeys(mountedEntries);
+  commitEdit(layouts, timestamp, derivedKeys);
 }
 
 function changePlacementAtPin(layouts, payload, timestamp) {
@@ -87,7 +114,7 @@ export const entryReducers = {
   ),
 
   // Takes the place of `placementChanged` while a pin is found. The pins slice
-  // reads `pinUpdate`, whose placement is in the anchor frame.
+  // reads `pinUpdates`, whose placements are in the anchor frame.
   placedAtPin: createEditReducer(
     changePlacementAtPin,
     z.strictObject({
@@ -95,9 +122,13 @@ export const entryReducers = {
       placement: createChangesSchema(placementSchema),
       origin: z.looseObject({}),
       displayedPlacements: z.record(z.string(), placementSchema),
-      pinUpdate: z
-        .strictObject({documentId: z.string(), placement: placementSchema})
-        .nullable(),
+      pinUpdates: z.array(
+        z.strictObject({
+          modelId: z.string(),
+          documentId: z.string(),
+          placement: placementSchema,
+        }),
+      ),
     }),
   ),
 
@@ -114,7 +145,7 @@ export const entryReducers = {
   pivotCorrected(layouts, {payload: {modelId, pivotPoint}}) {
     const entry = findEditableEntry(layouts, modelId);
     if (entry) {
-      assignChanges(entry.placement, {pivotPoint});
+      assignPlacement(layouts, entry, {pivotPoint});
     }
   },
 

@@ -30,6 +30,7 @@ import {
  * @property {LayoutEntry} entry The model's entry before the edit.
  * @property {string[]} [fieldNames] The view state fields that Undo restores.
  * @property {number} [index] The index that a removed entry had.
+ * @property {?Placement} [parentPlacement] That of the model on which it was mounted.
  * @property {number} [removedAt] Epoch milliseconds of a removal.
  */
 
@@ -86,7 +87,11 @@ function discardAbandonedSpace({openSpaceId, recencyRanks, spaces}) {
   }
 }
 
-function removeEntry(layouts, {entry, index, space, origin}, timestamp) {
+function removeEntry(
+  layouts,
+  {entry, index, parentPlacement, space, origin},
+  timestamp,
+) {
   discardAbandonedSpace(layouts);
   if (space.models.length === 0) {
     closeOwnSpace(layouts);
@@ -102,6 +107,7 @@ function removeEntry(layouts, {entry, index, space, origin}, timestamp) {
     modelId: entry.id,
     entry,
     index,
+    parentPlacement,
     removedAt: timestamp,
   };
 }

@@ -7,7 +7,11 @@ import {
   isSamePlacement,
   transformPlacement,
 } from '../../../engine/pins';
-import {DESK_SCALE} from '../../../engine/placement';
+import {
+  DESK_SCALE,
+  findParentEntry,
+  moveWithParent,
+} from '../../../engine/placement';
 import {isPlaced} from './savedSpaces';
 
 // In this file `pins` is the state of the pins slice, with a `foundAnchor`. The
@@ -22,6 +26,7 @@ const getSpacePlacement = weakMapMemoize((worldPlacement, origin) =>
 );
 
 const getAlignedPose = weakMapMemoize(alignPlacements);
+const getMountedPlacement = weakMapMemoize(moveWithParent);
 const getPinOrigin = weakMapMemoize(pose => ({...pose, source: 'pin'}));
 
 const replacePlacement = weakMapMemoize((entry, placement) =>
@@ -81,7 +86,8 @@ export function listPinnedModels(entries, pins) {
 /**
  * Returns the `{entries, origin}` on screen. While a pin is found, each pinned
  * model is where the pin holds it, and the origin is such that the other models
- * keep their saved offsets from one of them. No saved layout changes.
+ * keep their saved offsets from one of them, or from the model that they are mounted
+ * on. No saved layout changes.
  */
 export function applyFoundPin(entries, storedOrigin, pins) {
   if (!pins.foundAnchor) {
@@ -100,10 +106,22 @@ export function applyFoundPin(entries, storedOrigin, pins) {
   // If the set never placed a pinned model, no offset relates the others to the pin.
   const hasOffsets = Boolean(reference ?? storedOrigin);
 
+  function followParent(entry) {
+    const parent = findParentEntry(entries, entry);
+    if (!parent) {
+      return entry;
+    }
+    const {placement} = applyToEntry(parent);
+    return replacePlacement(
+      entry,
+      getMountedPlacement(entry.placement, parent.placement, placement),
+    );
+  }
+
   function applyToEntry(entry) {
     const pinnedModel = pinnedModels.find(model => model.entry === entry);
     if (!pinnedModel) {
-      return hasOffsets ? entry : clearOffset(entry);
+      return hasOffsets ? followParent(entry) : clearOffset(entry);
     }
     const placement = getSpacePlacement(pinnedModel.worldPlacement, origin);
     return replacePlacement(entry, placement);

@@ -94,12 +94,13 @@ const pinsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(placedAtPin, (state, {payload: {modelId, pinUpdate}}) => {
-        if (pinUpdate) {
-          const {documentId, placement} = pinUpdate;
+      .addCase(placedAtPin, (state, {payload}) => {
+        for (const {modelId, documentId, placement} of payload.pinUpdates) {
           const pin = state.pinsByDocumentId[documentId];
           pin.placementsByModelId[modelId] = placement;
-          state.foundAnchor.pivotsByModelId[modelId] = placement.pivotPoint;
+          if (modelId === payload.modelId) {
+            state.foundAnchor.pivotsByModelId[modelId] = placement.pivotPoint;
+          }
         }
       })
       // A removal moves none of the remaining models.

@@ -2,8 +2,11 @@ import {isEqual} from 'es-toolkit/predicate';
 
 import {invertPose, transformPlacement} from '../../../engine/pins';
 import {
+  findParentEntry,
+  findRootEntry,
   FULL_SCALE,
   getPivotPoint,
+  planMountedEntries,
   planSurfaceContact,
 } from '../../../engine/placement';
 import {provisionalPlacementEnded} from '../loading/provisionalSlice';
@@ -15,7 +18,7 @@ import {
   listPinnedModels,
 } from './pinnedLayout';
 import {anchorFound, pinnedPivotChosen, substituteReduced} from './pinsSlice';
-import {getOpenSpace, isPlaced} from './savedSpaces';
+import {getOpenSpace, isPlaced, replaceEntries} from './savedSpaces';
 import {isOversize} from './scales';
 import {selectLayoutEntries, selectModel, selectOrigin} from './selectors';
 
@@ -27,50 +30,97 @@ export function convertToAnchorFrame(placement, origin, anchorPose) {
   );
 }
 
+/** The models that the found anchor holds and that are not open, in the anchor frame. */
+function listClosedPinnedEntries(state) {
+  return Object.values(state.pins.pinsByDocumentId)
+    .flatMap(({documentId, placementsByModelId}) =>
+      Object.entries(placementsByModelId).map(([id, placement]) => ({
+        id,
+        elementRef: {documentId},
+        placement,
+      })),
+    )
+    .filter(entry => getFoundPin(state.pins, entry))
+    .filter(({id}) => !selectModel(state, id));
+}
+
+/** The pinned placements that change with a moved `entry`: its own, and those of closed models on it. */
+function listPinUpdates(state, entry) {
+  const {pins} = state;
+  if (!isPlaced(entry) || !getFoundPin(pins, entry)) {
+    return [];
+  }
+  const placement = convertToAnchorFrame(
+    entry.placement,
+    selectOrigin(state),
+    pins.foundAnchor.pose,
+  );
+  const pinnedEntries = [
+    {id: entry.id, placement: getPinnedPlacement(pins, entry) ?? placement},
+    ...listClosedPinnedEntries(state),
+  ];
+  return [
+    {...entry, placement},
+    ...planMountedEntries(pinnedEntries, entry.id, placement),
+  ].map(pinnedEntry => ({
+    modelId: pinnedEntry.id,
+    documentId: pinnedEntry.elementRef.documentId,
+    placement: pinnedEntry.placement,
+  }));
+}
+
 /** Returns the action that applies `changes` to the placement of `model` while a pin is found. */
 function placeAtPin(state, model, changes) {
   const {layouts, pins} = state;
-  const origin = selectOrigin(state);
   const placement = {...model.placement, ...changes};
+  const movedEntries = [
+    {...model, placement},
+    ...planMountedEntries(selectLayoutEntries(state), model.id, placement),
+  ];
+  const entries = replaceEntries(selectLayoutEntries(state), movedEntries);
+  const root = findRootEntry(entries, movedEntries[0]);
   // The set saves what is on screen, so that the models keep these offsets. Another
   // pinned model needs that only once, and may have a placement from another phone.
-  const savedEntries = getOpenSpace(layouts).models.filter(
-    entry =>
-      entry.id === model.id ||
-      !isPlaced(entry) ||
+  const savedEntries = entries.filter(
+    (entry, index) =>
+      findRootEntry(entries, entry) === root ||
+      !isPlaced(getOpenSpace(layouts).models[index]) ||
       !getPinnedPlacement(pins, entry),
   );
-  const pin = placement.offset && getFoundPin(pins, model);
   return placedAtPin({
     modelId: model.id,
     placement: changes,
-    origin,
+    origin: selectOrigin(state),
     displayedPlacements: Object.fromEntries(
-      savedEntries.map(({id}) => [id, selectModel(state, id).placement]),
+      savedEntries.map(entry => [entry.id, entry.placement]),
     ),
-    pinUpdate: pin
-      ? {
-          documentId: pin.documentId,
-          placement: convertToAnchorFrame(
-            placement,
-            origin,
-            pins.foundAnchor.pose,
-          ),
-        }
-      : null,
+    pinUpdates: movedEntries.flatMap(entry => listPinUpdates(state, entry)),
   });
 }
 
-/** Changes fields of an open model's placement, and its pin too if that is found. */
-export function updatePlacement(modelId, changes) {
+/**
+ * Changes fields of an open model's placement, and its pin too if that is found. The
+ * models mounted on it follow. A parent that is absent or would close a cycle is cleared.
+ */
+export function updatePlacement(modelId, requestedChanges) {
   return (dispatch, getState) => {
     const state = getState();
     const model = selectModel(state, modelId);
-    if (!model || !state.pins.foundAnchor) {
-      dispatch(placementChanged({modelId, placement: changes}));
-    } else if (!isEqual({...model.placement, ...changes}, model.placement)) {
-      dispatch(placeAtPin(state, model, changes));
+    const placement = {...model?.placement, ...requestedChanges};
+    if (!model || isEqual(placement, model.placement)) {
+      return;
     }
+    const hasInvalidParent =
+      placement.parentModelId &&
+      !findParentEntry(selectLayoutEntries(state), {id: modelId, placement});
+    const changes = hasInvalidParent
+      ? {...requestedChanges, parentModelId: null}
+      : requestedChanges;
+    dispatch(
+      state.pins.foundAnchor
+        ? placeAtPin(state, model, changes)
+        : placementChanged({modelId, placement: changes}),
+    );
   };
 }
 

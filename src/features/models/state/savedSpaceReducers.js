@@ -131,11 +131,14 @@ function showDownloadedSpace(layouts, space) {
     return;
   }
   layouts.origin = getAdjustedOrigin(origin, models, space.models);
+  const adjustPlacement = placement =>
+    getAdjustedPlacement(placement, models, space.models);
   if (undoEntry && isPlaced(undoEntry.entry)) {
-    layouts.undoEntry.entry.placement = getAdjustedPlacement(
+    layouts.undoEntry.entry.placement = adjustPlacement(
       undoEntry.entry.placement,
-      models,
-      space.models,
+    );
+    layouts.undoEntry.parentPlacement &&= adjustPlacement(
+      undoEntry.parentPlacement,
     );
   }
 }

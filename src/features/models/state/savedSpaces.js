@@ -37,6 +37,13 @@ export function findEntry(space, modelId) {
   return space?.models.find(entry => entry.id === modelId);
 }
 
+/** Returns `entries` with each replaced by the one of `replacements` that has its id. */
+export function replaceEntries(entries, replacements) {
+  return entries.map(
+    entry => replacements.find(({id}) => id === entry.id) ?? entry,
+  );
+}
+
 export function includesModels(space, entries) {
   return entries.every(({id}) => findEntry(space, id));
 }

@@ -5,7 +5,7 @@ import {mapValues, pickBy} from 'es-toolkit/object';
 
 import {darkColors} from '../../../theme/tokens';
 import {INITIAL_LOAD_STATUS} from './loadStatusSlice';
-import {applyFoundPin, listPinnedModels} from './pinnedLayout';
+import {applyFoundPin, getFoundPin, listPinnedModels} from './pinnedLayout';
 import {
   getOpenSpace,
   getSetKey,
@@ -23,6 +23,10 @@ export const selectUploadErrorCodes = state => state.layouts.uploadErrorCodes;
 export const selectUndoEntry = state => state.layouts.undoEntry;
 export const selectFoundAnchor = state => state.pins.foundAnchor;
 export const selectLiveStatus = state => state.loadStatus.liveStatus;
+
+/** Whether a change to the placement of `model` also changes its pin. */
+export const selectHasFoundPin = ({pins}, model) =>
+  Boolean(pins.foundAnchor && getFoundPin(pins, model));
 
 /** False while the open layout is the one that a session's host shares. */
 export const selectCanEditLayout = state => !state.layouts.sessionSpace;

@@ -2,6 +2,7 @@ import {union} from 'es-toolkit/array';
 import {mapValues, omitBy, pickBy} from 'es-toolkit/object';
 import {isEqual} from 'es-toolkit/predicate';
 
+import {mergeMounts} from './mergeMounts';
 import {createEntry, findEntry} from './savedSpaces';
 
 // A field key names the unit in which edits of a space are merged: `name`,
@@ -9,6 +10,7 @@ import {createEntry, findEntry} from './savedSpaces';
 
 // These fields have a meaning only together with another, so they share its key.
 const PRIMARY_FIELD_NAMES = {
+  elevationMeters: 'offset',
   parentModelId: 'offset',
   pivotPoint: 'offset',
   surfaceNormal: 'offset',
@@ -85,10 +87,13 @@ export function mergeSpaces(localSpace, remoteSpace) {
   const getSourceEntry = (modelId, fieldName) =>
     findEntry(getSource(getFieldKey(modelId, fieldName)), modelId);
 
-  const hasUnsentPlacement = listPlacementKeys(localSpace.models).some(
-    isUnsent,
-  );
-  const arrangement = hasUnsentPlacement ? localSpace : remoteSpace;
+  const getPlacementsSource = entries =>
+    listPlacementKeys(entries).some(isUnsent) ? localSpace : remoteSpace;
+  const arrangement = getPlacementsSource(localSpace.models);
+  const isSameFrame = localSpace.arrangementId === remoteSpace.arrangementId;
+  // Offsets from two arrangements are in different frames, so they do not mix.
+  const getPlacementSource = entry =>
+    isSameFrame ? getPlacementsSource([entry]) : arrangement;
 
   function mergePartTransforms({id, viewState}) {
     const isPartUnsent = (_transform, partId) =>
@@ -106,11 +111,14 @@ export function mergeSpaces(localSpace, remoteSpace) {
         entry[group],
         (_value, name) => getSourceEntry(entry.id, name)[group][name],
       );
-    // Offsets from two arrangements are in different frames, so they do not mix.
+    // A mounted model's fields all depend on one placement of its parent.
+    const isMounted = [entry, findEntry(remoteSpace, entry.id)].some(
+      ({placement}) => placement.parentModelId,
+    );
     const placement =
-      localSpace.arrangementId === remoteSpace.arrangementId
+      isSameFrame && !isMounted
         ? mergeFields('placement')
-        : findEntry(arrangement, entry.id).placement;
+        : findEntry(getPlacementSource(entry), entry.id).placement;
     return {
       id: entry.id,
       elementRef: getSourceEntry(entry.id, 'elementRef').elementRef,
@@ -134,6 +142,9 @@ export function mergeSpaces(localSpace, remoteSpace) {
     writeCount: remoteSpace.writeCount,
     isAwaitingNames: localSpace.isAwaitingNames && hasUnsentNames(localSpace),
     updatedAt: remoteSpace.updatedAt,
-    models: localSpace.models.map(mergeEntry),
+    models: mergeMounts(localSpace.models.map(mergeEntry), {
+      getSource: getPlacementSource,
+      localSpace,
+    }),
   };
 }

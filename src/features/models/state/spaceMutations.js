@@ -1,4 +1,5 @@
 import {current, original} from '@reduxjs/toolkit';
+import {difference} from 'es-toolkit/array';
 import {omit} from 'es-toolkit/object';
 import {isEqual} from 'es-toolkit/predicate';
 
@@ -88,16 +89,20 @@ function saveDraft(layouts, timestamp) {
 
 /**
  * Marks what the current action has changed in the user's open space as unsent.
- * A draft becomes the saved space of its id.
+ * A draft becomes the saved space of its id. `derivedKeys` name the fields that a
+ * merge derives from others, which therefore replace no other phone's edit.
  */
-export function commitEdit(layouts, timestamp) {
+export function commitEdit(layouts, timestamp, derivedKeys = []) {
   const {openSpaceId} = layouts;
   if (layouts.draftSpace) {
     saveDraft(layouts, timestamp);
   }
   const previousSpace = original(layouts).spaces[openSpaceId];
   const space = current(layouts).spaces[openSpaceId];
-  const fieldKeys = listChangedKeys(previousSpace, space);
+  const fieldKeys = difference(
+    listChangedKeys(previousSpace, space),
+    derivedKeys,
+  );
   // Arranging a set anew lists it again on every phone, if it was deleted.
   if (isArranged(space) && !isArranged(previousSpace)) {
     fieldKeys.push(...listElementRefKeys(space.models));

@@ -6,6 +6,12 @@ import {
 } from 'dryfit-functions/shared/layoutSchema';
 import {pick} from 'es-toolkit/object';
 
+import {
+  clearInvalidParent,
+  findParentEntry,
+  moveWithParent,
+  planMountedEntries,
+} from '../../../engine/placement';
 import {getModelKey} from '../elementRefs';
 import {discardDeletedModels} from './discardDeletedModels';
 import {getAdjustedOrigin} from './frameAdjustment';
@@ -29,6 +35,7 @@ import {
   findSingleEntry,
   findSpace,
   isArranged,
+  replaceEntries,
 } from './savedSpaces';
 import {modelActivated} from './selectionSlice';
 import {
@@ -105,8 +112,10 @@ export function saveDisplayedLayout() {
 /** Returns the `{entries, origin}` of the open models together with `elementRef`. */
 function extendLayout(state, elementRef) {
   const origin = selectOrigin(state);
+  const openEntries = selectLayoutEntries(state);
   const entries = [
-    ...selectLayoutEntries(state),
+    // Only Undo mounts a model again on a parent that was removed.
+    ...openEntries.map(entry => clearInvalidParent(openEntries, entry)),
     createEntry(elementRef, selectActiveModel(state).placement.scale),
   ];
   const savedSpace = findSpace(selectSpacesByRecency(state), entries);
@@ -166,6 +175,8 @@ export function removeModel(modelId) {
         modelRemoved({
           entry: entries[index],
           index,
+          parentPlacement:
+            findParentEntry(entries, entries[index])?.placement ?? null,
           space: createDraft(state, models, createUuid),
           previousSpaceId: selectCurrentSpaceId(state),
           origin: selectOrigin(state),
@@ -173,6 +184,25 @@ export function removeModel(modelId) {
       );
     }
   };
+}
+
+/** Returns `openEntries` with a removed entry, on its parent if that has moved since. */
+function restoreEntry(openEntries, {entry, index, parentPlacement}) {
+  const entries = [...openEntries];
+  entries.splice(index, 0, entry);
+  const parent = parentPlacement && findParentEntry(entries, entry);
+  if (!parent) {
+    return entries;
+  }
+  const placement = moveWithParent(
+    entry.placement,
+    parentPlacement,
+    parent.placement,
+  );
+  return replaceEntries(entries, [
+    {...entry, placement},
+    ...planMountedEntries(entries, entry.id, placement),
+  ]);
 }
 
 /** Reverts the last undoable edit of the open space, and keeps the edits after it. */
@@ -185,13 +215,12 @@ export function undoEdit() {
       const viewState = pick(entry.viewState, fieldNames);
       dispatch(viewStateApplied({modelId, viewState}));
     } else if (undoEntry?.kind === 'removal') {
-      const {entry, index} = undoEntry;
-      const models = [...selectLayoutEntries(state)];
-      models.splice(index, 0, entry);
+      const models = restoreEntry(selectLayoutEntries(state), undoEntry);
       const space = createDraft(state, models, createUuid);
       const origin = selectOrigin(state);
       const previousSpaceId = selectCurrentSpaceId(state);
-      dispatch(modelAdded({modelId: entry.id, space, previousSpaceId, origin}));
+      const {modelId} = undoEntry;
+      dispatch(modelAdded({modelId, space, previousSpaceId, origin}));
     }
     dispatch(undoEntryCleared());
   };

@@ -128,7 +128,7 @@ export class TestPhone {
       .setPosition(this.sessionCount, -1.3, 2);
   }
 
-  convertToWorld({position, headingDegrees, isOnWall}) {
+  convertToWorld({position, headingDegrees, isOnWall, parentName}) {
     const viewerHeadingDegrees = headingDegrees + this.worldHeadingDegrees;
     const normal = isOnWall
       ? new Vector3(0, 0, 1).applyQuaternion(
@@ -139,7 +139,8 @@ export class TestPhone {
         )
       : UP;
     const point = new Vector3(...position).applyMatrix4(this.roomToWorldMatrix);
-    return {hit: {point, normal}, viewerHeadingDegrees};
+    const modelId = parentName && getModelId(parentName);
+    return {hit: {point, normal, modelId}, viewerHeadingDegrees};
   }
 
   /** Dispatches `action`, then what the loader and the pin hooks dispatch after it. */
@@ -192,7 +193,7 @@ export class TestPhone {
     this.dispatchAndLoad(models.removeModel(getModelId(name)));
   }
 
-  /** Places, or places again, one model at a RoomPose. */
+  /** Places, or places again, one model at a RoomPose, mounted on its `parentName` if any. */
   placeModel(name, pose) {
     const modelId = getModelId(name);
     const origin = this.selectValue(models.selectOrigin);

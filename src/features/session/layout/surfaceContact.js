@@ -6,7 +6,7 @@ import {
 } from '../../../engine/placement';
 
 /** The Plane on which a placed model rests, in the frame of its Placement. */
-export function getSupportPlane({offset, surfaceNormal, elevationMeters = 0}) {
+export function getSupportPlane({offset, surfaceNormal, elevationMeters}) {
   const normal = new Vector3().copy(surfaceNormal);
   return new Plane(normal, elevationMeters - normal.dot(offset));
 }

@@ -22,6 +22,7 @@ import {DownloadProgress} from './guidance/DownloadProgress';
 import {GestureHints} from './guidance/GestureHints';
 import {HintPanel} from './guidance/HintPanel';
 import {PreviewScaleChips} from './guidance/PreviewScaleChips';
+import {PositionPanel} from './position/PositionPanel';
 
 function ContextPanel({space}) {
   const {cameraAttachment, layers, model, phase, placement, scene, selection} =
@@ -72,7 +73,7 @@ function ContextPanel({space}) {
       />
     );
   }
-  if (layers.isInspecting) {
+  if (layers.isDockReplaced) {
     return null;
   }
   if (!selection && !layers.panelName && space.viewNavigation.shownView) {
@@ -106,7 +107,10 @@ export function BottomControls({space, onToolsLayout}) {
   const {hasTools, layers, scaleControl, scene} = space;
   const isCompact = useIsCompactHeight();
   const hasInspectionPanel = hasTools && layers.isInspecting;
-  const isSideBySide = isCompact && hasInspectionPanel;
+  const isSideBySide = isCompact && hasTools && layers.isDockReplaced;
+  const isAtRest =
+    space.viewMode === 'ar' && !layers.panelName && !space.selection;
+  const openPosition = () => layers.pushPanel('position');
   if (layers.sheetName) {
     return null;
   }
@@ -130,7 +134,12 @@ export function BottomControls({space, onToolsLayout}) {
           <PreviewScaleChips space={space} />
         )}
         <ContextPanel space={space} />
-        {hasTools && <StatusChips model={space.model} />}
+        {hasTools && (
+          <StatusChips
+            model={space.model}
+            onOpenPosition={isAtRest ? openPosition : null}
+          />
+        )}
       </View>
       <View
         onLayout={onToolsLayout}
@@ -147,11 +156,15 @@ export function BottomControls({space, onToolsLayout}) {
             onRequestFullScale={modelId =>
               scaleControl.changeScale(modelId, FULL_SCALE, {isLocked: true})
             }
+            onOpenPosition={openPosition}
             onViewIn3d={() => space.setViewMode('3d')}
             onClose={layers.closePanel}
           />
         )}
-        {hasTools && !layers.isInspecting && (
+        {hasTools && ['position', 'turn'].includes(layers.panelName) && (
+          <PositionPanel space={space} />
+        )}
+        {hasTools && !layers.isDockReplaced && (
           <Dock space={space} hasTabs={!isCompact} />
         )}
       </View>

@@ -10,7 +10,6 @@ import {
   ScrollArea,
   Sheet,
 } from '../../../components';
-import {planNextUpAxis} from '../../../engine/placement';
 import {spacing} from '../../../theme';
 import {
   selectDisplayedActiveModel,
@@ -26,16 +25,7 @@ import {
 } from '../../models';
 import {selectUnits} from '../../preferences';
 import {getModelSummary} from '../getModelSummary';
-import {changePlacement} from '../layoutThunks';
-
-const TOUCHING_SIDES_BY_UP_AXIS = {
-  '+z': 'bottom',
-  '-z': 'top',
-  '+y': 'front',
-  '-y': 'back',
-  '+x': 'left side',
-  '-x': 'right side',
-};
+import {describeSide} from './position/positionText';
 
 function ModelRow({model, isActive, canRemove}) {
   const dispatch = useDispatch();
@@ -72,26 +62,33 @@ function ModelRow({model, isActive, canRemove}) {
 }
 
 /** `onRelocate` and `onMarkWall` are null when they are not available. */
-export function ModelListSheet({onAddModel, onRelocate, onMarkWall, onClose}) {
-  const dispatch = useDispatch();
+export function ModelListSheet({
+  onAddModel,
+  onOpenPanel,
+  onRelocate,
+  onMarkWall,
+  onClose,
+}) {
   const models = useSelector(selectDisplayedModels);
   const activeModel = useSelector(selectDisplayedActiveModel);
   const canEditLayout = useSelector(selectCanEditLayout);
   const restBounds = useModelAssets(activeModel?.id)?.batchedModel.restBounds;
   const isPlaced = Boolean(restBounds && activeModel.placement.offset);
 
-  function changeUpAxis() {
-    const changes = planNextUpAxis({layout: activeModel.placement, restBounds});
-    dispatch(changePlacement(activeModel.id, changes));
-  }
-
   const actions = [
+    isPlaced && {
+      title: 'Position',
+      icon: 'axis-arrow',
+      value: canEditLayout ? 'Gap, angle, height' : 'Set by the host',
+      disabled: !canEditLayout,
+      onPress: () => onOpenPanel('position'),
+    },
     isPlaced &&
       canEditLayout && {
         title: 'Turn',
         icon: 'rotate-3d-variant',
-        value: `Rests on its ${TOUCHING_SIDES_BY_UP_AXIS[activeModel.placement.upAxis]}`,
-        onPress: changeUpAxis,
+        value: describeSide(activeModel.placement),
+        onPress: () => onOpenPanel('turn'),
       },
     isPlaced &&
       onRelocate && {

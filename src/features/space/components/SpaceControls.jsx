@@ -35,7 +35,7 @@ function MiddleControls({space, toolsHeight}) {
   const isReady = phase === 'ready';
   const hasTallPanel =
     !isCompact && toolsHeight > screenHeight * TALL_PANEL_FRACTION;
-  const hasDockPanel = layers.panelName !== null && !layers.isInspecting;
+  const hasDockPanel = layers.panelName !== null && !layers.isDockReplaced;
   const hasCubeRoom =
     isCompact || !hasDockPanel || screenHeight >= SHORT_SCREEN_HEIGHT;
 
@@ -44,7 +44,7 @@ function MiddleControls({space, toolsHeight}) {
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       style={[
         styles.middle,
-        isCompact && hasTools && layers.isInspecting && styles.besidePanel,
+        isCompact && hasTools && layers.isDockReplaced && styles.besidePanel,
         layers.sheetName && styles.hidden,
       ]}>
       <View style={styles.column}>
@@ -61,7 +61,7 @@ function MiddleControls({space, toolsHeight}) {
       {isCompact && phase === 'placing' && (
         <PreviewScaleChips space={space} isVertical />
       )}
-      {isCompact && hasTools && !layers.isInspecting && (
+      {isCompact && hasTools && !layers.isDockReplaced && (
         <SideDock layers={layers} />
       )}
       {isReady && (

@@ -19,6 +19,11 @@ export function SpaceSheet({space}) {
     onClose();
   }
 
+  function openPanel(panelName) {
+    layers.pushPanel(panelName);
+    onClose();
+  }
+
   function relocateModel(modelId) {
     placement.startRelocation(modelId);
     returnToRoom();
@@ -34,6 +39,7 @@ export function SpaceSheet({space}) {
       return (
         <ModelListSheet
           onAddModel={layers.openModelPicker}
+          onOpenPanel={openPanel}
           onRelocate={hasCamera ? relocateModel : null}
           onMarkWall={hasCamera ? markWall : null}
           onClose={onClose}

@@ -85,6 +85,7 @@ export function useGestureController({scene, placement, scaleControl}) {
       onSelect: selectHit,
       onCommit: commitChanges,
       onLockedPinch: showScaleLockToast,
+      onDetent: haptics.playSelection,
       onAttachmentChange: handleAttachmentChange,
     });
   });

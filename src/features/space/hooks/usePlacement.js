@@ -18,7 +18,7 @@ import {useFirstScale} from './useFirstScale';
 import {useSurfaceContact} from './useSurfaceContact';
 import {useWallMarking} from './useWallMarking';
 
-const SURFACES_REQUEST = {kind: 'surfaces', surfaceOrientation: 'any'};
+const SURFACES_REQUEST = {kind: 'surfaces', surfaceKind: 'any'};
 
 /**
  * Decides what a tap on a surface does. `request` is null once everything is

@@ -1,11 +1,27 @@
 import {useStore} from 'react-redux';
 
-import {FULL_SCALE} from '../../../engine/placement';
-import {selectDisplayedModel} from '../../inspection';
+import {FULL_SCALE, planMountedEntries} from '../../../engine/placement';
+import {selectDisplayedModels} from '../../inspection';
 import {isOversize} from '../../models';
 import {changePlacement} from '../layoutThunks';
 import {useFullScaleConfirmation} from './useFullScaleConfirmation';
 import {useModelFlag} from './useModelFlag';
+
+/** The models over 5 m that reach 1:1 when `modelId`, with those mounted on it, takes `scale`. */
+function listUnconfirmedModels(models, modelId, scale) {
+  const findModel = id => models.find(model => model.id === id);
+  const model = findModel(modelId);
+  const placement = {...model.placement, scale};
+  return [
+    {...model, placement},
+    ...planMountedEntries(models, modelId, placement),
+  ].filter(
+    scaled =>
+      scaled.placement.scale === FULL_SCALE &&
+      findModel(scaled.id).placement.scale !== FULL_SCALE &&
+      isOversize(scaled.sizeMeters),
+  );
+}
 
 /** Applies the user's scale changes, and holds the 1:1 lock. */
 export function useScaleControl() {
@@ -17,14 +33,12 @@ export function useScaleControl() {
 
   /** Resolves to false when the user declines 1:1 for a model over 5 m. */
   async function changeScale(modelId, scale, {isLocked = false} = {}) {
-    const {placement, sizeMeters} = selectDisplayedModel(getState(), modelId);
-    const needsConfirmation =
-      scale === FULL_SCALE &&
-      placement.scale !== FULL_SCALE &&
-      isOversize(sizeMeters);
+    const models = selectDisplayedModels(getState());
     setIsScaleChosen(modelId, true);
-    if (needsConfirmation && !(await confirmFullScale(modelId))) {
-      return false;
+    for (const {id} of listUnconfirmedModels(models, modelId, scale)) {
+      if (!(await confirmFullScale(id))) {
+        return false;
+      }
     }
     dispatch(changePlacement(modelId, {scale}));
     setScaleLock(modelId, isLocked);

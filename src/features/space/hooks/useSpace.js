@@ -66,7 +66,7 @@ export function useSpace() {
       return () => controller.releaseAttachment();
     }
     if (layers.panelName) {
-      return layers.closePanel;
+      return layers.popPanel;
     }
     if (selection) {
       return () => dispatch(selectionChanged(null));

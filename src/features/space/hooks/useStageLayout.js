@@ -4,18 +4,18 @@ import {useSelector} from 'react-redux';
 import {MathUtils} from 'three';
 
 import {useSheetLayout} from '../../../components';
-import {radii, spacing, TOUCH_TARGET_SIZE} from '../../../theme';
+import {radii, spacing} from '../../../theme';
 import {selectActiveModel} from '../../models';
 import {
   PART_CARD_HEIGHT,
   RAIL_WIDTH,
   SIDE_DOCK_WIDTH,
+  TOP_BAR_HEIGHT,
   VIEW_CUBE_WIDTH,
 } from '../controlSizes';
 import {useControlInsets} from './useControlInsets';
 import {useIsCompactHeight} from './useIsCompactHeight';
 
-const TOP_BAR_HEIGHT = TOUCH_TARGET_SIZE + spacing.sm;
 const SIDE_CONTROLS_WIDTH = SIDE_DOCK_WIDTH + spacing.sm + RAIL_WIDTH;
 
 /** The vertical position of a model in the AR viewport, from 0 to 1, or else 0.5. */
@@ -29,8 +29,8 @@ function getFocusFraction(scene, modelId) {
 }
 
 /** The width in points of the controls on the right of a landscape phone. */
-function getRightControlsWidth({viewMode, panelName}) {
-  const width = panelName === 'tools' ? RAIL_WIDTH : SIDE_CONTROLS_WIDTH;
+function getRightControlsWidth({viewMode, isDockReplaced}) {
+  const width = isDockReplaced ? RAIL_WIDTH : SIDE_CONTROLS_WIDTH;
   return viewMode === '3d' ? width + spacing.sm + VIEW_CUBE_WIDTH : width;
 }
 
@@ -44,6 +44,7 @@ export function useStageLayout({
   viewMode,
   isSheetOpen,
   panelName,
+  isDockReplaced,
   toolsSize,
 }) {
   const {width, height} = useWindowDimensions();
@@ -76,12 +77,12 @@ export function useStageLayout({
   } else if (isCompact) {
     const hasPanel = toolsSize.height > 0;
     left = insets.left + (hasPanel ? toolsSize.width : SIDE_CONTROLS_WIDTH);
-    right -= insets.right + getRightControlsWidth({viewMode, panelName});
+    right -= insets.right + getRightControlsWidth({viewMode, isDockReplaced});
     x = hasPanel && viewMode === 'ar' ? (left + right - width) / 2 : 0;
   } else {
     // The card's room is reserved, because a refit on selection would move the
     // model from under the finger. Without a panel, the fit's margin holds the card.
-    const hasCardRoom = viewMode === '3d' && panelName && panelName !== 'tools';
+    const hasCardRoom = viewMode === '3d' && panelName && !isDockReplaced;
     bottom -= toolsSize.height + (hasCardRoom ? PART_CARD_HEIGHT : 0);
   }
 

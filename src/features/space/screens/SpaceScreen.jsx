@@ -60,6 +60,7 @@ function SpaceContent({onBack}) {
         cameraAccess={space.cameraAccess}
         isSheetOpen={layers.sheetName !== null}
         panelName={space.hasTools ? layers.panelName : null}
+        isDockReplaced={space.hasTools && layers.isDockReplaced}
         toolsSize={toolsSize}>
         <InspectionLayer scene={scene} />
         <FailedPartMarkers scene={scene} />

@@ -1,5 +1,5 @@
 import {Canvas} from '@react-three/fiber/native';
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {DEFAULT_PLACEMENT} from 'dryfit-functions/shared/layoutSchema';
 
 import {
@@ -204,6 +204,7 @@ describe('the model list', () => {
   test('turns the model onto its back', async () => {
     const {getModel} = await openModelList();
     await pressButton('Turn');
+    fireEvent.press(screen.getByRole('radio', {name: 'Back'}));
     expect(getModel().placement).toMatchObject({
       upAxis: '-y',
       pivotPoint: {y: expect.closeTo(0.1)},

@@ -52,7 +52,7 @@ function getGuidance({scale}, {canMeasureRoom}) {
   };
 }
 
-export function FitTool({scene, model, onRequestFullScale}) {
+export function FitTool({scene, model, onOpenPosition, onRequestFullScale}) {
   const units = useSelector(selectUnits);
   const canEditLayout = useSelector(selectCanEditLayout);
   const otherModels = useSelector(selectDisplayedModels).filter(
@@ -67,7 +67,17 @@ export function FitTool({scene, model, onRequestFullScale}) {
   const unloadedModelCount = otherModels.filter(
     other => !other.sizeMeters,
   ).length;
-  const verdict = getFitVerdict({...fitCheck, unloadedModelCount}, units);
+  const mountedModelIds = otherModels
+    .filter(
+      ({id, placement}) =>
+        id === model.placement.parentModelId ||
+        placement.parentModelId === model.id,
+    )
+    .map(({id}) => id);
+  const verdict = getFitVerdict(
+    {...fitCheck, mountedModelIds, unloadedModelCount},
+    units,
+  );
   const rows = [
     ...listWallRows(wallGaps ?? [], scene.getCamera(), units),
     ...listObstacleRows(obstacleGaps ?? [], scene.getCamera(), units),
@@ -120,6 +130,13 @@ export function FitTool({scene, model, onRequestFullScale}) {
         </ControlRow>
       )}
       <ControlRow>
+        {canEditLayout && (
+          <PillButton
+            title="Position"
+            icon="axis-arrow"
+            onPress={onOpenPosition}
+          />
+        )}
         {Object.entries(PANELS).map(([name, {title, icon}]) => (
           <PillButton
             key={name}

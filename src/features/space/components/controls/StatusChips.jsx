@@ -109,11 +109,20 @@ function ModelChips({model, isActive}) {
 /**
  * A chip for each state that hides or distorts a model. Those of other models
  * than the active `model` carry their model's name. Empty, it has no height.
+ * With `onOpenPosition`, the first chip opens Position.
  */
-export function StatusChips({model: activeModel}) {
+export function StatusChips({model: activeModel, onOpenPosition}) {
+  const canEditLayout = useSelector(selectCanEditLayout);
   const models = useSelector(selectDrawnModels);
   return (
     <View style={styles.row}>
+      {canEditLayout && onOpenPosition && (
+        <StatusChip
+          title="Position"
+          icon="axis-arrow"
+          onPress={onOpenPosition}
+        />
+      )}
       <PartCountChip model={activeModel} />
       {models.map(model => (
         <ModelChips

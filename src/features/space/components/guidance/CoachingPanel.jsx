@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {Button} from '../../../../components';
 import {selectModels} from '../../../models';
 import {getCoachingHint} from '../../coaching';
-import {usePreviewModelId} from '../../hooks/usePreview';
+import {useIsPreviewMounted, usePreviewModelId} from '../../hooks/usePreview';
 import {useHasSurface, useTrackingStatus} from '../../hooks/useTracking';
 import {FloatingButton} from '../FloatingButton';
 import {DownloadProgress} from './DownloadProgress';
@@ -20,6 +20,7 @@ export function CoachingPanel({scene, placement, onViewIn3d}) {
   const trackingStatus = useTrackingStatus();
   const hasSurface = useHasSurface();
   const hasPreview = usePreviewModelId(scene) !== null;
+  const isMounting = useIsPreviewMounted(scene);
   const loadingModel = useSelector(selectLoadingModel);
   const streamingModel = useSelector(selectStreamingModel);
   const progressModel = loadingModel ?? streamingModel;
@@ -27,9 +28,10 @@ export function CoachingPanel({scene, placement, onViewIn3d}) {
     trackingStatus,
     hasSurface,
     hasPreview,
+    isMounting,
     wallMarking,
     isLoading: Boolean(loadingModel),
-    surfaceOrientation: request.surfaceOrientation,
+    surfaceKind: request.surfaceKind,
   });
   const action = canCancel
     ? {title: 'Cancel', onPress: placement.cancelPlacement}

@@ -7,7 +7,7 @@ import {darkColors, MOTION_DURATION_MS} from '../../../../theme';
 import {useStageLayout} from '../../hooks/useStageLayout';
 import {GestureSurface} from './GestureSurface';
 import {LocatorMarker} from './LocatorMarker';
-import {PinchReadout} from './PinchReadout';
+import {TransformReadout} from './TransformReadout';
 import {SceneCanvas} from './SceneCanvas';
 import {StudioBackdrop} from './StudioBackdrop';
 
@@ -29,6 +29,7 @@ export function SpaceStage({
   cameraAccess,
   isSheetOpen,
   panelName,
+  isDockReplaced,
   toolsSize,
   children,
 }) {
@@ -38,6 +39,7 @@ export function SpaceStage({
     viewMode,
     isSheetOpen,
     panelName,
+    isDockReplaced,
     toolsSize,
   });
   const shiftStyle = useAnimatedStyle(() => ({
@@ -61,7 +63,7 @@ export function SpaceStage({
       />
       {children}
       <LocatorMarker scene={scene} isSheetOpen={isSheetOpen} />
-      <PinchReadout scene={scene} />
+      <TransformReadout scene={scene} />
     </Animated.View>
   );
 }

@@ -12,17 +12,24 @@ import {snapScale} from '../../scales';
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
-/** Shows the scale during a pinch, without React renders. */
-export function PinchReadout({scene}) {
+function formatTransform(scene) {
+  const scale = scene.getPinchScale();
+  const angleDegrees = scene.getTwistDegrees();
+  return [
+    scale && formatScale(snapScale(scale)),
+    angleDegrees !== null && `${Math.round(angleDegrees)}°`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Shows the scale during a pinch and the angle during a twist, without React renders. */
+export function TransformReadout({scene}) {
   const styles = useStyles();
   const text = useSharedValue('');
 
   useEffect(
-    () =>
-      scene.subscribeToFrames(() => {
-        const scale = scene.getPinchScale();
-        text.set(scale ? formatScale(snapScale(scale)) : '');
-      }),
+    () => scene.subscribeToFrames(() => text.set(formatTransform(scene))),
     [scene, text],
   );
 
@@ -53,7 +60,7 @@ const useStyles = createThemedStyles(colors => ({
     pointerEvents: 'none',
   },
   text: {
-    width: 96,
+    width: 144,
     height: 48,
     padding: 0,
     fontFamily: fonts.display,

@@ -1,0 +1,2 @@
+export {ModelPosition} from './ModelPosition';
+export {pickMountingFace} from './pickMountingFace';

@@ -1,0 +1,186 @@
+import {Box3, Matrix4} from 'three';
+
+import {createTestGestures} from '../gestures/__fixtures__/testGestures';
+import {
+  createTestModel,
+  createTubeGeometry,
+} from '../model/__fixtures__/testModels';
+import {moveWithParent} from '../placement';
+import {
+  CEILING,
+  expectVectorCloseTo,
+  FLOOR,
+  VIEWPORT,
+} from './__fixtures__/testScene';
+
+// Its top is at y = 0.2.
+const PLINTH_PARTS = [{size: [0.4, 0.4, 0.2]}];
+
+/** A scene with the model 'model' and an unplaced 0.1 m cube, 'child'. */
+async function createTwoModels(parts = PLINTH_PARTS) {
+  const gestures = await createTestGestures({parts});
+  const {scene, drawUntilIdle, getModel, moveCamera} = gestures;
+  const child = {
+    ...getModel(),
+    layout: {...getModel().layout, id: 'child', offset: null},
+    batchedModel: await createTestModel([{size: [0.1, 0.1, 0.1]}]),
+  };
+  scene.setModels([getModel(), child]);
+
+  function previewModel(modelId, target, position = [0, 0.9, 1]) {
+    scene.setPlacementRequest({kind: 'model', modelId});
+    moveCamera(position, target);
+    drawUntilIdle();
+    return scene.planPlacementTap(VIEWPORT.width / 2, VIEWPORT.height / 2)
+      .changes;
+  }
+  const getChildBounds = () =>
+    child.batchedModel
+      .getDrawnBounds(new Box3())
+      .applyMatrix4(child.batchedModel.matrixWorld);
+  return {...gestures, child, previewModel, getChildBounds};
+}
+
+describe('the placement preview', () => {
+  test.each([
+    ['top', [0.1, 0.2, 0], [0.05, 0.2, -0.05]],
+    ['front', [0.1, 0.1, 0.2], [0.05, 0.05, 0.2]],
+  ])(
+    'mounts a model on the %s face of another',
+    async (_name, target, expectedMin) => {
+      const {previewModel, getChildBounds} = await createTwoModels();
+      expect(previewModel('child', target, [0.1, 0.9, 1]).parentModelId).toBe(
+        'model',
+      );
+      expectVectorCloseTo(getChildBounds().min, expectedMin);
+    },
+  );
+
+  test('keeps the slope of a face', async () => {
+    const matrix = new Matrix4().makeRotationX(0.3);
+    const {previewModel} = await createTwoModels([
+      {size: [0.4, 0.4, 0.2], matrix},
+    ]);
+    const {surfaceNormal} = previewModel('child', [0, 0.25, 0]);
+    expectVectorCloseTo(surfaceNormal, [0, Math.cos(0.3), Math.sin(0.3)]);
+  });
+
+  test.each([
+    [
+      'curved',
+      {
+        geometry: createTubeGeometry({
+          outerDiameter: 0.3,
+          innerDiameter: 0.1,
+          length: 0.5,
+        }),
+      },
+    ],
+    ['much smaller', {size: [0.01, 0.01, 0.01]}],
+  ])('ignores a %s face', async (_title, part) => {
+    const {previewModel} = await createTwoModels([part]);
+    expect(previewModel('child', [0, 0.005, 0]).parentModelId).toBeNull();
+  });
+
+  test('hangs a model upright from a ceiling', async () => {
+    const {scene, previewModel, getChildBounds} = await createTwoModels();
+    scene.setPlanes([FLOOR, CEILING]);
+    expect(previewModel('child', [0, 2.4, 0]).upAxis).toBe('-z');
+    expectVectorCloseTo(getChildBounds().max, [0.05, 2.4, 0.05]);
+  });
+
+  test('turns the front of a model on a ceiling to the viewer', async () => {
+    const {scene, previewModel} = await createTwoModels();
+    scene.setPlanes([FLOOR, CEILING]);
+    expect(previewModel('child', [0, 2.4, 0.8]).rotationY).toBeCloseTo(0);
+  });
+
+  test('restores a raised model at its height', async () => {
+    const {scene, changeLayout, drawUntilIdle, getWorldBounds} =
+      await createTestGestures({origin: null});
+    changeLayout({offset: {x: 0, y: 0.3, z: 0}, elevationMeters: 0.3});
+    scene.setPlacementRequest({kind: 'origin'});
+    drawUntilIdle();
+    expect(getWorldBounds().min.y).toBeCloseTo(0.3, 6);
+  });
+});
+
+describe('a mounted model', () => {
+  async function createMountedPair() {
+    const models = await createTwoModels();
+    const {scene, child, getModel} = models;
+    child.layout = {
+      ...child.layout,
+      ...models.previewModel('child', [0.1, 0.2, -0.1]),
+    };
+    scene.setPlacementRequest(null);
+    scene.setModels([child, getModel()]);
+    models.drawUntilIdle();
+    const getRelativeMatrix = () =>
+      getModel()
+        .batchedModel.matrixWorld.clone()
+        .invert()
+        .multiply(child.batchedModel.matrixWorld).elements;
+    const expected = getRelativeMatrix().map(value => expect.closeTo(value, 6));
+    const startBounds = models.getChildBounds();
+
+    function expectMovedWithParent() {
+      expect(
+        models.getChildBounds().min.distanceTo(startBounds.min),
+      ).toBeGreaterThan(0.01);
+      expect(getRelativeMatrix()).toEqual(expected);
+    }
+    return {...models, expectMovedWithParent};
+  }
+
+  test('follows a running drag', async () => {
+    const {startDrag, getPartScreenPoint, expectMovedWithParent} =
+      await createMountedPair();
+    startDrag(getPartScreenPoint('part0'), 80, 20);
+    expectMovedWithParent();
+  });
+
+  test('follows a running pinch and twist', async () => {
+    const {controller, drawFrame, expectMovedWithParent} =
+      await createMountedPair();
+    controller.beginTransform();
+    controller.updateTransform({pinchRatio: 0.5, twistRadians: 1});
+    drawFrame();
+    expectMovedWithParent();
+  });
+
+  test('follows a parent that is attached to the camera', async () => {
+    const {
+      controller,
+      drawUntilIdle,
+      getPartScreenPoint,
+      expectMovedWithParent,
+    } = await createMountedPair();
+    controller.handleLongPress(getPartScreenPoint('part0'));
+    drawUntilIdle();
+    expectMovedWithParent();
+  });
+
+  test('follows in each frame while its parent eases', async () => {
+    const {scene, child, drawFrame, getModel, expectMovedWithParent} =
+      await createMountedPair();
+    const layout = {...getModel().layout, rotationY: 170};
+    scene.setModels([
+      {...getModel(), layout},
+      {
+        ...child,
+        layout: moveWithParent(child.layout, getModel().layout, layout),
+      },
+    ]);
+    do {
+      drawFrame();
+      expectMovedWithParent();
+    } while (scene.isFrameRequested);
+  });
+
+  test('is no surface for its own parent', async () => {
+    const {previewModel, expectMovedWithParent} = await createMountedPair();
+    expect(previewModel('model', [0.1, 0.3, -0.1]).parentModelId).toBeNull();
+    expectMovedWithParent();
+  });
+});
