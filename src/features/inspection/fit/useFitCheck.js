@@ -6,7 +6,7 @@ import {
   measureObstacleGaps,
   measureWallGaps,
 } from '../../../engine/inspection';
-import {FULL_SCALE} from '../../../engine/placement';
+import {FULL_SCALE, getSurfaceKind} from '../../../engine/placement';
 import {listObstacles} from '../../../engine/room';
 import {selectOrigin, useModelAssets} from '../../models';
 import {selectUnits} from '../../preferences';
@@ -122,7 +122,7 @@ function isAssembling(batchedModel, {isAsShown}) {
 }
 
 function useRoomGaps(scene, {model, batchedModel, boxes}, options) {
-  const isHanging = model.placement.surfaceNormal.y < -0.5;
+  const isHanging = getSurfaceKind(model.placement.surfaceNormal) === 'ceiling';
   const createSteps = useCallback(
     () =>
       measureRoomGaps(

@@ -19,7 +19,13 @@ import {useFitScope} from '../../fit/useFitScope';
 import {selectWorldFrameNumber} from '../../room/roomSelectors';
 import {ObstaclePanel} from '../room/ObstaclePanel';
 import {OpeningPanel} from '../room/OpeningPanel';
-import {ControlRow, DetailRows, PillButton, ToolLayout} from './ToolLayout';
+import {
+  ControlRow,
+  DetailRows,
+  PillButton,
+  ToolLayout,
+  useIsToolShort,
+} from './ToolLayout';
 
 const SCOPES = {
   whole: {title: 'Whole model', icon: 'cube-outline'},
@@ -62,6 +68,7 @@ export function FitTool({scene, model, onOpenPosition, onRequestFullScale}) {
   const isAsShown = isRearranged && scope === 'shown';
   const fitCheck = useFitCheck(scene, model, {isAsShown});
   const {wallGaps, obstacleGaps, clearances, partCounts} = fitCheck;
+  const isShort = useIsToolShort();
   const worldFrameNumber = useSelector(selectWorldFrameNumber);
   const [panelName, setPanelName] = useState(null);
   const unloadedModelCount = otherModels.filter(
@@ -104,7 +111,9 @@ export function FitTool({scene, model, onOpenPosition, onRequestFullScale}) {
   const offersFullScale = canEditLayout && model.placement.scale !== FULL_SCALE;
   // Further rows of buttons take their height from the list, which scrolls.
   const rowLimits =
-    isRearranged || offersFullScale ? SHORT_LIST_LIMITS : {minRowCount: 3};
+    isShort || isRearranged || offersFullScale
+      ? SHORT_LIST_LIMITS
+      : {minRowCount: 3};
   return (
     <ToolLayout {...(verdict ?? getGuidance(model.placement, fitCheck))}>
       <DetailRows rows={rows} {...rowLimits} />

@@ -1,14 +1,12 @@
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText, Touchable} from '../../../../components';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
-
-const SHORT_WINDOW_HEIGHT = 700;
+import {useIsToolShort} from './ToolLayout';
 
 /** A tool's scrolling list of SavedRows. */
 export function SavedList({label, children}) {
   // Half a row shows that the list scrolls.
-  const maxRowCount =
-    useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 2.5 : 3.5;
+  const maxRowCount = useIsToolShort() ? 2.5 : 3.5;
   return (
     <ScrollView
       role="list"

@@ -6,6 +6,7 @@ import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
 const PANEL_ACTIONS_WIDTH = 3 * TOUCH_TARGET_SIZE - spacing.md;
 const DETAIL_ROW_HEIGHT = 24;
 const NARROW_WINDOW_WIDTH = 380;
+const SHORT_WINDOW_HEIGHT = 700;
 // A longer title would wrap beside those buttons in a narrow panel.
 const MAX_SHORT_TITLE_LENGTH = 14;
 
@@ -13,6 +14,11 @@ const MAX_SHORT_TITLE_LENGTH = 14;
 function useIsToolNarrow() {
   const {width, height, fontScale} = useWindowDimensions();
   return width / fontScale < NARROW_WINDOW_WIDTH || width > height;
+}
+
+/** True on a small phone and in landscape, where a tool shows fewer rows. */
+export function useIsToolShort() {
+  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 }
 
 /** A tool's headline `title` and subtitle `detail`, above its rows and controls. */
