@@ -155,6 +155,15 @@ function readVector(values, offset) {
   return [values[offset], values[offset + 1], values[offset + 2]];
 }
 
+// On Hermes, Array.from of a subarray costs more than the rest of a signature.
+function readNumbers(values, offset, count) {
+  const numbers = Array(count);
+  for (let i = 0; i < count; i++) {
+    numbers[i] = values[offset + i];
+  }
+  return numbers;
+}
+
 function createSignatureReader({signatures, faceShapes}) {
   const readFaceShapes = createViewReader(faceShapes);
   let signatureCount = 0;
@@ -173,9 +182,7 @@ function createSignatureReader({signatures, faceShapes}) {
         readVector(signatures, offset + 11),
         readVector(signatures, offset + 14),
       ],
-      faceOrientations: Array.from(
-        signatures.subarray(offset + 17, offset + 26),
-      ),
+      faceOrientations: readNumbers(signatures, offset + 17, 9),
       faceShapes: readFaceShapes(Int32Array, faceShapeLength),
     };
   };
