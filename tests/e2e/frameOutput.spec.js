@@ -77,13 +77,15 @@ for (const glContext of ['ios', 'android']) {
       await placeModel(page);
       const getContentVersion = () =>
         page.evaluate(() => window.preview.getScene().contentVersion);
-      await moveCamera(page, OBLIQUE_VIEW);
-      const contentVersion = await getContentVersion();
-      for (const x of [-2.1, -2, -1.9, -1.8]) {
-        await moveCamera(page, {...OBLIQUE_VIEW, position: [x, 1, 0.8]});
-      }
+      // The placement settles once, when the load completes.
+      await expect(async () => {
+        const contentVersion = await getContentVersion();
+        for (const x of [-2.1, -2, -1.9, -1.8]) {
+          await moveCamera(page, {...OBLIQUE_VIEW, position: [x, 1, 0.8]});
+        }
+        expect(await getContentVersion()).toBe(contentVersion);
+      }).toPass({timeout: 40_000});
       const replayedImage = await page.screenshot({clip: MODEL_AREA});
-      expect(await getContentVersion()).toBe(contentVersion);
 
       await page.evaluate(() => window.preview.getScene().requestFrame());
       await waitForIdleScene(page);

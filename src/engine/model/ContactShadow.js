@@ -112,6 +112,13 @@ export class ContactShadow extends Mesh {
     this.mapChangeCount = null;
   }
 
+  setVisible(isVisible) {
+    if (isVisible !== this.visible) {
+      this.visible = isVisible;
+      this.model?.dispatchChange();
+    }
+  }
+
   onBeforeRender(renderer) {
     this.updateMapIfDue(renderer);
     this.material.uniforms.shadowToModelMatrix.value

@@ -64,6 +64,7 @@ test.each([
     'a hidden part',
     ({changeLayout}) => changeLayout({hiddenPartIds: ['part0']}),
   ],
+  ['mounting', ({changeLayout}) => changeLayout({parentModelId: 'parent'})],
   ['X-ray', ({changeLayout}) => changeLayout({isXray: true})],
   [
     'a selection',

@@ -183,8 +183,8 @@ export class ModelNode extends Group {
     this.footprintOutline.visible = isPreview;
     // The shadow is drawn under every model, so it can only lie on a surface of the room.
     const {elevationMeters, parentModelId, quaternion} = this.layout;
-    this.contactShadow.visible =
-      opacity === 1 && !(quaternion || parentModelId || elevationMeters > 0);
+    const isOnSurface = !(quaternion || parentModelId || elevationMeters > 0);
+    this.contactShadow.setVisible(opacity === 1 && isOnSurface);
   }
 
   /** Updates the uniforms that a replayed frame also reads. */

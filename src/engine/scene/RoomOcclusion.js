@@ -25,8 +25,12 @@ function getSupportDriftMeters({kind, plane}, {footprint: {matrixWorld}}) {
   return isSupport ? Math.max(driftMeters, 0) : 0;
 }
 
-function isPolygonInBounds(worldCorners, {modelBounds, worldToModelMatrix}) {
-  const [first, ...others] = worldCorners.map(corner =>
+function intersectsModelBounds({plane, corners}, modelExtent) {
+  const {modelBounds, worldBounds, worldToModelMatrix} = modelExtent;
+  if (!worldBounds.intersectsPlane(plane)) {
+    return false;
+  }
+  const [first, ...others] = corners.map(corner =>
     corner.clone().applyMatrix4(worldToModelMatrix),
   );
   return others
@@ -39,8 +43,9 @@ function isPolygonInBounds(worldCorners, {modelBounds, worldToModelMatrix}) {
 }
 
 /** A wall that the model passes through contains all of the model that is behind it. */
-function getThicknessMeters({kind, corners, thicknessMeters}, modelExtent) {
-  return kind === 'wall' && isPolygonInBounds(corners, modelExtent)
+function getThicknessMeters(occluder, modelExtent) {
+  const {kind, thicknessMeters} = occluder;
+  return kind === 'wall' && intersectsModelBounds(occluder, modelExtent)
     ? thicknessMeters + modelExtent.diagonalMeters
     : thicknessMeters;
 }
@@ -51,6 +56,7 @@ function measureModel(batchedModel) {
   const worldBounds = modelBounds.clone().applyMatrix4(matrixWorld);
   return {
     modelBounds,
+    worldBounds,
     worldToModelMatrix: matrixWorld.clone().invert(),
     worldCenter: worldBounds.getCenter(new Vector3()),
     diagonalMeters: worldBounds.getSize(new Vector3()).length(),
