@@ -26,7 +26,7 @@ const ANIMATION_CONFIG = {duration: MOTION_DURATION_MS};
  * The size in points at which a sheet opens: half height, or in landscape a
  * full-height column on the left. Both leave the model visible.
  */
-export function useSheetLayout() {
+export function useSheetLayout(heightFraction = HALF_HEIGHT_FRACTION) {
   const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = frame.width > frame.height;
@@ -36,7 +36,7 @@ export function useSheetLayout() {
     width: isLandscape ? insets.left + SIDE_WIDTH : frame.width,
     height: isLandscape
       ? fullHeight
-      : Math.round(frame.height * HALF_HEIGHT_FRACTION),
+      : Math.round(frame.height * heightFraction),
     fullHeight,
   };
 }
@@ -47,6 +47,7 @@ export function Sheet({
   detail,
   leading,
   isExpanded = false,
+  heightFraction,
   onClose,
   children,
 }) {
@@ -56,7 +57,8 @@ export function Sheet({
   const isKeyboardVisible = useIsKeyboardVisible();
   // The keyboard covers the bottom inset.
   const paddingBottom = isKeyboardVisible ? 0 : insets.bottom;
-  const {isLandscape, width, height, fullHeight} = useSheetLayout();
+  const {isLandscape, width, height, fullHeight} =
+    useSheetLayout(heightFraction);
   const sheetRef = useRef(null);
   const initialIndex = isExpanded ? FULL_HEIGHT_INDEX : HALF_HEIGHT_INDEX;
   const currentIndex = useSharedValue(initialIndex);

@@ -159,14 +159,6 @@ test.describe('threads', {tag: '@review'}, () => {
 
     await expect(page.getByText('Answer 1000')).toBeInViewport();
     const calls = await cadControl.listCalls(cadAccount.id);
-    console.log(
-      'CALLS',
-      JSON.stringify(
-        calls
-          .slice(earlierCalls.length)
-          .map(call => call.path + (call.query.pid ? ' replies' : '')),
-      ),
-    );
     expect(calls.length - earlierCalls.length).toBeLessThanOrEqual(10);
   });
 

@@ -263,11 +263,3 @@ export const selectEntryInEdit = (state, documentId) =>
       entry.type === 'comment' &&
       entry.editDraftText !== null,
   );
-
-/** Whether `entry` is in a thread whose first comment has failed. */
-export function isBlockedByThread(entry, outbox) {
-  return outbox.some(
-    ({id, type, syncState}) =>
-      id === entry.threadId && type === 'comment' && syncState === 'failed',
-  );
-}

@@ -2,7 +2,12 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {IconButton, Toggle, useConfirm} from '../../../components';
+import {
+  IconButton,
+  Toggle,
+  useConfirm,
+  useIsNarrowLayout,
+} from '../../../components';
 import {draftChanged, selectDraft} from '../commentsSlice';
 import {useSelectedPart} from '../hooks/useSelectedPart';
 import {submitDraft} from '../outbox/submitDraft';
@@ -29,6 +34,7 @@ export function CommentComposer({
   const {documentId} = elementRef;
   const draft = useSelector(state => selectDraft(state, documentId));
   const selectedPart = useSelectedPart();
+  const isNarrow = useIsNarrowLayout();
   const [isAttaching, setIsAttaching] = useState(true);
 
   // If its thread is deleted or discarded, the draft starts a new one.
@@ -65,7 +71,8 @@ export function CommentComposer({
         ),
       }
     : {
-        title: 'Attach selected part',
+        // A small phone has no room for a toggle that is disabled.
+        title: (selectedPart || !isNarrow) && 'Attach selected part',
         detail: selectedPart?.partName ?? 'None selected',
         control: (
           <Toggle

@@ -98,13 +98,12 @@ export function CommentRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 10},
-  reply: {gap: spacing.sm, marginTop: spacing.sm},
+  reply: {gap: spacing.sm, marginTop: 6},
   body: {flex: 1},
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginBottom: 2,
   },
   author: {flexShrink: 1},
   time: {flexGrow: 1, flexShrink: 0, marginHorizontal: spacing.xs},

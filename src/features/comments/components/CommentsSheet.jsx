@@ -21,13 +21,19 @@ import {EditComposer} from './EditComposer';
 import {ThreadList} from './ThreadList';
 
 const LIST_TITLES = {open: 'Open', resolved: 'Resolved'};
+// On a phone of 844 points, this fits a thread with a picture and one reply.
+const SHEET_HEIGHT_FRACTION = 0.57;
 
 /** The threads of the active model's document. */
 export function CommentsSheet({onClose}) {
   const elementRef = useSelector(state => selectActiveModel(state)?.elementRef);
   const {name, canComment} = useDocumentDetails(elementRef);
   return (
-    <Sheet title="Comments" detail={name} onClose={onClose}>
+    <Sheet
+      title="Comments"
+      detail={name}
+      heightFraction={SHEET_HEIGHT_FRACTION}
+      onClose={onClose}>
       {elementRef && (
         <DocumentComments
           key={elementRef.documentId}

@@ -13,7 +13,7 @@ const MAX_VISIBLE_LINE_COUNT = 4;
 const COUNT_FORMAT = new Intl.NumberFormat('en');
 
 /**
- * The comment field under a row of `title`, `detail` and `control`. `onSend` runs only
+ * The comment field under an optional row of `title`, `detail` and `control`. `onSend` runs only
  * for a valid `text`, and its rejection is shown. Other props are TextField's.
  */
 export function ComposerLayout({
@@ -50,16 +50,18 @@ export function ComposerLayout({
   }
 
   return (
-    <View style={styles.composer}>
-      <View style={styles.contextRow}>
-        <AppText numberOfLines={1} style={styles.fill}>
-          {title}
-          <AppText variant="secondary" color="secondaryLabel">
-            {` · ${detail}`}
+    <View style={[styles.composer, !title && styles.untitled]}>
+      {Boolean(title) && (
+        <View style={styles.contextRow}>
+          <AppText numberOfLines={1} style={styles.fill}>
+            {title}
+            <AppText variant="secondary" color="secondaryLabel">
+              {` · ${detail}`}
+            </AppText>
           </AppText>
-        </AppText>
-        {control}
-      </View>
+          {control}
+        </View>
+      )}
       <View style={styles.inputRow}>
         {leading}
         <TextField
@@ -103,6 +105,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.divider,
   },
+  untitled: {paddingTop: spacing.sm},
   contextRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   inputRow: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
   fill: {flex: 1},

@@ -5,18 +5,15 @@ import {AppText, Button} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {useIsOnline} from '../../../services';
 import {spacing} from '../../../theme';
-import {
-  isBlockedByThread,
-  needsWriteAccess,
-  selectOutbox,
-} from '../commentsSlice';
+import {needsWriteAccess, selectOutbox} from '../commentsSlice';
 import {useEntryActions} from '../hooks/useEntryActions';
+import {findDelayingEntry, isBlockedByThread} from '../outbox/blockingEntries';
 
 const BLOCKED_TEXT = 'This is sent once its comment has reached Onshape.';
 const RATE_LIMIT_TEXT =
   'Onshape has asked Dryfit to wait. This will be sent automatically.';
 
-function formatReason({type, syncState, errorCode}) {
+function formatReason({type, syncState}, {errorCode}) {
   const reason =
     syncState === 'pending' && errorCode === 'cad/rate-limited'
       ? RATE_LIMIT_TEXT
@@ -26,7 +23,7 @@ function formatReason({type, syncState, errorCode}) {
 
 function getMainAction(entry, actions) {
   if (entry.syncState === 'pending') {
-    return {title: 'Send now', onPress: actions.retryEntry};
+    return {title: 'Send now', onPress: actions.skipRetryDelay};
   }
   if (needsWriteAccess(entry)) {
     return {title: 'Allow', onPress: actions.allowWriteAccess};
@@ -44,11 +41,12 @@ function getMainAction(entry, actions) {
 export function DeliveryNotice({entry, canEdit = false, isStandalone = false}) {
   const actions = useEntryActions(entry);
   const isOnline = useIsOnline();
-  const isBlocked = useSelector(state =>
-    isBlockedByThread(entry, selectOutbox(state)),
-  );
+  const outbox = useSelector(selectOutbox);
+  const isBlocked = isBlockedByThread(entry, outbox);
   const hasFailed = entry.syncState === 'failed';
-  const hasReason = hasFailed || (entry.attemptCount > 0 && isOnline);
+  const delayingEntry =
+    isOnline && !isBlocked && findDelayingEntry(entry, outbox);
+  const hasReason = hasFailed || Boolean(delayingEntry);
   const hasText = entry.type === 'comment';
   const isError = hasFailed && !needsWriteAccess(entry);
 
@@ -59,7 +57,9 @@ export function DeliveryNotice({entry, canEdit = false, isStandalone = false}) {
           variant="secondary"
           color={isError ? 'error' : 'secondaryLabel'}
           style={styles.reason}>
-          {isBlocked ? BLOCKED_TEXT : formatReason(entry)}
+          {isBlocked
+            ? BLOCKED_TEXT
+            : formatReason(entry, hasFailed ? entry : delayingEntry)}
         </AppText>
       )}
       {(hasReason || isStandalone) && (

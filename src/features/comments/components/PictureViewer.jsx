@@ -31,7 +31,7 @@ export function PictureViewer({uri, caption, onClose}) {
             <IconButton
               icon="close"
               label="Close picture"
-              variant="floating"
+              variant="inset"
               onPress={onClose}
               style={styles.closeButton}
             />

@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppError} from 'dryfit-functions/shared/AppError';
 import {RefreshControl} from 'react-native';
 
+import {attemptFailed} from '../commentsSlice';
 import {
   createSavedComment,
   flushUpdates,
@@ -70,6 +71,18 @@ test('offers no Resolve where Onshape does not allow it', async () => {
   await renderSheet({comments: [createSavedComment({canResolve: false})]});
   expect(screen.getByLabelText('Reply')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Resolve')).toBeNull();
+});
+
+test('a comment behind a rate-limited resolution offers Send now for it', async () => {
+  const {store, getOutbox} = await renderSheet({
+    comments: [createSavedComment()],
+  });
+  await pressButton('Resolve');
+  const failure = {id: getOutbox()[0].id, errorCode: 'cad/rate-limited'};
+  act(() => store.dispatch(attemptFailed(failure)));
+  await sendComment('Too thin');
+  await pressButton('Send now');
+  expect(getOutbox()[0]).toMatchObject({attemptCount: 0, errorCode: null});
 });
 
 test('reloads replies after a failed listing', async () => {

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: TOUCH_TARGET_SIZE,
-    marginTop: spacing.sm,
+    marginTop: spacing.xs,
   },
   note: {flexShrink: 1},
   avatar: {width: 24, height: 24, borderRadius: radii.pill},

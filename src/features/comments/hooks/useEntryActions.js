@@ -13,6 +13,7 @@ import {
   selectOutbox,
 } from '../commentsSlice';
 import {getWriteAccessReason} from '../getWriteAccessReason';
+import {findDelayingEntry} from '../outbox/blockingEntries';
 
 const DISCARD_CONFIRMATIONS = {
   comment: {
@@ -46,11 +47,16 @@ export function useEntryActions(entry) {
   const services = useServices();
   const {id, text} = entry;
 
+  function resendEntry(entryId) {
+    clearCommentRateLimits(services);
+    dispatch(entryRetried(entryId));
+  }
+
   return {
-    retryEntry() {
-      clearCommentRateLimits(services);
-      dispatch(entryRetried(id));
-    },
+    retryEntry: () => resendEntry(id),
+
+    skipRetryDelay: () =>
+      resendEntry(findDelayingEntry(entry, selectOutbox(getState()))?.id),
 
     allowWriteAccess: () =>
       requestWriteAccess({reason: getWriteAccessReason(entry)}),

@@ -10,11 +10,11 @@ import {
 import {
   attemptFailed,
   entriesRemoved,
-  isBlockedByThread,
   selectOutbox,
   selectSubmittingId,
   textDelivered,
 } from '../commentsSlice';
+import {isBlockedByThread} from './blockingEntries';
 import {getRetryDelayMs, isLeaseError} from './getRetryDelayMs';
 import {watchPictureFiles} from './watchPictureFiles';
 
