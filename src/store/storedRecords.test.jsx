@@ -2,15 +2,19 @@
 import version1Records from './__fixtures__/version1/records.json';
 import version2LayoutRecords from './__fixtures__/version2/layoutRecords.json';
 import version2Records from './__fixtures__/version2/records.json';
+import version3RoomRecords from './__fixtures__/version3/roomRecords.json';
 import version3ViewRecords from './__fixtures__/version3/viewRecords.json';
 import {compressLayout} from '../engine/layouts';
 import {persistedCollections, rootReducer} from './slices';
 import {createStatePersistence, getStorageName} from './statePersistence';
 import {createTestStorage} from './__fixtures__/testStorage';
 
-const RECORDS = [version1Records, version2Records, version3ViewRecords].flatMap(
-  Object.entries,
-);
+const RECORDS = [
+  version1Records,
+  version2Records,
+  version3RoomRecords,
+  version3ViewRecords,
+].flatMap(Object.entries);
 const SPACE_KEY = 'models/spaces/c7f4e384-8f56-46aa-b492-e4ea2f6115a6';
 const VERSION_1_SPACE = version1Records[SPACE_KEY];
 
