@@ -36,6 +36,15 @@ async function expectSquareAt50Millimeters(page) {
   expect(Math.abs(min[1])).toBeLessThan(0.001);
 }
 
+async function startWithMountedModel(startApp) {
+  const {page} = await startApp({samples: ['workbench', 'gearDrive']});
+  await openElement(page, 'Workbench');
+  await placeModel(page, 'floor');
+  const roomPoint = await aimAtWorktop(page);
+  await placeAtRoomPoint(page, roomPoint);
+  return {page, roomPoint};
+}
+
 test.describe('Position', {tag: '@site'}, () => {
   test('a bench set square at 50 mm is there, also after a restart', async ({
     startApp,
@@ -83,11 +92,8 @@ test.describe('Position', {tag: '@site'}, () => {
   test('Gear drive mounted on the bench stays on it when the bench moves', async ({
     startApp,
   }) => {
-    const {page} = await startApp({samples: ['workbench', 'gearDrive']});
-    await openElement(page, 'Workbench');
-    await placeModel(page, 'floor');
-    const [x, y, z] = await aimAtWorktop(page);
-    await placeAtRoomPoint(page, [x, y, z]);
+    const {page, roomPoint} = await startWithMountedModel(startApp);
+    const [x, y, z] = roomPoint;
     const getBounds = () =>
       Promise.all([0, 1].map(index => getModelRoomBounds(page, index)));
     const [bench, gearDrive] = await getBounds();
@@ -104,5 +110,15 @@ test.describe('Position', {tag: '@site'}, () => {
     expect(computeRelativePose(movedBench, movedGearDrive)).toEqual(
       matchNumbers(computeRelativePose(bench, gearDrive)),
     );
+  });
+
+  test('the contact of a mount does not hide the gap to the wall', async ({
+    startApp,
+  }) => {
+    const {page} = await startWithMountedModel(startApp);
+
+    await openTool(page, 'Fit check');
+
+    await expect(getReadout(page)).toHaveText(/^Fits, with .*1 other model/);
   });
 });

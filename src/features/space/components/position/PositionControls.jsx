@@ -70,11 +70,7 @@ export function PositionControls({space, modelPosition}) {
 
   return (
     <>
-      <PanelHeader
-        title="Position"
-        detail={detail}
-        onDone={layers.popPanel}
-      />
+      <PanelHeader title="Position" detail={detail} onDone={layers.popPanel} />
       <View style={styles.fields}>
         <LengthField
           label={getGapLabel(position)}
