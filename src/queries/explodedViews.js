@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
 
 import {useServices} from '../services';
 import {createQueryOptions} from './createQueryOptions';
@@ -18,13 +19,24 @@ export function useExplodedViewList(elementRef, microversionId) {
     elementId,
     configuration,
   });
-  return useQuery({
+  const isOutdated = data =>
+    kind === 'assembly' &&
+    microversionId !== null &&
+    microversionId !== data?.microversionId;
+  const query = useQuery({
     ...options,
     queryFn: async () => ({...(await options.queryFn()), microversionId}),
-    enabled: ({state}) =>
-      kind === 'assembly' &&
-      microversionId !== null &&
-      microversionId !== state.data?.microversionId,
+    enabled: ({state}) => isOutdated(state.data),
     staleTime: 0,
   });
+
+  // `enabled` does not change for an edit during a request, or after a failed one.
+  const {data, refetch} = query;
+  const needsRefetch = isOutdated(data);
+  useEffect(() => {
+    if (needsRefetch) {
+      refetch({cancelRefetch: false});
+    }
+  }, [data, microversionId, needsRefetch, refetch]);
+  return query;
 }

@@ -2,6 +2,9 @@ import Ajv from 'ajv';
 
 const ajv = new Ajv({strict: false, validateFormats: false});
 
+// The schema lists only `name`, and states that the other fields vary by type.
+const OPEN_SCHEMA_NAME = 'BTAssemblyFeatureDataInfo';
+
 function resolveReference(openApi, schema) {
   const name = schema.$ref?.split('/').at(-1);
   return name ? openApi.components.schemas[name] : schema;
@@ -22,7 +25,8 @@ function listApplicableSchemas(openApi, schema, value) {
 function findObjectViolations(openApi, schema, value, path) {
   const schemas = listApplicableSchemas(openApi, schema, value);
   const properties = Object.assign({}, ...schemas.map(each => each.properties));
-  const {additionalProperties} = schema;
+  const isOpen = schema === openApi.components?.schemas[OPEN_SCHEMA_NAME];
+  const additionalProperties = isOpen ? {} : schema.additionalProperties;
   const missingNames = schemas
     .flatMap(({required = []}) => required)
     .filter(name => !(name in value));

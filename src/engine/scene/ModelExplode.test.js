@@ -5,7 +5,10 @@ import {
 import {delay} from 'es-toolkit';
 import {Vector3} from 'three';
 
+import {createDefinition} from '../../../functions/cad/manifest/__fixtures__/testDefinitions';
 import {createTestPartTree} from '../explode/__fixtures__/testAssemblies';
+import {createTestAssets} from '../kinematics/__fixtures__/testAssets';
+import {getMechanism} from '../kinematics/Mechanism';
 import {createTestModel, roundValues} from '../model/__fixtures__/testModels';
 import {createTestScene, STACKED_CUBES} from './__fixtures__/testScene';
 
@@ -173,4 +176,61 @@ test('plans again when a live update adds a part', async () => {
   expect(batchedModel.getPartBounds(3).min.z).toBeGreaterThan(
     batchedModel.getPartBounds(2).max.z + 0.01,
   );
+});
+
+/** The cubes, of which the upper two tip together about the lowest one's +Y edge. */
+function createHingedAssets() {
+  const definition = createDefinition(
+    STACKED_CUBES.map(({position}, index) => ({id: `part${index}`, position})),
+  );
+  const createEntity = (partId, z) => ({
+    matedOccurrence: [partId],
+    matedCS: {
+      origin: [0, 0.05, z],
+      xAxis: [0, 1, 0],
+      yAxis: [0, 0, 1],
+      zAxis: [1, 0, 0],
+    },
+  });
+  const {rootAssembly} = definition;
+  rootAssembly.occurrences.at(-1).fixed = true;
+  rootAssembly.features = [
+    {
+      id: 'hinge',
+      featureType: 'mate',
+      featureData: {
+        name: 'Hinge',
+        mateType: 'REVOLUTE',
+        matedEntities: [
+          createEntity('part1', -0.05),
+          createEntity('part0', 0.05),
+        ],
+      },
+    },
+    {
+      id: 'group',
+      featureType: 'mateGroup',
+      featureData: {
+        name: 'Top',
+        occurrences: [{occurrence: ['part1']}, {occurrence: ['part2']}],
+      },
+    },
+  ];
+  const {manifest, partTree} = createTestAssets(definition);
+  return {manifest, partTree};
+}
+
+test('By assembly follows the pose of a mechanism', async () => {
+  const {settleModel, getBatchedModel} = await createExplodeScene();
+  const assets = createHingedAssets();
+  const [{mate}] = getMechanism(assets.manifest).edges;
+  await settleModel({explode: 1, explodeStyle: 'assembly'}, assets);
+
+  await settleModel({mateValues: {[mate.key]: [-Math.PI / 2]}});
+
+  const [middle, top] = [1, 2].map(index =>
+    getBatchedModel().getPartBounds(index),
+  );
+  expect(top.min.y - middle.max.y).toBeGreaterThan(0.01);
+  expect(top.min.z).toBeCloseTo(middle.min.z, 5);
 });
