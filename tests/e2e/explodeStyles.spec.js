@@ -4,9 +4,8 @@ import {
   getButton,
   restartApp,
   setOffline,
-  signIn,
-  storeCadLink,
   openElement,
+  startSecondPhone,
   test,
 } from './support/fixtures.js';
 import {captureScreenPixels} from './support/modelView.js';
@@ -188,11 +187,9 @@ test(
   'a second phone shows the saved exploded view',
   MOTION,
   async ({startApp, launchApp}) => {
-    const {page, user, cadAccount} = await startInToolChangeView(startApp);
-    await getButton(page, 'Back').tap();
-    const secondPage = await launchApp();
-    await storeCadLink(secondPage, user, cadAccount);
-    await signIn(secondPage, user);
+    const app = await startInToolChangeView(startApp);
+    await getButton(app.page, 'Back').tap();
+    const secondPage = await startSecondPhone(launchApp, app);
 
     await openArmIn3d(secondPage);
 

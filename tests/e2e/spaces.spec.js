@@ -11,8 +11,7 @@ import {
   openElement,
   restartApp,
   setOffline,
-  signIn,
-  storeCadLink,
+  startSecondPhone,
   test,
 } from './support/fixtures.js';
 import {pinSpace} from './support/pins.js';
@@ -41,13 +40,6 @@ async function expectRoomCorners(page, modelIndex, expectedCorners) {
   await expect
     .poll(() => getRoomCorners(page, modelIndex))
     .toEqual(matchNumbers(expectedCorners, PIN_DIGIT_COUNT));
-}
-
-async function startSecondPhone(launchApp, {user, cadAccount}) {
-  const page = await launchApp();
-  await storeCadLink(page, user, cadAccount);
-  await signIn(page, user);
-  return page;
 }
 
 async function renameSpace(page, title, name) {

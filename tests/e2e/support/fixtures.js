@@ -81,6 +81,14 @@ export async function storeCadLink(page, user, cadAccount, scopes) {
   );
 }
 
+/** Signs the user of `startApp` in on another phone, and returns its page. */
+export async function startSecondPhone(launchApp, {user, cadAccount}) {
+  const page = await launchApp();
+  await storeCadLink(page, user, cadAccount);
+  await signIn(page, user);
+  return page;
+}
+
 export const test = baseTest.extend({
   /** `launchApp()` opens a new phone on Sign-in. An uncaught error fails the test. */
   async launchApp({browser}, provideFixture) {
