@@ -1,8 +1,18 @@
+import {getSideSum} from './BoxTree';
 import {findClearDistance, translateShape} from './findClearDistance';
 
 const MAX_SIDEWAYS_COSINE = 0.5;
 // A sidestep must be this much shorter than the straight path that it replaces.
 const SIDESTEP_PENALTY = 1.5;
+const MIN_GROUP_SIZE_RATIO = 3;
+
+/** Whether a Mount is a subassembly, or a part that carries far more than its own size. */
+function isGroup({component, bounds, shape}) {
+  return (
+    component.explodedShape !== null ||
+    getSideSum(shape.bounds) > MIN_GROUP_SIZE_RATIO * getSideSum(bounds)
+  );
+}
 
 /** The directions across that of `guest` in which it lies to one side of its host. */
 function listSideDirections({component: {box}, host, direction}) {
@@ -16,8 +26,8 @@ function listSideDirections({component: {box}, host, direction}) {
 /**
  * A generator that returns the offset from its host at which the Mount `guest` is
  * clear of `placedShape`. It is along the guest's direction, unless a neighbour
- * would push a subassembly far out, as one leg of a robot would the other. It then
- * clears only the host that way, and steps aside. A part never leaves its axis.
+ * would push a group far out, as one leg of a robot would the other. It then
+ * clears only the host that way, and steps aside. A single part stays on its axis.
  */
 export function* findGuestOffset(guest, placedShape, gapMeters) {
   const {component, host, shape, direction} = guest;
@@ -25,7 +35,8 @@ export function* findGuestOffset(guest, placedShape, gapMeters) {
   const distance = yield* findClearDistance(shape, placedShape, motion);
   let offset = direction.clone().multiplyScalar(distance);
   if (
-    !component.explodedShape ||
+    component.axis ||
+    !isGroup(guest) ||
     distance < gapMeters + component.lengthMeters
   ) {
     return offset;

@@ -179,7 +179,7 @@ test('plans again when a live update adds a part', async () => {
 });
 
 /** The cubes, of which the upper two tip together about the lowest one's +Y edge. */
-function createHingedAssets() {
+async function createHingedAssets() {
   const definition = createDefinition(
     STACKED_CUBES.map(({position}, index) => ({id: `part${index}`, position})),
   );
@@ -217,12 +217,16 @@ function createHingedAssets() {
     },
   ];
   const {manifest, partTree} = createTestAssets(definition);
-  return {manifest, partTree};
+  return {
+    manifest,
+    partTree,
+    batchedModel: await createTestModel(STACKED_CUBES),
+  };
 }
 
 test('By assembly follows the pose of a mechanism', async () => {
   const {settleModel, getBatchedModel} = await createExplodeScene();
-  const assets = createHingedAssets();
+  const assets = await createHingedAssets();
   const [{mate}] = getMechanism(assets.manifest).edges;
   await settleModel({explode: 1, explodeStyle: 'assembly'}, assets);
 
