@@ -50,7 +50,7 @@ const vec4 DASH_COLOR = vec4(0.09, 0.12, 0.2, 1.0) * 0.9;
 const vec4 GAP_COLOR = vec4(0.55);
 
 void main() {
-  float coverage = clamp((1.0 - abs(stripPoint.y)) / max(fwidth(stripPoint.y), 1e-6), 0.0, 1.0);
+  float coverage = clamp(0.5 + (1.0 - abs(stripPoint.y)) / max(fwidth(stripPoint.y), 1e-6), 0.0, 1.0);
   vec4 color = fract(stripPoint.x) < 0.6 ? DASH_COLOR : GAP_COLOR;
   fragmentColor = color * coverage * step(0.0, stripPoint.z) * stripPoint.w;
 }
