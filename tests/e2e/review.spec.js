@@ -35,16 +35,14 @@ function readAppearance(page) {
   });
 }
 
-/** Leaves the finger down. */
-function startDrag(page, startPoint, deltaX) {
-  return Promise.all([
-    sendTouch(page, 'touchStart', [startPoint]),
-    moveFingers(
-      page,
-      [startPoint],
-      [{...startPoint, x: startPoint.x + deltaX}],
-    ),
+/** Leaves the finger down. The first move is large, or a busy machine sees a long press. */
+async function startDrag(page, startPoint, deltaX) {
+  const getPoints = offsetX => [{...startPoint, x: startPoint.x + offsetX}];
+  await Promise.all([
+    sendTouch(page, 'touchStart', getPoints(0)),
+    sendTouch(page, 'touchMove', getPoints(20)),
   ]);
+  await moveFingers(page, getPoints(20), getPoints(20 + deltaX));
 }
 
 async function expectSamePosition(host, guest, restPosition) {
