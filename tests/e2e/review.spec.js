@@ -126,6 +126,7 @@ test('the guest sees the host’s movements @review', async ({startApp}) => {
     );
 
     await expectSamePosition(host, guest, position);
+    await expect(getButton(host.page, 'Put back')).toBeHidden();
     await sendTouch(host.page, 'touchEnd');
   });
 
@@ -159,6 +160,12 @@ test('the guest sees the host’s movements @review', async ({startApp}) => {
       ).toBeLessThan(0.1);
     }
   });
+});
+
+test('the guest sees the host’s slider and view @review', async ({
+  startApp,
+}) => {
+  const {host, guest} = await startHostAndGuest(startApp);
 
   await test.step('a slider, before the finger lifts', async () => {
     const restDiagonal = await measureExplodedDiagonal(guest.page);

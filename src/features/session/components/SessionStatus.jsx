@@ -4,10 +4,14 @@ import {useDispatch, useSelector} from 'react-redux';
 import {AppText, Button, FloatingPanel, Icon} from '../../../components';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../theme';
 import {useIsPaused} from '../hooks/useIsPaused';
-import {selectIsShowingSession} from '../state/layoutSelectors';
+import {
+  selectAwaitedModelLabel,
+  selectIsShowingSession,
+} from '../state/layoutSelectors';
 import {
   followedUserChanged,
   selectFollowedUserId,
+  selectIsSecondHostPhone,
   selectParticipants,
 } from '../state/sessionSlice';
 import {LookAtThisButton} from './LookAtThisButton';
@@ -23,8 +27,14 @@ export function SessionStatus({hasView}) {
   const followedUserId = useSelector(selectFollowedUserId);
   const participants = useSelector(selectParticipants);
   const followed = participants.find(({userId}) => userId === followedUserId);
+  const isSecondHostPhone = useSelector(selectIsSecondHostPhone);
+  const awaitedLabel = useSelector(selectAwaitedModelLabel);
   const canInvite =
-    hasView && isShowingSession && !isPaused && participants.length > 1;
+    hasView &&
+    isShowingSession &&
+    !isPaused &&
+    !isSecondHostPhone &&
+    participants.length > 1;
 
   return (
     <>
@@ -36,6 +46,13 @@ export function SessionStatus({hasView}) {
         />
       )}
       {canInvite && !followed && <LookAtThisButton />}
+      {hasView && awaitedLabel && (
+        <StatusPill
+          icon="account-clock-outline"
+          color="secondaryLabel"
+          text={`The host is placing ${awaitedLabel}`}
+        />
+      )}
       {followed && (
         <StatusPill
           icon="eye-outline"

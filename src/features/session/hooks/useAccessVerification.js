@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {useToast} from '../../../components';
+import {getErrorMessage} from '../../../errors';
 import {selectModels} from '../../models';
 import {NO_ACCESS_MESSAGE} from '../components/AccessBanner';
 import {shouldRetryCall} from '../shouldRetryCall';
@@ -12,7 +13,6 @@ import {
   selectSessionRecord,
 } from '../state/sessionSlice';
 import {verifyAccess} from '../state/sessionThunks';
-import {useSessionErrorHandler} from './useSessionErrorHandler';
 
 /** The documents without a verdict, and those that CAD has refused since theirs. */
 function selectUnverifiedDocumentIds(state) {
@@ -45,7 +45,16 @@ export function useAccessVerification() {
         showToast({tone: 'warning', message: NO_ACCESS_MESSAGE});
       }
     },
-    onError: useSessionErrorHandler(),
+    onError(error, ids) {
+      // useSessionLifecycle reports that the session has ended.
+      if (error.code !== 'session/not-found') {
+        showToast({
+          tone: 'error',
+          message: `A shared model can’t be shown. ${getErrorMessage(error)}`,
+          action: {title: 'Retry', onPress: () => verifyDocuments(ids)},
+        });
+      }
+    },
   });
 
   useEffect(() => {

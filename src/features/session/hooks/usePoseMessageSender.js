@@ -10,6 +10,7 @@ import {readPoseSample} from '../poseMessages/readPoseSample';
 import {
   selectFollowedUserId,
   selectInvitationId,
+  selectIsSecondHostPhone,
   stallChanged,
 } from '../state/sessionSlice';
 import {useSessionErrorHandler} from './useSessionErrorHandler';
@@ -23,7 +24,10 @@ export function usePoseMessageSender(scene) {
   const channels = useSelector(selectChannels);
   const followedUserId = useSelector(selectFollowedUserId);
   const invitationId = useSelector(selectInvitationId);
-  const canSend = isForeground && isOnline && channels.length > 0;
+  // A host's two phones have one document, which the hosting one writes.
+  const isSecondHostPhone = useSelector(selectIsSecondHostPhone);
+  const canSend =
+    isForeground && isOnline && channels.length > 0 && !isSecondHostPhone;
   const handleError = useSessionErrorHandler();
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import {
   isSamePlacement,
   transformPlacement,
 } from '../../../engine/pins';
+import {listSupportedEntries} from '../../../engine/placement';
 import {
   getSupportPlane,
   measureGapMeters,
@@ -16,11 +17,9 @@ const listPlaced = entries => entries.filter(({placement}) => placement.offset);
 
 /** The model that a guest's tap puts on their surface. */
 function findBaseEntry(placedEntries) {
+  const entries = listSupportedEntries(placedEntries);
   return (
-    placedEntries.find(
-      ({placement}) =>
-        !placement.parentModelId && placement.surfaceNormal.y > 0,
-    ) ?? placedEntries[0]
+    entries.find(({placement}) => placement.surfaceNormal.y > 0) ?? entries[0]
   );
 }
 

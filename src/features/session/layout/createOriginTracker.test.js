@@ -129,3 +129,44 @@ test('keeps one model still when the host places the other again', () => {
 
   expect(guest.getOrigin()).toBe(ORIGIN);
 });
+
+test('follows a raise', () => {
+  const guest = createGuest({gear: ON_DESK});
+  const raised = {
+    ...ON_DESK,
+    offset: {x: 0, y: 0.5, z: 0},
+    elevationMeters: 0.5,
+  };
+
+  guest.receiveLayout({gear: raised}, 0);
+
+  expectVectorCloseTo(guest.getWorldPlacement().offset, [2, 1.2, 1]);
+});
+
+test('rests a model that the host hangs from a ceiling on the guest’s desk', () => {
+  const guest = createGuest({gear: ON_DESK});
+  const hung = {
+    ...ON_DESK,
+    offset: {x: 1, y: 2, z: 0},
+    upAxis: '-z',
+    surfaceNormal: {x: 0, y: -1, z: 0},
+    pivotPoint: {x: 0, y: 0, z: 0.4},
+  };
+
+  guest.receiveLayout({gear: hung}, 1);
+
+  expectVectorCloseTo(guest.getWorldPlacement().offset, [2, 1.1, 1]);
+});
+
+test('keeps a mounted model on a parent that the host places again', () => {
+  const mountOn = ({offset, ...placement}) => ({
+    ...placement,
+    offset: {...offset, y: offset.y + 0.4},
+    parentModelId: 'gear',
+  });
+  const guest = createGuest({lamp: mountOn(ON_DESK), gear: ON_DESK});
+
+  guest.receiveLayout({lamp: mountOn(ON_FLOOR), gear: ON_FLOOR}, 1);
+
+  expectVectorCloseTo(guest.getWorldPlacement().offset, [2, 1.1, 1]);
+});

@@ -183,3 +183,9 @@ test('a model below the guest’s floor raises the layout', async () => {
 
   expect(selectOrigin(store.getState()).position[1]).toBeCloseTo(0.74, 4);
 });
+
+test('names a model that the host has yet to place', async () => {
+  await renderGuest();
+
+  expect(screen.getByText('The host is placing Gear drive')).toBeOnTheScreen();
+});

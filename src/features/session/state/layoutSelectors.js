@@ -1,4 +1,5 @@
 import {
+  getModelLabel,
   selectCanEditLayout,
   selectCurrentSpaceId,
   selectModels,
@@ -30,4 +31,12 @@ export function selectIsShowingSession(state) {
   return role === 'guest'
     ? !selectCanEditLayout(state)
     : selectModels(state).length > 0;
+}
+
+/** For a guest, the name of a model that the host has yet to place; else null. */
+export function selectAwaitedModelLabel(state) {
+  const model = selectModels(state).find(({placement}) => !placement.offset);
+  return model && !selectCanEditLayout(state)
+    ? getModelLabel(model.elementRef)
+    : null;
 }
