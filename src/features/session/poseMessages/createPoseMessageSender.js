@@ -2,7 +2,8 @@ import {createCoalescingSender} from '../createCoalescingSender';
 import {hasPoseMessageChanged, isDeliberateChange} from './poseChanges';
 
 const TOUCH_INTERVAL_MS = Math.ceil(1000 / 15);
-const DEFAULT_INTERVAL_MS = 1000 / 5;
+// Just under 5 a second, so below a third of the rate under a finger.
+const DEFAULT_INTERVAL_MS = 210;
 // A movement ends inside the tolerance for tremor, so one more message corrects it.
 const SETTLE_DELAY_MS = 500;
 const HEARTBEAT_INTERVAL_MS = 10_000;
