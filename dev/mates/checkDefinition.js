@@ -8,7 +8,9 @@ import {
   resolvePose,
 } from '../../src/engine/kinematics/index.js';
 import {MateVerifier} from './MateVerifier.js';
+import {readPartMatrices} from './replayMove.js';
 
+const REST_STATE = {mateValues: {}, fixedPartId: null};
 const MIN_DRAG_COUNT = 200;
 const MIN_DRAGS_PER_BODY = 4;
 const FRAMES_PER_DRAG = 4;
@@ -92,28 +94,15 @@ export function checkDefinition(
   {mateValuesBody = null, solvedDefinition = definition} = {},
 ) {
   const assets = createTestAssets(solvedDefinition);
-  const {partTree, batchedModel} = assets;
-  const resolveValues = mateValues =>
-    resolvePose(assets, {mateValues, fixedPartId: null});
+  const {partTree} = assets;
   const ownerIds = mateValuesBody ? parseMateOwners(mateValuesBody) : [];
-  let pose = resolveValues({}).lockMates(createLockTest(ownerIds));
+  let pose = resolvePose(assets, REST_STATE).lockMates(
+    createLockTest(ownerIds),
+  );
   const {mechanism} = pose;
   const verifier = new MateVerifier(definition, mateValuesBody?.mateValues);
 
-  // As on another phone, the transforms come from the stored values.
-  function readPartMatrices(shownPose) {
-    batchedModel.partPoses.setMechanismPose(
-      resolveValues(shownPose.getMateValues()),
-    );
-    return new Map(
-      Array.from({length: partTree.partCount}, (_, partIndex) => [
-        partTree.getPartId(partIndex),
-        batchedModel.partPoses.getPosedMatrix(partIndex),
-      ]),
-    );
-  }
-
-  let partMatrices = readPartMatrices(pose);
+  let partMatrices = readPartMatrices(assets, REST_STATE);
   verifier.verifyRest(partMatrices);
   const random = createRandom();
   const movableBodies = mechanism.bodyPartIndices.filter(
@@ -146,7 +135,10 @@ export function checkDefinition(
         viewDirection,
       });
       for (const step of listSteps(pose, nextPose)) {
-        partMatrices = readPartMatrices(step);
+        partMatrices = readPartMatrices(assets, {
+          ...REST_STATE,
+          mateValues: step.getMateValues(),
+        });
         verifier.verifyPose(partMatrices);
       }
       pose = nextPose;

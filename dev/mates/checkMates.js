@@ -10,10 +10,10 @@ import {runInWorkDirectory} from '../../bench/runInWorkDirectory.js';
 const readJson = filePath => JSON.parse(readFileSync(filePath, 'utf8'));
 
 /** The app's source needs a bundler to run on Node. */
-function importCheck() {
+function importChecks() {
   return runInWorkDirectory(async directory => {
-    const outfile = path.join(directory, 'checkDefinition.mjs');
-    const entryUrl = new URL('checkDefinition.js', import.meta.url);
+    const outfile = path.join(directory, 'checks.mjs');
+    const entryUrl = new URL('index.js', import.meta.url);
     await build({
       entryPoints: [fileURLToPath(entryUrl)],
       outfile,
@@ -25,25 +25,42 @@ function importCheck() {
   });
 }
 
-function readMateValues(definitionPath) {
+/** Reads "arm-`suffix`.json" beside "arm-definition.json", or returns null. */
+function readSibling(definitionPath, suffix) {
   const stem = definitionPath.replace(/(-definition)?\.json$/, '');
-  const filePath = `${stem}-matevalues.json`;
+  const filePath = `${stem}-${suffix}.json`;
   return existsSync(filePath) ? readJson(filePath) : null;
 }
 
-function formatResult(result) {
+function formatError({errorMillimeters, errorDegrees}) {
+  return `${errorMillimeters.toFixed(4)} mm and ${errorDegrees.toFixed(4)}°`;
+}
+
+/** Returns the `facts` and the `violations` of one file, as texts. */
+function checkFile(filePath, {checkDefinition, replayMove}) {
+  const definition = readJson(filePath);
+  const result = checkDefinition(definition, {
+    mateValuesBody: readSibling(filePath, 'matevalues'),
+  });
   const {violations} = result;
-  return [
-    `${result.freedomCount} degrees of freedom`,
+  const facts = [
+    `${result.freedomCount} degree${result.freedomCount === 1 ? '' : 's'} of freedom`,
     `${result.mateCount} mates`,
     `${result.heldCount} held rigid`,
     `${result.comparedValueCount} rest values compared`,
     `${result.movingDragCount} of ${result.dragCount} drags moved`,
-    `largest error ${result.errorMillimeters.toFixed(4)} mm and ${result.errorDegrees.toFixed(4)}°`,
-    violations.length === 0
-      ? 'ok'
-      : `FAILED with ${violations.length} violations, first: ${violations[0]}`,
-  ].join(', ');
+    `largest error ${formatError(result)}`,
+  ];
+  const movedFiles = ['moved-definition', 'moved-matevalues'].map(suffix =>
+    readSibling(filePath, suffix),
+  );
+  if (movedFiles.every(Boolean)) {
+    const move = replayMove(definition, ...movedFiles);
+    (move.isAccepted ? facts : violations).push(
+      `${move.jointName} at ${move.value.toFixed(3)} differs from Onshape's move by ${formatError(move)}`,
+    );
+  }
+  return {facts, violations};
 }
 
 const {positionals: filePaths} = parseArgs({allowPositionals: true});
@@ -51,17 +68,19 @@ if (filePaths.length === 0) {
   console.error('Usage: npm run check:mates -- FILE...');
   process.exit(2);
 }
-const {checkDefinition} = await importCheck();
+const checks = await importChecks();
 for (const argument of filePaths) {
   // npm runs a script in the project's root.
   const filePath = path.resolve(process.env.INIT_CWD ?? '.', argument);
   const fileName = path.basename(filePath);
   try {
-    const result = checkDefinition(readJson(filePath), {
-      mateValuesBody: readMateValues(filePath),
-    });
-    console.log(`${fileName}: ${formatResult(result)}`);
-    process.exitCode ||= result.violations.length > 0 ? 1 : 0;
+    const {facts, violations} = checkFile(filePath, checks);
+    const verdict =
+      violations.length === 0
+        ? 'ok'
+        : `FAILED with ${violations.length} violations, first: ${violations[0]}`;
+    console.log(`${fileName}: ${[...facts, verdict].join(', ')}`);
+    process.exitCode ||= violations.length > 0 ? 1 : 0;
   } catch (error) {
     console.log(`${fileName}: FAILED, ${error.message.replace(/\s+/g, ' ')}`);
     process.exitCode = 1;

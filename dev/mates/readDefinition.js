@@ -51,7 +51,12 @@ export function readDefinition({rootAssembly, subAssemblies}) {
         result.mates.push({...data, id: getId([id]), ownerPath, ends});
       }
     } else if (featureType === 'mateGroup') {
-      const ids = (data.occurrences ?? []).map(item => getId(item.occurrence));
+      const prefixes = (data.occurrences ?? []).map(
+        item => `${getId(item.occurrence)}.`,
+      );
+      const ids = [...restMatrices.keys()].filter(memberId =>
+        prefixes.some(prefix => `${memberId}.`.startsWith(prefix)),
+      );
       result.groups.push({name: data.name, ids});
     } else if (featureType === 'mateRelation') {
       const mateIds = (data.mates ?? []).map(({occurrence, featureId}) =>

@@ -9,8 +9,6 @@ const STALLED_ERROR_RATIO = 0.9;
 // CAD's own solver leaves parallel axes about 1e-5 rad apart. This damping ignores
 // the false constraints that result.
 const MIN_DAMPING = 1e-6;
-const RANK_DAMPING = 1e-9;
-const RANK_TOLERANCE = 2e-3;
 
 /**
  * Constraints that share variables, and so are solved together. Distances between
@@ -108,14 +106,5 @@ export class Cluster {
       );
     });
     return perturbedValues;
-  }
-
-  /** The earliest variables that determine the others around the pose `values`. */
-  listInputs(values) {
-    const problem = new LeastSquares([...this.variableIndices].reverse());
-    this.addEquations(problem, this.evaluateConstraints(values).results, {
-      damping: RANK_DAMPING,
-    });
-    return problem.listDependentVariables(RANK_TOLERANCE);
   }
 }

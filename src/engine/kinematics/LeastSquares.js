@@ -47,21 +47,15 @@ export class LeastSquares {
     this.rows[index][index] += damping;
   }
 
-  decompose(pinnedIndices = []) {
-    const matrix = new Matrix(this.rows);
-    for (const index of pinnedIndices) {
-      matrix.set(index, index, this.rows[index][index] * PIN_STIFFNESS);
-    }
-    return new CholeskyDecomposition(matrix);
-  }
-
   solveStep(startValues, pins) {
+    const matrix = new Matrix(this.rows);
     const rightSide = Matrix.columnVector(this.rightSide);
     pins.forEach((value, index) => {
       const stiffness = this.rows[index][index] * PIN_STIFFNESS;
+      matrix.set(index, index, stiffness);
       rightSide.set(index, 0, stiffness * (value - startValues[index]));
     });
-    const changes = this.decompose([...pins.keys()]).solve(rightSide);
+    const changes = new CholeskyDecomposition(matrix).solve(rightSide);
     return startValues.map(
       (value, index) => pins.get(index) ?? value + changes.get(index, 0),
     );
@@ -97,11 +91,5 @@ export class LeastSquares {
       const index = excesses.indexOf(largestExcess);
       pins.set(index, clampValue(endValues[index], index));
     }
-  }
-
-  /** The variables whose column is, within `tolerance`, a combination of earlier ones. */
-  listDependentVariables(tolerance) {
-    const pivots = this.decompose().lowerTriangularMatrix.diag();
-    return this.variableIndices.filter((_, index) => pivots[index] < tolerance);
   }
 }

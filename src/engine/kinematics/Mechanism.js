@@ -4,7 +4,8 @@ import {groupBy, minBy} from 'es-toolkit/array';
 import {attachLooseParts} from './attachLooseParts';
 import {createLinkage} from './createLinkage';
 import {createMates} from './createMates';
-import {findMobility, findProbeValues} from './findMobility';
+import {findInputs} from './findInputs';
+import {findMobility} from './findMobility';
 import {listCouplings} from './variables';
 
 /**
@@ -87,11 +88,10 @@ class Mechanism {
     this.heldMateNames = analysis.heldMateNames;
   }
 
-  /** The variables that determine the others of `cluster`, away from any dead centre. */
+  /** `findInputs`, computed once for each cluster. */
   listInputs(cluster) {
     if (!this.inputsByCluster.has(cluster)) {
-      const values = findProbeValues(cluster, 1) ?? this.variables.map(() => 0);
-      this.inputsByCluster.set(cluster, cluster.listInputs(values));
+      this.inputsByCluster.set(cluster, findInputs(cluster));
     }
     return this.inputsByCluster.get(cluster);
   }

@@ -25,7 +25,8 @@ function rankBodies(bodySets, start, end) {
 /**
  * Parts of a subassembly that no chain of mates connects to anything outside it would
  * be left behind when it moves. Merges the largest body of each such piece, in
- * `bodySets`, with the subassembly's largest connected body.
+ * `bodySets`, with the subassembly's largest connected body. A subassembly's own frame
+ * joins its largest body, unless a mate inside positions it.
  */
 export function attachLooseParts(bodySets, mates, nodeParentIndices) {
   const nodeCount = nodeParentIndices.length;
@@ -38,25 +39,40 @@ export function attachLooseParts(bodySets, mates, nodeParentIndices) {
     lastNodesByPiece[pieceSets.findRoot(index)] = index;
   }
 
-  function attachWithin(start, end) {
+  function mergeBodies(first, second) {
+    const lastNode = Math.max(
+      lastNodesByPiece[pieceSets.findRoot(first)],
+      lastNodesByPiece[pieceSets.findRoot(second)],
+    );
+    bodySets.mergeSets(first, second);
+    pieceSets.mergeSets(first, second);
+    lastNodesByPiece[pieceSets.findRoot(first)] = lastNode;
+  }
+
+  function attachFrame(start, end) {
+    const isInside = index => index > start && index < end;
+    const bodies = rankBodies(bodySets, start + 1, end);
+    const isMatedInside =
+      bodies.includes(bodySets.findRoot(start)) ||
+      mates.some(
+        ({occurrenceIndices}) =>
+          occurrenceIndices.includes(start) && occurrenceIndices.some(isInside),
+      );
+    if (!isMatedInside) {
+      mergeBodies(start, bodies[0]);
+    }
+  }
+
+  function attachPieces(start, end) {
     function isConnected(body) {
       const piece = pieceSets.findRoot(body);
       return piece < start || lastNodesByPiece[piece] >= end;
     }
     const bodies = rankBodies(bodySets, start, end);
     const carrier = bodies.find(isConnected);
-    if (carrier === undefined) {
-      return;
-    }
-    for (const body of bodies) {
+    for (const body of carrier === undefined ? [] : bodies) {
       if (!isConnected(body)) {
-        const lastNode = Math.max(
-          lastNodesByPiece[pieceSets.findRoot(carrier)],
-          lastNodesByPiece[pieceSets.findRoot(body)],
-        );
-        bodySets.mergeSets(carrier, body);
-        pieceSets.mergeSets(carrier, body);
-        lastNodesByPiece[pieceSets.findRoot(carrier)] = lastNode;
+        mergeBodies(carrier, body);
       }
     }
   }
@@ -64,7 +80,8 @@ export function attachLooseParts(bodySets, mates, nodeParentIndices) {
   const subtreeEnds = findSubtreeEnds(nodeParentIndices);
   for (let index = nodeCount - 1; index > 0; index--) {
     if (subtreeEnds[index] > index + 1) {
-      attachWithin(index, subtreeEnds[index]);
+      attachFrame(index, subtreeEnds[index]);
+      attachPieces(index, subtreeEnds[index]);
     }
   }
 }

@@ -125,6 +125,18 @@ describe('a closed loop', () => {
     );
   });
 
+  test('counts a freedom in which its first coordinate hardly changes', () => {
+    const definition = createMechanism(listParts('Foot', 'Pin', 'Pad'), [
+      createMate('Sole', 'PLANAR', ['Pad', 'Foot'], {origin: [0.05, 0.001, 0]}),
+      createPivot('Upper', ['Pin', 'Pad']),
+      createPivot('Lower', ['Pin', 'Foot']),
+    ]);
+
+    const {mechanism} = loadTestPose(definition).pose;
+
+    expect(mechanism.listInputs(mechanism.clusters[0])).toHaveLength(2);
+  });
+
   test('is held rigid above 150 variables', () => {
     const ids = Array.from({length: 151}, (_, index) => `Link ${index}`);
     const mates = ids.map((id, index) =>

@@ -1,4 +1,5 @@
 import {
+  createGroup,
   createHingeAssembly,
   createMate,
   createMechanism,
@@ -48,6 +49,29 @@ test('an unmated part travels with its subassembly', () => {
   expect(
     rest.moveJoint('Turret', QUARTER_TURN).getPointMm('Left.Cap', TIP),
   ).toEqual([0, 100, 0]);
+});
+
+test.each([
+  ['a group', createGroup('Boom', ['Module', 'Tube'])],
+  ['a mate to its origin', fastenParts('Module', 'Tube')],
+])('%s joins the parts of a subassembly to a chain', (_title, feature) => {
+  const rest = loadOnBase(
+    [{id: 'Module', children: [{id: 'Seal'}]}, {id: 'Tube'}],
+    [createPivot('Shoulder', ['Module.Seal', 'Base']), feature],
+  );
+
+  expect(
+    rest.moveJoint('Shoulder', QUARTER_TURN).getPointMm('Tube', TIP),
+  ).toEqual([0, 100, 0]);
+});
+
+test('a group holds the joints of a member subassembly', () => {
+  const rest = loadOnBase(
+    [HINGES[0]],
+    [createGroup('Group', ['Left', 'Base'])],
+  );
+
+  expect(rest.jointMateIds).toEqual([]);
 });
 
 test('a mate to a sketch connects the parts on both sides of it', () => {

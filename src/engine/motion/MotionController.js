@@ -98,9 +98,18 @@ export class MotionController {
     } else if (this.driver) {
       this.updateDraft(this.driver.getNextPose);
     }
-    // Play continues through frames in which a loop blocks the joint.
     if (this.getPlayingJointId()) {
+      this.commitDepartureFromRest();
+      // Play continues through frames in which a loop blocks the joint.
       this.scene.requestFrame();
+    }
+  }
+
+  /** Without a stored pose, Reset would change nothing, and so could not end Play. */
+  commitDepartureFromRest() {
+    if (this.draft && isEqual(this.baseMateValues, {})) {
+      this.baseMateValues = this.draft.mateValues;
+      this.delegate.onCommit(this.draft);
     }
   }
 

@@ -87,7 +87,7 @@ function createMate({id, featureData}) {
 
 function createGroup({featureData: {name, occurrences}}) {
   const paths = occurrences.map(member => member.occurrence);
-  return {name, paths, isHeld: false, motion: null};
+  return {name, paths, isGroup: true, isHeld: false, motion: null};
 }
 
 function createRelation({featureData}) {

@@ -16,8 +16,17 @@ function createConnectorMatrix({xAxis, yAxis, zAxis, origin}) {
   return new Matrix4().fromArray(columns.flat());
 }
 
-function createLinks({paths, motion}, ownerId, {isActive, getMatrix}) {
-  const ids = paths.map(path => joinIds(ownerId, path)).filter(isActive);
+function createLinks(
+  {paths, isGroup, motion},
+  ownerId,
+  {childIdsById, getMatrix},
+) {
+  const listSubtree = id => [id, ...childIdsById.get(id).flatMap(listSubtree)];
+  // A group holds everything inside a subassembly that is its member.
+  const ids = paths
+    .map(path => joinIds(ownerId, path))
+    .filter(id => childIdsById.has(id))
+    .flatMap(id => (isGroup ? listSubtree(id) : id));
   if (!motion || ids.length < 2) {
     return ids.slice(1).map(id => ({ids: [ids[0], id], mate: null}));
   }
@@ -32,15 +41,15 @@ function createLinks({paths, motion}, ownerId, {isActive, getMatrix}) {
 /** Returns the `{links, relations, heldNames}` of every assembly occurrence. */
 function expandFeatures({rootAssembly, occurrencesById, findAssembly}) {
   const getFeatures = memoize(parseFeatures);
-  const activeIds = new Set([ROOT_OCCURRENCE_ID]);
+  // It has an entry for each unsuppressed occurrence.
+  const childIdsById = new Map([[ROOT_OCCURRENCE_ID, []]]);
   const relations = [];
-  const isActive = id => activeIds.has(id);
 
   function getMatrix(id) {
     if (id === ROOT_OCCURRENCE_ID) {
       return new Matrix4();
     }
-    return isActive(id)
+    return childIdsById.has(id)
       ? new Matrix4(...occurrencesById.get(id).transform)
       : null;
   }
@@ -50,7 +59,8 @@ function expandFeatures({rootAssembly, occurrencesById, findAssembly}) {
     if (instance.suppressed || !occurrencesById.has(id)) {
       return [];
     }
-    activeIds.add(id);
+    childIdsById.set(id, []);
+    childIdsById.get(ownerId).push(id);
     const assembly = instance.type === 'Assembly' && findAssembly(instance);
     const links = assembly ? expandAssembly(assembly, id) : [];
     return ownerId === ROOT_OCCURRENCE_ID && occurrencesById.get(id).fixed
@@ -64,7 +74,7 @@ function expandFeatures({rootAssembly, occurrencesById, findAssembly}) {
     );
     const features = getFeatures(assembly);
     const ownLinks = features.mates.flatMap(mate =>
-      createLinks(mate, ownerId, {isActive, getMatrix}),
+      createLinks(mate, ownerId, {childIdsById, getMatrix}),
     );
     for (const {name, type, ratio, mates} of features.relations) {
       const mateIds = mates.map(({occurrence, featureId}) =>

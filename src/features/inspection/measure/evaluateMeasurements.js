@@ -46,18 +46,26 @@ export const evaluateMeasurement = weakMapMemoize(
   },
 );
 
+/** The MechanismPose of an open model, or null at rest and before it loads. */
+export function getDisplayedPose(state, modelRegistry, modelId) {
+  const model = selectDisplayedModel(state, modelId);
+  const assets = modelRegistry.getAssets(modelId);
+  return model && assets && resolveMovedPose(assets, model.viewState);
+}
+
 const createMemoizedList = weakMapMemoize((...items) => items);
 
 function evaluateOnOpenModels(measurements, state, modelRegistry) {
   return createMemoizedList(
     ...measurements
       .filter(({modelId}) => selectModel(state, modelId))
-      .map(measurement => {
-        const {viewState} = selectDisplayedModel(state, measurement.modelId);
-        const assets = modelRegistry.getAssets(measurement.modelId);
-        const pose = assets && resolveMovedPose(assets, viewState);
-        return evaluateMeasurement(measurement, assets, pose);
-      }),
+      .map(measurement =>
+        evaluateMeasurement(
+          measurement,
+          modelRegistry.getAssets(measurement.modelId),
+          getDisplayedPose(state, modelRegistry, measurement.modelId),
+        ),
+      ),
   );
 }
 

@@ -4,6 +4,7 @@ import {selectSharedLayout} from '../../models';
 import {selectFocusedId} from '../annotationsSlice';
 import {
   evaluateMeasurement,
+  getDisplayedPose,
   selectDrawnMeasurements,
 } from './evaluateMeasurements';
 
@@ -20,9 +21,9 @@ export const selectShareableMeasurements = createSelector(
 );
 
 // The schema cannot check that a shape from another phone has the fields of its kind.
-const evaluateUntrusted = weakMapMemoize((measurement, assets) => {
+const evaluateUntrusted = weakMapMemoize((measurement, assets, pose) => {
   try {
-    return evaluateMeasurement(measurement, assets);
+    return evaluateMeasurement(measurement, assets, pose);
   } catch {
     return {status: 'outdated'};
   }
@@ -46,6 +47,7 @@ export function evaluateRemoteMeasurements(state, modelRegistry) {
       evaluateUntrusted(
         measurement,
         modelRegistry.getAssets(measurement.modelId),
+        getDisplayedPose(state, modelRegistry, measurement.modelId),
       ),
     ),
   );

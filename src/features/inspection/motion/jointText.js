@@ -1,5 +1,5 @@
 import {MathUtils} from 'three';
-import {formatCount, formatLength} from '../../preferences';
+import {formatCount, formatSize} from '../../preferences';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -25,11 +25,11 @@ export function getJointName({mate}) {
   return mate.name || 'Unnamed mate';
 }
 
-/** "135°" or "240.0 mm". Beyond one turn, an unlimited joint shows the remainder. */
+/** "135°" or "240 mm". Beyond one turn, an unlimited joint shows the remainder. */
 export function formatJointValue({axis}, value, units) {
   if (!axis.isRotation) {
-    // Rounding first avoids "-0.0 mm".
-    return formatLength(Math.round(value * 1e4) / 1e4 + 0, units);
+    const meters = Math.round(value * 1e4) / 1e4;
+    return `${meters < 0 ? '-' : ''}${formatSize([Math.abs(meters)], units)}`;
   }
   const degrees = Math.round(MathUtils.radToDeg(value));
   const isWrapped = axis.max === Infinity && Math.abs(degrees) > 360;

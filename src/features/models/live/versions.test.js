@@ -79,3 +79,40 @@ test('a cached version costs one call however long it stays open', async () => {
   await advanceSeconds(600);
   expect(getOperations()).toEqual(['getDocument']);
 });
+
+describe('a version that was cached with a version 1 manifest', () => {
+  const VERSION_BYTE_OFFSET = 4;
+
+  beforeEach(async () => {
+    const {operations} = app.cad;
+    const {getModelManifest} = operations;
+    operations.getModelManifest = request => {
+      const response = getModelManifest(request);
+      const bytes = Buffer.from(response.manifest, 'base64');
+      bytes.writeUInt32LE(1, VERSION_BYTE_OFFSET);
+      return {...response, manifest: bytes.toString('base64')};
+    };
+    await app.openSpace(VERSION);
+    operations.getModelManifest = getModelManifest;
+    // The mates change the content key, but no studio.
+    app.cad.applyEdit({base: {hasMates: true}});
+    app.online.setValue(false);
+    await app.openSpace(VERSION);
+    await advanceSeconds(30);
+  });
+
+  test('opens offline without mates', () => {
+    expect(app.getModel().state).toBe('ready');
+    expect(app.getAssets().manifest.areMatesKnown).toBe(false);
+  });
+
+  test('gets its mates with one call once online', async () => {
+    app.cad.calls = [];
+    app.online.setValue(true);
+    await advanceSeconds(60);
+
+    expect(app.getAssets().manifest.areMatesKnown).toBe(true);
+    expect(app.cad.listCalls('getModelManifest')).toHaveLength(1);
+    expect(app.cad.listCalls('getGeometry')).toEqual([]);
+  });
+});

@@ -9,6 +9,7 @@ import {
   List,
   Slider,
   Touchable,
+  useIsNarrowLayout,
 } from '../../../../components';
 import {getJointRange, getRangeFraction} from '../../../../engine/motion';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
@@ -24,8 +25,8 @@ const ROW_HEIGHT = TOUCH_TARGET_SIZE;
 // Half a row shows that the list scrolls.
 const MAX_ROW_COUNTS = {short: 2.5, tall: 3.5};
 const MIN_TALL_WINDOW_HEIGHT = 760;
-// These hold "-360°" and "-999.9 mm".
-const READOUT_WIDTHS = {angles: 48, lengths: 80};
+// These hold "-360°" and "-99.9 mm".
+const READOUT_WIDTHS = {angles: 48, lengths: 68};
 
 /** A row for each of `joints`. `motion` is `{scene, modelId, assets, pose, controller}`. */
 export function JointList({motion, joints, playingJointId, ...rowProps}) {
@@ -78,6 +79,7 @@ function JointRow({
 }) {
   const {assets, pose, controller} = motion;
   const units = useSelector(selectUnits);
+  const isNarrow = useIsNarrowLayout();
   const sliderRef = useRef(null);
   const name = getJointName(joint);
   const label = caption ? `${name}, ${caption}` : name;
@@ -130,8 +132,11 @@ function JointRow({
       <Touchable
         aria-label={`Show ${label}`}
         onPress={() => onActivate(joint.id)}
-        style={styles.name}>
-        <AppText numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        style={[styles.name, isNarrow && styles.narrowName]}>
+        <AppText
+          variant={isNarrow ? 'secondary' : 'body'}
+          numberOfLines={isNarrow && !caption ? 2 : 1}
+          maxFontSizeMultiplier={1.2}>
           {name}
         </AppText>
         {caption && (
@@ -170,6 +175,7 @@ const styles = StyleSheet.create({
   },
   rowWithoutPlay: {paddingLeft: spacing.lg},
   name: {justifyContent: 'center', width: '30%', height: ROW_HEIGHT},
+  narrowName: {width: '24%'},
   slider: {flex: 1},
   // A guest still reads the value.
   readableSlider: {opacity: 0.7},

@@ -1,0 +1,2 @@
+export {checkDefinition} from './checkDefinition.js';
+export {replayMove} from './replayMove.js';
