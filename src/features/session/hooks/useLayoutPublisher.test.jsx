@@ -25,7 +25,7 @@ const PINNED_PLACEMENT = {
 const PIN = {
   id: 'pin',
   documentId: ELEMENT_REF.documentId,
-  anchorData: 'anchor',
+  anchorData: JSON.stringify({id: 'anchor'}),
   placementsByModelId: {[getModelKey(ELEMENT_REF)]: PINNED_PLACEMENT},
 };
 const ANCHOR_POSE = {position: [0, 0, 0], headingDegrees: 0};
