@@ -23,3 +23,5 @@ export {
 } from './sectionPlane';
 export {refineFeature, snapToFeature} from './snapping/snapToFeature';
 export {subscribeToPartChanges} from './subscribeToPartChanges';
+export {checkTravel} from './travel/checkTravel';
+export {createSceneChangeTest} from './travel/createSceneChangeTest';

@@ -21,7 +21,7 @@ import {findOutermostPoint} from './planeQueries';
 // Most serious first.
 const STATUSES = ['colliding', 'inEnvelope', 'supporting', 'clear'];
 // Tracking keeps refining the height of a plane after a model is placed on it.
-const SUPPORT_TOLERANCE_METERS = 0.02;
+export const SUPPORT_TOLERANCE_METERS = 0.02;
 const MAX_TABLE_GAP_METERS = 3;
 const SAME_SURFACE_METERS = 0.05;
 

@@ -5,7 +5,7 @@ import {listCheckedParts} from './listCheckedParts';
 import {findNearestPoint, listReducedIndices} from './planeQueries';
 
 // Tracking detects only a patch of a wall, so a wall counts this far beyond it.
-const WALL_EXTENSION_METERS = 1.5;
+export const WALL_EXTENSION_METERS = 1.5;
 const SAME_WALL_COSINE = Math.cos((10 * Math.PI) / 180);
 const SAME_WALL_DISTANCE_METERS = 0.08;
 

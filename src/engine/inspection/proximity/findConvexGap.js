@@ -11,7 +11,7 @@ import {
 } from './storedTree';
 
 // Without it, every triangle of a face that is parallel to the solid would be tested.
-const GAP_TOLERANCE_METERS = 5e-4;
+export const GAP_TOLERANCE_METERS = 5e-4;
 
 /** An intersection is never skipped, however small the gap found so far. */
 function canImprove(minGapMeters, {gapMeters}) {

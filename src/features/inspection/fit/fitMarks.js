@@ -3,7 +3,7 @@ import {darkColors} from '../../../theme';
 import {formatClearance} from './fitText';
 import {listRoomAnnotations} from './roomFitMarks';
 
-const COLLISION_COLOR = '#FF4D4A';
+export const COLLISION_COLOR = '#FF4D4A';
 
 /** `side` is 0 for the checked model, and 1 for the other model of each clearance. */
 function createCollisionEffect(clearances, side) {

@@ -2,7 +2,11 @@ import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from '../../../../components';
-import {getMechanism, resolvePose} from '../../../../engine/kinematics';
+import {
+  getMechanism,
+  resolvePose,
+  serializePose,
+} from '../../../../engine/kinematics';
 import {listJoints} from '../../../../engine/motion';
 import {useIsOnline, useServices} from '../../../../services';
 import {spacing} from '../../../../theme';
@@ -23,6 +27,7 @@ import {
 } from '../../motion/motionHooks';
 import {JointList} from './JointList';
 import {ControlRow, PillButton, ToolLayout} from './ToolLayout';
+import {TravelPanel} from './TravelPanel';
 
 const FIXED_PART_PROMPT = {
   title: 'Tap a part',
@@ -37,6 +42,8 @@ export function MotionTool({scene, model}) {
   const assets = useModelAssets(model.id);
   const isOnline = useIsOnline();
   const isPrepared = useIsMechanismPrepared(assets?.manifest);
+  // The joint whose travel is checked, or null. A CAD edit remounts the controls.
+  const [travelJointId, setTravelJointId] = useState(null);
 
   if (model.elementRef.kind === 'partStudio') {
     return (
@@ -77,11 +84,19 @@ export function MotionTool({scene, model}) {
       scene={scene}
       model={model}
       assets={assets}
+      travelJointId={travelJointId}
+      onTravelJointChange={setTravelJointId}
     />
   );
 }
 
-function MotionControls({scene, model, assets}) {
+function MotionControls({
+  scene,
+  model,
+  assets,
+  travelJointId,
+  onTravelJointChange,
+}) {
   const {id: modelId, elementRef, missingPartCount} = model;
   const {mateValues, fixedPartId} = model.viewState;
   const {manifest, partTree} = assets;
@@ -106,7 +121,9 @@ function MotionControls({scene, model, assets}) {
     () => listJoints(pose, partTree.getPartIndex(focus.partId)),
     [focus.partId, partTree, pose],
   );
-  const activeJoint = joints.find(({id}) => id === focus.jointId) ?? joints[0];
+  const travelJoint = joints.find(({id}) => id === travelJointId);
+  const activeJoint =
+    travelJoint ?? joints.find(({id}) => id === focus.jointId) ?? joints[0];
   const activeJointId = activeJoint?.id ?? null;
 
   function applyViewState(viewState) {
@@ -168,6 +185,29 @@ function MotionControls({scene, model, assets}) {
     setPrompt(prompt ? null : FIXED_PART_PROMPT);
   }
 
+  function startTravelCheck() {
+    controller.commitMotion();
+    setPrompt(null);
+    onTravelJointChange(activeJointId);
+  }
+
+  if (travelJoint) {
+    const moveToPose = target => {
+      controller.discardMotion();
+      applyViewState(serializePose(target, partTree));
+    };
+    return (
+      <TravelPanel
+        scene={scene}
+        modelId={modelId}
+        pose={pose}
+        joint={travelJoint}
+        onMove={canEditLayout ? moveToPose : null}
+        onClose={() => onTravelJointChange(null)}
+      />
+    );
+  }
+
   return (
     <ToolLayout {...(prompt ?? getHeader(activeJoint, canEditLayout))}>
       <JointList
@@ -185,14 +225,23 @@ function MotionControls({scene, model, assets}) {
         lockedCount={mechanism.joints.length - joints.length}
         missingPartCount={missingPartCount}
       />
-      {canEditLayout && activeJoint && (
+      {activeJoint && (
         <ControlRow>
           <PillButton
-            title={`Fixed: ${getFixedName(pose, partTree)}`}
-            icon="anchor"
-            isSelected={prompt !== null}
-            onPress={togglePrompt}
+            title="Check the whole travel"
+            shortTitle="Check travel"
+            icon="select-all"
+            onPress={startTravelCheck}
+            style={styles.travelButton}
           />
+          {canEditLayout && (
+            <PillButton
+              title={`Fixed: ${getFixedName(pose, partTree)}`}
+              icon="anchor"
+              isSelected={prompt !== null}
+              onPress={togglePrompt}
+            />
+          )}
         </ControlRow>
       )}
     </ToolLayout>
@@ -237,4 +286,5 @@ function MotionNotes(counts) {
 
 const styles = StyleSheet.create({
   note: {paddingHorizontal: spacing.lg, paddingBottom: 2},
+  travelButton: {flexShrink: 0},
 });

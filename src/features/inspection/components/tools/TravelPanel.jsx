@@ -1,0 +1,155 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {AppText, Icon, ProgressBar, Touchable} from '../../../../components';
+import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
+import {selectUnits} from '../../../preferences';
+import {useFitScope} from '../../fit/useFitScope';
+import {fitCheckComputed} from '../../inspectionSlice';
+import {createTravelMarks} from '../../travel/travelMarks';
+import {
+  getTravelHeader,
+  listCoverageRows,
+  listFindingRows,
+} from '../../travel/travelText';
+import {isSamePose, useTravelCheck} from '../../travel/useTravelCheck';
+import {
+  ControlRow,
+  DetailRows,
+  PillButton,
+  ToolLayout,
+  useIsToolShort,
+} from './ToolLayout';
+
+/**
+ * Checks the whole travel of `joint` from `pose`, and shows the result. `onMove(pose)`
+ * goes to a finding, and is null for a user who may not move the model.
+ */
+export function TravelPanel(props) {
+  const {mechanism} = props.pose;
+  const [run, setRun] = useState({key: 0, mechanism});
+  const restartCheck = () => setRun({key: run.key + 1, mechanism});
+  // A CAD edit is checked without a tap, so that the user sees whether it cured a contact.
+  if (run.mechanism !== mechanism) {
+    restartCheck();
+  }
+  return <TravelRun key={run.key} {...props} onRestart={restartCheck} />;
+}
+
+function TravelRun({scene, modelId, pose, joint, onMove, onRestart, onClose}) {
+  const dispatch = useDispatch();
+  const units = useSelector(selectUnits);
+  const isShort = useIsToolShort();
+  // The models are drawn as they are checked: whole and assembled.
+  useFitScope();
+  const check = {
+    ...useTravelCheck(scene, {modelId, pose, joint}),
+    modelId,
+    joint,
+    units,
+  };
+  const {status, progress, result} = check;
+  const findingRows = result ? listFindingRows(check) : [];
+  const shownFinding =
+    findingRows.find(({finding}) => isSamePose(pose, finding.pose))?.finding ??
+    null;
+
+  useEffect(() => {
+    dispatch(
+      fitCheckComputed(
+        createTravelMarks(shownFinding, {modelId, result, units}),
+      ),
+    );
+  }, [dispatch, modelId, result, shownFinding, units]);
+
+  if (status === 'running') {
+    return (
+      <ToolLayout {...getTravelHeader(check)}>
+        <ProgressBar
+          label="Checking the travel"
+          progress={progress}
+          style={styles.progress}
+        />
+        <ControlRow>
+          <PillButton title="Cancel" icon="close" onPress={onClose} />
+        </ControlRow>
+      </ToolLayout>
+    );
+  }
+  return (
+    <ToolLayout {...getTravelHeader(check)}>
+      {result && (
+        <View>
+          {findingRows.map(({finding, ...row}, index) => (
+            <FindingRow
+              key={index}
+              {...row}
+              isShown={finding === shownFinding}
+              onPress={onMove && (() => onMove(finding.pose))}
+            />
+          ))}
+          <DetailRows
+            rows={listCoverageRows(check)}
+            maxRowCount={isShort ? 1.5 : 3.5}
+          />
+        </View>
+      )}
+      <ControlRow>
+        <PillButton
+          title="Back"
+          aria-label="Back to Motion"
+          icon="arrow-left"
+          onPress={onClose}
+        />
+        <PillButton
+          title="Check again"
+          icon="refresh"
+          isPrimary={status === 'outdated'}
+          onPress={onRestart}
+        />
+      </ControlRow>
+    </ToolLayout>
+  );
+}
+
+function FindingRow({text, isContact, isShown, onPress}) {
+  const Row = onPress ? Touchable : View;
+  return (
+    <Row accessible aria-label={text} onPress={onPress} style={styles.finding}>
+      <Icon
+        name={isContact ? 'alert-circle' : 'arrow-expand-horizontal'}
+        size={20}
+        color={isContact ? 'error' : 'positive'}
+      />
+      <AppText
+        variant="secondary"
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.3}
+        style={styles.findingText}>
+        {text}
+      </AppText>
+      {onPress && (
+        <AppText
+          variant="secondary"
+          color={isShown ? 'secondaryLabel' : 'primary'}
+          maxFontSizeMultiplier={1.3}
+          style={styles.action}>
+          {isShown ? 'Shown' : 'Show'}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {marginHorizontal: spacing.lg, marginVertical: spacing.md},
+  finding: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: spacing.lg,
+  },
+  findingText: {flex: 1},
+  action: {fontWeight: '600'},
+});
