@@ -29,7 +29,14 @@ function JointArrow({scene, modelId, jointId}) {
   const units = useSelector(selectUnits);
   const [text, setText] = useState(null);
   const worldPointRef = useRef(null);
-  const getWorldPoint = useCallback(() => worldPointRef.current, []);
+  const getWorldPoint = useCallback(() => {
+    const worldPoint = worldPointRef.current;
+    // The label would otherwise lie under the top bar.
+    const minY = scene.getUncoveredArea().top + LABEL_STYLE.height;
+    return worldPoint && scene.projectPoint(worldPoint).y > minY
+      ? worldPoint
+      : null;
+  }, [scene]);
 
   useEffect(() => {
     const lines = new AnnotationLines();

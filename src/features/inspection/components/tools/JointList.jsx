@@ -9,7 +9,6 @@ import {
   List,
   Slider,
   Touchable,
-  useIsNarrowLayout,
 } from '../../../../components';
 import {getJointRange, getRangeFraction} from '../../../../engine/motion';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
@@ -20,6 +19,7 @@ import {
   getJointName,
 } from '../../motion/jointText';
 import {useJointValueListener} from '../../motion/motionHooks';
+import {useIsToolNarrow} from './ToolLayout';
 
 const ROW_HEIGHT = TOUCH_TARGET_SIZE;
 // Half a row shows that the list scrolls.
@@ -79,7 +79,7 @@ function JointRow({
 }) {
   const {assets, pose, controller} = motion;
   const units = useSelector(selectUnits);
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsToolNarrow();
   const sliderRef = useRef(null);
   const name = getJointName(joint);
   const label = caption ? `${name}, ${caption}` : name;

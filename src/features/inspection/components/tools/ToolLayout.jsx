@@ -11,7 +11,7 @@ const SHORT_WINDOW_HEIGHT = 700;
 const MAX_SHORT_TITLE_LENGTH = 14;
 
 /** True on a small phone, with large text, and beside the tabs in landscape. */
-function useIsToolNarrow() {
+export function useIsToolNarrow() {
   const {width, height, fontScale} = useWindowDimensions();
   return width / fontScale < NARROW_WINDOW_WIDTH || width > height;
 }
