@@ -40,3 +40,4 @@ export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
 export {useIsNarrowLayout} from './useIsNarrowLayout';
 export {useRefreshControl} from './useRefreshControl';
+export {useVoiceOverAnnouncement} from './useVoiceOverAnnouncement';

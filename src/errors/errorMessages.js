@@ -89,6 +89,8 @@ const MESSAGES_BY_CODE = new Map(
 
     'pin/camera-moved': 'The phone moved. Hold it still and try again.',
     'pin/no-surface': 'Point at the surface next to the model and try again.',
+    'pin/out-of-view':
+      'Both corners must be in view. Step back, or turn the phone sideways.',
   }),
 );
 

@@ -2,6 +2,7 @@
 import version1Records from './__fixtures__/version1/records.json';
 import version2LayoutRecords from './__fixtures__/version2/layoutRecords.json';
 import version2Records from './__fixtures__/version2/records.json';
+import cornerPinRecord from './__fixtures__/version3/cornerPinRecord.json';
 import version3RoomRecords from './__fixtures__/version3/roomRecords.json';
 import version3ViewRecords from './__fixtures__/version3/viewRecords.json';
 import {compressLayout} from '../engine/layouts';
@@ -225,6 +226,12 @@ test('a version 2 pin opens whole', async () => {
       [MODEL_ID]: {...placement, elevationMeters: 0, parentModelId: null},
     },
   });
+});
+
+test('a version 3 corner pin opens whole', async () => {
+  expect(await restoreRecord(PIN_KEY, cornerPinRecord)).toEqual(
+    cornerPinRecord.value,
+  );
 });
 
 describe('an interrupted migration', () => {

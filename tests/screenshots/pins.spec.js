@@ -1,9 +1,14 @@
 import {getButton, test} from '../e2e/support/fixtures.js';
 import {
   BLANK_WALL_VIEWPOINT,
+  DESK_CORNERS,
   getViewpoint,
+  markCorners,
+  photographCorners,
   pinSpace,
   reopenAfterRestart,
+  startCornerPin,
+  WHOLE_DESK_VIEWPOINT,
 } from '../e2e/support/pins.js';
 import {controlRoom, startWithPlacedModel} from '../e2e/support/space.js';
 import {captureScreen} from './captureScreen.js';
@@ -29,6 +34,29 @@ test('pinning and searching', async ({startApp}) => {
   await getButton(page, 'Pin').tap();
   await controlRoom(page, 'setCamera', BLANK_WALL_VIEWPOINT);
   await getButton(page, 'Replace pin').tap();
-  await getButton(page, 'Got it').waitFor();
+  await getButton(page, 'Keep this pin').waitFor();
   await captureScreen(page, 'pin-low-detail');
+});
+
+test('pinning to corners and marking them again', async ({startApp}) => {
+  const {position} = WHOLE_DESK_VIEWPOINT;
+  const [leftCorner, rightCorner] = DESK_CORNERS;
+  const {page} = await startWithPlacedModel(startApp);
+  await startCornerPin(page);
+  await markCorners(page, position, DESK_CORNERS);
+  await controlRoom(page, 'setCamera', WHOLE_DESK_VIEWPOINT);
+  await captureScreen(page, 'pin-corners-photo', {hasLandscape: true});
+  await photographCorners(page, WHOLE_DESK_VIEWPOINT);
+  await getButton(page, 'Pin').tap();
+  await captureScreen(page, 'pin-corners-replace');
+
+  await reopenAfterRestart(page, 'Gear drive', WHOLE_DESK_VIEWPOINT);
+  await getButton(page, 'Enlarge photo').tap();
+  await captureScreen(page, 'pin-corners-hint');
+  await getButton(page, 'Close photo').tap();
+  await captureScreen(page, 'pin-corners-search', {hasLandscape: true});
+  await markCorners(page, position, [rightCorner, [-1.9, 0.74, 0.8]]);
+  await captureScreen(page, 'pin-corners-refused', {hasLandscape: true});
+  await markCorners(page, position, [leftCorner]);
+  await captureScreen(page, 'pin-corners-order', {hasLandscape: true});
 });

@@ -1,3 +1,12 @@
+export {
+  findCornerMismatch,
+  findCornerOrder,
+  findCornerProblem,
+  getCornerDistance,
+  getCornerPose,
+  measureCornerPair,
+  MIN_CORNER_SPAN_METERS,
+} from './cornerPair';
 export {drawRectifiedPatch} from './drawRectifiedPatch';
 export {estimateAnchorPose} from './estimateAnchorPose';
 export {hasCameraMoved} from './hasCameraMoved';
@@ -8,5 +17,7 @@ export {
   transformPlacement,
   transformPoint,
 } from './levelPoses';
+export {createPhotoCamera, projectToPhoto} from './photoCamera';
 export {scoreDetail} from './scoreDetail';
 export {findSurfacePatch} from './surfacePatch';
+export {TremorFilter} from './TremorFilter';

@@ -1,12 +1,12 @@
 import {MathUtils, Matrix3, Matrix4, Quaternion, Ray, Vector3} from 'three';
 import {raycastPlanes} from '../placement';
+import {createPhotoCamera, projectToPhoto} from './photoCamera';
 
 // ARCore needs a target to fill about a quarter of the frame, so the patch is
 // the largest square that fits: about 0.3 m on a desk and 1 m on a floor.
 const MAX_WIDTH_METERS = 1.2;
 const MIN_WIDTH_METERS = 0.15;
 const WIDTH_STEP_RATIO = 0.9;
-const PHOTO_MARGIN_RATIO = 0.02;
 const MIN_WIDTH_TO_DISTANCE_RATIO = 0.2;
 // At a shallower angle the photo has too few rows to rectify.
 const MIN_ELEVATION_SINE = Math.sin(MathUtils.degToRad(18));
@@ -28,23 +28,6 @@ const PATCH_CORNERS = [
   [-1, 1],
 ];
 
-function createPhotoCamera({pose, projection: {left, right, top, bottom}}) {
-  const position = new Vector3(...pose.position);
-  const quaternion = new Quaternion(...pose.quaternion);
-  // Maps a homogeneous photo point (u, v, 1) to a world direction.
-  const photoToWorldMatrix = new Matrix3()
-    .setFromMatrix4(new Matrix4().makeRotationFromQuaternion(quaternion))
-    .multiply(
-      new Matrix3(right - left, 0, left, 0, bottom - top, top, 0, 0, -1),
-    );
-  return {
-    position,
-    right: new Vector3(1, 0, 0).applyQuaternion(quaternion),
-    photoToWorldMatrix,
-    worldToPhotoMatrix: photoToWorldMatrix.clone().invert(),
-  };
-}
-
 /** Upright on a wall, and as the user sees it on a floor or desk. */
 function getPatchAxes(camera, normal) {
   const isWall = Math.abs(normal.y) < 0.5;
@@ -56,13 +39,7 @@ function getPatchAxes(camera, normal) {
 
 /** Whether the surface of `hit` is what the photo shows along `offset` from the camera. */
 function isSurfaceVisible(camera, planes, hit, offset) {
-  const {
-    x,
-    y,
-    z: depth,
-  } = offset.clone().applyMatrix3(camera.worldToPhotoMatrix);
-  const margin = PHOTO_MARGIN_RATIO * depth;
-  if (Math.min(x, y) < margin || Math.max(x, y) > depth - margin) {
+  if (!projectToPhoto(camera, offset.clone().add(camera.position).toArray())) {
     return false;
   }
   const cornerHit = raycastPlanes(

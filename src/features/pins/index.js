@@ -1,3 +1,5 @@
+export {CornerPinPanel} from './components/CornerPinPanel';
+export {CornerSearchPanel} from './components/CornerSearchPanel';
 export {PinButton} from './components/PinButton';
 export {PinSearchPanel} from './components/PinSearchPanel';
 export {usePinSearch} from './hooks/usePinSearch';

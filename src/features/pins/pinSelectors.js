@@ -27,6 +27,18 @@ export const selectSpaceAnchor = createSelector(
   anchorData => (anchorData ? parseAnchorData(anchorData) : null),
 );
 
+/** That anchor's hint. Without one, its head-on photo serves, unmarked. */
+export const selectSpaceHint = createSelector(
+  [selectSpaceAnchor],
+  anchor =>
+    anchor &&
+    (anchor.hint ?? {
+      photoPath: anchor.photoPath,
+      aspectRatio: 1,
+      photoPoints: [],
+    }),
+);
+
 /** One `elementRef` for each open document that is pinned to that anchor. */
 export const selectAnchoredDocuments = createSelector(
   [selectModels, selectPinsByDocumentId, selectSpaceAnchorData],

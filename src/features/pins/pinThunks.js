@@ -14,8 +14,8 @@ import {
   selectOrigin,
   spacePinChanged,
 } from '../models';
-import {parseAnchorData, PHOTO_DIRECTORY} from './anchorData';
-import {captureAnchor} from './captureAnchor';
+import {listPhotoPaths, parseAnchorData, PHOTO_DIRECTORY} from './anchorData';
+import {captureAnchor, captureCornerAnchor} from './captureAnchor';
 import {
   selectAnchoredDocuments,
   selectPendingWrites,
@@ -26,8 +26,8 @@ import {
 function removeUnusedPhotos() {
   return async (_dispatch, getState, {files}) => {
     const photos = await files.listFiles(PHOTO_DIRECTORY);
-    const usedPaths = Object.values(selectPinsByDocumentId(getState())).map(
-      pin => parseAnchorData(pin.anchorData).photoPath,
+    const usedPaths = Object.values(selectPinsByDocumentId(getState())).flatMap(
+      pin => listPhotoPaths(parseAnchorData(pin.anchorData)),
     );
     await Promise.all(
       photos
@@ -77,23 +77,35 @@ const mapByModelId = (models, getValue) =>
     models.map(({id, placement}) => [id, getValue(placement)]),
   );
 
-/**
- * Pins every placed model's document to the surface in view, one of `planes`.
- * Resolves to the photo's detail rating: `good`, `plain` or `repetitive`.
- */
-export function pinSpace(planes) {
+/** Pins to the anchor of `capturePhotos(services)`, and resolves to its result. A failure leaves no photo. */
+function createPins(capturePhotos) {
   return async (dispatch, getState, services) => {
     const spaceId = selectCurrentSpaceId(getState());
-    const {anchor, pose, detailRating} = await captureAnchor(services, planes);
-    const origin = selectOrigin(getState());
-    if (!origin || selectCurrentSpaceId(getState()) !== spaceId) {
-      await dispatch(removeUnusedPhotos());
-      throw new AppError(
-        'pin/camera-moved',
-        `Space ${spaceId} closed or lost its origin during the photo`,
-      );
+    try {
+      const capture = await capturePhotos(services);
+      if (
+        !selectOrigin(getState()) ||
+        selectCurrentSpaceId(getState()) !== spaceId
+      ) {
+        throw new AppError(
+          'pin/camera-moved',
+          `Space ${spaceId} closed or lost its origin during the photo`,
+        );
+      }
+      await dispatch(pinToAnchor(capture));
+      return capture;
+    } catch (error) {
+      await dispatch(removeUnusedPhotos()).catch(services.crashLog.recordError);
+      throw error;
     }
+  };
+}
 
+/** Pins every placed model's document to `anchor`, whose world LevelPose is `pose`. */
+function pinToAnchor({anchor, pose}) {
+  return async (dispatch, getState, services) => {
+    const spaceId = selectCurrentSpaceId(getState());
+    const origin = selectOrigin(getState());
     const anchorData = JSON.stringify(anchor);
     const models = selectModels(getState()).filter(
       model => model.placement.offset,
@@ -123,8 +135,25 @@ export function pinSpace(planes) {
     };
     await dispatch(replacePins({documentIds, pins, foundAnchor}));
     dispatch(spacePinChanged({spaceId, anchorId: anchor.id}));
+  };
+}
+
+/**
+ * Pins the space to the surface in view, one of `planes`. Resolves to the photo's
+ * detail rating: `good`, `plain` or `repetitive`.
+ */
+export function pinSpace(planes) {
+  return async dispatch => {
+    const {detailRating} = await dispatch(
+      createPins(services => captureAnchor(services, planes)),
+    );
     return detailRating;
   };
+}
+
+/** Pins the space to two physical corners, which must both be in view. */
+export function pinSpaceToCorners(worldPoints) {
+  return createPins(services => captureCornerAnchor(services, worldPoints));
 }
 
 /** Unpins the documents of `selectAnchoredDocuments`. Every other pin stays. */
@@ -137,7 +166,7 @@ export function unpinSpace() {
   };
 }
 
-/** Removes every pin and its photo. Saved layouts stay. */
+/** Removes every pin and its photos. Saved layouts stay. */
 export function clearPins() {
   return (dispatch, getState) =>
     dispatch(replacePins({documentIds: selectPinnedDocumentIds(getState())}));

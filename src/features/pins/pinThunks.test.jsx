@@ -10,19 +10,20 @@ import {
   selectPinsByDocumentId,
   selectSpaceAnchor,
 } from './pinSelectors';
-import {clearPins, pinSpace, unpinSpace} from './pinThunks';
+import {clearPins, pinSpace, pinSpaceToCorners, unpinSpace} from './pinThunks';
+import {LEVEL_CORNERS} from './__fixtures__/testCorners';
 import {renderWithPins, TEST_PLANES} from './__fixtures__/testPins';
 
 const SHAKEN_POSE = createTestPose([0.05, 1, 1], [0, 0, 0]);
 
 describe('pinning', () => {
-  test('covers every document in the space with one photo', async () => {
+  test('covers every document in the space with one photo and one hint', async () => {
     const {store, pinDocuments, listPhotoPaths} = renderWithPins();
     await pinDocuments('Gear', 'Bench');
     expect(selectPinnedDocumentIds(store.getState())).toEqual(
       ['Gear', 'Bench'].map(createCadId),
     );
-    expect(listPhotoPaths()).toHaveLength(1);
+    expect(listPhotoPaths()).toHaveLength(2);
   });
 
   test('marks the saved space as pinned', async () => {
@@ -82,24 +83,66 @@ describe('pinning', () => {
   });
 });
 
-describe('replacing', () => {
-  test('deletes the old photo', async () => {
-    const {store, pinDocuments, listPhotoPaths} = renderWithPins();
+describe('the hint', () => {
+  test('is the whole photo, with the pinned spot marked', async () => {
+    const {store, services, pinDocuments} = renderWithPins();
     await pinDocuments('Gear');
-    await pinDocuments('Gear');
-    expect(listPhotoPaths()).toEqual([
-      selectSpaceAnchor(store.getState()).photoPath,
+    expect(services.images.saveJpeg).toHaveBeenCalledWith(
+      'file:///camera.jpg',
+      {width: 800, height: 1600},
+    );
+    expect(selectSpaceAnchor(store.getState()).hint.photoPoints).toEqual([
+      [expect.closeTo(0.5, 6), expect.closeTo(0.5, 6)],
     ]);
   });
 
-  test("keeps a photo that another document's pin uses", async () => {
+  test('marks both corners, in their order', async () => {
+    const {store, placeSpace} = renderWithPins();
+    await placeSpace('Gear');
+    await store.dispatch(pinSpaceToCorners(LEVEL_CORNERS));
+    const {photoPoints} = selectSpaceAnchor(store.getState()).hint;
+    // At the corners' depth of 1.414 m, the photo is 0.849 m wide.
+    expect(photoPoints.flat()).toEqual(
+      [0.146, 0.5, 0.854, 0.5].map(value => expect.closeTo(value, 3)),
+    );
+  });
+
+  test('leaves no photo behind when it cannot be saved', async () => {
+    const {store, services, placeSpace, listPhotoPaths} = renderWithPins();
+    await placeSpace('Gear');
+    services.images.saveJpeg.mockRejectedValue(new Error('ENOSPC'));
+    await expect(store.dispatch(pinSpace(TEST_PLANES))).rejects.toThrow(
+      'ENOSPC',
+    );
+    expect(listPhotoPaths()).toEqual([]);
+  });
+});
+
+describe('replacing', () => {
+  test('deletes the old photos', async () => {
+    const {store, pinDocuments, listPhotoPaths} = renderWithPins();
+    await pinDocuments('Gear');
+    await pinDocuments('Gear');
+    const {photoPath, hint} = selectSpaceAnchor(store.getState());
+    expect(listPhotoPaths()).toEqual([photoPath, hint.photoPath]);
+  });
+
+  test('with a corner pin leaves only its hint', async () => {
+    const {store, pinDocuments, listPhotoPaths} = renderWithPins();
+    await pinDocuments('Gear');
+    await store.dispatch(pinSpaceToCorners(LEVEL_CORNERS));
+    const {hint} = selectSpaceAnchor(store.getState());
+    expect(listPhotoPaths()).toEqual([hint.photoPath]);
+  });
+
+  test("keeps the photos that another document's pin uses", async () => {
     const {pinDocuments, listPhotoPaths} = renderWithPins();
     await pinDocuments('Gear', 'Bench');
     await pinDocuments('Gear');
-    expect(listPhotoPaths()).toHaveLength(2);
+    expect(listPhotoPaths()).toHaveLength(4);
   });
 
-  test('keeps the old pin and its photo when the disk is full', async () => {
+  test('keeps the old pin and its photos when the disk is full', async () => {
     const {store, services, pinDocuments, listPhotoPaths} = renderWithPins();
     await pinDocuments('Gear');
     const oldAnchor = selectSpaceAnchor(store.getState());
@@ -110,7 +153,10 @@ describe('replacing', () => {
       code: 'storage/full',
     });
     expect(selectSpaceAnchor(store.getState())).toEqual(oldAnchor);
-    expect(listPhotoPaths()).toEqual([oldAnchor.photoPath]);
+    expect(listPhotoPaths()).toEqual([
+      oldAnchor.photoPath,
+      oldAnchor.hint.photoPath,
+    ]);
   });
 });
 
@@ -123,6 +169,14 @@ describe('removing', () => {
     expect(selectPinnedDocumentIds(store.getState())).toEqual([
       createCadId('Gear'),
     ]);
+  });
+
+  test('a corner pin deletes its hint', async () => {
+    const {store, placeSpace, listPhotoPaths} = renderWithPins();
+    await placeSpace('Gear');
+    await store.dispatch(pinSpaceToCorners(LEVEL_CORNERS));
+    await store.dispatch(unpinSpace());
+    expect(listPhotoPaths()).toEqual([]);
   });
 
   test('clearing leaves no pin, photo or pinned space', async () => {

@@ -7,6 +7,7 @@ import {
   TEST_PROJECTION,
 } from '../../../engine/pins/__fixtures__/testSurfaces';
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
+import {annotationsReducer} from '../../inspection';
 import {
   addElement,
   modelReducers,
@@ -39,6 +40,8 @@ function createTestTracking(getGray) {
       uri: 'file:///patch.jpg',
       pixels: createTestPixels(sizePixels, getGray),
     }),
+    subscribe: jest.fn(() => () => {}),
+    watchCenterHits: jest.fn(() => () => {}),
     watchImageTarget: jest.fn((_target, listener) => {
       targetListeners.add(listener);
       return () => targetListeners.delete(listener);
@@ -53,7 +56,7 @@ export function renderWithPins(
 ) {
   const files = createMemoryFiles();
   const app = renderWithProviders(element ?? <></>, {
-    reducers: modelReducers,
+    reducers: {...modelReducers, annotations: annotationsReducer},
     preloadedState,
     services: {
       files: {
@@ -62,6 +65,7 @@ export function renderWithPins(
         importFile: (uri, path) => files.writeText(path, uri),
       },
       flushState: jest.fn(async () => {}),
+      images: {saveJpeg: jest.fn(async () => 'file:///hint.jpg')},
       tracking: createTestTracking(getGray),
       ...services,
     },

@@ -8,7 +8,7 @@ import {pinSpace, unpinSpace} from '../pinThunks';
 import {ExistingPinDialog, LowDetailDialog} from './PinDialogs';
 
 /** Pins, replaces and unpins. Mount it only for the user's own space, once placed. */
-export function PinButton({scene}) {
+export function PinButton({scene, onUseCorners}) {
   const {haptics} = useServices();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -24,7 +24,15 @@ export function PinButton({scene}) {
     try {
       await action();
     } catch (error) {
-      showToast({message: getErrorMessage(error), tone: 'error'});
+      showToast({
+        message: getErrorMessage(error),
+        tone: 'error',
+        // A blank surface is often not detected at all.
+        action:
+          error.code === 'pin/no-surface'
+            ? {title: 'Use corners', onPress: onUseCorners}
+            : undefined,
+      });
     }
     setIsActionInFlight(false);
   }
@@ -45,6 +53,12 @@ export function PinButton({scene}) {
     }
   }
 
+  function startCornerPin() {
+    setIsConfirming(false);
+    setLowDetailRating(null);
+    onUseCorners();
+  }
+
   async function removePin() {
     await dispatch(unpinSpace());
     showToast({message: 'Pin removed.', icon: 'pin-off-outline'});
@@ -63,6 +77,7 @@ export function PinButton({scene}) {
       {isConfirming && (
         <ExistingPinDialog
           onReplace={() => runAction(createPin)}
+          onUseCorners={startCornerPin}
           onUnpin={() => runAction(removePin)}
           onClose={() => setIsConfirming(false)}
         />
@@ -70,6 +85,7 @@ export function PinButton({scene}) {
       {lowDetailRating && (
         <LowDetailDialog
           detailRating={lowDetailRating}
+          onUseCorners={startCornerPin}
           onClose={() => setLowDetailRating(null)}
         />
       )}

@@ -4,11 +4,15 @@ import {renderWithPins, TEST_PLANES} from '../__fixtures__/testPins';
 import {PinButton} from './PinButton';
 
 async function renderPlacedSpace({planes = TEST_PLANES, getGray} = {}) {
-  const app = renderWithPins(<PinButton scene={{getPlanes: () => planes}} />, {
-    getGray,
-  });
+  const onUseCorners = jest.fn();
+  const app = renderWithPins(
+    <PinButton scene={{getPlanes: () => planes}} onUseCorners={onUseCorners} />,
+    {
+      getGray,
+    },
+  );
   await app.placeSpace('Gear');
-  return app;
+  return {...app, onUseCorners};
 }
 
 async function pressButtons(...names) {
@@ -40,6 +44,15 @@ test('pins a plain surface and shows the remedy', async () => {
   await pressButtons('Pin');
   expect(await screen.findByText(/too plain.*Put a book/)).toBeOnTheScreen();
   expect(selectPinCount(store.getState())).toBe(1);
+});
+
+test.each([
+  ['a plain surface', {getGray: () => 200}],
+  ['an undetected surface', {planes: []}],
+])('offers corners for %s', async (_name, options) => {
+  const {onUseCorners} = await renderPlacedSpace(options);
+  await pressButtons('Pin', 'Use corners');
+  expect(onUseCorners).toHaveBeenCalledTimes(1);
 });
 
 test('keeps the old pin when replacing is cancelled', async () => {

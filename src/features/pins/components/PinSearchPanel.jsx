@@ -22,10 +22,10 @@ function getGuidance({photoUri, hasTimedOut}) {
   };
 }
 
-/** Shows the result of `usePinSearch`. */
+/** Shows the result of `usePinSearch` for a photo pin. */
 export function PinSearchPanel({search, onViewIn3d}) {
   const {colors} = useTheme();
-  if (!search.isSearching) {
+  if (!search.isSearching || search.needsCorners) {
     return null;
   }
   const {title, message} = getGuidance(search);
@@ -38,7 +38,7 @@ export function PinSearchPanel({search, onViewIn3d}) {
   return (
     <FloatingPanel style={styles.panel}>
       <View style={styles.row}>
-        <PinPhoto uri={search.photoUri} size={112} />
+        <PinPhoto />
         <View aria-live="polite" style={styles.guidance}>
           <View style={styles.titleRow}>
             <AppText variant="bodyStrong" style={styles.title}>

@@ -33,7 +33,8 @@ function watchAnchor({tracking, anchor, photoUri}, onFound) {
 /**
  * Looks for the open space's pin while the space has no origin, and positions
  * it on a match. The search outlasts its timeout: only `chooseManualPlacement`
- * cancels it.
+ * cancels it. The camera cannot find a corner pin: while `needsCorners`, the user
+ * marks it in CornerSearchPanel.
  */
 export function usePinSearch({isEnabled}) {
   const {tracking, haptics} = useServices();
@@ -74,6 +75,7 @@ export function usePinSearch({isEnabled}) {
 
   return {
     isSearching,
+    needsCorners: isSearching && anchor.cornerPair !== undefined,
     hasTimedOut,
     photoUri,
     chooseManualPlacement: () => setDismissedAnchorId(anchor.id),

@@ -1,9 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Image} from 'expo-image';
 import {Vector3} from 'three';
 import {getSpaceToWorldMatrix} from '../../../engine/placement/layoutMatrix';
 import {
   openElement,
   originChanged,
+  pinsReplaced,
   selectActiveModel,
   selectOrigin,
   updatePlacement,
@@ -14,6 +16,7 @@ import {
 } from '../../models/__fixtures__/testStore';
 import {PinSearchPanel} from '../components/PinSearchPanel';
 import {renderWithPins} from '../__fixtures__/testPins';
+import {selectPinsByDocumentId} from '../pinSelectors';
 import {usePinSearch} from './usePinSearch';
 
 // The pinned patch, in a world that is shifted and turned by 90 degrees.
@@ -31,12 +34,30 @@ function PinSearch({isEnabled = true}) {
 
 const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
+const getShownUri = () => screen.UNSAFE_getByType(Image).props.source;
 const queryManualButton = () =>
   screen.queryByRole('button', {name: 'Place manually'});
 
-async function reopenPinnedDocument({isEnabled, isPhotoMissing} = {}) {
+/** Reduces the only pin's anchor to the fields that release 2.0.0 stored. */
+function removeHint({store, dispatchAction}) {
+  const [pin] = Object.values(selectPinsByDocumentId(store.getState()));
+  const {id, photoPath, widthMeters} = JSON.parse(pin.anchorData);
+  const anchorData = JSON.stringify({id, photoPath, widthMeters});
+  return dispatchAction(
+    pinsReplaced({documentIds: [], pins: [{...pin, anchorData}]}),
+  );
+}
+
+async function reopenPinnedDocument({
+  isEnabled,
+  isPhotoMissing,
+  hasHint = true,
+} = {}) {
   const app = renderWithPins();
   await app.pinDocuments('Gear');
+  if (!hasHint) {
+    await removeHint(app);
+  }
   if (isPhotoMissing) {
     app.services.files.buffersByPath.clear();
   }
@@ -60,6 +81,32 @@ test('shows the photo as a hint', async () => {
   expect(
     screen.getByRole('img', {name: 'Photo of the pinned spot'}),
   ).toBeOnTheScreen();
+});
+
+test('the hint is the wide photo, and the image target is the head-on one', async () => {
+  const {services} = await reopenPinnedDocument();
+  await advanceTime(1);
+  expect(getShownUri()).toMatch(/\d-hint\.jpg$/);
+  expect(services.tracking.watchImageTarget.mock.lastCall[0].uri).toMatch(
+    /\d\.jpg$/,
+  );
+});
+
+describe('a pin without a hint', () => {
+  test('shows its head-on photo', async () => {
+    await reopenPinnedDocument({hasHint: false});
+    await advanceTime(1);
+    expect(getShownUri()).toMatch(/\d\.jpg$/);
+  });
+
+  test('is found', async () => {
+    const {reportDetection, getOrigin} = await reopenPinnedDocument({
+      hasHint: false,
+    });
+    reportDetection();
+    await advanceTime(1000);
+    expect(getOrigin().source).toBe('pin');
+  });
 });
 
 test('sets the origin from a detection', async () => {

@@ -5,7 +5,7 @@ import {FULL_SCALE} from '../../../engine/placement';
 import {spacing} from '../../../theme';
 import {InspectionPanel} from '../../inspection';
 import {getModelLabel} from '../../models';
-import {PinSearchPanel} from '../../pins';
+import {CornerPinPanel, CornerSearchPanel, PinSearchPanel} from '../../pins';
 import {SnapshotButton, ViewStepper} from '../../views';
 import {
   INSPECTION_PANEL_WIDTH,
@@ -105,6 +105,9 @@ function ContextPanel({space}) {
  */
 export function BottomControls({space, onToolsLayout}) {
   const {hasTools, layers, scaleControl, scene} = space;
+  const {pinSearch, wallMarking} = space.placement;
+  const hasCornerSearch =
+    space.phase === 'placing' && pinSearch.needsCorners && !wallMarking;
   const isCompact = useIsCompactHeight();
   const hasInspectionPanel = hasTools && layers.isInspecting;
   const isSideBySide = isCompact && hasTools && layers.isDockReplaced;
@@ -163,6 +166,21 @@ export function BottomControls({space, onToolsLayout}) {
         )}
         {hasTools && ['position', 'turn'].includes(layers.panelName) && (
           <PositionPanel space={space} />
+        )}
+        {hasTools && layers.panelName === 'corners' && (
+          <CornerPinPanel
+            scene={scene}
+            viewMode={space.viewMode}
+            onClose={layers.closePanel}
+          />
+        )}
+        {/* Among the tools, so that in landscape the reticle shifts clear of it. */}
+        {hasCornerSearch && (
+          <CornerSearchPanel
+            scene={scene}
+            search={pinSearch}
+            onViewIn3d={() => space.setViewMode('3d')}
+          />
         )}
         {hasTools && !layers.isDockReplaced && (
           <Dock space={space} hasTabs={!isCompact} />

@@ -13,8 +13,8 @@ const selectIsSpaceFull = state =>
 
 /**
  * What is open over the scene: at most one sheet, and at most one of the panels
- * 'scale', 'explode', 'tools', 'position' and 'turn'. Popping a pushed panel returns
- * to the one that it replaced.
+ * 'scale', 'explode', 'tools', 'position', 'turn' and 'corners'. Popping a pushed panel
+ * returns to the one that it replaced.
  */
 export function useLayers() {
   const showToast = useToast();

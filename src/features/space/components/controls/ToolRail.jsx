@@ -49,7 +49,12 @@ export function ToolRail({space, availableHeight}) {
             onPress={() => space.setViewMode(isAr ? '3d' : 'ar')}
           />
         )}
-        {isAr && canEditLayout && <PinButton scene={scene} />}
+        {isAr && canEditLayout && (
+          <PinButton
+            scene={scene}
+            onUseCorners={() => layers.pushPanel('corners')}
+          />
+        )}
         <RailButton
           icon="ruler"
           title="Tools"
