@@ -13,6 +13,7 @@ const OPERATION_NAMES = [
   'attachCommentPicture',
   'encodeConfiguration',
   'getCommentPicture',
+  'getCommentView',
   'getConfiguration',
   'getDecals',
   'getDocument',

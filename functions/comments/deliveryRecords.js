@@ -24,6 +24,7 @@ function createRecord(userId, {comment, cadThreadId, messageHash}) {
     partId,
     partName,
     partPoint,
+    encodedView: comment.encodedView,
     messageHash,
     createdAt: Timestamp.now(),
     cadCommentId: null,
@@ -112,12 +113,17 @@ export function finishAttempt(commentId, cadCommentId) {
     .update({cadCommentId, isSending: false});
 }
 
+/** Returns the record of `commentId`, whoever wrote it, or undefined. */
+export async function readDeliveryRecord(commentId) {
+  return (await deliveryRecords.doc(commentId).get()).data();
+}
+
 /** Converts a value of `threadIdSchema` to Onshape's id. */
 export async function readCadThreadId(context, threadId) {
   if (!z.uuid().safeParse(threadId).success) {
     return threadId;
   }
-  const record = (await deliveryRecords.doc(threadId).get()).data();
+  const record = await readDeliveryRecord(threadId);
   return getDeliveredCadId(context, record, threadId);
 }
 

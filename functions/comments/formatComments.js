@@ -20,13 +20,14 @@ export function formatComment(cadComment) {
   };
 }
 
-/** Adds the part and the state of its thread to a first comment. */
+/** Adds the part, the view and the state of its thread to a first comment. */
 export function formatThread(cadComment) {
   const {
     elementId = null,
     partId = null,
     partName = null,
     partPoint = null,
+    encodedView = null,
   } = cadComment.record ?? {};
   return {
     ...formatComment(cadComment),
@@ -34,6 +35,8 @@ export function formatThread(cadComment) {
     partId,
     partName,
     partPoint,
+    hasView: encodedView !== null,
+    encodedView,
     replyCount: cadComment.replyCount ?? 0,
     resolution: formatResolution(cadComment),
     canResolve: cadComment.canResolveOrReopen ?? true,

@@ -3,7 +3,10 @@ import {isDeepStrictEqual} from 'node:util';
 import {firestore} from '../admin.js';
 import {parseRequest} from '../parseRequest.js';
 import {cadCredentialsSchema} from '../shared/cadSchemas.js';
-import {sessionDocumentIdsSchema} from '../shared/sessionSchemas.js';
+import {
+  SESSION_LIFETIME_MS,
+  sessionDocumentIdsSchema,
+} from '../shared/sessionSchemas.js';
 import {assertCadAccess} from './cadAccess.js';
 import {createEndToken, hashEndToken} from './endTokens.js';
 import {generateSessionCode} from './generateSessionCode.js';
@@ -16,7 +19,6 @@ import {
   transferHosting,
 } from './sessionRecords.js';
 
-const SESSION_LIFETIME_MS = 8 * 60 * 60_000;
 // Twice the timeout after which a phone lets its user repeat the call.
 const REPEAT_WINDOW_MS = 60_000;
 

@@ -10,6 +10,7 @@ export const createSession = defineCallable({}, createHandler('createSession'));
 export const joinSession = defineCallable({}, createHandler('joinSession'));
 export const leaveSession = defineCallable({}, createHandler('leaveSession'));
 export const endSession = defineCallable({}, createHandler('endSession'));
+export const getSessionEnd = defineCallable({}, createHandler('getSessionEnd'));
 
 export const setSessionDocuments = defineCallable(
   {},

@@ -1,6 +1,7 @@
 import {FieldPath, FieldValue} from 'firebase-admin/firestore';
 import {firestore} from '../admin.js';
 import {AppError} from '../shared/AppError.js';
+import {saveEndTime} from './endRecords.js';
 import {createEndToken, hashEndToken} from './endTokens.js';
 
 const SUBCOLLECTION_NAMES = [
@@ -99,7 +100,9 @@ export function transferHosting(transaction, snapshot) {
 
 /** Ends a session and deletes its content. It can be repeated. */
 export async function closeSession(reference) {
-  // The state changes first, so that the rules refuse writes still in flight.
+  // Phones request the end time as soon as the state changes.
+  await saveEndTime(reference.id);
+  // The state changes next, so that the rules refuse writes still in flight.
   await reference.update({
     state: 'ended',
     participantIds: [],

@@ -4,6 +4,7 @@ import {cadIdSchema, elementRefSchema, revisionSchema} from './cadSchemas.js';
 
 export const MAX_COMMENT_LENGTH = 2000;
 export const MAX_PICTURE_BYTES = 6_000_000;
+export const MAX_ENCODED_VIEW_LENGTH = 200_000;
 
 /** Its messages are shown under the comment field. */
 export const commentTextSchema = z
@@ -40,6 +41,8 @@ export const newCommentSchema = revisionSchema.extend({
     minLength: 3,
     maxLength: 3,
   }).nullable(),
+  // The author's camera and view state. Only phones decode it.
+  encodedView: z.string().max(MAX_ENCODED_VIEW_LENGTH).nullable().default(null),
 });
 
 /** Resolves or reopens a thread. The client's `id` makes it idempotent. */

@@ -32,3 +32,5 @@ export const sessionDocumentIdsSchema = createBoundedArraySchema(cadIdSchema, {
   minLength: 1,
   maxLength: 4,
 });
+
+export const SESSION_LIFETIME_MS = 8 * 60 * 60_000;

@@ -78,6 +78,8 @@ const MESSAGES_BY_CODE = new Map(
     'comment/picture-unreadable': 'Its file is missing or damaged.',
     'comment/resolve-not-permitted':
       'Onshape doesn’t allow you to resolve or reopen this comment.',
+    'comment/view-unavailable':
+      'It was removed, or needs a newer version of Dryfit.',
 
     'session/full': 'This session is full.',
     'session/no-cad-access':

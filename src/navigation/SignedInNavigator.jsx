@@ -1,10 +1,12 @@
+import {useIsFocused} from '@react-navigation/native';
+
 import {DisplayNameScreen} from '../features/account';
 import {LinkCadScreen, useCadLink} from '../features/cadLink';
-import {useCommentOutbox} from '../features/comments';
+import {DrawingLayer, useCommentOutbox} from '../features/comments';
 import {DocumentsScreen, ElementsScreen} from '../features/documents';
 import {useSpaceSync} from '../features/models';
 import {usePinSync} from '../features/pins';
-import {useSessionConnection} from '../features/session';
+import {SummarySheet, useSessionConnection} from '../features/session';
 import {
   CrashLogScreen,
   DownloadsScreen,
@@ -25,7 +27,7 @@ export function SignedInNavigator() {
       <AppStack>
         {isLinked ? (
           <>
-            <Stack.Screen name="Documents" component={DocumentsScreen} />
+            <Stack.Screen name="Documents" component={DocumentsRoute} />
             <Stack.Screen name="Elements" component={ElementsScreen} />
             <Stack.Screen
               name="Space"
@@ -49,6 +51,7 @@ export function SignedInNavigator() {
           <Stack.Screen name="CrashLog" component={CrashLogScreen} />
         </Stack.Group>
       </AppStack>
+      <DrawingLayer />
     </>
   );
 }
@@ -61,6 +64,17 @@ function BackgroundTasks() {
   useSessionConnection();
   usePictureCleanup();
   return null;
+}
+
+/** A guest arrives here when a session ends, and so does a phone that was away. */
+function DocumentsRoute(props) {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      <DocumentsScreen {...props} />
+      {isFocused && <SummarySheet />}
+    </>
+  );
 }
 
 function LinkCadRoute(props) {

@@ -1,6 +1,7 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQueries, useQuery} from '@tanstack/react-query';
 
 import {useServices} from '../services';
+import {createQueryOptions} from './createQueryOptions';
 
 export const COMMENTS_KEY = 'comments';
 // Outside COMMENTS_KEY, because refetching replies costs a CAD call for each thread.
@@ -35,10 +36,8 @@ export async function fetchSavedThreads({cad, queryClient}, documentId) {
   return comments;
 }
 
-/** Queries a document's threads, without replies. `onListed` gets each new listing. */
-export function useSavedThreads(documentId, {staleTimeMs, onListed}) {
-  const services = useServices();
-  return useQuery({
+function createThreadsQuery(services, documentId, {staleTimeMs, onListed}) {
+  return {
     queryKey: getThreadsQueryKey(documentId),
     async queryFn() {
       const threads = await fetchSavedThreads(services, documentId);
@@ -47,7 +46,32 @@ export function useSavedThreads(documentId, {staleTimeMs, onListed}) {
     },
     staleTime: staleTimeMs,
     meta: {isPersisted: true},
+  };
+}
+
+/**
+ * Queries the threads of each document, without replies, and returns the memoized
+ * `combine(queries)`. `onListed` gets each new listing.
+ */
+export function useSavedThreads(documentIds, {combine, ...options}) {
+  const services = useServices();
+  return useQueries({
+    queries: documentIds.map(documentId =>
+      createThreadsQuery(services, documentId, options),
+    ),
+    combine,
   });
+}
+
+/** Resolves to the `encodedView` that a listing left out. It is downloaded once. */
+export async function fetchCommentView({cad, queryClient}, documentId, id) {
+  const {encodedView} = await queryClient.fetchQuery({
+    ...createQueryOptions(cad, 'getCommentView', {documentId, id}),
+    networkMode: 'always',
+    retry: false,
+    staleTime: Infinity,
+  });
+  return encodedView;
 }
 
 /** Queries the replies in a thread. It sends no request until `isEnabled`. */

@@ -1,6 +1,15 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQueries, useQuery} from '@tanstack/react-query';
 
 import {useServices} from '../services';
+
+function createDetailsQuery(cad, documentId) {
+  return {
+    queryKey: ['documentDetails', documentId],
+    queryFn: () => cad.callOperation('getDocument', {documentId}),
+    enabled: Boolean(documentId),
+    meta: {isPersisted: true},
+  };
+}
 
 /**
  * Returns the `name` and `canComment` of the document of `elementRef`, if any.
@@ -9,16 +18,19 @@ import {useServices} from '../services';
 export function useDocumentDetails(elementRef) {
   const {cad} = useServices();
   const {documentId, documentName} = elementRef ?? {};
-  const {data: document} = useQuery({
-    queryKey: ['documentDetails', documentId],
-    queryFn: () => cad.callOperation('getDocument', {documentId}),
-    enabled: Boolean(documentId),
-    meta: {isPersisted: true},
-  });
+  const {data: document} = useQuery(createDetailsQuery(cad, documentId));
   return {
     name: document?.name ?? documentName,
     canComment: document?.canComment ?? true,
   };
+}
+
+/** Returns the name of each document, or undefined until it is known. */
+export function useDocumentNames(documentIds) {
+  const {cad} = useServices();
+  return useQueries({
+    queries: documentIds.map(documentId => createDetailsQuery(cad, documentId)),
+  }).map(({data: document}) => document?.name);
 }
 
 /** A 403 or 404 can concern one tab or workspace, so this reads the document. */

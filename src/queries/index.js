@@ -1,5 +1,6 @@
 export {useCommentPicture} from './commentPictures';
 export {
+  fetchCommentView,
   fetchSavedThreads,
   getCachedThreads,
   invalidateComments,
@@ -17,7 +18,11 @@ export {
   useConfigurationEncoding,
   useConfigurationParameters,
 } from './configurations';
-export {confirmAccessLoss, useDocumentDetails} from './documentDetails';
+export {
+  confirmAccessLoss,
+  useDocumentDetails,
+  useDocumentNames,
+} from './documentDetails';
 export {filterDocuments, normalizeSearchText} from './documentIndex';
 export {
   findIndexedDocument,
@@ -32,5 +37,6 @@ export {useFileUri} from './files';
 export {useMateOwners} from './mateOwners';
 export {migrateCommentListings} from './migrateCommentListings';
 export {usePartDetails} from './partDetails';
+export {useSessionEnd} from './sessionEnds';
 export {retryThumbnails, useThumbnailUri} from './thumbnails';
 export {useVersionDates, useVersions} from './versions';

@@ -3,6 +3,7 @@ import version1Records from './__fixtures__/version1/records.json';
 import version2LayoutRecords from './__fixtures__/version2/layoutRecords.json';
 import version2Records from './__fixtures__/version2/records.json';
 import cornerPinRecord from './__fixtures__/version3/cornerPinRecord.json';
+import version3ReviewRecords from './__fixtures__/version3/reviewRecords.json';
 import version3RoomRecords from './__fixtures__/version3/roomRecords.json';
 import version3ViewRecords from './__fixtures__/version3/viewRecords.json';
 import {compressLayout} from '../engine/layouts';
@@ -13,6 +14,7 @@ import {createTestStorage} from './__fixtures__/testStorage';
 const RECORDS = [
   version1Records,
   version2Records,
+  version3ReviewRecords,
   version3RoomRecords,
   version3ViewRecords,
 ].flatMap(Object.entries);
@@ -31,11 +33,12 @@ const VERSION_3_VIEW_FIELDS = {
 };
 
 const ADDED_FIELDS_BY_PREFIX = {
-  'comments/drafts': {threadId: null, picturePath: null},
+  'comments/drafts': {threadId: null, picturePath: null, encodedView: null},
   'comments/outbox': {
     type: 'comment',
     threadId: null,
     elementKind: null,
+    encodedView: null,
     documentName: null,
     picturePath: null,
     editDraftText: null,

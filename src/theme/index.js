@@ -3,6 +3,7 @@ export {createThemedStyles, ThemeProvider, useTheme} from './ThemeProvider';
 export {
   darkColors,
   fonts,
+  inkColors,
   lightColors,
   MOTION_DURATION_MS,
   radii,

@@ -59,6 +59,15 @@ export const studioColors = [
   '#CDD3E0',
 ];
 
+// The pens for drawing on a picture, by the name that a screen reader says.
+export const inkColors = {
+  Red: '#FF3B30',
+  Yellow: '#F5C451',
+  Green: '#3ECF8E',
+  Blue: '#66B2FF',
+  White: '#FFFFFF',
+};
+
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 
 export const radii = {field: 12, button: 14, card: 16, panel: 24, pill: 999};

@@ -66,7 +66,7 @@ test('unsent comments survive a restart and are sent from Documents', async ({
   await expect.poll(listCadMessages).toEqual(['First', 'Second']);
 });
 
-test('a marker sits where the part was tapped and opens its comment', async ({
+test('a marker’s line ends where the part was tapped, and the marker opens its comment', async ({
   startApp,
 }) => {
   const {page} = await placeGearDrive(startApp);
@@ -76,11 +76,20 @@ test('a marker sits where the part was tapped and opens its comment', async ({
   await getButton(page, 'Close Comments').tap();
 
   const marker = getButton(page, 'Comment 1 on Bracket L');
-  async function measureMarkerOffset() {
-    const {x, y, width, height} = await marker.boundingBox();
-    return Math.hypot(x + width / 2 - tapPoint.x, y + height / 2 - tapPoint.y);
+  const leaderLine = marker.locator('xpath=../preceding-sibling::*[1]');
+  async function getCenter(locator) {
+    const {x, y, width, height} = await locator.boundingBox();
+    return {x: x + width / 2, y: y + height / 2};
   }
-  await expect.poll(measureMarkerOffset).toBeLessThan(3);
+  async function measureLineEndOffset() {
+    const start = await getCenter(marker);
+    const middle = await getCenter(leaderLine);
+    return Math.hypot(
+      2 * middle.x - start.x - tapPoint.x,
+      2 * middle.y - start.y - tapPoint.y,
+    );
+  }
+  await expect.poll(measureLineEndOffset).toBeLessThan(3);
 
   await marker.tap();
   await expect(

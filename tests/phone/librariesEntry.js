@@ -4,7 +4,7 @@ import {EventEmitter} from 'eventemitter3';
 import pLimit from 'p-limit';
 import {
   compressLayout,
-  decompressPartIds,
+  decompressJson,
 } from '../../src/engine/layouts/index.js';
 
 // Metro evaluates every module of a package. The copy makes esbuild keep them too.
@@ -74,7 +74,7 @@ function compressList(hiddenPartIds) {
 export async function runEntry({partIds, deflatedPartIds}) {
   return {
     deflatedPartIds: compressList(partIds),
-    inflatedPartIds: decompressPartIds(deflatedPartIds),
+    inflatedPartIds: decompressJson(deflatedPartIds),
     listenerSteps: await cancelListener(),
     finishedNames: await runLockedTasks(),
     emittedValues: emitEvents(),

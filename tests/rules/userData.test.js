@@ -146,6 +146,7 @@ describe('server records', () => {
   const PRIVATE_PATHS = [
     'webhookSubscriptions/owner',
     'joinAttempts/owner',
+    'sessionEnds/hash',
     'undeclared/owner',
   ];
 

@@ -1,6 +1,7 @@
 export {
+  compressJson,
   compressLayout,
+  decompressJson,
   decompressLayout,
-  decompressPartIds,
   mapPartIdLists,
 } from './layoutCompression';

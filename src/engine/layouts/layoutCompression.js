@@ -7,20 +7,17 @@ import {inflateWithLimit} from './inflateWithLimit';
 // 1 MiB, and AsyncStorage on Android cannot read a record above 2 MB.
 const MAX_PLAIN_ID_COUNT = 200;
 
-// Memoized, because most edits leave a list as it is.
-const compressPartIds = memoize(
-  partIds => {
-    const bytes = deflateSync(strToU8(JSON.stringify(partIds)));
-    return btoa(strFromU8(bytes, true));
-  },
-  {cache: new WeakMap()},
-);
+/** Returns the deflated JSON of `value`, in base64. */
+export function compressJson(value) {
+  const bytes = deflateSync(strToU8(JSON.stringify(value)));
+  return btoa(strFromU8(bytes, true));
+}
 
-/**
- * Returns the ids of a list that `compressLayout` compressed. Throws if it is
- * damaged, or if its JSON exceeds `maxByteCount`.
- */
-export function decompressPartIds(base64, maxByteCount = Infinity) {
+// Memoized, because most edits leave a list as it is.
+const compressPartIds = memoize(compressJson, {cache: new WeakMap()});
+
+/** Inverts `compressJson`. Throws if `base64` is damaged, or its JSON exceeds `maxByteCount`. */
+export function decompressJson(base64, maxByteCount = Infinity) {
   const bytes = strToU8(atob(base64), true);
   return JSON.parse(strFromU8(inflateWithLimit(bytes, maxByteCount)));
 }
@@ -48,6 +45,6 @@ export function compressLayout(layout) {
 /** Inverts `compressLayout`. */
 export function decompressLayout(layout) {
   return mapPartIdLists(layout, list =>
-    Array.isArray(list) ? list : decompressPartIds(list),
+    Array.isArray(list) ? list : decompressJson(list),
   );
 }

@@ -14,6 +14,8 @@ const initialState = {
   // The outbox entry that is being written to disk, and may not be sent yet.
   submittingId: null,
   focusedCommentId: null,
+  // The CommentSnapshot that the user is drawing on.
+  snapshot: null,
 };
 
 export function needsWriteAccess(entry) {
@@ -95,7 +97,7 @@ const commentsSlice = createSlice({
   name: 'comments',
   initialState,
   reducers: {
-    /** Takes `documentId` and any of `text`, `threadId` and `picturePath`. */
+    /** Takes `documentId` and any of the fields of EMPTY_DRAFT. */
     draftChanged(state, {payload: {documentId, ...changes}}) {
       updateDraft(state, documentId, changes);
     },
@@ -216,6 +218,10 @@ const commentsSlice = createSlice({
     commentFocused(state, {payload: commentId}) {
       state.focusedCommentId = commentId;
     },
+
+    snapshotChanged(state, {payload: snapshot}) {
+      state.snapshot = snapshot;
+    },
   },
 });
 
@@ -232,6 +238,7 @@ export const {
   entryRetried,
   replyDetached,
   resolutionQueued,
+  snapshotChanged,
   submitFailed,
   submitStarted,
   submitSucceeded,
@@ -251,6 +258,7 @@ export const selectOutbox = createSelector(
 export const selectUnsentCommentCount = state => selectOutbox(state).length;
 export const selectSubmittingId = state => state.comments.submittingId;
 export const selectFocusedCommentId = state => state.comments.focusedCommentId;
+export const selectSnapshot = state => state.comments.snapshot;
 
 export const selectDraft = (state, documentId) =>
   getDraft(state.comments, documentId);

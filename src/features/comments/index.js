@@ -1,7 +1,13 @@
-export {commentsReducer, selectUnsentCommentCount} from './commentsSlice';
+export {
+  commentsReducer,
+  selectOutbox,
+  selectUnsentCommentCount,
+} from './commentsSlice';
 export {CommentsSheet} from './components/CommentsSheet';
 export {UnsentCommentList} from './components/UnsentCommentList';
+export {DrawingLayer} from './drawing/DrawingLayer';
 export {fetchThreads} from './fetchThreads';
 export {useCommentOutbox} from './hooks/useCommentOutbox';
+export {useThreadListings} from './hooks/useThreads';
 export {CommentMarkers} from './scene/CommentMarkers';
 export {commentsCollections} from './storedRecords';

@@ -27,6 +27,8 @@ import {isInThread} from './threadIds';
  * @property {?string} partId The occurrence path in that element.
  * @property {?string} partName
  * @property {?number[]} partPoint In the part's frame, in metres. Null is its centre.
+ * @property {boolean} [hasView] Whether its author's view of the model was stored.
+ * @property {?string} [encodedView] That view, unless the listing left it out.
  * @property {?number} markerNumber From 1. Resolving a thread renumbers none.
  * @property {number} replyCount Of the replies in Onshape.
  * @property {object[]} replyEntries The unsent replies.

@@ -1,22 +1,32 @@
+import {sortBy} from 'es-toolkit';
+
 import {selectActiveModel, selectionChanged, selectModels} from '../models';
 import {commentFocused} from './commentsSlice';
 
-/**
- * Selects the part that `comment` is attached to, in the active model if it has
- * the part. Returns 'selected', 'partNotFound' or 'elementNotLoaded'.
- */
-export function revealAttachedPart(comment, {isFramed}) {
-  return (dispatch, getState, {modelRegistry}) => {
-    const {id, elementId, partId, partPoint} = comment;
-    const state = getState();
-    const loadedModels = [
-      selectActiveModel(state),
-      ...selectModels(state),
-    ].filter(
+/** Returns the loaded models of `elementId`: `preferredModelId` first, then the active one. */
+export function listLoadedModels(elementId, preferredModelId) {
+  return (_dispatch, getState, {modelRegistry}) => {
+    const activeModel = selectActiveModel(getState());
+    const models = selectModels(getState()).filter(
       model =>
         model.elementRef.elementId === elementId &&
         modelRegistry.getAssets(model.id),
     );
+    return sortBy(models, [
+      model => model.id !== preferredModelId,
+      model => model.id !== activeModel.id,
+    ]);
+  };
+}
+
+/**
+ * Selects the part that `comment` is attached to, in `modelId` or else the active model
+ * if that has the part. Returns 'selected', 'partNotFound' or 'elementNotLoaded'.
+ */
+export function revealAttachedPart(comment, {isFramed, modelId}) {
+  return (dispatch, _getState, {modelRegistry}) => {
+    const {id, elementId, partId, partPoint} = comment;
+    const loadedModels = dispatch(listLoadedModels(elementId, modelId));
     const model = loadedModels.find(candidate =>
       modelRegistry.getAssets(candidate.id).partTree.getNode(partId),
     );

@@ -41,7 +41,12 @@ const resolutionEntrySchema = resolutionChangeSchema.extend({
   type: z.literal('resolution'),
 });
 
-export const EMPTY_DRAFT = {text: '', threadId: null, picturePath: null};
+export const EMPTY_DRAFT = {
+  text: '',
+  threadId: null,
+  picturePath: null,
+  encodedView: null,
+};
 
 export const commentsCollections = [
   {
@@ -69,6 +74,8 @@ export const commentsCollections = [
       // The thread that the draft replies to.
       threadId: threadIdSchema.nullable(),
       picturePath: picturePathSchema,
+      // The view in which the picture was taken.
+      encodedView: newCommentSchema.shape.encodedView,
     }),
     migrateRecord: draft => ({...EMPTY_DRAFT, ...draft}),
   },

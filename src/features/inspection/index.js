@@ -26,6 +26,7 @@ export {
   selectPendingOverlay,
   viewMeasurementsChanged,
 } from './inspectionSlice';
+export {layoutLabels} from './labels/layoutLabels';
 export {layoutSceneLabels} from './labels/layoutSceneLabels';
 export {SvgLabels} from './labels/SvgLabels';
 export {evaluateMeasurement} from './measure/evaluateMeasurements';

@@ -7,10 +7,12 @@ export {
   parseQuantity,
 } from './parseQuantity';
 export {
+  commentMarkersToggled,
   preferencesCollections,
   preferencesReducer,
   projectionChanged,
   selectProjection,
+  selectShowsCommentMarkers,
   selectUnits,
   unitsChanged,
 } from './preferencesSlice';

@@ -6,6 +6,7 @@ const preferencesSlice = createSlice({
   initialState: {
     unitsByQuantity: {length: 'mm'},
     projectionsByViewMode: {'3d': 'perspective'},
+    visibilityByLayer: {commentMarkers: true},
   },
   reducers: {
     unitsChanged(state, {payload: units}) {
@@ -14,16 +15,22 @@ const preferencesSlice = createSlice({
     projectionChanged(state, {payload: projection}) {
       state.projectionsByViewMode['3d'] = projection;
     },
+    commentMarkersToggled(state, {payload: isVisible}) {
+      state.visibilityByLayer.commentMarkers = isVisible;
+    },
   },
   selectors: {
+    selectShowsCommentMarkers: state => state.visibilityByLayer.commentMarkers,
     selectProjection: state => state.projectionsByViewMode['3d'],
     selectUnits: state => state.unitsByQuantity.length,
   },
 });
 
 export const preferencesReducer = preferencesSlice.reducer;
-export const {projectionChanged, unitsChanged} = preferencesSlice.actions;
-export const {selectProjection, selectUnits} = preferencesSlice.selectors;
+export const {commentMarkersToggled, projectionChanged, unitsChanged} =
+  preferencesSlice.actions;
+export const {selectProjection, selectShowsCommentMarkers, selectUnits} =
+  preferencesSlice.selectors;
 
 export const preferencesCollections = [
   {field: 'unitsByQuantity', schema: z.enum(['mm', 'in'])},
@@ -31,4 +38,5 @@ export const preferencesCollections = [
     field: 'projectionsByViewMode',
     schema: z.enum(['perspective', 'orthographic']),
   },
+  {field: 'visibilityByLayer', schema: z.boolean()},
 ];

@@ -8,6 +8,7 @@ export {useSignedOutEnds} from './hooks/useSignedOutEnds';
 export {PENDING_END_MESSAGE} from './pendingEndMessage';
 export {SessionLayer} from './scene/SessionLayer';
 export {
+  followedUserChanged,
   selectFollowedUserId,
   selectIsSecondHostPhone,
   selectMembership,
@@ -20,3 +21,4 @@ export {
   exitSessionForSignOut,
   takeOverSession,
 } from './state/sessionThunks';
+export {SummarySheet} from './summary/SummarySheet';

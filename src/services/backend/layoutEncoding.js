@@ -2,7 +2,7 @@ import {Bytes} from 'firebase/firestore';
 
 import {
   compressLayout,
-  decompressPartIds,
+  decompressJson,
   mapPartIdLists,
 } from '../../engine/layouts';
 
@@ -18,7 +18,7 @@ export function encodeLayout(layout) {
 
 function decodeList(list) {
   return list instanceof Bytes
-    ? decompressPartIds(list.toBase64(), MAX_LIST_BYTES)
+    ? decompressJson(list.toBase64(), MAX_LIST_BYTES)
     : list;
 }
 

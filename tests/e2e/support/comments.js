@@ -1,5 +1,5 @@
 import {getButton} from './fixtures.js';
-import {waitForSheet} from './space.js';
+import {selectPart, waitForSheet} from './space.js';
 
 export function getCommentsSheet(page) {
   return page.getByRole('region', {name: 'Comments sheet'});
@@ -22,4 +22,13 @@ export async function sendComment(page, text) {
   await getCommentField(page).fill(text);
   await getButton(page, 'Send comment').tap();
   await getCommentRow(page, text).last().waitFor();
+}
+
+/** Comments on a part, and closes the sheet again. */
+export async function commentOnPart(page, partName, text) {
+  await selectPart(page, partName);
+  await getButton(page, 'Comment on this part').tap();
+  await waitForSheet(page);
+  await sendComment(page, text);
+  await getButton(page, 'Close Comments').tap();
 }

@@ -90,3 +90,9 @@ export async function measureCameraDistance(...pages) {
   const [first, second] = await Promise.all(pages.map(getCameraModelPoint));
   return Math.hypot(...first.map((value, axis) => value - second[axis]));
 }
+
+export async function endSession(page) {
+  await openSessionSheet(page);
+  await getButton(page, 'End session').tap();
+  await getButton(page, 'End for everyone').tap();
+}

@@ -42,6 +42,11 @@ export async function openReport(page, {includesComments = false} = {}) {
     await page.getByRole('switch', {name: 'Include open comments'}).tap();
   }
   await getButton(page, 'Share PDF').tap();
+  return openPrintedPage(page);
+}
+
+/** Resolves to a page that shows the HTML which `page` has printed. */
+export async function openPrintedPage(page) {
   const {html} = await (await waitForPreviewEvent(page, 'savePdf')).jsonValue();
   const reportPage = await page.context().newPage();
   await reportPage.setContent(html);

@@ -9,9 +9,11 @@ import {
   useIsNarrowLayout,
 } from '../../../components';
 import {draftChanged, selectDraft} from '../commentsSlice';
+import {DrawButton} from '../drawing/DrawButton';
 import {useSelectedPart} from '../hooks/useSelectedPart';
 import {submitDraft} from '../outbox/submitDraft';
 import {isInThread} from '../threadIds';
+import {captureEncodedView} from '../view/commentView';
 import {CommentPicture} from './CommentPicture';
 import {ComposerLayout} from './ComposerLayout';
 
@@ -24,6 +26,7 @@ const REMOVE_PICTURE_CONFIRMATION = {
 
 /** Writes the document's draft: a new thread, or a reply in one of `threads`. */
 export function CommentComposer({
+  scene,
   elementRef,
   threads,
   inputRef,
@@ -44,15 +47,18 @@ export function CommentComposer({
     dispatch(draftChanged({documentId, ...changes}));
 
   function sendDraft() {
-    if (!thread) {
-      onThreadStart();
+    if (thread) {
+      return dispatch(submitDraft({elementRef, thread}));
     }
-    return dispatch(submitDraft({elementRef, attachedPart, thread}));
+    onThreadStart();
+    const encodedView =
+      draft.encodedView ?? dispatch(captureEncodedView(scene));
+    return dispatch(submitDraft({elementRef, attachedPart, encodedView}));
   }
 
   async function removePicture() {
     if (await requestConfirmation(REMOVE_PICTURE_CONFIRMATION)) {
-      changeDraft({picturePath: null});
+      changeDraft({picturePath: null, encodedView: null});
     }
   }
 
@@ -107,6 +113,7 @@ export function CommentComposer({
       text={draft.text}
       onTextChange={text => changeDraft({text})}
       onSend={sendDraft}
+      leading={<DrawButton scene={scene} />}
       {...contextProps}
       {...pictureProps}
     />

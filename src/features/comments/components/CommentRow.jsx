@@ -1,7 +1,7 @@
 import {PARTICIPANT_COLORS} from 'dryfit-functions/shared/participantColors';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, Avatar, Touchable} from '../../../components';
+import {AppText, Avatar, Icon, Touchable} from '../../../components';
 import {spacing} from '../../../theme';
 import {useCadLink} from '../../cadLink';
 import {formatCommentTime} from '../formatCommentTime';
@@ -24,8 +24,8 @@ function getAuthorColor(authorName) {
 }
 
 /**
- * A comment or a reply, with `children` indented under it. `onPress` is for a comment
- * with an attached part.
+ * A comment or a reply, with `children` indented under it. `onShowView` is for a comment
+ * with a view, and `onShowPart` for one with an attached part.
  */
 export function CommentRow({
   documentId,
@@ -33,7 +33,8 @@ export function CommentRow({
   isReply = false,
   isVisible,
   canCompose,
-  onPress,
+  onShowView,
+  onShowPart,
   children,
 }) {
   const isOwn = useCadLink()?.accountName === comment.authorName;
@@ -50,6 +51,9 @@ export function CommentRow({
         <AppText variant="secondary" color="secondaryLabel" style={styles.time}>
           {formatCommentTime(comment.createdAt)}
         </AppText>
+        <View style={styles.spacer}>
+          {onShowView && <Icon name="cube-scan" size={16} color="link" />}
+        </View>
         {(!isReply || outboxEntry) && <SyncBadge entry={outboxEntry} />}
       </View>
       {text !== '' && <AppText>{text}</AppText>}
@@ -64,16 +68,20 @@ export function CommentRow({
         size={isReply ? REPLY_AVATAR_SIZE : AVATAR_SIZE}
       />
       <View style={styles.body}>
-        {onPress ? (
+        {onShowView || onShowPart ? (
           <Touchable
-            accessibilityHint={`Selects ${partName}`}
-            onPress={onPress}>
+            accessibilityHint={
+              onShowView
+                ? 'Shows the model as its author saw it'
+                : `Selects ${partName}`
+            }
+            onPress={onShowView ?? onShowPart}>
             {message}
           </Touchable>
         ) : (
           <View accessible>{message}</View>
         )}
-        {(hasPicture || onPress) && (
+        {(hasPicture || onShowPart) && (
           <View style={styles.attachments}>
             {hasPicture && (
               <CommentPicture
@@ -84,7 +92,7 @@ export function CommentRow({
                 isVisible={isVisible}
               />
             )}
-            {onPress && <PartChip thread={comment} onPress={onPress} />}
+            {onShowPart && <PartChip thread={comment} onPress={onShowPart} />}
           </View>
         )}
         {outboxEntry && !isInEdit && (
@@ -106,7 +114,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   author: {flexShrink: 1},
-  time: {flexGrow: 1, flexShrink: 0, marginHorizontal: spacing.xs},
+  time: {flexShrink: 0, marginHorizontal: spacing.xs},
+  spacer: {flexGrow: 1},
   attachments: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,6 +15,8 @@ import {
   selectFocusedCommentId,
 } from '../commentsSlice';
 import {useThreads} from '../hooks/useThreads';
+import {MarkerSwitch} from '../scene/MarkerSwitch';
+import {useCommentView} from '../view/useCommentView';
 import {CommentComposer} from './CommentComposer';
 import {CommentListBanner, EmptyCommentList} from './CommentListStates';
 import {EditComposer} from './EditComposer';
@@ -25,9 +27,13 @@ const LIST_TITLES = {open: 'Open', resolved: 'Resolved'};
 const SHEET_HEIGHT_FRACTION = 0.57;
 
 /** The threads of the active model's document. */
-export function CommentsSheet({onClose}) {
+export function CommentsSheet({scene, setViewMode, onClose}) {
+  const dispatch = useDispatch();
   const elementRef = useSelector(state => selectActiveModel(state)?.elementRef);
   const {name, canComment} = useDocumentDetails(elementRef);
+
+  useEffect(() => () => dispatch(commentFocused(null)), [dispatch]);
+
   return (
     <Sheet
       title="Comments"
@@ -39,6 +45,8 @@ export function CommentsSheet({onClose}) {
           key={elementRef.documentId}
           elementRef={elementRef}
           canComment={canComment}
+          scene={scene}
+          setViewMode={setViewMode}
         />
       )}
     </Sheet>
@@ -54,8 +62,6 @@ function useListName(openThreads) {
     setListName('open');
   }
 
-  useEffect(() => () => dispatch(commentFocused(null)), [dispatch]);
-
   function showList(name) {
     dispatch(commentFocused(null));
     setListName(name);
@@ -63,7 +69,7 @@ function useListName(openThreads) {
   return [listName, showList];
 }
 
-function DocumentComments({elementRef, canComment}) {
+function DocumentComments({elementRef, canComment, scene, setViewMode}) {
   const styles = useStyles();
   const {queryClient} = useServices();
   const {documentId} = elementRef;
@@ -74,6 +80,7 @@ function DocumentComments({elementRef, canComment}) {
     return {open, resolved};
   }, [threads]);
   const [listName, showList] = useListName(threadsByList.open);
+  const showView = useCommentView({documentId, scene, setViewMode});
   const entryInEdit = useSelector(state =>
     selectEntryInEdit(state, documentId),
   );
@@ -94,6 +101,7 @@ function DocumentComments({elementRef, canComment}) {
               style={[styles.tab, name === listName && styles.selectedTab]}
             />
           ))}
+          <MarkerSwitch />
         </View>
       )}
       {threadsByList[listName].length > 0 ? (
@@ -106,6 +114,7 @@ function DocumentComments({elementRef, canComment}) {
             canCompose={canComment && !entryInEdit}
             inputRef={inputRef}
             refreshControl={refreshControl}
+            onShowView={showView}
           />
         </>
       ) : (
@@ -118,6 +127,7 @@ function DocumentComments({elementRef, canComment}) {
       {entryInEdit && <EditComposer entry={entryInEdit} />}
       {!entryInEdit && canComment && (
         <CommentComposer
+          scene={scene}
           elementRef={elementRef}
           threads={threads}
           inputRef={inputRef}
@@ -143,7 +153,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  tab: {paddingHorizontal: spacing.lg},
+  tab: {flexShrink: 1, paddingHorizontal: spacing.lg},
   selectedTab: {backgroundColor: colors.label},
   permissionBanner: {marginHorizontal: spacing.lg, marginVertical: spacing.sm},
 }));

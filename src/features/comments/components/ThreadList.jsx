@@ -21,6 +21,7 @@ export function ThreadList({
   canCompose,
   inputRef,
   refreshControl,
+  onShowView,
 }) {
   const listRef = useRef(null);
   const actions = useThreadActions(elementRef, inputRef);
@@ -77,6 +78,7 @@ export function ThreadList({
           isVisible={visibleIndices.includes(index)}
           canCompose={canCompose}
           actions={actions}
+          onShowView={onShowView}
         />
       )}
     />

@@ -14,6 +14,7 @@ export const ThreadRow = memo(function ThreadRow({
   thread,
   isFocused,
   actions,
+  onShowView,
   ...rowProps
 }) {
   const styles = useStyles();
@@ -23,7 +24,10 @@ export const ThreadRow = memo(function ThreadRow({
     <View role="listitem" style={[styles.row, isFocused && styles.focused]}>
       <CommentRow
         comment={thread}
-        onPress={thread.partId === null ? null : () => actions.showPart(thread)}
+        onShowView={thread.hasView ? () => onShowView(thread) : null}
+        onShowPart={
+          thread.partId === null ? null : () => actions.showPart(thread)
+        }
         {...rowProps}>
         <ThreadReplies thread={thread} {...rowProps} />
         {(thread.resolution || thread.resolutionEntry) && (

@@ -14,10 +14,10 @@ const NO_PART = {partId: null, partName: null, partPoint: null};
 
 /**
  * Moves a document's draft into the outbox: as a reply in `thread`, or else as a new
- * thread on `attachedPart`, if any. The draft clears only once the outbox is on disk;
- * if the write fails, the thunk rejects and the draft stays.
+ * thread with `attachedPart` and `encodedView`, if any. The draft clears only once the
+ * outbox is on disk; if the write fails, the thunk rejects and the draft stays.
  */
-export function submitDraft({elementRef, attachedPart, thread}) {
+export function submitDraft({elementRef, attachedPart, thread, encodedView}) {
   return async (dispatch, getState, services) => {
     if (selectSubmittingId(getState())) {
       return;
@@ -32,6 +32,7 @@ export function submitDraft({elementRef, attachedPart, thread}) {
       threadId: thread && getThreadId(thread),
       elementKind: elementRef.kind,
       text,
+      encodedView,
     });
     dispatch(
       submitStarted({

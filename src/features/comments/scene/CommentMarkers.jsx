@@ -1,92 +1,121 @@
-import {useCallback, useMemo} from 'react';
-import {View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {uniq} from 'es-toolkit';
+import {useEffect, useMemo, useState} from 'react';
+import {useSharedValue} from 'react-native-reanimated';
+import {shallowEqual, useSelector} from 'react-redux';
 
-import {AppText, SceneMarker, Touchable} from '../../../components';
-import {createThemedStyles, radii, spacing} from '../../../theme';
-import {selectActiveModel} from '../../models';
-import {selectFocusedCommentId} from '../commentsSlice';
-import {useThreads} from '../hooks/useThreads';
-import {revealAttachedPart} from '../revealAttachedPart';
+import {listControlBounds, subscribeToControlBounds} from '../../../components';
+import {getModelKey, selectModels} from '../../models';
+import {selectShowsCommentMarkers} from '../../preferences';
+import {useThreadListings} from '../hooks/useThreads';
+import {CommentMarker, LeaderLine} from './CommentMarker';
+import {layoutMarkers} from './layoutMarkers';
 import {listMarkedComments} from './listMarkedComments';
 
 // Markers alone are not worth a CAD call each time the app comes to the front.
 const STALE_TIME_MS = 10 * 60_000;
 
-/** Numbered markers on the active model. `onPress` opens the Comments sheet. */
-export function CommentMarkers({scene, onPress}) {
-  const modelId = useSelector(state => selectActiveModel(state)?.id);
-  const elementRef = useSelector(state => selectActiveModel(state)?.elementRef);
-  return elementRef ? (
-    <ModelMarkers
-      scene={scene}
-      modelId={modelId}
-      elementRef={elementRef}
-      onPress={onPress}
-    />
-  ) : null;
+function selectElementRefs(state) {
+  return selectModels(state)
+    .filter(model => !model.deniedElementRef)
+    .map(model => model.elementRef);
 }
 
-function ModelMarkers({elementRef: {documentId, elementId}, ...markerProps}) {
-  const {threads} = useThreads(documentId, {staleTimeMs: STALE_TIME_MS});
-  const markedComments = useMemo(
-    () => listMarkedComments(threads, elementId),
-    [threads, elementId],
+/** Returns `{modelId, threads}` for each model that has a marked thread. */
+function useMarkedModels() {
+  const elementRefs = useSelector(selectElementRefs, shallowEqual);
+  const documentIds = useMemo(
+    () => uniq(elementRefs.map(({documentId}) => documentId)),
+    [elementRefs],
   );
-  return markedComments.map(comment => (
-    <CommentMarker key={comment.id} comment={comment} {...markerProps} />
-  ));
+  const listings = useThreadListings(documentIds, {staleTimeMs: STALE_TIME_MS});
+  return useMemo(
+    () =>
+      elementRefs
+        .map(elementRef => ({
+          modelId: getModelKey(elementRef),
+          threads: listMarkedComments(
+            listings[documentIds.indexOf(elementRef.documentId)].threads,
+            elementRef.elementId,
+          ),
+        }))
+        .filter(({threads}) => threads.length > 0),
+    [documentIds, elementRefs, listings],
+  );
 }
 
-function CommentMarker({scene, modelId, comment, onPress}) {
-  const styles = useStyles();
-  const dispatch = useDispatch();
-  const {id, markerNumber, partId, partName, partPoint} = comment;
-  const isFocused = useSelector(state => selectFocusedCommentId(state) === id);
-  const getWorldPoint = useCallback(
-    () => scene.getPartWorldPoint({modelId, partId, partPoint}),
-    [scene, modelId, partId, partPoint],
+function haveSameThreads(markers, otherMarkers) {
+  return (
+    markers.length === otherMarkers.length &&
+    markers.every(
+      ({key, threads}, index) =>
+        key === otherMarkers[index].key &&
+        shallowEqual(threads, otherMarkers[index].threads),
+    )
   );
+}
 
-  function handlePress() {
-    dispatch(revealAttachedPart(comment, {isFramed: false}));
-    onPress();
-  }
+function getLeader({x, y, left, top, width, height}) {
+  return {x, y, deltaX: left + width / 2 - x, deltaY: top + height / 2 - y};
+}
+
+/** Lays the markers out on every frame, and renders only when their threads change. */
+function MarkerLayout({scene, markedModels, onPress}) {
+  const [markers, setMarkers] = useState([]);
+  const leadersByKey = useSharedValue({});
+
+  useEffect(() => {
+    let previousMarkers = null;
+    function updateLayout() {
+      const nextMarkers = layoutMarkers(scene, markedModels, {
+        controlBounds: listControlBounds(),
+        previousMarkers: previousMarkers ?? [],
+      });
+      leadersByKey.set(
+        Object.fromEntries(
+          nextMarkers.map(marker => [marker.key, getLeader(marker)]),
+        ),
+      );
+      if (!previousMarkers || !haveSameThreads(nextMarkers, previousMarkers)) {
+        setMarkers(nextMarkers);
+      }
+      previousMarkers = nextMarkers;
+    }
+    const unsubscribers = [
+      scene.subscribeToFrames(updateLayout),
+      subscribeToControlBounds(() => scene.requestCameraFrame()),
+    ];
+    scene.requestCameraFrame();
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  }, [leadersByKey, markedModels, scene]);
 
   return (
-    <SceneMarker scene={scene} getWorldPoint={getWorldPoint}>
-      <Touchable
-        aria-label={`Comment ${markerNumber} on ${partName}`}
-        onPress={handlePress}
-        style={styles.target}>
-        <View style={[styles.disc, isFocused && styles.focusedDisc]}>
-          <AppText
-            variant="secondary"
-            color={isFocused ? 'comment' : 'onComment'}
-            allowFontScaling={false}
-            style={styles.number}>
-            {markerNumber}
-          </AppText>
-        </View>
-      </Touchable>
-    </SceneMarker>
+    <>
+      {markers.map(({key}) => (
+        <LeaderLine key={key} markerKey={key} leadersByKey={leadersByKey} />
+      ))}
+      {markers.map(marker => (
+        <CommentMarker
+          key={marker.key}
+          marker={marker}
+          leadersByKey={leadersByKey}
+          onPress={onPress}
+        />
+      ))}
+    </>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  target: {padding: spacing.sm},
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 28,
-    height: 28,
-    paddingHorizontal: spacing.xs,
-    borderWidth: 2,
-    borderRadius: radii.pill,
-    borderColor: colors.onComment,
-    backgroundColor: colors.comment,
-    boxShadow: `0 1px 4px ${colors.background}`,
-  },
-  focusedDisc: {borderColor: colors.comment, backgroundColor: colors.onComment},
-  number: {fontWeight: '700'},
-}));
+function VisibleMarkers(props) {
+  const markedModels = useMarkedModels();
+  return (
+    markedModels.length > 0 && (
+      <MarkerLayout markedModels={markedModels} {...props} />
+    )
+  );
+}
+
+/** The markers of every model in `scene`. `onPress` opens the Comments sheet. */
+export function CommentMarkers({scene, onPress}) {
+  const isVisible = useSelector(selectShowsCommentMarkers);
+  return isVisible && <VisibleMarkers scene={scene} onPress={onPress} />;
+}

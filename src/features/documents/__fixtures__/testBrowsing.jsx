@@ -14,6 +14,7 @@ import {
   createCadId,
   createElementRef,
 } from '../../models/__fixtures__/testStore';
+import {commentsReducer} from '../../comments';
 import {sessionReducer} from '../../session';
 import {viewsReducer} from '../../views';
 import {TEST_PARAMETERS} from './testParameters';
@@ -110,6 +111,7 @@ export function renderBrowsing(
       preloadedState,
       reducers: {
         ...modelReducers,
+        comments: commentsReducer,
         session: sessionReducer,
         views: viewsReducer,
       },

@@ -67,17 +67,21 @@ function fitsArea({x, y, width, height}, {left, top, right, bottom}) {
 /**
  * Positions `labels` of `{key, x, y, width, height}` near their points `x, y`, inside
  * the rectangle `area` and clear of each other and the rectangles `obstacles`. An
- * earlier label has priority. `previousLayout` is the last frame's result.
+ * earlier label has priority. `previousLayout` is the last frame's result, and
+ * `slots` are the `{row, column}` positions to try.
  *
  * Returns the labels that have room, each with its rectangle's fields and `slotIndex`.
  */
-export function layoutLabels(labels, {area, obstacles, previousLayout = []}) {
+export function layoutLabels(
+  labels,
+  {area, obstacles, previousLayout = [], slots = SLOTS},
+) {
   const layout = [];
   for (const label of labels.filter(candidate => fitsArea(candidate, area))) {
     const occupiedRectangles = [...obstacles, ...layout];
     const previousSlotIndex =
       previousLayout.find(({key}) => key === label.key)?.slotIndex ?? 0;
-    const slotIndex = SLOTS.findIndex((slot, index) => {
+    const slotIndex = slots.findIndex((slot, index) => {
       const rectangle = getSlotRectangle(label, slot, area);
       const gap = index < previousSlotIndex ? GAP + HYSTERESIS : GAP;
       return occupiedRectangles.every(occupied =>
@@ -85,7 +89,7 @@ export function layoutLabels(labels, {area, obstacles, previousLayout = []}) {
       );
     });
     if (slotIndex >= 0) {
-      const rectangle = getSlotRectangle(label, SLOTS[slotIndex], area);
+      const rectangle = getSlotRectangle(label, slots[slotIndex], area);
       layout.push({...label, ...rectangle, slotIndex});
     }
   }

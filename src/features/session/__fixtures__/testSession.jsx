@@ -3,6 +3,7 @@ import {toMerged} from 'es-toolkit/object';
 
 import {createLinkQueue} from '../../../services/linkQueue';
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
+import {commentsReducer} from '../../comments';
 import {annotationsReducer, inspectionReducer} from '../../inspection';
 import {
   createModelRegistry,
@@ -165,6 +166,9 @@ export async function renderSession(
     });
   const services = {
     cad: {
+      callOperation: jest.fn(async operation =>
+        operation === 'listComments' ? {comments: []} : {name: 'Gear drive'},
+      ),
       callWithToken: jest.fn(async functionName => {
         role =
           {createSession: 'host', joinSession: 'guest'}[functionName] ?? role;
@@ -217,6 +221,7 @@ export async function renderSession(
       reducers: {
         ...modelReducers,
         annotations: annotationsReducer,
+        comments: commentsReducer,
         inspection: inspectionReducer,
         session: sessionReducer,
       },

@@ -3,7 +3,8 @@ import {useSelector} from 'react-redux';
 
 import {Sheet} from '../../../components';
 import {formatRemainingTime} from '../formatRemainingTime';
-import {selectMembership} from '../state/sessionSlice';
+import {selectIsSummaryOpen, selectMembership} from '../state/sessionSlice';
+import {SummarySheet} from '../summary/SummarySheet';
 import {SessionDetails} from './SessionDetails';
 import {SessionStart} from './SessionStart';
 
@@ -12,6 +13,10 @@ const COUNTDOWN_INTERVAL_MS = 15_000;
 /** `onFollow` must switch to the 3D view, where the camera can be moved. */
 export function SessionSheet({onClose, onFollow}) {
   const membership = useSelector(selectMembership);
+  const isSummaryOpen = useSelector(selectIsSummaryOpen);
+  if (isSummaryOpen) {
+    return <SummarySheet onClose={onClose} />;
+  }
 
   function handleFollow() {
     onFollow();

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {
   AppText,
@@ -14,11 +14,14 @@ import {useIsOnline} from '../../../services';
 import {spacing} from '../../../theme';
 import {useSessionCommand} from '../hooks/useSessionCommand';
 import {selectShareableSpaceId} from '../state/layoutSelectors';
+import {selectSummary, summarySaved} from '../state/sessionSlice';
 import {startSession} from '../state/sessionThunks';
 import {JoinForm} from './JoinForm';
 
 /** The sheet's content outside a session: start one, or join by code. */
 export function SessionStart({onJoined}) {
+  const dispatch = useDispatch();
+  const summary = useSelector(selectSummary);
   const isOnline = useIsOnline();
   const hasLoadedModel = useSelector(selectShareableSpaceId) !== null;
   const command = useSessionCommand(startSession);
@@ -55,6 +58,17 @@ export function SessionStart({onJoined}) {
         <SectionLabel>Or join with a code</SectionLabel>
         <JoinForm buttonVariant="secondary" onJoined={onJoined} />
       </View>
+      {summary && (
+        <Button
+          title="Last session’s summary"
+          icon="clipboard-text-outline"
+          variant="plain"
+          isCompact
+          onPress={() =>
+            dispatch(summarySaved({...summary, isDismissed: false}))
+          }
+        />
+      )}
     </ScrollArea>
   );
 }

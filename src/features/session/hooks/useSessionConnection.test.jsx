@@ -205,7 +205,7 @@ describe('an exit', () => {
 
     await dispatchAction(exitSession());
 
-    expect(store.getState().session.exitedSession).toMatchObject({
+    expect(store.getState().session.summaries[SESSION_ID]).toMatchObject({
       startedAt: 1_800_000_000_000,
       attendees: [HOST, SELF, OTHER_GUEST],
     });

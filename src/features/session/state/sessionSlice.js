@@ -1,6 +1,6 @@
 import {createSelector, createSlice, isAnyOf, original} from '@reduxjs/toolkit';
 import {replaceEqualDeep} from '@tanstack/react-query';
-import {difference, intersection, pick, union, unionBy} from 'es-toolkit';
+import {difference, intersection, union, unionBy} from 'es-toolkit';
 
 import {
   anchorFound,
@@ -10,6 +10,7 @@ import {
   placementChanged,
   spaceOpened,
 } from '../../models';
+import {summarySchema} from '../summary/sessionSummary';
 import {
   MEMBERSHIP_DEFAULTS,
   membershipSchema,
@@ -32,8 +33,8 @@ const DISCONNECTED_FIELDS = {
 
 const initialState = {
   memberships: {},
-  // The `{sessionId, startedAt, attendees, reviewedDocumentIds}` of the last one left.
-  exitedSession: null,
+  // By session id. It holds only the SessionSummary of the last session.
+  summaries: {},
   // Counts the changes of placement that are about the room, not about the models.
   relocationCount: 0,
   ...DISCONNECTED_FIELDS,
@@ -67,15 +68,12 @@ const sessionSlice = createSlice({
     },
 
     sessionExited(state, {payload: sessionId}) {
-      const membership = state.memberships[sessionId];
-      membership.hasExited = true;
-      state.exitedSession = pick(membership, [
-        'sessionId',
-        'startedAt',
-        'attendees',
-        'reviewedDocumentIds',
-      ]);
+      state.memberships[sessionId].hasExited = true;
       Object.assign(state, DISCONNECTED_FIELDS);
+    },
+
+    summarySaved(state, {payload: summary}) {
+      state.summaries = {[summary.sessionId]: summary};
     },
 
     exitAcknowledged(state, {payload: sessionId}) {
@@ -152,7 +150,7 @@ const sessionSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(cadDataPurged, state => {
-        state.exitedSession = null;
+        state.summaries = {};
       })
       .addMatcher(isRelocation, state => {
         state.relocationCount += 1;
@@ -167,6 +165,7 @@ export const sessionCollections = [
     schemaVersion: 2,
     migrateRecord: migrateMembership,
   },
+  {field: 'summaries', schema: summarySchema},
 ];
 
 export const {
@@ -182,6 +181,7 @@ export const {
   sessionReceived,
   sharedSpaceChanged,
   stallChanged,
+  summarySaved,
 } = sessionSlice.actions;
 
 /** The session that the user is in, or null. */
@@ -210,6 +210,15 @@ export const selectPendingExits = createSelector(
   [state => state.session.memberships],
   memberships => Object.values(memberships).filter(({hasExited}) => hasExited),
 );
+
+/** The SessionSummary of the last session, or null. There is none during a session. */
+export function selectSummary(state) {
+  const [summary = null] = Object.values(state.session.summaries);
+  return selectMembership(state) ? null : summary;
+}
+
+export const selectIsSummaryOpen = state =>
+  selectSummary(state)?.isDismissed === false;
 
 export const selectDeniedDocumentIds = state => state.session.deniedDocumentIds;
 export const selectFollowedUserId = state => state.session.followedUserId;

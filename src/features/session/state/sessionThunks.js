@@ -1,6 +1,7 @@
 import {EMPTY_SHARED_LAYOUT} from 'dryfit-functions/shared/layoutSchema';
 
 import {AppError} from '../../../errors';
+import {selectOutbox} from '../../comments';
 import {
   applySharedLayout,
   leaveSharedLayout,
@@ -9,6 +10,7 @@ import {
   selectSharedLayout,
 } from '../../models';
 import {saveSignedOutEnd} from '../signedOutEnds';
+import {createSummary} from '../summary/sessionSummary';
 import {selectIsShowingSession, selectOpenDocumentIds} from './layoutSelectors';
 import {
   accessVerified,
@@ -21,6 +23,7 @@ import {
   sessionExited,
   sessionReceived,
   sharedSpaceChanged,
+  summarySaved,
 } from './sessionSlice';
 
 const EXIT_TIMEOUT_MS = 10_000;
@@ -209,6 +212,9 @@ export function exitSession() {
   return async (dispatch, getState) => {
     const membership = selectMembership(getState());
     if (membership) {
+      dispatch(
+        summarySaved(createSummary(membership, selectOutbox(getState()))),
+      );
       dispatch(sessionExited(membership.sessionId));
       dispatch(leaveSharedLayout());
       await dispatch(sendPendingExits());

@@ -18,7 +18,7 @@ const ROWS_BY_SECTION = {
       icon: 'cloud-outline',
       title: 'In your Dryfit account',
       subtitle:
-        'Your name and email, the names and layout of the models in your spaces, which documents you pinned, your sessions and a record of the comments you sent.',
+        'Your name and email, the names and layout of the models in your spaces, which documents you pinned, your sessions and a record of the comments you sent, with your view of the model for each.',
     },
     {
       icon: 'cube-outline',

@@ -3,7 +3,7 @@ import {useDispatch} from 'react-redux';
 import {CommentsSheet} from '../../comments';
 import {ModelPickerSheet} from '../../documents';
 import {overlayAddedVersion, PartDetailsSheet} from '../../inspection';
-import {SessionSheet} from '../../session';
+import {followedUserChanged, SessionSheet} from '../../session';
 import {StructureSheet} from '../../structure';
 import {ViewsSheet} from '../../views';
 import {ModelListSheet} from './ModelListSheet';
@@ -17,6 +17,11 @@ export function SpaceSheet({space}) {
   function returnToRoom() {
     setViewMode('ar');
     onClose();
+  }
+
+  function showOwnCamera(viewMode) {
+    dispatch(followedUserChanged(null));
+    setViewMode(viewMode);
   }
 
   function openPanel(panelName) {
@@ -58,7 +63,13 @@ export function SpaceSheet({space}) {
     case 'structure':
       return <StructureSheet onClose={onClose} />;
     case 'comments':
-      return <CommentsSheet onClose={onClose} />;
+      return (
+        <CommentsSheet
+          scene={space.scene}
+          setViewMode={showOwnCamera}
+          onClose={onClose}
+        />
+      );
     case 'session':
       return (
         <SessionSheet onClose={onClose} onFollow={() => setViewMode('3d')} />

@@ -13,6 +13,7 @@ import {useViewNavigation} from '../../views';
 import {getSpacePhase} from '../getSpacePhase';
 import {useCameraAccess} from './useCameraAccess';
 import {useGestureController} from './useGestureController';
+import {useHostSummary} from './useHostSummary';
 import {useLayers} from './useLayers';
 import {usePlacement} from './usePlacement';
 import {useScaleControl} from './useScaleControl';
@@ -36,6 +37,7 @@ export function useSpace() {
 
   const scene = useSpaceScene(viewMode);
   const layers = useLayers();
+  useHostSummary(layers);
   const viewNavigation = useViewNavigation({
     scene,
     setViewMode,

@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createPartTree} from 'dryfit-functions/shared/manifestFormat';
 
 import {renderWithProviders} from '../../../../__fixtures__/testProviders';
+import {annotationsReducer, inspectionReducer} from '../../../inspection';
 import {
   createModelRegistry,
   modelReducers,
@@ -25,7 +26,19 @@ export const BRACKET = {
   partName: 'Bracket L',
   partPoint: [0, 0, 0.05],
 };
-export const SHEET = <CommentsSheet onClose={() => {}} />;
+export const SCENE = {
+  getViewMode: () => 'ar',
+  getModelCamera: modelId => ({
+    modelId,
+    quaternion: [0, 1, 0, 0],
+    upVector: [0, 0, 1],
+    focus: null,
+  }),
+  showModelCamera: jest.fn(),
+};
+export const SHEET = (
+  <CommentsSheet scene={SCENE} setViewMode={() => {}} onClose={() => {}} />
+);
 
 export function createSavedComment(fields) {
   return {
@@ -52,15 +65,22 @@ export async function renderSheet({
   documentName = 'Gear drive',
   listComments = async () => ({comments}),
   listReplies,
+  getCommentView,
 } = {}) {
   const operations = {
     listComments,
     listReplies,
+    getCommentView,
     getDocument: async () => ({name: documentName, canComment}),
   };
   const modelRegistry = createModelRegistry();
   const {store, services} = renderWithProviders(SHEET, {
-    reducers: {comments: commentsReducer, ...modelReducers},
+    reducers: {
+      annotations: annotationsReducer,
+      comments: commentsReducer,
+      inspection: inspectionReducer,
+      ...modelReducers,
+    },
     services: {
       modelRegistry,
       createUuid: () => crypto.randomUUID(),

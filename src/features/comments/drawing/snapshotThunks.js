@@ -1,0 +1,70 @@
+import {uniq} from 'es-toolkit';
+
+import {layoutSceneLabels} from '../../inspection';
+import {selectActiveModel, selectModels} from '../../models';
+import {captureLayers} from '../../snapshots';
+import {draftChanged, snapshotChanged} from '../commentsSlice';
+import {captureEncodedView} from '../view/commentView';
+
+const PICTURE_DIRECTORY = 'commentPictures';
+const PORTRAIT_ASPECT_RATIO = 3 / 4;
+
+/**
+ * What a comment's picture is drawn on.
+ *
+ * @typedef {object} CommentSnapshot
+ * @property {string} documentId The document whose draft receives the picture.
+ * @property {SnapshotLayers} layers
+ * @property {object[]} labels Of the measurements, as SvgLabels takes them.
+ * @property {string} encodedView
+ * @property {boolean} showsRoom
+ * @property {string[]} otherModelNames Of the scene's models from other documents.
+ */
+
+/** The sheet leaves a low strip, so this adds room to draw above and below it. */
+function extendCrop({crop, viewport}) {
+  const margin = Math.min(
+    Math.max(0, (crop.width / PORTRAIT_ASPECT_RATIO - crop.height) / 2),
+    crop.top,
+    viewport.height - crop.top - crop.height,
+  );
+  return {...crop, top: crop.top - margin, height: crop.height + 2 * margin};
+}
+
+/** Takes a CommentSnapshot of `scene`, which opens the drawing editor. */
+export function captureSnapshot(scene, annotations) {
+  return async (dispatch, getState, services) => {
+    const {documentId} = selectActiveModel(getState()).elementRef;
+    const otherModels = selectModels(getState()).filter(
+      ({elementRef}) => elementRef.documentId !== documentId,
+    );
+    const fields = {
+      documentId,
+      labels: layoutSceneLabels(scene, annotations),
+      encodedView: dispatch(captureEncodedView(scene)),
+      showsRoom: scene.getViewMode() === 'ar',
+      otherModelNames: uniq(
+        otherModels
+          .filter(({id}) => scene.getBatchedModel(id))
+          .map(({elementRef}) => elementRef.name),
+      ),
+    };
+    const layers = await captureLayers(scene, services);
+    dispatch(
+      snapshotChanged({
+        ...fields,
+        layers: {...layers, crop: extendCrop(layers)},
+      }),
+    );
+  };
+}
+
+/** Stores the JPEG `base64` as the picture of the snapshot's draft, and closes the editor. */
+export function attachDrawing({documentId, encodedView}, base64) {
+  return async (dispatch, _getState, {createUuid, files}) => {
+    const picturePath = `${PICTURE_DIRECTORY}/${createUuid()}.jpg`;
+    await files.writeBase64(picturePath, base64);
+    dispatch(draftChanged({documentId, picturePath, encodedView}));
+    dispatch(snapshotChanged(null));
+  };
+}

@@ -1,0 +1,94 @@
+import {useMutation} from '@tanstack/react-query';
+import {isEqual} from 'es-toolkit';
+import {useEffect, useEffectEvent} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {useToast} from '../../../components';
+import {getErrorMessage} from '../../../errors';
+import {fetchCommentView} from '../../../queries';
+import {useServices} from '../../../services';
+import {selectCanEditLayout} from '../../models';
+import {useSceneRestoration} from '../../snapshots';
+import {commentFocused} from '../commentsSlice';
+import {listLoadedModels, revealAttachedPart} from '../revealAttachedPart';
+import {convertToSceneState, decodeView} from './commentView';
+
+/** Returns a sentence for each way in which `model` cannot look as it did in `view`. */
+function listDifferences(view, model, {canEditLayout}) {
+  return [
+    model.id !== view.modelId &&
+      'The comment is about another version or configuration.',
+    !view.viewState && 'It had too many hidden or moved parts to keep.',
+    !canEditLayout &&
+      !isEqual(view.viewState, model.viewState) &&
+      'In a session, the parts stay as the host has them.',
+  ].filter(Boolean);
+}
+
+/**
+ * Returns `showView(thread)`, which restores the view of a thread in `documentId` with
+ * Undo. The function keeps its identity.
+ */
+export function useCommentView({documentId, scene, setViewMode}) {
+  const dispatch = useDispatch();
+  const services = useServices();
+  const showToast = useToast();
+  const canEditLayout = useSelector(selectCanEditLayout);
+  const {restoreScene} = useSceneRestoration(scene, setViewMode);
+
+  function downloadView({id}) {
+    showToast({icon: 'cube-scan', message: 'Loading the comment’s view…'});
+    return fetchCommentView(services, documentId, id);
+  }
+
+  const {data: request, mutate: showView} = useMutation({
+    mutationFn: async thread => ({
+      thread,
+      view: decodeView(thread.encodedView ?? (await downloadView(thread))),
+    }),
+    networkMode: 'always',
+    onError: error =>
+      showToast({
+        tone: 'error',
+        message: `The comment’s view didn’t open. ${getErrorMessage(error)}`,
+      }),
+  });
+
+  const restoreView = useEffectEvent(({thread, view}) => {
+    const [model] = dispatch(listLoadedModels(view.elementId, view.modelId));
+    if (!model) {
+      showToast({
+        message: 'This comment is about a tab that isn’t open in this space.',
+      });
+      return;
+    }
+    const differences = listDifferences(view, model, {canEditLayout});
+    const undoRestoration = restoreScene(
+      thread.id,
+      convertToSceneState(view, model),
+    );
+    dispatch(commentFocused(thread.id));
+    const partOutcome =
+      thread.partId &&
+      dispatch(
+        revealAttachedPart(thread, {isFramed: false, modelId: model.id}),
+      );
+    if (partOutcome === 'partNotFound') {
+      differences.push(`${thread.partName} is no longer in this model.`);
+    }
+    showToast({
+      icon: 'cube-scan',
+      message: ['View restored.', ...differences].join(' '),
+      action: {title: 'Undo', onPress: undoRestoration},
+    });
+  });
+
+  // Unlike `onSuccess`, this runs only for the latest tap, and only while mounted.
+  useEffect(() => {
+    if (request) {
+      restoreView(request);
+    }
+  }, [request]);
+
+  return showView;
+}

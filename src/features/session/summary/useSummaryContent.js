@@ -1,0 +1,73 @@
+import {useSelector} from 'react-redux';
+
+import {useDocumentNames, useSessionEnd} from '../../../queries';
+import {useIsOnline} from '../../../services';
+import {useThreadListings} from '../../comments';
+import {selectPendingExits} from '../state/sessionSlice';
+import {filterSessionThreads, getEndTime} from './sessionSummary';
+
+// With a longer gap between its exit and the end, the phone missed part of the session.
+const MAX_EXIT_GAP_MS = 60_000;
+
+/**
+ * A SessionSummary with its comments.
+ *
+ * @typedef {object} SummaryContent
+ * @property {'offline'|'loading'|'failed'|'complete'} status Unless it is complete, the
+ *   comments are those that the phone already had.
+ * @property {?Error} error
+ * @property {number} startedAt
+ * @property {number} endedAt
+ * @property {object[]} attendees
+ * @property {boolean} hasMissedEnd If so, others can have joined unseen.
+ * @property {string[]} documentNames Of the documents that the user can read.
+ * @property {Thread[]} opened With several documents, each has a `documentName`.
+ * @property {Thread[]} resolved
+ * @property {Function} retryFailed
+ */
+
+function getStatus(queries, {isOnline}) {
+  if (!isOnline) {
+    return 'offline';
+  }
+  if (queries.some(({isFetching}) => isFetching)) {
+    return 'loading';
+  }
+  return queries.some(({isError}) => isError) ? 'failed' : 'complete';
+}
+
+/** Returns the SummaryContent of `summary`. It lists each document's comments anew. */
+export function useSummaryContent(summary) {
+  const {sessionId, startedAt, exitedAt, attendees, reviewedDocumentIds} =
+    summary;
+  const isOnline = useIsOnline();
+  const isExitPending = useSelector(state =>
+    selectPendingExits(state).some(exit => exit.sessionId === sessionId),
+  );
+  const endQuery = useSessionEnd(sessionId, {isEnabled: !isExitPending});
+  const names = useDocumentNames(reviewedDocumentIds);
+  const documents = useThreadListings(reviewedDocumentIds, {staleTimeMs: 0})
+    .map((listing, index) => ({...listing, name: names[index]}))
+    .filter(({query}) => query.error?.code !== 'cad/no-access');
+
+  const queries = [endQuery, ...documents.map(({query}) => query)];
+  const failedQueries = queries.filter(({isError}) => isError);
+  const endedAt = getEndTime(summary, endQuery.data?.endedAt);
+  const threads = documents.flatMap(document =>
+    document.threads.map(thread => ({
+      ...thread,
+      documentName: documents.length > 1 ? document.name : null,
+    })),
+  );
+  return {
+    status: getStatus(queries, {isOnline}),
+    error: failedQueries[0]?.error ?? null,
+    startedAt,
+    endedAt,
+    attendees,
+    hasMissedEnd: Math.abs(exitedAt - endedAt) > MAX_EXIT_GAP_MS,
+    documentNames: documents.map(({name}) => name).filter(Boolean),
+    ...filterSessionThreads(threads, summary, endedAt),
+    retryFailed: () => failedQueries.forEach(query => query.refetch()),
+  };
+}

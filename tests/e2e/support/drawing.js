@@ -1,0 +1,39 @@
+import {getButton} from './fixtures.js';
+import {waitForIdleScene, waitForSheet} from './space.js';
+import {sendTouch} from './touch.js';
+
+// A finger that lifts while moving is a fling, after which Chromium ignores a tap.
+const REST_DURATION_MS = 200;
+
+export function getDrawingCanvas(page) {
+  return page.getByRole('img', {name: 'The picture to draw on'});
+}
+
+/** Opens the editor from the Comments sheet. */
+export async function startDrawing(page) {
+  await waitForSheet(page);
+  await waitForIdleScene(page);
+  await getButton(page, 'Draw on a picture').tap();
+  await getDrawingCanvas(page).waitFor();
+  await getButton(page, 'Pen').tap();
+}
+
+/** Moves a finger through `points`, each `[x, y]` in fractions of the picture. */
+export async function drawStroke(page, points) {
+  const box = await getDrawingCanvas(page).boundingBox();
+  const [firstPoint, ...laterPoints] = points.map(([x, y]) => ({
+    x: box.x + x * box.width,
+    y: box.y + y * box.height,
+  }));
+  await sendTouch(page, 'touchStart', [firstPoint]);
+  for (const point of laterPoints) {
+    await sendTouch(page, 'touchMove', [point]);
+  }
+  await page.waitForTimeout(REST_DURATION_MS);
+  await sendTouch(page, 'touchEnd');
+}
+
+export async function attachDrawing(page) {
+  await getButton(page, 'Add to comment').tap();
+  await getButton(page, 'Remove picture').waitFor();
+}
