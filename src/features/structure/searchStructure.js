@@ -1,5 +1,5 @@
 import {processEach} from '../../engine/model';
-import {foldSearchText, foldText} from './textMatching';
+import {foldText, matchesTerms, parseSearchTerms} from '../../search';
 
 const NODES_PER_STEP = 500;
 
@@ -26,13 +26,13 @@ export function* createStructureIndex(partTree) {
   return {partTree, nodes, labels, foldedLabels};
 }
 
-function findMatches({nodes, foldedLabels}, query) {
+function findMatches({nodes, foldedLabels}, terms) {
   const matchFlags = new Uint8Array(nodes.length);
   const ancestorFlags = new Uint8Array(nodes.length);
   let matchedPartCount = 0;
   let countedPartEnd = 0;
   for (let index = 0; index < nodes.length; index++) {
-    if (query === '' || !foldedLabels[index].includes(query)) {
+    if (terms.length === 0 || !matchesTerms(foldedLabels[index], terms)) {
       continue;
     }
     const {parentIndex, partStart, partEnd} = nodes[index];
@@ -62,11 +62,11 @@ export function searchStructure(
   expansionById = new Map(),
 ) {
   const {nodes} = structureIndex;
-  const query = foldSearchText(searchText);
-  const isFiltered = query !== '';
+  const terms = parseSearchTerms(searchText);
+  const isFiltered = terms.length > 0;
   const {matchFlags, ancestorFlags, matchedPartCount} = findMatches(
     structureIndex,
-    query,
+    terms,
   );
   const expandedFlags = new Uint8Array(nodes.length);
   const visibleNodes = [];
@@ -93,5 +93,5 @@ export function searchStructure(
       );
     }
   }
-  return {visibleNodes, expandedFlags, isFiltered, matchedPartCount};
+  return {visibleNodes, expandedFlags, terms, isFiltered, matchedPartCount};
 }

@@ -1,7 +1,7 @@
 import {Text, View} from 'react-native';
 import {AppText, Icon, IconButton, Touchable} from '../../../components';
+import {splitByMatches} from '../../../search';
 import {createThemedStyles, radii, spacing} from '../../../theme';
-import {splitByMatches} from '../textMatching';
 
 const INDENT_WIDTH = 18;
 // Deeper rows stop indenting, so that a 320 pt screen keeps room for the name.
@@ -11,7 +11,7 @@ const EXPANDER_WIDTH = 36;
 export function StructureRow({
   node,
   label,
-  searchText,
+  terms,
   isExpanded,
   isSelected,
   isHidden,
@@ -51,7 +51,7 @@ export function StructureRow({
           <AppText
             color={isHidden ? 'secondaryLabel' : 'label'}
             numberOfLines={2}>
-            {splitByMatches(label, searchText).map(({text, isMatch}, index) => (
+            {splitByMatches(label, terms).map(({text, isMatch}, index) => (
               <Text key={index} style={isMatch && styles.match}>
                 {text}
               </Text>

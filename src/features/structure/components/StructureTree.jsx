@@ -74,7 +74,7 @@ export function StructureTree({
       <StructureRow
         node={node}
         label={rows.labels[node.index]}
-        searchText={rows.searchText}
+        terms={rows.terms}
         isExpanded={isExpanded}
         isSelected={node.id === selectedNodeId}
         isHidden={isHidden}

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
+import {parseSearchTerms} from '../../../search';
 import {searchStructure} from '../searchStructure';
-import {foldSearchText} from '../textMatching';
 
 function expandAncestors(expansionById, partTree, nodeId) {
   const expansion = new Map(expansionById);
@@ -29,7 +29,7 @@ export function useStructureRows(structureIndex, selectedNodeId) {
   }
 
   const [expansion, setExpansion] =
-    foldSearchText(searchText) === ''
+    parseSearchTerms(searchText).length === 0
       ? [browseExpansion, setBrowseExpansion]
       : [searchExpansion, setSearchExpansion];
   const result = useMemo(

@@ -1,0 +1,6 @@
+export {
+  foldText,
+  matchesTerms,
+  parseSearchTerms,
+  splitByMatches,
+} from './textMatching';
