@@ -20,7 +20,7 @@ test.describe('Check the whole travel', {tag: '@motion'}, () => {
     await expect
       .poll(async () => (await getPartMotion(page, 'Drawer front')).millimeters)
       .toBeCloseTo(240, -1);
-    await expect(getReadout(page)).toContainText(/Contact at ≈ 2[34]\d/);
+    await expect(getReadout(page)).toContainText(/Contact at ≈\s2[34]\d/);
     await expect(getDetailRow(page, 'Room')).toContainText('1 obstacle');
   });
 

@@ -5,8 +5,9 @@ import {createProfile, findProjection, measureProfileGap} from './profiles';
 import {boundPaths} from './rigidGroups';
 import {SweptPart} from './SweptPart';
 
-// A profile reads every triangle, which pays only for items that stay near each other.
-const MEASUREMENTS_BEFORE_PROFILE = 4;
+// Profiles cost about this many search steps for each triangle. A pair gets them once
+// its measurements have cost as much.
+const PROFILE_STEPS_PER_PIECE = 3;
 const SEGMENTS_PER_STEP = 20;
 
 /** Whether a gear, rack or screw relation ties a mate of one body to one of the other. */
@@ -30,15 +31,24 @@ class ItemPair {
     this.gauge = gauge;
     // A lower bound on their gap over the whole travel.
     this.minGapMeters = 0;
-    this.measurementCount = 0;
+    this.stepsUntilProfile =
+      PROFILE_STEPS_PER_PIECE * (items[0].pieceCount + items[1].pieceCount);
   }
 
   /** A generator that returns the gauge's result, with this `pair` and the `pose`. */
   *measureGap(pose, range) {
-    if (++this.measurementCount === MEASUREMENTS_BEFORE_PROFILE) {
+    if (this.stepsUntilProfile <= 0) {
+      this.stepsUntilProfile = Infinity;
       this.minGapMeters = yield* this.groupPair.boundGap(this.items);
     }
-    return {...(yield* this.gauge.measureGap(pose, range)), pair: this, pose};
+    const steps = this.gauge.measureGap(pose, range);
+    let step = steps.next();
+    while (!step.done) {
+      this.stepsUntilProfile--;
+      yield;
+      step = steps.next();
+    }
+    return {...step.value, pair: this, pose};
   }
 }
 

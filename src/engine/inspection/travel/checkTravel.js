@@ -20,7 +20,7 @@ import {tracePath} from './tracePath';
  * @property {MechanismPose} pose
  * @property {number} value The joint's value in `pose`.
  * @property {object[]} subjects A moving part's `{modelId, partIndex}`, and then another
- *   part's, or the `{kind, name}` of something in the room.
+ *   part's, or the `{id, kind, name}` of something in the room.
  * @property {number} gapMeters In the design's own size.
  * @property {?Vector3[]} points The ends of that gap in the model frame.
  */

@@ -213,6 +213,16 @@ describe('smallest gap', () => {
     expect(result.gapValues[0]).toBeCloseTo(87.1, 0);
   });
 
+  test('is in the start pose if it never changes', async () => {
+    const result = await checkTestTravel(
+      [BLOCK, ROOF],
+      [createSlide([0, 0.2])],
+      {startValue: 0.05},
+    );
+
+    expect(result).toMatchObject({gapsMm: [30], gapValues: [50]});
+  });
+
   test('is the running clearance of a shaft in its bore', async () => {
     const result = await checkTestTravel(
       [createTube('Arm', 0.004, 0.01), createTube('Bore', 0.011, 0.02)],

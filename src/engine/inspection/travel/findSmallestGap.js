@@ -89,6 +89,10 @@ export function* findSmallestGap(groupPairs, {paths, range}, onSegment) {
     }
   }
 
+  // A gap that never changes is then reported in the start pose.
+  for (const segment of paths.flatMap(({segments}) => segments).slice(0, 1)) {
+    yield* visitSegment(segment, sweep => search.measureStep(sweep, 0));
+  }
   // The gap is often smallest at an end, which then rules out most other poses.
   for (const segment of paths.flatMap(({segments}) => segments.slice(-1))) {
     yield* visitSegment(segment, sweep => search.measureStep(sweep, 1));

@@ -16,7 +16,7 @@ import {visitNearPairs} from '../proximity/visitNearPairs';
 const TOLERANCE = 1e-6;
 const PIECES_PER_STEP = 20;
 const GRID_STEPS_PER_METER = 1e5;
-const GAP_TOLERANCE_METERS = 2e-5;
+const GAP_TOLERANCE_METERS = 5e-5;
 const ORIGIN = new Vector3();
 
 const getTranslation = matrix => new Vector3().setFromMatrixPosition(matrix);
@@ -116,15 +116,28 @@ export function* createProfile(item, projectPiece) {
   return yield* BoxNode.createInSteps([...piecesByKey.values()]);
 }
 
+/** The gap between two pieces along `direction`, which their distance is not below. */
+function getSeparation(first, second, direction) {
+  const listExtents = ({points}) => points.map(point => point.dot(direction));
+  return Math.min(...listExtents(second)) - Math.max(...listExtents(first));
+}
+
 /** A generator that returns a lower bound on the distance between two profiles. */
 export function* measureProfileGap(profiles) {
   let minGapMeters = Infinity;
+  let direction = new Vector3();
   yield* visitNearPairs(
     profiles,
     () => minGapMeters,
     function* measurePieces([first, second]) {
-      const {gapMeters} = measureConvexGap(first.points, second.points);
-      minGapMeters = Math.min(minGapMeters, gapMeters - GAP_TOLERANCE_METERS);
+      if (getSeparation(first, second, direction) >= minGapMeters) {
+        return;
+      }
+      const {gapMeters, points} = measureConvexGap(first.points, second.points);
+      if (gapMeters < minGapMeters) {
+        minGapMeters = gapMeters - GAP_TOLERANCE_METERS;
+        direction = points[1].sub(points[0]).normalize();
+      }
       yield;
     },
   );

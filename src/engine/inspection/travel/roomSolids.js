@@ -9,7 +9,8 @@ const UNBOUNDED_METERS = 30;
 
 /** A convex volume of the room, with the interface of a SweptPart that never moves. */
 class RoomSolid {
-  constructor({kind, name}, prism, worldToModelMatrix) {
+  constructor({id, kind, name}, prism, worldToModelMatrix) {
+    this.id = id;
     this.kind = kind;
     this.name = name;
     this.prism = prism;
@@ -31,7 +32,7 @@ class RoomSolid {
   }
 
   getSubject() {
-    return {kind: this.kind, name: this.name};
+    return {id: this.id, kind: this.kind, name: this.name};
   }
 }
 

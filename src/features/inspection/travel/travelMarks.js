@@ -1,11 +1,18 @@
 import {groupBy, mapValues} from 'es-toolkit';
 import {darkColors} from '../../../theme';
 import {COLLISION_COLOR} from '../fit/fitMarks';
+import {createBoxAnnotation} from '../room/roomAnnotations';
 import {formatGap} from './travelText';
 
 /** As createFitMarks, for the TravelFinding whose pose the model is in, or for null. */
-export function createTravelMarks(finding, {modelId, result, units}) {
-  const marks = {annotations: [], effectsByModelId: {}};
+export function createTravelMarks(finding, {modelId, result, boxes, units}) {
+  const annotations = boxes.map(box => {
+    const isHit = result?.contacts.some(
+      ({subjects}) => subjects[1].id === box.id,
+    );
+    return createBoxAnnotation(box, isHit ? COLLISION_COLOR : darkColors.label);
+  });
+  const marks = {annotations, effectsByModelId: {}};
   if (result?.contacts.includes(finding)) {
     const parts = finding.subjects.filter(subject => subject.modelId);
     marks.effectsByModelId = mapValues(

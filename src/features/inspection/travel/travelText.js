@@ -25,6 +25,9 @@ const MODEL_EXCLUSION_TEXTS = {
 
 const isRoomFinding = ({subjects}) => Boolean(subjects[1].kind);
 
+/** Keeps "≈ 240 mm" on one line. */
+const joinWords = text => text.replaceAll(' ', '\u00A0');
+
 function getSubjectName(subject, {scope}) {
   if (subject.kind) {
     return getObstacleNoun(subject);
@@ -39,7 +42,8 @@ function getSubjectName(subject, {scope}) {
 
 function formatContactValue(contact, {joint, result, units}) {
   const isEstimate = isRoomFinding(contact) || result.simplifiedPartCount > 0;
-  return `${isEstimate ? '≈ ' : ''}${formatJointValue(joint, contact.value, units)}`;
+  const text = formatJointValue(joint, contact.value, units);
+  return joinWords(isEstimate ? `≈ ${text}` : text);
 }
 
 export function formatGap(gap, {result, units}) {
@@ -54,6 +58,8 @@ export function formatGap(gap, {result, units}) {
 /** A `{finding, text, isContact}` for each finding of a check that is done. */
 export function listFindingRows(check) {
   const {joint, result, units} = check;
+  const formatPosition = ({value}) =>
+    joinWords(`at ${formatJointValue(joint, value, units)}`);
   const listNames = ({subjects}) =>
     subjects.map(subject => getSubjectName(subject, check));
   return [
@@ -65,7 +71,7 @@ export function listFindingRows(check) {
     ...result.gaps.map(finding => ({
       finding,
       isContact: false,
-      text: `${listNames(finding).join(' clears ')} by ${formatGap(finding, check)} at ${formatJointValue(joint, finding.value, units)}`,
+      text: `${listNames(finding).join(' clears ')} by ${joinWords(formatGap(finding, check))} ${formatPosition(finding)}`,
     })),
   ];
 }

@@ -6,6 +6,7 @@ import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
 import {selectUnits} from '../../../preferences';
 import {useFitScope} from '../../fit/useFitScope';
 import {fitCheckComputed} from '../../inspectionSlice';
+import {selectMarkedRoom} from '../../room/roomSelectors';
 import {createTravelMarks} from '../../travel/travelMarks';
 import {
   getTravelHeader,
@@ -39,6 +40,7 @@ export function TravelPanel(props) {
 function TravelRun({scene, modelId, pose, joint, onMove, onRestart, onClose}) {
   const dispatch = useDispatch();
   const units = useSelector(selectUnits);
+  const {boxes} = useSelector(selectMarkedRoom);
   const isShort = useIsToolShort();
   // The models are drawn as they are checked: whole and assembled.
   useFitScope();
@@ -57,10 +59,10 @@ function TravelRun({scene, modelId, pose, joint, onMove, onRestart, onClose}) {
   useEffect(() => {
     dispatch(
       fitCheckComputed(
-        createTravelMarks(shownFinding, {modelId, result, units}),
+        createTravelMarks(shownFinding, {modelId, result, boxes, units}),
       ),
     );
-  }, [dispatch, modelId, result, shownFinding, units]);
+  }, [boxes, dispatch, modelId, result, shownFinding, units]);
 
   if (status === 'running') {
     return (
