@@ -2,14 +2,16 @@ import {connectAuthEmulator, OAuthProvider} from 'firebase/auth';
 import {connectFirestoreEmulator} from 'firebase/firestore';
 import {connectFunctionsEmulator} from 'firebase/functions';
 
-import {PORTS} from './stack/addresses';
+import {getUrls, PORTS} from './stack/addresses';
 
-export function connectEmulators({firebaseAuth, firestore, functions}, host) {
+export function connectEmulators(firebase, host) {
+  const {firebaseAuth, firestore, functions} = firebase;
   connectAuthEmulator(firebaseAuth, `http://${host}:${PORTS.auth}`, {
     disableWarnings: true,
   });
   connectFirestoreEmulator(firestore, host, PORTS.firestore);
   connectFunctionsEmulator(functions, host, PORTS.functions);
+  firebase.functionsUrl = getUrls(host).functions;
 }
 
 /** Stands in for Apple or Google with an ID token that the Auth emulator accepts. */

@@ -3,4 +3,5 @@ import './globalOptions.js';
 
 export * from './account/index.js';
 export * from './cad/index.js';
+export * from './pages/index.js';
 export * from './sessions/index.js';

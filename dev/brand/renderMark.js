@@ -32,11 +32,15 @@ function drawBox({min: [x0, y0, z0], max: [x1, y1, z1], shades}) {
   ].join('');
 }
 
-/** Returns a square PNG in which the mark spans `heightRatio` of the height. */
-export function renderMark({heightRatio, background}) {
+/** Returns a square SVG in which the mark spans `heightRatio` of the height. */
+export function renderMarkSvg(heightRatio) {
   const side = MARK_HEIGHT_UNITS / heightRatio;
   const viewBox = [-side / 2, MARK_CENTER_Y_UNITS - side / 2, side, side];
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${SIZE_PIXELS}" height="${SIZE_PIXELS}"
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${SIZE_PIXELS}" height="${SIZE_PIXELS}"
     viewBox="${viewBox.join(' ')}" stroke-width="0.02" stroke-linejoin="round">${BOXES.map(drawBox).join('')}</svg>`;
-  return new Resvg(svg, {background}).render().asPng();
+}
+
+/** Returns `renderMarkSvg` as a PNG. */
+export function renderMark({heightRatio, background}) {
+  return new Resvg(renderMarkSvg(heightRatio), {background}).render().asPng();
 }

@@ -42,7 +42,8 @@ async function stopListener(server) {
 /**
  * Starts the stand-in for Onshape: API, OAuth, editor page and control commands
  * on `port`, and the export host, which is also the enterprise's host, on
- * `exportPort`. Port 0 selects a free port.
+ * `exportPort`. Port 0 selects a free port. The editor page frames `panelUrl`, as
+ * Onshape frames a right-panel extension.
  */
 export async function startCadServer({
   host = '127.0.0.1',
@@ -52,6 +53,7 @@ export async function startCadServer({
   clientId = 'dryfit-dev-client=',
   clientSecret = 'dryfit-dev-secret=',
   redirectUri = 'http://localhost/cad-redirect',
+  panelUrl,
   importDirectory,
   state = createState(),
 } = {}) {
@@ -86,7 +88,7 @@ export async function startCadServer({
   );
   mainRouter.use('/oauth', createOAuthRouter(state, settings));
   mainRouter.use('/control', createControlRouter(commands));
-  mainRouter.use(createEditorRouter(state, commands));
+  mainRouter.use(createEditorRouter(state, commands, panelUrl));
   exportRouter.use(
     API_PATH,
     createApiRouter(state, settings, {isEnterpriseHost: true}),

@@ -2,6 +2,8 @@ import {EventEmitter} from 'eventemitter3';
 
 const FRAME_STYLE =
   'position:fixed;inset:0;z-index:99999;width:100%;height:100%;border:0;background:#fff';
+const CLOSE_BUTTON_STYLE =
+  'position:fixed;top:8px;right:8px;z-index:100000;height:44px;padding:0 14px;border:0;border-radius:22px';
 
 /**
  * A full-screen frame stands in for the phone's browser, and public/cad-link.html
@@ -12,9 +14,18 @@ export function createBrowserLinks() {
   const frame = document.createElement('iframe');
   frame.title = 'Browser';
   frame.style.cssText = FRAME_STYLE;
+  const closeButton = document.createElement('button');
+  closeButton.textContent = 'Close browser';
+  closeButton.style.cssText = CLOSE_BUTTON_STYLE;
+  closeButton.addEventListener('click', closeBrowser);
+
+  function closeBrowser() {
+    frame.remove();
+    closeButton.remove();
+  }
 
   function receiveLink(url) {
-    frame.remove();
+    closeBrowser();
     events.emit('link', url);
   }
 
@@ -26,11 +37,10 @@ export function createBrowserLinks() {
 
   return {
     receiveLink,
-    createUrl: path => `dryfit://${path}`,
     getInitialUrl: async () => new URLSearchParams(location.search).get('link'),
     async openUrl(url) {
       frame.src = url;
-      document.body.append(frame);
+      document.body.append(frame, closeButton);
     },
     subscribe(listener) {
       events.on('link', listener);

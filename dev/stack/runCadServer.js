@@ -11,5 +11,6 @@ await startCadServer({
   port: PORTS.cad,
   exportPort: PORTS.cadExport,
   redirectUri: `${getUrls(host).functions}/forwardCadRedirect`,
+  panelUrl: `${getUrls(host).functions}/pages/panel`,
   importDirectory: process.env.CAD_IMPORT_DIRECTORY,
 });

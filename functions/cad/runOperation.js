@@ -17,6 +17,7 @@ const OPERATION_NAMES = [
   'getConfiguration',
   'getDecals',
   'getDocument',
+  'getElementType',
   'getExplodedView',
   'getGeometry',
   'getMicroversion',

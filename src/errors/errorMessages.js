@@ -51,6 +51,9 @@ const MESSAGES_BY_CODE = new Map(
     'cad/write-access-required':
       'Dryfit needs write access in Onshape for this.',
 
+    'link/invalid': 'That isn’t a whole link to an Onshape document. Copy it again.',
+    'link/no-browser': 'No browser on this phone could open Onshape.',
+
     'model/corrupt-export':
       'Onshape sent a damaged copy of this model. Try again.',
     'model/empty': 'This tab has no parts to show.',

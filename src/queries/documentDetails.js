@@ -4,9 +4,15 @@ import {useServices} from '../services';
 
 function createDetailsQuery(cad, documentId) {
   return {
+    ...createDocumentOptions(cad, documentId),
+    enabled: Boolean(documentId),
+  };
+}
+
+export function createDocumentOptions(cad, documentId) {
+  return {
     queryKey: ['documentDetails', documentId],
     queryFn: () => cad.callOperation('getDocument', {documentId}),
-    enabled: Boolean(documentId),
     meta: {isPersisted: true},
   };
 }

@@ -34,6 +34,7 @@ export {fetchElementNames} from './elementNames';
 export {useElements} from './elements';
 export {useExplodedViewList} from './explodedViews';
 export {useFileUri} from './files';
+export {createLinkReads} from './linkReads';
 export {useMateOwners} from './mateOwners';
 export {migrateCommentListings} from './migrateCommentListings';
 export {usePartDetails} from './partDetails';

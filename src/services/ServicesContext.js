@@ -14,7 +14,7 @@ import {createContext, use} from 'react';
  * @property {object} haptics `playSelection`, `playImpact` and `playSuccess`.
  * @property {object} images `saveJpeg`, which scales and crops a picture.
  * @property {object} keyValueStorage AsyncStorage's interface.
- * @property {object} links Opens and creates URLs, and reports incoming ones.
+ * @property {object} links Opens URLs, and reports incoming ones.
  * @property {object} network `isOnline()` and `subscribe`.
  * @property {object} permissions The camera permission, and `openSettings`.
  * @property {object} platformSignIn Apple's or Google's credential.
@@ -25,6 +25,7 @@ import {createContext, use} from 'react';
  * @property {object} tracking The AR camera view, pose, planes and image targets.
  * @property {object} auth The signed-in user, sign-in and the display name.
  * @property {Function} callFunction `(name, data, {timeoutMs})`; rejects with AppError.
+ * @property {string} pagesUrl The base URL of the web pages that hand a link over to the app.
  * @property {Function} subscribeToAccountRefusals Reports each `auth/account-deleted` error.
  * @property {(userId: string) => object} createUserBackend A user's `cad` and repositories.
  * @property {object} crashLog The phone's redacted error log.

@@ -18,6 +18,7 @@ async function browseDocuments({runOperation, documents}) {
   await runOperation('listDocuments', {searchText: 'e'});
   await runOperation('getDocument', elementRef);
   await runOperation('listElements', elementRef);
+  await runOperation('getElementType', elementRef);
   await runOperation('listVersions', documents.gearDrive);
   await runOperation(
     'getConfiguration',

@@ -7,12 +7,18 @@ import {renderThumbnail} from '../thumbnails/renderThumbnail.js';
 import {renderEditorPage} from './renderEditorPage.js';
 
 /** Serves the page that edits the designer's documents and lists comments. */
-export function createEditorRouter(state, commands) {
+export function createEditorRouter(state, commands, panelUrl) {
   const router = express.Router().use(express.urlencoded());
 
   router.get('/', (request, response) => {
     const designer = getAccount(state, 'designer');
-    response.send(renderEditorPage(listReadableDocuments(state, designer)));
+    const documents = listReadableDocuments(state, designer);
+    response.send(renderEditorPage(documents, panelUrl));
+  });
+
+  // The target of the app's "Open in Onshape".
+  router.get('/documents/:did{/*tabPath}', ({params}, response) => {
+    response.send(renderEditorPage([getDocument(state, params.did)]));
   });
 
   router.get('/editor/:did/thumbnail.png', async ({params}, response) => {

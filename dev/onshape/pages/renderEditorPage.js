@@ -1,3 +1,4 @@
+import {getElementId} from '../model/elements.js';
 import {COMMENT_STATES} from '../state/comments.js';
 import {escapeHtml, renderPage} from './renderPage.js';
 
@@ -24,7 +25,24 @@ function renderComment(comment) {
   return `<p class="comment"><b>${escapeHtml(authorName)}</b> <small>${detail}</small>\n${escapeHtml(message)}</p>`;
 }
 
-function renderDocument(document) {
+/** Frames the extension for the document's first tab, with the query that Onshape sends. */
+function renderPanel(document, panelUrl, isOpen) {
+  const {id, workspaceId, design, owner} = document;
+  const query = new URLSearchParams({
+    documentId: id,
+    revisionType: 'w',
+    revisionId: workspaceId,
+    elementId: getElementId(document, design.elements[0].name),
+    configuration: '{$configuration}',
+    userId: owner.id,
+  });
+  return `<details class="panel" name="panel" ${isOpen ? 'open' : ''}>
+    <summary>Dryfit panel</summary>
+    <iframe title="Dryfit panel for ${escapeHtml(design.name)}" loading="lazy" src="${escapeHtml(`${panelUrl}?${query}`)}"></iframe>
+  </details>`;
+}
+
+function renderDocument(document, panelHtml) {
   const {id, design, comments} = document;
   const parameterForms = Object.entries(design.parameters ?? {}).map(
     ([name, parameter]) => renderParameter(document, name, parameter),
@@ -37,13 +55,16 @@ function renderDocument(document) {
       <h3>Comments</h3>
       ${comments.map(renderComment).join('') || '<small>None yet.</small>'}
     </div>
+    ${panelHtml}
   </section>`;
 }
 
-export function renderEditorPage(documents) {
+export function renderEditorPage(documents, panelUrl) {
+  const sections = documents.map((document, index) =>
+ renderDocument(document, panelUrl ? renderPanel(document, panelUrl, index === 0) : ''));
   return renderPage(
     'Designer’s documents',
     `<p class="hint">Change a dimension and watch the model follow in Dryfit. Reload to see new comments.</p>
-    ${documents.map(renderDocument).join('')}`,
+    ${sections.join('')}`,
   );
 }

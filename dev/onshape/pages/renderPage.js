@@ -1,6 +1,6 @@
 const STYLES = `
   :root { color-scheme: light dark; font: 15px/1.45 system-ui, sans-serif; }
-  body { margin: 0 auto; padding: 24px 16px; max-width: 880px;
+  body { margin: 0 auto; padding: 24px 16px; max-width: 1080px;
     background: light-dark(#f4f3f8, #0b0d12); color: light-dark(#1a1a2e, #f5f7fa); }
   h1, h2 { margin: 0 0 4px; line-height: 1.2; }
   h3, .eyebrow { margin: 16px 0 4px; font-size: 11px; font-weight: 700;
@@ -11,6 +11,9 @@ const STYLES = `
   .card > div { flex: 1 1 280px; min-width: 0; }
   .card img { flex: 0 1 300px; min-width: 0; align-self: start; border-radius: 12px;
     background: linear-gradient(135deg, #0f2557, #1f56b5); }
+  .panel { flex: 0 1 300px; }
+  .panel summary { padding: 11px 0; font-weight: 600; cursor: pointer; }
+  .panel iframe { width: 100%; height: 560px; border: 0; border-radius: 12px; }
   .choices { display: grid; gap: 12px; margin-top: 24px; }
   .parameter { display: flex; gap: 8px; margin-top: 8px; }
   .parameter label { display: flex; flex: 1; gap: 8px; align-items: center; justify-content: space-between; }

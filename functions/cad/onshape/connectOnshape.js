@@ -8,7 +8,8 @@ export function getDefaultOrigin() {
   return new URL(cadApiUrl.value()).origin;
 }
 
-function listTrustedOrigins() {
+/** Returns Onshape's origins. An entry can be `scheme://*.host`. */
+export function listTrustedOrigins() {
   return [getDefaultOrigin(), ...cadTrustedOrigins.value().split(/\s*,\s*/)];
 }
 

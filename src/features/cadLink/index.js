@@ -1,3 +1,4 @@
+export {useOnshapeOpener, useUrlOpener} from './hooks/onshapeNavigation';
 export {useCadLink} from './hooks/useCadLink';
 export {
   useWriteAccessRedirect,

@@ -82,6 +82,7 @@ export function createCadClient({userId, callFunction, secureStorage}) {
     callWithToken,
     clearRateLimit: operation => rateLimitsByOperation.delete(operation),
     getLink: tokenStore.getLink,
+    getOrigin: tokenStore.getOrigin,
     removeLink: tokenStore.removeLink,
     restoreLink: tokenStore.restoreLink,
     subscribe: tokenStore.subscribe,

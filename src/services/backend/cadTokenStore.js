@@ -1,4 +1,5 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
+import {PUBLIC_ONSHAPE_ORIGIN} from 'dryfit-functions/shared/onshapeUrls';
 import {EventEmitter} from 'eventemitter3';
 import pLimit from 'p-limit';
 import {z} from 'zod';
@@ -98,6 +99,9 @@ export function createCadTokenStore({
 
   return {
     getLink: () => link,
+
+    /** The account's origin: its enterprise's, or the public service's. */
+    getOrigin: () => record?.cadOrigin ?? PUBLIC_ONSHAPE_ORIGIN,
 
     subscribe(listener) {
       events.on('change', listener);

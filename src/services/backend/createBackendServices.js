@@ -11,7 +11,7 @@ import {createSpaceRepository} from './spaceRepository';
 
 export function createBackendServices({firebase, device}) {
   const {computeChecksum, keyValueStorage, network, secureStorage} = device;
-  const {firebaseAuth, firestore, functions} = firebase;
+  const {firebaseAuth, firestore, functions, functionsUrl} = firebase;
   const sendCall = createFunctionCaller(functions);
   const events = new EventEmitter();
 
@@ -38,6 +38,7 @@ export function createBackendServices({firebase, device}) {
       network,
     }),
     callFunction,
+    pagesUrl: `${functionsUrl}/pages`,
     subscribeToAccountRefusals(listener) {
       events.on('accountRefusal', listener);
       return () => events.off('accountRefusal', listener);

@@ -37,7 +37,6 @@ export const haptics = {
 
 export const links = {
   openUrl: url => Linking.openURL(url),
-  createUrl: path => Linking.createURL(path),
   getInitialUrl: () => Linking.getInitialURL(),
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', ({url}) =>

@@ -183,7 +183,7 @@ export async function renderSession(
     },
     callFunction: jest.fn(async () => null),
     linkQueue,
-    links: {createUrl: path => `dryfit://${path}`},
+    pagesUrl: 'https://functions.example.test/pages',
     modelRegistry: createModelRegistry(),
     network: {isOnline: () => isOnline, subscribe: network.subscribe},
     sessionRepository: {

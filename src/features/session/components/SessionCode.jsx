@@ -28,11 +28,11 @@ function CharacterTile({character}) {
 /** The code as one tile a character, with the button that shares it. */
 export function SessionCode({code}) {
   const styles = useStyles();
-  const {links, sharing} = useServices();
+  const {pagesUrl, sharing} = useServices();
   const characters = [...code];
 
   function shareInvitation() {
-    const url = `${links.createUrl('join')}?code=${code}`;
+    const url = `${pagesUrl}/join?code=${code}`;
     sharing.shareText(`Join my Dryfit session with the code ${code}: ${url}`);
   }
 

@@ -11,6 +11,7 @@ import {
   Sheet,
 } from '../../../components';
 import {spacing} from '../../../theme';
+import {useOnshapeOpener} from '../../cadLink';
 import {
   selectDisplayedActiveModel,
   selectDisplayedModels,
@@ -74,6 +75,7 @@ export function ModelListSheet({
   const canEditLayout = useSelector(selectCanEditLayout);
   const restBounds = useModelAssets(activeModel?.id)?.batchedModel.restBounds;
   const isPlaced = Boolean(restBounds && activeModel.placement.offset);
+  const openInOnshape = useOnshapeOpener();
 
   const actions = [
     isPlaced && {
@@ -101,6 +103,11 @@ export function ModelListSheet({
       icon: 'wall',
       value: 'If it isn’t detected',
       onPress: onMarkWall,
+    },
+    activeModel && {
+      title: 'Open in Onshape',
+      icon: 'open-in-new',
+      onPress: () => openInOnshape(activeModel.elementRef),
     },
   ].filter(Boolean);
 

@@ -1,0 +1,118 @@
+import {configurationSchema, explodedViewIdSchema} from './cadSchemas.js';
+
+export const PUBLIC_ONSHAPE_ORIGIN = 'https://cad.onshape.com';
+
+const MAX_TEXT_LENGTH = 32_768;
+const ID = '[0-9a-f]{24}';
+const URL_PATTERN =
+  /(?:^|[^\w.@%-])((?:[a-z0-9-]{1,63}\.)?onshape\.com)(\/[^\s<>"“”|\]]*)/gi;
+// Mail filters and Dryfit's own hand-over page carry a URL in a query parameter.
+const WRAPPED_URL_PATTERN = /=(https%3A%2F%2F[^\s&]+)/i;
+const TRAILING_PUNCTUATION_PATTERN = /[.,;:!?)'’*`]{1,8}$/;
+const PATH_PATTERN = new RegExp(
+  `^/documents/(${ID})(?:/w/(${ID})|/v/(${ID}))?(?:/m/(${ID}))?(?:/e/(${ID}))?/?$`,
+);
+const PUBLIC_HOST_PATTERN =
+  /^(?:(?:cad|www|oauth|api|cad-[a-z]+\d+)\.)?onshape\.com$/;
+
+/**
+ * What an Onshape URL names. Each part that it lacks is null.
+ *
+ * @typedef {object} OnshapeLink
+ * @property {string} origin
+ * @property {string} documentId
+ * @property {?string} workspaceId
+ * @property {?string} versionId
+ * @property {?string} historyId The microversion id of a point in the history.
+ * @property {?string} elementId
+ * @property {string} configuration The query value, decoded once; empty if absent.
+ * @property {?string} explodedViewId
+ */
+
+/** As `decodeURIComponent`, but returns `text` if its escapes are malformed. */
+export function decodePercentEscapes(text) {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
+}
+
+// URLSearchParams would replace the `+` of an exploded view id with a space.
+function getQueryValue(query, name) {
+  const pair = query
+    .split(/&(?:amp;)?/)
+    .find(candidate => candidate.startsWith(`${name}=`));
+  return pair ? decodePercentEscapes(pair.slice(name.length + 1)) : '';
+}
+
+function listUrlMatches(text) {
+  const boundedText = text.slice(0, MAX_TEXT_LENGTH);
+  const wrappedUrl = WRAPPED_URL_PATTERN.exec(boundedText)?.[1] ?? '';
+  const searchedText = `${boundedText} ${decodePercentEscapes(wrappedUrl)}`;
+  return [...searchedText.matchAll(URL_PATTERN)];
+}
+
+function parseUrlMatch([, host, remainder]) {
+  const [, path, query] = /^([^?#]*)\??([^#]*)/.exec(
+    remainder.replace(TRAILING_PUNCTUATION_PATTERN, ''),
+  );
+  const pathMatch = PATH_PATTERN.exec(path.toLowerCase());
+  const configuration = getQueryValue(query, 'configuration');
+  if (!pathMatch || !configurationSchema.safeParse(configuration).success) {
+    return null;
+  }
+  const [documentId, workspaceId, versionId, historyId, elementId] = pathMatch
+    .slice(1)
+    .map(id => id ?? null);
+  const explodedView = getQueryValue(query, 'explodedView');
+  return {
+    origin: `https://${host.toLowerCase()}`,
+    documentId,
+    workspaceId,
+    versionId,
+    historyId,
+    elementId,
+    configuration,
+    explodedViewId: explodedViewIdSchema.safeParse(explodedView).data ?? null,
+  };
+}
+
+/** Returns whether `text` contains a URL on onshape.com, with any path. */
+export function hasOnshapeUrl(text) {
+  return listUrlMatches(text).length > 0;
+}
+
+/** Returns the OnshapeLink of the first document URL in `text`, or null. */
+export function parseOnshapeLink(text) {
+  return listUrlMatches(text).map(parseUrlMatch).find(Boolean) ?? null;
+}
+
+/** Returns the URL of an ElementRef or an OnshapeLink on `origin`. */
+export function formatOnshapeUrl(origin, target) {
+  const {documentId, workspaceId, versionId, historyId, elementId} = target;
+  const path = [
+    `/documents/${documentId}`,
+    versionId ? `/v/${versionId}` : workspaceId && `/w/${workspaceId}`,
+    historyId && `/m/${historyId}`,
+    elementId && `/e/${elementId}`,
+  ]
+    .filter(Boolean)
+    .join('');
+  const query = Object.entries({
+    configuration: target.configuration,
+    explodedView: target.explodedViewId,
+  })
+    .filter(([, value]) => value)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .join('&');
+  return `${origin}${path}${query && `?${query}`}`;
+}
+
+/** Returns the host of an enterprise's `origin`, or null for the public service. */
+export function getEnterpriseHost(origin) {
+  const {host} = new URL(origin);
+  return host.endsWith('.onshape.com') && !PUBLIC_HOST_PATTERN.test(host)
+    ? host
+    : null;
+}
