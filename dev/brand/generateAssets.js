@@ -1,12 +1,17 @@
-// Writes src/assets/*.png. Run with `node dev/brand/generateAssets.js`.
+// Writes src/assets/*.png and functions/pages/mark.svg.
+// Run with `node dev/brand/generateAssets.js`.
 import {writeFile} from 'node:fs/promises';
 import {createMainTarget} from '../onshape/model/elements.js';
 import {listPlacedParts} from '../onshape/model/listPlacedParts.js';
 import {createState} from '../onshape/state/createState.js';
 import {renderThumbnail} from '../onshape/thumbnails/renderThumbnail.js';
-import {renderMark} from './renderMark.js';
+import {renderMark, renderMarkSvg} from './renderMark.js';
 
 const ASSET_DIRECTORY = new URL('../../src/assets/', import.meta.url);
+const PAGE_MARK_URL = new URL(
+  '../../functions/pages/mark.svg',
+  import.meta.url,
+);
 
 function renderSample(sampleKey, size) {
   const state = createState();
@@ -29,3 +34,4 @@ const assets = {
 for (const [fileName, bytes] of Object.entries(assets)) {
   await writeFile(new URL(fileName, ASSET_DIRECTORY), bytes);
 }
+await writeFile(PAGE_MARK_URL, renderMarkSvg(0.66));

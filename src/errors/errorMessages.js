@@ -51,7 +51,8 @@ const MESSAGES_BY_CODE = new Map(
     'cad/write-access-required':
       'Dryfit needs write access in Onshape for this.',
 
-    'link/invalid': 'That isn’t a whole link to an Onshape document. Copy it again.',
+    'link/invalid':
+      'That isn’t a whole link to an Onshape document. Copy it again.',
     'link/no-browser': 'No browser on this phone could open Onshape.',
 
     'model/corrupt-export':

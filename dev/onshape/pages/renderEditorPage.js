@@ -61,7 +61,11 @@ function renderDocument(document, panelHtml) {
 
 export function renderEditorPage(documents, panelUrl) {
   const sections = documents.map((document, index) =>
- renderDocument(document, panelUrl ? renderPanel(document, panelUrl, index === 0) : ''));
+    renderDocument(
+      document,
+      panelUrl ? renderPanel(document, panelUrl, index === 0) : '',
+    ),
+  );
   return renderPage(
     'Designer’s documents',
     `<p class="hint">Change a dimension and watch the model follow in Dryfit. Reload to see new comments.</p>

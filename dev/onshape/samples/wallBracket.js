@@ -34,5 +34,6 @@ export const wallBracket = {
         ],
       },
     ),
+    {type: 'DRAWING', name: 'Bracket drawing'},
   ],
 };

@@ -12,7 +12,10 @@ export function useUrlOpener() {
     try {
       await links.openUrl(url);
     } catch {
-      showToast({tone: 'error', message: getErrorMessage({code: 'link/no-browser'})});
+      showToast({
+        tone: 'error',
+        message: getErrorMessage({code: 'link/no-browser'}),
+      });
     }
   };
 }

@@ -87,11 +87,13 @@ export function renderBrowsing(
   };
   const serviceOverrides = {
     cad: {
+      getOrigin: () => 'https://acme.onshape.com',
       callOperation: jest.fn(async (name, parameters) =>
         operations[name](parameters),
       ),
     },
     files: createMemoryFiles(),
+    links: {openUrl: jest.fn()},
     modelCache: {
       listModels: async () =>
         downloadedRefs.map(elementRef => ({modelKey: getModelKey(elementRef)})),

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
@@ -8,6 +8,8 @@ import {useBackButton, useServices} from '../../../services';
 import {spacing} from '../../../theme';
 import {MAX_MODEL_COUNT, selectModels} from '../../models';
 import {useSpaceActions} from '../hooks/useSpaceActions';
+import {useLinkOpener} from '../links/useLinkOpener';
+import {getDefaultRevision} from '../revisions';
 import {DocumentBrowser} from './documents/DocumentBrowser';
 import {ElementBrowser} from './elements/ElementBrowser';
 
@@ -20,12 +22,24 @@ export function ModelPickerSheet({initialDocumentId, onAdd, onClose}) {
   const [document, setDocument] = useState(() =>
     findIndexedDocument(queryClient, initialDocumentId),
   );
+  const [revision, setRevision] = useState(null);
   const modelCount = useSelector(state => selectModels(state).length);
-  const {addToSpace} = useSpaceActions(() => {
-    onAdd?.();
-    onClose();
+  const showDocument = useCallback((nextDocument, nextRevision = null) => {
+    setDocument(nextDocument);
+    setRevision(nextRevision);
+  }, []);
+  const {addToSpace} = useSpaceActions(handleAdded);
+  const openLink = useLinkOpener({
+    isAdding: true,
+    onSpaceChanged: handleAdded,
+    onOpenDocument: showDocument,
   });
   const showDocuments = () => setDocument(null);
+
+  function handleAdded() {
+    onAdd?.();
+    onClose();
+  }
 
   useBackButton(document && showDocuments);
 
@@ -48,13 +62,19 @@ export function ModelPickerSheet({initialDocumentId, onAdd, onClose}) {
       {document ? (
         <ElementBrowser
           document={document}
+          revision={revision ?? getDefaultRevision(document)}
           initialPanel={
             document.documentId === initialDocumentId ? 'revisions' : null
           }
+          onChangeRevision={setRevision}
           onAdd={addToSpace}
         />
       ) : (
-        <DocumentBrowser columnCount={2} onOpenDocument={setDocument} />
+        <DocumentBrowser
+          columnCount={2}
+          onOpenDocument={showDocument}
+          onPasteLink={openLink}
+        />
       )}
     </Sheet>
   );

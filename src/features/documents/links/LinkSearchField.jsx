@@ -4,7 +4,12 @@ import {Keyboard} from 'react-native';
 import {SearchField} from '../../../components';
 
 /** A search field that passes text with an Onshape URL to `onPasteLink` instead. */
-export function LinkSearchField({maxLength, onChangeText, onPasteLink, ...props}) {
+export function LinkSearchField({
+  maxLength,
+  onChangeText,
+  onPasteLink,
+  ...props
+}) {
   function changeText(text) {
     if (hasOnshapeUrl(text)) {
       Keyboard.dismiss();

@@ -1,24 +1,17 @@
 import {decodePercentEscapes} from 'dryfit-functions/shared/onshapeUrls';
 
+import {formatQuantity} from '../../preferences';
 import {
   createFormSchema,
   describeConfiguration,
   getDefaultFormValues,
+  getQuantityRange,
 } from '../configurationValues';
 
 const DEFAULT_ENCODINGS = ['', 'default', 'current', '{$configuration}'];
 const MAX_DECODE_COUNT = 3;
 const BASE64_PATTERN = /^(?:[\w+/-]{4})+(?:[\w+/-]{2,3}={0,2})?$/;
 const QUANTITY_PATTERN = /^(-?[\d.]+(?:e-?\d+)?) *([a-z]*)$/i;
-// Removes the error of a unit conversion, as in 0.07 m = 70.00000000000001 mm.
-const SIGNIFICANT_DIGIT_COUNT = 12;
-
-// Onshape's names for the units of each dimension, with their sizes in SI units.
-const UNIT_SIZE_TABLES = [
-  {meter: 1, centimeter: 0.01, millimeter: 0.001, inch: 0.0254, foot: 0.3048, yard: 0.9144},
-  {radian: 1, degree: Math.PI / 180},
-  {'': 1},
-];
 
 function decodeConfiguration(text) {
   let encoding = text;
@@ -33,32 +26,29 @@ function decodeConfiguration(text) {
     return '';
   }
   return BASE64_PATTERN.test(encoding)
-    ? atob(encoding.replaceAll('-', '+').replaceAll('_', '/').replaceAll('=', ''))
+    ? atob(
+        encoding.replaceAll('-', '+').replaceAll('_', '/').replaceAll('=', ''),
+      )
     : encoding;
 }
 
-/** Returns text such as '0.6 meter' as a number in `units`, and other text as it is. */
-function convertQuantity(text, units) {
-  const [, number, unit] = QUANTITY_PATTERN.exec(text) ?? [];
-  const sizes = UNIT_SIZE_TABLES.find(
-    table => Object.hasOwn(table, unit) && Object.hasOwn(table, units),
-  );
-  if (!sizes) {
-    return text;
-  }
-  const value = (Number(number) * sizes[unit]) / sizes[units];
-  return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+/** Returns a quantity such as '3.5E-4 meter' as it is typed in the phone's locale. */
+function formatTypedQuantity(text) {
+  const [, number, units] = QUANTITY_PATTERN.exec(text) ?? [];
+  return number
+    ? formatQuantity(Number(number), getQuantityRange({units}).unit)
+    : text;
 }
 
 /** Returns what the picker's form holds for `text`, or undefined if it has no such choice. */
-function convertToFormValue({kind, options, units}, text) {
+function convertToFormValue({kind, options}, text) {
   switch (kind) {
     case 'enum':
       return options.find(({value}) => value === text)?.value;
     case 'boolean':
       return [true, false].find(value => String(value) === text);
     case 'quantity':
-      return convertQuantity(text, units);
+      return formatTypedQuantity(text);
     default:
       return text;
   }
@@ -84,7 +74,10 @@ export function parseLinkConfiguration(parameters, text) {
     }
     const index = parameters.findIndex(parameter => parameter.id === id);
     if (index !== -1) {
-      values[index] = convertToFormValue(parameters[index], valueParts.join('='));
+      values[index] = convertToFormValue(
+        parameters[index],
+        valueParts.join('='),
+      );
     }
   }
   const {success, data} = createFormSchema(parameters).safeParse({values});

@@ -68,12 +68,23 @@ async function resolveTab(reads, {document, revision}, link) {
   const element = elements.find(other => other.elementId === elementId);
   if (!element) {
     const {element: tab} = await reads.fetchOperation('getElementType', tabIds);
-    return tab ? {problem: tab.type, tabName: tab.name} : {problem: 'deletedTab'};
+    return tab
+      ? {problem: tab.type, tabName: tab.name}
+      : {problem: 'deletedTab'};
   }
 
-  const fields = await fetchConfigurationFields(reads, tabIds, link.configuration);
+  const fields = await fetchConfigurationFields(
+    reads,
+    tabIds,
+    link.configuration,
+  );
   return fields
-    ? {elementRef: {...createElementRef(document, revision, element), ...fields}}
+    ? {
+        elementRef: {
+          ...createElementRef(document, revision, element),
+          ...fields,
+        },
+      }
     : {problem: 'configuration', tabName: element.name};
 }
 
@@ -83,9 +94,17 @@ export async function resolveLink(services, link) {
   const document = await reads.fetchDocument(link.documentId);
   const revision = await fetchRevision(reads, document, link);
   if (!revision) {
-    return {document, revision: getDefaultRevision(document), problem: 'deletedRevision'};
+    return {
+      document,
+      revision: getDefaultRevision(document),
+      problem: 'deletedRevision',
+    };
   }
-  const target = {document, revision, ...(link.historyId && {problem: 'history'})};
+  const target = {
+    document,
+    revision,
+    ...(link.historyId && {problem: 'history'}),
+  };
   return link.elementId
     ? {...target, ...(await resolveTab(reads, target, link))}
     : target;

@@ -25,22 +25,27 @@ import {resolveLink} from './resolveLink';
  * if `isAdding`. A link without a model goes to `onOpenDocument(document, revision)`.
  * Nothing changes until the link is resolved, and only the latest link counts.
  */
-export function useLinkOpener({isAdding = false, onSpaceChanged, onOpenDocument}) {
+export function useLinkOpener({
+  isAdding = false,
+  onSpaceChanged,
+  onOpenDocument,
+}) {
   const services = useServices();
   const dispatch = useDispatch();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
   const openUrl = useUrlOpener();
-  const {data: target, error, variables: link, mutate} = useMutation({
+  const {
+    data: target,
+    error,
+    variables: link,
+    mutate,
+  } = useMutation({
     networkMode: 'always',
     mutationFn: parsedLink => resolveLink(services, parsedLink),
     onMutate() {
       showToast({icon: 'link-variant', message: 'Opening the link…'});
     },
-  });
-  const {addToSpace, openInSpace} = useSpaceActions(() => {
-    applyExplodedView();
-    onSpaceChanged();
   });
 
   function applyExplodedView() {
@@ -48,16 +53,27 @@ export function useLinkOpener({isAdding = false, onSpaceChanged, onOpenDocument}
       dispatch(
         viewStateApplied({
           modelId: getModelKey(target.elementRef),
-          viewState: {explodeStyle: getViewStyle(link.explodedViewId), explode: 1},
+          viewState: {
+            explodeStyle: getViewStyle(link.explodedViewId),
+            explode: 1,
+          },
         }),
       );
     }
   }
 
+  const {addToSpace, openInSpace} = useSpaceActions(() => {
+    applyExplodedView();
+    onSpaceChanged();
+  });
+
   const openTarget = useEffectEvent(async () => {
     showToast(null);
     const {document, revision, elementRef, problem} = target;
-    if (problem && !(await requestConfirmation(createProblemConfirmation(target)))) {
+    if (
+      problem &&
+      !(await requestConfirmation(createProblemConfirmation(target)))
+    ) {
       return;
     }
     if (!elementRef) {
@@ -72,7 +88,10 @@ export function useLinkOpener({isAdding = false, onSpaceChanged, onOpenDocument}
   const reportError = useEffectEvent(async () => {
     showToast(null);
     if (error.code === 'cad/no-access') {
-      const confirmation = createAccessConfirmation(link, services.cad.getOrigin());
+      const confirmation = createAccessConfirmation(
+        link,
+        services.cad.getOrigin(),
+      );
       if (await requestConfirmation(confirmation)) {
         openUrl(formatOnshapeUrl(link.origin, link));
       }
@@ -94,7 +113,10 @@ export function useLinkOpener({isAdding = false, onSpaceChanged, onOpenDocument}
     if (parsedLink) {
       mutate(parsedLink);
     } else {
-      showToast({tone: 'warning', message: getErrorMessage({code: 'link/invalid'})});
+      showToast({
+        tone: 'warning',
+        message: getErrorMessage({code: 'link/invalid'}),
+      });
     }
   };
 }

@@ -7,6 +7,7 @@ import {IconButton, Screen, ScreenHeader} from '../../../components';
 import {JoinSessionButton} from '../../session';
 import {DocumentBrowser} from '../components/documents/DocumentBrowser';
 import {useSpaceActions} from '../hooks/useSpaceActions';
+import {useLinkNavigation} from '../links/useLinkNavigation';
 
 const MAX_GRID_WIDTH = 1120;
 const MIN_TABLET_CARD_WIDTH = 220;
@@ -25,6 +26,7 @@ export function DocumentsScreen({navigation}) {
   const columnCount = useColumnCount();
   const showSpace = () => navigation.navigate('Space');
   const {reopenSpace} = useSpaceActions(showSpace);
+  const openLink = useLinkNavigation(navigation);
   const openDocument = useCallback(
     document => navigation.navigate('Elements', {document}),
     [navigation],
@@ -48,6 +50,7 @@ export function DocumentsScreen({navigation}) {
         canPullToRefresh
         onOpenDocument={openDocument}
         onOpenSpace={reopenSpace}
+        onPasteLink={openLink}
       />
     </Screen>
   );

@@ -72,7 +72,9 @@ test('shares a link that carries the code', async () => {
   await pressButton('Share invitation');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
-    expect.stringContaining('https://functions.example.test/pages/join?code=K7M2QX'),
+    expect.stringContaining(
+      'https://functions.example.test/pages/join?code=K7M2QX',
+    ),
   );
 });
 

@@ -106,6 +106,7 @@ export function ModelListSheet({
     },
     activeModel && {
       title: 'Open in Onshape',
+      role: 'link',
       icon: 'open-in-new',
       onPress: () => openInOnshape(activeModel.elementRef),
     },

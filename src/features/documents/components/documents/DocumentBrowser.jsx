@@ -6,7 +6,6 @@ import {
   AppText,
   Button,
   List,
-  SearchField,
   SectionLabel,
   useRefreshControl,
 } from '../../../../components';
@@ -15,6 +14,7 @@ import {selectPinnedDocumentIds} from '../../../pins';
 import {formatCount} from '../../../preferences';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useDocuments} from '../../hooks/useDocuments';
+import {LinkSearchField} from '../../links/LinkSearchField';
 import {
   EmptyListState,
   MissingDataState,
@@ -40,6 +40,7 @@ export function DocumentBrowser({
   canPullToRefresh = false,
   onOpenDocument,
   onOpenSpace,
+  onPasteLink,
 }) {
   const listRef = useRef(null);
   const [typedText, setTypedText] = useState('');
@@ -70,11 +71,12 @@ export function DocumentBrowser({
 
   return (
     <>
-      <SearchField
+      <LinkSearchField
         label="Search documents"
         value={typedText}
         maxLength={MAX_SEARCH_LENGTH}
         onChangeText={changeSearchText}
+        onPasteLink={onPasteLink}
         style={styles.search}
       />
       {documents.length > 0 && (

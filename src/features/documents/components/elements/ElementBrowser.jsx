@@ -4,7 +4,6 @@ import {EmptyState} from '../../../../components';
 import {getErrorMessage} from '../../../../errors';
 import {useBackButton} from '../../../../services';
 import {useElementRefs} from '../../hooks/useElementRefs';
-import {getDefaultRevision} from '../../revisions';
 import {ConfigurationPanel} from './ConfigurationPanel';
 import {ElementList} from './ElementList';
 import {ElementToolbar} from './ElementToolbar';
@@ -16,13 +15,14 @@ import {RevisionList} from './RevisionList';
  */
 export function ElementBrowser({
   document,
+  revision,
   initialPanel = null,
   isActive = true,
   canPullToRefresh = false,
+  onChangeRevision,
   onOpen,
   onAdd,
 }) {
-  const [revision, setRevision] = useState(getDefaultRevision(document));
   const [openPanel, setOpenPanel] = useState(initialPanel);
   const {elementRefs, error, isAccessLost, refetch} = useElementRefs(
     document,
@@ -43,7 +43,7 @@ export function ElementBrowser({
   }
 
   function selectRevision(selectedRevision) {
-    setRevision(selectedRevision);
+    onChangeRevision(selectedRevision);
     setOpenPanel(null);
   }
 

@@ -6,6 +6,7 @@ import {Button, EmptyState} from '../../../../components';
 import {getErrorMessage} from '../../../../errors';
 import {useServices} from '../../../../services';
 import {createThemedStyles, TOUCH_TARGET_SIZE} from '../../../../theme';
+import {useOnshapeOpener} from '../../../cadLink';
 import {
   retryModel,
   selectCanEditLayout,
@@ -76,6 +77,7 @@ function CameraDenied({isCompact, onViewIn3d}) {
 function FailedModel({model, isCompact}) {
   const {id, errorCode} = model;
   const handleRemove = useModelRemoval();
+  const openInOnshape = useOnshapeOpener();
   const dispatch = useDispatch();
   const canEditLayout = useSelector(selectCanEditLayout);
   return (
@@ -91,6 +93,7 @@ function FailedModel({model, isCompact}) {
           onPress={() => handleRemove(model)}
         />
       )}
+      <Button title="Open in Onshape" role="link" variant="plain" icon="open-in-new" onPress={() => openInOnshape(model.elementRef)} />
     </EmptyState>
   );
 }
