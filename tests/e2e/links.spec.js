@@ -1,9 +1,33 @@
 import {getElementId} from '../../dev/onshape/model/elements.js';
 import {getUrls} from '../../dev/stack/addresses.js';
-import {answerAuthorization, createUniqueName, getHeading, signInWithForm} from './support/account.js';
-import {cadControl, createUser, expect, getButton, test} from './support/fixtures.js';
-import {createPanelUrl, createTabUrl, followHandoverPage, PAGES_URL, pasteLink, receiveOnshapeLink, scanQrCode} from './support/links.js';
-import {getParticipantRow, openSessionSheet, startHost, startInvitedUser} from './support/session.js';
+import {
+  answerAuthorization,
+  createUniqueName,
+  getHeading,
+  signInWithForm,
+} from './support/account.js';
+import {
+  cadControl,
+  createUser,
+  expect,
+  getButton,
+  test,
+} from './support/fixtures.js';
+import {
+  createPanelUrl,
+  createTabUrl,
+  followHandoverPage,
+  PAGES_URL,
+  pasteLink,
+  receiveOnshapeLink,
+  scanQrCode,
+} from './support/links.js';
+import {
+  getParticipantRow,
+  openSessionSheet,
+  startHost,
+  startInvitedUser,
+} from './support/session.js';
 import {openModelList, placeModel, waitForSheet} from './support/space.js';
 
 const DESKTOP = {viewport: {width: 1280, height: 900}, isMobile: false};
@@ -13,7 +37,9 @@ function getModelsButton(page, label) {
 }
 
 test.describe('links', {tag: '@finding'}, () => {
-  test('a pasted link opens the same model as the picker', async ({startApp}) => {
+  test('a pasted link opens the same model as the picker', async ({
+    startApp,
+  }) => {
     const {page, cadAccount} = await startApp({samples: ['wallBracket']});
     const url = createTabUrl(cadAccount.documents.wallBracket);
 
@@ -33,10 +59,15 @@ test.describe('links', {tag: '@finding'}, () => {
     await expect(page.getByText('1 of 4', {exact: true})).toBeVisible();
   });
 
-  test('a link to a drawing offers the document’s models', async ({startApp}) => {
+  test('a link to a drawing offers the document’s models', async ({
+    startApp,
+  }) => {
     const {page, cadAccount} = await startApp({samples: ['wallBracket']});
     const document = cadAccount.documents.wallBracket;
-    const drawingId = getElementId({id: document.documentId}, 'Bracket drawing');
+    const drawingId = getElementId(
+      {id: document.documentId},
+      'Bracket drawing',
+    );
 
     await pasteLink(page, createTabUrl(document, drawingId));
     await expect(getHeading(page, 'This tab is a drawing')).toBeVisible();
@@ -45,11 +76,17 @@ test.describe('links', {tag: '@finding'}, () => {
     await expect(getHeading(page, 'Wall bracket')).toBeVisible();
   });
 
-  test('a scanned tab survives sign-in and linking, and leads back to Onshape', async ({browser, launchApp}) => {
+  test('a scanned tab survives sign-in and linking, and leads back to Onshape', async ({
+    browser,
+    launchApp,
+  }) => {
     const [page, user, cadAccount, desktop] = await Promise.all([
       launchApp(),
       createUser(),
-      cadControl.createAccount({name: createUniqueName(), samples: ['wallBracket']}),
+      cadControl.createAccount({
+        name: createUniqueName(),
+        samples: ['wallBracket'],
+      }),
       browser.newPage({...DESKTOP, viewport: {width: 300, height: 600}}),
     ]);
     const document = cadAccount.documents.wallBracket;
@@ -66,16 +103,23 @@ test.describe('links', {tag: '@finding'}, () => {
     await openModelList(page);
     await page.getByRole('link', {name: 'Open in Onshape'}).tap();
     const {pathname} = new URL(createTabUrl(document));
-    await expect(page.getByTitle('Browser')).toHaveAttribute('src', `${getUrls().cad}${pathname}?configuration=size%3DLarge`);
+    await expect(page.getByTitle('Browser')).toHaveAttribute(
+      'src',
+      `${getUrls().cad}${pathname}?configuration=size%3DLarge`,
+    );
   });
 
-  test('a guest who joined through the web page leaves only for a link that opens', async ({startApp}) => {
+  test('a guest who joined through the web page leaves only for a link that opens', async ({
+    startApp,
+  }) => {
     const host = await startHost(startApp);
     const {page} = await startInvitedUser(startApp, host);
     const {gearDrive, wallBracket} = host.cadAccount.documents;
     await openSessionSheet(host.page);
     await getButton(host.page, 'Share invitation').tap();
-    const {text} = await host.page.evaluate(() => window.preview.events.find(({type}) => type === 'shareText'));
+    const {text} = await host.page.evaluate(() =>
+      window.preview.events.find(({type}) => type === 'shareText'),
+    );
 
     await followHandoverPage(page, text.slice(text.indexOf(PAGES_URL)));
     await getModelsButton(page, 'Gear drive').waitFor();
@@ -93,7 +137,9 @@ test.describe('links', {tag: '@finding'}, () => {
     await expect(getModelsButton(page, 'Base')).toBeVisible();
   });
 
-  test('a link that arrives in Space replaces the placed model', async ({startApp}) => {
+  test('a link that arrives in Space replaces the placed model', async ({
+    startApp,
+  }) => {
     const {page, cadAccount} = await startApp({samples: ['wallBracket']});
     const url = createTabUrl(cadAccount.documents.wallBracket);
     await receiveOnshapeLink(page, url);
@@ -116,19 +162,32 @@ test.describe('links', {tag: '@finding'}, () => {
       await page.goto(getUrls().cad);
       const panel = page.getByTitle('Dryfit panel for Gear drive');
 
-      const text = await scanQrCode(panel.contentFrame().getByRole('img', {name: 'QR code for this tab'}));
+      const text = await scanQrCode(
+        panel.contentFrame().getByRole('img', {name: 'QR code for this tab'}),
+      );
 
-      expect(text).toBe(`${PAGES_URL}/open?url=${encodeURIComponent(createTabUrl(documents.gearDrive))}`);
+      expect(text).toBe(
+        `${PAGES_URL}/open?url=${encodeURIComponent(createTabUrl(documents.gearDrive))}`,
+      );
     });
 
     for (const [server, expectedOrigin] of [
       ['https://acme.onshape.com', 'https://acme.onshape.com'],
       ['https://onshape.com.example.test', 'https://cad.onshape.com'],
     ]) {
-      test(`the code of a version on ${server} holds only its URL on ${expectedOrigin}`, async ({page}) => {
+      test(`the code of a version on ${server} holds only its URL on ${expectedOrigin}`, async ({
+        page,
+      }) => {
         const {gearDrive} = (await cadControl.getAccount('designer')).documents;
         const [{versionId}] = gearDrive.versions;
-        await page.goto(createPanelUrl(gearDrive, {server, revisionType: 'v', revisionId: versionId, userId: 'user-1'}));
+        await page.goto(
+          createPanelUrl(gearDrive, {
+            server,
+            revisionType: 'v',
+            revisionId: versionId,
+            userId: 'user-1',
+          }),
+        );
 
         const {searchParams} = new URL(await scanQrCode(page));
 

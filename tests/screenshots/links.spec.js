@@ -1,7 +1,12 @@
 import {getElementId} from '../../dev/onshape/model/elements.js';
 import {getUrls} from '../../dev/stack/addresses.js';
 import {cadControl, getButton, test} from '../e2e/support/fixtures.js';
-import {createPanelUrl, createTabUrl, PAGES_URL, pasteLink} from '../e2e/support/links.js';
+import {
+  createPanelUrl,
+  createTabUrl,
+  PAGES_URL,
+  pasteLink,
+} from '../e2e/support/links.js';
 import {openModelList} from '../e2e/support/space.js';
 import {captureScreen} from './captureScreen.js';
 
@@ -18,13 +23,25 @@ test('Pasted links', async ({startApp}) => {
     await getButton(page, buttonName).tap();
   }
 
-  await captureDialog('link-no-access', createTabUrl({...document, documentId: unknownId}), 'Close');
-  await captureDialog('link-drawing', createTabUrl(document, drawingId), 'Choose a model');
+  await captureDialog(
+    'link-no-access',
+    createTabUrl({...document, documentId: unknownId}),
+    'Close',
+  );
+  await captureDialog(
+    'link-drawing',
+    createTabUrl(document, drawingId),
+    'Choose a model',
+  );
   await captureScreen(page, 'link-document');
   await getButton(page, 'Back').tap();
   await pasteLink(page, createTabUrl(document).slice(0, -4));
   await captureScreen(page, 'link-incomplete');
-  await captureDialog('link-history', createTabUrl(document).replace('/e/', `/m/${unknownId}/e/`), 'Open the latest');
+  await captureDialog(
+    'link-history',
+    createTabUrl(document).replace('/e/', `/m/${unknownId}/e/`),
+    'Open the latest',
+  );
   await openModelList(page);
   await captureScreen(page, 'link-open-in-onshape');
 });
@@ -57,7 +74,12 @@ test.describe('on a desktop', () => {
     }
     await page.setViewportSize({width: 1200, height: 860});
     await page.goto(getUrls().cad, {waitUntil: 'domcontentloaded'});
-    await page.locator('iframe').first().contentFrame().getByRole('heading').waitFor();
+    await page
+      .locator('iframe')
+      .first()
+      .contentFrame()
+      .getByRole('heading')
+      .waitFor();
     await page.screenshot({path: 'screenshots/desktop/stand-in-home.png'});
   });
 });

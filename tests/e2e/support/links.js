@@ -6,7 +6,10 @@ import {getUrls} from '../../../dev/stack/addresses.js';
 export const PAGES_URL = `${getUrls().functions}/pages`;
 
 /** Returns the Onshape URL of a control API document's tab, by default the first. */
-export function createTabUrl(document, elementId = document.elements[0].elementId) {
+export function createTabUrl(
+  document,
+  elementId = document.elements[0].elementId,
+) {
   return `https://cad.onshape.com/documents/${document.documentId}/w/${document.workspaceId}/e/${elementId}`;
 }
 
@@ -25,7 +28,10 @@ export function createPanelUrl(document, parameters) {
 }
 
 export function pasteLink(scope, text) {
-  return scope.getByPlaceholder('Search, or paste an Onshape link').last().fill(text);
+  return scope
+    .getByPlaceholder('Search, or paste an Onshape link')
+    .last()
+    .fill(text);
 }
 
 export function receiveLink(page, appUrl) {
@@ -33,20 +39,29 @@ export function receiveLink(page, appUrl) {
 }
 
 export function receiveOnshapeLink(page, onshapeUrl) {
-  return receiveLink(page, `dryfit://open?url=${encodeURIComponent(onshapeUrl)}`);
+  return receiveLink(
+    page,
+    `dryfit://open?url=${encodeURIComponent(onshapeUrl)}`,
+  );
 }
 
 /** Returns the text of the QR code in a screenshot of `locator`. */
 export async function scanQrCode(locator) {
-  const {data, info} = await sharp(await locator.screenshot()).ensureAlpha().raw().toBuffer({resolveWithObject: true});
-  return decodeQrCode(new Uint8ClampedArray(data), info.width, info.height)?.data;
+  const {data, info} = await sharp(await locator.screenshot())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({resolveWithObject: true});
+  return decodeQrCode(new Uint8ClampedArray(data), info.width, info.height)
+    ?.data;
 }
 
 /** Opens a hand-over page in the phone's browser, and follows its button into the app. */
 export async function followHandoverPage(page, url) {
   const browserTab = await page.context().newPage();
   await browserTab.goto(url, {waitUntil: 'commit'});
-  const appUrl = await browserTab.getByRole('link', {name: 'Open in Dryfit'}).getAttribute('href');
+  const appUrl = await browserTab
+    .getByRole('link', {name: 'Open in Dryfit'})
+    .getAttribute('href');
   await browserTab.close();
   await receiveLink(page, appUrl);
 }

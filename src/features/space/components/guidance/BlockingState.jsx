@@ -93,7 +93,13 @@ function FailedModel({model, isCompact}) {
           onPress={() => handleRemove(model)}
         />
       )}
-      <Button title="Open in Onshape" role="link" variant="plain" icon="open-in-new" onPress={() => openInOnshape(model.elementRef)} />
+      <Button
+        title="Open in Onshape"
+        role="link"
+        variant="plain"
+        icon="open-in-new"
+        onPress={() => openInOnshape(model.elementRef)}
+      />
     </EmptyState>
   );
 }
