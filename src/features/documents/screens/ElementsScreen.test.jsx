@@ -32,7 +32,9 @@ async function pressButtons(...labels) {
 
 test('lists Assemblies before Part Studios', async () => {
   renderElements();
-  const [firstRow, secondRow] = await screen.findAllByLabelText(/^Open /);
+  const [firstRow, secondRow] = await screen.findAllByRole('button', {
+    name: /^Open /,
+  });
   expect(firstRow).toHaveTextContent('Gear driveAssembly');
   expect(secondRow).toHaveTextContent('BracketsPart Studio');
 });
