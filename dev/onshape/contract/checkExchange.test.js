@@ -20,12 +20,17 @@ const OPEN_API = {
     schemas: {
       Part: {
         required: ['btType'],
-        properties: {btType: {type: 'string'}, name: {type: 'string'}},
+        properties: {
+          btType: {type: 'string'},
+          name: {type: 'string'},
+          featureData: {$ref: '#/components/schemas/BTAssemblyFeatureDataInfo'},
+        },
         discriminator: {
           propertyName: 'btType',
           mapping: {Tube: '#/components/schemas/Tube'},
         },
       },
+      BTAssemblyFeatureDataInfo: {properties: {name: {type: 'string'}}},
       Tube: {allOf: [PART, {properties: {bore: {type: 'number'}}}]},
     },
   },
@@ -45,6 +50,13 @@ function listViolations(overrides) {
 
 test('accepts a subtype’s field and a null', () => {
   expect(listViolations({})).toEqual([]);
+});
+
+test('accepts only the recorded fields of featureData', () => {
+  const featureData = {name: 'Hinge', mateType: 'REVOLUTE', mateKind: 'BALL'};
+  expect(listViolations({responseJson: {btType: 'Part', featureData}})).toEqual(
+    ['response.featureData.mateKind is not in the schema'],
+  );
 });
 
 test.each([

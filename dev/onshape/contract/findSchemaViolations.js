@@ -2,8 +2,20 @@ import Ajv from 'ajv';
 
 const ajv = new Ajv({strict: false, validateFormats: false});
 
-// The schema lists only `name`, and states that the other fields vary by type.
-const OPEN_SCHEMA_NAME = 'BTAssemblyFeatureDataInfo';
+// The fields of `featureData` in recorded assembly definitions. The schema lists only `name`.
+const RECORDED_FEATURE_PROPERTIES = {
+  mateConnectorCS: {type: 'object'},
+  mateLimits: {type: 'object'},
+  mateType: {type: 'string'},
+  matedEntities: {type: 'array', items: {type: 'object'}},
+  mates: {type: 'array', items: {type: 'object'}},
+  occurrence: {type: 'array', items: {type: 'string'}},
+  occurrences: {type: 'array', items: {type: 'object'}},
+  relationLength: {type: 'number'},
+  relationRatio: {type: 'number'},
+  relationType: {type: 'string'},
+  reverseDirection: {type: 'boolean'},
+};
 
 function resolveReference(openApi, schema) {
   const name = schema.$ref?.split('/').at(-1);
@@ -24,16 +36,20 @@ function listApplicableSchemas(openApi, schema, value) {
 
 function findObjectViolations(openApi, schema, value, path) {
   const schemas = listApplicableSchemas(openApi, schema, value);
-  const properties = Object.assign({}, ...schemas.map(each => each.properties));
-  const isOpen = schema === openApi.components?.schemas[OPEN_SCHEMA_NAME];
-  const additionalProperties = isOpen ? {} : schema.additionalProperties;
+  const isFeatureData =
+    schema === openApi.components?.schemas.BTAssemblyFeatureDataInfo;
+  const properties = Object.assign(
+    {},
+    isFeatureData ? RECORDED_FEATURE_PROPERTIES : {},
+    ...schemas.map(each => each.properties),
+  );
   const missingNames = schemas
     .flatMap(({required = []}) => required)
     .filter(name => !(name in value));
   return [
     ...missingNames.map(name => `${path}.${name} is required`),
     ...Object.entries(value).flatMap(([name, field]) => {
-      const fieldSchema = properties[name] ?? additionalProperties;
+      const fieldSchema = properties[name] ?? schema.additionalProperties;
       return fieldSchema
         ? findSchemaViolations(openApi, fieldSchema, field, `${path}.${name}`)
         : [`${path}.${name} is not in the schema`];
