@@ -14,6 +14,7 @@ import {installAndroidContext} from './androidContext';
 import {createBrowserFileStore} from './browserFileStore';
 import {browserGraphics} from './browserGraphics';
 import {createBrowserLinks} from './browserLinks';
+import {keepCoveredScreenLayout} from './keepCoveredScreenLayout';
 import {observeSpaceScenes} from './observeSpaceScenes';
 import {getSetting, setSetting} from './previewSettings';
 import {restrictToExpoGl} from './restrictToExpoGl';
@@ -26,6 +27,7 @@ TextInput.State.currentlyFocusedInput = () => document.activeElement;
 export function createPreview() {
   restrictToExpoGl();
   installAndroidContext();
+  keepCoveredScreenLayout();
   const getScene = observeSpaceScenes();
   const room = createSimulatedRoom();
   const links = createBrowserLinks();
