@@ -1,6 +1,7 @@
 const COMMAND_NAMES = [
   'createAccount',
   'getAccount',
+  'createOrganization',
   'issueTokens',
   'expireAccessTokens',
   'revokeGrant',

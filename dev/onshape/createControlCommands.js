@@ -18,6 +18,7 @@ import {
 import {injectFault} from './state/faults.js';
 import {createGrant, listGrants} from './state/grants.js';
 import {parseLatency} from './state/latency.js';
+import {createOrganization} from './state/organizations.js';
 import {
   announceEvent,
   CHANGE_EVENT,
@@ -60,6 +61,8 @@ export function createControlCommands(state) {
 
     getAccount: accountId =>
       describeAccount(state, getAccount(state, accountId)),
+
+    createOrganization: options => createOrganization(state, options),
 
     issueTokens(accountId, scopes) {
       const grant = createGrant(state, getAccount(state, accountId), scopes);

@@ -1,25 +1,40 @@
-import {createThemedStyles, radii, spacing, TOUCH_TARGET_SIZE} from '../theme';
+import {StyleSheet} from 'react-native';
+
+import {radii, spacing, TOUCH_TARGET_SIZE, useTheme} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
+
+const VARIANT_TOKENS = {
+  choice: {
+    plain: {background: 'fill', foreground: 'label'},
+    filled: {background: 'primary', foreground: 'onPrimary'},
+  },
+  filter: {
+    plain: {background: 'field', foreground: 'label'},
+    filled: {background: 'label', foreground: 'card'},
+  },
+};
 
 /** `isPrimary` gives a main action the colours of a selected chip. */
 export function Chip({
   title,
   icon,
+  variant = 'choice',
   isSelected = false,
   isPrimary = false,
   style,
   ...props
 }) {
-  const styles = useStyles();
+  const {colors} = useTheme();
   const isFilled = isSelected || isPrimary;
-  const color = isFilled ? 'onPrimary' : 'label';
+  const {background, foreground: color} =
+    VARIANT_TOKENS[variant][isFilled ? 'filled' : 'plain'];
   return (
     <Touchable
       aria-label={title}
       aria-selected={isSelected}
-      style={[styles.chip, isFilled && styles.filled, style]}
+      style={[styles.chip, {backgroundColor: colors[background]}, style]}
       {...props}>
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText
@@ -34,7 +49,7 @@ export function Chip({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -44,8 +59,6 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
-    backgroundColor: colors.fill,
   },
-  filled: {backgroundColor: colors.primary},
   title: {flexShrink: 1, fontSize: 14},
-}));
+});

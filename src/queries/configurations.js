@@ -3,6 +3,22 @@ import {useMutation, useQuery} from '@tanstack/react-query';
 import {useServices} from '../services';
 import {createQueryOptions} from './createQueryOptions';
 
+const CONFIGURABLE_STALE_TIME_MS = 60 * 60_000;
+
+/** Queries the `{elementIds}` of a workspace or version that have configuration inputs. */
+export function useConfigurableElements(
+  {documentId, workspaceId, versionId},
+  {isEnabled},
+) {
+  const {cad} = useServices();
+  const parameters = {documentId, workspaceId, versionId};
+  return useQuery({
+    staleTime: CONFIGURABLE_STALE_TIME_MS,
+    ...createQueryOptions(cad, 'listConfigurableElements', parameters),
+    enabled: isEnabled,
+  });
+}
+
 /** Queries an element's configuration `{parameters}`. */
 export function useConfigurationParameters(elementRef) {
   const {cad} = useServices();

@@ -1,23 +1,37 @@
-// The index holds every document that a listing or a search has returned,
+// An index holds every document that a filter's listing or search has returned,
 // newest first. It is what the list shows and searches without a connection.
 
-import {uniqBy} from 'es-toolkit';
+import {minBy, sortBy, uniqBy} from 'es-toolkit';
+
+import {filterByName} from '../search';
 
 const MAX_INDEXED_DOCUMENT_COUNT = 2500;
+// Quotes and dashes end a word, because a name can have the plain or the typographic form.
+const SEARCH_WORD_PATTERN = /[^\s'"‘’“”′″×–—-]+/g;
 
 /** Keeps the first of each id: offsets shift when a document is modified. */
 export function removeDuplicateDocuments(documents) {
   return uniqBy(documents, document => document.documentId);
 }
 
+/** Returns a copy, most recently modified first. */
+export function sortDocuments(documents) {
+  return [...documents].sort(
+    (first, second) => second.modifiedAt - first.modifiedAt,
+  );
+}
+
 export function mergeSearchResults(index, documents) {
-  return removeDuplicateDocuments([...documents, ...index])
-    .slice(0, MAX_INDEXED_DOCUMENT_COUNT)
-    .sort((first, second) => second.modifiedAt - first.modifiedAt);
+  return sortDocuments(
+    removeDuplicateDocuments([...documents, ...index]).slice(
+      0,
+      MAX_INDEXED_DOCUMENT_COUNT,
+    ),
+  );
 }
 
 /**
- * `documents` is the start of the unfiltered list, newest first. An indexed
+ * `documents` is the start of the whole list, newest first. An indexed
  * document that it should contain and does not was deleted or unshared.
  */
 export function mergeListing(index, documents, {hasNextPage}) {
@@ -28,13 +42,34 @@ export function mergeListing(index, documents, {hasNextPage}) {
   return mergeSearchResults(olderDocuments, documents);
 }
 
-export function normalizeSearchText(text) {
-  return text.trim().replace(/\s+/g, ' ').toLowerCase();
+/** Onshape's documented search: one substring, in any case. `word` is in lower case. */
+function isCadMatch({name}, word) {
+  return name.toLowerCase().includes(word);
 }
 
-/** `searchText` is already normalized. */
-export function filterDocuments(index, searchText) {
-  return searchText
-    ? index.filter(({name}) => normalizeSearchText(name).includes(searchText))
-    : index;
+/**
+ * Returns the word of `searchText` to send to Onshape. Each page of results costs
+ * a CAD call, so it is the rarest in `index`, or among those the longest.
+ */
+export function chooseSearchWord(index, searchText) {
+  const words = searchText.match(SEARCH_WORD_PATTERN) ?? [searchText];
+  return minBy(
+    sortBy(words, [word => -word.length]),
+    word => index.filter(document => isCadMatch(document, word)).length,
+  );
+}
+
+/**
+ * Returns the matches of `searchText` among Onshape's `results` for `searchWord`,
+ * and among the indexed documents that Onshape cannot match, as "Café" for "cafe".
+ */
+export function listSearchResults(results, index, {searchText, searchWord}) {
+  const unmatchedDocuments = index.filter(
+    document => !isCadMatch(document, searchWord),
+  );
+  return sortDocuments(
+    removeDuplicateDocuments(
+      filterByName([...results, ...unmatchedDocuments], searchText),
+    ),
+  );
 }

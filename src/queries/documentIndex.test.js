@@ -1,8 +1,8 @@
 import {
-  filterDocuments,
+  chooseSearchWord,
+  listSearchResults,
   mergeListing,
   mergeSearchResults,
-  normalizeSearchText,
 } from './documentIndex';
 
 /** `{Gear: 9}` is a document named Gear, modified at time 9. */
@@ -51,16 +51,28 @@ test('search results are merged by modification time, each document once', () =>
 });
 
 test.each([
-  ['  GEAR   dr ', 'Gear drive'],
-  ['кронш', 'Кронштейн'],
-  ['1/4-20 (', '1/4-20 (SHCS)'],
-])('a search for "%s" finds only %s', (typedText, name) => {
-  const index = createDocuments({
-    'Gear drive': 3,
-    Кронштейн: 2,
-    '1/4-20 (SHCS)': 1,
+  ['conveyor 12', '12'],
+  ['m3 standoff', 'standoff'],
+  ['rené’s', 'rené'],
+  ['"', '"'],
+])('a search for %s sends %s to Onshape', (searchText, expectedWord) => {
+  expect(chooseSearchWord(INDEX, searchText)).toBe(expectedWord);
+});
+
+describe('search results', () => {
+  const search = {searchText: 'cafe', searchWord: 'cafe'};
+
+  test('include an indexed name that differs by an accent', () => {
+    const results = createDocuments({'Cafe stool': 1});
+    const index = createDocuments({'Café table': 2});
+    expect(listNames(listSearchResults(results, index, search))).toEqual([
+      'Café table',
+      'Cafe stool',
+    ]);
   });
-  expect(
-    listNames(filterDocuments(index, normalizeSearchText(typedText))),
-  ).toEqual([name]);
+
+  test('omit an indexed document that Onshape no longer returns', () => {
+    const index = createDocuments({'Cafe stool': 1});
+    expect(listSearchResults([], index, search)).toEqual([]);
+  });
 });

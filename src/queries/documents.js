@@ -1,106 +1,166 @@
-import {
-  skipToken,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {skipToken, useMutation, useQuery} from '@tanstack/react-query';
+import {useCallback, useEffect, useMemo} from 'react';
 
 import {useServices} from '../services';
+import {ALL_DOCUMENTS_FILTER} from './documentFilters';
 import {
+  chooseSearchWord,
   mergeListing,
   mergeSearchResults,
-  removeDuplicateDocuments,
 } from './documentIndex';
+import {
+  applyFirstPage,
+  combineListings,
+  extendListing,
+  fetchPage,
+  findListingToExtend,
+  replaceDocuments,
+} from './documentListings';
 
 const INDEX_QUERY_KEY = ['documentIndex'];
-const PAGES_QUERY_KEY = ['documents'];
+const LISTINGS_QUERY_KEY = ['documentListings'];
 const NO_DOCUMENTS = [];
-const FIRST_PAGE_STALE_TIME_MS = 60_000;
 const SEARCH_LIFETIME_MS = 5 * 60_000;
+
+// The keys are part of the stored format.
+function getIndexQueryKey(filterId) {
+  return filterId === ALL_DOCUMENTS_FILTER.id
+    ? INDEX_QUERY_KEY
+    : [...INDEX_QUERY_KEY, filterId];
+}
 
 /** Returns a document that a listing or a search has returned, or null. */
 export function findIndexedDocument(queryClient, documentId) {
-  const index = queryClient.getQueryData(INDEX_QUERY_KEY) ?? NO_DOCUMENTS;
-  return index.find(document => document.documentId === documentId) ?? null;
-}
-
-async function fetchPage(cad, parameters) {
-  const page = await cad.callOperation('listDocuments', parameters);
-  // Thumbnails come through cadProxy, and their URLs would take a full index
-  // over the size limit of a saved query.
-  const documents = page.documents.map(({thumbnailUrl, ...fields}) => fields);
-  return {...page, documents};
-}
-
-function flattenPages({pages}) {
-  return removeDuplicateDocuments(pages.flatMap(page => page.documents));
-}
-
-// A refetch repeats every loaded page, and each page costs a CAD API call.
-function getStaleTimeMs(query) {
-  return query.state.data?.pages.length > 1
-    ? Infinity
-    : FIRST_PAGE_STALE_TIME_MS;
+  return (
+    queryClient
+      .getQueriesData({queryKey: INDEX_QUERY_KEY})
+      .flatMap(([, index]) => index ?? NO_DOCUMENTS)
+      .find(document => document.documentId === documentId) ?? null
+  );
 }
 
 export function removeListedDocument(queryClient, documentId) {
   const omitDocument = documents =>
     documents?.filter(document => document.documentId !== documentId);
-  const omitFromPage = page => ({
-    ...page,
-    documents: omitDocument(page.documents),
-  });
 
-  queryClient.setQueryData(INDEX_QUERY_KEY, omitDocument);
-  queryClient.setQueriesData(
-    {queryKey: PAGES_QUERY_KEY},
-    data => data && {...data, pages: data.pages.map(omitFromPage)},
+  queryClient.setQueriesData({queryKey: INDEX_QUERY_KEY}, omitDocument);
+  queryClient.setQueriesData({queryKey: LISTINGS_QUERY_KEY}, listings =>
+    listings?.map(listing =>
+      replaceDocuments(listing, omitDocument(listing.documents)),
+    ),
   );
 }
 
-/** Queries the documents that match `searchText`, and adds them to the index. */
-export function useDocumentPages(searchText, {isEnabled}) {
-  const {cad} = useServices();
-  const queryClient = useQueryClient();
-  const queryKey = [...PAGES_QUERY_KEY, searchText];
-  const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({pageParam: offset}) => fetchPage(cad, {searchText, offset}),
-    initialPageParam: 0,
-    getNextPageParam: page => page.nextOffset,
-    select: flattenPages,
-    enabled: isEnabled,
-    gcTime: searchText ? SEARCH_LIFETIME_MS : Infinity,
-    staleTime: getStaleTimeMs,
-  });
-
-  const {data: documents, hasNextPage} = query;
-  useEffect(() => {
-    if (documents) {
-      queryClient.setQueryData(INDEX_QUERY_KEY, (index = NO_DOCUMENTS) =>
-        searchText
-          ? mergeSearchResults(index, documents)
-          : mergeListing(index, documents, {hasNextPage}),
+/** Extends `listing` in the data of `queryKey`. The state returned is that of this listing. */
+function useNextPage(queryKey, listing) {
+  const {cad, queryClient} = useServices();
+  const {mutate, variables, isPending, error, reset} = useMutation({
+    mutationFn: target => extendListing(cad, target.listing),
+    onSuccess(extendedListing, target) {
+      queryClient.setQueryData(
+        target.queryKey,
+        listings =>
+          listings?.map(other =>
+            other === target.listing ? extendedListing : other,
+          ),
+        // A later page makes the first one no fresher.
+        {updatedAt: queryClient.getQueryState(target.queryKey)?.dataUpdatedAt},
       );
-    }
-  }, [documents, hasNextPage, queryClient, searchText]);
-
-  function refetchFirstPage() {
-    queryClient.setQueryData(
-      queryKey,
-      data => data && {pages: data.pages.slice(0, 1), pageParams: [0]},
-    );
-    return query.refetch();
-  }
-
-  return {query, refetchFirstPage};
+    },
+  });
+  const isCurrent = variables?.listing === listing;
+  return {
+    fetchNextPage: useCallback(
+      () => mutate({queryKey, listing}),
+      [listing, mutate, queryKey],
+    ),
+    isFetchingNextPage: isCurrent && isPending,
+    nextPageError: isCurrent ? error : null,
+    resetNextPage: reset,
+  };
 }
 
-/** Returns every document that a listing or a search has returned, offline too. */
-export function useDocumentIndex() {
+/**
+ * Queries the documents of `filter` whose names contain `searchWord`, one word
+ * of `searchText`, and adds them to the filter's index. This is not an infinite
+ * query, whose refetch would spend a CAD call on every loaded page.
+ */
+export function useDocumentPages(filter, searchText, {isEnabled}) {
+  const {cad, queryClient} = useServices();
+  const queryKey = useMemo(
+    () => [...LISTINGS_QUERY_KEY, filter.id, searchText],
+    [filter.id, searchText],
+  );
+
+  async function fetchListings() {
+    const index = queryClient.getQueryData(getIndexQueryKey(filter.id));
+    const searchWord =
+      queryClient.getQueryData(queryKey)?.[0].request.searchText ??
+      chooseSearchWord(index ?? NO_DOCUMENTS, searchText);
+    const pages = await Promise.all(
+      filter.requests.map(request =>
+        fetchPage(cad, {...request, searchText: searchWord}, 0),
+      ),
+    );
+    const {data, isInvalidated} = queryClient.getQueryState(queryKey) ?? {};
+    return data && !isInvalidated
+      ? pages.map((page, pageIndex) => applyFirstPage(data[pageIndex], page))
+      : pages;
+  }
+
+  const {
+    data: listings,
+    error,
+    isFetching,
+  } = useQuery({
+    queryKey,
+    queryFn: fetchListings,
+    enabled: isEnabled,
+    gcTime: searchText ? SEARCH_LIFETIME_MS : Infinity,
+  });
+  const documents = useMemo(
+    () => listings && combineListings(listings),
+    [listings],
+  );
+  const listingToExtend = listings && findListingToExtend(listings);
+  const hasNextPage = Boolean(listingToExtend);
+  const {fetchNextPage, isFetchingNextPage, nextPageError, resetNextPage} =
+    useNextPage(queryKey, listingToExtend);
+
+  useEffect(() => {
+    if (documents) {
+      queryClient.setQueryData(
+        getIndexQueryKey(filter.id),
+        (index = NO_DOCUMENTS) =>
+          searchText
+            ? mergeSearchResults(index, documents)
+            : mergeListing(index, documents, {hasNextPage}),
+      );
+    }
+  }, [documents, filter.id, hasNextPage, queryClient, searchText]);
+
+  /** Unlike an automatic refetch, this discards the later pages. */
+  function reloadListings() {
+    resetNextPage();
+    return queryClient.invalidateQueries({queryKey});
+  }
+
+  return {
+    documents,
+    searchWord: listings?.[0].request.searchText,
+    error,
+    nextPageError,
+    hasNextPage,
+    isFetching: isFetching || isFetchingNextPage,
+    fetchNextPage,
+    reloadListings,
+  };
+}
+
+/** Returns every document that a listing or a search of `filter` has returned, offline too. */
+export function useDocumentIndex(filter) {
   const {data = NO_DOCUMENTS} = useQuery({
-    queryKey: INDEX_QUERY_KEY,
+    queryKey: getIndexQueryKey(filter.id),
     queryFn: skipToken,
     meta: {isPersisted: true},
   });

@@ -15,6 +15,7 @@ export {
   setThreadResolution,
 } from './commentWrites';
 export {
+  useConfigurableElements,
   useConfigurationEncoding,
   useConfigurationParameters,
 } from './configurations';
@@ -23,7 +24,9 @@ export {
   useDocumentDetails,
   useDocumentNames,
 } from './documentDetails';
-export {filterDocuments, normalizeSearchText} from './documentIndex';
+export {ALL_DOCUMENTS_FILTER, useDocumentFilters} from './documentFilters';
+export {listSearchResults} from './documentIndex';
+export {DOCUMENT_PAGE_SIZE} from './documentListings';
 export {
   findIndexedDocument,
   removeListedDocument,

@@ -1,3 +1,4 @@
+export {filterByName} from './filterByName';
 export {
   foldText,
   matchesTerms,

@@ -4,6 +4,7 @@ import {
   navigateBack,
   waitForThumbnail,
 } from './support/account.js';
+import {getDocumentCards} from './support/documents.js';
 import {
   cadControl,
   expect,
@@ -14,10 +15,6 @@ import {
 } from './support/fixtures.js';
 import {findDevicePaths} from './support/storedData.js';
 import {dragFinger} from './support/touch.js';
-
-function getDocumentCards(page) {
-  return page.getByRole('button', {name: /^Open /});
-}
 
 test('scrolling loads documents past the first pages of 20', async ({
   startApp,

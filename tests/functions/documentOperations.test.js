@@ -37,6 +37,14 @@ describe('listDocuments', () => {
       {name: 'Workbench', modifiedAt: expect.any(Number)},
     ]);
   });
+
+  test('rejects a company without ownerId', async () => {
+    const user = await createTestUser();
+
+    await expect(
+      user.callOperation('listDocuments', {source: 'company'}),
+    ).rejects.toMatchObject({code: 'request/invalid'});
+  });
 });
 
 describe('getDocument', () => {

@@ -26,9 +26,11 @@ import {
   getBlob,
   getConfiguration,
   listElements,
+  listInsertables,
 } from './elements.js';
 import {exportPart, exportStudio} from './exports.js';
 import {getMateValues} from './mateValues.js';
+import {listCompanies, listTeams} from './organizations.js';
 import {getMassProperties, getPartMetadata, listStudioParts} from './parts.js';
 import {serveCall} from './serveCall.js';
 import {getDocumentThumbnail, getElementThumbnail} from './thumbnails.js';
@@ -39,12 +41,15 @@ const ELEMENT = 'd/:did/:wvm/:wvmid/e/:eid';
 
 const ROUTES = [
   ['get', '/users/sessioninfo', getSessionInfo],
+  ['get', '/companies', listCompanies],
+  ['get', '/teams', listTeams],
   ['get', '/documents', listDocuments],
   ['get', '/documents/:did', getDocumentInfo],
   ['get', '/documents/:did/permissionset', getPermissionSet],
   ['get', '/documents/d/:did/workspaces', listWorkspaces],
   ['get', '/documents/d/:did/versions', listVersions],
   ['get', '/documents/d/:did/:wvm/:wvmid/elements', listElements],
+  ['get', '/documents/d/:did/:wvm/:wvmid/insertables', listInsertables],
   [
     'get',
     '/documents/d/:did/:wvm/:wvmid/currentmicroversion',

@@ -15,13 +15,16 @@ import {resolveMicroversion} from './resolveTarget.js';
 import {THUMBNAIL_SIZES} from './thumbnails.js';
 
 const PAGE_SIZE = 20;
+const RECENT_AGE_MS = 2 * 24 * 60 * 60_000;
 
-// Keyed by Onshape's `filter`: mine, created, shared and recent.
-const OWNERSHIP_FILTERS = {
-  0: isOwner => isOwner,
-  1: isOwner => isOwner,
-  2: isOwner => !isOwner,
-  5: () => true,
+// Keyed by Onshape's `filter`: mine, shared, recent, by owner and by team.
+const FILTERS = {
+  0: ({owner}, {account}) => owner === account,
+  2: ({owner}, {account}) => owner !== account && !owner.isCompany,
+  5: ({modifiedAt}) => Date.now() - modifiedAt < RECENT_AGE_MS,
+  6: ({owner}, {query}) => owner.id === query.owner,
+  9: (document, {state, query}) =>
+    state.organizations.get(query.owner)?.documents.includes(document),
 };
 
 const COMPARATORS = {
@@ -32,7 +35,7 @@ const COMPARATORS = {
 
 const listQuerySchema = z.object({
   q: z.string().default(''),
-  filter: z.enum(Object.keys(OWNERSHIP_FILTERS)).default('5'),
+  filter: z.enum(Object.keys(FILTERS)).default('0'),
   sortColumn: z.enum(Object.keys(COMPARATORS)).default('createdAt'),
   sortOrder: z.enum(['asc', 'desc']).default('desc'),
   ...createPagingFields({defaultLimit: PAGE_SIZE, maxLimit: PAGE_SIZE}),
@@ -66,7 +69,7 @@ function formatDocument({account, settings}, document) {
     id,
     name: design.name,
     description: null,
-    owner: {id: owner.id, name: owner.name, type: 0},
+    owner: {id: owner.id, name: owner.name, type: owner.isCompany ? 1 : 0},
     createdAt: formatTimestamp(document.createdAt),
     modifiedAt: formatTimestamp(modifiedAt),
     trash: false,
@@ -97,7 +100,7 @@ export function listDocuments(call) {
     query,
   );
   const documents = listReadableDocuments(state, account)
-    .filter(({owner}) => OWNERSHIP_FILTERS[filter](owner === account))
+    .filter(document => FILTERS[filter](document, call))
     .filter(({design}) => design.name.toLowerCase().includes(q.toLowerCase()))
     .sort(COMPARATORS[sortColumn]);
   return formatPage({

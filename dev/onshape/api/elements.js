@@ -4,7 +4,11 @@ import {
   decodeConfiguration,
   encodeConfiguration,
 } from '../model/configuration.js';
-import {createTarget, getElementMicroversionId} from '../model/elements.js';
+import {
+  createTarget,
+  getElementId,
+  getElementMicroversionId,
+} from '../model/elements.js';
 import {getPermittedDocument} from '../state/documents.js';
 import {createBytesReply} from './Reply.js';
 import {
@@ -40,6 +44,25 @@ export function listElements(call) {
     .map(element => createTarget({microversion, element}))
     .filter(target => !elementId || target.elementId === elementId)
     .map(formatElement);
+}
+
+export function listInsertables(call) {
+  const {document} = resolveMicroversion(call, {scopes: ['w', 'v']});
+  const isIncludedByType = {
+    ASSEMBLY: call.query.includeAssemblies === 'true',
+    PARTSTUDIO: call.query.includePartStudios === 'true',
+  };
+  const items = document.design.elements
+    .filter(({type}) => isIncludedByType[type])
+    .map(({name, type, configurationInputs}) => ({
+      documentId: document.id,
+      elementId: getElementId(document, name),
+      elementName: name,
+      elementType: type,
+      configurationParameters:
+        configurationInputs?.map(({id}) => btoa(id)) ?? null,
+    }));
+  return {items, next: null, previous: null};
 }
 
 export function getConfiguration(call) {

@@ -13,12 +13,27 @@ const OPERATIONS_DIRECTORY = new URL(
   import.meta.url,
 );
 
+async function listDocumentSources({runOperation, control, accountId}) {
+  for (const source of ['mine', 'shared', 'recent']) {
+    await runOperation('listDocuments', {source, searchText: 'e'});
+  }
+  for (const kind of ['company', 'team']) {
+    const {id} = await control.createOrganization({
+      kind,
+      name: 'Acme',
+      accountIds: [accountId],
+    });
+    await runOperation('listDocuments', {source: kind, ownerId: id});
+  }
+  await runOperation('listOrganizations', {});
+}
+
 async function browseDocuments({runOperation, documents}) {
   const elementRef = createElementRef(documents.wallBracket);
-  await runOperation('listDocuments', {searchText: 'e'});
   await runOperation('getDocument', elementRef);
   await runOperation('listElements', elementRef);
   await runOperation('getElementType', elementRef);
+  await runOperation('listConfigurableElements', elementRef);
   await runOperation('listVersions', documents.gearDrive);
   await runOperation(
     'getConfiguration',
@@ -146,6 +161,7 @@ export async function runProductionCalls(server) {
   const client = {runOperation, control, documents, accountId};
   const {gearDrive, testShapes} = documents;
   await readEnterpriseSession(server, control);
+  await listDocumentSources(client);
   await browseDocuments(client);
   await readExplodedView(client);
   for (const elementRef of [

@@ -1,13 +1,16 @@
+import {deriveId} from '../ids.js';
 import {hardwareLibrary} from '../samples/hardwareLibrary.js';
 import {SAMPLES} from '../samples/index.js';
 import {createAccount} from './accounts.js';
 import {createDocument, shareDocument} from './documents.js';
+import {createOrganization} from './organizations.js';
 
 /** Returns the stand-in's in-memory state with its four seeded accounts. */
 export function createState() {
   const state = {
     accounts: new Map(),
     documents: new Map(),
+    organizations: new Map(),
     authorizationCodes: new Map(),
     grants: new Set(),
     webhooks: new Map(),
@@ -46,5 +49,18 @@ export function createState() {
       shareDocument(document, collaborator);
     }
   }
+  const accountIds = [designer.id, collaborator.id];
+  createOrganization(state, {
+    kind: 'company',
+    name: 'Acme',
+    accountIds,
+    samples: ['conveyor'],
+  });
+  createOrganization(state, {
+    kind: 'team',
+    name: 'Drivetrain',
+    accountIds,
+    documentIds: [deriveId(designer.id, 'gearDrive')],
+  });
   return state;
 }

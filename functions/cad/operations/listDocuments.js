@@ -1,14 +1,32 @@
 import {z} from 'zod';
+import {cadIdSchema} from '../../shared/cadSchemas.js';
 import {documentRefSchema} from '../onshape/documentRefSchema.js';
 import {parseResponse} from '../onshape/parseResponse.js';
 
 // Onshape's maximum.
 const PAGE_SIZE = 20;
 
-export const parametersSchema = z.object({
-  searchText: z.string().trim().max(256).default(''),
-  offset: z.int().nonnegative().default(0),
-});
+// A company is listed "by owner" (6): "by company" (7) is reported to omit its documents.
+const QUERIES_BY_SOURCE = {
+  mine: {filter: 0},
+  shared: {filter: 2},
+  recent: {filter: 5},
+  company: {filter: 6, ownerType: 1},
+  team: {filter: 9},
+};
+
+export const parametersSchema = z
+  .object({
+    source: z.enum(Object.keys(QUERIES_BY_SOURCE)).default('mine'),
+    ownerId: cadIdSchema.nullish(),
+    searchText: z.string().trim().max(256).default(''),
+    offset: z.int().nonnegative().default(0),
+  })
+  .refine(
+    ({source, ownerId}) =>
+      ['company', 'team'].includes(source) === Boolean(ownerId),
+    'Expected ownerId with source "company" or "team", and with no other',
+  );
 
 const pageSchema = z.object({
   items: z.array(z.looseObject({})),
@@ -21,10 +39,12 @@ function getNextOffset(nextUrl, offset) {
   return nextOffset > offset ? nextOffset : offset + PAGE_SIZE;
 }
 
-/** Returns one page of the user's documents, most recently modified first. */
+/** Returns one page of the documents of `source`, most recently modified first. */
 export async function listDocuments({onshape, parameters}) {
-  const {searchText, offset} = parameters;
+  const {source, ownerId, searchText, offset} = parameters;
   const body = await onshape.getJson('/documents', {
+    ...QUERIES_BY_SOURCE[source],
+    owner: ownerId,
     q: searchText,
     sortColumn: 'modifiedAt',
     sortOrder: 'desc',

@@ -1,3 +1,5 @@
+import {filterByName} from '../../search';
+
 /** A section label and its rows, as items of a virtualised list. */
 export function createSectionItems(title, values, getKey) {
   if (values.length === 0) {
@@ -33,9 +35,12 @@ const SECTION_TITLES_BY_KIND = {
   partStudio: 'Part Studios',
 };
 
-/** The first of the sorted `elementRefs` is featured under its section label. */
-export function createElementItems(elementRefs) {
-  const [featuredRef, ...otherRefs] = elementRefs;
+/** Lists the sorted `elementRefs` that match `searchText`. Without one, the first is featured. */
+export function createElementItems(elementRefs, searchText) {
+  const featuredRef = searchText ? null : elementRefs[0];
+  const otherRefs = filterByName(elementRefs, searchText).filter(
+    elementRef => elementRef !== featuredRef,
+  );
   const getKey = elementRef => elementRef.elementId;
 
   return Object.entries(SECTION_TITLES_BY_KIND).flatMap(([kind, title]) => {

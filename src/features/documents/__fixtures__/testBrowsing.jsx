@@ -38,9 +38,15 @@ function createRevision(name) {
 }
 
 function createOperations(documentNames) {
+  const namesBySource = {
+    mine: documentNames,
+    shared: [],
+    recent: documentNames.slice(0, 1),
+    company: ['Conveyor'],
+  };
   return {
-    listDocuments({searchText, offset}) {
-      const names = documentNames.filter(name =>
+    listDocuments({source, searchText, offset}) {
+      const names = namesBySource[source].filter(name =>
         name.toLowerCase().includes(searchText),
       );
       return {
@@ -48,6 +54,10 @@ function createOperations(documentNames) {
         nextOffset: offset + 20 < names.length ? offset + 20 : null,
       };
     },
+    listOrganizations: () => ({
+      organizations: [{id: createCadId('Acme'), kind: 'company', name: 'Acme'}],
+    }),
+    listConfigurableElements: () => ({elementIds: []}),
     listElements: () => ({
       elements: [
         createElement('Brackets', 'partStudio'),
@@ -96,7 +106,10 @@ export function renderBrowsing(
     links: {openUrl: jest.fn()},
     modelCache: {
       listModels: async () =>
-        downloadedRefs.map(elementRef => ({modelKey: getModelKey(elementRef)})),
+        downloadedRefs.map(elementRef => ({
+          modelKey: getModelKey(elementRef),
+          elementRef,
+        })),
       removeDocument: jest.fn(),
     },
     network: {

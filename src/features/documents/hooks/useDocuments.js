@@ -1,67 +1,93 @@
 import {useEffect, useMemo, useState} from 'react';
 
 import {
-  filterDocuments,
-  normalizeSearchText,
+  ALL_DOCUMENTS_FILTER,
+  DOCUMENT_PAGE_SIZE,
+  listSearchResults,
   retryThumbnails,
+  useDocumentFilters,
   useDocumentIndex,
   useDocumentPages,
 } from '../../../queries';
+import {filterByName} from '../../../search';
 import {useIsOnline, useServices} from '../../../services';
 import {useDebouncedValue} from './useDebouncedValue';
 
-const PAGE_SIZE = 20;
 const SEARCH_DELAY_MS = 350;
 
 /**
- * The user's documents that match `typedText`. While the query is pending,
- * failed or offline, they come from the stored document index.
+ * The documents of filter `filterId` that match `typedText`. While the query is
+ * pending, failed or offline, they come from the stored document index.
  */
-export function useDocuments(typedText, {isActive}) {
+export function useDocuments(typedText, {filterId, isActive}) {
   const {queryClient} = useServices();
   const isOnline = useIsOnline();
-  const searchText = normalizeSearchText(typedText);
+  const searchText = typedText.trim().toLowerCase();
   const isTyping =
     useDebouncedValue(searchText, SEARCH_DELAY_MS) !== searchText;
-  const index = useDocumentIndex();
-  const {query, refetchFirstPage} = useDocumentPages(searchText, {
-    isEnabled: isActive && !isTyping,
-  });
+  const {filters, refreshFilters} = useDocumentFilters({isEnabled: isActive});
+  // The user can be removed from the selected team.
+  const filter =
+    filters.find(({id}) => id === filterId) ?? ALL_DOCUMENTS_FILTER;
+  const index = useDocumentIndex(filter);
+  const {
+    documents: loadedDocuments,
+    searchWord,
+    error,
+    nextPageError,
+    hasNextPage,
+    isFetching,
+    fetchNextPage,
+    reloadListings,
+  } = useDocumentPages(filter, searchText, {isEnabled: isActive && !isTyping});
 
-  const {data, error, fetchNextPage, hasNextPage, isFetching} = query;
   const isReachable = isOnline && !error;
   const documents = useMemo(() => {
     if (!isReachable) {
-      return filterDocuments(index, searchText);
+      return filterByName(index, searchText);
     }
-    return data ?? filterDocuments(index, searchText).slice(0, PAGE_SIZE);
-  }, [data, index, isReachable, searchText]);
+    if (!loadedDocuments) {
+      return filterByName(index, searchText).slice(0, DOCUMENT_PAGE_SIZE);
+    }
+    return searchText
+      ? listSearchResults(loadedDocuments, index, {searchText, searchWord})
+      : loadedDocuments;
+  }, [index, isReachable, loadedDocuments, searchText, searchWord]);
 
   // The list reports its end once, possibly during another request, and a page
-  // of folders adds no document. So paging continues until `documents` changes.
-  const [documentsAtEnd, setDocumentsAtEnd] = useState(null);
-  const isAtEnd = documents.length === 0 || documents === documentsAtEnd;
+  // can add no document. So paging continues until the list is longer.
+  const listKey = JSON.stringify([filter.id, searchText, documents.length]);
+  const [listKeyAtEnd, setListKeyAtEnd] = useState(null);
+  if (listKeyAtEnd !== null && listKeyAtEnd !== listKey) {
+    setListKeyAtEnd(null);
+  }
+  const isAtEnd = documents.length === 0 || listKey === listKeyAtEnd;
+  const canLoadMore = isReachable && hasNextPage && !nextPageError;
   const needsNextPage =
-    isActive && isAtEnd && isReachable && hasNextPage && !isFetching;
+    isActive && !isTyping && isAtEnd && canLoadMore && !isFetching;
   useEffect(() => {
     if (needsNextPage) {
       fetchNextPage();
     }
-  }, [fetchNextPage, needsNextPage, query.dataUpdatedAt]);
+  }, [fetchNextPage, needsNextPage]);
 
   function refreshDocuments() {
     retryThumbnails(queryClient);
-    return refetchFirstPage();
+    refreshFilters();
+    return reloadListings();
   }
 
   return {
     documents,
+    filter,
+    filters,
     error: isOnline ? error : null,
-    hasMore: isReachable && (!data || hasNextPage),
+    nextPageError: isReachable ? nextPageError : null,
+    hasMore: canLoadMore || (isReachable && !loadedDocuments),
     isOnline,
+    isReachable,
     refreshDocuments,
-    retryRequest: () =>
-      query.isFetchNextPageError ? fetchNextPage() : refreshDocuments(),
-    loadNextPage: () => setDocumentsAtEnd(documents),
+    retryNextPage: fetchNextPage,
+    loadNextPage: () => setListKeyAtEnd(listKey),
   };
 }

@@ -4,6 +4,7 @@ import {useDispatch} from 'react-redux';
 import {
   confirmAccessLoss,
   removeListedDocument,
+  useConfigurableElements,
   useElements,
 } from '../../../queries';
 import {useServices} from '../../../services';
@@ -24,6 +25,11 @@ export function useElementRefs(document, revision, {isActive}) {
     {documentId, ...revision},
     {isEnabled: isActive && !isAccessLost},
   );
+  // Requested after the elements, so that it never delays opening a model.
+  const configurableQuery = useConfigurableElements(
+    {documentId, ...revision},
+    {isEnabled: isActive && !isAccessLost && data?.elements.length > 0},
+  );
 
   const isRefused = error?.code === 'cad/no-access';
   useEffect(() => {
@@ -40,13 +46,21 @@ export function useElementRefs(document, revision, {isActive}) {
     }
   }, [dispatch, documentId, isAccessLost, services]);
 
+  function refetchElements() {
+    if (configurableQuery.isEnabled) {
+      configurableQuery.refetch();
+    }
+    return refetch();
+  }
+
   const elementRefs = data?.elements.map(element =>
     createElementRef(document, revision, element),
   );
   return {
     elementRefs: elementRefs && sortElementRefs(elementRefs),
+    configurableIds: configurableQuery.data?.elementIds ?? [],
     error,
     isAccessLost,
-    refetch,
+    refetch: refetchElements,
   };
 }

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {focusManager} from '@tanstack/react-query';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {modelReducers, openElement} from '../../models';
@@ -109,15 +110,25 @@ test('reopens a recent space with all of its models', async () => {
 });
 
 describe('search', () => {
-  test('sends one request for a burst of keystrokes', async () => {
+  test('sends one request per source for a burst of keystrokes', async () => {
     const {cad} = await renderDocuments({documentNames: MANY_NAMES});
     ['J', 'Jig 19', ' JIG 1999 '].forEach(typeSearchText);
 
     await screen.findByLabelText('Open Jig 1999');
 
     expect(listRequests(cad).filter(({searchText}) => searchText)).toEqual([
-      {searchText: 'jig 1999', offset: 0},
+      {source: 'mine', searchText: '1999', offset: 0},
+      {source: 'shared', searchText: '1999', offset: 0},
     ]);
+  });
+
+  test('finds an unlisted document by its words in any order', async () => {
+    await renderDocuments({
+      documentNames: [...MANY_NAMES, 'Gear drive', 'Belt drive'],
+    });
+    typeSearchText('drive  GEAR');
+    await screen.findByLabelText('Open Gear drive');
+    expect(screen.getAllByLabelText(/^Open /)).toHaveLength(1);
   });
 
   test('shows the empty state when nothing matches', async () => {
@@ -146,7 +157,22 @@ describe('refresh', () => {
 
     const offsets = listRequests(cad).map(({offset}) => offset);
     expect(offsets).toContain(0);
-    expect(offsets).not.toContain(180);
+    expect(Math.max(...offsets)).toBeLessThan(100);
+  });
+
+  test('updates a scrolled list on focus from its first pages alone', async () => {
+    const documentNames = [...MANY_NAMES];
+    const {cad} = await renderDocuments({documentNames});
+    await scrollUntilLoaded(100);
+    const documentCount = getListProps().data.length;
+    documentNames.unshift('Cart');
+    cad.callOperation.mockClear();
+
+    act(() => focusManager.onFocus());
+
+    await screen.findByLabelText('Open Cart');
+    expect(getListProps().data).toHaveLength(documentCount + 1);
+    expect(listRequests(cad).map(({offset}) => offset)).toEqual([0, 0]);
   });
 
   test('keeps the list under a banner when it fails', async () => {
@@ -157,6 +183,60 @@ describe('refresh', () => {
 
     await screen.findByText(/API quota is spent/);
     expect(screen.getByLabelText('Open Workbench')).toBeOnTheScreen();
+  });
+});
+
+describe('a failed second page', () => {
+  async function renderFailedPage() {
+    const documents = MANY_NAMES.slice(0, 30).map(createDocument);
+    const listDocuments = ({offset}) =>
+      offset === 0
+        ? {documents: documents.slice(0, 20), nextOffset: 20}
+        : Promise.reject({code: 'cad/unavailable'});
+    const {operations} = await renderDocuments({operations: {listDocuments}});
+    act(getListProps().onEndReached);
+    await screen.findByText(/Couldn’t load more documents/);
+    operations.listDocuments = ({offset}) => ({
+      documents: documents.slice(offset),
+      nextOffset: null,
+    });
+  }
+
+  test('shows no document count', async () => {
+    await renderFailedPage();
+    expect(screen.queryByText(/20 documents/)).toBeNull();
+  });
+
+  test('loads on Retry', async () => {
+    await renderFailedPage();
+    fireEvent.press(screen.getByLabelText('Retry'));
+    expect(await screen.findByText('30 documents')).toBeOnTheScreen();
+  });
+});
+
+describe('filters', () => {
+  async function selectFilter(name) {
+    fireEvent.press(await screen.findByLabelText(`${name} documents`));
+  }
+
+  test('shows the empty state of the selected filter', async () => {
+    await renderDocuments();
+    await selectFilter('Shared');
+    expect(
+      await screen.findByText('Nothing shared with you yet'),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps each filter’s documents apart offline', async () => {
+    await renderDocuments();
+    await selectFilter('Acme');
+    await screen.findByLabelText('Open Conveyor');
+    await disconnectNetwork();
+    await screen.findByText('1 saved document');
+
+    await selectFilter('All');
+
+    expect(await screen.findByText('2 saved documents')).toBeOnTheScreen();
   });
 });
 

@@ -19,6 +19,13 @@ import {
 } from '../__fixtures__/testBrowsing';
 import {ElementsScreen} from './ElementsScreen';
 
+const LARGE_BRACKETS_REF = {
+  ...createElementRef('Gear drive'),
+  elementId: createCadId('Brackets'),
+  configuration: 'size=_2',
+  configurationName: 'Large',
+};
+
 function renderElements(options) {
   const route = {params: {document: createDocument('Gear drive')}};
   return renderBrowsing(ElementsScreen, {props: {route}, ...options});
@@ -35,13 +42,32 @@ test('lists Assemblies before Part Studios', async () => {
   const [firstRow, secondRow] = await screen.findAllByRole('button', {
     name: /^Open /,
   });
-  expect(firstRow).toHaveTextContent('Gear driveAssembly');
-  expect(secondRow).toHaveTextContent('BracketsPart Studio');
+  expect(firstRow).toHaveTextContent('Gear driveAssemblyOpen');
+  expect(secondRow).toHaveTextContent('BracketsPart StudioOpen');
 });
 
 test('shows the empty state for a document without models', async () => {
   renderElements({operations: {listElements: () => ({elements: []})}});
   expect(await screen.findByText('No models here')).toBeOnTheScreen();
+});
+
+describe('search', () => {
+  async function searchTabs(text) {
+    renderElements();
+    fireEvent.changeText(await screen.findByLabelText('Search tabs'), text);
+  }
+
+  test('matches words in any order', async () => {
+    await searchTabs(' DRIVE  gear');
+    expect(screen.getByRole('button', {name: /^Open /})).toHaveAccessibleName(
+      'Open Gear drive',
+    );
+  });
+
+  test('shows the empty state when nothing matches', async () => {
+    await searchTabs('turbine');
+    expect(screen.getByText('No results')).toBeOnTheScreen();
+  });
 });
 
 describe('space', () => {
@@ -164,6 +190,36 @@ describe('versions and configurations', () => {
       'Open Brackets',
     );
     expect(listOpenRefs()).toMatchObject([{...ids, versionName}]);
+  });
+
+  test('marks only a configurable element, and configures it', async () => {
+    const elementIds = [createCadId('Brackets')];
+    const {listOpenRefs} = renderElements({
+      operations: {listConfigurableElements: () => ({elementIds})},
+    });
+    await pressButtons(/^Configure /, 'Large', 'Open this configuration');
+    await screen.findByLabelText('1 of 4 models in your space');
+    expect(listOpenRefs()).toMatchObject([
+      {name: 'Brackets', configurationName: 'Large'},
+    ]);
+  });
+
+  test('opens a downloaded configuration offline', async () => {
+    const {listOpenRefs} = renderElements({
+      downloadedRefs: [LARGE_BRACKETS_REF],
+    });
+    await screen.findByLabelText('Open Brackets');
+    await disconnectNetwork();
+    await pressButtons('Open Brackets · Large');
+    expect(listOpenRefs()).toMatchObject([{configuration: 'size=_2'}]);
+  });
+
+  test('omits a configuration that was downloaded for another version', async () => {
+    renderElements({downloadedRefs: [LARGE_BRACKETS_REF]});
+    await screen.findByText('Large');
+    await pressButtons('Workspace or version: Main', 'V1');
+    await screen.findByLabelText('Open Brackets');
+    expect(screen.queryByText('Large')).toBeNull();
   });
 
   test('opens a configuration, labelled', async () => {

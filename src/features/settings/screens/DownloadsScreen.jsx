@@ -11,10 +11,12 @@ import {
 } from '../../../components';
 import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
+import {useCadLink} from '../../cadLink';
 import {
   createSectionItems,
   ModelThumbnail,
   SectionedList,
+  useSpaceActions,
 } from '../../documents';
 import {getModelLabel} from '../../models';
 import {formatCount} from '../../preferences';
@@ -24,6 +26,9 @@ import {useDownloads} from '../hooks/useDownloads';
 
 export function DownloadsScreen({navigation}) {
   const {models, totalSizeBytes, refreshDownloads} = useDownloads();
+  const {openInSpace} = useSpaceActions(() => navigation.navigate('Space'));
+  // Downloads outlive an expired link, but the Space route does not.
+  const isLinked = useCadLink()?.status === 'linked';
   const summary = `${formatCount(models.length, 'model')} · ${formatFileSize(totalSizeBytes)}`;
 
   return (
@@ -33,7 +38,11 @@ export function DownloadsScreen({navigation}) {
         <SectionedList
           items={createSectionItems(summary, models, model => model.modelKey)}
           renderRow={model => (
-            <DownloadRow model={model} onRemoved={refreshDownloads} />
+            <DownloadRow
+              model={model}
+              onOpen={isLinked ? openInSpace : undefined}
+              onRemoved={refreshDownloads}
+            />
           )}
           ListFooterComponent={<DownloadsFooter onRemoved={refreshDownloads} />}
         />
@@ -48,10 +57,15 @@ export function DownloadsScreen({navigation}) {
   );
 }
 
-function DownloadRow({model: {modelKey, elementRef, sizeBytes}, onRemoved}) {
+function DownloadRow({
+  model: {modelKey, elementRef, sizeBytes},
+  onOpen,
+  onRemoved,
+}) {
   const {modelCache} = useServices();
   const {documentName, name} = elementRef;
   const documentSuffix = documentName === name ? '' : ` · ${documentName}`;
+  const subtitle = formatFileSize(sizeBytes) + documentSuffix;
   const label = getModelLabel(elementRef);
   const {requestAction} = useConfirmedAction({
     confirmation: {
@@ -63,20 +77,23 @@ function DownloadRow({model: {modelKey, elementRef, sizeBytes}, onRemoved}) {
   });
 
   return (
-    <ListRow
-      leading={<ModelThumbnail elementRef={elementRef} />}
-      title={label}
-      subtitle={formatFileSize(sizeBytes) + documentSuffix}
-      trailing={
-        <IconButton
-          icon="delete-outline"
-          label={`Remove ${label}`}
-          color="secondaryLabel"
-          onPress={requestAction}
-        />
-      }
-      style={styles.row}
-    />
+    <View style={styles.row}>
+      <ListRow
+        leading={<ModelThumbnail elementRef={elementRef} />}
+        title={label}
+        subtitle={subtitle}
+        aria-label={onOpen && `Open ${label}`}
+        accessibilityHint={subtitle}
+        onPress={onOpen && (() => onOpen(elementRef))}
+        style={styles.model}
+      />
+      <IconButton
+        icon="delete-outline"
+        label={`Remove ${label}`}
+        color="secondaryLabel"
+        onPress={requestAction}
+      />
+    </View>
   );
 }
 
@@ -95,8 +112,8 @@ function DownloadsFooter({onRemoved}) {
   return (
     <View style={styles.footer}>
       <AppText variant="secondary" color="secondaryLabel">
-        These open without a connection. When Dryfit needs room, it removes the
-        ones you used longest ago, but never a pinned one.
+        Tap a model to open it, also without a connection. When Dryfit needs
+        room, it removes the ones you used longest ago, but never a pinned one.
       </AppText>
       <Button
         title="Remove all downloads"
@@ -109,6 +126,7 @@ function DownloadsFooter({onRemoved}) {
 }
 
 const styles = StyleSheet.create({
-  row: {paddingLeft: spacing.md, paddingRight: spacing.xs},
+  row: {flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs},
+  model: {flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs},
   footer: {gap: spacing.lg, paddingTop: spacing.md},
 });

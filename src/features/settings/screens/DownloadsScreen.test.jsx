@@ -10,6 +10,18 @@ test('removes one download', async () => {
   expect(screen.queryByText('Gear drive')).toBeNull();
 });
 
+test('offers no Open while the CAD link is expired', async () => {
+  const link = {status: 'expired'};
+  const cad = {
+    callOperation: () => new Promise(() => {}),
+    getLink: () => link,
+    subscribe: () => () => {},
+  };
+  await renderSettings(DownloadsScreen, {services: {cad}});
+  await screen.findByLabelText('Remove Gear drive');
+  expect(screen.queryByLabelText('Open Gear drive')).toBeNull();
+});
+
 test('removes all downloads', async () => {
   await renderSettings(DownloadsScreen);
   await confirmAction('Remove all downloads', 'Remove all');

@@ -2,30 +2,19 @@ import {useCallback, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {
-  AppText,
-  Button,
-  List,
-  SectionLabel,
-  useRefreshControl,
-} from '../../../../components';
+import {List, SectionLabel, useRefreshControl} from '../../../../components';
+import {ALL_DOCUMENTS_FILTER} from '../../../../queries';
 import {spacing} from '../../../../theme';
 import {selectPinnedDocumentIds} from '../../../pins';
-import {formatCount} from '../../../preferences';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useDocuments} from '../../hooks/useDocuments';
 import {LinkSearchField} from '../../links/LinkSearchField';
-import {
-  EmptyListState,
-  MissingDataState,
-  StaleDataBanner,
-} from '../QueryStates';
-import {CARD_MARGIN, DocumentCard, DocumentGridSkeleton} from './DocumentCard';
+import {MAX_SEARCH_LENGTH, SCROLL_ANCHORING} from '../../listSettings';
+import {StaleDataBanner} from '../QueryStates';
+import {CARD_MARGIN, DocumentCard} from './DocumentCard';
+import {DocumentListFooter} from './DocumentListFooter';
+import {FilterChips} from './FilterChips';
 import {RecentSpaces} from './RecentSpaces';
-
-const MAX_SEARCH_LENGTH = 200;
-// A document that was just edited must appear at the top, not above it.
-const SCROLL_ANCHORING = {disabled: true};
 
 const getDocumentId = document => document.documentId;
 
@@ -44,7 +33,8 @@ export function DocumentBrowser({
 }) {
   const listRef = useRef(null);
   const [typedText, setTypedText] = useState('');
-  const listing = useDocuments(typedText, {isActive});
+  const [filterId, setFilterId] = useState(ALL_DOCUMENTS_FILTER.id);
+  const listing = useDocuments(typedText, {filterId, isActive});
   const refreshControl = useRefreshControl(listing.refreshDocuments);
   const pinnedDocumentIds = useSelector(selectPinnedDocumentIds);
   const nowMs = useCurrentTime();
@@ -83,7 +73,7 @@ export function DocumentBrowser({
         <StaleDataBanner
           error={listing.error}
           offlineMessage="Showing saved documents."
-          onRetry={listing.retryRequest}
+          onRetry={listing.refreshDocuments}
         />
       )}
       <List
@@ -106,15 +96,18 @@ export function DocumentBrowser({
             {onOpenSpace && !searchText && (
               <RecentSpaces nowMs={nowMs} onOpen={onOpenSpace} />
             )}
-            {(documents.length > 0 || hasMore) && (
-              <SectionLabel>
-                {searchText ? 'Results' : 'All documents'}
-              </SectionLabel>
+            <FilterChips
+              filters={listing.filters}
+              selectedId={listing.filter.id}
+              onSelect={setFilterId}
+            />
+            {searchText !== '' && (documents.length > 0 || hasMore) && (
+              <SectionLabel style={styles.resultsLabel}>Results</SectionLabel>
             )}
           </View>
         }
         ListFooterComponent={
-          <ListFooter
+          <DocumentListFooter
             listing={listing}
             columnCount={columnCount}
             searchText={searchText}
@@ -125,71 +118,8 @@ export function DocumentBrowser({
   );
 }
 
-/** Skeletons for the next page, the document count, or an empty state. */
-function ListFooter({listing, columnCount, searchText}) {
-  const {documents, error, hasMore, isOnline, refreshDocuments} = listing;
-
-  if (hasMore) {
-    const rowCount = documents.length > 0 ? 1 : 3;
-    return (
-      <DocumentGridSkeleton columnCount={columnCount} rowCount={rowCount} />
-    );
-  }
-  if (documents.length > 0) {
-    return (
-      <View style={styles.summary}>
-        <AppText color="secondaryLabel" style={styles.count}>
-          {formatCount(documents.length, 'document')}
-        </AppText>
-        {isOnline && (
-          <Button
-            title="Refresh"
-            variant="plain"
-            isCompact
-            onPress={refreshDocuments}
-            style={styles.refreshButton}
-          />
-        )}
-      </View>
-    );
-  }
-  if (searchText && !error) {
-    const scope = isOnline ? 'in your CAD account' : 'saved on this phone';
-    return (
-      <EmptyListState
-        icon="magnify"
-        title="No results"
-        message={`No document ${scope} matches “${searchText}”.`}
-      />
-    );
-  }
-  return (
-    <MissingDataState
-      subject="your documents"
-      error={error}
-      onRetry={listing.retryRequest}>
-      <EmptyListState
-        icon="folder-open-outline"
-        title="No documents in your CAD account yet."
-        message="Create one in Onshape, or ask a colleague to share one with you.">
-        <Button
-          title="Refresh"
-          variant="secondary"
-          onPress={refreshDocuments}
-        />
-      </EmptyListState>
-    </MissingDataState>
-  );
-}
-
 const styles = StyleSheet.create({
   search: {marginHorizontal: spacing.lg, marginBottom: spacing.xs},
   header: {paddingHorizontal: CARD_MARGIN},
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  count: {fontSize: 14},
-  refreshButton: {paddingHorizontal: spacing.sm},
+  resultsLabel: {marginTop: spacing.xs},
 });

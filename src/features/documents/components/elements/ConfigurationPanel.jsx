@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {
@@ -13,8 +13,13 @@ import {MissingDataState, RowsSkeleton} from '../QueryStates';
 import {ConfigurationForm} from './ConfigurationForm';
 
 /** Reads one element's inputs at a time, because each read spends CAD quota. */
-export function ConfigurationPanel({elementRefs, onOpen, onAdd}) {
-  const [selectedId, setSelectedId] = useState(null);
+export function ConfigurationPanel({
+  elementRefs,
+  selectedId,
+  onSelect,
+  onOpen,
+  onAdd,
+}) {
   const elementRef =
     elementRefs.find(({elementId}) => elementId === selectedId) ??
     elementRefs[0];
@@ -25,7 +30,7 @@ export function ConfigurationPanel({elementRefs, onOpen, onAdd}) {
         <ElementChips
           elementRefs={elementRefs}
           selectedId={elementRef.elementId}
-          onSelect={setSelectedId}
+          onSelect={onSelect}
         />
       )}
       <ElementConfiguration
@@ -38,10 +43,19 @@ export function ConfigurationPanel({elementRefs, onOpen, onAdd}) {
 }
 
 function ElementChips({elementRefs, selectedId, onSelect}) {
+  const scrollerRef = useRef(null);
+
+  function revealChip(elementId, {x}) {
+    if (elementId === selectedId) {
+      scrollerRef.current?.scrollTo({x: x - spacing.lg, animated: false});
+    }
+  }
+
   return (
     <>
       <SectionLabel>Model</SectionLabel>
       <ScrollView
+        ref={scrollerRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.chipScroller}
@@ -56,6 +70,7 @@ function ElementChips({elementRefs, selectedId, onSelect}) {
             }
             isSelected={elementId === selectedId}
             onPress={() => onSelect(elementId)}
+            onLayout={event => revealChip(elementId, event.nativeEvent.layout)}
             style={styles.chip}
           />
         ))}

@@ -24,11 +24,10 @@ export function ElementBrowser({
   onAdd,
 }) {
   const [openPanel, setOpenPanel] = useState(initialPanel);
-  const {elementRefs, error, isAccessLost, refetch} = useElementRefs(
-    document,
-    revision,
-    {isActive},
-  );
+  const [configuredId, setConfiguredId] = useState(null);
+  const [typedText, setTypedText] = useState('');
+  const {elementRefs, configurableIds, error, isAccessLost, refetch} =
+    useElementRefs(document, revision, {isActive});
 
   useBackButton(isActive && openPanel ? () => setOpenPanel(null) : null);
 
@@ -47,6 +46,11 @@ export function ElementBrowser({
     setOpenPanel(null);
   }
 
+  function configureElement({elementId}) {
+    setConfiguredId(elementId);
+    setOpenPanel('configuration');
+  }
+
   function renderContent() {
     if (openPanel === 'revisions') {
       return (
@@ -61,6 +65,8 @@ export function ElementBrowser({
       return (
         <ConfigurationPanel
           elementRefs={elementRefs}
+          selectedId={configuredId ?? configurableIds[0]}
+          onSelect={setConfiguredId}
           onOpen={onOpen}
           onAdd={onAdd}
         />
@@ -69,11 +75,15 @@ export function ElementBrowser({
     return (
       <ElementList
         elementRefs={elementRefs}
+        configurableIds={configurableIds}
         error={error}
+        typedText={typedText}
+        onChangeText={setTypedText}
         canPullToRefresh={canPullToRefresh}
         onRefresh={refetch}
-        onOpen={onOpen ?? onAdd}
+        onOpen={onOpen}
         onAdd={onAdd}
+        onConfigure={configureElement}
       />
     );
   }

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {
   AppText,
@@ -7,7 +7,12 @@ import {
   Touchable,
   useIsNarrowLayout,
 } from '../../../../components';
-import {spacing} from '../../../../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  TOUCH_TARGET_SIZE,
+} from '../../../../theme';
 import {Thumbnail} from '../../thumbnails/Thumbnail';
 import {getElementSubject} from '../../thumbnails/thumbnailSubjects';
 
@@ -18,9 +23,11 @@ export function ElementRow({
   elementRef,
   availability,
   isFeatured,
+  canOpenAlone,
   onOpen,
   onAdd,
 }) {
+  const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
   const {elementId, kind, name} = elementRef;
   const subject = getElementSubject(elementRef);
@@ -47,7 +54,11 @@ export function ElementRow({
           style={styles.openButton}>
           {!isFeatured && (
             <View style={isUnavailable && styles.dimmed}>
-              <Thumbnail subject={subject} gradientId={elementId} />
+              <Thumbnail
+                subject={subject}
+                gradientId={elementId}
+                style={isNarrow && styles.narrowThumbnail}
+              />
             </View>
           )}
           <View style={styles.text}>
@@ -67,9 +78,20 @@ export function ElementRow({
               )}
             </View>
           </View>
+          {canOpenAlone && !isUnavailable && (
+            <View style={[styles.openPill, isFeatured && styles.featuredPill]}>
+              <AppText
+                variant="bodyStrong"
+                color={isFeatured ? 'onPrimary' : 'link'}
+                maxFontSizeMultiplier={1.3}
+                style={styles.openTitle}>
+                Open
+              </AppText>
+            </View>
+          )}
         </Touchable>
         {isUnavailable ? (
-          <View style={[styles.note, styles.unavailableNote]}>
+          <View style={[styles.note, styles.trailing, styles.unavailableNote]}>
             <Icon name="cloud-off-outline" size={16} color="secondaryLabel" />
             <AppText
               variant="secondary"
@@ -79,12 +101,9 @@ export function ElementRow({
             </AppText>
           </View>
         ) : (
-          <Button
-            title={isNarrow ? 'Add' : 'Add to space'}
-            aria-label={`Add ${name} to space`}
-            variant="tinted"
-            icon="plus"
-            isCompact
+          <AddButton
+            name={name}
+            isMainAction={!canOpenAlone}
             onPress={() => onAdd(elementRef)}
           />
         )}
@@ -93,9 +112,36 @@ export function ElementRow({
   );
 }
 
-const styles = StyleSheet.create({
+function AddButton({name, isMainAction, onPress}) {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
+  const label = `Add ${name} to space`;
+  return isMainAction ? (
+    <Button
+      title={isNarrow ? 'Add' : 'Add to space'}
+      aria-label={label}
+      variant="tinted"
+      icon="plus"
+      isCompact
+      onPress={onPress}
+      style={styles.trailing}
+    />
+  ) : (
+    <Touchable aria-label={label} onPress={onPress} style={styles.addButton}>
+      <Icon name="plus" size={20} color="secondaryLabel" />
+      <AppText
+        variant="label"
+        color="secondaryLabel"
+        maxFontSizeMultiplier={1.3}>
+        Add
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
   dimmed: {opacity: 0.45},
-  row: {flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md},
+  row: {flexDirection: 'row', alignItems: 'center'},
   openButton: {
     flex: 1,
     flexDirection: 'row',
@@ -103,10 +149,29 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: 68,
     padding: spacing.md,
-    paddingRight: spacing.sm,
+    paddingRight: 0,
   },
+  narrowThumbnail: {width: 44, height: 44},
+  openPill: {
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryTint,
+  },
+  featuredPill: {
+    paddingHorizontal: spacing.xl,
+    backgroundColor: colors.primary,
+  },
+  openTitle: {fontSize: 14},
+  addButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET_SIZE + spacing.xs,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+  trailing: {marginLeft: spacing.sm, marginRight: spacing.md},
   text: {flex: 1},
   note: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   kind: {flexShrink: 1},
   unavailableNote: {maxWidth: '42%'},
-});
+}));
