@@ -13,9 +13,14 @@ import {
   useToast,
 } from '../../../components';
 import {getErrorMessage} from '../../../errors';
+import {useBackButton} from '../../../services';
 import {darkColors, radii, spacing} from '../../../theme';
 import {shareReport} from '../../views';
-import {selectSummary, summarySaved} from '../state/sessionSlice';
+import {
+  selectIsSummaryOpen,
+  selectSummary,
+  summarySaved,
+} from '../state/sessionSlice';
 import {AttendeeSection, ThreadSection, Totals} from './SummarySections';
 import {createSummaryReport, formatPeriod} from './summaryText';
 import {useSummaryContent} from './useSummaryContent';
@@ -26,13 +31,16 @@ const SHEET_HEIGHT_FRACTION = 0.72;
 export function SummarySheet({onClose}) {
   const dispatch = useDispatch();
   const summary = useSelector(selectSummary);
-  if (!summary || summary.isDismissed) {
-    return null;
-  }
+  const isOpen = useSelector(selectIsSummaryOpen);
 
   function dismissSummary() {
     dispatch(summarySaved({...summary, isDismissed: true}));
     onClose?.();
+  }
+
+  useBackButton(isOpen ? dismissSummary : null);
+  if (!isOpen) {
+    return null;
   }
 
   return (
