@@ -3,7 +3,10 @@ export {
   selectOutbox,
   selectUnsentCommentCount,
 } from './commentsSlice';
-export {CommentsSheet} from './components/CommentsSheet';
+export {
+  COMMENTS_HEIGHT_FRACTION,
+  CommentsSheet,
+} from './components/CommentsSheet';
 export {UnsentCommentList} from './components/UnsentCommentList';
 export {DrawingLayer} from './drawing/DrawingLayer';
 export {fetchThreads} from './fetchThreads';

@@ -24,7 +24,7 @@ import {ThreadList} from './ThreadList';
 
 const LIST_TITLES = {open: 'Open', resolved: 'Resolved'};
 // On a phone of 844 points, this fits a thread with a picture and one reply.
-const SHEET_HEIGHT_FRACTION = 0.57;
+export const COMMENTS_HEIGHT_FRACTION = 0.57;
 
 /** The threads of the active model's document. */
 export function CommentsSheet({scene, setViewMode, onClose}) {
@@ -38,7 +38,7 @@ export function CommentsSheet({scene, setViewMode, onClose}) {
     <Sheet
       title="Comments"
       detail={name}
-      heightFraction={SHEET_HEIGHT_FRACTION}
+      heightFraction={COMMENTS_HEIGHT_FRACTION}
       onClose={onClose}>
       {elementRef && (
         <DocumentComments

@@ -5,6 +5,7 @@ import {MathUtils} from 'three';
 
 import {useSheetLayout} from '../../../components';
 import {radii, spacing} from '../../../theme';
+import {COMMENTS_HEIGHT_FRACTION} from '../../comments';
 import {selectActiveModel} from '../../models';
 import {
   PART_CARD_HEIGHT,
@@ -42,14 +43,17 @@ function getRightControlsWidth({viewMode, isDockReplaced}) {
 export function useStageLayout({
   scene,
   viewMode,
-  isSheetOpen,
+  sheetName,
   panelName,
   isDockReplaced,
   toolsSize,
 }) {
   const {width, height} = useWindowDimensions();
   const insets = useControlInsets();
-  const sheet = useSheetLayout();
+  const isSheetOpen = sheetName !== null;
+  const sheet = useSheetLayout(
+    sheetName === 'comments' ? COMMENTS_HEIGHT_FRACTION : undefined,
+  );
   const isCompact = useIsCompactHeight();
   const modelId = useSelector(state => selectActiveModel(state)?.id);
   const focusFraction = useMemo(

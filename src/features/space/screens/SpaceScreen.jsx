@@ -58,7 +58,7 @@ function SpaceContent({onBack}) {
         controller={space.controller}
         viewMode={space.viewMode}
         cameraAccess={space.cameraAccess}
-        isSheetOpen={layers.sheetName !== null}
+        sheetName={layers.sheetName}
         panelName={space.hasTools ? layers.panelName : null}
         isDockReplaced={space.hasTools && layers.isDockReplaced}
         toolsSize={toolsSize}>

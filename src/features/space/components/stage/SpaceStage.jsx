@@ -27,7 +27,7 @@ export function SpaceStage({
   controller,
   viewMode,
   cameraAccess,
-  isSheetOpen,
+  sheetName,
   panelName,
   isDockReplaced,
   toolsSize,
@@ -37,7 +37,7 @@ export function SpaceStage({
   const {x: shiftX, y: shiftY} = useStageLayout({
     scene,
     viewMode,
-    isSheetOpen,
+    sheetName,
     panelName,
     isDockReplaced,
     toolsSize,
@@ -62,7 +62,7 @@ export function SpaceStage({
         label={viewMode === 'ar' ? 'Room view' : '3D view'}
       />
       {children}
-      <LocatorMarker scene={scene} isSheetOpen={isSheetOpen} />
+      <LocatorMarker scene={scene} isSheetOpen={sheetName !== null} />
       <TransformReadout scene={scene} />
     </Animated.View>
   );
