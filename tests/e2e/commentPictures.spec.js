@@ -13,13 +13,20 @@ import {
   getDrawingCanvas,
   startDrawing,
 } from './support/drawing.js';
-import {expect, getButton, restartApp, test} from './support/fixtures.js';
+import {
+  cadControl,
+  createUser,
+  expect,
+  getButton,
+  restartApp,
+  startSecondPhone,
+  test,
+} from './support/fixtures.js';
 import {createPixelReader} from './support/modelView.js';
 import {
   DESK_HEIGHT_METERS,
   measureCameraDistance,
   measureExplodedDiagonal,
-  startInvitedUser,
 } from './support/session.js';
 import {
   addModel,
@@ -49,6 +56,19 @@ const ARROW_POINTS = [
   [0.8, 0.5],
 ];
 
+/** Returns the page of another user, who has placed the author's gear drive. */
+async function startReader(launchApp, {documentId}) {
+  const user = await createUser('Supplier');
+  const cadAccount = await cadControl.createAccount({
+    name: 'Supplier',
+    samples: [],
+  });
+  await cadControl.shareDocument(documentId, cadAccount.id);
+  const page = await startSecondPhone(launchApp, {user, cadAccount});
+  await placeGearDrive(page);
+  return page;
+}
+
 /** Resolves to `readColor([x, y])`, in fractions of the JPEG that `image` shows. */
 async function readPicture(image) {
   const base64 = await image.evaluate(async ({src}) =>
@@ -67,6 +87,7 @@ function getColorDistance(first, second) {
 
 test.describe('a comment’s view', {tag: '@review'}, () => {
   test('is restored on a reader’s phone, and Undo reverts it', async ({
+    launchApp,
     startApp,
   }) => {
     const author = await startReview(startApp);
@@ -79,8 +100,7 @@ test.describe('a comment’s view', {tag: '@review'}, () => {
     await openComments(author.page);
     await sendComment(author.page, TEXT);
     await getCommentRow(author.page, TEXT).getByText('Saved').waitFor();
-    const {page} = await startInvitedUser(startApp, author);
-    await placeGearDrive(page);
+    const page = await startReader(launchApp, author);
     const assembledMeters = await measureExplodedDiagonal(page);
     const explodedMeters = await measureExplodedDiagonal(author.page);
     expect(explodedMeters).toBeGreaterThan(assembledMeters + 0.02);
@@ -108,7 +128,10 @@ test.describe('a comment’s view', {tag: '@review'}, () => {
 });
 
 test.describe('a drawing', {tag: '@review'}, () => {
-  test('reaches a reader as its author saw it', async ({startApp}) => {
+  test('reaches a reader as its author saw it', async ({
+    launchApp,
+    startApp,
+  }) => {
     const author = await startReview(startApp, WRITE_ACCESS);
     await placeGearDrive(author.page);
     await openComments(author.page);
@@ -132,8 +155,7 @@ test.describe('a drawing', {tag: '@review'}, () => {
     await sendComment(author.page, TEXT);
     await expect.poll(author.listEvents).toContain(`attach: ${TEXT}`);
 
-    const {page} = await startInvitedUser(startApp, author);
-    await placeGearDrive(page);
+    const page = await startReader(launchApp, author);
     await openComments(page);
     const readColor = await readPicture(
       getButton(page, 'Open picture').locator('img'),
@@ -232,8 +254,9 @@ test.describe('markers', {tag: '@review'}, () => {
     await expect(markers).toHaveCount(2);
     await chooseScale(page, 'Desk 1:10');
     await getButton(page, 'Scale').tap();
+    const [x, , z] = (await getModelRoomBounds(page)).center;
     await addModel(page, 'Wall bracket');
-    await placeModel(page, 'desk', [-2.3, DESK_HEIGHT_METERS, 0.48]);
+    await placeModel(page, 'desk', [x - 0.09, DESK_HEIGHT_METERS, z]);
     await commentOnPart(page, 'Wall bracket', TEXT);
     await expect(getButton(page, 'Comment 1 on Wall bracket')).toBeVisible();
 
