@@ -1,14 +1,18 @@
+import {isEqual} from 'es-toolkit';
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Plane, Vector3} from 'three';
 
 import {transformPlacement} from '../../../engine/pins';
 import {originChanged, selectModels, selectOrigin} from '../../models';
-import {measureGapMeters, translateOrigin} from '../layout/surfaceContact';
+import {
+  getUnraisedOrigin,
+  measureGapMeters,
+  SURFACE_TOLERANCE_METERS,
+  translateOrigin,
+} from '../layout/surfaceContact';
 
 const UP = new Vector3(0, 1, 0);
-// Desks differ in height by about this much, which must not lift a model off one.
-const MAX_PENETRATION_METERS = 0.1;
 
 /**
  * Raises a guest's copy of the layout while a model is below their floor, as when
@@ -24,6 +28,7 @@ export function useFloorLimit(scene, {isEnabled}) {
     if (!isEnabled || !origin || !floor) {
       return;
     }
+    const unraisedOrigin = getUnraisedOrigin(origin);
     const floorPlane = new Plane(UP, -floor.center[1]);
     const gapsMeters = models
       .filter(
@@ -32,13 +37,20 @@ export function useFloorLimit(scene, {isEnabled}) {
       .map(({id, placement}) =>
         measureGapMeters(
           floorPlane,
-          transformPlacement(placement, origin),
+          transformPlacement(placement, unraisedOrigin),
           scene.getBatchedModel(id).restBounds,
         ),
       );
     const penetrationMeters = -Math.min(...gapsMeters);
-    if (penetrationMeters > MAX_PENETRATION_METERS) {
-      dispatch(originChanged(translateOrigin(origin, UP, penetrationMeters)));
+    const nextOrigin =
+      penetrationMeters > SURFACE_TOLERANCE_METERS
+        ? {
+            ...translateOrigin(unraisedOrigin, UP, penetrationMeters),
+            unraisedOrigin,
+          }
+        : unraisedOrigin;
+    if (!isEqual(nextOrigin, origin)) {
+      dispatch(originChanged(nextOrigin));
     }
   }, [dispatch, isEnabled, models, origin, scene]);
 }

@@ -12,22 +12,23 @@ import {
 import {selectReadableDocumentIds} from '../channels/channelSelectors';
 import {createOriginTracker} from '../layout/createOriginTracker';
 import {mergeLayoutMessages} from '../layout/layoutMessages';
+import {getUnraisedOrigin} from '../layout/surfaceContact';
 import {useSessionErrorHandler} from './useSessionErrorHandler';
 
 function applyMessages(messages, getNextOrigin) {
   return (dispatch, getState) => {
     const openEntries = selectSharedLayout(getState()).models;
-    const {layout, getRelocationCount} = mergeLayoutMessages({
+    const {layout, getRelocationKey} = mergeLayoutMessages({
       ...messages,
       openEntries,
     });
     dispatch(applySharedLayout(layout));
-    const origin = selectOrigin(getState());
+    const origin = getUnraisedOrigin(selectOrigin(getState()));
     const nextOrigin = getNextOrigin({
       origin,
       previousEntries: openEntries,
       entries: selectSharedLayout(getState()).models,
-      getRelocationCount,
+      getRelocationKey,
     });
     if (nextOrigin !== origin) {
       dispatch(originChanged(nextOrigin));

@@ -48,7 +48,7 @@ function createGuest(initialPlacements) {
       origin,
       previousEntries,
       entries,
-      getRelocationCount: () => relocationCount,
+      getRelocationKey: () => relocationCount,
     });
   }
 
@@ -57,7 +57,8 @@ function createGuest(initialPlacements) {
   return {
     receiveLayout,
     getOrigin: () => origin,
-    getWorldPlacement: () => transformPlacement(entries[0].placement, origin),
+    getWorldPlacement: (index = 0) =>
+      transformPlacement(entries[index].placement, origin),
   };
 }
 
@@ -126,6 +127,47 @@ test('keeps one model still when the host places the other again', () => {
   const guest = createGuest({gear: ON_DESK, lamp});
 
   guest.receiveLayout({gear: ON_FLOOR, lamp}, 1);
+
+  expect(guest.getOrigin()).toBe(ORIGIN);
+});
+
+describe('two models that the host takes to another table, one by one', () => {
+  const createPlacement = x => ({...ON_DESK, offset: {x, y: 0, z: 0}});
+  const start = {gear: createPlacement(0), lamp: createPlacement(0.5)};
+  const end = {gear: createPlacement(4.9), lamp: createPlacement(5.4)};
+
+  test.each(['gear', 'lamp'])(
+    'end on the guest’s desk, with the %s first',
+    firstId => {
+      const guest = createGuest(start);
+      guest.receiveLayout({...start, [firstId]: end[firstId]}, 1);
+
+      guest.receiveLayout(end, 2);
+
+      expectVectorCloseTo(guest.getWorldPlacement(0).offset, [2, 0.7, 1]);
+      expectVectorCloseTo(guest.getWorldPlacement(1).offset, [2.5, 0.7, 1]);
+    },
+  );
+});
+
+test('keeps the last model on the guest’s desk when the host puts it on the floor', () => {
+  const lamp = {...ON_DESK, offset: {x: 0.5, y: -0.74, z: 0}};
+  const guest = createGuest({gear: ON_DESK, lamp});
+
+  guest.receiveLayout(
+    {gear: {...lamp, offset: {...lamp.offset, x: 0}}, lamp},
+    1,
+  );
+
+  expectVectorCloseTo(guest.getWorldPlacement().offset, [2, 0.7, 1]);
+});
+
+test('keeps a model still when the host mounts the other on it', () => {
+  const lamp = {...ON_DESK, offset: {x: 0.5, y: 0, z: 0}};
+  const guest = createGuest({gear: ON_DESK, lamp});
+  const gear = {...lamp, offset: {x: 0.5, y: 0.4, z: 0}, parentModelId: 'lamp'};
+
+  guest.receiveLayout({gear, lamp}, 1);
 
   expect(guest.getOrigin()).toBe(ORIGIN);
 });

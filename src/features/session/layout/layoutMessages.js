@@ -54,12 +54,13 @@ export function mergeLayoutMessages({
   return {
     layout: {...commonMessage, models: [...models, ...restrictedEntries]},
     // Channels arrive one by one, so a count is valid only for the models beside it.
-    getRelocationCount(modelId) {
+    getRelocationKey(modelId) {
       const documentId = getDocumentId(modelId);
       const message = documentIds.includes(documentId)
         ? restrictedMessages.get(documentId)
         : commonMessage;
-      return message?.relocationCount;
+      // Each hosting phone has a count of its own.
+      return `${message?.hostEpoch}:${message?.relocationCount}`;
     },
   };
 }

@@ -5,6 +5,9 @@ import {
   getModelToSpaceQuaternion,
 } from '../../../engine/placement';
 
+/** Desks differ in height by about this much, and still count as one surface. */
+export const SURFACE_TOLERANCE_METERS = 0.1;
+
 /** The Plane on which a placed model rests, in the frame of its Placement. */
 export function getSupportPlane({offset, surfaceNormal, elevationMeters}) {
   const normal = new Vector3().copy(surfaceNormal);
@@ -31,4 +34,9 @@ export function translateOrigin(origin, direction, distanceMeters) {
     .addScaledVector(direction, distanceMeters)
     .toArray();
   return {...origin, position};
+}
+
+/** Returns `origin` as it was before `useFloorLimit` raised it. It can be null. */
+export function getUnraisedOrigin(origin) {
+  return origin?.unraisedOrigin ?? origin;
 }

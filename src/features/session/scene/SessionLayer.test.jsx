@@ -171,17 +171,46 @@ test('the host’s draft ends when the host is away', async () => {
   expect(scene.getDrafts()).toEqual({});
 });
 
-test('a model below the guest’s floor raises the layout', async () => {
-  const {dispatchAction, emitLayout, getLayout, store} = await renderGuest();
-  const {pivotPoint} = getLayout();
-  const offset = {x: 0, y: -0.74, z: 0};
-  await emitLayout(
-    createHostLayout({placement: {scale: 1, offset, pivotPoint}}),
-  );
+describe('a model below the guest’s floor', () => {
+  /** The guest has placed the host's desk, with another model on it, on their floor. */
+  async function renderRaisedLayout() {
+    const {dispatchAction, emitLayout, getLayout, store} = await renderGuest();
+    const {pivotPoint} = getLayout();
+    const createLayout = (y, idCharacter) =>
+      createHostLayout(
+        {placement: {scale: 1, offset: {x: 0, y, z: 0}, pivotPoint}},
+        idCharacter,
+      );
 
-  await dispatchAction(originChanged({position: [0, 0, 0], headingDegrees: 0}));
+    function emitHeight(y, relocationCount) {
+      const layout = createLayout(0, 'c');
+      const models = [...layout.models, ...createLayout(y, 'b').models];
+      return emitLayout({...layout, models, relocationCount});
+    }
 
-  expect(selectOrigin(store.getState()).position[1]).toBeCloseTo(0.74, 4);
+    await emitHeight(-0.74, 0);
+    await dispatchAction(
+      originChanged({position: [0, 0, 0], headingDegrees: 0}),
+    );
+    return {
+      emitHeight,
+      getOriginY: () => selectOrigin(store.getState()).position[1],
+    };
+  }
+
+  test('raises the layout', async () => {
+    const {getOriginY} = await renderRaisedLayout();
+
+    expect(getOriginY()).toBeCloseTo(0.74, 4);
+  });
+
+  test('lowers the layout again when it returns to the host’s desk', async () => {
+    const {emitHeight, getOriginY} = await renderRaisedLayout();
+
+    await emitHeight(0, 1);
+
+    expect(getOriginY()).toBe(0);
+  });
 });
 
 test('names a model that the host has yet to place', async () => {
