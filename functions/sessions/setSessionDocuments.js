@@ -6,7 +6,7 @@ import {
   sessionIdSchema,
 } from '../shared/sessionSchemas.js';
 import {assertCadAccess} from './cadAccess.js';
-import {deleteDocumentContent} from './deleteDocumentContent.js';
+import {deleteOutdatedContent} from './deleteOutdatedContent.js';
 import {assertHost, assertSessionActive, sessions} from './sessionRecords.js';
 
 const requestSchema = cadCredentialsSchema.extend({
@@ -14,7 +14,7 @@ const requestSchema = cadCredentialsSchema.extend({
   documentIds: sessionDocumentIdsSchema,
 });
 
-/** Guests keep their access to the documents that stay. Returns the ids of those that leave. */
+/** Guests keep their access to the documents that stay. */
 function saveDocumentIds(reference, documentIds) {
   return firestore.runTransaction(async transaction => {
     const session = (await transaction.get(reference)).data();
@@ -29,7 +29,6 @@ function saveDocumentIds(reference, documentIds) {
         [session.hostId]: documentIds,
       },
     });
-    return session.documentIds.filter(id => !documentIds.includes(id));
   });
 }
 
@@ -50,8 +49,6 @@ export async function setSessionDocuments({userId, data}) {
     credentials,
     documentIds.filter(documentId => !session.documentIds.includes(documentId)),
   );
-  const removedIds = await saveDocumentIds(snapshot.ref, documentIds);
-  if (removedIds.length > 0) {
-    await deleteDocumentContent(snapshot.ref, removedIds);
-  }
+  await saveDocumentIds(snapshot.ref, documentIds);
+  await deleteOutdatedContent(snapshot.ref, documentIds);
 }

@@ -95,6 +95,21 @@ test('removing a document deletes the poses and annotations about it', async () 
   }
 });
 
+test('repeating setSessionDocuments completes an interrupted deletion', async () => {
+  const {addedId, documentId, host, reference, sessionId} =
+    await createExtendedSession();
+  const annotations = reference.collection('annotations');
+  await annotations.doc(host.id).set({documentIds: [documentId]});
+  await reference.update({documentIds: [addedId]});
+
+  await host.callWithToken('setSessionDocuments', {
+    sessionId,
+    documentIds: [addedId],
+  });
+
+  expect((await annotations.get()).size).toBe(0);
+});
+
 test('the right code without CAD access never counts as a failed attempt', async () => {
   const {code} = await createTestSession();
   const user = await createTestUser();

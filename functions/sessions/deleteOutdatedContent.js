@@ -4,7 +4,7 @@ import {firestore} from '../admin.js';
 const DOCUMENT_ID_READERS = {
   annotations: ({documentIds}) => documentIds,
   layout: ({models = []}) => models.map(entry => entry.elementRef.documentId),
-  poses: ({modelId}) => [modelId?.split(':')[0]],
+  poses: ({modelId}) => (modelId ? [modelId.split(':')[0]] : []),
 };
 
 /** A record that its owner has replaced since `snapshot` is kept. */
@@ -19,20 +19,21 @@ async function deleteIfUnchanged(snapshot) {
 }
 
 /**
- * Deletes what a session holds about CAD documents that have left it. A later guest
- * needs no access to them, and an owner who is offline cannot remove their records.
+ * Deletes what a session holds about CAD documents other than its present
+ * `documentIds`. A later guest needs no access to them, and an owner who is offline
+ * cannot remove their records. It can be repeated.
  */
-export async function deleteDocumentContent(reference, documentIds) {
+export async function deleteOutdatedContent(reference, documentIds) {
+  const isOutdated = id => !documentIds.includes(id);
   for (const [name, listIds] of Object.entries(DOCUMENT_ID_READERS)) {
     const {docs} = await reference.collection(name).get();
     const outdatedSnapshots = docs.filter(snapshot =>
-      listIds(snapshot.data()).some(id => documentIds.includes(id)),
+      listIds(snapshot.data()).some(isOutdated),
     );
     await Promise.all(outdatedSnapshots.map(deleteIfUnchanged));
   }
-  for (const documentId of documentIds) {
-    await firestore.recursiveDelete(
-      reference.collection('documents').doc(documentId),
-    );
+  const channels = await reference.collection('documents').listDocuments();
+  for (const channel of channels.filter(({id}) => isOutdated(id))) {
+    await firestore.recursiveDelete(channel);
   }
 }
