@@ -24,7 +24,6 @@ function createRecord(userId, {comment, cadThreadId, messageHash}) {
     partId,
     partName,
     partPoint,
-    encodedView: comment.encodedView,
     messageHash,
     createdAt: Timestamp.now(),
     cadCommentId: null,
@@ -106,11 +105,9 @@ export function startUploadAttempt(context, commentId) {
   });
 }
 
-/** `cadCommentId` is null when the attempt failed or its outcome is unknown. */
-export function finishAttempt(commentId, cadCommentId) {
-  return deliveryRecords
-    .doc(commentId)
-    .update({cadCommentId, isSending: false});
+/** Releases the lease of `commentId`, and stores `fields` in its record. */
+export function finishAttempt(commentId, fields = {}) {
+  return deliveryRecords.doc(commentId).update({...fields, isSending: false});
 }
 
 /** Returns the record of `commentId`, whoever wrote it, or undefined. */

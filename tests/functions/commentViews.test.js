@@ -60,6 +60,18 @@ test('refuses the view to a user without CAD access, under either document’s i
   );
 });
 
+test('stores no view for a comment that Onshape refuses', async () => {
+  const {postComment} = await createReview();
+  const encodedView = randomUUID();
+
+  await expectRejection(
+    postComment({encodedView}, await createTestUser()),
+    'cad/no-access',
+  );
+
+  expect(await scanFirestore(encodedView)).toEqual([]);
+});
+
 test('refuses the view of a comment deleted in Onshape', async () => {
   const {cadCommentId, getView, reader} = await createCommentWithView();
   await cadControl.deleteComment(cadCommentId);

@@ -24,7 +24,7 @@ async function deliverPicture(context, commentId, picture) {
       ? cadComment
       : await uploadCadPicture(context, cadCommentId, picture);
   } finally {
-    await finishAttempt(commentId, cadCommentId);
+    await finishAttempt(commentId);
   }
 }
 

@@ -53,7 +53,9 @@ async function deliverComment(context, comment, cadThreadId) {
     }
     return cadCommentId;
   } finally {
-    await finishAttempt(comment.id, cadCommentId);
+    // Every listing reads the view, so only a comment that Onshape accepted stores one.
+    const {id, encodedView} = comment;
+    await finishAttempt(id, cadCommentId ? {cadCommentId, encodedView} : {});
   }
 }
 
