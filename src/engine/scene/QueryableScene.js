@@ -174,6 +174,30 @@ export class QueryableScene extends OnDemandScene {
     );
   }
 
+  /**
+   * As `captureImage`, without the models `modelIds` and without all that is drawn over
+   * the models, since annotations and ambient occlusion reveal their shapes.
+   */
+  captureImageWithout(modelIds) {
+    const omittedObjects = [
+      ...this.modelNodes.filter(node => modelIds.includes(node.modelId)),
+      ...this.children.filter(child => child !== this.spaceRoot),
+    ].filter(object => object.visible);
+    const setVisible = isVisible => {
+      for (const object of omittedObjects) {
+        object.visible = isVisible;
+      }
+      this.requestFrame();
+    };
+    setVisible(false);
+    try {
+      // The canvas draws before this call returns its promise.
+      return this.captureImage();
+    } finally {
+      setVisible(true);
+    }
+  }
+
   /** The angle in degrees that a running twist has given a model, or null. */
   getTwistDegrees() {
     return this.twist?.angleDegrees ?? null;

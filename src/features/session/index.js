@@ -7,6 +7,7 @@ export {useSessionConnection} from './hooks/useSessionConnection';
 export {useSignedOutEnds} from './hooks/useSignedOutEnds';
 export {PENDING_END_MESSAGE} from './pendingEndMessage';
 export {SessionLayer} from './scene/SessionLayer';
+export {selectRestrictedModelIds} from './state/layoutSelectors';
 export {
   followedUserChanged,
   selectFollowedUserId,

@@ -29,12 +29,18 @@ function getCrop(scene) {
  * Resolves to the SnapshotLayers of `scene`. Viro's screenshot omits our canvas,
  * so PictureComposer combines the two.
  */
-export async function captureLayers(scene, services) {
+export async function captureLayers(
+  scene,
+  services,
+  {omittedModelIds = []} = {},
+) {
   const viewport = scene.getViewport();
   const crop = getCrop(scene);
   const [photo, canvasUri] = await Promise.all([
     scene.getViewMode() === 'ar' ? services.tracking.capturePhoto() : null,
-    scene.captureImage(),
+    omittedModelIds.length > 0
+      ? scene.captureImageWithout(omittedModelIds)
+      : scene.captureImage(),
   ]);
   const images = await Promise.all(
     [photo?.uri, canvasUri]

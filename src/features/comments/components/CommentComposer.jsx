@@ -27,6 +27,7 @@ const REMOVE_PICTURE_CONFIRMATION = {
 /** Writes the document's draft: a new thread, or a reply in one of `threads`. */
 export function CommentComposer({
   scene,
+  restrictedModelIds,
   elementRef,
   threads,
   inputRef,
@@ -113,7 +114,9 @@ export function CommentComposer({
       text={draft.text}
       onTextChange={text => changeDraft({text})}
       onSend={sendDraft}
-      leading={<DrawButton scene={scene} />}
+      leading={
+        <DrawButton scene={scene} restrictedModelIds={restrictedModelIds} />
+      }
       {...contextProps}
       {...pictureProps}
     />

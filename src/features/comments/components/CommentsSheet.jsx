@@ -26,8 +26,13 @@ const LIST_TITLES = {open: 'Open', resolved: 'Resolved'};
 // On a phone of 844 points, this fits a thread with a picture and one reply.
 export const COMMENTS_HEIGHT_FRACTION = 0.57;
 
-/** The threads of the active model's document. */
-export function CommentsSheet({scene, setViewMode, onClose}) {
+/** The threads of the active model's document. `captureSnapshot` takes `restrictedModelIds`. */
+export function CommentsSheet({
+  scene,
+  restrictedModelIds,
+  setViewMode,
+  onClose,
+}) {
   const dispatch = useDispatch();
   const elementRef = useSelector(state => selectActiveModel(state)?.elementRef);
   const {name, canComment} = useDocumentDetails(elementRef);
@@ -46,6 +51,7 @@ export function CommentsSheet({scene, setViewMode, onClose}) {
           elementRef={elementRef}
           canComment={canComment}
           scene={scene}
+          restrictedModelIds={restrictedModelIds}
           setViewMode={setViewMode}
         />
       )}
@@ -69,7 +75,13 @@ function useListName(openThreads) {
   return [listName, showList];
 }
 
-function DocumentComments({elementRef, canComment, scene, setViewMode}) {
+function DocumentComments({
+  elementRef,
+  canComment,
+  scene,
+  restrictedModelIds,
+  setViewMode,
+}) {
   const styles = useStyles();
   const {queryClient} = useServices();
   const {documentId} = elementRef;
@@ -128,6 +140,7 @@ function DocumentComments({elementRef, canComment, scene, setViewMode}) {
       {!entryInEdit && canComment && (
         <CommentComposer
           scene={scene}
+          restrictedModelIds={restrictedModelIds}
           elementRef={elementRef}
           threads={threads}
           inputRef={inputRef}

@@ -9,12 +9,13 @@ import {useAnnotations} from '../../inspection';
 import {captureSnapshot} from './snapshotThunks';
 
 /** Takes the snapshot that DrawingLayer opens. */
-export function DrawButton({scene}) {
+export function DrawButton({scene, restrictedModelIds}) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const annotations = useAnnotations();
   const capture = useMutation({
-    mutationFn: () => dispatch(captureSnapshot(scene, annotations)),
+    mutationFn: () =>
+      dispatch(captureSnapshot(scene, {annotations, restrictedModelIds})),
     networkMode: 'always',
     onSuccess: () => Keyboard.dismiss(),
     onError: error =>

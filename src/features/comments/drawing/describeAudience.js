@@ -1,9 +1,22 @@
-/** Returns the notice of who receives a CommentSnapshot, and what else it can reveal. */
-export function describeAudience({showsRoom, otherModelNames}) {
-  const subjects = [...(showsRoom ? ['your room'] : []), ...otherModelNames];
-  const subjectList = [subjects.slice(0, -1).join(', '), subjects.at(-1)]
+function formatList(names) {
+  return [names.slice(0, -1).join(', '), names.at(-1)]
     .filter(Boolean)
     .join(' and ');
-  const detail = subjectList && `, with what it shows of ${subjectList}`;
-  return `Everyone who can read the comment sees this picture${detail}.`;
+}
+
+/** Returns the notice of who receives a CommentSnapshot, and what else it can reveal. */
+export function describeAudience({
+  showsRoom,
+  otherModelNames,
+  omittedModelNames,
+}) {
+  const subjects = [...(showsRoom ? ['your room'] : []), ...otherModelNames];
+  const detail =
+    subjects.length > 0
+      ? `, with what it shows of ${formatList(subjects)}`
+      : '';
+  const audience = `Everyone who can read the comment sees this picture${detail}.`;
+  return omittedModelNames.length > 0
+    ? `${audience} It leaves out ${formatList(['measurements', ...omittedModelNames])}, because someone in the session may lack access.`
+    : audience;
 }

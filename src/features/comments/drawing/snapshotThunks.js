@@ -1,4 +1,4 @@
-import {uniq} from 'es-toolkit';
+import {partition, uniq} from 'es-toolkit';
 
 import {layoutSceneLabels} from '../../inspection';
 import {selectActiveModel, selectModels} from '../../models';
@@ -19,6 +19,7 @@ const PORTRAIT_ASPECT_RATIO = 3 / 4;
  * @property {string} encodedView
  * @property {boolean} showsRoom
  * @property {string[]} otherModelNames Of the scene's models from other documents.
+ * @property {string[]} omittedModelNames Of those that the picture leaves out instead.
  */
 
 /** The sheet leaves a low strip, so this adds room to draw above and below it. */
@@ -31,25 +32,35 @@ function extendCrop({crop, viewport}) {
   return {...crop, top: crop.top - margin, height: crop.height + 2 * margin};
 }
 
-/** Takes a CommentSnapshot of `scene`, which opens the drawing editor. */
-export function captureSnapshot(scene, annotations) {
+const listNames = models => uniq(models.map(({elementRef}) => elementRef.name));
+
+/**
+ * Takes a CommentSnapshot of `scene`, which opens the drawing editor. A reader of the
+ * comment may have no access to `restrictedModelIds`, so those of other documents are
+ * left out, together with the measurements.
+ */
+export function captureSnapshot(scene, {annotations, restrictedModelIds}) {
   return async (dispatch, getState, services) => {
     const {documentId} = selectActiveModel(getState()).elementRef;
-    const otherModels = selectModels(getState()).filter(
-      ({elementRef}) => elementRef.documentId !== documentId,
+    const [omittedModels, otherModels] = partition(
+      selectModels(getState()).filter(
+        ({id, elementRef}) =>
+          elementRef.documentId !== documentId && scene.getBatchedModel(id),
+      ),
+      ({id}) => restrictedModelIds.includes(id),
     );
     const fields = {
       documentId,
-      labels: layoutSceneLabels(scene, annotations),
+      labels:
+        omittedModels.length > 0 ? [] : layoutSceneLabels(scene, annotations),
       encodedView: dispatch(captureEncodedView(scene)),
       showsRoom: scene.getViewMode() === 'ar',
-      otherModelNames: uniq(
-        otherModels
-          .filter(({id}) => scene.getBatchedModel(id))
-          .map(({elementRef}) => elementRef.name),
-      ),
+      otherModelNames: listNames(otherModels),
+      omittedModelNames: listNames(omittedModels),
     };
-    const layers = await captureLayers(scene, services);
+    const layers = await captureLayers(scene, services, {
+      omittedModelIds: omittedModels.map(({id}) => id),
+    });
     dispatch(
       snapshotChanged({
         ...fields,

@@ -9,6 +9,7 @@ import {
   selectModels,
 } from '../../models';
 import {AccessBanner} from '../components/AccessBanner';
+import {selectRestrictedModelIds} from '../state/layoutSelectors';
 import {joinSession, startSession} from '../state/sessionThunks';
 import {
   advanceTime,
@@ -128,6 +129,12 @@ describe('when the host adds a document, a guest', () => {
     const {store} = await renderVerifiedGuest();
 
     expect(listModelIds(store)).toEqual([HOST_MODEL_ID, addedModelId]);
+  });
+
+  test('lists its model as restricted while another guest lacks access', async () => {
+    const {store} = await renderVerifiedGuest();
+
+    expect(selectRestrictedModelIds(store.getState())).toEqual([addedModelId]);
   });
 
   test('keeps its model while their listeners restart', async () => {

@@ -4,7 +4,7 @@ import {
   selectCurrentSpaceId,
   selectModels,
 } from '../../models';
-import {selectSessionRole} from './sessionSlice';
+import {selectSessionRecord, selectSessionRole} from './sessionSlice';
 
 /** The distinct, sorted ids of the documents whose models are open. */
 export function selectOpenDocumentIds(state) {
@@ -39,4 +39,15 @@ export function selectAwaitedModelLabel(state) {
   return model && !selectCanEditLayout(state)
     ? getModelLabel(model.elementRef)
     : null;
+}
+
+/** The ids of the session's open models that not every participant is verified to read. */
+export function selectRestrictedModelIds(state) {
+  if (!selectIsShowingSession(state)) {
+    return [];
+  }
+  const commonIds = selectSessionRecord(state)?.commonDocumentIds ?? [];
+  return selectModels(state)
+    .filter(({elementRef}) => !commonIds.includes(elementRef.documentId))
+    .map(({id}) => id);
 }

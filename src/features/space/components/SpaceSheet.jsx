@@ -1,9 +1,13 @@
-import {useDispatch} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {CommentsSheet} from '../../comments';
 import {ModelPickerSheet} from '../../documents';
 import {overlayAddedVersion, PartDetailsSheet} from '../../inspection';
-import {followedUserChanged, SessionSheet} from '../../session';
+import {
+  followedUserChanged,
+  selectRestrictedModelIds,
+  SessionSheet,
+} from '../../session';
 import {StructureSheet} from '../../structure';
 import {ViewsSheet} from '../../views';
 import {ModelListSheet} from './ModelListSheet';
@@ -12,6 +16,10 @@ import {ModelListSheet} from './ModelListSheet';
 export function SpaceSheet({space}) {
   const dispatch = useDispatch();
   const {hasCamera, layers, model, placement, setViewMode} = space;
+  const restrictedModelIds = useSelector(
+    selectRestrictedModelIds,
+    shallowEqual,
+  );
   const onClose = layers.closeSheet;
 
   function returnToRoom() {
@@ -66,6 +74,7 @@ export function SpaceSheet({space}) {
       return (
         <CommentsSheet
           scene={space.scene}
+          restrictedModelIds={restrictedModelIds}
           setViewMode={showOwnCamera}
           onClose={onClose}
         />
