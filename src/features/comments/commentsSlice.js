@@ -212,7 +212,12 @@ const commentsSlice = createSlice({
           cadCommentId: null,
         });
         delete state.outbox[id];
+        state.submittingId = newId;
       }
+    },
+
+    detachFinished(state) {
+      state.submittingId = null;
     },
 
     commentFocused(state, {payload: commentId}) {
@@ -231,6 +236,7 @@ export const {
   attemptFailed,
   commentFocused,
   commentsListed,
+  detachFinished,
   draftChanged,
   editDraftChanged,
   editSubmitted,

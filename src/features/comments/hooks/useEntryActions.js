@@ -9,11 +9,11 @@ import {
   editDraftChanged,
   entriesRemoved,
   entryRetried,
-  replyDetached,
   selectOutbox,
 } from '../commentsSlice';
 import {getWriteAccessReason} from '../getWriteAccessReason';
 import {findDelayingEntry} from '../outbox/blockingEntries';
+import {detachReply} from '../outbox/detachReply';
 
 const DISCARD_CONFIRMATIONS = {
   comment: {
@@ -61,8 +61,7 @@ export function useEntryActions(entry) {
     allowWriteAccess: () =>
       requestWriteAccess({reason: getWriteAccessReason(entry)}),
 
-    sendAsNewThread: () =>
-      dispatch(replyDetached({id, newId: services.createUuid()})),
+    sendAsNewThread: () => dispatch(detachReply(id)),
 
     editText: () => dispatch(editDraftChanged({id, text})),
 
