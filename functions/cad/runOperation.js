@@ -12,6 +12,7 @@ import {BROTLI_OPTIONS} from './proxySettings.js';
 const OPERATION_NAMES = [
   'attachCommentPicture',
   'encodeConfiguration',
+  'getBillOfMaterials',
   'getCommentPicture',
   'getCommentView',
   'getConfiguration',

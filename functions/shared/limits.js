@@ -45,3 +45,6 @@ export const MAX_CACHE_BYTES = 500 * MEGABYTE;
 
 /** A space that lists this many views saves no further snapshot. */
 export const MAX_VIEW_COUNT = 50;
+
+/** How many node ids of a selection a session shares. firestore.rules repeats it. */
+export const MAX_SHARED_SELECTION_LENGTH = 500;

@@ -86,6 +86,9 @@ export function createPartTree(manifest, decalCounts = new Map()) {
     collectPartIndices,
     getPartIndices: nodeId => collectPartIndices([nodeId]),
     getPartId: partIndex => idIndex.getNodeId(partNodeIndices[partIndex]),
+    getGeometryIndex: partIndex => manifest.geometryIndices[partIndex],
+    getCadPartId: partIndex =>
+      manifest.getSource(manifest.geometryIndices[partIndex]).partId,
 
     /** A generator for `runInSlices`, after which no look-up by id is slow. */
     prepareIds: () => extendInSteps(endIndex => idIndex.extendTo(endIndex)),

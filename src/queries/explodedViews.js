@@ -1,8 +1,6 @@
-import {useQuery} from '@tanstack/react-query';
-import {useEffect} from 'react';
-
 import {useServices} from '../services';
 import {createQueryOptions} from './createQueryOptions';
+import {useMicroversionQuery} from './useMicroversionQuery';
 
 /**
  * Queries an assembly's exploded `{views, microversionId}`. They are read once for
@@ -19,24 +17,8 @@ export function useExplodedViewList(elementRef, microversionId) {
     elementId,
     configuration,
   });
-  const isOutdated = data =>
-    kind === 'assembly' &&
-    microversionId !== null &&
-    microversionId !== data?.microversionId;
-  const query = useQuery({
-    ...options,
-    queryFn: async () => ({...(await options.queryFn()), microversionId}),
-    enabled: ({state}) => isOutdated(state.data),
-    staleTime: 0,
-  });
-
-  // `enabled` does not change for an edit during a request, or after a failed one.
-  const {data, refetch} = query;
-  const needsRefetch = isOutdated(data);
-  useEffect(() => {
-    if (needsRefetch) {
-      refetch({cancelRefetch: false});
-    }
-  }, [data, microversionId, needsRefetch, refetch]);
-  return query;
+  return useMicroversionQuery(
+    options,
+    kind === 'assembly' ? microversionId : null,
+  );
 }

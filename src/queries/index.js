@@ -1,3 +1,4 @@
+export {useBillOfMaterials} from './billOfMaterials';
 export {useCommentPicture} from './commentPictures';
 export {
   fetchCommentView,

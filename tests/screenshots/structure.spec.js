@@ -1,6 +1,10 @@
-import {getButton, test} from '../e2e/support/fixtures.js';
-import {startWithPlacedModel} from '../e2e/support/space.js';
-import {openStructure} from '../e2e/support/structure.js';
+import {getButton, setOffline, test} from '../e2e/support/fixtures.js';
+import {selectPart, startWithPlacedModel} from '../e2e/support/space.js';
+import {
+  getGroupRow,
+  openPartList,
+  openStructure,
+} from '../e2e/support/structure.js';
 import {captureScreen} from './captureScreen.js';
 
 test('Structure', async ({startApp}) => {
@@ -21,4 +25,27 @@ test('Structure', async ({startApp}) => {
   await getButton(sheet, 'Show all').tap();
   await sheet.getByLabel('Search parts').fill('flywheel');
   await captureScreen(page, 'structure-no-results');
+});
+
+test('Parts list', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp);
+  await selectPart(page, 'Controller');
+  await captureScreen(page, 'parts-card');
+
+  await setOffline(page, true);
+  const sheet = await openPartList(page);
+  await captureScreen(page, 'parts-offline');
+
+  await setOffline(page, false);
+  await sheet.getByText(/^At least/).waitFor();
+  await getGroupRow(sheet, 'Hex bolt M10').tap();
+  await captureScreen(page, 'parts', {hasLandscape: true});
+
+  await getButton(sheet, 'Hide Bearing').tap();
+  await sheet.getByLabel('Search parts').fill('gd-1');
+  await captureScreen(page, 'parts-search');
+
+  await getButton(sheet, 'Close Structure').tap();
+  await getButton(page, 'Add more parts').tap();
+  await captureScreen(page, 'parts-adding');
 });

@@ -2,6 +2,7 @@ import express from 'express';
 import {HttpError} from '../HttpError.js';
 import {findGrantByHeader} from '../state/grants.js';
 import {getAssemblyDefinition, getExplodedViews} from './assemblies.js';
+import {getBillOfMaterials} from './billOfMaterials.js';
 import {getBodyDetails} from './bodyDetails.js';
 import {
   addAttachment,
@@ -63,6 +64,7 @@ const ROUTES = [
   ],
   ['get', `/blobelements/${ELEMENT}`, getBlob],
   ['get', `/assemblies/${ELEMENT}`, getAssemblyDefinition],
+  ['get', `/assemblies/${ELEMENT}/bom`, getBillOfMaterials],
   ['get', `/assemblies/${ELEMENT}/explodedviews`, getExplodedViews],
   ['get', `/assemblies/${ELEMENT}/matevalues`, getMateValues],
   ['get', `/parts/${ELEMENT}`, listStudioParts],
@@ -70,6 +72,7 @@ const ROUTES = [
   ['get', `/parts/${ELEMENT}/partid/:partid/massproperties`, getMassProperties],
   ['get', `/metadata/${ELEMENT}/p/:partid`, getPartMetadata],
   ['get', `/partstudios/${ELEMENT}/gltf`, exportStudio],
+  ['get', `/partstudios/${ELEMENT}/massproperties`, getMassProperties],
   ['get', `/partstudios/${ELEMENT}/bodydetails`, getBodyDetails],
   ['get', '/thumbnails/d/:did/:wvm/:wvmid/s/:size', getDocumentThumbnail],
   ['get', `/thumbnails/${ELEMENT}/s/:size`, getElementThumbnail],

@@ -13,7 +13,7 @@ function formatAppearance({color}) {
   return {color: {red, green, blue}, opacity, isGenerated: false};
 }
 
-function formatMaterial({material}) {
+export function formatMaterial({material}) {
   if (!material) {
     return null;
   }
@@ -69,20 +69,27 @@ function formatMeasurement(value) {
   return [value, value * 0.9999, value * 1.0001];
 }
 
-export async function getMassProperties(call) {
-  const target = resolveStudio(call);
-  const {partId, shape, material} = getPart(target, call.params.partid);
+async function formatBodyEntry({partId, shape, material}) {
   const {volumeCubicMeters = 0} = await shape.loadMesh();
   const density = material?.kilogramsPerCubicMeter ?? 0;
+  return [
+    partId,
+    {
+      hasMass: material !== undefined,
+      massMissingCount: material ? 0 : 1,
+      mass: formatMeasurement(volumeCubicMeters * density),
+      volume: formatMeasurement(volumeCubicMeters),
+    },
+  ];
+}
+
+/** Serves one part, or without a `partid` each part of the Part Studio. */
+export async function getMassProperties(call) {
+  const target = resolveStudio(call);
+  const {partid} = call.params;
+  const parts = partid ? [getPart(target, partid)] : listParts(target);
   return {
     microversionId: getElementMicroversionId(target),
-    bodies: {
-      [partId]: {
-        hasMass: material !== undefined,
-        massMissingCount: material ? 0 : 1,
-        mass: formatMeasurement(volumeCubicMeters * density),
-        volume: formatMeasurement(volumeCubicMeters),
-      },
-    },
+    bodies: Object.fromEntries(await Promise.all(parts.map(formatBodyEntry))),
   };
 }

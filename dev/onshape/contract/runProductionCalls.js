@@ -53,6 +53,11 @@ async function downloadModel({runOperation}, elementRef) {
   const manifest = readManifest(
     new Uint8Array(Buffer.from(response.manifest, 'base64')),
   );
+  await runOperation('getBillOfMaterials', {
+    ...elementRef,
+    versionId: elementRef.versionId ?? null,
+    microversionId: manifest.microversionId,
+  });
   for (const request of listStudioRequests(manifest)) {
     const {studio, partIds} = request;
     await runOperation('getGeometry', request);

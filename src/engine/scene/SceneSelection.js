@@ -1,14 +1,16 @@
 import {Box3} from 'three';
 
+import {PartDots} from './PartDots';
 import {getWorldSphere} from './sceneBounds';
 
-/** Highlights the selected part or assembly, and locates it when it is framed. */
+/** Highlights the selected parts and assemblies, and locates them when they are framed. */
 export class SceneSelection {
   constructor() {
     this.selection = null;
     this.node = null;
     this.batchedModel = null;
     this.partIndices = [];
+    this.dots = new PartDots();
   }
 
   get isFramed() {
@@ -26,7 +28,11 @@ export class SceneSelection {
     this.selection = selection;
     this.node = node;
     this.batchedModel = batchedModel;
-    this.partIndices = node?.partTree.getPartIndices(selection.partId) ?? [];
+    const {partId, partIds = [partId]} = selection ?? {};
+    this.partIndices = node?.partTree.collectPartIndices(partIds) ?? [];
+    // A lone node was tapped or is framed, so its position is already clear.
+    const isLoneNode = partIds.length === 1 && partIds[0] === partId;
+    this.dots.setParts(node, isLoneNode ? [] : this.partIndices);
     this.measuredKeyframe = null;
     batchedModel?.setSelectedParts(this.partIndices);
     batchedModel?.setXray('framing', this.isFramed);

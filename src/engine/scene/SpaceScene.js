@@ -49,9 +49,9 @@ export class SpaceScene extends NavigableScene {
     this.spaceRoot = new SpaceRoot();
     this.ambientOcclusion = new AmbientOcclusion();
     this.ambientOcclusion.addEventListener('change', () => this.requestFrame());
-    this.add(this.ambientOcclusion);
     this.placementPreview = new PlacementPreview(this);
     this.sceneSelection = new SceneSelection();
+    this.add(this.ambientOcclusion, this.sceneSelection.dots);
     this.modelNodes = [];
     this.activeModelId = null;
     this.detectedPlanes = [];
@@ -150,10 +150,8 @@ export class SpaceScene extends NavigableScene {
     const {sceneSelection} = this;
     const wasFramed = sceneSelection.isFramed;
     const isNew = selection !== sceneSelection.selection;
-    sceneSelection.setSelection(
-      selection,
-      this.getModelNode(selection?.modelId),
-    );
+    const node = this.getModelNode(selection?.modelId);
+    sceneSelection.setSelection(selection, node);
     if (isNew && sceneSelection.isFramed) {
       this.fitOrbit();
     } else if (wasFramed !== sceneSelection.isFramed) {
@@ -264,6 +262,7 @@ export class SpaceScene extends NavigableScene {
     const {children, placementPreview, spaceRoot} = this;
     const room = this.viewMode === 'ar' ? this.room : null;
     this.modelNodes.forEach(node => node.prepareDraw(camera, room));
+    this.sceneSelection.dots.prepareDraw();
     if (
       placementPreview.request ||
       children.some(child => child !== spaceRoot && isDrawn(child))
@@ -293,6 +292,7 @@ export class SpaceScene extends NavigableScene {
   dispose() {
     this.setModels([]);
     this.ambientOcclusion.dispose();
+    this.sceneSelection.dots.dispose();
     this.placementPreview.surfaceDots.dispose();
   }
 }

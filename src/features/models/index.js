@@ -17,6 +17,7 @@ export {
 export {useModelRemoval, useUndoToast} from './hooks/undoHooks';
 export {useDownloadedModels} from './hooks/useDownloadedModels';
 export {useModelAssets} from './hooks/useModelAssets';
+export {useShownMicroversionId} from './hooks/useShownMicroversionId';
 export {useSliderDraft} from './hooks/useSliderDraft';
 export {createModelRegistry} from './loading/createModelRegistry';
 export {invalidateDownloads} from './loading/downloadsQuery';
@@ -57,8 +58,10 @@ export {
   modelStatusChanged,
   retryRequested as retryModel,
 } from './state/loadStatusSlice';
+export {createPartFlags} from './state/partFlags';
 export {
-  isolatePart,
+  isolateParts,
+  pickParts,
   resetModel,
   resetPartTransform,
   setPartVisibility,
@@ -79,7 +82,11 @@ export {
 export {purgeCadData, purgeDocument} from './state/purgeThunks';
 export {modelReducers} from './state/reducers';
 export {getInitialScale, isOversize} from './state/scales';
-export {modelActivated, selectionChanged} from './state/selectionSlice';
+export {
+  matchesChanged,
+  modelActivated,
+  selectionChanged,
+} from './state/selectionSlice';
 export {
   selectActiveModel,
   selectCanEditLayout,
@@ -94,6 +101,7 @@ export {
   selectSavedSpaces,
   selectSelection,
   selectSharedLayout,
+  selectShownSelection,
   selectUnrestedModelId,
   selectUploadErrorCodes,
 } from './state/selectors';

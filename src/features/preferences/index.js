@@ -1,5 +1,6 @@
 export {formatCount} from './formatCount';
 export {formatLength, formatSize} from './formatLength';
+export {formatMass} from './formatMass';
 export {formatScale, getScaleRatio} from './formatScale';
 export {
   formatQuantity,

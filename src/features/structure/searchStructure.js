@@ -3,6 +3,35 @@ import {foldText, matchesTerms, parseSearchTerms} from '../../search';
 
 const NODES_PER_STEP = 500;
 
+/** Returns the PartGroups, the largest first, and equal ones in the order of the tree. */
+function* groupParts(partTree, nodes) {
+  const groups = new Map();
+  yield* processEach(nodes.length, NODES_PER_STEP, index => {
+    const {id, kind, name, partStart} = nodes[index];
+    if (kind !== 'part') {
+      return;
+    }
+    const geometryIndex = partTree.getGeometryIndex(partStart);
+    if (!groups.has(geometryIndex)) {
+      groups.set(geometryIndex, {
+        name,
+        foldedText: foldText(name),
+        geometryIndex,
+        partIds: [],
+        partIndices: [],
+      });
+    }
+    const group = groups.get(geometryIndex);
+    group.partIds.push(id);
+    group.partIndices.push(partStart);
+  });
+  return [...groups.values()].sort(
+    (first, second) =>
+      second.partIds.length - first.partIds.length ||
+      first.partIndices[0] - second.partIndices[0],
+  );
+}
+
 /**
  * A generator for runInSlices that prepares `partTree` for `searchStructure`.
  * A repeated name is labelled with its instance number, as in Onshape.
@@ -23,21 +52,24 @@ export function* createStructureIndex(partTree) {
     labels.push(isNumbered ? `${name} <${instanceNumber}>` : name);
     foldedLabels.push(foldText(labels[index]));
   });
-  return {partTree, nodes, labels, foldedLabels};
+  const groups = yield* groupParts(partTree, nodes);
+  return {partTree, nodes, labels, foldedLabels, groups, partNumbers: []};
 }
 
 function findMatches({nodes, foldedLabels}, terms) {
   const matchFlags = new Uint8Array(nodes.length);
   const ancestorFlags = new Uint8Array(nodes.length);
+  const matchedIds = [];
   let matchedPartCount = 0;
   let countedPartEnd = 0;
   for (let index = 0; index < nodes.length; index++) {
     if (terms.length === 0 || !matchesTerms(foldedLabels[index], terms)) {
       continue;
     }
-    const {parentIndex, partStart, partEnd} = nodes[index];
+    const {id, parentIndex, partStart, partEnd} = nodes[index];
     matchFlags[index] = 1;
     if (partStart >= countedPartEnd) {
+      matchedIds.push(id);
       matchedPartCount += partEnd - partStart;
       countedPartEnd = partEnd;
     }
@@ -47,7 +79,7 @@ function findMatches({nodes, foldedLabels}, terms) {
       ancestorIndex = nodes[ancestorIndex].parentIndex;
     }
   }
-  return {matchFlags, ancestorFlags, matchedPartCount};
+  return {matchFlags, ancestorFlags, matchedIds, matchedPartCount};
 }
 
 /**
@@ -64,7 +96,7 @@ export function searchStructure(
   const {nodes} = structureIndex;
   const terms = parseSearchTerms(searchText);
   const isFiltered = terms.length > 0;
-  const {matchFlags, ancestorFlags, matchedPartCount} = findMatches(
+  const {matchFlags, ancestorFlags, matchedIds, matchedPartCount} = findMatches(
     structureIndex,
     terms,
   );
@@ -93,5 +125,12 @@ export function searchStructure(
       );
     }
   }
-  return {visibleNodes, expandedFlags, terms, isFiltered, matchedPartCount};
+  return {
+    visibleNodes,
+    expandedFlags,
+    terms,
+    isFiltered,
+    matchedPartCount,
+    listMatchedIds: () => matchedIds,
+  };
 }

@@ -1,6 +1,6 @@
-import {formatCount} from '../preferences';
+import {formatCount, formatMass} from '../preferences';
 
-function formatNumber(value) {
+export function formatNumber(value) {
   return value.toLocaleString('en-US');
 }
 
@@ -66,13 +66,44 @@ export function getRowNote(
   return text ? {text, color: 'warning'} : null;
 }
 
-/** `matchedPartCount` is null outside a search. */
-export function formatSummary({partCount, matchedPartCount, hiddenPartCount}) {
+/** `matchedPartCount` is null outside a search. The mass shows only if it is known for every part. */
+export function formatSummary({
+  partCount,
+  matchedPartCount,
+  hiddenPartCount,
+  knownMass,
+  units,
+}) {
   const total = formatCount(partCount, 'part');
   if (matchedPartCount !== null) {
     return `${formatNumber(matchedPartCount)} of ${total}`;
   }
-  return hiddenPartCount > 0
-    ? `${total} · ${formatNumber(hiddenPartCount)} hidden`
+  if (hiddenPartCount > 0) {
+    return `${total} · ${formatNumber(hiddenPartCount)} hidden`;
+  }
+  return knownMass?.partCount === partCount
+    ? `${total} · ${formatMass(knownMass.kilograms, units)}`
     : total;
+}
+
+/** Describes a mass that is known for only some of the parts, or returns null. */
+export function formatMassNote({partCount, knownMass, units}) {
+  const unknownCount = partCount - knownMass.partCount;
+  return knownMass.partCount > 0 && unknownCount > 0
+    ? `At least ${formatMass(knownMass.kilograms, units)}. No mass for ${formatCount(unknownCount, 'part')}.`
+    : null;
+}
+
+/** The CSS colour of the longest of a geometry's `colorRuns`. */
+export function formatPartColor({colorRuns}) {
+  let rgba = 0;
+  let maxVertexCount = 0;
+  for (let offset = 0; offset < colorRuns.length; offset += 2) {
+    const vertexCount = colorRuns[offset] - (colorRuns[offset - 2] ?? 0);
+    if (vertexCount > maxVertexCount) {
+      maxVertexCount = vertexCount;
+      rgba = colorRuns[offset + 1];
+    }
+  }
+  return `rgb(${rgba & 0xff}, ${(rgba >>> 8) & 0xff}, ${(rgba >>> 16) & 0xff})`;
 }

@@ -1,4 +1,4 @@
-import {formatNotes} from './structureText';
+import {formatNotes, formatPartColor} from './structureText';
 
 const createNote = (kind, partName, count = 1) => ({kind, partName, count});
 
@@ -24,4 +24,16 @@ test.each([
   ],
 ])('writes %j', (expected, notes) => {
   expect(formatNotes(notes)).toBe(expected);
+});
+
+test("a part's colour is that of its longest run", () => {
+  const colorRuns = Uint32Array.of(
+    4,
+    0xff0000ff,
+    20,
+    0xff302010,
+    24,
+    0xff00ff00,
+  );
+  expect(formatPartColor({colorRuns})).toBe('rgb(16, 32, 48)');
 });

@@ -11,3 +11,14 @@ export async function openStructure(page, searchText) {
   }
   return sheet;
 }
+
+/** Opens Structure's Parts list, and returns the sheet's locator. */
+export async function openPartList(page) {
+  const sheet = await openStructure(page);
+  await sheet.getByRole('tab', {name: 'Parts'}).tap();
+  return sheet;
+}
+
+export function getGroupRow(sheet, partName) {
+  return sheet.getByRole('button', {name: `Select ${partName}, quantity`});
+}

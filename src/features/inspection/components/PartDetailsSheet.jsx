@@ -15,8 +15,7 @@ import {getErrorMessage} from '../../../errors';
 import {usePartDetails} from '../../../queries';
 import {spacing} from '../../../theme';
 import {selectSelection, useModelAssets} from '../../models';
-import {formatSize, selectUnits} from '../../preferences';
-import {formatMass} from '../formatMass';
+import {formatMass, formatSize, selectUnits} from '../../preferences';
 
 /** The selected part's size, and its CAD properties. It follows the selection. */
 export function PartDetailsSheet({onClose}) {

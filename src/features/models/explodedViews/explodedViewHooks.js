@@ -1,22 +1,10 @@
 import {useQuery} from '@tanstack/react-query';
-import {useSelector} from 'react-redux';
 
 import {getExplodedViewId} from '../../../engine/explode';
 import {useExplodedViewList} from '../../../queries';
 import {useServices} from '../../../services';
-import {selectLoadState} from '../state/loadStatusSlice';
+import {useShownMicroversionId} from '../hooks/useShownMicroversionId';
 import {loadExplodedView} from './loadExplodedView';
-
-/**
- * The latest document state that the model is known to show, or null. An edit of an
- * exploded view changes it, although the model's manifest stays the same.
- */
-function useShownMicroversionId(modelId) {
-  return useSelector(
-    state =>
-      selectLoadState(state, modelId)?.coveredMicroversionIds.at(-1) ?? null,
-  );
-}
 
 /** Queries the exploded `{views}` of an open model, and follows its live updates. */
 export function useModelExplodedViews({id, elementRef}) {

@@ -161,6 +161,26 @@ describe('an edit', () => {
     expect(selectSelection(app.store.getState())).toBeNull();
   });
 
+  test.each([
+    ['deleted', {isDeleted: true}, ['base']],
+    ['renamed', {name: 'brace'}, ['base', 'brace']],
+  ])(
+    'keeps a selection of several parts when one is %s',
+    async (_description, change, expectedIds) => {
+      await app.openSpace({...GEAR_DRIVE, kind: 'partStudio'});
+      app.store.dispatch(
+        selectionChanged({
+          modelId: app.getModel().id,
+          partIds: ['base', 'rib'],
+        }),
+      );
+      await applyEdit({rib: change});
+      expect(selectSelection(app.store.getState()).partIds).toEqual(
+        expectedIds,
+      );
+    },
+  );
+
   test("follows CAD visibility without undoing the user's", async () => {
     await applyEdit({rib: {isHidden: true}});
     changeActiveModel(app.store, {hiddenPartIds: ['rib', 'base']});

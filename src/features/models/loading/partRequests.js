@@ -70,7 +70,7 @@ export function requestViewedDetail(modelId) {
     const selection = selectSelection(getState());
     const isFramed = selection?.modelId === modelId && selection.isFramed;
     const partIds = [
-      isFramed ? partTree.getPartIndices(selection.partId) : [],
+      isFramed ? partTree.collectPartIndices(selection.partIds) : [],
       listIsolatedParts(partTree, model.viewState),
     ]
       .filter(partIndices => partIndices.length <= MAX_VIEWED_PART_COUNT)

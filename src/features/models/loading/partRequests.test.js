@@ -2,7 +2,7 @@ import {range} from 'es-toolkit';
 
 import {TEST_OPERATIONS} from '../download/__fixtures__/testOperations';
 import {advanceSeconds, createTestApp} from '../live/__fixtures__/testApp';
-import {isolatePart} from '../state/partThunks';
+import {isolateParts} from '../state/partThunks';
 import {selectionChanged} from '../state/selectionSlice';
 import {requestFullDetail, requestRemainingDecals} from './partRequests';
 
@@ -98,7 +98,7 @@ describe('a reduced part', () => {
   });
 
   test.each([
-    ['isolated', isolatePart, {partId: 'bolt1'}],
+    ['isolated', isolateParts, {partIds: ['bolt1']}],
     ['framed', selectionChanged, {partId: 'bolt1', isFramed: true}],
     ['requested', requestFullDetail, {partIds: ['bolt1']}],
   ])(

@@ -64,6 +64,26 @@ function summarizeAssets(assets) {
   };
 }
 
+function deselectDeletedParts(store, modelId, partTree) {
+  const selection = selectSelection(store.getState());
+  if (selection?.modelId !== modelId) {
+    return;
+  }
+  const partIds = selection.partIds.filter(id => partTree.getNode(id));
+  if (partIds.length < selection.partIds.length) {
+    store.dispatch(
+      selectionChanged({
+        ...selection,
+        ...(!partIds.includes(selection.partId) && {
+          partId: null,
+          partPoint: null,
+        }),
+        partIds,
+      }),
+    );
+  }
+}
+
 function publishGeometry({store, modelId, elementRef}, assets, newPartIds) {
   const {manifest, partTree} = assets;
   store.dispatch(
@@ -79,10 +99,7 @@ function publishGeometry({store, modelId, elementRef}, assets, newPartIds) {
       cadHiddenPartIds: partTree.getCadHiddenNodeIds(),
     }),
   );
-  const selection = selectSelection(store.getState());
-  if (selection?.modelId === modelId && !partTree.getNode(selection.partId)) {
-    store.dispatch(selectionChanged(null));
-  }
+  deselectDeletedParts(store, modelId, partTree);
 }
 
 function swapAssets(

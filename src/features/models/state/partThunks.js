@@ -1,61 +1,94 @@
 import {DEFAULT_VIEW_STATE} from 'dryfit-functions/shared/layoutSchema';
+import {MAX_SHARED_SELECTION_LENGTH} from 'dryfit-functions/shared/limits';
+import {difference, isSubset, union} from 'es-toolkit/array';
 import {omit} from 'es-toolkit/object';
 
 import {viewStateApplied} from './layoutsSlice';
-import {selectModel} from './selectors';
+import {createPartFlags, findCoveringNodeIds} from './partFlags';
+import {selectionChanged} from './selectionSlice';
+import {selectModel, selectSelection} from './selectors';
 
-/** The fewest node ids that cover exactly the parts flagged 1 in `hiddenFlags`. */
-function findHiddenNodeIds(partTree, hiddenFlags) {
-  const hiddenNodeIds = [];
-  let coveredPartEnd = 0;
-  let nextVisibleIndex = -1;
-  for (const {id, partStart, partEnd} of partTree.getNodes()) {
-    if (nextVisibleIndex < partStart) {
-      const index = hiddenFlags.indexOf(0, partStart);
-      nextVisibleIndex = index === -1 ? hiddenFlags.length : index;
-    }
-    if (partStart >= coveredPartEnd && partEnd <= nextVisibleIndex) {
-      hiddenNodeIds.push(id);
-      coveredPartEnd = partEnd;
-    }
-  }
-  return hiddenNodeIds;
-}
-
-function changeVisibility({modelId, partId, isUndoable}, updateFlags) {
+function changeVisibility({modelId, partIds, isUndoable}, getHiddenFlag) {
   return (dispatch, getState, {modelRegistry}) => {
     const partTree = modelRegistry.getAssets(modelId)?.partTree;
-    const node = partTree?.getNode(partId);
-    if (!node) {
+    if (!partIds.some(partId => partTree?.getNode(partId))) {
       return;
     }
-    const hiddenFlags = new Uint8Array(partTree.partCount);
     const {viewState} = selectModel(getState(), modelId);
-    for (const partIndex of partTree.collectPartIndices(
-      viewState.hiddenPartIds,
-    )) {
-      hiddenFlags[partIndex] = 1;
-    }
-    updateFlags(hiddenFlags, node);
-    const hiddenPartIds = findHiddenNodeIds(partTree, hiddenFlags);
+    const targetFlags = createPartFlags(partTree, partIds);
+    const hiddenFlags = createPartFlags(partTree, viewState.hiddenPartIds).map(
+      (wasHidden, partIndex) =>
+        getHiddenFlag(targetFlags[partIndex], wasHidden),
+    );
+    const hiddenPartIds = findCoveringNodeIds(partTree, hiddenFlags);
     dispatch(
       viewStateApplied({modelId, viewState: {hiddenPartIds}, isUndoable}),
     );
   };
 }
 
-/** Shows or hides a part, or an assembly with everything below it. */
+/** Shows or hides the nodes `partIds`, with everything below them. */
 export function setPartVisibility({isVisible, ...target}) {
-  return changeVisibility(target, (hiddenFlags, {partStart, partEnd}) =>
-    hiddenFlags.fill(isVisible ? 0 : 1, partStart, partEnd),
+  return changeVisibility(target, (isTarget, wasHidden) =>
+    isTarget ? !isVisible : wasHidden,
   );
 }
 
-/** Hides everything except one part or assembly. */
-export function isolatePart(target) {
-  return changeVisibility(target, (hiddenFlags, {partStart, partEnd}) =>
-    hiddenFlags.fill(1).fill(0, partStart, partEnd),
-  );
+/** Hides everything except the nodes `partIds`. */
+export function isolateParts(target) {
+  return changeVisibility(target, isTarget => !isTarget);
+}
+
+/** Shortens a list that a session could not share, by naming whole assemblies. */
+function compactNodeIds(partTree, nodeIds) {
+  return nodeIds.length > MAX_SHARED_SELECTION_LENGTH
+    ? findCoveringNodeIds(partTree, createPartFlags(partTree, nodeIds))
+    : nodeIds;
+}
+
+/**
+ * Selects the nodes `partIds`. While the selection `isAdding`, they are added to
+ * it instead, or removed if it already holds them all.
+ */
+export function pickParts({
+  modelId,
+  partIds,
+  partPoint = null,
+  isFramed = false,
+}) {
+  return (dispatch, getState, {modelRegistry}) => {
+    const {partTree} = modelRegistry.getAssets(modelId);
+    const selection = selectSelection(getState());
+    if (!selection?.isAdding || selection.modelId !== modelId) {
+      dispatch(
+        selectionChanged({
+          modelId,
+          partIds: compactNodeIds(partTree, partIds),
+          partPoint,
+          isFramed,
+        }),
+      );
+      return;
+    }
+    const selectedIndices = partTree.collectPartIndices(selection.partIds);
+    const pickedIndices = partTree.collectPartIndices(partIds);
+    const isRemoval = isSubset(selectedIndices, pickedIndices);
+    const partIndices = isRemoval
+      ? difference(selectedIndices, pickedIndices)
+      : union(selectedIndices, pickedIndices);
+    const addsOnePart = !isRemoval && pickedIndices.length === 1;
+    dispatch(
+      selectionChanged({
+        modelId,
+        partIds: compactNodeIds(partTree, partIndices.map(partTree.getPartId)),
+        isAdding: true,
+        ...(addsOnePart && {
+          partId: partTree.getPartId(pickedIndices[0]),
+          partPoint,
+        }),
+      }),
+    );
+  };
 }
 
 /** Returns a moved part to its position in the assembly. */

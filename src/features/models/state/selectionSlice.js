@@ -17,13 +17,32 @@ import {
 /**
  * @typedef {object} Selection
  * @property {string} modelId
- * @property {string} partId A part or an assembly.
+ * @property {string[]} partIds The selected parts and assemblies. None is inside another.
+ * @property {?string} partId The one that was picked last, which a drag moves and a
+ *   comment attaches. Null if several were picked at once.
  * @property {?number[]} partPoint The tapped point in the part frame, if any.
- * @property {boolean} isFramed Whether the view singles the part out.
+ * @property {boolean} isFramed Whether the view singles the parts out.
+ * @property {boolean} isAdding Whether a tap adds to the selection or replaces it.
  */
 
 // A null `activeModelId`, or one that is not open, means the first open model.
-const initialState = {activeModelId: null, selectedPart: null};
+// `matches` is the `{modelId, partIds}` that a search lights up, or null.
+const initialState = {activeModelId: null, selectedPart: null, matches: null};
+
+/** Completes a Selection from its `partId` or its `partIds`. Returns null if it is empty. */
+function createSelection({partId = null, partIds = [partId], ...fields}) {
+  if (partIds.length === 0) {
+    return null;
+  }
+  return {
+    partPoint: null,
+    isFramed: false,
+    isAdding: false,
+    ...fields,
+    partIds,
+    partId: partIds.length === 1 ? partIds[0] : partId,
+  };
+}
 
 function deselectModel(state, modelId) {
   if (state.selectedPart?.modelId === modelId) {
@@ -44,23 +63,31 @@ const selectionSlice = createSlice({
 
     selectionChanged(state, {payload: selection}) {
       if (selection) {
-        state.selectedPart = {partPoint: null, isFramed: false, ...selection};
+        state.selectedPart = createSelection(selection);
         state.activeModelId = selection.modelId;
       } else {
         state.selectedPart = null;
       }
     },
+
+    matchesChanged(state, {payload: matches}) {
+      state.matches = matches;
+    },
   },
   extraReducers: builder =>
     builder
       .addCase(modelAdded, (_state, {payload: {modelId}}) => ({
+        ...initialState,
         activeModelId: modelId,
-        selectedPart: null,
       }))
       .addCase(modelLoaded, ({selectedPart}, {payload}) => {
         if (selectedPart?.modelId === payload.modelId) {
-          const {partId} = selectedPart;
+          const {partId, partIds} = selectedPart;
           selectedPart.partId = payload.newPartIds[partId] ?? partId;
+          // Changed in place, because a new Selection would move the camera.
+          partIds.forEach((id, index) => {
+            partIds[index] = payload.newPartIds[id] ?? id;
+          });
         }
       })
       .addCase(spaceClosed, state => {
@@ -81,4 +108,5 @@ const selectionSlice = createSlice({
 });
 
 export const selectionReducer = selectionSlice.reducer;
-export const {modelActivated, selectionChanged} = selectionSlice.actions;
+export const {matchesChanged, modelActivated, selectionChanged} =
+  selectionSlice.actions;

@@ -96,6 +96,19 @@ export function selectSelection(state) {
   return selectModel(state, selectedPart?.modelId) ? selectedPart : null;
 }
 
+/** The Selection that the scene shows. A search adds its matches, and suspends framing. */
+export const selectShownSelection = createSelector(
+  [selectSelection, state => state.selection.matches],
+  (selection, matches) =>
+    matches
+      ? {
+          modelId: matches.modelId,
+          partId: selection?.partId ?? null,
+          partIds: matches.partIds.concat(selection?.partIds ?? []),
+        }
+      : selection,
+);
+
 /** The ModelEffects, by model id, that mark what a live update has changed. */
 export const selectHighlightEffects = createSelector(
   [state => state.loadStatus.highlightsByModelId],

@@ -1,13 +1,13 @@
 import {createBoundedArraySchema} from 'dryfit-functions/shared/boundedSchemas';
+import {MAX_SHARED_SELECTION_LENGTH} from 'dryfit-functions/shared/limits';
 import {memoize, uniq} from 'es-toolkit';
 import {z} from 'zod';
 
 import {measurementSchema} from '../../inspection';
 import {carriesModel, getDocumentId} from '../channels/carriesModel';
 
-// firestore.rules repeats the version and both counts.
+// firestore.rules repeats the version and the count.
 const SCHEMA_VERSION = 1;
-const MAX_PART_COUNT = 500;
 const MAX_MEASUREMENT_COUNT = 8;
 // Half of a Firestore document. The outline of a perforated face can exceed it.
 const MAX_MEASUREMENT_BYTES = 500_000;
@@ -27,7 +27,7 @@ const messageSchema = z.object({
       modelId: z.string(),
       partIds: createBoundedArraySchema(z.string(), {
         minLength: 1,
-        maxLength: MAX_PART_COUNT,
+        maxLength: MAX_SHARED_SELECTION_LENGTH,
       }),
     })
     .nullable(),
@@ -63,7 +63,10 @@ export function createAnnotationMessage({selection, measurements}, channel) {
   const isCarried = ({modelId}) => carriesModel(channel, modelId);
   const sharedSelection =
     selection && isCarried(selection)
-      ? {...selection, partIds: selection.partIds.slice(0, MAX_PART_COUNT)}
+      ? {
+          ...selection,
+          partIds: selection.partIds.slice(0, MAX_SHARED_SELECTION_LENGTH),
+        }
       : null;
   const sharedMeasurements = listFittingMeasurements(
     measurements.filter(isCarried),

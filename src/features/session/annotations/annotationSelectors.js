@@ -11,7 +11,7 @@ export const selectOwnAnnotations = createSelector(
   (selection, measurements) => ({
     selection: selection && {
       modelId: selection.modelId,
-      partIds: [selection.partId],
+      partIds: selection.partIds,
     },
     measurements,
   }),

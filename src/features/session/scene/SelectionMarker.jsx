@@ -27,7 +27,9 @@ export function SelectionMarker({scene, selection}) {
   }
 
   const name =
-    partIds.length === 1 ? node.name : formatCount(partIds.length, 'part');
+    partIds.length === 1
+      ? node.name
+      : formatCount(partTree.collectPartIndices(partIds).length, 'part');
   return (
     <SceneMarker scene={scene} getWorldPoint={getWorldPoint}>
       <View

@@ -92,7 +92,7 @@ function ContextPanel({space}) {
   return (
     <PartCard
       model={model}
-      partId={selection.partId}
+      selection={selection}
       onOpenSheet={layers.openSheet}
     />
   );

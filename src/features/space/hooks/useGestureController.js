@@ -7,9 +7,11 @@ import {useServices} from '../../../services';
 import {selectDisplayedModel} from '../../inspection';
 import {
   modelActivated,
+  pickParts,
   selectActiveModel,
   selectCanEditLayout,
   selectionChanged,
+  selectSelection,
   viewStateApplied,
 } from '../../models';
 import {changePlacement} from '../layoutThunks';
@@ -27,17 +29,23 @@ export function useGestureController({scene, placement, scaleControl}) {
   const [cameraAttachment, setCameraAttachment] = useState(null);
   const [hasUsedGesture, setHasUsedGesture] = useState(false);
 
+  const isAddingParts = () => selectSelection(getState())?.isAdding;
+
   function selectHit(hit) {
     setHasUsedGesture(true);
     if (hit) {
       haptics.playSelection();
+      dispatch(
+        pickParts({
+          modelId: hit.modelId,
+          partIds: [hit.partId],
+          partPoint: hit.partPoint.toArray(),
+        }),
+      );
+    } else if (!isAddingParts()) {
+      // While parts are being added, a near miss must not discard them.
+      dispatch(selectionChanged(null));
     }
-    const selection = hit && {
-      modelId: hit.modelId,
-      partId: hit.partId,
-      partPoint: hit.partPoint.toArray(),
-    };
-    dispatch(selectionChanged(selection));
   }
 
   function commitChanges(modelId, {partTransforms, scale, ...changes}) {
@@ -71,6 +79,10 @@ export function useGestureController({scene, placement, scaleControl}) {
   function handleAttachmentChange(attachment) {
     if (attachment) {
       haptics.playImpact();
+    }
+    // Hold lifts one part, so that part becomes the whole selection.
+    if (attachment?.partId && isAddingParts()) {
+      dispatch(selectionChanged(attachment));
     }
     setCameraAttachment(attachment);
   }

@@ -1,5 +1,9 @@
 import {selectMarkedRoom} from '../../inspection';
-import {selectActiveModel, selectOrigin, selectSelection} from '../../models';
+import {
+  selectActiveModel,
+  selectOrigin,
+  selectShownSelection,
+} from '../../models';
 import {selectSceneModels} from './selectSceneModels';
 
 /**
@@ -21,7 +25,7 @@ export function connectStore({scene, store, modelRegistry}) {
     scene.setRoomMarks(selectMarkedRoom(state));
     scene.setModels(loadedModels);
     scene.setActiveModelId(selectActiveModel(state)?.id ?? null);
-    scene.setSelection(selectSelection(state));
+    scene.setSelection(selectShownSelection(state));
   }
 
   updateScene();

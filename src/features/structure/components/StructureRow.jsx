@@ -1,7 +1,7 @@
-import {Text, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText, Icon, IconButton, Touchable} from '../../../components';
-import {splitByMatches} from '../../../search';
-import {createThemedStyles, radii, spacing} from '../../../theme';
+import {createThemedStyles, spacing} from '../../../theme';
+import {MatchedText} from './MatchedText';
 
 const INDENT_WIDTH = 18;
 // Deeper rows stop indenting, so that a 320 pt screen keeps room for the name.
@@ -11,12 +11,14 @@ const EXPANDER_WIDTH = 36;
 export function StructureRow({
   node,
   label,
+  partNumber,
   terms,
   isExpanded,
   isSelected,
   isHidden,
   note,
   canChangeVisibility,
+  canIsolate,
   onSelect,
   onToggleExpansion,
   onToggleVisibility,
@@ -24,7 +26,8 @@ export function StructureRow({
 }) {
   const styles = useStyles();
   const isAssembly = node.kind === 'assembly';
-  const paddingLeft = Math.min(node.depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
+  const paddingLeft =
+    spacing.lg + Math.min(node.depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
 
   return (
     <View style={[styles.row, isSelected && styles.selectedRow, {paddingLeft}]}>
@@ -48,15 +51,20 @@ export function StructureRow({
           color="secondaryLabel"
         />
         <View style={styles.name}>
-          <AppText
+          <MatchedText
+            text={label}
+            terms={terms}
             color={isHidden ? 'secondaryLabel' : 'label'}
-            numberOfLines={2}>
-            {splitByMatches(label, terms).map(({text, isMatch}, index) => (
-              <Text key={index} style={isMatch && styles.match}>
-                {text}
-              </Text>
-            ))}
-          </AppText>
+            numberOfLines={2}
+          />
+          {partNumber && (
+            <MatchedText
+              text={partNumber}
+              terms={terms}
+              variant="label"
+              color="secondaryLabel"
+            />
+          )}
           {note && (
             <AppText variant="label" color={note.color}>
               {note.text}
@@ -64,7 +72,7 @@ export function StructureRow({
           )}
         </View>
       </Touchable>
-      {isSelected && canChangeVisibility && (
+      {canIsolate && (
         <IconButton
           icon="select-search"
           label={`Isolate ${label}`}
@@ -87,8 +95,7 @@ const useStyles = createThemedStyles(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: spacing.lg,
-    borderRadius: radii.field,
+    paddingRight: spacing.sm,
   },
   selectedRow: {backgroundColor: colors.primaryTint},
   expander: {marginHorizontal: -spacing.xs},
@@ -101,5 +108,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   partNameArea: {paddingLeft: EXPANDER_WIDTH},
   name: {flex: 1},
-  match: {color: colors.link, fontWeight: '700'},
 }));

@@ -3,21 +3,13 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button, EmptyState, Sheet, Skeleton} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {spacing} from '../../../theme';
-import {
-  retryModel,
-  selectActiveModel,
-  selectSelection,
-  useModelAssets,
-} from '../../models';
-import {useHiddenParts} from '../hooks/useHiddenParts';
+import {retryModel, selectActiveModel, useModelAssets} from '../../models';
 import {useStructureIndex} from '../hooks/useStructureIndex';
-import {useStructureRows} from '../hooks/useStructureRows';
-import {formatSummary} from '../structureText';
-import {StructureTree} from './StructureTree';
+import {IndexedSheet} from './IndexedSheet';
 
 const SKELETON_DEPTHS = [0, 1, 2, 2, 1];
 
-/** The hierarchy of the active model. */
+/** The hierarchy and the parts list of the active model. */
 export function StructureSheet({onClose}) {
   const model = useSelector(selectActiveModel);
   const assets = useModelAssets(model?.id);
@@ -50,32 +42,6 @@ function LoadedSheet(props) {
     structureIndex && (
       <IndexedSheet structureIndex={structureIndex} {...props} />
     )
-  );
-}
-
-function IndexedSheet({model, structureIndex, assets, onClose}) {
-  const {partTree} = structureIndex;
-  const selection = useSelector(selectSelection);
-  const selectedNodeId =
-    selection?.modelId === model.id ? selection.partId : null;
-  const rows = useStructureRows(structureIndex, selectedNodeId);
-  const hiddenParts = useHiddenParts(partTree, model.viewState.hiddenPartIds);
-  const detail = formatSummary({
-    partCount: partTree.partCount,
-    matchedPartCount: rows.isFiltered ? rows.matchedPartCount : null,
-    hiddenPartCount: hiddenParts.hiddenPartCount,
-  });
-  return (
-    <Sheet title="Structure" detail={detail} onClose={onClose}>
-      <StructureTree
-        model={model}
-        partTree={partTree}
-        assets={assets}
-        rows={rows}
-        hiddenParts={hiddenParts}
-        selectedNodeId={selectedNodeId}
-      />
-    </Sheet>
   );
 }
 

@@ -1,57 +1,20 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {renderWithProviders} from '../../../__fixtures__/testProviders';
+import {act, screen} from '@testing-library/react-native';
 import {
   applySharedLayout,
-  createModelRegistry,
-  modelReducers,
   modelStatusChanged,
-  openElement,
   selectActiveModel,
   selectionChanged,
   selectSelection,
   selectSharedLayout,
 } from '../../models';
+import {placeActiveModel} from '../../models/__fixtures__/testStore';
+import {GEAR_DRIVE_CHILDREN} from '../__fixtures__/testPartTree';
 import {
-  createElementRef,
-  placeActiveModel,
-} from '../../models/__fixtures__/testStore';
-import {
-  createTestPartTree,
-  GEAR_DRIVE_CHILDREN,
-} from '../__fixtures__/testPartTree';
-import {StructureSheet} from './StructureSheet';
-
-async function renderSheet({children, isLoaded = true, ...assets} = {}) {
-  const modelRegistry = createModelRegistry();
-  const {store} = renderWithProviders(<StructureSheet onClose={jest.fn()} />, {
-    reducers: modelReducers,
-    services: {modelRegistry},
-  });
-  act(() => store.dispatch(openElement(createElementRef('Gear drive'))));
-  const modelId = selectActiveModel(store.getState()).id;
-  const loadTree = treeChildren =>
-    act(async () => {
-      modelRegistry.setAssets(modelId, {
-        partTree: createTestPartTree(treeChildren),
-        notes: [],
-        missingPartIndices: [],
-        failedPartIndices: [],
-        uncheckedStudioIndices: [],
-        ...assets,
-      });
-      await jest.advanceTimersByTimeAsync(0);
-    });
-  if (isLoaded) {
-    await loadTree(children);
-  }
-  return {store, modelId, loadTree};
-}
-
-const queryButton = name => screen.queryByRole('button', {name});
-const pressButtons = (...names) =>
-  names.forEach(name => fireEvent.press(screen.getByRole('button', {name})));
-const enterSearchText = text =>
-  fireEvent.changeText(screen.getByLabelText('Search parts'), text);
+  enterSearchText,
+  pressButtons,
+  queryButton,
+  renderSheet,
+} from '../__fixtures__/testSheet';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,26 +1,27 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, EmptyState, List, SearchField} from '../../../components';
-import {spacing} from '../../../theme';
+import {List} from '../../../components';
 import {
-  isolatePart,
   selectCanEditLayout,
-  selectionChanged,
+  isolateParts,
   setPartVisibility,
 } from '../../models';
 import {getRowNote} from '../structureText';
 import {LoadNotes} from './LoadNotes';
+import {NoMatches} from './NoMatches';
 import {StructureRow} from './StructureRow';
 
-/** `rows` comes from `useStructureRows`, and `hiddenParts` from `useHiddenParts`. */
+/** `rows` comes from `useStructureRows`. `selectedFlags` is by part index. */
 export function StructureTree({
   model,
-  partTree,
   assets,
   rows,
-  hiddenParts: {hiddenPartCount, isNodeHidden},
+  searchText,
+  isNodeHidden,
+  selectedFlags,
   selectedNodeId,
+  footer,
+  onSelect,
 }) {
   const dispatch = useDispatch();
   const canChangeVisibility = useSelector(selectCanEditLayout);
@@ -51,93 +52,59 @@ export function StructureTree({
       scrollToSelection();
     }
   });
-  useEffect(() => handleSearchChange(), [rows.searchText]);
+  useEffect(() => handleSearchChange(), [searchText]);
 
-  function selectNode(target) {
-    pressedNodeIdRef.current = target.partId;
-    Keyboard.dismiss();
-    dispatch(selectionChanged({...target, isFramed: true}));
+  function selectNode(node) {
+    pressedNodeIdRef.current = node.id;
+    onSelect([node.id]);
   }
 
-  function showAllParts() {
-    const [root] = partTree.getNodes();
-    dispatch(
-      setPartVisibility({modelId: model.id, partId: root.id, isVisible: true}),
+  function isNodeSelected({partStart, partEnd}) {
+    return (
+      selectedFlags[partStart] === 1 &&
+      !selectedFlags.subarray(partStart, partEnd).includes(0)
     );
   }
 
   function renderRow({item: node}) {
-    const target = {modelId: model.id, partId: node.id};
+    const target = {modelId: model.id, partIds: [node.id]};
     const isExpanded = rows.expandedFlags[node.index] === 1;
     const isHidden = isNodeHidden(node);
     return (
       <StructureRow
         node={node}
         label={rows.labels[node.index]}
+        partNumber={rows.isFiltered ? rows.partNumbers[node.index] : null}
         terms={rows.terms}
         isExpanded={isExpanded}
-        isSelected={node.id === selectedNodeId}
+        isSelected={isNodeSelected(node)}
+        canIsolate={node.id === selectedNodeId && canChangeVisibility}
         isHidden={isHidden}
         note={getRowNote(node, assets)}
         canChangeVisibility={canChangeVisibility}
-        onSelect={() => selectNode(target)}
+        onSelect={() => selectNode(node)}
         onToggleExpansion={() => rows.setExpanded(node.id, !isExpanded)}
         onToggleVisibility={() =>
           dispatch(setPartVisibility({...target, isVisible: isHidden}))
         }
-        onIsolate={() => dispatch(isolatePart(target))}
+        onIsolate={() => dispatch(isolateParts(target))}
       />
     );
   }
 
   return (
-    <>
-      <View style={styles.toolbar}>
-        <SearchField
-          label="Search parts"
-          value={rows.searchText}
-          onChangeText={rows.changeSearchText}
-          style={styles.searchField}
-        />
-        {hiddenPartCount > 0 && canChangeVisibility && (
-          <Button
-            title="Show all"
-            variant="tinted"
-            isCompact
-            onPress={showAllParts}
-          />
-        )}
-      </View>
-      <List
-        ref={listRef}
-        data={rows.visibleNodes}
-        keyExtractor={node => node.id}
-        renderItem={renderRow}
-        onLoad={scrollToSelection}
-        maintainVisibleContentPosition={{disabled: true}}
-        ListHeaderComponent={
-          rows.isFiltered ? null : <LoadNotes model={model} assets={assets} />
-        }
-        ListEmptyComponent={
-          <EmptyState
-            isCompact
-            icon="magnify"
-            title={`Nothing named “${rows.searchText.trim()}”`}
-            message="Try a shorter piece of the name."
-          />
-        }
-      />
-    </>
+    <List
+      ref={listRef}
+      data={rows.visibleNodes}
+      keyExtractor={node => node.id}
+      renderItem={renderRow}
+      onLoad={scrollToSelection}
+      maintainVisibleContentPosition={{disabled: true}}
+      ListHeaderComponent={
+        rows.isFiltered ? null : <LoadNotes model={model} assets={assets} />
+      }
+      ListEmptyComponent={<NoMatches searchText={searchText} />}
+      ListFooterComponent={footer}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.sm,
-  },
-  searchField: {flex: 1},
-});

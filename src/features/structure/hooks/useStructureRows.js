@@ -2,6 +2,8 @@ import {useMemo, useState} from 'react';
 import {parseSearchTerms} from '../../../search';
 import {searchStructure} from '../searchStructure';
 
+const NO_EXPANSION = new Map();
+
 function expandAncestors(expansionById, partTree, nodeId) {
   const expansion = new Map(expansionById);
   let ancestorId = partTree.getNode(nodeId)?.parentId;
@@ -13,13 +15,17 @@ function expandAncestors(expansionById, partTree, nodeId) {
 }
 
 /**
- * The search text, expansion and resulting rows of a tree. A search has its own
+ * The expansion and resulting rows of a tree. A search has its own
  * expansion, so clearing it restores the tree as it was.
  */
-export function useStructureRows(structureIndex, selectedNodeId) {
-  const [searchText, setSearchText] = useState('');
-  const [browseExpansion, setBrowseExpansion] = useState(() => new Map());
-  const [searchExpansion, setSearchExpansion] = useState(() => new Map());
+export function useStructureRows(structureIndex, searchText, selectedNodeId) {
+  const [browseExpansion, setBrowseExpansion] = useState(NO_EXPANSION);
+  const [searchExpansion, setSearchExpansion] = useState(NO_EXPANSION);
+  const [expandedSearchText, setExpandedSearchText] = useState(searchText);
+  if (searchText !== expandedSearchText) {
+    setExpandedSearchText(searchText);
+    setSearchExpansion(NO_EXPANSION);
+  }
   const [revealedNodeId, setRevealedNodeId] = useState(null);
   if (selectedNodeId !== revealedNodeId) {
     setRevealedNodeId(selectedNodeId);
@@ -40,11 +46,7 @@ export function useStructureRows(structureIndex, selectedNodeId) {
   return {
     ...result,
     labels: structureIndex.labels,
-    searchText,
-    changeSearchText(text) {
-      setSearchText(text);
-      setSearchExpansion(new Map());
-    },
+    partNumbers: structureIndex.partNumbers,
     setExpanded: (nodeId, isExpanded) =>
       setExpansion(new Map(expansion).set(nodeId, isExpanded)),
   };

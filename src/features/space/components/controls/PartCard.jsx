@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -8,19 +7,20 @@ import {
   Icon,
   IconButton,
   Touchable,
+  useIsNarrowLayout,
 } from '../../../../components';
 import {spacing} from '../../../../theme';
 import {
-  isolatePart,
   resetPartTransform,
   selectCanEditLayout,
-  selectionChanged,
-  setPartVisibility,
   useModelAssets,
-  useUndoToast,
-  viewStateApplied,
 } from '../../../models';
 import {formatCount, formatSize, selectUnits} from '../../../preferences';
+import {
+  AddPartsButton,
+  SelectionActions,
+  VisibilityButtons,
+} from '../../../structure';
 import {FloatingButton} from '../FloatingButton';
 
 function describeNode(
@@ -44,68 +44,28 @@ function describeNode(
   );
 }
 
-function VisibilityButtons({model, node, partTree}) {
-  const dispatch = useDispatch();
-  const showUndoToast = useUndoToast();
-  const {hiddenPartIds, cadHiddenPartIds} = model.viewState;
-  const target = {modelId: model.id, partId: node.id};
-  const {partStart, partEnd} = node;
-  const otherPartCount = partTree.partCount - (partEnd - partStart);
-  const isIsolated = useMemo(
-    () =>
-      partTree
-        .collectPartIndices(hiddenPartIds)
-        .filter(partIndex => partIndex < partStart || partIndex >= partEnd)
-        .length >= otherPartCount,
-    [hiddenPartIds, otherPartCount, partEnd, partStart, partTree],
-  );
-  if (otherPartCount === 0) {
-    return null;
-  }
-
-  function hidePart() {
-    dispatch(
-      setPartVisibility({...target, isVisible: false, isUndoable: true}),
-    );
-    dispatch(selectionChanged(null));
-    showUndoToast(model.id, {
-      icon: 'eye-off-outline',
-      message: `${node.name} is hidden.`,
-    });
-  }
-
-  function toggleIsolation() {
-    if (isIsolated) {
-      dispatch(
-        viewStateApplied({
-          modelId: model.id,
-          viewState: {hiddenPartIds: cadHiddenPartIds},
-        }),
-      );
-    } else {
-      dispatch(isolatePart(target));
-    }
-  }
-
-  return (
-    <>
-      <IconButton icon="eye-off-outline" label="Hide" onPress={hidePart} />
-      <IconButton
-        icon="select-search"
-        label={isIsolated ? 'Show all parts' : 'Isolate'}
-        isActive={isIsolated}
-        onPress={toggleIsolation}
-      />
-    </>
-  );
-}
-
-/** Names the selected part or assembly, and holds its actions. */
-export function PartCard({model, partId, onOpenSheet}) {
+/** Names the selected part or assembly, or counts several, and holds their actions. */
+export function PartCard({model, selection, onOpenSheet}) {
   const dispatch = useDispatch();
   const units = useSelector(selectUnits);
   const canEditLayout = useSelector(selectCanEditLayout);
   const assets = useModelAssets(model.id);
+  const isNarrow = useIsNarrowLayout();
+  const {partId, partIds, isAdding} = selection;
+  if (assets && (isAdding || partIds.length > 1)) {
+    return (
+      <FloatingPanel
+        role="group"
+        aria-label="Selection"
+        style={[styles.card, styles.selectionCard]}>
+        <SelectionActions
+          model={model}
+          partTree={assets.partTree}
+          selection={selection}
+        />
+      </FloatingPanel>
+    );
+  }
   const node = assets?.partTree.getNode(partId);
   if (!node) {
     return null;
@@ -148,13 +108,13 @@ export function PartCard({model, partId, onOpenSheet}) {
             {describeNode(node, assets, units)}
           </AppText>
         </Touchable>
-        {canEditLayout && (
-          <VisibilityButtons
-            model={model}
-            node={node}
-            partTree={assets.partTree}
-          />
-        )}
+        {!isNarrow && <AddPartsButton selection={selection} />}
+        <VisibilityButtons
+          model={model}
+          partTree={assets.partTree}
+          partIds={partIds}
+          hiddenMessage={`${node.name} is hidden.`}
+        />
         <IconButton
           icon="comment-plus-outline"
           label="Comment on this part"
@@ -167,6 +127,7 @@ export function PartCard({model, partId, onOpenSheet}) {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm},
+  selectionCard: {paddingLeft: spacing.lg, paddingVertical: spacing.sm},
   summary: {
     flex: 1,
     paddingLeft: spacing.lg,

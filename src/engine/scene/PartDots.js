@@ -1,0 +1,134 @@
+import {
+  Box3,
+  BufferGeometry,
+  Float32BufferAttribute,
+  GLSL3,
+  Points,
+  RawShaderMaterial,
+  Sphere,
+  Vector2,
+} from 'three';
+
+// More dots would cover the model, and so many parts show by their colour.
+const MAX_DOT_COUNT = 500;
+const ABOVE_MODELS_RENDER_ORDER = 9;
+
+const vertexShader = /* glsl */ `
+uniform mat4 modelViewMatrix;
+uniform mat4 projectionMatrix;
+uniform vec2 viewportPoints;
+uniform float pixelRatio;
+in vec3 position;
+in float radiusMeters;
+
+const float DOT_DIAMETER_POINTS = 13.0;
+const float MAX_PART_RADIUS_POINTS = 24.0;
+
+void main() {
+  vec4 clipPoint = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
+  float radiusPoints = radiusMeters * length(modelViewMatrix[0].xyz)
+    * projectionMatrix[1][1] * 0.5 * viewportPoints.y / clipPoint.w;
+  gl_Position = radiusPoints < MAX_PART_RADIUS_POINTS ? clipPoint : vec4(2.0, 2.0, 2.0, 1.0);
+  gl_PointSize = DOT_DIAMETER_POINTS * pixelRatio;
+}
+`;
+
+const fragmentShader = /* glsl */ `
+precision highp float;
+out vec4 fragmentColor;
+
+const vec3 SELECTION_COLOR = vec3(1.0, 0.54, 0.24);
+
+void main() {
+  float radius = 2.0 * distance(gl_PointCoord, vec2(0.5));
+  vec3 color = mix(SELECTION_COLOR, vec3(1.0), smoothstep(0.66, 0.76, radius));
+  fragmentColor = vec4(color, 1.0) * (1.0 - smoothstep(0.9, 1.0, radius));
+}
+`;
+
+/** The model-frame spheres of the parts that are loaded, shown and not cut away. */
+function listShownSpheres(batchedModel, partIndices) {
+  const {sectionPlane} = batchedModel;
+  const bounds = new Box3();
+  return partIndices
+    .filter(partIndex => !batchedModel.isPartHidden(partIndex))
+    .map(partIndex =>
+      batchedModel
+        .getPartBounds(partIndex, bounds)
+        .getBoundingSphere(new Sphere()),
+    )
+    .filter(
+      ({center, radius}) =>
+        radius > 0 &&
+        (!sectionPlane || sectionPlane.distanceToPoint(center) > -radius),
+    );
+}
+
+/** A dot on each part that is small on screen, also behind other parts, in one draw call. */
+export class PartDots extends Points {
+  constructor() {
+    super(
+      new BufferGeometry(),
+      new RawShaderMaterial({
+        glslVersion: GLSL3,
+        vertexShader,
+        fragmentShader,
+        uniforms: {
+          viewportPoints: {value: new Vector2()},
+          pixelRatio: {value: 1},
+        },
+        transparent: true,
+        premultipliedAlpha: true,
+        depthTest: false,
+      }),
+    );
+    this.visible = false;
+    this.frustumCulled = false;
+    this.renderOrder = ABOVE_MODELS_RENDER_ORDER;
+    this.setParts(null, []);
+  }
+
+  setParts(node, partIndices) {
+    this.node = node;
+    this.partIndices = partIndices.length <= MAX_DOT_COUNT ? partIndices : [];
+    this.placedInputs = [];
+  }
+
+  /** Moves the dots to their parts, if those have changed since the last frame. */
+  prepareDraw() {
+    const {node, partIndices} = this;
+    this.visible =
+      partIndices.length > 0 && node.visible && node.parent.visible;
+    if (!this.visible) {
+      return;
+    }
+    const {batchedModel, appliedKeyframe} = node;
+    const {partChangeCount, explode, sectionPlane} = batchedModel;
+    const inputs = [appliedKeyframe, partChangeCount, explode, sectionPlane];
+    if (inputs.every((input, index) => input === this.placedInputs[index])) {
+      return;
+    }
+    this.placedInputs = inputs;
+    const spheres = listShownSpheres(batchedModel, partIndices);
+    const positions = spheres.flatMap(({center}) => center.toArray());
+    const radii = spheres.map(({radius}) => radius);
+    // Frees the previous buffers; three cannot resize one.
+    this.geometry.dispose();
+    this.geometry
+      .setAttribute('position', new Float32BufferAttribute(positions, 3))
+      .setAttribute('radiusMeters', new Float32BufferAttribute(radii, 1));
+  }
+
+  onBeforeRender(renderer) {
+    const {viewportPoints, pixelRatio} = this.material.uniforms;
+    renderer.getSize(viewportPoints.value);
+    pixelRatio.value = renderer.getPixelRatio();
+    this.matrixWorld.copy(this.node.batchedModel.matrixWorld);
+  }
+
+  dispose() {
+    this.setParts(null, []);
+    this.geometry.dispose();
+    this.material.dispose();
+  }
+}

@@ -1,0 +1,45 @@
+import {View} from 'react-native';
+import {AppText, Button, useIsNarrowLayout} from '../../../components';
+import {createThemedStyles, spacing} from '../../../theme';
+import {formatNumber} from '../structureText';
+import {SelectionActions} from './SelectionActions';
+
+export function MatchFooter({matchCount, onSelectAll}) {
+  const styles = useStyles();
+  const summary = `${formatNumber(matchCount)} found`;
+  return (
+    <View style={styles.footer}>
+      <AppText variant="bodyStrong" style={styles.summary}>
+        {summary}
+      </AppText>
+      <Button
+        title="Select all"
+        aria-label={`${summary}. Select all`}
+        variant="tinted"
+        isCompact
+        onPress={onSelectAll}
+      />
+    </View>
+  );
+}
+
+export function SelectionFooter(props) {
+  const isNarrow = useIsNarrowLayout();
+  return (
+    <View style={useStyles().footer}>
+      <SelectionActions hasTitles={!isNarrow} {...props} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.fill,
+  },
+  summary: {flex: 1},
+}));
