@@ -54,7 +54,7 @@ service cloud.firestore {
         && 'cadHiddenPartIds' in value
         && value.partTransforms is map
         && value.mateValues is map
-        && 'fixedPartId' in value
+        && 'fixedPartIds' in value
         && (value.section == null
           || ('axis' in value.section
             ? value.section.axis.matches('[xyz]')

@@ -10,7 +10,7 @@ import {
 import {MateVerifier} from './MateVerifier.js';
 import {readPartMatrices} from './replayMove.js';
 
-const REST_STATE = {mateValues: {}, fixedPartId: null};
+const REST_STATE = {mateValues: {}, fixedPartIds: []};
 const MIN_DRAG_COUNT = 200;
 const MIN_DRAGS_PER_BODY = 4;
 const FRAMES_PER_DRAG = 4;

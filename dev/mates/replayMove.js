@@ -43,8 +43,8 @@ export function replayMove(definition, movedDefinition, {mateValues}) {
           ),
         ),
     );
-  const fixedPartId = fixedPart?.id ?? null;
-  const restPose = resolvePose(assets, {mateValues: {}, fixedPartId});
+  const fixedPartIds = fixedPart ? [fixedPart.id] : [];
+  const restPose = resolvePose(assets, {mateValues: {}, fixedPartIds});
   const [joint] = restPose.mechanism.joints;
   const value = mateValues.find(
     entry =>
@@ -55,7 +55,7 @@ export function replayMove(definition, movedDefinition, {mateValues}) {
   end.verifyRest(
     readPartMatrices(assets, {
       mateValues: restPose.moveJoint(joint, value).getMateValues(),
-      fixedPartId,
+      fixedPartIds,
     }),
   );
   const errorMillimeters = end.errorMeters * 1000;

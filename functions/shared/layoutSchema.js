@@ -82,7 +82,8 @@ const relativeSectionSchema = z.object({
  *   by part id, in the model frame: metres, and a quaternion about the part's centre.
  * @property {Object<string, number[]>} mateValues The values of each mate that has
  *   moved, by its id and type; empty in the pose that CAD has.
- * @property {?string} fixedPartId The part that stays still, unless it is CAD's fixed one.
+ * @property {string[]} fixedPartIds The parts that stay still in place of CAD's fixed
+ *   one or the largest. Of several in one connected mechanism, the last counts.
  * @property {?(Section|RelativeSection)} section
  * @property {boolean} isXray Whether every unselected part is translucent.
  */
@@ -99,7 +100,7 @@ export const viewStateSchema = z.object({
     }),
   ),
   mateValues: z.record(z.string(), z.array(z.number())),
-  fixedPartId: z.string().nullable(),
+  fixedPartIds: z.array(z.string()),
   section: z.union([sectionSchema, relativeSectionSchema]).nullable(),
   isXray: z.boolean(),
 });
@@ -198,7 +199,7 @@ export const DEFAULT_VIEW_STATE = {
   cadHiddenPartIds: [],
   partTransforms: {},
   mateValues: {},
-  fixedPartId: null,
+  fixedPartIds: [],
   section: null,
   isXray: false,
 };

@@ -29,7 +29,7 @@ const MODEL_ID =
 const VERSION_3_VIEW_FIELDS = {
   explodeStyle: 'radial',
   mateValues: {},
-  fixedPartId: null,
+  fixedPartIds: [],
 };
 
 const ADDED_FIELDS_BY_PREFIX = {

@@ -106,6 +106,13 @@ export class MechanismPose {
     return restTravelsByJoint.get(joint);
   }
 
+  /** The entry of the grounding's `stillBodies` for the piece that holds `joint`. */
+  findStillBody({edge}) {
+    const {forest, stillBodies} = this.grounding;
+    const {rootIndex} = forest.get(edge.bodyIndices[0]);
+    return stillBodies.find(({bodyIndex}) => bodyIndex === rootIndex);
+  }
+
   /** The axes from the still body to a part. Empty if no joint moves that part. */
   findPartChain(partIndex) {
     const {forest} = this.grounding;

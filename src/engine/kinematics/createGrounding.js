@@ -15,22 +15,28 @@ function getPartSize(geometry) {
 }
 
 /**
- * Chooses the body that stays still in each connected piece of a mechanism: that of
- * `fixedPartIndex`, or else one that CAD fixes, or else the largest.
+ * Chooses the body that stays still in each connected piece of a mechanism: that of the
+ * last of `fixedPartIndices` in it, or else one that CAD fixes, or else the largest.
  *
- * Returns those `stillBodies`, each `{bodyIndex, isFixedInCad, partIndex}` with the part
- * that names it or -1, and the `forest` that grows from them.
+ * Returns those `stillBodies`, each `{bodyIndex, isFixedInCad, isListed, partIndex}` with
+ * the part that names it or -1, and the `forest` that grows from them. A body `isListed`
+ * if `fixedPartIndices` chose it.
  */
-export function createGrounding(mechanism, {fixedPartIndex, getPartGeometry}) {
+export function createGrounding(
+  mechanism,
+  {fixedPartIndices, getPartGeometry},
+) {
   const {treeEdges, bodyPartIndices, nestedFixedBodyIndices} = mechanism;
-  const fixedBodyIndex = mechanism.partBodyIndices[fixedPartIndex];
+  const fixedBodyIndices = fixedPartIndices.map(
+    partIndex => mechanism.partBodyIndices[partIndex],
+  );
   const getSize = partIndex => getPartSize(getPartGeometry(partIndex));
   const edgeEnds = mechanism.edges.flatMap(edge => edge.bodyIndices);
   const mateCounts = countBy(edgeEnds, bodyIndex => bodyIndex);
   const candidates = [...new Set(edgeEnds)].map(bodyIndex => ({
     bodyIndex,
     ranks: [
-      bodyIndex === fixedBodyIndex,
+      fixedBodyIndices.lastIndexOf(bodyIndex),
       bodyIndex === CAD_FIXED_BODY_INDEX,
       // Onshape does not report whether these are fixed in the root assembly too.
       nestedFixedBodyIndices.includes(bodyIndex),
@@ -52,10 +58,11 @@ export function createGrounding(mechanism, {fixedPartIndex, getPartGeometry}) {
     .map(({bodyIndex}) => ({
       bodyIndex,
       isFixedInCad: bodyIndex === CAD_FIXED_BODY_INDEX,
+      isListed: fixedBodyIndices.includes(bodyIndex),
       partIndex:
-        bodyIndex === fixedBodyIndex
-          ? fixedPartIndex
-          : (maxBy(bodyPartIndices[bodyIndex], getSize) ?? -1),
+        fixedPartIndices[fixedBodyIndices.lastIndexOf(bodyIndex)] ??
+        maxBy(bodyPartIndices[bodyIndex], getSize) ??
+        -1,
     }));
   return {forest, stillBodies};
 }

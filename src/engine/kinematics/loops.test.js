@@ -162,7 +162,7 @@ describe('stored values', () => {
   test('are empty at rest', () => {
     expect(storeMove(createFourBar(), 'Crank', 0)).toEqual({
       mateValues: {},
-      fixedPartId: null,
+      fixedPartIds: [],
     });
   });
 

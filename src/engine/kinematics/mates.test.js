@@ -213,9 +213,37 @@ describe('the still body', () => {
     expect(reloaded.getPointMm('Lid', TIP)).toEqual([0, 100, 0]);
   });
 
-  test('is that of fixedPartId, even where CAD fixes another', () => {
+  describe('of two unconnected mechanisms', () => {
+    const TWO_LIDS = createMechanism(
+      listParts('Lid', 'Box', 'Small lid', 'Small box'),
+      [
+        createPivot('Hinge', ['Lid', 'Box']),
+        createPivot('Small hinge', ['Small lid', 'Small box']),
+      ],
+    );
+    const sizes = [SIZES[0], SIZES[2], [0.1, 0.1, 0.01], [0.1, 0.1, 0.1]];
+    const openLids = fixedPartIds =>
+      loadTestPose(TWO_LIDS, {sizes, fixedPartIds})
+        .moveJoint('Hinge', PI / 2)
+        .moveJoint('Small hinge', PI / 2);
+
+    test('is the same in each on a phone that lacks the geometry', () => {
+      const reloaded = loadTestPose(TWO_LIDS, openLids([]).getViewState());
+
+      expect(reloaded.getPointMm('Lid', TIP)).toEqual([0, 100, 0]);
+      expect(reloaded.getPointMm('Small lid', TIP)).toEqual([0, 100, 0]);
+    });
+
+    test('is the last one chosen in each', () => {
+      const moved = openLids(['Box', 'Small lid', 'Lid']);
+
+      expect(moved.getViewState().fixedPartIds).toEqual(['Lid', 'Small lid']);
+    });
+  });
+
+  test('is that of fixedPartIds, even where CAD fixes another', () => {
     const rest = loadFeatures([createPivot('Joint', ['Arm', 'Base'])], {
-      fixedPartId: 'Arm',
+      fixedPartIds: ['Arm'],
     });
 
     expect(rest.moveJoint('Joint', PI / 2).getPointMm('Base', TIP)).toEqual([

@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit/predicate';
 import {createGrounding} from './createGrounding';
 import {readMateValues} from './mateValues';
 import {getMechanism} from './Mechanism';
@@ -5,14 +6,14 @@ import {MechanismPose} from './MechanismPose';
 
 const cachesByModel = new WeakMap();
 
-function getCache({manifest, partTree, batchedModel}, fixedPartId) {
-  if (cachesByModel.get(batchedModel)?.fixedPartId !== fixedPartId) {
+function getCache({manifest, partTree, batchedModel}, fixedPartIds) {
+  if (!isEqual(cachesByModel.get(batchedModel)?.fixedPartIds, fixedPartIds)) {
     const grounding = createGrounding(getMechanism(manifest), {
-      fixedPartIndex: fixedPartId ? partTree.getPartIndex(fixedPartId) : -1,
+      fixedPartIndices: fixedPartIds.map(id => partTree.getPartIndex(id)),
       getPartGeometry: partIndex => batchedModel.getPartGeometry(partIndex),
     });
     const poses = new WeakMap();
-    cachesByModel.set(batchedModel, {fixedPartId, grounding, poses});
+    cachesByModel.set(batchedModel, {fixedPartIds, grounding, poses});
   }
   return cachesByModel.get(batchedModel);
 }
@@ -21,8 +22,8 @@ function getCache({manifest, partTree, batchedModel}, fixedPartId) {
  * Returns the MechanismPose that a view state gives a model. `assets` holds its
  * `manifest`, `partTree` and `batchedModel`. The same fields give the same object.
  */
-export function resolvePose(assets, {mateValues, fixedPartId}) {
-  const {grounding, poses} = getCache(assets, fixedPartId);
+export function resolvePose(assets, {mateValues, fixedPartIds}) {
+  const {grounding, poses} = getCache(assets, fixedPartIds);
   if (!poses.has(mateValues)) {
     const mechanism = getMechanism(assets.manifest);
     const values = readMateValues(mechanism, mateValues);
@@ -38,14 +39,23 @@ export function resolveMovedPose(assets, viewState) {
 }
 
 /**
- * Returns the `{mateValues, fixedPartId}` of a view state for `pose`. The largest body
- * depends on which parts have loaded, so it is recorded unless CAD fixes it.
+ * Returns the `{mateValues, fixedPartIds}` of a view state for `pose`. The largest body
+ * depends on which parts have loaded, so each piece that has moved records its still
+ * body, unless CAD fixes that.
  */
 export function serializePose(pose, partTree) {
-  const [{partIndex, isFixedInCad}] = pose.grounding.stillBodies;
+  const {mechanism, grounding, values} = pose;
+  const movedRootIndices = new Set(
+    mechanism.treeEdges
+      .filter(({axes}) => axes.some(axis => values[axis.variableIndex] !== 0))
+      .map(({bodyIndices}) => grounding.forest.get(bodyIndices[0]).rootIndex),
+  );
   return {
     mateValues: pose.getMateValues(),
-    fixedPartId:
-      isFixedInCad || partIndex < 0 ? null : partTree.getPartId(partIndex),
+    fixedPartIds: grounding.stillBodies
+      .filter(body => body.isListed || movedRootIndices.has(body.bodyIndex))
+      .filter(body => !body.isFixedInCad && body.partIndex >= 0)
+      .map(body => partTree.getPartId(body.partIndex))
+      .sort(),
   };
 }

@@ -16,7 +16,7 @@ const INERT_DRAG = {updateDrag() {}, endDrag() {}};
  * scene while it runs, and is committed once when it ends.
  *
  * `delegate` implements `canEditLayout()` and `isMateLocked(mate)`, and receives
- * `onCommit({mateValues, fixedPartId})`, `onTap(hit|null)` and `onGrab(partId)`.
+ * `onCommit({mateValues, fixedPartIds})`, `onTap(hit|null)` and `onGrab(partId)`.
  */
 export class MotionController {
   constructor(scene, modelId) {

@@ -45,7 +45,7 @@ function hasSamePlan(first, second) {
   return (
     first.batchedModel === second.batchedModel &&
     first.loadedView === second.loadedView &&
-    ['explodeStyle', 'mateValues', 'fixedPartId'].every(field =>
+    ['explodeStyle', 'mateValues', 'fixedPartIds'].every(field =>
       isEqual(first.layout[field], second.layout[field]),
     )
   );

@@ -23,7 +23,7 @@ function applyOverlay(models, overlay) {
             explode: leader.viewState.explode,
             explodeStyle: leader.viewState.explodeStyle,
             mateValues: leader.viewState.mateValues,
-            fixedPartId: leader.viewState.fixedPartId,
+            fixedPartIds: leader.viewState.fixedPartIds,
           },
         }
       : model,

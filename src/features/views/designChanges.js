@@ -5,11 +5,11 @@ import {getModelLabel, selectModel} from '../models';
 import {formatCount} from '../preferences';
 
 function listStatePartIds(viewState) {
-  const {partTransforms, fixedPartId, hiddenPartIds, cadHiddenPartIds} =
+  const {partTransforms, fixedPartIds, hiddenPartIds, cadHiddenPartIds} =
     viewState;
   return [
     ...Object.keys(partTransforms),
-    ...(fixedPartId ? [fixedPartId] : []),
+    ...fixedPartIds,
     ...difference(hiddenPartIds, cadHiddenPartIds),
   ];
 }

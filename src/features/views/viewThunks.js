@@ -32,10 +32,7 @@ function createViewModel(model, measurements, partTree) {
     partTransforms: pickBy(viewState.partTransforms, (_transform, partId) =>
       hasNode(partId),
     ),
-    fixedPartId:
-      viewState.fixedPartId && hasNode(viewState.fixedPartId)
-        ? viewState.fixedPartId
-        : null,
+    fixedPartIds: viewState.fixedPartIds.filter(hasNode),
   };
   const partNames = listReferencedPartIds(
     {id, viewState: presentState},

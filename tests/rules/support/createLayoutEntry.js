@@ -34,7 +34,7 @@ export function createLayoutEntry() {
         'M8NY/j+2.Mgl9': {translation: [0, 0, 0.1], rotation: [0, 0, 0, 1]},
       },
       mateValues: {'M8NY/j+2.MhQx': [0.45]},
-      fixedPartId: 'M8NY/j+2.Mgl9',
+      fixedPartIds: ['M8NY/j+2.Mgl9'],
       section: {
         normal: {x: 0.6, y: 0.8, z: 0},
         offsetMeters: 0.1,

@@ -51,8 +51,8 @@ function wrapPose(assets, pose) {
 /** Loads a definition as a new phone would. Mates and parts are then named by id. */
 export function loadTestPose(
   definition,
-  {mateValues = {}, fixedPartId = null, sizes} = {},
+  {mateValues = {}, fixedPartIds = [], sizes} = {},
 ) {
   const assets = createTestAssets(definition, sizes);
-  return wrapPose(assets, resolvePose(assets, {mateValues, fixedPartId}));
+  return wrapPose(assets, resolvePose(assets, {mateValues, fixedPartIds}));
 }

@@ -28,13 +28,13 @@ function findMountOffset(models, model, other) {
 
 function describeOtherModel(other, {models, model, overlay}) {
   const {id, elementRef, placement, viewState} = other;
-  const {mateValues, fixedPartId} = viewState;
+  const {mateValues, fixedPartIds} = viewState;
   const exclusion = findExclusion(model, other, overlay);
   return {
     modelId: id,
     label: getModelLabel(elementRef),
     exclusion,
-    layout: exclusion ? null : {placement, mateValues, fixedPartId},
+    layout: exclusion ? null : {placement, mateValues, fixedPartIds},
     mountOffset: findMountOffset(models, model, other),
   };
 }

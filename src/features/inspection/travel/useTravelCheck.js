@@ -15,10 +15,11 @@ import {selectTravelScope} from './travelScope';
 const POSE_TOLERANCE = 1e-5;
 
 export function isSamePose(pose, other) {
-  const getStillBodyIndex = ({grounding}) => grounding.stillBodies[0].bodyIndex;
+  const getStillBodyIndices = ({grounding}) =>
+    new Set(grounding.stillBodies.map(body => body.bodyIndex));
   return (
     pose.mechanism === other.mechanism &&
-    getStillBodyIndex(pose) === getStillBodyIndex(other) &&
+    isEqual(getStillBodyIndices(pose), getStillBodyIndices(other)) &&
     pose.values.every(
       (value, index) => Math.abs(value - other.values[index]) < POSE_TOLERANCE,
     )

@@ -16,7 +16,7 @@ const PRIMARY_FIELD_NAMES = {
   surfaceNormal: 'offset',
   upAxis: 'offset',
   cadHiddenPartIds: 'hiddenPartIds',
-  fixedPartId: 'mateValues',
+  fixedPartIds: ['mateValues'],
 };
 
 function getFieldKey(modelId, fieldName) {

@@ -56,7 +56,7 @@ describe('reset', () => {
       explode: 0,
       explodeStyle: 'radial',
       mateValues: {},
-      fixedPartId: null,
+      fixedPartIds: [],
       hiddenPartIds: ['motor'],
       cadHiddenPartIds: ['motor'],
       partTransforms: {},

@@ -1,3 +1,4 @@
+import {without} from 'es-toolkit';
 import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -98,7 +99,7 @@ function MotionControls({
   onTravelJointChange,
 }) {
   const {id: modelId, elementRef, missingPartCount} = model;
-  const {mateValues, fixedPartId} = model.viewState;
+  const {mateValues, fixedPartIds} = model.viewState;
   const {manifest, partTree} = assets;
   const dispatch = useDispatch();
   const {haptics} = useServices();
@@ -114,8 +115,8 @@ function MotionControls({
   const isMateLocked = useLockTest(elementRef, mechanism);
   const pose = useMemo(
     () =>
-      resolvePose(assets, {mateValues, fixedPartId}).lockMates(isMateLocked),
-    [assets, fixedPartId, isMateLocked, mateValues],
+      resolvePose(assets, {mateValues, fixedPartIds}).lockMates(isMateLocked),
+    [assets, fixedPartIds, isMateLocked, mateValues],
   );
   const joints = useMemo(
     () => listJoints(pose, partTree.getPartIndex(focus.partId)),
@@ -136,7 +137,8 @@ function MotionControls({
     const hasJoints = pose.grounding.forest.has(bodyIndex);
     setPrompt(hasJoints ? null : FIXED_PART_MISMATCH);
     if (hasJoints) {
-      applyViewState({fixedPartId: hit.partId});
+      const otherPartIds = without(fixedPartIds, hit.partId);
+      applyViewState({fixedPartIds: [...otherPartIds, hit.partId]});
     }
   }
 
@@ -236,7 +238,7 @@ function MotionControls({
           />
           {canEditLayout && (
             <PillButton
-              title={`Fixed: ${getFixedName(pose, partTree)}`}
+              title={`Fixed: ${getFixedName(pose.findStillBody(activeJoint), partTree)}`}
               icon="anchor"
               isSelected={prompt !== null}
               onPress={togglePrompt}
@@ -263,8 +265,7 @@ function getHeader(activeJoint, canEditLayout) {
   };
 }
 
-function getFixedName({grounding}, partTree) {
-  const [{partIndex}] = grounding.stillBodies;
+function getFixedName({partIndex}, partTree) {
   return partIndex < 0
     ? 'Origin'
     : partTree.getNode(partTree.getPartId(partIndex)).name;

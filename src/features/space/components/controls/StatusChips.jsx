@@ -80,7 +80,7 @@ function ModelChips({model, isActive}) {
           clearLabel="Put back"
           onClear={() =>
             clearState(
-              {mateValues: {}, fixedPartId: null},
+              {mateValues: {}, fixedPartIds: []},
               'The joints are back as in Onshape.',
             )
           }
