@@ -16,7 +16,9 @@ import {
 } from './mates.js';
 import {
   buildBlock,
+  buildCabinet,
   buildCylinder,
+  buildDrawer,
   buildHandle,
   buildHousing,
 } from './shapes/basicShapes.js';
@@ -107,15 +109,31 @@ const toolPanel = defineStudio('Tool panel', ({length}) => {
 });
 
 const drawerParts = defineStudio('Drawer parts', () => [
-  defineBlock('Cabinet', FINISHES.steel, [560, 560, 540]),
-  defineBlock('Drawer front', FINISHES.orangePaint, [536, 24, 164], {
-    origin: [0, -360, 0],
-  }),
+  {
+    name: 'Cabinet',
+    ...FINISHES.steel,
+    shape: defineShape(buildCabinet, {
+      size: [560, 560, 540],
+      baySize: [520, 548, 152],
+      bayHeights: DRAWERS.map(({z}) => z + 6),
+    }),
+  },
+  {
+    name: 'Drawer front',
+    ...FINISHES.orangePaint,
+    shape: defineShape(buildDrawer, {
+      origin: [0, -900, 0],
+      frontSize: [536, 24, 164],
+      boxSize: [512, 536, 132],
+      boxZ: 10,
+      wall: 8,
+    }),
+  },
   {
     name: 'Drawer handle',
     ...FINISHES.blackPlastic,
     shape: defineShape(buildHandle, {
-      origin: [0, -460, 0],
+      origin: [0, -1000, 0],
       span: 220,
       height: 36,
       thickness: 12,

@@ -72,3 +72,26 @@ export function buildChannel({length, height, flange, wall}) {
     makeBox([-x, wall, wall - z], [x, flange, z - wall]),
   );
 }
+
+/** A block with a bay of `baySize` at each of `bayHeights`, open on its -Y side. */
+export function buildCabinet({size, baySize, bayHeights}) {
+  const bayY = (baySize[1] - size[1]) / 2;
+  return bayHeights.reduce(
+    (cabinet, z) =>
+      cabinet.cut(buildBlock({size: baySize}).translate([0, bayY, z])),
+    buildBlock({size}),
+  );
+}
+
+/** A front panel, as `buildBlock`, with an open box on its +Y side at the height `boxZ`. */
+export function buildDrawer({frontSize, boxSize, boxZ, wall}) {
+  const [width, depth, height] = boxSize;
+  const [x, y] = [width / 2, frontSize[1] / 2];
+  const box = makeBox([-x, y, boxZ], [x, y + depth, boxZ + height]).cut(
+    makeBox(
+      [wall - x, y, boxZ + wall],
+      [x - wall, y + depth - wall, boxZ + height],
+    ),
+  );
+  return buildBlock({size: frontSize}).fuse(box);
+}
