@@ -1,4 +1,4 @@
-import {CholeskyDecomposition, Matrix} from 'ml-matrix';
+import {solveCholesky} from './solveCholesky';
 
 // Relative to a variable's own stiffness, this holds it at a given value.
 const PIN_STIFFNESS = 1e12;
@@ -15,8 +15,8 @@ function getDotProduct(first, second) {
 export class LeastSquares {
   constructor(variableIndices) {
     this.variableIndices = variableIndices;
-    this.rows = variableIndices.map(() => variableIndices.map(() => 0));
     this.rightSide = variableIndices.map(() => 0);
+    this.rows = variableIndices.map(() => this.rightSide.slice());
   }
 
   /**
@@ -48,16 +48,15 @@ export class LeastSquares {
   }
 
   solveStep(startValues, pins) {
-    const matrix = new Matrix(this.rows);
-    const rightSide = Matrix.columnVector(this.rightSide);
+    const rows = this.rows.map((row, index) => row.slice(0, index + 1));
+    const changes = this.rightSide.slice();
     pins.forEach((value, index) => {
-      const stiffness = this.rows[index][index] * PIN_STIFFNESS;
-      matrix.set(index, index, stiffness);
-      rightSide.set(index, 0, stiffness * (value - startValues[index]));
+      rows[index][index] *= PIN_STIFFNESS;
+      changes[index] = rows[index][index] * (value - startValues[index]);
     });
-    const changes = new CholeskyDecomposition(matrix).solve(rightSide);
+    solveCholesky(rows, changes);
     return startValues.map(
-      (value, index) => pins.get(index) ?? value + changes.get(index, 0),
+      (value, index) => pins.get(index) ?? value + changes[index],
     );
   }
 

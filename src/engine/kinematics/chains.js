@@ -5,7 +5,6 @@ import {Quaternion, Vector3} from 'three';
  * `{bodyIndices, axes}`, where `axes` lead from the second body to the first.
  */
 
-const stepRotation = new Quaternion();
 const scratchVector = new Vector3();
 
 function reverseChain(chain) {
@@ -69,26 +68,57 @@ export function findChain(startNode, endNode) {
   return [...upwardChains, ...downwardChains].flat();
 }
 
+// These two take and return plain objects. With the constructors and accessors of
+// three.js, a drag of several loops exceeds its frame budget on Hermes.
+function rotateVector({x, y, z, w}, {x: vectorX, y: vectorY, z: vectorZ}) {
+  const crossX = 2 * (y * vectorZ - z * vectorY);
+  const crossY = 2 * (z * vectorX - x * vectorZ);
+  const crossZ = 2 * (x * vectorY - y * vectorX);
+  return {
+    x: vectorX + w * crossX + y * crossZ - z * crossY,
+    y: vectorY + w * crossY + z * crossX - x * crossZ,
+    z: vectorZ + w * crossZ + x * crossY - y * crossX,
+  };
+}
+
+function rotateQuaternion({x, y, z, w}, direction, angleRadians) {
+  const sine = Math.sin(angleRadians / 2);
+  const turnX = direction.x * sine;
+  const turnY = direction.y * sine;
+  const turnZ = direction.z * sine;
+  const turnW = Math.cos(angleRadians / 2);
+  return {
+    x: turnW * x + turnX * w + turnY * z - turnZ * y,
+    y: turnW * y + turnY * w + turnZ * x - turnX * z,
+    z: turnW * z + turnZ * w + turnX * y - turnY * x,
+    w: turnW * w - turnX * x - turnY * y - turnZ * z,
+  };
+}
+
 /**
  * Returns the motion `{rotation, translation}` of a chain's last body relative to
  * its first, and the `lines`, each `{direction, point}`, on which its axes then lie.
  */
 export function evaluateChain(chain, values) {
-  const rotation = new Quaternion();
+  let rotation = {x: 0, y: 0, z: 0, w: 1};
   const translation = new Vector3();
   const lines = chain.map(axis => {
-    const direction = axis.direction.clone().applyQuaternion(rotation);
-    const point = axis.point.clone().applyQuaternion(rotation).add(translation);
+    const direction = rotateVector(rotation, axis.direction);
+    const point = rotateVector(rotation, axis.point);
+    point.x += translation.x;
+    point.y += translation.y;
+    point.z += translation.z;
     const amount = axis.ratio * values[axis.variableIndex];
     if (axis.isRotation) {
-      rotation.premultiply(stepRotation.setFromAxisAngle(direction, amount));
-      translation.sub(point).applyQuaternion(stepRotation).add(point);
+      rotation = rotateQuaternion(rotation, direction, amount);
+      translation.subVectors(point, rotateVector(rotation, axis.point));
     } else {
       translation.addScaledVector(direction, amount);
     }
     return {direction, point};
   });
-  return {rotation, translation, lines};
+  const {x, y, z, w} = rotation;
+  return {rotation: new Quaternion(x, y, z, w), translation, lines};
 }
 
 /** Returns where the motion from `evaluateChain` takes a point that was at rest. */
