@@ -24,6 +24,13 @@ const LIMIT_PREFIXES = {
   translationZ: 'limitZ',
   rotationZ: 'limitAxialZ',
 };
+const ALIGNED_STATE = {
+  translationX: 0,
+  translationY: 0,
+  translationZ: 0,
+  zAxis: new Vector3(0, 0, 1),
+  quaternion: new Quaternion(),
+};
 
 const isAngle = name => !name.startsWith('translation');
 const getTolerance = name =>
@@ -109,6 +116,31 @@ export class MateVerifier {
         new Vector3().setFromMatrixPosition(change).length(),
       );
     });
+  }
+
+  /**
+   * Checks that the definition's own transforms satisfy its movable mates. Onshape
+   * reports some fastened mates with their connectors apart, so those are exempt.
+   */
+  verifyDefinition() {
+    for (const {name, mateType, rest} of this.mates) {
+      const freedoms = FREEDOMS_BY_TYPE[mateType];
+      if (freedoms) {
+        this.verifyMate({name, freedoms, rest: ALIGNED_STATE, state: rest});
+      }
+    }
+  }
+
+  /** The number of fastened mates whose connectors are apart in the definition. */
+  countOffsetMates() {
+    return this.mates.filter(
+      ({mateType, rest}) =>
+        mateType === 'FASTENED' &&
+        (Math.hypot(rest.translationX, rest.translationY, rest.translationZ) >
+          TOLERANCE_METERS ||
+          rest.quaternion.angleTo(ALIGNED_STATE.quaternion) >
+            TOLERANCE_RADIANS),
+    ).length;
   }
 
   recordMotion(mate) {

@@ -103,6 +103,7 @@ export function checkDefinition(
   const verifier = new MateVerifier(definition, mateValuesBody?.mateValues);
 
   let partMatrices = readPartMatrices(assets, REST_STATE);
+  verifier.verifyDefinition();
   verifier.verifyRest(partMatrices);
   const random = createRandom();
   const movableBodies = mechanism.bodyPartIndices.filter(
@@ -166,6 +167,7 @@ export function checkDefinition(
     freedomCount: countFreedoms(pose),
     mateCount: verifier.mateCount,
     heldCount: mechanism.heldMateNames.length,
+    offsetCount: verifier.countOffsetMates(),
     comparedValueCount,
     dragCount,
     movingDragCount,

@@ -84,3 +84,22 @@ test('reports a rest value that differs from the recorded one', () => {
     'rest value of "Joint": rotationZ is off by 57.296°',
   ]);
 });
+
+test('reports a definition whose own transforms violate a mate', () => {
+  const definition = createPair('REVOLUTE');
+  definition.rootAssembly.occurrences[0].transform[3] += 0.002;
+
+  expect(checkDefinition(definition).violations).toEqual([
+    'mate "Joint": translationX is off by 2.000 mm',
+  ]);
+});
+
+test('counts a fastened mate with an offset, and accepts it', () => {
+  const definition = createPair('FASTENED');
+  definition.rootAssembly.occurrences[0].transform[3] += 0.002;
+
+  expect(checkDefinition(definition)).toMatchObject({
+    offsetCount: 1,
+    violations: [],
+  });
+});

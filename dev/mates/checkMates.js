@@ -4,10 +4,25 @@ import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {fileURLToPath, pathToFileURL} from 'node:url';
 import {parseArgs} from 'node:util';
+import {attempt} from 'es-toolkit';
 import {build} from 'esbuild';
 import {runInWorkDirectory} from '../../bench/runInWorkDirectory.js';
 
-const readJson = filePath => JSON.parse(readFileSync(filePath, 'utf8'));
+/** Reads a JSON response that must have `fieldName`. */
+function readResponse(filePath, fieldName) {
+  const text = readFileSync(filePath, 'utf8');
+  const [error, body] = attempt(() => JSON.parse(text));
+  if (!body?.[fieldName]) {
+    const reason = error
+      ? `is not JSON: ${error.message}`
+      : `has no "${fieldName}"`;
+    throw new Error(`${path.basename(filePath)} ${reason}`);
+  }
+  return body;
+}
+
+const formatCount = (count, noun) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** The app's source needs a bundler to run on Node. */
 function importChecks() {
@@ -26,10 +41,10 @@ function importChecks() {
 }
 
 /** Reads "arm-`suffix`.json" beside "arm-definition.json", or returns null. */
-function readSibling(definitionPath, suffix) {
+function readSibling(definitionPath, suffix, fieldName) {
   const stem = definitionPath.replace(/(-definition)?\.json$/, '');
   const filePath = `${stem}-${suffix}.json`;
-  return existsSync(filePath) ? readJson(filePath) : null;
+  return existsSync(filePath) ? readResponse(filePath, fieldName) : null;
 }
 
 function formatError({errorMillimeters, errorDegrees}) {
@@ -38,22 +53,24 @@ function formatError({errorMillimeters, errorDegrees}) {
 
 /** Returns the `facts` and the `violations` of one file, as texts. */
 function checkFile(filePath, {checkDefinition, replayMove}) {
-  const definition = readJson(filePath);
+  const definition = readResponse(filePath, 'rootAssembly');
   const result = checkDefinition(definition, {
-    mateValuesBody: readSibling(filePath, 'matevalues'),
+    mateValuesBody: readSibling(filePath, 'matevalues', 'mateValues'),
   });
   const {violations} = result;
   const facts = [
-    `${result.freedomCount} degree${result.freedomCount === 1 ? '' : 's'} of freedom`,
-    `${result.mateCount} mates`,
+    `${formatCount(result.freedomCount, 'degree')} of freedom`,
+    formatCount(result.mateCount, 'mate'),
     `${result.heldCount} held rigid`,
-    `${result.comparedValueCount} rest values compared`,
+    `${result.offsetCount} fastened with an offset`,
+    `${formatCount(result.comparedValueCount, 'rest value')} compared`,
     `${result.movingDragCount} of ${result.dragCount} drags moved`,
     `largest error ${formatError(result)}`,
   ];
-  const movedFiles = ['moved-definition', 'moved-matevalues'].map(suffix =>
-    readSibling(filePath, suffix),
-  );
+  const movedFiles = [
+    readSibling(filePath, 'moved-definition', 'rootAssembly'),
+    readSibling(filePath, 'moved-matevalues', 'mateValues'),
+  ];
   if (movedFiles.every(Boolean)) {
     const move = replayMove(definition, ...movedFiles);
     (move.isAccepted ? facts : violations).push(
@@ -78,7 +95,7 @@ for (const argument of filePaths) {
     const verdict =
       violations.length === 0
         ? 'ok'
-        : `FAILED with ${violations.length} violations, first: ${violations[0]}`;
+        : `FAILED with ${formatCount(violations.length, 'violation')}, first: ${violations[0]}`;
     console.log(`${fileName}: ${[...facts, verdict].join(', ')}`);
     process.exitCode ||= violations.length > 0 ? 1 : 0;
   } catch (error) {

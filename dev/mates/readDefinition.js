@@ -1,6 +1,8 @@
 // The check's own reading of a definition. It shares no code with the app or the server.
 import {Matrix4, Vector3} from 'three';
 
+const CONNECTOR_FIELDS = ['origin', 'xAxis', 'yAxis', 'zAxis'];
+
 const getAssemblyKey = assembly =>
   ['documentId', 'documentMicroversion', 'elementId', 'fullConfiguration']
     .map(field => assembly[field])
@@ -41,7 +43,9 @@ export function readDefinition({rootAssembly, subAssemblies}) {
     const getId = path => [...ownerPath, ...path].join('.');
     if (featureType === 'mate') {
       const ends = (data.matedEntities ?? [])
-        .filter(entity => entity.matedCS)
+        .filter(({matedCS}) =>
+          CONNECTOR_FIELDS.every(field => matedCS?.[field]),
+        )
         .map(({matedOccurrence, matedCS}) => ({
           id: getId(matedOccurrence),
           connector: createConnectorMatrix(matedCS),
