@@ -95,6 +95,27 @@ test('lists unknown, incomplete and malformed mates as held', () => {
   ]);
 });
 
+describe('a mate with one entity', () => {
+  test('holds that part rigid with its assembly', () => {
+    const moved = loadFeatures([
+      createPivot('Wrist', ['Tool', 'Arm']),
+      createPivot('Incomplete', ['Tool']),
+    ]).moveJoint('Wrist', PI / 2);
+
+    expect(moved.getPointMm('Tool', TIP)).toEqual([100, 0, 0]);
+    expect(moved.getPointMm('Arm', TIP)).toEqual([0, -100, 0]);
+  });
+
+  test('freezes no complete mate', () => {
+    const rest = loadFeatures([
+      createPivot('Shoulder', ['Arm', 'Base']),
+      createPivot('Incomplete', ['Arm']),
+    ]);
+
+    expect(rest.jointMateIds).toEqual(['Shoulder']);
+  });
+});
+
 test('ignores a suppressed mate', () => {
   const rest = loadFeatures([
     createPivot('Joint', ['Arm', 'Base']),

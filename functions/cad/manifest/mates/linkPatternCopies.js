@@ -1,23 +1,6 @@
-import {countBy, maxBy, minBy, partition} from 'es-toolkit';
-import {DisjointSets} from '../../../shared/DisjointSets.js';
+import {maxBy, minBy, partition} from 'es-toolkit';
+import {groupOccurrences} from './groupOccurrences.js';
 import {isWithin, joinIds} from './occurrenceIds.js';
-
-/**
- * Returns `getGroup(id)`, the `{key, size}` of the occurrences that `links` connect
- * to `id`. The group of `ownerId`, the assembly's own frame, is the largest.
- */
-function groupOccurrences(links, ownerId) {
-  const ids = [...new Set([ownerId, ...links.flatMap(link => link.ids)])];
-  const indicesById = new Map(ids.map((id, index) => [id, index]));
-  const sets = new DisjointSets(ids.length);
-  for (const link of links) {
-    sets.mergeSets(...link.ids.map(id => indicesById.get(id)));
-  }
-  const getKey = id =>
-    indicesById.has(id) ? sets.findRoot(indicesById.get(id)) : id;
-  const sizes = {...countBy(ids, getKey), [getKey(ownerId)]: Infinity};
-  return id => ({key: getKey(id), size: sizes[getKey(id)] ?? 1});
-}
 
 /**
  * The definition does not name the part that carries a pattern's direction or axis.

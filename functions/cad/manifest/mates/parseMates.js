@@ -1,7 +1,8 @@
-import {memoize} from 'es-toolkit';
+import {memoize, uniqBy} from 'es-toolkit';
 // The whole of three.js would slow the function's cold start.
 import {Matrix4} from 'three/src/math/Matrix4.js';
 import {NO_MATES} from '../../../shared/mateFormat.js';
+import {groupOccurrences} from './groupOccurrences.js';
 import {linkPatternCopies} from './linkPatternCopies.js';
 import {ROOT_OCCURRENCE_ID, joinIds} from './occurrenceIds.js';
 import {parseFeatures} from './parseFeatures.js';
@@ -36,6 +37,24 @@ function createLinks(
   );
   const id = joinIds(ownerId, [featureId]);
   return [{ids, mate: {...fields, id, ownerId, frames, seedMateId: null}}];
+}
+
+/**
+ * Holds the occurrence of each mate with one entity rigid with the assembly `ownerId`.
+ * One that `links` already connect to it needs no hold, which would only freeze them.
+ */
+function listHoldingLinks(mates, links, {ownerId, childIdsById}) {
+  const heldIds = mates
+    .filter(({isHeld, paths}) => isHeld && paths.length === 1)
+    .map(({paths}) => joinIds(ownerId, paths[0]))
+    .filter(id => childIdsById.has(id));
+  if (heldIds.length === 0) {
+    return [];
+  }
+  const getPiece = groupOccurrences(links, ownerId);
+  return uniqBy([ownerId, ...heldIds], id => getPiece(id).key)
+    .slice(1)
+    .map(id => ({ids: [ownerId, id], mate: null}));
 }
 
 /** Returns the `{links, relations, heldNames}` of every assembly occurrence. */
@@ -82,11 +101,14 @@ function expandFeatures({rootAssembly, occurrencesById, findAssembly}) {
       );
       relations.push({name, type, ratio, mateIds});
     }
-    return linkPatternCopies([...ownLinks, ...innerLinks], {
+    const links = linkPatternCopies([...ownLinks, ...innerLinks], {
       patterns: features.patterns,
       ownerId,
       getMatrix,
     });
+    return links.concat(
+      listHoldingLinks(features.mates, links, {ownerId, childIdsById}),
+    );
   }
 
   const links = expandAssembly(rootAssembly, ROOT_OCCURRENCE_ID);
