@@ -3,25 +3,35 @@ import {Box3, Vector3} from 'three';
 /** Boxes that are nearer to each other than this are in contact. */
 export const CONTACT_TOLERANCE_METERS = 0.0003;
 
-const MODEL_AXES = [
+export const UNIT_AXES = [
   new Vector3(1, 0, 0),
   new Vector3(0, 1, 0),
   new Vector3(0, 0, 1),
 ];
 
-/** A box in the model frame, with three unit `axes` and a half size along each. */
+/** A box with three unit `axes` and a half size along each. */
 export class OrientedBox {
   constructor(center, axes, halfSizes) {
     this.center = center;
     this.axes = axes;
     this.halfSizes = halfSizes;
-    const [x, y, z] = MODEL_AXES.map(
+    const [x, y, z] = UNIT_AXES.map(
       axis => this.getRadius(axis) + CONTACT_TOLERANCE_METERS / 2,
     );
     this.bounds = new Box3(
       new Vector3(center.x - x, center.y - y, center.z - z),
       new Vector3(center.x + x, center.y + y, center.z + z),
     );
+  }
+
+  /** The box from `lows` to `highs`, which are coordinates along `axes`. */
+  static fromRanges(axes, lows, highs) {
+    const center = new Vector3();
+    axes.forEach((axis, index) =>
+      center.addScaledVector(axis, (lows[index] + highs[index]) / 2),
+    );
+    const halfSizes = axes.map((_, index) => (highs[index] - lows[index]) / 2);
+    return new OrientedBox(center, axes, halfSizes);
   }
 
   /** Half of the box's extent along a unit vector. */

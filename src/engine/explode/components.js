@@ -1,4 +1,5 @@
 import {Vector3} from 'three';
+import {getPartBox} from './getPartBox';
 import {OrientedBox} from './OrientedBox';
 
 // Two principal moments are equal if they differ by less than this part of their
@@ -57,23 +58,16 @@ function findSymmetryAxis({principalMoments, principalAxes}) {
   return isAligned ? axis.round() : axis;
 }
 
-/**
- * Returns the Component of a part. It uses only the fields of `geometry` that all
- * detail levels share, so every phone gets the same one.
- */
+/** Returns the Component of a part. */
 export function createPartComponent(partIndex, geometry, partToModelMatrix) {
-  const {boundsMin, boundsMax, shapeSignature} = geometry;
-  const axes = [new Vector3(), new Vector3(), new Vector3()];
-  partToModelMatrix.extractBasis(axes[0], axes[1], axes[2]);
-  const center = new Vector3()
-    .fromArray(boundsMin)
-    .lerp(new Vector3().fromArray(boundsMax), 0.5)
-    .applyMatrix4(partToModelMatrix);
-  const halfSizes = axes.map(
-    (_, index) => (boundsMax[index] - boundsMin[index]) / 2,
+  const {shapeSignature} = geometry;
+  const partBox = getPartBox(geometry);
+  const center = partBox.center.clone().applyMatrix4(partToModelMatrix);
+  const axes = partBox.axes.map(axis =>
+    axis.clone().transformDirection(partToModelMatrix),
   );
   const partAxis = shapeSignature && findSymmetryAxis(shapeSignature);
-  const box = new OrientedBox(center, axes, halfSizes);
+  const box = new OrientedBox(center, axes, partBox.halfSizes);
   return createComponent(box, {
     axis: partAxis?.transformDirection(partToModelMatrix) ?? null,
     centroidOffset: shapeSignature
@@ -103,15 +97,7 @@ export function* encloseComponents(components) {
     });
     yield;
   }
-  const center = new Vector3();
-  axes.forEach((axis, index) =>
-    center.addScaledVector(axis, (lows[index] + highs[index]) / 2),
-  );
-  return new OrientedBox(
-    center,
-    axes,
-    highs.map((high, index) => (high - lows[index]) / 2),
-  );
+  return OrientedBox.fromRanges(axes, lows, highs);
 }
 
 /** Returns the Component of an assembly that comes apart around `base`. */

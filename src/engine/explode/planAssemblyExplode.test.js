@@ -74,6 +74,24 @@ test('slides concentric parts along their tilted axis', async () => {
   }
 });
 
+test('lifts a plate that was drawn at an angle along its normal', async () => {
+  const tilt = new Matrix4().makeRotationY(Math.PI / 4);
+  const normal = new Vector3(Math.SQRT1_2, 0, Math.SQRT1_2);
+  const parts = [PLATE.size, [0.16, 0.08, 0.01]].map((size, level) => ({
+    geometry: createBoxGeometry(size, undefined, tilt),
+    position: normal
+      .clone()
+      .multiplyScalar(level * 0.01)
+      .toArray(),
+  }));
+
+  const [, offset] = listOffsets(await explodeParts(parts));
+
+  // A quarter of its width, and 4% of the assembly's length.
+  expect(offset.dot(normal)).toBeCloseTo(0.028, 2);
+  expect(offset.cross(normal).length()).toBeCloseTo(0, 4);
+});
+
 test('moves each subassembly as a whole up to 50%', async () => {
   const [plate, block, lid] = listOffsets(await explodeParts(TOWERS, 0.5));
 

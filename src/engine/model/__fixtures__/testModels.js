@@ -4,8 +4,12 @@ import {createBatchedModel} from '../createBatchedModel';
 
 const GRAY = [0.6, 0.6, 0.6, 1];
 
-/** A PartGeometry: a box of `size` metres, centred on its origin. */
-export function createBoxGeometry(size = [1, 1, 1], color = GRAY) {
+/** A PartGeometry: a box of `size` metres, centred on its origin and then moved by `matrix`. */
+export function createBoxGeometry(
+  size = [1, 1, 1],
+  color = GRAY,
+  matrix = new Matrix4(),
+) {
   const faces = [0, 1, 2].flatMap(axis =>
     [-1, 1].map(sign => {
       const corners = [
@@ -20,6 +24,7 @@ export function createBoxGeometry(size = [1, 1, 1], color = GRAY) {
           .setComponent((axis + 1) % 3, u)
           .setComponent((axis + 2) % 3, v)
           .multiply(new Vector3(...size).divideScalar(2))
+          .applyMatrix4(matrix)
           .toArray(),
       );
       return createFace(positions, [0, 1, 2, 0, 2, 3], color);
