@@ -38,6 +38,7 @@ export {TextField} from './TextField';
 export {ToastProvider, ToastScope, ToastSlot, useToast} from './ToastProvider';
 export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
+export {useFrameValue} from './useFrameValue';
 export {useIsNarrowLayout} from './useIsNarrowLayout';
 export {useRefreshControl} from './useRefreshControl';
 export {useVoiceOverAnnouncement} from './useVoiceOverAnnouncement';

@@ -53,11 +53,12 @@ function hasSamePlan(first, second) {
 
 /**
  * Holds the ExplodePlan of one SceneModel's style. A new plan is computed in slices
- * while the previous one stays, and then eases in; `onPlanReady` marks that moment.
+ * while the previous one stays, and then eases in. `onChange` runs when a computation
+ * starts and when a plan is ready.
  */
 export class ModelExplode {
-  constructor(onPlanReady) {
-    this.onPlanReady = onPlanReady;
+  constructor(onChange) {
+    this.onChange = onChange;
     this.tween = new Tween(null, interpolatePlans);
     this.model = null;
     this.plannedModel = null;
@@ -114,6 +115,7 @@ export class ModelExplode {
   async runPlanning(steps) {
     this.planning = new AbortController();
     const {signal} = this.planning;
+    this.onChange();
     try {
       const plan = await runInSlices(steps, signal);
       assertNotAborted(signal);
@@ -131,7 +133,7 @@ export class ModelExplode {
     if (plan !== this.tween.targetValue) {
       const canEase = explode > 0 && partCount <= MAX_EASED_PART_COUNT;
       this.tween.setTarget(plan, canEase ? EASE_DURATION_MS : 0);
-      this.onPlanReady();
+      this.onChange();
     }
   }
 

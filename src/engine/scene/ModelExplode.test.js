@@ -36,7 +36,7 @@ async function createExplodeScene() {
 
   async function settleModel(layout, fields) {
     changeModel(layout, fields);
-    while (scene.getModelNode('model').modelExplode.planning) {
+    while (scene.isExplodePlanning('model')) {
       await delay(0);
     }
     drawUntilIdle();

@@ -76,6 +76,20 @@ export class QueryableScene extends OnDemandScene {
     return this.modelNodes.some(node => node.hasPoseDraft);
   }
 
+  /** By model id: the layout of each model whose mechanism is moving. */
+  getPoseDrafts() {
+    return Object.fromEntries(
+      this.modelNodes
+        .filter(node => node.hasPoseDraft)
+        .map(node => [node.modelId, node.layout]),
+    );
+  }
+
+  /** Whether the offsets of a model's explode style are being computed. */
+  isExplodePlanning(modelId) {
+    return Boolean(this.getModelNode(modelId)?.modelExplode.planning);
+  }
+
   /** The world ray through a viewport point. */
   getRay(x, y) {
     return unprojectPoint(this.cameraRig, x, y);

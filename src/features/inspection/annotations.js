@@ -24,10 +24,16 @@ const MAX_DRAWN_MEASUREMENT_COUNT = 8;
  * All that is drawn over the models, as AnnotationLines takes it, each with a `label`.
  * In order of priority: what is being marked, Fit check's, the focused measurement,
  * the newest, the room's distances, and the measurements of other participants.
+ * While a mechanism moves, measurements follow the `poseDrafts` of usePoseDrafts, and
+ * Fit check's marks, which belong to the stored pose, are omitted.
  */
-export function useAnnotations() {
-  const evaluations = useEvaluations(evaluateDrawnMeasurements);
-  const remoteEvaluations = useEvaluations(evaluateRemoteMeasurements);
+export function useAnnotations(poseDrafts = null) {
+  const evaluations = useEvaluations(evaluateDrawnMeasurements, poseDrafts);
+  const remoteEvaluations = useEvaluations(
+    evaluateRemoteMeasurements,
+    poseDrafts,
+  );
+  const isMoving = poseDrafts !== null;
   const focusedId = useSelector(selectFocusedId);
   const fitAnnotations = useSelector(selectFitAnnotations);
   const roomDraft = useSelector(selectRoomDraft);
@@ -36,7 +42,7 @@ export function useAnnotations() {
   return useMemo(
     () => [
       ...(roomDraft?.annotations ?? []),
-      ...fitAnnotations,
+      ...(isMoving ? [] : fitAnnotations),
       ...listDrawnEvaluations(evaluations, focusedId).map(evaluation =>
         createMeasurementAnnotation(evaluation, units),
       ),
@@ -50,6 +56,7 @@ export function useAnnotations() {
       evaluations,
       fitAnnotations,
       focusedId,
+      isMoving,
       remoteEvaluations,
       roomDraft,
       roomReadings,

@@ -12,7 +12,7 @@ import {inspectionReset} from '../inspectionSlice';
 import {AnnotationLabels} from '../labels/AnnotationLabels';
 import {reconcileMeasurements} from '../measure/measurementThunks';
 import {useEvaluations} from '../measure/useEvaluations';
-import {useIsMechanismMoving} from '../motion/motionHooks';
+import {usePoseDrafts} from '../motion/motionHooks';
 import {useIsRoomView} from '../room/roomHooks';
 import {useRoomReadings} from '../room/useRoomReadings';
 import {JointIndicator} from './JointIndicator';
@@ -21,13 +21,12 @@ import {Reticle} from './room/Reticle';
 /** Shows what the tools have set, also while their panel is closed. */
 export function InspectionLayer({scene}) {
   const dispatch = useDispatch();
-  const annotations = useAnnotations();
+  const annotations = useAnnotations(usePoseDrafts(scene));
   useAnnotationLines(scene, annotations);
   useAnnotationHighlights(scene, annotations);
   useRoomReadings(scene);
   useMeasurementReconciliation();
   useComparison();
-  const isMechanismMoving = useIsMechanismMoving(scene);
 
   useEffect(
     () => () => {
@@ -38,10 +37,7 @@ export function InspectionLayer({scene}) {
 
   return (
     <>
-      {/* A value is computed again only when the motion ends. */}
-      {!isMechanismMoving && (
-        <AnnotationLabels scene={scene} annotations={annotations} />
-      )}
+      <AnnotationLabels scene={scene} annotations={annotations} />
       <JointIndicator scene={scene} />
       <Reticle />
     </>

@@ -21,17 +21,19 @@ import {selectViewMeasurements} from '../inspectionSlice';
  * @property {?object} result As of measureFeatures.
  */
 
+const restoreFeatures = weakMapMemoize((measurement, assets) =>
+  measurement.features.map(stored =>
+    assets ? restoreFeature(stored, assets, measurement) : {status: 'pending'},
+  ),
+);
+
 /**
  * The Evaluation of `measurement`. `assets` are its model's, or null before it loads.
  * Without a MechanismPose `pose`, the parts are at rest.
  */
 export const evaluateMeasurement = weakMapMemoize(
   (measurement, assets, pose) => {
-    const restorations = measurement.features.map(stored =>
-      assets
-        ? restoreFeature(stored, assets, measurement)
-        : {status: 'pending'},
-    );
+    const restorations = restoreFeatures(measurement, assets);
     const status = ['outdated', 'pending', 'current'].find(candidate =>
       restorations.some(restoration => restoration.status === candidate),
     );
@@ -46,16 +48,23 @@ export const evaluateMeasurement = weakMapMemoize(
   },
 );
 
-/** The MechanismPose of an open model, or null at rest and before it loads. */
-export function getDisplayedPose(state, modelRegistry, modelId) {
+/**
+ * The MechanismPose of an open model, or null at rest and before it loads. An entry of
+ * the optional `poseDrafts`, by model id, overrides the stored pose.
+ */
+export function getDisplayedPose(state, modelRegistry, modelId, poseDrafts) {
   const model = selectDisplayedModel(state, modelId);
   const assets = modelRegistry.getAssets(modelId);
-  return model && assets && resolveMovedPose(assets, model.viewState);
+  return (
+    model &&
+    assets &&
+    resolveMovedPose(assets, poseDrafts?.[modelId] ?? model.viewState)
+  );
 }
 
 const createMemoizedList = weakMapMemoize((...items) => items);
 
-function evaluateOnOpenModels(measurements, state, modelRegistry) {
+function evaluateOnOpenModels(measurements, state, modelRegistry, poseDrafts) {
   return createMemoizedList(
     ...measurements
       .filter(({modelId}) => selectModel(state, modelId))
@@ -63,7 +72,12 @@ function evaluateOnOpenModels(measurements, state, modelRegistry) {
         evaluateMeasurement(
           measurement,
           modelRegistry.getAssets(measurement.modelId),
-          getDisplayedPose(state, modelRegistry, measurement.modelId),
+          getDisplayedPose(
+            state,
+            modelRegistry,
+            measurement.modelId,
+            poseDrafts,
+          ),
         ),
       ),
   );
@@ -79,9 +93,9 @@ export const selectDrawnMeasurements = state =>
   selectViewMeasurements(state) ?? selectMeasurements(state);
 
 /** As evaluateMeasurements, for selectDrawnMeasurements. */
-export function evaluateDrawnMeasurements(state, modelRegistry) {
+export function evaluateDrawnMeasurements(state, modelRegistry, poseDrafts) {
   const measurements = selectDrawnMeasurements(state);
-  return evaluateOnOpenModels(measurements, state, modelRegistry);
+  return evaluateOnOpenModels(measurements, state, modelRegistry, poseDrafts);
 }
 
 /** The Evaluation in the headline: that of `focusedId`, or else the latest current one. */

@@ -39,7 +39,7 @@ const addColors = weakMapMemoize((entries, ...evaluations) =>
  * The current Evaluations of the other participants' Measurements on this phone's
  * geometry, each with its owner's `color`. Equal lists are identical.
  */
-export function evaluateRemoteMeasurements(state, modelRegistry) {
+export function evaluateRemoteMeasurements(state, modelRegistry, poseDrafts) {
   const entries = state.annotations.remoteMeasurements;
   return addColors(
     entries,
@@ -47,7 +47,7 @@ export function evaluateRemoteMeasurements(state, modelRegistry) {
       evaluateUntrusted(
         measurement,
         modelRegistry.getAssets(measurement.modelId),
-        getDisplayedPose(state, modelRegistry, measurement.modelId),
+        getDisplayedPose(state, modelRegistry, measurement.modelId, poseDrafts),
       ),
     ),
   );

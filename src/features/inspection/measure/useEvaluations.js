@@ -4,7 +4,10 @@ import {useServices} from '../../../services';
 import {evaluateMeasurements} from './evaluateMeasurements';
 
 /** The result of `listEvaluations`, which follows the store and the loaded geometry. */
-export function useEvaluations(listEvaluations = evaluateMeasurements) {
+export function useEvaluations(
+  listEvaluations = evaluateMeasurements,
+  poseDrafts = null,
+) {
   const store = useStore();
   const {modelRegistry} = useServices();
   const subscribeToSources = useCallback(
@@ -19,6 +22,6 @@ export function useEvaluations(listEvaluations = evaluateMeasurements) {
     [modelRegistry, store],
   );
   return useSyncExternalStore(subscribeToSources, () =>
-    listEvaluations(store.getState(), modelRegistry),
+    listEvaluations(store.getState(), modelRegistry, poseDrafts),
   );
 }

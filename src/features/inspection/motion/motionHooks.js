@@ -1,11 +1,11 @@
 import {
-  useCallback,
   useEffect,
   useEffectEvent,
   useMemo,
   useState,
   useSyncExternalStore,
 } from 'react';
+import {useFrameValue} from '../../../components';
 import {
   createLockTest,
   isLockable,
@@ -17,6 +17,9 @@ import {MotionController} from '../../../engine/motion';
 import {useMateOwners} from '../../../queries';
 import {useModelAssets} from '../../models';
 import {startComputation} from '../hooks/startComputation';
+
+// A label's text needs a React render, which is too slow for every frame.
+const DRAFT_INTERVAL_MS = 125;
 
 /** Builds the Mechanism of `manifest` in short tasks, and returns whether it is ready. */
 export function useIsMechanismPrepared(manifest) {
@@ -38,14 +41,24 @@ export function useIsPosed(model) {
   return Boolean(pose) && !pose.isAtRest;
 }
 
-export function useIsMechanismMoving(scene) {
-  const subscribeToFrames = useCallback(
-    listener => scene.subscribeToFrames(listener),
-    [scene],
-  );
-  return useSyncExternalStore(subscribeToFrames, () =>
-    scene.isMechanismMoving(),
-  );
+/** Samples the scene's `getPoseDrafts` while a mechanism moves. Otherwise it is null. */
+export function usePoseDrafts(scene) {
+  const isMoving = useFrameValue(scene, () => scene.isMechanismMoving());
+  const [poseDrafts, setPoseDrafts] = useState(null);
+  useEffect(() => {
+    if (!isMoving) {
+      return;
+    }
+    const intervalId = setInterval(
+      () => setPoseDrafts(scene.getPoseDrafts()),
+      DRAFT_INTERVAL_MS,
+    );
+    return () => {
+      clearInterval(intervalId);
+      setPoseDrafts(null);
+    };
+  }, [isMoving, scene]);
+  return poseDrafts;
 }
 
 /** Returns `isMateLocked(mate)`. Until CAD has reported its locks, no mate is. */

@@ -139,6 +139,7 @@ export function BottomControls({space, onToolsLayout}) {
         <ContextPanel space={space} />
         {hasTools && (
           <StatusChips
+            scene={scene}
             model={space.model}
             onOpenPosition={isAtRest ? openPosition : null}
           />

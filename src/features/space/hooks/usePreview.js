@@ -1,13 +1,4 @@
-import {useCallback, useSyncExternalStore} from 'react';
-
-/** Reads a value every frame, and renders only when it changes. */
-function useFrameValue(scene, getValue) {
-  const subscribeToFrames = useCallback(
-    listener => scene.subscribeToFrames(listener),
-    [scene],
-  );
-  return useSyncExternalStore(subscribeToFrames, getValue);
-}
+import {useFrameValue} from '../../../components';
 
 /** The detected surfaces and marked walls. */
 export function useScenePlanes(scene) {

@@ -15,6 +15,7 @@ import {
   viewStateApplied,
 } from '../../../models';
 import {ExplodedViewChip} from './ExplodedViewChip';
+import {ExplodePlanningChip} from './ExplodePlanningChip';
 
 /** A guest sees the state, but cannot clear it. */
 function ClearableChip({title, icon, clearLabel, onClear}) {
@@ -41,7 +42,7 @@ function useHiddenPartCount({id, viewState}) {
   }, [cadHiddenPartIds, hiddenPartIds, partTree]);
 }
 
-function ModelChips({model, isActive}) {
+function ModelChips({scene, model, isActive}) {
   const {id: modelId, elementRef, viewState} = model;
   const dispatch = useDispatch();
   const showUndoToast = useUndoToast();
@@ -73,6 +74,11 @@ function ModelChips({model, isActive}) {
         viewState.explode > 0 && (
           <ExplodedViewChip model={model} titleSuffix={suffix} />
         )}
+      <ExplodePlanningChip
+        scene={scene}
+        modelId={modelId}
+        titleSuffix={suffix}
+      />
       {isPosed && (
         <ClearableChip
           title={`Joints moved${suffix}`}
@@ -111,7 +117,7 @@ function ModelChips({model, isActive}) {
  * than the active `model` carry their model's name. Empty, it has no height.
  * With `onOpenPosition`, the first chip opens Position.
  */
-export function StatusChips({model: activeModel, onOpenPosition}) {
+export function StatusChips({scene, model: activeModel, onOpenPosition}) {
   const canEditLayout = useSelector(selectCanEditLayout);
   const models = useSelector(selectDrawnModels);
   return (
@@ -127,6 +133,7 @@ export function StatusChips({model: activeModel, onOpenPosition}) {
       {models.map(model => (
         <ModelChips
           key={model.id}
+          scene={scene}
           model={model}
           isActive={model.id === activeModel.id}
         />
