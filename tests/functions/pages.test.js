@@ -10,10 +10,12 @@ const PANEL_QUERY = {
   elementId: ID,
 };
 
-function fetchPage(name, query) {
-  return fetch(
+async function fetchPage(name, query) {
+  const response = await fetch(
     `${getUrls().functions}/pages/${name}?${new URLSearchParams(query)}`,
   );
+  const {status, headers} = response;
+  return {status, headers, html: await response.text()};
 }
 
 function listFrameAncestors({headers}) {
@@ -40,9 +42,7 @@ test.each([
 
 test('the join page opens the app with the normalized code', async () => {
   const response = await fetchPage('join', {code: 'k7m-2qx'});
-  expect(await response.text()).toContain(
-    'content="0; url=dryfit://join?code=K7M2QX"',
-  );
+  expect(response.html).toContain('content="0; url=dryfit://join?code=K7M2QX"');
 });
 
 test.each([
@@ -61,7 +61,7 @@ test.each([
   async (name, status, query) => {
     const response = await fetchPage(name, query);
     expect(response.status).toBe(status);
-    expect(await response.text()).not.toMatch(/<script|javascript:/);
+    expect(response.html).not.toMatch(/<script|javascript:/);
   },
 );
 
@@ -70,5 +70,5 @@ test('the panel explains a configuration that exceeds a QR code', async () => {
     ...PANEL_QUERY,
     configuration: 'a=1;'.repeat(500),
   });
-  expect(await response.text()).toContain('Too long for a code');
+  expect(response.html).toContain('Too long for a code');
 });

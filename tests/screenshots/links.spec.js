@@ -35,7 +35,9 @@ test('Pasted links', async ({startApp}) => {
   );
   await captureScreen(page, 'link-document');
   await getButton(page, 'Back').tap();
+  await getButton(page, 'Settings').waitFor();
   await pasteLink(page, createTabUrl(document).slice(0, -4));
+  await page.getByText('That isn’t a whole link').waitFor();
   await captureScreen(page, 'link-incomplete');
   await captureDialog(
     'link-history',

@@ -142,6 +142,12 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('rejects a truncated link with a message', async () => {
+  await renderPicker(DocumentsScreen);
+  pasteText(TAB_URL.slice(0, -4));
+  expect(await screen.findByText(/isn’t a whole link/)).toBeOnTheScreen();
+});
+
 test('Retry opens a link after an outage', async () => {
   const {listOpenRefs, operations} = await renderPicker(DocumentsScreen);
   const {listElements} = operations;
