@@ -118,6 +118,7 @@ async function exchangeComments({runOperation, control, documents, accountId}) {
     pictureBase64: createPictureBase64(),
   });
   await runOperation('getCommentPicture', {cadCommentId, attachment});
+  await runOperation('getCommentView', comment);
   await runOperation('listReplies', {...comment, cadThreadId: cadCommentId});
   await runOperation('listComments', comment);
 }
