@@ -1,24 +1,21 @@
 import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
-import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {
   AppText,
   Banner,
   Button,
-  Dialog,
-  FormTextField,
   IconButton,
-  useToast,
+  ItemMenuDialog,
 } from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
-import {useNameForm} from '../hooks/useNameForm';
 import {getCaptionedPath, sharePicture} from '../viewPictures';
+import {viewNameSchema} from '../viewSchema';
 import {selectOpenViews} from '../viewSelectors';
-import {viewDeleted, viewsSwapped} from '../viewsSlice';
+import {viewDeleted, viewRenamed, viewsSwapped} from '../viewsSlice';
 import {describeView} from '../viewText';
 import {ViewPicture} from './ViewPicture';
 
@@ -76,58 +73,13 @@ function ShareButton({view}) {
   );
 }
 
-/**
- * Shares, reorders, renames or deletes a view. Its steps share one Dialog, because
- * iOS does not present a modal while it dismisses another.
- */
+/** Shares, reorders, renames or deletes a view. */
 export function ViewMenuDialog({view, onClose}) {
   const dispatch = useDispatch();
-  const showToast = useToast();
   const {height} = useWindowDimensions();
-  const [step, setStep] = useState('menu');
-  const {fieldProps, isDirty, submitName} = useNameForm(view);
-  const saveName = () => submitName(() => onClose());
-  const cancelButton = (
-    <Button title="Cancel" variant="secondary" onPress={onClose} />
-  );
 
-  function deleteView() {
-    dispatch(viewDeleted(view.id));
-    showToast({icon: 'trash-can-outline', message: 'View deleted.'});
-    onClose();
-  }
-
-  if (step === 'rename') {
-    return (
-      <Dialog
-        title="Rename view"
-        // A tap outside the dialog does not discard a typed name.
-        onClose={isDirty ? Keyboard.dismiss : onClose}>
-        <FormTextField {...fieldProps} autoFocus onSubmitEditing={saveName} />
-        <Button title="Save" onPress={saveName} />
-        {cancelButton}
-      </Dialog>
-    );
-  }
-
-  if (step === 'delete') {
-    return (
-      <Dialog
-        title="Delete this view?"
-        message={`“${view.name}” and its picture are deleted from this phone.`}
-        onClose={onClose}>
-        <Button
-          title="Delete view"
-          variant="destructive"
-          onPress={deleteView}
-        />
-        {cancelButton}
-      </Dialog>
-    );
-  }
-
-  return (
-    <Dialog title={view.name} message={describeView(view)} onClose={onClose}>
+  const renderMenu = ({startRenaming, startDeletion}) => (
+    <>
       <ViewPicture
         view={view}
         contentFit="contain"
@@ -139,18 +91,37 @@ export function ViewMenuDialog({view, onClose}) {
         <Button
           title="Rename"
           variant="secondary"
-          onPress={() => setStep('rename')}
+          onPress={startRenaming}
           style={styles.fill}
         />
         <Button
           title="Delete"
           variant="destructive"
-          onPress={() => setStep('delete')}
+          onPress={startDeletion}
           style={styles.fill}
         />
       </View>
       <Button title="Done" variant="secondary" onPress={onClose} />
-    </Dialog>
+    </>
+  );
+
+  return (
+    <ItemMenuDialog
+      noun="view"
+      title={view.name}
+      message={describeView(view)}
+      renaming={{
+        name: view.name,
+        nameSchema: viewNameSchema,
+        onRename: name => dispatch(viewRenamed({id: view.id, name})),
+      }}
+      deletion={{
+        message: `“${view.name}” and its picture are deleted from this phone.`,
+        onDelete: () => dispatch(viewDeleted(view.id)),
+      }}
+      renderMenu={renderMenu}
+      onClose={onClose}
+    />
   );
 }
 

@@ -14,7 +14,7 @@ const nameResolver = zodResolver(z.object({name: viewNameSchema}));
  */
 export function useNameForm(view) {
   const dispatch = useDispatch();
-  const {control, formState, handleSubmit} = useForm({
+  const {control, handleSubmit} = useForm({
     resolver: nameResolver,
     defaultValues: {name: view.name},
   });
@@ -28,7 +28,6 @@ export function useNameForm(view) {
 
   return {
     submitName,
-    isDirty: formState.isDirty,
     fieldProps: {
       control,
       name: 'name',
