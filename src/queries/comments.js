@@ -9,6 +9,14 @@ const REPLIES_KEY = 'commentReplies';
 // Only an edit takes this long to show: a listing reveals a new reply by its count.
 const REPLIES_STALE_TIME_MS = 10 * 60_000;
 
+// After one of these, the user still has access to what is cached.
+const OUTAGE_CODES = [
+  'cad/quota-exceeded',
+  'cad/rate-limited',
+  'cad/unavailable',
+  'network/unreachable',
+];
+
 export function getThreadsQueryKey(documentId) {
   return [COMMENTS_KEY, documentId, 'threads'];
 }
@@ -30,10 +38,57 @@ function invalidateChangedReplies(queryClient, documentId, threads) {
 }
 
 /** Resolves to a document's threads in Onshape, open and resolved, oldest first. */
-export async function fetchSavedThreads({cad, queryClient}, documentId) {
+async function fetchSavedThreads({cad, queryClient}, documentId) {
   const {comments} = await cad.callOperation('listComments', {documentId});
   invalidateChangedReplies(queryClient, documentId, comments);
   return comments;
+}
+
+async function fetchSavedReplies(cad, documentId, cadThreadId) {
+  const parameters = {documentId, cadThreadId};
+  return (await cad.callOperation('listReplies', parameters)).comments;
+}
+
+/**
+ * Resolves to `{savedThreads, cachedAt}`. `cachedAt` is null for a new listing. During an
+ * outage, the threads are the cached ones, and it is their time in epoch milliseconds.
+ */
+export async function fetchLatestThreads(services, documentId) {
+  try {
+    const savedThreads = await fetchSavedThreads(services, documentId);
+    return {savedThreads, cachedAt: null};
+  } catch (error) {
+    const cache = services.queryClient.getQueryState(
+      getThreadsQueryKey(documentId),
+    );
+    if (!cache?.data || !OUTAGE_CODES.includes(error.code)) {
+      throw error;
+    }
+    return {savedThreads: cache.data, cachedAt: cache.dataUpdatedAt};
+  }
+}
+
+export function getCachedReplies(
+  queryClient,
+  documentId,
+  {cadCommentId, replyCount},
+) {
+  const replies = queryClient.getQueryData(
+    getRepliesQueryKey(documentId, cadCommentId),
+  );
+  return replyCount > 0 && replies ? replies : [];
+}
+
+/** Resolves to the replies in a newly listed `thread`, without a request if the cache has all. */
+export async function fetchLatestReplies(
+  {cad, queryClient},
+  documentId,
+  thread,
+) {
+  const cachedReplies = getCachedReplies(queryClient, documentId, thread);
+  return cachedReplies.length === thread.replyCount
+    ? cachedReplies
+    : fetchSavedReplies(cad, documentId, thread.cadCommentId);
 }
 
 function createThreadsQuery(services, documentId, {staleTimeMs, onListed}) {
@@ -84,10 +139,9 @@ export function useSavedReplies(
   return useQuery({
     queryKey: getRepliesQueryKey(documentId, cadThreadId),
     async queryFn() {
-      const parameters = {documentId, cadThreadId};
-      const {comments} = await cad.callOperation('listReplies', parameters);
-      onListed(comments);
-      return comments;
+      const replies = await fetchSavedReplies(cad, documentId, cadThreadId);
+      onListed(replies);
+      return replies;
     },
     enabled: isEnabled,
     staleTime: REPLIES_STALE_TIME_MS,

@@ -2,7 +2,9 @@ export {useBillOfMaterials} from './billOfMaterials';
 export {useCommentPicture} from './commentPictures';
 export {
   fetchCommentView,
-  fetchSavedThreads,
+  fetchLatestReplies,
+  fetchLatestThreads,
+  getCachedReplies,
   getCachedThreads,
   invalidateComments,
   refreshComments,

@@ -9,7 +9,7 @@ export {
 } from './components/CommentsSheet';
 export {UnsentCommentList} from './components/UnsentCommentList';
 export {DrawingLayer} from './drawing/DrawingLayer';
-export {fetchThreads} from './fetchThreads';
+export {fetchOpenThreads} from './fetchOpenThreads';
 export {useCommentOutbox} from './hooks/useCommentOutbox';
 export {useThreadListings} from './hooks/useThreads';
 export {CommentMarkers} from './scene/CommentMarkers';

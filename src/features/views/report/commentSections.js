@@ -1,22 +1,22 @@
 import {format} from 'date-fns';
 import {uniqBy} from 'es-toolkit';
 
-import {fetchThreads} from '../../comments';
+import {fetchOpenThreads} from '../../comments';
 
-/** A Comment as an entry of a Report's section. */
-export function createCommentEntry(comment) {
-  const {authorName, createdAt, partName, replyCount, text} = comment;
-  const replies = `${replyCount} ${replyCount === 1 ? 'reply' : 'replies'}`;
+function createCommentEntry(comment) {
+  const {authorName, createdAt, missingReplyCount, partName, replies} = comment;
+  const noun = missingReplyCount === 1 ? 'reply' : 'replies';
   return {
     title: authorName ?? 'Onshape user',
     detail: [
       format(createdAt, 'd MMM yyyy'),
       partName,
-      replyCount > 0 && replies,
+      missingReplyCount > 0 && `${missingReplyCount} ${noun} not included`,
     ]
       .filter(Boolean)
       .join(' · '),
-    text,
+    text: comment.text,
+    entries: replies?.map(createCommentEntry),
   };
 }
 
@@ -28,11 +28,15 @@ export function fetchCommentSections(models) {
   );
   return dispatch =>
     Promise.all(
-      documents.map(async ({documentId, documentName}) => ({
-        title: `Open comments on ${documentName}`,
-        entries: (await dispatch(fetchThreads(documentId)))
-          .filter(thread => !thread.resolution)
-          .map(createCommentEntry),
-      })),
+      documents.map(async ({documentId, documentName}) => {
+        const {threads, cachedAt} = await dispatch(
+          fetchOpenThreads(documentId),
+        );
+        return {
+          title: `Open comments on ${documentName}`,
+          note: cachedAt && `As of ${format(cachedAt, 'd MMM yyyy, HH:mm')}`,
+          entries: threads.map(createCommentEntry),
+        };
+      }),
     );
 }

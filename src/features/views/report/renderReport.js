@@ -106,15 +106,17 @@ function renderView(view, index, models) {
   </section>`;
 }
 
-function renderEntry({title, detail, text}) {
+function renderEntry({title, detail, text, entries}) {
   return html`<div class="entry">
     <p><strong>${title}</strong> <span class="detail">${detail}</span></p>
     <p class="text" dir="auto">${text}</p>
+    ${entries?.map(renderEntry)}
   </div>`;
 }
 
-function renderSection({title, entries}) {
+function renderSection({title, note, entries}) {
   return html`<h2>${title}</h2>
+    ${note && html`<p class="detail">${note}</p>`}
     ${entries.length > 0 ? entries.map(renderEntry) : html`<p>None.</p>`}`;
 }
 

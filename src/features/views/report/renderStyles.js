@@ -147,6 +147,12 @@ export function renderStyles({margin}) {
       padding: 8px 0;
       border-bottom: 1px solid ${colors.divider};
     }
+    .entry .entry {
+      margin-top: 6px;
+      padding: 2px 0 2px 12px;
+      border-bottom: none;
+      border-left: 2px solid ${colors.divider};
+    }
     .text {
       white-space: pre-wrap;
     }

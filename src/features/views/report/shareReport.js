@@ -17,8 +17,9 @@ const MAX_PIXEL_COUNT = 20_000_000;
  * @property {string} title
  * @property {object[]} models As of selectModels.
  * @property {View[]} views
- * @property {{title: string, entries: {title, detail, text}[]}[]} sections Lists of
- *   plain text that follow the views. An entry needs only its `title`.
+ * @property {{title, note, entries: {title, detail, text, entries}[]}[]} sections Lists
+ *   of plain text that follow the views. `note` is optional, and an entry needs only
+ *   its `title`.
  */
 
 /** Resolves to a data URI, because iOS's print view cannot read our files, or to null. */

@@ -61,11 +61,22 @@ test('escapes every text field', async () => {
     title: text,
     models: [{elementRef}],
     views: [view],
-    sections: [{title: text, entries: [row]}],
+    sections: [{title: text, note: text, entries: [{...row, entries: [row]}]}],
   });
 
   expect(html).toContain('&quot;&gt;&lt;u&gt;A &amp; B&lt;/u&gt;');
   expect(html).not.toContain('<u>');
+});
+
+test('lists replies after their comment', async () => {
+  const reply = {title: 'Ben', text: 'Yes.'};
+  const comment = {title: 'Ada', text: 'Wider?', entries: [reply]};
+
+  const html = await printReport(createViewsStore(), {
+    sections: [{title: 'Comments', entries: [comment]}],
+  });
+
+  expect(getText(html)).toContain('Ada Wider? Ben Yes.');
 });
 
 test('lists a view whose picture file is missing', async () => {
