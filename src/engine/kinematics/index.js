@@ -2,4 +2,9 @@ export {createLockTest, isLockable} from './createLockTest';
 export {TURN_RADIANS} from './createMates';
 export {getMechanism, isMechanismPrepared, prepareMechanism} from './Mechanism';
 export {interpolatePoses} from './MechanismPose';
-export {resolveMovedPose, resolvePose, serializePose} from './modelPoses';
+export {
+  listUnknownMateKeys,
+  resolveMovedPose,
+  resolvePose,
+  serializePose,
+} from './modelPoses';

@@ -38,6 +38,13 @@ export function resolveMovedPose(assets, viewState) {
   return hasValues ? resolvePose(assets, viewState) : null;
 }
 
+/** The keys of `mateValues` whose mate `manifest` lacks, or has with another type. */
+export function listUnknownMateKeys(manifest, mateValues) {
+  return Object.keys(mateValues).filter(
+    key => !getMechanism(manifest).mates.some(mate => mate.key === key),
+  );
+}
+
 /**
  * Returns the `{mateValues, fixedPartIds}` of a view state for `pose`. The largest body
  * depends on which parts have loaded, so each piece that has moved records its still

@@ -1,5 +1,6 @@
 import {difference, sumBy, uniq} from 'es-toolkit';
 
+import {listUnknownMateKeys} from '../../engine/kinematics';
 import {evaluateMeasurement} from '../inspection';
 import {getModelLabel, selectModel} from '../models';
 import {formatCount} from '../preferences';
@@ -58,15 +59,19 @@ export function listDesignChanges(view) {
         evaluateMeasurement(measurement, getAssets(measurement.modelId))
           .status === 'outdated',
     );
-    const removals = difference(view.models, absentModels)
-      .filter(({id}) => getAssets(id))
-      .map(model =>
-        findRemovedParts(
-          model,
-          outdatedMeasurements,
-          getAssets(model.id).partTree,
-        ),
-      );
+    const loadedModels = difference(view.models, absentModels).filter(({id}) =>
+      getAssets(id),
+    );
+    const unknownMateCount = loadedModels.flatMap(({id, viewState}) =>
+      listUnknownMateKeys(getAssets(id).manifest, viewState.mateValues),
+    ).length;
+    const removals = loadedModels.map(model =>
+      findRemovedParts(
+        model,
+        outdatedMeasurements,
+        getAssets(model.id).partTree,
+      ),
+    );
     const outdatedCount = outdatedMeasurements.length;
     return [
       ...absentModels.map(
@@ -74,6 +79,8 @@ export function listDesignChanges(view) {
           `${getModelLabel(elementRef)} is no longer in this space.`,
       ),
       describeRemovals(removals),
+      unknownMateCount > 0 &&
+        `The pose differs, because ${formatCount(unknownMateCount, 'mate')} ${unknownMateCount === 1 ? 'was' : 'were'} removed or changed in Onshape.`,
       outdatedCount > 0 &&
         `${formatCount(outdatedCount, 'measurement')} no longer ${outdatedCount === 1 ? 'matches' : 'match'} the design.`,
     ].filter(Boolean);

@@ -1,7 +1,8 @@
 import {AppError} from 'dryfit-functions/shared/AppError';
 import {MAX_VIEW_COUNT} from 'dryfit-functions/shared/limits';
-import {pickBy} from 'es-toolkit';
+import {omit, pickBy} from 'es-toolkit';
 
+import {listUnknownMateKeys} from '../../engine/kinematics';
 import {captureReadings, selectDrawnModels} from '../inspection';
 import {selectCurrentSpaceId, selectModel} from '../models';
 import {captureSceneState} from '../snapshots';
@@ -22,15 +23,19 @@ function getDefaultName(views) {
   return `View ${number}`;
 }
 
-function createViewModel(model, measurements, partTree) {
+function createViewModel(model, measurements, {manifest, partTree}) {
   const {id, elementRef, placement, viewState} = model;
   const hasNode = partId => partTree.getNode(partId) !== null;
-  // A layout keeps the ids of removed parts, which the view would report as a change.
+  // A layout keeps the ids of removed parts and mates, which the view would report as a change.
   const presentState = {
     ...viewState,
     hiddenPartIds: viewState.hiddenPartIds.filter(hasNode),
     partTransforms: pickBy(viewState.partTransforms, (_transform, partId) =>
       hasNode(partId),
+    ),
+    mateValues: omit(
+      viewState.mateValues,
+      listUnknownMateKeys(manifest, viewState.mateValues),
     ),
     fixedPartIds: viewState.fixedPartIds.filter(hasNode),
   };
@@ -53,7 +58,7 @@ function createViewModel(model, measurements, partTree) {
 
 /** Returns an unsaved View of what `scene` shows now. A guest's has no `spaceIds`. */
 export function createView(scene) {
-  return (dispatch, getState, {createUuid}) => {
+  return (dispatch, getState, {createUuid, modelRegistry}) => {
     const state = getState();
     const spaceId = selectCurrentSpaceId(state);
     const readings = dispatch(captureReadings());
@@ -70,7 +75,7 @@ export function createView(scene) {
           createViewModel(
             model,
             readings.measurements,
-            scene.getPartTree(model.id),
+            modelRegistry.getAssets(model.id),
           ),
         ),
     };

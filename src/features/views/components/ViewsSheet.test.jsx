@@ -214,13 +214,19 @@ describe('a view after a CAD edit', () => {
     ).toBeOnTheScreen();
   });
 
-  test('ignores a part that was removed before the snapshot', async () => {
-    await renderSavedViews({hiddenPartIds: ['Washer']});
+  test.each([
+    ['part', {hiddenPartIds: ['Washer']}],
+    ['mate', {mateValues: {'Slide:SLIDER': [0.05]}}],
+  ])(
+    'ignores a %s that was removed before the snapshot',
+    async (_name, viewState) => {
+      await renderSavedViews(viewState);
 
-    await pressButtons('Show View 1');
+      await pressButtons('Show View 1');
 
-    expect(screen.getByText('View restored.')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('View restored.')).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('the menu of a view', () => {
