@@ -35,7 +35,11 @@ export {selectShareableMeasurements} from './measure/sharedMeasurements';
 export {useIsPosed} from './motion/motionHooks';
 export {createLineAnnotation, createRoomAnchor} from './room/roomAnnotations';
 export {useRoomDraft} from './room/roomHooks';
-export {selectMarkedRoom, selectWorldFrameNumber} from './room/roomSelectors';
+export {
+  selectHasUnpinnedMarks,
+  selectMarkedRoom,
+  selectWorldFrameNumber,
+} from './room/roomSelectors';
 export {formatEstimate, formatRoomLength} from './room/roomText';
 export {markWall} from './room/roomThunks';
 export {useReticle} from './room/useReticle';

@@ -14,6 +14,10 @@ export const selectWorldFrameNumber = state =>
 export const selectIsRoomPinned = state =>
   state.annotations.roomAnchor !== null;
 
+/** Whether the end of the world frame would delete any RoomMark. */
+export const selectHasUnpinnedMarks = state =>
+  selectRoomMarks(state).length > 0 && !selectIsRoomPinned(state);
+
 const createMarksSelector = kinds =>
   createSelector([selectRoomMarks], marks =>
     marks.filter(({kind}) => kinds.includes(kind)),

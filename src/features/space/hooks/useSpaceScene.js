@@ -1,10 +1,11 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSelector, useStore} from 'react-redux';
 
+import {useToast} from '../../../components';
 import {SpaceScene} from '../../../engine/scene';
 import {useServices} from '../../../services';
-import {worldFrameLost} from '../../inspection';
+import {selectHasUnpinnedMarks, worldFrameLost} from '../../inspection';
 import {originChanged} from '../../models';
 import {selectProjection} from '../../preferences';
 import {connectStore} from '../scene/connectStore';
@@ -16,17 +17,27 @@ export function useSpaceScene(viewMode) {
   const store = useStore();
   const isMotionReduced = useReducedMotion();
   const projection = useSelector(selectProjection);
+  const showToast = useToast();
   const [scene] = useState(() => new SpaceScene());
+
+  const handleWorldReset = useEffectEvent(() => {
+    if (selectHasUnpinnedMarks(store.getState())) {
+      showToast({
+        tone: 'warning',
+        message:
+          'Tracking restarted, so what you marked in the room is gone. Pin the space to keep it next time.',
+      });
+    }
+    store.dispatch(worldFrameLost());
+    store.dispatch(originChanged(null));
+  });
 
   useEffect(() => {
     const disconnectStore = connectStore({scene, store, modelRegistry});
     const disconnectTracking = connectTracking({
       scene,
       tracking,
-      onWorldReset: () => {
-        store.dispatch(worldFrameLost());
-        store.dispatch(originChanged(null));
-      },
+      onWorldReset: () => handleWorldReset(),
     });
     return () => {
       disconnectStore();
