@@ -6,6 +6,7 @@ import {ModelNode} from './ModelNode';
 import {updateMountedNodes} from './mountedNodes';
 import {NavigableScene} from './NavigableScene';
 import {PlacementPreview} from './PlacementPreview';
+import {ReplayGuard} from './ReplayGuard';
 import {SceneSelection} from './SceneSelection';
 import {SpaceRoot} from './SpaceRoot';
 import {SMOOTHING_DURATION_MS} from './Tween';
@@ -34,9 +35,6 @@ const UNTRACKED_OPACITY = 0.3;
  *   to let it move a model or the camera.
  */
 
-const isDrawn = ({visible, material, children}) =>
-  visible && (Boolean(material) || children.some(isDrawn));
-
 /** The models of one space, seen through the tracked camera or in the 3D view. */
 export class SpaceScene extends NavigableScene {
   constructor() {
@@ -50,6 +48,7 @@ export class SpaceScene extends NavigableScene {
     this.ambientOcclusion = new AmbientOcclusion();
     this.ambientOcclusion.addEventListener('change', () => this.requestFrame());
     this.placementPreview = new PlacementPreview(this);
+    this.replayGuard = new ReplayGuard(this);
     this.sceneSelection = new SceneSelection();
     this.add(this.ambientOcclusion, this.sceneSelection.dots);
     this.modelNodes = [];
@@ -254,19 +253,12 @@ export class SpaceScene extends NavigableScene {
     );
   }
 
-  /**
-   * Gives `camera` and the room to the models. Other objects read three's camera
-   * uniforms, so no frame is replayed while one of them is drawn.
-   */
+  /** Gives `camera` and the room to the models. */
   prepareDraw(camera) {
-    const {children, placementPreview, spaceRoot} = this;
     const room = this.viewMode === 'ar' ? this.room : null;
     this.modelNodes.forEach(node => node.prepareDraw(camera, room));
     this.sceneSelection.dots.prepareDraw();
-    if (
-      placementPreview.request ||
-      children.some(child => child !== spaceRoot && isDrawn(child))
-    ) {
+    if (!this.replayGuard.canReplay(camera)) {
       this.contentVersion++;
     }
   }
