@@ -143,7 +143,9 @@ export class GestureController {
     this.drag = {startPoint: point, point, toolDrag, node: null};
     if (createDrag) {
       const node = scene.getModelNode(hit.modelId);
-      const getChanges = createDrag({scene, hit, startPoint: point}, node);
+      const {onDetent} = this.delegate;
+      const dragContext = {scene, hit, startPoint: point, onDetent};
+      const getChanges = createDrag(dragContext, node);
       this.drag = {...this.drag, node, getChanges};
     }
     this.updateScene();

@@ -1,8 +1,10 @@
-import {Vector3} from 'three';
+import {identity} from 'es-toolkit/function';
+import {Quaternion, Vector3} from 'three';
 
 import {serializeVector} from '../placement';
 import {IDENTITY_PART_TRANSFORM} from '../scene';
 import {createDragPlane} from './createDragPlane';
+import {createWallStop} from './createWallStop';
 
 // Each function returns `getChanges(point)`: the layout changes for a finger
 // that started at `startPoint`, on `hit`, and is now at the viewport `point`.
@@ -19,17 +21,26 @@ function createLocalDrag({scene, hit, startPoint}, worldNormal, object) {
     getWorldTranslation(scene.getRay(x, y)).applyMatrix4(worldToLocalMatrix);
 }
 
-/** Slides a model along its surface. */
+/** Slides a model along its surface, and stops it at walls. */
 export function createModelDrag(dragContext, node) {
-  const {spaceRoot} = dragContext.scene;
+  const {scene, onDetent} = dragContext;
+  const {spaceRoot} = scene;
   const {offset, surfaceNormal} = node.storedLayout;
+  // A model with a mount draft is not drawn where its offset is.
+  const {mount} = node.drafts;
+  const rotation = mount?.mountRotation ?? new Quaternion();
+  const limitOffset = mount ? identity : createWallStop(scene, node, onDetent);
   const worldNormal = new Vector3()
     .copy(surfaceNormal)
+    .applyQuaternion(rotation)
     .transformDirection(spaceRoot.matrixWorld);
   const getTranslation = createLocalDrag(dragContext, worldNormal, spaceRoot);
-  return point => ({
-    offset: serializeVector(getTranslation(point).add(offset)),
-  });
+  return point => {
+    const translation = getTranslation(point).applyQuaternion(
+      rotation.clone().invert(),
+    );
+    return {offset: serializeVector(limitOffset(translation.add(offset)))};
+  };
 }
 
 /** Moves a part parallel to the screen. The changes are null once a live update removes its `partId`. */

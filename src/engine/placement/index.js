@@ -24,6 +24,7 @@ export {
   listSupportedEntries,
   moveWithParent,
   planMountedEntries,
+  UNMOUNTED_FIELDS,
 } from './mounting';
 export {createMarkedWall, raycastFloor, raycastPlanes} from './planes';
 export {
@@ -45,5 +46,6 @@ export {
   addWallAngle,
   findReferenceWall,
   getWallAngleDegrees,
+  getWallDistance,
   roundToRightAngle,
 } from './wallAngle';

@@ -16,6 +16,9 @@ import {clampScale, DESK_SCALE, FULL_SCALE, QUARTER_SCALE} from './scaleLimits';
 
 const ROUNDING_TOLERANCE = 1e-9;
 
+/** The Placement fields of a model that is on no other. */
+export const UNMOUNTED_FIELDS = {parentModelId: null, mountPoint: null};
+
 function findReferencedEntry(entries, {placement}) {
   return entries.find(
     entry =>
@@ -83,7 +86,7 @@ export function listSupportedEntries(entries) {
 export function clearInvalidParent(entries, entry) {
   return !entry.placement.parentModelId || findParentEntry(entries, entry)
     ? entry
-    : {...entry, placement: {...entry.placement, parentModelId: null}};
+    : {...entry, placement: {...entry.placement, ...UNMOUNTED_FIELDS}};
 }
 
 /** The scale of a mounted model once its parent's has changed, within the scale limits. */

@@ -5,7 +5,7 @@ import {getHeadingDegrees, isLevelNormal} from './layoutMatrix';
 import {normalizeDegrees} from './planPlacement';
 
 /** The horizontal distance from `worldPoint` to the detected part of `wall`. */
-function getWallDistance({center, normal, outline}, worldPoint) {
+export function getWallDistance({center, normal, outline}, worldPoint) {
   const getTangentOffset = ([x, , z]) =>
     (x - worldPoint.x) * normal[2] - (z - worldPoint.z) * normal[0];
   const offsets = outline.map(getTangentOffset);
