@@ -36,14 +36,13 @@ service cloud.firestore {
 
     // Each function reads every field of its map, so a size check excludes others.
     function isPlacement(value) {
-      return value.size() == 8
+      return value.size() == 9
         && (value.scale == null || (value.scale >= 0.01 && value.scale <= 1))
         && (value.offset == null || isVector(value.offset))
         && (value.rotationY + value.elevationMeters) is number
         && value.upAxis.matches('[+-][xyz]')
         && value.surfaceNormal is map
-        && 'pivotPoint' in value
-        && 'parentModelId' in value;
+        && value.keys().hasAll(['pivotPoint', 'parentModelId', 'mountPoint']);
     }
 
     function isViewState(value) {

@@ -26,7 +26,10 @@ const fractionSchema = z.number().min(0).max(1);
  * @property {number} elevationMeters How far `offset` is from the supporting surface,
  *   along `surfaceNormal`.
  * @property {?string} parentModelId The model on which this one is mounted. It is
- *   ignored while that model is not placed in the same space.
+ *   ignored while that model is not placed in the same space. The other fields are
+ *   those for a parent at rest.
+ * @property {?{partId, partPoint}} mountPoint The tapped point of the parent, in its
+ *   part's frame. It is ignored without a parent.
  */
 export const placementSchema = z.object({
   scale: z.number().min(0.01).max(1).nullable(),
@@ -37,6 +40,9 @@ export const placementSchema = z.object({
   pivotPoint: vectorSchema.nullable(),
   elevationMeters: z.number(),
   parentModelId: z.string().nullable(),
+  mountPoint: z
+    .object({partId: z.string(), partPoint: z.array(z.number()).length(3)})
+    .nullable(),
 });
 
 /**
@@ -190,6 +196,7 @@ export const DEFAULT_PLACEMENT = {
   pivotPoint: null,
   elevationMeters: 0,
   parentModelId: null,
+  mountPoint: null,
 };
 
 export const DEFAULT_VIEW_STATE = {

@@ -126,7 +126,12 @@ describe('a version 1 space', () => {
         {
           id: MODEL_ID,
           elementRef,
-          placement: {...placement, elevationMeters: 0, parentModelId: null},
+          placement: {
+            ...placement,
+            elevationMeters: 0,
+            parentModelId: null,
+            mountPoint: null,
+          },
           viewState: {
             ...VERSION_3_VIEW_FIELDS,
             explode,
@@ -198,6 +203,7 @@ describe('a version 2 space', () => {
             ...entry.placement,
             elevationMeters: 0,
             parentModelId: null,
+            mountPoint: null,
           },
           viewState: {...entry.viewState, ...VERSION_3_VIEW_FIELDS},
         },
@@ -226,7 +232,12 @@ test('a version 2 pin opens whole', async () => {
   expect(await restoreRecord(PIN_KEY, record)).toEqual({
     ...record.value,
     placementsByModelId: {
-      [MODEL_ID]: {...placement, elevationMeters: 0, parentModelId: null},
+      [MODEL_ID]: {
+        ...placement,
+        elevationMeters: 0,
+        parentModelId: null,
+        mountPoint: null,
+      },
     },
   });
 });

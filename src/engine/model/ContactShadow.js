@@ -1,5 +1,6 @@
 import {
   CustomBlending,
+  DstAlphaFactor,
   GLSL3,
   Matrix4,
   Mesh,
@@ -17,8 +18,12 @@ const BLUR_RATIO = 0.18;
 const MIN_HEIGHT_RATIO = 0.6;
 // Keeps the lowest and highest faces inside the map's depth range.
 const HEIGHT_MARGIN_RATIO = 0.005;
-// After the underlays and before every model.
-const RENDER_ORDER = -1;
+// In the room, a shadow is drawn after the underlays and before every model. On a model,
+// it is drawn after the opaque faces and only over them, so that it ends at their outline.
+const SETTINGS_BY_SURFACE_KIND = {
+  room: {renderOrder: -1, blendSrc: OneFactor, depthTest: false},
+  model: {renderOrder: 1.25, blendSrc: DstAlphaFactor, depthTest: true},
+};
 // The mean number of triangles that the map may add to each frame of an animation.
 const TRIANGLES_PER_FRAME = 100_000;
 
@@ -26,6 +31,7 @@ const vertexShader = /* glsl */ `
 ${viewMatrixDeclarations}
 uniform mat4 modelMatrix;
 uniform mat4 shadowToModelMatrix;
+uniform bool hasDepthTest;
 in vec3 position;
 out vec2 mapUv;
 out vec3 worldPoint;
@@ -33,9 +39,12 @@ out vec3 worldPoint;
 void main() {
   mapUv = position.xz + 0.5;
   worldPoint = (modelMatrix * vec4(position, 1.0)).xyz;
-  gl_Position = projectionMatrix * modelViewMatrix * shadowToModelMatrix * vec4(position, 1.0);
+  // A shadow in the plane of a face would fail the depth test in some pixels.
+  float height = hasDepthTest ? ${HEIGHT_MARGIN_RATIO} : 0.0;
+  gl_Position = projectionMatrix * modelViewMatrix * shadowToModelMatrix
+    * vec4(position.x, height, position.z, 1.0);
   // The near and far planes enclose only the models and would clip the penumbra.
-  gl_Position.z = 0.0;
+  gl_Position.z = hasDepthTest ? gl_Position.z : 0.0;
 }
 `;
 
@@ -80,22 +89,22 @@ export class ContactShadow extends Mesh {
         uniforms: {
           heightMap: {value: heightMap.texture},
           shadowToModelMatrix: {value: new Matrix4()},
+          hasDepthTest: {value: false},
         },
         // Blending without `transparent` keeps the mesh in the opaque pass.
         blending: CustomBlending,
-        blendSrc: OneFactor,
-        depthTest: false,
+        depthWrite: false,
       }),
     );
     this.heightMap = heightMap;
     this.frustumCulled = false;
     this.matrixAutoUpdate = false;
-    this.renderOrder = RENDER_ORDER;
     this.model = null;
     this.mapRenderer = null;
     this.mapChangeCount = null;
     this.frameChangeCount = null;
     this.staleFrameCount = 0;
+    this.setSurfaceKind('room');
   }
 
   /** Call it again when the model's pose relative to the surface has changed. */
@@ -112,11 +121,22 @@ export class ContactShadow extends Mesh {
     this.mapChangeCount = null;
   }
 
-  setVisible(isVisible) {
-    if (isVisible !== this.visible) {
-      this.visible = isVisible;
-      this.model?.dispatchChange();
+  /**
+   * `surfaceKind` is 'room', 'model' or null. With null, the mesh draws nothing but
+   * still updates the map, which also shades the model.
+   */
+  setSurfaceKind(surfaceKind) {
+    if (surfaceKind === this.surfaceKind) {
+      return;
     }
+    const {renderOrder, ...materialValues} =
+      SETTINGS_BY_SURFACE_KIND[surfaceKind ?? 'room'];
+    this.surfaceKind = surfaceKind;
+    this.renderOrder = renderOrder;
+    this.material.setValues(materialValues);
+    this.material.uniforms.hasDepthTest.value = materialValues.depthTest;
+    this.geometry.setDrawRange(0, surfaceKind ? Infinity : 0);
+    this.model?.dispatchChange();
   }
 
   onBeforeRender(renderer) {

@@ -86,6 +86,7 @@ export function planModelPlacement({
     pivotPoint: getPivotPoint(restBounds, upAxis),
     elevationMeters: 0,
     parentModelId: hit.modelId ?? null,
+    mountPoint: hit.mountPoint ?? null,
   };
   return {origin: nextOrigin, changes};
 }
@@ -138,6 +139,7 @@ export function planAdjacentPlacement({layout, restBounds, placedModels}) {
     pivotPoint,
     elevationMeters: 0,
     parentModelId: null,
+    mountPoint: null,
   };
 }
 

@@ -1,2 +1,3 @@
+export {getMountMotion} from './getMountMotion';
 export {ModelPosition} from './ModelPosition';
 export {pickMountingFace} from './pickMountingFace';

@@ -8,13 +8,14 @@ import {snapNormal} from '../placement';
 const NORMAL_TOLERANCE = Math.sin(MathUtils.degToRad(0.25));
 
 /**
- * Returns `{modelId, point, normal, distanceMeters}` in the world frame if the nearest
- * surface of `nodes` on `worldRay` is a flat CAD face at least `minSizeMeters` across.
+ * Returns `{modelId, mountPoint, point, normal, distanceMeters}` if the nearest surface
+ * of `nodes` on `worldRay` is a flat CAD face at least `minSizeMeters` across. `point`
+ * and `normal` are in the world frame, with the part at rest.
  */
 export function pickMountingFace(nodes, worldRay, minSizeMeters) {
-  const hits = nodes.flatMap(({modelId, batchedModel}) => {
-    const partHit = batchedModel.pickPart(worldRay);
-    return partHit ? [{...partHit, modelId, batchedModel}] : [];
+  const hits = nodes.flatMap(node => {
+    const partHit = node.batchedModel.pickPart(worldRay);
+    return partHit ? [{...partHit, node}] : [];
   });
   const hit = minBy(hits, ({distanceMeters}) => distanceMeters);
   // A section's cut face has no triangle.
@@ -22,7 +23,8 @@ export function pickMountingFace(nodes, worldRay, minSizeMeters) {
     return null;
   }
 
-  const {batchedModel, distanceMeters, modelId, partIndex, worldPoint} = hit;
+  const {distanceMeters, node, partIndex, partPoint} = hit;
+  const {batchedModel, modelId, partTree} = node;
   const face = getPartTopology(
     batchedModel.getPartGeometry(partIndex),
   ).getTriangleFace(hit.triangleIndex);
@@ -36,18 +38,26 @@ export function pickMountingFace(nodes, worldRay, minSizeMeters) {
     return null;
   }
 
-  const normal = face
-    .getPlane()
-    .direction.clone()
-    .transformDirection(partToWorldMatrix);
+  const partNormal = face.getPlane().direction.clone();
+  const drawnNormal = partNormal.clone().transformDirection(partToWorldMatrix);
   // A sheet body is visible from both sides.
-  if (normal.dot(worldRay.direction) > 0) {
-    normal.negate();
+  if (drawnNormal.dot(worldRay.direction) > 0) {
+    partNormal.negate();
   }
+  const restToWorldMatrix = batchedModel
+    .getPartRestMatrix(partIndex)
+    .premultiply(node.matrixWorld);
   return {
     modelId,
-    point: worldPoint,
-    normal: snapNormal(normal, NORMAL_TOLERANCE),
+    mountPoint: {
+      partId: partTree.getPartId(partIndex),
+      partPoint: partPoint.toArray(),
+    },
+    point: partPoint.clone().applyMatrix4(restToWorldMatrix),
+    normal: snapNormal(
+      partNormal.transformDirection(restToWorldMatrix),
+      NORMAL_TOLERANCE,
+    ),
     distanceMeters,
   };
 }

@@ -11,6 +11,7 @@ import {
   getSurfaceToModelQuaternion,
 } from '../placement';
 import {FootprintOutline} from './FootprintOutline';
+import {getLiftMeters} from './getLiftMeters';
 import {
   createKeyframe,
   interpolateKeyframes,
@@ -37,6 +38,8 @@ export class ModelNode extends Group {
     this.modelId = modelId;
     this.matrixAutoUpdate = false;
     this.storedLayout = null;
+    // With every draft but 'mount', which derives from it.
+    this.ownLayout = null;
     this.layout = null;
     this.drafts = {};
     this.tween = new Tween(null, interpolateKeyframes);
@@ -71,6 +74,11 @@ export class ModelNode extends Group {
    */
   get isFitClipped() {
     return Boolean(this.layout.section) && !this.hasSectionChangedSinceFit;
+  }
+
+  /** Whether the whole model follows a camera, on its own or on its parent. */
+  get isAttached() {
+    return Boolean(this.ownLayout.quaternion || this.layout.isParentAttached);
   }
 
   get hasPoseDraft() {
@@ -148,8 +156,10 @@ export class ModelNode extends Group {
   }
 
   updateLayout(durationMs) {
-    const drafts = Object.values(this.drafts);
-    const layout = Object.assign({}, this.storedLayout, ...drafts);
+    const {mount, ...ownDrafts} = this.drafts;
+    const changes = Object.values(ownDrafts);
+    this.ownLayout = Object.assign({}, this.storedLayout, ...changes);
+    const layout = {...this.ownLayout, ...mount};
     if (this.layout && !isEqual(layout.section, this.layout.section)) {
       this.hasSectionChangedSinceFit = true;
     }
@@ -181,17 +191,20 @@ export class ModelNode extends Group {
     }
     this.opacity = opacity;
     this.footprintOutline.visible = isPreview;
-    // The shadow is drawn under every model, so it can only lie on a surface of the room.
-    const {elevationMeters, parentModelId, quaternion} = this.layout;
-    const isOnSurface = !(quaternion || parentModelId || elevationMeters > 0);
-    this.contactShadow.setVisible(opacity === 1 && isOnSurface);
+    this.contactShadow.visible = opacity === 1;
+    const {elevationMeters, parentModelId, quaternion} = this.ownLayout;
+    const isOnSurface = !quaternion && elevationMeters <= 0;
+    const surfaceKind = parentModelId ? 'model' : 'room';
+    this.contactShadow.setSurfaceKind(isOnSurface ? surfaceKind : null);
   }
 
   /** Updates the uniforms that a replayed frame also reads. */
   prepareDraw(camera, room) {
     const {materials, matrixWorld} = this.batchedModel;
     materials.setCamera(camera, matrixWorld);
-    this.roomOcclusion.setRoom(room);
+    // An attachment's distance fits it to the screen, regardless of the room.
+    const isInRoom = !this.isAttached && !this.drafts.attachment;
+    this.roomOcclusion.setRoom(isInRoom ? room : null);
   }
 
   advanceTime(deltaMs) {
@@ -254,27 +267,10 @@ export class ModelNode extends Group {
     this.contactShadow.setModel(this.batchedModel);
   }
 
-  updateLift({upAxis, explode}) {
-    const {partPoses, explodePlan} = this.batchedModel;
-    const upVector = getAxisVector(upAxis);
-    const getDepthMeters = bounds =>
-      this.footprint.position
-        .clone()
-        .sub(getPivotPoint(bounds, upAxis))
-        .dot(upVector);
-    const getPosedDepthMeters = value =>
-      getDepthMeters(
-        partPoses
-          .getBounds({explode: value, explodePlan})
-          .union(this.restBounds),
-      );
-    const liftMeters = Math.max(
-      0,
-      getDepthMeters(this.explodedBounds),
-      // A mechanism may reach below the surface; only what explode adds is lifted.
-      explode > 0 ? getPosedDepthMeters(explode) - getPosedDepthMeters(0) : 0,
-    );
-    this.batchedModel.position.copy(upVector).multiplyScalar(liftMeters);
+  updateLift({upAxis}) {
+    this.batchedModel.position
+      .copy(getAxisVector(upAxis))
+      .multiplyScalar(getLiftMeters(this, upAxis));
     this.batchedModel.updateMatrix();
   }
 

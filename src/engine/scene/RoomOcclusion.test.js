@@ -1,5 +1,6 @@
 import {chunk, range} from 'es-toolkit';
 
+import {createTestGestures} from '../gestures/__fixtures__/testGestures';
 import {createMarkedBox} from '../room';
 import {
   CEILING,
@@ -183,4 +184,18 @@ test('computes no solids when only the camera moves', async () => {
   scene.prepareDraw(scene.getCamera());
 
   expect(setRoomSolids).not.toHaveBeenCalled();
+});
+
+test('has no solids while the model is attached to the camera', async () => {
+  const gestures = await createTestGestures();
+  const {controller, drawUntilIdle, getPartScreenPoint, scene} = gestures;
+  scene.setPlanes([FLOOR, DESK]);
+
+  controller.handleLongPress(getPartScreenPoint('part0'));
+  drawUntilIdle();
+  expect(isInsideSolid(gestures, [0, 0.72, 0])).toBe(false);
+
+  controller.releaseAttachment();
+  drawUntilIdle();
+  expect(isInsideSolid(gestures, [0, 0.72, 0])).toBe(true);
 });

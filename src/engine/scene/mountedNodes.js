@@ -1,4 +1,4 @@
-import {Vector3} from 'three';
+import {Quaternion, Vector3} from 'three';
 
 import {
   findParentEntry,
@@ -7,6 +7,7 @@ import {
   getMountedScale,
   serializeVector,
 } from '../placement';
+import {getMountMotion} from '../position';
 
 /** Returns `{id, placement, node}` for each ModelNode, as the mounting functions take them. */
 export function listNodeEntries(nodes) {
@@ -17,42 +18,52 @@ export function listNodeEntries(nodes) {
   }));
 }
 
-/** The draft that keeps `node` on `parentNode` as drawn; null while that is where it is stored. */
-function createMountDraft({storedLayout}, parentNode) {
+/** The draft that keeps `placement` on its face as drawn; null while that is where it is stored. */
+function createMountDraft(placement, parentNode) {
   const {appliedKeyframe, matrix, storedLayout: parentLayout} = parentNode;
   const storedMatrix = getModelToSpaceMatrix(parentLayout);
-  if (matrix.equals(storedMatrix)) {
+  const drawnMatrix = getMountMotion(placement, parentNode).premultiply(matrix);
+  if (drawnMatrix.equals(storedMatrix)) {
     return null;
   }
-  const offset = new Vector3()
-    .copy(storedLayout.offset)
-    .applyMatrix4(storedMatrix.invert())
-    .applyMatrix4(matrix);
+  const motion = drawnMatrix.multiply(storedMatrix.invert());
+  const mountRotation = new Quaternion();
+  motion.decompose(new Vector3(), mountRotation, new Vector3());
   return {
-    offset: serializeVector(offset),
-    quaternion: appliedKeyframe.quaternion
-      .clone()
-      .multiply(getModelToSpaceQuaternion(parentLayout).invert())
-      .multiply(getModelToSpaceQuaternion(storedLayout)),
+    offset: serializeVector(
+      new Vector3().copy(placement.offset).applyMatrix4(motion),
+    ),
+    quaternion: getModelToSpaceQuaternion(placement).premultiply(mountRotation),
     scale: getMountedScale(
-      storedLayout.scale,
+      placement.scale,
       parentLayout.scale,
       appliedKeyframe.scale,
     ),
+    mountRotation,
+    isParentAttached: parentNode.isAttached,
   };
 }
 
-/** Moves each mounted node with its parent's gesture, preview or easing. Call it once a frame. */
+/**
+ * Moves each mounted node with its parent's gesture, preview or easing, and with the
+ * part that carries it. Call it once a frame.
+ */
 export function updateMountedNodes(nodes) {
   const entries = listNodeEntries(nodes);
 
-  function updateEntry(entry) {
-    const parent = findParentEntry(entries, entry);
+  function updateEntry({id, node}) {
+    const placement = node.ownLayout;
+    const parent = placement.quaternion
+      ? null
+      : findParentEntry(entries, {id, placement});
     if (parent) {
       updateEntry(parent);
     }
-    const draft = parent && createMountDraft(entry.node, parent.node);
-    entry.node.setDraft('mount', draft, 0);
+    node.setDraft(
+      'mount',
+      parent && createMountDraft(placement, parent.node),
+      0,
+    );
   }
   entries.forEach(updateEntry);
 }

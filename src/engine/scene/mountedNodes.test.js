@@ -1,4 +1,4 @@
-import {Box3, Matrix4} from 'three';
+import {Box3, Matrix4, Vector3} from 'three';
 
 import {createTestGestures} from '../gestures/__fixtures__/testGestures';
 import {
@@ -15,6 +15,11 @@ import {
 
 // Its top is at y = 0.2.
 const PLINTH_PARTS = [{size: [0.4, 0.4, 0.2]}];
+const TWO_SLABS = [-0.05, 0.05].map(z => ({
+  size: [0.4, 0.4, 0.1],
+  position: [0, 0, z],
+}));
+const HALF_TURN = {translation: [0, 0, 0], rotation: [1, 0, 0, 0]};
 
 /** A scene with the model 'model' and an unplaced 0.1 m cube, 'child'. */
 async function createTwoModels(parts = PLINTH_PARTS) {
@@ -55,6 +60,16 @@ describe('the placement preview', () => {
       expectVectorCloseTo(getChildBounds().min, expectedMin);
     },
   );
+
+  test('is drawn on a moved part, and plans the offset for that part at rest', async () => {
+    const {scene, child, changeLayout, getModel, previewModel, getChildBounds} =
+      await createTwoModels();
+    const part0 = {translation: [0, 0, 0.1], rotation: [0, 0, 0, 1]};
+    changeLayout({partTransforms: {part0}});
+    scene.setModels([getModel(), child]);
+    expectVectorCloseTo(previewModel('child', [0, 0.3, 0]).offset, [0, 0.2, 0]);
+    expect(getChildBounds().min.y).toBeCloseTo(0.3, 4);
+  });
 
   test('keeps the slope of a face', async () => {
     const matrix = new Matrix4().makeRotationX(0.3);
@@ -106,8 +121,8 @@ describe('the placement preview', () => {
 });
 
 describe('a mounted model', () => {
-  async function createMountedPair() {
-    const models = await createTwoModels();
+  async function createMountedPair(parts = PLINTH_PARTS) {
+    const models = await createTwoModels(parts);
     const {scene, child, getModel} = models;
     child.layout = {
       ...child.layout,
@@ -130,7 +145,14 @@ describe('a mounted model', () => {
       ).toBeGreaterThan(0.01);
       expect(getRelativeMatrix()).toEqual(expected);
     }
-    return {...models, expectMovedWithParent};
+
+    async function changeParent(changes, nextParts = parts) {
+      await models.swapParts(nextParts);
+      models.changeLayout(changes);
+      scene.setModels([child, getModel()]);
+      models.drawUntilIdle();
+    }
+    return {...models, changeParent, expectMovedWithParent};
   }
 
   test('follows a running drag', async () => {
@@ -176,6 +198,54 @@ describe('a mounted model', () => {
       drawFrame();
       expectMovedWithParent();
     } while (scene.isFrameRequested);
+  });
+
+  test('follows the lift and the offset of an exploded part', async () => {
+    const models = await createMountedPair(TWO_SLABS);
+    await models.changeParent({explode: 0.5});
+    const {max} = models.getWorldBounds();
+    expect(max.y).toBeGreaterThan(0.5);
+    expect(models.getChildBounds().min.y).toBeCloseTo(max.y, 4);
+  });
+
+  test('follows a part that turns over', async () => {
+    const models = await createMountedPair();
+    await models.changeParent({partTransforms: {part0: HALF_TURN}});
+    expectVectorCloseTo(
+      models.getChildBounds().getCenter(new Vector3()),
+      [0.1, -0.05, 0.1],
+    );
+  });
+
+  test.each([0.25, 0.12])(
+    'follows a face that a CAD edit moves to %d m',
+    async heightMeters => {
+      const models = await createMountedPair();
+      const position = [0, 0, heightMeters / 2 - 0.1];
+      await models.changeParent({}, [
+        {size: [0.4, 0.4, heightMeters], position},
+      ]);
+      expect(models.getChildBounds().min.y).toBeCloseTo(heightMeters, 4);
+    },
+  );
+
+  test('stays in place if a CAD edit removes its part', async () => {
+    const models = await createMountedPair(TWO_SLABS);
+    await models.changeParent({}, TWO_SLABS.slice(0, 1));
+    expect(models.getChildBounds().min.y).toBeCloseTo(0.2, 4);
+  });
+
+  test('follows the finger on a part that has turned', async () => {
+    const models = await createMountedPair();
+    const part0 = {translation: [0, 0, 0], rotation: [0, 0, 1, 0]};
+    await models.changeParent({partTransforms: {part0}});
+    const {min} = models.getChildBounds();
+    models.startDrag(
+      models.scene.projectPoint(new Vector3(-0.1, 0.3, 0.1)),
+      60,
+      0,
+    );
+    expect(models.getChildBounds().min.x - min.x).toBeGreaterThan(0.05);
   });
 
   test('is no surface for its own parent', async () => {

@@ -51,6 +51,7 @@ function migrateVersion2Pin(pin) {
       ...placement,
       elevationMeters: 0,
       parentModelId: null,
+      mountPoint: null,
     })),
   };
 }

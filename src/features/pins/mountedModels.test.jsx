@@ -1,4 +1,5 @@
 import {selectModel, updatePlacement} from '../models';
+import {modelLoaded} from '../models/state/loadStatusSlice';
 import {undoEdit} from '../models/state/spaceThunks';
 import {createSpaceServer} from '../models/__fixtures__/testSpaceServer';
 import {hasSameOffset, isSamePose} from './__fixtures__/roomPoses';
@@ -71,6 +72,27 @@ describe.each([
   ['pinned', () => phone.pinSpace()],
 ])('in a space that is %s', (_title, prepareSpace) => {
   beforeEach(prepareSpace);
+
+  test('a mount follows a new id of its part', () => {
+    const {dispatch, getState} = phone.store;
+    const mountPoint = {partId: 'old', partPoint: [0, 0, 0]};
+    dispatch(updatePlacement(getModelId('Gear'), {mountPoint}));
+    const {id, elementRef, sizeMeters} = selectModel(
+      getState(),
+      getModelId('Bench'),
+    );
+    dispatch(
+      modelLoaded({
+        modelId: id,
+        elementRef,
+        summary: {sizeMeters},
+        newPartIds: {old: 'new'},
+        cadHiddenPartIds: [],
+      }),
+    );
+    const {placement} = selectModel(getState(), getModelId('Gear'));
+    expect(placement.mountPoint.partId).toBe('new');
+  });
 
   test('a model stays in place when its parent is removed', () => {
     phone.removeModel('Bench');

@@ -23,6 +23,7 @@ export function createLayoutEntry() {
       surfaceNormal: {x: 0, y: 1, z: 0},
       pivotPoint: {x: 0.13, y: 0.09, z: 0},
       elevationMeters: 0.2,
+      mountPoint: {partId: 'Worktop', partPoint: [0, 0, 0.04]},
       parentModelId: 'parent-model',
     },
     viewState: {

@@ -5,12 +5,7 @@ import {BoxNode} from '../proximity/BoxNode';
 import {findFirstContact} from './findFirstContact';
 import {findSmallestGap} from './findSmallestGap';
 import {GroupPair} from './GroupPair';
-import {
-  findCarrier,
-  groupParts,
-  listSweptParts,
-  RigidGroup,
-} from './rigidGroups';
+import {groupParts, listSweptParts, RigidGroup} from './rigidGroups';
 import {listRoomSolids} from './roomSolids';
 import {NO_BODY_INDEX} from './SweptPart';
 import {tracePath} from './tracePath';
@@ -43,11 +38,23 @@ const SAME_POSE_TOLERANCE = 1e-6;
 // One for contacts, and one for each kind of gap.
 const PASS_COUNT = 3;
 
+/** From the frame of `other` to that of `model`, with the part that carries it at rest. */
+function getOtherToModelMatrix(model, {model: otherModel, mountPartIndex}) {
+  const matrix = model.matrixWorld
+    .clone()
+    .invert()
+    .multiply(otherModel.matrixWorld);
+  return mountPartIndex >= 0
+    ? matrix
+        .premultiply(model.getPartMatrix(mountPartIndex).invert())
+        .premultiply(model.getPartRestMatrix(mountPartIndex))
+    : matrix;
+}
+
 /** The SweptParts of the mechanism, with those of the models on it, and of all other models. */
-function* listParts({modelId, model, pose, otherModels = []}, restPose) {
-  const worldToModelMatrix = model.matrixWorld.clone().invert();
+function* listParts({modelId, model, pose, otherModels = []}) {
   const matrices = otherModels.map(other =>
-    worldToModelMatrix.clone().multiply(other.model.matrixWorld),
+    getOtherToModelMatrix(model, other),
   );
   const ownParts = yield* listSweptParts({modelId, model}, pose, index => ({
     restMatrix: model.partPoses.getRestMatrix(index),
@@ -55,23 +62,16 @@ function* listParts({modelId, model, pose, otherModels = []}, restPose) {
   }));
   const partLists = {mechanismParts: ownParts, otherParts: []};
   for (const [modelIndex, other] of otherModels.entries()) {
-    const mountPoint = other.mountPoint
-      ?.clone()
-      .applyMatrix4(worldToModelMatrix);
-    const carrier =
-      mountPoint &&
-      (yield* findCarrier(ownParts, mountPoint, [pose, restPose]));
-    const matrix = matrices[modelIndex];
-    if (carrier) {
-      matrix.premultiply(carrier.bodyMatrix.clone().invert());
-    }
+    const isMounted = other.mountPartIndex >= 0;
     const parts = yield* listSweptParts(other, pose, index => ({
       restMatrix: other.model.partPoses
         .getPosedMatrix(index)
-        .premultiply(matrix),
-      bodyIndex: carrier?.bodyIndex ?? NO_BODY_INDEX,
+        .premultiply(matrices[modelIndex]),
+      bodyIndex: isMounted
+        ? pose.mechanism.partBodyIndices[other.mountPartIndex]
+        : NO_BODY_INDEX,
     }));
-    const listName = carrier ? 'mechanismParts' : 'otherParts';
+    const listName = isMounted ? 'mechanismParts' : 'otherParts';
     partLists[listName] = partLists[listName].concat(parts);
   }
   return partLists;
@@ -140,7 +140,7 @@ function* searchPaths(pairLists, {paths, range, groups, onProgress}) {
  * TravelResult. It checks the whole, assembled models, and changes nothing in the scene.
  * - `modelId` and `model`, a BatchedModel, are those of the mechanism.
  * - `otherModels` are the `{modelId, model}` at the same scale. One that is mounted on
- *   `model` has a world `mountPoint`, and moves with the part that is there.
+ *   `model` has a `mountPartIndex`, and moves with that part.
  * - `room` is that of the scene, for a model at full scale.
  * - `onProgress` receives a fraction from 0 to 1.
  */
@@ -148,7 +148,7 @@ export function* checkTravel(options) {
   const {modelId, model, pose, joint, room = EMPTY_ROOM, onProgress} = options;
   const modelToWorldMatrix = model.matrixWorld.clone();
   const restPose = pose.replaceValues(pose.values.map(() => 0));
-  const {mechanismParts, otherParts} = yield* listParts(options, restPose);
+  const {mechanismParts, otherParts} = yield* listParts(options);
   const {box: modelBox} = yield* BoxNode.createInSteps(mechanismParts);
   const {supports, obstacles, tableSpaces} = listRoomSolids(room, {
     modelToWorldMatrix,

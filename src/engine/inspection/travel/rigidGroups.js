@@ -6,7 +6,6 @@ import {transformBox} from '../proximity/distanceBounds';
 import {getBodyMatrix, NO_BODY_INDEX, SweptPart} from './SweptPart';
 
 const PARTS_PER_STEP = 40;
-const MOUNT_TOLERANCE_METERS = 0.001;
 
 function listBoxCorners({min, max}) {
   return [min.x, max.x].flatMap(x =>
@@ -92,27 +91,6 @@ export function* listSweptParts({modelId, model}, startPose, locatePart) {
     sweptParts.push(new SweptPart(fields, startPose));
   });
   return sweptParts;
-}
-
-/**
- * A generator that finds the part whose surface has `mountPoint` in one of `poses`.
- * Returns its `bodyIndex` and its `bodyMatrix` in that pose, or null.
- */
-export function* findCarrier(parts, mountPoint, poses) {
-  for (const pose of poses) {
-    for (const part of parts) {
-      const placedPart = part.placeAt(pose);
-      if (
-        placedPart.box.distanceToPoint(mountPoint) < MOUNT_TOLERANCE_METERS &&
-        placedPart.hasSurfaceWithin(mountPoint, MOUNT_TOLERANCE_METERS, false)
-      ) {
-        const {bodyIndex} = part;
-        return {bodyIndex, bodyMatrix: getBodyMatrix(pose, bodyIndex)};
-      }
-      yield;
-    }
-  }
-  return null;
 }
 
 /** A generator that divides SweptParts into the RigidGroups that `segments` move apart. */

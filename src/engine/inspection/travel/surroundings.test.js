@@ -1,4 +1,3 @@
-import {Vector3} from 'three';
 import {createMarkedBox} from '../../room';
 import {CEILING, DESK, FLOOR, WALL} from '../../scene/__fixtures__/testScene';
 import {
@@ -128,7 +127,7 @@ describe('other models', () => {
       const other = await createOtherModel(
         [{...BLOCK, position: [0, 0.04, 0]}],
         {
-          mountPoint: new Vector3(0, 0.02, 0),
+          mountPartIndex: 1,
         },
       );
       const beam = {...BLOCK, id: 'Beam', position: [0.28, 0.05, 0]};
@@ -145,7 +144,7 @@ describe('other models', () => {
 
   test('meets one that is mounted on a still part', async () => {
     const other = await createOtherModel([{...BLOCK, position: [0.28, 0, 0]}], {
-      mountPoint: new Vector3(0.28, -0.02, 0),
+      mountPartIndex: 2,
     });
     const runner = {
       id: 'Runner',

@@ -16,14 +16,14 @@ function findExclusion(model, other, overlay) {
   return other.placement.scale === model.placement.scale ? null : 'scaled';
 }
 
-/** Where `other`, or the model that carries it, is mounted on `model`, in the space frame. */
-function findMountOffset(models, model, other) {
+/** The part of `model` on which `other`, or the model that carries it, is mounted. */
+function findMountPartId(models, model, other) {
   const mountedModel = models.find(
     ({id, placement}) =>
       placement.parentModelId === model.id &&
       (id === other.id || listMountedEntries(models, id).includes(other)),
   );
-  return mountedModel?.placement.offset ?? null;
+  return mountedModel?.placement.mountPoint?.partId ?? null;
 }
 
 function describeOtherModel(other, {models, model, overlay}) {
@@ -35,7 +35,7 @@ function describeOtherModel(other, {models, model, overlay}) {
     label: getModelLabel(elementRef),
     exclusion,
     layout: exclusion ? null : {placement, mateValues, fixedPartIds},
-    mountOffset: findMountOffset(models, model, other),
+    mountPartId: findMountPartId(models, model, other),
   };
 }
 

@@ -1,7 +1,6 @@
 import {isEqual} from 'es-toolkit';
 import {useEffect, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Vector3} from 'three';
 import {
   checkTravel,
   countCheckedParts,
@@ -50,11 +49,9 @@ function* checkScene(scene, {modelId, pose, joint, scope}, onProgress) {
     .map(other => ({
       modelId: other.modelId,
       model: scene.getBatchedModel(other.modelId),
-      mountPoint:
-        other.mountOffset &&
-        new Vector3()
-          .copy(other.mountOffset)
-          .applyMatrix4(scene.getSpaceToWorldMatrix()),
+      mountPartIndex: scene
+        .getPartTree(modelId)
+        .getPartIndex(other.mountPartId),
     }));
   const modelIds = [modelId, ...otherModels.map(other => other.modelId)];
   const partTrees = new Map(modelIds.map(id => [id, scene.getPartTree(id)]));

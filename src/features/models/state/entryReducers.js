@@ -8,6 +8,7 @@ import {z} from 'zod';
 
 import {planMountedEntries} from '../../../engine/placement';
 import {createEditReducer} from './createEditReducer';
+import {renameMountPart} from './renameMountPart';
 import {findEntry, getOpenSpace} from './savedSpaces';
 import {getInitialScale} from './scales';
 import {
@@ -164,6 +165,8 @@ function renameParts(layouts, {modelId, newPartIds}, timestamp) {
     if (entry?.id === modelId) {
       const {viewState} = entry;
       assignChanges(viewState, replacePartIds(current(viewState), newPartIds));
+    } else if (entry) {
+      renameMountPart(entry.placement, {modelId, newPartIds});
     }
   }
 

@@ -8,7 +8,8 @@ import {
   sharedLayoutEntered,
   spaceOpened,
 } from './layoutsSlice';
-import {spaceClosed} from './loadStatusSlice';
+import {modelLoaded, spaceClosed} from './loadStatusSlice';
+import {renameMountPart} from './renameMountPart';
 
 /**
  * @typedef {object} Pin
@@ -102,6 +103,11 @@ const pinsSlice = createSlice({
             state.foundAnchor.pivotsByModelId[modelId] = placement.pivotPoint;
           }
         }
+      })
+      .addCase(modelLoaded, ({pinsByDocumentId}, {payload}) => {
+        Object.values(pinsByDocumentId)
+          .flatMap(pin => Object.values(pin.placementsByModelId))
+          .forEach(placement => renameMountPart(placement, payload));
       })
       // A removal moves none of the remaining models.
       .addCase(modelRemoved, ({foundAnchor}) => {

@@ -8,6 +8,7 @@ import {
   getPivotPoint,
   planMountedEntries,
   planSurfaceContact,
+  UNMOUNTED_FIELDS,
 } from '../../../engine/placement';
 import {provisionalPlacementEnded} from '../loading/provisionalSlice';
 import {placedAtPin, placementChanged} from './layoutsSlice';
@@ -114,7 +115,7 @@ export function updatePlacement(modelId, requestedChanges) {
       placement.parentModelId &&
       !findParentEntry(selectLayoutEntries(state), {id: modelId, placement});
     const changes = hasInvalidParent
-      ? {...requestedChanges, parentModelId: null}
+      ? {...requestedChanges, ...UNMOUNTED_FIELDS}
       : requestedChanges;
     dispatch(
       state.pins.foundAnchor

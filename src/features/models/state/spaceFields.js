@@ -11,6 +11,7 @@ import {createEntry, findEntry} from './savedSpaces';
 // These fields have a meaning only together with another, so they share its key.
 const PRIMARY_FIELD_NAMES = {
   elevationMeters: 'offset',
+  mountPoint: 'offset',
   parentModelId: 'offset',
   pivotPoint: 'offset',
   surfaceNormal: 'offset',

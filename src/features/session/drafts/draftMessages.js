@@ -28,7 +28,7 @@ export function createDraftMessage(draftsByModelId, channel) {
   );
   // The parent can be a model of another channel.
   const sharedDrafts = mapValues(drafts, draft =>
-    omit(draft, ['parentModelId']),
+    omit(draft, ['parentModelId', 'mountPoint']),
   );
   return {json: JSON.stringify(sharedDrafts)};
 }

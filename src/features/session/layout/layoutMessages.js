@@ -6,7 +6,10 @@ import {carriesModel, getDocumentId} from '../channels/carriesModel';
 function omitForeignParent(entry, channel) {
   const {parentModelId} = entry.placement;
   return parentModelId && !carriesModel(channel, parentModelId)
-    ? {...entry, placement: {...entry.placement, parentModelId: null}}
+    ? {
+        ...entry,
+        placement: {...entry.placement, parentModelId: null, mountPoint: null},
+      }
     : entry;
 }
 
