@@ -63,7 +63,9 @@ module.exports = defineConfig({
       testDir: 'tests/screenshots',
       dependencies: ['bundle'],
       timeout: 600_000,
-      use: {deviceScaleFactor: 2},
+      use: process.env.SCREENSHOT_DRAFT
+        ? {launchOptions: createLaunchOptions(FAST_GL_ARGS)}
+        : {deviceScaleFactor: 2},
     },
   ],
   outputDir: `test-results/${process.env.TEST_RUN_NAME ?? 'latest'}`,

@@ -18,6 +18,7 @@ import {keepCoveredScreenLayout} from './keepCoveredScreenLayout';
 import {observeSpaceScenes} from './observeSpaceScenes';
 import {getSetting, setSetting} from './previewSettings';
 import {restrictToExpoGl} from './restrictToExpoGl';
+import {simulateFontScale} from './simulateFontScale';
 import {createSystemStandIns} from './systemStandIns';
 
 // The bottom sheet calls this when an input blurs, and react-native-web lacks it.
@@ -28,6 +29,7 @@ export function createPreview() {
   restrictToExpoGl();
   installAndroidContext();
   keepCoveredScreenLayout();
+  simulateFontScale();
   const getScene = observeSpaceScenes();
   const room = createSimulatedRoom();
   const links = createBrowserLinks();

@@ -9,6 +9,8 @@ const DEFAULT_SETTINGS = {
   tremorDegrees: 0,
   // How long after its camera image a pose arrives.
   poseDelayMs: 0,
+  // The system's text size, as a multiple of the default.
+  fontScale: 1,
 };
 
 const changeEvents = new EventTarget();
