@@ -6,6 +6,7 @@ import {
   getDepthRange,
   getOrbitFrustum,
   getOrbitHalfExtents,
+  getOrbitOffset,
   getOrthographicDepthRange,
   setProjection,
 } from './projection';
@@ -53,6 +54,7 @@ export class CameraRig {
     this.camera.matrixWorldAutoUpdate = false;
     this.viewport = {width: 1, height: 1};
     this.uncoveredArea = new Tween(null, interpolateAreas);
+    this.controlCorners = [];
     this.frustum = getOrbitFrustum(this.viewport, this.getUncoveredArea());
     this.orbit = new Orbit();
     this.trackedCamera = null;
@@ -73,7 +75,8 @@ export class CameraRig {
     this.invalidateFit();
   }
 
-  setUncoveredArea(area) {
+  setUncoveredArea(area, controlCorners) {
+    this.controlCorners = controlCorners;
     const durationMs = this.uncoveredArea.value ? EASE_DURATION_MS : 0;
     this.uncoveredArea.setTarget(area, durationMs);
     this.invalidateFit();
@@ -120,10 +123,12 @@ export class CameraRig {
       return;
     }
 
+    const area = this.uncoveredArea.targetValue ?? this.getUncoveredArea();
     const view = {
       quaternion: this.orbit.orientation.targetValue,
-      halfExtents: getOrbitHalfExtents(
-        this.uncoveredArea.targetValue ?? this.getUncoveredArea(),
+      halfExtents: getOrbitHalfExtents(area),
+      controlCorners: this.controlCorners.map(corner =>
+        getOrbitOffset(area, corner),
       ),
       isOrthographic: this.isOrbitOrthographic,
     };

@@ -69,9 +69,13 @@ export class SpaceScene extends NavigableScene {
     this.requestFrame();
   }
 
-  /** `area` is `{left, top, right, bottom}` in points. The 3D view fits the models into it. */
-  setUncoveredArea(area) {
-    this.cameraRig.setUncoveredArea(area);
+  /**
+   * `area` is `{left, top, right, bottom}` in points. The 3D view fits the models into
+   * it, clear of the controls in its top corners. `controlCorners` has the `{x, y}` of
+   * each one's inner bottom corner.
+   */
+  setUncoveredArea(area, controlCorners = []) {
+    this.cameraRig.setUncoveredArea(area, controlCorners);
     this.requestFrame();
   }
 

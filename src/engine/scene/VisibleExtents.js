@@ -1,7 +1,7 @@
 import {createExplodedExtentQuery} from '../model';
 import {getExtentBounds} from './sceneBounds';
 
-// A fit uses ten directions, and the bounds six.
+// A fit uses up to 18 directions, and the bounds six.
 const MAX_CACHED_DIRECTION_COUNT = 32;
 // Directions that differ only by rounding share a cache entry.
 const KEY_RESOLUTION = 1e-9;

@@ -53,6 +53,27 @@ describe.each(PROJECTIONS)('the %s view', projection => {
     expect(getFillRatio(view, ALL_PART_INDICES)).toBeCloseTo(FILL_RATIO);
   });
 
+  test.each([
+    ['left', {x: 130, y: 300}, ({x, y}) => x < 129 && y < 299],
+    ['right', {x: 260, y: 450}, ({x, y}) => x > 261 && y < 449],
+  ])(
+    'keeps the parts clear of a control at the top %s',
+    async (_side, controlCorner, isCovered) => {
+      const {scene, drawUntilIdle} = await createTest3dView({projection});
+      const area = {left: 0, top: 0, right: 400, bottom: 800};
+      function countCoveredCorners(controlCorners) {
+        scene.setUncoveredArea(area, controlCorners);
+        drawUntilIdle();
+        return listWorldCorners(scene, ALL_PART_INDICES).filter(corner =>
+          isCovered(scene.projectPoint(corner)),
+        ).length;
+      }
+
+      expect(countCoveredCorners([])).toBeGreaterThan(0);
+      expect(countCoveredCorners([controlCorner])).toBe(0);
+    },
+  );
+
   test('is filled by the only visible part', async () => {
     const view = await createTest3dView({projection, parts: SCREW_ON_BEAM});
     view.changeLayout({hiddenPartIds: ['part0']});

@@ -23,6 +23,15 @@ export function getOrbitHalfExtents(area) {
   return {x: (width / 2) * extentPerPoint, y: (height / 2) * extentPerPoint};
 }
 
+/** Returns the `{x, y}` from the centre of `area` to a viewport point at unit distance, with y up. */
+export function getOrbitOffset(area, {x, y}) {
+  const {extentPerPoint} = measureArea(area);
+  return {
+    x: (x - (area.left + area.right) / 2) * extentPerPoint,
+    y: ((area.top + area.bottom) / 2 - y) * extentPerPoint,
+  };
+}
+
 /** Returns the frustum that centres and fits the orbit's focus in `area` of the viewport. */
 export function getOrbitFrustum({width, height}, area) {
   const {extentPerPoint} = measureArea(area);
