@@ -64,7 +64,10 @@ module.exports = defineConfig({
       dependencies: ['bundle'],
       timeout: 600_000,
       use: process.env.SCREENSHOT_DRAFT
-        ? {launchOptions: createLaunchOptions(FAST_GL_ARGS)}
+        ? {
+            launchOptions: createLaunchOptions(FAST_GL_ARGS),
+            contextOptions: {reducedMotion: 'reduce'},
+          }
         : {deviceScaleFactor: 2},
     },
   ],

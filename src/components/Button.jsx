@@ -47,6 +47,7 @@ export function Button({
       <AppText
         variant="bodyStrong"
         color={color}
+        maxFontSizeMultiplier={isCompact ? 1.3 : 1.5}
         style={[styles.title, isCompact && styles.compactTitle]}>
         {title}
       </AppText>

@@ -4,12 +4,15 @@ import {View} from 'react-native';
 
 const boundsByView = new Map();
 const events = new EventEmitter();
+let stageShift = {x: 0, y: 0};
 
 // onLayout does not report a parent's move, so one change measures every control.
 function measureControls() {
   for (const view of boundsByView.keys()) {
-    view.measure((_x, _y, width, height, left, top) => {
+    view.measure((_x, _y, width, height, screenX, screenY) => {
       if (boundsByView.has(view)) {
+        const left = screenX - stageShift.x;
+        const top = screenY - stageShift.y;
         const bounds = {left, top, right: left + width, bottom: top + height};
         boundsByView.set(view, height > 0 ? bounds : null);
         events.emit('change');
@@ -18,7 +21,13 @@ function measureControls() {
   }
 }
 
-/** The `{left, top, right, bottom}` of each visible ControlView, in screen points. */
+/** `shift` is the `{x, y}` of the scene's top left corner, in screen points. */
+export function setStageShift(shift) {
+  stageShift = shift;
+  measureControls();
+}
+
+/** The `{left, top, right, bottom}` of each visible ControlView, in the scene's viewport points. */
 export function listControlBounds() {
   return Array.from(boundsByView.values()).filter(Boolean);
 }

@@ -25,7 +25,9 @@ export function StatusChip({
     <Container accessible aria-label={title} style={styles.target} {...props}>
       <FloatingPanel style={styles.chip}>
         <Icon name={icon} size={18} color={iconColor} />
-        <ChipText style={styles.title}>{title}</ChipText>
+        <ChipText numberOfLines={2} style={styles.title}>
+          {title}
+        </ChipText>
         {actionTitle && <ChipText color="link">{actionTitle}</ChipText>}
         {actionIcon && (
           <Icon name={actionIcon} size={16} color="secondaryLabel" />
@@ -39,7 +41,6 @@ function ChipText({style, ...props}) {
   return (
     <AppText
       variant="bodyStrong"
-      numberOfLines={1}
       maxFontSizeMultiplier={1.3}
       style={[styles.text, style]}
       {...props}
@@ -59,7 +60,8 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
   },
-  text: {fontSize: 14},
+  text: {flexShrink: 0, fontSize: 14, lineHeight: 18},
   title: {flexShrink: 1, fontVariant: ['tabular-nums']},
 });

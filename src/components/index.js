@@ -8,6 +8,7 @@ export {ConfirmProvider, useConfirm} from './ConfirmProvider';
 export {
   ControlView,
   listControlBounds,
+  setStageShift,
   subscribeToControlBounds,
 } from './ControlView';
 export {Dialog} from './Dialog';
@@ -41,6 +42,7 @@ export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
 export {useFrameValue} from './useFrameValue';
 export {useIsNarrowLayout} from './useIsNarrowLayout';
+export {useIsShortLayout} from './useIsShortLayout';
 export {useRefreshControl} from './useRefreshControl';
 export {useVoiceOverAnnouncement} from './useVoiceOverAnnouncement';
 export {useRenameDialog} from './useRenameDialog';

@@ -12,6 +12,8 @@ import {UnderlayMesh} from './UnderlayMesh';
 const DEFAULT_OPACITY = 0.22;
 const ALPHA_SHADER = 'uniform float alpha; float getAlpha() { return alpha; }';
 
+const getStyleKey = ({color, opacity}) => `${color}:${opacity}`;
+
 function createFanGeometry(polygons) {
   const positions = polygons.flatMap(([first, ...others]) =>
     others.slice(1).flatMap((last, index) => [first, others[index], last]),
@@ -22,47 +24,48 @@ function createFanGeometry(polygons) {
   );
 }
 
-/** Translucent colour on surfaces of the room, with one mesh for each colour. */
+/** Translucent colour on surfaces of the room, with one mesh for each colour and opacity. */
 export class SurfaceHighlights extends Group {
   constructor() {
     super();
-    this.meshesByColor = new Map();
+    this.meshesByStyle = new Map();
   }
 
   /**
-   * Each highlight has a '#rrggbb' `color`, an optional `opacity` for that colour, and
+   * Each highlight has a '#rrggbb' `color`, an optional `opacity`, and
    * `polygons`: convex, in the world frame.
    */
   setHighlights(highlights) {
     for (const mesh of this.children) {
       mesh.visible = false;
     }
-    const groups = groupBy(highlights, highlight => highlight.color);
-    for (const [color, group] of Object.entries(groups)) {
-      const mesh = this.meshesByColor.get(color) ?? this.createMesh(color);
+    for (const [key, group] of Object.entries(
+      groupBy(highlights, getStyleKey),
+    )) {
+      const mesh = this.meshesByStyle.get(key) ?? this.createMesh(group[0]);
       mesh.geometry.dispose();
       mesh.geometry = createFanGeometry(
         group.flatMap(highlight => highlight.polygons),
       );
-      mesh.material.uniforms.alpha.value = group[0].opacity ?? DEFAULT_OPACITY;
       mesh.visible = true;
     }
   }
 
-  createMesh(color) {
+  createMesh(highlight) {
+    const {color, opacity = DEFAULT_OPACITY} = highlight;
     const mesh = new UnderlayMesh({
       alphaShader: ALPHA_SHADER,
-      uniforms: {alpha: {value: DEFAULT_OPACITY}},
+      uniforms: {alpha: {value: opacity}},
       // An underlay is written without colour conversion.
       color: new Color().setStyle(color, LinearSRGBColorSpace),
     });
-    this.meshesByColor.set(color, mesh);
+    this.meshesByStyle.set(getStyleKey(highlight), mesh);
     this.add(mesh);
     return mesh;
   }
 
   dispose() {
     this.removeFromParent();
-    this.meshesByColor.forEach(mesh => mesh.dispose());
+    this.meshesByStyle.forEach(mesh => mesh.dispose());
   }
 }

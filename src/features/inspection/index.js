@@ -28,12 +28,17 @@ export {
 } from './inspectionSlice';
 export {layoutLabels} from './labels/layoutLabels';
 export {layoutSceneLabels} from './labels/layoutSceneLabels';
+export {SceneTag} from './labels/SceneTag';
 export {SvgLabels} from './labels/SvgLabels';
 export {evaluateMeasurement} from './measure/evaluateMeasurements';
 export {measurementSchema} from './measure/measurementSchema';
 export {selectShareableMeasurements} from './measure/sharedMeasurements';
 export {useIsPosed} from './motion/motionHooks';
-export {createLineAnnotation, createRoomAnchor} from './room/roomAnnotations';
+export {
+  createLineAnnotation,
+  createRoomAnchor,
+  createWallFootAnnotation,
+} from './room/roomAnnotations';
 export {useRoomDraft} from './room/roomHooks';
 export {
   selectHasUnpinnedMarks,

@@ -8,12 +8,12 @@ const SETTINGS_BY_UNIT = {
   mm: {
     step: 10,
     decimalCount: 1,
-    hint: 'Any unit works: 50, 5 cm or 1 1/2 in.',
+    hint: 'Any unit works: 50, 5\u00A0cm or 1\u00A01/2\u00A0in.',
   },
   in: {
     step: 0.5,
     decimalCount: 3,
-    hint: `Any unit works: 1 1/2, 2' 6" or 5 cm.`,
+    hint: `Any unit works: 1\u00A01/2, 2'\u00A06" or 5\u00A0cm.`,
   },
 };
 

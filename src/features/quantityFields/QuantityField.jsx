@@ -95,6 +95,7 @@ const useStyles = createThemedStyles(colors => ({
   stepper: {
     flexDirection: 'row',
     width: 184,
+    maxWidth: '65%',
     borderRadius: radii.field,
     backgroundColor: colors.fill,
   },

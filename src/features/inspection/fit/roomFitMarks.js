@@ -7,9 +7,12 @@ import {
   createLineAnnotation,
   createRoomAnchor,
   createSurfaceAnnotation,
+  createWallFootAnnotation,
   MARK_COLOR,
 } from '../room/roomAnnotations';
 import {describeObstacleGap, formatWallGap, isThroughWall} from './fitText';
+
+const BACKDROP_OPACITY = 0.05;
 
 // A finding is a wall gap or an ObstacleGap, in the form that drawing needs. Its
 // `colorName` is set only if something is wrong.
@@ -21,6 +24,7 @@ function createWallFinding(wallGap, units) {
     .addScaledVector(plane.normal, -gapMeters);
   return {
     kind: 'wall',
+    normal: plane.normal.toArray(),
     outline,
     gapMeters,
     points: [worldPoint, wallPoint],
@@ -59,8 +63,8 @@ export function listRoomAnnotations(
     (hasMissingParts ? darkColors.warning : clearColor);
   const getSurfaceColor = finding =>
     finding ? getColor(finding, darkColors.positive) : MARK_COLOR;
-  // Walls and ceilings fill the screen, so only one that decides the verdict is coloured.
-  // It has no outline, which would be drawn across the model.
+  // Walls and ceilings fill the screen, so only one that decides the verdict is coloured,
+  // and faintly. It has no outline, which would be drawn across the model.
   const nearest = minBy(findings, finding => finding.gapMeters);
   const backdrops = findings.filter(
     finding =>
@@ -75,8 +79,17 @@ export function listRoomAnnotations(
       ),
     ),
     ...backdrops.map(finding =>
-      createFillAnnotation([finding.outline], getSurfaceColor(finding)),
+      createFillAnnotation(
+        [finding.outline],
+        getSurfaceColor(finding),
+        BACKDROP_OPACITY,
+      ),
     ),
+    ...backdrops
+      .filter(({kind}) => kind === 'wall')
+      .map(finding =>
+        createWallFootAnnotation(finding, getSurfaceColor(finding)),
+      ),
     ...findings
       .filter(({kind}) => kind === 'table')
       .map(finding =>

@@ -5,6 +5,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {AppText, subscribeToControlBounds} from '../../../components';
+import {setAnnotationBounds} from './labelBounds';
 import {getLeaderEnd} from './layoutLabels';
 import {
   getLabelWidth,
@@ -47,6 +48,7 @@ export function AnnotationLabels({scene, annotations}) {
     let layout = [];
     function updatePositions() {
       layout = layoutSceneLabels(scene, annotations, layout);
+      setAnnotationBounds(layout);
       const nextPositions = annotations.map(() => null);
       for (const label of layout) {
         nextPositions[label.key] = getLabelPosition(label);
@@ -61,6 +63,7 @@ export function AnnotationLabels({scene, annotations}) {
     return () => {
       unsubscribeFromFrames();
       unsubscribeFromControls();
+      setAnnotationBounds([]);
     };
   }, [annotations, positions, scene]);
 

@@ -97,7 +97,7 @@ function findUncertainty({result, scope}) {
 
 function describeRange({joint, result: {range}, units}) {
   const [min, max] = [range.min, range.max].map(value =>
-    formatJointValue(joint, value, units),
+    joinWords(formatJointValue(joint, value, units)),
   );
   if (!range.isEndless) {
     return `${getJointName(joint)}, from ${min} to ${max}`;

@@ -3,12 +3,13 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Vector3} from 'three';
 
-import {AppText, Icon} from '../../../components';
+import {AppText, Icon, SceneMarker} from '../../../components';
 import {createThemedStyles, radii, spacing} from '../../../theme';
+import {SceneTag} from '../../inspection';
 import {selectOrigin} from '../../models';
 import {awayStyle} from '../awayStyle';
 import {selectFollowedUserId, selectPresence} from '../state/sessionSlice';
-import {SmoothedMarker} from './SmoothedMarker';
+import {useSmoothedPoint} from './useSmoothedPoint';
 
 const HALO_SIZE = 32;
 const DOT_SIZE = 18;
@@ -45,16 +46,22 @@ export function ParticipantMarkers({scene, poseMessageCache, participant}) {
     return distanceMeters > MIN_VIEWPOINT_DISTANCE_METERS ? worldPoint : null;
   }, [hasOrigin, poseMessageCache, scene, userId]);
 
+  const getSmoothedPointer = useSmoothedPoint(scene, getPointerPoint);
+  const getSmoothedViewpoint = useSmoothedPoint(scene, getViewpointPoint);
+
   return (
     <>
       {!isFollowed && (
-        <SmoothedMarker scene={scene} getTargetPoint={getViewpointPoint}>
+        <SceneMarker scene={scene} getWorldPoint={getSmoothedViewpoint}>
           <ViewpointTag participant={participant} isAway={isAway} />
-        </SmoothedMarker>
+        </SceneMarker>
       )}
-      <SmoothedMarker scene={scene} getTargetPoint={getPointerPoint}>
+      <SceneMarker scene={scene} getWorldPoint={getSmoothedPointer}>
         <Pointer participant={participant} isAway={isAway} />
-      </SmoothedMarker>
+      </SceneMarker>
+      <SceneTag scene={scene} getWorldPoint={getSmoothedPointer}>
+        <PointerName participant={participant} isAway={isAway} />
+      </SceneTag>
     </>
   );
 }
@@ -70,17 +77,23 @@ function Pointer({participant: {displayName, color}, isAway}) {
       style={[styles.pointer, isAway && awayStyle]}>
       <View style={[styles.halo, fill]} />
       <View style={[styles.dot, fill]} />
-      <View style={styles.nameArea}>
-        <View style={[styles.namePill, fill]}>
-          <AppText
-            variant="label"
-            color="onPrimary"
-            numberOfLines={1}
-            style={styles.pointerName}>
-            {displayName}
-          </AppText>
-        </View>
-      </View>
+    </View>
+  );
+}
+
+function PointerName({participant: {displayName, color}, isAway}) {
+  const styles = useStyles();
+  return (
+    <View
+      aria-hidden
+      style={[styles.namePill, {backgroundColor: color}, isAway && awayStyle]}>
+      <AppText
+        variant="label"
+        color="onPrimary"
+        numberOfLines={1}
+        style={styles.pointerName}>
+        {displayName}
+      </AppText>
     </View>
   );
 }
@@ -123,17 +136,10 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.pill,
     borderColor: colors.thumb,
   },
-  nameArea: {
-    position: 'absolute',
-    left: HALO_SIZE - spacing.xs,
-    bottom: HALO_SIZE - spacing.xs,
-    alignItems: 'flex-start',
-    width: MAX_NAME_WIDTH,
-  },
   namePill: {
     maxWidth: MAX_NAME_WIDTH,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
     borderRadius: radii.pill,
   },
   pointerName: {fontSize: 12, fontWeight: '700'},

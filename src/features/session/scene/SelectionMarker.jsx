@@ -1,14 +1,13 @@
 import {useCallback} from 'react';
 import {View} from 'react-native';
 
-import {AppText, Icon, SceneMarker} from '../../../components';
+import {AppText, Icon} from '../../../components';
 import {createThemedStyles, radii, spacing} from '../../../theme';
+import {SceneTag} from '../../inspection';
 import {useModelAssets} from '../../models';
 import {formatCount} from '../../preferences';
 
 const MAX_TEXT_WIDTH = 180;
-// Below the part's centre, where the owner's pointer and its name often are.
-const OFFSET_POINTS = 34;
 
 /** Names what another participant has selected, which the scene tints in their colour. */
 export function SelectionMarker({scene, selection}) {
@@ -31,7 +30,7 @@ export function SelectionMarker({scene, selection}) {
       ? node.name
       : formatCount(partTree.collectPartIndices(partIds).length, 'part');
   return (
-    <SceneMarker scene={scene} getWorldPoint={getWorldPoint}>
+    <SceneTag scene={scene} getWorldPoint={getWorldPoint}>
       <View
         accessible
         role="img"
@@ -42,7 +41,7 @@ export function SelectionMarker({scene, selection}) {
           {name}
         </AppText>
       </View>
-    </SceneMarker>
+    </SceneTag>
   );
 }
 
@@ -56,8 +55,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1.5,
     borderRadius: radii.pill,
     backgroundColor: colors.floatingPanel,
-    transform: [{translateY: OFFSET_POINTS}],
-    pointerEvents: 'none',
   },
   text: {maxWidth: MAX_TEXT_WIDTH},
 }));

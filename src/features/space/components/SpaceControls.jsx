@@ -9,6 +9,7 @@ import {spacing} from '../../../theme';
 import {selectSessionRole} from '../../session';
 import {INSPECTION_PANEL_WIDTH} from '../controlSizes';
 import {useControlInsets} from '../hooks/useControlInsets';
+import {useCornerControls} from '../hooks/useCornerControls';
 import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
 import {BottomControls} from './BottomControls';
 import {SideDock} from './controls/Dock';
@@ -20,10 +21,6 @@ import {ViewControls} from './viewCube/ViewControls';
 
 // Keeps the white status bar readable over a bright wall.
 const STATUS_BAR_SCRIM_COLORS = ['rgba(5,6,10,0.45)', 'rgba(5,6,10,0)'];
-// Above a panel of this share of the screen's height, the model needs the full width.
-const TALL_PANEL_FRACTION = 1 / 3;
-// On a shorter screen, the model is fitted where the cube is while a dock panel is open.
-const SHORT_SCREEN_HEIGHT = 640;
 
 /** The notices and the rail, in the height that the bottom controls leave. */
 function MiddleControls({space, toolsHeight}) {
@@ -33,11 +30,10 @@ function MiddleControls({space, toolsHeight}) {
   const isInSession = useSelector(selectSessionRole) !== null;
   const [height, setHeight] = useState(screenHeight);
   const isReady = phase === 'ready';
-  const hasTallPanel =
-    !isCompact && toolsHeight > screenHeight * TALL_PANEL_FRACTION;
-  const hasDockPanel = layers.panelName !== null && !layers.isDockReplaced;
-  const hasCubeRoom =
-    isCompact || !hasDockPanel || screenHeight >= SHORT_SCREEN_HEIGHT;
+  const {hasRailRoom, hasCubeRoom} = useCornerControls({
+    panelName: layers.panelName,
+    toolsHeight,
+  });
 
   return (
     <View
@@ -65,7 +61,7 @@ function MiddleControls({space, toolsHeight}) {
         <SideDock layers={layers} />
       )}
       {isReady && (
-        <ToolRail space={space} availableHeight={hasTallPanel ? 0 : height} />
+        <ToolRail space={space} availableHeight={hasRailRoom ? height : 0} />
       )}
       {!isReady && isInSession && (
         <IconButton

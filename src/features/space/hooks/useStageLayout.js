@@ -3,18 +3,25 @@ import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import {MathUtils} from 'three';
 
-import {useSheetLayout} from '../../../components';
+import {
+  setStageShift,
+  useIsShortLayout,
+  useSheetLayout,
+} from '../../../components';
 import {radii, spacing} from '../../../theme';
 import {COMMENTS_HEIGHT_FRACTION} from '../../comments';
 import {selectActiveModel} from '../../models';
 import {
   PART_CARD_HEIGHT,
+  RAIL_HEIGHT,
   RAIL_WIDTH,
   SIDE_DOCK_WIDTH,
   TOP_BAR_HEIGHT,
+  VIEW_CUBE_HEIGHT,
   VIEW_CUBE_WIDTH,
 } from '../controlSizes';
 import {useControlInsets} from './useControlInsets';
+import {useCornerControls} from './useCornerControls';
 import {useIsCompactHeight} from './useIsCompactHeight';
 
 const SIDE_CONTROLS_WIDTH = SIDE_DOCK_WIDTH + spacing.sm + RAIL_WIDTH;
@@ -35,10 +42,30 @@ function getRightControlsWidth({viewMode, isDockReplaced}) {
   return viewMode === '3d' ? width + spacing.sm + VIEW_CUBE_WIDTH : width;
 }
 
+/** The inner bottom corners of the cube and the rail, which the 3D view's fit avoids. */
+function useControlCorners({isEnabled, panelName, toolsHeight}) {
+  const {width} = useWindowDimensions();
+  const {left, right, top} = useControlInsets();
+  const {hasCubeRoom, hasRailRoom} = useCornerControls({
+    panelName,
+    toolsHeight,
+  });
+  const hasCube = isEnabled && hasCubeRoom;
+  const hasRail = isEnabled && hasRailRoom;
+  return useMemo(() => {
+    const controlsTop = top + TOP_BAR_HEIGHT + spacing.xs;
+    return [
+      hasCube && {x: left + VIEW_CUBE_WIDTH, y: controlsTop + VIEW_CUBE_HEIGHT},
+      hasRail && {x: width - right - RAIL_WIDTH, y: controlsTop + RAIL_HEIGHT},
+    ].filter(Boolean);
+  }, [hasCube, hasRail, left, right, top, width]);
+}
+
 /**
  * Sets the area of `scene` that the controls leave uncovered. Returns the
  * `{x, y}` shift in points that keeps the active model beside an open sheet,
- * or in landscape AR beside an open panel. The 3D view refits for a panel instead.
+ * or in AR beside a panel that would cover the screen's centre. The 3D view
+ * refits for a panel instead.
  */
 export function useStageLayout({
   scene,
@@ -55,6 +82,12 @@ export function useStageLayout({
     sheetName === 'comments' ? COMMENTS_HEIGHT_FRACTION : undefined,
   );
   const isCompact = useIsCompactHeight();
+  const isShort = useIsShortLayout();
+  const controlCorners = useControlCorners({
+    isEnabled: !isSheetOpen && !isCompact,
+    panelName,
+    toolsHeight: toolsSize.height,
+  });
   const modelId = useSelector(state => selectActiveModel(state)?.id);
   const focusFraction = useMemo(
     () => (isSheetOpen ? getFocusFraction(scene, modelId) : 0.5),
@@ -88,16 +121,23 @@ export function useStageLayout({
     // model from under the finger. Without a panel, the fit's margin holds the card.
     const hasCardRoom = viewMode === '3d' && panelName && !isDockReplaced;
     bottom -= toolsSize.height + (hasCardRoom ? PART_CARD_HEIGHT : 0);
+    if (isShort && isDockReplaced && viewMode === 'ar') {
+      y = Math.min(0, (top + bottom - height) / 2);
+    }
   }
 
   useEffect(() => {
-    scene.setUncoveredArea({
-      left: left - x,
-      top: top - y,
-      right: right - x,
-      bottom: bottom - y,
-    });
-  }, [bottom, left, right, scene, top, x, y]);
+    scene.setUncoveredArea(
+      {
+        left: left - x,
+        top: top - y,
+        right: right - x,
+        bottom: bottom - y,
+      },
+      controlCorners,
+    );
+    setStageShift({x, y});
+  }, [bottom, controlCorners, left, right, scene, top, x, y]);
 
   return {x, y};
 }

@@ -1,6 +1,12 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {AppText, Icon, List, Touchable} from '../../../../components';
+import {
+  AppText,
+  Icon,
+  List,
+  Touchable,
+  useIsShortLayout,
+} from '../../../../components';
 import {useIsOnline} from '../../../../services';
 import {
   createThemedStyles,
@@ -12,38 +18,38 @@ import {selectionChanged, selectSelection} from '../../../models';
 import {selectUnits} from '../../../preferences';
 import {describeChange} from '../../compare/changeText';
 import {CHANGE_KINDS} from '../../compare/comparison';
+import {RowViewport} from './RowViewport';
 
 const ROW_HEIGHT = TOUCH_TARGET_SIZE;
-// Half a row shows that the list scrolls.
-const MAX_ROW_COUNTS = {short: 1.5, tall: 2.5};
-const MIN_TALL_WINDOW_HEIGHT = 640;
 
 /** The changed parts. A tap frames one, and a second tap deselects it. */
 export function ChangeList({
   comparison: {changes, previousModelId, nextModelId},
 }) {
   const styles = useStyles();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
-  const rowCount = Math.min(
-    changes.length,
-    MAX_ROW_COUNTS[isTall ? 'tall' : 'short'],
-  );
+  const maxRowCount = useIsShortLayout() ? 1 : 3;
   return (
-    <View
+    <RowViewport
       role="group"
       aria-label="Changed parts"
-      style={[styles.list, {height: rowCount * ROW_HEIGHT}]}>
-      <List
-        data={changes}
-        keyExtractor={change => change.partId}
-        renderItem={({item}) => (
-          <ChangeRow
-            change={item}
-            modelId={item.kind === 'removed' ? previousModelId : nextModelId}
-          />
-        )}
-      />
-    </View>
+      rowCount={changes.length}
+      rowHeight={ROW_HEIGHT}
+      reservedRowCount={Math.min(changes.length, maxRowCount)}
+      renderList={scrollProps => (
+        <List
+          {...scrollProps}
+          contentContainerStyle={styles.list}
+          data={changes}
+          keyExtractor={change => change.partId}
+          renderItem={({item}) => (
+            <ChangeRow
+              change={item}
+              modelId={item.kind === 'removed' ? previousModelId : nextModelId}
+            />
+          )}
+        />
+      )}
+    />
   );
 }
 
@@ -95,7 +101,7 @@ function ChangeRow({change, modelId}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  list: {marginHorizontal: spacing.sm},
+  list: {paddingHorizontal: spacing.sm},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

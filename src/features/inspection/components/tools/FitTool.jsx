@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import {useIsShortLayout} from '../../../../components';
 import {FULL_SCALE} from '../../../../engine/placement';
 import {selectCanEditLayout} from '../../../models';
 import {selectUnits} from '../../../preferences';
@@ -19,13 +20,7 @@ import {useFitScope} from '../../fit/useFitScope';
 import {selectWorldFrameNumber} from '../../room/roomSelectors';
 import {ObstaclePanel} from '../room/ObstaclePanel';
 import {OpeningPanel} from '../room/OpeningPanel';
-import {
-  ControlRow,
-  DetailRows,
-  PillButton,
-  ToolLayout,
-  useIsToolShort,
-} from './ToolLayout';
+import {ControlRow, DetailRows, PillButton, ToolLayout} from './ToolLayout';
 
 const SCOPES = {
   whole: {title: 'Whole model', icon: 'cube-outline'},
@@ -34,7 +29,8 @@ const SCOPES = {
 
 const NO_VERDICT = {title: 'No verdict', detail: 'Nothing to check against'};
 
-const SHORT_LIST_LIMITS = {minRowCount: 2.5, maxRowCount: 2.5};
+// In points. Results arrive one by one, and must not move the panel's Close button.
+const TOOL_HEIGHTS = {short: 188, regular: 228};
 
 const PANELS = {
   obstacle: {title: 'Obstacle', icon: 'plus', Panel: ObstaclePanel},
@@ -68,7 +64,7 @@ export function FitTool({scene, model, onOpenPosition, onRequestFullScale}) {
   const isAsShown = isRearranged && scope === 'shown';
   const fitCheck = useFitCheck(scene, model, {isAsShown});
   const {wallGaps, obstacleGaps, clearances, partCounts} = fitCheck;
-  const isShort = useIsToolShort();
+  const isShort = useIsShortLayout();
   const worldFrameNumber = useSelector(selectWorldFrameNumber);
   const [panelName, setPanelName] = useState(null);
   const unloadedModelCount = otherModels.filter(
@@ -109,14 +105,11 @@ export function FitTool({scene, model, onOpenPosition, onRequestFullScale}) {
   }
 
   const offersFullScale = canEditLayout && model.placement.scale !== FULL_SCALE;
-  // Further rows of buttons take their height from the list, which scrolls.
-  const rowLimits =
-    isShort || isRearranged || offersFullScale
-      ? SHORT_LIST_LIMITS
-      : {minRowCount: 3};
   return (
-    <ToolLayout {...(verdict ?? getGuidance(model.placement, fitCheck))}>
-      <DetailRows rows={rows} {...rowLimits} />
+    <ToolLayout
+      {...(verdict ?? getGuidance(model.placement, fitCheck))}
+      minHeight={TOOL_HEIGHTS[isShort ? 'short' : 'regular']}>
+      <DetailRows rows={rows} maxRowCount={2} />
       {isRearranged && (
         <ControlRow>
           {Object.entries(SCOPES).map(([name, labelProps]) => (

@@ -1,6 +1,6 @@
 import {countBy, uniq} from 'es-toolkit';
 import {useRef} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {MathUtils} from 'three';
 import {
@@ -9,6 +9,7 @@ import {
   List,
   Slider,
   Touchable,
+  useIsShortLayout,
 } from '../../../../components';
 import {getJointRange, getRangeFraction} from '../../../../engine/motion';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
@@ -19,52 +20,51 @@ import {
   getJointName,
 } from '../../motion/jointText';
 import {useJointValueListener} from '../../motion/motionHooks';
+import {RowViewport} from './RowViewport';
 import {useIsToolNarrow} from './ToolLayout';
 
 const ROW_HEIGHT = TOUCH_TARGET_SIZE;
-// Half a row shows that the list scrolls.
-const MAX_ROW_COUNTS = {short: 2.5, tall: 3.5};
-const MIN_TALL_WINDOW_HEIGHT = 760;
 // These hold "-360°" and "-99.9 mm".
 const READOUT_WIDTHS = {angles: 48, lengths: 68};
 
 /** A row for each of `joints`. `motion` is `{scene, modelId, assets, pose, controller}`. */
 export function JointList({motion, joints, playingJointId, ...rowProps}) {
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
-  const rowCount = Math.min(
-    joints.length,
-    MAX_ROW_COUNTS[isTall ? 'tall' : 'short'],
-  );
+  const maxRowCount = useIsShortLayout() ? 2 : 3;
   const hasLengths = joints.some(({axis}) => !axis.isRotation);
   // The prefix keeps a name such as "constructor" from being an inherited key.
   const getNameKey = mate => `name:${mate.name}`;
   const nameCounts = countBy(uniq(joints.map(({mate}) => mate)), getNameKey);
   return (
-    <View
+    <RowViewport
       role="group"
       aria-label="Joints"
-      style={{height: rowCount * ROW_HEIGHT}}>
-      <List
-        data={joints}
-        drawDistance={ROW_HEIGHT}
-        maintainVisibleContentPosition={{disabled: true}}
-        keyExtractor={joint => joint.id}
-        renderItem={({item: joint}) => (
-          <JointRow
-            motion={motion}
-            joint={joint}
-            caption={getJointCaption(
-              joint,
-              motion.assets.partTree,
-              nameCounts[getNameKey(joint.mate)] > 1,
-            )}
-            isPlaying={joint.id === playingJointId}
-            readoutWidth={READOUT_WIDTHS[hasLengths ? 'lengths' : 'angles']}
-            {...rowProps}
-          />
-        )}
-      />
-    </View>
+      rowCount={joints.length}
+      rowHeight={ROW_HEIGHT}
+      reservedRowCount={Math.min(joints.length, maxRowCount)}
+      renderList={scrollProps => (
+        <List
+          {...scrollProps}
+          data={joints}
+          drawDistance={ROW_HEIGHT}
+          maintainVisibleContentPosition={{disabled: true}}
+          keyExtractor={joint => joint.id}
+          renderItem={({item: joint}) => (
+            <JointRow
+              motion={motion}
+              joint={joint}
+              caption={getJointCaption(
+                joint,
+                motion.assets.partTree,
+                nameCounts[getNameKey(joint.mate)] > 1,
+              )}
+              isPlaying={joint.id === playingJointId}
+              readoutWidth={READOUT_WIDTHS[hasLengths ? 'lengths' : 'angles']}
+              {...rowProps}
+            />
+          )}
+        />
+      )}
+    />
   );
 }
 
@@ -174,7 +174,12 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   rowWithoutPlay: {paddingLeft: spacing.lg},
-  name: {justifyContent: 'center', width: '30%', height: ROW_HEIGHT},
+  name: {
+    justifyContent: 'center',
+    width: '30%',
+    marginRight: spacing.xs,
+    height: ROW_HEIGHT,
+  },
   narrowName: {width: '24%'},
   slider: {flex: 1},
   // A guest still reads the value.

@@ -1,19 +1,24 @@
+import {Children} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {AppText, Touchable} from '../../../../components';
+import {AppText, Touchable, useIsShortLayout} from '../../../../components';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
-import {useIsToolShort} from './ToolLayout';
+import {RowViewport} from './RowViewport';
 
 /** A tool's scrolling list of SavedRows. */
 export function SavedList({label, children}) {
-  // Half a row shows that the list scrolls.
-  const maxRowCount = useIsToolShort() ? 2.5 : 3.5;
+  const rowCount = Children.count(children);
+  const maxRowCount = useIsShortLayout() ? 2 : 3;
   return (
-    <ScrollView
-      role="list"
-      aria-label={label}
-      style={{maxHeight: maxRowCount * TOUCH_TARGET_SIZE}}>
-      {children}
-    </ScrollView>
+    <RowViewport
+      rowCount={rowCount}
+      rowHeight={TOUCH_TARGET_SIZE}
+      reservedRowCount={Math.min(rowCount, maxRowCount)}
+      renderList={scrollProps => (
+        <ScrollView role="list" aria-label={label} {...scrollProps}>
+          {children}
+        </ScrollView>
+      )}
+    />
   );
 }
 

@@ -1,12 +1,13 @@
+import {clamp} from 'es-toolkit';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText, Chip} from '../../../../components';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
+import {RowViewport} from './RowViewport';
 
 // The panel's X-ray, Snapshot and Close buttons lie over the title's right end.
 const PANEL_ACTIONS_WIDTH = 3 * TOUCH_TARGET_SIZE - spacing.md;
 const DETAIL_ROW_HEIGHT = 24;
 const NARROW_WINDOW_WIDTH = 380;
-const SHORT_WINDOW_HEIGHT = 700;
 // A longer title would wrap beside those buttons in a narrow panel.
 const MAX_SHORT_TITLE_LENGTH = 14;
 
@@ -16,16 +17,14 @@ export function useIsToolNarrow() {
   return width / fontScale < NARROW_WINDOW_WIDTH || width > height;
 }
 
-/** True on a small phone and in landscape, where a tool shows fewer rows. */
-export function useIsToolShort() {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-}
-
-/** A tool's headline `title` and subtitle `detail`, above its rows and controls. */
-export function ToolLayout({title, titleColor, detail, children}) {
+/**
+ * A tool's headline `title` and subtitle `detail`, above its rows and controls. Within
+ * `minHeight`, the rows absorb a change of the others' height, so no button moves.
+ */
+export function ToolLayout({title, titleColor, detail, minHeight, children}) {
   const isLong = useIsToolNarrow() && title.length > MAX_SHORT_TITLE_LENGTH;
   return (
-    <View style={styles.tool}>
+    <View style={[styles.tool, {minHeight}]}>
       <View role="status" aria-live="polite" style={styles.header}>
         <View style={styles.titleRow}>
           <AppText
@@ -52,22 +51,23 @@ export function ToolLayout({title, titleColor, detail, children}) {
 
 /**
  * `rows` of `{key, title, value, color}`; `key` defaults to the title. Beyond
- * `maxRowCount` they scroll, which half a row indicates. `minRowCount` reserves
+ * `maxRowCount` they add no height to the panel. `minRowCount` reserves
  * height, so that the 3D view does not shift when rows appear.
  */
-export function DetailRows({rows, minRowCount = 0, maxRowCount = 4.5}) {
+export function DetailRows({rows, minRowCount = 0, maxRowCount = 4}) {
   return (
-    <ScrollView
-      role="list"
-      alwaysBounceVertical={false}
-      style={{
-        minHeight: minRowCount * DETAIL_ROW_HEIGHT,
-        maxHeight: maxRowCount * DETAIL_ROW_HEIGHT,
-      }}>
-      {rows.map(({key, ...row}) => (
-        <DetailRow key={key ?? row.title} {...row} />
-      ))}
-    </ScrollView>
+    <RowViewport
+      rowCount={rows.length}
+      rowHeight={DETAIL_ROW_HEIGHT}
+      reservedRowCount={clamp(rows.length, minRowCount, maxRowCount)}
+      renderList={scrollProps => (
+        <ScrollView role="list" {...scrollProps}>
+          {rows.map(({key, ...row}) => (
+            <DetailRow key={key ?? row.title} {...row} />
+          ))}
+        </ScrollView>
+      )}
+    />
   );
 }
 

@@ -1,7 +1,13 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {AppText, Icon, ProgressBar, Touchable} from '../../../../components';
+import {
+  AppText,
+  Icon,
+  ProgressBar,
+  Touchable,
+  useIsShortLayout,
+} from '../../../../components';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
 import {selectUnits} from '../../../preferences';
 import {useFitScope} from '../../fit/useFitScope';
@@ -14,13 +20,7 @@ import {
   listFindingRows,
 } from '../../travel/travelText';
 import {isSamePose, useTravelCheck} from '../../travel/useTravelCheck';
-import {
-  ControlRow,
-  DetailRows,
-  PillButton,
-  ToolLayout,
-  useIsToolShort,
-} from './ToolLayout';
+import {ControlRow, DetailRows, PillButton, ToolLayout} from './ToolLayout';
 
 /**
  * Checks the whole travel of `joint` from `pose`, and shows the result. `onMove(pose)`
@@ -41,7 +41,7 @@ function TravelRun({scene, modelId, pose, joint, onMove, onRestart, onClose}) {
   const dispatch = useDispatch();
   const units = useSelector(selectUnits);
   const {boxes} = useSelector(selectMarkedRoom);
-  const isShort = useIsToolShort();
+  const isShort = useIsShortLayout();
   // The models are drawn as they are checked: whole and assembled.
   useFitScope();
   const check = {
@@ -92,7 +92,7 @@ function TravelRun({scene, modelId, pose, joint, onMove, onRestart, onClose}) {
           ))}
           <DetailRows
             rows={listCoverageRows(check)}
-            maxRowCount={isShort ? 1.5 : 3.5}
+            maxRowCount={isShort ? 1 : 3}
           />
         </View>
       )}

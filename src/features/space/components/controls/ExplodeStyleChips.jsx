@@ -31,7 +31,7 @@ function ListStatus({query}) {
   if (query.isPaused) {
     return (
       <AppText
-        variant="caption"
+        variant="label"
         color="secondaryLabel"
         maxFontSizeMultiplier={1.2}
         style={styles.status}>

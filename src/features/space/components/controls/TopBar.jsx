@@ -15,7 +15,8 @@ import {getModelSummary} from '../../getModelSummary';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 import {useDisplayedScale} from '../../hooks/usePreview';
 
-const MAX_FONT_SCALE = 1.3;
+// Both lines stay inside the bar's height.
+const MAX_FONT_SCALE = 1.15;
 
 /** A segment that does not fit wraps out of view, because a truncated size would mislead. */
 function SummaryLine({summary}) {

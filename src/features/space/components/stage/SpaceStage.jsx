@@ -11,11 +11,12 @@ import {TransformReadout} from './TransformReadout';
 import {SceneCanvas} from './SceneCanvas';
 import {StudioBackdrop} from './StudioBackdrop';
 
-const EDGE_FADE = {
+const LEFT_FADE = {
   colors: [darkColors.card, `${darkColors.card}00`],
   start: {x: 0, y: 0},
   end: {x: 1, y: 0},
 };
+const BOTTOM_FADE = {...LEFT_FADE, start: {x: 0, y: 1}, end: {x: 0, y: 0}};
 
 /**
  * The camera image, the models and `children` that mark points on them. They
@@ -53,7 +54,10 @@ export function SpaceStage({
     <Animated.View style={[StyleSheet.absoluteFill, shiftStyle]}>
       {cameraAccess === 'granted' && <CameraView />}
       {/* A shifted image ends under a translucent panel. */}
-      {shiftX > 0 && <LinearGradient {...EDGE_FADE} style={styles.edgeFade} />}
+      {shiftX > 0 && <LinearGradient {...LEFT_FADE} style={styles.leftFade} />}
+      {shiftY < 0 && sheetName === null && (
+        <LinearGradient {...BOTTOM_FADE} style={styles.bottomFade} />
+      )}
       {viewMode === '3d' && <StudioBackdrop />}
       {/* Under iOS's permission alert, a new canvas would block JavaScript. */}
       {cameraAccess !== 'checking' && <SceneCanvas scene={scene} />}
@@ -69,5 +73,6 @@ export function SpaceStage({
 }
 
 const styles = StyleSheet.create({
-  edgeFade: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 160},
+  bottomFade: {position: 'absolute', left: 0, right: 0, bottom: 0, height: 160},
+  leftFade: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 160},
 });

@@ -60,7 +60,10 @@ export const ViewControls = memo(function ViewControls({
         onPress={openMenu}
         style={styles.menuButton}>
         <View style={styles.caption}>
-          <AppText variant="label" color={lightColors.label}>
+          <AppText
+            variant="label"
+            color={lightColors.label}
+            maxFontSizeMultiplier={1.15}>
             {projectionTitle}
           </AppText>
           <Icon name="chevron-down" size={14} color={lightColors.label} />

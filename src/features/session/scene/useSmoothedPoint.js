@@ -1,13 +1,12 @@
 import {useCallback, useState} from 'react';
 
-import {SceneMarker} from '../../../components';
 import {SmoothedTransform} from '../poseMessages/SmoothedTransform';
 
-/** A SceneMarker that eases towards `getTargetPoint()` instead of jumping. */
-export function SmoothedMarker({scene, getTargetPoint, children}) {
+/** Returns a marker's `getWorldPoint`, which eases towards `getTargetPoint()` instead of jumping. */
+export function useSmoothedPoint(scene, getTargetPoint) {
   const [smoothed] = useState(() => new SmoothedTransform());
 
-  const getWorldPoint = useCallback(() => {
+  return useCallback(() => {
     const position = getTargetPoint();
     if (!position) {
       smoothed.resetEasing();
@@ -19,10 +18,4 @@ export function SmoothedMarker({scene, getTargetPoint, children}) {
     }
     return smoothed.position;
   }, [getTargetPoint, scene, smoothed]);
-
-  return (
-    <SceneMarker scene={scene} getWorldPoint={getWorldPoint}>
-      {children}
-    </SceneMarker>
-  );
 }
