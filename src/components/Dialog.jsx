@@ -1,4 +1,5 @@
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -11,19 +12,23 @@ import {AppText} from './AppText';
 import {ModalLayer} from './ModalLayer';
 import {SheetContext} from './SheetContext';
 
-/** A modal card that is open while mounted. `children` end with its buttons. */
-export function Dialog({title, message, onClose, children}) {
+/**
+ * A modal card that is open while mounted. `children` end with its buttons. While it
+ * `hasUnsavedInput`, a tap outside it or Android's Back only dismisses the keyboard.
+ */
+export function Dialog({title, message, hasUnsavedInput, onClose, children}) {
   const styles = useStyles();
+  const requestClose = hasUnsavedInput ? Keyboard.dismiss : onClose;
   return (
     <ModalLayer
       label={title}
       contentKey={`${title} ${message}`}
-      onClose={onClose}>
+      onClose={requestClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           aria-hidden
           focusable={false}
-          onPress={onClose}
+          onPress={requestClose}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.card}>

@@ -35,6 +35,7 @@ export {Sheet, useSheetLayout} from './Sheet';
 export {Skeleton} from './Skeleton';
 export {Slider} from './Slider';
 export {StatusChip} from './StatusChip';
+export {StoredPicture} from './StoredPicture';
 export {StudioGradient} from './StudioGradient';
 export {TextField} from './TextField';
 export {ToastProvider, ToastScope, ToastSlot, useToast} from './ToastProvider';

@@ -1,6 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import {Keyboard} from 'react-native';
 import {z} from 'zod';
 
 import {Button} from './Button';
@@ -25,8 +24,8 @@ export function useRenameDialog({
   });
   return {
     ...dialogProps,
-    // A tap outside the dialog does not discard a typed name.
-    onClose: formState.isDirty ? Keyboard.dismiss : onClose,
+    hasUnsavedInput: formState.isDirty,
+    onClose,
     children: (
       <>
         <FormTextField

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {z} from 'zod';
 
 import {Button, Dialog} from '../../components';
@@ -24,8 +24,8 @@ export function QuantityDialog({label, hint, value, range, onSubmit, onClose}) {
     <Dialog
       title={label}
       message={hint}
-      // A tap outside the dialog does not discard a typed value.
-      onClose={formState.isDirty ? Keyboard.dismiss : onClose}>
+      hasUnsavedInput={formState.isDirty}
+      onClose={onClose}>
       <QuantityInput
         control={control}
         name="quantity"

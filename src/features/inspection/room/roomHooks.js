@@ -1,17 +1,11 @@
-import {useCallback, useEffect, useSyncExternalStore} from 'react';
+import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
+import {useFrameValue} from '../../../components';
 import {roomDraftChanged} from '../inspectionSlice';
 
 /** Whether `scene` shows the room rather than the 3D view. */
 export function useIsRoomView(scene) {
-  const subscribeToFrames = useCallback(
-    listener => scene.subscribeToFrames(listener),
-    [scene],
-  );
-  return useSyncExternalStore(
-    subscribeToFrames,
-    () => scene.getViewMode() === 'ar',
-  );
+  return useFrameValue(scene, () => scene.getViewMode() === 'ar');
 }
 
 /** Draws a memoized `roomDraft` (see the inspection slice) while the caller is mounted. */

@@ -1,6 +1,5 @@
-import {Image} from 'expo-image';
-import {StyleSheet, View} from 'react-native';
-import {AppText, Icon} from '../../../components';
+import {View} from 'react-native';
+import {AppText, Icon, StoredPicture} from '../../../components';
 import {createThemedStyles, radii} from '../../../theme';
 
 /** A ring around the point, which stays visible, and a badge toward the photo's middle. */
@@ -44,43 +43,26 @@ export function MarkedPhoto({
   const width = Math.min(maxWidth, maxHeight * aspectRatio);
   const hasCorners = photoPoints.length > 1;
   return (
-    <View
+    <StoredPicture
       accessible
       role="img"
       aria-label={`Photo of the pinned ${hasCorners ? 'corners' : 'spot'}`}
+      uri={uri}
       style={[styles.frame, {width, height: width / aspectRatio}]}>
-      {uri === null ? (
-        <Icon name="image-off-outline" size={28} color="secondaryLabel" />
-      ) : (
-        <>
-          {/* A cached copy would outlive the pin. */}
-          <Image
-            source={uri}
-            cachePolicy="none"
-            style={StyleSheet.absoluteFill}
-          />
-          {photoPoints.map((photoPoint, index) => (
-            <SpotMarker
-              key={index}
-              photoPoint={photoPoint}
-              number={hasCorners ? index + 1 : null}
-              size={markerSize}
-            />
-          ))}
-        </>
-      )}
-    </View>
+      {photoPoints.map((photoPoint, index) => (
+        <SpotMarker
+          key={index}
+          photoPoint={photoPoint}
+          number={hasCorners ? index + 1 : null}
+          size={markerSize}
+        />
+      ))}
+    </StoredPicture>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.button,
-    backgroundColor: colors.inset,
-  },
+  frame: {borderRadius: radii.button},
   spot: {position: 'absolute', width: 1, height: 1},
   ring: {
     position: 'absolute',
