@@ -10,6 +10,7 @@ export {
 export {UnsentCommentList} from './components/UnsentCommentList';
 export {DrawingLayer} from './drawing/DrawingLayer';
 export {fetchOpenThreads} from './fetchOpenThreads';
+export {getAuthorName} from './getAuthorName';
 export {useCommentOutbox} from './hooks/useCommentOutbox';
 export {useThreadListings} from './hooks/useThreads';
 export {CommentMarkers} from './scene/CommentMarkers';

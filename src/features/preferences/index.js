@@ -1,4 +1,4 @@
-export {formatCount} from './formatCount';
+export {formatCount, formatInteger} from './formatCount';
 export {formatLength, formatSize} from './formatLength';
 export {formatMass} from './formatMass';
 export {formatScale, getScaleRatio} from './formatScale';

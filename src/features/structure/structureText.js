@@ -1,8 +1,4 @@
-import {formatCount, formatMass} from '../preferences';
-
-export function formatNumber(value) {
-  return value.toLocaleString('en-US');
-}
+import {formatCount, formatInteger, formatMass} from '../preferences';
 
 function formatPartNames(notes) {
   const [{partName}] = notes;
@@ -76,10 +72,10 @@ export function formatSummary({
 }) {
   const total = formatCount(partCount, 'part');
   if (matchedPartCount !== null) {
-    return `${formatNumber(matchedPartCount)} of ${total}`;
+    return `${formatInteger(matchedPartCount)} of ${total}`;
   }
   if (hiddenPartCount > 0) {
-    return `${total} · ${formatNumber(hiddenPartCount)} hidden`;
+    return `${total} · ${formatInteger(hiddenPartCount)} hidden`;
   }
   return knownMass?.partCount === partCount
     ? `${total} · ${formatMass(knownMass.kilograms, units)}`

@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import {draftChanged, selectDraft} from '../commentsSlice';
 import {DrawButton} from '../drawing/DrawButton';
+import {getAuthorName} from '../getAuthorName';
 import {useSelectedPart} from '../hooks/useSelectedPart';
 import {submitDraft} from '../outbox/submitDraft';
 import {isInThread} from '../threadIds';
@@ -65,7 +66,7 @@ export function CommentComposer({
 
   const contextProps = thread
     ? {
-        title: `Reply to ${thread.authorName ?? 'Onshape user'}`,
+        title: `Reply to ${getAuthorName(thread)}`,
         detail: thread.text,
         placeholder: 'Add a reply',
         control: (

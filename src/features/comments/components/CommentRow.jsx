@@ -5,6 +5,7 @@ import {AppText, Avatar, Icon, Touchable} from '../../../components';
 import {spacing} from '../../../theme';
 import {useCadLink} from '../../cadLink';
 import {formatCommentTime} from '../formatCommentTime';
+import {getAuthorName} from '../getAuthorName';
 import {CommentPicture} from './CommentPicture';
 import {DeliveryNotice} from './DeliveryNotice';
 import {PartChip} from './PartChip';
@@ -38,7 +39,7 @@ export function CommentRow({
   children,
 }) {
   const isOwn = useCadLink()?.accountName === comment.authorName;
-  const authorName = comment.authorName ?? 'Onshape user';
+  const authorName = getAuthorName(comment);
   const {text, outboxEntry, partName} = comment;
   const hasPicture = Boolean(comment.picturePath ?? comment.attachment);
   const isInEdit = typeof outboxEntry?.editDraftText === 'string';

@@ -8,9 +8,9 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, IconButton, TextField} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {createThemedStyles, spacing} from '../../../theme';
+import {formatInteger} from '../../preferences';
 
 const MAX_VISIBLE_LINE_COUNT = 4;
-const COUNT_FORMAT = new Intl.NumberFormat('en');
 
 /**
  * The comment field under an optional row of `title`, `detail` and `control`. `onSend` runs only
@@ -89,9 +89,7 @@ export function ComposerLayout({
           variant="label"
           color={isTooLong ? 'error' : 'secondaryLabel'}
           style={styles.counter}>
-          {[characterCount, MAX_COMMENT_LENGTH]
-            .map(count => COUNT_FORMAT.format(count))
-            .join(' / ')}
+          {`${formatInteger(characterCount)} / ${formatInteger(MAX_COMMENT_LENGTH)}`}
         </AppText>
       )}
     </View>

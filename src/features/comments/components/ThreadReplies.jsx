@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Button, Skeleton} from '../../../components';
 import {useIsOnline} from '../../../services';
 import {radii, spacing, TOUCH_TARGET_SIZE} from '../../../theme';
+import {formatCount} from '../../preferences';
 import {useReplies} from '../hooks/useReplies';
 import {CommentRow} from './CommentRow';
 
@@ -26,7 +27,7 @@ export function ThreadReplies({thread, ...rowProps}) {
 
 function MissingReplies({count, query}) {
   const isOnline = useIsOnline();
-  const subject = count === 1 ? '1 reply' : `${count} replies`;
+  const subject = formatCount(count, 'reply', 'replies');
 
   if (!isOnline || (query.isError && !query.isFetching)) {
     return (

@@ -1,6 +1,6 @@
 import {ROOM_TOLERANCE_METERS} from '../../../engine/room';
 import {getModelLabel} from '../../models';
-import {formatCount, formatSize} from '../../preferences';
+import {formatCount, formatInteger, formatSize} from '../../preferences';
 import {
   describeObstacleGap,
   formatClearance,
@@ -137,9 +137,7 @@ export function listScopeRows(
   const totalCount =
     checkedCount + missingCount + (isAsShown ? hiddenCount : 0);
   const share =
-    checkedCount < totalCount
-      ? `${checkedCount.toLocaleString('en-US')} of `
-      : '';
+    checkedCount < totalCount ? `${formatInteger(checkedCount)} of ` : '';
   const scopeRow = {
     title: isAsShown ? 'Checked as arranged' : 'Whole model, assembled',
     value: share + formatCount(totalCount, 'part'),

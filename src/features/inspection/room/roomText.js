@@ -1,15 +1,17 @@
+import {UNITS} from '../../preferences';
+
 const ESTIMATE_UNITS = {
-  mm: {name: 'cm', meters: 0.01, step: 1},
-  in: {name: 'in', meters: 0.0254, step: 0.5},
+  mm: {unit: 'cm', step: 1},
+  in: {unit: 'in', step: 0.5},
 };
 
 /** Lengths in the room, to the digits that tracking gives: "80 × 203 cm" or "2.5 in". */
 export function formatRoomSize(sizeMeters, units) {
-  const {name, meters, step} = ESTIMATE_UNITS[units];
+  const {unit, step} = ESTIMATE_UNITS[units];
   const sides = sizeMeters.map(
-    side => Math.round(Math.abs(side) / meters / step) * step,
+    side => Math.round(Math.abs(side) / UNITS[unit].size / step) * step,
   );
-  return `${sides.join(' × ')} ${name}`;
+  return `${sides.join(' × ')} ${unit}`;
 }
 
 export function formatRoomLength(lengthMeters, units) {

@@ -1,7 +1,7 @@
 import {format} from 'date-fns/format';
 
 import {getErrorMessage} from '../../../errors';
-import {formatCount} from '../../preferences';
+import {formatCount, formatInteger} from '../../preferences';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -29,7 +29,7 @@ export function getSummaryText(liveState, connection) {
 
 /** Such as '14 of 17 parts'. */
 export function formatLoadedParts({partCount, missingPartCount}) {
-  const loadedCount = (partCount - missingPartCount).toLocaleString('en-US');
+  const loadedCount = formatInteger(partCount - missingPartCount);
   return `${loadedCount} of ${formatCount(partCount, 'part')}`;
 }
 

@@ -1,5 +1,6 @@
 import {format} from 'date-fns';
 
+import {getAuthorName} from '../../comments';
 import {formatDuration} from '../formatRemainingTime';
 
 export const ROLE_TITLES = {host: 'Host', guest: 'Guest'};
@@ -25,9 +26,9 @@ function describeState({resolution, syncState}) {
 
 /** Returns the `{title, detail, text}` of a thread of a SummaryContent. */
 export function createThreadEntry(thread) {
-  const {authorName, documentName, partName, text} = thread;
+  const {documentName, partName, text} = thread;
   return {
-    title: authorName ?? 'Onshape user',
+    title: getAuthorName(thread),
     detail: [documentName, partName, describeState(thread)]
       .filter(Boolean)
       .join(' · '),

@@ -4,7 +4,8 @@ import {useDispatch, useSelector} from 'react-redux';
 import {AppText, IconButton, List, Touchable} from '../../../components';
 import {createThemedStyles, spacing, TOUCH_TARGET_SIZE} from '../../../theme';
 import {selectCanEditLayout, setPartVisibility} from '../../models';
-import {formatNumber, formatPartColor} from '../structureText';
+import {formatInteger} from '../../preferences';
+import {formatPartColor} from '../structureText';
 import {MatchedText} from './MatchedText';
 import {NoMatches} from './NoMatches';
 
@@ -44,7 +45,7 @@ function PartRow({model, group, color, terms, isSelected, isHidden, onSelect}) {
             />
           )}
         </View>
-        <AppText variant="readout">× {formatNumber(partIds.length)}</AppText>
+        <AppText variant="readout">× {formatInteger(partIds.length)}</AppText>
       </Touchable>
       <IconButton
         icon={isHidden ? 'eye-off-outline' : 'eye-outline'}

@@ -3,8 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {AppText, IconButton} from '../../../components';
 import {selectionChanged} from '../../models';
-import {formatCount} from '../../preferences';
-import {formatNumber} from '../structureText';
+import {formatCount, formatInteger} from '../../preferences';
 import {AddPartsButton, VisibilityButtons} from './SelectionButtons';
 
 /** The number of selected parts and the actions on all of them, for a row container. */
@@ -19,7 +18,7 @@ export function SelectionActions({model, partTree, selection, hasTitles}) {
     <>
       <View style={styles.summary}>
         <AppText variant="bodyStrong">
-          {formatNumber(partCount)} selected
+          {formatInteger(partCount)} selected
         </AppText>
         {isAdding && (
           <AppText variant="label" color="secondaryLabel">

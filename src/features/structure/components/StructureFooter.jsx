@@ -1,12 +1,12 @@
 import {View} from 'react-native';
 import {AppText, Button, useIsNarrowLayout} from '../../../components';
 import {createThemedStyles, spacing} from '../../../theme';
-import {formatNumber} from '../structureText';
+import {formatInteger} from '../../preferences';
 import {SelectionActions} from './SelectionActions';
 
 export function MatchFooter({matchCount, onSelectAll}) {
   const styles = useStyles();
-  const summary = `${formatNumber(matchCount)} found`;
+  const summary = `${formatInteger(matchCount)} found`;
   return (
     <View style={styles.footer}>
       <AppText variant="bodyStrong" style={styles.summary}>

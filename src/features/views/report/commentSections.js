@@ -1,17 +1,18 @@
 import {format} from 'date-fns';
 import {uniqBy} from 'es-toolkit';
 
-import {fetchOpenThreads} from '../../comments';
+import {fetchOpenThreads, getAuthorName} from '../../comments';
+import {formatCount} from '../../preferences';
 
 function createCommentEntry(comment) {
-  const {authorName, createdAt, missingReplyCount, partName, replies} = comment;
-  const noun = missingReplyCount === 1 ? 'reply' : 'replies';
+  const {createdAt, missingReplyCount, partName, replies} = comment;
   return {
-    title: authorName ?? 'Onshape user',
+    title: getAuthorName(comment),
     detail: [
       format(createdAt, 'd MMM yyyy'),
       partName,
-      missingReplyCount > 0 && `${missingReplyCount} ${noun} not included`,
+      missingReplyCount > 0 &&
+        `${formatCount(missingReplyCount, 'reply', 'replies')} not included`,
     ]
       .filter(Boolean)
       .join(' · '),

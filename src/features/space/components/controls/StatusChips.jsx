@@ -14,6 +14,7 @@ import {
   useUndoToast,
   viewStateApplied,
 } from '../../../models';
+import {formatInteger} from '../../../preferences';
 import {ExplodedViewChip} from './ExplodedViewChip';
 import {ExplodePlanningChip} from './ExplodePlanningChip';
 
@@ -59,7 +60,7 @@ function ModelChips({scene, model, isActive}) {
     <>
       {hiddenPartCount > 0 && (
         <ClearableChip
-          title={`${hiddenPartCount.toLocaleString('en-US')} hidden${suffix}`}
+          title={`${formatInteger(hiddenPartCount)} hidden${suffix}`}
           icon="eye-off-outline"
           clearLabel="Show"
           onClear={() =>
