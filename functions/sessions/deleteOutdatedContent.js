@@ -1,10 +1,11 @@
 import {GrpcStatus} from 'firebase-admin/firestore';
 import {firestore} from '../admin.js';
+import {getModelDocumentId} from '../shared/getModelDocumentId.js';
 
 const DOCUMENT_ID_READERS = {
   annotations: ({documentIds}) => documentIds,
   layout: ({models = []}) => models.map(entry => entry.elementRef.documentId),
-  poses: ({modelId}) => (modelId ? [modelId.split(':')[0]] : []),
+  poses: ({modelId}) => (modelId ? [getModelDocumentId(modelId)] : []),
 };
 
 /** A record that its owner has replaced since `snapshot` is kept. */

@@ -1,6 +1,5 @@
-import {z} from 'zod';
 import {parseRequest} from '../parseRequest.js';
-import {sessionIdSchema} from '../shared/sessionSchemas.js';
+import {sessionRequestSchema} from './requestSchemas.js';
 import {
   closeSession,
   isSessionActive,
@@ -8,14 +7,14 @@ import {
   sessions,
 } from './sessionRecords.js';
 
-const requestSchema = z.object({sessionId: sessionIdSchema});
-
 /**
  * Removes the caller from a session. It can be repeated. A session that has
  * expired, or whose host leaves, is closed.
  */
 export async function leaveSession({userId, data}) {
-  const reference = sessions.doc(parseRequest(requestSchema, data).sessionId);
+  const reference = sessions.doc(
+    parseRequest(sessionRequestSchema, data).sessionId,
+  );
   const session = (await reference.get()).data();
   if (!session?.participantIds.includes(userId)) {
     return;

@@ -1,18 +1,9 @@
 import {firestore} from '../admin.js';
 import {parseRequest} from '../parseRequest.js';
-import {cadCredentialsSchema} from '../shared/cadSchemas.js';
-import {
-  sessionDocumentIdsSchema,
-  sessionIdSchema,
-} from '../shared/sessionSchemas.js';
 import {assertCadAccess} from './cadAccess.js';
 import {deleteOutdatedContent} from './deleteOutdatedContent.js';
+import {documentsRequestSchema} from './requestSchemas.js';
 import {assertHost, assertSessionActive, sessions} from './sessionRecords.js';
-
-const requestSchema = cadCredentialsSchema.extend({
-  sessionId: sessionIdSchema,
-  documentIds: sessionDocumentIdsSchema,
-});
 
 /** Guests keep their access to the documents that stay. */
 function saveDocumentIds(reference, documentIds) {
@@ -38,7 +29,7 @@ function saveDocumentIds(reference, documentIds) {
  */
 export async function setSessionDocuments({userId, data}) {
   const {sessionId, documentIds, ...credentials} = parseRequest(
-    requestSchema,
+    documentsRequestSchema,
     data,
   );
   const snapshot = await sessions.doc(sessionId).get();

@@ -1,7 +1,6 @@
-import {z} from 'zod';
 import {firestore} from '../admin.js';
 import {parseRequest} from '../parseRequest.js';
-import {sessionIdSchema} from '../shared/sessionSchemas.js';
+import {sessionRequestSchema} from './requestSchemas.js';
 import {
   assertHost,
   assertSessionActive,
@@ -9,11 +8,9 @@ import {
   transferHosting,
 } from './sessionRecords.js';
 
-const requestSchema = z.object({sessionId: sessionIdSchema});
-
 /** Makes the calling phone the one, among the host's, that shares its layout. */
 export async function takeOverSession({userId, data}) {
-  const {sessionId} = parseRequest(requestSchema, data);
+  const {sessionId} = parseRequest(sessionRequestSchema, data);
   return firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(sessions.doc(sessionId));
     assertSessionActive(snapshot.data(), sessionId);

@@ -1,17 +1,8 @@
 import {firestore} from '../admin.js';
 import {parseRequest} from '../parseRequest.js';
-import {cadCredentialsSchema} from '../shared/cadSchemas.js';
-import {
-  sessionDocumentIdsSchema,
-  sessionIdSchema,
-} from '../shared/sessionSchemas.js';
 import {listReadableDocumentIds} from './cadAccess.js';
+import {documentsRequestSchema} from './requestSchemas.js';
 import {assertParticipant, sessions} from './sessionRecords.js';
-
-const requestSchema = cadCredentialsSchema.extend({
-  sessionId: sessionIdSchema,
-  documentIds: sessionDocumentIdsSchema,
-});
 
 /**
  * Records which of `documentIds` a participant's CAD account can read, which the
@@ -19,7 +10,7 @@ const requestSchema = cadCredentialsSchema.extend({
  */
 export async function verifySessionAccess({userId, data}) {
   const {sessionId, documentIds, ...credentials} = parseRequest(
-    requestSchema,
+    documentsRequestSchema,
     data,
   );
   const readableIds = await listReadableDocumentIds(credentials, documentIds);

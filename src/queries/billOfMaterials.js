@@ -1,17 +1,7 @@
-import {pick} from 'es-toolkit';
-
 import {useServices} from '../services';
 import {createQueryOptions} from './createQueryOptions';
+import {getElementParameters} from './getElementParameters';
 import {useMicroversionQuery} from './useMicroversionQuery';
-
-const KEY_FIELDS = [
-  'documentId',
-  'workspaceId',
-  'versionId',
-  'elementId',
-  'kind',
-  'configuration',
-];
 
 /**
  * `{rows, microversionId}` of an element, read once for each `microversionId`
@@ -19,7 +9,10 @@ const KEY_FIELDS = [
  */
 export function useBillOfMaterials(elementRef, {microversionId, isEnabled}) {
   const {cad} = useServices();
-  const parameters = pick(elementRef, KEY_FIELDS);
+  const parameters = {
+    ...getElementParameters(elementRef),
+    kind: elementRef.kind,
+  };
   const options = {
     ...createQueryOptions(cad, 'getBillOfMaterials', parameters),
     queryFn: () =>

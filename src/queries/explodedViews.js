@@ -1,5 +1,6 @@
 import {useServices} from '../services';
 import {createQueryOptions} from './createQueryOptions';
+import {getElementParameters} from './getElementParameters';
 import {useMicroversionQuery} from './useMicroversionQuery';
 
 /**
@@ -8,17 +9,13 @@ import {useMicroversionQuery} from './useMicroversionQuery';
  */
 export function useExplodedViewList(elementRef, microversionId) {
   const {cad} = useServices();
-  const {documentId, workspaceId, versionId, elementId, configuration, kind} =
-    elementRef;
-  const options = createQueryOptions(cad, 'listExplodedViews', {
-    documentId,
-    workspaceId,
-    versionId,
-    elementId,
-    configuration,
-  });
+  const options = createQueryOptions(
+    cad,
+    'listExplodedViews',
+    getElementParameters(elementRef),
+  );
   return useMicroversionQuery(
     options,
-    kind === 'assembly' ? microversionId : null,
+    elementRef.kind === 'assembly' ? microversionId : null,
   );
 }

@@ -1,10 +1,11 @@
 import {createBoundedArraySchema} from 'dryfit-functions/shared/boundedSchemas';
+import {getModelDocumentId} from 'dryfit-functions/shared/getModelDocumentId';
 import {MAX_SHARED_SELECTION_LENGTH} from 'dryfit-functions/shared/limits';
 import {memoize, uniq} from 'es-toolkit';
 import {z} from 'zod';
 
 import {measurementSchema} from '../../inspection';
-import {carriesModel, getDocumentId} from '../channels/carriesModel';
+import {carriesModel} from '../channels/carriesModel';
 
 // firestore.rules repeats the version and the count.
 const SCHEMA_VERSION = 1;
@@ -73,7 +74,7 @@ export function createAnnotationMessage({selection, measurements}, channel) {
   );
   const documentIds = [sharedSelection, ...sharedMeasurements]
     .filter(Boolean)
-    .map(({modelId}) => getDocumentId(modelId));
+    .map(({modelId}) => getModelDocumentId(modelId));
   return {
     schemaVersion: SCHEMA_VERSION,
     documentIds: uniq(documentIds),

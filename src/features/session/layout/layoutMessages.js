@@ -1,6 +1,7 @@
+import {getModelDocumentId} from 'dryfit-functions/shared/getModelDocumentId';
 import {difference, uniq} from 'es-toolkit';
 
-import {carriesModel, getDocumentId} from '../channels/carriesModel';
+import {carriesModel} from '../channels/carriesModel';
 
 // A model id holds the values of its configuration.
 function omitForeignParent(entry, channel) {
@@ -28,7 +29,7 @@ export function createLayoutMessage(
   if (channel.restrictedDocumentId) {
     return message;
   }
-  const documentIds = uniq(layout.models.map(({id}) => getDocumentId(id)));
+  const documentIds = uniq(layout.models.map(({id}) => getModelDocumentId(id)));
   return {
     ...message,
     restrictedDocumentIds: difference(documentIds, channel.documentIds),
@@ -52,13 +53,13 @@ export function mergeLayoutMessages({
   const restrictedEntries = documentIds.flatMap(
     documentId =>
       restrictedMessages.get(documentId)?.models ??
-      openEntries.filter(({id}) => getDocumentId(id) === documentId),
+      openEntries.filter(({id}) => getModelDocumentId(id) === documentId),
   );
   return {
     layout: {...commonMessage, models: [...models, ...restrictedEntries]},
     // Channels arrive one by one, so a count is valid only for the models beside it.
     getRelocationKey(modelId) {
-      const documentId = getDocumentId(modelId);
+      const documentId = getModelDocumentId(modelId);
       const message = documentIds.includes(documentId)
         ? restrictedMessages.get(documentId)
         : commonMessage;
