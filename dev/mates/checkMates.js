@@ -51,14 +51,14 @@ function formatError({errorMillimeters, errorDegrees}) {
   return `${errorMillimeters.toFixed(4)} mm and ${errorDegrees.toFixed(4)}°`;
 }
 
-/** Returns the `facts` and the `violations` of one file, as texts. */
+/** Returns the `findings` and the `violations` of one file, as texts. */
 function checkFile(filePath, {checkDefinition, replayMove}) {
   const definition = readResponse(filePath, 'rootAssembly');
   const result = checkDefinition(definition, {
     mateValuesBody: readSibling(filePath, 'matevalues', 'mateValues'),
   });
   const {violations} = result;
-  const facts = [
+  const findings = [
     `${formatCount(result.freedomCount, 'degree')} of freedom`,
     formatCount(result.mateCount, 'mate'),
     `${result.heldCount} held rigid`,
@@ -73,11 +73,11 @@ function checkFile(filePath, {checkDefinition, replayMove}) {
   ];
   if (movedFiles.every(Boolean)) {
     const move = replayMove(definition, ...movedFiles);
-    (move.isAccepted ? facts : violations).push(
+    (move.isAccepted ? findings : violations).push(
       `${move.jointName} at ${move.value.toFixed(3)} differs from Onshape's move by ${formatError(move)}`,
     );
   }
-  return {facts, violations};
+  return {findings, violations};
 }
 
 const {positionals: filePaths} = parseArgs({allowPositionals: true});
@@ -91,12 +91,12 @@ for (const argument of filePaths) {
   const filePath = path.resolve(process.env.INIT_CWD ?? '.', argument);
   const fileName = path.basename(filePath);
   try {
-    const {facts, violations} = checkFile(filePath, checks);
+    const {findings, violations} = checkFile(filePath, checks);
     const verdict =
       violations.length === 0
         ? 'ok'
         : `FAILED with ${formatCount(violations.length, 'violation')}, first: ${violations[0]}`;
-    console.log(`${fileName}: ${[...facts, verdict].join(', ')}`);
+    console.log(`${fileName}: ${[...findings, verdict].join(', ')}`);
     process.exitCode ||= violations.length > 0 ? 1 : 0;
   } catch (error) {
     console.log(`${fileName}: FAILED, ${error.message.replace(/\s+/g, ' ')}`);

@@ -9,6 +9,7 @@ import {
   aimCamera,
   captureScreenPixels,
   convertPartToScreen,
+  getColorDistance,
 } from './support/modelView.js';
 import {selectPart} from './support/space.js';
 import {readSharedPicture} from './support/views.js';
@@ -19,10 +20,6 @@ const HOLE_CENTER_POINT = [0, 0, 6];
 const TOP_FACE_POINT = [-15, -8, 6];
 // A snapshot starts 32 points above the lower edge of the top bar's area.
 const SNAPSHOT_TOP_POINTS = 103 - 32;
-
-function getColorDistance(first, second) {
-  return Math.hypot(...first.map((value, channel) => value - second[channel]));
-}
 
 // A tap, because Chromium swallows the first tap after a fast drag.
 async function tapExplodeSlider(page, fraction) {

@@ -40,7 +40,7 @@ async function turnGears(page) {
 async function dragPart(page, partName, [deltaX, deltaY]) {
   const start = await getPartScreenPoint(page, partName);
   const end = {x: start.x + deltaX, y: start.y + deltaY};
-  const grabbed = await page.evaluate(({x, y}) => {
+  const dragHit = await page.evaluate(({x, y}) => {
     const {modelId, partId, partPoint} = window.preview
       .getScene()
       .pickPart(x, y);
@@ -51,7 +51,7 @@ async function dragPart(page, partName, [deltaX, deltaY]) {
   const {x, y} = await page.evaluate(anchor => {
     const scene = window.preview.getScene();
     return scene.projectPoint(scene.getPartWorldPoint(anchor));
-  }, grabbed);
+  }, dragHit);
   return Math.hypot(x - end.x, y - end.y);
 }
 

@@ -41,51 +41,53 @@ function getImbalance({box, centroidOffset}, direction) {
   );
 }
 
-function getPenalty(component, host, direction) {
-  const isScrew = component.axis && component.widthMeters < host.widthMeters;
+function getPenalty(component, support, direction) {
+  const isScrew = component.axis && component.widthMeters < support.widthMeters;
   const headImbalance = isScrew ? getImbalance(component, direction) : 0;
   if (Math.abs(headImbalance) > MIN_IMBALANCE) {
     return headImbalance > 0 ? 1 : TIP_FIRST_PENALTY;
   }
   const recessDepth =
-    host.box.getExtent(direction) - component.box.getExtent(direction);
-  const hostImbalance = getImbalance(host, direction);
+    support.box.getExtent(direction) - component.box.getExtent(direction);
+  const supportImbalance = getImbalance(support, direction);
   if (
     recessDepth < CONTACT_TOLERANCE_METERS ||
-    hostImbalance < -MIN_IMBALANCE
+    supportImbalance < -MIN_IMBALANCE
   ) {
     return 1;
   }
-  return hostImbalance > MIN_IMBALANCE ? CLOSED_END_PENALTY : SIDE_WALL_PENALTY;
+  return supportImbalance > MIN_IMBALANCE
+    ? CLOSED_END_PENALTY
+    : SIDE_WALL_PENALTY;
 }
 
-function chooseDirection(component, host, axes) {
+function chooseDirection(component, support, axes) {
   return minBy(
     axes.flatMap(axis => [axis, axis.clone().negate()]),
     direction => {
-      const distance = component.box.getExitDistance(host.box, direction);
+      const distance = component.box.getExitDistance(support.box, direction);
       return distance < CONTACT_TOLERANCE_METERS
         ? distance
         : distance *
-            getPenalty(component, host, direction) *
+            getPenalty(component, support, direction) *
             (1 - direction.dot(PREFERRED_DIRECTION));
     },
   );
 }
 
-function isOnAxis({box, widthMeters}, host) {
+function isOnAxis({box, widthMeters}, support) {
   const radialOffset = box.center
     .clone()
-    .sub(host.box.center)
-    .projectOnPlane(host.axis);
+    .sub(support.box.center)
+    .projectOnPlane(support.axis);
   return radialOffset.length() < widthMeters / 2;
 }
 
-/** Returns the direction in which `component` leaves a `host` that it need not touch. */
-export function chooseFreeDirection(component, host) {
-  return chooseDirection(component, host, [
+/** Returns the direction in which `component` leaves a `support` that it need not touch. */
+export function chooseFreeDirection(component, support) {
+  return chooseDirection(component, support, [
     ...component.box.axes,
-    ...host.box.axes,
+    ...support.box.axes,
   ]);
 }
 
@@ -106,10 +108,13 @@ function chooseExtraction(component, neighbors) {
   const direction = axis
     ? chooseDirection(component, largest, [axis])
     : chooseFreeDirection(component, largest);
-  const hosts = neighbors.filter(
+  const supports = neighbors.filter(
     neighbor => neighbor === largest || !isShaftOf(component, neighbor),
   );
-  return {host: maxBy(hosts, ({box}) => box.getExtent(direction)), direction};
+  return {
+    support: maxBy(supports, ({box}) => box.getExtent(direction)),
+    direction,
+  };
 }
 
 function getContactArea({box}, {neighbor}) {
@@ -126,7 +131,7 @@ function getContactArea({box}, {neighbor}) {
 }
 
 /**
- * Returns `{host, direction}`: the neighbour that `component` is mounted on, of
+ * Returns `{support, direction}`: the neighbour that `component` is mounted on, of
  * its `contacts` with larger components, and the unit vector that takes it off.
  */
 export function chooseRemoval(component, contacts) {
@@ -141,10 +146,13 @@ export function chooseRemoval(component, contacts) {
     return chooseExtraction(component, crossedNeighbors);
   }
   if (faceContacts.length > 0) {
-    const {neighbor: host, faceNormal} = maxBy(faceContacts, contact =>
+    const {neighbor: support, faceNormal} = maxBy(faceContacts, contact =>
       getContactArea(component, contact),
     );
-    return {host, direction: chooseDirection(component, host, [faceNormal])};
+    return {
+      support,
+      direction: chooseDirection(component, support, [faceNormal]),
+    };
   }
   const innermostContact = minBy(contacts, ({neighbor}) => neighbor.size);
   return chooseExtraction(component, [innermostContact.neighbor]);

@@ -23,11 +23,11 @@ function* separateAssemblies(nodes, createPart) {
     if (children.length > 1) {
       const {mounts, assembly} = yield* separateComponents(children.reverse());
       yield* processEach(mounts.length - 1, NODES_PER_STEP, mountIndex => {
-        const {component: child, host, offset} = mounts[mountIndex + 1];
+        const {component: child, support, offset} = mounts[mountIndex + 1];
         offsetsByNode.set(nodeIndicesByComponent.get(child), offset);
         trails.modelPoints.push(...child.basePoint.toArray());
         trails.partIndices.push(
-          host.component.basePartIndex,
+          support.component.basePartIndex,
           child.basePartIndex,
         );
       });

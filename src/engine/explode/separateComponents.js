@@ -3,7 +3,7 @@ import {BoxTree} from './BoxTree';
 import {chooseFreeDirection, chooseRemoval, findContact} from './chooseRemoval';
 import {createAssemblyComponent, encloseComponents} from './components';
 import {hasShapeContact, translateShape} from './findClearDistance';
-import {findGuestOffset} from './findGuestOffset';
+import {findDependentOffset} from './findDependentOffset';
 import {CONTACT_TOLERANCE_METERS} from './OrientedBox';
 import {sortInSteps} from './sortInSteps';
 
@@ -19,11 +19,11 @@ const GAP_PER_ASSEMBLY_LENGTH = 0.04;
  * @property {Box3} bounds With `children`, the ShapeNode of the assembled component.
  * @property {ShapeNode[]} children
  * @property {number} rank By size, from 0 for the largest.
- * @property {?Mount} host Null for the assembly's base, which stays.
- * @property {Mount[]} guests Those whose host it is.
+ * @property {?Mount} support Null for the assembly's base, which stays.
+ * @property {Mount[]} dependents Those whose support it is.
  * @property {?Vector3} direction
  * @property {Vector3} offset Relative to the base, once all are placed.
- * @property {?ShapeNode} shape The component with its placed guests.
+ * @property {?ShapeNode} shape The component with its placed dependents.
  */
 
 function createMount(component, rank) {
@@ -33,8 +33,8 @@ function createMount(component, rank) {
     bounds,
     children: [component.assembledShape],
     rank,
-    host: null,
-    guests: [],
+    support: null,
+    dependents: [],
     direction: null,
     offset: new Vector3(),
     shape: null,
@@ -43,19 +43,19 @@ function createMount(component, rank) {
 
 function attachMount(
   mount,
-  host,
-  direction = chooseFreeDirection(mount.component, host.component),
+  support,
+  direction = chooseFreeDirection(mount.component, support.component),
 ) {
-  mount.host = host;
+  mount.support = support;
   mount.direction = direction;
-  host.guests.push(mount);
+  support.dependents.push(mount);
 }
 
-/** The first of `mount` and its hosts whose rank is below `rank`, or else the last. */
+/** The first of `mount` and its supports whose rank is below `rank`, or else the last. */
 function findAncestor(mount, rank = 0) {
   let ancestor = mount;
-  while (ancestor.host && ancestor.rank >= rank) {
-    ancestor = ancestor.host;
+  while (ancestor.support && ancestor.rank >= rank) {
+    ancestor = ancestor.support;
   }
   return ancestor;
 }
@@ -103,8 +103,8 @@ function* buildMountTree(components) {
     const mount = createMount(component, mountsByComponent.size);
     const contacts = yield* listContacts(component, largerMounts);
     if (contacts.length > 0) {
-      const {host, direction} = chooseRemoval(component, contacts);
-      attachMount(mount, mountsByComponent.get(host), direction);
+      const {support, direction} = chooseRemoval(component, contacts);
+      attachMount(mount, mountsByComponent.get(support), direction);
       const [largest, ...others] = contacts.map(({neighbor}) =>
         mountsByComponent.get(neighbor),
       );
@@ -116,7 +116,7 @@ function* buildMountTree(components) {
   }
   const mounts = Array.from(mountsByComponent.values());
   for (const mount of mounts) {
-    if (mount.rank > 0 && !mount.host) {
+    if (mount.rank > 0 && !mount.support) {
       attachMount(mount, mounts[0]);
       yield;
     }
@@ -133,30 +133,34 @@ function getGapMeters({widthMeters, lengthMeters}, assemblyLengthMeters) {
 }
 
 /**
- * Moves each guest of `host`, with all that is mounted on it, to the first free
+ * Moves each dependent of `support`, with all that is mounted on it, to the first free
  * position in its direction, and returns the ShapeNode of the result. The innermost
- * guest is placed first, so a stack keeps its order.
+ * dependent is placed first, so a stack keeps its order.
  */
-function* placeGuests({component, guests}, assemblyLengthMeters) {
+function* placeDependents({component, dependents}, assemblyLengthMeters) {
   const {box, assembledShape, explodedShape} = component;
-  if (!explodedShape && guests.length === 0) {
+  if (!explodedShape && dependents.length === 0) {
     return box;
   }
   // A subassembly needs room both before and after it comes apart.
   const placedShapes = new BoxTree(
     explodedShape ? [assembledShape, explodedShape] : [box],
   );
-  const sortedGuests = yield* sortInSteps(
-    guests,
-    guest =>
-      guest.component.box.getExtent(guest.direction) -
-      box.getExtent(guest.direction),
+  const sortedDependents = yield* sortInSteps(
+    dependents,
+    dependent =>
+      dependent.component.box.getExtent(dependent.direction) -
+      box.getExtent(dependent.direction),
   );
-  for (const guest of sortedGuests) {
-    const gapMeters = getGapMeters(guest.component, assemblyLengthMeters);
-    const offset = yield* findGuestOffset(guest, placedShapes.root, gapMeters);
-    guest.offset.copy(offset);
-    placedShapes.insertEntry(translateShape(guest.shape, offset));
+  for (const dependent of sortedDependents) {
+    const gapMeters = getGapMeters(dependent.component, assemblyLengthMeters);
+    const offset = yield* findDependentOffset(
+      dependent,
+      placedShapes.root,
+      gapMeters,
+    );
+    dependent.offset.copy(offset);
+    placedShapes.insertEntry(translateShape(dependent.shape, offset));
     yield;
   }
   return placedShapes.root;
@@ -172,11 +176,11 @@ export function* separateComponents(components) {
   const {mounts, assembledShape} = yield* buildMountTree(largestFirst);
   const lengthMeters = 2 * Math.max(...box.halfSizes);
   for (let rank = mounts.length - 1; rank >= 0; rank--) {
-    mounts[rank].shape = yield* placeGuests(mounts[rank], lengthMeters);
+    mounts[rank].shape = yield* placeDependents(mounts[rank], lengthMeters);
     yield;
   }
-  for (const {offset, host} of mounts.slice(1)) {
-    offset.add(host.offset);
+  for (const {offset, support} of mounts.slice(1)) {
+    offset.add(support.offset);
     yield;
   }
   const [base] = mounts;

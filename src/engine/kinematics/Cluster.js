@@ -36,7 +36,7 @@ export class Cluster {
 
   evaluateConstraints(values) {
     const results = this.constraints.map(constraint =>
-      constraint.evaluate(values, this.lengthMeters),
+      constraint.evaluateError(values, this.lengthMeters),
     );
     return {results, error: Math.max(...results.map(result => result.error))};
   }

@@ -144,6 +144,7 @@ export function isMechanismPrepared(manifest) {
 
 /** Returns the Mechanism of a manifest, and builds it in one task if it is not prepared. */
 export function getMechanism(manifest) {
+  // Runs the generator to its end.
   Array.from(prepareMechanism(manifest));
   return mechanismsByManifest.get(manifest);
 }

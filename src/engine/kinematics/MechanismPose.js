@@ -7,6 +7,7 @@ import {writeMateValues} from './mateValues';
 
 // A slide of this many lengths of its loop counts as endless.
 const ENDLESS_LENGTH_COUNT = 10;
+const IDENTITY_MATRIX = new Matrix4();
 
 const restTravelsByJoint = new WeakMap();
 
@@ -177,10 +178,13 @@ export class MechanismPose {
     return matrices;
   }
 
-  /** The motion of a part from rest. For reading only. */
+  /** The motion of a body from rest. For reading only. */
+  getBodyMotion(bodyIndex) {
+    return this.getBodyMatrices().get(bodyIndex) ?? IDENTITY_MATRIX;
+  }
+
   getPartMotion(partIndex) {
-    const bodyIndex = this.mechanism.partBodyIndices[partIndex];
-    return this.getBodyMatrices().get(bodyIndex) ?? new Matrix4();
+    return this.getBodyMotion(this.mechanism.partBodyIndices[partIndex]);
   }
 
   /** Returns the `mateValues` of a view state. */

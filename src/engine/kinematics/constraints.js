@@ -5,14 +5,14 @@ const TOLERANCE_METERS = 1e-5;
 const TOLERANCE_RADIANS = 2e-4;
 
 /*
- * A constraint is `{chain, evaluate}`. `evaluate(values, lengthMeters)` returns its
+ * A constraint is `{chain, evaluateError}`. `evaluateError(values, lengthMeters)` returns its
  * `error` as a multiple of the tolerance, its `residual` and `getColumns()` for
  * LeastSquares. A gap of `lengthMeters` has the residual of one radian.
  */
 
 /** The constraint that `chain` returns to its first body, measured at `restPoint`. */
 export function createLoopConstraint(chain, restPoint) {
-  function evaluate(values, lengthMeters) {
+  function evaluateError(values, lengthMeters) {
     const motion = evaluateChain(chain, values);
     const point = movePoint(motion, restPoint);
     const gap = point.clone().sub(restPoint);
@@ -43,12 +43,12 @@ export function createLoopConstraint(chain, restPoint) {
         })),
     };
   }
-  return {chain, evaluate};
+  return {chain, evaluateError};
 }
 
 /** The constraint that the ball mate with the axes `chain` stays within its cone. */
 export function createConeConstraint(chain, cone) {
-  function evaluate(values) {
+  function evaluateError(values) {
     const {rotation, lines} = evaluateChain(chain, values);
     const firstAxis = cone.firstAxis.clone().applyQuaternion(rotation);
     const excessRadians = firstAxis.angleTo(cone.secondAxis) - cone.maxRadians;
@@ -66,5 +66,5 @@ export function createConeConstraint(chain, cone) {
         })),
     };
   }
-  return {chain, evaluate};
+  return {chain, evaluateError};
 }

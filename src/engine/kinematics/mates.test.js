@@ -281,7 +281,7 @@ describe('a drag', () => {
     ]);
   const HAND = [0.1, 0.1, 0];
 
-  test('brings the grabbed point of a chain to the finger', () => {
+  test('moves the dragged point of a chain to its target', () => {
     const dragged = loadArm().dragPart('Tool', HAND, [-0.05, 0.12, 0]);
 
     expect(dragged.getPointMm('Tool', HAND)).toEqual([-50, 120, 0]);

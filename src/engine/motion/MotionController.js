@@ -16,7 +16,7 @@ const INERT_DRAG = {updateDrag() {}, endDrag() {}};
  * scene while it runs, and is committed once when it ends.
  *
  * `delegate` implements `canEditLayout()` and `isMateLocked(mate)`, and receives
- * `onCommit({mateValues, fixedPartIds})`, `onTap(hit|null)` and `onGrab(partId)`.
+ * `onCommit({mateValues, fixedPartIds})`, `onTap(hit|null)` and `onDragStart(partId)`.
  */
 export class MotionController {
   constructor(scene, modelId) {
@@ -163,16 +163,16 @@ export class MotionController {
     }
     this.commitMotion();
     const startPose = this.getPose();
-    const followFinger = createMechanismDrag({
+    const dragToPoint = createMechanismDrag({
       scene,
       hit,
       startPoint,
       startPose,
     });
     let point = startPoint;
-    const driver = {getNextPose: pose => followFinger(pose, point)};
+    const driver = {getNextPose: pose => dragToPoint(pose, point)};
     this.setDriver(driver);
-    delegate.onGrab(hit.partId);
+    delegate.onDragStart(hit.partId);
     return {
       updateDrag: nextPoint => {
         point = nextPoint;

@@ -1,5 +1,5 @@
 import {range} from 'es-toolkit/math';
-import {Box3, Matrix4, MathUtils, Vector3} from 'three';
+import {Box3, MathUtils, Vector3} from 'three';
 
 const SEGMENT_COUNT = 24;
 const CLEARANCE_RATIO = 1.2;
@@ -80,10 +80,9 @@ export function createJointArrow(scene, modelId, pose, {axis, edge}) {
     return null;
   }
 
-  const getMotion = ({bodyIndex}) =>
-    pose.getBodyMatrices().get(bodyIndex) ?? new Matrix4();
   const worldToModelMatrix = model.matrixWorld.clone().invert();
-  const worldToRestMatrix = getMotion(base)
+  const worldToRestMatrix = pose
+    .getBodyMotion(base.bodyIndex)
     .clone()
     .invert()
     .multiply(worldToModelMatrix);
@@ -94,7 +93,9 @@ export function createJointArrow(scene, modelId, pose, {axis, edge}) {
     upVector: new Vector3(0, 1, 0).transformDirection(worldToRestMatrix),
     eyeVector: eyeVector.clone().transformDirection(worldToRestMatrix),
   });
-  const motion = getMotion(followsBody ? moving : base);
+  const motion = pose.getBodyMotion(
+    followsBody ? moving.bodyIndex : base.bodyIndex,
+  );
   const explodeOffset = model.getExplodeOffset(partIndices[0], new Vector3());
   const shaft = range(SEGMENT_COUNT + 1).map(index =>
     getPoint(sign * (index / SEGMENT_COUNT - 0.5))

@@ -1,7 +1,7 @@
 import {createDragPlane} from '../gestures';
 
 /**
- * Returns `followFinger(pose, point)`, which moves the grabbed point of `hit` towards
+ * Returns `dragToPoint(pose, point)`, which moves the touched point of `hit` towards
  * the viewport `point`. The finger started at `startPoint`, with the model in `startPose`.
  */
 export function createMechanismDrag({scene, hit, startPoint, startPose}) {
@@ -17,11 +17,11 @@ export function createMechanismDrag({scene, hit, startPoint, startPose}) {
       .clone()
       .applyMatrix4(node.batchedModel.getPartRestMatrix(partIndex));
   // Without explode and manual moves, which the mechanism does not know.
-  const grabbedPoint = getRestPoint(hit.partIndex).applyMatrix4(
+  const touchedPoint = getRestPoint(hit.partIndex).applyMatrix4(
     startPose.getPartMotion(hit.partIndex),
   );
 
-  return function followFinger(pose, {x, y}) {
+  return function dragToPoint(pose, {x, y}) {
     // A live update can renumber, remove or fasten the part.
     const partIndex = node.partTree.getPartIndex(hit.partId);
     if (!pose.isPartMovable(partIndex)) {
@@ -37,7 +37,7 @@ export function createMechanismDrag({scene, hit, startPoint, startPose}) {
       restPoint: getRestPoint(partIndex),
       targetPoint: getWorldTranslation(worldRay)
         .applyMatrix4(worldToModelMatrix)
-        .add(grabbedPoint),
+        .add(touchedPoint),
       viewDirection: worldRay.direction
         .clone()
         .transformDirection(worldToModelMatrix),

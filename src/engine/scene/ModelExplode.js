@@ -35,10 +35,7 @@ function interpolatePlans(start, end, fraction) {
 
 function createPoseQuery(model) {
   const pose = resolveMovedPose(model, model.layout);
-  const bodyMatrices = pose?.getBodyMatrices();
-  return partIndex =>
-    bodyMatrices?.get(pose.mechanism.partBodyIndices[partIndex]) ??
-    IDENTITY_MATRIX;
+  return partIndex => pose?.getPartMotion(partIndex) ?? IDENTITY_MATRIX;
 }
 
 function hasSamePlan(first, second) {

@@ -72,3 +72,7 @@ export async function captureCanvas(page) {
   });
   return PNG.sync.read(Buffer.from(bytes));
 }
+
+export function getColorDistance(first, second) {
+  return Math.hypot(...first.map((value, channel) => value - second[channel]));
+}

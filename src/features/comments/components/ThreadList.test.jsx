@@ -21,7 +21,7 @@ async function waitForVisibleRows() {
 
 beforeEach(() => jest.useFakeTimers());
 
-test('a reply goes to its thread without the selected part', async () => {
+test('a reply is posted to its thread without the selected part', async () => {
   const {getOutbox, selectBracket} = await renderSheet({
     comments: [createSavedComment()],
   });

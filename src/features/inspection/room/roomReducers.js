@@ -87,10 +87,10 @@ export function removeUnpinnedRooms(state, {payload: pins}) {
 
 /** Deletes, in every room, the marks whose `modelEnd` satisfies `isRemoved`. */
 export function removeModelDistances(state, isRemoved) {
-  const isKept = ({modelEnd}) => !modelEnd || !isRemoved(modelEnd);
-  state.roomMarks = state.roomMarks.filter(isKept);
+  const isRetained = ({modelEnd}) => !modelEnd || !isRemoved(modelEnd);
+  state.roomMarks = state.roomMarks.filter(isRetained);
   for (const room of Object.values(state.pinnedRooms)) {
-    room.marks = room.marks.filter(isKept);
+    room.marks = room.marks.filter(isRetained);
   }
 }
 

@@ -149,7 +149,7 @@ describe('when the host adds a document, a guest', () => {
     expect(listModelIds(store)).toEqual([HOST_MODEL_ID, addedModelId]);
   });
 
-  test('without access sees a warning until Retry succeeds', async () => {
+  test('without access is shown a warning until Retry succeeds', async () => {
     const {services} = await renderGuest([DOCUMENT_ID]);
     await advanceTime(10_000);
     expect(screen.getByText(/A shared model can’t be shown/)).toBeOnTheScreen();

@@ -49,7 +49,7 @@ test('a participant who never sends is away 30 s after first being seen', () => 
   expect(poseMessageCache.getPresence('guest').isAway).toBe(true);
 });
 
-test('a receiver whose clock is an hour ahead sees nobody as away', () => {
+test('a receiver whose clock is an hour ahead marks no participant as away', () => {
   const poseMessageCache = createPoseMessageCache();
 
   poseMessageCache.receiveMessage(

@@ -93,7 +93,7 @@ describe('Follow', () => {
 });
 
 describe('"Look at this"', () => {
-  test('goes out with the next pose message', async () => {
+  test('is sent with the next pose message', async () => {
     const {drawFrames, services} = await renderGuest();
 
     await pressButton('Look at this');

@@ -33,7 +33,7 @@ async function signOutHostOffline() {
   return {connection, services};
 }
 
-test('a host who signs out offline sees that the session ends later', async () => {
+test('a host who signs out offline is notified that the session ends later', async () => {
   await signOutHostOffline();
 
   expect(

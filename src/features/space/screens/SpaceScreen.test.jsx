@@ -270,7 +270,7 @@ describe('a guest', () => {
     expect(screen.getByLabelText('Models: Gearbox, Loading')).toBeVisible();
   });
 
-  test('sees a prompt to wait until the host has placed the model', async () => {
+  test('is prompted to wait until the host has placed the model', async () => {
     const {dispatchAction, detectFloor, loadModel, store} = await renderSpace();
     await detectFloor();
     await loadModel();

@@ -50,7 +50,7 @@ test('an invalid gap shows an error and changes nothing', async () => {
   expect(getModel().placement).toBe(placement);
 });
 
-test('a step goes to the next half inch', async () => {
+test('a step rounds to the next half inch', async () => {
   const {dispatchAction} = await openPosition();
   await dispatchAction(unitsChanged('in'));
   await pressButton('Decrease gap to wall');

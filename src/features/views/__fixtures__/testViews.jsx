@@ -27,7 +27,7 @@ import {selectOpenViews} from '../viewSelectors';
 import {viewsReducer} from '../viewsSlice';
 import {createView, saveView} from '../viewThunks';
 
-export const PICTURE = {
+const PICTURE = {
   sizePixels: {width: 1440, height: 1080},
   base64: btoa('picture'),
   captionedBase64: btoa('captioned picture'),

@@ -159,12 +159,16 @@ function MotionControls({
     canEditLayout: () => canEditLayout,
     isMateLocked,
     onCommit: applyViewState,
-    onGrab: partId => setFocus({partId}),
+    onDragStart: partId => setFocus({partId}),
     onTap(hit) {
       if (hit) {
         haptics.playSelection();
       }
-      (prompt ? fixPart : selectPart)(hit);
+      if (prompt) {
+        fixPart(hit);
+      } else {
+        selectPart(hit);
+      }
     },
   });
 

@@ -14,9 +14,9 @@ function isGroup({component, bounds, shape}) {
   );
 }
 
-/** The directions across that of `guest` in which it lies to one side of its host. */
-function listSideDirections({component: {box}, host, direction}) {
-  const centerOffset = box.center.clone().sub(host.component.box.center);
+/** The directions across that of `dependent` in which it lies to one side of its support. */
+function listSideDirections({component: {box}, support, direction}) {
+  const centerOffset = box.center.clone().sub(support.component.box.center);
   return box.axes
     .filter(axis => Math.abs(axis.dot(direction)) < MAX_SIDEWAYS_COSINE)
     .flatMap(axis => [axis, axis.clone().negate()])
@@ -24,41 +24,41 @@ function listSideDirections({component: {box}, host, direction}) {
 }
 
 /**
- * A generator that returns the offset from its host at which the Mount `guest` is
- * clear of `placedShape`. It is along the guest's direction, unless a neighbour
+ * A generator that returns the offset from its support at which the Mount `dependent` is
+ * clear of `placedShape`. It is along the dependent's direction, unless a neighbour
  * would push a group far out, as one leg of a robot would the other. It then
- * clears only the host that way, and steps aside. A single part stays on its axis.
+ * clears only the support that way, and steps aside. A single part stays on its axis.
  */
-export function* findGuestOffset(guest, placedShape, gapMeters) {
-  const {component, host, shape, direction} = guest;
+export function* findDependentOffset(dependent, placedShape, gapMeters) {
+  const {component, support, shape, direction} = dependent;
   const motion = {direction, gapMeters};
   const distance = yield* findClearDistance(shape, placedShape, motion);
   let offset = direction.clone().multiplyScalar(distance);
   if (
     component.axis ||
-    !isGroup(guest) ||
+    !isGroup(dependent) ||
     distance < gapMeters + component.lengthMeters
   ) {
     return offset;
   }
 
-  const {explodedShape, assembledShape} = host.component;
-  const hostDistance = yield* findClearDistance(
+  const {explodedShape, assembledShape} = support.component;
+  const supportDistance = yield* findClearDistance(
     shape,
     explodedShape ?? assembledShape,
     motion,
   );
-  const hostOffset = direction.clone().multiplyScalar(hostDistance);
-  let leastCost = distance - hostDistance;
-  for (const side of listSideDirections(guest)) {
+  const supportOffset = direction.clone().multiplyScalar(supportDistance);
+  let leastCost = distance - supportDistance;
+  for (const side of listSideDirections(dependent)) {
     const sideDistance = yield* findClearDistance(
-      translateShape(shape, hostOffset),
+      translateShape(shape, supportOffset),
       placedShape,
       {direction: side, gapMeters},
     );
     if (SIDESTEP_PENALTY * sideDistance < leastCost) {
       leastCost = SIDESTEP_PENALTY * sideDistance;
-      offset = hostOffset.clone().addScaledVector(side, sideDistance);
+      offset = supportOffset.clone().addScaledVector(side, sideDistance);
     }
   }
   return offset;
