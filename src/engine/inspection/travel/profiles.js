@@ -133,10 +133,13 @@ export function* measureProfileGap(profiles) {
       if (getSeparation(first, second, direction) >= minGapMeters) {
         return;
       }
-      const {gapMeters, points} = measureConvexGap(first.points, second.points);
+      // Profiles are flat, where GJK can degenerate. A separation is a bound regardless.
+      const {points} = measureConvexGap(first.points, second.points);
+      const gapDirection = points[1].sub(points[0]).normalize();
+      const gapMeters = getSeparation(first, second, gapDirection) || 0;
       if (gapMeters < minGapMeters) {
         minGapMeters = gapMeters - GAP_TOLERANCE_METERS;
-        direction = points[1].sub(points[0]).normalize();
+        direction = gapDirection;
       }
       yield;
     },
