@@ -1,38 +1,16 @@
 import {MathUtils, Matrix4, Vector3} from 'three';
-import {loadSampleAssembly} from './support/loadSample.js';
 import {listIntersections} from './support/listIntersections.js';
+import {AXES, isPartTurned, parts} from './support/robotArm.js';
 
 const STEP_COUNT = 8;
-const LINK_NAMES = [
-  'Turret',
-  'Upper arm',
-  'Forearm',
-  'Inner wrist',
-  'Outer wrist',
-  'Gripper',
-];
-const AXIS_NAMES = [
-  'Base',
-  'Shoulder',
-  'Elbow',
-  'Wrist pitch',
-  'Wrist yaw',
-  'Tool roll',
-];
 // Lifts a joint off its seat, where the two faces touch.
 const SEAT_CLEARANCE = new Vector3(0, 0, 0.0001);
 
-const {parts, target} = await loadSampleAssembly('robotArm');
-const features = target.element.defineFeatures(target.values);
-
-test.each(AXIS_NAMES)(
+test.each(AXES.map(({name}, axisIndex) => [name, axisIndex]))(
   'the arm clears itself between the limits of %s',
-  name => {
-    const {connector, displacement, mateLimits} = features.find(
-      feature => feature.name === name,
-    );
-    const movingNames = LINK_NAMES.slice(AXIS_NAMES.indexOf(name));
-    const isMoving = index => movingNames.includes(parts[index].namePath[0]);
+  (_axisName, axisIndex) => {
+    const {connector, displacement, mateLimits} = AXES[axisIndex];
+    const isMoving = index => isPartTurned(index, axisIndex);
 
     for (let step = 0; step <= STEP_COUNT; step++) {
       const angle = MathUtils.lerp(

@@ -11,7 +11,7 @@ await build({
   outfile: bundlePath,
   bundle: true,
   format: 'esm',
-  external: ['three', 'three-mesh-bvh'],
+  external: ['node:*', 'three', 'three-mesh-bvh'],
 });
 
 /** The exports of engineEntry.js. */

@@ -1,3 +1,4 @@
+import {getAssemblyDefinition} from '../../../dev/onshape/api/assemblies.js';
 import {removeInstanceCounter} from '../../../dev/onshape/ids.js';
 import {
   createMainTarget,
@@ -37,6 +38,21 @@ export async function loadSampleAssembly(sampleKey) {
     }
   }
   return {target, parts};
+}
+
+/** The stand-in's definition of the assembly `target`, with its mates. */
+export function getSampleDefinition({document, elementId}) {
+  return getAssemblyDefinition({
+    state,
+    account: document.owner,
+    params: {
+      did: document.id,
+      wvm: 'w',
+      wvmid: document.workspaceId,
+      eid: elementId,
+    },
+    query: {includeMateFeatures: 'true'},
+  });
 }
 
 /** Resolves with `{model, partNames}` for an element of one of the stand-in's samples. */
