@@ -213,6 +213,29 @@ describe('smallest gap', () => {
     expect(result.gapValues[0]).toBeCloseTo(87.1, 0);
   });
 
+  test('is at a thin pin, after wider parts that are almost as near', async () => {
+    // The upper face of the blade is at 20 mm.
+    const createPartAbove = (x, width, gap) => ({
+      id: `Part at ${x}`,
+      size: [width, 0.02, 0.04],
+      position: [x, 0.03 + gap, 0],
+    });
+    const plates = [0.0035, 0.003, 0.0025, 0.002].map((gap, index) =>
+      createPartAbove(0.07 * (index + 1), 0.05, gap),
+    );
+
+    const result = await checkTestTravel(
+      [
+        {...BLOCK, size: [0.001, 0.04, 0.04]},
+        ...plates,
+        createPartAbove(0.4, 0.001, 0.0005),
+      ],
+      [createSlide([0, 0.48])],
+    );
+
+    expect(result.gapsMm).toEqual([0.5]);
+  });
+
   test('is in the start pose if it never changes', async () => {
     const result = await checkTestTravel(
       [BLOCK, ROOF],

@@ -3,8 +3,10 @@ import {MathUtils} from 'three';
 import {CHORD_ERROR_METERS} from '../accuracy';
 import {PairStepper} from './PairStepper';
 
-// For a pair that is about as near as the nearest so far.
 const SAMPLES_PER_SEGMENT = 3;
+// Two edges that pass each other are then sampled within 3% of the smallest gap so far.
+const STEP_TO_GAP_RATIO = 0.5;
+const MIN_STEP_METERS = 2e-4;
 const REFINED_PAIR_COUNT = 4;
 const REFINEMENT_ROUND_COUNT = 8;
 // A smaller gain is rounding, and would move the result along a constant gap.
@@ -23,6 +25,14 @@ class SmallestGapSearch {
 
   /** The facets of a turning shaft vary its gap by the chord error, which is no gain. */
   getRadius = () => this.getGap() - CHORD_ERROR_METERS;
+
+  /** How far a pair moves between two samples while it is as near as the nearest. */
+  getSampleSpacing(lengthMeters) {
+    return Math.min(
+      lengthMeters / SAMPLES_PER_SEGMENT,
+      Math.max(MIN_STEP_METERS, STEP_TO_GAP_RATIO * this.getGap()),
+    );
+  }
 
   /** A generator that returns a lower bound on the gap of `pair` in `pose`. */
   *addSample({pair, segment}, pose, range) {
@@ -50,7 +60,7 @@ class SmallestGapSearch {
     );
     return Math.max(
       minGapMeters - this.getRadius(),
-      lengthMeters / SAMPLES_PER_SEGMENT,
+      this.getSampleSpacing(lengthMeters),
     );
   }
 
