@@ -1,6 +1,10 @@
 import {z} from 'zod';
 
-import {createQuantitySchema, formatTypedNumber} from '../preferences';
+import {
+  createQuantitySchema,
+  formatTypedNumber,
+  roundQuantity,
+} from '../preferences';
 import {listVisibilityFlags} from './configurationVisibility';
 
 // Form values are an array parallel to the element's configuration parameters.
@@ -74,6 +78,13 @@ function encodeValue({kind, units}, value) {
   return kind === 'quantity' ? `${value} ${units}`.trim() : String(value);
 }
 
+/** A quantity's default can have more digits than parsing keeps. */
+function isDefaultValue({kind, defaultValue}, value) {
+  return kind === 'quantity'
+    ? roundQuantity(value) === roundQuantity(defaultValue)
+    : value === defaultValue;
+}
+
 /**
  * Describes the parsed `values` that differ from their defaults: `valuesById`
  * for the CAD system, and `name` (null for the default) for the model's label.
@@ -81,7 +92,7 @@ function encodeValue({kind, units}, value) {
 export function describeConfiguration(parameters, values) {
   const changes = parameters
     .map((parameter, index) => [parameter, values[index]])
-    .filter(([parameter, value]) => value !== parameter.defaultValue);
+    .filter(change => !isDefaultValue(...change));
   const name = changes.map(change => formatValue(...change)).join(', ');
   return {
     valuesById: Object.fromEntries(

@@ -39,6 +39,16 @@ test('rejects 2.5 for a count', () => {
   expect(error.issues[0].message).toBe('Enter a whole number from 1 to 8.');
 });
 
+test('describes an unedited default of 16 digits as the default configuration', () => {
+  const parameters = [
+    {...TEST_PARAMETERS.length, defaultValue: 76.19999999999999},
+  ];
+  const {values} = createFormSchema(parameters).parse(
+    getDefaultFormValues(parameters),
+  );
+  expect(describeConfiguration(parameters, values).valuesById).toEqual({});
+});
+
 test('describes the default values as the unnamed default configuration', () => {
   const {values} = createFormSchema(PARAMETERS).parse(
     getDefaultFormValues(PARAMETERS),

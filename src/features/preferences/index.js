@@ -6,6 +6,7 @@ export {
   formatQuantity,
   formatTypedNumber,
   parseQuantity,
+  roundQuantity,
 } from './parseQuantity';
 export {
   commentMarkersToggled,

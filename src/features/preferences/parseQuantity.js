@@ -75,6 +75,11 @@ function convertValue(value, sourceUnit, targetUnit) {
     : NaN;
 }
 
+/** Rounds `value` as parseQuantity rounds its result. */
+export function roundQuantity(value) {
+  return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+}
+
 /**
  * Parses a typed length, angle or number: `50`, `5 cm`, `1,5`, `1 1/2 in`,
  * `6' 8"` or `45 deg`. Returns its value in `unit`, or null if the text is
@@ -91,9 +96,7 @@ export function parseQuantity(text, unit, locale) {
   const magnitude = parseMagnitude(magnitudeText, unit, locale);
   const value = convertValue(magnitude.value, magnitude.unit, unit);
   return Number.isFinite(value)
-    ? Number(
-        (sign === '-' ? -value : value).toPrecision(SIGNIFICANT_DIGIT_COUNT),
-      )
+    ? roundQuantity(sign === '-' ? -value : value)
     : null;
 }
 
