@@ -37,7 +37,7 @@ export function createBrowserLinks() {
 
   return {
     receiveLink,
-    getInitialUrl: async () => new URLSearchParams(location.search).get('link'),
+    takeLaunchUrl: () => new URLSearchParams(location.search).get('link'),
     async openUrl(url) {
       frame.src = url;
       document.body.append(frame, closeButton);

@@ -8,6 +8,7 @@ import {computeChecksum, createUuid} from './device/crypto';
 import {createFileStore} from './device/fileStore';
 import {graphics} from './device/graphics';
 import {images} from './device/images';
+import {links} from './device/links';
 import {createNetwork} from './device/network';
 import {createPlatformSignIn} from './device/platformSignIn';
 import {printing} from './device/printing';
@@ -39,6 +40,7 @@ export function createPhoneServices({firebase, googleWebClientId}) {
     graphics,
     images,
     keyValueStorage: AsyncStorage,
+    links,
     network: createNetwork(),
     platformSignIn: createPlatformSignIn({
       firebaseAuth: firebase.firebaseAuth,

@@ -4,10 +4,11 @@ import {createLinkQueue} from './linkQueue';
 
 /** Combines an entry point's device services and Firebase into App's `services`. */
 export function createServices({device, firebase}) {
+  const crashLog = createCrashLog({files: device.createFileStore('shared')});
   return {
     ...device,
     ...createBackendServices({firebase, device}),
-    crashLog: createCrashLog({files: device.createFileStore('shared')}),
-    linkQueue: createLinkQueue(device.links),
+    crashLog,
+    linkQueue: createLinkQueue({...device, onError: crashLog.recordError}),
   };
 }

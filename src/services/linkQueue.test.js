@@ -1,13 +1,33 @@
+import {createTestStorage} from '../store/__fixtures__/testStorage';
 import {createLinkQueue} from './linkQueue';
 
-async function createTestQueue({initialUrl = null} = {}) {
+jest.useFakeTimers();
+
+async function createTestQueue({
+  initialUrl = null,
+  keyValueStorage = createTestStorage(),
+  onError,
+} = {}) {
   let receiveUrl;
   const queue = createLinkQueue({
-    getInitialUrl: async () => initialUrl,
-    subscribe: listener => (receiveUrl = listener),
+    links: {
+      takeLaunchUrl: () => initialUrl,
+      subscribe: listener => (receiveUrl = listener),
+    },
+    keyValueStorage,
+    onError,
   });
-  await Promise.resolve();
-  return {queue, receiveUrl};
+  await jest.advanceTimersByTimeAsync(0);
+  return {queue, receiveUrl, keyValueStorage};
+}
+
+/** Subscribes to every path, and returns the delivered parameters by path. */
+function takeLinks({queue}) {
+  const paramsByPath = {};
+  for (const path of ['open', 'join', 'cad-link']) {
+    queue.subscribe(path, queryParams => (paramsByPath[path] = queryParams));
+  }
+  return paramsByPath;
 }
 
 test('holds the launch link until its path has a listener', async () => {
@@ -39,3 +59,66 @@ test.each(['dryfit://cad-link?grant=1', 'not a URL'])(
     expect(listener).not.toHaveBeenCalled();
   },
 );
+
+test('delivers a link that cannot be stored', async () => {
+  const context = await createTestQueue({
+    initialUrl: 'dryfit://open?url=tab',
+    keyValueStorage: {
+      ...createTestStorage(),
+      setItem: () => Promise.reject(new Error('The disk is full.')),
+    },
+    onError: jest.fn(),
+  });
+  expect(takeLinks(context)).toEqual({open: {url: 'tab'}});
+});
+
+test('does not store an authorization grant', async () => {
+  const {keyValueStorage} = await createTestQueue({
+    initialUrl: 'dryfit://cad-link?grant=1',
+  });
+  expect(keyValueStorage.entries.size).toBe(0);
+});
+
+describe('after a restart', () => {
+  let firstRun;
+  const restartQueue = initialUrl =>
+    createTestQueue({initialUrl, keyValueStorage: firstRun.keyValueStorage});
+
+  beforeEach(async () => {
+    firstRun = await createTestQueue({initialUrl: 'dryfit://open?url=tab'});
+  });
+
+  test('delivers a pending link with the redirect that started the app', async () => {
+    expect(takeLinks(await restartQueue('dryfit://cad-link?grant=1'))).toEqual({
+      'cad-link': {grant: '1'},
+      open: {url: 'tab'},
+    });
+  });
+
+  test('keeps a pending link for a further restart', async () => {
+    await restartQueue();
+    expect(takeLinks(await restartQueue())).toEqual({open: {url: 'tab'}});
+  });
+
+  test('does not repeat a delivered link', async () => {
+    takeLinks(firstRun);
+    expect(takeLinks(await restartQueue())).toEqual({});
+  });
+
+  test('delivers only the latest destination', async () => {
+    expect(takeLinks(await restartQueue('dryfit://join?code=K7M2QX'))).toEqual({
+      join: {code: 'K7M2QX'},
+    });
+  });
+
+  test('removes a link that is an hour old', async () => {
+    jest.advanceTimersByTime(3_600_000);
+    expect(takeLinks(await restartQueue())).toEqual({});
+    expect(firstRun.keyValueStorage.entries.size).toBe(0);
+  });
+
+  test('ignores a damaged record', async () => {
+    firstRun.keyValueStorage.entries.set('dryfit/pendingLink', '{');
+    expect(takeLinks(await restartQueue())).toEqual({});
+  });
+});

@@ -11,6 +11,7 @@ import {
   createUser,
   expect,
   getButton,
+  restartApp,
   test,
 } from './support/fixtures.js';
 import {
@@ -76,7 +77,7 @@ test.describe('links', {tag: '@finding'}, () => {
     await expect(getHeading(page, 'Wall bracket')).toBeVisible();
   });
 
-  test('a scanned tab survives sign-in and linking, and leads back to Onshape', async ({
+  test('a scanned tab survives sign-in, a restart and linking, and leads back to Onshape', async ({
     browser,
     launchApp,
   }) => {
@@ -96,6 +97,8 @@ test.describe('links', {tag: '@finding'}, () => {
     await desktop.close();
     expect(await cadControl.listCalls(cadAccount.id)).toEqual([]);
     await signInWithForm(page, user);
+    await getButton(page, 'Continue to Onshape').waitFor();
+    await restartApp(page);
     await getButton(page, 'Continue to Onshape').tap();
     await answerAuthorization(page, `Allow as ${cadAccount.name}`);
     await expect(getModelsButton(page, 'Wall bracket · Large')).toBeVisible();

@@ -35,17 +35,6 @@ export const haptics = {
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };
 
-export const links = {
-  openUrl: url => Linking.openURL(url),
-  getInitialUrl: () => Linking.getInitialURL(),
-  subscribe(listener) {
-    const subscription = Linking.addEventListener('url', ({url}) =>
-      listener(url),
-    );
-    return () => subscription.remove();
-  },
-};
-
 export const sharing = {
   shareText: message => Share.share({message}),
   shareFile: (uri, mimeType) => Sharing.shareAsync(uri, {mimeType}),

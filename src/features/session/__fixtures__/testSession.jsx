@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {toMerged} from 'es-toolkit/object';
 
 import {createLinkQueue} from '../../../services/linkQueue';
+import {createTestStorage} from '../../../store/__fixtures__/testStorage';
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
 import {commentsReducer} from '../../comments';
 import {annotationsReducer, inspectionReducer} from '../../inspection';
@@ -150,8 +151,8 @@ export async function renderSession(
     links,
   ] = Array.from({length: 8}, createEmitter);
   const linkQueue = createLinkQueue({
-    getInitialUrl: async () => initialUrl,
-    subscribe: links.subscribe,
+    links: {takeLaunchUrl: () => initialUrl, subscribe: links.subscribe},
+    keyValueStorage: createTestStorage(),
   });
   await advanceTime(0);
   let isOnline = !startsOffline;
