@@ -203,7 +203,7 @@ service cloud.firestore {
       function isSelection(value, documentIds) {
         return value.size() == 2
           && isModelId(value.modelId, documentIds)
-          && value.partIds is list && value.partIds.size() <= 500;
+          && value.partIds is list && value.partIds.size() <= 5000;
       }
 
       function isAnnotationMessage(data, documentIds) {

@@ -47,4 +47,4 @@ export const MAX_CACHE_BYTES = 500 * MEGABYTE;
 export const MAX_VIEW_COUNT = 50;
 
 /** How many node ids of a selection a session shares. firestore.rules repeats it. */
-export const MAX_SHARED_SELECTION_LENGTH = 500;
+export const MAX_SHARED_SELECTION_LENGTH = 5000;

@@ -131,8 +131,8 @@ describe.each([
   test.each([
     ['a further field', {role: 'host'}],
     [
-      '501 parts',
-      {selection: {modelId: MODEL_ID, partIds: Array(501).fill('part')}},
+      '5,001 parts',
+      {selection: {modelId: MODEL_ID, partIds: Array(5001).fill('part')}},
     ],
     ['9 measurements', {measurements: Array(9).fill('{}')}],
     ['a document outside the session', {documentIds: ['b'.repeat(24)]}],

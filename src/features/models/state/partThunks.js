@@ -1,5 +1,4 @@
 import {DEFAULT_VIEW_STATE} from 'dryfit-functions/shared/layoutSchema';
-import {MAX_SHARED_SELECTION_LENGTH} from 'dryfit-functions/shared/limits';
 import {difference, isSubset, union} from 'es-toolkit/array';
 import {omit} from 'es-toolkit/object';
 
@@ -7,6 +6,8 @@ import {viewStateApplied} from './layoutsSlice';
 import {createPartFlags, findCoveringNodeIds} from './partFlags';
 import {selectionChanged} from './selectionSlice';
 import {selectModel, selectSelection} from './selectors';
+
+const MAX_UNCOMPACTED_ID_COUNT = 500;
 
 function changeVisibility({modelId, partIds, isUndoable}, getHiddenFlag) {
   return (dispatch, getState, {modelRegistry}) => {
@@ -39,9 +40,9 @@ export function isolateParts(target) {
   return changeVisibility(target, isTarget => !isTarget);
 }
 
-/** Shortens a list that a session could not share, by naming whole assemblies. */
+/** Shortens a long list, which a session sends at each change, by naming whole assemblies. */
 function compactNodeIds(partTree, nodeIds) {
-  return nodeIds.length > MAX_SHARED_SELECTION_LENGTH
+  return nodeIds.length > MAX_UNCOMPACTED_ID_COUNT
     ? findCoveringNodeIds(partTree, createPartFlags(partTree, nodeIds))
     : nodeIds;
 }

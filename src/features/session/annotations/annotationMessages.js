@@ -1,7 +1,7 @@
 import {createBoundedArraySchema} from 'dryfit-functions/shared/boundedSchemas';
 import {getModelDocumentId} from 'dryfit-functions/shared/getModelDocumentId';
 import {MAX_SHARED_SELECTION_LENGTH} from 'dryfit-functions/shared/limits';
-import {memoize, uniq} from 'es-toolkit';
+import {memoize, takeWhile, uniq} from 'es-toolkit';
 import {z} from 'zod';
 
 import {measurementSchema} from '../../inspection';
@@ -12,6 +12,8 @@ const SCHEMA_VERSION = 1;
 const MAX_MEASUREMENT_COUNT = 8;
 // Half of a Firestore document. The outline of a perforated face can exceed it.
 const MAX_MEASUREMENT_BYTES = 500_000;
+// Most of the other half. An id grows by 18 bytes with each level of assembly.
+const MAX_SELECTION_BYTES = 450_000;
 
 /**
  * What one participant has selected and measured. It holds features, not values.
@@ -46,6 +48,14 @@ const serializeMeasurement = memoize(
   {cache: new WeakMap()},
 );
 
+function listFittingPartIds(partIds) {
+  let byteCount = 0;
+  return takeWhile(partIds.slice(0, MAX_SHARED_SELECTION_LENGTH), partId => {
+    byteCount += partId.length;
+    return byteCount <= MAX_SELECTION_BYTES;
+  });
+}
+
 function listFittingMeasurements(measurements) {
   const fitting = [];
   let byteCount = 0;
@@ -64,10 +74,7 @@ export function createAnnotationMessage({selection, measurements}, channel) {
   const isCarried = ({modelId}) => carriesModel(channel, modelId);
   const sharedSelection =
     selection && isCarried(selection)
-      ? {
-          ...selection,
-          partIds: selection.partIds.slice(0, MAX_SHARED_SELECTION_LENGTH),
-        }
+      ? {...selection, partIds: listFittingPartIds(selection.partIds)}
       : null;
   const sharedMeasurements = listFittingMeasurements(
     measurements.filter(isCarried),

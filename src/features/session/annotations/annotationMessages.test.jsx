@@ -50,11 +50,24 @@ test('a measurement arrives unchanged, with its unbounded errors', () => {
   );
 });
 
-test('a selection is limited to 500 parts', () => {
-  const selection = {modelId: MODEL_ID, partIds: range(501).map(String)};
+test.each([
+  {partCount: 1034, idLength: 72, expectedCount: 1034},
+  {partCount: 5001, idLength: 72, expectedCount: 5000},
+  {partCount: 5000, idLength: 900, expectedCount: 500},
+])(
+  'sends $expectedCount of $partCount selected ids of $idLength bytes',
+  ({partCount, idLength, expectedCount}) => {
+    const partIds = range(partCount).map(index =>
+      String(index).padStart(idLength, 'M'),
+    );
 
-  expect(transmitAnnotations({selection}).selection.partIds).toHaveLength(500);
-});
+    const {selection} = transmitAnnotations({
+      selection: {modelId: MODEL_ID, partIds},
+    });
+
+    expect(selection.partIds).toEqual(partIds.slice(0, expectedCount));
+  },
+);
 
 test('the first 8 measurements are sent', () => {
   const measurements = range(9).map(id => createMeasurement(id));

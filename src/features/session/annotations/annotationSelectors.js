@@ -3,10 +3,20 @@ import {groupBy, mapValues} from 'es-toolkit';
 
 import {selectShareableMeasurements} from '../../inspection';
 import {selectSelection} from '../../models';
-import {selectRemoteSelections} from '../state/sessionSlice';
+import {selectIsShowingSession} from '../state/layoutSelectors';
+import {
+  selectIsSecondHostPhone,
+  selectMembership,
+  selectRemoteSelections,
+} from '../state/sessionSlice';
 
-/** This user's `{selection, measurements}`, as `createAnnotationMessage` takes them. */
-export const selectOwnAnnotations = createSelector(
+const NO_ANNOTATIONS = {selection: null, measurements: []};
+
+/** A host's two phones have one document, which the hosting one writes. */
+export const selectCanPublishAnnotations = state =>
+  Boolean(selectMembership(state)) && !selectIsSecondHostPhone(state);
+
+const selectAnnotations = createSelector(
   [selectSelection, selectShareableMeasurements],
   (selection, measurements) => ({
     selection: selection && {
@@ -16,6 +26,13 @@ export const selectOwnAnnotations = createSelector(
     measurements,
   }),
 );
+
+/**
+ * This user's `{selection, measurements}`, as `createAnnotationMessage` takes them.
+ * Empty while the open models are not the session's.
+ */
+export const selectOwnAnnotations = state =>
+  selectIsShowingSession(state) ? selectAnnotations(state) : NO_ANNOTATIONS;
 
 /** The ModelEffects, by model id, that tint each other participant's selection. */
 export const selectRemoteSelectionEffects = createSelector(

@@ -8,12 +8,14 @@ import {
   createAnnotationMessage,
   parseAnnotationMessage,
 } from '../annotations/annotationMessages';
-import {selectOwnAnnotations} from '../annotations/annotationSelectors';
+import {
+  selectCanPublishAnnotations,
+  selectOwnAnnotations,
+} from '../annotations/annotationSelectors';
 import {carriesModel} from '../channels/carriesModel';
 import {selectChannels} from '../channels/channelSelectors';
 import {createChannelPublisher} from '../channels/createChannelPublisher';
 import {watchChannels} from '../channels/watchChannels';
-import {selectIsShowingSession} from '../state/layoutSelectors';
 import {
   remoteSelectionsChanged,
   selectIsSecondHostPhone,
@@ -23,17 +25,12 @@ import {useSessionErrorHandler} from './useSessionErrorHandler';
 
 const MIN_ANNOTATION_INTERVAL_MS = 250;
 
-/**
- * Shares this user's selection and measurements. A host's two phones have one
- * document, which the hosting one writes.
- */
+/** Shares this user's selection and measurements. */
 export function useAnnotationPublisher() {
   const store = useStore();
   const {sessionRepository} = useServices();
   const channels = useSelector(selectChannels);
-  const isEnabled = useSelector(
-    state => selectIsShowingSession(state) && !selectIsSecondHostPhone(state),
-  );
+  const isEnabled = useSelector(selectCanPublishAnnotations);
   const handleError = useSessionErrorHandler();
 
   useEffect(() => {
@@ -49,8 +46,8 @@ export function useAnnotationPublisher() {
     });
     function publishAnnotations() {
       const state = store.getState();
-      // The store notifies before this effect ends, with a guest's own space open.
-      if (selectIsShowingSession(state)) {
+      // The store notifies of an exit or a takeover before this effect ends.
+      if (selectCanPublishAnnotations(state)) {
         publisher.publishValue(selectOwnAnnotations(state));
       }
     }
