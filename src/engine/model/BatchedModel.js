@@ -247,7 +247,7 @@ export class BatchedModel extends Group {
    * worldPoint, partPoint, partNormal, triangleIndex, isTranslucent}`, or null.
    * Points are Vector3. `triangleIndex` is null on the cut face of a section,
    * which belongs to the smallest solid around that point. With
-   * `options.partIndex`, all other parts are ignored.
+   * `options.partIndices`, a Set, all other parts are ignored.
    */
   pickPart(worldRay, options) {
     return pickPart(this, worldRay, options);

@@ -13,12 +13,12 @@ const dequantizationMatrix = new Matrix4();
 
 /**
  * The nearest visible surface of `model` on `worldRay`, or null. With
- * `partIndex`, all other parts are ignored.
+ * `partIndices`, a Set, all other parts are ignored.
  */
-export function pickPart(model, worldRay, {partIndex} = {}) {
+export function pickPart(model, worldRay, {partIndices} = {}) {
   const interval = setModelRay(model, worldRay);
   const candidates = listRayCandidates(model, modelRay, interval).filter(
-    candidate => partIndex === undefined || candidate.partIndex === partIndex,
+    candidate => !partIndices || partIndices.has(candidate.partIndex),
   );
   let nearest = null;
   for (let i = 0; i < candidates.length; i++) {

@@ -37,7 +37,9 @@ test('picks the nearest part', async () => {
 test('picks the part of partIndex behind a nearer one', async () => {
   const model = await createStackOfTwo();
 
-  const hit = model.pickPart(createDownwardRay(0.1, 0.2), {partIndex: 0});
+  const hit = model.pickPart(createDownwardRay(0.1, 0.2), {
+    partIndices: new Set([0]),
+  });
 
   expect(hit.partIndex).toBe(0);
 });

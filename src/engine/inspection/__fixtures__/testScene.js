@@ -26,7 +26,11 @@ export function createTestScene(model, {position, target = [0, 0, 0]}) {
     getRay,
     getModelIds: () => ['model'],
     getBatchedModel: () => model,
-    getPartTree: () => ({getPartId: partIndex => `part${partIndex}`}),
+    getPartTree: () => ({
+      getPartId: partIndex => `part${partIndex}`,
+      collectPartIndices: partIds =>
+        partIds.map(partId => Number(partId.replace('part', ''))),
+    }),
     pickPart(x, y) {
       const hit = model.pickPart(getRay(x, y));
       return hit && {...hit, modelId: 'model'};

@@ -12,11 +12,11 @@ const MAX_CROSSED_PART_COUNT = 8;
 /**
  * What lies under and around one tap. `modelsById` is a Map of BatchedModels, and
  * `radiansPerPoint` is the angle of one screen point at `worldRay`. With
- * `partIndex`, all other parts are ignored.
+ * `partIndices`, a Set, all other parts are ignored.
  */
 export class TapQuery {
-  constructor({modelsById, worldRay, radiansPerPoint, partIndex}) {
-    Object.assign(this, {modelsById, worldRay, radiansPerPoint, partIndex});
+  constructor({modelsById, worldRay, radiansPerPoint, partIndices}) {
+    Object.assign(this, {modelsById, worldRay, radiansPerPoint, partIndices});
     this.viewByKey = new Map();
     this.tapHit = this.pickPart(worldRay.direction);
     this.probeHits = this.castProbes();
@@ -26,7 +26,7 @@ export class TapQuery {
   pickPart(worldDirection) {
     const ray = new Ray(this.worldRay.origin, worldDirection);
     const hits = Array.from(this.modelsById, ([modelId, model]) => {
-      const hit = model.pickPart(ray, {partIndex: this.partIndex});
+      const hit = model.pickPart(ray, {partIndices: this.partIndices});
       return hit && {...hit, modelId};
     });
     return minBy(compact(hits), hit => hit.distanceMeters) ?? null;
@@ -78,7 +78,7 @@ export class TapQuery {
     const scale = model.matrixWorld.getMaxScaleOnAxis();
     const far = (this.tapHit?.distanceMeters ?? Infinity) / scale;
     return listRayCandidates(model, ray, {near: 0, far})
-      .filter(({partIndex}) => partIndex === (this.partIndex ?? partIndex))
+      .filter(({partIndex}) => this.partIndices?.has(partIndex) ?? true)
       .map(({partIndex, distance}) => ({
         modelId,
         partIndex,

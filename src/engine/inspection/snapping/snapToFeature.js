@@ -21,21 +21,23 @@ import {TapQuery} from './TapQuery';
 
 /**
  * The feature at the screen point `{x, y}` of `scene`, or null beside the models.
- * With `part`, a `{modelId, partId}`, all other parts are ignored.
+ * With `selection`, a `{modelId, partIds}`, all other parts are ignored.
  */
-export function snapToFeature(scene, {x, y}, part) {
+export function snapToFeature(scene, {x, y}, selection) {
   const modelIds = scene
     .getModelIds()
-    .filter(id => !part || id === part.modelId);
-  const targetIndex =
-    part && scene.getPartTree(part.modelId)?.getPartIndex(part.partId);
-  if (targetIndex === -1) {
-    return null;
-  }
+    .filter(id => !selection || id === selection.modelId);
+  const partIndices =
+    selection &&
+    new Set(
+      scene
+        .getPartTree(selection.modelId)
+        ?.collectPartIndices(selection.partIds),
+    );
   const worldRay = scene.getRay(x, y);
   const query = new TapQuery({
     modelsById: new Map(modelIds.map(id => [id, scene.getBatchedModel(id)])),
-    partIndex: targetIndex,
+    partIndices,
     worldRay,
     radiansPerPoint: worldRay.direction.distanceTo(
       scene.getRay(x + 1, y).direction,
@@ -72,7 +74,7 @@ export function refineFeature(feature, batchedModel) {
       modelsById: new Map([[modelId, batchedModel]]),
       worldRay,
       radiansPerPoint: reducedTap.radiansPerPoint,
-      partIndex,
+      partIndices: new Set([partIndex]),
     }),
   );
   const hasSameSection =

@@ -4,10 +4,11 @@ import {
   createTubeGeometry,
   roundValues,
 } from '../../model/__fixtures__/testModels';
+import {createTestScene} from '../__fixtures__/testScene';
 import {matchExactLength, tapPart} from '../__fixtures__/testTaps';
 import {measureFeatures} from '../measuring/measureFeatures';
 import {getFeatureAxis, getFeaturePlane} from '../measuring/modelShapes';
-import {refineFeature} from './snapToFeature';
+import {refineFeature, snapToFeature} from './snapToFeature';
 
 const TUBE_SIZE = {outerDiameter: 0.06, innerDiameter: 0.03, length: 0.01};
 const TUBE = {geometry: createTubeGeometry(TUBE_SIZE)};
@@ -39,6 +40,30 @@ describe('a tap through a hole', () => {
     );
   });
 });
+
+test.each([
+  [-0.05, 'part1'],
+  [0.05, 'part2'],
+])(
+  'a tap at x = %d passes through a housing to the selected %s',
+  async (x, expectedId) => {
+    const model = await createTestModel([
+      {size: [0.3, 0.3, 0.3]},
+      {size: [0.05, 0.05, 0.05], position: [-0.05, 0, 0]},
+      {size: [0.05, 0.05, 0.05], position: [0.05, 0, 0]},
+    ]);
+    const scene = createTestScene(model, {position: [0, 0, 0.6]});
+    const selection = {modelId: 'model', partIds: ['part1', 'part2']};
+
+    const feature = snapToFeature(
+      scene,
+      scene.projectPoint(new Vector3(x, 0, 0.025)),
+      selection,
+    );
+
+    expect(feature.partId).toBe(expectedId);
+  },
+);
 
 test('a feature has no nested array, which Firestore refuses', async () => {
   const feature = tapPart(await createTestModel([TUBE]), HOLE_TAP);

@@ -13,7 +13,7 @@ export function useFeatureTaps(scene, onFeature, isEnabled = true) {
   const selection = useSelector(selectSelection);
 
   const handleTap = useEffectEvent(tap => {
-    // The other parts are translucent around a framed one, so taps pass through them.
+    // The other parts are translucent around framed ones, so taps pass through them.
     const feature =
       (selection?.isFramed && snapToFeature(scene, tap, selection)) ||
       snapToFeature(scene, tap);
