@@ -35,7 +35,7 @@ function indexRowsByGeometry({partTree, groups}, rows) {
 
 /** Returns `structureIndex` with each group's `properties`, and with searchable part numbers. */
 export function addBillOfMaterials(structureIndex, rows) {
-  const {partTree, nodes, foldedLabels, groups} = structureIndex;
+  const {partTree, nodes, foldedTexts, groups} = structureIndex;
   const rowsByGeometryIndex = indexRowsByGeometry(structureIndex, rows);
   const foldedNumbers = new Map(
     rows.map(({partNumber}) => [partNumber, foldText(partNumber ?? '')]),
@@ -51,8 +51,8 @@ export function addBillOfMaterials(structureIndex, rows) {
   return {
     ...structureIndex,
     partNumbers,
-    foldedLabels: foldedLabels.map((label, index) =>
-      appendNumber(label, partNumbers[index]),
+    foldedTexts: foldedTexts.map((foldedText, index) =>
+      appendNumber(foldedText, partNumbers[index]),
     ),
     groups: groups.map(group => {
       const properties = rowsByGeometryIndex.get(group.geometryIndex);

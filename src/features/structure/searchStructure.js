@@ -45,25 +45,31 @@ export function* createStructureIndex(partTree) {
     countsByName.set(name, (countsByName.get(name) ?? 0) + 1);
   });
   const labels = [];
-  const foldedLabels = [];
+  const foldedTexts = [];
   yield* processEach(nodes.length, NODES_PER_STEP, index => {
     const {name, instanceNumber} = nodes[index];
     const isNumbered = instanceNumber && countsByName.get(name) > 1;
     labels.push(isNumbered ? `${name} <${instanceNumber}>` : name);
-    foldedLabels.push(foldText(labels[index]));
+    foldedTexts.push(foldText(name));
   });
   const groups = yield* groupParts(partTree, nodes);
-  return {partTree, nodes, labels, foldedLabels, groups, partNumbers: []};
+  return {partTree, nodes, labels, foldedTexts, groups, partNumbers: []};
 }
 
-function findMatches({nodes, foldedLabels}, terms) {
+function findMatches({nodes, labels, foldedTexts}, terms) {
+  // An instance number needs its bracket, or "M3 12" would find "M3x8 <12>".
+  const hasBracket = terms.some(term => /[<>]/.test(term));
+  const getSearchedText = index =>
+    hasBracket
+      ? foldedTexts[index] + labels[index].slice(nodes[index].name.length)
+      : foldedTexts[index];
   const matchFlags = new Uint8Array(nodes.length);
   const ancestorFlags = new Uint8Array(nodes.length);
   const matchedIds = [];
   let matchedPartCount = 0;
   let countedPartEnd = 0;
   for (let index = 0; index < nodes.length; index++) {
-    if (terms.length === 0 || !matchesTerms(foldedLabels[index], terms)) {
+    if (terms.length === 0 || !matchesTerms(getSearchedText(index), terms)) {
       continue;
     }
     const {id, parentIndex, partStart, partEnd} = nodes[index];

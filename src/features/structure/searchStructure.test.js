@@ -118,3 +118,22 @@ test('numbers only the names that repeat', () => {
     'Spacer <7>',
   ]);
 });
+
+test.each([
+  ['M3 12', 'M3x12'],
+  ['M3x8 <12>', 'M3x8 <12>'],
+  ['<12', 'M3x8 <12>'],
+])(
+  'among numbered instances, %j finds only %j',
+  (searchText, expectedLabel) => {
+    const children = [
+      {name: 'M3x8', id: 'a', instanceNumber: 1},
+      {name: 'M3x8', id: 'b', instanceNumber: 12},
+      {name: 'M3x12', id: 'c', instanceNumber: 1},
+    ];
+    expect(runSearch(searchText, {children}).labels).toEqual([
+      'Gear drive',
+      expectedLabel,
+    ]);
+  },
+);

@@ -33,7 +33,8 @@ function PartRow({model, group, color, terms, isSelected, isHidden, onSelect}) {
             text={name}
             terms={terms}
             color={isHidden ? 'secondaryLabel' : shownColor}
-            numberOfLines={2}
+            // A vendor's name ends with what distinguishes it, such as a length.
+            numberOfLines={4}
           />
           {detail !== '' && (
             <MatchedText

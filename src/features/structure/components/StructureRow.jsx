@@ -55,7 +55,7 @@ export function StructureRow({
             text={label}
             terms={terms}
             color={isHidden ? 'secondaryLabel' : 'label'}
-            numberOfLines={2}
+            numberOfLines={4}
           />
           {partNumber && (
             <MatchedText
