@@ -6,7 +6,8 @@ import {parseResponse} from '../onshape/parseResponse.js';
 // Onshape's maximum.
 const PAGE_SIZE = 20;
 
-// A company is listed "by owner" (6): "by company" (7) is reported to omit its documents.
+// Onshape documents a company as `owner` for both "by owner" (6) and "by company" (7).
+// Public clients use both, and one reports that 7 omits the documents.
 const QUERIES_BY_SOURCE = {
   mine: {filter: 0},
   shared: {filter: 2},

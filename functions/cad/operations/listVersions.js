@@ -6,7 +6,17 @@ import {parseResponse, timestampSchema} from '../onshape/parseResponse.js';
 export const parametersSchema = z.object({documentId: cadIdSchema});
 
 const revisionsSchema = z.array(
-  z.object({id: z.string(), name: z.string(), createdAt: timestampSchema}),
+  z
+    .object({
+      id: z.string(),
+      name: z.string(),
+      createdAt: timestampSchema,
+      microversion: z.string().nullish(),
+    })
+    .transform(({microversion, ...fields}) => ({
+      ...fields,
+      microversionId: microversion ?? null,
+    })),
 );
 
 /**

@@ -34,7 +34,12 @@ function createElement(name, kind) {
 }
 
 function createRevision(name) {
-  return {id: createCadId(name), name, createdAt: 0};
+  return {
+    id: createCadId(name),
+    name,
+    createdAt: 0,
+    microversionId: createCadId(`At ${name}`),
+  };
 }
 
 function createOperations(documentNames) {

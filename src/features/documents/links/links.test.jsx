@@ -121,6 +121,20 @@ test.each([
   expect(listOpenRefs()).toMatchObject([{name: 'Workbench'}]);
 });
 
+test.each([
+  ['V1', {versionId: createCadId('V1')}],
+  ['Main', {workspaceId: createCadId('Main'), versionId: null}],
+  ['Lighter', {workspaceId: createCadId('Lighter'), versionId: null}],
+])(
+  'opens %s for the point in the history that it is at',
+  async (name, expectedFields) => {
+    const context = await renderPicker(DocumentsScreen);
+    const historyPath = `/m/${createCadId(`At ${name}`)}`;
+    await openLink(context, DOCUMENT_URL + historyPath + TAB_PATH);
+    expect(context.listOpenRefs()).toMatchObject([expectedFields]);
+  },
+);
+
 test('a point in the history opens its workspace on confirmation', async () => {
   const {listOpenRefs} = await renderPicker(DocumentsScreen);
   pasteText(`${DOCUMENT_URL}/m/${createCadId('Edit')}${TAB_PATH}`);

@@ -20,19 +20,42 @@ import {
  * @property {string} [tabName] The tab that has the problem.
  */
 
-async function fetchRevision(reads, document, {workspaceId, versionId}) {
-  const revisionId = versionId ?? workspaceId ?? document.workspaceId;
-  if (revisionId === document.workspaceId) {
-    return getDefaultRevision(document);
-  }
+/** Resolves to the `{id, microversionId, revision}` of each version, then each workspace. */
+async function fetchRevisionStates(reads, document) {
   const {workspaces, versions} = await reads.fetchOperation('listVersions', {
     documentId: document.documentId,
   });
-  const version = versions.find(({id}) => id === versionId);
-  const workspace = workspaces.find(({id}) => id === workspaceId);
-  return version
-    ? createVersionRevision(document, version)
-    : workspace && createWorkspaceRevision(document, workspace);
+  return [
+    ...versions.map(version => ({
+      ...version,
+      revision: createVersionRevision(document, version),
+    })),
+    ...workspaces.map(workspace => ({
+      ...workspace,
+      revision: createWorkspaceRevision(document, workspace),
+    })),
+  ];
+}
+
+/** Resolves to the `revision` and `problem` of a LinkTarget. */
+async function resolveRevision(reads, document, link) {
+  const revisionId = link.versionId ?? link.workspaceId ?? document.workspaceId;
+  if (revisionId === document.workspaceId && !link.historyId) {
+    return {revision: getDefaultRevision(document)};
+  }
+  const states = await fetchRevisionStates(reads, document);
+  // An ElementRef names a point in the history only through a revision that is at it.
+  const historyState =
+    link.historyId &&
+    states.find(({microversionId}) => microversionId === link.historyId);
+  if (historyState) {
+    return {revision: historyState.revision};
+  }
+  const revision = states.find(({id}) => id === revisionId)?.revision;
+  if (!revision) {
+    return {revision: getDefaultRevision(document), problem: 'deletedRevision'};
+  }
+  return link.historyId ? {revision, problem: 'history'} : {revision};
 }
 
 /** Resolves to the configuration fields of an ElementRef, or null if `text` is invalid. */
@@ -92,19 +115,7 @@ async function resolveTab(reads, {document, revision}, link) {
 export async function resolveLink(services, link) {
   const reads = createLinkReads(services);
   const document = await reads.fetchDocument(link.documentId);
-  const revision = await fetchRevision(reads, document, link);
-  if (!revision) {
-    return {
-      document,
-      revision: getDefaultRevision(document),
-      problem: 'deletedRevision',
-    };
-  }
-  const target = {
-    document,
-    revision,
-    ...(link.historyId && {problem: 'history'}),
-  };
+  const target = {document, ...(await resolveRevision(reads, document, link))};
   return link.elementId
     ? {...target, ...(await resolveTab(reads, target, link))}
     : target;
