@@ -1,7 +1,7 @@
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.dryfit';
 const BRAND_BACKGROUND_COLOR = '#0B0D12';
 const CAMERA_USAGE =
-  'Dryfit uses the camera to find surfaces and show your model in the room. The picture stays on this phone.';
+  'Dryfit uses the camera to find surfaces and show your model in the room. No picture leaves this phone unless you share it.';
 
 module.exports = {
   name: 'Dryfit',

@@ -12,7 +12,7 @@ const ROWS_BY_SECTION = {
       icon: 'cellphone-lock',
       title: 'On this phone',
       subtitle:
-        'Your Onshape link, in the phone’s secure storage. Also your document list, downloaded models, comments, views with their pictures, and the photos that find your pins.',
+        'Your Onshape link, in the phone’s secure storage. Also your document list, downloaded models, comments, views, measurements, what you mark in a room, your last session’s summary and the photos that find your pins.',
     },
     {
       icon: 'cloud-outline',
@@ -24,15 +24,15 @@ const ROWS_BY_SECTION = {
       icon: 'cube-outline',
       title: 'In Onshape',
       subtitle:
-        'Your designs and comments. Models pass through Dryfit’s server on their way to you, and are not stored there.',
+        'Your designs, and your comments with their pictures. They pass through Dryfit’s server, and are not stored there.',
     },
   ],
   Camera: [
     {
       icon: 'camera-outline',
-      title: 'The picture stays on this phone',
+      title: 'Your room stays on this phone',
       subtitle:
-        'People in a session see where you point and stand, and what you select and measure on a model, never your room. A snapshot leaves only when you share it.',
+        'People in a session see where you point and stand, and what you select and measure on a model, never your room. A picture leaves only when you share it, or add it to a comment for everyone who can read that.',
     },
     {
       icon: 'android',

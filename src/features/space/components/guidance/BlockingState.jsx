@@ -60,7 +60,7 @@ function CameraDenied({isCompact, onViewIn3d}) {
       isCompact={isCompact}
       icon="camera-off-outline"
       title="Dryfit needs the camera"
-      message="It uses the camera to find surfaces and show your model in the room. The picture stays on this phone.">
+      message="It uses the camera to find surfaces and show your model in the room. No picture leaves this phone unless you share it.">
       <Button
         title="Open settings"
         onPress={() => permissions.openSettings()}
