@@ -3,20 +3,19 @@ import {
   explodedViewIdSchema,
 } from '../../shared/cadSchemas.js';
 import {writeExplodedView} from '../../shared/explodedViewFormat.js';
-import {PATH_SEPARATOR} from '../../shared/NodeIdIndex.js';
 import {encodeAssemblyPath} from '../encodePath.js';
+import {joinIds, ROOT_OCCURRENCE_ID} from '../manifest/mates/occurrenceIds.js';
 import {parseAssembly} from '../manifest/parseAssembly.js';
 
 export const parametersSchema = assemblyRefSchema.extend({
   explodedViewId: explodedViewIdSchema,
 });
 
-function listParts(nodes, idPrefix = '') {
-  return nodes.flatMap(({instanceId, children, transform}) =>
-    children
-      ? listParts(children, idPrefix + instanceId + PATH_SEPARATOR)
-      : {partId: idPrefix + instanceId, transform},
-  );
+function listParts(nodes, parentId = ROOT_OCCURRENCE_ID) {
+  return nodes.flatMap(({instanceId, children, transform}) => {
+    const id = joinIds(parentId, [instanceId]);
+    return children ? listParts(children, id) : {partId: id, transform};
+  });
 }
 
 /** Returns the latest state of one exploded view as `explodedView`, in base64. */
