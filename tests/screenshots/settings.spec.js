@@ -86,7 +86,7 @@ test('Privacy, crash logs and the error boundary', async ({startApp}) => {
   await captureScreen(page, 'crash-logs-empty');
 
   await navigateBack(page, 3);
-  const documents = [{documentId: 'malformed', name: {}}];
+  const documents = [{documentId: 'malformed', name: {}, modifiedAt: 0}];
   await page.route(/cadProxy/, route =>
     route.fulfill({json: {result: {documents, nextOffset: null}}}),
   );

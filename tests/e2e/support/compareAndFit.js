@@ -110,7 +110,7 @@ export async function isolateDrawer(page) {
   await getButton(page, 'Close tools').tap();
   const sheet = await openStructure(page, 'Drawer front');
   await sheet.getByText('Drawer front <1>').tap();
-  await sheet.getByRole('button', {name: /^Isolate/}).tap();
+  await getButton(sheet, 'Isolate Drawer front <1>').tap();
   await sheet.getByRole('button', {name: /^Close/}).tap();
   await openTool(page, 'Fit check');
 }
