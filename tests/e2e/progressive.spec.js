@@ -81,10 +81,8 @@ test('a part drag survives the arrival of a studio @progressive', async ({
   await tapAt(page, start);
   await getButton(page, 'Details of Motor').waitFor();
   const middle = {x: start.x, y: start.y - 40};
-  await Promise.all([
-    sendTouch(page, 'touchStart', [start]),
-    moveFingers(page, [start], [middle]),
-  ]);
+  await sendTouch(page, 'touchStart', [start]);
+  await moveFingers(page, [start], [middle]);
 
   releaseBase();
   await expect(getBadge(page, 'Live')).toBeVisible();

@@ -35,13 +35,11 @@ function readAppearance(page) {
   });
 }
 
-/** Leaves the finger down. The first move is large, or a busy machine sees a long press. */
+/** Leaves the finger down. The first move exceeds the touch slop. */
 async function startDrag(page, startPoint, deltaX) {
   const getPoints = offsetX => [{...startPoint, x: startPoint.x + offsetX}];
-  await Promise.all([
-    sendTouch(page, 'touchStart', getPoints(0)),
-    sendTouch(page, 'touchMove', getPoints(20)),
-  ]);
+  await sendTouch(page, 'touchStart', getPoints(0));
+  await sendTouch(page, 'touchMove', getPoints(20));
   await moveFingers(page, getPoints(20), getPoints(20 + deltaX));
 }
 

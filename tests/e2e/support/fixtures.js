@@ -4,7 +4,7 @@ import {randomUUID} from 'node:crypto';
 import {createCadControl} from '../../../dev/onshape/controlClient.js';
 import {getUrls, PORTS} from '../../../dev/stack/addresses.js';
 import {createLogin} from '../../../dev/stack/createLogin.js';
-import {getDevToolsSession} from './touch.js';
+import {getDevToolsSession, restrictLongPresses} from './touch.js';
 
 export {expect};
 
@@ -107,6 +107,7 @@ export const test = baseTest.extend({
       await session.send('Emulation.setSafeAreaInsetsOverride', {
         insets: PHONE_SAFE_AREA_INSETS,
       });
+      await restrictLongPresses(page);
       await restartApp(page, path);
       return page;
     });

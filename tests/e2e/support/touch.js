@@ -1,4 +1,6 @@
 const MOVE_STEP_COUNT = 10;
+// Of the stage's gesture and of Pressable.
+const LONG_PRESS_DURATION_MS = 500;
 
 const sessionsByPage = new WeakMap();
 
@@ -8,6 +10,29 @@ export function getDevToolsSession(page) {
     sessionsByPage.set(page, page.context().newCDPSession(page));
   }
   return sessionsByPage.get(page);
+}
+
+/**
+ * Restricts long presses to `holdFinger`, from the next page load. A browser times
+ * them with setTimeout, which under load fires before a queued move or release.
+ */
+export function restrictLongPresses(page) {
+  return page.addInitScript(longPressDurationMs => {
+    const {setTimeout} = window;
+    window.setTimeout = (callback, delayMs, ...args) => {
+      const isSuppressed =
+        delayMs === longPressDurationMs &&
+        ['pointerdown', 'touchstart'].includes(window.event?.type) &&
+        !window.isLongPressAllowed;
+      return setTimeout(isSuppressed ? () => {} : callback, delayMs, ...args);
+    };
+  }, LONG_PRESS_DURATION_MS);
+}
+
+function setLongPressAllowed(page, isAllowed) {
+  return page.evaluate(value => {
+    window.isLongPressAllowed = value;
+  }, isAllowed);
 }
 
 /** `type` is touchStart, touchMove, touchEnd or touchCancel. Points are `{x, y}`. */
@@ -36,11 +61,8 @@ export function tapAt(page, {x, y}) {
 
 /** Moves two fingers at once, which pinches, rotates or both. */
 export async function pinchFingers(page, startPoints, endPoints) {
-  // On a busy machine, a pause before the first move would be a long press.
-  await Promise.all([
-    sendTouch(page, 'touchStart', startPoints),
-    moveFingers(page, startPoints, endPoints),
-  ]);
+  await sendTouch(page, 'touchStart', startPoints);
+  await moveFingers(page, startPoints, endPoints);
   await sendTouch(page, 'touchEnd');
 }
 
@@ -48,10 +70,14 @@ export function dragFinger(page, startPoint, endPoint) {
   return pinchFingers(page, [startPoint], [endPoint]);
 }
 
-/** Puts a finger down, and returns the function that lifts it. */
+/** Starts a long press, and returns the function that lifts the finger. */
 export async function holdFinger(page, point) {
+  await setLongPressAllowed(page, true);
   await sendTouch(page, 'touchStart', [point]);
-  return () => sendTouch(page, 'touchEnd');
+  return async () => {
+    await sendTouch(page, 'touchEnd');
+    await setLongPressAllowed(page, false);
+  };
 }
 
 /** Drags the slider named `label` to `fraction` of its range. */
