@@ -1,16 +1,9 @@
-import {Box3, Matrix4, Vector3} from 'three';
+import {Box3, Vector3} from 'three';
 import {transformBox} from '../proximity/distanceBounds';
 import {PlacedPart} from '../proximity/PlacedPart';
 
-const IDENTITY_MATRIX = new Matrix4();
-
 /** The `bodyIndex` of what no joint moves. */
 export const NO_BODY_INDEX = -1;
-
-/** The motion of a body from rest. For reading only. */
-export function getBodyMatrix(pose, bodyIndex) {
-  return pose.getBodyMatrices().get(bodyIndex) ?? IDENTITY_MATRIX;
-}
 
 /**
  * A part of any model, in the frame of the checked one. It is at `restMatrix` while the
@@ -40,7 +33,7 @@ export class SweptPart {
 
   /** Its PlacedPart in a MechanismPose, which reads the next two methods and not the scene. */
   placeAt(pose) {
-    const modelToTargetMatrix = getBodyMatrix(pose, this.bodyIndex);
+    const modelToTargetMatrix = pose.getBodyMotion(this.bodyIndex);
     return new PlacedPart(
       {model: this, modelToTargetMatrix, isAsShown: true},
       this.partIndex,

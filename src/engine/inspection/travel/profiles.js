@@ -98,8 +98,8 @@ export function findProjection(matrices) {
 }
 
 function getPointKey({x, y, z}) {
-  const snap = value => Math.round(value * GRID_STEPS_PER_METER);
-  return `${snap(x)} ${snap(y)} ${snap(z)}`;
+  const roundToGrid = value => Math.round(value * GRID_STEPS_PER_METER);
+  return `${roundToGrid(x)} ${roundToGrid(y)} ${roundToGrid(z)}`;
 }
 
 /** A generator that returns the profile of a SweptPart or a room solid, as a BoxNode. */

@@ -3,7 +3,7 @@ import {processEach} from '../../model';
 import {listCheckedParts} from '../clearance/listCheckedParts';
 import {BoxNode} from '../proximity/BoxNode';
 import {transformBox} from '../proximity/distanceBounds';
-import {getBodyMatrix, NO_BODY_INDEX, SweptPart} from './SweptPart';
+import {NO_BODY_INDEX, SweptPart} from './SweptPart';
 
 const PARTS_PER_STEP = 40;
 
@@ -40,7 +40,8 @@ export class RigidGroup {
     this.items = items;
     this.bodyIndex = bodyIndex;
     this.isMoving = bodyIndex !== NO_BODY_INDEX;
-    this.startToRestMatrix = getBodyMatrix(startPose, bodyIndex)
+    this.startToRestMatrix = startPose
+      .getBodyMotion(bodyIndex)
       .clone()
       .invert();
     this.tree = null;
@@ -49,7 +50,8 @@ export class RigidGroup {
 
   /** Its motion from the start pose to `pose`. */
   getMotion(pose) {
-    return getBodyMatrix(pose, this.bodyIndex)
+    return pose
+      .getBodyMotion(this.bodyIndex)
       .clone()
       .multiply(this.startToRestMatrix);
   }
