@@ -1,6 +1,11 @@
 import {useEffect, useState} from 'react';
 import {Modal, Pressable, StyleSheet} from 'react-native';
 
+import {
+  FONT_SCALE_LIMITS,
+  FontScaleLimitContext,
+} from './FontScaleLimitContext';
+
 // A little over the double-tap timeout, which is 300 ms on Android.
 const TOUCH_BLOCK_DURATION_MS = 400;
 
@@ -41,7 +46,9 @@ export function ModalLayer({label, contentKey, onClose, children, ...props}) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
       {...props}>
-      {children}
+      <FontScaleLimitContext value={FONT_SCALE_LIMITS.screen}>
+        {children}
+      </FontScaleLimitContext>
       <TouchBlocker key={contentKey} />
     </Modal>
   );

@@ -12,6 +12,7 @@ export function SearchField({label, value, onChangeText, ...props}) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={1.3}
       trailing={
         value !== '' && (
           <IconButton

@@ -10,6 +10,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, MOTION_DURATION_MS, radii, spacing} from '../theme';
 import {AppText} from './AppText';
+import {
+  FONT_SCALE_LIMITS,
+  FontScaleLimitContext,
+} from './FontScaleLimitContext';
 import {IconButton} from './IconButton';
 import {SheetContext} from './SheetContext';
 import {ToastSlot} from './ToastProvider';
@@ -137,6 +141,7 @@ export function Sheet({
                 variant="secondary"
                 color="secondaryLabel"
                 numberOfLines={1}
+                maxFontSizeMultiplier={FONT_SCALE_LIMITS.panel}
                 style={styles.detail}>
                 {detail}
               </AppText>
@@ -147,7 +152,9 @@ export function Sheet({
                 onPress={onClose}
               />
             </SheetHeader>
-            {children}
+            <FontScaleLimitContext value={FONT_SCALE_LIMITS.sheet}>
+              {children}
+            </FontScaleLimitContext>
             {isFullHeight && <ToastSlot style={styles.toast} />}
           </Animated.View>
         </SheetContext>

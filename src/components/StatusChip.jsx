@@ -39,12 +39,7 @@ export function StatusChip({
 
 function ChipText({style, ...props}) {
   return (
-    <AppText
-      variant="bodyStrong"
-      maxFontSizeMultiplier={1.3}
-      style={[styles.text, style]}
-      {...props}
-    />
+    <AppText variant="bodyStrong" style={[styles.text, style]} {...props} />
   );
 }
 

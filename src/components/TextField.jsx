@@ -4,6 +4,7 @@ import {TextInput, View} from 'react-native';
 
 import {createThemedStyles, radii, spacing, useTheme} from '../theme';
 import {AppText} from './AppText';
+import {FontScaleLimitContext} from './FontScaleLimitContext';
 import {Icon} from './Icon';
 import {SheetContext} from './SheetContext';
 import {useVoiceOverAnnouncement} from './useVoiceOverAnnouncement';
@@ -27,6 +28,7 @@ export function TextField({
   const styles = useStyles();
   const {colors, scheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fontScaleLimit = use(FontScaleLimitContext);
   const Input = use(SheetContext) ? BottomSheetTextInput : TextInput;
   const hasRaisedLabel = !placeholder && Boolean(inputProps.value);
   useVoiceOverAnnouncement(error);
@@ -57,7 +59,7 @@ export function TextField({
             placeholderTextColor={colors.secondaryLabel}
             cursorColor={colors.primary}
             keyboardAppearance={scheme}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={fontScaleLimit}
             onFocus={event => {
               setIsFocused(true);
               onFocus?.(event);

@@ -43,6 +43,8 @@ test('room-obstacles', async ({startApp}) => {
   await captureReadout(page, 'obstacle-collision', 'Hits Obstacle 1');
   await getButton(page, 'Obstacle').tap();
   await captureReadout(page, 'obstacle-list', 'Pin the space');
+  await getButton(page, 'Rename Obstacle 1').tap();
+  await captureScreen(page, 'room-obstacle-rename');
 });
 
 test('room-distances', async ({startApp}) => {

@@ -115,6 +115,11 @@ test('a shared review', async ({startApp}) => {
   await guest.page.getByLabel('Designer selected Controller').waitFor();
   await captureScreen(guest.page, 'session-annotations', {hasLandscape: true});
 
+  await openTool(guest.page, 'Motion');
+  await guest.page.getByText('The host moves it for everyone').waitFor();
+  await captureScreen(guest.page, 'session-guest-motion');
+  await getButton(guest.page, 'Close tools').tap();
+
   await getButton(host.page, 'Look at this').tap();
   await getButton(guest.page, 'Follow').waitFor();
   await captureScreen(guest.page, 'session-invitation');

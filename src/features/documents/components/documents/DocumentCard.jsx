@@ -7,6 +7,9 @@ import {formatRelativeTime} from '../../formatRelativeTime';
 import {Thumbnail} from '../../thumbnails/Thumbnail';
 import {getDocumentSubject} from '../../thumbnails/thumbnailSubjects';
 
+// In a card of half a phone's width, larger text breaks inside a word.
+const MAX_FONT_SCALE = 1.5;
+
 export const CARD_MARGIN = 6;
 const THUMBNAIL_ASPECT_RATIO = 1.42;
 
@@ -30,13 +33,17 @@ export const DocumentCard = memo(function DocumentCard({
             aspectRatio={THUMBNAIL_ASPECT_RATIO}
           />
           <View style={styles.caption}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {document.name}
             </AppText>
             <AppText
               variant="secondary"
               color="secondaryLabel"
-              numberOfLines={1}>
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {modifiedText}
             </AppText>
           </View>

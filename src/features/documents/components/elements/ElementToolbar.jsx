@@ -37,6 +37,7 @@ export function ElementToolbar({document, revision, openPanel, onTogglePanel}) {
           variant="secondary"
           color="secondaryLabel"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.detail}>
           {isNarrow ? shortDetail : detail}
         </AppText>
