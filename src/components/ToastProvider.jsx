@@ -13,6 +13,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {darkColors, radii, spacing, ThemeProvider} from '../theme';
 import {Banner} from './Banner';
 import {ControlView} from './ControlView';
+import {
+  FONT_SCALE_LIMITS,
+  FontScaleLimitContext,
+} from './FontScaleLimitContext';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
@@ -69,14 +73,16 @@ function Toast({message, tone, icon, action, onClose}) {
 
   return (
     <ThemeProvider scheme="dark">
-      <Banner
-        message={message}
-        tone={tone}
-        icon={icon}
-        isAnnounced={false}
-        action={action && {...action, onPress: handleActionPress}}
-        style={[styles.toast, !action && styles.passiveToast]}
-      />
+      <FontScaleLimitContext value={FONT_SCALE_LIMITS.panel}>
+        <Banner
+          message={message}
+          tone={tone}
+          icon={icon}
+          isAnnounced={false}
+          action={action && {...action, onPress: handleActionPress}}
+          style={[styles.toast, !action && styles.passiveToast]}
+        />
+      </FontScaleLimitContext>
     </ThemeProvider>
   );
 }
