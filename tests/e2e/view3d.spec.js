@@ -29,14 +29,16 @@ async function readRedExcesses(page, modelPointsMm) {
   return colors.map(([red, , blue]) => red - blue);
 }
 
+// Each pinch ends at mid-height, or the screw drifts until a finger starts on the rail.
 async function pinchScrew(page) {
   const [{screenPoint}] = await locateModelPoints(page, [SCREW_CENTER_MM]);
-  const getFingers = offset =>
-    [-offset, offset].map(deltaY => ({
-      x: screenPoint.x,
-      y: screenPoint.y + deltaY,
-    }));
-  await pinchFingers(page, getFingers(25), getFingers(200));
+  const getFingers = (centerY, offset) =>
+    [-offset, offset].map(deltaY => ({x: screenPoint.x, y: centerY + deltaY}));
+  await pinchFingers(
+    page,
+    getFingers(screenPoint.y, 25),
+    getFingers(page.viewportSize().height / 2, 200),
+  );
 }
 
 test.describe('the 3D view', {tag: '@rendering'}, () => {
