@@ -90,7 +90,13 @@ async function setMarkedBox(page, [minZ, maxZ]) {
     ].map(point => controlRoom(page, 'convertRoomToWorld', point)),
   );
   await page.evaluate(
-    box => window.preview.getScene().setRoomMarks({walls: [], boxes: [box]}),
+    box => {
+      const scene = window.preview.getScene();
+      const {setRoomMarks} = Object.getPrototypeOf(scene);
+      setRoomMarks.call(scene, {walls: [], boxes: [box]});
+      // The store has no such box, so its next update would remove it.
+      scene.setRoomMarks = () => {};
+    },
     {id: 'box', name: 'Box', outline, sizeMeters: [0.8, 0.4, maxZ - minZ]},
   );
 }
