@@ -10,7 +10,7 @@ function takeLaunchUrl() {
   return url;
 }
 
-function subscribe(listener) {
+function subscribeToLinks(listener) {
   const urlSubscription = Linking.addEventListener('url', ({url}) => {
     Linking.clearInitialURL();
     listener(url);
@@ -30,6 +30,6 @@ function subscribe(listener) {
 
 export const links = {
   openUrl: url => Linking.openURL(url),
-  subscribe,
+  subscribe: subscribeToLinks,
   takeLaunchUrl,
 };
