@@ -29,7 +29,7 @@ async function checkSupport() {
 export function createViroTracking() {
   const session = createViroSession();
   const imageTargets = createImageTargetRegistry();
-  const centerHits = createCenterHitRegistry();
+  const centerHits = createCenterHitRegistry(session.reader);
   const cameraLock = createCameraLock();
   const {capturePhoto, rectifyPhoto} = createPhotoCapture(session);
   // A process that was killed in AR never unmounted its camera view.
