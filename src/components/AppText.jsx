@@ -2,10 +2,16 @@ import {use} from 'react';
 import {Text} from 'react-native';
 
 import {typography, useTheme} from '../theme';
-import {FontScaleLimitContext} from './FontScaleLimitContext';
+import {FontScaleLimitContext} from './FontScaleLimit';
 
-// Display type starts large, so it grows less with the system's text size.
-const MAX_FONT_SCALES = {title: 1.3, heading: 1.4, readout: 1.4, label: 1.5};
+/**
+ * Body text and smaller variants grow by the factor `limit`. A larger variant
+ * gains as many points as body text, so it stays as many points larger.
+ */
+function getMaxFontScale(variant, limit) {
+  const bodyGrowthPoints = typography.body.fontSize * (limit - 1);
+  return Math.min(limit, 1 + bodyGrowthPoints / typography[variant].fontSize);
+}
 
 /** `color` is a theme token name or a colour value. */
 export function AppText({variant = 'body', color = 'label', style, ...props}) {
@@ -13,7 +19,7 @@ export function AppText({variant = 'body', color = 'label', style, ...props}) {
   const limit = use(FontScaleLimitContext);
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant] ?? limit, limit)}
+      maxFontSizeMultiplier={getMaxFontScale(variant, limit)}
       style={[typography[variant], {color: colors[color] ?? color}, style]}
       {...props}
     />

@@ -1,16 +1,13 @@
 import {createThemedStyles, radii} from '../theme';
 import {ControlView} from './ControlView';
-import {
-  FONT_SCALE_LIMITS,
-  FontScaleLimitContext,
-} from './FontScaleLimitContext';
+import {FontScaleLimit} from './FontScaleLimit';
 
 /** The translucent panel that holds controls above the camera image. */
 export function FloatingPanel({style, ...props}) {
   return (
-    <FontScaleLimitContext value={FONT_SCALE_LIMITS.panel}>
+    <FontScaleLimit surface="panel">
       <ControlView style={[useStyles().panel, style]} {...props} />
-    </FontScaleLimitContext>
+    </FontScaleLimit>
   );
 }
 

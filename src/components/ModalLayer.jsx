@@ -1,10 +1,7 @@
 import {useEffect, useState} from 'react';
 import {Modal, Pressable, StyleSheet} from 'react-native';
 
-import {
-  FONT_SCALE_LIMITS,
-  FontScaleLimitContext,
-} from './FontScaleLimitContext';
+import {FontScaleLimit} from './FontScaleLimit';
 
 // A little over the double-tap timeout, which is 300 ms on Android.
 const TOUCH_BLOCK_DURATION_MS = 400;
@@ -46,9 +43,7 @@ export function ModalLayer({label, contentKey, onClose, children, ...props}) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
       {...props}>
-      <FontScaleLimitContext value={FONT_SCALE_LIMITS.screen}>
-        {children}
-      </FontScaleLimitContext>
+      <FontScaleLimit surface="screen">{children}</FontScaleLimit>
       <TouchBlocker key={contentKey} />
     </Modal>
   );

@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, spacing, useTheme} from '../theme';
+import {FontScaleLimit} from './FontScaleLimit';
 import {ToastSlot} from './ToastProvider';
 
 /**
@@ -37,7 +38,7 @@ export function Screen({
       style={styles.background}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View style={[styles.content, bounds, style]}>
-        {children}
+        <FontScaleLimit surface="screen">{children}</FontScaleLimit>
         <ToastSlot style={[styles.toast, {marginBottom: toastMargin}]} />
       </View>
     </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {spacing} from '../theme';
 import {AppText} from './AppText';
@@ -6,8 +6,9 @@ import {IconButton} from './IconButton';
 
 /** `children` are the trailing actions. A root screen has no `onBack`. */
 export function ScreenHeader({title, onBack, children}) {
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !onBack && styles.rootHeader]}>
       {onBack && (
         <IconButton
           icon="arrow-left"
@@ -20,11 +21,11 @@ export function ScreenHeader({title, onBack, children}) {
       <AppText
         role="heading"
         variant={onBack ? 'heading' : 'title'}
-        numberOfLines={1}
-        style={styles.title}>
+        numberOfLines={hasLargeText ? 2 : 1}
+        style={onBack ? styles.title : styles.rootTitle}>
         {title}
       </AppText>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -40,4 +41,8 @@ const styles = StyleSheet.create({
   },
   backButton: {marginRight: spacing.xs},
   title: {flex: 1},
+  // With large text, the actions move below a title that needs their room.
+  rootHeader: {flexWrap: 'wrap'},
+  rootTitle: {flexGrow: 1},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
 });

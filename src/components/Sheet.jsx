@@ -10,10 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, MOTION_DURATION_MS, radii, spacing} from '../theme';
 import {AppText} from './AppText';
-import {
-  FONT_SCALE_LIMITS,
-  FontScaleLimitContext,
-} from './FontScaleLimitContext';
+import {FontScaleLimit} from './FontScaleLimit';
 import {IconButton} from './IconButton';
 import {SheetContext} from './SheetContext';
 import {ToastSlot} from './ToastProvider';
@@ -22,6 +19,8 @@ import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 const HANDLE_HEIGHT = 16;
 const SIDE_WIDTH = 380;
 const HALF_HEIGHT_FRACTION = 0.54;
+// A sheet's header and toolbar do not shrink, so a shorter window counts as this height.
+const MIN_REFERENCE_HEIGHT = 667;
 const HALF_HEIGHT_INDEX = 0;
 const FULL_HEIGHT_INDEX = 1;
 const ANIMATION_CONFIG = {duration: MOTION_DURATION_MS};
@@ -35,12 +34,13 @@ export function useSheetLayout(heightFraction = HALF_HEIGHT_FRACTION) {
   const insets = useSafeAreaInsets();
   const isLandscape = frame.width > frame.height;
   const fullHeight = frame.height - insets.top;
+  const halfHeight = Math.round(
+    Math.max(frame.height, MIN_REFERENCE_HEIGHT) * heightFraction,
+  );
   return {
     isLandscape,
     width: isLandscape ? insets.left + SIDE_WIDTH : frame.width,
-    height: isLandscape
-      ? fullHeight
-      : Math.round(frame.height * heightFraction),
+    height: isLandscape ? fullHeight : Math.min(halfHeight, fullHeight),
     fullHeight,
   };
 }
@@ -128,33 +128,34 @@ export function Sheet({
               {paddingLeft: insets.left, paddingBottom},
               visibleAreaStyle,
             ]}>
-            <SheetHeader>
-              {leading}
-              <AppText
-                role="heading"
-                variant="heading"
-                numberOfLines={1}
-                style={styles.title}>
-                {title}
-              </AppText>
-              <AppText
-                variant="secondary"
-                color="secondaryLabel"
-                numberOfLines={1}
-                maxFontSizeMultiplier={FONT_SCALE_LIMITS.panel}
-                style={styles.detail}>
-                {detail}
-              </AppText>
-              <IconButton
-                icon="close"
-                label={`Close ${title}`}
-                color="secondaryLabel"
-                onPress={onClose}
-              />
-            </SheetHeader>
-            <FontScaleLimitContext value={FONT_SCALE_LIMITS.sheet}>
+            <FontScaleLimit surface="sheet">
+              <SheetHeader>
+                {leading}
+                <AppText
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={1}
+                  style={styles.title}>
+                  {title}
+                </AppText>
+                <FontScaleLimit surface="panel">
+                  <AppText
+                    variant="secondary"
+                    color="secondaryLabel"
+                    numberOfLines={1}
+                    style={styles.detail}>
+                    {detail}
+                  </AppText>
+                </FontScaleLimit>
+                <IconButton
+                  icon="close"
+                  label={`Close ${title}`}
+                  color="secondaryLabel"
+                  onPress={onClose}
+                />
+              </SheetHeader>
               {children}
-            </FontScaleLimitContext>
+            </FontScaleLimit>
             {isFullHeight && <ToastSlot style={styles.toast} />}
           </Animated.View>
         </SheetContext>

@@ -4,7 +4,7 @@ import {TextInput, View} from 'react-native';
 
 import {createThemedStyles, radii, spacing, useTheme} from '../theme';
 import {AppText} from './AppText';
-import {FontScaleLimitContext} from './FontScaleLimitContext';
+import {FontScaleLimitContext} from './FontScaleLimit';
 import {Icon} from './Icon';
 import {SheetContext} from './SheetContext';
 import {useVoiceOverAnnouncement} from './useVoiceOverAnnouncement';

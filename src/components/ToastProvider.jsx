@@ -13,10 +13,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {darkColors, radii, spacing, ThemeProvider} from '../theme';
 import {Banner} from './Banner';
 import {ControlView} from './ControlView';
-import {
-  FONT_SCALE_LIMITS,
-  FontScaleLimitContext,
-} from './FontScaleLimitContext';
+import {FontScaleLimit} from './FontScaleLimit';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
@@ -73,7 +70,7 @@ function Toast({message, tone, icon, action, onClose}) {
 
   return (
     <ThemeProvider scheme="dark">
-      <FontScaleLimitContext value={FONT_SCALE_LIMITS.panel}>
+      <FontScaleLimit surface="panel">
         <Banner
           message={message}
           tone={tone}
@@ -82,7 +79,7 @@ function Toast({message, tone, icon, action, onClose}) {
           action={action && {...action, onPress: handleActionPress}}
           style={[styles.toast, !action && styles.passiveToast]}
         />
-      </FontScaleLimitContext>
+      </FontScaleLimit>
     </ThemeProvider>
   );
 }

@@ -40,7 +40,7 @@ export function LiveBadge() {
         onPress={() => setIsDetailOpen(true)}>
         <FloatingPanel style={styles.badge}>
           <View style={[styles.dot, {backgroundColor: colors[color]}]} />
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.15}>
             {label}
           </AppText>
         </FloatingPanel>

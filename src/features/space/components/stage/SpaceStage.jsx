@@ -2,6 +2,7 @@ import {LinearGradient} from 'expo-linear-gradient';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
+import {FontScaleLimit} from '../../../../components';
 import {useServices} from '../../../../services';
 import {darkColors, MOTION_DURATION_MS} from '../../../../theme';
 import {useStageLayout} from '../../hooks/useStageLayout';
@@ -65,7 +66,7 @@ export function SpaceStage({
         controller={controller}
         label={viewMode === 'ar' ? 'Room view' : '3D view'}
       />
-      {children}
+      <FontScaleLimit surface="panel">{children}</FontScaleLimit>
       <LocatorMarker scene={scene} isSheetOpen={sheetName !== null} />
       <TransformReadout scene={scene} />
     </Animated.View>
