@@ -1,5 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {StatusBar} from 'expo-status-bar';
+import {ScrollView} from 'react-native';
 
 import {InspectionPanel} from '../../inspection';
 import {applySharedLayout, removeModel, selectSharedLayout} from '../../models';
@@ -72,14 +73,23 @@ describe('the rail', () => {
     expect(screen.getByLabelText('Reset')).toBeVisible();
   });
 
-  test('ends above the bottom controls', async () => {
-    await renderPlacedModel();
-    reportHeight(screen.UNSAFE_getByType(ToolRail), 190);
-    const rail = screen.UNSAFE_root.find(
-      ({type, props}) => type === 'View' && props.role === 'toolbar',
-    );
-    expect(rail).toHaveStyle({maxHeight: 190});
-  });
+  test.each([
+    [400, 5, 48],
+    [240, 5, 46],
+    [229, 4, 48],
+    [160, 3, 46],
+  ])(
+    'within %i pt shows %i whole buttons of %i pt',
+    async (availableHeight, visibleCount, buttonHeight) => {
+      await renderPlacedModel();
+      const rail = screen.UNSAFE_getByType(ToolRail);
+      reportHeight(rail, availableHeight);
+      expect(within(rail).UNSAFE_getByType(ScrollView).props).toMatchObject({
+        style: {height: visibleCount * buttonHeight},
+        contentContainerStyle: {height: 5 * buttonHeight},
+      });
+    },
+  );
 
   test('is hidden without room for three buttons', async () => {
     await renderPlacedModel();

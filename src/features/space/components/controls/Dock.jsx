@@ -85,5 +85,9 @@ const useStyles = createThemedStyles(colors => ({
   controls: {paddingHorizontal: spacing.md, paddingVertical: 6},
   tabs: {flexDirection: 'row', paddingHorizontal: spacing.xs},
   tabsBelowControls: {borderTopWidth: 1, borderColor: colors.floatingBorder},
-  sideDock: {width: SIDE_DOCK_WIDTH, paddingVertical: spacing.xs},
+  sideDock: {
+    width: SIDE_DOCK_WIDTH,
+    maxHeight: '100%',
+    paddingVertical: spacing.xs,
+  },
 }));

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Chip, Icon, Slider, Touchable} from '../../../../components';
 import {FULL_SCALE} from '../../../../engine/placement';
-import {spacing} from '../../../../theme';
+import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
 import {useSliderDraft} from '../../../models';
 import {formatScale} from '../../../preferences';
 import {
@@ -10,8 +10,6 @@ import {
   convertScaleToFraction,
   SCALE_CHIPS,
 } from '../../scales';
-
-const LOCK_HIT_SLOP = {left: spacing.sm};
 
 const formatFraction = fraction =>
   formatScale(convertFractionToScale(fraction));
@@ -41,7 +39,6 @@ export function ScaleControls({scene, model, scaleControl}) {
         {hasLock && (
           <Touchable
             aria-label={isLocked ? 'Unlock scale' : 'Lock scale'}
-            hitSlop={LOCK_HIT_SLOP}
             onPress={() => setScaleLock(model.id, !isLocked)}
             style={styles.lock}>
             <Icon
@@ -83,10 +80,9 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     left: 0,
-    right: '50%',
-    marginRight: 18,
-    alignItems: 'flex-end',
     justifyContent: 'center',
+    width: TOUCH_TARGET_SIZE,
+    paddingLeft: 10,
   },
   slider: {paddingRight: spacing.xs},
 });
