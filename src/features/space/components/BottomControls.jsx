@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {ToastSlot, useIsShortLayout} from '../../../components';
+import {ToastSlot} from '../../../components';
 import {FULL_SCALE} from '../../../engine/placement';
 import {spacing} from '../../../theme';
 import {InspectionPanel} from '../../inspection';
@@ -103,16 +103,12 @@ function ContextPanel({space}) {
  * the tools: the dock, or the inspection panel in its place. In landscape they
  * form a column on the left, and stand beside the taller inspection panel.
  */
-export function BottomControls({space, onToolsLayout}) {
+export function BottomControls({space, hasToastSlot, onToolsLayout}) {
   const {hasTools, layers, scaleControl, scene} = space;
   const {pinSearch, wallMarking} = space.placement;
   const hasCornerSearch =
     space.phase === 'placing' && pinSearch.needsCorners && !wallMarking;
   const isCompact = useIsCompactHeight();
-  const isShort = useIsShortLayout();
-  const hasDockPanel =
-    hasTools && layers.panelName !== null && !layers.isDockReplaced;
-  const isToastBesideRail = hasDockPanel && isShort && !isCompact;
   const hasInspectionPanel = hasTools && layers.isInspecting;
   const isSideBySide = isCompact && hasTools && layers.isDockReplaced;
   const isAtRest =
@@ -136,7 +132,7 @@ export function BottomControls({space, onToolsLayout}) {
           hasTools && !isSideBySide && styles.contextAboveTools,
           isCompact && styles.sidePanel,
         ]}>
-        <ToastSlot style={isToastBesideRail && styles.toastBesideRail} />
+        {hasToastSlot && <ToastSlot />}
         {space.phase === 'placing' && !isCompact && (
           <PreviewScaleChips space={space} />
         )}
@@ -199,14 +195,6 @@ const styles = StyleSheet.create({
   stack: {pointerEvents: 'box-none'},
   context: {flexShrink: 1, gap: spacing.sm},
   contextAboveTools: {marginBottom: spacing.sm},
-  // In the flow, the toast would shorten the rail and put Undo where Reset was.
-  toastBesideRail: {
-    position: 'absolute',
-    left: 0,
-    right: RAIL_WIDTH + spacing.sm,
-    bottom: '100%',
-    paddingBottom: spacing.xs,
-  },
   centered: {alignSelf: 'center', width: '100%', maxWidth: 480},
   bottomLeft: {
     position: 'absolute',

@@ -4,7 +4,12 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
-import {IconButton} from '../../../components';
+import {
+  FontScaleLimit,
+  IconButton,
+  ToastSlot,
+  useIsShortLayout,
+} from '../../../components';
 import {spacing} from '../../../theme';
 import {selectSessionRole} from '../../session';
 import {INSPECTION_PANEL_WIDTH} from '../controlSizes';
@@ -23,7 +28,7 @@ import {ViewControls} from './viewCube/ViewControls';
 const STATUS_BAR_SCRIM_COLORS = ['rgba(5,6,10,0.45)', 'rgba(5,6,10,0)'];
 
 /** The notices and the rail, in the height that the bottom controls leave. */
-function MiddleControls({space, toolsHeight}) {
+function MiddleControls({space, toolsHeight, hasToastSlot}) {
   const {hasTools, layers, model, phase, viewMode} = space;
   const isCompact = useIsCompactHeight();
   const screenHeight = useWindowDimensions().height;
@@ -53,6 +58,7 @@ function MiddleControls({space, toolsHeight}) {
         {isReady && viewMode === '3d' && hasCubeRoom && (
           <ViewControls scene={space.scene} availableHeight={height} />
         )}
+        {hasToastSlot && <ToastSlot style={styles.toast} />}
       </View>
       {isCompact && phase === 'placing' && (
         <PreviewScaleChips space={space} isVertical />
@@ -75,13 +81,23 @@ function MiddleControls({space, toolsHeight}) {
   );
 }
 
+/** Above a dock panel on a small phone, a toast would shorten the rail and put Undo where Reset was. */
+function useIsToastBesideRail({hasTools, layers}) {
+  const isCompact = useIsCompactHeight();
+  const isShort = useIsShortLayout();
+  const hasDockPanel =
+    hasTools && layers.panelName !== null && !layers.isDockReplaced;
+  return hasDockPanel && layers.sheetName === null && isShort && !isCompact;
+}
+
 /** Everything that floats over the scene, inside the safe area. */
 export function SpaceControls({space, toolsHeight, onBack, onToolsLayout}) {
   const statusBarHeight = useSafeAreaInsets().top;
   const controlInsets = useControlInsets();
+  const isToastBesideRail = useIsToastBesideRail(space);
 
   return (
-    <>
+    <FontScaleLimit surface="panel">
       {space.viewMode === 'ar' && (
         <LinearGradient
           colors={STATUS_BAR_SCRIM_COLORS}
@@ -95,10 +111,18 @@ export function SpaceControls({space, toolsHeight, onBack, onToolsLayout}) {
           onBack={onBack}
           onOpenModelList={() => space.layers.openSheet('models')}
         />
-        <MiddleControls space={space} toolsHeight={toolsHeight} />
-        <BottomControls space={space} onToolsLayout={onToolsLayout} />
+        <MiddleControls
+          space={space}
+          toolsHeight={toolsHeight}
+          hasToastSlot={isToastBesideRail}
+        />
+        <BottomControls
+          space={space}
+          hasToastSlot={!isToastBesideRail}
+          onToolsLayout={onToolsLayout}
+        />
       </View>
-    </>
+    </FontScaleLimit>
   );
 }
 
@@ -120,7 +144,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     pointerEvents: 'box-none',
   },
-  column: {flex: 1, pointerEvents: 'box-none'},
+  column: {flex: 1, alignSelf: 'stretch', pointerEvents: 'box-none'},
+  toast: {position: 'absolute', left: 0, right: 0, bottom: spacing.xs},
   besidePanel: {marginLeft: INSPECTION_PANEL_WIDTH + spacing.sm},
   hidden: {display: 'none'},
 });
