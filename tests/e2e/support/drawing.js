@@ -1,9 +1,6 @@
 import {getButton} from './fixtures.js';
 import {waitForIdleScene, waitForSheet} from './space.js';
-import {sendTouch} from './touch.js';
-
-// A finger that lifts while moving is a fling, after which Chromium ignores a tap.
-const REST_DURATION_MS = 200;
+import {moveFingersThrough, sendTouch} from './touch.js';
 
 export function getDrawingCanvas(page) {
   return page.getByRole('img', {name: 'The picture to draw on'});
@@ -26,10 +23,10 @@ export async function drawStroke(page, points) {
     y: box.y + y * box.height,
   }));
   await sendTouch(page, 'touchStart', [firstPoint]);
-  for (const point of laterPoints) {
-    await sendTouch(page, 'touchMove', [point]);
-  }
-  await page.waitForTimeout(REST_DURATION_MS);
+  await moveFingersThrough(
+    page,
+    laterPoints.map(point => [point]),
+  );
   await sendTouch(page, 'touchEnd');
 }
 

@@ -1,4 +1,8 @@
+import {range} from 'es-toolkit';
+
 const MOVE_STEP_COUNT = 10;
+// Chromium gives no velocity to a finger that has not moved for this long.
+const STOP_DURATION_MS = 200;
 // Of the stage's gesture and of Pressable.
 const LONG_PRESS_DURATION_MS = 500;
 
@@ -44,15 +48,27 @@ export async function sendTouch(page, type, points = []) {
   });
 }
 
-export async function moveFingers(page, startPoints, endPoints) {
-  for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
+/**
+ * Moves the fingers to each of `pointLists` in turn, and stops them. Lifting a
+ * moving finger starts a fling in Chromium, even where nothing scrolls, and the
+ * next tap would only cancel that fling.
+ */
+export async function moveFingersThrough(page, pointLists) {
+  for (const points of pointLists) {
+    await sendTouch(page, 'touchMove', points);
+  }
+  await page.waitForTimeout(STOP_DURATION_MS);
+}
+
+export function moveFingers(page, startPoints, endPoints) {
+  const pointLists = range(1, MOVE_STEP_COUNT + 1).map(step => {
     const fraction = step / MOVE_STEP_COUNT;
-    const points = startPoints.map(({x, y}, index) => ({
+    return startPoints.map(({x, y}, index) => ({
       x: x + (endPoints[index].x - x) * fraction,
       y: y + (endPoints[index].y - y) * fraction,
     }));
-    await sendTouch(page, 'touchMove', points);
-  }
+  });
+  return moveFingersThrough(page, pointLists);
 }
 
 export function tapAt(page, {x, y}) {
