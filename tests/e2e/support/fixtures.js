@@ -4,7 +4,11 @@ import {randomUUID} from 'node:crypto';
 import {createCadControl} from '../../../dev/onshape/controlClient.js';
 import {getUrls, PORTS} from '../../../dev/stack/addresses.js';
 import {createLogin} from '../../../dev/stack/createLogin.js';
-import {getDevToolsSession, restrictLongPresses} from './touch.js';
+import {
+  getDevToolsSession,
+  restrictLongPresses,
+  retainTapTargets,
+} from './touch.js';
 
 export {expect};
 
@@ -108,6 +112,7 @@ export const test = baseTest.extend({
         insets: PHONE_SAFE_AREA_INSETS,
       });
       await restrictLongPresses(page);
+      await retainTapTargets(page);
       await restartApp(page, path);
       return page;
     });

@@ -33,6 +33,36 @@ export function restrictLongPresses(page) {
   }, LONG_PRESS_DURATION_MS);
 }
 
+/**
+ * Delivers a tap to the button that it began on, as a phone does, from the next
+ * page load. A browser hit-tests again, and misses a button that has just moved.
+ */
+export function retainTapTargets(page) {
+  return page.addInitScript(() => {
+    let touchedButton = null;
+    document.addEventListener(
+      'pointerdown',
+      ({target}) => {
+        touchedButton = target.closest('button');
+      },
+      {capture: true},
+    );
+    document.addEventListener(
+      'click',
+      event => {
+        const button = touchedButton;
+        touchedButton = null;
+        const isTap = event.pointerType === 'touch';
+        if (isTap && button?.isConnected && !button.contains(event.target)) {
+          event.stopPropagation();
+          button.click();
+        }
+      },
+      {capture: true},
+    );
+  });
+}
+
 function setLongPressAllowed(page, isAllowed) {
   return page.evaluate(value => {
     window.isLongPressAllowed = value;
