@@ -11,13 +11,23 @@ const RESOLVED_STATE = 1;
 
 const userSchema = z.object({id: z.string(), name: z.string().nullish()});
 
+/** The uploader chooses `fileName`, which therefore may have no extension. */
+function findPictureExtension({fileName, mimeType}) {
+  return [fileName?.split('.').at(-1), mimeType?.split('/').at(-1)]
+    .map(extension => extension?.toLowerCase())
+    .find(extension =>
+      attachmentSchema.shape.extension.options.includes(extension),
+    );
+}
+
 // An attachment that is absent or is not a picture becomes null.
 const cadAttachmentSchema = z
-  .object({id: z.string(), fileName: z.string()})
-  .transform(({id, fileName}) => ({
-    id,
-    extension: fileName.split('.').at(-1).toLowerCase(),
-  }))
+  .object({
+    id: z.string(),
+    fileName: z.string().nullish(),
+    mimeType: z.string().nullish(),
+  })
+  .transform(({id, ...file}) => ({id, extension: findPictureExtension(file)}))
   .pipe(attachmentSchema)
   .catch(null);
 
