@@ -5,16 +5,17 @@ import {parseResponse} from '../cad/onshape/parseResponse.js';
 import {getDocument} from '../cad/operations/getDocument.js';
 import {AppError} from '../shared/AppError.js';
 import {cadCommentSchema} from './cadComments.js';
+import {runWithWriteLease} from './runWithWriteLease.js';
 
 const LOCATION_REJECTION_STATUSES = [400, 404];
 
 /**
- * Returns the result of `pendingWrite`. Onshape sends status 403 both for a missing
+ * Runs `sendWrite` under its lease. Onshape sends status 403 both for a missing
  * permission and for a missing scope, so the document's permissions select the error.
  */
-async function awaitWrite({onshape, documentId}, pendingWrite) {
+async function runWrite({onshape, documentId, recordId}, writeName, sendWrite) {
   try {
-    return await pendingWrite;
+    return await runWithWriteLease(recordId, writeName, sendWrite);
   } catch (error) {
     if (error.details?.status !== 403) {
       throw error;
@@ -59,17 +60,18 @@ export async function createCadComment(
   {comment, cadThreadId, message},
 ) {
   const {documentId, workspaceId, versionId} = comment;
-  const pendingWrite = postAtFirstAccepted(
-    context.onshape,
-    {
-      documentId,
-      objectId: documentId,
-      ...(versionId ? {versionId} : {workspaceId}),
-      message,
-    },
-    cadThreadId ? [{parentId: cadThreadId}] : listLocations(comment),
+  const body = await runWrite(context, 'create', () =>
+    postAtFirstAccepted(
+      context.onshape,
+      {
+        documentId,
+        objectId: documentId,
+        ...(versionId ? {versionId} : {workspaceId}),
+        message,
+      },
+      cadThreadId ? [{parentId: cadThreadId}] : listLocations(comment),
+    ),
   );
-  const body = await awaitWrite(context, pendingWrite);
   return parseResponse(z.object({id: z.string()}), body).id;
 }
 
@@ -77,14 +79,16 @@ export async function createCadComment(
 export async function updateCadMessage(context, cadCommentId, message) {
   const path = encodePath`/comments/${cadCommentId}`;
   const body = {id: cadCommentId, documentId: context.documentId, message};
-  await awaitWrite(context, context.onshape.postJson(path, body));
+  await runWrite(context, 'edit', () => context.onshape.postJson(path, body));
 }
 
 /** Resolves or reopens `cadThreadId`, and returns its first comment. */
 export async function updateCadResolution(context, cadThreadId, isResolved) {
   const action = isResolved ? 'resolve' : 'reopen';
   const path = encodePath`/comments/${cadThreadId}/${action}`;
-  const body = await awaitWrite(context, context.onshape.postJson(path));
+  const body = await runWrite(context, action, () =>
+    context.onshape.postJson(path),
+  );
   return parseResponse(cadCommentSchema, body);
 }
 
@@ -96,6 +100,8 @@ export async function uploadCadPicture(context, cadCommentId, {bytes, format}) {
   // Onshape's changelog requires this field, which its OpenAPI document lacks.
   form.set('isMarkup', 'false');
   const path = encodePath`/comments/${cadCommentId}/attachment`;
-  const body = await awaitWrite(context, context.onshape.postForm(path, form));
+  const body = await runWrite(context, 'attach', () =>
+    context.onshape.postForm(path, form),
+  );
   return parseResponse(cadCommentSchema, body);
 }

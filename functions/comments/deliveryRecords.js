@@ -5,10 +5,10 @@ import {firestore} from '../admin.js';
 import {AppError} from '../shared/AppError.js';
 
 // cadProxy's timeout: an older attempt cannot still be running.
-const ATTEMPT_LEASE_MS = 300_000;
+const LEASE_MS = 300_000;
 const MAX_EDIT_HASH_COUNT = 50;
 
-const deliveryRecords = firestore.collection('comments');
+export const deliveryRecords = firestore.collection('comments');
 
 function createLease() {
   return {isSending: true, attemptedAt: Timestamp.now()};
@@ -50,16 +50,21 @@ function getDeliveredCadId(context, record, commentId) {
   return record.cadCommentId;
 }
 
-function assertLeaseFree({isSending, attemptedAt}, commentId) {
-  const retryAfterMs = Math.ceil(
-    attemptedAt.toMillis() + ATTEMPT_LEASE_MS - Date.now(),
-  );
-  if (isSending && retryAfterMs > 0) {
+/** Throws `comment/lease-held` until LEASE_MS after the Timestamp `startTime`. */
+export function assertLeaseExpired(startTime, recordId) {
+  const retryAfterMs = Math.ceil(startTime.toMillis() + LEASE_MS - Date.now());
+  if (retryAfterMs > 0) {
     throw new AppError(
       'comment/lease-held',
-      `An earlier attempt holds the lease of comment ${commentId} for another ${retryAfterMs} ms.`,
+      `An earlier attempt holds a lease of record ${recordId} for another ${retryAfterMs} ms.`,
       {retryAfterMs},
     );
+  }
+}
+
+function assertLeaseFree({isSending, attemptedAt}, commentId) {
+  if (isSending) {
+    assertLeaseExpired(attemptedAt, commentId);
   }
 }
 
@@ -125,11 +130,11 @@ export async function readCadThreadId(context, threadId) {
 }
 
 /**
- * Stores `stateChangedAt` at the first attempt of the resolution change `changeId`,
- * and returns the stored value. The record has no `documentId`, so no listing reads it.
+ * Stores `stateChangedAt` at the first attempt of a resolution change, and returns the
+ * stored value. The record has no `documentId`, so no listing reads it.
  */
-export function recordInitialState({userId}, changeId, stateChangedAt) {
-  const ref = deliveryRecords.doc(`${userId}.${changeId}`);
+export function recordInitialState({userId, recordId}, stateChangedAt) {
+  const ref = deliveryRecords.doc(recordId);
   return firestore.runTransaction(async transaction => {
     const record = (await transaction.get(ref)).data();
     if (record) {

@@ -21,6 +21,8 @@ const CAD_FAULTS = {
   cadServerError: {status: 503},
   cadReplyLost: {method: 'POST', dropReply: true},
   cadErrorAfterPosting: {method: 'POST', dropReply: true, status: 502},
+  // The write takes effect only after the reads of at least one retry.
+  cadWriteDelayed: {method: 'POST', status: 504, applyAfterCallCount: 3},
 };
 const FAULT_NAMES = [
   ...Object.keys(CAD_FAULTS),
@@ -43,6 +45,7 @@ const stepArbitrary = fc.record({
   isEdited: rareBooleanArbitrary,
   faultBeforeEdit: fc.constantFrom(
     'cadReplyLost',
+    'cadWriteDelayed',
     'replyLost',
     'cadServerError',
   ),

@@ -2,46 +2,15 @@ import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
 
 import {createPictureBase64} from '../../dev/onshape/__fixtures__/createPictureBase64.js';
-import {REGISTERED_SCOPES} from '../../dev/onshape/state/grants.js';
-import {createReview, expectRejection} from './support/comments.js';
+import {
+  createReview,
+  createThread,
+  expectRejection,
+  PICTURE_BASE64,
+} from './support/comments.js';
 import {cadControl, createInvitedUser} from './support/index.js';
 
-const PICTURE_BASE64 = createPictureBase64();
 const READ_ONLY = {scopes: ['OAuth2Read']};
-
-/** Creates a review with one posted comment, and the calls on its thread. */
-async function createThread(userOptions = {scopes: REGISTERED_SCOPES}) {
-  const review = await createReview(userOptions);
-  const {author, documentId} = review;
-  const id = randomUUID();
-  const {cadCommentId: threadId} = await review.postComment({id});
-  return {
-    ...review,
-    id,
-    threadId,
-    listReplies: async () =>
-      (
-        await author.callOperation('listReplies', {
-          documentId,
-          cadThreadId: threadId,
-        })
-      ).comments,
-    resolveThread: (fields, user = author) =>
-      user.callOperation('setThreadResolution', {
-        id: randomUUID(),
-        documentId,
-        threadId,
-        isResolved: true,
-        ...fields,
-      }),
-    attachPicture: (pictureBase64 = PICTURE_BASE64, user = author) =>
-      user.callOperation('attachCommentPicture', {
-        id,
-        documentId,
-        pictureBase64,
-      }),
-  };
-}
 
 describe('a reply', () => {
   test.each(['threadId', 'id'])(

@@ -1,6 +1,6 @@
 import {STATUS_CODES} from 'node:http';
 import {HttpError} from '../HttpError.js';
-import {takeFault} from '../state/faults.js';
+import {applyDeferredCalls, deferCall, takeFault} from '../state/faults.js';
 import {sleepUntil} from '../state/latency.js';
 import {
   createBytesReply,
@@ -68,6 +68,13 @@ export async function serveCall(
     ? createFaultReply(fault)
     : corruptReply(handlerReply, fault.corruption);
   call.status = reply.status;
+
+  await applyDeferredCalls(account);
+  if (isRejected && fault.applyAfterCallCount) {
+    deferCall(account, fault.applyAfterCallCount, () =>
+      runHandler(handleCall, fault),
+    );
+  }
 
   await sleepUntil(startMs + account.latency.callMs + (fault.delayMs ?? 0));
   if (fault.dropReply && !fault.status) {

@@ -37,6 +37,7 @@ export function createAccount(
     needsWriteScopeToComment,
     latency: parseLatency(),
     faults: [],
+    deferredCalls: [],
     calls: [],
   };
   state.accounts.set(id, account);

@@ -1,3 +1,4 @@
+import {remove} from 'es-toolkit';
 import {z} from 'zod';
 import {parseInput} from '../HttpError.js';
 
@@ -9,6 +10,7 @@ const faultSchema = z.strictObject({
   retryAfterSeconds: z.int().nonnegative().default(450),
   corruption: z.enum(['truncated', 'garbage']).optional(),
   dropReply: z.boolean().default(false),
+  applyAfterCallCount: z.int().positive().optional(),
   delayMs: z.number().nonnegative().default(0),
   count: z.int().positive().optional(),
 });
@@ -34,4 +36,21 @@ export function takeFault(account, {method, path}) {
     fault.remainingCount--;
   }
   return fault;
+}
+
+/** Schedules `applyCall` to run once `account` has made `callCount` more calls. */
+export function deferCall(account, callCount, applyCall) {
+  account.deferredCalls.push({remainingCount: callCount, applyCall});
+}
+
+/** Counts one call of `account`, and runs the deferred calls that are then due. */
+export async function applyDeferredCalls(account) {
+  account.deferredCalls.forEach(call => call.remainingCount--);
+  const dueCalls = remove(
+    account.deferredCalls,
+    call => call.remainingCount === 0,
+  );
+  for (const {applyCall} of dueCalls) {
+    await applyCall();
+  }
 }

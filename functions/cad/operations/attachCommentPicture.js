@@ -34,7 +34,7 @@ async function deliverPicture(context, commentId, picture) {
  */
 export async function attachCommentPicture({onshape, userId, parameters}) {
   const {id, documentId, pictureBase64} = parameters;
-  const context = {onshape, userId, documentId};
+  const context = {onshape, userId, documentId, recordId: id};
   const bytes = Buffer.from(pictureBase64, 'base64');
   const picture = {bytes, format: readPictureFormat(bytes)};
   const {attachment} = await deliverPicture(context, id, picture);

@@ -64,8 +64,8 @@ async function deliverComment(context, comment, cadThreadId) {
  * call with the same `id` does not post it again; a different `text` edits it.
  */
 export async function postComment({onshape, userId, parameters: comment}) {
-  const {documentId, threadId} = comment;
-  const context = {onshape, userId, documentId};
+  const {id, documentId, threadId} = comment;
+  const context = {onshape, userId, documentId, recordId: id};
   const cadThreadId = threadId && (await fetchCadThreadId(context, threadId));
   const cadCommentId = await deliverComment(context, comment, cadThreadId);
   await notifyCommentPosted(documentId);

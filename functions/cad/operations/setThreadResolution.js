@@ -14,9 +14,9 @@ export {resolutionChangeSchema as parametersSchema} from '../../shared/commentSc
  * A thread has two states, so one that has changed since the first attempt has been
  * in the requested state. A retry must then not undo a colleague's later change.
  */
-async function isChangeApplied(context, thread, {id, isResolved}) {
+async function isChangeApplied(context, thread, isResolved) {
   const changedAt = Math.max(thread.resolvedAt ?? 0, thread.reopenedAt ?? 0);
-  const initialChangedAt = await recordInitialState(context, id, changedAt);
+  const initialChangedAt = await recordInitialState(context, changedAt);
   return thread.isResolved === isResolved || changedAt !== initialChangedAt;
 }
 
@@ -34,11 +34,11 @@ function assertCanResolve({id, canResolveOrReopen}) {
  * now has it. Repeating the call with the same `id` changes nothing more.
  */
 export async function setThreadResolution({onshape, userId, parameters}) {
-  const {documentId, threadId, isResolved} = parameters;
-  const context = {onshape, userId, documentId};
+  const {id, documentId, threadId, isResolved} = parameters;
+  const context = {onshape, userId, documentId, recordId: `${userId}.${id}`};
   const cadThreadId = await readCadThreadId(context, threadId);
   let thread = await fetchCadComment(context, cadThreadId);
-  if (!(await isChangeApplied(context, thread, parameters))) {
+  if (!(await isChangeApplied(context, thread, isResolved))) {
     assertCanResolve(thread);
     thread = await updateCadResolution(context, cadThreadId, isResolved);
   }

@@ -1,8 +1,11 @@
 import {randomUUID} from 'node:crypto';
 
+import {createPictureBase64} from '../../../dev/onshape/__fixtures__/createPictureBase64.js';
 import {createElementRef} from '../../../dev/onshape/controlClient.js';
+import {REGISTERED_SCOPES} from '../../../dev/onshape/state/grants.js';
 import {cadControl, createTestUser} from './index.js';
 
+export const PICTURE_BASE64 = createPictureBase64();
 export const BRACKET = {
   partId: 'M8/+.Mq',
   partName: 'Bracket L',
@@ -37,6 +40,40 @@ export async function createReview(userOptions) {
         method: 'POST',
         count: 1,
         ...fault,
+      }),
+  };
+}
+
+/** Creates a review with one posted comment, and the calls on its thread. */
+export async function createThread(userOptions = {scopes: REGISTERED_SCOPES}) {
+  const review = await createReview(userOptions);
+  const {author, documentId} = review;
+  const id = randomUUID();
+  const {cadCommentId: threadId} = await review.postComment({id});
+  return {
+    ...review,
+    id,
+    threadId,
+    listReplies: async () =>
+      (
+        await author.callOperation('listReplies', {
+          documentId,
+          cadThreadId: threadId,
+        })
+      ).comments,
+    resolveThread: (fields, user = author) =>
+      user.callOperation('setThreadResolution', {
+        id: randomUUID(),
+        documentId,
+        threadId,
+        isResolved: true,
+        ...fields,
+      }),
+    attachPicture: (pictureBase64 = PICTURE_BASE64, user = author) =>
+      user.callOperation('attachCommentPicture', {
+        id,
+        documentId,
+        pictureBase64,
       }),
   };
 }
