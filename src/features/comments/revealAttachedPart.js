@@ -1,6 +1,11 @@
 import {sortBy} from 'es-toolkit';
 
-import {selectActiveModel, selectionChanged, selectModels} from '../models';
+import {
+  createPartFlags,
+  selectActiveModel,
+  selectionChanged,
+  selectModels,
+} from '../models';
 import {commentFocused} from './commentsSlice';
 
 /** Returns the loaded models of `elementId`: `preferredModelId` first, then the active one. */
@@ -19,24 +24,34 @@ export function listLoadedModels(elementId, preferredModelId) {
   };
 }
 
+function isNodeHidden(partTree, nodeId, {hiddenPartIds}) {
+  const hiddenFlags = createPartFlags(partTree, hiddenPartIds);
+  return partTree.getPartIndices(nodeId).every(index => hiddenFlags[index]);
+}
+
 /**
  * Selects the part that `comment` is attached to, in `modelId` or else the active model
- * if that has the part. Returns 'selected', 'partNotFound' or 'elementNotLoaded'.
+ * if that has the part. Returns a sentence on why the part is not visible, or null.
  */
 export function revealAttachedPart(comment, {isFramed, modelId}) {
   return (dispatch, _getState, {modelRegistry}) => {
-    const {id, elementId, partId, partPoint} = comment;
+    const {id, elementId, partId, partName, partPoint} = comment;
     const loadedModels = dispatch(listLoadedModels(elementId, modelId));
     const model = loadedModels.find(candidate =>
       modelRegistry.getAssets(candidate.id).partTree.getNode(partId),
     );
     if (!model) {
-      return loadedModels.length > 0 ? 'partNotFound' : 'elementNotLoaded';
+      return loadedModels.length > 0
+        ? `${partName} is no longer in this model.`
+        : `${partName} is in a tab that isn’t open in this space.`;
     }
     dispatch(commentFocused(id));
     dispatch(
       selectionChanged({modelId: model.id, partId, partPoint, isFramed}),
     );
-    return 'selected';
+    const {partTree} = modelRegistry.getAssets(model.id);
+    return isNodeHidden(partTree, partId, model.viewState)
+      ? `${partName} is hidden.`
+      : null;
   };
 }

@@ -11,11 +11,6 @@ import {getThreadId} from '../threadIds';
 // The thread leaves its list, so the second tap of a double tap hits the next one.
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 
-const MISSING_PART_TEXTS = {
-  partNotFound: 'is no longer in this model.',
-  elementNotLoaded: 'is in a tab that isn’t open in this space.',
-};
-
 /** Returns what a row can do with its thread. The object keeps its identity. */
 export function useThreadActions(elementRef, inputRef) {
   const dispatch = useDispatch();
@@ -39,9 +34,8 @@ export function useThreadActions(elementRef, inputRef) {
 
     return {
       showPart(thread) {
-        const outcome = dispatch(revealAttachedPart(thread, {isFramed: true}));
-        if (outcome !== 'selected') {
-          const message = `${thread.partName} ${MISSING_PART_TEXTS[outcome]}`;
+        const message = dispatch(revealAttachedPart(thread, {isFramed: true}));
+        if (message) {
           showToast({message});
         }
       },

@@ -55,6 +55,12 @@ function applyViewState(store, viewState) {
   act(() => store.dispatch(viewStateApplied({modelId: MODEL_ID, viewState})));
 }
 
+function joinAsGuest(store) {
+  act(() => {
+    store.dispatch(applySharedLayout(selectSharedLayout(store.getState())));
+  });
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
   SCENE.showModelCamera.mockClear();
@@ -132,15 +138,44 @@ describe('a tap on a comment', () => {
 
   test('changes only the camera for a guest', async () => {
     const {store} = await renderThread(createEncodedView());
-    act(() => {
-      store.dispatch(applySharedLayout(selectSharedLayout(store.getState())));
-    });
+    joinAsGuest(store);
 
     await pressComment();
 
     expect(getViewState(store).explode).toBe(0);
     expect(SCENE.showModelCamera).toHaveBeenCalled();
-    expect(screen.getByText(/as the host has them/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        'Only the camera is restored: the parts stay as the host has them.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test('tells a guest that the view is restored if the host’s parts match it', async () => {
+    const {store} = await renderThread(createEncodedView());
+    applyViewState(store, {explode: 0.6});
+    joinAsGuest(store);
+
+    await pressComment();
+
+    expect(screen.getByText('View restored.')).toBeOnTheScreen();
+  });
+
+  test('tells a guest that a view without a camera is not restored', async () => {
+    const {store} = await renderThread(createEncodedView({camera: null}));
+    joinAsGuest(store);
+
+    await pressComment();
+
+    expect(screen.getByText(/^The view isn’t restored/)).toBeOnTheScreen();
+  });
+
+  test('says that a view without a view state restores only the camera', async () => {
+    await renderThread(createEncodedView({viewState: null}));
+
+    await pressComment();
+
+    expect(screen.getByText(/^Only the camera.*too many/)).toBeOnTheScreen();
   });
 
   test('downloads a view that the listing left out, once', async () => {

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {isEqual} from 'es-toolkit';
+import {compact, isEqual} from 'es-toolkit';
 import {useEffect, useEffectEvent} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -13,16 +13,18 @@ import {commentFocused} from '../commentsSlice';
 import {listLoadedModels, revealAttachedPart} from '../revealAttachedPart';
 import {convertToSceneState, decodeView} from './commentView';
 
-/** Returns a sentence for each way in which `model` cannot look as it did in `view`. */
-function listDifferences(view, model, {canEditLayout}) {
-  return [
-    model.id !== view.modelId &&
-      'The comment is about another version or configuration.',
-    !view.viewState && 'It had too many hidden or moved parts to keep.',
-    !canEditLayout &&
-      !isEqual(view.viewState, model.viewState) &&
-      'In a session, the parts stay as the host has them.',
-  ].filter(Boolean);
+/** Returns a sentence on how much of `view` a restoration applies to `model`. */
+function describeRestoration({camera, viewState}, model, {canEditLayout}) {
+  if (viewState && (canEditLayout || isEqual(viewState, model.viewState))) {
+    return 'View restored.';
+  }
+  const outcome = camera
+    ? 'Only the camera is restored'
+    : 'The view isn’t restored';
+  const reason = viewState
+    ? 'the parts stay as the host has them'
+    : 'there were too many hidden or moved parts to keep';
+  return `${outcome}: ${reason}.`;
 }
 
 /**
@@ -62,23 +64,25 @@ export function useCommentView({documentId, scene, setViewMode}) {
       });
       return;
     }
-    const differences = listDifferences(view, model, {canEditLayout});
     const undoRestoration = restoreScene(
       thread.id,
       convertToSceneState(view, model),
     );
     dispatch(commentFocused(thread.id));
-    const partOutcome =
+    const partNotice =
       thread.partId &&
       dispatch(
         revealAttachedPart(thread, {isFramed: false, modelId: model.id}),
       );
-    if (partOutcome === 'partNotFound') {
-      differences.push(`${thread.partName} is no longer in this model.`);
-    }
+    const sentences = [
+      describeRestoration(view, model, {canEditLayout}),
+      model.id !== view.modelId &&
+        'The comment is about another version or configuration.',
+      partNotice,
+    ];
     showToast({
       icon: 'cube-scan',
-      message: ['View restored.', ...differences].join(' '),
+      message: compact(sentences).join(' '),
       action: {title: 'Undo', onPress: undoRestoration},
     });
   });
