@@ -60,6 +60,12 @@ test('a thread from its picture to its resolution', async ({startApp}) => {
   await getButton(page, 'Send now').waitFor();
   await captureScreen(page, 'thread-rate-limited');
 
+  await cadControl.clearFaults(cadAccount.id);
+  await cadControl.injectFault(cadAccount.id, {method: 'POST', status: 504});
+  await getButton(page, 'Send now').tap();
+  await getButton(page, 'Check now').waitFor();
+  await captureScreen(page, 'thread-unconfirmed');
+
   await getButton(page, 'Reopen').tap();
   await restartApp(page);
   await getButton(page, 'Settings').tap();

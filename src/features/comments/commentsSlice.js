@@ -102,6 +102,16 @@ const commentsSlice = createSlice({
       updateDraft(state, documentId, changes);
     },
 
+    /** Cancels an empty reply, which "Comment on this part" would otherwise continue. */
+    commentsClosed(state) {
+      state.focusedCommentId = null;
+      for (const [documentId, draft] of Object.entries(state.drafts)) {
+        if (draft.text === '' && !draft.picturePath) {
+          updateDraft(state, documentId, {threadId: null});
+        }
+      }
+    },
+
     submitStarted(state, {payload: entry}) {
       appendEntry(state, entry);
       state.submittingId = entry.id;
@@ -134,6 +144,13 @@ const commentsSlice = createSlice({
         entry.errorCode = errorCode;
         entry.syncState = isFinal ? 'failed' : 'pending';
         removeSupersededResolutions(state);
+      }
+    },
+
+    /** The server waits for an earlier attempt, which uses none of the entry's. */
+    attemptDeferred(state, {payload: {id, errorCode}}) {
+      if (state.outbox[id]) {
+        state.outbox[id].errorCode = errorCode;
       }
     },
 
@@ -233,8 +250,10 @@ const commentsSlice = createSlice({
 export const commentsReducer = commentsSlice.reducer;
 
 export const {
+  attemptDeferred,
   attemptFailed,
   commentFocused,
+  commentsClosed,
   commentsListed,
   detachFinished,
   draftChanged,

@@ -11,6 +11,7 @@ import {createThemedStyles, spacing} from '../../../theme';
 import {selectActiveModel} from '../../models';
 import {
   commentFocused,
+  commentsClosed,
   selectEntryInEdit,
   selectFocusedCommentId,
 } from '../commentsSlice';
@@ -37,7 +38,7 @@ export function CommentsSheet({
   const elementRef = useSelector(state => selectActiveModel(state)?.elementRef);
   const {name, canComment} = useDocumentDetails(elementRef);
 
-  useEffect(() => () => dispatch(commentFocused(null)), [dispatch]);
+  useEffect(() => () => dispatch(commentsClosed()), [dispatch]);
 
   return (
     <Sheet

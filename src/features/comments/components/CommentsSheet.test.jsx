@@ -1,7 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppError} from 'dryfit-functions/shared/AppError';
 
-import {selectSelection} from '../../models';
+import {
+  selectActiveModel,
+  selectSelection,
+  viewStateApplied,
+} from '../../models';
+import {attemptDeferred} from '../commentsSlice';
 import {
   BRACKET,
   createSavedComment,
@@ -54,6 +59,17 @@ describe('the list', () => {
     expect(selectSelection(store.getState())).toMatchObject({partId: 'M1'});
   });
 
+  test('tapping a comment on a hidden part says that it is hidden', async () => {
+    const {store} = await renderSheet({
+      comments: [createSavedComment(BRACKET)],
+    });
+    const modelId = selectActiveModel(store.getState()).id;
+    const viewState = {hiddenPartIds: ['M1']};
+    act(() => store.dispatch(viewStateApplied({modelId, viewState})));
+    await pressButton('Show Bracket L');
+    expect(screen.getByText('Bracket L is hidden.')).toBeOnTheScreen();
+  });
+
   test.each([
     [{partId: 'M2'}, 'Bracket L is no longer in this model.'],
     [{elementId: 'e2'}, 'Bracket L is in a tab that isn’t open in this space.'],
@@ -81,6 +97,13 @@ describe('the composer', () => {
     expect(getOutbox()).toEqual([]);
   });
 
+  test('shows no error after a double tap on Send', async () => {
+    await renderSheet();
+    await sendComment('Too thin');
+    await pressButton('Send comment');
+    expect(screen.queryByText('Write a comment first.')).toBeNull();
+  });
+
   test('accepts 2,000 characters', async () => {
     const {getOutbox} = await renderSheet();
     await sendComment('x'.repeat(2000));
@@ -103,6 +126,22 @@ describe('the composer', () => {
     expect(getField()).toHaveDisplayValue('Half a thou');
   });
 
+  test.each([
+    ['', 'Add a comment'],
+    ['Half a thou', 'Add a reply'],
+  ])(
+    'reopens a reply with the text "%s" as "%s"',
+    async (text, placeholder) => {
+      await renderSheet({comments: [createSavedComment()]});
+      await pressButton('Reply');
+      fireEvent.changeText(getField(), text);
+      screen.rerender(<></>);
+      screen.rerender(SHEET);
+      await flushUpdates();
+      expect(getField()).toHaveProp('placeholder', placeholder);
+    },
+  );
+
   test('attaches the selected part', async () => {
     const {getOutbox, selectBracket} = await renderSheet();
     selectBracket();
@@ -123,6 +162,17 @@ describe('the composer', () => {
     expect(screen.getByText(/don’t have permission/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Comment')).toBeNull();
   });
+});
+
+test('a comment that waits for an unconfirmed send says why', async () => {
+  const {getOutbox, store} = await renderSheet();
+  await sendComment('Too thin');
+  const [{id}] = getOutbox();
+  act(() =>
+    store.dispatch(attemptDeferred({id, errorCode: 'comment/lease-held'})),
+  );
+  expect(screen.getByText(/hasn’t confirmed the last send/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Check now'})).toBeOnTheScreen();
 });
 
 describe('a failed comment', () => {

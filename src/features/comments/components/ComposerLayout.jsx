@@ -5,12 +5,42 @@ import {
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, IconButton, TextField} from '../../../components';
+import {
+  AppText,
+  IconButton,
+  TextField,
+  useIsNarrowLayout,
+} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {createThemedStyles, spacing} from '../../../theme';
 import {formatInteger} from '../../preferences';
 
 const MAX_VISIBLE_LINE_COUNT = 4;
+const MIN_COUNTED_LENGTH = 0.8 * MAX_COMMENT_LENGTH;
+const CONTEXT_TEXT_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: 1.3};
+
+/** In a narrow layout `detail` has its own line, which fits the height of `control`. */
+function ContextRow({title, detail, control}) {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
+  return (
+    <View style={styles.contextRow}>
+      <View style={isNarrow ? styles.stackedTexts : styles.inlineTexts}>
+        <AppText {...CONTEXT_TEXT_PROPS} style={styles.title}>
+          {title}
+        </AppText>
+        <AppText
+          variant="secondary"
+          color="secondaryLabel"
+          {...CONTEXT_TEXT_PROPS}
+          style={!isNarrow && styles.fill}>
+          {isNarrow ? detail : `· ${detail}`}
+        </AppText>
+      </View>
+      {control}
+    </View>
+  );
+}
 
 /**
  * The comment field under an optional row of `title`, `detail` and `control`. `onSend` runs only
@@ -28,22 +58,29 @@ export function ComposerLayout({
 }) {
   const styles = useStyles();
   const [submitError, setSubmitError] = useState(null);
+  const [hasSent, setHasSent] = useState(false);
   const characterCount = text.trim().length;
   const isTooLong = characterCount > MAX_COMMENT_LENGTH;
   const textError = commentTextSchema.safeParse(text).error?.issues[0].message;
 
   function handleTextChange(nextText) {
     setSubmitError(null);
+    setHasSent(false);
     onTextChange(nextText);
   }
 
   async function handleSend() {
+    // The second tap of a double tap finds the field empty.
+    if (hasSent && text === '') {
+      return;
+    }
     setSubmitError(textError);
     if (textError) {
       return;
     }
     try {
       await onSend();
+      setHasSent(true);
     } catch (error) {
       setSubmitError(getErrorMessage(error));
     }
@@ -52,15 +89,7 @@ export function ComposerLayout({
   return (
     <View style={[styles.composer, !title && styles.untitled]}>
       {Boolean(title) && (
-        <View style={styles.contextRow}>
-          <AppText numberOfLines={1} style={styles.fill}>
-            {title}
-            <AppText variant="secondary" color="secondaryLabel">
-              {` · ${detail}`}
-            </AppText>
-          </AppText>
-          {control}
-        </View>
+        <ContextRow title={title} detail={detail} control={control} />
       )}
       <View style={styles.inputRow}>
         {leading}
@@ -84,7 +113,7 @@ export function ComposerLayout({
           style={styles.sendButton}
         />
       </View>
-      {characterCount > 0 && (
+      {characterCount >= MIN_COUNTED_LENGTH && (
         <AppText
           variant="label"
           color={isTooLong ? 'error' : 'secondaryLabel'}
@@ -105,6 +134,14 @@ const useStyles = createThemedStyles(colors => ({
   },
   untitled: {paddingTop: spacing.sm},
   contextRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  stackedTexts: {flex: 1, paddingVertical: spacing.xs},
+  inlineTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.xs,
+  },
+  title: {flexShrink: 1},
   inputRow: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
   fill: {flex: 1},
   input: {maxHeight: 108},

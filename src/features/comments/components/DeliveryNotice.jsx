@@ -8,22 +8,30 @@ import {spacing} from '../../../theme';
 import {needsWriteAccess, selectOutbox} from '../commentsSlice';
 import {useEntryActions} from '../hooks/useEntryActions';
 import {findDelayingEntry, isBlockedByThread} from '../outbox/blockingEntries';
+import {isLeaseError} from '../outbox/getRetryDelayMs';
 
 const BLOCKED_TEXT = 'This is sent once its comment has reached Onshape.';
-const RATE_LIMIT_TEXT =
-  'Onshape has asked Dryfit to wait. This will be sent automatically.';
+const DELAY_TEXTS_BY_ERROR_CODE = {
+  'cad/rate-limited':
+    'Onshape has asked Dryfit to wait. This will be sent automatically.',
+  'comment/lease-held':
+    'Onshape hasn’t confirmed the last send. Dryfit waits up to 5 minutes, so that nothing arrives twice.',
+};
 
 function formatReason({type, syncState}, {errorCode}) {
   const reason =
-    syncState === 'pending' && errorCode === 'cad/rate-limited'
-      ? RATE_LIMIT_TEXT
-      : getErrorMessage({code: errorCode});
+    (syncState === 'pending' && DELAY_TEXTS_BY_ERROR_CODE[errorCode]) ||
+    getErrorMessage({code: errorCode});
   return type === 'picture' ? `The picture isn’t sent yet. ${reason}` : reason;
 }
 
-function getMainAction(entry, actions) {
+function getMainAction(entry, delayingEntry, actions) {
   if (entry.syncState === 'pending') {
-    return {title: 'Send now', onPress: actions.skipRetryDelay};
+    const isLeaseHeld = isLeaseError({code: delayingEntry.errorCode});
+    return {
+      title: isLeaseHeld ? 'Check now' : 'Send now',
+      onPress: actions.skipRetryDelay,
+    };
   }
   if (needsWriteAccess(entry)) {
     return {title: 'Allow', onPress: actions.allowWriteAccess};
@@ -68,7 +76,7 @@ export function DeliveryNotice({entry, canEdit = false, isStandalone = false}) {
             <Button
               variant="tinted"
               isCompact
-              {...getMainAction(entry, actions)}
+              {...getMainAction(entry, delayingEntry, actions)}
             />
           )}
           {canEdit && hasFailed && hasText && (

@@ -9,10 +9,10 @@ export function isBlockedByThread(entry, outbox) {
 /** Returns the entry whose retry delay the pending `entry` waits for: itself or an earlier one. */
 export function findDelayingEntry(entry, outbox) {
   return outbox.find(
-    ({documentId, syncState, attemptCount, sequenceNumber}) =>
+    ({documentId, syncState, attemptCount, errorCode, sequenceNumber}) =>
       documentId === entry.documentId &&
       syncState === 'pending' &&
-      attemptCount > 0 &&
+      (attemptCount > 0 || errorCode !== null) &&
       sequenceNumber <= entry.sequenceNumber,
   );
 }

@@ -8,6 +8,7 @@ import {
   setThreadResolution,
 } from '../../../queries';
 import {
+  attemptDeferred,
   attemptFailed,
   entriesRemoved,
   selectOutbox,
@@ -94,10 +95,12 @@ export function startCommentOutbox({store, services, onFinalFailure}) {
       store.dispatch(await deliverEntry(services, entry)),
     getRetryDelayMs,
     onFailure({entry: {id}, error, isFinal}) {
-      if (!isLeaseError(error)) {
-        const errorCode = error.code ?? null;
-        store.dispatch(attemptFailed({id, errorCode, isFinal}));
-      }
+      const errorCode = error.code ?? null;
+      store.dispatch(
+        isLeaseError(error)
+          ? attemptDeferred({id, errorCode})
+          : attemptFailed({id, errorCode, isFinal}),
+      );
       const entry = selectOutbox(store.getState()).find(
         candidate => candidate.id === id,
       );
