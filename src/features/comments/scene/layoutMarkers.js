@@ -9,6 +9,8 @@ const JOIN_DISTANCE = 32;
 const SPLIT_DISTANCE = 44;
 // A marker could hide much of a smaller model, or take the touch that drags it.
 const MAX_SMALL_MODEL_RADIUS = 80;
+// A point on a cut face lies in the section plane, apart from rounding.
+const SECTION_TOLERANCE_METERS = 1e-4;
 // In order of preference. Rows and columns count marker sizes, as in layoutLabels.
 const SLOTS = [1.15, 2, 3].flatMap(rowDistance =>
   [-rowDistance, rowDistance].flatMap(row =>
@@ -53,13 +55,25 @@ function listSmallModelBounds(scene) {
   });
 }
 
+/** A line to a point that a section has removed would seem to mark the part behind it. */
+function isCutAway(scene, modelId, worldPoint) {
+  const model = scene.getBatchedModel(modelId);
+  if (!model.sectionPlane) {
+    return false;
+  }
+  const modelPoint = model.worldToLocal(worldPoint.clone());
+  return (
+    model.sectionPlane.distanceToPoint(modelPoint) < -SECTION_TOLERANCE_METERS
+  );
+}
+
 function clusterThreads(scene, {modelId, threads}, previousMarkers) {
   const clusters = [];
   for (const thread of threads) {
     const {partId, partPoint} = thread;
     const worldPoint = scene.getPartWorldPoint({modelId, partId, partPoint});
     const point = worldPoint && scene.projectPoint(worldPoint);
-    if (!point?.isVisible) {
+    if (!point?.isVisible || isCutAway(scene, modelId, worldPoint)) {
       continue;
     }
     const previousKey = previousMarkers.find(

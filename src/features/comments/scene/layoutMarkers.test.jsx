@@ -1,10 +1,11 @@
-import {Quaternion, Sphere, Vector3} from 'three';
+import {Object3D, Plane, Quaternion, Sphere, Vector3} from 'three';
 
 import {layoutMarkers} from './layoutMarkers';
 
 /** A scene whose world x and -y are viewport points, with a model at (200, 300). */
-function createScene(modelRadius) {
+function createScene(modelRadius, sectionPlane) {
   return {
+    getBatchedModel: () => Object.assign(new Object3D(), {sectionPlane}),
     getCamera: () => ({quaternion: new Quaternion()}),
     getModelIds: () => ['model'],
     getModelSphere: () => new Sphere(new Vector3(200, -300, 0), modelRadius),
@@ -18,9 +19,12 @@ function createScene(modelRadius) {
 const createThreads = (...partPoints) =>
   partPoints.map((partPoint, id) => ({id, partPoint}));
 
-function layoutThreads(threads, {modelRadius = 150, ...options} = {}) {
+function layoutThreads(
+  threads,
+  {modelRadius = 150, sectionPlane = null, ...options} = {},
+) {
   return layoutMarkers(
-    createScene(modelRadius),
+    createScene(modelRadius, sectionPlane),
     [{modelId: 'model', threads}],
     {
       controlBounds: [],
@@ -49,6 +53,15 @@ test('keeps a cluster whose threads move just beyond the joining distance', () =
 
 test('has no marker for a hidden or missing part', () => {
   expect(layoutThreads(createThreads(null))).toEqual([]);
+});
+
+test('has no marker for a point that a section cuts away', () => {
+  const threads = createThreads([100, 300], [200, 300], [300, 300]);
+  const sectionPlane = new Plane(new Vector3(1, 0, 0), -200);
+  expect(listThreadIds(layoutThreads(threads, {sectionPlane}))).toEqual([
+    [1],
+    [2],
+  ]);
 });
 
 test.each([4, 40, 80])(
