@@ -1,13 +1,13 @@
 import {partition} from 'es-toolkit';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {Banner, Chip, Sheet, useRefreshControl} from '../../../components';
+import {Banner, Sheet, useRefreshControl} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {refreshComments, useDocumentDetails} from '../../../queries';
 import {useServices} from '../../../services';
-import {createThemedStyles, spacing} from '../../../theme';
+import {spacing} from '../../../theme';
 import {selectActiveModel} from '../../models';
 import {
   commentFocused,
@@ -16,14 +16,13 @@ import {
   selectFocusedCommentId,
 } from '../commentsSlice';
 import {useThreads} from '../hooks/useThreads';
-import {MarkerSwitch} from '../scene/MarkerSwitch';
 import {useCommentView} from '../view/useCommentView';
 import {CommentComposer} from './CommentComposer';
 import {CommentListBanner, EmptyCommentList} from './CommentListStates';
 import {EditComposer} from './EditComposer';
+import {ListTabs} from './ListTabs';
 import {ThreadList} from './ThreadList';
 
-const LIST_TITLES = {open: 'Open', resolved: 'Resolved'};
 // On a phone of 844 points, this fits a thread with a picture and one reply.
 export const COMMENTS_HEIGHT_FRACTION = 0.57;
 
@@ -83,7 +82,6 @@ function DocumentComments({
   restrictedModelIds,
   setViewMode,
 }) {
-  const styles = useStyles();
   const {queryClient} = useServices();
   const {documentId} = elementRef;
   const inputRef = useRef(null);
@@ -104,18 +102,11 @@ function DocumentComments({
   return (
     <>
       {threads.length > 0 && (
-        <View style={styles.tabs}>
-          {Object.entries(LIST_TITLES).map(([name, title]) => (
-            <Chip
-              key={name}
-              title={`${title} ${threadsByList[name].length}`}
-              isSelected={name === listName}
-              onPress={() => showList(name)}
-              style={[styles.tab, name === listName && styles.selectedTab]}
-            />
-          ))}
-          <MarkerSwitch />
-        </View>
+        <ListTabs
+          threadsByList={threadsByList}
+          listName={listName}
+          onSelect={showList}
+        />
       )}
       {threadsByList[listName].length > 0 ? (
         <>
@@ -159,15 +150,6 @@ function DocumentComments({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  tabs: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
-  tab: {flexShrink: 1, paddingHorizontal: spacing.lg},
-  selectedTab: {backgroundColor: colors.label},
+const styles = StyleSheet.create({
   permissionBanner: {marginHorizontal: spacing.lg, marginVertical: spacing.sm},
-}));
+});

@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {
   AppText,
+  FontScaleLimit,
   IconButton,
   TextField,
   useIsNarrowLayout,
@@ -17,7 +18,6 @@ import {formatInteger} from '../../preferences';
 
 const MAX_VISIBLE_LINE_COUNT = 4;
 const MIN_COUNTED_LENGTH = 0.8 * MAX_COMMENT_LENGTH;
-const CONTEXT_TEXT_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: 1.3};
 
 /** In a narrow layout `detail` has its own line, which fits the height of `control`. */
 function ContextRow({title, detail, control}) {
@@ -26,13 +26,13 @@ function ContextRow({title, detail, control}) {
   return (
     <View style={styles.contextRow}>
       <View style={isNarrow ? styles.stackedTexts : styles.inlineTexts}>
-        <AppText {...CONTEXT_TEXT_PROPS} style={styles.title}>
+        <AppText numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
         <AppText
           variant="secondary"
           color="secondaryLabel"
-          {...CONTEXT_TEXT_PROPS}
+          numberOfLines={1}
           style={!isNarrow && styles.fill}>
           {isNarrow ? detail : `· ${detail}`}
         </AppText>
@@ -89,7 +89,9 @@ export function ComposerLayout({
   return (
     <View style={[styles.composer, !title && styles.untitled]}>
       {Boolean(title) && (
-        <ContextRow title={title} detail={detail} control={control} />
+        <FontScaleLimit surface="panel">
+          <ContextRow title={title} detail={detail} control={control} />
+        </FontScaleLimit>
       )}
       <View style={styles.inputRow}>
         {leading}

@@ -17,11 +17,7 @@ export function MarkerSwitch() {
       {isNarrow ? (
         <Icon name="map-marker-outline" size={18} color="secondaryLabel" />
       ) : (
-        <AppText
-          aria-hidden
-          variant="secondary"
-          color="secondaryLabel"
-          maxFontSizeMultiplier={1.3}>
+        <AppText aria-hidden variant="secondary" color="secondaryLabel">
           Markers
         </AppText>
       )}

@@ -1,0 +1,22 @@
+import {act, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, Dimensions} from 'react-native';
+
+import {renderWithProviders} from '../../../__fixtures__/testProviders';
+import {ListTabs} from './ListTabs';
+
+test.each([
+  [568, 0],
+  [844, 2],
+])(
+  'above the keyboard, a screen %i points high has %i tabs',
+  (height, tabCount) => {
+    Dimensions.set({window: {width: 390, height, scale: 3, fontScale: 1}});
+    renderWithProviders(
+      <ListTabs threadsByList={{open: [], resolved: []}} listName="open" />,
+    );
+
+    act(() => DeviceEventEmitter.emit('keyboardWillShow', {}));
+
+    expect(screen.queryAllByText(/^(Open|Resolved)/)).toHaveLength(tabCount);
+  },
+);
