@@ -42,6 +42,16 @@ function readViewpoint(scene) {
   return {position: position.toArray(), quaternion: quaternion.toArray()};
 }
 
+/** The viewport point on the camera's axis, which a sheet shifts in the 3D view. */
+function getAimPoint(scene) {
+  const {width, height} = scene.getViewport();
+  const [x, y] =
+    scene.getViewMode() === '3d'
+      ? scene.getUncoveredCenter()
+      : [width / 2, height / 2];
+  return {x, y};
+}
+
 function readPose(scene, {hasOrigin, followedUserId}) {
   if (scene.getViewMode() === 'ar' && !hasOrigin) {
     return {...NO_POINTER, viewpoint: null};
@@ -51,9 +61,8 @@ function readPose(scene, {hasOrigin, followedUserId}) {
   if (followedUserId !== null) {
     return {...readPointer(scene, touchPoint), viewpoint: null};
   }
-  const {width, height} = scene.getViewport();
   return {
-    ...readPointer(scene, touchPoint ?? {x: width / 2, y: height / 2}),
+    ...readPointer(scene, touchPoint ?? getAimPoint(scene)),
     viewpoint: readViewpoint(scene),
   };
 }

@@ -7,7 +7,7 @@ const PLACED = {hasOrigin: true, followedUserId: null, invitationId: null};
 const readPoseMessage = (...args) => readPoseSample(...args).message;
 
 /** The space is 5 m from the world origin, turned 90°; a pick echoes its point. */
-function createScene({touchPoint = null} = {}) {
+function createScene({touchPoint = null, viewMode = 'ar'} = {}) {
   const spaceRoot = new Group();
   spaceRoot.position.set(5, 0, 0);
   spaceRoot.rotation.y = Math.PI / 2;
@@ -19,8 +19,9 @@ function createScene({touchPoint = null} = {}) {
   return {
     getCamera: () => camera,
     getSpaceToWorldMatrix: () => spaceRoot.matrixWorld.clone(),
-    getViewMode: () => 'ar',
+    getViewMode: () => viewMode,
     getViewport: () => ({width: 400, height: 800}),
+    getUncoveredCenter: () => [200, 250],
     getTouchPoint: () => touchPoint,
     pickPart: (x, y) => ({
       modelId: 'model',
@@ -36,6 +37,16 @@ test('points with the screen centre', () => {
   expect(readPoseMessage(createScene(), PLACED).pointer).toEqual({
     x: 200,
     y: 400,
+    z: 0,
+  });
+});
+
+test('points with the centre of the uncovered area in the 3D view', () => {
+  const scene = createScene({viewMode: '3d'});
+
+  expect(readPoseMessage(scene, PLACED).pointer).toEqual({
+    x: 200,
+    y: 250,
     z: 0,
   });
 });
