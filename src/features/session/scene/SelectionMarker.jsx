@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {View} from 'react-native';
 
 import {AppText, Icon} from '../../../components';
@@ -14,21 +14,29 @@ export function SelectionMarker({scene, selection}) {
   const {participant, modelId, partIds} = selection;
   const styles = useStyles();
   const partTree = useModelAssets(modelId)?.partTree;
-  const node = partTree?.getNode(partIds[0]);
-  const hasParts = Boolean(node) && node.partEnd > node.partStart;
-  const partId = hasParts ? partTree.getPartId(node.partStart) : null;
-  const getWorldPoint = useCallback(
-    () => scene.getPartWorldPoint({modelId, partId}),
-    [modelId, partId, scene],
+  const partIndices = useMemo(
+    () => partTree?.collectPartIndices(partIds) ?? [],
+    [partIds, partTree],
   );
-  if (!hasParts) {
+  const getWorldPoint = useCallback(() => {
+    const batchedModel = scene.getBatchedModel(modelId);
+    const partIndex = partIndices.find(
+      index => batchedModel && !batchedModel.isPartHidden(index),
+    );
+    return partIndex === undefined
+      ? null
+      : scene.getPartWorldPoint({
+          modelId,
+          partId: partTree.getPartId(partIndex),
+        });
+  }, [modelId, partIndices, partTree, scene]);
+  if (partIndices.length === 0) {
     return null;
   }
-
   const name =
     partIds.length === 1
-      ? node.name
-      : formatCount(partTree.collectPartIndices(partIds).length, 'part');
+      ? partTree.getNode(partIds[0]).name
+      : formatCount(partIndices.length, 'part');
   return (
     <SceneTag scene={scene} getWorldPoint={getWorldPoint}>
       <View
