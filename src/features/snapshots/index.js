@@ -2,7 +2,11 @@ export {listCaptionLines} from './caption';
 export {captureLayers} from './captureLayers';
 export {PictureComposer} from './components/PictureComposer';
 export {useSceneRestoration} from './hooks/useSceneRestoration';
-export {captureSceneState, sceneStateSchema} from './sceneState';
+export {
+  captureSceneState,
+  sceneStateApplied,
+  sceneStateSchema,
+} from './sceneState';
 export {
   consumeAsBase64,
   createDataUri,

@@ -1,3 +1,4 @@
+import {createAction} from '@reduxjs/toolkit';
 import {viewStateSchema} from 'dryfit-functions/shared/layoutSchema';
 import {z} from 'zod';
 
@@ -37,6 +38,8 @@ export const sceneStateSchema = z.object({
   models: z.array(z.object({id: z.string(), viewState: viewStateSchema})),
 });
 
+export const sceneStateApplied = createAction('snapshots/sceneStateApplied');
+
 /** Returns the present SceneState. */
 export function captureSceneState(scene) {
   return (_dispatch, getState) => ({
@@ -60,5 +63,6 @@ export function applySceneState(scene, {camera, projection, models}) {
       dispatch(viewStateApplied({modelId: id, viewState}));
     }
     scene.showModelCamera(camera);
+    dispatch(sceneStateApplied());
   };
 }

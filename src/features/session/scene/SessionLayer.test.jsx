@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createTestScene} from '../../../engine/scene/__fixtures__/testScene';
 import {originChanged, selectOrigin} from '../../models';
+import {applySceneState} from '../../snapshots/sceneState';
 import {SessionDetails} from '../components/SessionDetails';
 import {SessionStatus} from '../components/SessionStatus';
 import {selectRemoteSelectionEffects} from '../annotations/annotationSelectors';
@@ -78,6 +79,21 @@ describe('Follow', () => {
     await dispatchAction(followedUserChanged(HOST.userId));
 
     await emitPose(HOST, {followedUserId: SELF.userId});
+
+    expect(selectFollowedUserId(store.getState())).toBeNull();
+  });
+
+  test('stops when a view is restored', async () => {
+    const {dispatchAction, scene, store} = await renderGuest();
+    await dispatchAction(followedUserChanged(HOST.userId));
+
+    await dispatchAction(
+      applySceneState(scene, {
+        camera: null,
+        projection: 'perspective',
+        models: [],
+      }),
+    );
 
     expect(selectFollowedUserId(store.getState())).toBeNull();
   });

@@ -10,6 +10,7 @@ import {
   placementChanged,
   spaceOpened,
 } from '../../models';
+import {sceneStateApplied} from '../../snapshots';
 import {summarySchema} from '../summary/sessionSummary';
 import {
   MEMBERSHIP_DEFAULTS,
@@ -151,6 +152,10 @@ const sessionSlice = createSlice({
     builder
       .addCase(cadDataPurged, state => {
         state.summaries = {};
+      })
+      // The followed viewpoint would override the restored camera.
+      .addCase(sceneStateApplied, state => {
+        state.followedUserId = null;
       })
       .addMatcher(isRelocation, state => {
         state.relocationCount += 1;
