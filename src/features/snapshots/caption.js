@@ -1,18 +1,20 @@
 import {format} from 'date-fns';
 import {sumBy} from 'es-toolkit';
 
-import {formatScale} from '../preferences';
+import {formatCount, formatScale} from '../preferences';
 
 const FIRST_CJK_CODE_POINT = 0x2e80;
 
-/** A line for each `{elementRef, scale}` of `models`, then one with the date. */
+/** A line for each `{elementRef, scale, missingPartCount}` of `models`, then the date. */
 export function listCaptionLines({models, createdAt}) {
-  const modelLines = models.map(({elementRef, scale}) =>
+  const modelLines = models.map(({elementRef, scale, missingPartCount}) =>
     [
       elementRef.name,
       elementRef.versionName ?? 'Workspace',
       elementRef.configurationName,
       `Scale\u00a0${formatScale(scale)}`,
+      missingPartCount > 0 &&
+        `${formatCount(missingPartCount, 'part')} not loaded`,
     ]
       .filter(Boolean)
       .join(' · '),

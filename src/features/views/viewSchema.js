@@ -18,6 +18,7 @@ const rowSchema = z.object({
 const viewModelSchema = layoutEntrySchema.omit({placement: true}).extend({
   scale: z.number(),
   partCount: z.number(),
+  missingPartCount: z.number().optional(),
   partNames: z.record(z.string(), z.string()),
 });
 
@@ -33,7 +34,8 @@ const viewModelSchema = layoutEntrySchema.omit({placement: true}).extend({
  * @property {number} createdAt Epoch milliseconds.
  * @property {{width, height}} sizePixels Of its picture.
  * @property {object[]} models Each has `id`, `elementRef`, `viewState`, `scale`,
- *   `partCount`, and the `partNames`, by id, of parts that the view refers to.
+ *   `partCount`, the `missingPartCount` that its picture lacks, and the `partNames`,
+ *   by id, of parts that the view refers to.
  * @property {Measurement[]} measurements Copies, drawn while the view is shown.
  * @property {{title, detail, value}[]} measurementRows As they read at `createdAt`.
  * @property {?{modelName, title, color, detail, rows}} fitResult Likewise; null unless

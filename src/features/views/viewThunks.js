@@ -24,7 +24,7 @@ function getDefaultName(views) {
 }
 
 function createViewModel(model, measurements, {manifest, partTree}) {
-  const {id, elementRef, placement, viewState} = model;
+  const {id, elementRef, missingPartCount, placement, viewState} = model;
   const hasNode = partId => partTree.getNode(partId) !== null;
   // A layout keeps the ids of removed parts and mates, which the view would report as a change.
   const presentState = {
@@ -52,6 +52,7 @@ function createViewModel(model, measurements, {manifest, partTree}) {
     viewState: presentState,
     scale: placement.scale,
     partCount: partTree.partCount,
+    missingPartCount,
     partNames: Object.fromEntries(partNames),
   };
 }

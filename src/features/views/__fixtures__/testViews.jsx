@@ -1,9 +1,10 @@
-import {act} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 
 import {createStore} from '../../../store/createStore';
 import {
   BLOCK,
+  createVersion,
   renderInspection,
 } from '../../inspection/__fixtures__/testInspection';
 import {InspectionPanel} from '../../inspection';
@@ -20,6 +21,7 @@ import {
   placeActiveModel,
 } from '../../models/__fixtures__/testStore';
 import {preferencesReducer} from '../../preferences';
+import {SnapshotButton} from '../components/SnapshotButton';
 import {ViewsSheet} from '../components/ViewsSheet';
 import {ViewStepper} from '../components/ViewStepper';
 import {useViewNavigation} from '../hooks/useViewNavigation';
@@ -58,12 +60,13 @@ export const listViewNames = store =>
   selectOpenViews(store.getState()).map(({name}) => name);
 
 /** A store without a scene, with the model "Bench" open and placed. */
-export function createViewsStore() {
+export function createViewsStore(serviceOverrides) {
   const services = {
     ...createDeviceServices(),
     crashLog: {recordError: jest.fn()},
     createUuid: () => crypto.randomUUID(),
     flushState: jest.fn(async () => {}),
+    ...serviceOverrides,
   };
   const store = createStore({
     reducer: {
@@ -125,7 +128,13 @@ function ViewsHarness({scene}) {
     },
   });
   if (isInspecting) {
-    return <InspectionPanel scene={scene} onClose={closePanel} />;
+    return (
+      <InspectionPanel
+        scene={scene}
+        snapshotButton={<SnapshotButton scene={scene} />}
+        onClose={closePanel}
+      />
+    );
   }
   return (
     <>
@@ -173,4 +182,28 @@ export async function renderViews({
     modelId: getModels()[0].id,
     getViewState: () => getModels()[0].viewState,
   };
+}
+
+export const advanceTime = durationMs =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+export async function pressButtons(...labels) {
+  for (const label of labels) {
+    fireEvent.press(screen.getByLabelText(label));
+    await advanceTime(10);
+  }
+}
+
+/** As renderViews, with Fit check open on two blocks that are 60 mm apart. */
+export async function renderFitCheck() {
+  const app = await renderViews({
+    models: [
+      createVersion('V1', [BLOCK], 0),
+      createVersion('V2', [BLOCK], 0.1),
+    ],
+  });
+  await pressButtons('Fit check');
+  await app.settleScene();
+  await app.settleScene();
+  return app;
 }

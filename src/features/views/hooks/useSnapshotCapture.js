@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import {useEffect, useRef} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {useToast} from '../../../components';
@@ -6,6 +7,7 @@ import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
 import {layoutSceneLabels, useAnnotations} from '../../inspection';
 import {captureLayers} from '../../snapshots';
+import {pauseMechanisms} from '../pauseMechanisms';
 import {createView} from '../viewThunks';
 
 /** A mutation whose `data` is the `{view, labels, layers}` that SnapshotPreview takes. */
@@ -14,12 +16,26 @@ export function useSnapshotCapture(scene) {
   const services = useServices();
   const annotations = useAnnotations();
   const showToast = useToast();
-  return useMutation({
-    mutationFn: async () => ({
+  // pauseMechanisms changes them during a capture.
+  const annotationsRef = useRef(annotations);
+  useEffect(() => {
+    annotationsRef.current = annotations;
+  }, [annotations]);
+
+  async function captureSnapshot() {
+    await dispatch(pauseMechanisms(scene));
+    return {
       view: dispatch(createView(scene)),
-      labels: layoutSceneLabels(scene, annotations),
+      // The values are those of the stored pose, which a guest cannot update.
+      labels: scene.isMechanismMoving()
+        ? []
+        : layoutSceneLabels(scene, annotationsRef.current),
       layers: await captureLayers(scene, services),
-    }),
+    };
+  }
+
+  return useMutation({
+    mutationFn: captureSnapshot,
     networkMode: 'always',
     gcTime: 0,
     onSuccess: () => services.haptics.playImpact(),
