@@ -28,7 +28,7 @@ export function describeView({viewMode, fitResult, measurementRows}) {
     viewMode === '3d' && '3D view',
     fitResult && 'Fit check',
     measurementRows.length > 0 &&
-      formatCount(measurementRows.length, 'measurement'),
+      formatCount(measurementRows.length, 'measurement').replace(' ', '\u00a0'),
   ];
   return segments.filter(Boolean).join(' · ') || 'In the room';
 }

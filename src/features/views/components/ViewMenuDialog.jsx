@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import {format} from 'date-fns';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -109,7 +110,7 @@ export function ViewMenuDialog({view, onClose}) {
     <ItemMenuDialog
       noun="view"
       title={view.name}
-      message={describeView(view)}
+      message={`${describeView(view)} · Saved ${format(view.createdAt, 'd MMM yyyy')}`}
       renaming={{
         name: view.name,
         nameSchema: viewNameSchema,

@@ -1,9 +1,11 @@
-import {StyleSheet} from 'react-native';
+import {format} from 'date-fns';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {
   AppText,
   FloatingPanel,
+  Icon,
   IconButton,
   Touchable,
 } from '../../../components';
@@ -11,6 +13,22 @@ import {spacing, TOUCH_TARGET_SIZE} from '../../../theme';
 import {selectOpenViews} from '../viewSelectors';
 
 const TEXT_PROPS = {numberOfLines: 2, maxFontSizeMultiplier: 1.3};
+
+/** It has no verdict colour, because the model or the room can have changed since. */
+function SavedFitResult({view: {createdAt, fitResult}}) {
+  return (
+    <View style={styles.savedResult}>
+      <Icon name="history" size={16} color="secondaryLabel" />
+      <AppText
+        {...TEXT_PROPS}
+        variant="label"
+        color="secondaryLabel"
+        style={styles.savedText}>
+        {`When saved on ${format(createdAt, 'd MMM')}: ${fitResult.title}`}
+      </AppText>
+    </View>
+  );
+}
 
 /**
  * Steps through the views, from the shown one of `navigation`, a result of
@@ -29,48 +47,51 @@ export function ViewStepper({navigation, viewMode, onOpenList}) {
 
   return (
     <FloatingPanel role="group" aria-label="Shown view" style={styles.panel}>
-      <IconButton
-        icon="close"
-        label="Close view"
-        color="secondaryLabel"
-        onPress={closeView}
-      />
-      <Touchable
-        aria-label={`${name}, ${stepText}`}
-        accessibilityHint="Opens the list of views"
-        onPress={onOpenList}
-        style={styles.summary}>
-        <AppText {...TEXT_PROPS} variant="bodyStrong">
-          {name}
-        </AppText>
-        <AppText {...TEXT_PROPS} variant="label" color="secondaryLabel">
-          {stepText}
-        </AppText>
-        {fitResult && (
-          <AppText {...TEXT_PROPS} variant="label" color={fitResult.color}>
-            {`When saved: ${fitResult.title}`}
+      <View style={styles.row}>
+        <IconButton
+          icon="close"
+          label="Close view"
+          color="secondaryLabel"
+          onPress={closeView}
+        />
+        <Touchable
+          aria-label={`${name}, ${stepText}`}
+          accessibilityHint="Opens the list of views"
+          onPress={onOpenList}
+          style={styles.summary}>
+          <AppText {...TEXT_PROPS} variant="bodyStrong">
+            {name}
           </AppText>
-        )}
-      </Touchable>
-      <IconButton
-        icon="chevron-left"
-        label="Previous view"
-        {...getStepProps(views[index - 1])}
-      />
-      <IconButton
-        icon="chevron-right"
-        label="Next view"
-        {...getStepProps(views[index + 1])}
-      />
+          <AppText {...TEXT_PROPS} variant="label" color="secondaryLabel">
+            {stepText}
+          </AppText>
+        </Touchable>
+        <IconButton
+          icon="chevron-left"
+          label="Previous view"
+          {...getStepProps(views[index - 1])}
+        />
+        <IconButton
+          icon="chevron-right"
+          label="Next view"
+          {...getStepProps(views[index + 1])}
+        />
+      </View>
+      {fitResult && <SavedFitResult view={shownView} />}
     </FloatingPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
+  panel: {padding: spacing.xs},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  summary: {flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE},
+  savedResult: {
     flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.xs,
+    gap: 14,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
   },
-  summary: {flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE},
+  savedText: {flex: 1},
 });
