@@ -9,7 +9,7 @@ export {
 } from './components/CommentsSheet';
 export {UnsentCommentList} from './components/UnsentCommentList';
 export {DrawingLayer} from './drawing/DrawingLayer';
-export {fetchOpenThreads} from './fetchOpenThreads';
+export {fetchOpenThreads, fetchThreadReplies} from './fetchOpenThreads';
 export {getAuthorName} from './getAuthorName';
 export {useCommentOutbox} from './hooks/useCommentOutbox';
 export {useThreadListings} from './hooks/useThreads';

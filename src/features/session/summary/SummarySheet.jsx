@@ -15,14 +15,14 @@ import {
 import {getErrorMessage} from '../../../errors';
 import {useBackButton} from '../../../services';
 import {darkColors, radii, spacing} from '../../../theme';
-import {shareReport} from '../../views';
 import {
   selectIsSummaryOpen,
   selectSummary,
   summarySaved,
 } from '../state/sessionSlice';
+import {shareSummary} from './shareSummary';
 import {AttendeeSection, ThreadSection, Totals} from './SummarySections';
-import {createSummaryReport, formatPeriod} from './summaryText';
+import {formatPeriod} from './summaryText';
 import {useSummaryContent} from './useSummaryContent';
 
 const SHEET_HEIGHT_FRACTION = 0.72;
@@ -109,7 +109,7 @@ function SummaryDetails({summary}) {
   const content = useSummaryContent(summary);
   const {status, documentNames, opened, resolved} = content;
   const share = useMutation({
-    mutationFn: () => dispatch(shareReport(createSummaryReport(content))),
+    mutationFn: () => dispatch(shareSummary(content)),
     networkMode: 'always',
     onError: error =>
       showToast({

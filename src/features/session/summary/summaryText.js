@@ -6,9 +6,6 @@ import {formatDuration} from '../formatRemainingTime';
 export const ROLE_TITLES = {host: 'Host', guest: 'Guest'};
 export const MISSED_END_NOTE =
   'Anyone who joined while this phone was away isn’t listed.';
-const INCOMPLETE_NOTE =
-  'Onshape couldn’t be reached, so comments may be missing.';
-
 /** Returns text such as "9 Jan 2027, 10:05 to 10:40 · 35 min". */
 export function formatPeriod({startedAt, endedAt}) {
   const start = format(startedAt, 'd MMM yyyy, HH:mm');
@@ -33,41 +30,5 @@ export function createThreadEntry(thread) {
       .filter(Boolean)
       .join(' · '),
     text,
-  };
-}
-
-/** Returns a SummaryContent as the Report that `shareReport` takes. */
-export function createSummaryReport(content) {
-  const {status, attendees, documentNames, hasMissedEnd, opened, resolved} =
-    content;
-  const notes = [
-    hasMissedEnd && MISSED_END_NOTE,
-    status !== 'complete' && INCOMPLETE_NOTE,
-  ];
-  return {
-    title: 'Session summary',
-    models: [],
-    views: [],
-    sections: [
-      {
-        title: 'Session',
-        entries: [
-          {
-            title: documentNames.join(', '),
-            detail: formatPeriod(content),
-            text: notes.filter(Boolean).join(' '),
-          },
-        ],
-      },
-      {
-        title: 'Who took part',
-        entries: attendees.map(({displayName, role}) => ({
-          title: displayName,
-          detail: ROLE_TITLES[role],
-        })),
-      },
-      {title: 'Comments opened', entries: opened.map(createThreadEntry)},
-      {title: 'Comments resolved', entries: resolved.map(createThreadEntry)},
-    ],
   };
 }

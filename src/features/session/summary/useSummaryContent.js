@@ -21,7 +21,8 @@ const MAX_EXIT_GAP_MS = 60_000;
  * @property {object[]} attendees
  * @property {boolean} hasMissedEnd If so, others can have joined unseen.
  * @property {string[]} documentNames Of the documents that the user can read.
- * @property {Thread[]} opened With several documents, each has a `documentName`.
+ * @property {Thread[]} opened Each has its `documentId` and, if there are several
+ *   documents, its `documentName`.
  * @property {Thread[]} resolved
  * @property {Function} retryFailed
  */
@@ -47,7 +48,11 @@ export function useSummaryContent(summary) {
   const endQuery = useSessionEnd(sessionId, {isEnabled: !isExitPending});
   const names = useDocumentNames(reviewedDocumentIds);
   const documents = useThreadListings(reviewedDocumentIds, {staleTimeMs: 0})
-    .map((listing, index) => ({...listing, name: names[index]}))
+    .map((listing, index) => ({
+      ...listing,
+      id: reviewedDocumentIds[index],
+      name: names[index],
+    }))
     .filter(({query}) => query.error?.code !== 'cad/no-access');
 
   const queries = [endQuery, ...documents.map(({query}) => query)];
@@ -56,6 +61,7 @@ export function useSummaryContent(summary) {
   const threads = documents.flatMap(document =>
     document.threads.map(thread => ({
       ...thread,
+      documentId: document.id,
       documentName: documents.length > 1 ? document.name : null,
     })),
   );

@@ -5,20 +5,24 @@ import {fetchOpenThreads, getAuthorName} from '../../comments';
 import {formatCount} from '../../preferences';
 
 function createCommentEntry(comment) {
-  const {createdAt, missingReplyCount, partName, replies} = comment;
+  const {createdAt, partName, text} = comment;
   return {
     title: getAuthorName(comment),
-    detail: [
-      format(createdAt, 'd MMM yyyy'),
-      partName,
-      missingReplyCount > 0 &&
-        `${formatCount(missingReplyCount, 'reply', 'replies')} not included`,
-    ]
+    detail: [format(createdAt, 'd MMM yyyy'), partName]
       .filter(Boolean)
       .join(' · '),
-    text: comment.text,
-    entries: replies?.map(createCommentEntry),
+    text,
   };
+}
+
+/** Returns a Report's entries for the replies in a result of fetchThreadReplies. */
+export function listReplyEntries({replies, missingReplyCount}) {
+  const entries = replies.map(createCommentEntry);
+  if (missingReplyCount > 0) {
+    const countText = formatCount(missingReplyCount, 'reply', 'replies');
+    entries.push({detail: `${countText} not included`});
+  }
+  return entries;
 }
 
 /** Resolves to a Report's section of open comments for each document of `models`. */
@@ -36,7 +40,10 @@ export function fetchCommentSections(models) {
         return {
           title: `Open comments on ${documentName}`,
           note: cachedAt && `As of ${format(cachedAt, 'd MMM yyyy, HH:mm')}`,
-          entries: threads.map(createCommentEntry),
+          entries: threads.map(thread => ({
+            ...createCommentEntry(thread),
+            entries: listReplyEntries(thread),
+          })),
         };
       }),
     );

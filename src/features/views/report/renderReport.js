@@ -9,6 +9,10 @@ import {renderStyles} from './renderStyles';
 // Beside the picture, more rows would make a block too tall to keep on one page.
 const MAX_SIDE_ROW_COUNT = 9;
 
+const EDIT_WARNING = html`<p class="detail warning">
+  The document was edited after this view.
+</p>`;
+
 function renderModel(model, units) {
   const {name, documentName, versionId, versionName} = model.elementRef;
   const {configuration, configurationName} = model.elementRef;
@@ -83,11 +87,9 @@ function predatesEdit(view, models) {
 function renderView(view, index, models) {
   const {name, pictureUri, fitResult, measurementRows} = view;
   const isLong = listRows(view).length > MAX_SIDE_ROW_COUNT;
-  const notes = [
-    ...listCaptionLines(view),
-    describeDistortions(view),
-    predatesEdit(view, models) && 'The document was edited after this view.',
-  ].filter(Boolean);
+  const notes = [...listCaptionLines(view), describeDistortions(view)].filter(
+    Boolean,
+  );
   // WebKit ignores `break-after`, so the heading is inside the first view's block.
   return html`<section>
     <div class="summary">
@@ -97,6 +99,7 @@ function renderView(view, index, models) {
         ${pictureUri && html`<figure><img src="${pictureUri}" alt="${name}" /></figure>`}
         <div class="readings">
           ${notes.map(note => html`<p class="detail">${note}</p>`)}
+          ${predatesEdit(view, models) && EDIT_WARNING}
           ${fitResult && renderFitResult(fitResult)}
           ${!isLong && renderMeasurements(measurementRows)}
         </div>
@@ -126,6 +129,7 @@ function renderSection({title, note, entries}) {
  */
 export function renderReport(report, {createdAt, units, page}) {
   const {title, models, views, sections} = report;
+  const headerLines = report.headerLines ?? [format(createdAt, 'd MMMM yyyy')];
   const hasEstimate = views
     .flatMap(listRows)
     .some(({value}) => value.includes('≈'));
@@ -144,7 +148,7 @@ export function renderReport(report, {createdAt, units, page}) {
         <header>
           <p class="overline">Dryfit report</p>
           <h1>${title}</h1>
-          <p>${format(createdAt, 'd MMMM yyyy')}</p>
+          ${headerLines.map(line => html`<p>${line}</p>`)}
         </header>
         ${models.length > 0 && renderModels(models, units)}
         ${

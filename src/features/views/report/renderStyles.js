@@ -3,12 +3,15 @@ import {html} from './html';
 
 /**
  * The report's style element. Widths are relative, because WebKit and Chromium print
- * a CSS pixel at different sizes. Only Chromium prints the page numbers.
+ * a CSS pixel at different sizes. Only Chromium prints the page numbers. The page margin
+ * excludes iOS, which has it from expo-print, and whose newer WebKit reads `@page` too.
  */
 export function renderStyles({margin}) {
   return html`<style>
-    @page {
-      margin: ${margin}pt;
+    @supports not (-webkit-touch-callout: none) {
+      @page {
+        margin: ${margin}pt;
+      }
     }
     @page {
       @bottom-right {
@@ -110,7 +113,7 @@ export function renderStyles({margin}) {
     img {
       display: block;
       max-width: 100%;
-      max-height: 380px;
+      max-height: 320px;
       border: 1px solid ${colors.divider};
       border-radius: 8px;
     }

@@ -15,11 +15,11 @@ const MAX_PIXEL_COUNT = 20_000_000;
 /**
  * @typedef {object} Report
  * @property {string} title
+ * @property {string[]} [headerLines] Beneath the title, in place of today's date.
  * @property {object[]} models As of selectModels.
  * @property {View[]} views
  * @property {{title, note, entries: {title, detail, text, entries}[]}[]} sections Lists
- *   of plain text that follow the views. `note` is optional, and an entry needs only
- *   its `title`.
+ *   of plain text that follow the views. `note` and each field of an entry are optional.
  */
 
 /** Resolves to a data URI, because iOS's print view cannot read our files, or to null. */
