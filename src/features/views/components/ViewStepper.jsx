@@ -12,15 +12,13 @@ import {
 import {spacing, TOUCH_TARGET_SIZE} from '../../../theme';
 import {selectOpenViews} from '../viewSelectors';
 
-const TEXT_PROPS = {numberOfLines: 2, maxFontSizeMultiplier: 1.3};
-
 /** It has no verdict colour, because the model or the room can have changed since. */
 function SavedFitResult({view: {createdAt, fitResult}}) {
   return (
     <View style={styles.savedResult}>
       <Icon name="history" size={16} color="secondaryLabel" />
       <AppText
-        {...TEXT_PROPS}
+        numberOfLines={2}
         variant="label"
         color="secondaryLabel"
         style={styles.savedText}>
@@ -59,10 +57,10 @@ export function ViewStepper({navigation, viewMode, onOpenList}) {
           accessibilityHint="Opens the list of views"
           onPress={onOpenList}
           style={styles.summary}>
-          <AppText {...TEXT_PROPS} variant="bodyStrong">
+          <AppText numberOfLines={2} variant="bodyStrong">
             {name}
           </AppText>
-          <AppText {...TEXT_PROPS} variant="label" color="secondaryLabel">
+          <AppText numberOfLines={2} variant="label" color="secondaryLabel">
             {stepText}
           </AppText>
         </Touchable>
