@@ -3,12 +3,16 @@ import {isEqual, sumBy} from 'es-toolkit';
 import {MathUtils, Matrix4, Quaternion, Vector3} from 'three';
 import {countRestFreedoms} from './countRestFreedoms.js';
 import {listFreeMates} from './listFreeMates.js';
-import {createEquation, measureMate} from './mateEquations.js';
+import {
+  createEquation,
+  measureMate,
+  TURN_RADIANS,
+  wrapAngle,
+} from './mateEquations.js';
 import {readDefinition} from './readDefinition.js';
 
 const TOLERANCE_METERS = 0.05e-3;
 const TOLERANCE_RADIANS = MathUtils.degToRad(0.05);
-const TURN_RADIANS = 2 * Math.PI;
 
 const FREEDOMS_BY_TYPE = {
   REVOLUTE: ['rotationZ'],
@@ -35,8 +39,6 @@ const ALIGNED_STATE = {
 const isAngle = name => !name.startsWith('translation');
 const getTolerance = name =>
   isAngle(name) ? TOLERANCE_RADIANS : TOLERANCE_METERS;
-const wrapAngle = angle =>
-  angle - TURN_RADIANS * Math.round(angle / TURN_RADIANS);
 
 export class MateVerifier {
   /** A subassembly's mate is locked if Onshape's `mateValues` omit that subassembly. */

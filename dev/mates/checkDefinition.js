@@ -1,4 +1,4 @@
-import {range, sumBy} from 'es-toolkit';
+import {range} from 'es-toolkit';
 import {MathUtils, Vector3} from 'three';
 import {parseMateOwners} from '../../functions/cad/manifest/mates/parseMateOwners.js';
 import {createTestAssets} from '../../src/engine/kinematics/__fixtures__/testAssets.js';
@@ -7,6 +7,7 @@ import {
   interpolatePoses,
   resolvePose,
 } from '../../src/engine/kinematics/index.js';
+import {compareRestValues} from './compareRestValues.js';
 import {MateVerifier} from './MateVerifier.js';
 import {readPartMatrices} from './replayMove.js';
 
@@ -34,29 +35,6 @@ function createRandom() {
         2 * Math.PI * drawFloat(),
       ),
   };
-}
-
-/** Compares the engine's rest values with Onshape's, and returns their number. */
-function compareRestValues(mechanism, mateValues, verifier) {
-  const matesById = new Map(mechanism.mates.map(mate => [mate.id, mate]));
-  return sumBy(mateValues, recorded => {
-    const id = [...recorded.ownerOccurrencePath, recorded.featureId].join('.');
-    const subject = `rest value of "${recorded.mateName}"`;
-    const mate = matesById.get(id);
-    if (!mate && verifier.matesById.get(id)?.freedoms.length > 0) {
-      verifier.violations.set(subject, `${subject}: the engine lacks the mate`);
-    }
-    // Onshape's Euler angles of a ball mate are not unique, so it has no joint values.
-    const coordinates = mate && mate.type !== 'BALL' ? mate.coordinates : [];
-    for (const {name, isRotation, restValue, min} of coordinates) {
-      const error = restValue - recorded[name];
-      // Without limits, a definition does not reveal whole turns.
-      const turnCount =
-        isRotation && min === -Infinity ? Math.round(error / (2 * Math.PI)) : 0;
-      verifier.recordError(subject, name, error - 2 * Math.PI * turnCount);
-    }
-    return coordinates.length;
-  });
 }
 
 function countFreedoms({mechanism, limits}) {
@@ -154,7 +132,7 @@ export function checkDefinition(
       : 0;
   const movingDragCount = range(dragCount).filter(runDrag).length;
   const comparedValueCount = compareRestValues(
-    mechanism,
+    assets.manifest,
     mateValuesBody?.mateValues ?? [],
     verifier,
   );

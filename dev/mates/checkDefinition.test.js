@@ -68,22 +68,40 @@ test.each([
   expect(violations).toContainEqual(expect.stringMatching(expected));
 });
 
-test('reports a rest value that differs from the recorded one', () => {
+function listRestViolations(definition, values) {
   const entry = {
     featureId: 'Joint',
     mateName: 'Joint',
     ownerOccurrencePath: [],
   };
-  const mateValuesBody = {mateValues: [{...entry, rotationZ: -0.5}]};
+  const mateValuesBody = {mateValues: [{...entry, ...values}]};
+  return checkDefinition(definition, {mateValuesBody}).violations;
+}
 
-  const {violations} = checkDefinition(createPair('REVOLUTE', {angle: 0.5}), {
-    mateValuesBody,
-  });
+test('reports a rest value that differs from the recorded one', () => {
+  const definition = createPair('REVOLUTE', {angle: 0.5});
 
-  expect(violations).toEqual([
+  expect(listRestViolations(definition, {rotationZ: -0.5})).toEqual([
     'rest value of "Joint": rotationZ is off by 57.296°',
   ]);
 });
+
+test.each([
+  [[1.5, 0, -1], []],
+  [[1.5, 0, -2], ['rest value of "Joint": twist is off by 57.296°']],
+  [[1.5, 1, -1], ['rest value of "Joint": tilt is off by 57.296°']],
+])(
+  'compares a ball mate at 0.5 rad with the Euler angles %j',
+  ([rotationZPrevious, rotationYPrevious, rotationZ], expected) => {
+    const violations = listRestViolations(createPair('BALL', {angle: 0.5}), {
+      rotationZPrevious,
+      rotationYPrevious,
+      rotationZ,
+    });
+
+    expect(violations).toEqual(expected);
+  },
+);
 
 test('reports a definition whose own transforms violate a mate', () => {
   const definition = createPair('REVOLUTE');

@@ -1,10 +1,15 @@
 import {Quaternion, Vector3} from 'three';
 
+export const TURN_RADIANS = 2 * Math.PI;
+
 const RELATED_VALUE_NAMES = {
   GEAR: ['rotationZ', 'rotationZ'],
   LINEAR: ['translationZ', 'translationZ'],
   RACK_AND_PINION: ['rotationZ', 'translationZ'],
 };
+
+export const wrapAngle = angle =>
+  angle - TURN_RADIANS * Math.round(angle / TURN_RADIANS);
 
 /** A mate's first connector as seen from its second, or null if an end has no transform. */
 export function measureMate({ends}, matrices) {
@@ -37,7 +42,7 @@ export function createEquation(relation, matesById) {
   const valueNames = RELATED_VALUE_NAMES[relationType];
   const mates = relation.mateIds.map(id => matesById.get(id));
   const isRack = relationType === 'RACK_AND_PINION';
-  const ratio = isRack ? relationLength / (2 * Math.PI) : relationRatio;
+  const ratio = isRack ? relationLength / TURN_RADIANS : relationRatio;
   if (!valueNames || !ratio || mates.length !== 2 || !mates.every(Boolean)) {
     return null;
   }
