@@ -1,6 +1,5 @@
 import {without} from 'es-toolkit';
 import {useEffect, useMemo, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {
   getMechanism,
@@ -21,7 +20,8 @@ import {getJointName} from '../../motion/jointText';
 import {useLockTest, useMotionController} from '../../motion/motionHooks';
 import {JointList} from './JointList';
 import {MotionNotes} from './MotionNotes';
-import {ControlRow, PillButton, ToolLayout} from './ToolLayout';
+import {ToolLayout} from './ToolLayout';
+import {TravelControlRow} from './TravelControlRow';
 import {TravelPanel} from './TravelPanel';
 
 const FIXED_PART_PROMPT = {
@@ -175,23 +175,21 @@ export function MotionControls({
         missingPartCount={missingPartCount}
       />
       {activeJoint && (
-        <ControlRow>
-          <PillButton
-            title="Check the whole travel"
-            shortTitle="Check travel"
-            icon="select-all"
-            onPress={startTravelCheck}
-            style={styles.travelButton}
-          />
-          {canEditLayout && (
-            <PillButton
-              title={`Fixed: ${getFixedName(pose.findStillBody(activeJoint), partTree)}`}
-              icon="anchor"
-              isSelected={prompt !== null}
-              onPress={togglePrompt}
-            />
-          )}
-        </ControlRow>
+        <TravelControlRow
+          checkButton={{
+            title: 'Check the whole travel',
+            shortTitle: 'Check travel',
+            icon: 'select-all',
+            onPress: startTravelCheck,
+          }}
+          sideButton={{
+            title: `Fixed: ${getFixedName(pose.findStillBody(activeJoint), partTree)}`,
+            icon: 'anchor',
+            isSelected: prompt !== null,
+            disabled: !canEditLayout,
+            onPress: togglePrompt,
+          }}
+        />
       )}
     </ToolLayout>
   );
@@ -217,7 +215,3 @@ function getFixedName({partIndex}, partTree) {
     ? 'Origin'
     : partTree.getNode(partTree.getPartId(partIndex)).name;
 }
-
-const styles = StyleSheet.create({
-  travelButton: {flexShrink: 0},
-});

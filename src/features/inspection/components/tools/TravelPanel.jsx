@@ -20,7 +20,8 @@ import {
   listFindingRows,
 } from '../../travel/travelText';
 import {isSamePose, useTravelCheck} from '../../travel/useTravelCheck';
-import {ControlRow, DetailRows, PillButton, ToolLayout} from './ToolLayout';
+import {DetailRows, ToolLayout} from './ToolLayout';
+import {TravelControlRow} from './TravelControlRow';
 
 /**
  * Checks the whole travel of `joint` from `pose`, and shows the result. `onMove(pose)`
@@ -72,9 +73,13 @@ function TravelRun({scene, modelId, pose, joint, onMove, onRestart, onClose}) {
           progress={progress}
           style={styles.progress}
         />
-        <ControlRow>
-          <PillButton title="Cancel" icon="close" onPress={onClose} />
-        </ControlRow>
+        <TravelControlRow
+          checkButton={{
+            title: `${Math.round(progress * 100)}% checked`,
+            disabled: true,
+          }}
+          sideButton={{title: 'Cancel', icon: 'close', onPress: onClose}}
+        />
       </ToolLayout>
     );
   }
@@ -96,20 +101,15 @@ function TravelRun({scene, modelId, pose, joint, onMove, onRestart, onClose}) {
           />
         </View>
       )}
-      <ControlRow>
-        <PillButton
-          title="Back"
-          aria-label="Back to Motion"
-          icon="arrow-left"
-          onPress={onClose}
-        />
-        <PillButton
-          title="Check again"
-          icon="refresh"
-          isPrimary={status === 'outdated'}
-          onPress={onRestart}
-        />
-      </ControlRow>
+      <TravelControlRow
+        checkButton={{
+          title: 'Check again',
+          icon: 'refresh',
+          isPrimary: status === 'outdated',
+          onPress: onRestart,
+        }}
+        sideButton={{title: 'Done', icon: 'check', onPress: onClose}}
+      />
     </ToolLayout>
   );
 }
@@ -151,6 +151,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
   },
   findingText: {flex: 1},
   action: {fontWeight: '600'},
