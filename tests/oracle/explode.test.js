@@ -79,6 +79,16 @@ const ASSEMBLIES = {
       ),
     ),
   ],
+  'four arms between two plates': () => [
+    createBlock([70, 110, 3], [0, -25, 0]),
+    createBlock([70, 105, 3], [0, 25, 8.8]),
+    ...listCorners(42, 42).map(([x, y]) =>
+      createBlock([120, 20, 6], [x, y, 2.9], [0, 0, x === y ? 45 : -45]),
+    ),
+    ...listCorners(15, 15).map(xy =>
+      createPart(buildCylinder, {diameter: 3, length: 20}, [...xy, -2]),
+    ),
+  ],
   'the gear drive': () => loadSampleParts('gearDrive'),
   'the workbench': () => loadSampleParts('workbench'),
   'the robot arm': () => loadSampleParts('robotArm'),

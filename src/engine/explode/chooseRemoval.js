@@ -11,6 +11,10 @@ const SIDE_WALL_PENALTY = 4;
 const PREFERRED_DIRECTION = {x: 0.01, y: -0.02, z: 0.04};
 // A turned part that is not this much wider than a ring is its shaft or its screw.
 const MIN_HOUSING_WIDTH_RATIO = 1.3;
+const MAX_PANEL_THICKNESS_RATIO = 0.1;
+const MAX_UPRIGHT_COSINE = 0.1;
+// The rim of a support, in its half sizes.
+const MAX_RIM_RATIO = 0.2;
 
 /** Returns how `component` meets `neighbor`, or null if their boxes are apart. */
 export function findContact({box}, neighbor) {
@@ -39,6 +43,15 @@ function getImbalance({box, centroidOffset}, direction) {
     centroidOffset.dot(direction) /
     (box.getRadius(direction) + CONTACT_TOLERANCE_METERS)
   );
+}
+
+/** The direction towards the heavier end of a turned part, such as a screw's head, or null. */
+export function findHeadDirection(component) {
+  const {axis} = component;
+  const imbalance = axis ? getImbalance(component, axis) : 0;
+  return Math.abs(imbalance) > MIN_IMBALANCE
+    ? axis.clone().multiplyScalar(Math.sign(imbalance))
+    : null;
 }
 
 function getPenalty(component, support, direction) {
@@ -105,9 +118,13 @@ function chooseExtraction(component, neighbors) {
   const axis =
     component.axis ??
     (largest.axis && isOnAxis(component, largest) && largest.axis);
-  const direction = axis
-    ? chooseDirection(component, largest, [axis])
-    : chooseFreeDirection(component, largest);
+  if (!axis) {
+    return {
+      support: largest,
+      direction: chooseFreeDirection(component, largest),
+    };
+  }
+  const direction = chooseDirection(component, largest, [axis]);
   const supports = neighbors.filter(
     neighbor => neighbor === largest || !isShaftOf(component, neighbor),
   );
@@ -128,6 +145,23 @@ function getContactArea({box}, {neighbor}) {
     )
     .sort((a, b) => a - b);
   return width * length;
+}
+
+/** The outward normal of a plate that stands on the rim of `support`, as a wall does. */
+function findPanelDirection({box, widthMeters}, support, faceNormal) {
+  const halfThickness = Math.min(...box.halfSizes);
+  const normal = box.axes[box.halfSizes.indexOf(halfThickness)];
+  if (
+    2 * halfThickness > MAX_PANEL_THICKNESS_RATIO * widthMeters ||
+    Math.abs(normal.dot(faceNormal)) > MAX_UPRIGHT_COSINE
+  ) {
+    return undefined;
+  }
+  return [normal, normal.clone().negate()].find(
+    direction =>
+      box.getExitDistance(support.box, direction) <
+      MAX_RIM_RATIO * support.box.getRadius(direction),
+  );
 }
 
 /**
@@ -151,7 +185,9 @@ export function chooseRemoval(component, contacts) {
     );
     return {
       support,
-      direction: chooseDirection(component, support, [faceNormal]),
+      direction:
+        findPanelDirection(component, support, faceNormal) ??
+        chooseDirection(component, support, [faceNormal]),
     };
   }
   const innermostContact = minBy(contacts, ({neighbor}) => neighbor.size);

@@ -1,18 +1,22 @@
 import {Vector3} from 'three';
+import {BoxTree} from './BoxTree';
 import {getPartBox} from './getPartBox';
-import {OrientedBox} from './OrientedBox';
+import {CONTACT_TOLERANCE_METERS, OrientedBox} from './OrientedBox';
 
 // Two principal moments are equal if they differ by less than this part of their
 // difference from the third.
 const MAX_MOMENT_DIFFERENCE_RATIO = 0.02;
 const MIN_ALIGNED_COSINE = 0.998;
+const GAP_PER_WIDTH = 0.25;
+const GAP_PER_ASSEMBLY_LENGTH = 0.04;
 
 /**
  * A child of an assembly: a part or a whole subassembly, in the model frame.
  *
  * @typedef {object} Component
  * @property {OrientedBox} box Around it while it is assembled.
- * @property {number} size A quarter of the box's area. Equal parts have equal sizes.
+ * @property {number} size The box's area, or a part's own if that is less, as a wire's
+ *   is. Equal parts have equal sizes.
  * @property {number} widthMeters The box's middle side.
  * @property {number} lengthMeters The box's longest side.
  * @property {?Vector3} axis The axis of a turned part, such as a screw or a ring.
@@ -24,9 +28,12 @@ const MIN_ALIGNED_COSINE = 0.998;
  * @property {?ShapeNode} explodedShape Those of a subassembly that is taken apart.
  */
 
-function createComponent(box, fields) {
+function createComponent(box, {areaSquareMeters = Infinity, ...fields}) {
   const [height, width, length] = [...box.halfSizes].sort((a, b) => a - b);
-  const size = 2 * (height * width + width * length + length * height);
+  const size = Math.min(
+    areaSquareMeters,
+    8 * (height * width + width * length + length * height),
+  );
   return {
     box,
     size: Number(size.toPrecision(4)),
@@ -69,6 +76,7 @@ export function createPartComponent(partIndex, geometry, partToModelMatrix) {
   const partAxis = shapeSignature && findSymmetryAxis(shapeSignature);
   const box = new OrientedBox(center, axes, partBox.halfSizes);
   return createComponent(box, {
+    areaSquareMeters: shapeSignature?.areaSquareMeters,
     axis: partAxis?.transformDirection(partToModelMatrix) ?? null,
     centroidOffset: shapeSignature
       ? new Vector3()
@@ -109,4 +117,21 @@ export function createAssemblyComponent(box, base, shapes) {
     basePoint: base.basePoint,
     ...shapes,
   });
+}
+
+/** The free distance that a Component keeps ahead of and behind itself. */
+export function getGapMeters(
+  {widthMeters, lengthMeters},
+  assemblyLengthMeters,
+) {
+  return (
+    GAP_PER_WIDTH * widthMeters +
+    Math.min(lengthMeters, GAP_PER_ASSEMBLY_LENGTH * assemblyLengthMeters) +
+    CONTACT_TOLERANCE_METERS
+  );
+}
+
+/** A subassembly needs room both before and after it comes apart. */
+export function listOccupiedShapes({assembledShape, explodedShape}) {
+  return explodedShape ? [assembledShape, explodedShape] : [assembledShape];
 }

@@ -1,3 +1,4 @@
+import {chunk, unzip} from 'es-toolkit/array';
 import {sumBy} from 'es-toolkit/math';
 import {Vector3} from 'three';
 import {findOutermostVertex} from '../model';
@@ -32,17 +33,23 @@ function isDrawnAtAngle({principalMoments, principalAxes}) {
   );
 }
 
-function createTiltedBox(geometry) {
-  const axes = geometry.shapeSignature.principalAxes.map(axis =>
-    new Vector3().fromArray(axis),
-  );
+/** As a signature's `principalRanges`, but with the error of a simplified mesh. */
+function measureMeshRanges(geometry, axes) {
   const findExtent = direction =>
     findOutermostVertex(geometry, direction, -Infinity).extent;
-  return OrientedBox.fromRanges(
-    axes,
-    axes.map(axis => -findExtent(axis.clone().negate())),
-    axes.map(findExtent),
+  return axes.flatMap(axis => [
+    -findExtent(axis.clone().negate()),
+    findExtent(axis),
+  ]);
+}
+
+function createTiltedBox(geometry) {
+  const {principalAxes, principalRanges} = geometry.shapeSignature;
+  const axes = principalAxes.map(axis => new Vector3().fromArray(axis));
+  const [lows, highs] = unzip(
+    chunk(principalRanges ?? measureMeshRanges(geometry, axes), 2),
   );
+  return OrientedBox.fromRanges(axes, lows, highs);
 }
 
 function createPartBox(geometry) {

@@ -92,6 +92,58 @@ test('lifts a plate that was drawn at an angle along its normal', async () => {
   expect(offset.cross(normal).length()).toBeCloseTo(0, 4);
 });
 
+describe('two equal arms between two plates', () => {
+  // Each arm has its larger contact with a different plate.
+  const ARMS = [-0.04, 0.04].map(x => ({
+    size: [0.08, 0.02, 0.01],
+    position: [x, 0, 0.01],
+  }));
+  const FRAME = [
+    {...PLATE, position: [-0.08, 0, 0]},
+    {...PLATE, position: [0.08, 0, 0.02]},
+    ...ARMS,
+  ];
+
+  test('stay at one level between the plates', async () => {
+    const [bottom, top, left, right] = listOffsets(await explodeParts(FRAME));
+
+    expect(left.z).toBeCloseTo(right.z, 6);
+    expect(left.z).toBeGreaterThan(bottom.z);
+    expect(top.z).toBeGreaterThan(left.z);
+  });
+
+  test('move apart by equal distances', async () => {
+    const [, , left, right] = listOffsets(await explodeParts(FRAME));
+
+    expect(right.x).toBeGreaterThan(0.005);
+    expect(left.x).toBeCloseTo(-right.x, 6);
+  });
+});
+
+test.each([
+  ['on the rim of its floor outwards', 0.099, [1, 0, 0]],
+  ['in the middle of its floor upwards', 0, [0, 0, 1]],
+])('moves a wall %s', async (_title, x, expectedDirection) => {
+  const wall = {size: [0.002, 0.1, 0.08], position: [x, 0, 0.045]};
+
+  const [, offset] = listOffsets(await explodeParts([PLATE, wall]));
+
+  expect(roundValues(offset.normalize().toArray())).toEqual(expectedDirection);
+});
+
+test('keeps a cabinet between the two floors that it is let into', async () => {
+  const [floor, loft, cabinet] = listOffsets(
+    await explodeParts([
+      PLATE,
+      {size: [0.18, 0.1, 0.01], position: [0, 0, 0.06]},
+      {size: [0.04, 0.03, 0.052], position: [0, 0, 0.03]},
+    ]),
+  );
+
+  expect(cabinet.z).toBeGreaterThan(floor.z);
+  expect(loft.z).toBeGreaterThan(cabinet.z);
+});
+
 test('moves each subassembly as a whole up to 50%', async () => {
   const [plate, block, lid] = listOffsets(await explodeParts(TOWERS, 0.5));
 

@@ -1,15 +1,19 @@
 import {Vector3} from 'three';
 import {BoxTree} from './BoxTree';
 import {chooseFreeDirection, chooseRemoval, findContact} from './chooseRemoval';
-import {createAssemblyComponent, encloseComponents} from './components';
+import {
+  createAssemblyComponent,
+  encloseComponents,
+  getGapMeters,
+  listOccupiedShapes,
+} from './components';
 import {hasShapeContact, translateShape} from './findClearDistance';
 import {findDependentOffset} from './findDependentOffset';
-import {CONTACT_TOLERANCE_METERS} from './OrientedBox';
+import {findUnevenStack} from './findUnevenStack';
+import {separateLayers} from './separateLayers';
 import {sortInSteps} from './sortInSteps';
 
 const MAX_NEIGHBOR_COUNT = 48;
-const GAP_PER_WIDTH = 0.25;
-const GAP_PER_ASSEMBLY_LENGTH = 0.04;
 
 /**
  * How one Component leaves the larger one that it is mounted on.
@@ -124,28 +128,17 @@ function* buildMountTree(components) {
   return {mounts, assembledShape: largerMounts.root};
 }
 
-function getGapMeters({widthMeters, lengthMeters}, assemblyLengthMeters) {
-  return (
-    GAP_PER_WIDTH * widthMeters +
-    Math.min(lengthMeters, GAP_PER_ASSEMBLY_LENGTH * assemblyLengthMeters) +
-    CONTACT_TOLERANCE_METERS
-  );
-}
-
 /**
  * Moves each dependent of `support`, with all that is mounted on it, to the first free
  * position in its direction, and returns the ShapeNode of the result. The innermost
  * dependent is placed first, so a stack keeps its order.
  */
 function* placeDependents({component, dependents}, assemblyLengthMeters) {
-  const {box, assembledShape, explodedShape} = component;
+  const {box, explodedShape} = component;
   if (!explodedShape && dependents.length === 0) {
     return box;
   }
-  // A subassembly needs room both before and after it comes apart.
-  const placedShapes = new BoxTree(
-    explodedShape ? [assembledShape, explodedShape] : [box],
-  );
+  const placedShapes = new BoxTree(listOccupiedShapes(component));
   const sortedDependents = yield* sortInSteps(
     dependents,
     dependent =>
@@ -166,6 +159,20 @@ function* placeDependents({component, dependents}, assemblyLengthMeters) {
   return placedShapes.root;
 }
 
+/** Sets the `offset` of `mounts`, and returns the ShapeNode of the result. */
+function* separateFromSupports(mounts, assemblyLengthMeters) {
+  for (let rank = mounts.length - 1; rank >= 0; rank--) {
+    const mount = mounts[rank];
+    mount.shape = yield* placeDependents(mount, assemblyLengthMeters);
+    yield;
+  }
+  for (const {offset, support} of mounts.slice(1)) {
+    offset.add(support.offset);
+    yield;
+  }
+  return mounts[0].shape;
+}
+
 /**
  * A generator that takes the Components of one assembly apart. Returns their
  * `mounts`, and the `assembly` as a Component of its own parent.
@@ -175,20 +182,18 @@ export function* separateComponents(components) {
   const box = yield* encloseComponents(largestFirst);
   const {mounts, assembledShape} = yield* buildMountTree(largestFirst);
   const lengthMeters = 2 * Math.max(...box.halfSizes);
-  for (let rank = mounts.length - 1; rank >= 0; rank--) {
-    mounts[rank].shape = yield* placeDependents(mounts[rank], lengthMeters);
-    yield;
-  }
-  for (const {offset, support} of mounts.slice(1)) {
-    offset.add(support.offset);
-    yield;
-  }
   const [base] = mounts;
+  let explodedShape = yield* separateFromSupports(mounts, lengthMeters);
+  // Equal parts between two plates can each have followed a different plate.
+  const stack = yield* findUnevenStack(mounts);
+  if (stack) {
+    explodedShape = yield* separateLayers(stack, base, lengthMeters);
+  }
   return {
     mounts,
     assembly: createAssemblyComponent(box, base.component, {
       assembledShape,
-      explodedShape: base.shape,
+      explodedShape,
     }),
   };
 }
