@@ -68,6 +68,11 @@ export function JointList({motion, joints, playingJointId, ...rowProps}) {
   );
 }
 
+/** Lets a name such as "left_hip_pitch" wrap after an underscore, not inside a word. */
+function addLineBreakOpportunities(name) {
+  return name.replaceAll('_', '_\u200B');
+}
+
 function JointRow({
   motion,
   joint,
@@ -135,9 +140,12 @@ function JointRow({
         style={[styles.name, isNarrow && styles.narrowName]}>
         <AppText
           variant={isNarrow ? 'secondary' : 'body'}
-          numberOfLines={isNarrow && !caption ? 2 : 1}
-          maxFontSizeMultiplier={1.2}>
-          {name}
+          numberOfLines={caption ? 1 : 2}
+          // Android shortens only a single line in the middle.
+          ellipsizeMode={caption ? 'middle' : 'tail'}
+          maxFontSizeMultiplier={1.2}
+          style={styles.nameText}>
+          {addLineBreakOpportunities(name)}
         </AppText>
         {caption && (
           <AppText
@@ -181,6 +189,8 @@ const styles = StyleSheet.create({
     height: ROW_HEIGHT,
   },
   narrowName: {width: '24%'},
+  // Two lines of large text fit the row.
+  nameText: {lineHeight: 18},
   slider: {flex: 1},
   // A guest still reads the value.
   readableSlider: {opacity: 0.7},
