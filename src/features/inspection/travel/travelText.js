@@ -22,6 +22,11 @@ const MODEL_EXCLUSION_TEXTS = {
   unloaded: 'Not loaded',
   scaled: 'Not at the same scale',
 };
+const TOUCHING_PARTS_ROW = {
+  title: 'Parts that touch at rest',
+  value: 'Left out',
+};
+const PENDING_VALUE = {value: 'In progress', color: 'secondaryLabel'};
 
 const isRoomFinding = ({subjects}) => Boolean(subjects[1].kind);
 
@@ -180,6 +185,18 @@ function describeOtherModel({modelId, exclusion}, result) {
   return {value: isCarried ? 'Checked as carried along' : 'Checked'};
 }
 
+/** As listCoverageRows, for a running check. They give the panel its final height. */
+export function listPendingRows({scope: {roomExclusion}}) {
+  const roomValue = roomExclusion
+    ? {value: ROOM_EXCLUSION_TEXTS[roomExclusion], color: 'warning'}
+    : PENDING_VALUE;
+  return [
+    {title: 'Room', ...roomValue},
+    {title: 'Whole model, assembled', ...PENDING_VALUE},
+    TOUCHING_PARTS_ROW,
+  ];
+}
+
 /** What a check that is done covers and leaves out, as DetailRows takes it. */
 export function listCoverageRows(check) {
   const {modelId, joint, result, scope} = check;
@@ -197,7 +214,7 @@ export function listCoverageRows(check) {
       value: formatCount(simplifiedPartCount, 'part'),
       color: 'warning',
     },
-    {title: 'Parts that touch at rest', value: 'Left out'},
+    TOUCHING_PARTS_ROW,
     joint.edge.axes.length > 1 && {
       title: 'This mate’s other motions',
       value: 'Not swept',

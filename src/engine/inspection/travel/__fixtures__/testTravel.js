@@ -9,7 +9,7 @@ import {createTestModel} from '../../../model/__fixtures__/testModels';
 import {checkTravel} from '../checkTravel';
 
 // The model frame is the world frame, and "Base" is out of every part's way.
-export const BASE = {
+const BASE = {
   id: 'Base',
   size: [0.01, 0.01, 0.01],
   position: [0, 0, 0.9],

@@ -149,6 +149,7 @@ export function MotionControls({
       <TravelPanel
         scene={scene}
         modelId={modelId}
+        batchedModel={assets.batchedModel}
         pose={pose}
         joint={travelJoint}
         onMove={canEditLayout ? moveToPose : null}

@@ -10,7 +10,6 @@ export function MotionNotes(counts) {
       variant="secondary"
       color="warning"
       numberOfLines={2}
-      maxFontSizeMultiplier={1.3}
       style={styles.note}>
       {note}
     </AppText>

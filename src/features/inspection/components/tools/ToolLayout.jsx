@@ -30,8 +30,7 @@ export function ToolLayout({title, titleColor, detail, minHeight, children}) {
           <AppText
             variant={isLong ? 'readout' : 'heading'}
             color={titleColor}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.2}>
+            numberOfLines={2}>
             {title}
           </AppText>
         </View>
@@ -39,7 +38,6 @@ export function ToolLayout({title, titleColor, detail, minHeight, children}) {
           variant="secondary"
           color="secondaryLabel"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.3}
           style={styles.detail}>
           {detail}
         </AppText>
@@ -72,11 +70,7 @@ export function DetailRows({rows, minRowCount = 0, maxRowCount = 4}) {
 }
 
 function DetailRow({title, value, color}) {
-  const textProps = {
-    variant: 'secondary',
-    numberOfLines: 1,
-    maxFontSizeMultiplier: 1.3,
-  };
+  const textProps = {variant: 'secondary', numberOfLines: 1};
   return (
     <View
       accessible
@@ -93,8 +87,8 @@ function DetailRow({title, value, color}) {
   );
 }
 
-export function ControlRow({style, ...props}) {
-  return <View style={[styles.controlRow, style]} {...props} />;
+export function ControlRow({children}) {
+  return <View style={styles.controlRow}>{children}</View>;
 }
 
 /** Insets a tool's typed fields to line up with its title. */

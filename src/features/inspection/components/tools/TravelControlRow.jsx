@@ -15,6 +15,6 @@ export function TravelControlRow({checkButton, sideButton}) {
 }
 
 const styles = StyleSheet.create({
-  checkButton: {flexBasis: '55%'},
-  sideButton: {flexBasis: '45%'},
+  checkButton: {flexBasis: '58%'},
+  sideButton: {flexBasis: '42%'},
 });

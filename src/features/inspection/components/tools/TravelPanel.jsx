@@ -18,6 +18,7 @@ import {
   getTravelHeader,
   listCoverageRows,
   listFindingRows,
+  listPendingRows,
 } from '../../travel/travelText';
 import {isSamePose, useTravelCheck} from '../../travel/useTravelCheck';
 import {DetailRows, ToolLayout} from './ToolLayout';
@@ -27,12 +28,11 @@ import {TravelControlRow} from './TravelControlRow';
  * Checks the whole travel of `joint` from `pose`, and shows the result. `onMove(pose)`
  * goes to a finding, and is null for a user who may not move the model.
  */
-export function TravelPanel(props) {
-  const {mechanism} = props.pose;
-  const [run, setRun] = useState({key: 0, mechanism});
-  const restartCheck = () => setRun({key: run.key + 1, mechanism});
-  // A CAD edit is checked without a tap, so that the user sees whether it cured a contact.
-  if (run.mechanism !== mechanism) {
+export function TravelPanel({batchedModel, ...props}) {
+  const [run, setRun] = useState({key: 0, batchedModel});
+  const restartCheck = () => setRun({key: run.key + 1, batchedModel});
+  // A CAD edit and parts that arrive are checked without a tap.
+  if (run.batchedModel !== batchedModel) {
     restartCheck();
   }
   return <TravelRun key={run.key} {...props} onRestart={restartCheck} />;
@@ -42,7 +42,7 @@ function TravelRun({scene, modelId, pose, joint, onMove, onRestart, onClose}) {
   const dispatch = useDispatch();
   const units = useSelector(selectUnits);
   const {boxes} = useSelector(selectMarkedRoom);
-  const isShort = useIsShortLayout();
+  const maxRowCount = useIsShortLayout() ? 1 : 3;
   // The models are drawn as they are checked: whole and assembled.
   useFitScope();
   const check = {
@@ -68,11 +68,16 @@ function TravelRun({scene, modelId, pose, joint, onMove, onRestart, onClose}) {
   if (status === 'running') {
     return (
       <ToolLayout {...getTravelHeader(check)}>
-        <ProgressBar
-          label="Checking the travel"
-          progress={progress}
-          style={styles.progress}
-        />
+        <View>
+          <View style={styles.finding}>
+            <ProgressBar
+              label="Checking the travel"
+              progress={progress}
+              style={styles.findingContent}
+            />
+          </View>
+          <DetailRows rows={listPendingRows(check)} maxRowCount={maxRowCount} />
+        </View>
         <TravelControlRow
           checkButton={{
             title: `${Math.round(progress * 100)}% checked`,
@@ -97,7 +102,7 @@ function TravelRun({scene, modelId, pose, joint, onMove, onRestart, onClose}) {
           ))}
           <DetailRows
             rows={listCoverageRows(check)}
-            maxRowCount={isShort ? 1 : 3}
+            maxRowCount={maxRowCount}
           />
         </View>
       )}
@@ -126,15 +131,13 @@ function FindingRow({text, isContact, isShown, onPress}) {
       <AppText
         variant="secondary"
         numberOfLines={3}
-        maxFontSizeMultiplier={1.3}
-        style={styles.findingText}>
+        style={styles.findingContent}>
         {text}
       </AppText>
       {onPress && (
         <AppText
           variant="secondary"
           color={isShown ? 'secondaryLabel' : 'primary'}
-          maxFontSizeMultiplier={1.3}
           style={styles.action}>
           {isShown ? 'Shown' : 'Show'}
         </AppText>
@@ -144,7 +147,6 @@ function FindingRow({text, isContact, isShown, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  progress: {marginHorizontal: spacing.lg, marginVertical: spacing.md},
   finding: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -153,6 +155,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  findingText: {flex: 1},
+  findingContent: {flex: 1},
   action: {fontWeight: '600'},
 });

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {createGroup} from '../../../../../functions/cad/manifest/__fixtures__/testMechanisms';
+import {createTestModel} from '../../../../engine/model/__fixtures__/testModels';
 import {FLOOR, WALL} from '../../../../engine/scene/__fixtures__/testScene';
 import {
   applySharedLayout,
@@ -128,6 +129,21 @@ test('a missing part prevents a clear verdict', async () => {
 
   expect(screen.getByText('Not sure it clears')).toBeTruthy();
   expect(screen.getByText('1 part not loaded, so not checked')).toBeTruthy();
+});
+
+test('a part that arrives is checked without a tap', async () => {
+  const {modelId, modelRegistry, ...tool} = await runCheck(
+    await openCabinet({parts: [FRAME, DRAWER, {...STOP, geometry: null}]}),
+  );
+  const [batchedModel] = await Promise.all([
+    createTestModel([FRAME, DRAWER, STOP]),
+    tool.settleScene(),
+  ]);
+  const assets = {...modelRegistry.getAssets(modelId), batchedModel};
+
+  await applyChange(tool, () => modelRegistry.setAssets(modelId, assets));
+
+  expect(screen.getByText(CONTACT_TEXT)).toBeTruthy();
 });
 
 test.each([
