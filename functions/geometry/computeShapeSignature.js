@@ -112,6 +112,25 @@ function sumFaceOrientations(faces) {
   return sums.map(sum => Math.round(sum * 100) / 100 + 0);
 }
 
+/** The least and the greatest coordinate of the triangles' corners along a unit `axis`. */
+function measureRange(primitives, [x, y, z]) {
+  let min = Infinity;
+  let max = -Infinity;
+  for (const {positions, indices} of primitives) {
+    for (let corner = 0; corner < indices.length; corner++) {
+      const offset = indices[corner] * 3;
+      const coordinate =
+        positions[offset] * x +
+        positions[offset + 1] * y +
+        positions[offset + 2] * z;
+      min = Math.min(min, coordinate);
+      max = Math.max(max, coordinate);
+    }
+  }
+  // Adding 0 turns -0 into 0, as JSON does.
+  return [min + 0, max + 0];
+}
+
 /**
  * Returns a part's `shapeSignature`, whose fields docs/formats.md lists, from
  * the unquantized triangle `primitives`. It is null for a part without area.
@@ -136,6 +155,9 @@ export function computeShapeSignature(
     centroid: centroid.clone().add(origin).toArray(),
     principalMoments: principalAxes.map(({moment}) => Math.max(moment, 0)),
     principalAxes: principalAxes.map(({axis}) => axis),
+    principalRanges: principalAxes.flatMap(({axis}) =>
+      measureRange(primitives, axis),
+    ),
     faceOrientations: sumFaceOrientations(faces),
     faceShapes: new Int32Array(
       faces.flatMap(face => describeFace(face, centroid)),

@@ -159,3 +159,13 @@ describe('findShapeMotion', () => {
     );
   });
 });
+
+test('measures a tilted block along its principal axes', () => {
+  const block = new BoxGeometry(0.3, 0.2, 0.1).rotateX(0.4).rotateZ(1);
+
+  const {principalRanges} = computeSignature(block);
+
+  expect(
+    [0, 2, 4].map(index => principalRanges[index + 1] - principalRanges[index]),
+  ).toEqual([0.3, 0.2, 0.1].map(meters => expect.closeTo(meters, 6)));
+});

@@ -38,6 +38,7 @@ const FORMAT = {
 const FRAME_STRIDE = 7;
 const COUNT_STRIDE = 7;
 const SIGNATURE_STRIDE = 26;
+const RANGE_STRIDE = 6;
 const TRANSLUCENT_FLAG = 1;
 const CLOSED_FLAG = 2;
 const TEXTURED_FLAG = 4;
@@ -126,6 +127,11 @@ export function writeGeometryPackage(entries) {
         ...signature.faceOrientations,
       ]),
     ),
+    principalRanges: new Float64Array(
+      signatures.flatMap(
+        signature => signature.principalRanges ?? Array(RANGE_STRIDE).fill(NaN),
+      ),
+    ),
     faceShapeLengths: Uint32Array.from(
       geometries,
       geometry => geometry.shapeSignature?.faceShapes.length ?? 0,
@@ -164,14 +170,23 @@ function readNumbers(values, offset, count) {
   return numbers;
 }
 
-function createSignatureReader({signatures, faceShapes}) {
+/** Null for a part that was prepared before signatures had `principalRanges`. */
+function readPrincipalRanges(principalRanges, signatureIndex) {
+  const offset = signatureIndex * RANGE_STRIDE;
+  return Number.isFinite(principalRanges?.[offset])
+    ? readNumbers(principalRanges, offset, RANGE_STRIDE)
+    : null;
+}
+
+function createSignatureReader({signatures, principalRanges, faceShapes}) {
   const readFaceShapes = createViewReader(faceShapes);
   let signatureCount = 0;
   return function readSignature(faceShapeLength) {
     if (faceShapeLength === 0) {
       return null;
     }
-    const offset = signatureCount++ * SIGNATURE_STRIDE;
+    const index = signatureCount++;
+    const offset = index * SIGNATURE_STRIDE;
     return {
       areaSquareMeters: signatures[offset],
       volumeCubicMeters: signatures[offset + 1],
@@ -182,6 +197,7 @@ function createSignatureReader({signatures, faceShapes}) {
         readVector(signatures, offset + 11),
         readVector(signatures, offset + 14),
       ],
+      principalRanges: readPrincipalRanges(principalRanges, index),
       faceOrientations: readNumbers(signatures, offset + 17, 9),
       faceShapes: readFaceShapes(Int32Array, faceShapeLength),
     };

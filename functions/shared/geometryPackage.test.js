@@ -60,6 +60,26 @@ test('drops the failed parts of a version 1 package', () => {
   ).toEqual([]);
 });
 
+test('reads and repacks a part that was stored without principalRanges', () => {
+  const format = {magic: 'DFGP', version: 2};
+  const geometry = buildPartGeometry([createFace(new PlaneGeometry(2, 1))]);
+  const {header, arrays} = readContainer(
+    writeGeometryPackage([{key: 'plate', detailLevel: 0, geometry}]),
+    format,
+  );
+  delete arrays.principalRanges;
+
+  const entries = readGeometryPackage(
+    writeContainer({...format, header, arrays}),
+  );
+  const [entry] = readGeometryPackage(writeGeometryPackage(entries));
+
+  expect(entry.geometry.shapeSignature).toEqual({
+    ...geometry.shapeSignature,
+    principalRanges: null,
+  });
+});
+
 test('records a failed part', () => {
   const entries = [{key: 'failed', detailLevel: 0, geometry: null}];
   expect(readGeometryPackage(writeGeometryPackage(entries))).toEqual(entries);

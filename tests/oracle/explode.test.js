@@ -1,5 +1,5 @@
 import {range} from 'es-toolkit';
-import {Vector3} from 'three';
+import {BufferAttribute, Vector3} from 'three';
 import {
   createTransform,
   listCorners,
@@ -173,4 +173,35 @@ test('takes a part out through the open end of its housing', async () => {
   ]);
 
   expect(sortBottomToTop(model)).toEqual([0, 1]);
+});
+
+function rotateFace({positions, normals, ...face}, matrix) {
+  const rotateVectors = values =>
+    new BufferAttribute(values.slice(), 3).applyMatrix4(matrix).array;
+  return {
+    ...face,
+    positions: rotateVectors(positions),
+    normals: rotateVectors(normals),
+  };
+}
+
+test('gives tilted parts equal offsets at every detail level', async () => {
+  const tilt = createTransform([0, 0, 0], [35, 40, 0]);
+  const parts = await Promise.all(
+    [{diameter: 40, bore: 19.9}, {diameter: 20}].map(async dimensions => {
+      const {faces} = await createPart(buildCylinder, {
+        ...dimensions,
+        length: 300,
+      });
+      return {faces: faces.map(face => rotateFace(face, tilt))};
+    }),
+  );
+  const listOffsets = async detailLevel => {
+    const {model} = await explodeParts(
+      parts.map(part => ({...part, detailLevel})),
+    );
+    return model.explodePlan.fullOffsets;
+  };
+
+  expect(await listOffsets(9)).toEqual(await listOffsets(0));
 });
