@@ -1,5 +1,4 @@
 import {Vector3} from 'three';
-import {BoxTree} from './BoxTree';
 import {getPartBox} from './getPartBox';
 import {CONTACT_TOLERANCE_METERS, OrientedBox} from './OrientedBox';
 
