@@ -6,6 +6,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, radii, spacing} from '../theme';
 import {AppText} from './AppText';
@@ -18,20 +19,31 @@ import {SheetContext} from './SheetContext';
  */
 export function Dialog({title, message, hasUnsavedInput, onClose, children}) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const margins = {
+    marginTop: insets.top + spacing.sm,
+    marginBottom: insets.bottom + spacing.sm,
+  };
   const requestClose = hasUnsavedInput ? Keyboard.dismiss : onClose;
   return (
     <ModalLayer
       label={title}
       contentKey={`${title} ${message}`}
       onClose={requestClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset.
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}>
         <Pressable
           aria-hidden
           focusable={false}
           onPress={requestClose}
           style={StyleSheet.absoluteFill}
         />
-        <View style={styles.card}>
+        <View
+          onAccessibilityEscape={requestClose}
+          style={[styles.card, margins]}>
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
@@ -61,9 +73,9 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.scrim,
   },
   card: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: 380,
-    maxHeight: '85%',
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: radii.panel,

@@ -123,6 +123,7 @@ export function Sheet({
           <Animated.View
             role="region"
             aria-label={`${title} sheet`}
+            onAccessibilityEscape={onClose}
             style={[
               styles.content,
               {paddingLeft: insets.left, paddingBottom},
