@@ -57,12 +57,25 @@ export function useSpace() {
     scaleControl,
   });
 
+  const phase = getSpacePhase({
+    model,
+    viewMode,
+    cameraAccess,
+    isArUnavailable,
+    placementRequest: placement.request,
+    canEditLayout,
+  });
+
   function getTopLayerDismissal() {
     if (layers.sheetName) {
       return layers.closeSheet;
     }
-    if (placement.request) {
-      return placement.canCancel ? placement.cancelPlacement : null;
+    if (phase === 'placing' && placement.canCancel) {
+      return placement.cancelPlacement;
+    }
+    // The remaining layers keep their state in other phases, but are not shown.
+    if (phase !== 'ready') {
+      return null;
     }
     if (cameraAttachment) {
       return () => controller.releaseAttachment();
@@ -77,14 +90,6 @@ export function useSpace() {
   }
   useBackButton(getTopLayerDismissal());
 
-  const phase = getSpacePhase({
-    model,
-    viewMode,
-    cameraAccess,
-    isArUnavailable,
-    placementRequest: placement.request,
-    canEditLayout,
-  });
   return {
     phase,
     hasTools: phase === 'ready' && !cameraAttachment,

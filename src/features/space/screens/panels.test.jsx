@@ -43,6 +43,13 @@ describe('the dock', () => {
     expect(listSliderNames()).toEqual([]);
   });
 
+  test('leaves Android back to navigation while an empty state hides its panel', async () => {
+    const {dispatchAction, getModel, services} = await renderPlacedModel();
+    await pressButton('Scale');
+    await dispatchAction(removeModel(getModel().id));
+    expect(services.backButton.listeners.size).toBe(0);
+  });
+
   test('closes its panel when the user becomes a guest', async () => {
     const {dispatchAction, store, tapCenter} = await renderPlacedModel();
     await pressButton('Scale');
