@@ -33,14 +33,16 @@ function ModelRow({model, isActive, canRemove}) {
   const handleRemove = useModelRemoval();
   const units = useSelector(selectUnits);
   const name = getModelLabel(model.elementRef);
+  const summary = getModelSummary(model, units).join(' · ');
   return (
     <View style={styles.modelRow}>
       <ListRow
         role="radio"
         aria-label={name}
+        aria-valuetext={summary}
         aria-checked={isActive}
         title={name}
-        subtitle={getModelSummary(model, units).join(' · ')}
+        subtitle={summary}
         leading={
           <Icon
             name={isActive ? 'radiobox-marked' : 'radiobox-blank'}
@@ -144,6 +146,7 @@ export function ModelListSheet({
               <ListRow
                 key={action.title}
                 aria-label={action.title}
+                aria-valuetext={action.value}
                 {...action}
               />
             ))}

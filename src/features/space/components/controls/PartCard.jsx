@@ -71,6 +71,7 @@ export function PartCard({model, selection, onOpenSheet}) {
     return null;
   }
   const isPart = node.kind === 'part';
+  const description = describeNode(node, assets, units);
 
   return (
     <>
@@ -89,6 +90,7 @@ export function PartCard({model, selection, onOpenSheet}) {
         style={styles.card}>
         <Touchable
           aria-label={`Details of ${node.name}`}
+          aria-valuetext={description}
           disabled={!isPart}
           onPress={() => onOpenSheet('partDetails')}
           style={styles.summary}>
@@ -105,7 +107,7 @@ export function PartCard({model, selection, onOpenSheet}) {
             )}
           </View>
           <AppText variant="secondary" color="secondaryLabel" numberOfLines={1}>
-            {describeNode(node, assets, units)}
+            {description}
           </AppText>
         </Touchable>
         {!isNarrow && <AddPartsButton selection={selection} />}

@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {
@@ -5,20 +6,37 @@ import {
   FloatingPanel,
   IconTile,
   useIsNarrowLayout,
+  useVoiceOverAnnouncement,
 } from '../../../../components';
 import {spacing} from '../../../../theme';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+
+// While the phone sweeps across surfaces, the hint changes faster than it can be spoken.
+const ANNOUNCEMENT_DELAY_MS = 1000;
+
+function useDebouncedAnnouncement(message) {
+  const [debouncedMessage, setDebouncedMessage] = useState(null);
+  useEffect(() => {
+    const timerId = setTimeout(
+      () => setDebouncedMessage(message),
+      ANNOUNCEMENT_DELAY_MS,
+    );
+    return () => clearTimeout(timerId);
+  }, [message]);
+  useVoiceOverAnnouncement(debouncedMessage);
+}
 
 /** One line of guidance, with `trailing` beside it and `children` below it. */
 export function HintPanel({icon, title, detail, trailing, children}) {
   const isNarrow = useIsNarrowLayout();
   const isInSideColumn = useIsCompactHeight();
   const hasIcon = !isInSideColumn && !isNarrow;
+  useDebouncedAnnouncement(`${title}. ${detail}`);
   return (
     <FloatingPanel style={styles.panel}>
       <View style={styles.row}>
         {hasIcon && <IconTile name={icon} />}
-        <View role="status" aria-live="polite" style={styles.text}>
+        <View accessible role="status" aria-live="polite" style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
