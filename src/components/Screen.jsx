@@ -10,12 +10,7 @@ import {ToastSlot} from './ToastProvider';
  * A screen's background. Content is centred, at most `maxWidth` points wide,
  * and clear of the keyboard and of the safe area on the sides and on `edges`.
  */
-export function Screen({
-  edges = ['top', 'bottom'],
-  maxWidth = 640,
-  style,
-  children,
-}) {
+export function Screen({edges = ['top', 'bottom'], maxWidth = 640, children}) {
   const styles = useStyles();
   const {isDark} = useTheme();
   const insets = useSafeAreaInsets();
@@ -37,7 +32,7 @@ export function Screen({
       keyboardVerticalOffset={-bounds.paddingBottom}
       style={styles.background}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <View style={[styles.content, bounds, style]}>
+      <View style={[styles.content, bounds]}>
         <FontScaleLimit surface="screen">{children}</FontScaleLimit>
         <ToastSlot style={[styles.toast, {marginBottom: toastMargin}]} />
       </View>
