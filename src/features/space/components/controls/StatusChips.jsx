@@ -1,5 +1,6 @@
+import {partition} from 'es-toolkit';
 import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {StatusChip} from '../../../../components';
@@ -115,12 +116,25 @@ function ModelChips({scene, model, isActive}) {
 
 /**
  * A chip for each state that hides or distorts a model. Those of other models
- * than the active `model` carry their model's name. Empty, it has no height.
+ * than the active `model` carry their model's name, and share one scrolling row so
+ * that they cannot push the dock off the screen. Empty, it has no height.
  * With `onOpenPosition`, the first chip opens Position.
  */
 export function StatusChips({scene, model: activeModel, onOpenPosition}) {
   const canEditLayout = useSelector(selectCanEditLayout);
-  const models = useSelector(selectDrawnModels);
+  const isActive = model => model.id === activeModel.id;
+  const [activeModels, otherModels] = partition(
+    useSelector(selectDrawnModels),
+    isActive,
+  );
+  const renderChips = model => (
+    <ModelChips
+      key={model.id}
+      scene={scene}
+      model={model}
+      isActive={isActive(model)}
+    />
+  );
   return (
     <View style={styles.row}>
       {canEditLayout && onOpenPosition && (
@@ -131,14 +145,17 @@ export function StatusChips({scene, model: activeModel, onOpenPosition}) {
         />
       )}
       <PartCountChip model={activeModel} />
-      {models.map(model => (
-        <ModelChips
-          key={model.id}
-          scene={scene}
-          model={model}
-          isActive={model.id === activeModel.id}
-        />
-      ))}
+      {activeModels.map(renderChips)}
+      {otherModels.length > 0 && (
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.scrollingRow}>
+          {otherModels.map(renderChips)}
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -152,4 +169,6 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.xs,
     pointerEvents: 'box-none',
   },
+  scroller: {flexGrow: 0, maxWidth: '100%'},
+  scrollingRow: {gap: spacing.sm},
 });
