@@ -13,13 +13,25 @@ function getMaxFontScale(variant, limit) {
   return Math.min(limit, 1 + bodyGrowthPoints / typography[variant].fontSize);
 }
 
-/** `color` is a theme token name or a colour value. */
-export function AppText({variant = 'body', color = 'label', style, ...props}) {
+/**
+ * `color` is a theme token name or a colour value. `maxFontSizeMultiplier` can
+ * only lower the limit of the enclosing FontScaleLimit.
+ */
+export function AppText({
+  variant = 'body',
+  color = 'label',
+  maxFontSizeMultiplier = Infinity,
+  style,
+  ...props
+}) {
   const {colors} = useTheme();
   const limit = use(FontScaleLimitContext);
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant, limit)}
+      maxFontSizeMultiplier={Math.min(
+        maxFontSizeMultiplier,
+        getMaxFontScale(variant, limit),
+      )}
       style={[typography[variant], {color: colors[color] ?? color}, style]}
       {...props}
     />

@@ -9,8 +9,12 @@ const VARIANTS = ['title', 'heading', 'readout', 'body', 'secondary', 'label'];
 // The last is iOS's largest accessibility size.
 const FONT_SCALES = [1.15, 1.3, 1.5, 1.8, 2, 3.571];
 
-function renderVariants(surface, width = 390) {
+function setWindowWidth(width) {
   Dimensions.set({window: {width, height: 844, scale: 3, fontScale: 1}});
+}
+
+function renderVariants(surface, width = 390) {
+  setWindowWidth(width);
   render(
     <FontScaleLimit surface={surface}>
       {VARIANTS.map(variant => (
@@ -59,5 +63,21 @@ test.each(['screen', 'sheet', 'panel'])(
       ),
     );
     expect(failingVariants).toEqual([]);
+  },
+);
+
+test.each([
+  [1.15, 1.15],
+  [1.5, 1.3],
+])(
+  'on a panel, a maxFontSizeMultiplier of %f applies as %f',
+  (multiplier, expected) => {
+    setWindowWidth(390);
+    render(
+      <FontScaleLimit surface="panel">
+        <AppText maxFontSizeMultiplier={multiplier}>Done</AppText>
+      </FontScaleLimit>,
+    );
+    expect(screen.getByText('Done').props.maxFontSizeMultiplier).toBe(expected);
   },
 );
