@@ -4,7 +4,6 @@ import {useSelector} from 'react-redux';
 import {AppText, FloatingPanel, Icon} from '../../../../components';
 import {spacing} from '../../../../theme';
 import {selectCanEditLayout, selectRecentSpaces} from '../../../models';
-import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 
 const MAX_HINTED_SPACE_COUNT = 2;
 
@@ -29,12 +28,11 @@ function selectHints(state) {
 /** Names the gestures in a user's first spaces, and explains their absence to a guest. */
 export function GestureHints() {
   const hints = useSelector(selectHints);
-  const isCompact = useIsCompactHeight();
   if (!hints) {
     return null;
   }
   return (
-    <FloatingPanel style={[styles.pill, isCompact && styles.cornerPill]}>
+    <FloatingPanel style={styles.pill}>
       {hints.map(({icon, text}) => (
         <View key={icon} style={styles.hint}>
           <Icon name={icon} size={16} color="secondaryLabel" />
@@ -50,12 +48,11 @@ export function GestureHints() {
 const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
-    alignSelf: 'center',
+    alignSelf: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     pointerEvents: 'none',
   },
-  cornerPill: {alignSelf: 'flex-start'},
   hint: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });
