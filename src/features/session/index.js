@@ -9,7 +9,6 @@ export {PENDING_END_MESSAGE} from './pendingEndMessage';
 export {SessionLayer} from './scene/SessionLayer';
 export {selectRestrictedModelIds} from './state/layoutSelectors';
 export {
-  followedUserChanged,
   selectFollowedUserId,
   selectIsSecondHostPhone,
   selectMembership,

@@ -3,11 +3,7 @@ import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {CommentsSheet} from '../../comments';
 import {ModelPickerSheet} from '../../documents';
 import {overlayAddedVersion, PartDetailsSheet} from '../../inspection';
-import {
-  followedUserChanged,
-  selectRestrictedModelIds,
-  SessionSheet,
-} from '../../session';
+import {selectRestrictedModelIds, SessionSheet} from '../../session';
 import {StructureSheet} from '../../structure';
 import {ViewsSheet} from '../../views';
 import {ModelListSheet} from './ModelListSheet';
@@ -25,11 +21,6 @@ export function SpaceSheet({space}) {
   function returnToRoom() {
     setViewMode('ar');
     onClose();
-  }
-
-  function showOwnCamera(viewMode) {
-    dispatch(followedUserChanged(null));
-    setViewMode(viewMode);
   }
 
   function openPanel(panelName) {
@@ -75,7 +66,7 @@ export function SpaceSheet({space}) {
         <CommentsSheet
           scene={space.scene}
           restrictedModelIds={restrictedModelIds}
-          setViewMode={showOwnCamera}
+          setViewMode={setViewMode}
           onClose={onClose}
         />
       );
