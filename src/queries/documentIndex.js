@@ -6,8 +6,9 @@ import {minBy, sortBy, uniqBy} from 'es-toolkit';
 import {filterByName} from '../search';
 
 const MAX_INDEXED_DOCUMENT_COUNT = 2500;
-// Quotes and dashes end a word, because a name can have the plain or the typographic form.
-const SEARCH_WORD_PATTERN = /[^\s'"‘’“”′″×–—-]+/g;
+// What a name can spell differently: punctuation, and the x and unit of a size.
+const WORD_SEPARATOR_PATTERN =
+  /(?<=\d)\s*(?:[mc]m\s*)?x(?=\s*\.?\d)|(?<=\d)\s*[mc]m|[\s'"‘’“”′″×*,_–—-]/;
 
 /** Keeps the first of each id: offsets shift when a document is modified. */
 export function removeDuplicateDocuments(documents) {
@@ -52,11 +53,12 @@ function isCadMatch({name}, word) {
  * a CAD call, so it is the rarest in `index`, or among those the longest.
  */
 export function chooseSearchWord(index, searchText) {
-  const words = searchText.match(SEARCH_WORD_PATTERN) ?? [searchText];
-  return minBy(
+  const words = searchText.split(WORD_SEPARATOR_PATTERN).filter(Boolean);
+  const rarestWord = minBy(
     sortBy(words, [word => -word.length]),
     word => index.filter(document => isCadMatch(document, word)).length,
   );
+  return rarestWord ?? searchText;
 }
 
 /**

@@ -54,6 +54,9 @@ test.each([
   ['conveyor 12', '12'],
   ['m3 standoff', 'standoff'],
   ['rené’s', 'rené'],
+  ['m4x0.7mm', '0.7'],
+  ['m4 x 0.7 mm', '0.7'],
+  ['ankle_cap', 'ankle'],
   ['"', '"'],
 ])('a search for %s sends %s to Onshape', (searchText, expectedWord) => {
   expect(chooseSearchWord(INDEX, searchText)).toBe(expectedWord);

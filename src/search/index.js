@@ -1,7 +1,4 @@
 export {filterByName} from './filterByName';
-export {
-  foldText,
-  matchesTerms,
-  parseSearchTerms,
-  splitByMatches,
-} from './textMatching';
+export {foldText} from './foldText';
+export {parseSearchTerms} from './parseSearchTerms';
+export {createMatcher, splitByMatches} from './textMatching';

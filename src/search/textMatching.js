@@ -1,51 +1,32 @@
-const NON_ASCII_RUN_PATTERN = /[^ -~]+/g;
-// An iOS keyboard types curly quotes and long dashes by default.
-const REPLACEMENTS = [
-  [/[\u0300-\u036f]/g, ''],
-  [/[‘’‚‛′]/g, "'"],
-  [/[“”„‟″]/g, '"'],
-  [/[‐‑–—−]/g, '-'],
-  [/×/g, 'x'],
-];
+import {memoize} from 'es-toolkit';
 
-function foldNonAsciiRun(run) {
-  return REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    run.normalize('NFD'),
-  );
+import {foldText} from './foldText';
+
+function matchesTerms(foldedText, terms) {
+  let remainingText = foldedText;
+  for (const term of terms) {
+    if (!term.test(remainingText)) {
+      return false;
+    }
+    remainingText = remainingText.replace(term, '\0');
+  }
+  return true;
 }
 
 /**
- * Removes case, accents and typographic punctuation. ASCII skips `normalize`,
- * which on Android calls into Java. Upper case is used because, unlike lower
- * case, it never depends on the neighbouring characters.
+ * Returns `isMatch(foldedText)`: whether the text has all `terms`, in any order.
+ * No two terms share a character, so "bracket r" does not find "Bracket L".
+ * It is memoized, because a large assembly repeats few names.
  */
-export function foldText(text) {
-  return text.replace(NON_ASCII_RUN_PATTERN, foldNonAsciiRun).toUpperCase();
-}
-
-/** The distinct folded words of `searchText`. Empty for blank text. */
-export function parseSearchTerms(searchText) {
-  return [...new Set(foldText(searchText).match(/\S+/g))];
-}
-
-/** Whether every term is a substring of `foldedText`, in any order. */
-export function matchesTerms(foldedText, terms) {
-  for (let index = 0; index < terms.length; index++) {
-    if (!foldedText.includes(terms[index])) {
-      return false;
-    }
-  }
-  return true;
+export function createMatcher(terms) {
+  return memoize(foldedText => matchesTerms(foldedText, terms));
 }
 
 function flagMatches(foldedText, terms) {
   const matchFlags = new Uint8Array(foldedText.length);
   for (const term of terms) {
-    let start = foldedText.indexOf(term);
-    while (start !== -1) {
-      matchFlags.fill(1, start, start + term.length);
-      start = foldedText.indexOf(term, start + term.length);
+    for (const match of foldedText.matchAll(new RegExp(term, 'g'))) {
+      matchFlags.fill(1, match.index, match.index + match[0].length);
     }
   }
   return matchFlags;

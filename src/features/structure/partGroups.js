@@ -1,4 +1,4 @@
-import {foldText, matchesTerms} from '../../search';
+import {createMatcher, foldText} from '../../search';
 
 /**
  * @typedef {object} PartGroup The occurrences of one part in one configuration.
@@ -64,9 +64,8 @@ export function addBillOfMaterials(structureIndex, rows) {
 
 /** The groups that match `terms`, and how many parts they hold. */
 export function searchGroups(groups, terms) {
-  const visibleGroups = groups.filter(({foldedText}) =>
-    matchesTerms(foldedText, terms),
-  );
+  const isMatch = createMatcher(terms);
+  const visibleGroups = groups.filter(({foldedText}) => isMatch(foldedText));
   return {
     visibleGroups,
     matchedPartCount: visibleGroups.reduce(

@@ -1,5 +1,5 @@
 import {processEach} from '../../engine/model';
-import {foldText, matchesTerms, parseSearchTerms} from '../../search';
+import {createMatcher, foldText, parseSearchTerms} from '../../search';
 
 const NODES_PER_STEP = 500;
 
@@ -56,9 +56,10 @@ export function* createStructureIndex(partTree) {
   return {partTree, nodes, labels, foldedTexts, groups, partNumbers: []};
 }
 
-function findMatches({nodes, labels, foldedTexts}, terms) {
+function findMatches({nodes, labels, foldedTexts}, searchText, terms) {
+  const isMatch = createMatcher(terms);
   // An instance number needs its bracket, or "M3 12" would find "M3x8 <12>".
-  const hasBracket = terms.some(term => /[<>]/.test(term));
+  const hasBracket = /[<>]/.test(searchText);
   const getSearchedText = index =>
     hasBracket
       ? foldedTexts[index] + labels[index].slice(nodes[index].name.length)
@@ -69,7 +70,7 @@ function findMatches({nodes, labels, foldedTexts}, terms) {
   let matchedPartCount = 0;
   let countedPartEnd = 0;
   for (let index = 0; index < nodes.length; index++) {
-    if (terms.length === 0 || !matchesTerms(getSearchedText(index), terms)) {
+    if (terms.length === 0 || !isMatch(getSearchedText(index))) {
       continue;
     }
     const {id, parentIndex, partStart, partEnd} = nodes[index];
@@ -104,6 +105,7 @@ export function searchStructure(
   const isFiltered = terms.length > 0;
   const {matchFlags, ancestorFlags, matchedIds, matchedPartCount} = findMatches(
     structureIndex,
+    searchText,
     terms,
   );
   const expandedFlags = new Uint8Array(nodes.length);
