@@ -92,6 +92,8 @@ export function renderBrowsing(
     props,
   } = {},
 ) {
+  // React Query and FlashList update from timers, which then run only inside `act`.
+  jest.useFakeTimers();
   onlineManager.setOnline(true);
   const operations = {...createOperations(documentNames), ...overrides};
   const navigation = {

@@ -162,8 +162,10 @@ describe('refused listing', () => {
       operations: {listElements: refuseAccess, getDocument: refuseAccess},
     });
     await screen.findByText('No longer available');
-    expect(modelCache.removeDocument).toHaveBeenCalledWith(
-      createCadId('Gear drive'),
+    await waitFor(() =>
+      expect(modelCache.removeDocument).toHaveBeenCalledWith(
+        createCadId('Gear drive'),
+      ),
     );
   });
 

@@ -1,4 +1,4 @@
-import {render, screen} from '@testing-library/react-native';
+import {renderAsync, screen} from '@testing-library/react-native';
 import {Image} from 'expo-image';
 
 import {Icon, Skeleton} from '../../../components';
@@ -11,9 +11,9 @@ test.each([
   ['a skeleton while loading', undefined, Skeleton],
   ['an icon without an image', null, Icon],
   ['the image once it has loaded', 'file:///gear.png', Image],
-])('shows only %s', (_description, uri, expectedType) => {
+])('shows only %s', async (_description, uri, expectedType) => {
   useThumbnailUri.mockReturnValue(uri);
-  render(<Thumbnail subject={{documentId: 'document-1'}} />);
+  await renderAsync(<Thumbnail subject={{documentId: 'document-1'}} />);
   expect(
     [Skeleton, Icon, Image].filter(type => screen.UNSAFE_queryByType(type)),
   ).toEqual([expectedType]);
