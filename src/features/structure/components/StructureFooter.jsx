@@ -4,14 +4,15 @@ import {createThemedStyles, spacing} from '../../../theme';
 import {formatInteger} from '../../preferences';
 import {SelectionActions} from './SelectionActions';
 
+/**
+ * SelectionFooter replaces this under the finger. The button is where that has
+ * only text, so the second tap of a double tap does not isolate.
+ */
 export function MatchFooter({matchCount, onSelectAll}) {
   const styles = useStyles();
   const summary = `${formatInteger(matchCount)} found`;
   return (
     <View style={styles.footer}>
-      <AppText variant="bodyStrong" style={styles.summary}>
-        {summary}
-      </AppText>
       <Button
         title="Select all"
         aria-label={`${summary}. Select all`}
@@ -19,6 +20,9 @@ export function MatchFooter({matchCount, onSelectAll}) {
         isCompact
         onPress={onSelectAll}
       />
+      <AppText variant="bodyStrong" style={styles.summary}>
+        {summary}
+      </AppText>
     </View>
   );
 }
@@ -41,5 +45,5 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.fill,
   },
-  summary: {flex: 1},
+  summary: {flex: 1, textAlign: 'right'},
 }));
