@@ -24,6 +24,10 @@ export function createPartTree(manifest, decalCounts = new Map()) {
     return partNodeIndices[nodePartStarts[nodeIndex]] === nodeIndex;
   }
 
+  function getSource(partIndex) {
+    return manifest.getSource(manifest.geometryIndices[partIndex]);
+  }
+
   function getDepth(nodeIndex) {
     return nodeIndex === 0 ? 0 : getDepth(nodeParentIndices[nodeIndex]) + 1;
   }
@@ -87,8 +91,8 @@ export function createPartTree(manifest, decalCounts = new Map()) {
     getPartIndices: nodeId => collectPartIndices([nodeId]),
     getPartId: partIndex => idIndex.getNodeId(partNodeIndices[partIndex]),
     getGeometryIndex: partIndex => manifest.geometryIndices[partIndex],
-    getCadPartId: partIndex =>
-      manifest.getSource(manifest.geometryIndices[partIndex]).partId,
+    getCadPartId: partIndex => getSource(partIndex).partId,
+    getStudio: partIndex => manifest.studios[getSource(partIndex).studioIndex],
 
     /** A generator for `runInSlices`, after which no look-up by id is slow. */
     prepareIds: () => extendInSteps(endIndex => idIndex.extendTo(endIndex)),

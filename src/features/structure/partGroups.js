@@ -1,15 +1,5 @@
 import {createMatcher, foldText} from '../../search';
 
-/**
- * @typedef {object} PartGroup The occurrences of one part in one configuration.
- * @property {string} name
- * @property {string} foldedText What a search matches.
- * @property {number} geometryIndex
- * @property {string[]} partIds
- * @property {number[]} partIndices
- * @property {object} [properties] Its row in the bill of materials.
- */
-
 function indexRowsByGeometry({partTree, groups}, rows) {
   const geometryIndicesByCadPartId = new Map(
     groups.map(group => [

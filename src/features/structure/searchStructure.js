@@ -1,36 +1,8 @@
 import {processEach} from '../../engine/model';
 import {createMatcher, foldText, parseSearchTerms} from '../../search';
+import {groupParts} from './groupParts';
 
 const NODES_PER_STEP = 500;
-
-/** Returns the PartGroups, the largest first, and equal ones in the order of the tree. */
-function* groupParts(partTree, nodes) {
-  const groups = new Map();
-  yield* processEach(nodes.length, NODES_PER_STEP, index => {
-    const {id, kind, name, partStart} = nodes[index];
-    if (kind !== 'part') {
-      return;
-    }
-    const geometryIndex = partTree.getGeometryIndex(partStart);
-    if (!groups.has(geometryIndex)) {
-      groups.set(geometryIndex, {
-        name,
-        foldedText: foldText(name),
-        geometryIndex,
-        partIds: [],
-        partIndices: [],
-      });
-    }
-    const group = groups.get(geometryIndex);
-    group.partIds.push(id);
-    group.partIndices.push(partStart);
-  });
-  return [...groups.values()].sort(
-    (first, second) =>
-      second.partIds.length - first.partIds.length ||
-      first.partIndices[0] - second.partIndices[0],
-  );
-}
 
 /**
  * A generator for runInSlices that prepares `partTree` for `searchStructure`.
@@ -52,7 +24,7 @@ export function* createStructureIndex(partTree) {
     labels.push(isNumbered ? `${name} <${instanceNumber}>` : name);
     foldedTexts.push(foldText(name));
   });
-  const groups = yield* groupParts(partTree, nodes);
+  const groups = yield* groupParts(partTree);
   return {partTree, nodes, labels, foldedTexts, groups, partNumbers: []};
 }
 

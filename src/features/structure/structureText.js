@@ -35,31 +35,50 @@ const ROW_NOTES_BY_KIND = {
   missingDecal: 'Decal missing',
 };
 
+const NAME_CONFLICT_TEXTS = {
+  version: 'Also listed in another version',
+  configuration: 'Also listed in another configuration',
+  part: 'A different part has the same name',
+};
+
 function countPartsOfNode(partIndices, {partStart, partEnd}) {
   return partIndices.filter(index => index >= partStart && index < partEnd)
     .length;
 }
 
-/** Returns the `{text, color}` under the name of `node`, or null. */
-export function getRowNote(
-  node,
+function getPartNote(
+  partId,
+  partIndex,
   {notes, missingPartIndices, failedPartIndices},
 ) {
-  if (node.kind === 'assembly') {
-    const failedCount = countPartsOfNode(failedPartIndices, node);
-    return failedCount > 0
-      ? {text: `${formatCount(failedCount, 'part')} missing`, color: 'warning'}
-      : null;
-  }
-  if (failedPartIndices.includes(node.partStart)) {
+  if (failedPartIndices.includes(partIndex)) {
     return {text: 'Not downloaded yet', color: 'warning'};
   }
-  if (missingPartIndices.includes(node.partStart)) {
+  if (missingPartIndices.includes(partIndex)) {
     return {text: 'Downloading…', color: 'secondaryLabel'};
   }
   const text =
-    ROW_NOTES_BY_KIND[notes.find(note => note.partId === node.id)?.kind];
+    ROW_NOTES_BY_KIND[notes.find(note => note.partId === partId)?.kind];
   return text ? {text, color: 'warning'} : null;
+}
+
+/** Returns the `{text, color}` under the name of `node`, or null. */
+export function getRowNote(node, assets) {
+  if (node.kind === 'part') {
+    return getPartNote(node.id, node.partStart, assets);
+  }
+  const failedCount = countPartsOfNode(assets.failedPartIndices, node);
+  return failedCount > 0
+    ? {text: `${formatCount(failedCount, 'part')} missing`, color: 'warning'}
+    : null;
+}
+
+/** As `getRowNote`, for a PartGroup. Its parts share one download. */
+export function getGroupNote({partIds, partIndices, nameConflict}, assets) {
+  const conflictNote = nameConflict
+    ? {text: NAME_CONFLICT_TEXTS[nameConflict], color: 'secondaryLabel'}
+    : null;
+  return getPartNote(partIds[0], partIndices[0], assets) ?? conflictNote;
 }
 
 /** `matchedPartCount` is null outside a search. The mass shows only if it is known for every part. */

@@ -6,8 +6,8 @@ import {
 /**
  * Serializes a model whose root holds `children`. A child is
  * `{name, id, isHidden}` plus `children` (an assembly) or, for a part,
- * `{position, studioKey, elementId, cadPartId}`. Only `name` is required; `id`
- * defaults to it. Parts of one studio with equal `cadPartId` are instances.
+ * `{position, studioKey, elementId, configuration, cadPartId}`. Only `name` is
+ * required; `id` defaults to it. Parts of one studio with equal `cadPartId` are instances.
  */
 export function createTestManifestBytes(
   children,
@@ -19,6 +19,7 @@ export function createTestManifestBytes(
 ) {
   const studioKeys = [];
   const elementIds = [];
+  const configurations = [];
   const sources = [];
 
   function createNode(child) {
@@ -30,6 +31,7 @@ export function createTestManifestBytes(
     if (!studioKeys.includes(studioKey)) {
       studioKeys.push(studioKey);
       elementIds.push(child.elementId ?? 'e'.repeat(24));
+      configurations.push(child.configuration ?? '');
     }
     const studioIndex = studioKeys.indexOf(studioKey);
     const sharedIndex = child.cadPartId
@@ -58,7 +60,7 @@ export function createTestManifestBytes(
       versionId: null,
       microversionId,
       elementId: elementIds[studioIndex],
-      configuration: '',
+      configuration: configurations[studioIndex],
       linkDocumentId: null,
       studioKey,
     })),

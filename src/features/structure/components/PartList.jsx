@@ -5,11 +5,20 @@ import {AppText, IconButton, List, Touchable} from '../../../components';
 import {createThemedStyles, spacing, TOUCH_TARGET_SIZE} from '../../../theme';
 import {selectCanEditLayout, setPartVisibility} from '../../models';
 import {formatInteger} from '../../preferences';
-import {formatPartColor} from '../structureText';
+import {formatPartColor, getGroupNote} from '../structureText';
 import {MatchedText} from './MatchedText';
 import {NoMatches} from './NoMatches';
 
-function PartRow({model, group, color, terms, isSelected, isHidden, onSelect}) {
+function PartRow({
+  model,
+  group,
+  color,
+  note,
+  terms,
+  isSelected,
+  isHidden,
+  onSelect,
+}) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const canChangeVisibility = useSelector(selectCanEditLayout);
@@ -21,7 +30,12 @@ function PartRow({model, group, color, terms, isSelected, isHidden, onSelect}) {
   return (
     <View style={[styles.row, isSelected && styles.selectedRow]}>
       <Touchable
-        aria-label={[`Select ${name}`, `quantity ${partIds.length}`, detail]
+        aria-label={[
+          `Select ${name}`,
+          `quantity ${partIds.length}`,
+          detail,
+          note?.text,
+        ]
           .filter(Boolean)
           .join(', ')}
         aria-selected={isSelected}
@@ -44,6 +58,11 @@ function PartRow({model, group, color, terms, isSelected, isHidden, onSelect}) {
               color="secondaryLabel"
               numberOfLines={2}
             />
+          )}
+          {note && (
+            <AppText variant="label" color={note.color}>
+              {note.text}
+            </AppText>
           )}
         </View>
         <AppText variant="readout">× {formatInteger(partIds.length)}</AppText>
@@ -94,6 +113,7 @@ export function PartList({
         model={model}
         group={group}
         color={geometry ? formatPartColor(geometry) : 'transparent'}
+        note={getGroupNote(group, assets)}
         terms={terms}
         isSelected={group.partIndices.every(index => selectedFlags[index])}
         isHidden={group.partIndices.every(index => hiddenFlags[index])}

@@ -35,12 +35,13 @@ const ROWS = [
 
 const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(10));
 
-async function renderBoltedModel({rows = ROWS} = {}) {
+async function renderBoltedModel({rows = ROWS, ...options} = {}) {
   const callOperation = jest.fn(async () => ({rows}));
   const sheet = await renderSheet({
     children: CHILDREN,
     cad: {callOperation},
     batchedModel: {getPartGeometry: () => null},
+    ...options,
   });
   return {...sheet, callOperation};
 }
@@ -133,6 +134,25 @@ describe('bill of materials', () => {
   });
 });
 
+test.each([
+  ['Also listed in another version', {}],
+  ['Also listed in another configuration', {configuration: 'length=20'}],
+  ['A different part has the same name', {elementId: 'f'.repeat(24)}],
+])('two rows with one name say %j', async (expectedText, studioFields) => {
+  const otherBolt = {...createBolt('bolt3'), studioKey: '01', ...studioFields};
+  await renderBoltedModel({children: [...CHILDREN, otherBolt]});
+  await openList('Parts');
+  expect(screen.getAllByText(expectedText)).toHaveLength(2);
+});
+
+test('a group that failed to download says so', async () => {
+  await renderBoltedModel({rows: [], failedPartIndices: [1, 2]});
+  await openList('Parts');
+  expect(
+    queryButton('Select Bolt, quantity 2, Not downloaded yet'),
+  ).toBeOnTheScreen();
+});
+
 describe.each(['Tree', 'Parts'])('a search in %s', listName => {
   test('lights up the parts with a number, without selecting them', async () => {
     const {store} = await renderBoltedModel();
@@ -172,4 +192,12 @@ test.each([
   expect(selectActiveModel(store.getState()).viewState.hiddenPartIds).toEqual(
     expectedHiddenIds,
   );
+});
+
+test('a selection of hidden parts can be shown', async () => {
+  const {store} = await renderBoltedModel();
+  await openList('Parts');
+  pressButtons('Hide Bolt', /^Select Bolt/, 'Show');
+  const {viewState} = selectActiveModel(store.getState());
+  expect(viewState.hiddenPartIds).toEqual([]);
 });

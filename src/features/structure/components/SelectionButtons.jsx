@@ -50,7 +50,7 @@ function ActionButton({title, label, isActive, ...props}) {
   );
 }
 
-/** Hides or isolates `partIds`. `hiddenMessage` is the text of the Undo toast. */
+/** Hides, shows or isolates `partIds`. `hiddenMessage` is the text of the Undo toast. */
 export function VisibilityButtons({
   model,
   partTree,
@@ -63,11 +63,14 @@ export function VisibilityButtons({
   const canEditLayout = useSelector(selectCanEditLayout);
   const {hiddenPartIds, cadHiddenPartIds} = model.viewState;
   const target = {modelId: model.id, partIds};
-  const {hasOtherParts, isIsolated} = useMemo(() => {
+  const {hasOtherParts, isHidden, isIsolated} = useMemo(() => {
     const selectedFlags = createPartFlags(partTree, partIds);
     const hiddenFlags = createPartFlags(partTree, hiddenPartIds);
     return {
       hasOtherParts: selectedFlags.includes(0),
+      isHidden: selectedFlags.every(
+        (flag, partIndex) => !flag || hiddenFlags[partIndex],
+      ),
       isIsolated: selectedFlags.every(
         (flag, partIndex) => flag !== hiddenFlags[partIndex],
       ),
@@ -85,6 +88,10 @@ export function VisibilityButtons({
     showUndoToast(model.id, {icon: 'eye-off-outline', message: hiddenMessage});
   }
 
+  function showParts() {
+    dispatch(setPartVisibility({...target, isVisible: true}));
+  }
+
   function toggleIsolation() {
     dispatch(
       isIsolated
@@ -96,13 +103,14 @@ export function VisibilityButtons({
     );
   }
 
+  const visibilityLabel = isHidden ? 'Show' : 'Hide';
   return (
     <>
       <ActionButton
-        icon="eye-off-outline"
-        title={hasTitles && 'Hide'}
-        label="Hide"
-        onPress={hideParts}
+        icon={isHidden ? 'eye-outline' : 'eye-off-outline'}
+        title={hasTitles && visibilityLabel}
+        label={visibilityLabel}
+        onPress={isHidden ? showParts : hideParts}
       />
       <ActionButton
         icon="select-search"
