@@ -20,7 +20,10 @@ export {useModelAssets} from './hooks/useModelAssets';
 export {useShownMicroversionId} from './hooks/useShownMicroversionId';
 export {useSliderDraft} from './hooks/useSliderDraft';
 export {createModelRegistry} from './loading/createModelRegistry';
-export {invalidateDownloads} from './loading/downloadsQuery';
+export {
+  DOWNLOADS_QUERY_KEY,
+  invalidateDownloads,
+} from './loading/downloadsQuery';
 export {findRenamedParts} from './loading/findRenamedParts';
 export {loadFullGeometries} from './loading/loadFullGeometries';
 export {

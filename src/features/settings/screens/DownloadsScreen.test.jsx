@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
+import {invalidateDownloads} from '../../models';
 import {confirmAction, renderSettings} from '../__fixtures__/testSettings';
 import {DownloadsScreen} from './DownloadsScreen';
 
@@ -8,6 +9,14 @@ test('removes one download', async () => {
   await confirmAction('Remove Gear drive', 'Remove');
   await screen.findByText('1 model · 24 MB');
   expect(screen.queryByText('Gear drive')).toBeNull();
+});
+
+test('the total follows an eviction under another screen', async () => {
+  const {modelCache, queryClient} = await renderSettings(DownloadsScreen);
+  await screen.findByText('2 models · 48 MB');
+  await modelCache.removeModel('Workbench');
+  await act(() => invalidateDownloads(queryClient));
+  expect(await screen.findByText('1 model · 24 MB')).toBeOnTheScreen();
 });
 
 test('offers no Open while the CAD link is expired', async () => {

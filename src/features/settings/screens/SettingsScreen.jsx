@@ -65,7 +65,7 @@ export function SettingsScreen({navigation}) {
         <ListRow
           icon="download-outline"
           title="Downloaded models"
-          value={totalSizeBytes > 0 && formatFileSize(totalSizeBytes)}
+          subtitle={totalSizeBytes > 0 && formatFileSize(totalSizeBytes)}
           hasChevron
           onPress={() => navigation.navigate('Downloads')}
         />

@@ -96,7 +96,10 @@ function DocumentCount({listing}) {
   const {documents, isOnline, isReachable, refreshDocuments} = listing;
   return (
     <View style={styles.summary}>
-      <AppText color="secondaryLabel" style={styles.count}>
+      <AppText
+        color="secondaryLabel"
+        maxFontSizeMultiplier={1.3}
+        style={styles.count}>
         {formatCount(
           documents.length,
           isReachable ? 'document' : 'saved document',
