@@ -9,7 +9,7 @@ export function getDefaultRevision(document) {
   };
 }
 
-export function createWorkspaceRevision(document, workspace) {
+function createWorkspaceRevision(document, workspace) {
   const isDefault = workspace.id === document.workspaceId;
   return {
     workspaceId: workspace.id,
@@ -18,11 +18,25 @@ export function createWorkspaceRevision(document, workspace) {
   };
 }
 
-export function createVersionRevision(document, version) {
+function createVersionRevision(document, version) {
   return {
     workspaceId: document.workspaceId,
     versionId: version.id,
     versionName: version.name,
+  };
+}
+
+/** Adds a `revision` to each workspace and version in a result of `listVersions`. */
+export function addRevisions(document, {workspaces, versions}) {
+  return {
+    workspaces: workspaces.map(workspace => ({
+      ...workspace,
+      revision: createWorkspaceRevision(document, workspace),
+    })),
+    versions: versions.map(version => ({
+      ...version,
+      revision: createVersionRevision(document, version),
+    })),
   };
 }
 

@@ -34,7 +34,7 @@ export function pasteLink(scope, text) {
     .fill(text);
 }
 
-export function receiveLink(page, appUrl) {
+function receiveLink(page, appUrl) {
   return page.evaluate(url => window.preview.receiveLink(url), appUrl);
 }
 

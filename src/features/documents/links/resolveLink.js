@@ -1,10 +1,5 @@
 import {createLinkReads} from '../../../queries';
-import {
-  createElementRef,
-  createVersionRevision,
-  createWorkspaceRevision,
-  getDefaultRevision,
-} from '../revisions';
+import {addRevisions, createElementRef, getDefaultRevision} from '../revisions';
 import {
   isDefaultConfiguration,
   parseLinkConfiguration,
@@ -22,19 +17,11 @@ import {
 
 /** Resolves to the `{id, microversionId, revision}` of each version, then each workspace. */
 async function fetchRevisionStates(reads, document) {
-  const {workspaces, versions} = await reads.fetchOperation('listVersions', {
+  const listing = await reads.fetchOperation('listVersions', {
     documentId: document.documentId,
   });
-  return [
-    ...versions.map(version => ({
-      ...version,
-      revision: createVersionRevision(document, version),
-    })),
-    ...workspaces.map(workspace => ({
-      ...workspace,
-      revision: createWorkspaceRevision(document, workspace),
-    })),
-  ];
+  const {versions, workspaces} = addRevisions(document, listing);
+  return [...versions, ...workspaces];
 }
 
 /** Resolves to the `revision` and `problem` of a LinkTarget. */

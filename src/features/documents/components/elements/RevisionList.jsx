@@ -3,26 +3,18 @@ import {useVersions} from '../../../../queries';
 import {formatRelativeTime} from '../../formatRelativeTime';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {createSectionItems} from '../../listItems';
-import {
-  createVersionRevision,
-  createWorkspaceRevision,
-  describeRevision,
-} from '../../revisions';
+import {addRevisions, describeRevision} from '../../revisions';
 import {MissingDataState, RowsSkeleton} from '../QueryStates';
 import {SectionedList} from '../SectionedList';
 
-function createRevisionItems(document, {workspaces, versions}, nowMs) {
-  const workspaceRows = workspaces.map(workspace => ({
-    ...workspace,
-    revision: createWorkspaceRevision(document, workspace),
-  }));
+function createRevisionItems(document, listing, nowMs) {
+  const {workspaces, versions} = addRevisions(document, listing);
   const versionRows = versions.map(version => ({
     ...version,
-    revision: createVersionRevision(document, version),
     subtitle: formatRelativeTime(version.createdAt, nowMs),
   }));
   return [
-    ...createSectionItems('Workspaces', workspaceRows, row => row.id),
+    ...createSectionItems('Workspaces', workspaces, row => row.id),
     ...createSectionItems('Versions', versionRows, row => row.id),
   ];
 }
