@@ -144,6 +144,20 @@ test('keeps a cabinet between the two floors that it is let into', async () => {
   expect(loft.z).toBeGreaterThan(cabinet.z);
 });
 
+test('moves a row of equal loose parts together', async () => {
+  const rollers = [0, 0.1, 0.2, 0.3].map(x => ({
+    size: [0.02, 0.08, 0.01],
+    position: [x, 0, 0.02],
+  }));
+
+  const [, first, ...others] = listOffsets(
+    await explodeParts([PLATE, ...rollers]),
+  );
+
+  expect(first.z).toBeGreaterThan(0);
+  expect(others).toEqual([first, first, first]);
+});
+
 test('moves each subassembly as a whole up to 50%', async () => {
   const [plate, block, lid] = listOffsets(await explodeParts(TOWERS, 0.5));
 

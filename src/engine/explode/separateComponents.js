@@ -99,6 +99,20 @@ function* listContacts(component, tree) {
   return contacts;
 }
 
+/** Mounts what touches nothing on the base. A row of equal components leaves one way. */
+function* attachLooseMounts([base, ...mounts]) {
+  const directionsBySize = new Map();
+  for (const mount of mounts.filter(({support}) => !support)) {
+    const {box, size} = mount.component;
+    const rowDirection = directionsBySize.get(size);
+    const isClear =
+      rowDirection && box.getExitDistance(base.component.box, rowDirection) < 0;
+    attachMount(mount, base, isClear ? rowDirection : undefined);
+    directionsBySize.set(size, mount.direction);
+    yield;
+  }
+}
+
 /** Returns the `mounts` of `components`, which are sorted by descending size. */
 function* buildMountTree(components) {
   const mountsByComponent = new Map();
@@ -119,12 +133,7 @@ function* buildMountTree(components) {
     yield;
   }
   const mounts = Array.from(mountsByComponent.values());
-  for (const mount of mounts) {
-    if (mount.rank > 0 && !mount.support) {
-      attachMount(mount, mounts[0]);
-      yield;
-    }
-  }
+  yield* attachLooseMounts(mounts);
   return {mounts, assembledShape: largerMounts.root};
 }
 
