@@ -1,4 +1,15 @@
-import {getButton, test} from '../e2e/support/fixtures.js';
+import {
+  createMate,
+  createMechanism,
+  createPivot,
+} from '../../functions/cad/manifest/__fixtures__/testMechanisms.js';
+import {
+  cadControl,
+  getButton,
+  openElement,
+  restartApp,
+  test,
+} from '../e2e/support/fixtures.js';
 import {
   getReadout,
   openTool,
@@ -7,7 +18,28 @@ import {
 import {openMotion} from '../e2e/support/motion.js';
 import {startWithPlacedModel, waitForIdleScene} from '../e2e/support/space.js';
 import {dragSlider} from '../e2e/support/touch.js';
+import {checkWholeTravel} from '../e2e/support/travel.js';
 import {captureScreen} from './captureScreen.js';
+
+// Its pin slot is unsupported, and its cover is the only part of Part Studio 2.
+const LEG = createMechanism(
+  [
+    {id: 'Chassis side bracket'},
+    {id: 'Thigh', position: [0.08, 0, 0]},
+    {id: 'Shin', position: [0.16, 0, 0]},
+    {id: 'Cover', position: [0.24, 0, 0], elementId: 'c'.repeat(24)},
+  ],
+  [
+    createPivot('left_hip_pitch', ['Thigh', 'Chassis side bracket'], [0.04, 0]),
+    createMate('left_knee_telescope', 'CYLINDRICAL', ['Shin', 'Thigh'], {
+      origin: [0.12, 0, 0],
+    }),
+    createMate('Cover slot', 'PIN_SLOT', ['Cover', 'Shin'], {
+      origin: [0.2, 0, 0],
+    }),
+  ],
+  {fixedIds: ['Chassis side bracket']},
+);
 
 async function captureMotion(page, name) {
   await waitForIdleScene(page);
@@ -35,6 +67,29 @@ test('motion-arm', async ({startApp}) => {
   await openMotion(page);
   await dragSlider(page, 'Shoulder', 0.4);
   await captureMotion(page, 'arm');
+});
+
+test('motion-warnings', async ({startApp}) => {
+  const {page, cadAccount} = await startApp();
+  const {elements} = await cadControl.importDefinition(
+    cadAccount.id,
+    'Leg',
+    LEG,
+  );
+  const {elementId} = elements.find(({name}) => name === 'Part Studio 2');
+  await cadControl.injectFault(cadAccount.id, {
+    pathPattern: `${elementId}.*/gltf$`,
+    status: 404,
+  });
+  await restartApp(page);
+  await openElement(page, 'Leg');
+  await getButton(page, 'View in 3D').tap();
+  await openTool(page, 'Motion');
+  await page.getByText('The mates still apply').waitFor();
+  await captureScreen(page, 'motion-warnings', {hasLandscape: true});
+
+  await checkWholeTravel(page);
+  await captureScreen(page, 'travel-unsure');
 });
 
 test('motion-part-studio', async ({startApp}) => {

@@ -22,6 +22,7 @@ test('travel-contact', async ({startApp}) => {
 
   await getButton(page, 'Check again').tap();
   await getPoseChip(page).tap();
+  await page.getByText('Out of date').waitFor();
   await captureScreen(page, 'travel-outdated');
 });
 
