@@ -119,6 +119,6 @@ test.describe('Position', {tag: '@site'}, () => {
 
     await openTool(page, 'Fit check');
 
-    await expect(getReadout(page)).toHaveText(/^Fits, with .*1 other model/);
+    await expect(getReadout(page)).toHaveText(/^Fits, with .*2 mounted models/);
   });
 });

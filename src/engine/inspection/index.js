@@ -5,12 +5,12 @@ export {compareParts, compareModels} from './comparing/compareParts';
 export {getPartSize} from './comparing/hasSameMesh';
 export {countCheckedParts} from './clearance/listCheckedParts';
 export {measureClearance} from './clearance/measureClearance';
-export {measureObstacleGaps} from './clearance/measureObstacleGaps';
-export {measureWallGaps} from './clearance/measureWallGaps';
+export {measureRoomGaps} from './clearance/measureRoomGaps';
 export {measureFeatures} from './measuring/measureFeatures';
 export {getFeatureOutline, poseFeature} from './measuring/modelShapes';
 export {restoreFeature, storeFeature} from './measuring/storedFeatures';
-export {measurePassages} from './passage/measurePassages';
+export {measureGroupPassages} from './passage/measureGroupPassages';
+export {listRelativeMatrices} from './passage/measurePassages';
 export {
   AXIS_NORMALS,
   createAxialSection,

@@ -108,6 +108,11 @@ function isSameSurface(first, second) {
   );
 }
 
+/** Returns ObstacleGaps with the most serious first, and then the smallest. */
+export function sortObstacleGaps(gaps) {
+  return sortBy(gaps, [gap => STATUSES.indexOf(gap.status), 'gapMeters']);
+}
+
 /**
  * A generator for runInSlices that returns an ObstacleGap for each of `obstacles` that
  * bears on `model`, most serious first. `options` are those of listCheckedParts, and
@@ -130,10 +135,7 @@ export function* measureObstacleGaps(model, obstacles, options = {}) {
   for (const obstacle of obstacles) {
     gaps.push(yield* measureObstacle(parts, obstacle, stance));
   }
-  return sortBy(gaps.filter(isRelevant), [
-    gap => STATUSES.indexOf(gap.status),
-    'gapMeters',
-  ]).filter(
+  return sortObstacleGaps(gaps.filter(isRelevant)).filter(
     (gap, index, sortedGaps) =>
       !sortedGaps
         .slice(0, index)

@@ -19,7 +19,8 @@ import {measureSpan, refineAttitude} from './refineAttitude';
  * @property {number} lengthMeters Its approximate size along the direction of travel.
  * @property {number} tiltDegrees The angle from the vertical to the model's up axis.
  * @property {number} marginMeters The smaller of the spare width and height.
- * @property {number[]} reducedIndices The simplified parts that could use up the margin.
+ * @property {number[][]} reducedIndices For each model, the simplified parts that could
+ *   use up the margin.
  */
 
 const TOLERANCE_METERS = 1e-4;
@@ -112,8 +113,8 @@ function listPartsAtFrame(parts, {attitude, ranges}, limitsMeters) {
   return uniq(framePlanes.flatMap(plane => listReducedIndices(parts, plane)));
 }
 
-function* findPassage(sample, opening, up) {
-  const {parts, points} = sample;
+function* findPassage(sample, opening, {up, partLists}) {
+  const {points} = sample;
   const limitsMeters = [opening.widthMeters, opening.heightMeters];
   let best = {marginMeters: -Infinity};
   for (const maneuver of listManeuvers(opening, {up, points})) {
@@ -136,29 +137,46 @@ function* findPassage(sample, opening, up) {
     lengthMeters: measureSpan(points, travelDirection).sizeMeters,
     tiltDegrees: Math.min(tiltDegrees, 180 - tiltDegrees),
     marginMeters,
-    reducedIndices:
+    reducedIndices: partLists.map(parts =>
       marginMeters > 0 ? listPartsAtFrame(parts, best, limitsMeters) : [],
+    ),
   };
 }
 
+/** For each of `models`, the matrix from its frame to that of the first. */
+export function listRelativeMatrices([firstModel, ...otherModels]) {
+  const worldToFirstMatrix = firstModel.matrixWorld.clone().invert();
+  return [
+    new Matrix4(),
+    ...otherModels.map(model =>
+      worldToFirstMatrix.clone().multiply(model.matrixWorld),
+    ),
+  ];
+}
+
 /**
- * A generator for runInSlices that returns the Passage of `model`, at full size, through
- * each of `openings`: `{widthMeters, heightMeters, toleranceMeters}`. A harder maneuver
- * is tried only while the margin is below that tolerance. `options` are those of
- * listCheckedParts, and `up`, the unit vector to the model's top in the model frame.
+ * A generator for runInSlices that returns the Passage of `models`, as one rigid body with
+ * the first at full size, through each of `openings`: `{widthMeters, heightMeters,
+ * toleranceMeters}`. A harder maneuver is tried only while the margin is below that
+ * tolerance. `options` are those of listCheckedParts, and `up`, the unit vector to the
+ * top in the first model's frame.
  */
-export function* measurePassages(model, openings, options) {
-  const parts = yield* listCheckedParts(model, new Matrix4(), options);
-  if (parts.length === 0) {
+export function* measurePassages(models, openings, options) {
+  const partLists = [];
+  for (const [index, matrix] of listRelativeMatrices(models).entries()) {
+    partLists.push(yield* listCheckedParts(models[index], matrix, options));
+  }
+  const sample = new HullSample(partLists.flat());
+  if (sample.parts.length === 0) {
     return [];
   }
-  const sample = new HullSample(parts);
   for (const direction of listHemisphereDirections()) {
     yield* sample.measureRange(direction);
   }
+  const {up} = options;
   const passages = [];
   for (const opening of openings) {
-    passages.push(yield* findPassage(sample, opening, options.up));
+    passages.push(yield* findPassage(sample, opening, {up, partLists}));
   }
   return passages;
 }

@@ -19,7 +19,7 @@ const BENCH = [
 async function measurePassage(parts, [widthMeters, heightMeters]) {
   const [passage] = await runInSlices(
     measurePassages(
-      await createTestModel(parts),
+      [await createTestModel(parts)],
       [{widthMeters, heightMeters, toleranceMeters: 0.001}],
       {up: new Vector3(0, 0, 1)},
     ),
@@ -141,7 +141,7 @@ test.each([
       DOOR,
     );
 
-    expect(passage.reducedIndices).toEqual(expectedIndices);
+    expect(passage.reducedIndices).toEqual([expectedIndices]);
   },
 );
 

@@ -1,68 +1,67 @@
+import {union} from 'es-toolkit';
 import {ROOM_TOLERANCE_METERS} from '../../../engine/room';
 import {darkColors} from '../../../theme';
-import {formatClearance} from './fitText';
+import {listClearanceParts} from './clearanceParts';
+import {formatClearance, isMountContact} from './fitText';
 import {listRoomAnnotations} from './roomFitMarks';
 
 export const COLLISION_COLOR = '#FF4D4A';
 
-/** `side` is 0 for the checked model, and 1 for the other model of each clearance. */
-function createCollisionEffect(clearances, side) {
+function createCollisionEffect(clearances, modelId) {
+  const getPartIndices = fieldName =>
+    listClearanceParts(clearances, fieldName).find(
+      parts => parts.modelId === modelId,
+    )?.partIndices ?? [];
   const tints = [
     {
       color: darkColors.warning,
-      partIndices: clearances.flatMap(
-        clearance => clearance.suspectedIndices[side],
-      ),
+      partIndices: getPartIndices('suspectedIndices'),
     },
-    {
-      color: COLLISION_COLOR,
-      partIndices: clearances.flatMap(
-        clearance => clearance.collidingIndices[side],
-      ),
-    },
+    {color: COLLISION_COLOR, partIndices: getPartIndices('collidingIndices')},
   ];
   // A colliding part can be wholly inside another.
   return {tints, isXray: tints.some(tint => tint.partIndices.length > 0)};
 }
 
-function createClearanceAnnotation(clearance, modelId, {units, clearColor}) {
+function createClearanceAnnotation(clearance, {units, hasMissingParts}) {
+  const [modelId] = clearance.modelIds;
+  const isClear = clearance.isCertain && !hasMissingParts;
   return {
     label: formatClearance(clearance, units),
-    color: clearance.isCertain ? clearColor : darkColors.warning,
+    color: isClear ? darkColors.positive : darkColors.warning,
     anchors: clearance.points.map(point => ({modelId, point: point.toArray()})),
     outlines: [],
   };
 }
 
-/** The annotations, and the ModelEffects by model id, that show the check of the model `modelId`. */
-export function createFitMarks(findings, units) {
-  const {modelId, wallGaps, clearances, partCounts} = findings;
-  const hasMissingParts = [
-    partCounts,
-    ...clearances.map(clearance => clearance.partCounts),
-  ].some(counts => counts?.missingCount > 0);
-  const style = {
-    units,
-    clearColor: hasMissingParts ? darkColors.warning : darkColors.positive,
-  };
-  const otherEffects = clearances.map(clearance => [
-    clearance.modelId,
-    createCollisionEffect([clearance], 1),
-  ]);
+function createEffects({group, wallGaps, clearances}) {
+  const memberIds = group.members.map(member => member.modelId);
   const wallPlanes = wallGaps.map(({plane}) => ({
     normal: plane.normal.toArray(),
     constant: plane.constant + ROOM_TOLERANCE_METERS,
   }));
+  const pairedIds = clearances.flatMap(clearance => clearance.modelIds);
+  return Object.fromEntries(
+    union(memberIds, pairedIds).map(modelId => [
+      modelId,
+      {
+        ...createCollisionEffect(clearances, modelId),
+        wallPlanes: memberIds.includes(modelId) ? wallPlanes : [],
+      },
+    ]),
+  );
+}
+
+/** The annotations, and the ModelEffects by model id, that show the findings of useFitCheck. */
+export function createFitMarks(findings, units) {
+  const style = {units, hasMissingParts: findings.missingPartCount > 0};
   return {
     annotations: [
-      ...listRoomAnnotations(findings, {units, hasMissingParts}),
-      ...clearances
-        .filter(clearance => clearance.points)
-        .map(clearance => createClearanceAnnotation(clearance, modelId, style)),
+      ...listRoomAnnotations(findings, style),
+      ...findings.clearances
+        .filter(clearance => clearance.points && !isMountContact(clearance))
+        .map(clearance => createClearanceAnnotation(clearance, style)),
     ],
-    effectsByModelId: {
-      ...Object.fromEntries(otherEffects),
-      [modelId]: {...createCollisionEffect(clearances, 0), wallPlanes},
-    },
+    effectsByModelId: createEffects(findings),
   };
 }

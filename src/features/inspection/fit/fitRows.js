@@ -1,10 +1,12 @@
 import {ROOM_TOLERANCE_METERS} from '../../../engine/room';
 import {getModelLabel} from '../../models';
 import {formatCount, formatInteger, formatSize} from '../../preferences';
+import {getMemberLabel} from './fitGroup';
 import {
   describeObstacleGap,
   formatClearance,
   formatWallGap,
+  isMountContact,
   isThroughWall,
 } from './fitText';
 import {describeOpening, formatOpeningSize} from './passageText';
@@ -24,13 +26,21 @@ const TABLE_NAMES = {
   behind: 'Table in front',
 };
 
+/** In a group, `name` is followed by the member `modelId` that its gap starts from. */
+function formatGapTitle(name, group, modelId) {
+  const label = getMemberLabel(group, modelId);
+  return label ? `${name} to ${label}` : name;
+}
+
+function getWallName({name, plane}, camera) {
+  return name ?? WALL_NAMES[getSide(plane.normal.clone().negate(), camera)];
+}
+
 /** A row for each wall, named by where it is for someone at `camera`. */
-export function listWallRows(wallGaps, camera, units) {
+export function listWallRows({group, wallGaps}, camera, units) {
   return wallGaps.map(wallGap => ({
     key: wallGap.wallId,
-    title:
-      wallGap.name ??
-      WALL_NAMES[getSide(wallGap.plane.normal.clone().negate(), camera)],
+    title: formatGapTitle(getWallName(wallGap, camera), group, wallGap.modelId),
     value: formatWallGap(wallGap, units),
     color: isThroughWall(wallGap) ? 'error' : 'label',
   }));
@@ -60,10 +70,10 @@ function getObstacleName(
 }
 
 /** A row for each ObstacleGap. A table is named by where it is from the model. */
-export function listObstacleRows(obstacleGaps, camera, units) {
+export function listObstacleRows({group, obstacleGaps}, camera, units) {
   return obstacleGaps.map(gap => ({
     key: gap.obstacle.id,
-    title: getObstacleName(gap, camera),
+    title: formatGapTitle(getObstacleName(gap, camera), group, gap.modelId),
     ...describeObstacleGap(gap, units),
   }));
 }
@@ -93,53 +103,65 @@ function describeClearance(clearance, units) {
   if (clearance.isPartial) {
     return {value: 'Checking…', color: 'secondaryLabel'};
   }
-  return clearance.suspectedIndices[0].length > 0
-    ? {value: 'May collide', color: 'warning'}
-    : {value: formatClearance(clearance, units)};
+  if (clearance.suspectedIndices[0].length > 0) {
+    return {value: 'May collide', color: 'warning'};
+  }
+  return {
+    value: isMountContact(clearance)
+      ? 'Mounted'
+      : formatClearance(clearance, units),
+  };
 }
 
-function describeUnchecked(otherModel, {model, clearances}) {
+function describeUnchecked(otherModel, model, {clearances, isMeasuring}) {
   if (otherModel.placement.scale !== model.placement.scale) {
     return 'Not at the same scale';
   }
   if (!otherModel.sizeMeters) {
     return 'Not loaded';
   }
-  return clearances?.every(clearance => !clearance.isPartial)
-    ? 'Not in view'
-    : 'Checking…';
+  return isMeasuring || clearances.some(clearance => clearance.isPartial)
+    ? 'Checking…'
+    : 'Not in view';
 }
 
-export function listClearanceRows({model, otherModels, clearances}, units) {
-  return otherModels.map(otherModel => {
-    const clearance = clearances?.find(
-      ({modelId}) => modelId === otherModel.id,
-    );
-    const row = {
-      key: otherModel.id,
-      title: getModelLabel(otherModel.elementRef),
+/** A row for each measured pair of `models`, and for each other model that is in none. */
+export function listClearanceRows(fitCheck, {model, models}, units) {
+  const {group, clearances} = fitCheck;
+  const getLabel = modelId =>
+    getModelLabel(models.find(({id}) => id === modelId).elementRef);
+  const pairedIds = clearances.flatMap(clearance => clearance.modelIds);
+  const pairRows = clearances.map(clearance => {
+    const [memberId, otherId] = clearance.modelIds;
+    return {
+      key: `${memberId}/${otherId}`,
+      title: formatGapTitle(getLabel(otherId), group, memberId),
+      ...describeClearance(clearance, units),
     };
-    return clearance
-      ? {...row, ...describeClearance(clearance, units)}
-      : {
-          ...row,
-          value: describeUnchecked(otherModel, {model, clearances}),
-          color: 'secondaryLabel',
-        };
   });
+  const uncheckedRows = models
+    .filter(({id}) => id !== model.id && !pairedIds.includes(id))
+    .map(otherModel => ({
+      key: otherModel.id,
+      title: getLabel(otherModel.id),
+      value: describeUnchecked(otherModel, model, fitCheck),
+      color: 'secondaryLabel',
+    }));
+  return [...pairRows, ...uncheckedRows];
 }
 
-/** States which of the model's parts were checked, and in which arrangement. */
+/** States which parts of `modelCount` models were checked, and in which arrangement. */
 export function listScopeRows(
   {checkedCount, missingCount, hiddenCount},
-  {isAsShown},
+  {isAsShown, modelCount = 1},
 ) {
   const totalCount =
     checkedCount + missingCount + (isAsShown ? hiddenCount : 0);
   const share =
     checkedCount < totalCount ? `${formatInteger(checkedCount)} of ` : '';
+  const subject = modelCount > 1 ? `${modelCount} whole models` : 'Whole model';
   const scopeRow = {
-    title: isAsShown ? 'Checked as arranged' : 'Whole model, assembled',
+    title: isAsShown ? 'Checked as arranged' : `${subject}, assembled`,
     value: share + formatCount(totalCount, 'part'),
     color: missingCount > 0 ? 'warning' : 'label',
   };
@@ -150,12 +172,21 @@ export function listScopeRows(
   return isAsShown || hiddenCount === 0 ? [scopeRow] : [scopeRow, hiddenRow];
 }
 
-export function listSizeRows({sizeMeters, placement: {upAxis}}, units) {
+/** The size of `model` alone. In a group, the titles name it. */
+export function listSizeRows({group}, model, units) {
+  const {id, sizeMeters, placement} = model;
   const footprint = sizeMeters.filter(
-    (size, axis) => !upAxis.endsWith('xyz'[axis]),
+    (size, axis) => !placement.upAxis.endsWith('xyz'[axis]),
   );
+  const label = getMemberLabel(group, id);
   return [
-    {title: 'Overall size', value: formatSize(sizeMeters, units)},
-    {title: 'Footprint', value: formatSize(footprint, units)},
+    {
+      title: label ? `Size of ${label}` : 'Overall size',
+      value: formatSize(sizeMeters, units),
+    },
+    {
+      title: label ? `Footprint of ${label}` : 'Footprint',
+      value: formatSize(footprint, units),
+    },
   ];
 }

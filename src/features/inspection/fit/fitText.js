@@ -2,6 +2,14 @@ import {ROOM_TOLERANCE_METERS} from '../../../engine/room';
 import {formatLength} from '../../preferences';
 import {formatEstimate} from '../room/roomText';
 
+// Quantized vertices leave up to this gap under a mounted model.
+const MAX_CONTACT_GAP_METERS = 5e-4;
+
+/** Whether a Clearance is the intended contact of a model with the one that it is on. */
+export function isMountContact({isMount, gapMeters}) {
+  return isMount && gapMeters < MAX_CONTACT_GAP_METERS;
+}
+
 export function isThroughWall({gapMeters}) {
   return gapMeters <= -ROOM_TOLERANCE_METERS;
 }

@@ -1,8 +1,10 @@
-import {minBy, sumBy} from 'es-toolkit';
+import {difference, minBy, sumBy, uniq} from 'es-toolkit';
 import {ROOM_TOLERANCE_METERS} from '../../../engine/room';
 import {formatCount} from '../../preferences';
 import {formatRoomLength} from '../room/roomText';
-import {formatClearance} from './fitText';
+import {listClearanceParts} from './clearanceParts';
+import {getMemberLabel} from './fitGroup';
+import {formatClearance, isMountContact} from './fitText';
 import {
   findOpeningVerdict,
   findRoomCollision,
@@ -21,31 +23,39 @@ const UNCERTAIN_DETAILS = {
   offline: 'Go online to check the nearest parts in full detail',
 };
 
-/** The number of distinct parts in the field `name` of the clearances. */
-function countParts(clearances, name) {
-  const ownIndices = new Set(
-    clearances.flatMap(clearance => clearance[name][0]),
-  );
-  return (
-    ownIndices.size + sumBy(clearances, clearance => clearance[name][1].length)
+function countParts(clearances, fieldName) {
+  return sumBy(
+    listClearanceParts(clearances, fieldName),
+    ({partIndices}) => partIndices.length,
   );
 }
 
-function describeChecked({wallGaps, obstacleGaps, clearances, openings}) {
+function describeChecked(check) {
+  const {group, wallGaps, obstacleGaps, clearances, openings} = check;
+  const memberIds = group.members.map(member => member.modelId);
+  const pairedIds = uniq(clearances.flatMap(clearance => clearance.modelIds));
   const countObstacles = kind =>
     obstacleGaps.filter(({obstacle}) => obstacle.kind === kind).length;
   const subjects = [
+    [memberIds.length > 1 ? memberIds.length : 0, 'mounted model'],
     [wallGaps.length, 'wall'],
     [countObstacles('table'), 'table'],
     [countObstacles('ceiling'), 'ceiling'],
     [countObstacles('box'), 'obstacle'],
-    [clearances.length, 'other model'],
+    [difference(pairedIds, memberIds).length, 'other model'],
     [openings.length, 'opening'],
   ]
     .filter(([count]) => count > 0)
     .map(([count, noun]) => formatCount(count, noun));
   const isEstimate = wallGaps.length + obstacleGaps.length > 0;
   return `Checked: ${subjects.join(', ')}${isEstimate ? ' · estimate' : ''}`;
+}
+
+/** The Checked line. In a group, it follows the name of the member that `predicate` is about. */
+function describeFinding(check, modelId, predicate) {
+  const label = getMemberLabel(check.group, modelId);
+  const checkedText = describeChecked(check);
+  return label ? `${label} ${predicate}. ${checkedText}` : checkedText;
 }
 
 function findFailure(check, units) {
@@ -65,9 +75,13 @@ function findFailure(check, units) {
         : `${hasMore ? 'At least ' : ''}${text}, shown in red`,
     };
   }
-  const title = findRoomCollision(check, units);
-  return title
-    ? {title, titleColor: 'error', detail: describeChecked(check)}
+  const collision = findRoomCollision(check, units);
+  return collision
+    ? {
+        title: collision.title,
+        titleColor: 'error',
+        detail: describeFinding(check, collision.modelId, 'collides'),
+      }
     : findOpeningVerdict(check, 'failing', units);
 }
 
@@ -85,22 +99,20 @@ function findProgress({clearances, isMeasuring}, units) {
 }
 
 function findUncertainty({
-  wallGaps,
-  obstacleGaps,
+  group,
+  reducedParts,
   clearances,
-  partCounts,
+  missingPartCount,
   unloadedModelCount,
   detailStatus,
 }) {
-  const missingCount =
-    partCounts.missingCount +
-    sumBy(clearances, clearance => clearance.partCounts.missingCount);
   const isUncertain =
     clearances.some(clearance => !clearance.isCertain) ||
-    [...wallGaps, ...obstacleGaps].some(gap => gap.reducedIndices.length > 0);
+    reducedParts.length > 0;
   const detail = [
-    missingCount > 0 &&
-      `${formatCount(missingCount, 'part')} not loaded, so not checked`,
+    missingPartCount > 0 &&
+      `${formatCount(missingPartCount, 'part')} not loaded, so not checked`,
+    group.exclusionText,
     unloadedModelCount > 0 &&
       `${formatCount(unloadedModelCount, 'model')} not loaded, so not checked`,
     isUncertain && UNCERTAIN_DETAILS[detailStatus],
@@ -108,66 +120,59 @@ function findUncertainty({
   return detail && {title: 'Not sure it fits', titleColor: 'warning', detail};
 }
 
-function describeSmallestGap(check, units) {
-  const roomGap = minBy(listRoomGaps(check), gap => gap.gapMeters);
-  const roomGapMeters = roomGap?.gapMeters ?? Infinity;
-  // The contact of a mount is intended, so it does not hide a gap to the room.
-  const clearances = check.clearances.filter(
-    ({modelId}) => !roomGap || !check.mountedModelIds.includes(modelId),
-  );
-  const nearest = minBy(clearances, clearance => clearance.gapMeters);
-  const verdict = {titleColor: 'positive', detail: describeChecked(check)};
-  if (roomGapMeters < ROOM_TOLERANCE_METERS) {
-    return {
-      ...verdict,
-      title: `Right at ${roomGap.noun}`,
-      titleColor: 'warning',
-    };
-  }
-  if (!nearest || roomGapMeters < nearest.gapMeters) {
-    return {
-      ...verdict,
-      title: `Fits, with ${formatRoomLength(roomGapMeters, units)} to spare`,
-    };
-  }
-  const title =
-    nearest.gapMeters < MIN_GAP_METERS
-      ? 'Touching, no overlap'
-      : `${formatClearance(nearest, units)} clear`;
-  return {...verdict, title};
+function describeRoomGap(check, {noun, gapMeters, modelId}, units) {
+  const detail = describeFinding(check, modelId, 'is nearest');
+  return gapMeters < ROOM_TOLERANCE_METERS
+    ? {title: `Right at ${noun}`, titleColor: 'warning', detail}
+    : {
+        title: `Fits, with ${formatRoomLength(gapMeters, units)} to spare`,
+        titleColor: 'positive',
+        detail,
+      };
+}
+
+function describeModelGap(check, clearance, units) {
+  const {gapMeters, modelIds} = clearance;
+  return {
+    title:
+      gapMeters < MIN_GAP_METERS
+        ? 'Touching, no overlap'
+        : `${formatClearance(clearance, units)} clear`,
+    titleColor: 'positive',
+    detail: describeFinding(check, modelIds[0], 'is nearest'),
+  };
 }
 
 /**
  * The highest-priority finding, as ToolLayout's header, or null if there is nothing to
- * check against. `fitCheck` is the result of useFitCheck, with the `unloadedModelCount`
- * and the `mountedModelIds` of the model's parent and children.
+ * check against. `check` is the result of useFitCheck, with the `unloadedModelCount`.
  */
-export function getFitVerdict(fitCheck, units) {
-  const {wallGaps, obstacleGaps, clearances, openings, passages} = fitCheck;
-  const check = {
-    ...fitCheck,
-    wallGaps: wallGaps ?? [],
-    obstacleGaps: obstacleGaps ?? [],
-    clearances: clearances ?? [],
-    isMeasuring:
-      !clearances ||
-      (fitCheck.canMeasureRoom && !wallGaps) ||
-      (openings.length > 0 && !passages),
-  };
+export function getFitVerdict(check, units) {
   const verdict = findFailure(check, units) ?? findProgress(check, units);
   if (verdict) {
     return verdict;
   }
-  const uncertainOpening = findOpeningVerdict(check, 'uncertain', units);
-  if (listRoomGaps(check).length + check.clearances.length === 0) {
+  const openingWarning =
+    findOpeningVerdict(check, 'uncertain', units) ??
+    findOpeningVerdict(check, 'separable', units);
+  // The contact of a mount is intended, so it hides no other finding.
+  const smallestGap = minBy(
+    [
+      ...check.clearances.filter(clearance => !isMountContact(clearance)),
+      ...listRoomGaps(check),
+    ],
+    gap => gap.gapMeters,
+  );
+  if (!smallestGap) {
     return (
-      uncertainOpening ?? findOpeningVerdict(check, 'passing', units) ?? null
+      openingWarning ?? findOpeningVerdict(check, 'passing', units) ?? null
     );
   }
+  const describeGap = smallestGap.noun ? describeRoomGap : describeModelGap;
   return (
     findUncertainty(check) ??
     findUnseenVolume(check, units) ??
-    uncertainOpening ??
-    describeSmallestGap(check, units)
+    openingWarning ??
+    describeGap(check, smallestGap, units)
   );
 }

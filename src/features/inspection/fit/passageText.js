@@ -1,6 +1,7 @@
 import {round} from 'es-toolkit';
 import {formatSize} from '../../preferences';
 import {formatRoomSize} from '../room/roomText';
+import {getMemberLabel} from './fitGroup';
 
 const PENDING_RESULT = {
   status: 'pending',
@@ -49,8 +50,9 @@ function describeManeuver({maneuver, sizeMeters, lengthMeters, tiltDegrees}) {
   }
 }
 
-function describePassage(passage, {hasMissingParts, units}) {
-  const {opening, sizeMeters, marginMeters, reducedIndices} = passage;
+/** `omissionText` says what the measurement lacks, or is null. */
+function describePassage(passage, {omissionText, units}) {
+  const {opening, sizeMeters, marginMeters, reducedParts} = passage;
   const formatMargin = meters => formatSides([meters], opening, units);
   const maneuverText = describeManeuver(passage);
   if (marginMeters <= -opening.toleranceMeters) {
@@ -63,13 +65,11 @@ function describePassage(passage, {hasMissingParts, units}) {
     };
   }
   const isClose =
-    marginMeters < opening.toleranceMeters || reducedIndices.length > 0;
-  if (hasMissingParts || isClose) {
+    marginMeters < opening.toleranceMeters || reducedParts.length > 0;
+  if (omissionText || isClose) {
     return {
       ...UNCERTAIN_RESULT,
-      detail: hasMissingParts
-        ? 'Some parts are not loaded'
-        : `Too close to tell, ${maneuverText}`,
+      detail: omissionText ?? `Too close to tell, ${maneuverText}`,
     };
   }
   const spareWidth = formatMargin(opening.widthMeters - sizeMeters[0]);
@@ -86,11 +86,33 @@ function describePassage(passage, {hasMissingParts, units}) {
   };
 }
 
+/** The result for models that fail an opening together. */
+function describeSeparation(passage, {group, omissionText, units}) {
+  const {opening, marginMeters, separatePassage} = passage;
+  const result = describePassage(separatePassage, {omissionText, units});
+  if (result.status === 'failing') {
+    const label = getMemberLabel(group, separatePassage.modelId);
+    return {...result, detail: `${label} alone is ${result.detail}`};
+  }
+  const excess = formatSides([marginMeters], opening, units);
+  const excessText = `Mounted together, they are ${excess} too large`;
+  if (result.status === 'uncertain') {
+    return {...result, detail: `${excessText}. They may pass one by one`};
+  }
+  return {
+    status: 'separable',
+    title: 'Passes one by one',
+    titleColor: 'warning',
+    detail: excessText,
+    marginRow: {title: 'Together, too large by', value: excess},
+  };
+}
+
 /**
  * The result for `opening` in a check: ToolLayout's header, a `status` ('pending',
- * 'failing', 'uncertain' or 'passing') and, if it is certain, a `marginRow`.
+ * 'failing', 'uncertain', 'separable' or 'passing') and, if it is certain, a `marginRow`.
  */
-export function describeOpening(opening, {passages, partCounts}, units) {
+export function describeOpening(opening, {group, passages, partCounts}, units) {
   const passage = passages?.find(other => other.opening.id === opening.id);
   if (partCounts?.checkedCount === 0) {
     return {...UNCERTAIN_RESULT, detail: 'No part is there to check'};
@@ -98,6 +120,15 @@ export function describeOpening(opening, {passages, partCounts}, units) {
   if (!passage || !partCounts) {
     return PENDING_RESULT;
   }
-  const hasMissingParts = partCounts.missingCount > 0;
-  return describePassage(passage, {hasMissingParts, units});
+  const omissionText =
+    partCounts.missingCount > 0
+      ? 'Some parts are not loaded'
+      : group.exclusionText;
+  const result = describePassage(passage, {omissionText, units});
+  if (result.status === 'failing' && passage.separatePassage) {
+    return describeSeparation(passage, {group, omissionText, units});
+  }
+  return result.status === 'passing' && group.members.length > 1
+    ? {...result, detail: `Mounted together: ${result.detail}`}
+    : result;
 }

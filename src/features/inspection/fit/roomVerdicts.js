@@ -1,4 +1,5 @@
 import {formatRoomLength} from '../room/roomText';
+import {getMemberLabel} from './fitGroup';
 import {getObstacleNoun, isThroughWall} from './fitText';
 import {describeOpening, formatOpeningSize} from './passageText';
 
@@ -6,37 +7,46 @@ import {describeOpening, formatOpeningSize} from './passageText';
 
 const isCertain = gap => gap.reducedIndices.length === 0;
 
-/** The title for a certain collision with an obstacle or a wall. */
+/** The `{title, modelId}` of a certain collision with an obstacle or a wall. */
 export function findRoomCollision({obstacleGaps, wallGaps}, units) {
   const obstacleGap = obstacleGaps.find(
     gap => gap.status === 'colliding' && isCertain(gap),
   );
   if (obstacleGap) {
-    return `Hits ${getObstacleNoun(obstacleGap.obstacle)}`;
+    return {
+      title: `Hits ${getObstacleNoun(obstacleGap.obstacle)}`,
+      modelId: obstacleGap.modelId,
+    };
   }
   const wallGap = wallGaps.find(gap => isThroughWall(gap) && isCertain(gap));
   return (
-    wallGap && `${formatRoomLength(wallGap.gapMeters, units)} into the wall`
+    wallGap && {
+      title: `${formatRoomLength(wallGap.gapMeters, units)} into the wall`,
+      modelId: wallGap.modelId,
+    }
   );
 }
 
 /** The verdict for a model that is where the camera has not seen an obstacle's extent. */
-export function findUnseenVolume({obstacleGaps}, units) {
+export function findUnseenVolume({group, obstacleGaps}, units) {
   const gap = obstacleGaps.find(({status}) => status === 'inEnvelope');
-  if (gap?.obstacle.kind === 'ceiling') {
+  if (!gap) {
+    return undefined;
+  }
+  const label = getMemberLabel(group, gap.modelId);
+  if (gap.obstacle.kind === 'ceiling') {
     return {
       title: 'May hit the ceiling',
       titleColor: 'warning',
-      detail: 'Point the phone at the ceiling above the model',
+      detail: `Point the phone at the ceiling above ${label ?? 'the model'}`,
     };
   }
-  return (
-    gap && {
-      title: 'Under the table',
-      titleColor: 'warning',
-      detail: `Clears its top by ${formatRoomLength(gap.gapMeters, units)}. Its legs and drawers are not detected`,
-    }
-  );
+  const prefix = label ? `${label} clears` : 'Clears';
+  return {
+    title: 'Under the table',
+    titleColor: 'warning',
+    detail: `${prefix} its top by ${formatRoomLength(gap.gapMeters, units)}. Its legs and drawers are not detected`,
+  };
 }
 
 /** The verdict of the first opening whose result has this `status`. */
@@ -51,15 +61,20 @@ export function findOpeningVerdict(check, status, units) {
   return verdict;
 }
 
-/** `{noun, gapMeters}` for each wall and obstacle that does not carry the model. */
+/** `{noun, gapMeters, modelId}` for each wall and obstacle that carries no member. */
 export function listRoomGaps({wallGaps, obstacleGaps}) {
   return [
-    ...wallGaps.map(({gapMeters}) => ({noun: 'the wall', gapMeters})),
+    ...wallGaps.map(({gapMeters, modelId}) => ({
+      noun: 'the wall',
+      gapMeters,
+      modelId,
+    })),
     ...obstacleGaps
       .filter(({status}) => status !== 'supporting')
-      .map(({obstacle, gapMeters}) => ({
+      .map(({obstacle, gapMeters, modelId}) => ({
         noun: getObstacleNoun(obstacle),
         gapMeters,
+        modelId,
       })),
   ];
 }

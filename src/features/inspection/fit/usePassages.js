@@ -1,10 +1,17 @@
+import {round} from 'es-toolkit';
 import {useMemo} from 'react';
-import {measurePassages} from '../../../engine/inspection';
-import {getAxisVector, isWallNormal} from '../../../engine/placement';
+import {shallowEqual} from 'react-redux';
+import {
+  listRelativeMatrices,
+  measureGroupPassages,
+} from '../../../engine/inspection';
+import {getAxisVector} from '../../../engine/placement';
 import {ROOM_TOLERANCE_METERS} from '../../../engine/room';
-import {useModelAssets} from '../../models';
 import {useSceneComputation} from '../hooks/useSceneComputation';
+import {resolveMembers} from './fitGroup';
 
+// A move of the whole group changes the further digits by rounding.
+const MATRIX_PRECISION = 6;
 const TYPED_TOLERANCE_METERS = 5e-4;
 // Each end of a measured side has the tracking error.
 const MEASURED_TOLERANCE_METERS = 2 * ROOM_TOLERANCE_METERS;
@@ -19,34 +26,45 @@ function addTolerance(opening) {
   };
 }
 
-/** A Passage does not depend on where the model stands, so a move reuses the result. */
-function createCachedSteps(batchedModel, openings, options) {
+/** The values on which the shape of `members` depends. Their position is not one. */
+function createShapeKey(members) {
+  const models = members.map(member => member.batchedModel);
+  return [
+    ...models.flatMap(model => [model, model.partChangeCount]),
+    ...listRelativeMatrices(models)
+      .flatMap(matrix => matrix.elements)
+      .map(value => String(round(value, MATRIX_PRECISION))),
+  ];
+}
+
+function createCachedSteps(scene, {group, openings}, options) {
   let cache = null;
   return function* measureOrReusePassages() {
-    const {partChangeCount} = batchedModel;
-    if (cache?.partChangeCount !== partChangeCount) {
-      const passages = yield* measurePassages(batchedModel, openings, options);
-      cache = {partChangeCount, passages};
+    const members = resolveMembers(scene, group);
+    if (!members) {
+      return null;
+    }
+    const shapeKey = createShapeKey(members);
+    if (!shallowEqual(cache?.shapeKey, shapeKey)) {
+      const passages = yield* measureGroupPassages(
+        members.map(member => ({...member, up: getAxisVector(member.topAxis)})),
+        openings.map(addTolerance),
+        options,
+      );
+      cache = {shapeKey, passages};
     }
     return cache.passages;
   };
 }
 
-/** The Passages of `model` through `openings`. Null until measured, and without openings. */
-export function usePassages(scene, {model, openings}, options) {
-  const batchedModel = useModelAssets(model.id)?.batchedModel;
-  const {upAxis, surfaceNormal} = model.placement;
-  // On a wall, `upAxis` points into the room.
-  const topAxis = isWallNormal(surfaceNormal) ? '+z' : upAxis;
+/** The GroupPassages of a FitGroup through `openings`. Null until measured, and without openings. */
+export function usePassages(scene, {group, openings}, options) {
   const createSteps = useMemo(
     () =>
-      batchedModel && openings.length > 0
-        ? createCachedSteps(batchedModel, openings.map(addTolerance), {
-            ...options,
-            up: getAxisVector(topAxis),
-          })
+      openings.length > 0
+        ? createCachedSteps(scene, {group, openings}, options)
         : null,
-    [batchedModel, openings, options, topAxis],
+    [group, openings, options, scene],
   );
   return useSceneComputation(scene, createSteps);
 }

@@ -20,15 +20,8 @@ const EMPTY_HEADER = {
   detail: 'Give the clear size of a door or hatch',
 };
 
-/** Edits the size of `opening`, and shows the result for `model` before it is saved. */
-export function OpeningEditor({
-  scene,
-  model,
-  fitCheck,
-  opening,
-  onSaved,
-  onCancel,
-}) {
+/** Edits the size of `opening`, and shows its result before it is saved. */
+export function OpeningEditor({scene, fitCheck, opening, onSaved, onCancel}) {
   const dispatch = useDispatch();
   const units = useSelector(selectUnits);
   const isRoomView = useIsRoomView(scene);
@@ -36,7 +29,8 @@ export function OpeningEditor({
   const [isMeasuring, setIsMeasuring] = useState(false);
   const hasSize = draft.widthMeters !== null && draft.heightMeters !== null;
   const openings = useMemo(() => (hasSize ? [draft] : []), [draft, hasSize]);
-  const passages = usePassages(scene, {model, openings}, fitCheck.options);
+  const {group, options} = fitCheck;
+  const passages = usePassages(scene, {group, openings}, options);
   const changeDraft = changes => setDraft({...draft, ...changes});
 
   function applyMeasuredSize(size) {

@@ -17,7 +17,7 @@ const NEW_OPENING = {
 };
 
 /** Lists the openings, and edits one. Without any, it starts with a new one. */
-export function OpeningPanel({scene, model, fitCheck, onClose}) {
+export function OpeningPanel({scene, fitCheck, onClose}) {
   const units = useSelector(selectUnits);
   const {openings} = fitCheck;
   const hasOpenings = openings.length > 0;
@@ -29,7 +29,6 @@ export function OpeningPanel({scene, model, fitCheck, onClose}) {
     return (
       <OpeningEditor
         scene={scene}
-        model={model}
         fitCheck={fitCheck}
         opening={editedOpening}
         onSaved={onClose}

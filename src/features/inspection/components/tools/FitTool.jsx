@@ -57,37 +57,24 @@ function getGuidance({scale}, {canMeasureRoom}) {
 export function FitTool({scene, model, onOpenPosition, onRequestFullScale}) {
   const units = useSelector(selectUnits);
   const canEditLayout = useSelector(selectCanEditLayout);
-  const otherModels = useSelector(selectDisplayedModels).filter(
-    ({id}) => id !== model.id,
-  );
+  const models = useSelector(selectDisplayedModels);
   const {scope, isRearranged, setScope} = useFitScope();
   const isAsShown = isRearranged && scope === 'shown';
   const fitCheck = useFitCheck(scene, model, {isAsShown});
-  const {wallGaps, obstacleGaps, clearances, partCounts} = fitCheck;
+  const {group, partCounts} = fitCheck;
   const isShort = useIsShortLayout();
   const worldFrameNumber = useSelector(selectWorldFrameNumber);
   const [panelName, setPanelName] = useState(null);
-  const unloadedModelCount = otherModels.filter(
-    other => !other.sizeMeters,
-  ).length;
-  const mountedModelIds = otherModels
-    .filter(
-      ({id, placement}) =>
-        id === model.placement.parentModelId ||
-        placement.parentModelId === model.id,
-    )
-    .map(({id}) => id);
-  const verdict = getFitVerdict(
-    {...fitCheck, mountedModelIds, unloadedModelCount},
-    units,
-  );
+  const unloadedModelCount = models.filter(other => !other.sizeMeters).length;
+  const verdict = getFitVerdict({...fitCheck, unloadedModelCount}, units);
+  const modelCount = group.members.length;
   const rows = [
-    ...listWallRows(wallGaps ?? [], scene.getCamera(), units),
-    ...listObstacleRows(obstacleGaps ?? [], scene.getCamera(), units),
-    ...listClearanceRows({model, otherModels, clearances}, units),
+    ...listWallRows(fitCheck, scene.getCamera(), units),
+    ...listObstacleRows(fitCheck, scene.getCamera(), units),
+    ...listClearanceRows(fitCheck, {model, models}, units),
     ...listOpeningRows(fitCheck, units),
-    ...(partCounts ? listScopeRows(partCounts, {isAsShown}) : []),
-    ...listSizeRows(model, units),
+    ...(partCounts ? listScopeRows(partCounts, {isAsShown, modelCount}) : []),
+    ...listSizeRows(fitCheck, model, units),
   ];
   useFitResultPublisher(model, verdict ?? NO_VERDICT, rows);
 
@@ -97,7 +84,6 @@ export function FitTool({scene, model, onOpenPosition, onRequestFullScale}) {
       <Panel
         key={worldFrameNumber}
         scene={scene}
-        model={model}
         fitCheck={fitCheck}
         onClose={() => setPanelName(null)}
       />
