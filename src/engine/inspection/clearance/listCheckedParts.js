@@ -1,3 +1,4 @@
+import {Box3} from 'three';
 import {processEach} from '../../model';
 import {PlacedPart} from '../proximity/PlacedPart';
 
@@ -31,6 +32,11 @@ export function* listCheckedParts(
     }
   });
   return parts;
+}
+
+/** The box around PlacedParts. */
+export function getPartsBounds(parts) {
+  return parts.reduce((box, part) => box.union(part.box), new Box3());
 }
 
 /** How many parts of `model` a check covers, lacks the geometry of, and leaves out. */

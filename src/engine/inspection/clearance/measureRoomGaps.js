@@ -1,7 +1,18 @@
 import {sortBy, uniqBy} from 'es-toolkit/array';
 import {listObstacles} from '../../room';
+import {getPartsBounds, listCheckedParts} from './listCheckedParts';
 import {measureObstacleGaps, sortObstacleGaps} from './measureObstacleGaps';
 import {measureWallGaps} from './measureWallGaps';
+
+function* measureGroupBounds(members, options) {
+  const partLists = [];
+  for (const {batchedModel: model} of members) {
+    partLists.push(
+      yield* listCheckedParts(model, model.matrixWorld.clone(), options),
+    );
+  }
+  return getPartsBounds(partLists.flat());
+}
 
 /**
  * A generator for runInSlices that measures `members`, each `{modelId, batchedModel}`,
@@ -12,12 +23,16 @@ import {measureWallGaps} from './measureWallGaps';
  */
 export function* measureRoomGaps(members, room, options) {
   const obstacles = listObstacles(room);
+  // By its own bounds, a member that is wholly behind a wall would be in the next room.
+  const groupBounds =
+    members.length > 1 ? yield* measureGroupBounds(members, options) : null;
+  const wallOptions = {...options, groupBounds};
   const wallGaps = [];
   const obstacleGaps = [];
   for (const {modelId, batchedModel: model} of members) {
     const addModelId = gaps => gaps.map(gap => ({...gap, modelId}));
     wallGaps.push(
-      ...addModelId(yield* measureWallGaps(model, room.planes, options)),
+      ...addModelId(yield* measureWallGaps(model, room.planes, wallOptions)),
     );
     obstacleGaps.push(
       ...addModelId(yield* measureObstacleGaps(model, obstacles, options)),

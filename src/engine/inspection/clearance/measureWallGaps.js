@@ -1,7 +1,7 @@
-import {Box3, Plane, Vector3} from 'three';
+import {Plane, Vector3} from 'three';
 import {isSimplified} from '../accuracy';
 import {getMinPlaneDistance} from '../proximity/distanceBounds';
-import {listCheckedParts} from './listCheckedParts';
+import {getPartsBounds, listCheckedParts} from './listCheckedParts';
 import {findNearestPoint, listReducedIndices} from './planeQueries';
 
 // Tracking detects only a patch of a wall, so a wall counts this far beyond it.
@@ -11,8 +11,9 @@ const SAME_WALL_DISTANCE_METERS = 0.08;
 
 /**
  * A generator for runInSlices that measures from `model` to each wall beside it
- * among the tracked `planes`. `options` are those of listCheckedParts. Returns,
- * nearest first, a list of:
+ * among the tracked `planes`. `options` are those of listCheckedParts, and `groupBounds`:
+ * a world box that selects the walls in place of the model's own. Returns, nearest first,
+ * a list of:
  * - `wallId`, `plane`, `outline`, and the `name` of a marked wall
  * - `worldPoint`: the model's point nearest the wall
  * - `gapMeters`: negative where that point is behind the wall
@@ -24,10 +25,7 @@ export function* measureWallGaps(model, planes, options) {
     model.matrixWorld.clone(),
     options,
   );
-  const worldBounds = parts.reduce(
-    (box, part) => box.union(part.box),
-    new Box3(),
-  );
+  const worldBounds = options?.groupBounds ?? getPartsBounds(parts);
   const gaps = [];
   for (const {id, name, orientation, center, normal, outline} of planes) {
     const plane = new Plane().setFromNormalAndCoplanarPoint(

@@ -69,6 +69,12 @@ test('reports a mounted model that passes through a wall', async () => {
   expectVerdict('5 cm into the wall', /^Drive collides\./);
 });
 
+test('reports a mounted model that is wholly behind a wall', async () => {
+  await openMountedDrive({drive: {offset: [0, 0.9, -2.3]}});
+
+  expectVerdict('50 cm into the wall', /^Drive collides\./);
+});
+
 test('reports a mounted model that passes through the ceiling', async () => {
   await openMountedDrive({drive: {size: [0.4, 0.4, 1.6]}, planes: [CEILING]});
 
