@@ -28,8 +28,9 @@ const fractionSchema = z.number().min(0).max(1);
  * @property {?string} parentModelId The model on which this one is mounted. It is
  *   ignored while that model is not placed in the same space. The other fields are
  *   those for a parent at rest.
- * @property {?{partId, partPoint}} mountPoint The tapped point of the parent, in its
- *   part's frame. It is ignored without a parent.
+ * @property {?{partId, partPoint, modelPoint}} mountPoint The tapped point of the parent,
+ *   in its part's frame and, optionally, in the parent's frame at the time of the tap. It
+ *   is ignored without a parent.
  */
 export const placementSchema = z.object({
   scale: z.number().min(0.01).max(1).nullable(),
@@ -41,7 +42,11 @@ export const placementSchema = z.object({
   elevationMeters: z.number(),
   parentModelId: z.string().nullable(),
   mountPoint: z
-    .object({partId: z.string(), partPoint: z.array(z.number()).length(3)})
+    .object({
+      partId: z.string(),
+      partPoint: z.array(z.number()).length(3),
+      modelPoint: z.array(z.number()).length(3).optional(),
+    })
     .nullable(),
 });
 

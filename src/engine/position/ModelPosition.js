@@ -1,4 +1,4 @@
-import {Plane, Ray, Vector3} from 'three';
+import {Matrix4, Plane, Ray, Vector3} from 'three';
 
 import {
   addWallAngle,
@@ -21,15 +21,26 @@ const PLANE_DRIFT_METERS = 0.03;
  * Measures a placed, assembled model against the room, and plans the Placement
  * changes that give it other values. Distances are in metres of the room, to the
  * model at its scale. `planes` is empty, and `origin` can be null, without a room.
+ * `mountShift` is the result of getMountShift for a mounted model.
  */
 export class ModelPosition {
-  constructor({placement, batchedModel, isMounted, origin, planes, wallId}) {
+  constructor({
+    placement,
+    batchedModel,
+    isMounted,
+    mountShift = new Vector3(),
+    origin,
+    planes,
+    wallId,
+  }) {
     this.placement = placement;
     this.batchedModel = batchedModel;
     this.isMounted = isMounted;
     this.isLevel = isLevelNormal(placement.surfaceNormal);
 
-    const spaceToWorldMatrix = getSpaceToWorldMatrix(origin);
+    const spaceToWorldMatrix = getSpaceToWorldMatrix(origin).multiply(
+      new Matrix4().makeTranslation(mountShift),
+    );
     const worldPoint = new Vector3()
       .copy(placement.offset)
       .applyMatrix4(spaceToWorldMatrix);

@@ -1,3 +1,3 @@
-export {getMountMotion} from './getMountMotion';
+export {getMountMotion, getMountShift} from './getMountMotion';
 export {ModelPosition} from './ModelPosition';
 export {pickMountingFace} from './pickMountingFace';

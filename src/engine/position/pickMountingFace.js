@@ -44,14 +44,14 @@ export function pickMountingFace(nodes, worldRay, minSizeMeters) {
   if (drawnNormal.dot(worldRay.direction) > 0) {
     partNormal.negate();
   }
-  const restToWorldMatrix = batchedModel
-    .getPartRestMatrix(partIndex)
-    .premultiply(node.matrixWorld);
+  const restMatrix = batchedModel.getPartRestMatrix(partIndex);
+  const restToWorldMatrix = restMatrix.clone().premultiply(node.matrixWorld);
   return {
     modelId,
     mountPoint: {
       partId: partTree.getPartId(partIndex),
       partPoint: partPoint.toArray(),
+      modelPoint: partPoint.clone().applyMatrix4(restMatrix).toArray(),
     },
     point: partPoint.clone().applyMatrix4(restToWorldMatrix),
     normal: snapNormal(

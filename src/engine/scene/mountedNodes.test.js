@@ -6,15 +6,18 @@ import {
   createTubeGeometry,
 } from '../model/__fixtures__/testModels';
 import {moveWithParent} from '../placement';
+import {getMountShift, ModelPosition} from '../position';
 import {
   CEILING,
   expectVectorCloseTo,
   FLOOR,
   VIEWPORT,
+  WALL,
 } from './__fixtures__/testScene';
 
 // Its top is at y = 0.2.
 const PLINTH_PARTS = [{size: [0.4, 0.4, 0.2]}];
+const SHIFTED_PLINTH_PARTS = [{...PLINTH_PARTS[0], position: [0.5, 0.3, 0]}];
 const TWO_SLABS = [-0.05, 0.05].map(z => ({
   size: [0.4, 0.4, 0.1],
   position: [0, 0, z],
@@ -228,6 +231,39 @@ describe('a mounted model', () => {
       expect(models.getChildBounds().min.y).toBeCloseTo(heightMeters, 4);
     },
   );
+
+  test('follows a part that a CAD edit moves sideways', async () => {
+    const models = await createMountedPair();
+    await models.changeParent({}, SHIFTED_PLINTH_PARTS);
+    expectVectorCloseTo(
+      models.getChildBounds().getCenter(new Vector3()),
+      [0.6, 0.25, -0.4],
+    );
+  });
+
+  test('ignores a sideways edit if its mount has no model point', async () => {
+    const models = await createMountedPair();
+    delete models.child.layout.mountPoint.modelPoint;
+    await models.changeParent({}, SHIFTED_PLINTH_PARTS);
+    expectVectorCloseTo(
+      models.getChildBounds().getCenter(new Vector3()),
+      [0.1, 0.25, -0.1],
+    );
+  });
+
+  test('has the wall gap at which a CAD edit has left it', async () => {
+    const {scene, child, changeParent, getChildBounds} =
+      await createMountedPair();
+    await changeParent({}, SHIFTED_PLINTH_PARTS);
+    const {gapMeters} = new ModelPosition({
+      placement: child.layout,
+      batchedModel: child.batchedModel,
+      mountShift: getMountShift(child.layout, scene.getModelNode('model')),
+      origin: scene.spaceRoot.origin,
+      planes: [WALL],
+    });
+    expect(gapMeters).toBeCloseTo(getChildBounds().min.z - WALL.center[2], 4);
+  });
 
   test('stays in place if a CAD edit removes its part', async () => {
     const models = await createMountedPair(TWO_SLABS);
