@@ -59,7 +59,8 @@ async function restartWithWallPin(startApp) {
 }
 
 async function expectRestoredModel(page, pinnedBounds) {
-  await getButton(page, 'Tools').waitFor();
+  await getButton(page, 'Looks right').tap();
+  await getCornerPanel(page).waitFor({state: 'hidden'});
   const {min, max, axes} = await getModelRoomBounds(page);
   expect(getDistance(min, pinnedBounds.min)).toBeLessThan(TOLERANCE_METERS);
   expect(getDistance(max, pinnedBounds.max)).toBeLessThan(TOLERANCE_METERS);

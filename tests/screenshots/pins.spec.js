@@ -59,4 +59,13 @@ test('pinning to corners and marking them again', async ({startApp}) => {
   await captureScreen(page, 'pin-corners-refused', {hasLandscape: true});
   await markCorners(page, position, [leftCorner]);
   await captureScreen(page, 'pin-corners-order', {hasLandscape: true});
+  await getButton(page, 'Corner 1').tap();
+  await controlRoom(page, 'setCamera', WHOLE_DESK_VIEWPOINT);
+  await page.getByText('opposite edge').waitFor();
+  await captureScreen(page, 'pin-corners-warning', {hasLandscape: true});
+  await getButton(page, 'Mark again').tap();
+  await markCorners(page, position, DESK_CORNERS);
+  await controlRoom(page, 'setCamera', WHOLE_DESK_VIEWPOINT);
+  await getButton(page, 'Looks right').waitFor();
+  await captureScreen(page, 'pin-corners-confirm', {hasLandscape: true});
 });

@@ -7,6 +7,10 @@ export {
   measureCornerPair,
   MIN_CORNER_SPAN_METERS,
 } from './cornerPair';
+export {
+  findSurroundingsConflict,
+  measureCornerSurroundings,
+} from './cornerSurroundings';
 export {drawRectifiedPatch} from './drawRectifiedPatch';
 export {estimateAnchorPose} from './estimateAnchorPose';
 export {hasCameraMoved} from './hasCameraMoved';

@@ -26,6 +26,10 @@ const cornerAnchorSchema = z.object({
     riseMeters: z.number(),
     cameraOffsetMeters: z.number(),
   }),
+  // Pins of earlier releases have none.
+  surroundings: z
+    .object({heightMeters: z.number().nullable(), tableSide: z.number()})
+    .optional(),
   hint: hintSchema,
 });
 

@@ -6,6 +6,7 @@ import {
   getCornerPose,
   hasCameraMoved,
   measureCornerPair,
+  measureCornerSurroundings,
   projectToPhoto,
   scoreDetail,
 } from '../../engine/pins';
@@ -63,13 +64,14 @@ async function saveHint({files, images}, {anchorId, photo, worldPoints}) {
 }
 
 /** Photographs two marked corners, and resolves to `{anchor, pose}`. */
-export async function captureCornerAnchor(services, worldPoints) {
+export async function captureCornerAnchor(services, {worldPoints, planes}) {
   const photo = await captureSteadyPhoto(services.tracking);
   const id = services.createUuid();
   return {
     anchor: {
       id,
       cornerPair: measureCornerPair(worldPoints, photo.pose.position),
+      surroundings: measureCornerSurroundings(worldPoints, planes),
       hint: await saveHint(services, {anchorId: id, photo, worldPoints}),
     },
     pose: getCornerPose(worldPoints),

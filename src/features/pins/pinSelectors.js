@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {uniqBy} from 'es-toolkit/array';
 
-import {selectCanEditLayout, selectModels} from '../models';
+import {selectCanEditLayout, selectFoundAnchor, selectModels} from '../models';
 import {parseAnchorData} from './anchorData';
 
 export const selectPinsByDocumentId = state => state.pins.pinsByDocumentId;
@@ -38,6 +38,10 @@ export const selectSpaceHint = createSelector(
       photoPoints: [],
     }),
 );
+
+/** The corners that position the space, until the user confirms them. Otherwise undefined. */
+export const selectUnconfirmedCorners = state =>
+  selectFoundAnchor(state)?.unconfirmedCorners;
 
 /** One `elementRef` for each open document that is pinned to that anchor. */
 export const selectAnchoredDocuments = createSelector(

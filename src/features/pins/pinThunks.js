@@ -151,9 +151,11 @@ export function pinSpace(planes) {
   };
 }
 
-/** Pins the space to two physical corners, which must both be in view. */
-export function pinSpaceToCorners(worldPoints) {
-  return createPins(services => captureCornerAnchor(services, worldPoints));
+/** Pins the space to two physical corners, which must both be in view, among the tracked `planes`. */
+export function pinSpaceToCorners(worldPoints, planes = []) {
+  return createPins(services =>
+    captureCornerAnchor(services, {worldPoints, planes}),
+  );
 }
 
 /** Unpins the documents of `selectAnchoredDocuments`. Every other pin stays. */

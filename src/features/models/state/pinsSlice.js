@@ -29,6 +29,8 @@ import {renameMountPart} from './renameMountPart';
  * @typedef {object} FoundAnchor
  * @property {string} anchorData
  * @property {LevelPose} pose The anchor frame in the world frame.
+ * @property {number[][]} [unconfirmedCorners] The two marked world points that give
+ *   `pose`, until the user confirms the result.
  * @property {?string} substituteModelId Another element of a pinned document,
  *   which takes the pinned spot while no pinned model is open.
  * @property {boolean} [isSubstituteReduced] Whether that element is shown at 1:10,

@@ -125,10 +125,15 @@ export function updatePlacement(modelId, requestedChanges) {
   };
 }
 
-/** Positions the open space by an anchor that the camera found at the LevelPose `pose`. */
-export function attachToAnchor({anchorData, pose}) {
+/** Positions the open space by an anchor that was found. The fields are a FoundAnchor's. */
+export function attachToAnchor({anchorData, pose, unconfirmedCorners}) {
   return (dispatch, getState) => {
-    const foundAnchor = {anchorData, pose, pivotsByModelId: {}};
+    const foundAnchor = {
+      anchorData,
+      pose,
+      unconfirmedCorners,
+      pivotsByModelId: {},
+    };
     const pins = {...getState().pins, foundAnchor};
     const entries = selectLayoutEntries(getState());
     const substitute = entries.some(entry => getPinnedPlacement(pins, entry))

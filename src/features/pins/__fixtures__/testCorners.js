@@ -11,13 +11,14 @@ export const SLOPED_CORNERS = [
   [0.2, 0.3, 0],
 ];
 
-/** A scene without planes, so that the reticle takes the hits that tracking reports. */
-export function createTestScene(eyePoint) {
+/** A scene whose level rays miss `planes`, so that the reticle takes tracking's hits. */
+export function createTestScene(eyePoint, planes = []) {
   return {
     getViewport: () => ({width: 400, height: 800}),
     getRay: () => new Ray(new Vector3(...eyePoint)),
     getEyePoint: () => new Vector3(...eyePoint),
-    getPlanes: () => [],
+    getPlanes: () => planes,
+    subscribeToFrames: () => () => {},
   };
 }
 

@@ -10,22 +10,21 @@ import {spacing} from '../../../theme';
 export const NO_SURFACE_MESSAGE =
   'Move the phone slowly until the dot finds a surface.';
 
+export const UNDO_LABELS = {title: 'Undo', 'aria-label': 'Undo last corner'};
+
 // Larger text would push the panel over the reticle.
 const MAX_FONT_SCALE = 1.2;
 
 /**
- * One step of marking two corners. `errorMessage` replaces `message`. `action` holds
- * the main Chip's props, and Undo is disabled without `onUndo`. `isSaving` disables all.
+ * One step of a corner pin. `errorMessage` replaces `message`. `actions` hold the props
+ * of its Chips, with the main one last.
  */
 export function CornerPanel({
   title,
   message,
   errorMessage,
   leading,
-  action,
-  isSaving = false,
-  onUndo,
-  onCancel,
+  actions,
   children,
 }) {
   useVoiceOverAnnouncement(errorMessage ?? title);
@@ -46,27 +45,10 @@ export function CornerPanel({
         </View>
       </View>
       <View style={styles.buttons}>
-        {onCancel && (
-          <Chip
-            title="Cancel"
-            disabled={isSaving}
-            onPress={onCancel}
-            style={styles.button}
-          />
-        )}
-        <Chip
-          title="Undo"
-          aria-label="Undo last corner"
-          disabled={isSaving || !onUndo}
-          onPress={onUndo}
-          style={styles.button}
-        />
-        <Chip
-          isPrimary
-          disabled={isSaving}
-          {...action}
-          style={styles.mainButton}
-        />
+        {actions.slice(0, -1).map(action => (
+          <Chip key={action.title} {...action} style={styles.button} />
+        ))}
+        <Chip isPrimary {...actions.at(-1)} style={styles.mainButton} />
       </View>
       {children}
     </FloatingPanel>

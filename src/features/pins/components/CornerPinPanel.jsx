@@ -7,8 +7,10 @@ import {useServices} from '../../../services';
 import {formatRoomLength} from '../../inspection';
 import {selectUnits} from '../../preferences';
 import {useCornerReticle} from '../hooks/useCornerReticle';
+import {selectUnconfirmedCorners} from '../pinSelectors';
 import {pinSpaceToCorners} from '../pinThunks';
-import {CornerPanel, NO_SURFACE_MESSAGE} from './CornerPanel';
+import {CornerConfirmation} from './CornerConfirmation';
+import {CornerPanel, NO_SURFACE_MESSAGE, UNDO_LABELS} from './CornerPanel';
 
 const STEPS = [
   {
@@ -32,8 +34,8 @@ function describeProblem(problem, units) {
     : `These are too close together. Choose a corner at least ${span} away.`;
 }
 
-/** Pins the space to two corners that the user marks. It closes in the 3D view. */
-export function CornerPinPanel({scene, viewMode, onClose}) {
+/** Pins the space to two corners that the user marks. */
+function CornerPinSteps({scene, onClose}) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const {haptics} = useServices();
@@ -43,12 +45,6 @@ export function CornerPinPanel({scene, viewMode, onClose}) {
   const [isSaving, setIsSaving] = useState(false);
   const {hasSurface, readCorner} = useCornerReticle(scene, points);
   const isAiming = points.length < 2;
-
-  useEffect(() => {
-    if (viewMode !== 'ar') {
-      onClose();
-    }
-  }, [onClose, viewMode]);
 
   function changePoints(nextPoints) {
     setPoints(nextPoints);
@@ -74,7 +70,7 @@ export function CornerPinPanel({scene, viewMode, onClose}) {
     setErrorMessage(null);
     setIsSaving(true);
     try {
-      await dispatch(pinSpaceToCorners(points));
+      await dispatch(pinSpaceToCorners(points, scene.getPlanes()));
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
       setIsSaving(false);
@@ -96,16 +92,34 @@ export function CornerPinPanel({scene, viewMode, onClose}) {
       title={title}
       message={isAiming && !hasSurface ? NO_SURFACE_MESSAGE : message}
       errorMessage={errorMessage}
-      action={
+      actions={[
+        {title: 'Cancel', disabled: isSaving, onPress: onClose},
+        {
+          ...UNDO_LABELS,
+          disabled: isSaving || points.length === 0,
+          onPress: () => changePoints(points.slice(0, -1)),
+        },
         isAiming
           ? {title: 'Mark corner', disabled: !hasSurface, onPress: markCorner}
-          : {title: photoTitle, onPress: savePin}
-      }
-      isSaving={isSaving}
-      onUndo={
-        points.length > 0 ? () => changePoints(points.slice(0, -1)) : null
-      }
-      onCancel={onClose}
+          : {title: photoTitle, disabled: isSaving, onPress: savePin},
+      ]}
     />
+  );
+}
+
+/** Confirms a restored corner pin, or else creates one. It closes in the 3D view. */
+export function CornerPinPanel({scene, viewMode, onClose}) {
+  const corners = useSelector(selectUnconfirmedCorners);
+
+  useEffect(() => {
+    if (viewMode !== 'ar') {
+      onClose();
+    }
+  }, [onClose, viewMode]);
+
+  return corners ? (
+    <CornerConfirmation scene={scene} corners={corners} onClose={onClose} />
+  ) : (
+    <CornerPinSteps scene={scene} onClose={onClose} />
   );
 }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, useToast} from '../../../components';
+import {Button} from '../../../components';
 import {
   findCornerMismatch,
   findCornerOrder,
@@ -11,16 +11,12 @@ import {
 } from '../../../engine/pins';
 import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
-import {
-  formatRoomLength,
-  selectWorldFrameNumber,
-  worldFrameLost,
-} from '../../inspection';
-import {attachToAnchor, originChanged} from '../../models';
+import {formatRoomLength, selectWorldFrameNumber} from '../../inspection';
+import {attachToAnchor} from '../../models';
 import {selectUnits} from '../../preferences';
 import {useCornerReticle} from '../hooks/useCornerReticle';
 import {selectSpaceAnchor, selectSpaceAnchorData} from '../pinSelectors';
-import {CornerPanel, NO_SURFACE_MESSAGE} from './CornerPanel';
+import {CornerPanel, NO_SURFACE_MESSAGE, UNDO_LABELS} from './CornerPanel';
 import {CornerOrderDialog} from './PinDialogs';
 import {PinPhoto} from './PinPhoto';
 
@@ -36,25 +32,14 @@ function describeMismatch({mismatch, pinnedPair, markedPair, units}) {
 /** Returns a function that positions the space by its two corners, in the pinned order. */
 function useCornerAttachment() {
   const dispatch = useDispatch();
-  const showToast = useToast();
   const {haptics} = useServices();
   const anchorData = useSelector(selectSpaceAnchorData);
-
-  // Other corners at the same distance misplace the room's marks as well as the models.
-  function restartSearch() {
-    dispatch(worldFrameLost());
-    dispatch(originChanged(null));
-  }
-
   return worldPoints => {
-    dispatch(attachToAnchor({anchorData, pose: getCornerPose(worldPoints)}));
-    haptics.playSuccess();
-    showToast({
-      message: 'Back at your pin.',
-      tone: 'positive',
-      icon: 'pin',
-      action: {title: 'Mark again', onPress: restartSearch},
-    });
+    const pose = getCornerPose(worldPoints);
+    dispatch(
+      attachToAnchor({anchorData, pose, unconfirmedCorners: worldPoints}),
+    );
+    haptics.playSelection();
   };
 }
 
@@ -118,12 +103,10 @@ function CornerSteps({scene, anchor, children}) {
       message={hasSurface ? message : NO_SURFACE_MESSAGE}
       errorMessage={errorMessage}
       leading={<PinPhoto />}
-      action={{
-        title: 'Mark corner',
-        disabled: !hasSurface,
-        onPress: markCorner,
-      }}
-      onUndo={firstPoint ? undoCorner : null}>
+      actions={[
+        {...UNDO_LABELS, disabled: !firstPoint, onPress: undoCorner},
+        {title: 'Mark corner', disabled: !hasSurface, onPress: markCorner},
+      ]}>
       {children}
       {secondPoint && (
         <CornerOrderDialog

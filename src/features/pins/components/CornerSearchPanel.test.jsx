@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {useState} from 'react';
 import {worldFrameLost} from '../../inspection';
 import {selectOrigin} from '../../models';
 import {
@@ -11,7 +12,9 @@ import {
 import {renderWithPins} from '../__fixtures__/testPins';
 import {usePinSearch} from '../hooks/usePinSearch';
 import {pinSpaceToCorners} from '../pinThunks';
+import {CornerPinPanel} from './CornerPinPanel';
 import {CornerSearchPanel} from './CornerSearchPanel';
+import {PinButton} from './PinButton';
 
 // The new world frame is shifted, and turned by 90 degrees.
 const convertToNewWorld = ([x, y, z]) => [5 + z, y - 1, 2 - x];
@@ -21,12 +24,43 @@ const EXPECTED_ORIGIN = {
   source: 'pin',
 };
 const [LEFT_CORNER, RIGHT_CORNER] = LEVEL_CORNERS;
+const BACK_CORNERS = LEVEL_CORNERS.map(([x, y]) => [x, y, -1]);
+const TABLE_OUTLINE = [RIGHT_CORNER, LEFT_CORNER, ...BACK_CORNERS];
+const FLOOR_Y = -0.74;
+
+/** A floor, and a table with LEVEL_CORNERS as its front edge. */
+function createPlanes(convertPoint) {
+  return Object.entries({table: 0, floor: FLOOR_Y}).map(([kind, y]) => ({
+    kind,
+    orientation: 'horizontal',
+    normal: [0, 1, 0],
+    outline: TABLE_OUTLINE.map(([x, , z]) => convertPoint([x, y, z])),
+  }));
+}
 
 function CornerSearch({scene}) {
   const search = usePinSearch({isEnabled: true});
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+  if (search.needsCorners) {
+    return <CornerSearchPanel scene={scene} search={search} />;
+  }
   return (
-    search.needsCorners && <CornerSearchPanel scene={scene} search={search} />
+    <>
+      <PinButton scene={scene} onUseCorners={() => setIsPanelOpen(true)} />
+      {isPanelOpen && (
+        <CornerPinPanel
+          scene={scene}
+          viewMode="ar"
+          onClose={() => setIsPanelOpen(false)}
+        />
+      )}
+    </>
   );
+}
+
+async function answerConfirmation(buttonName) {
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  await pressButton(buttonName);
 }
 
 /** `corners`, `eyePoint` and the points of `markPoints` are in the first world frame. */
@@ -37,13 +71,23 @@ async function reopenPinnedDocument({
 } = {}) {
   const app = renderWithPins();
   await app.placeSpace('Gear');
-  await app.dispatchAction(pinSpaceToCorners(corners));
+  await app.dispatchAction(
+    pinSpaceToCorners(
+      corners,
+      createPlanes(point => point),
+    ),
+  );
   if (isPhotoMissing) {
     app.services.files.buffersByPath.clear();
   }
   await app.openSpace('Gear');
   app.rerender(
-    <CornerSearch scene={createTestScene(convertToNewWorld(eyePoint))} />,
+    <CornerSearch
+      scene={createTestScene(
+        convertToNewWorld(eyePoint),
+        createPlanes(convertToNewWorld),
+      )}
+    />,
   );
   return {
     ...app,
@@ -117,12 +161,60 @@ test('a new world frame discards the first corner', async () => {
   expect(screen.getByText('Aim at corner 1')).toBeOnTheScreen();
 });
 
-test('"Mark again" corrects other corners that had the same distance', async () => {
-  const {markPoints, getOrigin} = await reopenPinnedDocument();
-  await markPoints([-0.3, 0, -1], [0.3, 0, -1]);
-  await pressButton('Mark again');
-  await markPoints(LEFT_CORNER, RIGHT_CORNER);
-  expect(getOrigin()).toEqual(EXPECTED_ORIGIN);
+describe('the confirmation', () => {
+  const QUESTION = 'Is it in the right place?';
+
+  test('stays until it is answered', async () => {
+    const {markPoints} = await reopenPinnedDocument();
+    await markPoints(LEFT_CORNER, RIGHT_CORNER);
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  test('ignores the second tap of a double tap', async () => {
+    const {markPoints} = await reopenPinnedDocument();
+    await markPoints(LEFT_CORNER, RIGHT_CORNER);
+    await pressButton('Looks right');
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  test('closes and keeps the origin on "Looks right"', async () => {
+    const {markPoints, getOrigin} = await reopenPinnedDocument();
+    await markPoints(LEFT_CORNER, RIGHT_CORNER);
+    await answerConfirmation('Looks right');
+    expect(screen.queryByText(QUESTION)).toBeNull();
+    expect(getOrigin()).toEqual(EXPECTED_ORIGIN);
+  });
+
+  test('warns about the opposite edge of the table', async () => {
+    const {markPoints} = await reopenPinnedDocument();
+    await markPoints(...BACK_CORNERS);
+    expect(screen.getByText(/opposite edge/)).toBeOnTheScreen();
+  });
+
+  test('warns about swapped corners that are seen from the far side', async () => {
+    const {markPoints} = await reopenPinnedDocument({eyePoint: [0, 1, -2]});
+    await markPoints(RIGHT_CORNER, LEFT_CORNER);
+    expect(screen.getByText(/corners are swapped/)).toBeOnTheScreen();
+  });
+
+  test('warns about another height above the floor', async () => {
+    const {markPoints} = await reopenPinnedDocument();
+    await markPoints([-0.3, 0.3, 0], [0.3, 0.3, 0]);
+    expect(
+      screen.getByText(
+        'These are 104 cm above the floor, but yours were 74 cm.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test('corrects other corners through "Mark again"', async () => {
+    const {markPoints, getOrigin} = await reopenPinnedDocument();
+    await markPoints(...BACK_CORNERS);
+    await answerConfirmation('Mark again');
+    await markPoints(LEFT_CORNER, RIGHT_CORNER);
+    expect(getOrigin()).toEqual(EXPECTED_ORIGIN);
+  });
 });
 
 test('"Place manually" ends the search', async () => {

@@ -1,13 +1,20 @@
-import {useState} from 'react';
+import {useEffectEvent, useLayoutEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {RailButton, useToast} from '../../../components';
 import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
-import {selectIsSpacePinned, selectSpaceAnchor} from '../pinSelectors';
+import {
+  selectIsSpacePinned,
+  selectSpaceAnchor,
+  selectUnconfirmedCorners,
+} from '../pinSelectors';
 import {pinSpace, unpinSpace} from '../pinThunks';
 import {ExistingPinDialog, LowDetailDialog} from './PinDialogs';
 
-/** Pins, replaces and unpins. Mount it only for the user's own space, once placed. */
+/**
+ * Pins, replaces and unpins. Mount it only for the user's own space, once placed.
+ * `onUseCorners` opens CornerPinPanel, which also confirms a restored corner pin.
+ */
 export function PinButton({scene, onUseCorners}) {
   const {haptics} = useServices();
   const dispatch = useDispatch();
@@ -17,6 +24,14 @@ export function PinButton({scene, onUseCorners}) {
   const [isActionInFlight, setIsActionInFlight] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const [lowDetailRating, setLowDetailRating] = useState(null);
+  const isUnconfirmed = Boolean(useSelector(selectUnconfirmedCorners));
+
+  const openCornerPanel = useEffectEvent(onUseCorners);
+  useLayoutEffect(() => {
+    if (isUnconfirmed) {
+      openCornerPanel();
+    }
+  }, [isUnconfirmed]);
 
   async function runAction(action) {
     setIsConfirming(false);
@@ -64,6 +79,16 @@ export function PinButton({scene, onUseCorners}) {
     showToast({message: 'Pin removed.', icon: 'pin-off-outline'});
   }
 
+  function handlePress() {
+    if (isUnconfirmed) {
+      onUseCorners();
+    } else if (hasPin) {
+      setIsConfirming(true);
+    } else {
+      runAction(createPin);
+    }
+  }
+
   return (
     <>
       <RailButton
@@ -72,7 +97,7 @@ export function PinButton({scene, onUseCorners}) {
         isSelected={isSpacePinned}
         aria-busy={isActionInFlight}
         disabled={isActionInFlight}
-        onPress={() => (hasPin ? setIsConfirming(true) : runAction(createPin))}
+        onPress={handlePress}
       />
       {isConfirming && (
         <ExistingPinDialog

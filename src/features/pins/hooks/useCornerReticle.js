@@ -29,21 +29,26 @@ function createDraft(cornerPoints, reticlePoint, units) {
   };
 }
 
-/**
- * Draws the reticle and the `cornerPoints` marked so far. `readCorner()` returns the
- * aimed world point without hand tremor, or null without a surface or on a double tap.
- */
-export function useCornerReticle(scene, cornerPoints) {
-  const {tracking} = useServices();
+/** Draws `cornerPoints` and their distance. Until there are two, it draws the reticle too. */
+export function useCornerMarks(cornerPoints, reticlePoint) {
   const units = useSelector(selectUnits);
-  const {point: reticlePoint, readPoint} = useReticle(scene);
-  const [filter] = useState(() => new TremorFilter());
   useRoomDraft(
     useMemo(
       () => createDraft(cornerPoints, reticlePoint, units),
       [cornerPoints, reticlePoint, units],
     ),
   );
+}
+
+/**
+ * Draws the reticle and the `cornerPoints` marked so far. `readCorner()` returns the
+ * aimed world point without hand tremor, or null without a surface or on a double tap.
+ */
+export function useCornerReticle(scene, cornerPoints) {
+  const {tracking} = useServices();
+  const {point: reticlePoint, readPoint} = useReticle(scene);
+  const [filter] = useState(() => new TremorFilter());
+  useCornerMarks(cornerPoints, reticlePoint);
 
   function samplePoint() {
     const point = readPoint();
