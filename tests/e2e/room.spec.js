@@ -13,12 +13,12 @@ import {
   pinSpace,
   reopenAfterRestart,
 } from './support/pins.js';
+import {typeFieldValue} from './support/position.js';
 import {
   addReticlePoints,
   markBox,
   SITE_VIEWPOINT,
   tapRoomPoint,
-  typeLength,
   typeOpening,
 } from './support/room.js';
 import {
@@ -112,7 +112,7 @@ test.describe('The room', {tag: '@site'}, () => {
       'Passes end first60 mm to spare in width, 530 mm in height',
     );
 
-    await typeLength(page, 'Width', '700');
+    await typeFieldValue(page, 'Width', '700');
     await getButton(page, 'Save opening').tap();
     await expect(getReadout(page)).toContainText(
       'Does not passDoor, 700 × 2030 mm · 50 mm too large',

@@ -1,5 +1,6 @@
 import {getButton} from './fixtures.js';
 import {moveCamera} from './modelView.js';
+import {typeFieldValue} from './position.js';
 import {getRoomScreenPoint} from './space.js';
 import {tapAt} from './touch.js';
 
@@ -11,12 +12,6 @@ export const SITE_VIEWPOINT = {
 
 export async function tapRoomPoint(page, roomPoint) {
   await tapAt(page, await getRoomScreenPoint(page, roomPoint));
-}
-
-export async function typeLength(page, label, text) {
-  await page.getByRole('button', {name: new RegExp(`^${label}: `)}).tap();
-  await page.getByRole('textbox', {name: label}).fill(text);
-  await getButton(page, 'Set').tap();
 }
 
 /** Aims the reticle at each of `targets` from `position`, and adds the point. */
@@ -49,6 +44,6 @@ export async function markBox(page, minCorner, maxCorner) {
 
 export async function typeOpening(page, width, height) {
   await getButton(page, 'Opening').tap();
-  await typeLength(page, 'Width', width);
-  await typeLength(page, 'Height', height);
+  await typeFieldValue(page, 'Width', width);
+  await typeFieldValue(page, 'Height', height);
 }
