@@ -1,10 +1,12 @@
 import {getButton, openElement, test} from '../e2e/support/fixtures.js';
-import {openTool} from '../e2e/support/inspection.js';
+import {getReadout, openTool} from '../e2e/support/inspection.js';
 import {moveCamera} from '../e2e/support/modelView.js';
+import {pinSpace} from '../e2e/support/pins.js';
 import {
   aimAtWorktop,
   getFieldValue,
   placeAtRoomPoint,
+  typeFieldValue,
 } from '../e2e/support/position.js';
 import {
   openModelList,
@@ -19,7 +21,7 @@ function capturePosition(page, name) {
 }
 
 test('position on the floor', async ({startApp}) => {
-  const {page} = await startApp({samples: ['workbench', 'gearDrive']});
+  const {page} = await startApp({samples: ['workbench']});
   await openElement(page, 'Workbench');
   await placeModel(page, 'floor');
   await moveCamera(page, {
@@ -47,16 +49,25 @@ test('position on the floor', async ({startApp}) => {
   await capturePosition(page, 'square');
   await getButton(page, 'Turn').tap();
   await capturePosition(page, 'turn');
-  await getButton(page, 'Done').tap();
-  await getButton(page, 'Done').tap();
+});
 
+test('position on another model', async ({startApp}) => {
+  const {page} = await startApp({samples: ['workbench', 'gearDrive']});
+  await openElement(page, 'Workbench');
+  await placeModel(page, 'floor');
   const roomPoint = await aimAtWorktop(page);
   await capturePosition(page, 'mounting');
   await placeAtRoomPoint(page, roomPoint);
   await openTool(page, 'Fit check');
+  await getReadout(page).getByText('to spare').waitFor();
   await capturePosition(page, 'mounted-fit');
   await getButton(page, 'Position').tap();
   await capturePosition(page, 'mounted');
+  await typeFieldValue(page, 'Height', '1850');
+  await getButton(page, 'Done').tap();
+  await moveCamera(page, {position: [0.4, 1.6, 6], target: [0.4, 1.2, 0.4]});
+  await getReadout(page).getByText('Gear drive').waitFor();
+  await capturePosition(page, 'mounted-collision');
 });
 
 test('position on a wall', async ({startApp}) => {
@@ -71,4 +82,23 @@ test('position on a wall', async ({startApp}) => {
   await openModelList(page);
   await getButton(page, 'Position').tap();
   await capturePosition(page, '3d');
+});
+
+test('position on the ceiling', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp, {surfaceName: 'ceiling'});
+  await getButton(page, 'Position').tap();
+  await capturePosition(page, 'ceiling');
+});
+
+test('position at a pin, and without a wall', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp);
+  await pinSpace(page);
+  await getButton(page, 'Position').tap();
+  await capturePosition(page, 'pinned');
+  await page.evaluate(() => {
+    const scene = window.preview.getScene();
+    scene.setPlanes(scene.getPlanes().filter(({kind}) => kind !== 'wall'));
+  });
+  await getButton(page, 'Mark a wall').waitFor();
+  await capturePosition(page, 'no-wall');
 });
