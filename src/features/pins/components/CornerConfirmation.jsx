@@ -76,7 +76,7 @@ export function CornerConfirmation({scene, corners, onClose}) {
   const keepAction = {disabled, onPress: confirmCorners};
   return (
     <CornerPanel
-      title={warning ? 'Are these your corners?' : 'Is it in the right place?'}
+      title={warning ? 'Check the corners' : 'Is it in the right place?'}
       message="Compare the marked corners with those in the photo."
       errorMessage={warning}
       leading={<PinPhoto />}

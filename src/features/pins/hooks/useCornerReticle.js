@@ -15,26 +15,40 @@ import {selectUnits} from '../../preferences';
 // The second tap of a double tap lands this near the first.
 const DOUBLE_TAP_RADIUS_METERS = 0.03;
 
-function createDraft(cornerPoints, reticlePoint, units) {
-  const [start, end = reticlePoint] = cornerPoints;
+/** The line from the first corner to the reticle, with its length. */
+function createAimingDraft([start], reticlePoint, units) {
   const label =
-    start && end
-      ? formatEstimate(getPointDistance(start, end), units)
+    start && reticlePoint
+      ? formatEstimate(getPointDistance(start, reticlePoint), units)
       : undefined;
-  const anchors = [start, end].filter(Boolean).map(createRoomAnchor);
-  const reticleStatus = reticlePoint ? 'found' : 'searching';
+  const anchors = [start, reticlePoint].filter(Boolean).map(createRoomAnchor);
   return {
     annotations: start ? [createLineAnnotation(anchors, {label})] : [],
-    reticleStatus: cornerPoints.length < 2 ? reticleStatus : null,
+    reticleStatus: reticlePoint ? 'found' : 'searching',
   };
 }
 
-/** Draws `cornerPoints` and their distance. Until there are two, it draws the reticle too. */
+/** Both corners, numbered as in the hint photo. */
+function createPairDraft(cornerPoints) {
+  const anchors = cornerPoints.map(createRoomAnchor);
+  const numbers = anchors.map((anchor, index) =>
+    createLineAnnotation([anchor], {label: `${index + 1}`}),
+  );
+  return {
+    annotations: [createLineAnnotation(anchors), ...numbers],
+    reticleStatus: null,
+  };
+}
+
+/** Draws `cornerPoints`. Until there are two, it draws the reticle too. */
 export function useCornerMarks(cornerPoints, reticlePoint) {
   const units = useSelector(selectUnits);
   useRoomDraft(
     useMemo(
-      () => createDraft(cornerPoints, reticlePoint, units),
+      () =>
+        cornerPoints.length < 2
+          ? createAimingDraft(cornerPoints, reticlePoint, units)
+          : createPairDraft(cornerPoints),
       [cornerPoints, reticlePoint, units],
     ),
   );

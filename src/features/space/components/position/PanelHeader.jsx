@@ -7,13 +7,10 @@ export function PanelHeader({title, detail, onDone}) {
   return (
     <View style={styles.header}>
       <View role="status" aria-live="polite" style={styles.text}>
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.2}>
+        <AppText role="heading" variant="heading">
           {title}
         </AppText>
-        <AppText
-          variant="secondary"
-          color="secondaryLabel"
-          maxFontSizeMultiplier={1.3}>
+        <AppText variant="secondary" color="secondaryLabel">
           {detail}
         </AppText>
       </View>

@@ -37,7 +37,7 @@ function SideButton({upAxis, isSelected, onPress}) {
         <Path d={HIDDEN_EDGES} stroke={color} strokeOpacity={0.35} />
         <Path d={VISIBLE_EDGES} stroke={color} strokeWidth={1.5} />
       </Svg>
-      <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={1.3}>
+      <AppText variant="bodyStrong" color={color}>
         {SIDE_TITLES[upAxis]}
       </AppText>
     </Touchable>
