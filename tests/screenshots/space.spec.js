@@ -155,6 +155,8 @@ test('chips, toasts and markers', async ({startApp}) => {
   await captureSpace(page, 'tiny-part');
 
   await controlRoom(page, 'lookAt', 'desk');
+  await openPanel(page, 'Scale');
+  await captureSpace(page, 'short-rail');
   await getButton(page, 'Reset').tap();
   await captureSpace(page, 'toast');
 

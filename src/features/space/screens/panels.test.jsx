@@ -1,6 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {StatusBar} from 'expo-status-bar';
-import {ScrollView} from 'react-native';
+import {Dimensions, ScrollView} from 'react-native';
 
 import {InspectionPanel} from '../../inspection';
 import {applySharedLayout, removeModel, selectSharedLayout} from '../../models';
@@ -13,6 +13,10 @@ jest.mock('../../models', () => ({
   ...jest.requireActual('../../models'),
   useModelLoading() {},
 }));
+
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({window: DEFAULT_WINDOW}));
 
 const listSliderNames = () =>
   ['Scale', 'Explode'].filter(name => screen.queryByRole('adjustable', {name}));
@@ -110,6 +114,27 @@ test('a toast is laid out with the bottom controls', async () => {
   await pressButton('Reset');
   const controls = within(screen.UNSAFE_getByType(BottomControls));
   expect(controls.getByText('All parts are back in place.')).toBeVisible();
+});
+
+test('above a dock panel on a small phone, a toast is laid out beside the rail', async () => {
+  Dimensions.set({window: {...DEFAULT_WINDOW, width: 320, height: 568}});
+  await renderPlacedModel();
+  await pressButton('Scale');
+  await pressButton('Reset');
+  const railRow = within(screen.UNSAFE_getByType(ToolRail).parent);
+  expect(railRow.getByText('All parts are back in place.')).toBeVisible();
+});
+
+test('Android back returns from Turn through Position and the tools to the dock', async () => {
+  const {pressBack} = await renderPlacedModel();
+  for (const name of ['Tools', 'Fit check', 'Position', 'Turn']) {
+    await pressButton(name);
+  }
+  for (const expectedLabel of ['Turn', 'Close tools', 'Structure']) {
+    expect(screen.queryByLabelText(expectedLabel)).toBeNull();
+    await pressBack();
+    expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+  }
 });
 
 describe('the status bar', () => {

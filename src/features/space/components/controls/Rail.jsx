@@ -9,6 +9,7 @@ const MIN_VISIBLE_BUTTON_COUNT = 3;
 // The panel's vertical padding and borders.
 const FRAME_HEIGHT = 2 * (spacing.xs + 1);
 const CHEVRON_HEIGHT = 12;
+const CHEVRON_ICON_SIZE = 18;
 
 function computeLayout(buttonCount, availableHeight) {
   const innerHeight = availableHeight - FRAME_HEIGHT;
@@ -65,7 +66,7 @@ export function Rail({availableHeight, children}) {
       {isScrollable && (
         <Icon
           name={isAtEnd ? 'chevron-up' : 'chevron-down'}
-          size={18}
+          size={CHEVRON_ICON_SIZE}
           color="secondaryLabel"
           style={styles.chevron}
         />
@@ -77,5 +78,8 @@ export function Rail({availableHeight, children}) {
 const styles = StyleSheet.create({
   rail: {width: RAIL_WIDTH, overflow: 'hidden', paddingVertical: spacing.xs},
   hidden: {height: 0, opacity: 0, pointerEvents: 'none'},
-  chevron: {alignSelf: 'center', lineHeight: CHEVRON_HEIGHT},
+  chevron: {
+    alignSelf: 'center',
+    marginVertical: (CHEVRON_HEIGHT - CHEVRON_ICON_SIZE) / 2,
+  },
 });
