@@ -1,15 +1,53 @@
-import {createContext, use, useCallback, useState} from 'react';
+import {createContext, use, useCallback, useEffect, useState} from 'react';
 
 import {ThemeProvider, useTheme} from '../theme';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
+import {ModalRegistryContext} from './ModalRegistryContext';
+
+// Covers iOS's dismissal animation, whose end an unmounted Modal does not report.
+const MODAL_DISMISSAL_MS = 600;
 
 const ConfirmContext = createContext(null);
 
+/** `isModalPresented` is true while a registered modal is mounted or being dismissed. */
+function useModalRegistry() {
+  const [modalCount, setModalCount] = useState(0);
+  const [isModalPresented, setIsModalPresented] = useState(false);
+
+  const registerModal = useCallback(() => {
+    setModalCount(count => count + 1);
+    setIsModalPresented(true);
+    return () => setModalCount(count => count - 1);
+  }, []);
+
+  useEffect(() => {
+    if (isModalPresented && modalCount === 0) {
+      const timerId = setTimeout(
+        () => setIsModalPresented(false),
+        MODAL_DISMISSAL_MS,
+      );
+      return () => clearTimeout(timerId);
+    }
+  }, [isModalPresented, modalCount]);
+
+  return {isModalPresented, registerModal};
+}
+
+/**
+ * Shows one confirmation at a time. It waits for any other modal to close, because
+ * iOS refuses a second one, and React Native does not retry.
+ */
 export function ConfirmProvider({children}) {
   const {isDark} = useTheme();
   const [requests, setRequests] = useState([]);
   const [request] = requests;
+  const {isModalPresented, registerModal} = useModalRegistry();
+  const [wasOpen, setWasOpen] = useState(false);
+  const isOpen = Boolean(request) && (wasOpen || !isModalPresented);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+  }
 
   function resolveRequest(isConfirmed) {
     setRequests(queue => queue.filter(queued => queued !== request));
@@ -18,8 +56,10 @@ export function ConfirmProvider({children}) {
 
   return (
     <ConfirmContext value={setRequests}>
-      {children}
-      {request && (
+      <ModalRegistryContext value={registerModal}>
+        {children}
+      </ModalRegistryContext>
+      {isOpen && (
         // Space is dark whatever the system's scheme.
         <ThemeProvider scheme={isDark ? 'dark' : request.scheme}>
           <Dialog
@@ -45,7 +85,8 @@ export function ConfirmProvider({children}) {
 
 /**
  * Returns `requestConfirmation({title, message, confirmTitle, cancelTitle,
- * isDestructive, scheme})`, which resolves to whether the user confirmed.
+ * isDestructive, scheme})`, which resolves to whether the user confirmed. An open
+ * Dialog must not await it, since the confirmation waits for that Dialog to close.
  */
 export function useConfirm() {
   const setRequests = use(ConfirmContext);

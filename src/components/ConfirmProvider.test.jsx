@@ -1,8 +1,9 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import {darkColors, ThemeProvider} from '../theme';
 import {Button} from './Button';
 import {ConfirmProvider, useConfirm} from './ConfirmProvider';
+import {Dialog} from './Dialog';
 
 function RequestButton() {
   const requestConfirmation = useConfirm();
@@ -40,4 +41,43 @@ test('an open dialog turns dark with the system', () => {
   fireEvent.press(screen.getByLabelText('Ask'));
   screen.rerender(createApp('dark'));
   expectDarkDialog();
+});
+
+describe('with another modal', () => {
+  const createModalApp = isModalOpen =>
+    createApp(
+      'light',
+      <>
+        <RequestButton />
+        {isModalOpen && <Dialog title="Picture" />}
+      </>,
+    );
+  const advanceTime = durationMs =>
+    act(() => jest.advanceTimersByTime(durationMs));
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('a confirmation waits while that modal is open', () => {
+    render(createModalApp(true));
+    fireEvent.press(screen.getByLabelText('Ask'));
+    advanceTime(5000);
+    expect(screen.queryByText('Remove it?')).toBeNull();
+  });
+
+  test('a waiting confirmation opens after the dismissal animation', () => {
+    render(createModalApp(true));
+    fireEvent.press(screen.getByLabelText('Ask'));
+    screen.rerender(createModalApp(false));
+    expect(screen.queryByText('Remove it?')).toBeNull();
+    advanceTime(1000);
+    expect(screen.getByText('Remove it?')).toBeVisible();
+  });
+
+  test('an open confirmation stays open', () => {
+    render(createModalApp(false));
+    fireEvent.press(screen.getByLabelText('Ask'));
+    screen.rerender(createModalApp(true));
+    expect(screen.getByText('Remove it?')).toBeVisible();
+  });
 });

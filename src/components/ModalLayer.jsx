@@ -1,7 +1,8 @@
-import {useEffect, useState} from 'react';
+import {use, useEffect, useLayoutEffect, useState} from 'react';
 import {Modal, Pressable, StyleSheet} from 'react-native';
 
 import {FontScaleLimit} from './FontScaleLimit';
+import {ModalRegistryContext} from './ModalRegistryContext';
 
 // A little over the double-tap timeout, which is 300 ms on Android.
 const TOUCH_BLOCK_DURATION_MS = 400;
@@ -33,6 +34,8 @@ function TouchBlocker() {
  * whenever `contentKey` changes. Other props are Modal's.
  */
 export function ModalLayer({label, contentKey, onClose, children, ...props}) {
+  const registerModal = use(ModalRegistryContext);
+  useLayoutEffect(() => registerModal(), [registerModal]);
   return (
     <Modal
       aria-label={label}
