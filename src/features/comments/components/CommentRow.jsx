@@ -1,7 +1,13 @@
 import {PARTICIPANT_COLORS} from 'dryfit-functions/shared/participantColors';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, Avatar, Icon, Touchable} from '../../../components';
+import {
+  AppText,
+  Avatar,
+  FontScaleLimit,
+  Icon,
+  Touchable,
+} from '../../../components';
 import {spacing} from '../../../theme';
 import {useCadLink} from '../../cadLink';
 import {formatCommentTime} from '../formatCommentTime';
@@ -45,18 +51,23 @@ export function CommentRow({
   const isInEdit = typeof outboxEntry?.editDraftText === 'string';
   const message = (
     <>
-      <View style={styles.header}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.author}>
-          {authorName}
-        </AppText>
-        <AppText variant="secondary" color="secondaryLabel" style={styles.time}>
-          {formatCommentTime(comment.createdAt)}
-        </AppText>
-        <View style={styles.spacer}>
-          {onShowView && <Icon name="cube-scan" size={16} color="link" />}
+      <FontScaleLimit surface="panel">
+        <View style={styles.header}>
+          <View style={styles.byline}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={1}
+              style={styles.author}>
+              {authorName}
+            </AppText>
+            <AppText variant="secondary" color="secondaryLabel">
+              {formatCommentTime(comment.createdAt)}
+            </AppText>
+            {onShowView && <Icon name="cube-scan" size={16} color="link" />}
+          </View>
+          {(!isReply || outboxEntry) && <SyncBadge entry={outboxEntry} />}
         </View>
-        {(!isReply || outboxEntry) && <SyncBadge entry={outboxEntry} />}
-      </View>
+      </FontScaleLimit>
       {text !== '' && <AppText>{text}</AppText>}
     </>
   );
@@ -114,9 +125,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  author: {flexShrink: 1},
-  time: {flexShrink: 0, marginHorizontal: spacing.xs},
-  spacer: {flexGrow: 1},
+  byline: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  author: {maxWidth: '100%'},
   attachments: {
     flexDirection: 'row',
     flexWrap: 'wrap',

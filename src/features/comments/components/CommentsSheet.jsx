@@ -18,9 +18,9 @@ import {
 import {useThreads} from '../hooks/useThreads';
 import {useCommentView} from '../view/useCommentView';
 import {CommentComposer} from './CommentComposer';
-import {CommentListBanner, EmptyCommentList} from './CommentListStates';
+import {EmptyCommentList} from './CommentListStates';
 import {EditComposer} from './EditComposer';
-import {ListTabs} from './ListTabs';
+import {ListHeader} from './ListHeader';
 import {ThreadList} from './ThreadList';
 
 // On a phone of 844 points, this fits a thread with a picture and one reply.
@@ -102,25 +102,23 @@ function DocumentComments({
   return (
     <>
       {threads.length > 0 && (
-        <ListTabs
+        <ListHeader
           threadsByList={threadsByList}
           listName={listName}
+          query={query}
           onSelect={showList}
         />
       )}
       {threadsByList[listName].length > 0 ? (
-        <>
-          <CommentListBanner query={query} />
-          <ThreadList
-            key={listName}
-            elementRef={elementRef}
-            threads={threadsByList[listName]}
-            canCompose={canComment && !entryInEdit}
-            inputRef={inputRef}
-            refreshControl={refreshControl}
-            onShowView={showView}
-          />
-        </>
+        <ThreadList
+          key={listName}
+          elementRef={elementRef}
+          threads={threadsByList[listName]}
+          canCompose={canComment && !entryInEdit}
+          inputRef={inputRef}
+          refreshControl={refreshControl}
+          onShowView={showView}
+        />
       ) : (
         <EmptyCommentList
           query={query}

@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Dimensions} from 'react-native';
 
 import {renderWithProviders} from '../../../__fixtures__/testProviders';
-import {ListTabs} from './ListTabs';
+import {ListHeader} from './ListHeader';
 
 test.each([
   [568, 0],
@@ -12,7 +12,11 @@ test.each([
   (height, tabCount) => {
     Dimensions.set({window: {width: 390, height, scale: 3, fontScale: 1}});
     renderWithProviders(
-      <ListTabs threadsByList={{open: [], resolved: []}} listName="open" />,
+      <ListHeader
+        threadsByList={{open: [], resolved: []}}
+        listName="open"
+        query={{isError: false}}
+      />,
     );
 
     act(() => DeviceEventEmitter.emit('keyboardWillShow', {}));

@@ -8,11 +8,12 @@ import {
 } from '../../../components';
 import {createThemedStyles, spacing} from '../../../theme';
 import {MarkerSwitch} from '../scene/MarkerSwitch';
+import {CommentListBanner} from './CommentListStates';
 
 const LIST_TITLES = {open: 'Open', resolved: 'Resolved'};
 
-/** On a short screen, the tabs give their room to the composer while the keyboard is up. */
-export function ListTabs({threadsByList, listName, onSelect}) {
+/** The tabs and the banner of `query`. A short screen has no room for them above the keyboard. */
+export function ListHeader({threadsByList, listName, query, onSelect}) {
   const styles = useStyles();
   const isShort = useIsShortLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -33,6 +34,7 @@ export function ListTabs({threadsByList, listName, onSelect}) {
         ))}
         <MarkerSwitch />
       </View>
+      <CommentListBanner query={query} />
     </FontScaleLimit>
   );
 }
