@@ -1,4 +1,5 @@
 import {useSelector} from 'react-redux';
+import {useBackButton} from '../../../../services';
 import {formatCount, selectUnits} from '../../../preferences';
 import {roomMarkSaved} from '../../annotationsSlice';
 import {selectRoomReadings} from '../../inspectionSlice';
@@ -17,6 +18,7 @@ export function DistanceList({onClose}) {
   const units = useSelector(selectUnits);
   const readings = useSelector(selectRoomReadings);
   const isRoomPinned = useSelector(selectIsRoomPinned);
+  useBackButton(onClose);
   const rows = readings.map(reading => ({
     mark: reading.mark,
     subtitle: describeReading(reading),

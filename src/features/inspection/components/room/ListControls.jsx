@@ -1,7 +1,9 @@
+import {useBackButton} from '../../../../services';
 import {ControlRow, PillButton} from '../tools/ToolLayout';
 
 /** The buttons under one of Fit check's lists. */
 export function ListControls({addTitle, canAdd = true, onAdd, onClose}) {
+  useBackButton(onClose);
   return (
     <ControlRow>
       <PillButton

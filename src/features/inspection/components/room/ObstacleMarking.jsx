@@ -1,3 +1,4 @@
+import {useBackButton} from '../../../../services';
 import {LengthField} from '../../../quantityFields';
 import {
   MAX_BOX_HEIGHT_METERS,
@@ -38,6 +39,7 @@ export function ObstacleMarking({scene, editedMark, onSaved, onCancel}) {
     editedMark,
     onSaved,
   });
+  useBackButton(onCancel);
   const {kind, points, heightMeters} = draft;
   const hasBase = points.length === 3;
   return (

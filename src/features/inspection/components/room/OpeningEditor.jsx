@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {useBackButton} from '../../../../services';
 import {selectUnits} from '../../../preferences';
 import {LengthField} from '../../../quantityFields';
 import {describeOpening} from '../../fit/passageText';
@@ -32,6 +33,7 @@ export function OpeningEditor({scene, fitCheck, opening, onSaved, onCancel}) {
   const {group, options} = fitCheck;
   const passages = usePassages(scene, {group, openings}, options);
   const changeDraft = changes => setDraft({...draft, ...changes});
+  useBackButton(onCancel);
 
   function applyMeasuredSize(size) {
     changeDraft({...size, isWidthEstimated: true, isHeightEstimated: true});

@@ -2,7 +2,7 @@ import {round} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {useToast} from '../../../../components';
 import {getLevelDistance, intersectUprightPlane} from '../../../../engine/room';
-import {useServices} from '../../../../services';
+import {useBackButton, useServices} from '../../../../services';
 import {darkColors} from '../../../../theme';
 import {
   createLineAnnotation,
@@ -48,6 +48,7 @@ export function OpeningMeasuring({scene, onMeasured, onCancel}) {
   const showToast = useToast();
   const {haptics} = useServices();
   const [points, setPoints] = useState([]);
+  useBackButton(onCancel);
   // A ray just under the frame would hit whatever lies beyond the opening.
   const {point: reticlePoint, readPoint} = useReticle(
     scene,

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import {useBackButton} from '../../../../services';
 import {formatCount, selectUnits} from '../../../preferences';
 import {selectRoomReadings} from '../../inspectionSlice';
 import {describeReading, formatEstimate} from '../../room/roomText';
@@ -44,6 +45,7 @@ function DistanceMarking({scene, onRequestFullScale, onShowList, onClose}) {
   const units = useSelector(selectUnits);
   const readings = useSelector(selectRoomReadings);
   const marking = useDistanceMarking(scene, {onRequestFullScale});
+  useBackButton(onClose);
   const latestReading = readings.filter(({problem}) => !problem).at(-1);
   const {rows, ...header} = getReadout(marking, latestReading, units);
   return (

@@ -31,9 +31,11 @@ async function openCrate({
   planes = [],
   actions = [],
   layout,
+  services,
 }) {
   const inspection = await openTool('Fit check', {
     models: [{parts: [CRATE], layout}],
+    services,
   });
   const {scene, store, settleScene} = inspection;
   scene.setPlanes([FLOOR, ...planes]);
@@ -93,6 +95,20 @@ test('gives no verdict with only the table that carries the model', async () => 
   expect(screen.getByLabelText('Table: Stands on it')).toBeOnTheScreen();
   expect(selectFitResult(store.getState()).title).toBe('No verdict');
 });
+
+test.each(['Obstacle', 'Opening'])(
+  'the back button returns from %s to the verdict',
+  async panelTitle => {
+    const backButton = {subscribe: jest.fn(() => () => {})};
+    await openCrate({planes: [CEILING], services: {backButton}});
+    pressButton(panelTitle);
+
+    const [handleBack] = backButton.subscribe.mock.lastCall;
+    act(() => handleBack());
+
+    expect(screen.getByText(/to spare$/)).toBeOnTheScreen();
+  },
+);
 
 test('lists every kind of thing that it checked', async () => {
   await openCrate({
