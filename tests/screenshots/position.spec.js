@@ -9,6 +9,7 @@ import {
   typeFieldValue,
 } from '../e2e/support/position.js';
 import {
+  controlRoom,
   openModelList,
   placeModel,
   startWithPlacedModel,
@@ -65,8 +66,9 @@ test('position on another model', async ({startApp}) => {
   await capturePosition(page, 'mounted');
   await typeFieldValue(page, 'Height', '1850');
   await getButton(page, 'Done').tap();
-  await moveCamera(page, {position: [0.4, 1.6, 6], target: [0.4, 1.2, 0.4]});
-  await getReadout(page).getByText('Gear drive').waitFor();
+  await controlRoom(page, 'lookAt', 'ceiling');
+  await getReadout(page).getByText('Gear drive collides').waitFor();
+  await moveCamera(page, {position: [0.8, 1.6, 6], target: [0.8, 1.6, 0.9]});
   await capturePosition(page, 'mounted-collision');
 });
 
