@@ -1,8 +1,13 @@
 import {sortBy, uniqBy} from 'es-toolkit/array';
+import {getAxisVector} from '../../placement';
 import {listObstacles} from '../../room';
 import {getPartsBounds, listCheckedParts} from './listCheckedParts';
-import {measureObstacleGaps, sortObstacleGaps} from './measureObstacleGaps';
-import {measureWallGaps} from './measureWallGaps';
+import {
+  measureObstacleGaps,
+  sortObstacleGaps,
+  SUPPORT_TOLERANCE_METERS,
+} from './measureObstacleGaps';
+import {measureWallGaps, SAME_WALL_COSINE} from './measureWallGaps';
 
 function* measureGroupBounds(members, options) {
   const partLists = [];
@@ -14,10 +19,22 @@ function* measureGroupBounds(members, options) {
   return getPartsBounds(partLists.flat());
 }
 
+function isSupportingWall({plane, gapMeters}, {batchedModel, wallAxis}) {
+  if (!wallAxis || Math.abs(gapMeters) >= SUPPORT_TOLERANCE_METERS) {
+    return false;
+  }
+  const direction = getAxisVector(wallAxis).transformDirection(
+    batchedModel.matrixWorld,
+  );
+  return plane.normal.dot(direction) > SAME_WALL_COSINE;
+}
+
 /**
  * A generator for runInSlices that measures `members`, each `{modelId, batchedModel}`,
- * against a `room` of `{planes, boxes}`. `options` are those of measureObstacleGaps. Returns:
- * - `wallGaps` and `obstacleGaps`: the worst gap to each, with its member's `modelId`
+ * against a `room` of `{planes, boxes}`. If the first hangs on a wall, its `wallAxis` is the
+ * CAD axis that points away from it. `options` are those of measureObstacleGaps. Returns:
+ * - `wallGaps` and `obstacleGaps`: the worst gap to each, with its member's `modelId`.
+ *   A wall gap `isSupporting` if it is only the contact with that wall.
  * - `reducedParts`: `{modelId, partIndices}` of the simplified parts that leave any
  *   member's gap uncertain
  */
@@ -39,7 +56,9 @@ export function* measureRoomGaps(members, room, options) {
     );
   }
   return {
-    wallGaps: uniqBy(sortBy(wallGaps, ['gapMeters']), gap => gap.wallId),
+    wallGaps: uniqBy(sortBy(wallGaps, ['gapMeters']), gap => gap.wallId).map(
+      gap => ({...gap, isSupporting: isSupportingWall(gap, members[0])}),
+    ),
     obstacleGaps: uniqBy(sortObstacleGaps(obstacleGaps), gap => gap.obstacle),
     reducedParts: [...wallGaps, ...obstacleGaps]
       .filter(gap => gap.reducedIndices.length > 0)

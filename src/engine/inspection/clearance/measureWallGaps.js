@@ -6,7 +6,7 @@ import {findNearestPoint, listReducedIndices} from './planeQueries';
 
 // Tracking detects only a patch of a wall, so a wall counts this far beyond it.
 export const WALL_EXTENSION_METERS = 1.5;
-const SAME_WALL_COSINE = Math.cos((10 * Math.PI) / 180);
+export const SAME_WALL_COSINE = Math.cos((10 * Math.PI) / 180);
 const SAME_WALL_DISTANCE_METERS = 0.08;
 
 /**

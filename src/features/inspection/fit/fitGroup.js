@@ -12,8 +12,8 @@ import {getModelLabel} from '../../models';
  * together with. No field changes while a model only moves.
  *
  * @typedef {object} FitGroup
- * @property {{modelId, label, topAxis}[]} members Those that are loaded and at the active
- *   model's scale. Each follows the one that it is mounted on.
+ * @property {{modelId, label, topAxis, wallAxis}[]} members Those that are loaded and at the
+ *   active model's scale. Each follows the one that it is mounted on.
  * @property {?string} exclusionText Names one that is not, and says why.
  * @property {{modelIds, isMount}[]} pairs Each member with every other model at its scale.
  *   `isMount` is true if one of the two is mounted on the other.
@@ -21,11 +21,13 @@ import {getModelLabel} from '../../models';
  */
 
 function createMember({id, elementRef, placement: {surfaceNormal, upAxis}}) {
+  // On a wall, `upAxis` points into the room.
+  const isOnWall = isWallNormal(surfaceNormal);
   return {
     modelId: id,
     label: getModelLabel(elementRef),
-    // On a wall, `upAxis` points into the room.
-    topAxis: isWallNormal(surfaceNormal) ? '+z' : upAxis,
+    topAxis: isOnWall ? '+z' : upAxis,
+    wallAxis: isOnWall ? upAxis : null,
   };
 }
 

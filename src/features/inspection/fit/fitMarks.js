@@ -36,10 +36,12 @@ function createClearanceAnnotation(clearance, {units, hasMissingParts}) {
 
 function createEffects({group, wallGaps, clearances}) {
   const memberIds = group.members.map(member => member.modelId);
-  const wallPlanes = wallGaps.map(({plane}) => ({
-    normal: plane.normal.toArray(),
-    constant: plane.constant + ROOM_TOLERANCE_METERS,
-  }));
+  const wallPlanes = wallGaps
+    .filter(({isSupporting}) => !isSupporting)
+    .map(({plane}) => ({
+      normal: plane.normal.toArray(),
+      constant: plane.constant + ROOM_TOLERANCE_METERS,
+    }));
   const pairedIds = clearances.flatMap(clearance => clearance.modelIds);
   return Object.fromEntries(
     union(memberIds, pairedIds).map(modelId => [

@@ -10,11 +10,14 @@ export function isMountContact({isMount, gapMeters}) {
   return isMount && gapMeters < MAX_CONTACT_GAP_METERS;
 }
 
-export function isThroughWall({gapMeters}) {
-  return gapMeters <= -ROOM_TOLERANCE_METERS;
+export function isThroughWall({gapMeters, isSupporting}) {
+  return !isSupporting && gapMeters <= -ROOM_TOLERANCE_METERS;
 }
 
 export function formatWallGap(wallGap, units) {
+  if (wallGap.isSupporting) {
+    return 'Hangs on it';
+  }
   return `${formatEstimate(wallGap.gapMeters, units)}${isThroughWall(wallGap) ? ' into the wall' : ''}`;
 }
 

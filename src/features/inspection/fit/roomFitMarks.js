@@ -53,7 +53,9 @@ export function listRoomAnnotations(
   {units, hasMissingParts},
 ) {
   const findings = [
-    ...wallGaps.map(gap => createWallFinding(gap, units)),
+    ...wallGaps
+      .filter(({isSupporting}) => !isSupporting)
+      .map(gap => createWallFinding(gap, units)),
     ...obstacleGaps
       .filter(({status}) => status !== 'supporting')
       .map(gap => createObstacleFinding(gap, units)),

@@ -64,11 +64,13 @@ export function findOpeningVerdict(check, status, units) {
 /** `{noun, gapMeters, modelId}` for each wall and obstacle that carries no member. */
 export function listRoomGaps({wallGaps, obstacleGaps}) {
   return [
-    ...wallGaps.map(({gapMeters, modelId}) => ({
-      noun: 'the wall',
-      gapMeters,
-      modelId,
-    })),
+    ...wallGaps
+      .filter(({isSupporting}) => !isSupporting)
+      .map(({gapMeters, modelId}) => ({
+        noun: 'the wall',
+        gapMeters,
+        modelId,
+      })),
     ...obstacleGaps
       .filter(({status}) => status !== 'supporting')
       .map(({obstacle, gapMeters, modelId}) => ({

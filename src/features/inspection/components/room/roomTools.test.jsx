@@ -4,6 +4,7 @@ import {
   CEILING,
   DESK,
   FLOOR,
+  WALL,
 } from '../../../../engine/scene/__fixtures__/testScene';
 import {originChanged} from '../../../models';
 import {changeActiveModel} from '../../../models/__fixtures__/testStore';
@@ -95,6 +96,24 @@ test('gives no verdict with only the table that carries the model', async () => 
   expect(screen.getByLabelText('Table: Stands on it')).toBeOnTheScreen();
   expect(selectFitResult(store.getState()).title).toBe('No verdict');
 });
+
+test.each([
+  ['No verdict', 0, [WALL]],
+  ['Fits, with 110 cm to spare', 0, [WALL, CEILING]],
+  ['Fits, with 110 cm to spare', 0.015, [WALL, CEILING]],
+  ['5 cm into the wall', 0.05, [WALL, CEILING]],
+])(
+  'reports "%s" for a model that hangs %d m deep in its wall',
+  async (expectedTitle, depthMeters, planes) => {
+    const {store} = await openCrate({
+      planes,
+      position: [0, 1, WALL.center[2] - depthMeters],
+      layout: {surfaceNormal: {x: 0, y: 0, z: 1}},
+    });
+
+    expect(selectFitResult(store.getState()).title).toBe(expectedTitle);
+  },
+);
 
 test.each(['Obstacle', 'Opening'])(
   'the back button returns from %s to the verdict',

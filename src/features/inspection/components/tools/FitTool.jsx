@@ -38,7 +38,13 @@ const PANELS = {
 };
 
 /** What to do next while there is nothing to measure against. */
-function getGuidance({scale}, {canMeasureRoom}) {
+function getGuidance({scale}, {canMeasureRoom, wallGaps}) {
+  if (wallGaps.length > 0) {
+    return {
+      title: 'Only its wall found',
+      detail: 'Point the phone at what is near the model, or mark an obstacle',
+    };
+  }
   if (canMeasureRoom) {
     return {
       title: 'No wall found yet',
