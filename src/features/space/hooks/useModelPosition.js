@@ -2,10 +2,10 @@ import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {findParentEntry, raycastPlanes} from '../../../engine/placement';
-import {ModelPosition} from '../../../engine/position';
+import {getMountShift, ModelPosition} from '../../../engine/position';
 import {useServices} from '../../../services';
 import {selectDisplayedModels} from '../../inspection';
-import {modelActivated, selectOrigin} from '../../models';
+import {modelActivated, selectOrigin, useModelAssets} from '../../models';
 import {changePlacement} from '../layoutThunks';
 import {useScenePlanes} from './usePreview';
 import {useWallHighlight} from './useWallHighlight';
@@ -34,6 +34,14 @@ function useChosenWallId(scene) {
   return [wallId, setWallId];
 }
 
+/** The result of getMountShift. Undefined without a loaded `parent`. */
+function useMountShift({placement}, parent) {
+  const assets = useModelAssets(parent?.id);
+  return assets
+    ? getMountShift(placement, {...assets, storedLayout: parent.placement})
+    : undefined;
+}
+
 /**
  * The ModelPosition of the active model, whose wall it highlights. `parent` is the
  * model that it is mounted on, or null.
@@ -42,12 +50,14 @@ export function useModelPosition({scene, model, viewMode}, batchedModel) {
   const dispatch = useDispatch();
   const origin = useSelector(selectOrigin);
   const parent = findParentEntry(useSelector(selectDisplayedModels), model);
+  const mountShift = useMountShift(model, parent);
   const scenePlanes = useScenePlanes(scene);
   const planes = viewMode === 'ar' ? scenePlanes : [];
   const [wallId, setWallId] = useChosenWallId(scene);
   const position = new ModelPosition({
     placement: model.placement,
     isMounted: parent !== null,
+    mountShift,
     batchedModel,
     origin,
     planes,

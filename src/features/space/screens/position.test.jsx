@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 
 import {FLOOR, WALL} from '../../../engine/scene/__fixtures__/testScene';
 import {
@@ -76,6 +76,30 @@ test('a reduced scale is named, and the gap is to the model as drawn', async () 
   await dispatchAction(updatePlacement(getModel().id, {scale: 0.1}));
   expect(screen.getByText(/Room distances to the 1:10 model/)).toBeVisible();
   expect(screen.getByLabelText('Gap to wall: 1990 mm')).toBeVisible();
+});
+
+test('the gap of a mounted model includes a CAD move of its part', async () => {
+  const space = await renderPlacedModel();
+  await space.drawFrame(() => space.publishTracking('planes', [FLOOR, WALL]));
+  await space.addModel('Conveyor');
+  await space.loadModel();
+  await space.tapCenter();
+  await pressButton('Position');
+  const getGapMillimeters = () =>
+    parseFloat(
+      within(screen.getByLabelText(/^Gap to wall: /))
+        .getByText(/mm/)
+        .children.join(''),
+    );
+  const expectedGap = getGapMillimeters() - 100;
+
+  // The part is now 100 mm further along the CAD Y axis, towards WALL.
+  const {id, placement} = space.getModel();
+  const [x, y, z] = placement.mountPoint.modelPoint;
+  const mountPoint = {...placement.mountPoint, modelPoint: [x, y - 0.1, z]};
+  await space.dispatchAction(updatePlacement(id, {mountPoint}));
+
+  expect(getGapMillimeters()).toBeCloseTo(expectedGap, 0);
 });
 
 test('Position closes, and is disabled, for a user who becomes a guest', async () => {
