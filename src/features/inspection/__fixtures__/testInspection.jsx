@@ -71,7 +71,11 @@ export async function renderInspection(
   scene.setViewMode('3d');
   scene.setReducedMotion(true);
   const modelRegistry = createModelRegistry();
-  const {store, rerender} = renderWithProviders(<></>, {
+  const {
+    store,
+    rerender,
+    services: {backButton},
+  } = renderWithProviders(<></>, {
     reducers: {
       ...modelReducers,
       annotations: annotationsReducer,
@@ -142,7 +146,16 @@ export async function renderInspection(
   );
   await settleScene();
   const getModels = () => selectModels(store.getState());
-  return {scene, store, modelRegistry, getModels, loadParts, settleScene};
+  const pressBack = () => act(() => backButton.subscribe.mock.lastCall[0]());
+  return {
+    scene,
+    store,
+    modelRegistry,
+    getModels,
+    loadParts,
+    settleScene,
+    pressBack,
+  };
 }
 
 export function createVersion(versionName, parts, x) {

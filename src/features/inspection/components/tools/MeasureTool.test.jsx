@@ -51,6 +51,15 @@ test('a third tap starts a new measurement', async () => {
   expect(listLabelTexts()).toEqual(['40.0 mm', '50.0 mm']);
 });
 
+test('the back button returns from the list to measuring', async () => {
+  const {pressBack} = await measurePoints(LEFT_CORNER, RIGHT_CORNER);
+  pressButton('1 measurement');
+
+  pressBack();
+
+  expect(screen.getByLabelText('Undo last tap')).toBeTruthy();
+});
+
 test('New keeps a length from being paired with the next tap', async () => {
   const inspection = await measurePoints(LONG_EDGE);
 

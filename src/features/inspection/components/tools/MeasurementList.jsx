@@ -1,5 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {IconButton, useToast} from '../../../../components';
+import {useBackButton} from '../../../../services';
 import {selectCanEditLayout, useModelAssets} from '../../../models';
 import {formatCount, selectUnits} from '../../../preferences';
 import {measurementsRemoved} from '../../annotationsSlice';
@@ -20,6 +21,7 @@ export function MeasurementList({evaluations, onClose}) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const canEditLayout = useSelector(selectCanEditLayout);
+  useBackButton(onClose);
 
   function deleteMeasurements(deletedEvaluations) {
     const measurements = deletedEvaluations.map(({measurement}) => measurement);

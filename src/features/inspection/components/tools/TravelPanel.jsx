@@ -8,6 +8,7 @@ import {
   Touchable,
   useIsShortLayout,
 } from '../../../../components';
+import {useBackButton} from '../../../../services';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
 import {selectUnits} from '../../../preferences';
 import {useFitScope} from '../../fit/useFitScope';
@@ -29,6 +30,7 @@ import {TravelControlRow} from './TravelControlRow';
  * goes to a finding, and is null for a user who may not move the model.
  */
 export function TravelPanel({batchedModel, ...props}) {
+  useBackButton(props.onClose);
   const [run, setRun] = useState({key: 0, batchedModel});
   const restartCheck = () => setRun({key: run.key + 1, batchedModel});
   // A CAD edit and parts that arrive are checked without a tap.

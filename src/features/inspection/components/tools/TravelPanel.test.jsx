@@ -108,6 +108,14 @@ test('Cancel ends a running check', async () => {
   expect(getSlider('Slide')).toBeTruthy();
 });
 
+test('the back button returns from a result to the joints', async () => {
+  const {pressBack} = await runCheck(await openCabinet());
+
+  pressBack();
+
+  expect(getSlider('Slide')).toBeTruthy();
+});
+
 test('checks and draws the whole model while parts are hidden and exploded', async () => {
   const tool = await openCabinet();
   const viewState = {explode: 1, hiddenPartIds: ['Stop']};
