@@ -89,7 +89,7 @@ test('motion-warnings', async ({startApp}) => {
   await captureScreen(page, 'motion-warnings', {hasLandscape: true});
 
   await checkWholeTravel(page);
-  await captureScreen(page, 'travel-unsure');
+  await captureScreen(page, 'travel-two-contacts');
 });
 
 test('motion-part-studio', async ({startApp}) => {

@@ -58,6 +58,15 @@ function createHead(shaft, eyeVector) {
   return [base.clone().add(side), tip, base.sub(side)];
 }
 
+/** The middle of `shaft`, raised along `upVector` to its top, where a label covers none of it. */
+function getLabelPoint(shaft, upVector) {
+  const middle = shaft[SEGMENT_COUNT / 2];
+  const topHeight = Math.max(...shaft.map(point => point.dot(upVector)));
+  return middle
+    .clone()
+    .addScaledVector(upVector, topHeight - middle.dot(upVector));
+}
+
 /**
  * An arrow beside the body that `joint` moves, in the direction in which its value
  * grows. It is an anchor with `paths`, for AnnotationLines, or null for an empty body.
@@ -106,9 +115,12 @@ export function createJointArrow(scene, modelId, pose, {axis, edge}) {
     shaft,
     eyeVector.transformDirection(worldToModelMatrix),
   );
+  const screenUpVector = new Vector3(0, 1, 0)
+    .applyQuaternion(scene.getCamera().quaternion)
+    .transformDirection(worldToModelMatrix);
   return {
     modelId,
-    point: shaft[SEGMENT_COUNT / 2].toArray(),
+    point: getLabelPoint(shaft, screenUpVector).toArray(),
     paths: [shaft, head].map(path => path.map(point => point.toArray())),
   };
 }

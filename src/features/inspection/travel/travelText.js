@@ -108,7 +108,7 @@ function describeRange({joint, result: {range}, units}) {
     return `${getJointName(joint)}, from ${min} to ${max}`;
   }
   return joint.axis.isRotation
-    ? `${getJointName(joint)}, all the way round`
+    ? `${getJointName(joint)}, checked all the way round`
     : `${getJointName(joint)} has no limit. Checked from ${min} to ${max}`;
 }
 

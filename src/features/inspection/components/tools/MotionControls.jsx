@@ -1,6 +1,7 @@
 import {without} from 'es-toolkit';
 import {useEffect, useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {useIsShortLayout} from '../../../../components';
 import {
   getMechanism,
   resolvePose,
@@ -45,6 +46,7 @@ export function MotionControls({
   const {mateValues, fixedPartIds} = model.viewState;
   const {manifest, partTree} = assets;
   const dispatch = useDispatch();
+  const isShort = useIsShortLayout();
   const {haptics} = useServices();
   const canEditLayout = useSelector(selectCanEditLayout);
   const leaderId = useSelector(state => selectLeaderId(state, modelId));
@@ -173,7 +175,8 @@ export function MotionControls({
       <MotionNotes
         heldMateNames={mechanism.heldMateNames}
         lockedCount={mechanism.joints.length - joints.length}
-        missingPartCount={missingPartCount}
+        // A chip reports them too, and a short screen needs the height.
+        missingPartCount={isShort ? 0 : missingPartCount}
       />
       {activeJoint && (
         <TravelControlRow

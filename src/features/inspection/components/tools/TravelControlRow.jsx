@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme';
 import {ControlRow, PillButton} from './ToolLayout';
 
 /**
@@ -16,5 +17,5 @@ export function TravelControlRow({checkButton, sideButton}) {
 
 const styles = StyleSheet.create({
   checkButton: {flexBasis: '58%'},
-  sideButton: {flexBasis: '42%'},
+  sideButton: {flexBasis: '42%', paddingHorizontal: spacing.md},
 });
