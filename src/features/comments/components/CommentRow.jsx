@@ -60,10 +60,12 @@ export function CommentRow({
               style={styles.author}>
               {authorName}
             </AppText>
-            <AppText variant="secondary" color="secondaryLabel">
-              {formatCommentTime(comment.createdAt)}
-            </AppText>
-            {onShowView && <Icon name="cube-scan" size={16} color="link" />}
+            <View style={styles.time}>
+              <AppText variant="secondary" color="secondaryLabel">
+                {formatCommentTime(comment.createdAt)}
+              </AppText>
+              {onShowView && <Icon name="cube-scan" size={16} color="link" />}
+            </View>
           </View>
           {(!isReply || outboxEntry) && <SyncBadge entry={outboxEntry} />}
         </View>
@@ -133,6 +135,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   author: {maxWidth: '100%'},
+  time: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   attachments: {
     flexDirection: 'row',
     flexWrap: 'wrap',
