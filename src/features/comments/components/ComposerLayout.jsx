@@ -62,6 +62,7 @@ export function ComposerLayout({
   const characterCount = text.trim().length;
   const isTooLong = characterCount > MAX_COMMENT_LENGTH;
   const textError = commentTextSchema.safeParse(text).error?.issues[0].message;
+  const fieldError = isTooLong ? textError : submitError;
 
   function handleTextChange(nextText) {
     setSubmitError(null);
@@ -93,7 +94,7 @@ export function ComposerLayout({
           <ContextRow title={title} detail={detail} control={control} />
         </FontScaleLimit>
       )}
-      <View style={styles.inputRow}>
+      <View style={[styles.inputRow, fieldError && styles.inputRowWithError]}>
         {leading}
         <TextField
           label="Comment"
@@ -101,7 +102,7 @@ export function ComposerLayout({
           multiline
           rows={text === '' ? 1 : MAX_VISIBLE_LINE_COUNT}
           value={text}
-          error={isTooLong ? textError : submitError}
+          error={fieldError}
           onChangeText={handleTextChange}
           style={styles.fill}
           inputStyle={styles.input}
@@ -144,9 +145,11 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.xs,
   },
   title: {flexShrink: 1},
-  inputRow: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+  // Send stays under the finger when the field shrinks.
+  inputRow: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
+  inputRowWithError: {alignItems: 'flex-start'},
   fill: {flex: 1},
   input: {maxHeight: 108},
-  sendButton: {marginTop: 3},
+  sendButton: {marginVertical: 3},
   counter: {marginTop: spacing.xs, marginLeft: spacing.xs},
 }));
