@@ -5,6 +5,7 @@ import {
   openPartList,
   openStructure,
 } from '../e2e/support/structure.js';
+import {startIn3dView} from '../e2e/support/studioView.js';
 import {captureScreen} from './captureScreen.js';
 
 test('Structure', async ({startApp}) => {
@@ -28,10 +29,7 @@ test('Structure', async ({startApp}) => {
 });
 
 test('Parts list', async ({startApp}) => {
-  const {page} = await startWithPlacedModel(startApp);
-  await selectPart(page, 'Controller');
-  await captureScreen(page, 'parts-card');
-
+  const page = await startIn3dView(startApp, {sample: 'gearDrive'});
   await setOffline(page, true);
   const sheet = await openPartList(page);
   await captureScreen(page, 'parts-offline');
@@ -44,8 +42,13 @@ test('Parts list', async ({startApp}) => {
   await getButton(sheet, 'Hide Bearing').tap();
   await sheet.getByLabel('Search parts').fill('gd-1');
   await captureScreen(page, 'parts-search');
+});
 
-  await getButton(sheet, 'Close Structure').tap();
+test('Selection cards', async ({startApp}) => {
+  const {page} = await startWithPlacedModel(startApp);
+  await selectPart(page, 'Controller');
+  await captureScreen(page, 'parts-card');
+
   await getButton(page, 'Add more parts').tap();
   await captureScreen(page, 'parts-adding');
 });

@@ -112,6 +112,7 @@ export function IndexedSheet({model, structureIndex, assets, onClose}) {
     assets,
     searchText: search.text,
     selectedFlags,
+    selectedNodeId,
     onSelect: selectNodes,
   };
   return (
@@ -130,7 +131,6 @@ export function IndexedSheet({model, structureIndex, assets, onClose}) {
           {...listProps}
           rows={treeRows}
           isNodeHidden={hiddenParts.isNodeHidden}
-          selectedNodeId={selectedNodeId}
           footer={isFiltered ? <PropertiesNote query={query} /> : null}
         />
       ) : (

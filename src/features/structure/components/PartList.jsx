@@ -1,10 +1,10 @@
-import {useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppText, IconButton, List, Touchable} from '../../../components';
 import {createThemedStyles, spacing, TOUCH_TARGET_SIZE} from '../../../theme';
 import {selectCanEditLayout, setPartVisibility} from '../../models';
 import {formatInteger} from '../../preferences';
+import {useSelectionScroll} from '../hooks/useSelectionScroll';
 import {formatPartColor, getGroupNote} from '../structureText';
 import {MatchedText} from './MatchedText';
 import {NoMatches} from './NoMatches';
@@ -86,7 +86,7 @@ function PartRow({
   );
 }
 
-/** One row for each PartGroup. The flags are by part index. */
+/** One row for each PartGroup, marked if any of its parts is selected. The flags are by part index. */
 export function PartList({
   model,
   assets,
@@ -95,13 +95,17 @@ export function PartList({
   terms,
   hiddenFlags,
   selectedFlags,
+  selectedNodeId,
   header,
   onSelect,
 }) {
-  const listRef = useRef(null);
-  useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [searchText]);
+  const {listRef, scrollToSelection, selectRow} = useSelectionScroll({
+    selectedNodeId,
+    searchText,
+    findSelectedIndex: () =>
+      groups.findIndex(({partIds}) => partIds.includes(selectedNodeId)),
+    onSelect,
+  });
 
   function renderRow({item: group}) {
     // After a live update, `assets` is newer than `groups` for a few frames.
@@ -115,9 +119,9 @@ export function PartList({
         color={geometry ? formatPartColor(geometry) : 'transparent'}
         note={getGroupNote(group, assets)}
         terms={terms}
-        isSelected={group.partIndices.every(index => selectedFlags[index])}
+        isSelected={group.partIndices.some(index => selectedFlags[index])}
         isHidden={group.partIndices.every(index => hiddenFlags[index])}
-        onSelect={() => onSelect(group.partIds)}
+        onSelect={() => selectRow(group.partIds)}
       />
     );
   }
@@ -128,6 +132,7 @@ export function PartList({
       data={groups}
       keyExtractor={group => group.partIds[0]}
       renderItem={renderRow}
+      onLoad={scrollToSelection}
       maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={header}
       ListEmptyComponent={<NoMatches searchText={searchText} />}

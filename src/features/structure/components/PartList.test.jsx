@@ -1,6 +1,7 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
+  pickParts,
   selectActiveModel,
   selectSelection,
   selectShownSelection,
@@ -200,4 +201,12 @@ test('a selection of hidden parts can be shown', async () => {
   pressButtons('Hide Bolt', /^Select Bolt/, 'Show');
   const {viewState} = selectActiveModel(store.getState());
   expect(viewState.hiddenPartIds).toEqual([]);
+});
+
+test('a part that is tapped in the scene marks its group', async () => {
+  const {store, modelId} = await renderBoltedModel({rows: []});
+  await openList('Parts');
+  act(() => store.dispatch(pickParts({modelId, partIds: ['Stage.bolt2']})));
+  await flushTimers();
+  expect(queryButton('Select Bolt, quantity 2')).toBeSelected();
 });

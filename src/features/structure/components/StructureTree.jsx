@@ -1,4 +1,3 @@
-import {useEffect, useEffectEvent, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {List} from '../../../components';
 import {
@@ -6,6 +5,7 @@ import {
   isolateParts,
   setPartVisibility,
 } from '../../models';
+import {useSelectionScroll} from '../hooks/useSelectionScroll';
 import {getRowNote} from '../structureText';
 import {LoadNotes} from './LoadNotes';
 import {NoMatches} from './NoMatches';
@@ -25,39 +25,13 @@ export function StructureTree({
 }) {
   const dispatch = useDispatch();
   const canChangeVisibility = useSelector(selectCanEditLayout);
-  const listRef = useRef(null);
-  const pressedNodeIdRef = useRef(null);
-
-  function scrollToSelection() {
-    const index = rows.visibleNodes.findIndex(
-      node => node.id === selectedNodeId,
-    );
-    if (index !== -1) {
-      listRef.current.scrollToIndex({index, viewPosition: 0.5});
-    }
-  }
-
-  // Scrolling would move a pressed row away from the touch.
-  const handleSelectionChange = useEffectEvent(() => {
-    if (selectedNodeId !== pressedNodeIdRef.current) {
-      scrollToSelection();
-    }
-    pressedNodeIdRef.current = null;
+  const {listRef, scrollToSelection, selectRow} = useSelectionScroll({
+    selectedNodeId,
+    searchText,
+    findSelectedIndex: () =>
+      rows.visibleNodes.findIndex(node => node.id === selectedNodeId),
+    onSelect,
   });
-  useEffect(() => handleSelectionChange(), [selectedNodeId]);
-
-  const handleSearchChange = useEffectEvent(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-    if (!rows.isFiltered) {
-      scrollToSelection();
-    }
-  });
-  useEffect(() => handleSearchChange(), [searchText]);
-
-  function selectNode(node) {
-    pressedNodeIdRef.current = node.id;
-    onSelect([node.id]);
-  }
 
   function isNodeSelected({partStart, partEnd}) {
     return (
@@ -82,7 +56,7 @@ export function StructureTree({
         isHidden={isHidden}
         note={getRowNote(node, assets)}
         canChangeVisibility={canChangeVisibility}
-        onSelect={() => selectNode(node)}
+        onSelect={() => selectRow([node.id])}
         onToggleExpansion={() => rows.setExpanded(node.id, !isExpanded)}
         onToggleVisibility={() =>
           dispatch(setPartVisibility({...target, isVisible: isHidden}))
