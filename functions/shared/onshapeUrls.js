@@ -4,10 +4,12 @@ export const PUBLIC_ONSHAPE_ORIGIN = 'https://cad.onshape.com';
 
 const MAX_TEXT_LENGTH = 32_768;
 const ID = '[0-9a-f]{24}';
+// Captures the host, the path and the query.
 const URL_PATTERN =
-  /(?:^|[^\w.@%-])((?:[a-z0-9-]{1,63}\.)?onshape\.com)(\/[^\s<>"“”|\]]*)/gi;
-// Mail filters and Dryfit's own hand-over page carry a URL in a query parameter.
-const WRAPPED_URL_PATTERN = /=(https%3A%2F%2F[^\s&]+)/i;
+  /(?:^|[^\w.@%-])((?:[a-z0-9-]{1,63}\.)?onshape\.com)(\/[a-z0-9/%]*)(?:\?([^\s<>"“”»。，|\]#]*))?/gi;
+// Mail filters, redirects and Dryfit's own hand-over page carry a URL in a query parameter.
+const WRAPPED_URL_PATTERN =
+  /=(https(?:%3A%2F%2F|:\/\/)[\w.-]{0,64}onshape\.com[^\s&]+)/i;
 const TRAILING_PUNCTUATION_PATTERN = /[.,;:!?)'’*`]{1,8}$/;
 const PATH_PATTERN = new RegExp(
   `^/documents/(${ID})(?:/w/(${ID})|/v/(${ID}))?(?:/m/(${ID}))?(?:/e/(${ID}))?/?$`,
@@ -49,14 +51,13 @@ function getQueryValue(query, name) {
 function listUrlMatches(text) {
   const boundedText = text.slice(0, MAX_TEXT_LENGTH);
   const wrappedUrl = WRAPPED_URL_PATTERN.exec(boundedText)?.[1] ?? '';
-  const searchedText = `${boundedText} ${decodePercentEscapes(wrappedUrl)}`;
+  // A partly escaped wrapped URL also matches undecoded, without its configuration.
+  const searchedText = `${decodePercentEscapes(wrappedUrl)} ${boundedText}`;
   return [...searchedText.matchAll(URL_PATTERN)];
 }
 
-function parseUrlMatch([, host, remainder]) {
-  const [, path, query] = /^([^?#]*)\??([^#]*)/.exec(
-    remainder.replace(TRAILING_PUNCTUATION_PATTERN, ''),
-  );
+function parseUrlMatch([, host, path, queryText = '']) {
+  const query = queryText.replace(TRAILING_PUNCTUATION_PATTERN, '');
   const pathMatch = PATH_PATTERN.exec(path.toLowerCase());
   const configuration = getQueryValue(query, 'configuration');
   if (!pathMatch || !configurationSchema.safeParse(configuration).success) {
@@ -88,6 +89,14 @@ export function parseOnshapeLink(text) {
   return listUrlMatches(text).map(parseUrlMatch).find(Boolean) ?? null;
 }
 
+/** Also escapes the last character if the parser would drop it as a sentence's punctuation. */
+function encodeQueryValue(value) {
+  return encodeURIComponent(value).replace(
+    /[.!)'*]$/,
+    character => `%${character.charCodeAt(0).toString(16)}`,
+  );
+}
+
 /** Returns the URL of an ElementRef or an OnshapeLink on `origin`. */
 export function formatOnshapeUrl(origin, target) {
   const {documentId, workspaceId, versionId, historyId, elementId} = target;
@@ -104,7 +113,7 @@ export function formatOnshapeUrl(origin, target) {
     explodedView: target.explodedViewId,
   })
     .filter(([, value]) => value)
-    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .map(([name, value]) => `${name}=${encodeQueryValue(value)}`)
     .join('&');
   return `${origin}${path}${query && `?${query}`}`;
 }

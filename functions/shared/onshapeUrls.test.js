@@ -68,8 +68,24 @@ test.each([
   TAB_URL.toUpperCase(),
   `https://www.onshape.com/en/ and ${TAB_URL}`,
   `https://mail.example.test/?url=${encodeURIComponent(TAB_URL)}&data=1`,
+  `https://redirect.example.test/url?q=${TAB_URL}&sa=D`,
+  `https://filter.example.test/v3/__${TAB_URL}__;!!token$`,
+  `_${TAB_URL}_`,
+  `«${TAB_URL}»`,
+  `${TAB_URL}。`,
+  `${TAB_URL}\u200b`,
 ])('finds the tab in %j', text => {
   expect(parseOnshapeLink(text)).toEqual(createLink({workspaceId, elementId}));
+});
+
+test('keeps the configuration behind a redirect that escapes only the query', () => {
+  const url = `https://redirect.example.test/url?q=${TAB_URL}?configuration%3Dsize%253DLarge&sa=D`;
+  expect(parseOnshapeLink(url).configuration).toBe('size=Large');
+});
+
+test('a formatted configuration keeps its final punctuation', () => {
+  const link = createLink({workspaceId, configuration: 'label=Acme+Inc.'});
+  expect(parseOnshapeLink(formatOnshapeUrl(origin, link))).toEqual(link);
 });
 
 test('decodes the configuration and the exploded view once', () => {
