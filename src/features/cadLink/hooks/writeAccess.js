@@ -8,7 +8,7 @@ import {useCadLink} from './useCadLink';
 const WRITE_ACCESS_CONFIRMATION = {
   title: 'Allow write access?',
   message:
-    'Onshape needs its “write to your documents” permission for this. Dryfit uses it only for comments and never changes your designs.\n\nIf you don’t allow it now, your change stays on this phone.',
+    'This needs Onshape’s “write to your documents” permission, which Dryfit uses only for comments.\n\nUntil you allow it, your change stays on this phone.',
   confirmTitle: 'Continue to Onshape',
   cancelTitle: 'Not now',
 };
