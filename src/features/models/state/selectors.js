@@ -96,17 +96,23 @@ export function selectSelection(state) {
   return selectModel(state, selectedPart?.modelId) ? selectedPart : null;
 }
 
-/** The Selection that the scene shows. A search adds its matches, and suspends framing. */
+/**
+ * The Selection that the scene shows. A search's matches replace it, or join it
+ * while it `isAdding`, and suspend framing.
+ */
 export const selectShownSelection = createSelector(
   [selectSelection, state => state.selection.matches],
-  (selection, matches) =>
-    matches
-      ? {
-          modelId: matches.modelId,
-          partId: selection?.partId ?? null,
-          partIds: matches.partIds.concat(selection?.partIds ?? []),
-        }
-      : selection,
+  (selection, matches) => {
+    if (!matches) {
+      return selection;
+    }
+    const keptSelection = selection?.isAdding ? selection : null;
+    return {
+      modelId: matches.modelId,
+      partId: keptSelection?.partId ?? null,
+      partIds: matches.partIds.concat(keptSelection?.partIds ?? []),
+    };
+  },
 );
 
 /** The ModelEffects, by model id, that mark what a live update has changed. */

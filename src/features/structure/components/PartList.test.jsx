@@ -163,6 +163,22 @@ describe.each(['Tree', 'Parts'])('a search in %s', listName => {
     expect(selectSelection(store.getState())).toBeNull();
   });
 
+  test('does not light up an earlier selection', async () => {
+    const {store} = await renderBoltedModel();
+    await openList(listName);
+    pressButtons(/^Select Plate/);
+    await runSearch('bolt');
+    expect(selectShownSelection(store.getState()).partIds).toEqual(BOLT_IDS);
+  });
+
+  test('also lights up a selection that is being added to', async () => {
+    const {store} = await renderBoltedModel();
+    await openList(listName);
+    pressButtons(/^Select Plate/, 'Add more parts');
+    await runSearch('bolt');
+    expect(selectShownSelection(store.getState()).partIds).toContain('Plate');
+  });
+
   test('lights up nothing once it is cleared', async () => {
     const {store} = await renderBoltedModel();
     await openList(listName);
