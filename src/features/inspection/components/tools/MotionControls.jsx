@@ -188,7 +188,6 @@ export function MotionControls({
           }}
           sideButton={{
             title: `Fixed: ${getFixedName(pose.findStillBody(activeJoint), partTree)}`,
-            icon: 'anchor',
             isSelected: prompt !== null,
             disabled: !canEditLayout,
             onPress: togglePrompt,

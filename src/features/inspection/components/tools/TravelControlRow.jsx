@@ -17,5 +17,5 @@ export function TravelControlRow({checkButton, sideButton}) {
 
 const styles = StyleSheet.create({
   checkButton: {flexBasis: '58%'},
-  sideButton: {flexBasis: '42%', paddingHorizontal: spacing.md},
+  sideButton: {flexBasis: '42%', paddingHorizontal: spacing.sm},
 });
