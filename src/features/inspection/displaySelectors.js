@@ -24,6 +24,7 @@ function applyOverlay(models, overlay) {
             explodeStyle: leader.viewState.explodeStyle,
             mateValues: leader.viewState.mateValues,
             fixedPartIds: leader.viewState.fixedPartIds,
+            section: leader.viewState.section,
           },
         }
       : model,
@@ -49,8 +50,8 @@ export const selectDisplayedActiveModel = state =>
   selectDisplayedModel(state, selectActiveModel(state)?.id);
 
 /**
- * The id of the model whose placement, explode and pose `modelId` is drawn with, and
- * which therefore takes its edits of them. Outside an overlay it is `modelId`.
+ * The id of the model whose placement, explode, pose and section `modelId` is drawn with,
+ * and which therefore takes its edits of them. Outside an overlay it is `modelId`.
  */
 export function selectLeaderId(state, modelId) {
   const overlay = selectOverlay(state);

@@ -104,6 +104,23 @@ test('moves overlaid versions together', async () => {
   ]);
 });
 
+test('cuts overlaid versions with one section', async () => {
+  const {scene, settleScene} = await openTool('Compare', {
+    models: TWO_VERSIONS,
+  });
+  pressButton('Overlay');
+  pressButton('Section');
+
+  pressButton('Section on X');
+  await settleScene();
+
+  const [first, second] = scene
+    .getModelIds()
+    .map(id => scene.getBatchedModel(id).sectionPlane);
+  expect(Math.abs(first.normal.x)).toBe(1);
+  expect(second).toEqual(first);
+});
+
 test('writes no overlay to the layout', async () => {
   const {store} = await openTool('Compare', {models: TWO_VERSIONS});
   const {layouts} = store.getState();

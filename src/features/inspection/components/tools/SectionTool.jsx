@@ -17,6 +17,7 @@ import {
 } from '../../../models';
 import {selectUnits} from '../../../preferences';
 import {selectOpenId} from '../../annotationsSlice';
+import {selectLeaderId} from '../../displaySelectors';
 import {useLookAtCut} from '../../hooks/sectionHooks';
 import {useFeatureTaps} from '../../hooks/useFeatureTaps';
 import {focusMeasurement} from '../../measure/measurementThunks';
@@ -50,9 +51,19 @@ function getSectionHeader({normal}) {
   };
 }
 
+/** Cuts a model and any version that is overlaid with it, and makes it active. */
+function changeSection(modelId, section) {
+  return (dispatch, getState) => {
+    const leaderId = selectLeaderId(getState(), modelId);
+    dispatch(viewStateApplied({modelId: leaderId, viewState: {section}}));
+    dispatch(modelActivated(leaderId));
+  };
+}
+
 export function SectionTool({scene, model, onViewIn3d}) {
   const units = useSelector(selectUnits);
   const canEditLayout = useSelector(selectCanEditLayout);
+  const leaderId = useSelector(state => selectLeaderId(state, model.id));
   const restBounds = useModelAssets(model.id)?.batchedModel.restBounds;
   const section =
     model.viewState.section && restBounds
@@ -62,9 +73,9 @@ export function SectionTool({scene, model, onViewIn3d}) {
   if (canEditLayout) {
     return (
       <SectionControls
-        key={model.id}
+        key={leaderId}
         scene={scene}
-        modelId={model.id}
+        modelId={leaderId}
         section={section}
         onViewIn3d={onViewIn3d}
       />
@@ -108,10 +119,7 @@ function SectionControls({scene, modelId, section, onViewIn3d}) {
 
   function applySection(nextSection, targetId = modelId) {
     setRequest(null);
-    dispatch(
-      viewStateApplied({modelId: targetId, viewState: {section: nextSection}}),
-    );
-    dispatch(modelActivated(targetId));
+    dispatch(changeSection(targetId, nextSection));
   }
 
   function getCameraPoint(batchedModel) {

@@ -6,7 +6,11 @@ import {useDispatch, useSelector} from 'react-redux';
 import {StatusChip} from '../../../../components';
 import {getExplodedViewId} from '../../../../engine/explode';
 import {spacing} from '../../../../theme';
-import {selectDrawnModels, useIsPosed} from '../../../inspection';
+import {
+  selectDrawnModels,
+  selectLeaderId,
+  useIsPosed,
+} from '../../../inspection';
 import {
   getModelLabel,
   PartCountChip,
@@ -50,6 +54,10 @@ function ModelChips({scene, model, isActive}) {
   const showUndoToast = useUndoToast();
   const hiddenPartCount = useHiddenPartCount(model);
   const isPosed = useIsPosed(model);
+  // In Compare's overlay, the leader's chips stand for both models.
+  const isLeader = useSelector(
+    state => selectLeaderId(state, modelId) === modelId,
+  );
   const suffix = isActive ? '' : ` · ${getModelLabel(elementRef)}`;
 
   function clearState(changes, message) {
@@ -72,7 +80,8 @@ function ModelChips({scene, model, isActive}) {
           }
         />
       )}
-      {getExplodedViewId(viewState.explodeStyle) !== null &&
+      {isLeader &&
+        getExplodedViewId(viewState.explodeStyle) !== null &&
         viewState.explode > 0 && (
           <ExplodedViewChip model={model} titleSuffix={suffix} />
         )}
@@ -81,7 +90,7 @@ function ModelChips({scene, model, isActive}) {
         modelId={modelId}
         titleSuffix={suffix}
       />
-      {isPosed && (
+      {isLeader && isPosed && (
         <ClearableChip
           title={`Joints moved${suffix}`}
           icon="cog-sync-outline"
@@ -94,7 +103,7 @@ function ModelChips({scene, model, isActive}) {
           }
         />
       )}
-      {viewState.section && (
+      {isLeader && viewState.section && (
         <ClearableChip
           title={`Section${suffix}`}
           icon="box-cutter"
