@@ -4,7 +4,7 @@ import {
   DESK,
   WALL,
 } from '../../../../engine/scene/__fixtures__/testScene';
-import {modelActivated, originChanged} from '../../../models';
+import {modelActivated, originChanged, viewStateApplied} from '../../../models';
 import {
   changeActiveModel,
   createCadId,
@@ -33,11 +33,12 @@ async function openMountedDrive({
   activeIndex = 0,
   doorSize,
 }) {
-  const {scene, store, getModels, settleScene} = await openTool('Fit check', {
+  const inspection = await openTool('Fit check', {
     models: [{...BENCH, ...bench}, {...DRIVE, ...drive}, ...otherModels].map(
       createModel,
     ),
   });
+  const {scene, store, getModels, settleScene} = inspection;
   const modelIds = getModels().map(({id}) => id);
   jest.spyOn(scene, 'getPlanes').mockReturnValue(planes);
   act(() => {
@@ -54,6 +55,7 @@ async function openMountedDrive({
   });
   await settleScene();
   await settleScene();
+  return {...inspection, modelIds};
 }
 
 function expectVerdict(title, detailPattern) {
@@ -121,6 +123,58 @@ test('gives no green verdict while a mounted model is at another scale', async (
     'Not sure it fits',
     'Drive is at another scale, so not checked',
   );
+});
+
+test('keeps the verdict while the carrying model is rearranged', async () => {
+  const {store, modelIds, settleScene} = await openMountedDrive({
+    planes: [CEILING],
+  });
+
+  act(() =>
+    store.dispatch(
+      viewStateApplied({
+        modelId: modelIds[0],
+        viewState: {
+          explode: 1,
+          partTransforms: {
+            Bench: {translation: [0, 0, 0.5], rotation: [0, 0, 0, 1]},
+          },
+        },
+      }),
+    ),
+  );
+  await settleScene();
+
+  expectVerdict('Fits, with 110 cm to spare', /^Drive is nearest/);
+});
+
+describe('a live update of the mounted model', () => {
+  async function updateDrive(parts, options = {}) {
+    const {loadParts, modelIds, settleScene} = await openMountedDrive(options);
+    await loadParts(modelIds[1], parts);
+    await settleScene();
+  }
+
+  test('is checked against the room', async () => {
+    await updateDrive([{name: 'Drive', size: [0.4, 1.1, 0.4]}]);
+
+    expectVerdict('5 cm into the wall', /^Drive collides\./);
+  });
+
+  test('is checked against an opening', async () => {
+    await updateDrive([{name: 'Drive', size: [0.4, 1.5, 0.4]}], {
+      planes: [],
+      doorSize: [0.8, 2],
+    });
+
+    expectVerdict('Passes one by one', /they are .* too large/);
+  });
+
+  test('gives no green verdict if it lacks a part', async () => {
+    await updateDrive([DRIVE, {...DRIVE, name: 'Cover', geometry: null}]);
+
+    expectVerdict('Not sure it fits', '1 part not loaded, so not checked');
+  });
 });
 
 test('gives no verdict on the contact of a mount alone', async () => {
