@@ -51,17 +51,17 @@ export function ParticipantMarkers({scene, poseMessageCache, participant}) {
 
   return (
     <>
-      {!isFollowed && (
-        <SceneMarker scene={scene} getWorldPoint={getSmoothedViewpoint}>
-          <ViewpointTag participant={participant} isAway={isAway} />
-        </SceneMarker>
-      )}
       <SceneMarker scene={scene} getWorldPoint={getSmoothedPointer}>
         <Pointer participant={participant} isAway={isAway} />
       </SceneMarker>
       <SceneTag scene={scene} getWorldPoint={getSmoothedPointer}>
         <PointerName participant={participant} isAway={isAway} />
       </SceneTag>
+      {!isFollowed && (
+        <SceneTag scene={scene} getWorldPoint={getSmoothedViewpoint}>
+          <ViewpointTag participant={participant} isAway={isAway} />
+        </SceneTag>
+      )}
     </>
   );
 }
