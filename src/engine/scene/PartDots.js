@@ -1,8 +1,10 @@
 import {
   Box3,
   BufferGeometry,
+  Color,
   Float32BufferAttribute,
   GLSL3,
+  NoColorSpace,
   Points,
   RawShaderMaterial,
   Sphere,
@@ -11,6 +13,7 @@ import {
 
 // More dots would cover the model, and so many parts show by their colour.
 const MAX_DOT_COUNT = 500;
+const SELECTION_COLOR = '#FF8A3D';
 const ABOVE_MODELS_RENDER_ORDER = 9;
 
 const vertexShader = /* glsl */ `
@@ -35,13 +38,12 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 precision highp float;
+uniform vec3 dotColor;
 out vec4 fragmentColor;
-
-const vec3 SELECTION_COLOR = vec3(1.0, 0.54, 0.24);
 
 void main() {
   float radius = 2.0 * distance(gl_PointCoord, vec2(0.5));
-  vec3 color = mix(SELECTION_COLOR, vec3(1.0), smoothstep(0.66, 0.76, radius));
+  vec3 color = mix(dotColor, vec3(1.0), smoothstep(0.66, 0.76, radius));
   fragmentColor = vec4(color, 1.0) * (1.0 - smoothstep(0.9, 1.0, radius));
 }
 `;
@@ -66,7 +68,7 @@ function listShownSpheres(batchedModel, partIndices) {
 
 /** A dot on each part that is small on screen, also behind other parts, in one draw call. */
 export class PartDots extends Points {
-  constructor() {
+  constructor(color = SELECTION_COLOR) {
     super(
       new BufferGeometry(),
       new RawShaderMaterial({
@@ -76,6 +78,8 @@ export class PartDots extends Points {
         uniforms: {
           viewportPoints: {value: new Vector2()},
           pixelRatio: {value: 1},
+          // The shader writes sRGB values as they are.
+          dotColor: {value: new Color().setStyle(color, NoColorSpace)},
         },
         transparent: true,
         premultipliedAlpha: true,

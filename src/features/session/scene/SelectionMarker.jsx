@@ -1,7 +1,8 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {View} from 'react-native';
 
 import {AppText, Icon} from '../../../components';
+import {showPartDots} from '../../../engine/scene';
 import {createThemedStyles, radii, spacing} from '../../../theme';
 import {SceneTag} from '../../inspection';
 import {useModelAssets} from '../../models';
@@ -9,10 +10,20 @@ import {formatCount} from '../../preferences';
 
 const MAX_TEXT_WIDTH = 180;
 
+/** A tint does not show on a small or enclosed part, and the tag locates only one. */
+function useSelectionDots(scene, {participant: {color}, modelId, partIds}) {
+  useEffect(() => {
+    if (partIds.length > 1) {
+      return showPartDots(scene, {modelId, partIds, color});
+    }
+  }, [color, modelId, partIds, scene]);
+}
+
 /** Names what another participant has selected, which the scene tints in their colour. */
 export function SelectionMarker({scene, selection}) {
   const {participant, modelId, partIds} = selection;
   const styles = useStyles();
+  useSelectionDots(scene, selection);
   const partTree = useModelAssets(modelId)?.partTree;
   const partIndices = useMemo(
     () => partTree?.collectPartIndices(partIds) ?? [],
