@@ -216,6 +216,12 @@ export const selectPendingExits = createSelector(
   memberships => Object.values(memberships).filter(({hasExited}) => hasExited),
 );
 
+/** The pending exits that end a session. */
+export const selectPendingEnds = state =>
+  selectPendingExits(state).filter(
+    membership => getSessionRole(membership) === 'host',
+  );
+
 /** The SessionSummary of the last session, or null. There is none during a session. */
 export function selectSummary(state) {
   const [summary = null] = Object.values(state.session.summaries);

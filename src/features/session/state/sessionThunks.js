@@ -17,6 +17,7 @@ import {
   exitAcknowledged,
   getSessionRole,
   selectMembership,
+  selectPendingEnds,
   selectPendingExits,
   selectSessionRole,
   sessionEntered,
@@ -197,12 +198,6 @@ function sendPendingExits() {
     );
 }
 
-function listPendingEnds(state) {
-  return selectPendingExits(state).filter(
-    membership => getSessionRole(membership) === 'host',
-  );
-}
-
 /**
  * Leaves the current session at once, also offline; a host's exit ends it. The
  * promise resolves to `{isEndPending}` when the server has answered or timed out,
@@ -219,7 +214,7 @@ export function exitSession() {
       dispatch(leaveSharedLayout());
       await dispatch(sendPendingExits());
     }
-    return {isEndPending: listPendingEnds(getState()).length > 0};
+    return {isEndPending: selectPendingEnds(getState()).length > 0};
   };
 }
 
@@ -228,7 +223,7 @@ export function exitSessionForSignOut() {
   return async (dispatch, getState, {keyValueStorage}) => {
     const result = await dispatch(exitSession());
     await Promise.all(
-      listPendingEnds(getState())
+      selectPendingEnds(getState())
         .filter(({endToken}) => endToken)
         .map(membership => saveSignedOutEnd(keyValueStorage, membership)),
     );

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {delay} from 'es-toolkit';
 
 import {cadDataPurged} from '../../models';
 import {
@@ -9,6 +10,7 @@ import {
   SELF,
   SESSION_LIFETIME_MS,
 } from '../__fixtures__/testSession';
+import {exitSession} from '../state/sessionThunks';
 import {SummarySheet} from './SummarySheet';
 
 jest.useFakeTimers();
@@ -48,6 +50,36 @@ test('a phone that missed the end reports that people can be missing', async () 
 
   expect(screen.getByText(/ · 10 min$/)).toBeOnTheScreen();
   expect(screen.getByText(/while this phone was away/)).toBeOnTheScreen();
+});
+
+test('a guest’s summary has the end time while their exit is unacknowledged', async () => {
+  const {endSession, services} = await renderGuest();
+  const endedAt = Date.now() + 600_000;
+  services.callFunction.mockImplementation(async name =>
+    name === 'getSessionEnd' ? {endedAt} : new Promise(() => {}),
+  );
+  await advanceTime(3_600_000);
+
+  await endSession();
+
+  expect(screen.getByText(/ · 10 min$/)).toBeOnTheScreen();
+});
+
+test('Share PDF stays enabled while the host’s end time loads', async () => {
+  const {services, store} = await renderSession(<SummarySheet />, {
+    membership: {role: 'host', sharedSpaceId: 'space'},
+  });
+  services.callFunction.mockImplementation(async name =>
+    name === 'getSessionEnd' ? new Promise(() => {}) : delay(100),
+  );
+
+  act(() => {
+    store.dispatch(exitSession());
+  });
+  await advanceTime(200);
+  await advanceTime(10);
+
+  expect(screen.getByLabelText('Share PDF')).toBeEnabled();
 });
 
 test('a failed listing offers Retry, and is not shown as an empty one', async () => {

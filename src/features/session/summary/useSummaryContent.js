@@ -1,9 +1,10 @@
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {useDocumentNames, useSessionEnd} from '../../../queries';
 import {useIsOnline} from '../../../services';
 import {useThreadListings} from '../../comments';
-import {selectPendingExits} from '../state/sessionSlice';
+import {selectPendingEnds} from '../state/sessionSlice';
 import {filterSessionThreads, getEndTime} from './sessionSummary';
 
 // With a longer gap between its exit and the end, the phone missed part of the session.
@@ -27,14 +28,14 @@ const MAX_EXIT_GAP_MS = 60_000;
  * @property {Function} retryFailed
  */
 
-function getStatus(queries, {isOnline}) {
+function getStatus({isOnline, isLoading, hasFailed}) {
   if (!isOnline) {
     return 'offline';
   }
-  if (queries.some(({isFetching}) => isFetching)) {
+  if (isLoading) {
     return 'loading';
   }
-  return queries.some(({isError}) => isError) ? 'failed' : 'complete';
+  return hasFailed ? 'failed' : 'complete';
 }
 
 /** Returns the SummaryContent of `summary`. It lists each document's comments anew. */
@@ -42,10 +43,12 @@ export function useSummaryContent(summary) {
   const {sessionId, startedAt, exitedAt, attendees, reviewedDocumentIds} =
     summary;
   const isOnline = useIsOnline();
-  const isExitPending = useSelector(state =>
-    selectPendingExits(state).some(exit => exit.sessionId === sessionId),
+  const isEndPending = useSelector(state =>
+    selectPendingEnds(state).some(exit => exit.sessionId === sessionId),
   );
-  const endQuery = useSessionEnd(sessionId, {isEnabled: !isExitPending});
+  // On the phone that ends a session, endQuery starts late, when Share is already enabled.
+  const [isEndedHere] = useState(isEndPending);
+  const endQuery = useSessionEnd(sessionId, {isEnabled: !isEndPending});
   const names = useDocumentNames(reviewedDocumentIds);
   const documents = useThreadListings(reviewedDocumentIds, {staleTimeMs: 0})
     .map((listing, index) => ({
@@ -66,7 +69,13 @@ export function useSummaryContent(summary) {
     })),
   );
   return {
-    status: getStatus(queries, {isOnline}),
+    status: getStatus({
+      isOnline,
+      isLoading:
+        documents.some(({query}) => query.isFetching) ||
+        (endQuery.isFetching && !isEndedHere),
+      hasFailed: failedQueries.length > 0,
+    }),
     error: failedQueries[0]?.error ?? null,
     startedAt,
     endedAt,
