@@ -35,9 +35,9 @@ const SECTION_TITLES_BY_KIND = {
   partStudio: 'Part Studios',
 };
 
-/** Lists the sorted `elementRefs` that match `searchText`. Without one, the first is featured. */
-export function createElementItems(elementRefs, searchText) {
-  const featuredRef = searchText ? null : elementRefs[0];
+/** Lists the sorted `elementRefs` that match `searchText`. Without one, the first is featured if `canFeature`. */
+export function createElementItems(elementRefs, searchText, {canFeature}) {
+  const featuredRef = canFeature && !searchText ? elementRefs[0] : null;
   const otherRefs = filterByName(elementRefs, searchText).filter(
     elementRef => elementRef !== featuredRef,
   );

@@ -113,6 +113,8 @@ export function ElementList({
   }
 
   const searchText = typedText.trim();
+  // In the Add a model sheet, a featured picture would push every row out of view.
+  const canFeature = Boolean(onOpen);
   return (
     <>
       <StaleDataBanner
@@ -121,7 +123,7 @@ export function ElementList({
         onRetry={onRefresh}
       />
       <SectionedList
-        items={createElementItems(elementRefs, searchText)}
+        items={createElementItems(elementRefs, searchText, {canFeature})}
         renderRow={renderElement}
         refreshControl={canPullToRefresh ? refreshControl : undefined}
         keyboardDismissMode="on-drag"
