@@ -5,6 +5,7 @@ import {
   selectActiveModel,
   selectSelection,
   selectShownSelection,
+  viewStateApplied,
 } from '../../models';
 import {useShownMicroversionId} from '../../models/hooks/useShownMicroversionId';
 import {
@@ -225,4 +226,17 @@ test('a part that is tapped in the scene marks its group', async () => {
   act(() => store.dispatch(pickParts({modelId, partIds: ['Stage.bolt2']})));
   await flushTimers();
   expect(queryButton('Select Bolt, quantity 2')).toBeSelected();
+});
+
+test('framing a part mentions a section that may cut it away', async () => {
+  const {store, modelId} = await renderBoltedModel();
+  const section = {
+    normal: {x: 1, y: 0, z: 0},
+    offsetMeters: 0,
+    isFlipped: false,
+  };
+  act(() => store.dispatch(viewStateApplied({modelId, viewState: {section}})));
+  await openList('Parts');
+  pressButtons(/^Select Plate/);
+  expect(screen.getByText('Section is on')).toBeOnTheScreen();
 });

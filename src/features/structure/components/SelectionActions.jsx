@@ -6,10 +6,19 @@ import {selectionChanged} from '../../models';
 import {formatCount, formatInteger} from '../../preferences';
 import {AddPartsButton, VisibilityButtons} from './SelectionButtons';
 
+function getHint({isAdding, isFramed}, {section}) {
+  if (isAdding) {
+    return 'Tap to add';
+  }
+  // Framing parts that the section cuts away leaves the view empty.
+  return isFramed && section ? 'Section is on' : null;
+}
+
 /** The number of selected parts and the actions on all of them, for a row container. */
 export function SelectionActions({model, partTree, selection, hasTitles}) {
   const dispatch = useDispatch();
-  const {partIds, isAdding, isFramed} = selection;
+  const {partIds, isFramed} = selection;
+  const hint = getHint(selection, model.viewState);
   const partCount = useMemo(
     () => partTree.collectPartIndices(partIds).length,
     [partTree, partIds],
@@ -20,9 +29,9 @@ export function SelectionActions({model, partTree, selection, hasTitles}) {
         <AppText variant="bodyStrong">
           {formatInteger(partCount)} selected
         </AppText>
-        {isAdding && (
+        {hint && (
           <AppText variant="label" color="secondaryLabel">
-            Tap to add
+            {hint}
           </AppText>
         )}
       </View>
