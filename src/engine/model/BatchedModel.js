@@ -31,6 +31,7 @@ export class BatchedModel extends Group {
   }) {
     super();
     this.partTable = partTable;
+    this.batches = batches;
     this.restBounds = restBounds;
     this.partCount = partTable.partCount;
     this.triangleCount = countTriangles(batches);

@@ -15,12 +15,14 @@ const PARTS_PER_STEP = 500;
  * - `geometryIndices`: for each part, its index in `geometries`
  * - `partToModelMatrices`: for each part, a row-major 3x4 matrix
  * - `cadHiddenPartIndices` (optional): the parts that `restBounds` leaves out
+ *
+ * `batchPackage`, from an earlier build of an equal `source`, saves most of the work.
  */
-export function createBatchedModel(source, {signal} = {}) {
-  return runInSlices(buildModel(source), signal);
+export function createBatchedModel(source, {batchPackage, signal} = {}) {
+  return runInSlices(buildModel(source, batchPackage), signal);
 }
 
-function* buildModel(source) {
+function* buildModel(source, batchPackage) {
   yield;
   const partTable = new PartTable(source);
   const {partCount, geometries, partCounts} = partTable;
@@ -28,14 +30,17 @@ function* buildModel(source) {
   yield* processInChunks(partCount, PARTS_PER_STEP, (start, end) =>
     partTable.writeRestRecords(start, end),
   );
-  const restBounds = yield* computeRestBounds(partTable);
+  const restBounds =
+    batchPackage?.restBounds ?? (yield* computeRestBounds(partTable));
   const center = restBounds.getCenter(new Vector3());
   const radialPlan = yield* planRadialExplode(partTable, center);
   yield* processInChunks(partCount, PARTS_PER_STEP, (start, end) =>
     partTable.writeExplodeOffsets(radialPlan, start, end),
   );
+  const plans =
+    batchPackage?.plans ?? (yield* planBatches(geometries, partCounts));
   const batches = [];
-  for (const plan of yield* planBatches(geometries, partCounts)) {
+  for (const plan of plans) {
     batches.push(yield* mergeBatch(plan, partTable));
   }
   yield;

@@ -1,4 +1,9 @@
 export {AmbientOcclusion} from './AmbientOcclusion';
+export {
+  countMergedIndices,
+  readBatchPackage,
+  writeBatchPackage,
+} from './batchPackage';
 export {ContactShadow} from './ContactShadow';
 export {createBatchedModel} from './createBatchedModel';
 export {createMoveMatrix} from './createMoveMatrix';

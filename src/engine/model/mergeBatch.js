@@ -9,11 +9,13 @@ const MAX_UINT16_VERTEX_COUNT = 65_535;
 
 /**
  * Concatenates the copies of one planned batch into shared buffers. Vertex data
- * is moved by native typed-array calls; only the indices need a loop.
+ * is moved by native typed-array calls; only the indices need a loop, unless the
+ * `plan` is that of a BatchPackage, which has them.
  * Translucent geometries come last, so that one draw range covers them. The
  * vertex buffers end with unused space, which createCapIndex fills.
  */
-export function* mergeBatch({instanceCount, copies}, partTable) {
+export function* mergeBatch(plan, partTable) {
+  const {instanceCount, copies} = plan;
   const {ranges, translucentRanges} = yield* layOutRanges(copies, partTable);
   const {vertexEnd, indexEnd, edgeEnd} = ranges[ranges.length - 1];
   const vertexCount = vertexEnd + ranges.length * CAP_VERTEX_COUNT;
@@ -30,13 +32,12 @@ export function* mergeBatch({instanceCount, copies}, partTable) {
     fillColors(colors, geometry.colorRuns, vertexStart);
     partTable.setInstanceCount(firstRecord, instanceCount);
   });
-  const indices = yield* mergeIndices(ranges, 'indices', IndexArray, indexEnd);
-  const edgeIndices = yield* mergeIndices(
-    ranges,
-    'edgeIndices',
-    IndexArray,
-    edgeEnd,
-  );
+  const indices =
+    plan.indices ??
+    (yield* mergeIndices(ranges, 'indices', IndexArray, indexEnd));
+  const edgeIndices =
+    plan.edgeIndices ??
+    (yield* mergeIndices(ranges, 'edgeIndices', IndexArray, edgeEnd));
 
   return {
     instanceCount,
@@ -70,6 +71,8 @@ function* layOutRanges(copies, {geometries, firstRecords}) {
       if (Boolean(geometry.isTranslucent) === isTranslucent) {
         previous = {
           geometry,
+          geometryIndex,
+          firstInstance,
           firstRecord: firstRecords[geometryIndex] + firstInstance,
           vertexStart: previous.vertexEnd,
           vertexEnd: previous.vertexEnd + geometry.vertexCount,

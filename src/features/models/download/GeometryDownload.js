@@ -4,6 +4,7 @@ import {
 } from 'dryfit-functions/shared/geometryPackage';
 import pLimit from 'p-limit';
 import {runInSlices} from '../../../engine/model';
+import {BatchFile} from './BatchFile';
 import {
   createGeometryPackage,
   listUsefulEntries,
@@ -29,6 +30,7 @@ class GeometryDownload {
   constructor({services, manifest, elementRef}) {
     this.packageFiles = new PackageFiles({services, manifest, elementRef});
     this.table = new DetailTable(manifest);
+    this.batchFile = new BatchFile(this.packageFiles, this.table);
     this.usedPaths = new Set();
     this.isFirstDownload = true;
     // A second call waits for the first, and so repeats none of its exports.
@@ -127,6 +129,7 @@ class GeometryDownload {
     await runInSlices(this.addPackages(packages, isFromOtherModel), signal);
   }
 
+  /** Gives each geometry that it adds its `origin`, by which BatchFile identifies it. */
   *addPackages(packages, isFromOtherModel) {
     const {packageFiles, table} = this;
     for (const {path, readEntries} of packages) {
@@ -139,6 +142,10 @@ class GeometryDownload {
           adoptedKey = entry.key;
         }
         if (isFromOtherModel ? entry.key === adoptedKey : index !== undefined) {
+          const {detailLevel, geometry} = entry;
+          if (geometry) {
+            geometry.origin = {path, detailLevel};
+          }
           table.addEntry(index, entry);
           this.usedPaths.add(path);
         }

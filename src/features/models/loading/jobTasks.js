@@ -1,3 +1,5 @@
+import {noop} from 'es-toolkit';
+
 import {assertNotAborted, runInSlices} from '../../../engine/model';
 import {listDecalStudios} from '../download/decalPolicy';
 import {loadDecals} from '../download/loadDecals';
@@ -33,6 +35,7 @@ async function recordContent(context, content, isRetained) {
     filePaths: [
       getManifestPath(content.manifest),
       ...content.download.listFilePaths(),
+      content.download.batchFile.path,
       ...(content.decalResult?.filePaths ?? []),
     ],
     isRetained,
@@ -41,7 +44,7 @@ async function recordContent(context, content, isRetained) {
   invalidateDownloads(queryClient);
 }
 
-/** Does the work that must not delay a swap: the cache record, tree nodes and decals. */
+/** Does the work that must not delay a swap: the cache's files, tree nodes and decals. */
 async function completeContent(context) {
   const {store, services, modelId, signal} = context;
   const getShownContent = () =>
@@ -54,7 +57,7 @@ async function completeContent(context) {
 
   // The earlier files stay on record until the decals are known. On a full disk
   // the cached decals still load, and the final record reports the error.
-  await recordContent(context, content, () => true).catch(() => {});
+  await recordContent(context, content, () => true).catch(noop);
   await runInSlices(content.partTree.prepareNodes(), signal);
   content.decalResult = await loadDecals(content.download, {
     studioIndices,
@@ -63,6 +66,9 @@ async function completeContent(context) {
   await refreshShownContent(context);
   // An update that has replaced `content` schedules this job again.
   if (getShownContent() === content) {
+    const {batchedModel} = services.modelRegistry.getAssets(modelId);
+    // The model also opens without this file.
+    await content.download.batchFile.writePackage(batchedModel).catch(noop);
     await recordContent(
       context,
       content,

@@ -120,6 +120,19 @@ function drawsSelection({partTable}, {geometries, geometryIndices}) {
   );
 }
 
+async function buildModel(content, {geometries, geometryIndices}, signal) {
+  const {manifest, partTree, download} = content;
+  return createBatchedModel(
+    {
+      geometries,
+      geometryIndices,
+      partToModelMatrices: manifest.partToModelMatrices,
+      cadHiddenPartIndices: partTree.getCadHiddenPartIndices(),
+    },
+    {batchPackage: await download.batchFile.readPackage(geometries), signal},
+  );
+}
+
 // The lists of one ModelContent only grow or only shrink, so lengths identify them.
 function isSameBuild(first, second) {
   return (
@@ -163,15 +176,7 @@ export async function buildAssets(
     shownAssets !== null && drawsSelection(shownAssets.batchedModel, selection);
   const batchedModel = isReused
     ? shownAssets.batchedModel
-    : await createBatchedModel(
-        {
-          geometries: selection.geometries,
-          geometryIndices: selection.geometryIndices,
-          partToModelMatrices: manifest.partToModelMatrices,
-          cadHiddenPartIndices: partTree.getCadHiddenPartIndices(),
-        },
-        {signal},
-      );
+    : await buildModel(content, selection, signal);
 
   // From here on `signal` is ignored, so that the caller can dispose of the result.
   const decals = await addTextures(
