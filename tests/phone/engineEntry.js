@@ -1,5 +1,5 @@
 // Runs inside the Hermes CLI, for engineOnHermes.test.js.
-import {PerspectiveCamera, Plane, Ray, Scene, Vector3} from 'three';
+import {PerspectiveCamera, Plane, Ray, Vector3} from 'three';
 import {createRenderer} from '../../bench/hermes/runtime/index.js';
 import {
   AnnotationLines,
@@ -19,6 +19,7 @@ import {
   createTestModel,
   createTubeGeometry,
 } from '../../src/engine/model/__fixtures__/testModels.js';
+import {OnDemandScene} from '../../src/engine/scene/OnDemandScene.js';
 
 /** A glass block at the origin, and a row of tubes 10 cm apart along +X. */
 function createRowModel(tubeCount) {
@@ -41,7 +42,7 @@ function renderEveryMode(model, renderer) {
   const shadow = new ContactShadow();
   const lines = new AnnotationLines();
   const occlusion = new AmbientOcclusion();
-  const scene = new Scene().add(model, shadow, lines, occlusion);
+  const scene = new OnDemandScene().add(model, shadow, lines, occlusion);
   const annotation = {
     color: '#ffffff',
     anchors: [{point: [0, 0, 0]}],
@@ -69,6 +70,10 @@ function renderEveryMode(model, renderer) {
   ];
   return changes.map(applyChange => {
     applyChange();
+    if (shadow.parent) {
+      shadow.prepareDraw(renderer);
+      shadow.drawMapIfDue(renderer);
+    }
     renderer.render(scene, new PerspectiveCamera());
     return renderer.info.render.calls;
   });

@@ -1,15 +1,21 @@
 // Runs inside the Hermes CLI, for frameOutputOnHermes.test.js.
 import {Plane, Vector3} from 'three';
 import {createRenderer} from '../../bench/hermes/runtime/index.js';
-import {createTestDecal} from '../../src/engine/model/__fixtures__/testModels.js';
+import {AnnotationLines} from '../../src/engine/inspection/index.js';
+import {
+  createTestDecal,
+  createTestModel,
+} from '../../src/engine/model/__fixtures__/testModels.js';
 import {
   FrameRenderer,
   RecordingRenderer,
   ShaderPrecompiler,
 } from '../../src/engine/output/index.js';
+import {SurfaceHighlights} from '../../src/engine/scene/index.js';
 import {
   createTestScene,
   DESK,
+  STACKED_CUBES,
 } from '../../src/engine/scene/__fixtures__/testScene.js';
 
 const glObjects = [];
@@ -26,6 +32,34 @@ function serializeArgument(value) {
     glObjects.push(value);
   }
   return `object ${glObjects.indexOf(value)}`;
+}
+
+/** Adds a model that differs from the first in every matrix. */
+async function addSecondModel({scene, getModel}) {
+  const model = getModel();
+  const batchedModel = await createTestModel(STACKED_CUBES);
+  const offset = {x: 0.5, y: 0, z: -2};
+  const layout = {...model.layout, id: 'second', offset, upAxis: '+y'};
+  scene.setModels([model, {...model, layout, batchedModel}]);
+  batchedModel.setSectionPlane(new Plane(new Vector3(1, 0, 0), 0));
+  batchedModel.setWallPlanes([new Plane()]);
+  await batchedModel.renderPasses.capsPromise;
+}
+
+function addOverlays(scene) {
+  const lines = new AnnotationLines();
+  const highlights = new SurfaceHighlights();
+  const color = '#ffffff';
+  scene.add(lines, highlights);
+  lines.setAnnotations(scene, [
+    {color, anchors: [{point: [0, 0, 0]}], outlines: []},
+  ]);
+  highlights.setHighlights([{color, polygons: [DESK.outline]}]);
+  scene.setSelection({
+    modelId: 'model',
+    partId: null,
+    partIds: ['part0', 'part2'],
+  });
 }
 
 /**
@@ -69,6 +103,34 @@ export async function runEntry() {
     return {renderCount, replayedCalls, renderedCalls: listCalls(drawFrame)};
   }
 
+  /** Explodes and raises the models for 20 frames, then rests for 5. */
+  function listAnimationCalls({isReplayEnabled}) {
+    return listCalls(() => {
+      for (let frame = 0; frame < 25; frame++) {
+        scene.modelNodes.forEach((node, index) => {
+          // The models stop in different frames, which varies the order of the recordings.
+          const step = Math.min(frame, 20 - 7 * index);
+          const offset = {...node.storedLayout.offset, y: step / 100};
+          node.setDraft('slider', {explode: step / 20, offset}, 0);
+        });
+        if (!isReplayEnabled) {
+          scene.requestFrame();
+        }
+        drawFrame();
+      }
+    });
+  }
+
+  /** Each of the two runs follows an equal one, and so starts from an equal state. */
+  function compareAnimations() {
+    const precedingCalls = listAnimationCalls({isReplayEnabled: false});
+    const renderedCalls = listAnimationCalls({isReplayEnabled: false});
+    const firstRenderIndex = renderer.info.render.frame;
+    const replayedCalls = listAnimationCalls({isReplayEnabled: true});
+    const renderCount = renderer.info.render.frame - firstRenderIndex;
+    return {precedingCalls, renderedCalls, replayedCalls, renderCount};
+  }
+
   const steps = {
     firstFrame: listCalls(drawFrame),
     laterFrame: listCalls(drawFrame),
@@ -84,5 +146,10 @@ export async function runEntry() {
   model.setSectionPlane(new Plane(new Vector3(0, 1, 0), 0));
   await model.renderPasses.capsPromise;
   steps.everyPass = compareFrames();
+  await addSecondModel(testScene);
+  steps.twoModels = compareFrames();
+  steps.animation = compareAnimations();
+  addOverlays(scene);
+  steps.overlays = compareFrames();
   return steps;
 }

@@ -13,6 +13,23 @@ let steps;
 
 const listMethodNames = stepName => steps[stepName].map(([name]) => name);
 
+/** Names the piece of GL state that a call sets. */
+function getStateKey(state, [name, firstArgument]) {
+  if (name === 'bindTexture') {
+    return `texture of ${state.activeTexture}`;
+  }
+  return /^(uniform|enable$|disable$)/.test(name) ? firstArgument : name;
+}
+
+/** Returns the GL state of each draw call and clear among `calls`. */
+function listDrawStates(calls) {
+  const state = {};
+  return calls.flatMap(call => {
+    state[getStateKey(state, call)] = call.join();
+    return /^(draw|clear$)/.test(call[0]) ? [{...state}] : [];
+  });
+}
+
 beforeAll(async () => {
   steps = await runOnHermes({
     entryPath: fileURLToPath(new URL('frameOutputEntry.js', import.meta.url)),
@@ -38,15 +55,36 @@ test.each([
   ).toEqual([]);
 });
 
-describe.each(['plainModel', 'everyPass'])('a replay of %s', stepName => {
-  test('does not run three', () => {
-    expect(steps[stepName].renderCount).toBe(0);
+describe.each(['plainModel', 'everyPass', 'twoModels', 'overlays'])(
+  'a replay of %s',
+  stepName => {
+    test('does not run three', () => {
+      expect(steps[stepName].renderCount).toBe(0);
+    });
+
+    test("makes three's GL calls for the new pose, with equal arguments", () => {
+      const {replayedCalls, renderedCalls} = steps[stepName];
+
+      expect(replayedCalls.flat()).toContain('drawElementsInstanced');
+      expect(replayedCalls).toEqual(renderedCalls);
+    });
+  },
+);
+
+describe('an animation', () => {
+  test('replays some of its render passes', () => {
+    const {renderCount, renderedCalls} = steps.animation;
+
+    expect(renderCount).toBeLessThan(
+      renderedCalls.filter(([name]) => name === 'clear').length,
+    );
   });
 
-  test("makes three's GL calls for the new pose, with equal arguments", () => {
-    const {replayedCalls, renderedCalls} = steps[stepName];
+  test('gives each draw call the GL state that three would', () => {
+    const {precedingCalls, replayedCalls, renderedCalls} = steps.animation;
 
-    expect(replayedCalls.flat()).toContain('drawElementsInstanced');
-    expect(replayedCalls).toEqual(renderedCalls);
+    expect(listDrawStates([...precedingCalls, ...replayedCalls])).toEqual(
+      listDrawStates([...precedingCalls, ...renderedCalls]),
+    );
   });
 });

@@ -9,6 +9,7 @@ import {
   Vector2,
   Vector3,
 } from 'three';
+import {ViewUniforms, viewMatrixDeclarations} from '../model';
 import {getAnchorToWorldMatrix, getAnchorWorldPoint} from './anchors';
 
 const OUTLINE_RADIUS_POINTS = 1.4;
@@ -22,8 +23,7 @@ const ABOVE_MODELS_RENDER_ORDER = 10;
 // Each instance is a capsule of constant width on screen, antialiased here
 // because Android's canvas has no multisampling.
 const vertexShader = /* glsl */ `
-uniform mat4 viewMatrix;
-uniform mat4 projectionMatrix;
+${viewMatrixDeclarations}
 uniform vec2 viewportPoints;
 in vec3 position;
 in vec4 startAndRadius;
@@ -44,8 +44,8 @@ vec2 projectEnd(vec4 end, vec4 otherEnd) {
 }
 
 void main() {
-  vec4 clipStart = projectionMatrix * viewMatrix * vec4(startAndRadius.xyz, 1.0);
-  vec4 clipEnd = projectionMatrix * viewMatrix * vec4(endAndColor.xyz, 1.0);
+  vec4 clipStart = projectionMatrix * modelViewMatrix * vec4(startAndRadius.xyz, 1.0);
+  vec4 clipEnd = projectionMatrix * modelViewMatrix * vec4(endAndColor.xyz, 1.0);
   if (max(clipStart.w, clipEnd.w) <= 0.0) {
     gl_Position = vec4(2.0, 2.0, 2.0, 1.0);
     return;
@@ -83,13 +83,14 @@ void main() {
  */
 export class AnnotationLines extends Mesh {
   constructor() {
+    const view = new ViewUniforms();
     super(
       new InstancedBufferGeometry(),
       new RawShaderMaterial({
         glslVersion: GLSL3,
         vertexShader,
         fragmentShader,
-        uniforms: {viewportPoints: {value: new Vector2()}},
+        uniforms: {...view.uniforms, viewportPoints: {value: new Vector2()}},
         side: DoubleSide,
         forceSinglePass: true,
         transparent: true,
@@ -101,9 +102,14 @@ export class AnnotationLines extends Mesh {
     this.geometry
       .setAttribute('position', new BufferAttribute(corners, 3))
       .setIndex([0, 1, 2, 0, 2, 3]);
+    this.view = view;
     this.visible = false;
     this.frustumCulled = false;
     this.renderOrder = ABOVE_MODELS_RENDER_ORDER;
+  }
+
+  setCamera(camera) {
+    this.view.setCamera(camera, this.matrixWorld);
   }
 
   onBeforeRender(renderer) {
@@ -145,6 +151,7 @@ export class AnnotationLines extends Mesh {
       .setAttribute('endAndColor', new InstancedBufferAttribute(ends, 4));
     this.geometry.instanceCount = segments.length * 2;
     this.visible = segments.length > 0;
+    scene.invalidateContent();
   }
 
   dispose() {

@@ -133,7 +133,7 @@ export class BatchedModel extends Group {
     this.materials.setExplode(explode);
     this.explodeTrails.updateMesh();
     this.partChangeCount++;
-    this.dispatchChange();
+    this.dispatchChange({isReplayable: true});
   }
 
   setExplodePlan(explodePlan) {
@@ -141,6 +141,7 @@ export class BatchedModel extends Group {
     this.partTable.writeExplodeOffsets(explodePlan);
     this.queryExplodedBounds = null;
     this.setExplode(this.explode);
+    this.dispatchChange();
   }
 
   /**
@@ -287,7 +288,8 @@ export class BatchedModel extends Group {
     this.dispatchChange();
   }
 
-  dispatchChange() {
-    this.dispatchEvent({type: 'change'});
+  /** A change `isReplayable` if it only writes to the array of a uniform. */
+  dispatchChange({isReplayable = false} = {}) {
+    this.dispatchEvent({type: 'change', isReplayable});
   }
 }

@@ -27,10 +27,12 @@ const SETTINGS_BY_SURFACE_KIND = {
 // The mean number of triangles that the map may add to each frame of an animation.
 const TRIANGLES_PER_FRAME = 100_000;
 
+const matrix = new Matrix4();
+
 const vertexShader = /* glsl */ `
 ${viewMatrixDeclarations}
-uniform mat4 modelMatrix;
-uniform mat4 shadowToModelMatrix;
+uniform mat4 shadowMatrices[1];
+#define shadowToModelMatrix shadowMatrices[0]
 uniform bool hasDepthTest;
 in vec3 position;
 out vec2 mapUv;
@@ -38,7 +40,7 @@ out vec3 worldPoint;
 
 void main() {
   mapUv = position.xz + 0.5;
-  worldPoint = (modelMatrix * vec4(position, 1.0)).xyz;
+  worldPoint = (modelMatrix * shadowToModelMatrix * vec4(position, 1.0)).xyz;
   // A shadow in the plane of a face would fail the depth test in some pixels.
   float height = hasDepthTest ? ${HEIGHT_MARGIN_RATIO} : 0.0;
   gl_Position = projectionMatrix * modelViewMatrix * shadowToModelMatrix
@@ -88,12 +90,14 @@ export class ContactShadow extends Mesh {
         fragmentShader,
         uniforms: {
           heightMap: {value: heightMap.texture},
-          shadowToModelMatrix: {value: new Matrix4()},
+          shadowMatrices: {value: new Float32Array(16)},
           hasDepthTest: {value: false},
         },
         // Blending without `transparent` keeps the mesh in the opaque pass.
         blending: CustomBlending,
         depthWrite: false,
+        // Until there is a map, so a model's first frame does not link this program.
+        visible: false,
       }),
     );
     this.heightMap = heightMap;
@@ -104,6 +108,7 @@ export class ContactShadow extends Mesh {
     this.mapChangeCount = null;
     this.frameChangeCount = null;
     this.staleFrameCount = 0;
+    this.isMapDue = false;
     this.setSurfaceKind('room');
   }
 
@@ -139,21 +144,18 @@ export class ContactShadow extends Mesh {
     this.model?.dispatchChange();
   }
 
-  onBeforeRender(renderer) {
-    this.updateMapIfDue(renderer);
-    this.material.uniforms.shadowToModelMatrix.value
-      .copy(this.model.matrixWorld)
-      .invert()
-      .multiply(this.matrixWorld);
+  /** Names the GL calls that the shadow adds to the prepared frame. */
+  get passKey() {
+    if (this.isMapDue) {
+      return 'map';
+    }
+    return this.material.visible ? 'shadow' : 'none';
   }
 
-  /**
-   * The map is drawn one frame after a change, so a model's first frame does not
-   * wait for it. An animation draws it in every second frame, or less often for a
-   * model of many triangles.
-   */
-  updateMapIfDue(renderer) {
+  /** Call it before each frame, and then `drawMapIfDue`. It makes no GL call. */
+  prepareDraw(renderer) {
     const {model} = this;
+    this.isMapDue = false;
     // A new renderer has a new GL context, in which the map is empty.
     if (
       model.shapeChangeCount === this.mapChangeCount &&
@@ -161,20 +163,35 @@ export class ContactShadow extends Mesh {
     ) {
       return;
     }
+    this.scheduleMap(renderer);
+    matrix
+      .copy(model.matrixWorld)
+      .invert()
+      .multiply(this.matrixWorld)
+      .toArray(this.material.uniforms.shadowMatrices.value);
+  }
+
+  /**
+   * The map is drawn one frame after a change, so a model's first frame does not
+   * wait for it. An animation draws it in every second frame, or less often for a
+   * model of many triangles.
+   */
+  scheduleMap(renderer) {
+    const {model} = this;
     const isAnimating = model.shapeChangeCount !== this.frameChangeCount;
     const isWithinBudget =
       model.triangleCount <= (this.staleFrameCount + 1) * TRIANGLES_PER_FRAME;
     this.frameChangeCount = model.shapeChangeCount;
     if (this.staleFrameCount > 0 && (isWithinBudget || !isAnimating)) {
       this.staleFrameCount = 0;
-      this.updateMap(renderer);
+      this.prepareMap(renderer);
     } else {
       this.staleFrameCount++;
-      model.dispatchChange();
+      model.dispatchChange({isReplayable: true});
     }
   }
 
-  updateMap(renderer) {
+  prepareMap(renderer) {
     const {model} = this;
     this.mapRenderer = renderer;
     this.mapChangeCount = model.shapeChangeCount;
@@ -182,12 +199,20 @@ export class ContactShadow extends Mesh {
       this.scale.setScalar(0);
     } else {
       const region = getShadowRegion(model, this.parent.matrixWorld);
-      this.heightMap.drawModel(renderer, {model, ...region});
+      this.heightMap.setRegion(model, region);
       region.surfaceBounds.getCenter(this.position).setY(0);
       region.surfaceBounds.getSize(this.scale);
+      this.isMapDue = true;
+      this.material.visible = true;
     }
     this.updateMatrix();
     this.updateMatrixWorld();
+  }
+
+  drawMapIfDue(renderer) {
+    if (this.isMapDue) {
+      this.heightMap.drawModel(renderer, this.model);
+    }
   }
 
   dispose() {

@@ -16,7 +16,8 @@ async function createShadow(parts = [{}, {position: [0, 1, 0]}]) {
   function drawFrames(frameCount, frameRenderer = renderer) {
     frameRenderer.render.mockClear();
     for (let i = 0; i < frameCount; i++) {
-      shadow.onBeforeRender(frameRenderer);
+      shadow.prepareDraw(frameRenderer);
+      shadow.drawMapIfDue(frameRenderer);
     }
     return frameRenderer.render.mock.calls.length > 0;
   }

@@ -77,8 +77,10 @@ export class ExplodeTrails {
       this.mesh = createTrailMesh(model, material, trails);
       model.add(this.mesh);
     }
-    if (this.mesh) {
-      this.mesh.visible = trails !== null && model.explode > 0;
+    const isVisible = trails !== null && model.explode > 0;
+    if (this.mesh && this.mesh.visible !== isVisible) {
+      this.mesh.visible = isVisible;
+      model.dispatchChange();
     }
   }
 

@@ -1,4 +1,4 @@
-import {Camera, Matrix4, Vector2, Vector3, WebGLRenderTarget} from 'three';
+import {Camera, Matrix4, WebGLRenderTarget} from 'three';
 import {ScreenPass} from '../output/ScreenPass';
 
 const SIZE_TEXELS = 192;
@@ -7,7 +7,7 @@ const TAPS_PER_SIDE = 16;
 const blurShader = /* glsl */ `
 precision highp float;
 uniform mediump sampler2D sourceImage;
-uniform vec2 radiusUv;
+uniform vec2 radiusUv[1];
 in vec2 screenUv;
 out vec4 fragmentColor;
 
@@ -20,7 +20,7 @@ void main() {
   for (int tap = -${TAPS_PER_SIDE}; tap <= ${TAPS_PER_SIDE}; tap++) {
     float offset = float(tap) / ${TAPS_PER_SIDE}.0;
     vec4 weights = exp(-0.5 * offset * offset / (DEVIATIONS * DEVIATIONS));
-    sum += weights * textureLod(sourceImage, screenUv + offset * radiusUv, 0.0);
+    sum += weights * textureLod(sourceImage, screenUv + offset * radiusUv[0], 0.0);
     weightSum += weights;
   }
   fragmentColor = sum / weightSum;
@@ -29,6 +29,7 @@ void main() {
 
 // Its matrices are the identity: `modelToMapMatrix` leads to clip space.
 const camera = new Camera();
+const PLAN_VIEW_MATRIX = new Matrix4().makeRotationX(-Math.PI / 2);
 
 function createTarget() {
   return new WebGLRenderTarget(SIZE_TEXELS, SIZE_TEXELS, {depthBuffer: false});
@@ -43,9 +44,12 @@ export class HeightMap {
     this.target = createTarget();
     this.blurTarget = createTarget();
     this.modelToMapMatrix = null;
+    // A replayed frame reads these arrays, as it does those of ViewUniforms.
+    this.horizontalRadiusUv = new Float32Array(2);
+    this.verticalRadiusUv = new Float32Array(2);
     this.blurPass = new ScreenPass({
       fragmentShader: blurShader,
-      uniforms: {sourceImage: {value: null}, radiusUv: {value: new Vector2()}},
+      uniforms: {sourceImage: {value: null}, radiusUv: {value: null}},
     });
   }
 
@@ -54,28 +58,28 @@ export class HeightMap {
   }
 
   /**
-   * Draws what `model` has within `surfaceBounds`, and gives the map to the
-   * model's lighting. Y is up in the surface frame; u and v follow X and Z.
+   * Makes the map cover `surfaceBounds`, and gives it to the lighting of `model`. Y is
+   * up in the surface frame; u and v follow X and Z.
    */
-  drawModel(
-    renderer,
-    {model, modelToSurfaceMatrix, surfaceBounds, blurMeters},
-  ) {
+  setRegion(model, {modelToSurfaceMatrix, surfaceBounds, blurMeters}) {
     const {min, max} = surfaceBounds;
-    const size = surfaceBounds.getSize(new Vector3());
     this.modelToMapMatrix = new Matrix4()
       .makeOrthographic(min.x, max.x, max.z, min.z, min.y, max.y)
-      .multiply(new Matrix4().makeRotationX(-Math.PI / 2))
+      .multiply(PLAN_VIEW_MATRIX)
       .multiply(modelToSurfaceMatrix);
+    this.horizontalRadiusUv[0] = blurMeters / (max.x - min.x);
+    this.verticalRadiusUv[1] = blurMeters / (max.z - min.z);
     model.materials.heightMapView.setCamera(camera, this.modelToMapMatrix);
     this.applyToModel(model);
+  }
 
+  drawModel(renderer, model) {
     const {target, blurTarget} = this;
     const frameTarget = renderer.getRenderTarget();
     renderer.setRenderTarget(target);
     renderer.render(model.renderPasses.getHeightCasters(), camera);
-    this.blurImage(renderer, target, blurTarget, [blurMeters / size.x, 0]);
-    this.blurImage(renderer, blurTarget, target, [0, blurMeters / size.z]);
+    this.blurImage(renderer, target, blurTarget, this.horizontalRadiusUv);
+    this.blurImage(renderer, blurTarget, target, this.verticalRadiusUv);
     renderer.setRenderTarget(frameTarget);
   }
 
@@ -88,7 +92,7 @@ export class HeightMap {
 
   blurImage(renderer, sourceTarget, outputTarget, radiusUv) {
     this.blurPass.uniforms.sourceImage.value = sourceTarget.texture;
-    this.blurPass.uniforms.radiusUv.value.fromArray(radiusUv);
+    this.blurPass.uniforms.radiusUv.value = radiusUv;
     renderer.setRenderTarget(outputTarget);
     this.blurPass.drawPass(renderer);
   }

@@ -65,18 +65,21 @@ export class PartMaterials {
     this.uniforms = {
       ...this.view.uniforms,
       partRecords: {value: texture},
-      appearance: {value: new Vector4(0, 1, 0, getXrayDensity(partCount))},
+      appearance: {
+        value: new Float32Array([0, 1, 0, getXrayDensity(partCount)]),
+      },
       roomSolids: {value: new Float32Array(MAX_SOLID_COUNT * VALUES_PER_SOLID)},
-      wallPlanes: {value: new Matrix4().multiplyScalar(0)},
+      // three uploads every Matrix4 or Matrix3 from one array, which a replay would share.
+      wallPlanes: {value: new Float32Array(16)},
+      sectionAxes: {value: new Float32Array(9)},
       sectionPlane: {value: new Vector4()},
-      sectionAxes: {value: new Matrix3()},
       viewportPixels: {value: new Vector2()},
       pixelsPerPoint: {value: 1},
     };
     // Only lit passes get these: three visits each uniform of each material.
     this.lightingUniforms = {
       heightMap: {value: null},
-      modelToHeightMapMatrix: {value: new Matrix4()},
+      heightMapMatrices: {value: new Float32Array(new Matrix4().elements)},
     };
   }
 
@@ -146,21 +149,21 @@ export class PartMaterials {
   }
 
   setExplode(explode) {
-    this.uniforms.appearance.value.x = explode;
+    this.uniforms.appearance.value[0] = explode;
   }
 
   setOpacity(opacity) {
-    this.uniforms.appearance.value.y = opacity;
+    this.uniforms.appearance.value[1] = opacity;
   }
 
   setXrayMode(xrayMode) {
-    this.uniforms.appearance.value.z = xrayMode;
+    this.uniforms.appearance.value[2] = xrayMode;
   }
 
   setHeightMap(texture, modelToHeightMapMatrix) {
     this.lightingUniforms.heightMap.value = texture;
-    this.lightingUniforms.modelToHeightMapMatrix.value.copy(
-      modelToHeightMapMatrix,
+    modelToHeightMapMatrix.toArray(
+      this.lightingUniforms.heightMapMatrices.value,
     );
   }
 
@@ -169,9 +172,9 @@ export class PartMaterials {
       const {normal, constant} = plane;
       const rotation = new Quaternion().setFromUnitVectors(Z_AXIS, normal);
       this.uniforms.sectionPlane.value.set(...normal, constant);
-      this.uniforms.sectionAxes.value.setFromMatrix4(
-        matrix.makeRotationFromQuaternion(rotation),
-      );
+      new Matrix3()
+        .setFromMatrix4(matrix.makeRotationFromQuaternion(rotation))
+        .toArray(this.uniforms.sectionAxes.value);
     } else {
       // Trail lines have no variant without a section. This plane removes nothing.
       this.uniforms.sectionPlane.value.set(0, 0, 0, 1);
@@ -201,7 +204,7 @@ export class PartMaterials {
 
   /** Each plane is one column of the uniform; a column of zeros tints nothing. */
   setWallPlanes(worldPlanes) {
-    const {elements} = this.uniforms.wallPlanes.value;
+    const elements = this.uniforms.wallPlanes.value;
     elements.fill(0);
     worldPlanes.slice(0, MAX_WALL_COUNT).forEach((plane, column) => {
       plane.normal.toArray(elements, column * 4);

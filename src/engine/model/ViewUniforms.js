@@ -2,9 +2,10 @@ import {Matrix4} from 'three';
 
 /** Declares the matrices of ViewUniforms in a vertex shader. */
 export const viewMatrixDeclarations = /* glsl */ `
-uniform mat4 viewMatrices[2];
+uniform mat4 viewMatrices[3];
 #define projectionMatrix viewMatrices[0]
 #define modelViewMatrix viewMatrices[1]
+#define modelMatrix viewMatrices[2]
 `;
 
 /** Declares the vectors of ViewUniforms in a fragment shader. */
@@ -16,14 +17,14 @@ uniform vec3 viewVectors[3];
 `;
 
 /**
- * All uniforms of a model that depend on the camera. They are flat arrays, which
- * three passes to GL unchanged in every frame, so a replayed frame reads their
- * current values. three's built-in camera uniforms would keep the recorded ones.
+ * All uniforms of an object that depend on the camera or on its own pose. They are flat
+ * arrays, which three passes to GL unchanged in every frame, so a replayed frame reads
+ * their current values. three's built-in uniforms would keep the recorded ones.
  */
 export class ViewUniforms {
   constructor() {
     this.modelViewMatrix = new Matrix4();
-    this.matrices = new Float32Array(2 * 16);
+    this.matrices = new Float32Array(3 * 16);
     this.vectors = new Float32Array(3 * 3);
     this.uniforms = {
       viewMatrices: {value: this.matrices},
@@ -38,6 +39,7 @@ export class ViewUniforms {
     this.modelViewMatrix
       .multiplyMatrices(matrixWorldInverse, modelToWorldMatrix)
       .toArray(matrices, 16);
+    modelToWorldMatrix.toArray(matrices, 32);
     vectors[0] = matrixWorldInverse.elements[4];
     vectors[1] = matrixWorldInverse.elements[5];
     vectors[2] = matrixWorldInverse.elements[6];

@@ -29,3 +29,4 @@ export {
   setLongSlicesEnabled,
 } from './runInSlices';
 export {MAX_SIDE_COUNT} from './shaders/roomFunctions';
+export {ViewUniforms, viewMatrixDeclarations} from './ViewUniforms';

@@ -4,7 +4,8 @@ import {fxaaShader} from './fxaaShader';
 import {ScreenPass} from './ScreenPass';
 
 // three skips the GL calls that would not change the state. A recording therefore
-// starts from the state that an equal frame left, which is also what a replay leaves.
+// starts from the state that a frame of equal content left, which is also what each
+// replay leaves: shadow maps are drawn first, so all frames end with the same passes.
 const FRAME_COUNT_BEFORE_RECORDING = 2;
 
 const sizePixels = new Vector2();
@@ -13,7 +14,7 @@ const sizePixels = new Vector2();
  * Draws antialiased frames into the back buffer of a RecordingRenderer, and does not
  * present them. iOS's context is multisampled. Android's has no samples and 16
  * depth bits, so there the scene goes through an RGBA8 target with 24, then FXAA.
- * While only the camera moves, it replays a recorded frame instead of running three.
+ * While only uniforms change, it replays recorded frames instead of running three.
  */
 export class FrameRenderer {
   constructor(renderer) {
@@ -32,14 +33,17 @@ export class FrameRenderer {
     });
     this.sizePixels = new Vector2();
     this.contentVersion = null;
-    this.equalFrameCount = 0;
-    this.replayFrame = null;
+    // `{frameCount, replayFrame}` for each combination of the shadows' passes.
+    this.recordings = new Map();
   }
 
   /** Draws a SpaceScene. Colours are premultiplied by alpha, unless `isStraightAlpha`. */
   drawFrame(scene, camera, {isStraightAlpha = false} = {}) {
+    const {renderer} = this;
+    const shadows = scene.listShadows();
+    shadows.forEach(shadow => shadow.prepareDraw(renderer));
     scene.prepareDraw(camera);
-    this.renderer.getDrawingBufferSize(sizePixels);
+    renderer.getDrawingBufferSize(sizePixels);
     if (
       isStraightAlpha ||
       scene.contentVersion !== this.contentVersion ||
@@ -47,19 +51,28 @@ export class FrameRenderer {
     ) {
       this.contentVersion = scene.contentVersion;
       this.sizePixels.copy(sizePixels);
-      this.equalFrameCount = 0;
-      this.replayFrame = null;
+      this.recordings.clear();
     }
-
-    if (this.replayFrame) {
-      this.replayFrame();
-    } else if (this.equalFrameCount < FRAME_COUNT_BEFORE_RECORDING) {
-      this.equalFrameCount++;
+    this.drawOrReplay(shadows.map(shadow => shadow.passKey).join(), () => {
+      shadows.forEach(shadow => shadow.drawMapIfDue(renderer));
       this.drawPasses(scene, camera, isStraightAlpha);
+      // three selects a texture unit only to bind, so no pass would restore this state.
+      renderer.state.activeTexture(renderer.getContext().TEXTURE0);
+    });
+  }
+
+  drawOrReplay(passKey, renderFrame) {
+    if (!this.recordings.has(passKey)) {
+      this.recordings.set(passKey, {frameCount: 0, replayFrame: null});
+    }
+    const recording = this.recordings.get(passKey);
+    if (recording.replayFrame) {
+      recording.replayFrame();
+    } else if (recording.frameCount < FRAME_COUNT_BEFORE_RECORDING) {
+      recording.frameCount++;
+      renderFrame();
     } else {
-      this.replayFrame = this.renderer.recordCalls(() =>
-        this.drawPasses(scene, camera, isStraightAlpha),
-      );
+      recording.replayFrame = this.renderer.recordCalls(renderFrame);
     }
   }
 

@@ -1,5 +1,6 @@
 import {Group, Mesh} from 'three';
 
+import {AnnotationLines} from '../inspection';
 import {createTestRenderer} from '../model/__fixtures__/testRenderer';
 import {createTestScene, enter3dView} from '../scene/__fixtures__/testScene';
 import {FrameRenderer} from './FrameRenderer';
@@ -12,6 +13,7 @@ async function createRecordedScene({is3d = false} = {}) {
   const {scene} = is3d ? enter3dView(testScene) : testScene;
   const renderer = {
     ...createTestRenderer(),
+    state: {activeTexture() {}},
     getContext: () => ({getParameter: () => 0}),
     getDrawingBufferSize: size => size.set(1200, 2400),
     recordCalls(drawPasses) {
@@ -31,7 +33,8 @@ async function createRecordedScene({is3d = false} = {}) {
 
   const drawFrames = frameCount =>
     Array.from({length: frameCount}, () => drawFrame());
-  drawFrames(3);
+  // The shadow appears in the second frame.
+  drawFrames(5);
   return {...testScene, renderer, drawFrame, drawFrames};
 }
 
@@ -110,16 +113,52 @@ test.each([
     'a placement is previewed',
     scene => scene.setPlacementRequest({kind: 'origin'}),
   ],
-  [
-    'the origin eases',
-    scene => scene.setOrigin({position: [1, 0, 0], headingDegrees: 0}),
-  ],
 ])('replays no frame while %s', async (_name, applyChange) => {
   const {scene, drawFrames} = await createRecordedScene();
 
   applyChange(scene);
 
   expect(drawFrames(10)).not.toContain('replayed');
+});
+
+test.each([
+  ['explodes', fraction => ({explode: fraction})],
+  ['moves', fraction => ({offset: {x: fraction, y: 0, z: 0}})],
+])('replays frames while a model %s', async (_name, getChanges) => {
+  const {scene, drawFrame} = await createRecordedScene();
+
+  const results = Array.from({length: 10}, (_, index) => {
+    scene.setSliderDraft('model', getChanges((index + 1) / 10));
+    return drawFrame();
+  });
+
+  expect(results.slice(-4)).not.toContain('rendered');
+});
+
+describe('with annotation lines', () => {
+  const ANNOTATIONS = [
+    {color: '#ffffff', anchors: [{point: [0, 0, 0]}], outlines: []},
+  ];
+
+  test.each([
+    ['unchanged', 'replayed', () => {}],
+    [
+      'changed',
+      'rendered',
+      (lines, scene) => lines.setAnnotations(scene, ANNOTATIONS),
+    ],
+    ['removed', 'rendered', lines => lines.dispose()],
+  ])('that are %s, a frame is %s', async (_name, expected, applyChange) => {
+    const {scene, drawFrame, drawFrames} = await createRecordedScene();
+    const lines = new AnnotationLines();
+    scene.add(lines);
+    lines.setAnnotations(scene, ANNOTATIONS);
+    drawFrames(3);
+
+    applyChange(lines, scene);
+
+    expect(drawFrame()).toBe(expected);
+  });
 });
 
 test('replays again after an animation', async () => {

@@ -46,6 +46,10 @@ export class RecordingRenderer extends WebGLRenderer {
     } finally {
       Object.assign(this.getContext(), this.directMethods);
     }
-    return () => calls.forEach(repeatCall => repeatCall());
+    return () => {
+      for (let index = 0; index < calls.length; index++) {
+        calls[index]();
+      }
+    };
   }
 }

@@ -57,7 +57,8 @@ export class ModelNode extends Group {
     this.footprint = new Group().add(this.contactShadow, this.footprintOutline);
     this.footprint.matrixAutoUpdate = false;
     this.add(this.footprint);
-    this.dispatchChange = () => this.dispatchEvent({type: 'change'});
+    this.dispatchChange = ({isReplayable = false} = {}) =>
+      this.dispatchEvent({type: 'change', isReplayable});
   }
 
   get restBounds() {
@@ -177,7 +178,7 @@ export class ModelNode extends Group {
         : keyframe !== previousKeyframe
     ) {
       this.tween.setTarget(keyframe, canEase ? durationMs : 0);
-      this.dispatchChange();
+      this.dispatchChange({isReplayable: canEase});
     }
     if (layout.explode > 0) {
       this.modelExplode.updatePlan();

@@ -13,7 +13,7 @@ export class OnDemandScene extends Scene {
     this.canvas = null;
     this.frameEvents = new EventEmitter();
     this.pendingFrameCount = 1;
-    // Increments whenever anything but the camera may have changed.
+    // Increments whenever anything but the arrays of uniforms may have changed.
     this.contentVersion = 0;
     this.isUpdating = false;
     this.isMotionReduced = false;
@@ -65,11 +65,16 @@ export class OnDemandScene extends Scene {
     this.canvas?.requestPoseFrame();
   }
 
-  /** Requests a frame, unless the one being prepared will show the change. */
-  invalidateContent() {
-    this.contentVersion++;
+  /**
+   * Requests a frame, unless the one being prepared will show the change. A change
+   * `isReplayable` if it only writes to the array of a uniform.
+   */
+  invalidateContent({isReplayable = false} = {}) {
+    if (!isReplayable) {
+      this.contentVersion++;
+    }
     if (!this.isUpdating) {
-      this.requestFrame();
+      this.requestCameraFrame();
     }
   }
 
@@ -96,8 +101,10 @@ export class OnDemandScene extends Scene {
     const isEasing = this.updateContent(
       this.isMotionReduced ? Infinity : deltaMs,
     );
-    if (isEasing || this.isFrameRequested) {
+    if (this.isFrameRequested) {
       this.requestFrame();
+    } else if (isEasing) {
+      this.requestCameraFrame();
     }
     this.frameEvents.emit('frame');
     this.isUpdating = false;

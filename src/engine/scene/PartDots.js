@@ -11,14 +11,15 @@ import {
   Vector2,
 } from 'three';
 
+import {ViewUniforms, viewMatrixDeclarations} from '../model';
+
 // More dots would cover the model, and so many parts show by their colour.
 const MAX_DOT_COUNT = 500;
 const SELECTION_COLOR = '#FF8A3D';
 const ABOVE_MODELS_RENDER_ORDER = 9;
 
 const vertexShader = /* glsl */ `
-uniform mat4 modelViewMatrix;
-uniform mat4 projectionMatrix;
+${viewMatrixDeclarations}
 uniform vec2 viewportPoints;
 uniform float pixelRatio;
 in vec3 position;
@@ -69,6 +70,7 @@ function listShownSpheres(batchedModel, partIndices) {
 /** A dot on each part that is small on screen, also behind other parts, in one draw call. */
 export class PartDots extends Points {
   constructor(color = SELECTION_COLOR) {
+    const view = new ViewUniforms();
     super(
       new BufferGeometry(),
       new RawShaderMaterial({
@@ -76,6 +78,7 @@ export class PartDots extends Points {
         vertexShader,
         fragmentShader,
         uniforms: {
+          ...view.uniforms,
           viewportPoints: {value: new Vector2()},
           pixelRatio: {value: 1},
           // The shader writes sRGB values as they are.
@@ -86,6 +89,7 @@ export class PartDots extends Points {
         depthTest: false,
       }),
     );
+    this.view = view;
     this.visible = false;
     this.frustumCulled = false;
     this.renderOrder = ABOVE_MODELS_RENDER_ORDER;
@@ -121,13 +125,17 @@ export class PartDots extends Points {
     this.geometry
       .setAttribute('position', new Float32BufferAttribute(positions, 3))
       .setAttribute('radiusMeters', new Float32BufferAttribute(radii, 1));
+    node.dispatchChange();
+  }
+
+  setCamera(camera) {
+    this.view.setCamera(camera, this.node.batchedModel.matrixWorld);
   }
 
   onBeforeRender(renderer) {
     const {viewportPoints, pixelRatio} = this.material.uniforms;
     renderer.getSize(viewportPoints.value);
     pixelRatio.value = renderer.getPixelRatio();
-    this.matrixWorld.copy(this.node.batchedModel.matrixWorld);
   }
 
   dispose() {

@@ -116,7 +116,7 @@ export class QueryableScene extends OnDemandScene {
         hit.distanceMeters < (nearestHit?.distanceMeters ?? Infinity)
       ) {
         const partId = partTree.getPartId(hit.partIndex);
-        nearestHit = {...hit, modelId, partId};
+        nearestHit = Object.assign(hit, {modelId, partId});
       }
     }
     return nearestHit;

@@ -2,8 +2,15 @@ import {Vector3} from 'three';
 
 const viewPoint = new Vector3();
 
-const isDrawn = ({visible, material, children}) =>
-  visible && (Boolean(material) || children.some(isDrawn));
+function collectDrawnObjects(object, drawnObjects) {
+  if (!object.visible) {
+    return;
+  }
+  if (object.material) {
+    drawnObjects.push(object);
+  }
+  object.children.forEach(child => collectDrawnObjects(child, drawnObjects));
+}
 
 function getViewZ({batchedModel: {restBounds, matrixWorld}}, camera) {
   return restBounds
@@ -12,28 +19,44 @@ function getViewZ({batchedModel: {restBounds, matrixWorld}}, camera) {
     .applyMatrix4(camera.matrixWorldInverse).z;
 }
 
-/** Detects the frames of a SpaceScene in which a move of the camera changes the GL calls. */
+/**
+ * Detects the frames of a SpaceScene in which a move of the camera changes the GL calls.
+ * An overlay, which is any object beside the models, can be replayed if it has the
+ * method `setCamera` and reads the camera only from arrays like those of ViewUniforms.
+ */
 export class ReplayGuard {
   constructor(scene) {
     this.scene = scene;
-    this.sortedNodes = [];
+    this.drawnObjects = [];
   }
 
-  /** Call it once a frame. */
-  canReplay(camera) {
-    const {children, modelNodes, placementPreview, spaceRoot} = this.scene;
-    const previousNodes = this.sortedNodes;
+  listOverlays() {
+    const {children, spaceRoot} = this.scene;
+    const overlays = [];
+    children.forEach(child => {
+      if (child !== spaceRoot) {
+        collectDrawnObjects(child, overlays);
+      }
+    });
+    return overlays;
+  }
+
+  /** Gives `camera` to the overlays, once a frame. Returns whether it can be a replay. */
+  prepareReplay(camera) {
+    const {modelNodes, placementPreview} = this.scene;
+    const overlays = this.listOverlays();
+    overlays.forEach(overlay => overlay.setCamera?.(camera));
+    const previousObjects = this.drawnObjects;
     // three blends the translucent faces of the farthest model first.
-    this.sortedNodes = [...modelNodes].sort(
-      (first, second) => getViewZ(first, camera) - getViewZ(second, camera),
-    );
-    // Only the models read the camera from ViewUniforms.
-    const hasOtherObjects =
-      placementPreview.request ||
-      children.some(child => child !== spaceRoot && isDrawn(child));
+    this.drawnObjects = modelNodes
+      .slice()
+      .sort((a, b) => getViewZ(a, camera) - getViewZ(b, camera))
+      .concat(overlays);
     return (
-      !hasOtherObjects &&
-      this.sortedNodes.every((node, index) => node === previousNodes[index])
+      !placementPreview.request &&
+      overlays.every(overlay => overlay.setCamera) &&
+      this.drawnObjects.length === previousObjects.length &&
+      this.drawnObjects.every((object, i) => object === previousObjects[i])
     );
   }
 }

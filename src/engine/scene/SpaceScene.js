@@ -144,7 +144,7 @@ export class SpaceScene extends NavigableScene {
 
   createModelNode(modelId) {
     const node = new ModelNode(modelId);
-    node.addEventListener('change', () => this.invalidateContent());
+    node.addEventListener('change', event => this.invalidateContent(event));
     this.spaceRoot.add(node);
     return node;
   }
@@ -257,12 +257,17 @@ export class SpaceScene extends NavigableScene {
     );
   }
 
-  /** Gives `camera` and the room to the models. */
+  listShadows() {
+    const nodes = this.spaceRoot.visible ? this.getVisibleNodes() : [];
+    return nodes.map(node => node.contactShadow).filter(({visible}) => visible);
+  }
+
+  /** Gives `camera` to the models and overlays, and the room to the models. */
   prepareDraw(camera) {
     const room = this.viewMode === 'ar' ? this.room : null;
     this.modelNodes.forEach(node => node.prepareDraw(camera, room));
     this.sceneSelection.dots.prepareDraw();
-    if (!this.replayGuard.canReplay(camera)) {
+    if (!this.replayGuard.prepareReplay(camera)) {
       this.contentVersion++;
     }
   }

@@ -53,12 +53,13 @@ ${declareConstants('FLAG', Object.entries(PartFlag))}
 ${declareConstants('XRAY', Object.entries(XrayMode))}
 const vec3 OUTLINE_COLOR = vec3(1.0, 0.93, 0.84);
 uniform int pass;
-// One vector, because each uniform costs JavaScript time in every frame.
-uniform vec4 appearance;
-#define explode appearance.x
-#define opacity appearance.y
-#define xrayMode int(appearance.z)
-#define xrayDensity appearance.w
+// One vector, because each uniform costs JavaScript time in every frame, and
+// an array for the same reason as ViewUniforms.
+uniform vec4 appearance[1];
+#define explode appearance[0].x
+#define opacity appearance[0].y
+#define xrayMode int(appearance[0].z)
+#define xrayDensity appearance[0].w
 `;
 
 /** `direction` is 'in' or 'out'. OpenGL ES 3.0 guarantees only these 15 varyings. */

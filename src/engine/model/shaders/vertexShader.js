@@ -8,8 +8,8 @@ import {sectionVertexFunctions} from './sectionFunctions';
 export const createVertexShader = defines => /* glsl */ `${header}
 ${viewMatrixDeclarations}
 ${recordFunctions}
-uniform mat4 modelToHeightMapMatrix;
-uniform mat4 modelMatrix;
+uniform mat4 heightMapMatrices[1];
+#define modelToHeightMapMatrix heightMapMatrices[0]
 in vec4 baseColor;
 in float firstRecord;
 #ifdef DECAL

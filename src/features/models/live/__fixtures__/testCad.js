@@ -57,9 +57,11 @@ export function createTestCad(isOnline) {
   function listExportedParts({studio, partIds}) {
     return partIds.map(partId => {
       const key = getGeometryKey(studio.studioKey, partId);
-      const {widthMeters, color, hasDecal} = exportedPartsByKey.get(key);
+      const part = exportedPartsByKey.get(key);
+      const {widthMeters, color, hasDecal} = part;
       const geometry =
-        widthMeters && createBoxGeometry([widthMeters, 0.1, 0.1], color);
+        part.geometry ??
+        (widthMeters && createBoxGeometry([widthMeters, 0.1, 0.1], color));
       return {partId, geometry, hasDecal};
     });
   }
