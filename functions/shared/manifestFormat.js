@@ -3,7 +3,7 @@ import {NO_MATES, createMateColumns} from './mateFormat.js';
 import {migrateManifest} from './migrateManifest.js';
 import {createTextColumnReader, encodeTextColumn} from './textColumn.js';
 
-export {ROOT_NODE_ID, createPartTree} from './partTree.js';
+export {createPartTree} from './partTree.js';
 
 /**
  * The structure of one element at one microversion, without meshes. Nodes and
