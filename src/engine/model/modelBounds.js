@@ -99,11 +99,19 @@ export function createExplodedBoundsQuery({
       new Vector3().setComponent(axis, sign),
     ),
   );
-  return (explode, target) =>
-    setBoxFromExtents(
-      target,
-      extentQueries.map(getExtent => getExtent(explode)),
-    );
+  // One frame asks several times for the same value.
+  const bounds = new Box3();
+  let boundsExplode = null;
+  return (explode, target) => {
+    if (explode !== boundsExplode) {
+      boundsExplode = explode;
+      setBoxFromExtents(
+        bounds,
+        extentQueries.map(getExtent => getExtent(explode)),
+      );
+    }
+    return target.copy(bounds);
+  };
 }
 
 function setBoxFromExtents(box, extents) {

@@ -86,14 +86,16 @@ export class DetailTable {
     let {geometry} = entries[0];
     this.sourceTriangleCount += weight * geometry.sourceTriangleCount;
     this.triangleDeltas[0] += weight * geometry.triangleCount;
-    this.finestMemoryBytes += sign * estimateMemoryBytes(geometry);
+    const finestBytes = estimateMemoryBytes(geometry);
+    this.finestMemoryBytes += sign * finestBytes;
     for (let index = 1; index < entries.length; index++) {
       const entry = entries[index];
       this.triangleDeltas[entry.detailLevel] +=
         weight * (entry.geometry.triangleCount - geometry.triangleCount);
       geometry = entry.geometry;
     }
-    this.coarsestMemoryBytes += sign * estimateMemoryBytes(geometry);
+    this.coarsestMemoryBytes +=
+      sign * (entries.length > 1 ? estimateMemoryBytes(geometry) : finestBytes);
   }
 
   getFinestGeometry(geometryIndex) {
