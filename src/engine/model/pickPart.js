@@ -1,7 +1,10 @@
-import {Matrix3, Matrix4, Ray, Vector3} from 'three';
+import {DoubleSide, Matrix3, Matrix4, Ray, Vector3} from 'three';
 import {listRayCandidates} from './listRayCandidates';
-import {getDequantizationMatrix, isTriangleTranslucent} from './partGeometry';
-import {raycastGeometry} from './raycastGeometry';
+import {
+  getDequantizationMatrix,
+  getPartBvh,
+  isTriangleTranslucent,
+} from './partGeometry';
 
 const modelRay = new Ray();
 const quantizedRay = new Ray();
@@ -94,9 +97,9 @@ function raycastPart(model, {partIndex}, interval, maxDistance) {
   const nearSteps = near * stepsPerMeter + (near > 0 ? 1 / planeCosine : 0);
   const farSteps =
     far * stepsPerMeter + (planeCosine < 0 ? 1 / planeCosine : 0);
-  const hit = raycastGeometry(
-    geometry,
+  const hit = getPartBvh(geometry).raycastFirst(
     quantizedRay,
+    DoubleSide,
     nearSteps,
     Math.min(farSteps, maxDistance * stepsPerMeter),
   );
@@ -105,15 +108,15 @@ function raycastPart(model, {partIndex}, interval, maxDistance) {
   }
   // A ray that is inside a solid after the section plane has hit its cut face.
   const isCutFace =
-    near > 0 && geometry.isClosed && hit.normal.dot(quantizedRay.direction) > 0;
+    near > 0 &&
+    geometry.isClosed &&
+    hit.face.normal.dot(quantizedRay.direction) > 0;
   return {
     partIndex,
     distance: isCutFace ? near : hit.distance / stepsPerMeter,
-    triangleIndex: isCutFace ? null : hit.triangleIndex,
-    partPoint: quantizedRay
-      .at(hit.distance, new Vector3())
-      .applyMatrix4(dequantizationMatrix),
-    partNormal: hit.normal,
+    triangleIndex: isCutFace ? null : hit.faceIndex,
+    partPoint: hit.point.applyMatrix4(dequantizationMatrix),
+    partNormal: hit.face.normal,
   };
 }
 
