@@ -21,7 +21,7 @@ const SIDE_WIDTH = 380;
 const HALF_HEIGHT_FRACTION = 0.54;
 // A sheet's header and toolbar do not shrink, so a shorter window counts as this height.
 const MIN_REFERENCE_HEIGHT = 667;
-const HALF_HEIGHT_INDEX = 0;
+const INITIAL_INDEX = 0;
 const FULL_HEIGHT_INDEX = 1;
 const ANIMATION_CONFIG = {duration: MOTION_DURATION_MS};
 
@@ -50,7 +50,6 @@ export function Sheet({
   title,
   detail,
   leading,
-  isExpanded = false,
   heightFraction,
   onClose,
   children,
@@ -64,12 +63,13 @@ export function Sheet({
   const {isLandscape, width, height, fullHeight} =
     useSheetLayout(heightFraction);
   const sheetRef = useRef(null);
-  const initialIndex = isExpanded ? FULL_HEIGHT_INDEX : HALF_HEIGHT_INDEX;
-  const currentIndex = useSharedValue(initialIndex);
+  const currentIndex = useSharedValue(INITIAL_INDEX);
   const top = useSharedValue(frameHeight);
-  const [settledIndex, setSettledIndex] = useState(initialIndex);
+  const [settledIndex, setSettledIndex] = useState(INITIAL_INDEX);
   const isFullHeight =
-    isLandscape || isKeyboardVisible || settledIndex === FULL_HEIGHT_INDEX;
+    height === fullHeight ||
+    isKeyboardVisible ||
+    settledIndex === FULL_HEIGHT_INDEX;
 
   // The keyboard extends the sheet, and the library then keeps it over the
   // model, even with keyboardBlurBehavior="restore".
@@ -77,11 +77,11 @@ export function Sheet({
     const subscription = Keyboard.addListener('keyboardDidHide', () => {
       // At any other index, a drag has dismissed the keyboard.
       if (currentIndex.get() === FULL_HEIGHT_INDEX) {
-        sheetRef.current.snapToIndex(initialIndex);
+        sheetRef.current.snapToIndex(INITIAL_INDEX);
       }
     });
     return () => subscription.remove();
-  }, [currentIndex, initialIndex]);
+  }, [currentIndex]);
 
   // The library lays content out for the tallest snap point, which would put
   // a footer below the screen at half height.
@@ -103,7 +103,7 @@ export function Sheet({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        index={initialIndex}
+        index={INITIAL_INDEX}
         snapPoints={[height, fullHeight]}
         animatedIndex={currentIndex}
         animatedPosition={top}

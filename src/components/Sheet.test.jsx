@@ -20,6 +20,15 @@ function setScreenSize(size) {
   return act(async () => Dimensions.set({screen: metrics, window: metrics}));
 }
 
+function emitLayout(size) {
+  const [container, handle] = screen
+    .UNSAFE_getAllByType(View)
+    .filter(view => view.props.onLayout);
+  fireEvent(container, 'layout', {nativeEvent: {layout: size}});
+  fireEvent(handle, 'layout', {nativeEvent: {layout: {height: 16}}});
+  return finishAnimations();
+}
+
 /** Opens a sheet in portrait, and returns a getter of the library's state. */
 async function openSheet(props) {
   const recordState = jest.fn();
@@ -36,13 +45,7 @@ async function openSheet(props) {
     </SafeAreaInsetsContext>,
     {wrapper: GestureHandlerRootView},
   );
-
-  const [container, handle] = screen
-    .UNSAFE_getAllByType(View)
-    .filter(view => view.props.onLayout);
-  fireEvent(container, 'layout', {nativeEvent: {layout: PORTRAIT_SIZE}});
-  fireEvent(handle, 'layout', {nativeEvent: {layout: {height: 16}}});
-  await finishAnimations();
+  await emitLayout(PORTRAIT_SIZE);
   return () => recordState.mock.lastCall[0];
 }
 
@@ -87,16 +90,15 @@ test('extends to full height for the keyboard', async () => {
   expect(getSheetState().animatedIndex.get()).toBe(1);
 });
 
-test.each([
-  [0, false],
-  [1, true],
-])(
-  'is at index %d after the keyboard hides, if isExpanded is %s',
-  async (expectedIndex, isExpanded) => {
-    const getSheetState = await openSheet({isExpanded});
+test.each([0.5, 1])(
+  'returns to heightFraction %d after the keyboard hides',
+  async heightFraction => {
+    const getSheetState = await openSheet({heightFraction});
     await showKeyboard(getSheetState());
     await hideKeyboard();
-    expect(getSheetState().animatedIndex.get()).toBe(expectedIndex);
+    expect(getSheetState().animatedPosition.get()).toBe(
+      PORTRAIT_SIZE.height * (1 - heightFraction),
+    );
   },
 );
 
@@ -107,6 +109,18 @@ test('measures the keyboard correctly after a rotation', async () => {
   expect(getSheetState().animatedKeyboardState.get().height).toBe(
     KEYBOARD_HEIGHT,
   );
+});
+
+test('a full-height sheet keeps its height if the layout lags behind a rotation', async () => {
+  const getSheetState = await openSheet({heightFraction: 1});
+  await setScreenSize(LANDSCAPE_SIZE);
+  await emitLayout(LANDSCAPE_SIZE);
+
+  await setScreenSize(PORTRAIT_SIZE);
+  await emitLayout(LANDSCAPE_SIZE);
+  await emitLayout(PORTRAIT_SIZE);
+
+  expect(getSheetState().animatedPosition.get()).toBe(INSETS.top);
 });
 
 test('drops the bottom inset only while the keyboard covers it', async () => {

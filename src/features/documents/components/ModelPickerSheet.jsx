@@ -57,7 +57,7 @@ export function ModelPickerSheet({initialDocumentId, onAdd, onClose}) {
           />
         )
       }
-      isExpanded
+      heightFraction={1}
       onClose={onClose}>
       {document ? (
         <ElementBrowser
