@@ -28,10 +28,7 @@ export function createPanelUrl(document, parameters) {
 }
 
 export function pasteLink(scope, text) {
-  return scope
-    .getByPlaceholder('Search, or paste an Onshape link')
-    .last()
-    .fill(text);
+  return scope.getByLabel('Search documents').last().fill(text);
 }
 
 function receiveLink(page, appUrl) {

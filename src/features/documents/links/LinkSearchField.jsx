@@ -1,7 +1,7 @@
 import {hasOnshapeUrl} from 'dryfit-functions/shared/onshapeUrls';
 import {Keyboard} from 'react-native';
 
-import {SearchField} from '../../../components';
+import {SearchField, useIsNarrowLayout} from '../../../components';
 
 /** A search field that passes text with an Onshape URL to `onPasteLink` instead. */
 export function LinkSearchField({
@@ -10,6 +10,10 @@ export function LinkSearchField({
   onPasteLink,
   ...props
 }) {
+  const placeholder = useIsNarrowLayout()
+    ? 'Search, or paste a link'
+    : 'Search, or paste an Onshape link';
+
   function changeText(text) {
     if (hasOnshapeUrl(text)) {
       Keyboard.dismiss();
@@ -22,7 +26,7 @@ export function LinkSearchField({
 
   return (
     <SearchField
-      placeholder="Search, or paste an Onshape link"
+      placeholder={placeholder}
       onChangeText={changeText}
       {...props}
     />

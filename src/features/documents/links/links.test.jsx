@@ -38,10 +38,7 @@ async function renderPicker(Component, {operations, props} = {}) {
 }
 
 function pasteText(text) {
-  fireEvent.changeText(
-    screen.getByPlaceholderText('Search, or paste an Onshape link'),
-    text,
-  );
+  fireEvent.changeText(screen.getByLabelText('Search documents'), text);
 }
 
 async function openLink({navigation}, text) {
