@@ -48,7 +48,9 @@ const reduceScale = weakMapMemoize(placement => ({
 /** The pin of an entry's document, if it is on the found anchor. */
 export function getFoundPin({pinsByDocumentId, foundAnchor}, {elementRef}) {
   const pin = pinsByDocumentId[elementRef.documentId];
-  return pin?.anchorData === foundAnchor.anchorData ? pin : undefined;
+  return pin?.anchorData === foundAnchor.anchorData
+    ? (foundAnchor.draftPinsById?.[pin.id] ?? pin)
+    : undefined;
 }
 
 /** The placement that the found pin holds for an entry's model, in the anchor frame. */

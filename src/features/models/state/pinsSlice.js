@@ -9,6 +9,7 @@ import {
   spaceOpened,
 } from './layoutsSlice';
 import {modelLoaded, spaceClosed} from './loadStatusSlice';
+import {getFoundPin} from './pinnedLayout';
 import {renameMountPart} from './renameMountPart';
 
 /**
@@ -31,6 +32,8 @@ import {renameMountPart} from './renameMountPart';
  * @property {LevelPose} pose The anchor frame in the world frame.
  * @property {number[][]} [unconfirmedCorners] The two marked world points that give
  *   `pose`, until the user confirms the result.
+ * @property {Object<string, Pin>} [draftPinsById] The pins as edited meanwhile. Wrong
+ *   corners give wrong placements, so only the confirmation stores them.
  * @property {?string} substituteModelId Another element of a pinned document,
  *   which takes the pinned spot while no pinned model is open.
  * @property {boolean} [isSubstituteReduced] Whether that element is shown at 1:10,
@@ -52,6 +55,29 @@ function removePin(state, documentId) {
   if (pin) {
     state.pendingWrites[pin.id] = {pinId: pin.id, metadata: null};
     delete state.pinsByDocumentId[documentId];
+  }
+}
+
+function updatePin(state, {modelId, documentId, placement}) {
+  const {foundAnchor, pinsByDocumentId} = state;
+  const pin = getFoundPin(state, {elementRef: {documentId}});
+  const updatedPin = {
+    ...pin,
+    placementsByModelId: {...pin.placementsByModelId, [modelId]: placement},
+  };
+  if (foundAnchor.unconfirmedCorners) {
+    foundAnchor.draftPinsById ??= {};
+    foundAnchor.draftPinsById[pin.id] = updatedPin;
+  } else {
+    pinsByDocumentId[documentId] = updatedPin;
+  }
+}
+
+function storeDraftPins(state) {
+  const {draftPinsById, ...foundAnchor} = state.foundAnchor;
+  state.foundAnchor = foundAnchor;
+  for (const pin of Object.values(state.pinsByDocumentId)) {
+    state.pinsByDocumentId[pin.documentId] = draftPinsById[pin.id] ?? pin;
   }
 }
 
@@ -85,6 +111,9 @@ const pinsSlice = createSlice({
 
     anchorFound(state, {payload: foundAnchor}) {
       state.foundAnchor = foundAnchor;
+      if (foundAnchor?.draftPinsById && !foundAnchor.unconfirmedCorners) {
+        storeDraftPins(state);
+      }
     },
 
     pinnedPivotChosen({foundAnchor}, {payload: {modelId, pivotPoint}}) {
@@ -98,16 +127,16 @@ const pinsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(placedAtPin, (state, {payload}) => {
-        for (const {modelId, documentId, placement} of payload.pinUpdates) {
-          const pin = state.pinsByDocumentId[documentId];
-          pin.placementsByModelId[modelId] = placement;
+        for (const update of payload.pinUpdates) {
+          const {modelId, placement} = update;
+          updatePin(state, update);
           if (modelId === payload.modelId) {
             state.foundAnchor.pivotsByModelId[modelId] = placement.pivotPoint;
           }
         }
       })
-      .addCase(modelLoaded, ({pinsByDocumentId}, {payload}) => {
-        Object.values(pinsByDocumentId)
+      .addCase(modelLoaded, ({pinsByDocumentId, foundAnchor}, {payload}) => {
+        Object.values({...pinsByDocumentId, ...foundAnchor?.draftPinsById})
           .flatMap(pin => Object.values(pin.placementsByModelId))
           .forEach(placement => renameMountPart(placement, payload));
       })

@@ -33,7 +33,9 @@ export function convertToAnchorFrame(placement, origin, anchorPose) {
 
 /** The models that the found anchor holds and that are not open, in the anchor frame. */
 function listClosedPinnedEntries(state) {
-  return Object.values(state.pins.pinsByDocumentId)
+  return Object.keys(state.pins.pinsByDocumentId)
+    .map(documentId => getFoundPin(state.pins, {elementRef: {documentId}}))
+    .filter(Boolean)
     .flatMap(({documentId, placementsByModelId}) =>
       Object.entries(placementsByModelId).map(([id, placement]) => ({
         id,
@@ -41,7 +43,6 @@ function listClosedPinnedEntries(state) {
         placement,
       })),
     )
-    .filter(entry => getFoundPin(state.pins, entry))
     .filter(({id}) => !selectModel(state, id));
 }
 
