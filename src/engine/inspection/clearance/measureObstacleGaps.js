@@ -115,8 +115,10 @@ export function sortObstacleGaps(gaps) {
 
 /**
  * A generator for runInSlices that returns an ObstacleGap for each of `obstacles` that
- * bears on `model`, most serious first. `options` are those of listCheckedParts, and
- * `isHanging` for a model that is mounted on a ceiling.
+ * bears on `model`, most serious first. `options` are those of listCheckedParts, and:
+ * - `isHanging`: true for a model that is mounted on a ceiling
+ * - `rootParts`: the PlacedParts of the model that carries this one. An obstacle that
+ *   could not support those does not support `model` either.
  */
 export function* measureObstacleGaps(model, obstacles, options = {}) {
   const parts =
@@ -126,9 +128,10 @@ export function* measureObstacleGaps(model, obstacles, options = {}) {
   if (parts.length === 0) {
     return [];
   }
+  const stanceParts = parts.concat(options.rootParts ?? []);
   const stance = {
-    minY: (yield* findOutermostPoint(parts, new Vector3(0, -1, 0))).y,
-    maxY: (yield* findOutermostPoint(parts, new Vector3(0, 1, 0))).y,
+    minY: (yield* findOutermostPoint(stanceParts, new Vector3(0, -1, 0))).y,
+    maxY: (yield* findOutermostPoint(stanceParts, new Vector3(0, 1, 0))).y,
     isHanging: options.isHanging,
   };
   const gaps = [];

@@ -9,14 +9,14 @@ import {
 } from './measureObstacleGaps';
 import {measureWallGaps, SAME_WALL_COSINE} from './measureWallGaps';
 
-function* measureGroupBounds(members, options) {
+function* listPartsByMember(members, options) {
   const partLists = [];
   for (const {batchedModel: model} of members) {
     partLists.push(
       yield* listCheckedParts(model, model.matrixWorld.clone(), options),
     );
   }
-  return getPartsBounds(partLists.flat());
+  return partLists;
 }
 
 function isSupportingWall({plane, gapMeters}, {batchedModel, wallAxis}) {
@@ -40,10 +40,12 @@ function isSupportingWall({plane, gapMeters}, {batchedModel, wallAxis}) {
  */
 export function* measureRoomGaps(members, room, options) {
   const obstacles = listObstacles(room);
+  const partLists =
+    members.length > 1 ? yield* listPartsByMember(members, options) : null;
   // By its own bounds, a member that is wholly behind a wall would be in the next room.
-  const groupBounds =
-    members.length > 1 ? yield* measureGroupBounds(members, options) : null;
+  const groupBounds = partLists && getPartsBounds(partLists.flat());
   const wallOptions = {...options, groupBounds};
+  const obstacleOptions = {...options, rootParts: partLists?.[0]};
   const wallGaps = [];
   const obstacleGaps = [];
   for (const {modelId, batchedModel: model} of members) {
@@ -52,7 +54,9 @@ export function* measureRoomGaps(members, room, options) {
       ...addModelId(yield* measureWallGaps(model, room.planes, wallOptions)),
     );
     obstacleGaps.push(
-      ...addModelId(yield* measureObstacleGaps(model, obstacles, options)),
+      ...addModelId(
+        yield* measureObstacleGaps(model, obstacles, obstacleOptions),
+      ),
     );
   }
   return {

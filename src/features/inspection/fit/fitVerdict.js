@@ -155,10 +155,12 @@ export function getFitVerdict(check, units) {
   const openingWarning =
     findOpeningVerdict(check, 'uncertain', units) ??
     findOpeningVerdict(check, 'separable', units);
-  // The contact of a mount is intended, so it hides no other finding.
+  // The certain contact of a mount is intended, so it hides no other finding.
   const smallestGap = minBy(
     [
-      ...check.clearances.filter(clearance => !isMountContact(clearance)),
+      ...check.clearances.filter(
+        clearance => !(isMountContact(clearance) && clearance.isCertain),
+      ),
       ...listRoomGaps(check),
     ],
     gap => gap.gapMeters,

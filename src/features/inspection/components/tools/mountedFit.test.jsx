@@ -116,6 +116,18 @@ test('gives no gap to the table that carries the group', async () => {
   expect(screen.getByLabelText(/^Table/)).toHaveTextContent(/Stands on it/);
 });
 
+test('reports a table that a mounted model only just clears', async () => {
+  const heightMeters = DESK.center[1] + 0.002;
+  const edgeX = Math.max(...DESK.outline.map(([x]) => x));
+  await openMountedDrive({
+    bench: {size: [0.4, 0.4, heightMeters], offset: [edgeX + 0.3, 0, 0]},
+    drive: {size: [1, 0.4, 0.4], offset: [edgeX + 0.3, heightMeters, 0]},
+    planes: [WALL, DESK],
+  });
+
+  expectVerdict('Right at the table', /^Drive is nearest/);
+});
+
 test('gives no green verdict while a mounted model is at another scale', async () => {
   await openMountedDrive({drive: {scale: 0.25}});
 
