@@ -22,14 +22,16 @@ function* separateAssemblies(nodes, createPart) {
     let component = kind === 'part' ? createPart(partStart) : children[0];
     if (children.length > 1) {
       const {mounts, assembly} = yield* separateComponents(children.reverse());
-      yield* processEach(mounts.length - 1, NODES_PER_STEP, mountIndex => {
-        const {component: child, support, offset} = mounts[mountIndex + 1];
+      yield* processEach(mounts.length, NODES_PER_STEP, mountIndex => {
+        const {component: child, support, offset} = mounts[mountIndex];
         offsetsByNode.set(nodeIndicesByComponent.get(child), offset);
-        trails.modelPoints.push(...child.basePoint.toArray());
-        trails.partIndices.push(
-          support.component.basePartIndex,
-          child.basePartIndex,
-        );
+        if (support) {
+          trails.modelPoints.push(...child.basePoint.toArray());
+          trails.partIndices.push(
+            support.component.basePartIndex,
+            child.basePartIndex,
+          );
+        }
       });
       assemblyIndices.push(index);
       component = assembly;

@@ -112,6 +112,16 @@ describe('two equal arms between two plates', () => {
     expect(top.z).toBeGreaterThan(left.z);
   });
 
+  test('leave no insert inside the largest plate', async () => {
+    const insert = {size: [0.02, 0.02, 0.01], position: [-0.14, 0, -0.0001]};
+
+    const model = await explodeParts([...FRAME, insert]);
+
+    expect(model.getPartBounds(0).intersectsBox(model.getPartBounds(4))).toBe(
+      false,
+    );
+  });
+
   test('move apart by equal distances', async () => {
     const [, , left, right] = listOffsets(await explodeParts(FRAME));
 
