@@ -9,7 +9,7 @@ const URL_PATTERN =
   /(?:^|[^\w.@%-])((?:[a-z0-9-]{1,63}\.)?onshape\.com)(\/[a-z0-9/%]*)(?:\?([^\s<>"“”»。，|\]#]*))?/gi;
 // Mail filters, redirects and Dryfit's own hand-over page carry a URL in a query parameter.
 const WRAPPED_URL_PATTERN =
-  /=(https(?:%3A%2F%2F|:\/\/)[\w.-]{0,64}onshape\.com[^\s&]+)/i;
+  /=(https(?:%3A%2F%2F|:\/\/)[\w.-]{0,64}onshape\.com[^\s&]+)/gi;
 const TRAILING_PUNCTUATION_PATTERN = /[.,;:!?)'’*`]{1,8}$/;
 const PATH_PATTERN = new RegExp(
   `^/documents/(${ID})(?:/w/(${ID})|/v/(${ID}))?(?:/m/(${ID}))?(?:/e/(${ID}))?/?$`,
@@ -48,11 +48,15 @@ function getQueryValue(query, name) {
   return pair ? decodePercentEscapes(pair.slice(name.length + 1)) : '';
 }
 
+/** A wrapper escapes each `=`, so a `url` that has one is not escaped. */
+function unwrapUrl(url) {
+  return url.includes('=') ? url : decodePercentEscapes(url);
+}
+
 function listUrlMatches(text) {
-  const boundedText = text.slice(0, MAX_TEXT_LENGTH);
-  const wrappedUrl = WRAPPED_URL_PATTERN.exec(boundedText)?.[1] ?? '';
-  // A partly escaped wrapped URL also matches undecoded, without its configuration.
-  const searchedText = `${decodePercentEscapes(wrappedUrl)} ${boundedText}`;
+  const searchedText = text
+    .slice(0, MAX_TEXT_LENGTH)
+    .replace(WRAPPED_URL_PATTERN, (_match, url) => ` ${unwrapUrl(url)}`);
   return [...searchedText.matchAll(URL_PATTERN)];
 }
 

@@ -83,6 +83,27 @@ test('keeps the configuration behind a redirect that escapes only the query', ()
   expect(parseOnshapeLink(url).configuration).toBe('size=Large');
 });
 
+test('keeps the whole query of a plain URL that follows an equals sign', () => {
+  const url = `${TAB_URL}?configuration=label%3D50%2525&explodedView=MK8`;
+  expect(parseOnshapeLink(`URL=${url}`)).toMatchObject({
+    configuration: 'label=50%25',
+    explodedViewId: 'MK8',
+  });
+});
+
+test('finds a plain URL before a wrapped one', () => {
+  const otherUrl = encodeURIComponent(`${origin}/documents/${versionId}`);
+  const text = `${TAB_URL} replaces https://mail.example.test/?url=${otherUrl}`;
+  expect(parseOnshapeLink(text).documentId).toBe(documentId);
+});
+
+test('finds a wrapped document URL after another wrapped URL', () => {
+  const text = ['https://www.onshape.com/en/', TAB_URL]
+    .map(url => `https://mail.example.test/?url=${encodeURIComponent(url)}`)
+    .join(' ');
+  expect(parseOnshapeLink(text)).toEqual(createLink({workspaceId, elementId}));
+});
+
 test('a formatted configuration keeps its final punctuation', () => {
   const link = createLink({workspaceId, configuration: 'label=Acme+Inc.'});
   expect(parseOnshapeLink(formatOnshapeUrl(origin, link))).toEqual(link);
