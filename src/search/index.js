@@ -1,4 +1,4 @@
 export {filterByName} from './filterByName';
 export {foldText} from './foldText';
-export {parseSearchTerms} from './parseSearchTerms';
+export {MAX_SEARCH_LENGTH, parseSearchTerms} from './parseSearchTerms';
 export {createMatcher, splitByMatches} from './textMatching';

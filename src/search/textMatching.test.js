@@ -94,6 +94,14 @@ test.each([
   ).toBe(expected);
 });
 
+test('rejects a near match of many spaced sizes without exponential backtracking', () => {
+  expect(isMatch(`${'1x'.repeat(40)}2`, `${'1 x '.repeat(40)}1`)).toBe(false);
+});
+
+test('accepts a pasted word of 100,000 characters', () => {
+  expect(isMatch('a'.repeat(100_000), 'Base plate')).toBe(false);
+});
+
 test('the segments concatenate to the original text', () => {
   fc.assert(
     fc.property(fc.string({unit: 'grapheme'}), label => {

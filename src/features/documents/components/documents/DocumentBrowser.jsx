@@ -4,12 +4,13 @@ import {useSelector} from 'react-redux';
 
 import {List, SectionLabel, useRefreshControl} from '../../../../components';
 import {ALL_DOCUMENTS_FILTER} from '../../../../queries';
+import {MAX_SEARCH_LENGTH} from '../../../../search';
 import {spacing} from '../../../../theme';
 import {selectPinnedDocumentIds} from '../../../pins';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useDocuments} from '../../hooks/useDocuments';
 import {LinkSearchField} from '../../links/LinkSearchField';
-import {MAX_SEARCH_LENGTH, SCROLL_ANCHORING} from '../../listSettings';
+import {SCROLL_ANCHORING} from '../../listSettings';
 import {StaleDataBanner} from '../QueryStates';
 import {CARD_MARGIN, DocumentCard} from './DocumentCard';
 import {DocumentListFooter} from './DocumentListFooter';

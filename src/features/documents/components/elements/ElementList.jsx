@@ -8,11 +8,12 @@ import {
   useRefreshControl,
 } from '../../../../components';
 import {getErrorMessage} from '../../../../errors';
+import {MAX_SEARCH_LENGTH} from '../../../../search';
 import {useIsOnline} from '../../../../services';
 import {radii, spacing} from '../../../../theme';
 import {getModelKey, useDownloadedModels} from '../../../models';
 import {createElementItems} from '../../listItems';
-import {MAX_SEARCH_LENGTH, SCROLL_ANCHORING} from '../../listSettings';
+import {SCROLL_ANCHORING} from '../../listSettings';
 import {
   EmptyListState,
   MissingDataState,
