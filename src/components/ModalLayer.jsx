@@ -1,22 +1,14 @@
-import {use, useEffect, useLayoutEffect, useState} from 'react';
+import {use, useLayoutEffect} from 'react';
 import {Modal, Pressable, StyleSheet} from 'react-native';
 
+import {DOUBLE_TAP_TIMEOUT_MS} from '../theme';
 import {FontScaleLimit} from './FontScaleLimit';
 import {ModalRegistryContext} from './ModalRegistryContext';
-
-// A little over the double-tap timeout, which is 300 ms on Android.
-const TOUCH_BLOCK_DURATION_MS = 400;
+import {useHasTimedOut} from './useHasTimedOut';
 
 /** Takes every touch for a moment after it mounts. */
 function TouchBlocker() {
-  const [isActive, setIsActive] = useState(true);
-  useEffect(() => {
-    const timerId = setTimeout(
-      () => setIsActive(false),
-      TOUCH_BLOCK_DURATION_MS,
-    );
-    return () => clearTimeout(timerId);
-  }, []);
+  const isActive = !useHasTimedOut(DOUBLE_TAP_TIMEOUT_MS);
   return (
     isActive && (
       <Pressable

@@ -43,6 +43,7 @@ export {ToastProvider, ToastScope, ToastSlot, useToast} from './ToastProvider';
 export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
 export {useFrameValue} from './useFrameValue';
+export {useHasTimedOut} from './useHasTimedOut';
 export {useIsKeyboardVisible} from './useIsKeyboardVisible';
 export {useIsNarrowLayout} from './useIsNarrowLayout';
 export {useIsShortLayout} from './useIsShortLayout';

@@ -2,6 +2,7 @@ export {getThumbnailGradient, heroGradients} from './gradients';
 export {createThemedStyles, ThemeProvider, useTheme} from './ThemeProvider';
 export {
   darkColors,
+  DOUBLE_TAP_TIMEOUT_MS,
   fonts,
   inkColors,
   lightColors,

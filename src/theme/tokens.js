@@ -87,3 +87,6 @@ export const typography = {
 export const TOUCH_TARGET_SIZE = 44;
 
 export const MOTION_DURATION_MS = 250;
+
+// A little over the system's, which is 300 ms on Android.
+export const DOUBLE_TAP_TIMEOUT_MS = 400;

@@ -3,13 +3,11 @@ import {useMemo} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {useToast} from '../../../components';
+import {DOUBLE_TAP_TIMEOUT_MS} from '../../../theme';
 import {draftChanged} from '../commentsSlice';
 import {queueResolution} from '../outbox/queueResolution';
 import {revealAttachedPart} from '../revealAttachedPart';
 import {getThreadId} from '../threadIds';
-
-// The thread leaves its list, so the second tap of a double tap hits the next one.
-const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** Returns what a row can do with its thread. The object keeps its identity. */
 export function useThreadActions(elementRef, inputRef) {
@@ -46,6 +44,7 @@ export function useThreadActions(elementRef, inputRef) {
         inputRef.current?.focus();
       },
 
+      // The thread leaves its list, so the second tap of a double tap hits the next one.
       toggleResolution: throttle(toggleResolution, DOUBLE_TAP_TIMEOUT_MS, {
         edges: ['leading'],
       }),

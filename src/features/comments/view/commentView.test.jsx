@@ -151,7 +151,7 @@ describe('a tap on a comment', () => {
     ).toBeOnTheScreen();
   });
 
-  test('tells a guest that the view is restored if the host’s parts match it', async () => {
+  test('reports a restored view to a guest if the host’s parts match it', async () => {
     const {store} = await renderThread(createEncodedView());
     applyViewState(store, {explode: 0.6});
     joinAsGuest(store);
@@ -161,7 +161,7 @@ describe('a tap on a comment', () => {
     expect(screen.getByText('View restored.')).toBeOnTheScreen();
   });
 
-  test('tells a guest that a view without a camera is not restored', async () => {
+  test('reports to a guest that a view without a camera is not restored', async () => {
     const {store} = await renderThread(createEncodedView({camera: null}));
     joinAsGuest(store);
 
@@ -170,7 +170,7 @@ describe('a tap on a comment', () => {
     expect(screen.getByText(/^The view isn’t restored/)).toBeOnTheScreen();
   });
 
-  test('says that a view without a view state restores only the camera', async () => {
+  test('reports that a view without a view state restores only the camera', async () => {
     await renderThread(createEncodedView({viewState: null}));
 
     await pressComment();

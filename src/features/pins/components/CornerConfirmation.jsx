@@ -1,11 +1,11 @@
-import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {useFrameValue} from '../../../components';
+import {useFrameValue, useHasTimedOut} from '../../../components';
 import {
   findSurroundingsConflict,
   measureCornerSurroundings,
 } from '../../../engine/pins';
 import {useServices} from '../../../services';
+import {DOUBLE_TAP_TIMEOUT_MS} from '../../../theme';
 import {formatRoomLength, worldFrameLost} from '../../inspection';
 import {anchorFound, originChanged, selectFoundAnchor} from '../../models';
 import {selectUnits} from '../../preferences';
@@ -13,9 +13,6 @@ import {useCornerMarks} from '../hooks/useCornerReticle';
 import {selectSpaceAnchor} from '../pinSelectors';
 import {CornerPanel} from './CornerPanel';
 import {PinPhoto} from './PinPhoto';
-
-// The panel opens under the finger, and a second tap on Mark corner must not answer it.
-const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** A warning if two CornerSurroundings contradict each other. Otherwise null. */
 function describeConflict(pinned, marked, units) {
@@ -31,15 +28,6 @@ function describeConflict(pinned, marked, units) {
   }
 }
 
-function useHasTimedOut(timeoutMs) {
-  const [hasTimedOut, setHasTimedOut] = useState(false);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setHasTimedOut(true), timeoutMs);
-    return () => clearTimeout(timeoutId);
-  }, [timeoutMs]);
-  return hasTimedOut;
-}
-
 /**
  * Asks whether the marked `corners` have restored the space correctly. No check can
  * tell them from every other pair at the same distance.
@@ -51,6 +39,7 @@ export function CornerConfirmation({scene, corners, onClose}) {
   const foundAnchor = useSelector(selectFoundAnchor);
   const pinnedSurroundings = useSelector(selectSpaceAnchor)?.surroundings;
   const planes = useFrameValue(scene, () => scene.getPlanes());
+  // The panel opens under the finger, and a second tap on Mark corner must not answer it.
   const disabled = !useHasTimedOut(DOUBLE_TAP_TIMEOUT_MS);
   const warning = describeConflict(
     pinnedSurroundings,

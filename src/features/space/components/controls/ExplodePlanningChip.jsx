@@ -1,16 +1,14 @@
-import {useEffect, useState} from 'react';
-
-import {StatusChip, useFrameValue} from '../../../../components';
+import {
+  StatusChip,
+  useFrameValue,
+  useHasTimedOut,
+} from '../../../../components';
 
 // Most plans take less time, and a chip for those would only flash.
 const SHOW_DELAY_MS = 400;
 
 function DelayedChip(props) {
-  const [isShown, setIsShown] = useState(false);
-  useEffect(() => {
-    const timerId = setTimeout(() => setIsShown(true), SHOW_DELAY_MS);
-    return () => clearTimeout(timerId);
-  }, []);
+  const isShown = useHasTimedOut(SHOW_DELAY_MS);
   return isShown && <StatusChip {...props} />;
 }
 
