@@ -235,11 +235,7 @@ export class BatchedModel extends Group {
       }
     });
     this.decalTextures = textures;
-    this.decalMeshes = createDecalMeshes(
-      decals,
-      this.partTable,
-      this.materials,
-    );
+    this.decalMeshes = createDecalMeshes(decals, this);
     this.decalMeshes.forEach(mesh => this.add(mesh));
     this.dispatchChange();
   }

@@ -1,4 +1,4 @@
-import {BufferAttribute, Mesh, NoColorSpace} from 'three';
+import {BufferAttribute, Mesh, NoColorSpace, Vector3} from 'three';
 import {createDrawObject} from './drawObject';
 import {copyIndices} from './mergeBatch';
 import {ALPHA_MODES, ShaderPass, WRAP_MODES} from './shaders/declarations';
@@ -7,7 +7,7 @@ import {ALPHA_MODES, ShaderPass, WRAP_MODES} from './shaders/declarations';
  * One mesh for each decal image. Its vertices read the records of their parts,
  * so a decal moves, hides and explodes with its part.
  */
-export function createDecalMeshes(decals, partTable, materials) {
+export function createDecalMeshes(decals, {partTable, materials, restBounds}) {
   const decalsByImage = new Map();
   for (const decal of sortOpaqueFirst(decals, isOpaqueDecal)) {
     const {geometryIndex, imagePath} = decal;
@@ -33,6 +33,7 @@ export function createDecalMeshes(decals, partTable, materials) {
     return createDrawObject(Mesh, {
       material,
       ...mergeDecals(imageDecals, partTable),
+      modelCenter: restBounds.getCenter(new Vector3()),
     });
   });
 }

@@ -93,6 +93,8 @@ export class PartDots extends Points {
     this.visible = false;
     this.frustumCulled = false;
     this.renderOrder = ABOVE_MODELS_RENDER_ORDER;
+    // three sorts by this sphere. Equal ones keep the order independent of the camera.
+    this.geometry.boundingSphere = new Sphere();
     this.setParts(null, []);
   }
 

@@ -1,6 +1,8 @@
-import {Vector3} from 'three';
+import {Matrix4, Vector3, Vector4} from 'three';
 
-const viewPoint = new Vector3();
+const center = new Vector3();
+const clipPoint = new Vector4();
+const worldToClipMatrix = new Matrix4();
 
 function collectDrawnObjects(object, drawnObjects) {
   if (!object.visible) {
@@ -12,11 +14,20 @@ function collectDrawnObjects(object, drawnObjects) {
   object.children.forEach(child => collectDrawnObjects(child, drawnObjects));
 }
 
-function getViewZ({batchedModel: {restBounds, matrixWorld}}, camera) {
-  return restBounds
-    .getCenter(viewPoint)
-    .applyMatrix4(matrixWorld)
-    .applyMatrix4(camera.matrixWorldInverse).z;
+/**
+ * For each node, the number of nearer ones. three blends the farthest model first, and
+ * this repeats its arithmetic, because rounding orders models that stand side by side.
+ */
+function listDepthRanks(modelNodes, {projectionMatrix, matrixWorldInverse}) {
+  worldToClipMatrix.multiplyMatrices(projectionMatrix, matrixWorldInverse);
+  const depths = modelNodes.map(
+    ({batchedModel: {restBounds, matrixWorld}}) =>
+      clipPoint
+        .copy(restBounds.getCenter(center))
+        .applyMatrix4(matrixWorld)
+        .applyMatrix4(worldToClipMatrix).z,
+  );
+  return depths.map(depth => depths.filter(other => other < depth).length);
 }
 
 /**
@@ -27,7 +38,7 @@ function getViewZ({batchedModel: {restBounds, matrixWorld}}, camera) {
 export class ReplayGuard {
   constructor(scene) {
     this.scene = scene;
-    this.drawnObjects = [];
+    this.drawOrder = [];
   }
 
   listOverlays() {
@@ -46,17 +57,15 @@ export class ReplayGuard {
     const {modelNodes, placementPreview} = this.scene;
     const overlays = this.listOverlays();
     overlays.forEach(overlay => overlay.setCamera?.(camera));
-    const previousObjects = this.drawnObjects;
-    // three blends the translucent faces of the farthest model first.
-    this.drawnObjects = modelNodes
-      .slice()
-      .sort((a, b) => getViewZ(a, camera) - getViewZ(b, camera))
-      .concat(overlays);
+    const depthRanks =
+      modelNodes.length > 1 ? listDepthRanks(modelNodes, camera) : [];
+    const previousOrder = this.drawOrder;
+    this.drawOrder = modelNodes.concat(depthRanks, overlays);
     return (
       !placementPreview.request &&
       overlays.every(overlay => overlay.setCamera) &&
-      this.drawnObjects.length === previousObjects.length &&
-      this.drawnObjects.every((object, i) => object === previousObjects[i])
+      this.drawOrder.length === previousOrder.length &&
+      this.drawOrder.every((item, index) => item === previousOrder[index])
     );
   }
 }
