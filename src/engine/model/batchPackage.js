@@ -15,7 +15,8 @@ import {Box3, Vector3} from 'three';
  *   `edgeIndices`. A plan of one copy has neither, since it needs no offsets.
  */
 
-// docs/formats.md describes the package.
+// docs/formats.md describes the package. A change to the results of planBatches,
+// mergeBatch or computeRestBounds needs a new version, which discards stored packages.
 const FORMAT = {magic: 'DFBP', version: 1};
 
 const isMerged = batch => batch.ranges.length > 1;

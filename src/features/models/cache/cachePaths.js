@@ -5,3 +5,11 @@ export const RECORD_DIRECTORY = 'modelRecords';
 export function getCachePath(fileName) {
   return `${FILE_DIRECTORY}/${fileName}`;
 }
+
+export function getBatchPath({contentKey, microversionId}) {
+  return getCachePath(`${contentKey}-${microversionId}.batches`);
+}
+
+export function isBatchPath(path) {
+  return path.endsWith('.batches');
+}

@@ -1,7 +1,7 @@
 import {MAX_CACHE_BYTES} from 'dryfit-functions/shared/limits';
 import {noop, sumBy} from 'es-toolkit';
 import pLimit from 'p-limit';
-import {FILE_DIRECTORY} from './cachePaths';
+import {FILE_DIRECTORY, isBatchPath} from './cachePaths';
 import {createCallDeduplicator} from './createCallDeduplicator';
 import {
   readModelRecords,
@@ -18,12 +18,6 @@ function sumSizeBytes(entries) {
 
 function sortOldestFirst(items) {
   return [...items].sort((a, b) => a.lastUsedAt - b.lastUsedAt);
-}
-
-function describeModel({modelKey, elementRef, lastUsedAt, entries}) {
-  const filePaths = entries.map(entry => entry.path);
-  const sizeBytes = sumSizeBytes(entries);
-  return {modelKey, elementRef, lastUsedAt, filePaths, sizeBytes};
 }
 
 /**
@@ -209,6 +203,13 @@ export function createModelCache({
     return findModel(modelKey)?.filePaths ?? [];
   }
 
+  function describeModel({modelKey, elementRef, lastUsedAt, entries}) {
+    const filePaths = entries.map(entry => entry.path);
+    const storedEntries = entries.filter(({path}) => entriesByPath.has(path));
+    const sizeBytes = sumSizeBytes(storedEntries);
+    return {modelKey, elementRef, lastUsedAt, filePaths, sizeBytes};
+  }
+
   function findModel(modelKey) {
     const record = recordsByKey.get(modelKey);
     return record ? describeModel(record) : null;
@@ -234,14 +235,18 @@ export function createModelCache({
     await removeFiles(filterUnlisted(record.entries));
   }
 
-  /** Removes unlisted files, then the least recently used models, to the cap. */
+  /** Removes unlisted files, then batch packages, then models, oldest first, to the cap. */
   async function evictModels(protectedModelKeys) {
     const expiryTime = Date.now() - UNLISTED_FILE_RETENTION_MS;
-    for (const entry of sortOldestFirst(
-      filterUnlisted(entriesByPath.values()),
-    )) {
+    const entries = sortOldestFirst(entriesByPath.values());
+    for (const entry of filterUnlisted(entries)) {
       const isExpired = entry.lastUsedAt <= expiryTime;
       if (isExpired || (!entry.pendingDocumentId && isOverCapacity())) {
+        await removeFiles([entry]);
+      }
+    }
+    for (const entry of entries) {
+      if (isBatchPath(entry.path) && isOverCapacity()) {
         await removeFiles([entry]);
       }
     }

@@ -3,7 +3,7 @@ import {
   readBatchPackage,
   writeBatchPackage,
 } from '../../../engine/model';
-import {getCachePath} from '../cache/cachePaths';
+import {getBatchPath} from '../cache/cachePaths';
 
 // Fewer indices are merged in about 2 ms on Hermes, which a file read would not save.
 const MIN_INDEX_COUNT = 50_000;
@@ -30,10 +30,9 @@ function getSourceKey(geometries) {
  */
 export class BatchFile {
   constructor(packageFiles, table) {
-    const {contentKey, microversionId} = packageFiles.manifest;
     this.packageFiles = packageFiles;
     this.table = table;
-    this.path = getCachePath(`${contentKey}-${microversionId}.batches`);
+    this.path = getBatchPath(packageFiles.manifest);
     this.storedSourceKey = null;
   }
 

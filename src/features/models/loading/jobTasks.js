@@ -1,6 +1,7 @@
 import {noop} from 'es-toolkit';
 
 import {assertNotAborted, runInSlices} from '../../../engine/model';
+import {isBatchPath} from '../cache/cachePaths';
 import {listDecalStudios} from '../download/decalPolicy';
 import {loadDecals} from '../download/loadDecals';
 import {getModelKey} from '../elementRefs';
@@ -66,13 +67,16 @@ async function completeContent(context) {
   await refreshShownContent(context);
   // An update that has replaced `content` schedules this job again.
   if (getShownContent() === content) {
-    const {batchedModel} = services.modelRegistry.getAssets(modelId);
-    // The model also opens without this file.
-    await content.download.batchFile.writePackage(batchedModel).catch(noop);
+    // Edits come in series, so the next open writes the file of the last one.
+    if (!content.isUpdate) {
+      const {batchedModel} = services.modelRegistry.getAssets(modelId);
+      // The model also opens without this file.
+      await content.download.batchFile.writePackage(batchedModel).catch(noop);
+    }
     await recordContent(
       context,
       content,
-      path => !content.earlierPaths.has(path),
+      path => !content.earlierPaths.has(path) && !isBatchPath(path),
     );
   }
   if (content.decalResult.downloadError) {

@@ -16,6 +16,7 @@ import {openGeometryDownload} from '../download/GeometryDownload';
  *   `runRequests` reports them, whose requests have not been repeated.
  * @property {?object} decalResult The last result of `loadDecals`.
  * @property {string[]} decalStudioIds The studios that had decals before the update.
+ * @property {boolean} isUpdate Whether it replaces content that is on screen.
  * @property {Set<string>} earlierPaths The files of earlier manifests, which leave
  *   the cache record unless this one uses them.
  */
@@ -51,6 +52,7 @@ export async function openContent(
     repeatableFailures: [],
     decalResult: null,
     decalStudioIds: previousContent ? listDecalStudioIds(previousContent) : [],
+    isUpdate: previousContent !== null,
     earlierPaths: new Set(record?.filePaths),
   };
 }
