@@ -1,24 +1,9 @@
 import {use, useLayoutEffect} from 'react';
-import {Modal, Pressable, StyleSheet} from 'react-native';
+import {Modal} from 'react-native';
 
-import {DOUBLE_TAP_TIMEOUT_MS} from '../theme';
 import {FontScaleLimit} from './FontScaleLimit';
 import {ModalRegistryContext} from './ModalRegistryContext';
-import {useHasTimedOut} from './useHasTimedOut';
-
-/** Takes every touch for a moment after it mounts. */
-function TouchBlocker() {
-  const isActive = !useHasTimedOut(DOUBLE_TAP_TIMEOUT_MS);
-  return (
-    isActive && (
-      <Pressable
-        aria-hidden
-        focusable={false}
-        style={StyleSheet.absoluteFill}
-      />
-    )
-  );
-}
+import {TouchBlocker} from './TouchBlocker';
 
 /**
  * A transparent full-screen Modal that is open while mounted. It can open under

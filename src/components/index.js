@@ -42,6 +42,7 @@ export {TextField} from './TextField';
 export {ToastProvider, ToastScope, ToastSlot, useToast} from './ToastProvider';
 export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
+export {TouchBlocker} from './TouchBlocker';
 export {useFrameValue} from './useFrameValue';
 export {useHasTimedOut} from './useHasTimedOut';
 export {useIsKeyboardVisible} from './useIsKeyboardVisible';

@@ -19,6 +19,15 @@ test('a tap adds the element and closes the sheet', async () => {
   expect(onClose).toHaveBeenCalled();
 });
 
+test('a document opens covered, so that a double tap adds no element', async () => {
+  renderBrowsing(ModelPickerSheet);
+  fireEvent.press(await screen.findByLabelText('Open Gear drive'));
+  expect(
+    screen.getByTestId('touch-blocker', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+  await screen.findByLabelText('Open Brackets');
+});
+
 test('stays open when a fifth model is rejected', async () => {
   const {onClose} = await openDocumentInSheet(['A', 'B', 'C', 'D']);
   fireEvent.press(screen.getByLabelText('Add Brackets to space'));

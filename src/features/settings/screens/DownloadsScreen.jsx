@@ -8,6 +8,7 @@ import {
   ListRow,
   Screen,
   ScreenHeader,
+  TouchBlocker,
 } from '../../../components';
 import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
@@ -53,6 +54,7 @@ export function DownloadsScreen({navigation}) {
           message="Open a model once, and it stays on this phone for workshops without signal."
         />
       )}
+      <TouchBlocker />
     </Screen>
   );
 }

@@ -11,6 +11,14 @@ test('removes one download', async () => {
   expect(screen.queryByText('Gear drive')).toBeNull();
 });
 
+test('opens covered, so that a double tap opens no model', async () => {
+  await renderSettings(DownloadsScreen);
+  expect(
+    screen.getByTestId('touch-blocker', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+  await screen.findByLabelText('Open Gear drive');
+});
+
 test('the total follows an eviction under another screen', async () => {
   const {modelCache, queryClient} = await renderSettings(DownloadsScreen);
   await screen.findByText('2 models · 48 MB');

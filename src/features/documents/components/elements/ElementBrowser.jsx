@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {EmptyState} from '../../../../components';
+import {EmptyState, TouchBlocker} from '../../../../components';
 import {getErrorMessage} from '../../../../errors';
 import {useBackButton} from '../../../../services';
 import {useElementRefs} from '../../hooks/useElementRefs';
@@ -99,6 +99,7 @@ export function ElementBrowser({
         }
       />
       {renderContent()}
+      <TouchBlocker />
     </>
   );
 }
