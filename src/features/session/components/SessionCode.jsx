@@ -1,8 +1,15 @@
+import {throttle} from 'es-toolkit';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 
 import {AppText, IconButton} from '../../../components';
 import {useServices} from '../../../services';
-import {createThemedStyles, radii, spacing} from '../../../theme';
+import {
+  createThemedStyles,
+  DOUBLE_TAP_TIMEOUT_MS,
+  radii,
+  spacing,
+} from '../../../theme';
 
 // In Oswald these look like a zero and a one, which no code contains.
 const AMBIGUOUS_LETTERS = ['O', 'I'];
@@ -30,10 +37,15 @@ export function SessionCode({code}) {
   const styles = useStyles();
   const {pagesUrl, sharing} = useServices();
   const characters = [...code];
+  const shareText = useMemo(
+    () =>
+      throttle(sharing.shareText, DOUBLE_TAP_TIMEOUT_MS, {edges: ['leading']}),
+    [sharing],
+  );
 
   function shareInvitation() {
     const url = `${pagesUrl}/join?code=${code}`;
-    sharing.shareText(`Join my Dryfit session with the code ${code}: ${url}`);
+    shareText(`Join my Dryfit session with the code ${code}: ${url}`);
   }
 
   return (

@@ -78,6 +78,16 @@ test('shares a link that carries the code', async () => {
   );
 });
 
+test('a double tap on Share invitation opens one share sheet', async () => {
+  const {services} = await renderHostedSession();
+  const button = screen.getByLabelText('Share invitation');
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  expect(services.sharing.shareText).toHaveBeenCalledTimes(1);
+});
+
 test('marks a silent participant as away', async () => {
   const {dispatchAction} = await renderHostedSession();
 
