@@ -81,7 +81,7 @@ export function CommentComposer({
     : {
         // A small phone has no room for a toggle that is disabled.
         title: (selectedPart || !isNarrow) && 'Attach selected part',
-        detail: selectedPart?.partName ?? 'None selected',
+        detail: selectedPart?.partName ?? 'Select one',
         control: (
           <Toggle
             label="Attach selected part"

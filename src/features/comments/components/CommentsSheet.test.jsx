@@ -3,6 +3,7 @@ import {AppError} from 'dryfit-functions/shared/AppError';
 
 import {
   selectActiveModel,
+  selectionChanged,
   selectSelection,
   viewStateApplied,
 } from '../../models';
@@ -147,6 +148,15 @@ describe('the composer', () => {
     selectBracket();
     await sendComment('Too thin');
     expect(getOutbox()).toMatchObject([BRACKET]);
+  });
+
+  test('asks for one part if several are selected', async () => {
+    const {store} = await renderSheet();
+    const modelId = selectActiveModel(store.getState()).id;
+    act(() =>
+      store.dispatch(selectionChanged({modelId, partIds: ['M1', 'M2']})),
+    );
+    expect(screen.getByText(/Select one/)).toBeOnTheScreen();
   });
 
   test('attaches nothing when the toggle is off', async () => {
