@@ -147,7 +147,7 @@ export function createModelCache({
       .map(entry => entry.path);
   }
 
-  async function writeRecord(modelKey, elementRef, filePaths) {
+  async function writeRecord(modelKey, fields, filePaths) {
     const entries = [...new Set(filePaths)]
       .filter(path => entriesByPath.has(path))
       .map(path => {
@@ -158,7 +158,7 @@ export function createModelCache({
     const record = {
       recordId,
       modelKey,
-      elementRef,
+      ...fields,
       lastUsedAt: Date.now(),
       entries,
     };
@@ -175,11 +175,11 @@ export function createModelCache({
    */
   async function recordModel(
     modelKey,
-    {elementRef, filePaths, isRetained = () => false},
+    {filePaths, isRetained = () => false, ...fields},
   ) {
     if (entriesByPath.has(filePaths[0])) {
       const retainedPaths = listRecordedPaths(modelKey).filter(isRetained);
-      await writeRecord(modelKey, elementRef, [...filePaths, ...retainedPaths]);
+      await writeRecord(modelKey, fields, [...filePaths, ...retainedPaths]);
     }
   }
 
@@ -194,20 +194,22 @@ export function createModelCache({
     }
     await writeFile(file.path, file.content, {tags: file.tags});
     const filePaths = [...listRecordedPaths(modelKey), manifestPath, file.path];
+    const {isPartial} = recordsByKey.get(modelKey) ?? {isPartial: true};
     // The file is usable without its record. The model's final record reports
     // a disk that is still full.
-    await writeRecord(modelKey, elementRef, filePaths).catch(noop);
+    await writeRecord(modelKey, {elementRef, isPartial}, filePaths).catch(noop);
   }
 
   function listRecordedPaths(modelKey) {
     return findModel(modelKey)?.filePaths ?? [];
   }
 
-  function describeModel({modelKey, elementRef, lastUsedAt, entries}) {
+  function describeModel(record) {
+    const {modelKey, elementRef, isPartial, lastUsedAt, entries} = record;
     const filePaths = entries.map(entry => entry.path);
     const storedEntries = entries.filter(({path}) => entriesByPath.has(path));
     const sizeBytes = sumSizeBytes(storedEntries);
-    return {modelKey, elementRef, lastUsedAt, filePaths, sizeBytes};
+    return {modelKey, elementRef, isPartial, lastUsedAt, filePaths, sizeBytes};
   }
 
   function findModel(modelKey) {

@@ -9,6 +9,7 @@ const recordSchema = z.object({
   modelKey: z.string(),
   elementRef: z.looseObject({documentId: z.string()}),
   lastUsedAt: z.number(),
+  isPartial: z.boolean().default(false),
   entries: z.array(
     z.object({
       path: z.string(),

@@ -5,7 +5,7 @@ import {DOWNLOADS_QUERY_KEY} from '../loading/downloadsQuery';
 
 const NO_MODELS = [];
 
-/** `[{modelKey, elementRef, sizeBytes, lastUsedAt}]`, newest first. */
+/** `[{modelKey, elementRef, isPartial, sizeBytes, lastUsedAt}]`, newest first. */
 export function useDownloadedModels() {
   const {modelCache} = useServices();
   const {data = NO_MODELS} = useQuery({

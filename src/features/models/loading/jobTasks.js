@@ -27,11 +27,12 @@ async function checkAccess({store, services, elementRef: {documentId}}) {
 
 /** Writes the cache record of `content`, and evicts other models to make room. */
 async function recordContent(context, content, isRetained) {
-  const {store, services, elementRef, signal} = context;
-  const {modelCache, queryClient} = services;
+  const {store, services, elementRef, modelId, signal} = context;
+  const {modelCache, modelRegistry, queryClient} = services;
   assertNotAborted(signal);
   await modelCache.recordModel(getModelKey(elementRef), {
     elementRef,
+    isPartial: modelRegistry.getAssets(modelId).missingPartIndices.length > 0,
     // The manifest comes first: readCachedManifest relies on it.
     filePaths: [
       getManifestPath(content.manifest),

@@ -1,3 +1,4 @@
+import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 
 import {
@@ -60,14 +61,17 @@ export function DownloadsScreen({navigation}) {
 }
 
 function DownloadRow({
-  model: {modelKey, elementRef, sizeBytes},
+  model: {modelKey, elementRef, isPartial, sizeBytes},
   onOpen,
   onRemoved,
 }) {
   const {modelCache} = useServices();
   const {documentName, name} = elementRef;
-  const documentSuffix = documentName === name ? '' : ` · ${documentName}`;
-  const subtitle = formatFileSize(sizeBytes) + documentSuffix;
+  const subtitle = compact([
+    isPartial && 'Incomplete',
+    formatFileSize(sizeBytes),
+    documentName !== name && documentName,
+  ]).join(' · ');
   const label = getModelLabel(elementRef);
   const {requestAction} = useConfirmedAction({
     confirmation: {

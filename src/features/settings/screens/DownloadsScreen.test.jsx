@@ -27,6 +27,15 @@ test('the total follows an eviction under another screen', async () => {
   expect(await screen.findByText('1 model · 24 MB')).toBeOnTheScreen();
 });
 
+test('marks a partly downloaded model', async () => {
+  const {modelCache, queryClient} = await renderSettings(DownloadsScreen);
+  await screen.findByText('2 models · 48 MB');
+  const [model] = await modelCache.listModels();
+  modelCache.listModels = async () => [{...model, isPartial: true}];
+  await act(() => invalidateDownloads(queryClient));
+  expect(await screen.findByText(/^Incomplete · 24 MB/)).toBeOnTheScreen();
+});
+
 test('offers no Open while the CAD link is expired', async () => {
   const link = {status: 'expired'};
   const cad = {

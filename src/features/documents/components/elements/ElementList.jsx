@@ -58,8 +58,11 @@ export function ElementList({
 
   function getAvailability(elementRef) {
     const modelKey = getModelKey(elementRef);
-    if (downloadedModels.some(model => model.modelKey === modelKey)) {
-      return 'downloaded';
+    const download = downloadedModels.find(
+      model => model.modelKey === modelKey,
+    );
+    if (download) {
+      return download.isPartial ? 'partial' : 'downloaded';
     }
     return isOnline ? 'online' : 'unavailable';
   }

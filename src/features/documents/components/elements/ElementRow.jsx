@@ -17,8 +17,12 @@ import {Thumbnail} from '../../thumbnails/Thumbnail';
 import {getElementSubject} from '../../thumbnails/thumbnailSubjects';
 
 const KIND_NAMES = {assembly: 'Assembly', partStudio: 'Part Studio'};
+const HINT_SUFFIXES = {
+  downloaded: ', downloaded',
+  partial: ', partly downloaded',
+};
 
-/** `availability` is downloaded, online or unavailable (offline, no download). */
+/** `availability` is downloaded, partial, online or unavailable (offline, no download). */
 export function ElementRow({
   elementRef,
   availability,
@@ -32,7 +36,6 @@ export function ElementRow({
   const {elementId, kind, name} = elementRef;
   const subject = getElementSubject(elementRef);
   const isUnavailable = availability === 'unavailable';
-  const isDownloaded = availability === 'downloaded';
 
   return (
     <>
@@ -49,7 +52,7 @@ export function ElementRow({
       <View style={styles.row}>
         <Touchable
           aria-label={`Open ${name}`}
-          accessibilityHint={`${KIND_NAMES[kind]}${isDownloaded ? ', downloaded' : ''}`}
+          accessibilityHint={`${KIND_NAMES[kind]}${HINT_SUFFIXES[availability] ?? ''}`}
           onPress={() => onOpen(elementRef)}
           style={styles.openButton}>
           {!isFeatured && (
@@ -73,7 +76,10 @@ export function ElementRow({
                 style={styles.kind}>
                 {KIND_NAMES[kind]}
               </AppText>
-              {isDownloaded && (
+              {availability === 'partial' && (
+                <Icon name="progress-download" size={14} color="warning" />
+              )}
+              {availability === 'downloaded' && (
                 <Icon name="arrow-down-circle" size={14} color="positive" />
               )}
             </View>
