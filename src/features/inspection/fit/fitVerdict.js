@@ -133,13 +133,20 @@ function describeRoomGap(check, {noun, gapMeters, modelId}, units) {
 
 function describeModelGap(check, clearance, units) {
   const {gapMeters, modelIds} = clearance;
+  const otherMember = check.group.members.find(
+    member => member.modelId === modelIds[1],
+  );
   return {
     title:
       gapMeters < MIN_GAP_METERS
         ? 'Touching, no overlap'
         : `${formatClearance(clearance, units)} clear`,
     titleColor: 'positive',
-    detail: describeFinding(check, modelIds[0], 'is nearest'),
+    detail: describeFinding(
+      check,
+      modelIds[0],
+      otherMember ? `is nearest to ${otherMember.label}` : 'is nearest',
+    ),
   };
 }
 

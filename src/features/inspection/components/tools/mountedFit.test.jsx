@@ -98,6 +98,12 @@ test('names the nearest model, and states what was checked', async () => {
   );
 });
 
+test('names both models of a gap within the group', async () => {
+  await openMountedDrive({drive: {offset: [0, 0.95, -1.5]}});
+
+  expectVerdict(/50\.0 mm clear$/, /^Bench is nearest to Drive\./);
+});
+
 test('names the model that each gap starts from', async () => {
   await openMountedDrive({planes: [WALL, CEILING]});
 
