@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {useToast} from '../../../components';
+import {TouchBlocker, useToast} from '../../../components';
 import {findCornerProblem, MIN_CORNER_SPAN_METERS} from '../../../engine/pins';
 import {getErrorMessage} from '../../../errors';
 import {useServices} from '../../../services';
@@ -102,8 +102,9 @@ function CornerPinSteps({scene, onClose}) {
         isAiming
           ? {title: 'Mark corner', disabled: !hasSurface, onPress: markCorner}
           : {title: photoTitle, disabled: isSaving, onPress: savePin},
-      ]}
-    />
+      ]}>
+      {!isAiming && <TouchBlocker />}
+    </CornerPanel>
   );
 }
 

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {isTouchBlocked} from '../../../__fixtures__/isTouchBlocked';
 import {
   aimAtPoint,
   createTestScene,
@@ -55,6 +56,12 @@ test.each([
 test('a double tap marks one corner, without an error', async () => {
   await markCorners(await renderPanel(), [LEFT_CORNER, [-0.29, 0, 0]]);
   expect(screen.getByText(/2 of 3/)).toBeOnTheScreen();
+});
+
+test('a double tap on the second corner cannot reach Take photo', async () => {
+  await markCorners(await renderPanel(), LEVEL_CORNERS);
+  const button = screen.getByRole('button', {name: 'Take photo'});
+  expect(isTouchBlocked(button)).toBe(true);
 });
 
 test('Undo discards the first corner', async () => {

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {isTouchBlocked} from '../../../../__fixtures__/isTouchBlocked';
 import {snapToFeature} from '../../../../engine/inspection';
 import {
   CEILING,
@@ -159,6 +160,16 @@ test.each([
   pressButton('Restore');
 
   expect(selectRoomMarks(store.getState())).toHaveLength(expectedCount);
+});
+
+test('a double tap on Delete cannot reach the next obstacle', async () => {
+  await openCrate({actions: [addRoomMark(BOX_MARK), addRoomMark(BOX_MARK)]});
+  pressButton('Obstacle');
+  await act(() => jest.advanceTimersByTimeAsync(500));
+
+  pressButton('Delete Obstacle 2');
+
+  expect(isTouchBlocked(screen.getByLabelText('Delete Obstacle 1'))).toBe(true);
 });
 
 test('gives a view each distance in whole centimetres', async () => {

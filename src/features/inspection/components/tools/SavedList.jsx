@@ -1,6 +1,11 @@
 import {Children} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {AppText, Touchable, useIsShortLayout} from '../../../../components';
+import {
+  AppText,
+  Touchable,
+  TouchBlocker,
+  useIsShortLayout,
+} from '../../../../components';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
 import {RowViewport} from './RowViewport';
 
@@ -14,9 +19,12 @@ export function SavedList({label, children}) {
       rowHeight={TOUCH_TARGET_SIZE}
       reservedRowCount={Math.min(rowCount, maxRowCount)}
       renderList={scrollProps => (
-        <ScrollView role="list" aria-label={label} {...scrollProps}>
-          {children}
-        </ScrollView>
+        <>
+          <ScrollView role="list" aria-label={label} {...scrollProps}>
+            {children}
+          </ScrollView>
+          <TouchBlocker key={rowCount} />
+        </>
       )}
     />
   );

@@ -1,6 +1,6 @@
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
-import {FloatingPanel} from '../../../../components';
+import {FloatingPanel, TouchBlocker} from '../../../../components';
 import {spacing} from '../../../../theme';
 import {useModelAssets} from '../../../models';
 import {TOP_BAR_HEIGHT} from '../../controlSizes';
@@ -37,6 +37,7 @@ export function PositionPanel({space}) {
         contentContainerStyle={styles.content}>
         <PanelContent key={id} space={space} batchedModel={batchedModel} />
       </ScrollView>
+      <TouchBlocker key={space.layers.panelName} />
     </FloatingPanel>
   );
 }
