@@ -43,6 +43,7 @@ export {ToastProvider, ToastScope, ToastSlot, useToast} from './ToastProvider';
 export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
 export {TouchBlocker} from './TouchBlocker';
+export {useChipScroller} from './useChipScroller';
 export {useFrameValue} from './useFrameValue';
 export {useHasTimedOut} from './useHasTimedOut';
 export {useIsKeyboardVisible} from './useIsKeyboardVisible';

@@ -1,13 +1,15 @@
 import {ScrollView, StyleSheet} from 'react-native';
 
-import {Chip} from '../../../../components';
+import {Chip, useChipScroller} from '../../../../components';
 import {spacing} from '../../../../theme';
 
 const ICONS_BY_KIND = {company: 'domain', team: 'account-multiple-outline'};
 
 export function FilterChips({filters, selectedId, onSelect}) {
+  const {scrollerProps, getChipProps} = useChipScroller(selectedId);
   return (
     <ScrollView
+      {...scrollerProps}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -22,6 +24,7 @@ export function FilterChips({filters, selectedId, onSelect}) {
           variant="filter"
           isSelected={id === selectedId}
           onPress={() => onSelect(id)}
+          {...getChipProps(id)}
           style={styles.chip}
         />
       ))}

@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {
@@ -6,6 +5,7 @@ import {
   EmptyState,
   ScrollArea,
   SectionLabel,
+  useChipScroller,
 } from '../../../../components';
 import {useConfigurationParameters} from '../../../../queries';
 import {spacing} from '../../../../theme';
@@ -43,19 +43,12 @@ export function ConfigurationPanel({
 }
 
 function ElementChips({elementRefs, selectedId, onSelect}) {
-  const scrollerRef = useRef(null);
-
-  function revealChip(elementId, {x}) {
-    if (elementId === selectedId) {
-      scrollerRef.current?.scrollTo({x: x - spacing.lg, animated: false});
-    }
-  }
-
+  const {scrollerProps, getChipProps} = useChipScroller(selectedId);
   return (
     <>
       <SectionLabel>Model</SectionLabel>
       <ScrollView
-        ref={scrollerRef}
+        {...scrollerProps}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.chipScroller}
@@ -70,7 +63,7 @@ function ElementChips({elementRefs, selectedId, onSelect}) {
             }
             isSelected={elementId === selectedId}
             onPress={() => onSelect(elementId)}
-            onLayout={event => revealChip(elementId, event.nativeEvent.layout)}
+            {...getChipProps(elementId)}
             style={styles.chip}
           />
         ))}

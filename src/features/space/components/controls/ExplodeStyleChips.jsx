@@ -1,10 +1,9 @@
-import {useRef} from 'react';
 import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {AppText, Chip} from '../../../../components';
+import {AppText, Chip, useChipScroller} from '../../../../components';
 import {ExplodeStyle, getViewStyle} from '../../../../engine/explode';
-import {spacing, TOUCH_TARGET_SIZE} from '../../../../theme';
+import {spacing} from '../../../../theme';
 import {useModelExplodedViews} from '../../../models';
 import {changeExplodeStyle} from '../../layoutThunks';
 
@@ -52,7 +51,8 @@ function ListStatus({query}) {
 /** A scrolling row of the two built-in styles and the model's exploded views. */
 export function ExplodeStyleChips({model}) {
   const dispatch = useDispatch();
-  const scrollerRef = useRef(null);
+  const selectedStyle = model.viewState.explodeStyle;
+  const {scrollerProps, getChipProps} = useChipScroller(selectedStyle);
   const listQuery = useModelExplodedViews(model);
   const viewOptions = (listQuery.data?.views ?? []).map(({id, name}) => ({
     explodeStyle: getViewStyle(id),
@@ -60,36 +60,26 @@ export function ExplodeStyleChips({model}) {
     icon: 'cube-outline',
   }));
 
-  function scrollToChip({nativeEvent: {layout}}) {
-    scrollerRef.current?.scrollTo({x: layout.x - TOUCH_TARGET_SIZE});
-  }
-
   return (
     <ScrollView
-      ref={scrollerRef}
+      {...scrollerProps}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.chips}>
-      {[...BUILT_IN_OPTIONS, ...viewOptions].map(option => {
-        const {explodeStyle, title, icon} = option;
-        const isSelected = explodeStyle === model.viewState.explodeStyle;
-        return (
+      {[...BUILT_IN_OPTIONS, ...viewOptions].map(
+        ({explodeStyle, title, icon}) => (
           <Chip
             key={explodeStyle}
             title={title}
             icon={icon}
-            isSelected={isSelected}
+            isSelected={explodeStyle === selectedStyle}
             onPress={() => dispatch(changeExplodeStyle(model.id, explodeStyle))}
-            onLayout={
-              isSelected && viewOptions.includes(option)
-                ? scrollToChip
-                : undefined
-            }
+            {...getChipProps(explodeStyle)}
             style={styles.chip}
           />
-        );
-      })}
+        ),
+      )}
       <ListStatus query={listQuery} />
     </ScrollView>
   );
