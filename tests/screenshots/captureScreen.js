@@ -26,15 +26,24 @@ const DEFAULT_VARIANTS = [
 ];
 const SETTLE_DURATION_MS = 400;
 
+/**
+ * Chromium drops a media query's change event if `matches` is read before the next
+ * frame, as react-native-web does in each render. So this must precede a resize.
+ */
+async function applyColorScheme(page, colorScheme) {
+  await page.emulateMedia({colorScheme});
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 async function applyVariant(page, variant) {
   const [deviceName, colorScheme] = variant.split('-');
   const {insets, fontScale = 1, ...viewport} = DEVICES[deviceName];
+  await applyColorScheme(page, colorScheme);
   if (page.viewportSize().width !== viewport.width) {
     const session = await getDevToolsSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
     await page.setViewportSize(viewport);
   }
-  await page.emulateMedia({colorScheme});
   await page.evaluate(scale => {
     // The server's web pages have no preview.
     window.preview?.setSetting('fontScale', scale);
