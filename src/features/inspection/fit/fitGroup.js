@@ -7,6 +7,9 @@ import {
 } from '../../../engine/placement';
 import {getModelLabel} from '../../models';
 
+// A longer label would push the Checked line out of the panel's header.
+const MAX_LABEL_LENGTH = 29;
+
 /**
  * The models that Fit check judges as one: the active model, and all that it is mounted
  * together with. No field changes while a model only moves.
@@ -20,12 +23,25 @@ import {getModelLabel} from '../../models';
  * @property {boolean} isHanging Whether the group hangs from a ceiling.
  */
 
+/** Elides the middle of a long label, because its end names the version or configuration. */
+function getTruncatedLabel(elementRef) {
+  const label = getModelLabel(elementRef);
+  const characters = [...label];
+  if (characters.length <= MAX_LABEL_LENGTH) {
+    return label;
+  }
+  const sideLength = Math.floor(MAX_LABEL_LENGTH / 2);
+  const prefix = characters.slice(0, sideLength).join('');
+  const suffix = characters.slice(-sideLength).join('');
+  return `${prefix}…${suffix}`;
+}
+
 function createMember({id, elementRef, placement: {surfaceNormal, upAxis}}) {
   // On a wall, `upAxis` points into the room.
   const isOnWall = isWallNormal(surfaceNormal);
   return {
     modelId: id,
-    label: getModelLabel(elementRef),
+    label: getTruncatedLabel(elementRef),
     topAxis: isOnWall ? '+z' : upAxis,
     wallAxis: isOnWall ? upAxis : null,
   };
@@ -33,7 +49,7 @@ function createMember({id, elementRef, placement: {surfaceNormal, upAxis}}) {
 
 function describeExclusion({elementRef, sizeMeters}) {
   const reason = sizeMeters ? 'at another scale' : 'not loaded';
-  return `${getModelLabel(elementRef)} is ${reason}, so not checked`;
+  return `${getTruncatedLabel(elementRef)} is ${reason}, so not checked`;
 }
 
 function listPairs(memberModels, otherModels) {

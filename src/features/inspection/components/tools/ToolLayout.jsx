@@ -37,7 +37,7 @@ export function ToolLayout({title, titleColor, detail, minHeight, children}) {
         <AppText
           variant="secondary"
           color="secondaryLabel"
-          numberOfLines={3}
+          numberOfLines={4}
           style={styles.detail}>
           {detail}
         </AppText>
