@@ -1,5 +1,5 @@
 export {selectRemoteSelectionEffects} from './annotations/annotationSelectors';
-export {AccessBanner} from './components/AccessBanner';
+export {AccessDeniedState} from './components/AccessDeniedState';
 export {JoinSessionButton} from './components/JoinSessionButton';
 export {SessionSheet} from './components/SessionSheet';
 export {SessionStatus} from './components/SessionStatus';
@@ -9,6 +9,7 @@ export {PENDING_END_MESSAGE} from './pendingEndMessage';
 export {SessionLayer} from './scene/SessionLayer';
 export {selectRestrictedModelIds} from './state/layoutSelectors';
 export {
+  selectDeniedDocumentIds,
   selectFollowedUserId,
   selectIsSecondHostPhone,
   selectMembership,

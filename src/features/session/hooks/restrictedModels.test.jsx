@@ -9,7 +9,9 @@ import {
   selectModels,
 } from '../../models';
 import {AccessBanner} from '../components/AccessBanner';
+import {AccessDeniedState} from '../components/AccessDeniedState';
 import {selectRestrictedModelIds} from '../state/layoutSelectors';
+import {selectDeniedDocumentIds} from '../state/sessionSlice';
 import {joinSession, startSession} from '../state/sessionThunks';
 import {
   advanceTime,
@@ -94,8 +96,8 @@ describe('when the host adds a document, a guest', () => {
   const listModelIds = store =>
     selectModels(store.getState()).map(({id}) => id);
 
-  async function renderGuest(deniedDocumentIds) {
-    const view = await renderSession(<AccessBanner />);
+  async function renderGuest(deniedDocumentIds, element = <AccessBanner />) {
+    const view = await renderSession(element);
     await view.dispatchAction(joinSession('K7M2QX'));
     view.services.cad.callWithToken.mockResolvedValue({deniedDocumentIds});
     await view.emitSession({documents: 'bc', readable: 'b'});
@@ -158,5 +160,18 @@ describe('when the host adds a document, a guest', () => {
     await pressButton('Retry');
 
     expect(screen.queryByText(/A shared model can’t be shown/)).toBeNull();
+  });
+
+  test('without any readable model has their access verified again on Retry', async () => {
+    const {services, store} = await renderGuest(
+      [DOCUMENT_ID],
+      <AccessDeniedState documentIds={[DOCUMENT_ID]} />,
+    );
+    expect(selectDeniedDocumentIds(store.getState())).toEqual([DOCUMENT_ID]);
+    services.cad.callWithToken.mockResolvedValue({deniedDocumentIds: []});
+
+    await pressButton('Retry');
+
+    expect(selectDeniedDocumentIds(store.getState())).toEqual([]);
   });
 });

@@ -12,7 +12,7 @@ import {
   selectCanEditLayout,
   useModelRemoval,
 } from '../../../models';
-import {AccessBanner} from '../../../session';
+import {AccessDeniedState, selectDeniedDocumentIds} from '../../../session';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 
 const DEFAULT_FAILURE = {
@@ -106,6 +106,10 @@ function FailedModel({model, isCompact}) {
 
 function NoModels({isCompact, onAddModel}) {
   const canEditLayout = useSelector(selectCanEditLayout);
+  const deniedIds = useSelector(selectDeniedDocumentIds);
+  if (!canEditLayout && deniedIds.length > 0) {
+    return <AccessDeniedState documentIds={deniedIds} isCompact={isCompact} />;
+  }
   return (
     <EmptyState
       isCompact={isCompact}
@@ -119,7 +123,6 @@ function NoModels({isCompact, onAddModel}) {
       {canEditLayout && (
         <Button title="Add a model" icon="plus" onPress={onAddModel} />
       )}
-      <AccessBanner />
     </EmptyState>
   );
 }
