@@ -29,18 +29,20 @@ function FullScreenPhoto({onClose}) {
     <ModalLayer label="Pin photo" onClose={onClose}>
       <View style={styles.backdrop}>
         <View style={[styles.safeArea, insets]}>
-          <HintPhoto
-            maxWidth={width - insets.left - insets.right}
-            maxHeight={height - insets.top - insets.bottom}
-            markerSize={32}
-          />
-          <View style={styles.closeButton}>
-            <IconButton
-              icon="close"
-              label="Close photo"
-              variant="floating"
-              onPress={onClose}
+          <View>
+            <HintPhoto
+              maxWidth={width - insets.left - insets.right}
+              maxHeight={height - insets.top - insets.bottom}
+              markerSize={32}
             />
+            <View style={styles.closeButton}>
+              <IconButton
+                icon="close"
+                label="Close photo"
+                variant="floating"
+                onPress={onClose}
+              />
+            </View>
           </View>
         </View>
       </View>
