@@ -78,6 +78,7 @@ export function useStageLayout({
   const {width, height} = useWindowDimensions();
   const insets = useControlInsets();
   const isSheetOpen = sheetName !== null;
+  const isDockPanelOpen = Boolean(panelName) && !isDockReplaced;
   const sheet = useSheetLayout(
     sheetName === 'comments' ? COMMENTS_HEIGHT_FRACTION : undefined,
   );
@@ -115,11 +116,14 @@ export function useStageLayout({
     const hasPanel = toolsSize.height > 0;
     left = insets.left + (hasPanel ? toolsSize.width : SIDE_CONTROLS_WIDTH);
     right -= insets.right + getRightControlsWidth({viewMode, isDockReplaced});
-    x = hasPanel && viewMode === 'ar' ? (left + right - width) / 2 : 0;
+    // A dock panel is too low to cover the centre, or the edge of a shifted image.
+    if (hasPanel && !isDockPanelOpen && viewMode === 'ar') {
+      x = (left + right - width) / 2;
+    }
   } else {
     // The card's room is reserved, because a refit on selection would move the
     // model from under the finger. Without a panel, the fit's margin holds the card.
-    const hasCardRoom = viewMode === '3d' && panelName && !isDockReplaced;
+    const hasCardRoom = viewMode === '3d' && isDockPanelOpen;
     bottom -= toolsSize.height + (hasCardRoom ? PART_CARD_HEIGHT : 0);
     if (isShort && isDockReplaced && viewMode === 'ar') {
       y = Math.min(0, (top + bottom - height) / 2);
