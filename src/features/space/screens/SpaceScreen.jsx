@@ -62,13 +62,14 @@ function SpaceContent({onBack}) {
         panelName={space.hasTools ? layers.panelName : null}
         isDockReplaced={space.hasTools && layers.isDockReplaced}
         toolsSize={toolsSize}>
+        {/* Lowest, so that a participant's pointer covers no dimension. */}
+        <SessionLayer scene={scene} onFollow={() => space.setViewMode('3d')} />
         <InspectionLayer scene={scene} />
         <FailedPartMarkers scene={scene} />
         <CommentMarkers
           scene={scene}
           onPress={() => layers.openSheet('comments')}
         />
-        <SessionLayer scene={scene} onFollow={() => space.setViewMode('3d')} />
         <PreviewSizeMarker scene={scene} />
         {wallStartPoint && (
           <WallPointMarker scene={scene} worldPoint={wallStartPoint} />
