@@ -66,8 +66,8 @@ export function SpaceStage({
         controller={controller}
         label={viewMode === 'ar' ? 'Room view' : '3D view'}
       />
-      <FontScaleLimit surface="panel">{children}</FontScaleLimit>
       <LocatorMarker scene={scene} isSheetOpen={sheetName !== null} />
+      <FontScaleLimit surface="panel">{children}</FontScaleLimit>
       <TransformReadout scene={scene} />
     </Animated.View>
   );
