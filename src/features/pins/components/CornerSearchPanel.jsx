@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button} from '../../../components';
+import {Button, TouchBlocker} from '../../../components';
 import {
   findCornerMismatch,
   findCornerOrder,
@@ -137,6 +137,7 @@ export function CornerSearchPanel({scene, search, onViewIn3d}) {
           onPress={search.chooseManualPlacement}
           {...linkProps}
         />
+        <TouchBlocker />
       </View>
     </CornerSteps>
   );

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {useState} from 'react';
+import {isTouchBlocked} from '../../../__fixtures__/isTouchBlocked';
 import {worldFrameLost} from '../../inspection';
 import {selectOrigin} from '../../models';
 import {
@@ -206,6 +207,13 @@ describe('the confirmation', () => {
         'These are 104 cm above the floor, but yours were 74 cm.',
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('keeps a double tap on "Mark again" from leaving the search', async () => {
+    const {markPoints} = await reopenPinnedDocument();
+    await markPoints(LEFT_CORNER, RIGHT_CORNER);
+    await answerConfirmation('Mark again');
+    expect(isTouchBlocked(screen.getByText('View in 3D'))).toBe(true);
   });
 
   test('corrects other corners through "Mark again"', async () => {

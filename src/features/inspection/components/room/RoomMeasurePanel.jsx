@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import {TouchBlocker} from '../../../../components';
 import {useBackButton} from '../../../../services';
 import {formatCount, selectUnits} from '../../../preferences';
 import {selectRoomReadings} from '../../inspectionSlice';
@@ -81,6 +82,7 @@ function DistanceMarking({scene, onRequestFullScale, onShowList, onClose}) {
           disabled={!marking.hasSurface}
           onPress={marking.addRoomPoint}
         />
+        <TouchBlocker key={readings.length} />
       </ControlRow>
     </ToolLayout>
   );

@@ -172,6 +172,27 @@ test('a double tap on Delete cannot reach the next obstacle', async () => {
   expect(isTouchBlocked(screen.getByLabelText('Delete Obstacle 1'))).toBe(true);
 });
 
+test('a double tap on the second end cannot start another distance', async () => {
+  const {scene, store, settleScene} = await openCrate({
+    services: {
+      tracking: {getStatus: () => 'normal', watchCenterHits: () => () => {}},
+    },
+  });
+  scene.setViewMode('ar');
+  pressButton('Measure');
+  await settleScene();
+  pressButton('Measure the room');
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  const points = BOX_MARK.points.slice(0, 2);
+
+  await act(async () =>
+    store.dispatch(addRoomMark({kind: 'distance', points})),
+  );
+  await settleScene();
+
+  expect(isTouchBlocked(screen.getByLabelText('Add point'))).toBe(true);
+});
+
 test('gives a view each distance in whole centimetres', async () => {
   const points = [
     [0, 0, 0],
