@@ -4,6 +4,7 @@ import {ThemeProvider, useTheme} from '../theme';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {ModalRegistryContext} from './ModalRegistryContext';
+import {TouchBlocker} from './TouchBlocker';
 
 // Covers iOS's dismissal animation, whose end an unmounted Modal does not report.
 const MODAL_DISMISSAL_MS = 600;
@@ -31,23 +32,34 @@ function useModalRegistry() {
     }
   }, [isModalPresented, modalCount]);
 
-  return {isModalPresented, registerModal};
+  return {modalCount, isModalPresented, registerModal};
+}
+
+/** Whether `isOpen` has been true and is now false. */
+function useHasClosed(isOpen) {
+  const [hasOpened, setHasOpened] = useState(false);
+  if (isOpen && !hasOpened) {
+    setHasOpened(true);
+  }
+  return hasOpened && !isOpen;
 }
 
 /**
  * Shows one confirmation at a time. It waits for any other modal to close, because
- * iOS refuses a second one, and React Native does not retry.
+ * iOS refuses a second one, and React Native does not retry. When any modal closes,
+ * it keeps the second tap of a double tap from the screen underneath.
  */
 export function ConfirmProvider({children}) {
   const {isDark} = useTheme();
   const [requests, setRequests] = useState([]);
   const [request] = requests;
-  const {isModalPresented, registerModal} = useModalRegistry();
+  const {modalCount, isModalPresented, registerModal} = useModalRegistry();
   const [wasOpen, setWasOpen] = useState(false);
   const isOpen = Boolean(request) && (wasOpen || !isModalPresented);
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen);
   }
+  const hasModalClosed = useHasClosed(isOpen || modalCount > 0);
 
   function resolveRequest(isConfirmed) {
     setRequests(queue => queue.filter(queued => queued !== request));
@@ -59,6 +71,7 @@ export function ConfirmProvider({children}) {
       <ModalRegistryContext value={registerModal}>
         {children}
       </ModalRegistryContext>
+      {hasModalClosed && <TouchBlocker />}
       {isOpen && (
         // Space is dark whatever the system's scheme.
         <ThemeProvider scheme={isDark ? 'dark' : request.scheme}>

@@ -1,5 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
+import {isTouchBlocked} from '../__fixtures__/isTouchBlocked';
 import {darkColors, ThemeProvider} from '../theme';
 import {Button} from './Button';
 import {ConfirmProvider, useConfirm} from './ConfirmProvider';
@@ -43,6 +44,18 @@ test('an open dialog turns dark with the system', () => {
   expectDarkDialog();
 });
 
+test('touches are not blocked before any modal has closed', () => {
+  render(createApp('light'));
+  expect(isTouchBlocked(screen.getByLabelText('Ask'))).toBe(false);
+});
+
+test('a second tap on Cancel does not reach the screen under the dialog', () => {
+  render(createApp('light'));
+  fireEvent.press(screen.getByLabelText('Ask'));
+  fireEvent.press(screen.getByLabelText('Cancel'));
+  expect(isTouchBlocked(screen.getByLabelText('Ask'))).toBe(true);
+});
+
 describe('with another modal', () => {
   const createModalApp = isModalOpen =>
     createApp(
@@ -57,6 +70,15 @@ describe('with another modal', () => {
 
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
+
+  test('touches are blocked for only a moment after that modal closes', () => {
+    render(createModalApp(true));
+    screen.rerender(createModalApp(false));
+    advanceTime(300);
+    expect(isTouchBlocked(screen.getByLabelText('Ask'))).toBe(true);
+    advanceTime(200);
+    expect(isTouchBlocked(screen.getByLabelText('Ask'))).toBe(false);
+  });
 
   test('a confirmation waits while that modal is open', () => {
     render(createModalApp(true));

@@ -69,8 +69,16 @@ function setLongPressAllowed(page, isAllowed) {
   }, isAllowed);
 }
 
+/** A locator's tap waits until nothing covers its target, but a touch at a point does not. */
+function waitForTouchBlockers(page) {
+  return page.getByTestId('touch-blocker').first().waitFor({state: 'detached'});
+}
+
 /** `type` is touchStart, touchMove, touchEnd or touchCancel. Points are `{x, y}`. */
 export async function sendTouch(page, type, points = []) {
+  if (type === 'touchStart') {
+    await waitForTouchBlockers(page);
+  }
   const session = await getDevToolsSession(page);
   await session.send('Input.dispatchTouchEvent', {
     type,
@@ -101,8 +109,9 @@ export function moveFingers(page, startPoints, endPoints) {
   return moveFingersThrough(page, pointLists);
 }
 
-export function tapAt(page, {x, y}) {
-  return page.touchscreen.tap(x, y);
+export async function tapAt(page, {x, y}) {
+  await waitForTouchBlockers(page);
+  await page.touchscreen.tap(x, y);
 }
 
 /** Moves two fingers at once, which pinches, rotates or both. */
