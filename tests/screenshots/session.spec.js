@@ -149,3 +149,12 @@ test('a session whose model is replaced', async ({startApp}) => {
   await guest.page.getByText('Waiting for the host').waitFor();
   await captureScreen(guest.page, 'session-waiting');
 });
+
+test('a session whose host adds a model', async ({startApp}) => {
+  const {host, guest} = await startHostAndGuest(startApp);
+  const {documentId} = host.cadAccount.documents.wallBracket;
+  await cadControl.shareDocument(documentId, guest.cadAccount.id);
+  await addModel(host.page, 'Wall bracket');
+  await guest.page.getByText('The host is placing Wall bracket').waitFor();
+  await captureScreen(guest.page, 'session-host-placing');
+});

@@ -150,7 +150,7 @@ describe('the composer', () => {
     expect(getOutbox()).toMatchObject([BRACKET]);
   });
 
-  test('asks for one part if several are selected', async () => {
+  test('shows "Select one" if several parts are selected', async () => {
     const {store} = await renderSheet();
     const modelId = selectActiveModel(store.getState()).id;
     act(() =>
