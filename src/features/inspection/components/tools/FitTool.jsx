@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {useIsShortLayout} from '../../../../components';
@@ -74,10 +75,14 @@ export function FitTool({scene, model, onOpenPosition, onRequestFullScale}) {
   const unloadedModelCount = models.filter(other => !other.sizeMeters).length;
   const verdict = getFitVerdict({...fitCheck, unloadedModelCount}, units);
   const modelCount = group.members.length;
-  const rows = [
+  const gapRows = [
     ...listWallRows(fitCheck, scene.getCamera(), units),
     ...listObstacleRows(fitCheck, scene.getCamera(), units),
     ...listClearanceRows(fitCheck, {model, models}, units),
+  ];
+  const rows = [
+    // Collisions come first, because a small panel shows only two rows.
+    ...partition(gapRows, row => row.color === 'error').flat(),
     ...listOpeningRows(fitCheck, units),
     ...(partCounts ? listScopeRows(partCounts, {isAsShown, modelCount}) : []),
     ...listSizeRows(fitCheck, model, units),

@@ -201,13 +201,22 @@ test('gives no verdict on the contact of a mount alone', async () => {
   expect(screen.getByText('No wall found yet')).toBeOnTheScreen();
 });
 
+const DRIVE_IN_RACK = {
+  drive: {size: [1.6, 0.4, 0.4]},
+  otherModels: [{name: 'Rack', size: [0.4, 0.4, 2], offset: [0.9, 0, -1.5]}],
+};
+
 test('reports a mounted model that collides with a third model', async () => {
-  await openMountedDrive({
-    drive: {size: [1.6, 0.4, 0.4]},
-    otherModels: [{name: 'Rack', size: [0.4, 0.4, 2], offset: [0.9, 0, -1.5]}],
-  });
+  await openMountedDrive(DRIVE_IN_RACK);
 
   expect(screen.getByLabelText('Rack to Drive: Collides')).toBeOnTheScreen();
+});
+
+test('lists a collision before the gaps', async () => {
+  await openMountedDrive(DRIVE_IN_RACK);
+
+  const [firstRow] = screen.getAllByLabelText(/ to (Bench|Drive): /);
+  expect(firstRow).toHaveTextContent(/Collides/);
 });
 
 test.each([
