@@ -39,7 +39,9 @@ export function SessionCode({code}) {
   const characters = [...code];
   const shareText = useMemo(
     () =>
-      throttle(sharing.shareText, DOUBLE_TAP_TIMEOUT_MS, {edges: ['leading']}),
+      throttle(text => sharing.shareText(text), DOUBLE_TAP_TIMEOUT_MS, {
+        edges: ['leading'],
+      }),
     [sharing],
   );
 
