@@ -4,6 +4,8 @@ import {invalidateDownloads} from '../../models';
 import {confirmAction, renderSettings} from '../__fixtures__/testSettings';
 import {DownloadsScreen} from './DownloadsScreen';
 
+beforeEach(() => jest.useFakeTimers());
+
 test('removes one download', async () => {
   await renderSettings(DownloadsScreen);
   await confirmAction('Remove Gear drive', 'Remove');
