@@ -69,7 +69,12 @@ module.exports = {
   // 500 ms that Jest allows a worker to exit.
   workerIdleMemoryLimit: '300MB',
   projects: [
-    createProject('logic', 'ios', ['{src,dev}/**/*.test.js']),
+    {
+      ...createProject('logic', 'ios', ['{src,dev}/**/*.test.js']),
+      // Started at the real time, the clocks of consecutive fast tests look like
+      // one long task to runInSlices, which then waits for a fake timer.
+      fakeTimers: {now: Date.UTC(2027, 0, 1)},
+    },
     createPhoneProject('ios', ['{src,dev}/**/*.test.jsx']),
     createPhoneProject('android', ANDROID_TEST_PATTERNS),
   ],
